@@ -1,0 +1,86 @@
+import { distanceKm } from './geo.js';
+import { cityIndex } from './localities/city-index.js';
+import { identify } from './localities/identify.js';
+import { suggest } from './localities/suggest.js';
+
+/** @typedef {{ name: string, lat: number, lng: number }} Locality Its centre is approximate. */
+
+/**
+ * The place that the text means. A near miss finds nothing, since look-alike names are often
+ * different places. An unlisted part of a listed place ("Saket Block J") keeps its own name and
+ * borrows that place's centre.
+ * @param {string} cityId
+ * @param {string} typed
+ * @returns {Locality | undefined}
+ */
+export function findLocality(cityId, typed) {
+  const { name, centre } = identify(cityId, typed);
+  return centre && { name, lat: centre.lat, lng: centre.lng };
+}
+
+/**
+ * The name to store and show: the listed one, or else the typed text tidied.
+ * @param {string} cityId
+ * @param {string} typed
+ * @returns {string}
+ */
+export function canonicalLocality(cityId, typed) {
+  return identify(cityId, typed).name;
+}
+
+/**
+ * An opaque string shared by all spellings of one place, listed or not. Listings store it, so a
+ * change to the matching rules or a new alias needs the stored keys recomputed.
+ * @param {string} cityId
+ * @param {string} typed
+ * @returns {string}
+ */
+export function localityKey(cityId, typed) {
+  return identify(cityId, typed).key;
+}
+
+/**
+ * The key of the place without its numbered parts: that of "JP Nagar" for "JP Nagar Phase 7".
+ * A place known only by its number, such as "Sector 37", is its own family.
+ * @param {string} cityId
+ * @param {string} typed
+ * @returns {string}
+ */
+export function localityFamilyKey(cityId, typed) {
+  return identify(cityId, typed).familyKey;
+}
+
+/**
+ * Listed places for autocomplete: the place meant, then matches by prefix, word prefix and alias,
+ * then near misses. Empty text gives the best-known places.
+ * @param {string} cityId
+ * @param {string} typed
+ * @param {number} [limit]
+ * @returns {Locality[]}
+ */
+export function suggestLocalities(cityId, typed, limit = 8) {
+  return suggest(cityId, typed, limit).map((entry) => entry.locality);
+}
+
+/**
+ * Every listed place of a city, best known first.
+ * @param {string} cityId
+ * @returns {Locality[]}
+ */
+export function localitiesOf(cityId) {
+  return cityIndex(cityId).entries.map((entry) => entry.locality);
+}
+
+/**
+ * The listed places closest to a point, nearest first.
+ * @param {string} cityId
+ * @param {{ lat: number, lng: number }} point
+ * @param {number} [limit]
+ * @returns {(Locality & { distanceKm: number })[]}
+ */
+export function nearestLocalities(cityId, point, limit = 8) {
+  return localitiesOf(cityId)
+    .map((locality) => ({ ...locality, distanceKm: distanceKm(point, locality) }))
+    .sort((a, b) => a.distanceKm - b.distanceKm)
+    .slice(0, limit);
+}

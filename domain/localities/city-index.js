@@ -1,0 +1,82 @@
+import { CITIES } from './cities.js';
+import { parseName } from './parse.js';
+import { foldTransliteration } from './transliteration.js';
+
+/**
+ * @typedef {object} Entry A listed place.
+ * @property {import('../localities.js').Locality} locality
+ * @property {string[]} aliases
+ * @property {string} stemKey
+ * @property {import('./parse.js').Part[]} parts
+ *
+ * @typedef {object} CityIndex
+ * @property {Entry[]} entries Best known first.
+ * @property {Map<string, Entry>} byKey Holds the keys of aliases too.
+ * @property {(stem: string) => string} stemKeyOf
+ * @property {string[]} addressEndings
+ */
+
+/**
+ * @param {string} stemKey
+ * @param {import('./parse.js').Part[]} parts
+ */
+export function keyOf(stemKey, parts) {
+  return stemKey + parts.map(({ kind, label }) => `/${kind}:${label}`).join('');
+}
+
+/** Listed names that fold alike are different places, so each keeps its exact spelling. */
+function stemKeyRule(listedStems) {
+  const unique = new Set(listedStems);
+  const folds = new Set();
+  const contested = new Set();
+  for (const stem of unique) {
+    const folded = foldTransliteration(stem);
+    (folds.has(folded) ? contested : folds).add(folded);
+  }
+  return (stem) => {
+    const folded = foldTransliteration(stem);
+    return contested.has(folded) ? `=${stem}` : folded;
+  };
+}
+
+/** "Mayur Vihar 1" means Phase 1, unless the place also lists, say, a Block 1. */
+function bareNumberKeys(entries) {
+  const claims = new Map();
+  for (const entry of entries.filter(({ parts }) => parts.length === 1)) {
+    const key = keyOf(entry.stemKey, [{ kind: '', label: entry.parts[0].label }]);
+    claims.set(key, claims.has(key) ? undefined : entry);
+  }
+  return [...claims].filter(([, entry]) => entry);
+}
+
+function buildIndex({ rows, addressEndings }) {
+  const names = rows.map(([name]) => parseName(name));
+  const stemKeyOf = stemKeyRule(names.map(({ stem }) => stem));
+  const entries = rows.map(([name, lat, lng, ...aliases], row) => ({
+    locality: Object.freeze({ name, lat, lng }),
+    aliases,
+    stemKey: stemKeyOf(names[row].stem),
+    parts: names[row].parts,
+  }));
+  const aliasKeys = entries.flatMap((entry) =>
+    entry.aliases.map(parseName).map(({ stem, parts }) => [keyOf(stemKeyOf(stem), parts), entry]),
+  );
+  const nameKeys = entries.map((entry) => [keyOf(entry.stemKey, entry.parts), entry]);
+  // Later keys win, so nothing can take over a listed name.
+  const byKey = new Map([...bareNumberKeys(entries), ...aliasKeys, ...nameKeys]);
+  return { entries, byKey, stemKeyOf, addressEndings };
+}
+
+const UNKNOWN_CITY = { rows: [], addressEndings: [] };
+const indexes = new Map();
+
+/**
+ * Built on first use, since a phone rarely needs more than one city.
+ * @param {string} cityId
+ * @returns {CityIndex}
+ */
+export function cityIndex(cityId) {
+  const city = CITIES.get(cityId) ?? UNKNOWN_CITY;
+  if (!indexes.has(city)) indexes.set(city, buildIndex(city));
+  return indexes.get(city);
+}

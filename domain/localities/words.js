@@ -1,0 +1,42 @@
+const WORD = /[\p{L}\p{M}]+|\p{N}+/gu;
+const LATIN_ACCENTS = /[\u0300-\u036f]/g;
+const INVISIBLE_JOINERS = /\u200c|\u200d/g;
+const INDIAN_DIGIT = /(?=\p{Nd})[\u0900-\u0d7f]/gu;
+
+const ABBREVIATIONS = new Map([
+  ['sec', 'sector'],
+  ['sect', 'sector'],
+  ['ph', 'phase'],
+  ['stg', 'stage'],
+  ['blk', 'block'],
+  ['pkt', 'pocket'],
+  ['ext', 'extension'],
+  ['extn', 'extension'],
+  ['extention', 'extension'],
+  ['rd', 'road'],
+  ['ngr', 'nagar'],
+  ['encl', 'enclave'],
+  ['bk', 'budruk'],
+  ['सेक्टर', 'sector'],
+]);
+
+// Unicode puts the zero of every Indian script at a code ending in 6.
+const toLatinDigit = (digit) => String((digit.charCodeAt(0) % 16) - 6);
+
+/**
+ * The lower-case words and numbers of a text, in any script.
+ * @param {string} text
+ * @returns {string[]}
+ */
+export function wordsOf(text) {
+  const plain = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(LATIN_ACCENTS, '')
+    .replace(INVISIBLE_JOINERS, '')
+    .replace(INDIAN_DIGIT, toLatinDigit);
+  return plain.match(WORD) ?? [];
+}
+
+/** @param {string} word */
+export const spelledOut = (word) => ABBREVIATIONS.get(word) ?? word;
