@@ -30,7 +30,7 @@ export const CITIES = new Map([
   ['chennai', city(chennai, 'chennai', 'madras', 'tamil nadu', 'tamilnadu')],
   ['hyderabad', city(hyderabad, 'hyderabad', 'secunderabad', 'telangana')],
   ['pune', city(pune, 'pune', 'pimpri chinchwad', 'pcmc', 'maharashtra')],
-  ['gurgaon', city(gurgaon, 'gurgaon', 'gurugram', ...HARYANA)],
+  ['gurgaon', city(gurgaon, 'new gurgaon', 'gurgaon', 'gurugram', ...HARYANA)],
   ['noida', city(noida, 'noida', ...NOIDA_DISTRICT)],
   ['greater_noida', city(greaterNoida, 'greater noida', 'gr noida', ...NOIDA_DISTRICT)],
   ['faridabad', city(faridabad, 'greater faridabad', 'faridabad', ...HARYANA)],

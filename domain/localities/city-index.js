@@ -49,7 +49,11 @@ function bareNumberKeys(entries) {
   return [...claims].filter(([, entry]) => entry);
 }
 
-function buildIndex({ rows, addressEndings }) {
+/**
+ * @param {{ rows: import('./cities.js').LocalityRow[], addressEndings: string[] }} city
+ * @returns {CityIndex}
+ */
+export function buildIndex({ rows, addressEndings }) {
   const names = rows.map(([name]) => parseName(name));
   const stemKeyOf = stemKeyRule(names.map(({ stem }) => stem));
   const entries = rows.map(([name, lat, lng, ...aliases], row) => ({

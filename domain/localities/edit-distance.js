@@ -1,3 +1,13 @@
+/** Rules most names out before the full table, which is slow on a phone's interpreter. */
+function hasTooManyStrayLetters(typed, name, most) {
+  let strays = 0;
+  for (let i = 0; i < typed.length && strays <= most; i++) {
+    const position = name.indexOf(typed[i], i - most);
+    if (position === -1 || position > i + most) strays++;
+  }
+  return strays > most;
+}
+
 /**
  * The fewest typing slips (a letter added, dropped, changed or swapped with the next) between
  * `typed` and any beginning of `name`, or Infinity when that is more than `most`.
@@ -7,7 +17,7 @@
  */
 export function slipsFromPrefix(typed, name, most) {
   const width = Math.min(name.length, typed.length + most);
-  if (width < typed.length - most) return Infinity;
+  if (width < typed.length - most || hasTooManyStrayLetters(typed, name, most)) return Infinity;
 
   let twoBack = [];
   let previous = [];

@@ -7,9 +7,10 @@ import { spelledOut, wordsOf } from './words.js';
 
 const LETTERS_FOR_ONE_SLIP = 4;
 const LETTERS_FOR_TWO_SLIPS = 7;
+const ORDINAL_ENDING = /(\d)(?:st|nd|rd|th)\b/gi;
 
 function searchable(text) {
-  const words = wordsOf(text);
+  const words = wordsOf(text.replace(ORDINAL_ENDING, '$1'));
   const unspaced = words.join('');
   return { words, unspaced, folded: foldTransliteration(unspaced) };
 }

@@ -1,9 +1,13 @@
-const WORD = /[\p{L}\p{M}]+|\p{N}+/gu;
+import { WORD } from './words.js';
+
 const PIN_CODE = /^[1-9]\d\d ?\d{3}$/;
 const LONGEST_ENDING_IN_WORDS = 3;
 
-// After one of these alone the city is part of the name, as in "Old Faridabad".
-const QUALIFIER = /^(old|new|navi|greater|central|(north|south)( east| west)?|east|west)$/;
+const ZONE = '(?:central|east|west|(?:north|south)(?: east| west)?)';
+const ZONE_OF_CITY = new RegExp(`, ?${ZONE} ([a-z]+)`, 'gi');
+
+// After these the city is part of the name: "Old Faridabad", "Chirag Delhi", "South Mumbai".
+const NEEDS_CITY = new RegExp(`(?:^${ZONE}|(?:^| )(?:old|new|navi|greater|chirag))$`);
 
 const phraseOf = (words) => words.map(([word]) => word.toLowerCase()).join(' ');
 
@@ -17,10 +21,17 @@ function withoutAddressEnding(words, endings) {
     const ending = phraseOf(words.slice(-size));
     if (ending === 'india' || endings.includes(ending) || isPinCode(ending)) {
       const rest = words.slice(0, -size);
-      return QUALIFIER.test(phraseOf(rest)) ? words : withoutAddressEnding(rest, endings);
+      return NEEDS_CITY.test(phraseOf(rest)) ? words : withoutAddressEnding(rest, endings);
     }
   }
   return words;
+}
+
+/** "Saket, South Delhi" is Saket, while "Nizamuddin East Delhi" keeps its East. */
+function withoutZone(text, endings) {
+  return text.replace(ZONE_OF_CITY, (phrase, city) =>
+    endings.includes(city.toLowerCase()) ? `, ${city}` : phrase,
+  );
 }
 
 function capitalise(text) {
@@ -33,7 +44,8 @@ function capitalise(text) {
  * @param {string[]} addressEndings
  */
 export function tidy(typed, addressEndings) {
-  const text = (typed ?? '').normalize('NFKC').replace(/\s+/g, ' ').trim();
+  const spaced = (typed ?? '').normalize('NFKC').replace(/[\s\p{Cc}]+/gu, ' ');
+  const text = withoutZone(spaced.trim(), addressEndings);
   const words = withoutAddressEnding([...text.matchAll(WORD)], addressEndings);
   if (words.length === 0) return text;
 

@@ -1,4 +1,4 @@
-// In a shorter name one letter is too often the whole difference: Ghati and Gati, Mira and Mir.
+// In a shorter name one letter is too often the whole difference: Kalas and Kalsa, Pali and Palli.
 const SHORTEST_FOLDED_NAME = 6;
 
 // A run of consonants that no word starts with is initials, and "KK Nagar" is not "K Nagar".

@@ -1,4 +1,4 @@
-const WORD = /[\p{L}\p{M}]+|\p{N}+/gu;
+export const WORD = /[\p{L}\p{M}]+|\p{N}+/gu;
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 const INVISIBLE_JOINERS = /\u200c|\u200d/g;
 const INDIAN_DIGIT = /(?=\p{Nd})[\u0900-\u0d7f]/gu;
