@@ -1,0 +1,74 @@
+import { AMENITIES } from '#domain/listing-kinds.js';
+import { createRandom } from '../random.js';
+import { placePicker } from './listing-places.js';
+import { askingTerms } from './listing-prices.js';
+import { PROFILES } from './listing-profiles.js';
+import { weightedPicker } from './listing-weights.js';
+import { ownersWords } from './listing-wording.js';
+
+/**
+ * @typedef {object} SampleListing
+ * @property {string} cityId
+ * @property {string} locality
+ * @property {'rent' | 'sale'} purpose
+ * @property {string} type
+ * @property {string} title
+ * @property {string} description
+ * @property {number} price Rupees; per month for rent.
+ * @property {number | null} deposit
+ * @property {number | null} maintenance
+ * @property {number} areaSqft
+ * @property {number | null} rooms
+ * @property {string | null} furnishing
+ * @property {string[]} amenities
+ * @property {string} address
+ * @property {number} lat
+ * @property {number} lng
+ * @property {number | null} availableInDays 0 for now; null for a sale.
+ */
+
+const AMENITY_IDS = Object.keys(AMENITIES);
+const DAYS_UNTIL_VACANT = [0, 0, 0, 7, 15, 30, 45, 60];
+// About 450 m: pins stay apart on a map, and near their locality.
+const PIN_SCATTER_DEGREES = 0.004;
+const MUMBAI_AREA_SCALE = 0.72;
+
+const pickType = weightedPicker(Object.keys(PROFILES), (type) => PROFILES[type].share);
+
+const near = (random, degrees) =>
+  Math.round((degrees + (random.next() * 2 - 1) * PIN_SCATTER_DEGREES) * 1e5) / 1e5;
+
+function sampleListing(random, place) {
+  const { cityId, locality } = place;
+  const type = pickType(random);
+  const profile = PROFILES[type];
+  const purpose = random.chance(profile.forSale) ? 'sale' : 'rent';
+  const rooms = profile.rooms ? random.pick(profile.rooms) : null;
+  const area = random.int(...profile.sqft(rooms)) * (cityId === 'mumbai' ? MUMBAI_AREA_SCALE : 1);
+  const listing = {
+    cityId,
+    locality: locality.name,
+    purpose,
+    type,
+    areaSqft: Math.round(area / 10) * 10,
+    rooms,
+    furnishing: profile.furnishings ? random.pick(profile.furnishings) : null,
+    amenities: AMENITY_IDS.filter((id) => random.chance(profile.amenities[id] ?? 0)),
+    lat: near(random, locality.lat),
+    lng: near(random, locality.lng),
+    availableInDays: purpose === 'rent' ? random.pick(DAYS_UNTIL_VACANT) : null,
+  };
+  return Object.assign(listing, askingTerms(random, place, listing), ownersWords(random, listing));
+}
+
+/**
+ * Invented listings, made one at a time so that a benchmark can stream millions. A seed always
+ * gives the same rows, and a larger `count` only adds to them.
+ * @param {{ seed: number | string, count: number, cityId?: string }} options
+ * @returns {Generator<SampleListing>}
+ */
+export function* sampleListingRows({ seed, count, cityId }) {
+  const random = createRandom(seed);
+  const pickPlace = placePicker(cityId);
+  for (let made = 0; made < count; made += 1) yield sampleListing(random, pickPlace(random));
+}
