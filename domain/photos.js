@@ -1,0 +1,4 @@
+export const PHOTO_LIMITS = { longestEdge: 1600, bytes: 500_000, uploadMegabytes: 15 };
+
+/** The address of a stored photo's card-sized copy. */
+export const cardPhotoUrl = (photoUrl) => photoUrl.replace(/\.jpg$/, '-card.webp');

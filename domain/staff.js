@@ -1,0 +1,7 @@
+import * as z from 'zod';
+import * as field from './fields.js';
+
+/** Queue counts are exact up to here. Any larger number means "more". */
+export const QUEUE_COUNT_LIMIT = 999;
+
+export const reasonSchema = z.strictObject({ reason: field.reason });
