@@ -1,0 +1,3 @@
+import { profileRoutes } from './routes.js';
+
+export default { routes: [profileRoutes] };

@@ -1,0 +1,7 @@
+/**
+ * The only source of time for rules, queries and sweeps.
+ * @typedef {{ now(): Date }} Clock
+ */
+
+/** @type {Clock} */
+export const systemClock = { now: () => new Date() };

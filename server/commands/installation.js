@@ -1,0 +1,20 @@
+import { isMarkedLocal } from '../db/marks.js';
+import { openDatabase } from '../db/open.js';
+import { SetupError } from '../errors.js';
+import { storedSecret } from '../secret.js';
+
+/** Opens a real installation's database, and settles its secret. */
+export async function openInstallation(config) {
+  if (config.databaseUrl && !config.secret) {
+    throw new SetupError('With DATABASE_URL, set SECRET to at least 32 random characters.');
+  }
+  const database = await openDatabase(config);
+  if (await isMarkedLocal(database.db)) {
+    await database.close();
+    throw new SetupError(
+      'This database belongs to the local server and holds test logins; choose another DATA_DIR or DATABASE_URL.',
+    );
+  }
+  const secret = config.secret ?? (await storedSecret(config.dataDir));
+  return { database, config: { ...config, secret } };
+}

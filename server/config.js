@@ -1,0 +1,68 @@
+import path from 'node:path';
+import * as z from 'zod';
+import { SetupError } from './errors.js';
+
+const commaList = (item) =>
+  z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(item));
+
+const PORT_RULE = 'a whole number from 0 to 65535';
+
+// Each message completes the sentence "<SETTING> must be ...".
+const settings = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce
+    .number(PORT_RULE)
+    .int(PORT_RULE)
+    .min(0, PORT_RULE)
+    .max(65535, PORT_RULE)
+    .default(3000),
+  DATA_DIR: z.string().default('chaabi-data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'an address that starts with postgres://')
+    .optional(),
+  SECRET: z.string().min(32, 'at least 32 characters long').optional(),
+  SMS_MODULE: z.string().optional(),
+  GATEWAY_MODULE: z.string().optional(),
+  PHONE_COUNTRIES: commaList(
+    z.string().toUpperCase().length(2, 'two-letter country codes, such as IN,AE'),
+  ).default(['IN']),
+  TRUST_PROXY: commaList(
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'addresses or ranges, such as 127.0.0.1'),
+  ).optional(),
+  LENDER_NAME: z.string().optional(),
+  MAP_TILE_URL: z
+    .string()
+    .regex(/^https?:\/\/[^/]+\/.*\{z\}/, 'a tile address with {z}, {x} and {y}')
+    .optional(),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
+    .default('info'),
+});
+
+/**
+ * Reads the settings from environment variables. An empty one counts as unset.
+ * @throws {SetupError}
+ */
+export function readConfig(environment, defaults = {}) {
+  const given = Object.entries(environment).filter(([, value]) => value);
+  const { data, error } = settings.safeParse({ ...defaults, ...Object.fromEntries(given) });
+  if (error) throw new SetupError(`${error.issues[0].path[0]} must be ${error.issues[0].message}.`);
+  return {
+    host: data.HOST,
+    port: data.PORT,
+    dataDir: path.resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    secret: data.SECRET,
+    smsModule: data.SMS_MODULE,
+    gatewayModule: data.GATEWAY_MODULE,
+    phoneCountries: data.PHONE_COUNTRIES,
+    trustProxy: data.TRUST_PROXY,
+    lenderName: data.LENDER_NAME,
+    mapTileUrl: data.MAP_TILE_URL,
+    logLevel: data.LOG_LEVEL,
+  };
+}

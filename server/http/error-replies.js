@@ -1,0 +1,38 @@
+import { ApiError, notFound, tooLarge, unavailable } from '../errors.js';
+
+// Socket and disk faults, and PostgreSQL's classes for a lost connection (08), exhausted
+// resources (53) and a shutdown (57P).
+const OUTAGE_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOSPC|EDQUOT|08...|53...|57P..)$/;
+// node-postgres gives these no code.
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when|Client has encountered a conn)/;
+
+const isOutage = (error) =>
+  error instanceof Error &&
+  (OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message) || isOutage(error.cause));
+
+function asApiError(error) {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode === 413) return tooLarge('This request is too large');
+  if (error.statusCode === 404) return notFound();
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new ApiError(400, 'unreadable_request', 'This request could not be read');
+  }
+  if (isOutage(error)) {
+    return unavailable('unavailable', 'Chaabi cannot do that right now. Try again shortly.');
+  }
+  return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
+}
+
+export function replyWithError(error, request, reply) {
+  const { status, code, message, fields, retryAfterMs } = asApiError(error);
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
+  reply.code(status).type('application/json').send({ error: { code, message, fields } });
+}
+
+/** Gives every failure the one shape `{ error: { code, message, fields } }`. */
+export function shapeErrors(app) {
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((request, reply) => replyWithError(notFound(), request, reply));
+}

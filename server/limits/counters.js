@@ -1,0 +1,41 @@
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { counters } from './tables.js';
+
+/**
+ * Adds to a count that all servers share. A new or lapsed count starts afresh and lasts `until`.
+ * In a transaction, the row stays locked to the end and a rollback takes the addition back, so
+ * "add, then throw if over the limit" counts only what succeeded.
+ *
+ * @param {string} key Holds no phone number or network address, only their keyed hashes.
+ * @returns {Promise<{ count: number, expiresAt: Date }>}
+ */
+export async function addToCount({ db, clock }, key, { until, amount = 1 }) {
+  const lapsed = lte(counters.expiresAt, clock.now());
+  const [counter] = await db
+    .insert(counters)
+    .values({ key, count: amount, expiresAt: until })
+    .onConflictDoUpdate({
+      target: counters.key,
+      set: {
+        count: sql`excluded.count + case when ${lapsed} then 0 else ${counters.count} end`,
+        expiresAt: sql`case when ${lapsed} then excluded.expires_at else ${counters.expiresAt} end`,
+      },
+    })
+    .returning();
+  return counter;
+}
+
+/** @returns {Promise<{ count: number, expiresAt?: Date }>} */
+export async function currentCount({ db, clock }, key) {
+  const [counter] = await db
+    .select()
+    .from(counters)
+    .where(and(eq(counters.key, key), gt(counters.expiresAt, clock.now())));
+  return counter ?? { count: 0 };
+}
+
+export const keepCountUntil = ({ db }, key, expiresAt) =>
+  db.update(counters).set({ expiresAt }).where(eq(counters.key, key));
+
+export const dropLapsedCounts = ({ db, clock }) =>
+  db.delete(counters).where(lte(counters.expiresAt, clock.now()));

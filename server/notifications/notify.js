@@ -1,0 +1,43 @@
+import { inBatches } from '../db/batches.js';
+import { publish } from '../live/publish.js';
+import { notifications } from './tables.js';
+
+/**
+ * @typedef {object} Notice
+ * @property {string} userId
+ * @property {string} kind What clients branch on, such as `listing_approved`.
+ * @property {string} title
+ * @property {string} body Names no person or street address, since it outlives their account.
+ * @property {Record<string, string>} about The id of what it opens: `enquiryId`, `tenancyId`,
+ *   `paymentId`, `agreementId`, `bookingId`, `loanId` or `listingId`. The first of these wins.
+ * @property {boolean} [bySms] Also text it, unless the user has turned that off.
+ */
+
+/**
+ * Puts notices in users' inboxes. Call it in the transaction of the event that they tell of.
+ * @param {Notice | Notice[]} notices
+ */
+export async function notify(services, notices) {
+  const createdAt = services.clock.now();
+  for (const batch of inBatches([notices].flat())) {
+    await services.db
+      .insert(notifications)
+      .values(
+        batch.map(({ bySms, ...notice }) => ({
+          ...notice,
+          createdAt,
+          smsDueAt: bySms ? createdAt : null,
+        })),
+      );
+    await publish(
+      services,
+      batch.map(({ userId, kind, title, about }) => ({
+        userId,
+        type: 'notification',
+        kind,
+        title,
+        ...about,
+      })),
+    );
+  }
+}

@@ -1,0 +1,3 @@
+import { queueRoutes } from './queues.js';
+
+export default { routes: [queueRoutes] };
