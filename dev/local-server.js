@@ -1,0 +1,52 @@
+import { users } from '../server/accounts/tables.js';
+import { buildServer } from '../server/build.js';
+import { isMarkedLocal, markLocal } from '../server/db/marks.js';
+import { openDatabase } from '../server/db/open.js';
+import { SetupError } from '../server/errors.js';
+import { openFiles } from '../server/files.js';
+import { storedSecret } from '../server/secret.js';
+import { ensureAccount } from './accounts.js';
+import { createMovableClock } from './clock.js';
+import { isDirectCaller } from './direct-callers.js';
+import { STAFF_ACCOUNTS } from './logins.js';
+import { devRoutes } from './routes.js';
+import { createLocalSms } from './sms.js';
+
+export const LOCAL_DEFAULTS = {
+  DATA_DIR: '.chaabi-local',
+  LOG_LEVEL: 'warn',
+  LENDER_NAME: 'Sample Finance Ltd',
+};
+
+async function claimDatabase(database) {
+  if (await isMarkedLocal(database.db)) return;
+  if ((await database.db.$count(users)) > 0) {
+    await database.close();
+    throw new SetupError(
+      'This database holds real data, which test logins must not reach; choose another DATA_DIR or DATABASE_URL.',
+    );
+  }
+  await markLocal(database.db);
+}
+
+/**
+ * The real server with stand-ins for the outside world, two staff accounts and the /dev routes.
+ * @param {ReturnType<import('../server/config.js').readConfig>} settings
+ * @param {object} [standIns] Replacements for `sms`, `gateway`, `files` or `clock`.
+ */
+export async function buildLocalServer(settings, standIns = {}) {
+  const database = await openDatabase(settings);
+  await claimDatabase(database);
+  const secret = settings.secret ?? (await storedSecret(settings.dataDir));
+  const app = await buildServer({
+    database,
+    config: { ...settings, secret, isUnlimitedAddress: isDirectCaller },
+    files: openFiles(settings.dataDir),
+    clock: createMovableClock(),
+    sms: createLocalSms(),
+    ...standIns,
+  });
+  await app.register(async (scope) => devRoutes(scope, app.services));
+  for (const account of STAFF_ACCOUNTS) await ensureAccount(app.services, account);
+  return app;
+}

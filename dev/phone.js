@@ -1,0 +1,24 @@
+import { networkInterfaces } from 'node:os';
+import { readConfig } from '../server/config.js';
+import { SetupError } from '../server/errors.js';
+import { runCommand } from '../server/process.js';
+import { runExpo } from './expo.js';
+import { LOCAL_DEFAULTS } from './local-server.js';
+import { runLocally } from './run-locally.js';
+
+function addressOnLocalNetwork(port) {
+  const found = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  if (!found) throw new SetupError('Connect this computer to the network that the phone is on.');
+  return `http://${found.address}:${port}`;
+}
+
+await runCommand(async () => {
+  const config = readConfig(process.env, { ...LOCAL_DEFAULTS, HOST: '0.0.0.0' });
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL || addressOnLocalNetwork(config.port);
+  await runLocally(config, { withSamples: true });
+  console.log(`The phone will use ${apiUrl}. Scan Expo's code with it.\n`);
+  await runExpo(['start', '--port', '8081'], { EXPO_PUBLIC_API_URL: apiUrl });
+  process.kill(process.pid, 'SIGTERM');
+});

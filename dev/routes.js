@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import * as field from '#domain/fields.js';
+import { phoneField } from '#domain/phone.js';
+import { MINUTE } from '#domain/time.js';
+import { invalid, notAllowed } from '../server/errors.js';
+import { isDirectCaller } from './direct-callers.js';
+import { MAX_ROWS_PER_LOAD, loadListings } from './load-listings.js';
+
+const local = (schema) => ({ config: { access: 'public' }, schema: { ...schema, hide: true } });
+
+export function devRoutes(app, services) {
+  const { clock, sms } = services;
+
+  app.addHook('onRequest', async (request) => {
+    if (!isDirectCaller(request)) throw notAllowed();
+  });
+
+  app.get('/dev/sms', local({ querystring: z.object({ phone: phoneField }) }), ({ query }) => ({
+    items: sms.messagesTo(query.phone),
+  }));
+
+  app.post(
+    '/dev/clock',
+    local({ body: z.strictObject({ now: field.instant }) }),
+    async ({ body }) => {
+      // The clock runs on, so an instant that has only just passed is not a mistake.
+      if (clock.now() - new Date(body.now) > MINUTE) {
+        throw invalid({ now: 'The clock only moves forward' });
+      }
+      clock.moveTo(body.now);
+      await app.sweeps.runAll();
+      return { now: clock.now() };
+    },
+  );
+
+  app.post(
+    '/dev/listings',
+    {
+      ...local({
+        body: z.strictObject({ items: z.array(z.looseObject({})).max(MAX_ROWS_PER_LOAD) }),
+      }),
+      bodyLimit: 32 * 1024 * 1024,
+    },
+    ({ body }) => loadListings(services, body.items),
+  );
+}

@@ -1,0 +1,28 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import { readConfig } from '../server/config.js';
+import { runCommand } from '../server/process.js';
+import { LOCAL_DEFAULTS } from './local-server.js';
+import { runLocally } from './run-locally.js';
+import { refreshWebExport } from './web-export.js';
+
+const HELP = `Usage: chaabi-local [--empty] [--api-only]
+
+Runs Chaabi on this machine with a pretend SMS sender and card gateway.
+
+  --empty      Add no sample content
+  --api-only   Do not build the web app
+
+It reads PORT, HOST, DATA_DIR (${LOCAL_DEFAULTS.DATA_DIR}) and DATABASE_URL.`;
+
+const flag = { type: 'boolean' };
+
+await runCommand(async () => {
+  const { values: flags } = parseArgs({
+    options: { empty: flag, 'api-only': flag, help: { ...flag, short: 'h' } },
+  });
+  if (flags.help) return console.log(HELP);
+  const config = readConfig(process.env, LOCAL_DEFAULTS);
+  if (!flags['api-only']) await refreshWebExport();
+  await runLocally(config, { withSamples: !flags.empty });
+});
