@@ -1,0 +1,37 @@
+import './global.css';
+import { StatusBar } from 'expo-status-bar';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { useState } from 'react';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import { ToastHost } from './src/components/kit';
+import { useAppFonts } from './src/hooks/useAppFonts';
+import { Navigation } from './src/navigation/Navigation';
+import { createAppStore } from './src/redux/store';
+
+export default function App() {
+  const [{ store, persistor }] = useState(createAppStore);
+  const areFontsReady = useAppFonts();
+  return (
+    <Provider store={store}>
+      <PersistGate persistor={persistor}>
+        <View className="flex-1 items-center bg-fill">
+          <View className="w-full max-w-[640px] flex-1 overflow-hidden bg-white">
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <KeyboardProvider>
+                  {areFontsReady && <Navigation />}
+                  <ToastHost />
+                  <StatusBar style="dark" />
+                </KeyboardProvider>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </View>
+        </View>
+      </PersistGate>
+    </Provider>
+  );
+}

@@ -1,0 +1,50 @@
+const { version } = require('./package.json');
+const { colors } = require('./src/constants/theme');
+
+const BUNDLE_ID = 'com.chaabi.app';
+const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+
+module.exports = {
+  name: 'Chaabi',
+  slug: 'chaabi',
+  scheme: 'chaabi',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: BUNDLE_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: BUNDLE_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.brand },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  experiments: { baseUrl: '/app' },
+  extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+  plugins: [
+    'expo-font',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: colors.white },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Chaabi needs your photos so that you can add them to your listing.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Chaabi uses your location to show homes near you and to place your pin.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+  ],
+};

@@ -1,0 +1,42 @@
+const path = require('node:path');
+
+const support = (file) => path.join(__dirname, '../test/screens/support', file);
+
+// These packages ship modern modules or JSX, so Babel must read them too.
+const UNCOMPILED = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@?expo.*',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'nativewind',
+  'supercluster',
+  'kdbush',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/../test/screens'],
+  testMatch: ['**/test/screens/*.test.js'],
+  testEnvironment: support('environment.cjs'),
+  setupFilesAfterEnv: [support('setup.js')],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED.join('|')})/)`,
+    '/node_modules/react-native-worklets/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    '^#domain/(.*)$': '<rootDir>/../domain/$1',
+    '\\.css$': support('empty.js'),
+    // Node's build of axios, which reaches the real server.
+    '^axios$': require.resolve('axios'),
+  },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 90_000 };

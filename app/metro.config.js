@@ -1,0 +1,16 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const domainFolder = path.join(__dirname, '../domain');
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [...config.watchFolders, domainFolder];
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    name.replace(/^#domain(?=\/)/, () => domainFolder),
+    platform,
+  );
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

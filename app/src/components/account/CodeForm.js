@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { SIGN_IN, codeSchema, digitsOfCode, formatPhone } from '#domain/accounts.js';
+import { SECOND } from '#domain/time.js';
+import { useNow } from '../../hooks/useNow';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSendCodeMutation } from '../../redux/api/accountApi';
+import { serverNow } from '../../services/serverClock';
+import { withToast } from '../../services/toasts';
+import { Button, TextField } from '../kit';
+
+function ResendButton({ phoneE164 }) {
+  const [sendCode, { isLoading }] = useSendCodeMutation();
+  const [sentAt, setSentAt] = useState(serverNow);
+  const secondsLeft = Math.round((SIGN_IN.resendAfter - (useNow(SECOND) - sentAt)) / SECOND);
+
+  async function resend() {
+    if (await withToast(sendCode({ phone: phoneE164 }), 'We sent a new code'))
+      setSentAt(serverNow());
+  }
+
+  return (
+    <Button
+      kind="quiet"
+      isSmall
+      writes
+      className="-mt-3"
+      title={secondsLeft > 0 ? `Resend code in ${secondsLeft} s` : 'Resend code'}
+      disabled={secondsLeft > 0}
+      isBusy={isLoading}
+      onPress={resend}
+    />
+  );
+}
+
+/** Takes the code just sent to a number, and hands it to `onCode` as soon as it is complete. */
+export function CodeForm({ phoneE164, submitTitle, onCode }) {
+  const form = useSchemaForm(codeSchema, { code: '' });
+  const submit = form.submit(({ code }) => onCode(code));
+
+  function takeDigits(typed) {
+    const code = digitsOfCode(typed).slice(0, SIGN_IN.codeLength);
+    const isNew = code !== form.getValues('code');
+    form.setValue('code', code);
+    form.clearErrors();
+    if (isNew && code.length === SIGN_IN.codeLength) submit();
+  }
+
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="code"
+        label="Code"
+        hint={`Sent to ${formatPhone(phoneE164)}`}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onChangeText={takeDigits}
+        style={{ fontSize: 22, letterSpacing: 8, textAlign: 'center' }}
+      />
+      <Button title={submitTitle} writes isBusy={form.isSubmitting} onPress={submit} />
+      <ResendButton phoneE164={phoneE164} />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useWatch } from 'react-hook-form';
+import { CRORE, rupeesInWords } from '#domain/rupees.js';
+import { readAmount } from '#domain/typed-numbers.js';
+import { groupDigits } from '#domain/words.js';
+import { TextField } from './TextField';
+
+/**
+ * Groups plain digits as they are typed, and leaves anything else ("25,000.00", "1.2 Cr") for the
+ * domain to read. The library's number mask would drop the point and multiply by a hundred.
+ */
+function rupeeMask(typed) {
+  if (!/^[\d,]+$/.test(typed)) return undefined;
+  return [...groupDigits(typed.replaceAll(',', ''))].map((mark) => (mark === ',' ? mark : /\d/));
+}
+
+/** Rupees as people type them, with the amount in words beneath unless there is a `hint`. */
+export function AmountField(props) {
+  const { value } = readAmount(useWatch({ control: props.control, name: props.name }) ?? '');
+  const inWords = value > 0 && value < 1000 * CRORE ? rupeesInWords(value) : undefined;
+  return <TextField prefix="₹" inputMode="decimal" mask={rupeeMask} hint={inWords} {...props} />;
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Frosted } from './Frosted';
+
+// Room beneath the focused field for its error.
+const ERROR_ROOM = 56;
+
+/** Actions pinned to the foot of a screen, riding above the keyboard. */
+export function BottomBar({ children, onLayout }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }} onLayout={onLayout}>
+      <Frosted
+        className="gap-2 border-t border-line px-4 pt-3"
+        style={{ paddingBottom: bottom + 12 }}
+      >
+        {children}
+      </Frosted>
+    </KeyboardStickyView>
+  );
+}
+
+/** A screen's scrolling content, evenly spaced, which keeps the focused field above the keyboard. */
+export function Body({ footer, children, ...scrollProps }) {
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        style={{ flex: 1 }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottom }}
+        bottomOffset={footerHeight + ERROR_ROOM}
+        keyboardShouldPersistTaps="handled"
+        {...scrollProps}
+      >
+        <View className="grow gap-6 p-4 pb-8">{children}</View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <BottomBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          {footer}
+        </BottomBar>
+      )}
+    </>
+  );
+}

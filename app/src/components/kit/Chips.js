@@ -1,0 +1,68 @@
+import { ScrollView, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `isMuted` marks a choice that is not on offer but explains itself when pressed. */
+export function Chip({ title, icon, isSelected, isMuted, ...props }) {
+  const restingLook = isMuted ? 'border-fill bg-fill' : 'border-disabled bg-white';
+  const color = isSelected ? 'white' : isMuted ? 'muted' : 'label';
+  return (
+    <Touchable label={title} className="max-w-full justify-center" {...props}>
+      <View
+        className={`flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-[7px] ${isSelected ? 'border-pine bg-pine' : restingLook}`}
+      >
+        {icon && <Icon name={icon} size={15} color={color} />}
+        <Text weight="medium" color={color} className="shrink">
+          {title}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** A row that scrolls sideways, with the page's gutter at both ends. */
+export function Sideways({ children, ...rowProps }) {
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+      >
+        <View className="grow flex-row gap-2 px-4" {...rowProps}>
+          {children}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const Wrapping = (props) => <View className="flex-row flex-wrap gap-x-2" {...props} />;
+
+/**
+ * A choice among chips: of several when `value` is an array, and otherwise of one.
+ * @param {{ options: Record<string, string>, label: string, scrolls?: boolean }} props
+ */
+export function Chips({ options, value, onChange, label, scrolls }) {
+  const isMultiple = Array.isArray(value);
+  const chosen = [value].flat().map(String);
+  const toggled = (key) =>
+    chosen.includes(key) ? chosen.filter((other) => other !== key) : [...chosen, key];
+  const Group = scrolls ? Sideways : Wrapping;
+  return (
+    <Group role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
+      {Object.entries(options).map(([key, title]) => (
+        <Chip
+          key={key}
+          title={title}
+          role={isMultiple ? 'checkbox' : 'radio'}
+          aria-checked={chosen.includes(key)}
+          isSelected={chosen.includes(key)}
+          onPress={() => onChange(isMultiple ? toggled(key) : key)}
+        />
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Frosted } from './Frosted';
+import { IconButton } from './IconButton';
+import { OfflineBanner } from './OfflineBanner';
+import { Text } from './Text';
+
+/** The frosted top of a screen: clear of the status bar, with the offline banner beneath. */
+export function TopBar({ children, className = '' }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Frosted className={`z-10 ${className}`} style={{ paddingTop: top }}>
+      {children}
+      <OfflineBanner />
+    </Frosted>
+  );
+}
+
+export function BackButton(props) {
+  const navigation = useNavigation();
+  return (
+    <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} {...props} />
+  );
+}
+
+/** A tab's large title when `isRoot`, and otherwise an inner page's, with a way back. */
+export function Header({ title, isRoot, actions, onBack }) {
+  return (
+    <TopBar>
+      <View
+        className={`flex-row items-center gap-1 pr-2 ${isRoot ? 'min-h-16 pl-4' : 'min-h-[52px] pl-1'}`}
+      >
+        {!isRoot && <BackButton {...(onBack && { onPress: onBack })} />}
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={isRoot ? 'title' : 'heading'}
+          numberOfLines={2}
+          className="flex-1"
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+    </TopBar>
+  );
+}

@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, colors } from '../../constants/theme';
+import { itemsOf } from '../../redux/api/api';
+import { EmptyState } from './EmptyState';
+import { Pending, shownData } from './QueryView';
+import { StaleNote } from './StaleNote';
+
+const idOf = (item) => item.id;
+
+/**
+ * A `pagedList` query as an endless, pull-to-refresh list with all its states. Items, `header` and
+ * `skeleton` bring their own side padding.
+ * @param {object} props Also takes FlashList's.
+ * @param {object} props.empty An EmptyState's props.
+ */
+export function PagedList({ query, empty, skeleton, header, ...listProps }) {
+  const { bottom } = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const data = shownData(query);
+  const items = useMemo(() => itemsOf(data), [data]);
+
+  async function refresh() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <View className="flex-1">
+      {data && <StaleNote query={query} />}
+      <FlashList
+        data={items}
+        keyExtractor={idOf}
+        keyboardShouldPersistTaps="handled"
+        // Otherwise an item that arrives at the top lands out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottom + GUTTER }}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        onEndReachedThreshold={1.5}
+        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          data ? <EmptyState {...empty} /> : <Pending query={query} skeleton={skeleton} />
+        }
+        ListFooterComponent={
+          query.isFetchingNextPage ? (
+            <ActivityIndicator aria-label="Loading more" color={colors.brand} className="py-6" />
+          ) : null
+        }
+        {...listProps}
+      />
+    </View>
+  );
+}

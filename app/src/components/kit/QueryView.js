@@ -1,0 +1,28 @@
+import { Failure } from './Failure';
+import { Skeleton } from './Skeleton';
+import { StaleNote } from './StaleNote';
+
+/** A query's data, unless the server has since said that it is gone or not ours. */
+export const shownData = ({ currentData, error }) =>
+  [403, 404].includes(error?.status) ? undefined : currentData;
+
+/** What stands in for a query that has no data: its failure, or a skeleton. */
+export function Pending({ query, skeleton = <Skeleton /> }) {
+  return query.isError && !query.isFetching ? (
+    <Failure error={query.error} onRetry={query.refetch} />
+  ) : (
+    skeleton
+  );
+}
+
+/** Gives a query its loading, failed and offline states. `children` draws its data. */
+export function QueryView({ query, skeleton, children }) {
+  const data = shownData(query);
+  if (data === undefined) return <Pending query={query} skeleton={skeleton} />;
+  return (
+    <>
+      <StaleNote query={query} />
+      {children(data)}
+    </>
+  );
+}

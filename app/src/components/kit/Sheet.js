@@ -1,0 +1,124 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export const InSheet = createContext(false);
+
+const TALL = ['92%'];
+
+const Backdrop = (props) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    accessibilityLabel="Dismiss"
+  />
+);
+
+// The library's own background and handle announce themselves as sliders.
+const Background = ({ style }) => <View className="rounded-t-3xl bg-white" style={style} />;
+const Handle = () => (
+  <View className="items-center pb-1 pt-2.5">
+    <View className="h-1 w-10 rounded-full bg-disabled" />
+  </View>
+);
+
+/** Keeps the library's imperative modal in step with `isOpen`, and closes it on Android's Back. */
+function useModal(isOpen, onClose) {
+  const modal = useRef(null);
+  const isPresented = useRef(false);
+
+  useEffect(() => {
+    if (isOpen === isPresented.current) return;
+    isPresented.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) modal.current.present();
+    else modal.current.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return undefined;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [isOpen, onClose]);
+
+  function onDismiss() {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  }
+
+  return [modal, onDismiss];
+}
+
+/** A sheet's content over pinned actions. Use it as the child of a tall Sheet. */
+export function SheetBody({ footer, children }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className="flex-1" style={{ paddingBottom: bottom }}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View className="gap-6 p-4">{children}</View>
+      </BottomSheetScrollView>
+      {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
+    </View>
+  );
+}
+
+/**
+ * A bottom sheet, as high as its content or, when `isTall`, nearly the screen (give it a SheetBody).
+ * Children are mounted only while it shows, outside the screen's React contexts. Keep a form's
+ * state in a child, not in the parent, or the caret jumps.
+ */
+export function Sheet({ isOpen, onClose, title, isTall, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const [modal, onDismiss] = useModal(isOpen, onClose);
+  const dialog = (
+    <View role="dialog" aria-modal aria-label={title} className={isTall ? 'flex-1' : ''}>
+      <View className="flex-row items-center gap-2 pl-4 pr-2">
+        <Text variant="section" role="heading" aria-level={2} className="flex-1">
+          {title}
+        </Text>
+        <IconButton icon="x" label="Close" onPress={onClose} />
+      </View>
+      <InSheet value>
+        {isTall ? (
+          children
+        ) : (
+          <View className="gap-4 px-4 pt-2" style={{ paddingBottom: bottom + 20 }}>
+            {children}
+          </View>
+        )}
+      </InSheet>
+    </View>
+  );
+  return (
+    <BottomSheetModal
+      ref={modal}
+      onDismiss={onDismiss}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={top}
+      snapPoints={isTall ? TALL : undefined}
+      enableDynamicSizing={!isTall}
+      keyboardBehavior={isTall ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+    >
+      {isTall ? (
+        dialog
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{dialog}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}

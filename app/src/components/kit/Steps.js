@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function StepCircle({ number, isDone, isCurrent }) {
+  return (
+    <View
+      className={`h-8 w-8 items-center justify-center rounded-full ${isDone ? 'bg-brand' : isCurrent ? 'bg-pine' : 'bg-fill'}`}
+    >
+      {isDone ? (
+        <Icon name="check" size={16} color="white" />
+      ) : (
+        <Text variant="label" color={isCurrent ? 'white' : 'muted'} allowFontScaling={false}>
+          {number}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const Joint = ({ isShown, isPassed }) => (
+  <View className={`h-0.5 flex-1 ${isShown ? (isPassed ? 'bg-brand' : 'bg-line') : ''}`} />
+);
+
+/** Joined circles over a stepped form. `current` counts from 0. */
+export function Steps({ titles, current }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Step ${current + 1} of ${titles.length}: ${titles[current]}`}
+      className="flex-row px-2 py-2"
+    >
+      {titles.map((title, index) => (
+        <View key={title} className="flex-1 gap-1">
+          <View className="flex-row items-center">
+            <Joint isShown={index > 0} isPassed={index <= current} />
+            <StepCircle number={index + 1} isDone={index < current} isCurrent={index === current} />
+            <Joint isShown={index < titles.length - 1} isPassed={index < current} />
+          </View>
+          <Text
+            variant="caption"
+            weight="medium"
+            color={index === current ? 'ink' : 'muted'}
+            maxFontSizeMultiplier={1.3}
+            className="text-center"
+          >
+            {title}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** One step's fields, sliding in when mounted. Key it by the step. */
+export function StepContent({ children }) {
+  const remaining = useSharedValue(1);
+  useEffect(() => remaining.set(withTiming(0, { duration: 300 })), [remaining]);
+  const entrance = useAnimatedStyle(() => ({
+    opacity: 1 - remaining.get(),
+    transform: [{ translateX: 50 * remaining.get() }, { scale: 1 - 0.05 * remaining.get() }],
+  }));
+  return <Animated.View style={[{ gap: 24 }, entrance]}>{children}</Animated.View>;
+}

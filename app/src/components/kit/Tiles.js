@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { shadows } from '../../constants/theme';
+import { Avatar } from './Avatar';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * Shadowed tiles in two columns. With a `value` (even null) they are a single choice.
+ * @param {{ tiles: { key: string, title: string, icon: string, detail?: string }[], onPress: (key: string) => void }} props
+ */
+export function Tiles({ tiles, value, onPress, label }) {
+  const isChoice = value !== undefined;
+  return (
+    <View
+      role={isChoice ? 'radiogroup' : 'group'}
+      aria-label={label}
+      className="-m-1.5 flex-row flex-wrap"
+    >
+      {tiles.map(({ key, title, detail, icon }) => (
+        <View key={key} className="w-1/2 p-1.5">
+          <Touchable
+            label={title}
+            {...(isChoice && { role: 'radio', 'aria-checked': key === value })}
+            onPress={() => onPress(key)}
+            style={shadows.card}
+            className={`grow gap-2.5 rounded-[21px] border-2 bg-white p-3.5 ${key === value ? 'border-brand' : 'border-white'}`}
+          >
+            <View className="flex-row justify-between">
+              <Avatar icon={icon} size={44} />
+              {key === value && <Icon name="check-circle" color="brand" />}
+            </View>
+            <View>
+              <Text variant="row" weight="semibold">
+                {title}
+              </Text>
+              {detail && (
+                <Text variant="caption" color="muted">
+                  {detail}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { get, useForm } from 'react-hook-form';
+import { haptics } from '../services/haptics';
+import { showFailure } from '../services/toasts';
+
+/**
+ * A react-hook-form form checked by one of the domain's schemas. Give every field a default.
+ *
+ * `form.submit(action)` makes a press handler that runs `action` with the clean values, once at a
+ * time. When `action` rejects (use `.unwrap()`), the server's field errors appear beside their
+ * fields and any other failure as a toast. What was typed always stays.
+ */
+export function useSchemaForm(schema, defaultValues) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const isRunning = useRef(false);
+
+  function report(failure) {
+    const problems = Object.entries(failure.fields ?? {}).filter(
+      ([name]) => get(form.getValues(), name) !== undefined,
+    );
+    if (problems.length === 0) return showFailure(failure);
+    haptics.failure();
+    for (const [name, message] of problems.reverse())
+      form.setError(name, { message }, { shouldFocus: true });
+  }
+
+  const submit = (action) => async () => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    try {
+      await form.handleSubmit((values) => action(values), haptics.failure)();
+    } catch (failure) {
+      report(failure);
+    } finally {
+      isRunning.current = false;
+    }
+  };
+
+  return { ...form, submit, isSubmitting: form.formState.isSubmitting };
+}

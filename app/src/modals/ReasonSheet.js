@@ -1,0 +1,45 @@
+import { reasonSchema } from '#domain/staff.js';
+import { Button, Chip, Sheet, Text, TextField } from '../components/kit';
+import { useSchemaForm } from '../hooks/useSchemaForm';
+import { View } from 'react-native';
+
+function ReasonForm({ message, suggestions = [], confirmTitle, onSubmit }) {
+  const form = useSchemaForm(reasonSchema, { reason: '' });
+  return (
+    <>
+      {message && <Text color="label">{message}</Text>}
+      {suggestions.length > 0 && (
+        <View className="flex-row flex-wrap gap-x-2">
+          {suggestions.map((reason) => (
+            <Chip
+              key={reason}
+              title={reason}
+              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+            />
+          ))}
+        </View>
+      )}
+      <TextField control={form.control} name="reason" label="Reason" isRequired multiline />
+      <Button
+        kind="danger"
+        title={confirmTitle}
+        writes
+        isBusy={form.isSubmitting}
+        onPress={form.submit(onSubmit)}
+      />
+    </>
+  );
+}
+
+/**
+ * Asks why, before rejecting, refunding or cancelling.
+ * @param {{ message?: string, suggestions?: string[], confirmTitle: string,
+ *   onSubmit: (values: { reason: string }) => Promise<unknown> }} props Also takes Sheet's.
+ */
+export function ReasonSheet({ isOpen, onClose, title, ...formProps }) {
+  return (
+    <Sheet {...{ isOpen, onClose, title }}>
+      <ReasonForm {...formProps} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { QueryView, Screen, SheetProvider, TopBar } from '../components/kit';
+import { colors } from '../constants/theme';
+import { useConnectionWatch } from '../hooks/useConnectionWatch';
+import { UserContext } from '../hooks/useUser';
+import { useProfileQuery } from '../redux/api/accountApi';
+import { restoreSession } from '../redux/session';
+import { selectIsSignedIn, selectUser } from '../redux/slices/sessionSlice';
+import { AccountStack } from './AccountStack';
+import { linking } from './linking';
+
+SplashScreen.preventAutoHideAsync();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
+const DOCUMENT_TITLE = { formatter: () => 'Chaabi' };
+
+export function Navigation() {
+  const dispatch = useDispatch();
+  const [isRestored, setIsRestored] = useState(false);
+  const isSignedIn = useSelector(selectIsSignedIn);
+  const user = useSelector(selectUser);
+  const profile = useProfileQuery(undefined, { skip: !isRestored || !isSignedIn });
+  useConnectionWatch();
+
+  useEffect(() => {
+    dispatch(restoreSession()).then(() => {
+      setIsRestored(true);
+      SplashScreen.hide();
+    });
+  }, [dispatch]);
+
+  if (!isRestored) return null;
+  if (isSignedIn && !user) {
+    return (
+      <Screen header={<TopBar />}>
+        <QueryView query={profile}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <UserContext key={user?.id} value={user}>
+      <NavigationContainer linking={linking} theme={THEME} documentTitle={DOCUMENT_TITLE}>
+        <SheetProvider>
+          <AccountStack user={user} />
+        </SheetProvider>
+      </NavigationContainer>
+    </UserContext>
+  );
+}

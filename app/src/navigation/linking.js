@@ -1,0 +1,15 @@
+import { createURL } from 'expo-linking';
+import { Platform } from 'react-native';
+import { PAGES, TABS } from './routes';
+
+const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+export const linking = {
+  prefixes: [createURL('/')],
+  config: {
+    // On the web the API has the root, and the app lives beneath it.
+    ...(Platform.OS === 'web' && { path: 'app' }),
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(PAGES) },
+  },
+};

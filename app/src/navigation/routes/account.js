@@ -1,0 +1,10 @@
+import { CityPickerScreen } from '../../screens/account/CityPickerScreen';
+import { ProfileScreen } from '../../screens/account/ProfileScreen';
+import { SignInScreen } from '../../screens/account/SignInScreen';
+
+export const accountRoutes = [
+  { name: 'SignIn', component: SignInScreen, path: 'sign-in', audience: 'visitor' },
+  { name: 'Welcome', component: CityPickerScreen, path: 'welcome', audience: 'newcomer' },
+  { name: 'Profile', component: ProfileScreen, path: 'profile', tab: { icon: 'user' } },
+  { name: 'CityPicker', component: CityPickerScreen, path: 'city' },
+];

@@ -1,0 +1,42 @@
+import { accountRoutes } from './account';
+import { agreementsRoutes } from './agreements';
+import { bookingsRoutes } from './bookings';
+import { enquiriesRoutes } from './enquiries';
+import { estimatesRoutes } from './estimates';
+import { homeRoutes } from './home';
+import { listingsRoutes } from './listings';
+import { loansRoutes } from './loans';
+import { paymentsRoutes } from './payments';
+import { postingRoutes } from './posting';
+import { searchRoutes } from './search';
+import { shortlistRoutes } from './shortlist';
+import { staffRoutes } from './staff';
+
+/**
+ * @typedef {object} Route
+ * @property {string} name
+ * @property {import('react').ComponentType} component
+ * @property {string} path Its link and web address. Params must be flat strings to survive a reload.
+ * @property {'visitor' | 'newcomer' | 'member' | 'staff' | 'anyone'} [audience] Members, unless said.
+ * @property {{ icon: string, Badge?: import('react').ComponentType }} [tab] Makes it one of the tabs.
+ */
+
+/** @type {Route[]} Tabs appear in this order. */
+const ROUTES = [
+  ...homeRoutes,
+  ...searchRoutes,
+  ...shortlistRoutes,
+  ...enquiriesRoutes,
+  ...accountRoutes,
+  ...listingsRoutes,
+  ...postingRoutes,
+  ...estimatesRoutes,
+  ...paymentsRoutes,
+  ...agreementsRoutes,
+  ...bookingsRoutes,
+  ...loansRoutes,
+  ...staffRoutes,
+];
+
+export const TABS = ROUTES.filter((route) => route.tab);
+export const PAGES = ROUTES.filter((route) => !route.tab);

@@ -1,0 +1,37 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { request } from './request';
+
+export const api = createApi({
+  baseQuery: request,
+  keepUnusedDataFor: 300,
+  // A screen paints from the cache at once, and refreshes behind it.
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+  tagTypes: ['StaffQueue'],
+  endpoints: () => ({}),
+});
+
+/** Adds a subject's endpoints, with the cache tags that they provide or invalidate. */
+export const addEndpoints = (addTagTypes, endpoints) =>
+  api.enhanceEndpoints({ addTagTypes }).injectEndpoints({ endpoints });
+
+/**
+ * An endpoint for one of the server's `{ items, nextPage }` lists.
+ * @param {{ query: (arg: any) => { url: string, params?: object } }} definition
+ */
+export const pagedList = (build, { query, infiniteQueryOptions, ...definition }) =>
+  build.infiniteQuery({
+    ...definition,
+    infiniteQueryOptions: {
+      initialPageParam: '',
+      getNextPageParam: (page) => page.nextPage,
+      ...infiniteQueryOptions,
+    },
+    query({ queryArg, pageParam }) {
+      const { url, params } = query(queryArg);
+      return { url, params: { ...params, page: pageParam || undefined } };
+    },
+  });
+
+/** The items of every loaded page of a `pagedList`. */
+export const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];

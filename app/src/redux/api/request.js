@@ -1,0 +1,56 @@
+import { http } from '../../services/http';
+import { noteServerTime } from '../../services/serverClock';
+import { currentToken } from '../../services/token';
+import { checkConnection, noteConnection } from '../slices/connectionSlice';
+import { signedOut } from '../slices/sessionSlice';
+
+/**
+ * Every failed request, in one storable shape. Branch on `code`; show `message`.
+ * @typedef {{ status: number | null, code: string, message: string, fields: Record<string, string> }} Failure
+ */
+
+const MESSAGES = {
+  offline: "You're offline",
+  timeout: 'This is taking too long',
+  interrupted: 'The connection dropped. Try again.',
+  abandoned: 'This request was stopped',
+  server_error: 'Something went wrong on our side. Try again.',
+};
+
+const failure = (code, details) => ({
+  error: { status: null, code, message: MESSAGES[code], fields: {}, ...details },
+});
+
+/**
+ * The base query. It never retries by itself, since a repeated write could pay twice.
+ * @param {string | import('axios').AxiosRequestConfig} args A path to GET, or an axios request.
+ */
+export async function request(args, { dispatch, signal }) {
+  const config = typeof args === 'string' ? { url: args } : args;
+  const token = currentToken();
+  const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+  // Android refuses a POST that has no body and no content type.
+  const data = config.data ?? (config.method ? {} : undefined);
+
+  let response;
+  try {
+    response = await http.request({ ...config, data, headers, signal });
+  } catch (error) {
+    if (signal.aborted) return failure('abandoned');
+    const checking = dispatch(checkConnection());
+    if (error.code === 'ETIMEDOUT') return failure('timeout');
+    return failure((await checking) ? 'interrupted' : 'offline');
+  }
+
+  // An answer meant for an earlier session must neither be shown to the next nor sign it out.
+  if (token !== currentToken()) return failure('abandoned');
+  dispatch(noteConnection(true));
+  const {
+    status,
+    headers: { 'x-server-time': serverTime },
+  } = response;
+  if (serverTime) noteServerTime(serverTime);
+  if (status < 400) return { data: response.data };
+  if (status === 401) dispatch(signedOut());
+  return failure('server_error', { status, ...response.data?.error });
+}

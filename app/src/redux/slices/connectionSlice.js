@@ -1,0 +1,25 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { SECOND } from '#domain/time.js';
+import { http } from '../../services/http';
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: { isOnline: true },
+  reducers: { connectionChanged: (connection, { payload: isOnline }) => ({ isOnline }) },
+  selectors: { selectIsOnline: (connection) => connection.isOnline },
+});
+
+export const { connectionChanged } = connectionSlice.actions;
+export const { selectIsOnline } = connectionSlice.selectors;
+
+export const noteConnection = (isOnline) => (dispatch, getState) => {
+  if (selectIsOnline(getState()) !== isOnline) dispatch(connectionChanged(isOnline));
+};
+
+/** Only our own server decides whether the app is offline. Any answer, a 500 too, means online. */
+export const checkConnection = () => async (dispatch) => {
+  const [{ status }] = await Promise.allSettled([http.get('/health', { timeout: 8 * SECOND })]);
+  const isOnline = status === 'fulfilled';
+  dispatch(noteConnection(isOnline));
+  return isOnline;
+};

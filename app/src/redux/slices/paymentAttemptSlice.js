@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const paymentAttemptSlice = createSlice({
+  name: 'paymentAttempt',
+  initialState: {},
+  reducers: {},
+});

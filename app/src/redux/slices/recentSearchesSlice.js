@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const recentSearchesSlice = createSlice({
+  name: 'recentSearches',
+  initialState: {},
+  reducers: {},
+});

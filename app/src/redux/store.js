@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { forgetToken } from '../services/token';
+import { api } from './api/api';
+import { connectionChanged, connectionSlice } from './slices/connectionSlice';
+import { outboxSlice } from './slices/outboxSlice';
+import { paymentAttemptSlice } from './slices/paymentAttemptSlice';
+import { postingSlice } from './slices/postingSlice';
+import { recentSearchesSlice } from './slices/recentSearchesSlice';
+import { sessionSlice, signedOut } from './slices/sessionSlice';
+
+const PERSISTED_SLICES = [
+  sessionSlice,
+  recentSearchesSlice,
+  postingSlice,
+  outboxSlice,
+  paymentAttemptSlice,
+];
+
+const slices = combineSlices(api, connectionSlice, ...PERSISTED_SLICES);
+
+/** Sign-out forgets everything here, so a slice added later cannot be missed. */
+const rootReducer = (state, action) =>
+  slices(signedOut.match(action) ? { connection: state.connection } : state, action);
+
+export function createAppStore() {
+  const listeners = createListenerMiddleware();
+  const whitelist = PERSISTED_SLICES.map((slice) => slice.name);
+  const store = configureStore({
+    reducer: persistReducer(
+      { key: 'chaabi', version: 1, storage: AsyncStorage, whitelist },
+      rootReducer,
+    ),
+    middleware: (defaults) =>
+      defaults({ serializableCheck: false, immutableCheck: false }).concat(
+        listeners.middleware,
+        api.middleware,
+      ),
+  });
+
+  listeners.startListening({
+    actionCreator: signedOut,
+    async effect() {
+      const forgetting = forgetToken();
+      store.dispatch(api.util.resetApiState());
+      await forgetting;
+    },
+  });
+  listeners.startListening({
+    actionCreator: connectionChanged,
+    effect({ payload: isOnline }) {
+      store.dispatch(api.internalActions[isOnline ? 'onOnline' : 'onOffline']());
+    },
+  });
+
+  return { store, persistor: persistStore(store) };
+}

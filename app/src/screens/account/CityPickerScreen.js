@@ -1,0 +1,64 @@
+import { useController } from 'react-hook-form';
+import { isOnboarded, onboardingSchema } from '#domain/accounts.js';
+import { CITIES } from '#domain/cities.js';
+import { Body, Button, FieldError, Screen, Section, TextField, Tiles } from '../../components/kit';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useUser } from '../../hooks/useUser';
+import { useChangeProfileMutation } from '../../redux/api/accountApi';
+
+const CITY_ICONS = {
+  bangalore: 'tree-outline',
+  mumbai: 'bridge',
+  delhi: 'bank-outline',
+  chennai: 'lighthouse',
+  hyderabad: 'diamond-stone',
+  pune: 'castle',
+  gurgaon: 'city-variant-outline',
+  noida: 'office-building-outline',
+  greater_noida: 'flag-checkered',
+  faridabad: 'factory',
+  ghaziabad: 'train',
+};
+
+const TILES = CITIES.map(({ id, name }) => ({ key: id, title: name, icon: CITY_ICONS[id] }));
+
+export function CityPickerScreen({ navigation }) {
+  const user = useUser();
+  const isFirstUse = !isOnboarded(user);
+  const [changeProfile] = useChangeProfileMutation();
+  const form = useSchemaForm(onboardingSchema, { name: user.name ?? '', cityId: user.cityId });
+  const { field: city, fieldState } = useController({ control: form.control, name: 'cityId' });
+
+  const save = form.submit(async (profile) => {
+    await changeProfile(profile).unwrap();
+    if (!isFirstUse) navigation.goBack();
+  });
+
+  return (
+    <Screen title={isFirstUse ? 'Welcome to Chaabi' : 'Change city'} isRoot={isFirstUse}>
+      <Body
+        footer={
+          <>
+            <FieldError message={fieldState.error?.message} />
+            <Button title="Continue" writes isBusy={form.isSubmitting} onPress={save} />
+          </>
+        }
+      >
+        {isFirstUse && (
+          <TextField
+            control={form.control}
+            name="name"
+            label="Your name"
+            hint="Shown to the people you deal with."
+            isRequired
+            autoComplete="name"
+            autoCapitalize="words"
+          />
+        )}
+        <Section title="Which city?">
+          <Tiles label="City" tiles={TILES} value={city.value} onPress={city.onChange} />
+        </Section>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { CodeForm } from '../../components/account/CodeForm';
+import { PhoneForm } from '../../components/account/PhoneForm';
+import { Body, Button, Logo, Screen, StepContent, Text, TopBar } from '../../components/kit';
+import { useVerifyCodeMutation } from '../../redux/api/accountApi';
+import { beginSession } from '../../redux/session';
+
+export function SignInScreen() {
+  const dispatch = useDispatch();
+  const [verifyCode] = useVerifyCodeMutation();
+  const [{ typed, phoneE164 }, setNumber] = useState({ typed: '' });
+
+  async function signIn(code) {
+    await dispatch(beginSession(await verifyCode({ phone: phoneE164, code }).unwrap()));
+  }
+
+  return (
+    <Screen header={<TopBar />}>
+      <Body>
+        <View className="items-center gap-3 pb-6 pt-20">
+          <Logo size={72} />
+          <Text variant="input" color="muted" className="text-center">
+            Verified homes, straight from their owners.{'\n'}No brokerage, ever.
+          </Text>
+        </View>
+        {phoneE164 ? (
+          <StepContent>
+            <CodeForm phoneE164={phoneE164} submitTitle="Sign in" onCode={signIn} />
+            <Button
+              kind="quiet"
+              isSmall
+              title="Change number"
+              className="-mt-5"
+              onPress={() => setNumber({ typed })}
+            />
+          </StepContent>
+        ) : (
+          <PhoneForm typed={typed} onSent={setNumber} />
+        )}
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { haptics } from './haptics';
+
+function show(type, message, onPress) {
+  Toast.show({ type, text1: message, props: { onPress } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export const showNews = (message, onPress) => show('info', message, onPress);
+
+export function showSuccess(message) {
+  haptics.success();
+  show('success', message);
+}
+
+/** @param {import('../redux/api/request').Failure | Error} failure */
+export function showFailure(failure) {
+  haptics.failure();
+  show('error', failure.message);
+}
+
+/** Awaits a mutation, tells the user how it went, and gives its data or nothing. */
+export async function withToast(mutation, successMessage) {
+  const { data, error } = await mutation;
+  if (error) showFailure(error);
+  else if (successMessage) showSuccess(successMessage);
+  return data;
+}

@@ -1,0 +1,24 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from './secureStorage';
+
+const KEY = 'chaabi.token';
+
+let token = null;
+
+export const currentToken = () => token;
+
+/** Null when secure storage cannot be read, as after a backup is restored to another phone. */
+export async function loadToken() {
+  token = await getItemAsync(KEY).catch(() => null);
+  return token;
+}
+
+/** If secure storage refuses, the session still works until the app is closed. */
+export async function keepToken(newToken) {
+  token = newToken;
+  await Promise.allSettled([setItemAsync(KEY, newToken)]);
+}
+
+export async function forgetToken() {
+  token = null;
+  await Promise.allSettled([deleteItemAsync(KEY)]);
+}

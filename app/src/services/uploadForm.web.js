@@ -1,0 +1,5 @@
+export async function uploadForm({ uri, name }) {
+  const form = new FormData();
+  form.append('file', await (await fetch(uri)).blob(), name);
+  return form;
+}
