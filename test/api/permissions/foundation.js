@@ -1,0 +1,30 @@
+import { unusedPhone } from '../../../dev/client.js';
+import { everyone, signedIn, staffOnly } from '../../support/permission-rows.js';
+
+export default [
+  { route: 'GET /', expect: everyone(302) },
+  { route: 'GET /app', expect: everyone(302) },
+  // These tests build no web export, so the row shows only that no sign-in is asked for.
+  { route: 'GET /app/*', expect: everyone(404), prepare: () => ({ path: '/app/assets/none.png' }) },
+  { route: 'GET /health', expect: everyone() },
+  { route: 'GET /openapi.json', expect: everyone() },
+  { route: 'GET /settings', expect: signedIn() },
+  {
+    route: 'POST /auth/otp',
+    expect: everyone(),
+    prepare: () => ({ body: { phone: unusedPhone() } }),
+  },
+  {
+    route: 'POST /auth/verify',
+    expect: everyone(),
+    async prepare({ server }) {
+      const phone = unusedPhone();
+      await server.nobody.post('/auth/otp', { phone });
+      return { body: { phone, code: await server.codeSentTo(phone) } };
+    },
+  },
+  { route: 'POST /auth/sign-out', expect: signedIn(), spendsCaller: true },
+  { route: 'GET /me', expect: signedIn() },
+  { route: 'PATCH /me', expect: signedIn(), prepare: () => ({ body: { name: 'K. Priya' } }) },
+  { route: 'GET /staff/queues', expect: staffOnly() },
+];

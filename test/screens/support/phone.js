@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { Linking, Platform } from 'react-native';
+import App from '../../../app/App.js';
+import { createClient, driveLocalServer } from '../../../dev/client.js';
+
+const TOKEN_KEY = 'chaabi.token';
+
+/** The real server. All screen tests share it, so they make their own data and leave its clock alone. */
+export const server = driveLocalServer(process.env.EXPO_PUBLIC_API_URL);
+
+export const staff = createClient(server.url, process.env.STAFF_TOKEN);
+
+/** Starts the app with whatever the phone has stored, at a screen's link. */
+export function relaunch(screenPath = '') {
+  Linking.getInitialURL.mockResolvedValue(`chaabi://${screenPath}`);
+  return render(<App />);
+}
+
+/** Starts the whole app on a clean phone, signed in as the client if it has a token. */
+export async function launch(client, screenPath) {
+  await AsyncStorage.clear();
+  await (client.token
+    ? SecureStore.setItemAsync(TOKEN_KEY, client.token)
+    : SecureStore.deleteItemAsync(TOKEN_KEY));
+  return relaunch(screenPath);
+}
+
+const topmost = async (finding) => (await finding).at(-1);
+
+export const sees = async (words) =>
+  expect(await topmost(screen.findAllByText(words))).toBeTruthy();
+
+export const control = (name, state) =>
+  topmost(screen.findAllByRole(/button|tab$|radio$|checkbox|link/, { name, ...state }));
+
+export const press = async (name) => fireEvent.press(await control(name, { disabled: false }));
+
+export const fill = async (label, value) =>
+  fireEvent.changeText(await topmost(screen.findAllByLabelText(label)), value);
+
+/** Picks a `YYYY-MM-DD` day, which each platform's calendar reports as a time in the phone's zone. */
+export async function pickDate(label, day) {
+  await press(label);
+  const isAndroid = Platform.OS === 'android';
+  const calendar = isAndroid
+    ? DateTimePickerAndroid.open.mock.lastCall[0]
+    : (await screen.findByTestId('calendar')).props;
+  act(() => void calendar.onValueChange({}, new Date(`${day}T00:30`)));
+  if (!isAndroid) await press('Done');
+}

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { sql } from 'drizzle-orm';
+import { createClient } from '../../dev/client.js';
+import { spawnServer } from '../../dev/server-process.js';
+import { openDatabase } from '../../server/db/open.js';
+import { marks } from '../../server/db/tables.js';
+import { createStorage } from '../support/storage.js';
+
+async function emptyInstallation(t) {
+  const { environment, remove } = await createStorage({ embedded: true });
+  const closers = [remove];
+  t.after(async () => {
+    for (const close of closers) await close();
+  });
+  async function open() {
+    const database = await openDatabase({ dataDir: environment.DATA_DIR });
+    closers.unshift(database.close);
+    return database;
+  }
+  return { environment, dataDir: environment.DATA_DIR, open };
+}
+
+test('every commit is synced to the disk', async (t) => {
+  const { db } = await (await emptyInstallation(t)).open();
+  const fsync = t.mock.method(fs, 'fsyncSync');
+  for (let commits = 0; commits < 50; commits += 1)
+    await db.insert(marks).values({ name: `${commits}` });
+  assert.ok(fsync.mock.callCount() >= 50, `${fsync.mock.callCount()} syncs`);
+});
+
+test('a second process is kept out, and a killed one leaves its data and no lock', async (t) => {
+  const { environment } = await emptyInstallation(t);
+  const first = await spawnServer(environment);
+  const { token } = await first.signIn({ name: 'अमित शर्मा' });
+  await assert.rejects(spawnServer(environment), /Another Chaabi process is using/);
+
+  await first.stop('SIGKILL');
+  const second = await spawnServer(environment);
+  const user = await createClient(second.url, token).get('/me').finally(second.stop);
+  assert.equal(user.name, 'अमित शर्मा');
+});
+
+test('what a killed first start left behind does not break the next', async (t) => {
+  const { dataDir, open } = await emptyInstallation(t);
+  fs.renameSync(path.join(dataDir, 'database'), path.join(dataDir, 'database.new'));
+  fs.rmSync(path.join(dataDir, 'database.new/global'), { recursive: true });
+  assert.equal(await (await open()).db.$count(marks), 0);
+});
+
+test('upkeep vacuums, analyses and checkpoints', async (t) => {
+  const { db, sweeps } = await (await emptyInstallation(t)).open();
+  const state = async () =>
+    (
+      await db.execute(
+        sql`select reltuples, checkpoint_lsn from pg_class, pg_control_checkpoint() where relname = 'marks'`,
+      )
+    ).rows[0];
+  await db.insert(marks).values([{ name: 'a' }, { name: 'b' }]);
+  const before = await state();
+  await sweeps[0].run();
+  const after = await state();
+  assert.equal(after.reltuples, 2);
+  assert.notEqual(after.checkpoint_lsn, before.checkpoint_lsn);
+});
+
+test('a database from a newer release is refused', async (t) => {
+  const { dataDir, open } = await emptyInstallation(t);
+  const { db, close } = await openDatabase({ dataDir });
+  await db.execute(
+    sql`insert into drizzle.__drizzle_migrations (hash, created_at) values ('later', 9000000000000)`,
+  );
+  await close();
+  await assert.rejects(open(), /newer Chaabi/);
+});

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { after, afterEach } from 'node:test';
+import { chromium } from 'playwright-core';
+import { checkScreen } from './screen-checks.js';
+import { startServer } from './server.js';
+
+const PHONE = { width: 390, height: 844 };
+const PATIENCE_MS = 20_000;
+const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'link', 'switch'];
+
+function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
+  );
+  const found = process.env.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
+  assert.ok(found, 'Install Chromium, or set CHROMIUM_PATH');
+  return found;
+}
+
+const isApiCall = ({ pathname }) => !pathname.startsWith('/app');
+
+/** A control is named by its whole label, or by the words that its label starts with. */
+const startingWith = (name) =>
+  name instanceof RegExp ? name : new RegExp(`^${name.replace(/[^\w\s]/g, '\\$&')}($|[ ,.])`);
+
+/** What a person can do with one open app. `page` is there for everything else. */
+function personUsing(page, url) {
+  const visible = (locator) => locator.filter({ visible: true });
+  const text = (words) => visible(page.getByText(words, { exact: true }));
+  const field = (label) => visible(page.getByLabel(label, { exact: true })).last();
+  // Sheets come last in the page, so the last match is the one on top.
+  const control = (name) =>
+    visible(
+      CONTROL_ROLES.map((role) => page.getByRole(role, { name: startingWith(name) })).reduce(
+        (all, one) => all.or(one),
+      ),
+    ).last();
+  const announceNetworkChange = () =>
+    page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+  return {
+    page,
+    text,
+    field,
+    control,
+    visit: (screenPath) => page.goto(`${url}/app/${screenPath}`),
+    press: (name) => control(name).click(),
+    fill: (label, value) => field(label).fill(value),
+    select: (label, option) => field(label).selectOption({ label: option }),
+    sees: (words) => text(words).first().waitFor(),
+    seesNo: (words) => text(words).first().waitFor({ state: 'detached' }),
+    /** Checks what is showing for accessibility faults and, if asked, photographs it. */
+    look: (name) => checkScreen(page, name),
+    /** Cuts the API off while the app itself is still served, as an installed app would be. */
+    async goOffline() {
+      await page.route(isApiCall, (route) => route.abort());
+      await announceNetworkChange();
+    },
+    async goOnline() {
+      await page.unroute(isApiCall);
+      await announceNetworkChange();
+    },
+  };
+}
+
+/** Starts a server and Chromium for a test file. A test fails if a page logs a fault or calls out. */
+export async function startBrowser(serverOptions) {
+  const launching = chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu'] });
+  after(async () => (await launching).close());
+  const [server, browser] = await Promise.all([startServer(serverOptions), launching]);
+  const faults = [];
+
+  afterEach(async () => {
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    assert.deepEqual(faults.splice(0), []);
+  });
+
+  /**
+   * Opens the app on a phone of its own, far from India's time zone.
+   * @param {{ token?: string }} client Who is signed in: `server.nobody`, or from `server.signIn()`.
+   */
+  async function open(client, screenPath = '', contextOptions = {}) {
+    const localStorage = client.token ? [{ name: 'chaabi.token', value: client.token }] : [];
+    const context = await browser.newContext({
+      viewport: PHONE,
+      timezoneId: 'America/Toronto',
+      locale: 'en-IN',
+      reducedMotion: 'reduce',
+      storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+      ...contextOptions,
+    });
+    context.setDefaultTimeout(PATIENCE_MS);
+    const page = await context.newPage();
+    page.on('pageerror', (error) => faults.push(error.stack));
+    page.on('console', (message) => {
+      // Chromium itself reports each refused or dropped request.
+      const isFromNetwork = /^(Failed to load resource|WebSocket connection)/.test(message.text());
+      if (['error', 'warning'].includes(message.type()) && !isFromNetwork)
+        faults.push(message.text());
+    });
+    page.on('request', (request) => {
+      const address = request.url();
+      if (address.startsWith('http') && !address.startsWith(server.url))
+        faults.push(`Called ${address}`);
+    });
+    const person = personUsing(page, server.url);
+    await person.visit(screenPath);
+    return person;
+  }
+
+  return { server, open };
+}

@@ -1,0 +1,30 @@
+import { readdirSync } from 'node:fs';
+
+/**
+ * @typedef {object} PermissionRow
+ * @property {string} route As registered, such as `PATCH /listings/:id`.
+ * @property {{ nobody: number, stranger: number, owner: number, staff: number }} expect Statuses.
+ * @property {(cast: { server: object, owner: object, staff: object, caller: object }) =>
+ *   Promise<{ path?: string, body?: unknown, headers?: object }>} [prepare] Makes a fresh thing
+ *   that belongs to `owner`, and gives a valid request for it.
+ * @property {boolean} [spendsCaller] The call signs its caller out, so each needs a new account.
+ */
+
+export const everyone = (status = 200) => ({
+  nobody: status,
+  stranger: status,
+  owner: status,
+  staff: status,
+});
+export const signedIn = (status = 200) => ({ ...everyone(status), nobody: 401 });
+export const ownerOnly = (status = 200) => ({ ...signedIn(404), owner: status });
+export const ownerAndStaff = (status = 200) => ({ ...ownerOnly(status), staff: status });
+export const staffOnly = (status = 200) => ({ ...signedIn(403), staff: status });
+
+const FOLDER = new URL('../api/permissions/', import.meta.url);
+
+/** @returns {Promise<PermissionRow[]>} */
+export async function loadPermissionRows() {
+  const files = await Promise.all(readdirSync(FOLDER).map((name) => import(new URL(name, FOLDER))));
+  return files.flatMap((file) => file.default);
+}

@@ -1,0 +1,17 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { startServer } from './server.js';
+
+/** Starts a server and lists every route that the product registers on it, with its options. */
+export async function startServerWithRoutes(options) {
+  const routes = [];
+  const watch = ({ fastify }) => fastify.addHook('onRoute', (route) => void routes.push(route));
+  subscribe('fastify.initialization', watch);
+  const server = await startServer(options);
+  unsubscribe('fastify.initialization', watch);
+  return {
+    server,
+    routes: routes
+      .flatMap((route) => [route.method].flat().map((method) => ({ ...route, method })))
+      .filter(({ method, url }) => method !== 'HEAD' && !url.startsWith('/dev/')),
+  };
+}
