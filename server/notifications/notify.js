@@ -20,15 +20,13 @@ import { notifications } from './tables.js';
 export async function notify(services, notices) {
   const createdAt = services.clock.now();
   for (const batch of inBatches([notices].flat())) {
-    await services.db
-      .insert(notifications)
-      .values(
-        batch.map(({ bySms, ...notice }) => ({
-          ...notice,
-          createdAt,
-          smsDueAt: bySms ? createdAt : null,
-        })),
-      );
+    await services.db.insert(notifications).values(
+      batch.map(({ bySms, ...notice }) => ({
+        ...notice,
+        createdAt,
+        smsDueAt: bySms ? createdAt : null,
+      })),
+    );
     await publish(
       services,
       batch.map(({ userId, kind, title, about }) => ({

@@ -6,6 +6,8 @@ import { loadPermissionRows } from '../support/permission-rows.js';
 
 const { server, routes } = await startServerWithRoutes();
 const rows = await loadPermissionRows();
+const staff = await server.staff();
+const regulars = { nobody: server.nobody, stranger: await server.signIn(), staff };
 
 test('every route has exactly one row', () => {
   assert.deepEqual(
@@ -13,9 +15,6 @@ test('every route has exactly one row', () => {
     routes.map(({ method, url }) => `${method} ${url}`).sort(),
   );
 });
-
-const staff = await server.staff();
-const regulars = { nobody: server.nobody, stranger: await server.signIn(), staff };
 
 for (const { route, expect, prepare = () => ({}), spendsCaller } of rows) {
   test(route, async () => {

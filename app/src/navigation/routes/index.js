@@ -1,6 +1,7 @@
 import { accountRoutes } from './account';
 import { agreementsRoutes } from './agreements';
 import { bookingsRoutes } from './bookings';
+import { detailRoutes } from './detail';
 import { enquiriesRoutes } from './enquiries';
 import { estimatesRoutes } from './estimates';
 import { homeRoutes } from './home';
@@ -28,6 +29,7 @@ const ROUTES = [
   ...shortlistRoutes,
   ...enquiriesRoutes,
   ...accountRoutes,
+  ...detailRoutes,
   ...listingsRoutes,
   ...postingRoutes,
   ...estimatesRoutes,

@@ -7,11 +7,24 @@ export const api = createApi({
   // A screen paints from the cache at once, and refreshes behind it.
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
-  tagTypes: ['StaffQueue'],
+  tagTypes: [
+    'Agreement',
+    'Booking',
+    'Enquiry',
+    'Listing',
+    'Loan',
+    'MyListings',
+    'Notification',
+    'Payment',
+    'Search',
+    'Shortlist',
+    'StaffQueue',
+    'Tenancy',
+  ],
   endpoints: () => ({}),
 });
 
-/** Adds a subject's endpoints, with the cache tags that they provide or invalidate. */
+/** Adds a subject's endpoints, with any cache tags that no other subject uses. */
 export const addEndpoints = (addTagTypes, endpoints) =>
   api.enhanceEndpoints({ addTagTypes }).injectEndpoints({ endpoints });
 

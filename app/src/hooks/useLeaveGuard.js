@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirm } from '../components/kit';
+
+const QUESTION = {
+  title: 'Leave without saving?',
+  message: 'What you have typed here will be lost.',
+  confirmTitle: 'Discard',
+  cancelTitle: 'Keep editing',
+  isDestructive: true,
+};
+
+/**
+ * Asks before the screen is left with unsaved typing.
+ * @returns {() => void} Call it once the typing is saved, just before navigating away.
+ */
+export function useLeaveGuard(isDirty) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isSaved = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isSaved.current || (await confirm(QUESTION))) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isSaved.current = true;
+  };
+}
