@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { userRef } from '../accounts/tables.js';
 import { instant, primaryId } from '../db/columns.js';
 
@@ -17,9 +17,11 @@ export const notifications = pgTable(
     readAt: instant(),
     /** Set while an SMS copy is still to be sent. */
     smsDueAt: instant(),
+    smsTries: integer().notNull().default(0),
   },
   (table) => [
     index('notifications_by_user').on(table.userId, table.position),
+    index('notifications_by_age').on(table.createdAt),
     index('notifications_unread')
       .on(table.userId)
       .where(sql`${table.readAt} is null`),
