@@ -32,6 +32,55 @@ CREATE TABLE "marks" (
 	"name" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_pair" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "enquiries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"seeker_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"closed_by" text,
+	"message_count" integer DEFAULT 0 NOT NULL,
+	"seeker_read_up_to" integer DEFAULT 0 NOT NULL,
+	"owner_read_up_to" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"active_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"enquiry_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"from_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"kind" text DEFAULT 'text' NOT NULL,
+	"client_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "proposals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"enquiry_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"from_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"starts_at" timestamp (3) with time zone,
+	"price" integer,
+	"deposit" integer,
+	"start_date" date
+);
+--> statement-breakpoint
+CREATE TABLE "reveals" (
+	"seeker_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	CONSTRAINT "reveals_pair" PRIMARY KEY("seeker_id","owner_id")
+);
+--> statement-breakpoint
 CREATE TABLE "counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -85,7 +134,8 @@ CREATE TABLE "notifications" (
 	"about" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone,
-	"sms_due_at" timestamp (3) with time zone
+	"sms_due_at" timestamp (3) with time zone,
+	"sms_tries" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "shortlist" (
@@ -108,6 +158,17 @@ CREATE TABLE "staff_actions" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enquiries" ADD CONSTRAINT "enquiries_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enquiries" ADD CONSTRAINT "enquiries_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enquiries" ADD CONSTRAINT "enquiries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_enquiry_id_enquiries_id_fk" FOREIGN KEY ("enquiry_id") REFERENCES "public"."enquiries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_enquiry_id_enquiries_id_fk" FOREIGN KEY ("enquiry_id") REFERENCES "public"."enquiries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reveals" ADD CONSTRAINT "reveals_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reveals" ADD CONSTRAINT "reveals_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist" ADD CONSTRAINT "shortlist_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -116,9 +177,20 @@ ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" 
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "enquiries_by_listing" ON "enquiries" USING btree ("listing_id","seeker_id");--> statement-breakpoint
+CREATE INDEX "enquiries_by_seeker" ON "enquiries" USING btree ("seeker_id","active_at","id");--> statement-breakpoint
+CREATE INDEX "enquiries_unread_by_seeker" ON "enquiries" USING btree ("seeker_id") WHERE coalesce("enquiries"."seeker_read_up_to", -1) < "enquiries"."message_count";--> statement-breakpoint
+CREATE INDEX "enquiries_by_owner" ON "enquiries" USING btree ("owner_id","active_at","id");--> statement-breakpoint
+CREATE INDEX "enquiries_unread_by_owner" ON "enquiries" USING btree ("owner_id") WHERE coalesce("enquiries"."owner_read_up_to", -1) < "enquiries"."message_count";--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("enquiry_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sent_once" ON "messages" USING btree ("client_id","enquiry_id","from_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "proposals_standing" ON "proposals" USING btree ("enquiry_id","kind") WHERE "proposals"."status" <> 'superseded';--> statement-breakpoint
+CREATE INDEX "reveals_by_owner" ON "reveals" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "listings_by_owner" ON "listings" USING btree ("owner_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_to_verify" ON "listings" USING btree ("submitted_at","id") WHERE "listings"."status" = 'pending_verification';--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "notifications_by_age" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_to_text" ON "notifications" USING btree ("sms_due_at") WHERE "notifications"."sms_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "shortlist_by_user" ON "shortlist" USING btree ("user_id","created_at","listing_id");--> statement-breakpoint
