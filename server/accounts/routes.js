@@ -1,4 +1,6 @@
 import { profileChangesSchema } from '#domain/accounts.js';
+import { emptyShape } from '../http/shapes.js';
+import { deleteAccount } from './deletion.js';
 import { updateUser, userShape } from './users.js';
 
 export function profileRoutes(app, services) {
@@ -10,5 +12,14 @@ export function profileRoutes(app, services) {
     '/me',
     { schema: { summary: 'Change the profile', body: profileChangesSchema, response } },
     ({ user, body }) => updateUser(services, user.id, body),
+  );
+
+  app.delete(
+    '/me',
+    { schema: { summary: 'Delete the account', response: { 200: emptyShape } } },
+    async ({ user }) => {
+      await deleteAccount(services, user);
+      return {};
+    },
   );
 }

@@ -22,3 +22,6 @@ export const suspensions = pgTable('suspensions', {
   phoneKey: text().primaryKey(),
   createdAt: instant().notNull(),
 });
+
+/** Files of deleted accounts, noted in the deletion's transaction so that a crash leaves none behind. */
+export const filesToErase = pgTable('files_to_erase', { key: text().primaryKey() });

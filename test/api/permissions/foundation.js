@@ -25,6 +25,7 @@ export default [
   },
   { route: 'POST /auth/sign-out', expect: signedIn(), spendsCaller: true },
   { route: 'GET /me', expect: signedIn() },
+  { route: 'DELETE /me', expect: signedIn(), spendsCaller: true },
   { route: 'PATCH /me', expect: signedIn(), prepare: () => ({ body: { name: 'K. Priya' } }) },
   { route: 'GET /staff/queues', expect: staffOnly() },
 ];

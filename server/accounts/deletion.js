@@ -1,0 +1,45 @@
+import { eq } from 'drizzle-orm';
+import { signOutEverywhere } from '../auth/sessions.js';
+import { inBatches } from '../db/batches.js';
+import { announce, transaction } from '../services.js';
+import { filesToErase, users } from './tables.js';
+
+const ERASED_PROFILE = {
+  phoneE164: null,
+  name: null,
+  email: null,
+  cityId: null,
+  isStaff: false,
+  smsAlerts: false,
+};
+
+export async function eraseNotedFiles({ db, files }) {
+  for (const { key } of await db.select().from(filesToErase)) {
+    await files.remove(key);
+    await db.delete(filesToErase).where(eq(filesToErase.key, key));
+  }
+}
+
+/**
+ * Deletes an account, all or nothing. Each subject clears its own part on `accountDeleted`, and
+ * may refuse by throwing.
+ */
+export async function deleteAccount(services, user) {
+  await transaction(services, async (services) => {
+    const { db, clock } = services;
+    const isUser = eq(users.id, user.id);
+    await db.select().from(users).where(isUser).for('update');
+
+    const keys = [];
+    await announce(services, 'accountDeleted', { user, removeFile: (key) => keys.push({ key }) });
+    for (const batch of inBatches(keys))
+      await db.insert(filesToErase).values(batch).onConflictDoNothing();
+
+    await signOutEverywhere(services, user.id);
+    await db
+      .update(users)
+      .set({ ...ERASED_PROFILE, deletedAt: clock.now() })
+      .where(isUser);
+  });
+  await eraseNotedFiles(services);
+}
