@@ -1,3 +1,7 @@
+CREATE TABLE "files_to_erase" (
+	"key" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "suspensions" (
 	"phone_key" text PRIMARY KEY NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
