@@ -1,0 +1,7 @@
+import { MINUTE } from '#domain/time.js';
+
+export async function shareBytes(bytes, { name, type }) {
+  const href = URL.createObjectURL(new Blob([bytes], { type }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+}
