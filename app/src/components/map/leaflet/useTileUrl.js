@@ -1,0 +1,4 @@
+import { useSettingsQuery } from '../../../redux/api/accountApi';
+
+export const useTileUrl = () =>
+  useSettingsQuery(undefined, { refetchOnMountOrArgChange: false }).data?.mapTileUrl;

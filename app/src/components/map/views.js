@@ -1,0 +1,42 @@
+/** @typedef {{ lat: number, lng: number, zoom: number }} MapView A centre, and a web map's zoom level. */
+
+export const ZOOM = { widest: 9, city: 11, locality: 13, street: 16, closest: 18 };
+
+const WORLD_POINTS = 256;
+// Maps round their centre to whole pixels, and their zoom to what fits.
+const SAME_CENTRE_POINTS = 3;
+const SAME_ZOOM = 0.2;
+
+const worldSize = (zoom) => WORLD_POINTS * 2 ** zoom;
+
+/** A place's position in points on a Web Mercator map of the world. */
+export function project({ lat, lng }, zoom) {
+  const northward = Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI);
+  return { x: (0.5 + lng / 360) * worldSize(zoom), y: (0.5 - northward) * worldSize(zoom) };
+}
+
+function unproject(x, y, zoom) {
+  const northward = (0.5 - y / worldSize(zoom)) * 2 * Math.PI;
+  return [(x / worldSize(zoom) - 0.5) * 360, (Math.atan(Math.sinh(northward)) * 180) / Math.PI];
+}
+
+/** What a map of this size shows, as `[west, south, east, north]`. */
+export function boxOf(view, { width, height }) {
+  const { x, y } = project(view, view.zoom);
+  return [
+    ...unproject(x - width / 2, y + height / 2, view.zoom),
+    ...unproject(x + width / 2, y - height / 2, view.zoom),
+  ].map((degrees) => Math.max(-180, Math.min(180, degrees)));
+}
+
+export const degreesAcross = (width, zoom) => (360 * width) / worldSize(zoom);
+
+export const zoomShowing = (width, degrees) => Math.log2(degreesAcross(width, 0) / degrees);
+
+export function isCentredOn(view, place) {
+  const [centre, point] = [project(view, view.zoom), project(place, view.zoom)];
+  return Math.hypot(centre.x - point.x, centre.y - point.y) < SAME_CENTRE_POINTS;
+}
+
+export const isSameView = (view, other) =>
+  isCentredOn(view, other) && Math.abs(view.zoom - other.zoom) < SAME_ZOOM;
