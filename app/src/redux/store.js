@@ -3,7 +3,9 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 import { persistReducer, persistStore } from 'redux-persist';
 import { forgetToken } from '../services/token';
 import { api } from './api/api';
+import { keepOfflineCopies } from './offlineCopies';
 import { connectionChanged, connectionSlice } from './slices/connectionSlice';
+import { offlineCopiesSlice } from './slices/offlineCopiesSlice';
 import { outboxSlice } from './slices/outboxSlice';
 import { paymentAttemptSlice } from './slices/paymentAttemptSlice';
 import { postingSlice } from './slices/postingSlice';
@@ -12,6 +14,7 @@ import { sessionSlice, signedOut } from './slices/sessionSlice';
 
 const PERSISTED_SLICES = [
   sessionSlice,
+  offlineCopiesSlice,
   recentSearchesSlice,
   postingSlice,
   outboxSlice,
@@ -39,6 +42,7 @@ export function createAppStore() {
       ),
   });
 
+  keepOfflineCopies(listeners);
   listeners.startListening({
     actionCreator: signedOut,
     async effect() {

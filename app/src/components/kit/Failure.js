@@ -1,3 +1,4 @@
+import { isWithdrawn } from '../../redux/api/request';
 import { EmptyState } from './EmptyState';
 
 function describe({ code, status, message }) {
@@ -16,7 +17,7 @@ function describe({ code, status, message }) {
 
 /** @param {{ error: import('../../redux/api/request').Failure, onRetry: () => void }} props */
 export function Failure({ error, onRetry }) {
-  const canRetry = ![403, 404].includes(error.status);
+  const canRetry = !isWithdrawn(error);
   return (
     <EmptyState
       {...describe(error)}

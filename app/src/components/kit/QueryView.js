@@ -1,10 +1,10 @@
+import { isWithdrawn } from '../../redux/api/request';
 import { Failure } from './Failure';
 import { Skeleton } from './Skeleton';
 import { StaleNote } from './StaleNote';
 
 /** A query's data, unless the server has since said that it is gone or not ours. */
-export const shownData = ({ currentData, error }) =>
-  [403, 404].includes(error?.status) ? undefined : currentData;
+export const shownData = ({ currentData, error }) => (isWithdrawn(error) ? undefined : currentData);
 
 /** What stands in for a query that has no data: its failure, or a skeleton. */
 export function Pending({ query, skeleton = <Skeleton /> }) {

@@ -1,19 +1,26 @@
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { formatAge } from '#domain/time.js';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
+import { copyKey, selectCopy } from '../../redux/slices/offlineCopiesSlice';
 import { onServerClock } from '../../services/serverClock';
 import { Button } from './Button';
 import { Text } from './Text';
 
-function Age({ query, hasFailed }) {
-  const age = formatAge(onServerClock(query.fulfilledTimeStamp), useNow());
+function Age({ query, canRetry }) {
+  const now = useNow();
+  const fetchedAt = useSelector(
+    (state) => query.fulfilledTimeStamp ?? selectCopy(state, copyKey(query))?.savedAt,
+  );
+  if (!fetchedAt) return null;
+  const age = `Updated ${formatAge(onServerClock(fetchedAt), now)}`;
   return (
     <View className="flex-row items-center justify-center bg-wash px-4 py-1.5">
       <Text variant="caption" color="muted" className="shrink">
-        {hasFailed ? `Could not refresh. Updated ${age}` : `Updated ${age}`}
+        {canRetry ? `Could not refresh. ${age}` : age}
       </Text>
-      {hasFailed && <Button kind="quiet" isSmall title="Retry" onPress={() => query.refetch()} />}
+      {canRetry && <Button kind="quiet" isSmall title="Retry" onPress={() => query.refetch()} />}
     </View>
   );
 }
@@ -21,6 +28,5 @@ function Age({ query, hasFailed }) {
 /** Says how old a query's data is, when it cannot be refreshed. */
 export function StaleNote({ query }) {
   const isOnline = useIsOnline();
-  const isStale = query.fulfilledTimeStamp && (!isOnline || query.isError);
-  return isStale ? <Age query={query} hasFailed={isOnline} /> : null;
+  return !isOnline || query.isError ? <Age query={query} canRetry={isOnline} /> : null;
 }

@@ -14,11 +14,13 @@ export const accountApi = addEndpoints([], (build) => ({
     query: (data) => ({ method: 'PATCH', url: '/me', data }),
     onQueryStarted: keepProfile,
   }),
-  settings: build.query({ query: () => '/settings' }),
+  deleteAccount: build.mutation({ query: () => ({ method: 'DELETE', url: '/me' }) }),
+  settings: build.query({ query: () => '/settings', extraOptions: { keepOffline: 1 } }),
 }));
 
 export const {
   useChangeProfileMutation,
+  useDeleteAccountMutation,
   useProfileQuery,
   useSendCodeMutation,
   useSettingsQuery,

@@ -21,11 +21,14 @@ const failure = (code, details) => ({
   error: { status: null, code, message: MESSAGES[code], fields: {}, ...details },
 });
 
+/** Whether a failure says that the thing is gone or not ours, so that no copy of it may be shown. */
+export const isWithdrawn = (error) => [403, 404].includes(error?.status);
+
 /**
  * The base query. It never retries by itself, since a repeated write could pay twice.
  * @param {string | import('axios').AxiosRequestConfig} args A path to GET, or an axios request.
  */
-export async function request(args, { dispatch, signal }) {
+export async function request(args, { dispatch, signal }, extraOptions) {
   const config = typeof args === 'string' ? { url: args } : args;
   const token = currentToken();
   const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
@@ -50,7 +53,7 @@ export async function request(args, { dispatch, signal }) {
     headers: { 'x-server-time': serverTime },
   } = response;
   if (serverTime) noteServerTime(serverTime);
-  if (status < 400) return { data: response.data };
+  if (status < 400) return { data: response.data, meta: extraOptions };
   if (status === 401) dispatch(signedOut());
   return failure('server_error', { status, ...response.data?.error });
 }

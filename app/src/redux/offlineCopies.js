@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isFulfilled, isPending, isRejectedWithValue } from '@reduxjs/toolkit';
+import { api } from './api/api';
+import { isWithdrawn } from './api/request';
+import { copyKey, copySaved, copyWithdrawn, selectCopy } from './slices/offlineCopiesSlice';
+
+const PREFIX = 'chaabi.copy:';
+const PAGES_KEPT = 10;
+// Android cannot read back a value of over 2 MB.
+const MAX_COPY_BYTES = 600_000;
+
+const storageKey = (state, key) => `${PREFIX}${state.session.userId}:${key}`;
+
+const cachedData = (state, { endpointName, originalArgs }) =>
+  api.endpoints[endpointName].select(originalArgs)(state).data;
+
+const firstPages = (data) =>
+  data.pages
+    ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) }
+    : data;
+
+async function save({ meta }, { dispatch, getState }) {
+  const { endpointName } = meta.arg;
+  const data = cachedData(getState(), meta.arg);
+  if (data === undefined) return;
+  const json = JSON.stringify(firstPages(data));
+  const bytes = new TextEncoder().encode(json).length;
+  if (bytes > MAX_COPY_BYTES) return;
+  const key = copyKey(meta.arg);
+  dispatch(
+    copySaved({
+      key,
+      endpointName,
+      bytes,
+      savedAt: meta.fulfilledTimeStamp,
+      keep: meta.baseQueryMeta.keepOffline,
+    }),
+  );
+  await AsyncStorage.setItem(storageKey(getState(), key), json);
+}
+
+async function restore({ meta: { arg: query } }, { dispatch, getState }) {
+  const key = copyKey(query);
+  const isWanted = () => selectCopy(getState(), key) && cachedData(getState(), query) === undefined;
+  if (!isWanted()) return;
+  const json = await AsyncStorage.getItem(storageKey(getState(), key));
+  if (!json || !isWanted()) return;
+  const fill = { op: 'replace', path: [], value: JSON.parse(json) };
+  dispatch(api.util.patchQueryData(query.endpointName, query.originalArgs, [fill]));
+}
+
+/** Also the wipe at sign-out, which empties the list. */
+async function removeUnlisted(action, { getState }) {
+  const stored = (await AsyncStorage.getAllKeys()).filter((name) => name.startsWith(PREFIX));
+  const state = getState();
+  const listed = new Set(state.offlineCopies.map(({ key }) => storageKey(state, key)));
+  await Promise.all(
+    stored.filter((name) => !listed.has(name)).map((name) => AsyncStorage.removeItem(name)),
+  );
+}
+
+const ofQuery = (matches) => (action) => matches(action) && action.meta.arg?.type === 'query';
+
+/**
+ * Stores the results of endpoints marked `extraOptions: { keepOffline: count }`, and shows a stored
+ * result while its request is under way or after it has failed.
+ */
+export function keepOfflineCopies({ startListening }) {
+  startListening({ predicate: ofQuery(isPending), effect: restore });
+  startListening({
+    predicate: ofQuery((action) => isFulfilled(action) && action.meta.baseQueryMeta?.keepOffline),
+    effect: save,
+  });
+  startListening({
+    predicate: ofQuery((action) => isRejectedWithValue(action) && isWithdrawn(action.payload)),
+    effect: ({ meta }, { dispatch }) => void dispatch(copyWithdrawn(copyKey(meta.arg))),
+  });
+  startListening({
+    predicate: (action, state, before) => state.offlineCopies !== before.offlineCopies,
+    effect: removeUnlisted,
+  });
+}
