@@ -1,4 +1,6 @@
 import { CityPickerScreen } from '../../screens/account/CityPickerScreen';
+import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen';
+import { LegalScreen } from '../../screens/account/LegalScreen';
 import { ProfileScreen } from '../../screens/account/ProfileScreen';
 import { SignInScreen } from '../../screens/account/SignInScreen';
 
@@ -7,4 +9,7 @@ export const accountRoutes = [
   { name: 'Welcome', component: CityPickerScreen, path: 'welcome', audience: 'newcomer' },
   { name: 'Profile', component: ProfileScreen, path: 'profile', tab: { icon: 'user' } },
   { name: 'CityPicker', component: CityPickerScreen, path: 'city' },
+  { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'delete-account' },
+  { name: 'Terms', component: LegalScreen, path: 'terms', audience: 'anyone' },
+  { name: 'Privacy', component: LegalScreen, path: 'privacy', audience: 'anyone' },
 ];

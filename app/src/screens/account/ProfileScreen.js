@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { formatPhone } from '#domain/accounts.js';
+import { formatPhone, isStaff } from '#domain/accounts.js';
 import { CITY_NAMES } from '#domain/cities.js';
+import { MenuGroup, MenuLink } from '../../components/account/ProfileMenu';
+import { SmsAlertsRow } from '../../components/account/SmsAlertsRow';
 import { Avatar, Body, Row, Screen, Text, useConfirm } from '../../components/kit';
 import { useUser } from '../../hooks/useUser';
 import { ProfileDetailsSheet } from '../../modals/ProfileDetailsSheet';
@@ -34,21 +36,44 @@ export function ProfileScreen({ navigation }) {
           </Text>
           <Text color="muted">{formatPhone(user.phoneE164)}</Text>
         </View>
-        <View>
+        {isStaff(user) && (
+          <MenuGroup title="Staff">
+            <MenuLink icon="shield" title="Staff desk" to="StaffDesk" />
+          </MenuGroup>
+        )}
+        <MenuGroup title="Property">
+          <MenuLink icon="home" title="My listings" to="MyListings" />
+          <MenuLink icon="file-text" title="Agreements" to="Agreements" />
+          <MenuLink icon="tool" title="Service bookings" to="Services" />
+        </MenuGroup>
+        <MenuGroup title="Money">
+          <MenuLink icon="credit-card" title="Payment history" to="Payments" />
+          <MenuLink icon="gift" title="Rewards" to="Rewards" />
+          <MenuLink
+            icon="download"
+            title="Get paid"
+            detail="Payout account and money received"
+            to="Payouts"
+          />
+          <MenuLink icon="percent" title="Loans" to="Loans" />
+        </MenuGroup>
+        <MenuGroup title="Settings">
           <Row
             icon="user"
             title="Name and email"
             detail={user.email}
             onPress={() => setIsEditing(true)}
           />
-          <Row
-            icon="map-pin"
-            title="City"
-            detail={CITY_NAMES[user.cityId]}
-            onPress={() => navigation.navigate('CityPicker')}
-          />
+          <MenuLink icon="map" title="City" detail={CITY_NAMES[user.cityId]} to="CityPicker" />
+          <MenuLink icon="map-pin" title="Saved addresses" to="Addresses" />
+          <SmsAlertsRow />
+        </MenuGroup>
+        <MenuGroup title="Account">
+          <MenuLink icon="book-open" title="Terms of use" to="Terms" />
+          <MenuLink icon="lock" title="Privacy notice" to="Privacy" />
           <Row icon="log-out" title="Sign out" color="bad" trailing={null} onPress={signOut} />
-        </View>
+          <MenuLink icon="trash-2" title="Delete account" color="bad" to="DeleteAccount" />
+        </MenuGroup>
       </Body>
       <ProfileDetailsSheet user={user} isOpen={isEditing} onClose={() => setIsEditing(false)} />
     </Screen>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { CodeForm } from '../../components/account/CodeForm';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { PhoneForm } from '../../components/account/PhoneForm';
 import { Body, Button, Logo, Screen, StepContent, Text, TopBar } from '../../components/kit';
 import { useVerifyCodeMutation } from '../../redux/api/accountApi';
@@ -39,6 +40,7 @@ export function SignInScreen() {
         ) : (
           <PhoneForm typed={typed} onSent={setNumber} />
         )}
+        <LegalLinks />
       </Body>
     </Screen>
   );

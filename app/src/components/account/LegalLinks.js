@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { LEGAL_PAGES } from '../../constants/legal';
+import { Button, Text } from '../kit';
+
+export function LegalLinks() {
+  const navigation = useNavigation();
+  return (
+    <View className="mt-auto items-center">
+      <Text variant="caption" color="muted">
+        By continuing you accept our
+      </Text>
+      <View className="flex-row flex-wrap justify-center">
+        {Object.entries(LEGAL_PAGES).map(([name, { title }]) => (
+          <Button
+            key={name}
+            kind="quiet"
+            role="link"
+            isSmall
+            title={title}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import {
+  Body,
+  Button,
+  Icon,
+  Notice,
+  Screen,
+  Section,
+  Text,
+  useConfirm,
+} from '../../components/kit';
+import { useDeleteAccountMutation } from '../../redux/api/accountApi';
+import { signedOut } from '../../redux/slices/sessionSlice';
+import { withToast } from '../../services/toasts';
+
+const WHAT_GOES = [
+  'Your name, number, email and saved addresses',
+  'Drafts, shortlist, saved searches and estimates',
+  'Saved payees, your payout account and loan enquiries',
+  'Your listings and enquiries close, and open requests are cancelled',
+];
+
+const WHAT_STAYS = [
+  'The amount, fee, date, category and reference of each payment, for 8 years, with no link to you',
+  "The other person's side of a conversation, agreement or tenancy",
+  "A suspension and today's limits, should this number sign up again",
+];
+
+function Points({ title, icon, color, points }) {
+  return (
+    <Section title={title}>
+      {points.map((point) => (
+        <View key={point} className="flex-row gap-3">
+          <Icon name={icon} color={color} />
+          <Text color="label" className="flex-1">
+            {point}
+          </Text>
+        </View>
+      ))}
+    </Section>
+  );
+}
+
+export function DeleteAccountScreen() {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
+
+  async function askAndDelete() {
+    const isSure = await confirm({
+      title: 'Delete your account for good?',
+      message: 'We cannot bring it back.',
+      confirmTitle: 'Yes, delete it',
+      cancelTitle: 'Keep my account',
+      isDestructive: true,
+    });
+    if (isSure && (await withToast(deleteAccount(), 'Your account is deleted')))
+      dispatch(signedOut());
+  }
+
+  return (
+    <Screen title="Delete account">
+      <Body
+        tabIndex={0}
+        footer={
+          <Button
+            kind="danger"
+            title="Delete my account"
+            writes
+            isBusy={isLoading}
+            onPress={askAndDelete}
+          />
+        }
+      >
+        <Notice tone="bad" title="This cannot be undone">
+          You will be signed out on every device. First save any agreement or receipt that you need.
+        </Notice>
+        <Points title="What goes" icon="trash-2" color="bad" points={WHAT_GOES} />
+        <Points title="What stays" icon="archive" color="muted" points={WHAT_STAYS} />
+      </Body>
+    </Screen>
+  );
+}
