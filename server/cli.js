@@ -1,10 +1,11 @@
 #!/usr/bin/env node
+import { backup, restore } from './commands/backup.js';
 import { serve } from './commands/serve.js';
 import { staff } from './commands/staff.js';
 import { SetupError } from './errors.js';
 import { runCommand } from './process.js';
 
-const COMMANDS = { serve, staff };
+const COMMANDS = { serve, staff, backup, restore };
 
 const HELP = `Usage: chaabi <command>
 

@@ -4,17 +4,20 @@ import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 
-export const secretFileIn = (dataDir) => path.join(dataDir, 'secret');
+const fileIn = (folder) => path.join(folder, 'secret');
+
+export const secretIn = async (folder) =>
+  existsSync(fileIn(folder)) ? (await readFile(fileIn(folder), 'utf8')).trim() : undefined;
+
+export async function keepSecret(folder, secret) {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await writeFileAtomic(fileIn(folder), secret, { mode: 0o600 });
+  return secret;
+}
 
 /** The secret kept in the data folder, generated on first use. */
-export async function storedSecret(dataDir) {
-  const file = secretFileIn(dataDir);
-  if (!existsSync(file)) {
-    await mkdir(dataDir, { recursive: true, mode: 0o700 });
-    await writeFileAtomic(file, randomBytes(32).toString('hex'), { mode: 0o600 });
-  }
-  return (await readFile(file, 'utf8')).trim();
-}
+export const storedSecret = async (dataDir) =>
+  (await secretIn(dataDir)) ?? keepSecret(dataDir, randomBytes(32).toString('hex'));
 
 /** A fingerprint that only this installation can compute. `purpose` keeps uses apart. */
 export const keyedHash = ({ secret }, purpose, value) =>

@@ -3,11 +3,16 @@ import { openDatabase } from '../db/open.js';
 import { SetupError } from '../errors.js';
 import { storedSecret } from '../secret.js';
 
-/** Opens a real installation's database, and settles its secret. */
-export async function openInstallation(config) {
+/** Several servers may share a PostgreSQL, so none of them can make up the secret. */
+export function requireSecretWithPostgres(config) {
   if (config.databaseUrl && !config.secret) {
     throw new SetupError('With DATABASE_URL, set SECRET to at least 32 random characters.');
   }
+}
+
+/** Opens a real installation's database, and settles its secret. */
+export async function openInstallation(config) {
+  requireSecretWithPostgres(config);
   const database = await openDatabase(config);
   if (await isMarkedLocal(database.db)) {
     await database.close();

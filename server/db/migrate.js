@@ -17,3 +17,19 @@ export async function bringUpToDate(db, migrate) {
     throw new SetupError('This database was written by a newer Chaabi; upgrade before opening it.');
   }
 }
+
+export const migrationCount = () => readMigrationFiles(MIGRATIONS).length;
+
+/** Discards everything, leaving empty tables as they were after the first `count` migrations. */
+export async function rebuildSchemaAt(tx, count) {
+  const migrations = readMigrationFiles(MIGRATIONS).slice(0, count);
+  const statements = [
+    'drop schema public cascade',
+    'create schema public',
+    ...migrations.flatMap((migration) => migration.sql),
+  ];
+  for (const statement of statements) await tx.execute(sql.raw(statement));
+  await tx.execute(
+    sql`delete from drizzle.__drizzle_migrations where created_at > ${migrations.at(-1).folderMillis}`,
+  );
+}
