@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { createClient } from '../../dev/client.js';
+import { SAMPLE_SEEKER } from '../../dev/logins.js';
+import { createScratchDatabase, startPostgres } from '../../dev/postgres.js';
+import { spawnServer } from '../../dev/server-process.js';
+import { chaabi } from '../support/commands.js';
+import { contentsOf } from '../support/contents.js';
+import { temporaryFolder } from '../support/storage.js';
+
+const root = temporaryFolder();
+const inRoot = (name) => path.join(root, name);
+const postgres = await startPostgres();
+after(() => {
+  postgres.remove();
+  rmSync(root, { recursive: true });
+});
+
+const embedded = { DATA_DIR: inRoot('embedded') };
+const withSamples = [path.join(import.meta.dirname, '../../dev/start.js'), '--api-only'];
+const original = await spawnServer(embedded, withSamples);
+const seeker = await original.signIn({ phone: SAMPLE_SEEKER.phoneE164 });
+await seeker.post('/listings', { description: 'Line one\nLine two\u2028"quoted" \\ ಅನಿತಾ 🏠' });
+const whileRunning = await chaabi(['backup', inRoot('early')], embedded);
+await original.stop();
+await chaabi(['backup', inRoot('backup')], embedded);
+const contents = await contentsOf(embedded);
+
+async function emptyPostgres(name) {
+  const { url } = await createScratchDatabase(postgres.url);
+  return {
+    DATA_DIR: inRoot(name),
+    DATABASE_URL: url,
+    SECRET: readFileSync(inRoot('backup/secret'), 'utf8'),
+  };
+}
+
+test('backing up an embedded installation needs its server stopped, and a new folder', async () => {
+  assert.match(whileRunning.output, /stop that server first/);
+  assert.match((await chaabi(['backup', inRoot('backup')], embedded)).output, /is not empty/);
+});
+
+for (const engine of ['the embedded database', 'PostgreSQL']) {
+  test(`a backup restores whole onto ${engine}, where sessions and writes carry on`, async () => {
+    const target =
+      engine === 'PostgreSQL' ? await emptyPostgres('moved') : { DATA_DIR: inRoot('copy') };
+    assert.match((await chaabi(['restore', inRoot('backup')], target)).output, /^Restored/);
+    assert.deepEqual(await contentsOf(target), contents);
+
+    const server = await spawnServer(target);
+    const [listingId] = await server.addListings([{}]);
+    const enquiry = await createClient(server.url, seeker.token)
+      .post(`/listings/${listingId}/enquiries`, { text: 'Is it free?' })
+      .finally(server.stop);
+    assert.equal(enquiry.seekerId, seeker.user.id);
+  });
+}
+
+test('restore overwrites nothing unasked, with the wrong secret, or from a damaged backup', async () => {
+  const target = await emptyPostgres('guarded');
+  const restore = async (args, settings) =>
+    (await chaabi(['restore', ...args], { ...target, ...settings })).output;
+  assert.match(await restore([inRoot('backup')], { SECRET: 'x'.repeat(32) }), /^Set SECRET/);
+  await restore([inRoot('backup')]);
+  assert.match(await restore([inRoot('backup')]), /add --replace/);
+
+  cpSync(inRoot('backup'), inRoot('damaged'), { recursive: true });
+  writeFileSync(inRoot('damaged/rows/users.jsonl'), '');
+  assert.match(await restore([inRoot('damaged'), '--replace']), /has lost rows/);
+  assert.deepEqual(await contentsOf(target), contents);
+  assert.match(await restore([inRoot('backup'), '--replace']), /^Restored/);
+});
+
+test('servers that start together on an empty PostgreSQL all come up', async () => {
+  const settings = await emptyPostgres('together');
+  const servers = await Promise.all([1, 2, 3].map(() => spawnServer(settings)));
+  const health = await Promise.all(
+    servers.map((server) => server.nobody.get('/health').finally(server.stop)),
+  );
+  assert.deepEqual(
+    health.map(({ status }) => status),
+    ['ok', 'ok', 'ok'],
+  );
+});
