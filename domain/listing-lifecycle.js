@@ -1,3 +1,5 @@
+import { HOUR, later } from './time.js';
+
 /** @type {import('./lifecycle.js').Lifecycle} */
 export const LISTING_LIFECYCLE = {
   noun: 'listing',
@@ -16,3 +18,20 @@ export const LISTING_LIFECYCLE = {
     close: { from: ['live', 'pending_verification'], to: 'closed', by: ['owner', 'system'] },
   },
 };
+
+export const VERIFICATION_TARGET_HOURS = 48;
+
+export const verificationDueAt = (submittedAt) =>
+  later(submittedAt, VERIFICATION_TARGET_HOURS * HOUR);
+
+export const CLOSED_REASONS = {
+  rented: 'Rented',
+  sold: 'Sold',
+  withdrawn: 'Withdrawn',
+};
+
+/** The reason for which an owner closes a listing. */
+export const dealFor = (purpose) => (purpose === 'sale' ? 'sold' : 'rented');
+
+/** What brings a listing to staff. */
+export const SUBMISSIONS = { new: 'New listing', edit: 'Edited', relisting: 'Relisted' };

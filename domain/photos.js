@@ -1,4 +1,9 @@
-export const PHOTO_LIMITS = { longestEdge: 1600, bytes: 500_000, uploadMegabytes: 15 };
+export const PHOTO_LIMITS = {
+  longestEdge: 1600,
+  bytes: 500_000,
+  cardBytes: 36_000,
+  uploadMegabytes: 15,
+};
 
 /** The address of a stored photo's card-sized copy. */
 export const cardPhotoUrl = (photoUrl) => photoUrl.replace(/\.jpg$/, '-card.webp');

@@ -1,0 +1,48 @@
+import { addEndpoints, pagedList } from './api';
+
+/** Everything that can show a listing. */
+export const LISTING_VIEWS = [
+  'Listing',
+  'MyListings',
+  'Search',
+  'Shortlist',
+  'Enquiry',
+  'StaffQueue',
+];
+
+const listingsApi = addEndpoints([], (build) => {
+  const write = (query) => build.mutation({ query, invalidatesTags: LISTING_VIEWS });
+  return {
+    listing: build.query({
+      query: (id) => `/listings/${id}`,
+      providesTags: ['Listing'],
+      extraOptions: { keepOffline: 30 },
+    }),
+    myListings: pagedList(build, {
+      query: (status) => ({ url: '/me/listings', params: { status } }),
+      providesTags: ['MyListings'],
+      extraOptions: { keepOffline: 5 },
+    }),
+    myListingCounts: build.query({
+      query: () => '/me/listings/counts',
+      providesTags: ['MyListings'],
+      extraOptions: { keepOffline: 1 },
+    }),
+    createListing: write((data) => ({ method: 'POST', url: '/listings', data })),
+    changeListing: write(({ id, ...data }) => ({ method: 'PATCH', url: `/listings/${id}`, data })),
+    submitListing: write((id) => ({ method: 'POST', url: `/listings/${id}/submit` })),
+    closeListing: write((id) => ({ method: 'POST', url: `/listings/${id}/close` })),
+    deleteListing: write((id) => ({ method: 'DELETE', url: `/listings/${id}` })),
+  };
+});
+
+export const {
+  useChangeListingMutation,
+  useCloseListingMutation,
+  useCreateListingMutation,
+  useDeleteListingMutation,
+  useListingQuery,
+  useMyListingCountsQuery,
+  useMyListingsInfiniteQuery,
+  useSubmitListingMutation,
+} = listingsApi;

@@ -1,0 +1,25 @@
+import { ownFieldsOf, withChanges } from '#domain/listing-changes.js';
+import { listingProblems } from '#domain/listing-input.js';
+import { isCommercial } from '#domain/listing-kinds.js';
+import { invalid } from '../errors.js';
+import { localityColumns } from './locality-columns.js';
+
+/** The columns that store a listing's own fields. */
+export function ownColumns(listing) {
+  const fields = ownFieldsOf(listing);
+  return { ...fields, ...localityColumns(fields) };
+}
+
+/** `ownColumns` after an edit. `commercial` follows from the type, so it may only agree with it. */
+export function editedColumns(listing, { commercial, ...changes }) {
+  const columns = ownColumns(withChanges(listing, changes));
+  if (columns.type && commercial === !isCommercial(columns.type)) {
+    throw invalid({ commercial: 'Shops and offices are commercial, and other types are not' });
+  }
+  return columns;
+}
+
+export function checkComplete(listing) {
+  const problems = listingProblems(listing);
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+}

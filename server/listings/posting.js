@@ -1,0 +1,87 @@
+import { isDeepStrictEqual } from 'node:util';
+import { eq } from 'drizzle-orm';
+import { needsReverification, ownFieldsOf } from '#domain/listing-changes.js';
+import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
+import { nextIstMidnight } from '#domain/time.js';
+import { phoneKey } from '../accounts/users.js';
+import { tryLater } from '../errors.js';
+import { addToCount } from '../limits/counters.js';
+import { statusAfter } from '../moves.js';
+import { announce, transaction } from '../services.js';
+import { claimPhotos } from '../uploads/uploads.js';
+import { checkComplete, editedColumns } from './own-columns.js';
+import { lockListing, saveListing } from './store.js';
+import { listings } from './tables.js';
+
+export const MAX_NEW_LISTINGS_A_DAY = 200;
+
+/** Runs `work` in a transaction that holds the listing. Somebody else's is a 404. */
+export const withOwnListing = (services, owner, id, work) =>
+  transaction(services, async (services) =>
+    work(services, await lockListing(services, id, eq(listings.ownerId, owner.id))),
+  );
+
+async function countNewListing(services, owner) {
+  const now = services.clock.now();
+  const key = `listings:${phoneKey(services.config, owner.phoneE164)}`;
+  const { count, expiresAt } = await addToCount(services, key, { until: nextIstMidnight(now) });
+  if (count <= MAX_NEW_LISTINGS_A_DAY) return;
+  const cause = `You can start ${MAX_NEW_LISTINGS_A_DAY} listings a day`;
+  throw tryLater('listing_limit', cause, expiresAt - now);
+}
+
+export const createListing = (services, owner, fields) =>
+  transaction(services, async (services) => {
+    const columns = editedColumns({}, fields);
+    await countNewListing(services, owner);
+    await claimPhotos(services, owner.id, columns.photos);
+    const now = services.clock.now();
+    const [listing] = await services.db
+      .insert(listings)
+      .values({ ...columns, ownerId: owner.id, status: 'draft', createdAt: now, updatedAt: now })
+      .returning();
+    return listing;
+  });
+
+const joiningQueue = ({ clock }, { status }, move) => ({
+  status: statusAfter(LISTING_LIFECYCLE, status, move, 'owner'),
+  submittedAt: clock.now(),
+});
+
+/** An edit reaches the public at once only on a live listing that need not be verified again. */
+function effectOfEdit(services, before, columns) {
+  if (before.status !== 'live') return {};
+  return needsReverification(before, columns)
+    ? joiningQueue(services, before, 'reverify')
+    : { approved: ownFieldsOf(columns) };
+}
+
+export const changeListing = (services, owner, id, changes) =>
+  withOwnListing(services, owner, id, async (services, before) => {
+    const columns = editedColumns(before, changes);
+    if (isDeepStrictEqual(ownFieldsOf(columns), ownFieldsOf(before))) return before;
+    if (before.status !== 'draft') checkComplete(columns);
+    const listing = await saveListing(services, before, {
+      ...columns,
+      ...effectOfEdit(services, before, columns),
+    });
+    await announce(services, 'listingEdited', { listing, before });
+    if (listing.status !== before.status) await announce(services, 'listingSubmitted', { listing });
+    return listing;
+  });
+
+/** Sends a draft, a rejected listing or a closed one to staff. */
+export const submitListing = (services, owner, id) =>
+  withOwnListing(services, owner, id, async (services, before) => {
+    const queued = joiningQueue(services, before, 'submit');
+    checkComplete(before);
+    const listing = await saveListing(services, before, {
+      ...queued,
+      rejectReason: null,
+      closedReason: null,
+      // An approved relisting counts as new.
+      listedAt: before.status === 'closed' ? null : before.listedAt,
+    });
+    await announce(services, 'listingSubmitted', { listing });
+    return listing;
+  });

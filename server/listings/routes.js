@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import { idParams, listOf, pageQuery } from '../http/shapes.js';
+import { closeListing, deleteListing } from './closing.js';
+import { countOwnListings, listOwnListings } from './my-listings.js';
+import { changeListing, createListing, submitListing } from './posting.js';
+import {
+  listingBody,
+  listingShape,
+  listingStatus,
+  namedListingShape,
+  presentListing,
+} from './shapes.js';
+import { viewListing } from './viewing.js';
+
+export function listingRoutes(app, services) {
+  /** A route that does one thing to the listing in its path, and answers with that listing. */
+  const onListing = (action, summary, schema) => ({
+    schema: { summary, params: idParams, response: { 200: listingShape }, ...schema },
+    handler: async ({ user, params, body }) =>
+      presentListing(await action(services, user, params.id, body)),
+  });
+
+  app.post(
+    '/listings',
+    { schema: { summary: 'Start a draft', body: listingBody, response: { 201: listingShape } } },
+    async ({ user, body }, reply) =>
+      reply.code(201).send(presentListing(await createListing(services, user, body))),
+  );
+  app.get(
+    '/listings/:id',
+    onListing(viewListing, 'One listing', { response: { 200: namedListingShape } }),
+  );
+  app.patch('/listings/:id', onListing(changeListing, 'Edit a listing', { body: listingBody }));
+  app.delete('/listings/:id', onListing(deleteListing, 'Delete a listing'));
+  app.post('/listings/:id/submit', onListing(submitListing, 'Send a listing for verification'));
+  app.post('/listings/:id/close', onListing(closeListing, 'Mark a listing rented or sold'));
+}
+
+export function myListingRoutes(app, services) {
+  app.get(
+    '/me/listings',
+    {
+      schema: {
+        summary: "The user's own listings, newest first",
+        querystring: pageQuery.extend({ status: listingStatus.optional() }),
+        response: { 200: listOf(listingShape.extend({ enquiryCount: z.int() })) },
+      },
+    },
+    ({ user, query }) => listOwnListings(services, user, query),
+  );
+
+  app.get(
+    '/me/listings/counts',
+    {
+      schema: {
+        summary: 'How many listings the user has in each status',
+        response: { 200: z.record(listingStatus, z.int()) },
+      },
+    },
+    ({ user }) => countOwnListings(services, user),
+  );
+}

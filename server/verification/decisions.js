@@ -1,0 +1,73 @@
+import { ownFieldsOf } from '#domain/listing-changes.js';
+import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
+import { conflict } from '../errors.js';
+import { lockListing, saveListing } from '../listings/store.js';
+import { statusAfter } from '../moves.js';
+import { notify } from '../notifications/notify.js';
+import { announce, transaction } from '../services.js';
+import { actAsStaff } from '../staff/actions.js';
+import { wasSubmitted } from './queue.js';
+
+const LOGGED_AS = { approve: 'approved', reject: 'rejected' };
+
+/** Locks the listing, checks that it is as staff saw it, and logs the decision. */
+async function startDecision(services, staff, { id, move, version, reason }) {
+  const before = await lockListing(services, id, wasSubmitted);
+  await actAsStaff(services, staff, {
+    action: LOGGED_AS[move],
+    itemKind: 'listing',
+    itemId: id,
+    ownerId: before.ownerId,
+    note: reason,
+  });
+  const status = statusAfter(LISTING_LIFECYCLE, before.status, move, 'staff');
+  if (version !== before.version) {
+    throw conflict('stale_version', 'The owner has changed this listing. Check the new version.');
+  }
+  return { before, status };
+}
+
+const tellOwner = (services, listing, notice) =>
+  notify(services, {
+    ...notice,
+    userId: listing.ownerId,
+    about: { listingId: listing.id },
+    bySms: true,
+  });
+
+export const approveListing = (services, staff, id, { version }) =>
+  transaction(services, async (services) => {
+    const { before, status } = await startDecision(services, staff, {
+      id,
+      move: 'approve',
+      version,
+    });
+    const now = services.clock.now();
+    const listing = await saveListing(services, before, {
+      status,
+      approved: ownFieldsOf(before),
+      listedAt: before.listedAt ?? now,
+      verifiedAt: now,
+      confirmedAt: now,
+    });
+    await tellOwner(services, listing, {
+      kind: 'listing_approved',
+      title: 'Your listing is live',
+      body: `Your property in ${listing.locality} is verified and now shows in search.`,
+    });
+    await announce(services, 'listingApproved', { listing, isFirst: before.listedAt === null });
+    return listing;
+  });
+
+export const rejectListing = (services, staff, id, { version, reason }) =>
+  transaction(services, async (services) => {
+    const decision = { id, move: 'reject', version, reason };
+    const { before, status } = await startDecision(services, staff, decision);
+    const listing = await saveListing(services, before, { status, rejectReason: reason });
+    await tellOwner(services, listing, {
+      kind: 'listing_rejected',
+      title: 'Your listing needs changes',
+      body: `We could not verify your property in ${listing.locality}: ${reason}`,
+    });
+    return listing;
+  });

@@ -1,0 +1,64 @@
+import { fileForm } from '../../../dev/client.js';
+import { draftListing, postListing, uniquePhoto, uploadPhotos } from '../../support/listings.js';
+import {
+  everyone,
+  ownerAndStaff,
+  ownerOnly,
+  signedIn,
+  staffOnly,
+} from '../../support/permission-rows.js';
+
+const onLiveListing =
+  (action, body) =>
+  async ({ server, owner }) => ({
+    path: `/listings/${await server.addListing(owner)}${action}`,
+    body,
+  });
+
+const onPendingListing =
+  (folder) =>
+  async ({ owner }) => ({ path: `${folder}/${(await postListing(owner)).id}` });
+
+const deciding =
+  (move, body) =>
+  async ({ owner }) => {
+    const { id, version } = await postListing(owner);
+    return { path: `/staff/listings/${id}/${move}`, body: { ...body, version } };
+  };
+
+export default [
+  {
+    route: 'POST /uploads',
+    expect: signedIn(201),
+    prepare: async () => ({ body: fileForm(await uniquePhoto()) }),
+  },
+  {
+    route: 'GET /photos/:name',
+    expect: everyone(),
+    prepare: async ({ owner }) => ({ path: (await uploadPhotos(owner, 1))[0] }),
+  },
+  { route: 'POST /listings', expect: signedIn(201), prepare: () => ({ body: { type: 'plot' } }) },
+  { route: 'GET /listings/:id', expect: ownerAndStaff(), prepare: onPendingListing('/listings') },
+  { route: 'PATCH /listings/:id', expect: ownerOnly(), prepare: onLiveListing('', { rooms: 3 }) },
+  { route: 'DELETE /listings/:id', expect: ownerOnly(), prepare: onLiveListing('') },
+  {
+    route: 'POST /listings/:id/submit',
+    expect: ownerOnly(),
+    prepare: async ({ owner }) => ({ path: `/listings/${(await draftListing(owner)).id}/submit` }),
+  },
+  { route: 'POST /listings/:id/close', expect: ownerOnly(), prepare: onLiveListing('/close') },
+  { route: 'GET /me/listings', expect: signedIn() },
+  { route: 'GET /me/listings/counts', expect: signedIn() },
+  { route: 'GET /staff/listings', expect: staffOnly() },
+  {
+    route: 'GET /staff/listings/:id',
+    expect: staffOnly(),
+    prepare: onPendingListing('/staff/listings'),
+  },
+  { route: 'POST /staff/listings/:id/approve', expect: staffOnly(), prepare: deciding('approve') },
+  {
+    route: 'POST /staff/listings/:id/reject',
+    expect: staffOnly(),
+    prepare: deciding('reject', { reason: 'The photos are unclear' }),
+  },
+];
