@@ -161,6 +161,12 @@ CREATE TABLE "staff_actions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "uploads" (
+	"url" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"sweep_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -179,6 +185,7 @@ ALTER TABLE "shortlist" ADD CONSTRAINT "shortlist_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "shortlist" ADD CONSTRAINT "shortlist_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
@@ -200,4 +207,6 @@ CREATE INDEX "notifications_to_text" ON "notifications" USING btree ("sms_due_at
 CREATE INDEX "shortlist_by_user" ON "shortlist" USING btree ("user_id","created_at","listing_id");--> statement-breakpoint
 CREATE INDEX "staff_actions_in_order" ON "staff_actions" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "staff_actions_by_item" ON "staff_actions" USING btree ("item_id","position");--> statement-breakpoint
-CREATE INDEX "staff_actions_by_owner" ON "staff_actions" USING btree ("owner_id");
+CREATE INDEX "staff_actions_by_owner" ON "staff_actions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "uploads_by_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "uploads_to_sweep" ON "uploads" USING btree ("sweep_at") WHERE "uploads"."sweep_at" is not null;
