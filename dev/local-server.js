@@ -8,6 +8,7 @@ import { storedSecret } from '../server/secret.js';
 import { ensureAccount } from './accounts.js';
 import { createMovableClock } from './clock.js';
 import { isDirectCaller } from './direct-callers.js';
+import { createLocalGateway } from './gateway/local.js';
 import { STAFF_ACCOUNTS } from './logins.js';
 import { devRoutes } from './routes.js';
 import { createLocalSms } from './sms.js';
@@ -38,12 +39,14 @@ export async function buildLocalServer(settings, standIns = {}) {
   const database = await openDatabase(settings);
   await claimDatabase(database);
   const secret = settings.secret ?? (await storedSecret(settings.dataDir));
+  const clock = standIns.clock ?? createMovableClock();
   const app = await buildServer({
     database,
     config: { ...settings, secret, isUnlimitedAddress: isDirectCaller },
     files: openFiles(settings.dataDir),
-    clock: createMovableClock(),
+    clock,
     sms: createLocalSms(),
+    gateway: createLocalGateway(settings.dataDir, clock),
     ...standIns,
   });
   await app.register(async (scope) => devRoutes(scope, app.services));

@@ -9,7 +9,7 @@ import { MAX_ROWS_PER_LOAD, loadListings } from './load-listings.js';
 const local = (schema) => ({ config: { access: 'public' }, schema: { ...schema, hide: true } });
 
 export function devRoutes(app, services) {
-  const { clock, sms } = services;
+  const { clock, gateway, sms } = services;
 
   app.addHook('onRequest', async (request) => {
     if (!isDirectCaller(request)) throw notAllowed();
@@ -18,6 +18,8 @@ export function devRoutes(app, services) {
   app.get('/dev/sms', local({ querystring: z.object({ phone: phoneField }) }), ({ query }) => ({
     items: sms.messagesTo(query.phone),
   }));
+
+  app.get('/dev/charges', local({}), () => ({ items: gateway.charges() }));
 
   app.post(
     '/dev/clock',

@@ -5,6 +5,7 @@ import { systemClock } from '../clock.js';
 import { readConfig } from '../config.js';
 import { SetupError } from '../errors.js';
 import { openFiles } from '../files.js';
+import { GATEWAY_METHODS } from '../payments/gateway.js';
 import { listen } from '../process.js';
 import { SMS_SENDER_METHODS } from '../sms.js';
 import { openInstallation } from './installation.js';
@@ -19,9 +20,12 @@ export const serve = {
       throw new SetupError('Set SMS_MODULE to the module that sends sign-in codes.');
     }
     const sms = await loadAdapter('SMS_MODULE', settings.smsModule, SMS_SENDER_METHODS);
+    const gateway =
+      settings.gatewayModule &&
+      (await loadAdapter('GATEWAY_MODULE', settings.gatewayModule, GATEWAY_METHODS));
     const { database, config } = await openInstallation(settings);
     const files = openFiles(config.dataDir);
-    const app = await buildServer({ database, files, sms, clock: systemClock, config });
+    const app = await buildServer({ database, files, sms, gateway, clock: systemClock, config });
     await listen(app, config);
   },
 };

@@ -1,0 +1,50 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { users } from '../accounts/tables.js';
+import { redeemCode } from '../auth/codes.js';
+import { invalid } from '../errors.js';
+import { notify } from '../notifications/notify.js';
+import { transaction } from '../services.js';
+import { lockAccount } from './account-lock.js';
+import { withBankName } from './banks.js';
+import { registerPayee } from './registration.js';
+import { payees } from './tables.js';
+
+const currentOf = (userId) =>
+  and(eq(payees.userId, userId), eq(payees.category, 'payout'), isNull(payees.removedAt));
+
+const codeNeeded = () => invalid({ code: 'Changing your payout account needs a fresh code' });
+
+/** A user's payout account, or null. In a transaction, neither it nor its user can go before the end. */
+export async function payoutAccountOf({ db }, userId) {
+  await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('key share');
+  const [account] = await db.select().from(payees).where(currentOf(userId)).for('share');
+  return account ? withBankName(account) : null;
+}
+
+/** @param {string} address The caller's `addressKey`, against which wrong codes count. */
+export async function setPayoutAccount(services, user, { code, ...details }, address) {
+  if (code) await redeemCode(services, { phoneE164: user.phoneE164, code, address });
+  else if (await payoutAccountOf(services, user.id)) throw codeNeeded();
+  const account = await registerPayee(services, user, { ...details, category: 'payout' });
+
+  await transaction(services, async (services) => {
+    const { db, clock } = services;
+    await lockAccount(services, user);
+    const [replaced] = await db
+      .update(payees)
+      .set({ removedAt: clock.now() })
+      .where(currentOf(user.id))
+      .returning();
+    if (replaced && !code) throw codeNeeded();
+    await db.insert(payees).values(account);
+    await notify(services, {
+      userId: user.id,
+      kind: 'payout_account_set',
+      title: replaced ? 'Payout account changed' : 'Payout account added',
+      body: `Payments to you now go to the account ending in ${account.accountNo.slice(-4)}.`,
+      about: {},
+      bySms: true,
+    });
+  });
+  return withBankName(account);
+}

@@ -1,0 +1,53 @@
+import { and, eq, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
+import { conflict } from '../errors.js';
+import { payees } from '../payees/tables.js';
+import { payments } from './tables.js';
+
+const YEARS_KEPT = 8;
+const PURGE_BATCH = 1000;
+
+/**
+ * Cuts a deleted account out of its payments, and deletes its payees. The other party, if they
+ * have an account, keeps their side.
+ */
+export async function anonymisePayments({ db }, { user }) {
+  const [sent, received] = [eq(payments.userId, user.id), eq(payments.recipientId, user.id)];
+  if (await db.$count(payments, and(isNotNull(payments.waitingSince), or(sent, received)))) {
+    throw conflict(
+      'payment_in_flight',
+      'A payment is still going through. Try again once it ends.',
+    );
+  }
+  await db
+    .update(payments)
+    .set({
+      userId: null,
+      listingId: sql`case when ${isNotNull(payments.recipientId)} then ${payments.listingId} end`,
+      cardNetwork: null,
+      cardLast4: null,
+      idempotencyKey: null,
+      termsHash: null,
+      failureReason: null,
+      refundReason: null,
+    })
+    .where(sent);
+  await db.update(payments).set({ recipientId: null, listingId: null }).where(received);
+  await db.delete(payees).where(eq(payees.userId, user.id));
+}
+
+export async function purgeAnonymousPayments({ db, clock }) {
+  const cutOff = new Date(clock.now());
+  cutOff.setUTCFullYear(cutOff.getUTCFullYear() - YEARS_KEPT);
+  const due = db
+    .select({ id: payments.id })
+    .from(payments)
+    .where(and(isNull(payments.userId), lte(payments.createdAt, cutOff)))
+    .limit(PURGE_BATCH);
+  let purged;
+  do {
+    purged = await db
+      .delete(payments)
+      .where(inArray(payments.id, due))
+      .returning({ id: payments.id });
+  } while (purged.length >= PURGE_BATCH);
+}
