@@ -1,3 +1,4 @@
+import { activityRoutes, eraseNotesAbout } from './activity.js';
 import { queueRoutes } from './queues.js';
 
-export default { routes: [queueRoutes] };
+export default { routes: [queueRoutes, activityRoutes], on: { accountDeleted: eraseNotesAbout } };

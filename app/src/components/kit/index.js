@@ -39,5 +39,6 @@ export { StepCircle, StepContent, Steps } from './Steps';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { Tiles } from './Tiles';
+export { Timeline } from './Timeline';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';

@@ -1,0 +1,29 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useLazyQueueHeadQuery } from '../redux/api/staffApi';
+import { useUser } from './useUser';
+
+/**
+ * For the screen of a queue's item, whose `id` param names that item.
+ * @param {string} queue As in `/staff/<queue>`.
+ * @returns {() => Promise<void>} Call it after a decision. It opens the next item that is not the
+ *   staff member's own, within the desk's city, or goes back when there is none.
+ */
+export function useNextInQueue(queue) {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const user = useUser();
+  const [loadHead] = useLazyQueueHeadQuery();
+
+  return async function openNext() {
+    const desk = navigation.getState().routes.find(({ name }) => name === 'StaffDesk');
+    const { data, error } = await loadHead({ queue, cityId: desk?.params?.cityId });
+    const next =
+      !error &&
+      data.items.find(
+        ({ id, ownerId, userId }) => id !== route.params.id && (ownerId ?? userId) !== user.id,
+      );
+    if (!navigation.isFocused()) return;
+    if (next) navigation.replace(route.name, { id: next.id });
+    else navigation.goBack();
+  };
+}

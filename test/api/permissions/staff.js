@@ -1,0 +1,3 @@
+import { staffOnly } from '../../support/permission-rows.js';
+
+export default [{ route: 'GET /staff/activity', expect: staffOnly() }];
