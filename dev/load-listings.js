@@ -1,62 +1,112 @@
 import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
 import { cityById } from '#domain/cities.js';
-import { problemsByField } from '#domain/fields.js';
-import { listingDraftSchema, listingProblems } from '#domain/listing-input.js';
+import * as field from '#domain/fields.js';
+import { ownFieldsOf } from '#domain/listing-changes.js';
+import { MAX_TITLE_LENGTH, PHOTO_COUNT } from '#domain/listing-input.js';
 import { TYPES } from '#domain/listing-kinds.js';
 import { findLocality } from '#domain/localities.js';
+import { phoneField } from '#domain/phone.js';
 import { inBatches } from '../server/db/batches.js';
-import { localityColumns } from '../server/listings/locality-columns.js';
+import { ApiError, invalid } from '../server/errors.js';
+import { checkComplete, editedColumns } from '../server/listings/own-columns.js';
+import { listingBody } from '../server/listings/shapes.js';
 import { listings } from '../server/listings/tables.js';
-import { ensureAccount } from './accounts.js';
+import { transaction } from '../server/services.js';
+import { existingOwnerIds, ownerIdsFor } from './listing-owners.js';
+import { openPhotoPool } from './photo-pool.js';
 
 export const MAX_ROWS_PER_LOAD = 5000;
 
-function completed(given) {
-  const { cityId, locality, type } = given;
+// A small load draws few pictures, so that tests stay quick.
+const ROWS_PER_COVER = 1000;
+
+const rowSchema = listingBody.extend({
+  ownerId: field.optional(field.id.toLowerCase()),
+  ownerPhone: field.optional(phoneField),
+  status: z.literal('live', 'Only live listings can be loaded').optional(),
+  verifiedAt: field.optional(field.instant),
+});
+
+function completed(given, pool) {
+  const { cityId, locality, type, photos } = given;
   const centre = (cityId && locality && findLocality(cityId, locality)) || cityById(cityId);
+  const summary = `${TYPES[type]} in ${locality}`;
   return {
     ...given,
-    title: given.title ?? `${TYPES[type]} in ${locality}`,
+    title: given.title ?? summary.slice(0, MAX_TITLE_LENGTH),
+    description: given.description ?? `${summary}, direct from the owner. Visits by appointment.`,
     address: given.address ?? `1 Main Road, ${locality}`,
-    lat: given.lat ?? centre?.lat,
-    lng: given.lng ?? centre?.lng,
-    photos: given.photos ?? [1, 2, 3].map((number) => `/photos/${number}.jpg`),
+    ...(centre && given.lat === null && given.lng === null && { lat: centre.lat, lng: centre.lng }),
+    photos: photos.length === 0 && type ? pool.deal(given) : photos,
   };
 }
 
-/** Stores rows as live listings, verified now, if they pass the product's own rules. */
-export async function loadListings(services, items) {
+/** The `row` that an item makes, or the `fields` for which the product refuses it. */
+function judge(item, pool) {
+  try {
+    const { data, error } = rowSchema.safeParse(item);
+    if (error) throw invalid(field.problemsByField(error.issues));
+    const row = { ...data, ...completed(editedColumns({}, data), pool), id: randomUUID() };
+    checkComplete(row);
+    return { row };
+  } catch (error) {
+    if (error instanceof ApiError) return { fields: error.fields };
+    throw error;
+  }
+}
+
+async function judgeAll(services, items, pool) {
+  const verdicts = items.map((item) => judge(item, pool));
+  const known = await existingOwnerIds(
+    services,
+    verdicts.flatMap(({ row }) => row?.ownerId ?? []),
+  );
+  const hasUnknownOwner = ({ row }) => row?.ownerId && !known.has(row.ownerId);
+  return verdicts.map((verdict) =>
+    hasUnknownOwner(verdict) ? { fields: { ownerId: 'No account has this id' } } : verdict,
+  );
+}
+
+function asLive(row, ownerId, now) {
+  const at = new Date(row.verifiedAt ?? now);
+  const times = ['createdAt', 'submittedAt', 'listedAt', 'verifiedAt', 'confirmedAt', 'updatedAt'];
+  return {
+    ...row,
+    ...Object.fromEntries(times.map((name) => [name, at])),
+    ownerId,
+    status: 'live',
+    approved: ownFieldsOf(row),
+  };
+}
+
+async function storeAsLive(services, rows) {
   const now = services.clock.now();
-  const owner = await ensureAccount(services, { phoneE164: '+919000001000', name: 'Owner 1' });
-  const rows = [];
-  const refused = [];
-  const ids = items.map(({ ownerId = owner.id, ...item }, index) => {
-    const { data, error } = listingDraftSchema.safeParse(item);
-    const listing = data && completed(data);
-    const fields = error ? problemsByField(error.issues) : listingProblems(listing);
-    if (Object.keys(fields).length > 0) {
-      refused.push({ index, fields });
-      return null;
-    }
-    const times = {
-      createdAt: now,
-      updatedAt: now,
-      listedAt: now,
-      verifiedAt: now,
-      confirmedAt: now,
-    };
-    const id = randomUUID();
-    rows.push({
-      ...listing,
-      ...localityColumns(listing),
-      ...times,
-      id,
-      ownerId,
-      status: 'live',
-      approved: listing,
-    });
-    return id;
+  const ownerIds = await ownerIdsFor(services, rows);
+  const live = rows.map((row, index) => asLive(row, ownerIds[index], now));
+  await transaction(services, async ({ db }) => {
+    for (const batch of inBatches(live)) await db.insert(listings).values(batch);
   });
-  for (const batch of inBatches(rows)) await services.db.insert(listings).values(batch);
-  return { ids, refused };
+}
+
+/**
+ * Stores the items that pass the product's own rules as live listings, filling in what they lack.
+ * @param {object[]} items A listing's own fields, and optionally `ownerId` or `ownerPhone`. Each is
+ *   verified now, unless it has a `verifiedAt`.
+ * @param {Parameters<typeof openPhotoPool>[1]} [poolSize]
+ */
+export async function loadListings(
+  services,
+  items,
+  poolSize = { variety: Math.ceil(items.length / ROWS_PER_COVER), photosEach: PHOTO_COUNT.min },
+) {
+  const pool = await openPhotoPool(services, poolSize);
+  const verdicts = await judgeAll(services, items, pool);
+  const rows = verdicts.flatMap(({ row }) => row ?? []);
+  await pool.drawDealt();
+  await storeAsLive(services, rows);
+  return {
+    ids: verdicts.map(({ row }) => row?.id ?? null),
+    refused: verdicts.flatMap(({ fields }, index) => (fields ? { index, fields } : [])),
+  };
 }

@@ -18,6 +18,7 @@ export const PRICE_LIMITS = {
 };
 export const PHOTO_COUNT = { min: 3, max: 20 };
 export const MAX_ROOMS = 50;
+export const MAX_TITLE_LENGTH = 120;
 export const MAX_PIN_KM_FROM_CITY = 100;
 
 const REQUIRED = {
@@ -44,7 +45,7 @@ export const listingDraftSchema = z.strictObject({
   address: field.optional(field.address),
   lat: field.optional(field.latitude),
   lng: field.optional(field.longitude),
-  title: field.optional(field.text({ missing: REQUIRED.title, max: 120 })),
+  title: field.optional(field.text({ missing: REQUIRED.title, max: MAX_TITLE_LENGTH })),
   description: field.optional(
     field.text({ missing: 'Describe the property', max: 4000, multiline: true }),
   ),
