@@ -1,0 +1,62 @@
+import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { DAY, later } from '#domain/time.js';
+import { pageOf } from '../db/paging.js';
+import { notFound } from '../errors.js';
+import { publish } from '../live/publish.js';
+import { notifications } from './tables.js';
+
+const KEPT_FOR = 90 * DAY;
+const PURGE_BATCH = 5000;
+
+const flattened = ({ about, ...notification }) => ({ ...about, ...notification });
+
+const unreadBy = (userId) => and(eq(notifications.userId, userId), isNull(notifications.readAt));
+
+export async function listNotifications({ db }, userId, query) {
+  const { items, nextPage } = await pageOf(
+    db.select().from(notifications),
+    { where: eq(notifications.userId, userId), by: { position: notifications.position } },
+    query,
+  );
+  return { items: items.map(flattened), nextPage };
+}
+
+export const countUnread = ({ db }, userId) => db.$count(notifications, unreadBy(userId));
+
+/** Marks all of a user's notifications, or those that match, and tells their other devices. */
+export async function markRead(services, userId, matching) {
+  const marked = await services.db
+    .update(notifications)
+    .set({ readAt: services.clock.now() })
+    .where(and(unreadBy(userId), matching))
+    .returning({ id: notifications.id });
+  if (marked.length > 0) await publish(services, [{ userId, type: 'inbox_read' }]);
+}
+
+/** For when the user has seen the thing itself, such as `{ enquiryId }`. */
+export const markReadAbout = (services, userId, about) =>
+  markRead(services, userId, sql`${notifications.about} @> ${JSON.stringify(about)}::text::jsonb`);
+
+export async function readNotification(services, userId, id) {
+  const isThisOne = and(eq(notifications.id, id), eq(notifications.userId, userId));
+  await markRead(services, userId, isThisOne);
+  const [notification] = await services.db.select().from(notifications).where(isThisOne);
+  if (!notification) throw notFound('notification');
+  return flattened(notification);
+}
+
+export const emptyInbox = ({ db }, { user }) =>
+  db.delete(notifications).where(eq(notifications.userId, user.id));
+
+export async function purgeOldNotifications({ db, clock }) {
+  const { id, createdAt } = notifications;
+  const batch = db
+    .select({ id })
+    .from(notifications)
+    .where(lte(createdAt, later(clock.now(), -KEPT_FOR)))
+    .limit(PURGE_BATCH)
+    .for('update', { skipLocked: true });
+  let purged;
+  do purged = await db.delete(notifications).where(inArray(id, batch)).returning({ id });
+  while (purged.length >= PURGE_BATCH);
+}
