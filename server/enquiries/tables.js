@@ -27,7 +27,7 @@ export const enquiries = pgTable(
     seekerId: userRef().notNull(),
     ownerId: userRef().notNull(),
     status: text().notNull(),
-    /** `seeker`, `owner` or `system`, while it is closed. A relisting clears the last two. */
+    /** The `seeker`, `owner` or `system` whose closing still holds. */
     closedBy: text(),
     /** Also the number of the latest message. */
     messageCount: integer().notNull().default(0),

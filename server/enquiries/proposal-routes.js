@@ -1,0 +1,41 @@
+import { PROPOSAL_KINDS } from '#domain/enquiries/proposals.js';
+import { capitalise } from '#domain/words.js';
+import { idParams } from '../http/shapes.js';
+import { answerProposal, propose } from './proposals.js';
+import { PROPOSAL_SHAPES } from './shapes.js';
+
+/** `POST /enquiries/:id/visits` and `/offers`, and a route such as `/offers/:id/accept` for each move. */
+export function proposalRoutes(app, services) {
+  for (const [kind, { lifecycle, schema }] of Object.entries(PROPOSAL_KINDS)) {
+    app.post(
+      `/enquiries/:id/${kind}s`,
+      {
+        config: { perMinute: 30 },
+        schema: {
+          summary: `Propose a new ${kind}, in place of any earlier one`,
+          params: idParams,
+          body: schema,
+          response: { 201: PROPOSAL_SHAPES[kind] },
+        },
+      },
+      ({ user, params, body }, reply) => {
+        reply.code(201);
+        return propose(services, user, params.id, kind, body);
+      },
+    );
+
+    for (const move of Object.keys(lifecycle.moves)) {
+      app.post(
+        `/${kind}s/:id/${move}`,
+        {
+          schema: {
+            summary: `${capitalise(move)} the ${kind}`,
+            params: idParams,
+            response: { 200: PROPOSAL_SHAPES[kind] },
+          },
+        },
+        ({ user, params }) => answerProposal(services, user, { kind, id: params.id }, move),
+      );
+    }
+  }
+}

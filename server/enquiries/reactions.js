@@ -1,0 +1,80 @@
+import { and, eq, exists, inArray, isNotNull, ne, or } from 'drizzle-orm';
+import { otherPartyId } from '#domain/enquiries/lifecycle.js';
+import { users } from '../accounts/tables.js';
+import { notify } from '../notifications/notify.js';
+import { closeEnquiries, isUnderWay } from './closing.js';
+import { nameOf, summaryOf } from './listing-summary.js';
+import { involves, noticeAbout } from './parties.js';
+import { blocks, enquiries, messages, proposals, reveals } from './tables.js';
+
+const about = (listing) => eq(enquiries.listingId, listing.id);
+
+const tellSeekers = (services, threads, notice) =>
+  notify(
+    services,
+    threads.map((enquiry) => noticeAbout(enquiry, enquiry.seekerId, notice)),
+  );
+
+/** The threads stay open, since one of these seekers may be the new tenant. */
+export async function listingClosed(services, { listing }) {
+  const threads = await services.db
+    .select()
+    .from(enquiries)
+    .where(and(about(listing), isUnderWay));
+  await tellSeekers(services, threads, {
+    kind: 'listing_unavailable',
+    title: 'No longer available',
+    body: `${nameOf(summaryOf(listing))}, which you asked about, is off the market.`,
+  });
+}
+
+export async function listingDeleted(services, { listing }) {
+  await tellSeekers(services, await closeEnquiries(services, about(listing), 'system'), {
+    kind: 'enquiry_closed',
+    title: 'Enquiry closed',
+    body: `${nameOf(summaryOf(listing))}, which you asked about, was removed by its owner.`,
+  });
+}
+
+/** A relisting is a fresh start, so those whom the owner turned away may ask again. */
+export async function listingApproved({ db }, { listing, isFirst }) {
+  if (!isFirst) return;
+  await db
+    .update(enquiries)
+    .set({ closedBy: null })
+    .where(and(about(listing), eq(enquiries.closedBy, 'owner')));
+}
+
+/** A thread is kept for the other party, so its contents go when they have left too. */
+async function emptyAbandonedThreads({ db }, userId) {
+  const otherPartyHasLeft = exists(
+    db
+      .select({ id: users.id })
+      .from(users)
+      .where(and(involves(users.id), ne(users.id, userId), isNotNull(users.deletedAt))),
+  );
+  const abandoned = db
+    .select({ id: enquiries.id })
+    .from(enquiries)
+    .where(and(involves(userId), otherPartyHasLeft));
+  await db.delete(messages).where(inArray(messages.enquiryId, abandoned));
+  await db.delete(proposals).where(inArray(proposals.enquiryId, abandoned));
+}
+
+export async function accountDeleted(services, { user: { id } }) {
+  const { db } = services;
+  const closed = await closeEnquiries(services, involves(id), 'system');
+  await notify(
+    services,
+    closed.map((enquiry) =>
+      noticeAbout(enquiry, otherPartyId(enquiry, id), {
+        kind: 'enquiry_closed',
+        title: 'Enquiry closed',
+        body: 'The other person has deleted their account.',
+      }),
+    ),
+  );
+  await db.delete(reveals).where(or(eq(reveals.seekerId, id), eq(reveals.ownerId, id)));
+  await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)));
+  await emptyAbandonedThreads(services, id);
+}

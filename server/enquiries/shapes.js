@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
+import { PROPOSAL_KINDS } from '#domain/enquiries/proposals.js';
+
+const statusIn = (lifecycle) => z.enum(Object.keys(lifecycle.states));
+
+export const messageShape = z.object({
+  id: z.string(),
+  number: z.int(),
+  fromId: z.string(),
+  text: z.string(),
+  kind: z.enum(['text', ...Object.keys(PROPOSAL_KINDS)]),
+  clientId: z.string().nullable(),
+  at: z.date(),
+});
+
+const proposalShape = (kind, terms) =>
+  z.object({
+    id: z.string(),
+    enquiryId: z.string(),
+    kind: z.literal(kind),
+    fromId: z.string(),
+    status: statusIn(PROPOSAL_KINDS[kind].lifecycle),
+    ...terms,
+  });
+
+export const PROPOSAL_SHAPES = {
+  visit: proposalShape('visit', { startsAt: z.date() }),
+  offer: proposalShape('offer', {
+    price: z.int(),
+    deposit: z.int().nullable(),
+    startDate: z.string(),
+  }),
+};
+
+const listingShape = z.object({
+  id: z.string(),
+  status: z.string(),
+  purpose: z.string().nullish(),
+  type: z.string().nullish(),
+  title: z.string().nullish(),
+  price: z.int().nullish(),
+  deposit: z.int().nullish(),
+  areaSqft: z.int().nullish(),
+  rooms: z.int().nullish(),
+  cityId: z.string().nullish(),
+  locality: z.string().nullish(),
+  photo: z.string().nullish(),
+});
+
+const commonShape = z.object({
+  id: z.string(),
+  listingId: z.string(),
+  seekerId: z.string(),
+  ownerId: z.string(),
+  status: statusIn(ENQUIRY_LIFECYCLE),
+  closedBy: z.string().nullable(),
+  listing: listingShape,
+  otherParty: z.object({ id: z.string(), name: z.string().nullable(), isDeleted: z.boolean() }),
+  messageCount: z.int(),
+  unreadCount: z.int(),
+  seekerReadUpTo: z.int(),
+  ownerReadUpTo: z.int().nullable(),
+  createdAt: z.date(),
+  activeAt: z.date(),
+});
+
+export const enquiryRowShape = commonShape.extend({ lastMessage: messageShape.nullable() });
+
+export const enquiryShape = commonShape.extend({
+  messages: z.array(messageShape).describe('The latest messages, oldest first'),
+  ownerPhoneE164: z.string().nullable(),
+  hasBlocked: z.boolean(),
+  visit: PROPOSAL_SHAPES.visit.nullable(),
+  offer: PROPOSAL_SHAPES.offer.nullable(),
+});
