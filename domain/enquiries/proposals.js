@@ -22,3 +22,7 @@ export function isAgreed({ kind, status }) {
   const { lifecycle, agreeingMove } = PROPOSAL_KINDS[kind];
   return status === lifecycle.moves[agreeingMove].to;
 }
+
+/** Waiting for an answer, or agreed. */
+export const isInPlay = (proposal) =>
+  Boolean(proposal) && (proposal.status === 'proposed' || isAgreed(proposal));

@@ -1,5 +1,5 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { PROPOSAL_KINDS, isAgreed, roleIn } from '#domain/enquiries/proposals.js';
+import { PROPOSAL_KINDS, isAgreed, isInPlay, roleIn } from '#domain/enquiries/proposals.js';
 import { capitalise } from '#domain/words.js';
 import { conflict, invalid, notFound } from '../errors.js';
 import { statusAfter } from '../moves.js';
@@ -49,8 +49,7 @@ export const propose = (services, user, enquiryId, kind, terms) =>
       .insert(proposals)
       .values({ ...terms, startsAt, enquiryId, kind, fromId: user.id, status: 'proposed' })
       .returning();
-    const isReplacing = earlier && (earlier.status === 'proposed' || isAgreed(earlier));
-    const title = TITLES[kind][isReplacing ? 'replacing' : 'first'];
+    const title = TITLES[kind][isInPlay(earlier) ? 'replacing' : 'first'];
     await record(services, { enquiry, listing, user }, proposal, title);
     return proposal;
   });

@@ -5,8 +5,8 @@ import { idParams, listOf, pageQuery } from '../http/shapes.js';
 import { blockOtherParty, unblockOtherParty } from './blocks.js';
 import { closeEnquiry } from './closing.js';
 import { markEnquiryRead } from './messages.js';
-import { enquiryRowShape, enquiryShape } from './shapes.js';
-import { countUnreadEnquiries, listEnquiries, viewEnquiry } from './views.js';
+import { boxSummaryShape, enquiryRowShape, enquiryShape } from './shapes.js';
+import { listEnquiries, summariseBoxes, viewEnquiry } from './views.js';
 
 const ACTIONS = {
   read: {
@@ -29,7 +29,6 @@ export function enquiryRoutes(app, services) {
         summary: 'Enquiries received and sent, the most recently active first',
         querystring: pageQuery.extend({
           box: field.choice(ENQUIRY_BOXES, 'Choose received or sent').optional(),
-          listingId: field.id.optional(),
         }),
         response: { 200: listOf(enquiryRowShape) },
       },
@@ -38,14 +37,14 @@ export function enquiryRoutes(app, services) {
   );
 
   app.get(
-    '/enquiries/unread',
+    '/enquiries/summary',
     {
       schema: {
-        summary: 'How many threads have something unread',
-        response: { 200: z.object({ received: z.int(), sent: z.int() }) },
+        summary: 'How many threads are unread in each box, and which box was active last',
+        response: { 200: boxSummaryShape },
       },
     },
-    ({ user }) => countUnreadEnquiries(services, user),
+    ({ user }) => summariseBoxes(services, user),
   );
 
   app.get(

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
+import { ENQUIRY_BOXES, ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
 import { PROPOSAL_KINDS } from '#domain/enquiries/proposals.js';
 
 const statusIn = (lifecycle) => z.enum(Object.keys(lifecycle.states));
@@ -73,4 +73,9 @@ export const enquiryShape = commonShape.extend({
   hasBlocked: z.boolean(),
   visit: PROPOSAL_SHAPES.visit.nullable(),
   offer: PROPOSAL_SHAPES.offer.nullable(),
+});
+
+export const boxSummaryShape = z.object({
+  unread: z.object({ received: z.int(), sent: z.int() }),
+  latestBox: z.enum(Object.keys(ENQUIRY_BOXES)).nullable(),
 });

@@ -1,4 +1,4 @@
-import { and, eq, exists, sql } from 'drizzle-orm';
+import { and, eq, exists, max, sql } from 'drizzle-orm';
 import { SIDE_OF_BOX, sideOf } from '#domain/enquiries/lifecycle.js';
 import { users } from '../accounts/tables.js';
 import { pageOf } from '../db/paging.js';
@@ -46,17 +46,14 @@ function seenBy(user, { enquiry, listing, other, ...extras }) {
 const inBox = (box, user) => eq(enquiries[`${SIDE_OF_BOX[box]}Id`], user.id);
 
 /** A user's enquiries in one box or both, the most recently active first. */
-export async function listEnquiries(services, user, { box, listingId, ...query }) {
+export async function listEnquiries(services, user, { box, ...query }) {
   const { items, nextPage } = await pageOf(
     selectAs(services, user, { lastMessage: messages }).leftJoin(
       messages,
       and(eq(messages.enquiryId, enquiries.id), eq(messages.number, enquiries.messageCount)),
     ),
     {
-      where: and(
-        box ? inBox(box, user) : involves(user.id),
-        listingId && eq(enquiries.listingId, listingId),
-      ),
+      where: box ? inBox(box, user) : involves(user.id),
       by: { activeAt: enquiries.activeAt, id: enquiries.id },
     },
     query,
@@ -64,11 +61,22 @@ export async function listEnquiries(services, user, { box, listingId, ...query }
   return { items: items.map((row) => seenBy(user, row)), nextPage };
 }
 
-/** How many threads in each box have something unread. */
-export async function countUnreadEnquiries({ db }, user) {
-  const count = (box) =>
-    db.$count(enquiries, and(inBox(box, user), hasUnread(enquiries, SIDE_OF_BOX[box])));
-  return { received: await count('received'), sent: await count('sent') };
+/** How many threads in each box have something unread, and which box was active last. */
+export async function summariseBoxes({ db }, user) {
+  async function summarise(box) {
+    const isUnread = and(inBox(box, user), hasUnread(enquiries, SIDE_OF_BOX[box]));
+    const [latest] = await db
+      .select({ at: max(enquiries.activeAt) })
+      .from(enquiries)
+      .where(inBox(box, user));
+    return { box, activeAt: latest.at, unread: await db.$count(enquiries, isUnread) };
+  }
+  const [received, sent] = await Promise.all(['received', 'sent'].map(summarise));
+  const latest = received.activeAt > sent.activeAt ? received : sent;
+  return {
+    unread: { received: received.unread, sent: sent.unread },
+    latestBox: latest.activeAt && latest.box,
+  };
 }
 
 export async function viewEnquiry(services, user, enquiryId) {
@@ -80,8 +88,9 @@ export async function viewEnquiry(services, user, enquiryId) {
   if (!row) throw notFound('enquiry');
 
   const { enquiry, other } = row;
-  const latest = await pageOfMessages(services, enquiryId, { limit: MESSAGES_CARRIED });
+  // In this order, a proposal that can be accepted is never newer than the message that shows it.
   const standing = await db.select().from(proposals).where(standingIn(enquiryId));
+  const latest = await pageOfMessages(services, enquiryId, { limit: MESSAGES_CARRIED });
   const showsPhone =
     user.id === enquiry.seekerId &&
     enquiry.status !== 'closed' &&

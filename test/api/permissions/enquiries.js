@@ -47,7 +47,7 @@ export default [
     },
   },
   { route: 'GET /enquiries', expect: signedIn() },
-  { route: 'GET /enquiries/unread', expect: signedIn() },
+  { route: 'GET /enquiries/summary', expect: signedIn() },
   inThread('GET /enquiries/:id', ownerOnly()),
   inThread('GET /enquiries/:id/messages', ownerOnly()),
   inThread('POST /enquiries/:id/messages', ownerOnly(201), () => ({ text: 'Hello' })),
