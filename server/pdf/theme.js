@@ -6,7 +6,7 @@ export const COLUMN = { x: PAGE.margin, width: PAGE.width - 2 * PAGE.margin };
 export const COLORS = { ink: '#111827', muted: '#565D6B', line: '#D1D5DB', brand: '#0A8763' };
 
 // Lines are generous, since Indian scripts stack marks above and below their letters.
-const style = (size, rest) => ({ size, lineHeight: size * 1.6, color: COLORS.ink, ...rest });
+const style = (size, rest) => ({ size, lineHeight: size * 1.55, color: COLORS.ink, ...rest });
 
 export const STYLES = {
   brand: style(20, { isBold: true, color: COLORS.brand }),

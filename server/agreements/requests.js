@@ -1,0 +1,107 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { MAX_REQUESTS_A_DAY, TIME_TO_DELIVER, premisesUseOf } from '#domain/agreements/rules.js';
+import { later, nextIstMidnight } from '#domain/time.js';
+import { users } from '../accounts/tables.js';
+import { phoneKey } from '../accounts/users.js';
+import { pageOf } from '../db/paging.js';
+import { invalid, notSignedIn, tryLater } from '../errors.js';
+import { addToCount } from '../limits/counters.js';
+import { listings } from '../listings/tables.js';
+import { transaction } from '../services.js';
+import { findAgreement, moveAgreement, pdfKey } from './records.js';
+import { agreements, isOpen } from './tables.js';
+
+const ERASED = {
+  isErased: true,
+  landlordName: '',
+  tenantName: '',
+  address: '',
+  cancelReason: null,
+};
+
+/** Holds off the account's deletion, which would otherwise miss a request still being saved. */
+async function holdAccount({ db }, user) {
+  const [account] = await db.select().from(users).where(eq(users.id, user.id)).for('key share');
+  if (account.deletedAt) throw notSignedIn();
+}
+
+async function countRequest(services, user, now) {
+  const until = nextIstMidnight(now);
+  const key = `agreements:${phoneKey(services.config, user.phoneE164)}`;
+  const { count } = await addToCount(services, key, { until });
+  if (count <= MAX_REQUESTS_A_DAY) return;
+  const cause = `You can request ${MAX_REQUESTS_A_DAY} agreements a day`;
+  throw tryLater('agreement_limit', cause, until - now);
+}
+
+/** A listing's city and use, from what this user may see of it. */
+async function premisesOf({ db }, user, listingId) {
+  const [listing] = await db
+    .select()
+    .from(listings)
+    .where(and(eq(listings.id, listingId), isNull(listings.deletedAt)));
+  const seen = listing?.ownerId === user.id ? listing : listing?.approved;
+  if (!seen) throw invalid({ listingId: 'That listing is no longer available' });
+  return { cityId: seen.cityId, use: seen.type && premisesUseOf(seen.type) };
+}
+
+export const requestAgreement = (services, user, request) =>
+  transaction(services, async (services) => {
+    const now = services.clock.now();
+    await holdAccount(services, user);
+    await countRequest(services, user, now);
+    const listed = request.listingId ? await premisesOf(services, user, request.listingId) : {};
+    const [agreement] = await services.db
+      .insert(agreements)
+      .values({
+        ...request,
+        cityId: request.cityId ?? listed.cityId,
+        use: request.use ?? listed.use,
+        userId: user.id,
+        status: 'submitted',
+        createdAt: now,
+        dueAt: later(now, TIME_TO_DELIVER),
+      })
+      .returning();
+    return agreement;
+  });
+
+export const listRequests = ({ db }, user, query) =>
+  pageOf(
+    db.select().from(agreements),
+    {
+      where: eq(agreements.userId, user.id),
+      by: { createdAt: agreements.createdAt, id: agreements.id },
+    },
+    query,
+  );
+
+export const cancelRequest = (services, user, id) =>
+  transaction(services, async (services) => {
+    // Staff have a route of their own for this, which asks why and logs it.
+    const agreement = await findAgreement(services, { id: user.id }, id, 'update');
+    return moveAgreement(services, agreement, { move: 'cancel', actor: 'requester' });
+  });
+
+/** Cancels a deleted account's open requests, and removes every name, address and PDF. */
+export async function eraseRequests(services, { user, removeFile }) {
+  const { db } = services;
+  const areTheirs = eq(agreements.userId, user.id);
+  const open = await db
+    .select()
+    .from(agreements)
+    .where(and(areTheirs, isOpen(agreements)))
+    .for('update');
+  for (const agreement of open) {
+    await moveAgreement(services, agreement, { move: 'cancel', actor: 'system' });
+  }
+  for (const { id, edition } of await db
+    .update(agreements)
+    .set(ERASED)
+    .where(areTheirs)
+    .returning()) {
+    if (edition > 0) removeFile(pdfKey({ id, edition }));
+    // A server killed in the middle of a delivery leaves the next edition's file behind.
+    removeFile(pdfKey({ id, edition: edition + 1 }));
+  }
+}

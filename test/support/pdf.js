@@ -1,0 +1,23 @@
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+/** Each page of a PDF, with its words on one line and the box that they fill, in points. */
+export async function readPdf(bytes) {
+  const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
+  const pages = [];
+  for (let number = 1; number <= pdf.numPages; number += 1) {
+    const { items } = await (await pdf.getPage(number)).getTextContent();
+    const inked = items.filter(({ str }) => str.trim());
+    pages.push({
+      text: items
+        .map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str))
+        .join('')
+        .replace(/\s+/g, ' '),
+      right: Math.max(...inked.map(({ transform, width }) => transform[4] + width)),
+      bottom: Math.min(...inked.map(({ transform }) => transform[5])),
+    });
+  }
+  await pdf.destroy();
+  return pages;
+}
+
+export const textOfPdf = async (bytes) => (await readPdf(bytes)).map(({ text }) => text).join(' ');
