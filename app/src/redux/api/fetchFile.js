@@ -1,6 +1,10 @@
 import { MINUTE } from '#domain/time.js';
 import { request } from './request';
 
+// An address can arrive in a link, and the token must go to no other server.
+const OUR_PATH = /^\/[a-z]/;
+const NOT_OURS = { status: 404, code: 'not_found', message: 'We could not find that file' };
+
 /** When bytes are asked for, a refusal arrives as bytes too. */
 const readRefusal = (body, headers) =>
   headers['content-type']?.includes('json') ? JSON.parse(new TextDecoder().decode(body)) : body;
@@ -12,6 +16,7 @@ const readRefusal = (body, headers) =>
 export const fetchFile =
   (url, signal = new AbortController().signal) =>
   async (dispatch) => {
+    if (!OUR_PATH.test(url)) return { error: NOT_OURS };
     const { data, error } = await request(
       { url, responseType: 'arraybuffer', transformResponse: readRefusal, timeout: MINUTE },
       { dispatch, signal },
