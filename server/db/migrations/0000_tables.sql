@@ -20,6 +20,34 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone" UNIQUE("phone_e164")
 );
 --> statement-breakpoint
+CREATE TABLE "agreements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"status" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"landlord_name" text NOT NULL,
+	"tenant_name" text NOT NULL,
+	"address" text NOT NULL,
+	"city_id" text,
+	"use" text,
+	"rent" integer NOT NULL,
+	"deposit" integer NOT NULL,
+	"start_date" date NOT NULL,
+	"term_months" integer NOT NULL,
+	"lock_in_months" integer NOT NULL,
+	"notice_months" integer NOT NULL,
+	"edition" integer DEFAULT 0 NOT NULL,
+	"is_pdf_outdated" boolean DEFAULT false NOT NULL,
+	"cancel_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"taken_up_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	"is_erased" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "codes" (
 	"phone_key" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -222,6 +250,7 @@ CREATE TABLE "uploads" (
 	"sweep_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+ALTER TABLE "agreements" ADD CONSTRAINT "agreements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -249,6 +278,9 @@ ALTER TABLE "shortlist" ADD CONSTRAINT "shortlist_listing_id_listings_id_fk" FOR
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "agreements_by_user" ON "agreements" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "agreements_to_fulfil" ON "agreements" USING btree ("due_at","id") WHERE "agreements"."status" in ('submitted', 'drafting');--> statement-breakpoint
+CREATE INDEX "agreements_to_fulfil_by_city" ON "agreements" USING btree ("city_id","due_at","id") WHERE "agreements"."status" in ('submitted', 'drafting');--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
