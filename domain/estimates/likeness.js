@@ -1,0 +1,79 @@
+// How much one listing says about another's price. The constants are fitted to real asking prices
+// of flats and houses: run dev/score-estimates.js after changing one.
+import { cityById } from '../cities.js';
+import { distanceKm } from '../geo.js';
+import { hasRooms } from '../listing-kinds.js';
+import { identify } from '../localities/identify.js';
+
+/** How a price's logarithm follows those of area and bedrooms, and each step of furnishing. */
+const HOME_SLOPES = {
+  rent: { area: 0.55, rooms: 0.3, furnishing: 0.1 },
+  sale: { area: 0.92, rooms: 0.05, furnishing: 0.04 },
+};
+const FURNISHING_STEPS = { unfurnished: 0, semi: 1, full: 2 };
+
+/** What each kind of closeness adds to a comparable's weight. */
+const WEIGHTS = { city: 0.008, neighbourhood: 0.2, locality: 1, building: 12, floorPlan: 2 };
+/** The gap at which a weight halves: in kilometres, logarithms or steps. */
+const HALVES_AT = { neighbourhood: 3, building: 0.1, area: 0.2, rooms: 0.2, furnishing: 0.6 };
+
+const isAt = (pin, place) => pin.lat === place?.lat && pin.lng === place?.lng;
+const fading = (gap, halvesAt) => 1 / (1 + (gap / halvesAt) ** 2);
+
+/**
+ * Where a property is, as far as that is known. A pin left where it started, on the centre of its
+ * locality or city, points at no building.
+ * @returns {{ localityKey: string, pin?: { lat: number, lng: number }, isPinExact: boolean }}
+ */
+export function placeOf({ cityId, locality, lat, lng }) {
+  const { key, centre } = identify(cityId, locality);
+  const pin = { lat, lng };
+  const isPinExact = typeof lat === 'number' && !isAt(pin, centre) && !isAt(pin, cityById(cityId));
+  return { localityKey: key, pin: isPinExact ? pin : centre, isPinExact };
+}
+
+function gapsBetween(property, comparable) {
+  const bothHave = (name) => property[name] && comparable[name];
+  return {
+    area: Math.log(property.areaSqft / comparable.areaSqft),
+    rooms: bothHave('rooms') ? Math.log(property.rooms / comparable.rooms) : undefined,
+    furnishing: bothHave('furnishing')
+      ? FURNISHING_STEPS[property.furnishing] - FURNISHING_STEPS[comparable.furnishing]
+      : 0,
+  };
+}
+
+function priceShift({ type, purpose }, { area, rooms = area, furnishing }) {
+  if (!hasRooms(type)) return area;
+  const slopes = HOME_SLOPES[purpose];
+  return slopes.area * area + slopes.rooms * rooms + slopes.furnishing * furnishing;
+}
+
+function closeness({ cityId, pin, isPinExact }, comparable) {
+  const km = pin && !isAt(comparable, cityById(cityId)) ? distanceKm(pin, comparable) : Infinity;
+  return (
+    WEIGHTS.city +
+    WEIGHTS.neighbourhood * fading(km, HALVES_AT.neighbourhood) +
+    (comparable.isLocal ? WEIGHTS.locality : 0) +
+    (isPinExact ? WEIGHTS.building * fading(km, HALVES_AT.building) : 0)
+  );
+}
+
+/**
+ * What a comparable would ask if it had the property's area, bedrooms and furnishing, and how much
+ * that counts.
+ * @param {object} property With the fields of `placeOf`.
+ * @returns {{ logPrice: number, weight: number }}
+ */
+export function evidenceFrom(comparable, property) {
+  const gaps = gapsBetween(property, comparable);
+  const sharesFloorPlan = comparable.isLocal && gaps.area === 0;
+  return {
+    logPrice: Math.log(comparable.price) + priceShift(property, gaps),
+    weight:
+      closeness(property, comparable) *
+      (fading(gaps.area, HALVES_AT.area) + (sharesFloorPlan ? WEIGHTS.floorPlan : 0)) *
+      fading(gaps.rooms ?? 0, HALVES_AT.rooms) *
+      fading(gaps.furnishing, HALVES_AT.furnishing),
+  };
+}

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { eq, getTableColumns, inArray, lt, sql } from 'drizzle-orm';
+import { placeOf } from '#domain/estimates/likeness.js';
+import { marketView } from '#domain/estimates/market.js';
+import { comparableSince, estimatedRange } from '#domain/estimates/range.js';
+import { preparedOnce } from '../db/prepared.js';
+import { findCandidates, findComparables } from './comparables.js';
+import { comparables, estimates } from './tables.js';
+
+const SWEEP_BATCH = 1000;
+
+/**
+ * What listings like this one ask. It works inside a transaction, and for a listing in any status.
+ * @param {object} listing A stored row or a draft's fields. One with an `id` is left out of its own view.
+ * @returns {Promise<import('#domain/estimates/market.js').Market | null>}
+ */
+export async function marketFor(services, listing) {
+  const property = { ...listing, ...placeOf(listing), listingId: listing.id };
+  const [{ candidates }] = await findCandidates(services, property);
+  return marketView(property, candidates);
+}
+
+/** A property's range and market view, under `rent` and under `sale`. */
+export async function appraise(services, input) {
+  const property = { ...input, ...placeOf(input) };
+  const rows = await findComparables(services, property);
+  return Object.fromEntries(
+    rows.map(({ purpose, rate, candidates }) => {
+      const market = rate.comparables > 0 ? marketView({ ...property, purpose }, candidates) : null;
+      return [purpose, { ...estimatedRange(input.areaSqft, rate), market }];
+    }),
+  );
+}
+
+const insertEstimate = preparedOnce('insert_estimate', (db) => {
+  const names = Object.keys(getTableColumns(estimates));
+  return db
+    .insert(estimates)
+    .values(Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])));
+});
+
+export async function createEstimate(services, user, input) {
+  const { rent, sale } = await appraise(services, input);
+  const estimate = {
+    id: randomUUID(),
+    userId: user.id,
+    input,
+    rentLow: rent.low,
+    rentHigh: rent.high,
+    valueLow: sale.low,
+    valueHigh: sale.high,
+    comparables: rent.comparables + sale.comparables,
+    createdAt: services.clock.now(),
+  };
+  await insertEstimate(services.db).execute(estimate);
+  return { ...estimate, rent, value: sale };
+}
+
+export const forgetEstimates = ({ db }, { user }) =>
+  db.delete(estimates).where(eq(estimates.userId, user.id));
+
+async function dropOlder({ db, clock }, table, id, instant) {
+  const batch = db
+    .select({ id })
+    .from(table)
+    .where(lt(instant, comparableSince(clock.now())))
+    .limit(SWEEP_BATCH)
+    .for('update', { skipLocked: true });
+  let dropped;
+  do dropped = await db.delete(table).where(inArray(id, batch)).returning({ id });
+  while (dropped.length >= SWEEP_BATCH);
+}
+
+/** Keeps the indexes to the twelve months that count, so that reads stay short over the years. */
+export async function dropOldPrices(services) {
+  await dropOlder(services, comparables, comparables.listingId, comparables.verifiedAt);
+  await dropOlder(services, estimates, estimates.id, estimates.createdAt);
+}

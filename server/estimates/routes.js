@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { estimateSchema, marketQuerySchema } from '#domain/estimates/input.js';
+import { createEstimate, marketFor } from './estimates.js';
+
+const marketShape = z.object({ low: z.int(), mid: z.int(), high: z.int() }).nullable();
+
+const basisShape = z.object({
+  comparables: z.int(),
+  confidence: z.enum(['normal', 'low', 'none']),
+  market: marketShape,
+});
+
+const estimateShape = z.object({
+  id: z.string(),
+  userId: z.string(),
+  input: z.record(z.string(), z.unknown()),
+  rentLow: z.int().nullable(),
+  rentHigh: z.int().nullable(),
+  valueLow: z.int().nullable(),
+  valueHigh: z.int().nullable(),
+  comparables: z.int(),
+  rent: basisShape,
+  value: basisShape,
+  createdAt: z.date(),
+});
+
+export function estimateRoutes(app, services) {
+  app.post(
+    '/estimates',
+    {
+      schema: {
+        summary: "Estimate a property's rent and value",
+        body: estimateSchema,
+        response: { 201: estimateShape },
+      },
+    },
+    ({ user, body }, reply) => {
+      reply.code(201);
+      return createEstimate(services, user, body);
+    },
+  );
+
+  app.get(
+    '/market-view',
+    {
+      schema: {
+        summary: 'What properties like this one ask',
+        querystring: marketQuerySchema,
+        response: { 200: z.object({ market: marketShape }) },
+      },
+    },
+    async ({ query }) => ({ market: await marketFor(services, { ...query, id: query.listingId }) }),
+  );
+}
