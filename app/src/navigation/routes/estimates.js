@@ -1,1 +1,5 @@
-export const estimatesRoutes = [];
+import { CalculatorScreen } from '../../screens/estimates/CalculatorScreen';
+
+export const estimatesRoutes = [
+  { name: 'Calculator', component: CalculatorScreen, path: 'calculator' },
+];

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { similarOnes, standingOf } from '#domain/estimates/market.js';
+import { listingDraftSchema } from '#domain/listing-input.js';
+import { useMarket } from '../../hooks/useMarket';
+import { Card, Text } from '../kit';
+import { MarketChart } from './MarketChart';
+
+export function MarketSummary({ market, type, price }) {
+  return (
+    <View className="gap-3">
+      <View className="gap-0.5">
+        <Text variant="row" weight="semibold">
+          {price
+            ? `${standingOf(price, market)} ${similarOnes(type)}`
+            : `What ${similarOnes(type)} ask`}
+        </Text>
+        <Text variant="caption" color="muted">
+          About 8 in 10 asking prices fall in the green band
+        </Text>
+      </View>
+      <MarketChart market={market} price={price} />
+    </View>
+  );
+}
+
+/** How a stored listing's or a draft's price stands in its market. With too little data, nothing. */
+export function MarketNote({ listing }) {
+  const market = useMarket(listing);
+  if (!market) return null;
+  const { data: price } = listingDraftSchema.shape.price.safeParse(listing.price);
+  return (
+    <Card isOutlined>
+      <MarketSummary market={market} type={listing.type} price={price} />
+    </Card>
+  );
+}

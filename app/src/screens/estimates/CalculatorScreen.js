@@ -1,0 +1,74 @@
+import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+import { CITY_NAMES } from '#domain/cities.js';
+import { estimateSchema } from '#domain/estimates/input.js';
+import { FURNISHINGS, TYPES, hasRooms } from '#domain/listing-kinds.js';
+import { EstimateResult } from '../../components/estimates/EstimateResult';
+import { Body, Button, ChipsField, Screen, SelectField, Text } from '../../components/kit';
+import { LocalityField } from '../../components/place/LocalityField';
+import { AreaField } from '../../components/posting/AreaField';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useUser } from '../../hooks/useUser';
+import { useCreateEstimateMutation } from '../../redux/api/estimatesApi';
+
+const ROOMS = { 1: '1', 2: '2', 3: '3', 4: '4', 5: '5+' };
+const BLANK = { locality: '', type: 'apartment', areaSqft: '', rooms: '', furnishing: '' };
+
+export function CalculatorScreen() {
+  const page = useRef(null);
+  const [createEstimate, { data: estimate }] = useCreateEstimateMutation();
+  const form = useSchemaForm(estimateSchema, { ...BLANK, cityId: useUser().cityId });
+  const { control } = form;
+  const [cityId, type] = useWatch({ control, name: ['cityId', 'type'] });
+  useLeaveGuard(form.formState.isDirty && !estimate);
+
+  const calculate = form.submit((property) => {
+    Keyboard.dismiss();
+    return createEstimate(property).unwrap();
+  });
+
+  return (
+    <Screen title="Calculator">
+      <Body
+        ref={page}
+        footer={<Button title="Calculate" writes isBusy={form.isSubmitting} onPress={calculate} />}
+      >
+        <Text color="muted">
+          See what a property could rent or sell for, from verified listings.
+        </Text>
+        <SelectField control={control} name="cityId" label="City" options={CITY_NAMES} isRequired />
+        <LocalityField control={control} name="locality" cityId={cityId} />
+        <ChipsField
+          control={control}
+          name="type"
+          label="Property type"
+          options={TYPES}
+          isRequired
+        />
+        <AreaField control={control} name="areaSqft" />
+        {hasRooms(type) && (
+          <ChipsField control={control} name="rooms" label="Rooms" options={ROOMS} />
+        )}
+        {type !== 'plot' && (
+          <ChipsField
+            control={control}
+            name="furnishing"
+            label="Furnishing"
+            options={FURNISHINGS}
+          />
+        )}
+        {estimate && (
+          <View
+            key={estimate.id}
+            aria-live="polite"
+            onLayout={({ nativeEvent }) => page.current?.scrollTo({ y: nativeEvent.layout.y })}
+          >
+            <EstimateResult estimate={estimate} />
+          </View>
+        )}
+      </Body>
+    </Screen>
+  );
+}
