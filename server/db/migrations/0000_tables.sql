@@ -113,6 +113,34 @@ CREATE TABLE "reveals" (
 	CONSTRAINT "reveals_pair" PRIMARY KEY("seeker_id","owner_id")
 );
 --> statement-breakpoint
+CREATE TABLE "comparables" (
+	"listing_id" uuid PRIMARY KEY NOT NULL,
+	"verified_at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"price" integer NOT NULL,
+	"area_sqft" integer NOT NULL,
+	"rooms" integer,
+	"is_counted" boolean NOT NULL,
+	"city_id" text NOT NULL,
+	"type" text NOT NULL,
+	"purpose" text NOT NULL,
+	"locality_key" text NOT NULL,
+	"furnishing" text
+);
+--> statement-breakpoint
+CREATE TABLE "estimates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"input" jsonb NOT NULL,
+	"rent_low" integer,
+	"rent_high" integer,
+	"value_low" integer,
+	"value_high" integer,
+	"comparables" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -263,6 +291,7 @@ ALTER TABLE "proposals" ADD CONSTRAINT "proposals_enquiry_id_enquiries_id_fk" FO
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reveals" ADD CONSTRAINT "reveals_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reveals" ADD CONSTRAINT "reveals_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "estimates" ADD CONSTRAINT "estimates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payees" ADD CONSTRAINT "payees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -293,6 +322,12 @@ CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("enquiry_id",
 CREATE UNIQUE INDEX "messages_sent_once" ON "messages" USING btree ("client_id","enquiry_id","from_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "proposals_standing" ON "proposals" USING btree ("enquiry_id","kind") WHERE "proposals"."status" <> 'superseded';--> statement-breakpoint
 CREATE INDEX "reveals_by_owner" ON "reveals" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "comparables_in_locality" ON "comparables" USING btree ("locality_key","city_id","type","purpose","area_sqft","verified_at","price") WHERE "comparables"."is_counted";--> statement-breakpoint
+CREATE INDEX "comparables_in_city" ON "comparables" USING btree ("city_id","type","purpose","area_sqft","verified_at","price") WHERE "comparables"."is_counted";--> statement-breakpoint
+CREATE INDEX "comparables_near" ON "comparables" USING gist (point("lng"::float8 + 1000 * (hashtext("city_id"::text || "type" || "purpose") % 100000), "lat")) WHERE "comparables"."is_counted";--> statement-breakpoint
+CREATE INDEX "comparables_by_age" ON "comparables" USING btree ("verified_at");--> statement-breakpoint
+CREATE INDEX "estimates_by_user" ON "estimates" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "estimates_by_age" ON "estimates" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "listings_by_owner" ON "listings" USING btree ("owner_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_to_verify" ON "listings" USING btree ("submitted_at","id") WHERE "listings"."status" = 'pending_verification';--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
