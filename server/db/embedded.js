@@ -50,7 +50,7 @@ export async function openEmbedded(dataDir) {
     const db = drizzle(client, NAMING);
     await bringUpToDate(db, migrate);
     const listen = (channel, onPayload) => client.listen(channel, onPayload);
-    return { db, listen, sweeps: [upkeep(client)], close };
+    return { db, searchDb: db, listen, sweeps: [upkeep(client)], close };
   } catch (error) {
     await close();
     throw error;

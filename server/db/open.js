@@ -1,6 +1,8 @@
 /**
  * @typedef {object} Database
  * @property {import('drizzle-orm/pg-core').PgDatabase} db
+ * @property {import('drizzle-orm/pg-core').PgDatabase} searchDb For search's prepared statements,
+ *   outside any transaction. On PostgreSQL its connections plan each statement only once.
  * @property {(channel: string, onPayload: (payload: string) => void, onGap: () => void) =>
  *   Promise<unknown>} listen Follows a NOTIFY channel. `onGap` says that payloads may have been missed.
  * @property {import('../sweeps.js').Sweep[]} sweeps Upkeep that the engine does not do itself.
