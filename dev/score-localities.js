@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { parse } from 'csv-parse/sync';
 import { distanceKm } from '#domain/geo.js';
-import { findLocality, localityFamilyKey, localityKey } from '#domain/localities.js';
+import { findLocality, localityCovers } from '#domain/localities.js';
 
 const USAGE = `Usage: node dev/score-localities.js <file.csv>...
 
@@ -77,12 +77,8 @@ function scoreSpellings(rows) {
 
 /** @returns {Score[]} */
 function scoreDistinctPairs(rows) {
-  const searchFinds = (city, searched, listed) =>
-    [localityKey(city, listed), localityFamilyKey(city, listed)].includes(
-      localityKey(city, searched),
-    );
   const merged = rows.filter(
-    ({ city, a, b }) => searchFinds(city, a, b) || searchFinds(city, b, a),
+    ({ city, a, b }) => localityCovers(city, a, b) || localityCovers(city, b, a),
   );
   return [
     {

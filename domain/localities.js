@@ -2,6 +2,7 @@ import { distanceKm } from './geo.js';
 import { cityIndex } from './localities/city-index.js';
 import { identify } from './localities/identify.js';
 import { suggest } from './localities/suggest.js';
+import { wordsOf } from './localities/words.js';
 
 /** @typedef {{ name: string, lat: number, lng: number }} Locality Its centre is approximate. */
 
@@ -48,6 +49,39 @@ export function localityKey(cityId, typed) {
  */
 export function localityFamilyKey(cityId, typed) {
   return identify(cityId, typed).familyKey;
+}
+
+const SIDES = ['East', 'West'];
+
+/**
+ * What a search for the text covers. A numbered part is found alone, by its `key`. Any other place
+ * brings its whole family and those of its sides: "Andheri" finds Andheri East and West, neither of
+ * which finds the other.
+ * @param {string} cityId
+ * @param {string} typed
+ * @returns {{ familyKeys: string[], key?: string }}
+ */
+export function localityScope(cityId, typed) {
+  const { name, key, familyKey } = identify(cityId, typed);
+  if (key !== familyKey) return { familyKeys: [familyKey], key };
+  const sides = SIDES.flatMap((side) => [`${name} ${side}`, `${side} ${name}`])
+    .filter((side) => wordsOf(side).length > 1)
+    .map((side) => identify(cityId, side))
+    // "Sector 3 East" reads as a part of "East", whose family holds other sectors too.
+    .filter((side) => side.key === side.familyKey);
+  return { familyKeys: [...new Set([familyKey, ...sides.map((side) => side.familyKey)])] };
+}
+
+/**
+ * Whether a search for one place finds the listings of another.
+ * @param {string} cityId
+ * @param {string} searched
+ * @param {string} locality
+ */
+export function localityCovers(cityId, searched, locality) {
+  const scope = localityScope(cityId, searched);
+  const { key, familyKey } = identify(cityId, locality);
+  return scope.key ? scope.key === key : scope.familyKeys.includes(familyKey);
 }
 
 /**
