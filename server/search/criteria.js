@@ -1,0 +1,63 @@
+import { sql } from 'drizzle-orm';
+import { localityScope } from '#domain/localities.js';
+import * as code from './codes.js';
+import { liveListings as live } from './tables.js';
+
+const LARGEST_INTEGER = 2 ** 31 - 1;
+const WORLD = [-180, -90, 180, 90];
+
+const bound = (value) => Math.min(value, LARGEST_INTEGER);
+
+/** The codes that a choice lets through. With no choice, that includes "has none". */
+export const codesFor = (numbering, chosen) => chosen?.map(numbering.of) ?? numbering.all;
+
+const maskOf = (numbering, chosen) =>
+  codesFor(numbering, chosen).reduce((mask, number) => mask | (1 << number), 0);
+
+/**
+ * A search in the terms of `live_listings`. An absent filter becomes a value that passes
+ * everything, so that all searches share one condition.
+ * @param {import('#domain/search.js').Filters} filters
+ */
+export function criteriaOf(filters) {
+  const [west, south, east, north] = filters.bbox ?? WORLD;
+  const scope = filters.locality ? localityScope(filters.cityId, filters.locality) : {};
+  return {
+    market: code.market.of(code.city.of(filters.cityId), code.purpose.of(filters.purpose)),
+    families: scope.familyKeys?.map(code.place.of) ?? null,
+    locality: scope.key ? code.place.of(scope.key) : null,
+    types: maskOf(code.type, filters.type),
+    rooms: maskOf(code.rooms, filters.rooms),
+    furnishings: maskOf(code.furnishing, filters.furnishing),
+    amenities: code.amenities.of(filters.amenities ?? []),
+    priceMin: bound(filters.priceMin ?? 0),
+    priceMax: bound(filters.priceMax ?? Infinity),
+    areaMin: bound(filters.areaMin ?? 0),
+    areaMax: bound(filters.areaMax ?? Infinity),
+    availableBy: filters.availableFrom ?? 'infinity',
+    west,
+    south,
+    east,
+    north,
+  };
+}
+
+/**
+ * The one definition of a row of `live_listings` meeting a search.
+ *
+ * @param {Record<keyof ReturnType<criteriaOf>, import('drizzle-orm').SQLWrapper>} wanted Where the
+ *   criteria are: placeholders, to find the listings of one search, or the columns of a table of
+ *   stored criteria, to find the searches of one listing.
+ */
+export const meets = (wanted) => sql`${live.market} = ${wanted.market}
+  and ${live.price} between ${wanted.priceMin} and ${wanted.priceMax}
+  and ${live.area} between ${wanted.areaMin} and ${wanted.areaMax}
+  and ${live.lat} between ${wanted.south} and ${wanted.north}
+  and ${live.lng} between ${wanted.west} and ${wanted.east}
+  and ${live.availableFrom} <= ${wanted.availableBy}
+  and ${live.amenities} & ${wanted.amenities} = ${wanted.amenities}
+  and (1 << ${live.type}) & ${wanted.types} <> 0
+  and (1 << ${live.rooms}) & ${wanted.rooms} <> 0
+  and (1 << ${live.furnishing}) & ${wanted.furnishings} <> 0
+  and (${live.family} = any(${wanted.families})) is not false
+  and (${live.locality} = ${wanted.locality}) is not false`;

@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import * as field from '#domain/fields.js';
+import { MAX_EXACT_TOTAL, MAX_PINS } from '#domain/search.js';
+import { readCursor, writeCursor } from '../db/paging.js';
+import { runSearch } from './run.js';
+import { ORDERS } from './statements.js';
+
+const NO_ID = '00000000-0000-0000-0000-000000000000';
+
+const fromStart = (sort) => ({
+  sort,
+  afterKey: ORDERS[sort].start,
+  afterId: NO_ID,
+  enough: MAX_EXACT_TOTAL + 1,
+});
+
+function fromCursor(sort, page) {
+  const parts = [z.literal(sort), z.int(), field.id, z.boolean()];
+  const [, afterKey, afterId, isCommon] = readCursor(page, parts);
+  // Matches that the first page found to be common need no counting again.
+  return { ...fromStart(sort), afterKey, afterId, ...(isCommon && { enough: 0 }) };
+}
+
+/** One page of a search, as JSON text made from the stored cards without parsing them. */
+export async function resultsJson(services, { page, limit, ...filters }) {
+  const sort = filters.sort ?? 'newest';
+  const position = page ? fromCursor(sort, page) : fromStart(sort);
+  const rows = await runSearch(services, 'cards', filters, { ...position, limit: limit + 1 });
+
+  const cards = rows.slice(0, limit).map((row) => row.card);
+  const total = rows[0]?.total ?? 0;
+  const last = rows[limit - 1];
+  const nextPage =
+    rows.length > limit ? writeCursor([sort, last.key, last.id, total === position.enough]) : null;
+  const counted = page ? '' : `,"total":${total}`;
+  return `{"items":[${cards.join(',')}],"nextPage":${JSON.stringify(nextPage)}${counted}}`;
+}
+
+/** A map area's pins, as JSON text. Of too many it keeps the newest, which lie all over the area. */
+export async function pinsJson(services, filters) {
+  const newest = { ...fromStart('newest'), limit: MAX_PINS };
+  const [{ total, pins }] = await runSearch(services, 'pins', filters, newest);
+  return `{"items":${pins},"isPartial":${total > MAX_PINS}}`;
+}

@@ -1,0 +1,3 @@
+import { searchRoutes } from './routes.js';
+
+export default { routes: [searchRoutes] };

@@ -1,0 +1,80 @@
+import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import {
+  bigint,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  pgView,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { listings } from '../listings/tables.js';
+import { LIVE_ROW } from './row.js';
+
+// Widest first, so that no space goes on alignment.
+const filterColumns = () => ({
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  family: bigint({ mode: 'number' }).notNull(),
+  locality: bigint({ mode: 'number' }).notNull(),
+  price: integer().notNull(),
+  area: integer().notNull(),
+  availableFrom: date().notNull(),
+  amenities: integer().notNull(),
+  market: smallint().notNull(),
+  type: smallint().notNull(),
+  rooms: smallint().notNull(),
+  furnishing: smallint().notNull(),
+});
+
+const columns = () => ({
+  id: uuid().primaryKey(),
+  listedAt: bigint({ mode: 'number' }).notNull(),
+  ...filterColumns(),
+  // Each of these leads one index and is in no other, so a query picks its index by naming one.
+  byKind: integer().notNull(),
+  byBand: integer().notNull(),
+  byAmenities: integer().notNull(),
+  byNewest: smallint().notNull(),
+  byPrice: smallint().notNull(),
+  byArea: smallint().notNull(),
+  /** JSON, ready to send. */
+  card: text().notNull(),
+});
+
+const INDEX_OPENINGS = {
+  newest: ['byNewest', 'listedAt', 'id'],
+  price: ['byPrice', 'price', 'id'],
+  area: ['byArea', 'area', 'id'],
+  locality: ['family', 'market', 'price'],
+  band: ['byBand', 'lng'],
+  amenities: ['byAmenities', 'price'],
+  kind: ['byKind', 'price'],
+};
+const IN_EVERY_INDEX = ['listedAt', 'id', ...Object.keys(filterColumns())];
+
+/**
+ * What search reads. Only a trigger on `listings` writes here, in the transaction of the change.
+ * Any index can filter and sort by itself, so the table is visited just for one page's cards.
+ */
+export const liveListings = pgTable('live_listings', columns(), (table) =>
+  Object.entries(INDEX_OPENINGS).map(([name, opening]) =>
+    index(`live_listings_by_${name}`).on(
+      ...[...new Set([...opening, ...IN_EVERY_INDEX])].map((column) => table[column]),
+    ),
+  ),
+);
+
+const rowValues = Object.keys(columns()).map(
+  (name) => sql`${LIVE_ROW[name]} as ${sql.identifier(toSnakeCase(name))}`,
+);
+
+/** The rows that `live_listings` should hold. The trigger copies from here. */
+export const liveListingRows = pgView('live_listing_rows', columns()).as(
+  sql`select ${sql.join(rowValues, sql`,\n`)}
+from ${listings} where ${listings.status} = 'live' and ${listings.deletedAt} is null`,
+);

@@ -1,0 +1,19 @@
+import { signedIn } from '../../support/permission-rows.js';
+
+const IN_PUNE = 'cityId=pune&purpose=rent';
+
+export default [
+  { route: 'GET /listings', expect: signedIn(), prepare: () => ({ path: `/listings?${IN_PUNE}` }) },
+  {
+    route: 'GET /listings/pins',
+    expect: signedIn(),
+    prepare: () => ({ path: `/listings/pins?${IN_PUNE}&bbox=73.7,18.4,74,18.7` }),
+  },
+  ...['similar', 'nearby'].map((part) => ({
+    route: `GET /listings/:id/${part}`,
+    expect: signedIn(),
+    prepare: async ({ server, owner }) => ({
+      path: `/listings/${await server.addListing(owner)}/${part}`,
+    }),
+  })),
+];
