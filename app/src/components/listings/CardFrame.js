@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { areaText, kindText, placeText, priceText } from '#domain/card-text.js';
+import { noteCard } from '../../services/seenCards';
+import { Photo, Pill, Touchable } from '../kit';
+import { Heart } from '../shortlist/Heart';
+
+const VERIFIED = { label: 'Verified', icon: 'check-decagram' };
+
+/** What every card shares: a photo with its badge and heart, above words that open the listing. */
+export function CardFrame({ listing, badge, photoClassName, className, children }) {
+  const navigation = useNavigation();
+  const pill = typeof badge === 'string' ? { label: badge } : badge || VERIFIED;
+  const facts = [kindText, placeText, priceText, areaText].map((text) => text(listing));
+
+  function open() {
+    noteCard(listing);
+    navigation.push('ListingDetail', { id: listing.id });
+  }
+
+  return (
+    <View className={className}>
+      <Touchable label={[listing.title, ...facts, pill.label].join(', ')} onPress={open}>
+        <Photo url={listing.photo} className={`w-full rounded-[25px] ${photoClassName}`}>
+          <View className="absolute left-3 right-16 top-3">
+            <Pill tone="onPhoto" {...pill} />
+          </View>
+        </Photo>
+        {children}
+      </Touchable>
+      <View className="absolute right-2.5 top-2.5">
+        <Heart listingId={listing.id} />
+      </View>
+    </View>
+  );
+}

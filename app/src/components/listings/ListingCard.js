@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { areaText, roomsText } from '#domain/card-text.js';
+import { FURNISHINGS, TYPES } from '#domain/listing-kinds.js';
+import { DAY, formatAge } from '#domain/time.js';
+import { serverNow } from '../../services/serverClock';
+import { Bone, Icon, Skeleton, Text } from '../kit';
+import { CardFrame } from './CardFrame';
+import { Price } from './Price';
+
+function IconFact({ icon, text }) {
+  if (!text) return null;
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon name={icon} size={17} color="forest" />
+      <Text color="label">{text}</Text>
+    </View>
+  );
+}
+
+function Freshness({ confirmedAt }) {
+  const now = serverNow();
+  return (
+    <Text variant="caption" color={now - new Date(confirmedAt) < DAY ? 'good' : 'muted'}>
+      Confirmed {formatAge(confirmedAt, now)}
+    </Text>
+  );
+}
+
+/**
+ * A listing at the width of a list, with its own side padding.
+ * @param {{ listing: object, badge?: string | object }} props `badge` is a label, or a Pill's props,
+ *   to show in place of "Verified".
+ */
+export const ListingCard = memo(function ListingCard({ listing, badge }) {
+  return (
+    <View className="px-4 pb-5 pt-2">
+      <CardFrame listing={listing} badge={badge} photoClassName="aspect-[4/3]">
+        <View className="gap-0.5 px-1 pt-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Price listing={listing} variant="section" />
+            {!badge && listing.confirmedAt && <Freshness confirmedAt={listing.confirmedAt} />}
+          </View>
+          <Text variant="row" numberOfLines={1}>
+            {listing.title}
+          </Text>
+          <Text color="muted" numberOfLines={1}>
+            {TYPES[listing.type]} · {listing.locality}
+          </Text>
+          <View className="flex-row flex-wrap gap-x-4 gap-y-1 pt-1.5">
+            <IconFact icon="bed-outline" text={roomsText(listing)} />
+            <IconFact icon="vector-square" text={areaText(listing)} />
+            <IconFact icon="sofa-outline" text={FURNISHINGS[listing.furnishing]} />
+          </View>
+        </View>
+      </CardFrame>
+    </View>
+  );
+});
+
+export function ListingCardsSkeleton() {
+  return (
+    <Skeleton>
+      {[1, 2].map((card) => (
+        <View key={card} className="gap-2.5">
+          <Bone className="aspect-[4/3] w-full rounded-[25px]" />
+          <Bone className="h-6 w-2/5 rounded-lg" />
+          <Bone className="h-4 w-4/5 rounded-lg" />
+          <Bone className="h-4 w-3/5 rounded-lg" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}

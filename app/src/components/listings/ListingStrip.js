@@ -1,0 +1,81 @@
+import { ScrollView, View } from 'react-native';
+import { areaText, kindText } from '#domain/card-text.js';
+import { Bone, Button, Section, Skeleton, Text } from '../kit';
+import { CardFrame } from './CardFrame';
+import { Price } from './Price';
+
+function SmallCard({ listing }) {
+  return (
+    <CardFrame listing={listing} className="w-60" photoClassName="h-44">
+      <View className="px-1 pt-2.5">
+        <Price listing={listing} variant="heading" />
+        <Text weight="medium" numberOfLines={1}>
+          {kindText(listing)}
+        </Text>
+        <Text color="muted" numberOfLines={1}>
+          {areaText(listing)} · {listing.locality}
+        </Text>
+      </View>
+    </CardFrame>
+  );
+}
+
+function Placeholder({ query }) {
+  if (query.isError && !query.isFetching) {
+    return (
+      <View className="flex-row items-center gap-2 rounded-[20px] bg-wash py-3 pl-4">
+        <Text color="muted" className="flex-1">
+          {query.error.code === 'offline'
+            ? 'These will load when you are back online.'
+            : 'These did not load.'}
+        </Text>
+        <Button kind="quiet" isSmall title="Retry" onPress={() => query.refetch()} />
+      </View>
+    );
+  }
+  return (
+    <View className="-m-4">
+      <Skeleton>
+        <View className="flex-row gap-3.5">
+          {[1, 2, 3].map((card) => (
+            <View key={card} className="w-60 gap-2.5">
+              <Bone className="h-44 rounded-[25px]" />
+              <Bone className="h-4 w-1/2 rounded-lg" />
+              <Bone className="h-3.5 w-3/4 rounded-lg" />
+              <Bone className="h-3.5 w-2/3 rounded-lg" />
+            </View>
+          ))}
+        </View>
+      </Skeleton>
+    </View>
+  );
+}
+
+/**
+ * A titled, sideways row of cards, or nothing when there are none. It belongs inside a page's
+ * gutter, and scrolls out to the screen's edges.
+ * @param {{ title: string, query: object, action?: import('react').ReactNode }} props `query` is the
+ *   result of a query hook whose data is `{ items }`.
+ */
+export function ListingStrip({ title, query, action }) {
+  const cards = query.currentData?.items;
+  if (query.isUninitialized || cards?.length === 0) return null;
+  return (
+    <Section title={title} action={action}>
+      {cards ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mx-4"
+          contentContainerClassName="gap-3.5 px-4"
+        >
+          {cards.map((listing) => (
+            <SmallCard key={listing.id} listing={listing} />
+          ))}
+        </ScrollView>
+      ) : (
+        <Placeholder query={query} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import { MAX_RECENT_SEARCHES } from '../slices/recentSearchesSlice';
+import { addEndpoints, pagedList } from './api';
+
+const STRIP_LENGTH = 10;
+const providesTags = ['Search'];
+
+export const searchApi = addEndpoints([], (build) => ({
+  search: pagedList(build, {
+    query: (params) => ({ url: '/listings', params }),
+    providesTags,
+    // Room for each recent search in a second order too.
+    extraOptions: { keepOffline: 2 * MAX_RECENT_SEARCHES },
+  }),
+  /** The first few results, for a sideways row. */
+  highlights: build.query({
+    query: (params) => ({ url: '/listings', params: { ...params, limit: STRIP_LENGTH } }),
+    providesTags,
+    extraOptions: { keepOffline: 3 },
+  }),
+  pins: build.query({
+    query: (params) => ({ url: '/listings/pins', params }),
+    providesTags,
+    // A map seldom returns to exactly the same area.
+    keepUnusedDataFor: 10,
+  }),
+  similar: build.query({ query: (id) => `/listings/${id}/similar`, providesTags }),
+  nearby: build.query({
+    query: (id) => `/listings/${id}/nearby`,
+    providesTags,
+    extraOptions: { keepOffline: 20 },
+  }),
+}));
+
+export const {
+  useHighlightsQuery,
+  useNearbyQuery,
+  usePinsQuery,
+  useSearchInfiniteQuery,
+  useSimilarQuery,
+} = searchApi;
