@@ -253,6 +253,30 @@ CREATE TABLE "reward_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "live_listings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listed_at" bigint NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"family" bigint NOT NULL,
+	"locality" bigint NOT NULL,
+	"price" integer NOT NULL,
+	"area" integer NOT NULL,
+	"available_from" date NOT NULL,
+	"amenities" integer NOT NULL,
+	"market" smallint NOT NULL,
+	"type" smallint NOT NULL,
+	"rooms" smallint NOT NULL,
+	"furnishing" smallint NOT NULL,
+	"by_kind" integer NOT NULL,
+	"by_band" integer NOT NULL,
+	"by_amenities" integer NOT NULL,
+	"by_newest" smallint NOT NULL,
+	"by_price" smallint NOT NULL,
+	"by_area" smallint NOT NULL,
+	"card" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "shortlist" (
 	"user_id" uuid NOT NULL,
 	"listing_id" uuid NOT NULL,
@@ -348,9 +372,38 @@ CREATE INDEX "payments_waiting" ON "payments" USING btree ("waiting_since","id")
 CREATE INDEX "payments_to_purge" ON "payments" USING btree ("created_at") WHERE "payments"."user_id" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reward_entries_one_of_each_kind" ON "reward_entries" USING btree ("payment_id","kind");--> statement-breakpoint
 CREATE INDEX "reward_entries_by_user" ON "reward_entries" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "live_listings_by_newest" ON "live_listings" USING btree ("by_newest","listed_at","id","lat","lng","family","locality","price","area","available_from","amenities","market","type","rooms","furnishing");--> statement-breakpoint
+CREATE INDEX "live_listings_by_price" ON "live_listings" USING btree ("by_price","price","id","listed_at","lat","lng","family","locality","area","available_from","amenities","market","type","rooms","furnishing");--> statement-breakpoint
+CREATE INDEX "live_listings_by_area" ON "live_listings" USING btree ("by_area","area","id","listed_at","lat","lng","family","locality","price","available_from","amenities","market","type","rooms","furnishing");--> statement-breakpoint
+CREATE INDEX "live_listings_by_locality" ON "live_listings" USING btree ("family","market","price","listed_at","id","lat","lng","locality","area","available_from","amenities","type","rooms","furnishing");--> statement-breakpoint
+CREATE INDEX "live_listings_by_band" ON "live_listings" USING btree ("by_band","lng","listed_at","id","lat","family","locality","price","area","available_from","amenities","market","type","rooms","furnishing");--> statement-breakpoint
+CREATE INDEX "live_listings_by_amenities" ON "live_listings" USING btree ("by_amenities","price","listed_at","id","lat","lng","family","locality","area","available_from","amenities","market","type","rooms","furnishing");--> statement-breakpoint
+CREATE INDEX "live_listings_by_kind" ON "live_listings" USING btree ("by_kind","price","listed_at","id","lat","lng","family","locality","area","available_from","amenities","market","type","rooms","furnishing");--> statement-breakpoint
 CREATE INDEX "shortlist_by_user" ON "shortlist" USING btree ("user_id","created_at","listing_id");--> statement-breakpoint
 CREATE INDEX "staff_actions_in_order" ON "staff_actions" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "staff_actions_by_item" ON "staff_actions" USING btree ("item_id","position");--> statement-breakpoint
 CREATE INDEX "staff_actions_by_owner" ON "staff_actions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "uploads_by_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "uploads_to_sweep" ON "uploads" USING btree ("sweep_at") WHERE "uploads"."sweep_at" is not null;
+CREATE INDEX "uploads_to_sweep" ON "uploads" USING btree ("sweep_at") WHERE "uploads"."sweep_at" is not null;--> statement-breakpoint
+CREATE VIEW "public"."live_listing_rows" AS (select "listings"."id" as "id",
+(extract(epoch from "listings"."listed_at") * 1000)::bigint as "listed_at",
+"listings"."lat" as "lat",
+"listings"."lng" as "lng",
+('x' || left(encode(sha256(convert_to("listings"."locality_family_key", 'UTF8')), 'hex'), 13))::bit(52)::bigint as "family",
+('x' || left(encode(sha256(convert_to("listings"."locality_key", 'UTF8')), 'hex'), 13))::bit(52)::bigint as "locality",
+"listings"."price" as "price",
+"listings"."area_sqft" as "area",
+coalesce("listings"."available_from", '-infinity') as "available_from",
+((('lift' = any("listings"."amenities"))::int << 0) | (('parking' = any("listings"."amenities"))::int << 1) | (('gym' = any("listings"."amenities"))::int << 2) | (('power_backup' = any("listings"."amenities"))::int << 3) | (('security' = any("listings"."amenities"))::int << 4) | (('water_supply' = any("listings"."amenities"))::int << 5) | (('swimming_pool' = any("listings"."amenities"))::int << 6) | (('clubhouse' = any("listings"."amenities"))::int << 7) | (('play_area' = any("listings"."amenities"))::int << 8) | (('garden' = any("listings"."amenities"))::int << 9) | (('gas_pipeline' = any("listings"."amenities"))::int << 10) | (('air_conditioning' = any("listings"."amenities"))::int << 11) | (('wifi' = any("listings"."amenities"))::int << 12) | (('balcony' = any("listings"."amenities"))::int << 13) | (('pet_friendly' = any("listings"."amenities"))::int << 14)) as "amenities",
+(coalesce(array_position('{bangalore,mumbai,delhi,chennai,hyderabad,pune,gurgaon,noida,greater_noida,faridabad,ghaziabad}'::text[], ("listings"."city_id")::text), 0) * 3 + coalesce(array_position('{rent,sale}'::text[], ("listings"."purpose")::text), 0)) as "market",
+coalesce(array_position('{apartment,house,room,pg,shared_flat,plot,shop,office}'::text[], ("listings"."type")::text), 0) as "type",
+coalesce(array_position('{1,2,3,4,5}'::text[], (least(coalesce("listings"."rooms", 0), 5))::text), 0) as "rooms",
+coalesce(array_position('{unfurnished,semi,full}'::text[], ("listings"."furnishing")::text), 0) as "furnishing",
+(((coalesce(array_position('{bangalore,mumbai,delhi,chennai,hyderabad,pune,gurgaon,noida,greater_noida,faridabad,ghaziabad}'::text[], ("listings"."city_id")::text), 0) * 3 + coalesce(array_position('{rent,sale}'::text[], ("listings"."purpose")::text), 0)) * 32 + coalesce(array_position('{apartment,house,room,pg,shared_flat,plot,shop,office}'::text[], ("listings"."type")::text), 0)) * 6 + coalesce(array_position('{1,2,3,4,5}'::text[], (least(coalesce("listings"."rooms", 0), 5))::text), 0)) as "by_kind",
+((coalesce(array_position('{bangalore,mumbai,delhi,chennai,hyderabad,pune,gurgaon,noida,greater_noida,faridabad,ghaziabad}'::text[], ("listings"."city_id")::text), 0) * 3 + coalesce(array_position('{rent,sale}'::text[], ("listings"."purpose")::text), 0)) * 4500 + floor("listings"."lat" * 50)::int) as "by_band",
+((coalesce(array_position('{bangalore,mumbai,delhi,chennai,hyderabad,pune,gurgaon,noida,greater_noida,faridabad,ghaziabad}'::text[], ("listings"."city_id")::text), 0) * 3 + coalesce(array_position('{rent,sale}'::text[], ("listings"."purpose")::text), 0)) * 128 + ((('gym' = any("listings"."amenities"))::int << 0) | (('swimming_pool' = any("listings"."amenities"))::int << 1) | (('clubhouse' = any("listings"."amenities"))::int << 2) | (('gas_pipeline' = any("listings"."amenities"))::int << 3) | (('air_conditioning' = any("listings"."amenities"))::int << 4) | (('wifi' = any("listings"."amenities"))::int << 5) | (('pet_friendly' = any("listings"."amenities"))::int << 6))) as "by_amenities",
+(coalesce(array_position('{bangalore,mumbai,delhi,chennai,hyderabad,pune,gurgaon,noida,greater_noida,faridabad,ghaziabad}'::text[], ("listings"."city_id")::text), 0) * 3 + coalesce(array_position('{rent,sale}'::text[], ("listings"."purpose")::text), 0)) as "by_newest",
+(coalesce(array_position('{bangalore,mumbai,delhi,chennai,hyderabad,pune,gurgaon,noida,greater_noida,faridabad,ghaziabad}'::text[], ("listings"."city_id")::text), 0) * 3 + coalesce(array_position('{rent,sale}'::text[], ("listings"."purpose")::text), 0)) as "by_price",
+(coalesce(array_position('{bangalore,mumbai,delhi,chennai,hyderabad,pune,gurgaon,noida,greater_noida,faridabad,ghaziabad}'::text[], ("listings"."city_id")::text), 0) * 3 + coalesce(array_position('{rent,sale}'::text[], ("listings"."purpose")::text), 0)) as "by_area",
+(select row_to_json(card)::text from (select "listings"."id" as "id", "listings"."purpose" as "purpose", "listings"."type" as "type", "listings"."title" as "title", "listings"."price" as "price", "listings"."area_sqft" as "areaSqft", "listings"."rooms" as "rooms", "listings"."furnishing" as "furnishing", "listings"."city_id" as "cityId", "listings"."locality" as "locality", "listings"."lat" as "lat", "listings"."lng" as "lng", "listings"."photos"[1] as "photo", to_char("listings"."verified_at" at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "verifiedAt", to_char("listings"."confirmed_at" at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "confirmedAt") card) as "card"
+from "listings" where "listings"."status" = 'live' and "listings"."deleted_at" is null);
