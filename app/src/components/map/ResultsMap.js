@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { cityById } from '#domain/cities.js';
+import { findLocality } from '#domain/localities.js';
+import { formatRupeesShort } from '#domain/rupees.js';
+import { countOf } from '#domain/words.js';
+import { EmptyState } from '../kit';
+import { MapCanvas } from './MapCanvas';
+import { canShowMap } from './mapSupport';
+import { partingZoom, pinsOf } from './results/clusters';
+import { MarkerFace } from './results/MarkerFace';
+import { NearMe } from './results/NearMe';
+import { PinsStatus } from './results/PinsStatus';
+import { SpotPreview } from './results/SpotPreview';
+import { usePinGroups } from './results/usePinGroups';
+import { useSize } from './useSize';
+import { ZOOM } from './views';
+import { ZoomButtons } from './ZoomButtons';
+
+function openingView({ cityId, locality = '' }) {
+  const listed = findLocality(cityId, locality);
+  const { lat, lng } = listed ?? cityById(cityId);
+  return { lat, lng, zoom: listed ? ZOOM.locality : ZOOM.city };
+}
+
+function PinnedResults({ filters, onPickLocality }) {
+  const [size, onLayout] = useSize();
+  const [view, setView] = useState(() => openingView(filters));
+  const [spot, setSpot] = useState(null);
+  const { query, index, groups } = usePinGroups(filters, view, size);
+
+  function open(group) {
+    const zoom = partingZoom(index, group);
+    setSpot(zoom ? null : { ...group, pins: pinsOf(index, group) });
+    if (zoom) setView({ lat: group.lat, lng: group.lng, zoom: Math.max(zoom, view.zoom + 1) });
+  }
+
+  const markers = groups.map((group) => {
+    const { lat, lng, count, price } = group;
+    const isChosen = spot?.lat === lat && spot.lng === lng;
+    const label = count ? countOf(count, 'property', 'properties') : formatRupeesShort(price);
+    return {
+      ...{ lat, lng, label },
+      key: [lat, lng, label, isChosen].join(),
+      face: <MarkerFace group={group} isChosen={isChosen} />,
+      onPress: () => open(group),
+    };
+  });
+
+  return (
+    <View className="flex-1 overflow-hidden" onLayout={onLayout}>
+      <MapCanvas
+        mode="page"
+        label="Map of results"
+        cityId={filters.cityId}
+        {...{ view, markers }}
+        onSettle={setView}
+        onPress={() => setSpot(null)}
+      />
+      <PinsStatus query={query} isEmpty={groups.length === 0} />
+      <ZoomButtons zoom={view.zoom} onChange={(zoom) => setView({ ...view, zoom })} />
+      {spot ? (
+        <SpotPreview filters={filters} pins={spot.pins} onClose={() => setSpot(null)} />
+      ) : (
+        <NearMe
+          cityId={filters.cityId}
+          onFound={(position) => setView({ ...position, zoom: ZOOM.locality + 1 })}
+          onPickLocality={onPickLocality}
+        />
+      )}
+    </View>
+  );
+}
+
+/**
+ * A search's results as price pins, refreshed as the map moves.
+ * @param {{ filters: Record<string, string>, onPickLocality: () => void }} props
+ */
+export function ResultsMap(props) {
+  if (!canShowMap()) {
+    return (
+      <EmptyState icon="map" title="No map on this phone" message="The list has every result." />
+    );
+  }
+  const { cityId, locality } = props.filters;
+  return <PinnedResults key={`${cityId} ${locality}`} {...props} />;
+}

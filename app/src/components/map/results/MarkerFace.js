@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { formatRupeesShort } from '#domain/rupees.js';
+import { groupDigits } from '#domain/words.js';
+import { shadows } from '../../../constants/theme';
+import { Text } from '../../kit';
+
+function lookOf(count, isChosen) {
+  if (count)
+    return `min-h-10 min-w-10 border-[3px] border-white px-2 ${isChosen ? 'bg-ink' : 'bg-brand'}`;
+  return `border px-2.5 py-1.5 ${isChosen ? 'border-ink bg-ink' : 'border-disabled bg-white'}`;
+}
+
+/** A price tag, or a cluster's count. The padding holds its shadow and widens its target. */
+export function MarkerFace({ group: { price, count }, isChosen }) {
+  return (
+    <View className="p-2">
+      <View
+        className={`items-center justify-center rounded-full ${lookOf(count, isChosen)}`}
+        style={shadows.floating}
+      >
+        <Text
+          variant={count ? 'label' : 'caption'}
+          weight="bold"
+          color={count || isChosen ? 'white' : 'ink'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {count ? groupDigits(count) : formatRupeesShort(price)}
+        </Text>
+      </View>
+    </View>
+  );
+}

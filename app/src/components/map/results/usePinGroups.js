@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { useSettled } from '../../../hooks/useSettled';
+import { usePinsQuery } from '../../../redux/api/searchApi';
+import { boxOf } from '../views';
+import { groupsIn, indexPins } from './clusters';
+
+const PAUSE_BETWEEN_MOVES_MS = 200;
+// A marker whose centre is just off the map still shows in part.
+const MARGIN = 40;
+
+/** The markers of a view. The previous pins stay until the answer for the latest box arrives. */
+export function usePinGroups(filters, view, { width, height }) {
+  const box = boxOf(view, { width: width + 2 * MARGIN, height: height + 2 * MARGIN });
+  const bbox = useSettled(box.map((degrees) => degrees.toFixed(5)).join(), PAUSE_BETWEEN_MOVES_MS);
+  const query = usePinsQuery({ ...filters, bbox });
+  // After a failure the previous pins may belong to other filters.
+  const pins = (query.isError ? query.currentData : query.data)?.items;
+  const index = useMemo(() => indexPins(pins ?? []), [pins]);
+  return { query, index, groups: groupsIn(index, box, view.zoom) };
+}
