@@ -1,1 +1,3 @@
-export const postingRoutes = [];
+import { PostListingScreen } from '../../screens/posting/PostListingScreen';
+
+export const postingRoutes = [{ name: 'PostListing', component: PostListingScreen, path: 'post' }];

@@ -1,3 +1,71 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const postingSlice = createSlice({ name: 'posting', initialState: {}, reducers: {} });
+/**
+ * @typedef {object} FormPhoto It waits its turn until it has a `url` or a `problem`.
+ * @property {string} key
+ * @property {string} [name] What to call it if it fails.
+ * @property {string} [uri] Its file on this device.
+ * @property {boolean} [isShrunk]
+ * @property {string} [url] Its path on the server.
+ * @property {string} [problem] Why its upload failed.
+ *
+ * @typedef {object} Work What has been entered for one listing, and the server does not have yet.
+ * @property {number} step
+ * @property {object} edits The fields that differ from the saved listing, as typed.
+ * @property {FormPhoto[] | null} photos Null while they are the saved ones.
+ * @property {string[]} unreadable Names of picked files that were not photos.
+ */
+
+export const NEW_LISTING = 'new';
+
+const freshWork = () => ({ step: 0, edits: {}, photos: null, unreadable: [] });
+const NO_WORK = freshWork();
+
+/** Work by listing id. It is stored on the phone, so that leaving or a killed app loses nothing. */
+export const postingSlice = createSlice({
+  name: 'posting',
+  initialState: {},
+  reducers: {
+    workChanged(works, { payload: { id, ...changes } }) {
+      works[id] = { ...(works[id] ?? freshWork()), ...changes };
+    },
+    workForgotten(works, { payload: id }) {
+      delete works[id];
+    },
+    /** Only photos that have yet to upload outlive a save. */
+    workSaved(works, { payload: { id, savedId } }) {
+      const work = works[id];
+      delete works[id];
+      if (work?.photos?.some(({ url }) => !url)) works[savedId] = { ...work, edits: {} };
+    },
+    photosPicked(works, { payload: { id, saved, picked } }) {
+      const work = works[id] ?? freshWork();
+      works[id] = { ...work, unreadable: [], photos: [...(work.photos ?? saved), ...picked] };
+    },
+    photoChanged(works, { payload: { id, key, ...changes } }) {
+      const photo = works[id]?.photos?.find((other) => other.key === key);
+      if (photo) Object.assign(photo, changes);
+    },
+    photoWasUnreadable(works, { payload: { id, key, name } }) {
+      const work = works[id];
+      if (!work?.photos?.some((photo) => photo.key === key)) return;
+      work.photos = work.photos.filter((photo) => photo.key !== key);
+      work.unreadable.push(name);
+    },
+  },
+  selectors: { selectWork: (works, id) => works[id] ?? NO_WORK },
+});
+
+export const {
+  photoChanged,
+  photoWasUnreadable,
+  photosPicked,
+  workChanged,
+  workForgotten,
+  workSaved,
+} = postingSlice.actions;
+export const { selectWork } = postingSlice.selectors;
+
+export const holdsChanges = ({ edits, photos }) => photos !== null || Object.keys(edits).length > 0;
+
+export const isWaiting = ({ url, problem }) => !url && !problem;

@@ -1,0 +1,56 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { amenityChoices, isAsked } from '#domain/listing-form.js';
+import { FURNISHINGS } from '#domain/listing-kinds.js';
+import { AmountField, ChipsField, DateField, Section, TextField } from '../kit';
+import { AreaField } from './AreaField';
+import { PriceGuide } from './PriceGuide';
+import { RoomsField } from './RoomsField';
+
+const Group = ({ title, children }) => (
+  <Section title={title}>
+    <View className="gap-5 pb-2">{children}</View>
+  </Section>
+);
+
+export function DetailsStep({ control, listingId }) {
+  const [type, purpose, amenities] = useWatch({ control, name: ['type', 'purpose', 'amenities'] });
+  const asks = (name) => isAsked(name, { type, purpose });
+  const field = (name, label) => ({ control, name, label });
+  return (
+    <>
+      <Group title="The property">
+        {asks('rooms') && <RoomsField control={control} />}
+        <AreaField control={control} name="areaSqft" />
+        {asks('furnishing') && (
+          <ChipsField {...field('furnishing', 'Furnishing')} options={FURNISHINGS} />
+        )}
+      </Group>
+      <Group title="Your terms">
+        <AmountField
+          isRequired
+          {...field('price', purpose === 'rent' ? 'Monthly rent' : 'Price')}
+        />
+        <PriceGuide {...{ control, listingId }} />
+        {asks('deposit') && <AmountField {...field('deposit', 'Deposit')} />}
+        {asks('maintenance') && <AmountField {...field('maintenance', 'Maintenance a month')} />}
+        <DateField
+          {...field('availableFrom', 'Available from')}
+          hint="Leave it empty if it is available now"
+        />
+      </Group>
+      <Group title="What stands out">
+        <ChipsField
+          {...field('amenities', 'Amenities')}
+          options={amenityChoices(type, amenities)}
+        />
+        <TextField isRequired {...field('title', 'Title')} />
+        <TextField
+          multiline
+          {...field('description', 'Description')}
+          placeholder="Which way it faces, what is close by, who it suits"
+        />
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { Button, Notice, Text, useConfirm } from '../kit';
+
+/** What the listing's status means for this edit. A rejection's reason stays in sight throughout. */
+export function StatusNotice({ listing: { status, rejectReason }, isFirstStep }) {
+  if (status === 'rejected') {
+    return (
+      <Notice tone="bad" title="Why it was rejected">
+        {rejectReason}
+      </Notice>
+    );
+  }
+  if (status === 'live' && isFirstStep) {
+    return (
+      <Notice tone="info" title="This listing is live">
+        Changing its price, photos, address or type sends it back for verification.
+      </Notice>
+    );
+  }
+  if (status === 'closed' && isFirstStep) {
+    return (
+      <Notice title="This listing is closed">
+        Bring it up to date, then relist it on the last step.
+      </Notice>
+    );
+  }
+  return null;
+}
+
+export function ResumedNotice({ isNew, onDiscard }) {
+  const confirm = useConfirm();
+
+  async function askToDiscard() {
+    const isConfirmed = await confirm({
+      title: isNew ? 'Start over?' : 'Discard your changes?',
+      message: 'What you have entered and not saved will be lost.',
+      confirmTitle: 'Yes, discard',
+      cancelTitle: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) onDiscard();
+  }
+
+  return (
+    <View className="flex-row items-center rounded-2xl bg-mint py-1 pl-4">
+      <Text color="label" className="flex-1">
+        {isNew ? 'Carry on where you left off' : 'You have unsaved changes'}
+      </Text>
+      <Button
+        kind="quiet"
+        isSmall
+        title={isNew ? 'Start over' : 'Discard'}
+        onPress={askToDiscard}
+      />
+    </View>
+  );
+}

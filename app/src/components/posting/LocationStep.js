@@ -1,0 +1,15 @@
+import { Section, Text } from '../kit';
+import { PlaceFields } from '../place/PlaceFields';
+
+export function LocationStep({ form }) {
+  return (
+    <>
+      <Section title="Where is it?">
+        <Text color="muted" className="-mt-2">
+          Everyone sees the locality and pin. The address goes only to people who contact you.
+        </Text>
+      </Section>
+      <PlaceFields form={form} />
+    </>
+  );
+}

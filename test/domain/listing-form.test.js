@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { ownFieldsOf } from '#domain/listing-changes.js';
+import {
+  amenityChoices,
+  formValuesOf,
+  readListingForm,
+  suggestTitle,
+} from '#domain/listing-form.js';
+import { PRICE_LIMITS } from '#domain/listing-input.js';
+import { TYPES, hasRooms } from '#domain/listing-kinds.js';
+import { FLAT } from '../support/listings.js';
+
+const COMPLETE = { ...FLAT, photos: ['/a.jpg', '/b.jpg', '/c.jpg'] };
+
+const read = (typed) => readListingForm({ ...formValuesOf(COMPLETE), ...typed });
+
+test('a listing put into the form comes out the same', () => {
+  const numbers = fc.record({
+    price: fc.integer(PRICE_LIMITS.rent),
+    deposit: fc.option(fc.integer({ min: 0, max: PRICE_LIMITS.sale.max })),
+    areaSqft: fc.integer({ min: 50, max: 100_000 }),
+    rooms: fc.integer({ min: 1, max: 50 }),
+  });
+  fc.assert(
+    fc.property(numbers, (fields) => {
+      const listing = ownFieldsOf({ ...COMPLETE, ...fields });
+      assert.deepEqual(readListingForm(formValuesOf(listing)), {
+        listing,
+        unreadable: {},
+        problems: {},
+      });
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a gap stops only a submission, and unreadable text stops a draft too', () => {
+  const { unreadable, problems } = read({ address: '', price: '25.000' });
+  assert.deepEqual(unreadable, { price: 'Use a comma, not a full stop, to separate thousands' });
+  assert.deepEqual(problems, { ...unreadable, address: 'Enter the address' });
+});
+
+test('a price out of range is told the limits of its purpose', () => {
+  assert.match(read({ price: '500' }).problems.price, /monthly rent from ₹1,000 to ₹1,00,00,000$/);
+  assert.match(read({ price: '500', purpose: 'sale' }).problems.price, /price from ₹1,00,000 /);
+});
+
+test('every type can be completed with its suggested title, and only homes need bedrooms', () => {
+  for (const type of Object.keys(TYPES)) {
+    const title = suggestTitle({
+      ...formValuesOf(COMPLETE),
+      type,
+      locality: 'whitefield, Bangalore',
+    });
+    assert.match(title, /^\S.* in Whitefield$/);
+    assert.deepEqual(read({ type, title }).problems, {});
+    assert.equal('rooms' in read({ type, rooms: '' }).problems, hasRooms(type));
+  }
+});
+
+test('answers that no longer apply are dropped, even unreadable ones', () => {
+  const { listing, problems } = read({
+    type: 'plot',
+    purpose: 'sale',
+    price: '85L',
+    furnishing: 'full',
+    deposit: 'ten',
+  });
+  assert.deepEqual([listing.rooms, listing.furnishing, listing.deposit], [null, null, null]);
+  assert.deepEqual(problems, {});
+});
+
+test('an amenity that is chosen stays on offer, so that it can be unchosen', () => {
+  assert.equal(amenityChoices('plot', []).lift, undefined);
+  assert.equal(amenityChoices('plot', ['lift']).lift, 'Lift');
+});
