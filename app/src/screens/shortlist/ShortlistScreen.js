@@ -1,0 +1,58 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { ABSENCES } from '#domain/shortlist.js';
+import { countOf } from '#domain/words.js';
+import { Button, PagedList, Screen, Text } from '../../components/kit';
+import { ListingCard, ListingCardsSkeleton } from '../../components/listings/ListingCard';
+import { itemsOf } from '../../redux/api/api';
+import { useShortlistInfiniteQuery, useShortlistedIdsQuery } from '../../redux/api/shortlistApi';
+
+const idOf = (entry) => entry.listingId;
+
+const renderEntry = ({ item }) => (
+  <ListingCard listing={item.listing} badge={ABSENCES[item.absence]} />
+);
+
+export function ShortlistScreen({ navigation }) {
+  const query = useShortlistInfiniteQuery();
+  const count = useShortlistedIdsQuery().data?.length;
+  const canCompare = itemsOf(query.currentData).filter(({ available }) => available).length > 1;
+
+  // A tab stays mounted, and a listing may have closed since it was last in view.
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  const compare = (
+    <Button
+      kind="secondary"
+      isSmall
+      icon="columns"
+      title="Compare"
+      className="mr-2"
+      onPress={() => navigation.navigate('Compare')}
+    />
+  );
+  return (
+    <Screen title="Shortlist" isRoot actions={canCompare && compare}>
+      <PagedList
+        query={query}
+        keyExtractor={idOf}
+        renderItem={renderEntry}
+        skeleton={<ListingCardsSkeleton />}
+        header={
+          count > 0 ? (
+            <Text color="muted" className="px-4 pb-1">
+              {countOf(count, 'saved listing')}
+            </Text>
+          ) : null
+        }
+        empty={{
+          icon: 'heart',
+          title: 'Nothing shortlisted yet',
+          message: 'Tap the heart on a listing to keep it here.',
+          action: { title: 'Search', onPress: () => navigation.navigate('Search') },
+        }}
+      />
+    </Screen>
+  );
+}
