@@ -47,7 +47,6 @@ const recordsIn = (bytes, options) =>
   parse(bytes, {
     bom: true,
     info: true,
-    trim: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
@@ -66,6 +65,13 @@ function readTable(bytes) {
   const records = recordsIn(bytes, { delimiter });
   const [header, ...body] = records.slice(records.findIndex(isHeader));
   return { headings: header.record, body };
+}
+
+function columnsOf(headings) {
+  const fields = headings.map(fieldOf);
+  const repeated = fields.find((field, position) => field && fields.indexOf(field) < position);
+  if (repeated) throw new Error(`two columns give ${repeated}; remove one`);
+  return headings.map((heading, position) => ({ heading, field: fields[position] }));
 }
 
 function readRow(columns, { record, info: { lines: line } }) {
@@ -93,7 +99,7 @@ function readRow(columns, { record, info: { lines: line } }) {
 export function readListingsCsv(filePath) {
   try {
     const { headings, body } = readTable(readFileSync(filePath));
-    const columns = headings.map((heading) => ({ heading, field: fieldOf(heading) }));
+    const columns = columnsOf(headings);
     return body.map((record) => readRow(columns, record));
   } catch (error) {
     throw new SetupError(`${filePath} cannot be read: ${error.message}.`);

@@ -12,7 +12,7 @@ export const closeListing = (services, owner, id) =>
   withOwnListing(services, owner, id, async (services, before) => {
     const listing = await saveListing(services, before, {
       status: statusAfter(LISTING_LIFECYCLE, before.status, 'close', 'owner'),
-      closedReason: dealFor(before.purpose),
+      closedReason: dealFor((before.approved ?? before).purpose),
     });
     await announce(services, 'listingClosed', { listing });
     return listing;

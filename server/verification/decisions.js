@@ -67,7 +67,8 @@ export const rejectListing = (services, staff, id, { version, reason }) =>
     await tellOwner(services, listing, {
       kind: 'listing_rejected',
       title: 'Your listing needs changes',
-      body: `We could not verify your property in ${listing.locality}: ${reason}`,
+      // The reason may name a person or an address, so it stays on the listing.
+      body: `We could not verify your property in ${listing.locality}. See why in My listings.`,
     });
     return listing;
   });

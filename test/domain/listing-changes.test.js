@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { OWN_FIELDS, changedFields, needsReverification } from '#domain/listing-changes.js';
+
+// Each field's value before and after an edit, and whether staff must see that edit.
+const EDITS = {
+  purpose: ['rent', 'sale', true],
+  type: ['apartment', 'house', true],
+  cityId: ['noida', 'gurgaon', true],
+  locality: ['Sector 50', 'Sector 51', true],
+  address: ['1 Main Road', '2 Main Road', true],
+  lat: [28.5, 28.50001, true],
+  lng: [77.3, 77.30001, true],
+  title: ['Flat', 'Sunny flat', false],
+  description: ['Quiet', null, false],
+  price: [30_000, 30_001, true],
+  deposit: [null, 0, false],
+  maintenance: [0, 1500, false],
+  areaSqft: [1000, 1100, false],
+  rooms: [2, 3, false],
+  furnishing: ['semi', 'full', false],
+  availableFrom: [null, '2027-02-01', false],
+  amenities: [['lift', 'gym'], ['lift'], false],
+  photos: [['a', 'b', 'c'], ['b', 'a', 'c'], true],
+};
+
+const valuesOf = (names, side) =>
+  Object.fromEntries(names.map((name) => [name, EDITS[name][side]]));
+const before = valuesOf(OWN_FIELDS, 0);
+
+test('any mix of edits is found exactly, and goes to staff if one of them must', () => {
+  fc.assert(
+    fc.property(fc.subarray(OWN_FIELDS), (names) => {
+      const changes = valuesOf(names, 1);
+      for (const after of [changes, { ...before, ...changes }]) {
+        assert.deepEqual(changedFields(before, after), names);
+        assert.equal(
+          needsReverification(before, after),
+          names.some((name) => EDITS[name][2]),
+        );
+      }
+    }),
+    { seed: 2 },
+  );
+});
+
+test('another spelling, another order of amenities and a field left out change nothing', () => {
+  const after = { locality: 'sec-50', amenities: ['gym', 'lift'], price: undefined };
+  assert.deepEqual(changedFields(before, after), []);
+});
