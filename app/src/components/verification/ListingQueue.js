@@ -1,0 +1,37 @@
+import { placeText, priceText } from '#domain/card-text.js';
+import { SUBMISSIONS } from '#domain/listing-lifecycle.js';
+import { useNavigation } from '@react-navigation/native';
+import { useUser } from '../../hooks/useUser';
+import { useListingQueueInfiniteQuery } from '../../redux/api/verificationApi';
+import { PagedList, Pill } from '../kit';
+import { QueueCard } from '../staff/QueueCard';
+
+const EMPTY = {
+  icon: 'check-circle',
+  title: 'No listings to verify',
+  message: 'New and edited listings arrive here, earliest deadline first.',
+};
+
+export function ListingQueue({ cityId }) {
+  const navigation = useNavigation();
+  const user = useUser();
+  return (
+    <PagedList
+      query={useListingQueueInfiniteQuery({ cityId })}
+      empty={EMPTY}
+      renderItem={({ item: listing }) => (
+        <QueueCard
+          photo={listing.photos[0]}
+          title={listing.title}
+          detail={`${priceText(listing)}\n${placeText(listing)}`}
+          since={listing.submittedAt}
+          isOverdue={listing.overdue}
+          isOwn={listing.ownerId === user.id}
+          onPress={() => navigation.navigate('ReviewListing', { id: listing.id })}
+        >
+          <Pill tone="info" label={SUBMISSIONS[listing.submission]} />
+        </QueueCard>
+      )}
+    />
+  );
+}
