@@ -1,0 +1,37 @@
+// The payments' fault run, on a throwaway PostgreSQL:
+//   node dev/faults/payments.js [--payments 1000] [--kills 30] [--servers 2] [--seed 1]
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import * as z from 'zod';
+import * as field from '#domain/fields.js';
+import { SetupError } from '../../server/errors.js';
+import { runCommand } from '../../server/process.js';
+import { startPostgres } from '../postgres.js';
+import { runPaymentFaults } from './payment-run.js';
+
+const sizeSchema = z.object({
+  payments: field.wholeNumber({ min: 1, max: 100_000 }).default(1000),
+  kills: field.wholeNumber({ min: 0, max: 1000 }).default(30),
+  servers: field.wholeNumber({ min: 1, max: 8 }).default(2),
+  seed: z.string().default('1'),
+});
+
+await runCommand(async () => {
+  const flags = Object.keys(sizeSchema.shape).map((name) => [name, { type: 'string' }]);
+  const { data: size, error } = sizeSchema.safeParse(
+    parseArgs({ options: Object.fromEntries(flags) }).values,
+  );
+  if (error) throw new SetupError(`--${error.issues[0].path[0]}: ${error.issues[0].message}.`);
+
+  const postgres = await startPostgres();
+  const dataDir = mkdtempSync(path.join(tmpdir(), 'chaabi-faults-'));
+  try {
+    console.table(await runPaymentFaults({ DATA_DIR: dataDir, DATABASE_URL: postgres.url }, size));
+    console.log('Our records equal the gateway’s, and every balance equals its entries.');
+  } finally {
+    postgres.remove();
+    rmSync(dataDir, { recursive: true });
+  }
+});
