@@ -114,7 +114,7 @@ function testContract(gateway, flags) {
 
 await runCommand(async () => {
   const { values: flags } = parseArgs({ options: OPTIONS });
-  const { GATEWAY_MODULE } = process.env;
-  if (!GATEWAY_MODULE) throw new SetupError('Set GATEWAY_MODULE to the adapter to test.');
-  testContract(await loadAdapter('GATEWAY_MODULE', GATEWAY_MODULE, GATEWAY_METHODS), flags);
+  const specifier = process.env.GATEWAY_MODULE;
+  if (!specifier) throw new SetupError('Set GATEWAY_MODULE to the adapter to test.');
+  testContract(await loadAdapter('GATEWAY_MODULE', specifier, GATEWAY_METHODS), flags);
 });
