@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { paymentRequestSchema } from '#domain/payments/request.js';
+import { DAY, MINUTE, later } from '#domain/time.js';
+import { setPayoutAccount } from '../../server/payees/payout-accounts.js';
+import { savePayee } from '../../server/payees/saved-payees.js';
+import { pay } from '../../server/payments/attempts.js';
+import { reconcilePayments } from '../../server/payments/reconciliation.js';
+import { refundPayment } from '../../server/payments/refunds.js';
+import { CREDIT_CARD, DEBIT_CARD } from '../gateway/cards.js';
+import { createLocalGateway } from '../gateway/local.js';
+
+const PAYEES = [
+  { category: 'education', name: 'Sample Public School', reference: 'SPS-2041' },
+  {
+    category: 'maintenance',
+    name: 'Sample Residents’ Association',
+    accountNo: '30012345678',
+    ifsc: 'SBIN0001234',
+    reference: 'Flat B-402',
+  },
+  { category: 'rent', name: 'Sample Landlord', accountNo: '000401234521', ifsc: 'ICIC0001234' },
+];
+
+async function add(present, { seeker, owner, staff, ownerListings }) {
+  let now = later(present.clock.now(), -70 * DAY);
+  const clock = { now: () => now };
+  const services = {
+    ...present,
+    clock,
+    gateway: createLocalGateway(present.config.dataDir, clock),
+  };
+
+  async function payDaysAgo(days, fields) {
+    now = later(present.clock.now(), -days * DAY);
+    const request = paymentRequestSchema.parse({ card: CREDIT_CARD, ...fields });
+    const { id } = await pay(services, seeker, randomUUID(), request);
+    now = later(now, MINUTE);
+    await reconcilePayments(services);
+    return id;
+  }
+
+  const [school, society, landlord] = await Promise.all(
+    PAYEES.map(async (payee) => ({ payeeId: (await savePayee(services, seeker, payee)).id })),
+  );
+  await setPayoutAccount(services, owner, {
+    name: owner.name,
+    accountNo: '50100123456789',
+    ifsc: 'HDFC0001234',
+  });
+
+  await payDaysAgo(64, { ...landlord, amount: 24_000 });
+  await payDaysAgo(48, { ...school, amount: 38_500 });
+  await payDaysAgo(34, { ...landlord, amount: 24_000, cashbackUsed: 312 });
+  await payDaysAgo(21, { ...society, amount: 3200, card: DEBIT_CARD });
+  await payDaysAgo(20, { ...society, amount: 3200 });
+  await refundPayment(
+    services,
+    staff,
+    await payDaysAgo(19, { ...society, amount: 3200 }),
+    'Paid twice',
+  );
+  await payDaysAgo(3, { ...landlord, amount: 24_000 });
+  await payDaysAgo(1, {
+    listingId: ownerListings[0].id,
+    category: 'token_deposit',
+    amount: 10_000,
+  });
+}
+
+export default { label: 'payments', add };
