@@ -1,0 +1,3 @@
+import { Fact } from '../kit';
+
+export const Lines = ({ lines }) => lines.map((line) => <Fact key={line.label} {...line} />);

@@ -1,0 +1,35 @@
+import { cityById } from '#domain/cities.js';
+import { TYPES } from '#domain/listing-kinds.js';
+import { formatRupees } from '#domain/rupees.js';
+import { groupDigits } from '#domain/words.js';
+import { View } from 'react-native';
+import { Card, Fact, Photo, Pill, Text } from '../kit';
+
+const inRupees = (amount, period = '') => (amount ? formatRupees(amount) + period : null);
+
+/** The property that a payment is for, as staff last approved it. */
+export function ListingTerms({ listing }) {
+  const isForRent = listing.purpose === 'rent';
+  return (
+    <Card isOutlined>
+      <View className="flex-row items-center gap-3">
+        <Photo url={listing.photos[0]} className="h-20 w-20 rounded-2xl" />
+        <View className="flex-1 gap-1">
+          <Text variant="row" weight="semibold">
+            {listing.title}
+          </Text>
+          <Text color="muted">{`${listing.locality}, ${cityById(listing.cityId).name}`}</Text>
+          {listing.status !== 'live' && <Pill label="Not listed now" />}
+        </View>
+      </View>
+      <Fact label="Type" value={TYPES[listing.type]} />
+      <Fact label="Area" value={`${groupDigits(listing.areaSqft)} sq ft`} />
+      <Fact
+        label={isForRent ? 'Rent' : 'Price'}
+        value={inRupees(listing.price, isForRent ? ' / month' : '')}
+      />
+      <Fact label="Deposit" value={inRupees(listing.deposit)} />
+      <Fact label="Maintenance" value={inRupees(listing.maintenance, ' / month')} />
+    </Card>
+  );
+}

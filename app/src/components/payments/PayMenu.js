@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
+import { CASHBACK_PERCENT, FEE_PERCENT } from '#domain/payments/pricing.js';
+import { formatRupees } from '#domain/rupees.js';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useCashbackBalance } from '../../redux/api/paymentsApi';
+import { Body, Button, Row, Screen, Tiles } from '../kit';
+import { CATEGORY_LOOKS } from './categoryLooks';
+import { SavedPayees } from './SavedPayees';
+import { UnseenPayment } from './UnseenPayment';
+
+const TILES = Object.entries(PAYMENT_CATEGORIES).map(([key, title]) => ({
+  key,
+  title,
+  ...CATEGORY_LOOKS[key],
+}));
+
+export function PayMenu() {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const balance = useCashbackBalance();
+  const history = (
+    <Button
+      kind="quiet"
+      isSmall
+      icon="clock"
+      title="History"
+      onPress={() => navigation.navigate('Payments')}
+    />
+  );
+  return (
+    <Screen title="Pay by credit card" actions={history}>
+      <Body>
+        <UnseenPayment />
+        <View aria-disabled={!isOnline} className={isOnline ? '' : 'opacity-40'}>
+          <Tiles
+            label="What to pay"
+            tiles={TILES}
+            onPress={(category) => isOnline && navigation.push('Pay', { category })}
+          />
+        </View>
+        <View className="rounded-[20px] bg-wash px-4">
+          <Row
+            icon="gift"
+            color="forest"
+            title={balance > 0 ? `Rewards: ${formatRupees(balance)} to spend` : 'Rewards'}
+            detail={`${FEE_PERCENT}% card fee, ${CASHBACK_PERCENT}% cashback`}
+            onPress={() => navigation.navigate('Rewards')}
+          />
+        </View>
+        <SavedPayees />
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { Notice, TextField } from '../kit';
+import { BankFields } from './BankFields';
+import { CATEGORY_LOOKS } from './categoryLooks';
+
+export function PayeeFields({ control, category }) {
+  const { nameLabel, referenceHint } = CATEGORY_LOOKS[category];
+  const name = {
+    control,
+    name: 'name',
+    label: nameLabel,
+    isRequired: true,
+    autoCapitalize: 'words',
+  };
+  const reference = { control, name: 'reference', autoCorrect: false };
+  return category === 'education' ? (
+    <>
+      <TextField {...name} />
+      <TextField {...reference} label="Student ID" isRequired autoCapitalize="characters" />
+      <Notice>Add a bank account only if the institution has given you one.</Notice>
+      <BankFields control={control} />
+    </>
+  ) : (
+    <>
+      <TextField {...name} hint="As on their bank account" />
+      <BankFields control={control} isRequired />
+      <TextField {...reference} label="Reference" hint={referenceHint} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
+import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
+import { nameOrDeleted } from '#domain/payments/receipt.js';
+import { formatRupees } from '#domain/rupees.js';
+import { formatDay } from '#domain/time.js';
+import { Avatar, Text, Touchable } from '../kit';
+import { CATEGORY_LOOKS } from './categoryLooks';
+
+export function PaymentRow({ payment, onPress, className = '' }) {
+  const { label, tone } = PAYMENT_LIFECYCLE.states[payment.status];
+  const otherParty = payment.direction === 'sent' ? payment.payee?.name : payment.payerName;
+  return (
+    <Touchable onPress={onPress} className={`flex-row items-center gap-3 ${className}`}>
+      <Avatar icon={CATEGORY_LOOKS[payment.category].icon} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="row" numberOfLines={1}>
+          {nameOrDeleted(otherParty)}
+        </Text>
+        <Text
+          variant="caption"
+          color="muted"
+        >{`${PAYMENT_CATEGORIES[payment.category]} · ${formatDay(payment.createdAt)}`}</Text>
+      </View>
+      <View className="items-end gap-0.5">
+        <Text variant="row" weight="semibold">
+          {formatRupees(payment.amount)}
+        </Text>
+        <Text variant="caption" weight="semibold" color={tone}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { PAID_STATUSES } from '#domain/payments/lifecycle.js';
+import { receiptFileName } from '#domain/payments/receipt.js';
+import { useShareFile } from '../../hooks/useShareFile';
+import { Button } from '../kit';
+
+/** Pay's params for a fresh payment like this one, if its payee can still be paid. */
+function paramsToRepeat({ direction, category, amount, payeeId, isPayeeSaved, listingId }) {
+  if (direction !== 'sent' || !(isPayeeSaved || listingId)) return null;
+  return {
+    category,
+    amount: String(amount),
+    ...(isPayeeSaved && { payeeId }),
+    ...(listingId && { listingId }),
+  };
+}
+
+export function ReceiptActions({ payment }) {
+  const navigation = useNavigation();
+  const [share, isSharing] = useShareFile();
+  const params = paramsToRepeat(payment);
+  const repeat = () => navigation.replace('Pay', params);
+
+  if (payment.status === 'failed' && params)
+    return <Button title="Try again" writes onPress={repeat} />;
+  if (!PAID_STATUSES.includes(payment.status)) {
+    return <Button kind="quiet" title="Close" onPress={() => navigation.goBack()} />;
+  }
+  const file = {
+    url: `/payments/${payment.id}/receipt`,
+    name: receiptFileName(payment),
+    type: 'application/pdf',
+  };
+  return (
+    <>
+      <Button
+        title="Share receipt"
+        icon="share"
+        writes
+        isBusy={isSharing}
+        onPress={() => share(file)}
+      />
+      {params && <Button kind="quiet" isSmall title="Pay again" writes onPress={repeat} />}
+    </>
+  );
+}

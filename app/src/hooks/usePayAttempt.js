@@ -1,0 +1,50 @@
+import { useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useConfirm } from '../components/kit';
+import { usePayMutation } from '../redux/api/paymentsApi';
+import { attemptSeen } from '../redux/slices/paymentAttemptSlice';
+import { haptics } from '../services/haptics';
+
+const mayHavePaid = ({ status, code }) =>
+  (status === null || status >= 500) && code !== 'payments_unavailable';
+
+/**
+ * Sends a reviewed payment, always under the one key, so that pressing again cannot pay twice.
+ * `isUnanswered` means that the last try may or may not have reached the server.
+ */
+export function usePayAttempt(key, { onAnswered, onRefused }) {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const [send, { isLoading }] = usePayMutation();
+  const [isUnanswered, setIsUnanswered] = useState(false);
+  const isRunning = useRef(false);
+
+  async function attempt(request) {
+    const { data: payment, error } = await send({ key, ...request });
+    setIsUnanswered(Boolean(error && mayHavePaid(error)));
+    if (payment) {
+      dispatch(attemptSeen(key));
+      haptics[payment.status === 'failed' ? 'failure' : 'success']();
+      onAnswered(payment);
+    } else if (error.code === 'duplicate_payment') {
+      const isMeant = await confirm({
+        title: 'Pay a second time?',
+        message: `${error.message} This would be a separate payment.`,
+        confirmTitle: 'Yes, pay again',
+        cancelTitle: 'Don’t pay',
+      });
+      if (isMeant) await attempt({ ...request, confirmDuplicate: true });
+    } else if (!mayHavePaid(error)) {
+      onRefused(error);
+    }
+  }
+
+  async function pay(request) {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    await attempt(request);
+    isRunning.current = false;
+  }
+
+  return { pay, isPaying: isLoading, isUnanswered };
+}

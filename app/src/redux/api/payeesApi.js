@@ -1,0 +1,53 @@
+import { addEndpoints, pagedList } from './api';
+
+const reads = { providesTags: ['Payee'] };
+const writes = { invalidatesTags: (result) => (result ? ['Payee'] : []) };
+
+const payeesApi = addEndpoints(['Payee'], (build) => ({
+  payees: pagedList(build, {
+    query: () => ({ url: '/payees' }),
+    ...reads,
+    extraOptions: { keepOffline: 1 },
+  }),
+  payee: build.query({ query: (id) => `/payees/${id}` }),
+  savePayee: build.mutation({
+    query: (data) => ({ method: 'POST', url: '/payees', data }),
+    ...writes,
+  }),
+  removePayee: build.mutation({
+    query: (id) => ({ method: 'DELETE', url: `/payees/${id}` }),
+    ...writes,
+  }),
+  bank: build.query({ query: (code) => `/banks/${code}` }),
+  listingPayee: build.query({
+    query: ({ listingId, category }) => ({
+      url: `/listings/${listingId}/payee`,
+      params: { category },
+    }),
+    transformResponse: ({ account, ...rest }) => ({
+      ...rest,
+      account: account && { ...account, isPayoutAccount: true },
+    }),
+    ...reads,
+  }),
+  payoutAccount: build.query({
+    query: () => '/me/payout-account',
+    ...reads,
+    extraOptions: { keepOffline: 1 },
+  }),
+  setPayoutAccount: build.mutation({
+    query: (data) => ({ method: 'PUT', url: '/me/payout-account', data }),
+    ...writes,
+  }),
+}));
+
+export const {
+  useBankQuery,
+  useListingPayeeQuery,
+  usePayeeQuery,
+  usePayeesInfiniteQuery,
+  usePayoutAccountQuery,
+  useRemovePayeeMutation,
+  useSavePayeeMutation,
+  useSetPayoutAccountMutation,
+} = payeesApi;

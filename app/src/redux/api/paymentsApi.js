@@ -1,0 +1,50 @@
+import { addEndpoints, pagedList } from './api';
+
+const providesTags = ['Payment'];
+const keptOffline = (keepOffline) => ({ providesTags, extraOptions: { keepOffline } });
+
+export const paymentsApi = addEndpoints(['Payee'], (build) => ({
+  pay: build.mutation({
+    query: ({ key, ...data }) => ({
+      method: 'POST',
+      url: '/payments',
+      headers: { 'Idempotency-Key': key },
+      data,
+    }),
+    // After a refusal too, which may mean that the balance or an owner's account has changed.
+    invalidatesTags: ['Payment', 'Payee'],
+  }),
+  attemptedPayment: build.query({
+    query: (key) => ({ url: '/payment-attempts', params: { key } }),
+    providesTags,
+  }),
+  payment: build.query({ query: (id) => `/payments/${id}`, ...keptOffline(30) }),
+  payments: pagedList(build, {
+    query: ({ category }) => ({ url: '/payments', params: { category } }),
+    ...keptOffline(5),
+  }),
+  received: pagedList(build, { query: () => ({ url: '/me/received' }), ...keptOffline(1) }),
+  rewards: pagedList(build, { query: () => ({ url: '/rewards' }), ...keptOffline(1) }),
+  staffPayments: pagedList(build, {
+    query: (params) => ({ url: '/staff/payments', params }),
+    providesTags: ['Payment', 'StaffQueue'],
+  }),
+  staffPayment: build.query({ query: (id) => `/staff/payments/${id}`, providesTags }),
+  refundPayment: build.mutation({
+    query: ({ id, ...data }) => ({ method: 'POST', url: `/staff/payments/${id}/refund`, data }),
+    invalidatesTags: ['Payment', 'StaffQueue'],
+  }),
+}));
+
+export const {
+  useAttemptedPaymentQuery,
+  usePayMutation,
+  usePaymentsInfiniteQuery,
+  useReceivedInfiniteQuery,
+  useRefundPaymentMutation,
+  useRewardsInfiniteQuery,
+  useStaffPaymentsInfiniteQuery,
+} = paymentsApi;
+
+/** The cashback balance, or nothing until it is known. */
+export const useCashbackBalance = () => useRewardsInfiniteQuery().data?.pages[0].balance;
