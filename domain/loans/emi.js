@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import * as field from '../fields.js';
+import { plainDigits } from '../typed-numbers.js';
+
+const MAX_RATE = 40;
+
+function readRate(typed) {
+  const [, digits] = /^(\d+\.?\d*|\.\d+) ?%? ?(p\.? ?a\.?)?$/i.exec(plainDigits(typed)) ?? [];
+  if (!digits) return { problem: 'Enter a rate, such as 9.5' };
+  const value = Number(digits);
+  return value <= MAX_RATE ? { value } : { problem: `Enter a rate from 0 to ${MAX_RATE}` };
+}
+
+export const emiTermsSchema = z.strictObject({
+  rate: field.typedValue(readRate, 'Enter a rate'),
+  years: field.wholeNumber({ min: 1, max: 30, missing: 'Enter the years' }),
+});
+
+/**
+ * The equal monthly instalment that clears a loan on its reducing balance, to the nearest rupee.
+ * @param {{ amount: number, rate: number, years: number }} loan `rate` is per cent a year.
+ */
+export function repaymentOf({ amount, rate, years }) {
+  const months = years * 12;
+  const monthlyRate = rate / 100 / 12;
+  const instalment = monthlyRate
+    ? (amount * monthlyRate) / -Math.expm1(-months * Math.log1p(monthlyRate))
+    : amount / months;
+  const total = Math.round(instalment * months);
+  return { emi: Math.round(instalment), interest: total - amount, total };
+}

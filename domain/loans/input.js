@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import * as field from '../fields.js';
+import { CRORE } from '../rupees.js';
+
+export const MAX_LOAN_REQUESTS_A_DAY = 20;
+
+export const loanAmountField = field.rupees({
+  min: 10_000,
+  max: 100 * CRORE,
+  missing: 'Enter the amount you need',
+});
+
+export const loanSchema = z.strictObject({
+  income: field.rupees({ min: 1_000, max: 10 * CRORE, missing: 'Enter your monthly income' }),
+  amount: loanAmountField,
+  consent: z.literal(true, 'Tick the box to let us share your details'),
+  /** The lender that the consent named. */
+  lenderName: z.string('Name the lender').optional(),
+});
+
+export const lenderResponseSchema = z.strictObject({
+  note: field
+    .text({ missing: 'Write what the lender said', max: 500, multiline: true })
+    .refine(
+      (note) => !/\bapproved\b/i.test(note),
+      'Leave out “approved”: only the lender may tell the customer that',
+    ),
+});

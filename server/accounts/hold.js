@@ -1,0 +1,21 @@
+import { eq } from 'drizzle-orm';
+import { notSignedIn } from '../errors.js';
+import { transaction } from '../services.js';
+import { users } from './tables.js';
+
+/**
+ * Holds off an account's deletion until the transaction ends. Call it before locking anything of
+ * that user's: deletion locks in the same order, so the two cannot deadlock.
+ * @param {string | import('drizzle-orm').SQLWrapper} userId
+ */
+export async function holdAccount({ db }, userId) {
+  const [account] = await db.select().from(users).where(eq(users.id, userId)).for('key share');
+  return account;
+}
+
+/** A transaction for saving something of a user's, which their account's deletion cannot miss. */
+export const withAccountHeld = (services, user, work) =>
+  transaction(services, async (services) => {
+    if ((await holdAccount(services, user.id)).deletedAt) throw notSignedIn();
+    return work(services);
+  });

@@ -1,0 +1,74 @@
+import { and, eq } from 'drizzle-orm';
+import { CATEGORIES } from '#domain/bookings/categories.js';
+import { formatRupees } from '#domain/rupees.js';
+import { formatInstant } from '#domain/time.js';
+import { users } from '../accounts/tables.js';
+import { notify } from '../notifications/notify.js';
+
+const slotOf = ({ category, slotStart }) =>
+  `${CATEGORIES[category].slotName} on ${formatInstant(slotStart)}.`;
+
+/** For a new booking and each move: the notice's kind, the end of its title, and its body. */
+const FOR_CUSTOMER = {
+  request: (booking) => ['requested', 'request received', `${slotOf(booking)} A quote comes next.`],
+  assign: () => ['assigned', 'provider assigned', 'Open the booking to see who it is.'],
+  quote: ({ quote, quoteExpiresAt }) => [
+    'quoted',
+    `your quote is ${formatRupees(quote)}`,
+    `Accept or decline it by ${formatInstant(quoteExpiresAt)}.`,
+  ],
+  accept: (booking) => ['confirmed', 'confirmed', `${slotOf(booking)} Pay the provider directly.`],
+  decline: () => ['quote_declined', 'quote declined', 'We will look for another.'],
+  expire: () => ['quote_expired', 'quote expired', 'We will send you a fresh one.'],
+  cancel: () => ['cancelled', 'cancelled', 'There is nothing to pay.'],
+  requestCancellation: () => [
+    'cancellation_requested',
+    'cancellation requested',
+    'We will check with the provider and tell you.',
+  ],
+  keep: () => ['kept', 'we could not cancel', 'Open the booking to see why.'],
+  start: () => ['started', 'work has started', 'We will tell you when it is complete.'],
+  complete: ({ quote }) => [
+    'completed',
+    'completed',
+    `The agreed price is ${formatRupees(quote)}, paid directly to the provider.`,
+  ],
+  callOff: () => ['cancelled', 'cancelled', 'Open the booking to see why.'],
+};
+
+const FOR_HANDLER = {
+  accept: 'the customer accepted your quote',
+  decline: 'the customer declined your quote',
+  cancel: 'the customer cancelled',
+  requestCancellation: 'the customer asks to cancel',
+};
+
+const noticeAbout = ({ id, category }, news) => ({
+  title: `${CATEGORIES[category].name}: ${news}`,
+  about: { bookingId: id },
+});
+
+export function tellCustomer(services, booking, event) {
+  const [kind, news, body] = FOR_CUSTOMER[event](booking);
+  return notify(services, {
+    ...noticeAbout(booking, news),
+    userId: booking.userId,
+    kind: `booking_${kind}`,
+    body,
+    bySms: event === 'quote',
+  });
+}
+
+/** Providers have no account, so they hear through the staff member who arranged them. */
+export async function tellHandler(services, booking, move) {
+  const { handlerId } = booking;
+  if (!handlerId || !(move in FOR_HANDLER)) return;
+  const isStillStaff = await services.db.$count(users, and(eq(users.id, handlerId), users.isStaff));
+  if (!isStillStaff) return;
+  await notify(services, {
+    ...noticeAbout(booking, FOR_HANDLER[move]),
+    userId: handlerId,
+    kind: 'customer_decided',
+    body: `${slotOf(booking)} Let the provider know.`,
+  });
+}

@@ -1,0 +1,69 @@
+import * as z from 'zod';
+import { CATEGORY_NAMES } from '#domain/bookings/categories.js';
+import * as field from '#domain/fields.js';
+import { phoneField } from '#domain/phone.js';
+import { providerSchema } from '#domain/providers.js';
+import { placeShape } from '../addresses/place.js';
+import { notFound } from '../errors.js';
+import { idParams, listOf } from '../http/shapes.js';
+import { queueQuery } from '../staff/queues.js';
+import {
+  addProvider,
+  findProvider,
+  listProviders,
+  removeProvider,
+  replaceProvider,
+} from './providers.js';
+
+export const providerShape = placeShape.extend({
+  name: z.string(),
+  phoneE164: z.string().nullable(),
+  trades: z.array(z.string()),
+});
+
+const body = providerSchema(phoneField);
+const trade = field.choice(CATEGORY_NAMES, 'Choose a trade').optional();
+const oneProvider = { params: idParams, response: { 200: providerShape } };
+
+export function providerRoutes(app, services) {
+  app.get(
+    '/staff/providers',
+    {
+      schema: {
+        summary: 'Providers, newest first',
+        querystring: queueQuery.extend({ trade }),
+        response: { 200: listOf(providerShape) },
+      },
+    },
+    ({ query }) => listProviders(services, query),
+  );
+
+  app.post(
+    '/staff/providers',
+    { schema: { summary: 'Add a provider', body, response: { 201: providerShape } } },
+    async (request, reply) =>
+      reply.code(201).send(await addProvider(services, request.user, request.body)),
+  );
+
+  app.get(
+    '/staff/providers/:id',
+    { schema: { summary: 'A provider', ...oneProvider } },
+    async ({ params }) => {
+      const provider = await findProvider(services, params.id);
+      if (!provider) throw notFound('provider');
+      return provider;
+    },
+  );
+
+  app.put(
+    '/staff/providers/:id',
+    { schema: { summary: 'Replace a provider’s details', body, ...oneProvider } },
+    (request) => replaceProvider(services, request.user, request.params.id, request.body),
+  );
+
+  app.delete(
+    '/staff/providers/:id',
+    { schema: { summary: 'Take a provider off the list', ...oneProvider } },
+    ({ user, params }) => removeProvider(services, user, params.id),
+  );
+}

@@ -1,0 +1,3 @@
+import { providerRoutes } from './routes.js';
+
+export default { routes: [providerRoutes] };
