@@ -10,7 +10,7 @@ import { useUser } from '../../hooks/useUser';
 import { ProfileDetailsSheet } from '../../modals/ProfileDetailsSheet';
 import { endSession } from '../../redux/session';
 
-export function ProfileScreen({ navigation }) {
+export function ProfileScreen() {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const user = useUser();
