@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import * as field from '../fields.js';
-import { addDays, formatInstant, istDate } from '../time.js';
+import { addDays, formatInstant, fromIst, istDate } from '../time.js';
 
 export const VISIT_DAYS_AHEAD = 60;
 
@@ -35,3 +35,26 @@ export const VISIT = {
 
   describe: ({ startsAt }) => formatInstant(startsAt),
 };
+
+/** The times that the form offers: every half hour from 07:00 to 21:00. */
+export const VISIT_TIMES = Array.from(
+  { length: 29 },
+  (_, step) => `${String(7 + Math.floor(step / 2)).padStart(2, '0')}:${step % 2 ? '30' : '00'}`,
+);
+
+/** Reads a day and a time in India as a visit's terms. */
+export const visitFormSchema = (currentTime) =>
+  z
+    .object({ day: field.date, time: z.enum(VISIT_TIMES, 'Choose a time') })
+    .transform(({ day, time }, context) => {
+      const terms = { startsAt: fromIst(day, time).toISOString() };
+      const now = currentTime();
+      const { startsAt: message } = VISIT.problems(terms, { now });
+      if (message)
+        context.addIssue({
+          code: 'custom',
+          path: [day === istDate(now) ? 'time' : 'day'],
+          message,
+        });
+      return terms;
+    });

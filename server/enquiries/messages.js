@@ -88,8 +88,10 @@ export async function listMessages(services, user, enquiryId, query) {
 export const markEnquiryRead = (services, user, enquiryId, { upTo = Infinity }) =>
   withEnquiry(services, user, enquiryId, async (services, enquiry) => {
     await markReadAbout(services, user.id, { enquiryId: enquiry.id });
-    const mark = `${sideOf(enquiry, user.id)}ReadUpTo`;
+    const side = sideOf(enquiry, user.id);
+    const mark = `${side}ReadUpTo`;
     const number = Math.min(upTo, enquiry.messageCount);
     if (number <= (enquiry[mark] ?? -1)) return;
-    await publishChange(services, await changeEnquiry(services, enquiry, { [mark]: number }));
+    await changeEnquiry(services, enquiry, { [mark]: number });
+    await publishChange(services, enquiry, { type: 'read', readerId: user.id, side, upTo: number });
   });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { inBatches } from '../db/batches.js';
 import { publish } from '../live/publish.js';
 import { notifications } from './tables.js';
@@ -19,7 +20,8 @@ import { notifications } from './tables.js';
  */
 export async function notify(services, notices) {
   const createdAt = services.clock.now();
-  for (const batch of inBatches([notices].flat())) {
+  const withIds = [notices].flat().map((notice) => ({ ...notice, id: randomUUID() }));
+  for (const batch of inBatches(withIds)) {
     await services.db.insert(notifications).values(
       batch.map(({ bySms, ...notice }) => ({
         ...notice,
@@ -29,7 +31,8 @@ export async function notify(services, notices) {
     );
     await publish(
       services,
-      batch.map(({ userId, kind, title, about }) => ({
+      batch.map(({ id, userId, kind, title, about }) => ({
+        id,
         userId,
         type: 'notification',
         kind,

@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { eq } from 'drizzle-orm';
+import { DAY } from '#domain/time.js';
+import { createLocalSms } from '../../dev/sms.js';
+import { notify } from '../../server/notifications/notify.js';
+import { SMS_COPIES, sendSmsCopies } from '../../server/notifications/sms-copies.js';
+import { notifications } from '../../server/notifications/tables.js';
+import { startThread } from '../support/enquiries.js';
+import { allPages, startServer } from '../support/server.js';
+
+const provider = createLocalSms();
+const refusalsTo = new Map();
+const sms = {
+  ...provider,
+  async send(message) {
+    if (!refusalsTo.has(message.to)) return provider.send(message);
+    refusalsTo.set(message.to, refusalsTo.get(message.to) + 1);
+    throw new Error(`Could not reach ${message.to}`);
+  },
+};
+const server = await startServer({ standIns: { sms } });
+
+const tell = ({ user }, ...notices) =>
+  notify(
+    server.services,
+    notices.map((notice) => ({
+      userId: user.id,
+      kind: 'news',
+      title: 'News',
+      body: 'Read this.',
+      about: {},
+      ...notice,
+    })),
+  );
+
+async function copiesTo({ user }) {
+  await server.moveClockBy(0);
+  return (await server.smsTo(user.phoneE164)).filter((text) => text.startsWith('Chaabi:'));
+}
+
+const storedFor = ({ user }) => server.db.$count(notifications, eq(notifications.userId, user.id));
+
+test('the inbox pages newest first, and is read one by one or all at once', async () => {
+  const member = await server.signIn();
+  const titles = Array.from({ length: 45 }, (_, index) => `Notice ${index}`);
+  await tell(member, ...titles.map((title) => ({ title })));
+  const items = await allPages(member, '/notifications');
+  assert.deepEqual(
+    items.map(({ title }) => title),
+    titles.toReversed(),
+  );
+
+  assert.ok((await member.post(`/notifications/${items[3].id}/read`)).readAt);
+  assert.deepEqual(await member.get('/notifications/unread'), { count: 44 });
+  await member.post('/notifications/read');
+  assert.deepEqual(await member.get('/notifications/unread'), { count: 0 });
+});
+
+test('a new enquiry is texted once, unless the owner has turned that off', async () => {
+  const { owner, seeker, id, listingId, path } = await startThread(server);
+  const [notice] = (await owner.get('/notifications')).items;
+  assert.deepEqual(
+    [notice.kind, notice.enquiryId, notice.listingId],
+    ['enquiry_received', id, listingId],
+  );
+  await seeker.post(`${path}/close`);
+  await seeker.post(`/listings/${listingId}/enquiries`);
+  const copies = await copiesTo(owner);
+  assert.equal(copies.length, 1);
+  assert.match(copies[0], /^Chaabi: New enquiry\. Apartment in Whitefield/);
+
+  await owner.patch('/me', { smsAlerts: false });
+  await startThread(server, { owner });
+  assert.deepEqual(await copiesTo(owner), copies);
+});
+
+test('sweeps that run together send each copy once, short and with nothing like a code', async () => {
+  const member = await server.signIn();
+  const notice = { bySms: true, body: `Whitefield 560066, 9123456789 ${'and so on '.repeat(60)}` };
+  await tell(member, ...Array(60).fill(notice));
+  await Promise.all([1, 2, 3].map(() => sendSmsCopies(server.services)));
+  const copies = await copiesTo(member);
+  assert.equal(copies.length, 60);
+  assert.doesNotMatch(copies[0], /\d{6}/);
+  assert.equal(copies[0].length, SMS_COPIES.maxLength);
+});
+
+test('a failing provider fails no enquiry, and is tried only so many times', async () => {
+  const [lucky, unlucky] = [await server.signIn(), await server.signIn()];
+  for (const owner of [lucky, unlucky]) {
+    refusalsTo.set(owner.user.phoneE164, 0);
+    await startThread(server, { owner });
+  }
+  assert.deepEqual(await copiesTo(lucky), []);
+  refusalsTo.delete(lucky.user.phoneE164);
+  for (let wait = 0; wait < SMS_COPIES.tries + 2; wait += 1)
+    await server.moveClockBy(SMS_COPIES.retryAfter);
+  assert.equal((await copiesTo(lucky)).length, 1);
+  assert.equal(refusalsTo.get(unlucky.user.phoneE164), SMS_COPIES.tries);
+  assert.ok(!server.logLines.join('').includes(unlucky.user.phoneE164));
+});
+
+test('notifications go with their account, or after 90 days', async () => {
+  const [leaver, member] = [await server.signIn(), await server.signIn()];
+  await Promise.all([tell(leaver, {}), tell(member, {})]);
+  await leaver.delete('/me');
+  assert.equal(await storedFor(leaver), 0);
+
+  await server.moveClockBy(89 * DAY);
+  await tell(member, {});
+  assert.equal(await storedFor(member), 2);
+  await server.moveClockBy(DAY);
+  assert.equal(await storedFor(member), 1);
+});
