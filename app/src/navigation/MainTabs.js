@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useLiveEvents } from '../hooks/useLiveEvents';
 import { TABS } from './routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
+  useLiveEvents();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

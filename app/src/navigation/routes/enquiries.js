@@ -1,1 +1,15 @@
-export const enquiriesRoutes = [];
+import { EnquiriesBadge } from '../../components/enquiries/EnquiriesBadge';
+import { EnquiriesScreen } from '../../screens/enquiries/EnquiriesScreen';
+import { InboxScreen } from '../../screens/enquiries/InboxScreen';
+import { ThreadScreen } from '../../screens/enquiries/ThreadScreen';
+
+export const enquiriesRoutes = [
+  {
+    name: 'Enquiries',
+    component: EnquiriesScreen,
+    path: 'enquiries',
+    tab: { icon: 'message-circle', Badge: EnquiriesBadge },
+  },
+  { name: 'Thread', component: ThreadScreen, path: 'enquiries/:id' },
+  { name: 'Inbox', component: InboxScreen, path: 'inbox' },
+];

@@ -1,0 +1,7 @@
+import { useEnquirySummaryQuery } from '../../redux/api/enquiriesApi';
+import { CountBadge } from '../kit';
+
+export function EnquiriesBadge() {
+  const { data } = useEnquirySummaryQuery();
+  return <CountBadge count={data && data.unread.received + data.unread.sent} />;
+}

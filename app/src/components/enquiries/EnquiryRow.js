@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
+import { istDate, istTime } from '#domain/time.js';
+import { selectDraft, selectUnsent } from '../../redux/slices/outboxSlice';
+import { dayLabel, partyName } from '../../utils/threadText';
+import { Avatar, CountBadge, Pill, Text, Touchable } from '../kit';
+
+function usePreview({ id, lastMessage, otherParty, ownerId, unreadCount }) {
+  const draft = useSelector((state) => selectDraft(state, id));
+  const hasFailed = useSelector((state) =>
+    selectUnsent(state, id).some(({ isSending }) => !isSending),
+  );
+  const color = unreadCount ? 'ink' : 'muted';
+  if (hasFailed) return { text: 'A message was not sent', color: 'bad' };
+  if (draft && !unreadCount) return { text: `Draft: ${draft}`, color: 'forest' };
+  if (!lastMessage)
+    return { text: otherParty.id === ownerId ? 'Enquiry sent' : 'Is interested', color };
+  const text = lastMessage.text.replace('\n', lastMessage.kind === 'text' ? ' ' : ' · ');
+  return { text: lastMessage.fromId === otherParty.id ? text : `You: ${text}`, color };
+}
+
+export function EnquiryRow({ enquiry, now, onPress }) {
+  const { otherParty, listing, activeAt, unreadCount } = enquiry;
+  const preview = usePreview(enquiry);
+  const state = ENQUIRY_LIFECYCLE.states[enquiry.status];
+  const name = partyName(otherParty);
+  const spoken = [
+    name,
+    unreadCount && `${unreadCount} unread`,
+    listing.title,
+    state.label,
+    preview.text,
+  ];
+  return (
+    <Touchable
+      label={spoken.filter(Boolean).join(', ')}
+      onPress={onPress}
+      className="flex-row items-center gap-3 px-4 py-3"
+    >
+      <Avatar name={otherParty.name} size={55} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="row"
+            weight={unreadCount ? 'bold' : 'semibold'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {istDate(activeAt) === istDate(now) ? istTime(activeAt) : dayLabel(activeAt, now)}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text color="label" numberOfLines={1} className="flex-1">
+            {listing.title}
+          </Text>
+          <Pill {...state} />
+        </View>
+        <View className="flex-row items-center gap-2 pt-0.5">
+          <Text
+            color={preview.color}
+            weight={unreadCount ? 'semibold' : 'regular'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {preview.text}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { sideOf } from '#domain/enquiries/lifecycle.js';
+import { Avatar, Card, Text } from '../kit';
+import { Bubble, Stamp } from './Bubble';
+import { ProposalActions } from './ProposalActions';
+import { PROPOSAL_WORDING } from './proposalWording';
+
+/** Typed words as a bubble, or a step of a visit or offer as a card. The latest step has the buttons. */
+export function MessageItem({ message, enquiry, onRevise }) {
+  const { kind, text, number, at } = message;
+  const { otherParty, messages } = enquiry;
+  const isOwn = message.fromId !== otherParty.id;
+  const isRead = number <= enquiry[`${sideOf(enquiry, otherParty.id)}ReadUpTo`];
+
+  if (kind === 'text') {
+    return (
+      <Bubble text={text} isOwn={isOwn}>
+        <Stamp {...{ at, isOwn, isRead }} color={isOwn ? 'disabled' : 'muted'} />
+      </Bubble>
+    );
+  }
+
+  const [step, terms] = text.split('\n');
+  const isLatest = messages.findLast((other) => other.kind === kind) === message;
+  return (
+    <Card isOutlined className={`w-[88%] max-w-[360px] ${isOwn ? 'self-end' : 'self-start'}`}>
+      <View className="flex-row gap-3">
+        <Avatar icon={PROPOSAL_WORDING[kind].icon} size={40} />
+        <View className="flex-1">
+          <View className="flex-row gap-2">
+            <Text variant="label" className="flex-1">
+              {step}
+            </Text>
+            <Stamp {...{ at, isOwn, isRead }} color="muted" />
+          </View>
+          <Text color={isLatest ? 'ink' : 'muted'}>{terms}</Text>
+        </View>
+      </View>
+      {isLatest && (
+        <ProposalActions enquiry={enquiry} kind={kind} onRevise={() => onRevise(kind)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { OFFER, OFFER_DAYS_AHEAD } from '#domain/enquiries/offers.js';
+import { formatRupees } from '#domain/rupees.js';
+import { addDays, istDate } from '#domain/time.js';
+import { groupDigits } from '#domain/words.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { serverNow } from '../../services/serverClock';
+import { AmountField, Button, DateField, Fact } from '../kit';
+
+const LABELS = {
+  rent: { price: 'Monthly rent', deposit: 'Deposit', startDate: 'Move-in date' },
+  sale: { price: 'Price', deposit: 'Token amount', startDate: 'Complete by' },
+};
+
+/** Starts from the latest offer, or else from what the listing asks. */
+export function OfferForm({ enquiry: { listing, offer }, onSubmit }) {
+  const today = istDate(serverNow());
+  const { price, deposit, startDate = '' } = offer ?? listing;
+  const { control, submit, isSubmitting } = useSchemaForm(OFFER.schema, {
+    price: groupDigits(price),
+    deposit: groupDigits(deposit ?? ''),
+    startDate,
+  });
+  const fieldFor = (name) => ({ control, name, label: LABELS[listing.purpose][name] });
+  return (
+    <>
+      <Fact label="Listed at" value={formatRupees(listing.price)} />
+      <AmountField {...fieldFor('price')} isRequired />
+      <AmountField {...fieldFor('deposit')} />
+      <DateField
+        {...fieldFor('startDate')}
+        isRequired
+        min={today}
+        max={addDays(today, OFFER_DAYS_AHEAD)}
+      />
+      <Button title="Send offer" writes isBusy={isSubmitting} onPress={submit(onSubmit)} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
+import { formatRupeesShort } from '#domain/rupees.js';
+import { Photo, Pill, Text, Touchable } from '../kit';
+
+function detailOf(listing) {
+  if (listing.status === 'live') return formatRupeesShort(listing.price);
+  return listing.status === 'pending_verification' ? 'Being re-verified' : 'No longer available';
+}
+
+/** What a thread is about, and how the enquiry stands. */
+export function ThreadListing({ enquiry: { listing, status } }) {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('ListingDetail', { id: listing.id })}
+      className="flex-row items-center gap-3 border-b border-line px-4 pb-2.5 pt-1"
+    >
+      <Photo url={listing.photo} className="h-11 w-11 rounded-xl" />
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={1}>
+          {listing.title}
+        </Text>
+        <Text color={listing.status === 'live' ? 'muted' : 'waiting'} numberOfLines={1}>
+          {detailOf(listing)}
+        </Text>
+      </View>
+      <View>
+        <Pill {...ENQUIRY_LIFECYCLE.states[status]} />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
+import { canMove } from '#domain/lifecycle.js';
+import { useUser } from '../../hooks/useUser';
+import { useActOnEnquiryMutation } from '../../redux/api/enquiriesApi';
+import { withToast } from '../../services/toasts';
+import { partyName } from '../../utils/threadText';
+import { ActionSheet, IconButton, useConfirm } from '../kit';
+
+const AFTER_CLOSING = {
+  seeker: 'You can reopen it while the listing is live.',
+  owner: 'They can ask again only if you relist the property.',
+};
+
+export function ThreadMenu({ enquiry }) {
+  const { id, status, otherParty, hasBlocked } = enquiry;
+  const side = sideOf(enquiry, useUser().id);
+  const name = partyName(otherParty);
+  const confirm = useConfirm();
+  const [actOnEnquiry] = useActOnEnquiryMutation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function actIfSure(action, question) {
+    if (await confirm({ ...question, isDestructive: true }))
+      withToast(actOnEnquiry({ id, action }));
+  }
+
+  const close = {
+    icon: 'x-circle',
+    title: 'Close enquiry',
+    writes: true,
+    onPress: () =>
+      actIfSure('close', {
+        title: 'Close this enquiry?',
+        message: `Neither of you will be able to write here. ${AFTER_CLOSING[side]}`,
+        confirmTitle: 'Yes, close it',
+      }),
+  };
+  const block = {
+    icon: 'slash',
+    title: 'Block',
+    color: 'bad',
+    writes: true,
+    onPress: () =>
+      actIfSure('block', {
+        title: `Block ${name}?`,
+        message:
+          'Every enquiry between you closes, and neither of you can start another. They are not told that you blocked them.',
+        confirmTitle: 'Yes, block',
+      }),
+  };
+  const unblock = {
+    icon: 'user-check',
+    title: 'Unblock',
+    writes: true,
+    onPress: () => withToast(actOnEnquiry({ id, action: 'unblock' }), `${name} is unblocked`),
+  };
+  const actions = [
+    canMove(ENQUIRY_LIFECYCLE, status, 'close', side) && close,
+    hasBlocked ? unblock : block,
+  ];
+
+  if (otherParty.isDeleted) return null;
+  return (
+    <>
+      <IconButton icon="more-vertical" label="More actions" onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        title={name}
+        actions={actions}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

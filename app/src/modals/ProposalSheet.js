@@ -1,0 +1,42 @@
+import { PROPOSAL_KINDS } from '#domain/enquiries/proposals.js';
+import { capitalise } from '#domain/words.js';
+import { OfferForm } from '../components/enquiries/OfferForm';
+import { ProposalActions } from '../components/enquiries/ProposalActions';
+import { PROPOSAL_WORDING } from '../components/enquiries/proposalWording';
+import { VisitForm } from '../components/enquiries/VisitForm';
+import { Pill, Sheet, Text } from '../components/kit';
+import { useProposeMutation } from '../redux/api/enquiriesApi';
+import { haptics } from '../services/haptics';
+
+const FORMS = { visit: VisitForm, offer: OfferForm };
+
+/** A thread's visit or offer with its actions or, when `isEditing`, the form for a new one. */
+export function ProposalSheet({ enquiry, kind, isEditing, isOpen, onEdit, onClose }) {
+  const [propose] = useProposeMutation();
+  const { lifecycle, describe } = PROPOSAL_KINDS[kind];
+  const Form = FORMS[kind];
+
+  async function submit(terms) {
+    await propose({ enquiryId: enquiry.id, kind, terms }).unwrap();
+    haptics.success();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={isEditing ? PROPOSAL_WORDING[kind].start : capitalise(kind)}
+      isOpen={isOpen}
+      onClose={onClose}
+    >
+      {isEditing ? (
+        <Form enquiry={enquiry} onSubmit={submit} />
+      ) : (
+        <>
+          <Pill {...lifecycle.states[enquiry[kind].status]} />
+          <Text variant="heading">{describe(enquiry[kind], enquiry.listing)}</Text>
+          <ProposalActions enquiry={enquiry} kind={kind} onRevise={onEdit} onLeave={onClose} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,100 @@
+import { joinMessages } from '#domain/enquiries/messages.js';
+import { addEndpoints, pagedList } from './api';
+
+const EARLIER_PAGE_SIZE = 50;
+
+const post = (url, data) => ({ method: 'POST', url, data });
+
+// `EnquiryList` lets a new message refresh rows and badges without fetching its thread again.
+export const enquiriesApi = addEndpoints(['EnquiryList'], (build) => ({
+  enquiries: pagedList(build, {
+    query: (box) => ({ url: '/enquiries', params: { box } }),
+    providesTags: ['Enquiry', 'EnquiryList'],
+    extraOptions: { keepOffline: 2 },
+  }),
+  enquirySummary: build.query({
+    query: () => '/enquiries/summary',
+    providesTags: ['Enquiry', 'EnquiryList'],
+    extraOptions: { keepOffline: 1 },
+  }),
+  enquiry: build.query({
+    query: (id) => `/enquiries/${id}`,
+    merge: (known, fresh) =>
+      void Object.assign(known, fresh, { messages: joinMessages(fresh.messages, known.messages) }),
+    providesTags: ['Enquiry'],
+    extraOptions: { keepOffline: 20 },
+  }),
+  loadEarlierMessages: build.mutation({
+    query: ({ id, before }) => ({
+      url: `/enquiries/${id}/messages`,
+      params: { before, limit: EARLIER_PAGE_SIZE },
+    }),
+    async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
+      const [{ value }] = await Promise.allSettled([queryFulfilled]);
+      if (value) dispatch(addToThread(id, value.data.items));
+    },
+  }),
+  openEnquiry: build.mutation({
+    query: ({ listingId, text }) => post(`/listings/${listingId}/enquiries`, { text }),
+    invalidatesTags: ['Enquiry'],
+  }),
+  revealPhone: build.mutation({
+    query: (listingId) => post(`/listings/${listingId}/reveal-phone`),
+    // The listing now shows its street address.
+    invalidatesTags: ['Enquiry', 'Listing'],
+  }),
+  sendMessage: build.mutation({
+    query: ({ enquiryId, text, clientId }) =>
+      post(`/enquiries/${enquiryId}/messages`, { text, clientId }),
+    invalidatesTags: (message, failure) => (failure?.status === 409 ? ['Enquiry'] : []),
+  }),
+  markEnquiryRead: build.mutation({
+    query: ({ id, upTo }) => post(`/enquiries/${id}/read`, { upTo }),
+    invalidatesTags: ['EnquiryList', 'Notification'],
+  }),
+  actOnEnquiry: build.mutation({
+    query: ({ id, action }) => post(`/enquiries/${id}/${action}`),
+    invalidatesTags: ['Enquiry'],
+  }),
+  propose: build.mutation({
+    query: ({ enquiryId, kind, terms }) => post(`/enquiries/${enquiryId}/${kind}s`, terms),
+    invalidatesTags: ['Enquiry'],
+  }),
+  answerProposal: build.mutation({
+    query: ({ kind, id, move }) => post(`/${kind}s/${id}/${move}`),
+    invalidatesTags: ['Enquiry'],
+  }),
+}));
+
+const addToThread = (enquiryId, messages) =>
+  enquiriesApi.util.updateQueryData('enquiry', enquiryId, (thread) => {
+    thread.messages = joinMessages(messages, thread.messages);
+  });
+
+/** Shows a stored message at once, and fetches its thread only if more than that has changed. */
+export const showMessage = (enquiryId, message) => (dispatch, getState) => {
+  const thread = enquiriesApi.endpoints.enquiry.select(enquiryId)(getState()).data;
+  const followsOn = thread && message.number <= (thread.messages.at(-1)?.number ?? 0) + 1;
+  if (followsOn) dispatch(addToThread(enquiryId, [message]));
+  const isFirstReply = thread?.status === 'open' && message.fromId === thread.ownerId;
+  const isWholeChange = followsOn && message.kind === 'text' && !isFirstReply;
+  dispatch(enquiriesApi.util.invalidateTags([isWholeChange ? 'EnquiryList' : 'Enquiry']));
+};
+
+export const showReadMark = ({ enquiryId, side, upTo }) =>
+  enquiriesApi.util.updateQueryData('enquiry', enquiryId, (thread) => {
+    thread[`${side}ReadUpTo`] = upTo;
+  });
+
+export const {
+  useActOnEnquiryMutation,
+  useAnswerProposalMutation,
+  useEnquiriesInfiniteQuery,
+  useEnquiryQuery,
+  useEnquirySummaryQuery,
+  useLoadEarlierMessagesMutation,
+  useMarkEnquiryReadMutation,
+  useOpenEnquiryMutation,
+  useProposeMutation,
+  useRevealPhoneMutation,
+} = enquiriesApi;

@@ -1,0 +1,26 @@
+import { addEndpoints, pagedList } from './api';
+
+export const {
+  useNotificationsInfiniteQuery,
+  useReadAllNotificationsMutation,
+  useReadNotificationMutation,
+  useUnreadNotificationsQuery,
+} = addEndpoints([], (build) => ({
+  notifications: pagedList(build, {
+    query: () => ({ url: '/notifications' }),
+    providesTags: ['Notification'],
+    extraOptions: { keepOffline: 1 },
+  }),
+  unreadNotifications: build.query({
+    query: () => '/notifications/unread',
+    providesTags: ['Notification'],
+  }),
+  readNotification: build.mutation({
+    query: (id) => ({ method: 'POST', url: `/notifications/${id}/read` }),
+    invalidatesTags: ['Notification'],
+  }),
+  readAllNotifications: build.mutation({
+    query: () => ({ method: 'POST', url: '/notifications/read' }),
+    invalidatesTags: ['Notification'],
+  }),
+}));

@@ -1,0 +1,57 @@
+import { NotificationRow } from '../../components/inbox/NotificationRow';
+import { Button, PagedList, Screen } from '../../components/kit';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNow } from '../../hooks/useNow';
+import {
+  useNotificationsInfiniteQuery,
+  useReadAllNotificationsMutation,
+  useReadNotificationMutation,
+  useUnreadNotificationsQuery,
+} from '../../redux/api/notificationsApi';
+import { withToast } from '../../services/toasts';
+import { screenOfNotice } from '../../utils/noticeSubjects';
+
+const EMPTY = {
+  icon: 'bell',
+  title: 'Nothing new',
+  message: 'News of your enquiries, listings, payments and bookings arrives here.',
+};
+
+export function InboxScreen({ navigation }) {
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const notifications = useNotificationsInfiniteQuery();
+  const hasUnread = useUnreadNotificationsQuery().data?.count > 0;
+  const [readOne] = useReadNotificationMutation();
+  const [readAll] = useReadAllNotificationsMutation();
+
+  function open(notification) {
+    if (isOnline && !notification.readAt) readOne(notification.id);
+    navigation.navigate(...screenOfNotice(notification));
+  }
+
+  return (
+    <Screen
+      title="Inbox"
+      actions={
+        hasUnread && (
+          <Button
+            kind="quiet"
+            isSmall
+            title="Mark all read"
+            writes
+            onPress={() => withToast(readAll())}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={notifications}
+        empty={EMPTY}
+        renderItem={({ item }) => (
+          <NotificationRow notification={item} now={now} onPress={() => open(item)} />
+        )}
+      />
+    </Screen>
+  );
+}

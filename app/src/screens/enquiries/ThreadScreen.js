@@ -1,0 +1,52 @@
+import { useEffect } from 'react';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
+import { canMove } from '#domain/lifecycle.js';
+import { CallButton } from '../../components/enquiries/CallButton';
+import { Conversation } from '../../components/enquiries/Conversation';
+import { ThreadMenu } from '../../components/enquiries/ThreadMenu';
+import { QueryView, Screen } from '../../components/kit';
+import { useUser } from '../../hooks/useUser';
+import { useEnquiryQuery } from '../../redux/api/enquiriesApi';
+import { draftSuggested } from '../../redux/slices/outboxSlice';
+import { partyName } from '../../utils/threadText';
+
+function HeaderActions({ enquiry }) {
+  const side = sideOf(enquiry, useUser().id);
+  return (
+    <>
+      {canMove(ENQUIRY_LIFECYCLE, enquiry.status, 'reveal', side) && (
+        <CallButton enquiry={enquiry} />
+      )}
+      <ThreadMenu enquiry={enquiry} />
+    </>
+  );
+}
+
+/** Params: the enquiry's `id`, and optionally a `draft` to put in the message box. */
+export function ThreadScreen({ navigation, route }) {
+  const { id, draft } = route.params;
+  const dispatch = useDispatch();
+  const { bottom } = useSafeAreaInsets();
+  const query = useEnquiryQuery(id);
+  const enquiry = query.currentData;
+
+  useEffect(() => {
+    if (!draft) return;
+    dispatch(draftSuggested({ enquiryId: id, text: draft }));
+    navigation.setParams({ draft: undefined });
+  }, [dispatch, draft, id, navigation]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+      <Screen
+        title={enquiry ? partyName(enquiry.otherParty) : 'Enquiry'}
+        actions={enquiry && <HeaderActions enquiry={enquiry} />}
+      >
+        <QueryView query={query}>{() => <Conversation key={id} enquiry={enquiry} />}</QueryView>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}

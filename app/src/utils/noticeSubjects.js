@@ -1,0 +1,38 @@
+import { NOTICE_SUBJECT_IDS } from '#domain/notifications.js';
+
+const SUBJECTS = {
+  enquiryId: { screen: 'Thread', icon: 'message-circle', tags: ['Enquiry'] },
+  tenancyId: { screen: 'Tenancy', icon: 'key', tags: ['Tenancy'] },
+  paymentId: { screen: 'Receipt', icon: 'credit-card', tags: ['Payment'] },
+  agreementId: { screen: 'Agreement', icon: 'file-text', tags: ['Agreement'] },
+  bookingId: { screen: 'Booking', icon: 'tool', tags: ['Booking'] },
+  loanId: { screen: 'Loans', isList: true, icon: 'percent', tags: ['Loan'] },
+  listingId: {
+    screen: 'ListingDetail',
+    icon: 'home',
+    tags: ['Listing', 'MyListings', 'Shortlist'],
+  },
+};
+
+const SCREENS_BY_KIND = {
+  listing_rejected: ['MyListings', { status: 'rejected' }],
+  payout_account_set: ['Payouts'],
+};
+
+const idsIn = (notice) => NOTICE_SUBJECT_IDS.filter((name) => notice[name]);
+
+export const ALL_NOTICE_TAGS = Object.values(SUBJECTS).flatMap(({ tags }) => tags);
+
+/** The cached data that a notification makes stale. */
+export const tagsOfNotice = (notice) => idsIn(notice).flatMap((name) => SUBJECTS[name].tags);
+
+export const iconOfNotice = (notice) => SUBJECTS[idsIn(notice)[0]]?.icon ?? 'bell';
+
+/** The arguments of `navigate` that open what a notification is about. */
+export function screenOfNotice(notice) {
+  if (notice.kind in SCREENS_BY_KIND) return SCREENS_BY_KIND[notice.kind];
+  const [name] = idsIn(notice);
+  if (!name) return ['Inbox'];
+  const { screen, isList } = SUBJECTS[name];
+  return isList ? [screen] : [screen, { id: notice[name] }];
+}

@@ -1,0 +1,44 @@
+import { openURL } from 'expo-linking';
+import { dayAfter, startThread, usualTerms } from '../support/enquiries.js';
+import { fill, launch, pickDate, press, sees, server } from './support/phone.js';
+
+test('an owner hears of an enquiry live, replies, and confirms a visit', async () => {
+  const owner = await server.signIn();
+  await launch(owner, 'enquiries');
+  await sees('No enquiries sent');
+  const { seeker, path } = await startThread(server, { owner, text: 'Is it still free?' });
+  await press(/^Test Seeker, 1 unread/);
+  await fill('Message', 'Yes, come and see it');
+  await press('Send message');
+  await sees('Responded');
+
+  await seeker.post(`${path}/visits`, (await usualTerms(server)).visit);
+  await press('Confirm visit');
+  await sees('Move visit');
+  const { messages, visit } = await seeker.get(path);
+  expect(messages[1].text).toBe('Yes, come and see it');
+  expect(visit.status).toBe('confirmed');
+});
+
+test('a seeker opens a thread from the inbox, calls, and proposes a visit and terms', async () => {
+  const { owner, seeker, path } = await startThread(server);
+  await owner.post(`${path}/messages`, { text: 'Hello' });
+  await launch(seeker, 'inbox');
+  await press(/^The owner has replied, unread/);
+  await sees(/^Never pay to visit/);
+
+  await press('Call owner');
+  await press('Call');
+  await press('Propose a visit');
+  await press('Propose this time');
+  await sees('Visit pending');
+  expect(openURL).toHaveBeenCalledWith(`tel:${owner.user.phoneE164}`);
+
+  const startDate = await dayAfter(server, 10);
+  await press('Make an offer');
+  await fill('Monthly rent', '27.5k');
+  await pickDate('Move-in date', startDate);
+  await press('Send offer');
+  await sees('Offer pending');
+  expect((await owner.get(path)).offer).toMatchObject({ price: 27_500, startDate });
+});
