@@ -25,8 +25,23 @@ const isApiCall = ({ pathname }) => !pathname.startsWith('/app');
 const startingWith = (name) =>
   name instanceof RegExp ? name : new RegExp(`^${name.replace(/[^\w\s]/g, '\\$&')}($|[ ,.])`);
 
+/** Passes a page's sockets through, and gives a switch that cuts them and refuses new ones. */
+async function socketSwitch(page) {
+  const ends = [];
+  let areAllowed = true;
+  await page.routeWebSocket(isApiCall, (socket) => {
+    if (areAllowed) ends.push(socket, socket.connectToServer());
+    else socket.close();
+  });
+  return async (isOn) => {
+    areAllowed = isOn;
+    if (!isOn) await Promise.all(ends.splice(0).map((end) => end.close()));
+  };
+}
+
 /** What a person can do with one open app. `page` is there for everything else. */
-function personUsing(page, url) {
+async function personUsing(page, url) {
+  const allowSockets = await socketSwitch(page);
   const visible = (locator) => locator.filter({ visible: true });
   const text = (words) => visible(page.getByText(words, { exact: true }));
   const field = (label) => visible(page.getByLabel(label, { exact: true })).last();
@@ -44,6 +59,7 @@ function personUsing(page, url) {
     text,
     field,
     control,
+    allowSockets,
     visit: (screenPath) => page.goto(`${url}/app/${screenPath}`),
     press: (name) => control(name).click(),
     fill: (label, value) => field(label).fill(value),
@@ -55,10 +71,12 @@ function personUsing(page, url) {
     /** Cuts the API off while the app itself is still served, as an installed app would be. */
     async goOffline() {
       await page.route(isApiCall, (route) => route.abort());
+      await allowSockets(false);
       await announceNetworkChange();
     },
     async goOnline() {
       await page.unroute(isApiCall);
+      await allowSockets(true);
       await announceNetworkChange();
     },
   };
@@ -104,7 +122,7 @@ export async function startBrowser(serverOptions) {
       if (address.startsWith('http') && !address.startsWith(server.url))
         faults.push(`Called ${address}`);
     });
-    const person = personUsing(page, server.url);
+    const person = await personUsing(page, server.url);
     await person.visit(screenPath);
     return person;
   }
