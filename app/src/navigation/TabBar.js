@@ -22,7 +22,6 @@ export function TabBar({ state, navigation, insets }) {
           <Touchable
             key={route.key}
             role="tab"
-            label={route.name}
             aria-selected={isActive}
             onPress={() => open(route)}
             className="flex-1 items-center gap-0.5 pb-1.5 pt-2.5"
