@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { TYPES } from '#domain/listing-kinds.js';
+import { kindText } from '#domain/card-text.js';
 import { conflict } from '../errors.js';
 import { listings } from '../listings/tables.js';
 
@@ -22,8 +22,7 @@ export const listingOf = async (services, enquiry) =>
   summaryOf((await selectListing(services, enquiry.listingId))[0]);
 
 /** Names a listing in a notice without its title, which may hold a name or a street. */
-export const nameOf = ({ type, locality }) =>
-  type ? `${TYPES[type]} in ${locality}` : 'A listing';
+export const nameOf = (listing) => `${kindText(listing)} in ${listing.locality}`;
 
 export const listingUnavailable = (listing) =>
   conflict(

@@ -68,7 +68,7 @@ test('a new enquiry is texted once, unless the owner has turned that off', async
   await seeker.post(`/listings/${listingId}/enquiries`);
   const copies = await copiesTo(owner);
   assert.equal(copies.length, 1);
-  assert.match(copies[0], /^Chaabi: New enquiry\. Apartment in Whitefield/);
+  assert.match(copies[0], /^Chaabi: New enquiry\. 2 BHK apartment in Whitefield/);
 
   await owner.patch('/me', { smsAlerts: false });
   await startThread(server, { owner });

@@ -138,9 +138,9 @@ test('a notice opens its thread, where the other person can be blocked', async (
   await person.press('Mark all read');
   await person.seesNo('Mark all read');
   const { seeker, listingId } = await startThread(server, { owner, text: 'Need a broker?' });
-  await person.sees(/^Apartment in Whitefield/);
+  await person.sees(/^2 BHK apartment in Whitefield/);
   await person.look('inbox-filled');
-  await person.press('New enquiry, unread');
+  await person.press(/^New enquiry.*Unread$/);
 
   await person.press('More actions');
   await person.sees('Close enquiry');

@@ -7,7 +7,7 @@ test('an owner hears of an enquiry live, replies, and confirms a visit', async (
   await launch(owner, 'enquiries');
   await sees('No enquiries sent');
   const { seeker, path } = await startThread(server, { owner, text: 'Is it still free?' });
-  await press(/^Test Seeker, 1 unread/);
+  await press('Test Seeker');
   await fill('Message', 'Yes, come and see it');
   await press('Send message');
   await sees('Responded');
@@ -24,7 +24,7 @@ test('a seeker opens a thread from the inbox, calls, and proposes a visit and te
   const { owner, seeker, path } = await startThread(server);
   await owner.post(`${path}/messages`, { text: 'Hello' });
   await launch(seeker, 'inbox');
-  await press(/^The owner has replied, unread/);
+  await press('The owner has replied');
   await sees(/^Never pay to visit/);
 
   await press('Call owner');

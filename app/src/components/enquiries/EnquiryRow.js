@@ -23,21 +23,8 @@ function usePreview({ id, lastMessage, otherParty, ownerId, unreadCount }) {
 export function EnquiryRow({ enquiry, now, onPress }) {
   const { otherParty, listing, activeAt, unreadCount } = enquiry;
   const preview = usePreview(enquiry);
-  const state = ENQUIRY_LIFECYCLE.states[enquiry.status];
-  const name = partyName(otherParty);
-  const spoken = [
-    name,
-    unreadCount && `${unreadCount} unread`,
-    listing.title,
-    state.label,
-    preview.text,
-  ];
   return (
-    <Touchable
-      label={spoken.filter(Boolean).join(', ')}
-      onPress={onPress}
-      className="flex-row items-center gap-3 px-4 py-3"
-    >
+    <Touchable onPress={onPress} className="flex-row items-center gap-3 px-4 py-3">
       <Avatar name={otherParty.name} size={55} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
@@ -47,7 +34,7 @@ export function EnquiryRow({ enquiry, now, onPress }) {
             numberOfLines={1}
             className="flex-1"
           >
-            {name}
+            {partyName(otherParty)}
           </Text>
           <Text variant="caption" color="muted">
             {istDate(activeAt) === istDate(now) ? istTime(activeAt) : dayLabel(activeAt, now)}
@@ -57,7 +44,7 @@ export function EnquiryRow({ enquiry, now, onPress }) {
           <Text color="label" numberOfLines={1} className="flex-1">
             {listing.title}
           </Text>
-          <Pill {...state} />
+          <Pill {...ENQUIRY_LIFECYCLE.states[enquiry.status]} />
         </View>
         <View className="flex-row items-center gap-2 pt-0.5">
           <Text
@@ -68,7 +55,11 @@ export function EnquiryRow({ enquiry, now, onPress }) {
           >
             {preview.text}
           </Text>
-          <CountBadge count={unreadCount} />
+          {unreadCount > 0 && (
+            <View role="img" aria-label={`${unreadCount} unread`}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
         </View>
       </View>
     </Touchable>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { priceText } from '#domain/card-text.js';
 import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
-import { formatRupeesShort } from '#domain/rupees.js';
 import { Photo, Pill, Text, Touchable } from '../kit';
 
 function detailOf(listing) {
-  if (listing.status === 'live') return formatRupeesShort(listing.price);
+  if (listing.status === 'live') return priceText(listing);
   return listing.status === 'pending_verification' ? 'Being re-verified' : 'No longer available';
 }
 
