@@ -8,7 +8,7 @@ import { addToCount } from './counters.js';
 const USUAL_RATES = { read: 1200, write: 240, open: 12_000 };
 
 // A server draws reads from the shared count a twenty-fourth of the limit at a time, so that most
-// of them cost no write.
+// of them cost no write. A POST that only asks a question says `config.isCountedInBatches`.
 const READ_BATCHES = 24;
 
 const isRead = (method) => method === 'GET' || method === 'HEAD';
@@ -50,6 +50,7 @@ export function limitRequestRates(app, services) {
     const route = request.routeOptions;
     const key = `rate:${request.method} ${route.url}:${request.user?.id ?? addressKey(config, request)}`;
     const rate = rateOf(route);
+    const isBatched = isRead(request.method) || route.config.isCountedInBatches;
     for (;;) {
       const now = clock.now();
       const allowance = allowances.get(key);
@@ -59,7 +60,7 @@ export function limitRequestRates(app, services) {
           throw tryLater('too_many_requests', 'Too many requests', allowance.expiresAt - now);
         }
       }
-      await drawOnce(key, rate, isRead(request.method) ? Math.ceil(rate / READ_BATCHES) : 1, now);
+      await drawOnce(key, rate, isBatched ? Math.ceil(rate / READ_BATCHES) : 1, now);
     }
   });
 
