@@ -1,1 +1,5 @@
-export const detailRoutes = [];
+import { ListingDetailScreen } from '../../screens/detail/ListingDetailScreen';
+
+export const detailRoutes = [
+  { name: 'ListingDetail', component: ListingDetailScreen, path: 'listings/:id' },
+];

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { similarOnes } from '#domain/estimates/market.js';
+import { capitalise } from '#domain/words.js';
+import { useUser } from '../../hooks/useUser';
+import { useSimilarQuery } from '../../redux/api/searchApi';
+import { MarketNote } from '../estimates/MarketNote';
+import { Avatar, Row, Screen, StaleNote } from '../kit';
+import { Pending } from '../kit/QueryView';
+import { ListingStrip } from '../listings/ListingStrip';
+import { Heart } from '../shortlist/Heart';
+import { Amenities } from './Amenities';
+import { Costs } from './Costs';
+import { Description } from './Description';
+import { FloatingHeader } from './FloatingHeader';
+import { Headline } from './Headline';
+import { KeyFacts } from './KeyFacts';
+import { ListingPhotos } from './ListingPhotos';
+import { Location } from './Location';
+import { NextSteps } from './NextSteps';
+import { PriceBar } from './PriceBar';
+import { StatusNotice } from './StatusNotice';
+
+const PHOTOS_SHARE_OF_SCREEN = 0.44;
+const HEADER_ROOM = 130;
+
+function Similar({ listing }) {
+  return (
+    <ListingStrip
+      title={capitalise(similarOnes(listing.type))}
+      query={useSimilarQuery(listing.id)}
+    />
+  );
+}
+
+function Particulars({ listing, isOwn }) {
+  const { ownerName } = listing;
+  return (
+    <View className="gap-7 px-4 pb-5">
+      <Costs listing={listing}>
+        <MarketNote listing={listing} />
+      </Costs>
+      <Description text={listing.description} />
+      {ownerName && !isOwn && (
+        <View className="rounded-[20px] bg-wash px-4">
+          <Row
+            leading={<Avatar name={ownerName} />}
+            title={ownerName}
+            detail="Owner. You deal with them directly."
+          />
+        </View>
+      )}
+      <Amenities amenities={listing.amenities} />
+      <Location listing={listing} />
+      <NextSteps listing={listing} isOwn={isOwn} />
+      {listing.verifiedAt && !isOwn && <Similar listing={listing} />}
+    </View>
+  );
+}
+
+/** Until `query` answers, `listing` is only a card, which is enough for the top of the page. */
+export function ListingPage({ listing, query }) {
+  const isOwn = useUser().id === listing.ownerId;
+  const isWhole = listing === query.currentData;
+  const photosHeight = Math.round(useWindowDimensions().height * PHOTOS_SHARE_OF_SCREEN);
+  const [isOverPhotos, setIsOverPhotos] = useState(true);
+  const heart = (!isOwn || listing.status === 'live') && <Heart listingId={listing.id} />;
+
+  return (
+    <Screen
+      header={<FloatingHeader title={listing.title} isOverPhotos={isOverPhotos} action={heart} />}
+    >
+      <ScrollView
+        contentContainerClassName="pb-6"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsOverPhotos(nativeEvent.contentOffset.y < photosHeight - HEADER_ROOM)
+        }
+      >
+        <ListingPhotos photos={listing.photos ?? [listing.photo]} height={photosHeight} />
+        <View className="gap-5 p-4 pb-6">
+          <StaleNote query={query} />
+          {isWhole && <StatusNotice listing={listing} isOwn={isOwn} />}
+          <Headline listing={listing} />
+          <KeyFacts listing={listing} />
+        </View>
+        {isWhole ? <Particulars listing={listing} isOwn={isOwn} /> : <Pending query={query} />}
+      </ScrollView>
+      <PriceBar listing={listing} isOwn={isOwn} />
+    </Screen>
+  );
+}

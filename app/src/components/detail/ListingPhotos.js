@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { colors } from '../../constants/theme';
+import { haptics } from '../../services/haptics';
+import { Photo, Pill, Touchable } from '../kit';
+import { Gallery } from './Gallery';
+import { PhotoPager } from './PhotoPager';
+import { Thumbnails } from './Thumbnails';
+
+/** The carousel, its thumbnails and the gallery, all on the same photo. */
+export function ListingPhotos({ photos, height }) {
+  const [chosen, setChosen] = useState(0);
+  const [isGalleryOpen, setIsGalleryOpen] = useState(false);
+  if (photos.length === 0) return <Photo style={{ height }} />;
+  const index = Math.min(chosen, photos.length - 1);
+  const paging = { photos, index, onIndexChange: setChosen };
+
+  function openGallery() {
+    haptics.heavy();
+    setIsGalleryOpen(true);
+  }
+
+  const renderPhoto = (url, position) => (
+    <Touchable
+      label={`Open photo ${position + 1}`}
+      tabIndex={position === index ? 0 : -1}
+      className="flex-1"
+      onPress={openGallery}
+    >
+      {/* The small copy is cached from the card, and stands in while the full one loads. */}
+      <Photo url={url} className="flex-1" style={{ pointerEvents: 'none' }}>
+        <Photo
+          url={url}
+          isFull
+          className="flex-1"
+          style={{ backgroundColor: colors.transparent }}
+        />
+      </Photo>
+    </Touchable>
+  );
+
+  return (
+    <View>
+      <View style={{ height }}>
+        <PhotoPager {...paging} renderPhoto={renderPhoto} />
+        {photos.length > 1 && (
+          <View className="absolute bottom-10 right-4" style={{ pointerEvents: 'none' }}>
+            <Pill tone="onPhoto" icon="maximize-2" label={`${index + 1} / ${photos.length}`} />
+          </View>
+        )}
+      </View>
+      <View className="-mt-7 rounded-t-[28px] bg-white pt-3.5">
+        <Thumbnails photos={photos} index={index} onChoose={setChosen} />
+      </View>
+      {isGalleryOpen && <Gallery {...paging} onClose={() => setIsGalleryOpen(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useNearbyQuery } from '../../redux/api/searchApi';
+import { Fact, Section, Text } from '../kit';
+import { ListingRow } from '../listings/ListingRow';
+import { PinMap } from '../map/PinMap';
+
+const SHOWN = { localities: 4, listings: 3 };
+
+/** Pins are placed by hand, so nothing finer than 100 metres is claimed. */
+function distanceText(distanceKm) {
+  const tenths = Math.round(distanceKm * 10);
+  if (tenths === 0) return 'Under 100 m';
+  return tenths < 10 ? `${tenths * 100} m` : `${tenths / 10} km`;
+}
+
+function Nearby({ listing }) {
+  const navigation = useNavigation();
+  const { currentData: nearby } = useNearbyQuery(listing.id);
+  if (!nearby) return null;
+  const localities = nearby.localities.filter(({ name }) => name !== listing.locality);
+  return (
+    <>
+      <Text variant="heading" role="heading" aria-level={3} className="mt-2">
+        Nearby places
+      </Text>
+      {localities.slice(0, SHOWN.localities).map(({ name, distanceKm }) => (
+        <Fact key={name} label={name} value={distanceText(distanceKm)} />
+      ))}
+      <View>
+        {nearby.listings.slice(0, SHOWN.listings).map((neighbour) => (
+          <ListingRow
+            key={neighbour.id}
+            listing={neighbour}
+            detail={`${distanceText(neighbour.distanceKm)} away`}
+            onPress={() => navigation.push('ListingDetail', { id: neighbour.id })}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function Location({ listing }) {
+  const { lat, lng, cityId, address, status, verifiedAt } = listing;
+  if (!lat || !lng || !cityId) return null;
+  return (
+    <Section title="Location">
+      {address ? (
+        <Text color="label" selectable>
+          {address}
+        </Text>
+      ) : (
+        status === 'live' && (
+          <Text color="muted">You see the street address once you contact the owner.</Text>
+        )
+      )}
+      <PinMap lat={lat} lng={lng} cityId={cityId} />
+      {verifiedAt && <Nearby listing={listing} />}
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Carousel } from 'react-native-reanimated-carousel';
+
+/** Leaves vertical drags to the page. */
+function claimSidewaysDrags(gesture) {
+  gesture.activeOffsetX([-10, 10]).failOffsetY([-12, 12]).maxPointers(1);
+  gesture.config.touchAction = 'pan-y';
+}
+
+/** Photos to swipe through, filling their parent. Only the neighbours of `index` are loaded. */
+export function PhotoPager({ photos, index, onIndexChange, renderPhoto }) {
+  const carousel = useRef(null);
+  const [size, setSize] = useState(null);
+
+  useEffect(() => {
+    if (carousel.current?.getCurrentIndex() !== index) {
+      carousel.current?.scrollTo({ index, animated: false });
+    }
+  }, [index]);
+
+  function measure({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout;
+    if (width > 0) setSize({ width, height });
+  }
+
+  return (
+    <View className="flex-1" onLayout={measure}>
+      {size ? (
+        <Carousel
+          key={size.width}
+          ref={carousel}
+          data={photos}
+          loop={false}
+          defaultIndex={index}
+          renderWindowSize={3}
+          style={size}
+          onConfigurePanGesture={claimSidewaysDrags}
+          onSnapToItem={onIndexChange}
+          renderItem={({ item, index: position }) => (
+            <View className="flex-1">{renderPhoto(item, position)}</View>
+          )}
+        />
+      ) : (
+        renderPhoto(photos[index], index)
+      )}
+    </View>
+  );
+}

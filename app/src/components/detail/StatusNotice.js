@@ -1,0 +1,35 @@
+import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
+import { ABSENCES, absenceOf } from '#domain/shortlist.js';
+import { Notice } from '../kit';
+
+const FOR_OWNER = {
+  draft: 'Only you can see it. Finish it and submit it for verification.',
+  pending_verification: 'It appears in search once our team has verified it.',
+  live: 'Seekers can find it in search and contact you.',
+  closed: 'It is out of search. You can relist it from My listings.',
+};
+
+const FOR_SEEKER = {
+  reverifying:
+    'The owner has made a change that we are checking. This is the last verified version.',
+  gone: 'This listing has been closed.',
+};
+
+export function StatusNotice({ listing, isOwn }) {
+  const { status, rejectReason } = listing;
+  if (isOwn) {
+    const { label, tone } = LISTING_LIFECYCLE.states[status];
+    return (
+      <Notice tone={tone} title={`Your listing: ${label}`}>
+        {status === 'rejected' ? rejectReason : FOR_OWNER[status]}
+      </Notice>
+    );
+  }
+  const absence = absenceOf(listing);
+  if (!absence) return null;
+  return (
+    <Notice tone={ABSENCES[absence].tone} title={ABSENCES[absence].label}>
+      {FOR_SEEKER[absence]}
+    </Notice>
+  );
+}
