@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { ENOUGH_COMPARABLES, comparableAreas, comparableSince } from '#domain/estimates/range.js';
 import { preparedOnce } from '../db/prepared.js';
-import { comparables, spotOf } from './tables.js';
+import { comparables, marketOf, spotOf } from './tables.js';
 
 // The market view reads a few dozen rows however many listings there are. Three times as many made
 // it no more accurate.
@@ -14,8 +14,9 @@ const given = sql.placeholder;
 // Written into the statement, so that the planner can keep one plan for it.
 const constant = (number) => sql.raw(String(number));
 
-const inMarket = sql`is_counted and city_id = ${given('cityId')} and type = ${given('type')}
-  and purpose = asked.purpose and verified_at >= ${given('since')}`;
+const counts = sql`is_counted and verified_at >= ${given('since')}`;
+const inMarket = sql`${counts} and city_id = ${given('cityId')} and type = ${given('type')}
+  and purpose = asked.purpose`;
 const inLocality = sql`locality_key = ${given('localityKey')}`;
 
 const rateWhere = (place) => sql`
@@ -32,33 +33,32 @@ const rate = sql`coalesce(
 
 const candidatesWhere = (condition, order, limit) => sql`(
   select listing_id, price, area_sqft, rooms, furnishing, lat, lng, locality_key from comparables
-  where ${inMarket} and listing_id <> ${given('listingId')} and ${condition}
+  where ${condition} and listing_id <> ${given('listingId')}
   order by ${order} limit ${constant(limit)})`;
 
 const nearestInArea = (condition, eachWay) => sql`
   ${candidatesWhere(
-    sql`${condition} and area_sqft between ${given('smallest')} and ${given('areaSqft')}`,
+    sql`${inMarket} and ${condition}
+      and area_sqft between ${given('smallest')} and ${given('areaSqft')}`,
     sql`area_sqft desc, verified_at desc`,
     eachWay,
   )}
   union all
   ${candidatesWhere(
-    sql`${condition} and area_sqft > ${given('areaSqft')} and area_sqft <= ${given('largest')}`,
+    sql`${inMarket} and ${condition}
+      and area_sqft > ${given('areaSqft')} and area_sqft <= ${given('largest')}`,
     sql`area_sqft`,
     eachWay,
   )}`;
 
-const pin = spotOf({
-  cityId: given('cityId'),
-  type: given('type'),
-  purpose: sql`asked.purpose`,
-  lat: given('lat'),
-  lng: given('lng'),
-});
+const market = { cityId: given('cityId'), type: given('type'), purpose: sql`asked.purpose` };
+const pin = spotOf({ ...market, lat: given('lat'), lng: given('lng') });
 const isLocalityThin = sql`(select count(*) from in_locality) < ${constant(NEAREST.inLocality)}`;
 
+// Naming the market's columns one by one would tempt the planner to read the whole city.
 const nearestToPin = candidatesWhere(
   sql`(${given('isPinExact')} or ${given('hasPin')} and ${isLocalityThin})
+    and ${counts} and ${marketOf(comparables)} = ${marketOf(market)}
     and ${spotOf(comparables)} <@ circle(${pin}, ${constant(NEARBY_DEGREES)})
     and area_sqft between ${given('smallest')} and ${given('largest')}`,
   sql`${spotOf(comparables)} <-> ${pin}`,
@@ -85,19 +85,22 @@ const readCandidates = (rows) =>
     isLocal,
   }));
 
+/** The caller's transaction if there is one, and otherwise the connections that plan only once. */
+const readerOf = ({ db, database }) => (db === database.db ? database.searchDb : db);
+
 function finder(name, fields, purposes) {
   const statement = preparedOnce(name, (db) =>
     db
       .select({ purpose: sql`asked.purpose`, ...fields })
       .from(sql`(values ${purposes}) asked (purpose)`),
   );
-  return ({ db, clock }, property) =>
-    statement(db).execute({
+  return (services, property) =>
+    statement(readerOf(services)).execute({
       ...property,
       ...comparableAreas(property.areaSqft),
       smallest: Math.ceil(property.areaSqft / AREA_REACH),
       largest: property.areaSqft * AREA_REACH,
-      since: comparableSince(clock.now()).toISOString(),
+      since: comparableSince(services.clock.now()).toISOString(),
       listingId: property.listingId ?? NO_LISTING,
       hasPin: Boolean(property.pin),
       lat: property.pin?.lat ?? 0,

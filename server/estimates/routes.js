@@ -28,6 +28,7 @@ export function estimateRoutes(app, services) {
   app.post(
     '/estimates',
     {
+      config: { isCountedInBatches: true },
       schema: {
         summary: "Estimate a property's rent and value",
         body: estimateSchema,

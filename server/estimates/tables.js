@@ -12,12 +12,15 @@ import {
 import { userRef } from '../accounts/tables.js';
 import { instant, primaryId } from '../db/columns.js';
 
+export const marketOf = ({ cityId, type, purpose }) =>
+  sql`${cityId}::text || ${type} || ${purpose}`;
+
 /**
  * A pin on a plane where each city, type and purpose has a strip of its own. Without an extension,
  * that is how one GiST index finds the nearest pins of a single market.
  */
-export const spotOf = ({ cityId, type, purpose, lat, lng }) =>
-  sql`point(${lng}::float8 + 1000 * (hashtext(${cityId}::text || ${type} || ${purpose}) % 100000), ${lat})`;
+export const spotOf = ({ lat, lng, ...market }) =>
+  sql`point(${lng}::float8 + 1000 * (hashtext(${marketOf(market)}) % 100000), ${lat})`;
 
 /** Each listing as it stood when last live. A trigger on `listings` writes these rows. */
 export const comparables = pgTable(
