@@ -2,6 +2,7 @@ import path from 'node:path';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import './app/build-pdf-viewer.js';
 
 const mayNotImport = (folder, ...groups) => ({
   files: [`${folder}/**`],

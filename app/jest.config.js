@@ -1,4 +1,5 @@
 const path = require('node:path');
+require('./build-pdf-viewer');
 
 const support = (file) => path.join(__dirname, '../test/screens/support', file);
 

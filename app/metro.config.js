@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+require('./build-pdf-viewer');
 
 const domainFolder = path.join(__dirname, '../domain');
 const config = getDefaultConfig(__dirname);

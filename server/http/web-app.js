@@ -7,6 +7,10 @@ const WEB_EXPORT = path.join(import.meta.dirname, '../../app/dist');
 // Files in these folders carry a hash of their content in their names.
 const HASHED_FILE = /^(assets|_expo)\//;
 
+// The PDF viewer's page carries its own policy, which allows its inlined scripts and no network.
+const PDF_VIEWER = /^assets\/.*\/pdf-viewer\.\w+\.html$/;
+const PDF_VIEWER_POLICY = "sandbox allow-scripts; frame-ancestors 'self'";
+
 const page = { config: { access: 'public' }, schema: { hide: true } };
 
 /** Serves the app's web export under /app/. Any path that is not a file is one of its screens. */
@@ -17,6 +21,7 @@ export async function serveWebApp(app) {
   app.get('/app', page, (request, reply) => reply.redirect('/app/'));
   app.get('/app/*', page, (request, reply) => {
     const file = request.params['*'];
+    if (PDF_VIEWER.test(file)) reply.header('content-security-policy', PDF_VIEWER_POLICY);
     if (HASHED_FILE.test(file)) {
       return reply.sendFile(file, WEB_EXPORT, { maxAge: '1y', immutable: true });
     }

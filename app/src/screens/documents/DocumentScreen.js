@@ -1,0 +1,14 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PdfViewer } from '../../components/documents/PdfViewer';
+import { SharePdfButton } from '../../components/documents/SharePdfButton';
+import { Screen } from '../../components/kit';
+
+export function DocumentScreen({ route }) {
+  const { url = '', title = 'Document', name = `${title}.pdf` } = route.params ?? {};
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Screen title={title} actions={<SharePdfButton url={url} name={name} />}>
+      <PdfViewer key={url} url={url} title={title} bottomInset={bottom} />
+    </Screen>
+  );
+}
