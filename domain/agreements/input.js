@@ -57,6 +57,11 @@ export const agreementRequestSchema = detailsWith({
 
 export const agreementCorrectionSchema = detailsWith({ version: field.version });
 
+export const referenceField = z
+  .string()
+  .trim()
+  .regex(/^[\da-f]{8}$/i, 'A reference has 8 characters, from 0 to 9 and A to F');
+
 /** An agreement's details alone, without its status and dates. */
 export const detailsOf = (agreement) =>
   Object.fromEntries(DETAIL_FIELDS.map((name) => [name, agreement[name]]));

@@ -3,6 +3,7 @@ import { HOUR } from '../time.js';
 import { OPEN_STATUSES } from './lifecycle.js';
 
 export const USES = { residential: 'Residential', commercial: 'Commercial' };
+export const DESK_SHELVES = { waiting: 'To fulfil', delivered: 'Delivered' };
 
 export const TIME_TO_DELIVER = 24 * HOUR;
 export const MAX_PDF_MEGABYTES = 10;

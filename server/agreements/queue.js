@@ -1,25 +1,32 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { and, between, eq, isNotNull, lt } from 'drizzle-orm';
 import { pageOf } from '../db/paging.js';
 import { countQueue } from '../staff/queues.js';
 import { agreements, isOpen } from './tables.js';
 
-const waitingIn = (cityId) => and(isOpen(agreements), cityId && eq(agreements.cityId, cityId));
+const { id, dueAt, deliveredAt } = agreements;
 
-export const listQueue = ({ db }, query) =>
-  pageOf(
-    db.select().from(agreements),
-    {
-      where: waitingIn(query.cityId),
-      by: { dueAt: agreements.dueAt, id: agreements.id },
-      order: 'asc',
-    },
-    query,
-  );
+const SHELVES = {
+  waiting: { holds: isOpen(agreements), by: { dueAt, id }, order: 'asc' },
+  delivered: { holds: isNotNull(deliveredAt), by: { deliveredAt, id }, order: 'desc' },
+};
+
+const inCity = (cityId) => cityId && eq(agreements.cityId, cityId);
+
+/** A reference is the start of an id, so it is a range of the primary key. */
+const withReference = (reference) =>
+  reference && between(id, reference.padEnd(32, '0'), reference.padEnd(32, 'f'));
+
+export function listQueue({ db }, query) {
+  const { holds, ...sorting } = SHELVES[query.shelf];
+  const where = and(holds, inCity(query.cityId), withReference(query.reference));
+  return pageOf(db.select().from(agreements), { where, ...sorting }, query);
+}
 
 export async function countAgreementQueue(services, { cityId }) {
-  const isPastDue = lt(agreements.dueAt, services.clock.now());
+  const isWaiting = and(SHELVES.waiting.holds, inCity(cityId));
+  const isPastDue = lt(dueAt, services.clock.now());
   return {
-    waiting: await countQueue(services, agreements, waitingIn(cityId)),
-    overdue: await countQueue(services, agreements, and(waitingIn(cityId), isPastDue)),
+    waiting: await countQueue(services, agreements, isWaiting),
+    overdue: await countQueue(services, agreements, and(isWaiting, isPastDue)),
   };
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { agreementCorrectionSchema } from '#domain/agreements/input.js';
-import { MAX_PDF_MEGABYTES, agreementFileName } from '#domain/agreements/rules.js';
+import { agreementCorrectionSchema, referenceField } from '#domain/agreements/input.js';
+import { DESK_SHELVES, MAX_PDF_MEGABYTES, agreementFileName } from '#domain/agreements/rules.js';
 import * as field from '#domain/fields.js';
 import { reasonSchema } from '#domain/staff.js';
 import { acceptFiles, receiveFile } from '../http/multipart.js';
@@ -25,8 +25,11 @@ export async function staffAgreementRoutes(app, services) {
     '/staff/agreements',
     {
       schema: {
-        summary: 'Agreements to fulfil, earliest deadline first',
-        querystring: queueQuery,
+        summary: 'Agreements to fulfil, earliest deadline first; or delivered ones, latest first',
+        querystring: queueQuery.extend({
+          shelf: field.choice(DESK_SHELVES, 'Choose waiting or delivered').default('waiting'),
+          reference: referenceField.optional(),
+        }),
         response: { 200: listOf(agreementShape) },
       },
     },

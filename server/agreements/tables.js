@@ -41,6 +41,7 @@ export const agreements = pgTable(
   },
   (table) => [
     index('agreements_by_user').on(table.userId, table.createdAt, table.id),
+    index('agreements_delivered').on(table.deliveredAt, table.id),
     index('agreements_to_fulfil').on(table.dueAt, table.id).where(isOpen(table)),
     index('agreements_to_fulfil_by_city')
       .on(table.cityId, table.dueAt, table.id)

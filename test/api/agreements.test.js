@@ -4,7 +4,7 @@ import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
-import { MAX_REQUESTS_A_DAY } from '#domain/agreements/rules.js';
+import { MAX_REQUESTS_A_DAY, agreementReference } from '#domain/agreements/rules.js';
 import { DAY, MINUTE, later, nextIstMidnight } from '#domain/time.js';
 import { fileForm } from '../../dev/client.js';
 import { staffActions } from '../../server/staff/tables.js';
@@ -269,6 +269,21 @@ test('the queue runs from the earliest deadline, and flags what is past it', asy
     overdue: 1,
   });
   assert.equal((await member.get(`/agreements/${done.id}`)).overdue, false);
+});
+
+test('staff find delivered agreements, latest first or by reference', async () => {
+  const member = await server.signIn();
+  const inDelhi = () => requestAgreement(member, { cityId: 'delhi' });
+  const [earlier, latest] = [await inDelhi(), await inDelhi(), await inDelhi()];
+  for (const request of [earlier, latest]) await uploadAgreement(staff, request);
+  const found = async (filter) =>
+    (await allPages(staff, `/staff/agreements?shelf=delivered&limit=1&${filter}`)).map(
+      ({ id }) => id,
+    );
+
+  assert.deepEqual(await found('cityId=delhi'), [latest.id, earlier.id]);
+  assert.deepEqual(await found(`reference=${agreementReference(earlier)}`), [earlier.id]);
+  await assertRefused(staff.request('GET', '/staff/agreements?reference=nonsense'), 400);
 });
 
 test("a day's requests are limited, and all of them are listed", async () => {

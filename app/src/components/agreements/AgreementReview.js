@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { canBeDrafted } from '#domain/agreements/rules.js';
+import { PdfViewer } from '../documents/PdfViewer';
+import { Body, BottomBar, Button, EmptyState, StatusTabs } from '../kit';
+import { ReviewDetails } from './ReviewDetails';
+import { useFulfilment } from './useFulfilment';
+
+const TABS = { request: 'Request', draft: 'Draft' };
+
+/** Someone else's request, as staff see it. */
+export function AgreementReview({ agreement }) {
+  const fulfilment = useFulfilment(agreement);
+  const { can, isBusy } = fulfilment;
+  const [tab, setTab] = useState('request');
+  const canSend = can('deliver') || can('replace');
+  const hasDraft = canSend && canBeDrafted(agreement);
+
+  function nextStep() {
+    if (!hasDraft) return { title: 'Choose city and use', onPress: fulfilment.correct };
+    if (tab === 'draft') {
+      const title = can('replace') ? 'Replace with this draft' : 'Deliver this draft';
+      return { title, onPress: async () => (await fulfilment.deliverDraft()) && setTab('request') };
+    }
+    return can('takeUp')
+      ? {
+          title: 'Take up and read draft',
+          onPress: async () => (await fulfilment.takeUp()) && setTab('draft'),
+        }
+      : { title: 'Read draft', onPress: () => setTab('draft') };
+  }
+
+  if (agreement.isErased) {
+    return (
+      <EmptyState
+        icon="user-x"
+        title="Deleted account"
+        message="The details of this request were removed with its requester's account."
+      />
+    );
+  }
+  const button = canSend && <Button {...nextStep()} writes isBusy={isBusy} />;
+  return (
+    <>
+      {hasDraft && <StatusTabs tabs={TABS} value={tab} onChange={setTab} />}
+      {hasDraft && tab === 'draft' ? (
+        <>
+          <PdfViewer
+            key={agreement.version}
+            url={`/staff/agreements/${agreement.id}/draft`}
+            title="Draft agreement"
+          />
+          <BottomBar>{button}</BottomBar>
+        </>
+      ) : (
+        <Body footer={button}>
+          <ReviewDetails agreement={agreement} fulfilment={fulfilment} />
+        </Body>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
+import { canMove } from '#domain/lifecycle.js';
+import { useCancelAgreementMutation } from '../../redux/api/agreementsApi';
+import { withToast } from '../../services/toasts';
+import { Body, Button, Notice, useConfirm } from '../kit';
+import { AgreementProgress } from './AgreementProgress';
+import { AgreementDetails, AgreementHeading } from './AgreementSummary';
+import { deliveredPdf } from './deliveredPdf';
+import { NextSteps } from './NextSteps';
+
+const CANCEL_QUESTION = {
+  title: 'Cancel this request?',
+  message: 'We will stop preparing the agreement. You can request another at any time.',
+  confirmTitle: 'Yes, cancel it',
+  cancelTitle: 'Keep request',
+  isDestructive: true,
+};
+
+function CancelButton({ id }) {
+  const confirm = useConfirm();
+  const [cancel, { isLoading }] = useCancelAgreementMutation();
+  async function askThenCancel() {
+    if (await confirm(CANCEL_QUESTION)) await withToast(cancel(id), 'Your request is cancelled');
+  }
+  return (
+    <Button
+      kind="quietDanger"
+      title="Cancel request"
+      writes
+      isBusy={isLoading}
+      onPress={askThenCancel}
+    />
+  );
+}
+
+/** A request as its requester sees it. */
+export function OwnAgreement({ agreement }) {
+  const navigation = useNavigation();
+  const { id, status, pdfUrl, isPdfOutdated } = agreement;
+  const view = () => navigation.navigate('Document', deliveredPdf(agreement));
+  return (
+    <Body footer={pdfUrl && <Button title="View agreement" icon="file-text" onPress={view} />}>
+      <AgreementHeading agreement={agreement} />
+      {isPdfOutdated && (
+        <Notice tone="waiting" title="A corrected PDF is on its way">
+          The details below have changed. Wait for the new PDF before you sign.
+        </Notice>
+      )}
+      {pdfUrl ? <NextSteps agreement={agreement} /> : <AgreementProgress agreement={agreement} />}
+      <AgreementDetails agreement={agreement} />
+      {canMove(AGREEMENT_LIFECYCLE, status, 'cancel', 'requester') && <CancelButton id={id} />}
+    </Body>
+  );
+}

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { MAX_PDF_MEGABYTES } from '#domain/agreements/rules.js';
+import { formatInstant } from '#domain/time.js';
+import { ReasonSheet } from '../../modals/ReasonSheet';
+import { Button, Notice, Pill, Row } from '../kit';
+import { StaffHistory } from '../staff/StaffHistory';
+import { AgreementDetails, AgreementHeading } from './AgreementSummary';
+import { deliveredPdf } from './deliveredPdf';
+
+const USUAL_REASONS = [
+  'This was requested twice',
+  'The names are incomplete',
+  'The address is incomplete',
+];
+
+function CancelRow({ onSubmit }) {
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Row
+        icon="x-circle"
+        color="bad"
+        title="Cancel request"
+        writes
+        onPress={() => setIsAsking(true)}
+      />
+      <ReasonSheet
+        title="Cancel this request?"
+        message="The requester sees your reason."
+        suggestions={USUAL_REASONS}
+        confirmTitle="Yes, cancel it"
+        isOpen={isAsking}
+        onClose={() => setIsAsking(false)}
+        onSubmit={onSubmit}
+      />
+    </>
+  );
+}
+
+export function ReviewDetails({ agreement, fulfilment }) {
+  const navigation = useNavigation();
+  const { can, isBusy } = fulfilment;
+  return (
+    <>
+      <AgreementHeading agreement={agreement}>
+        {agreement.overdue && <Pill tone="bad" label="Overdue" />}
+        {can('deliver') && <Pill icon="clock" label={`Due ${formatInstant(agreement.dueAt)}`} />}
+      </AgreementHeading>
+      {agreement.isPdfOutdated && (
+        <Notice tone="waiting" title="The delivered PDF has the old details">
+          Deliver the new draft, or upload a PDF, to replace it.
+        </Notice>
+      )}
+      <AgreementDetails
+        agreement={agreement}
+        action={
+          can('correct') && (
+            <Button
+              kind="secondary"
+              isSmall
+              icon="edit-2"
+              title="Correct"
+              writes
+              onPress={fulfilment.correct}
+            />
+          )
+        }
+      />
+      <View>
+        {agreement.pdfUrl && (
+          <Row
+            icon="file-text"
+            title="View the delivered PDF"
+            onPress={() => navigation.navigate('Document', deliveredPdf(agreement))}
+          />
+        )}
+        {(can('deliver') || can('replace')) && (
+          <Row
+            icon="upload"
+            title="Upload PDF"
+            detail={`Your own document, up to ${MAX_PDF_MEGABYTES} MB`}
+            writes
+            disabled={isBusy}
+            onPress={fulfilment.upload}
+          />
+        )}
+        {can('cancel') && <CancelRow onSubmit={fulfilment.turnDown} />}
+      </View>
+      <StaffHistory itemId={agreement.id} />
+    </>
+  );
+}
