@@ -413,6 +413,7 @@ ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_owner_id_users_id_fk" 
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "agreements_by_user" ON "agreements" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "agreements_delivered" ON "agreements" USING btree ("delivered_at","id");--> statement-breakpoint
 CREATE INDEX "agreements_to_fulfil" ON "agreements" USING btree ("due_at","id") WHERE "agreements"."status" in ('submitted', 'drafting');--> statement-breakpoint
 CREATE INDEX "agreements_to_fulfil_by_city" ON "agreements" USING btree ("city_id","due_at","id") WHERE "agreements"."status" in ('submitted', 'drafting');--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
