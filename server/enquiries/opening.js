@@ -51,23 +51,27 @@ const reopen = (services, enquiry) =>
     activeAt: services.clock.now(),
   });
 
-async function openAfresh(services, seeker, listing, closed) {
+/** Words that are already the thread's latest come from a repeated request. */
+async function addOpeningWords(services, enquiry, seeker, text) {
+  if (!text) return;
+  const [latest] = (await pageOfMessages(services, enquiry.id, { limit: 1 })).items;
+  if (latest?.fromId === seeker.id && latest.text === text) return;
+  await appendMessage(services, enquiry, seeker, { text });
+}
+
+async function openAfresh(services, seeker, { listing, closed, text }) {
   const enquiry = await (closed ? reopen(services, closed) : begin(services, seeker, listing));
   await spendOneToday(services, seeker, 'enquiries');
+  await addOpeningWords(services, enquiry, seeker, text);
   await publishChange(services, enquiry);
   await notifyOtherParty(services, enquiry, seeker, {
     kind: 'enquiry_received',
     title: closed ? 'Enquiry reopened' : 'New enquiry',
-    body: `${nameOf(listing)}: someone is interested. Reply under Enquiries.`,
+    body: `${nameOf(listing)}: someone is waiting for your reply.`,
     // Closing and reopening must not be a way to text an owner over and over.
     bySms: closed?.closedBy !== 'seeker',
   });
   return enquiry;
-}
-
-async function repeatsLatest(services, enquiry, text) {
-  const [latest] = (await pageOfMessages(services, enquiry.id, { limit: 1 })).items;
-  return latest?.fromId === enquiry.seekerId && latest.text === text;
 }
 
 /**
@@ -77,12 +81,10 @@ async function repeatsLatest(services, enquiry, text) {
 export const openEnquiry = (services, seeker, listingId, { text }) =>
   transaction(services, async (services) => {
     const { listing, enquiry: earlier } = await lockContact(services, seeker, listingId);
-    const enquiry =
-      !earlier || isReopenable(earlier, listing)
-        ? await openAfresh(services, seeker, listing, earlier)
-        : earlier;
-    if (text && !(await repeatsLatest(services, enquiry, text))) {
-      await appendMessage(services, enquiry, seeker, { text });
+    if (earlier && !isReopenable(earlier, listing)) {
+      await addOpeningWords(services, earlier, seeker, text);
+      return { id: earlier.id, isNew: false };
     }
-    return { id: enquiry.id, isNew: !earlier };
+    const { id } = await openAfresh(services, seeker, { listing, closed: earlier, text });
+    return { id, isNew: !earlier };
   });

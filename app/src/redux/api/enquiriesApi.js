@@ -5,7 +5,16 @@ const EARLIER_PAGE_SIZE = 50;
 
 const post = (url, data) => ({ method: 'POST', url, data });
 
-// `EnquiryList` lets a new message refresh rows and badges without fetching its thread again.
+/** An answer may be older than live events that overtook it, and lacks the earlier messages. */
+function mergeThread(known, fresh) {
+  Object.assign(known, fresh, {
+    messages: joinMessages(fresh.messages, known.messages),
+    seekerReadUpTo: Math.max(known.seekerReadUpTo, fresh.seekerReadUpTo),
+    ownerReadUpTo: Math.max(known.ownerReadUpTo, fresh.ownerReadUpTo),
+  });
+}
+
+// `EnquiryList` lets a read mark refresh rows and badges without fetching its thread again.
 export const enquiriesApi = addEndpoints(['EnquiryList'], (build) => ({
   enquiries: pagedList(build, {
     query: (box) => ({ url: '/enquiries', params: { box } }),
@@ -19,8 +28,7 @@ export const enquiriesApi = addEndpoints(['EnquiryList'], (build) => ({
   }),
   enquiry: build.query({
     query: (id) => `/enquiries/${id}`,
-    merge: (known, fresh) =>
-      void Object.assign(known, fresh, { messages: joinMessages(fresh.messages, known.messages) }),
+    merge: mergeThread,
     providesTags: ['Enquiry'],
     extraOptions: { keepOffline: 20 },
   }),
@@ -71,14 +79,12 @@ const addToThread = (enquiryId, messages) =>
     thread.messages = joinMessages(messages, thread.messages);
   });
 
-/** Shows a stored message at once, and fetches its thread only if more than that has changed. */
+/** Shows a stored message at once. The refresh brings what else it changed, and the offline copy. */
 export const showMessage = (enquiryId, message) => (dispatch, getState) => {
   const thread = enquiriesApi.endpoints.enquiry.select(enquiryId)(getState()).data;
   const followsOn = thread && message.number <= (thread.messages.at(-1)?.number ?? 0) + 1;
   if (followsOn) dispatch(addToThread(enquiryId, [message]));
-  const isFirstReply = thread?.status === 'open' && message.fromId === thread.ownerId;
-  const isWholeChange = followsOn && message.kind === 'text' && !isFirstReply;
-  dispatch(enquiriesApi.util.invalidateTags([isWholeChange ? 'EnquiryList' : 'Enquiry']));
+  dispatch(enquiriesApi.util.invalidateTags(['Enquiry']));
 };
 
 export const showReadMark = ({ enquiryId, side, upTo }) =>
