@@ -1,1 +1,7 @@
-export const searchRoutes = [];
+import { ChooseLocalityScreen } from '../../screens/search/ChooseLocalityScreen';
+import { SearchScreen } from '../../screens/search/SearchScreen';
+
+export const searchRoutes = [
+  { name: 'Search', component: SearchScreen, path: 'search', tab: { icon: 'search' } },
+  { name: 'ChooseLocality', component: ChooseLocalityScreen, path: 'locality' },
+];

@@ -1,0 +1,51 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { CITY_NAMES } from '#domain/cities.js';
+import { nearbyBox, readSearch } from '#domain/search-changes.js';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
+import { useUser } from '../../hooks/useUser';
+import { useHighlightsQuery } from '../../redux/api/searchApi';
+import { positionIfAllowed } from '../../services/location';
+import { Button } from '../kit';
+import { ListingStrip } from '../listings/ListingStrip';
+
+/** The area around the phone, if location has been allowed, which may happen on another screen. */
+function useNearbyBox() {
+  const [bbox, setBbox] = useState(null);
+  useFocusEffect(
+    useCallback(() => {
+      positionIfAllowed().then((position) => setBbox(position && nearbyBox(position)));
+    }, []),
+  );
+  return bbox;
+}
+
+function Highlight({ title, ...filters }) {
+  const navigation = useNavigation();
+  const search = readSearch(filters, useUser().cityId);
+  const query = useHighlightsQuery(search);
+  useRefreshOnReturn(query);
+  const seeAll = (
+    <Button
+      kind="quiet"
+      isSmall
+      title="See all"
+      label={`See all: ${title}`}
+      className="-my-2 -mr-4"
+      onPress={() => navigation.navigate('Search', search)}
+    />
+  );
+  return <ListingStrip title={title} query={query} action={seeAll} />;
+}
+
+export function Highlights() {
+  const city = CITY_NAMES[useUser().cityId];
+  const bbox = useNearbyBox();
+  return (
+    <>
+      {bbox && <Highlight title="Near you" bbox={bbox} />}
+      <Highlight title={`New in ${city}`} purpose="rent" />
+      <Highlight title="Homes to buy" purpose="sale" />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { CITY_NAMES } from '#domain/cities.js';
+import { useUser } from '../../hooks/useUser';
+import { InboxButton } from '../inbox/InboxButton';
+import { Icon, Logo, Text, TopBar, Touchable } from '../kit';
+import { SearchPill } from '../search/SearchPill';
+
+const TITLE_HEIGHT = 52;
+
+function CitySwitch({ city, onPress }) {
+  return (
+    <Touchable
+      label={`Change city, now ${city}`}
+      onPress={onPress}
+      className="shrink justify-center"
+    >
+      <View className="flex-row items-center gap-1 rounded-full bg-mint py-2 pl-3 pr-2">
+        <Icon name="map-pin" size={14} color="forest" />
+        <Text
+          variant="label"
+          color="forest"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="shrink"
+        >
+          {city}
+        </Text>
+        <Icon name="chevron-down" size={16} color="forest" />
+      </View>
+    </Touchable>
+  );
+}
+
+/** Lies over the page. Its title row folds away as `scrollY` grows, leaving the search pill. */
+export function HomeHeader({ scrollY, onFullHeight }) {
+  const navigation = useNavigation();
+  const city = CITY_NAMES[useUser().cityId];
+  const folding = useAnimatedStyle(() => ({
+    height: interpolate(scrollY.get(), [0, TITLE_HEIGHT], [TITLE_HEIGHT, 0], 'clamp'),
+    opacity: interpolate(scrollY.get(), [0, TITLE_HEIGHT / 1.5], [1, 0], 'clamp'),
+  }));
+  return (
+    <View
+      className="absolute inset-x-0 top-0 z-10"
+      onLayout={({ nativeEvent }) => scrollY.get() <= 0 && onFullHeight(nativeEvent.layout.height)}
+    >
+      <TopBar>
+        <Animated.View style={[{ overflow: 'hidden', justifyContent: 'flex-end' }, folding]}>
+          <View className="flex-row items-center gap-0.5 pl-3 pr-2">
+            <Logo size={32} />
+            <View className="grow" />
+            <CitySwitch city={city} onPress={() => navigation.navigate('CityPicker')} />
+            <InboxButton />
+          </View>
+        </Animated.View>
+        <View className="flex-row px-4 pb-3 pt-2.5">
+          <SearchPill
+            title={`Where in ${city}?`}
+            detail="Verified, and direct from owners"
+            onPress={() => navigation.navigate('ChooseLocality')}
+          />
+        </View>
+      </TopBar>
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { activeFilters, whatText, whereText } from '#domain/search-text.js';
+import {
+  recentSearchesCleared,
+  selectRecentSearches,
+} from '../../redux/slices/recentSearchesSlice';
+import { Button, Icon, Section, Sideways, Text, Touchable } from '../kit';
+
+function RecentSearch({ search }) {
+  const navigation = useNavigation();
+  const where = whereText(search);
+  const what = [whatText(search), ...activeFilters(search).map(({ text }) => text)].join(' · ');
+  return (
+    <Touchable
+      label={`Search again: ${where}, ${what}`}
+      onPress={() => navigation.navigate('Search', search)}
+      className="max-w-64 flex-row items-center gap-3 rounded-2xl bg-fill py-2.5 pl-3.5 pr-4"
+    >
+      <Icon name="clock" size={18} color="forest" />
+      <View className="shrink">
+        <Text variant="label" numberOfLines={1}>
+          {where}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {what}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function RecentSearches() {
+  const dispatch = useDispatch();
+  const searches = useSelector(selectRecentSearches);
+  if (searches.length === 0) return null;
+  const clear = (
+    <Button
+      kind="quiet"
+      isSmall
+      title="Clear"
+      label="Clear recent searches"
+      className="-my-2 -mr-4"
+      onPress={() => dispatch(recentSearchesCleared())}
+    />
+  );
+  return (
+    <Section title="Recent searches" action={clear}>
+      <View className="-mx-4">
+        <Sideways>
+          {searches.map((search) => (
+            <RecentSearch key={JSON.stringify(search)} search={search} />
+          ))}
+        </Sideways>
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../kit';
+
+const TILES = [
+  { title: 'Post Property', icon: 'home-plus-outline', screen: 'PostListing' },
+  { title: 'Pay', icon: 'credit-card-outline', screen: 'Pay' },
+  { title: 'Services', icon: 'wrench-outline', screen: 'Services' },
+  {
+    title: 'Interiors',
+    icon: 'sofa-outline',
+    screen: 'BookService',
+    params: { category: 'interior' },
+  },
+  { title: 'Calculator', icon: 'calculator-variant-outline', screen: 'Calculator' },
+  { title: 'Agreements', icon: 'file-sign', screen: 'Agreements' },
+];
+
+export function ServiceTiles() {
+  const navigation = useNavigation();
+  return (
+    <View
+      role="group"
+      aria-label="More from Chaabi"
+      className="flex-row flex-wrap rounded-[21px] border border-line py-1.5"
+    >
+      {TILES.map(({ title, icon, screen, params }) => (
+        <Touchable
+          key={title}
+          label={title}
+          onPress={() => navigation.navigate(screen, params)}
+          className="w-1/3 items-center gap-1 px-1 py-2.5"
+        >
+          <Icon name={icon} size={26} color="forest" />
+          <Text variant="caption" weight="semibold" color="label" className="text-center">
+            {title}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Highlights } from '../../components/home/Highlights';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { RecentSearches } from '../../components/home/RecentSearches';
+import { SearchTiles } from '../../components/home/SearchTiles';
+import { ServiceTiles } from '../../components/home/ServiceTiles';
+import { Screen } from '../../components/kit';
+
+// Until it is measured: large text and the offline banner make it taller.
+const USUAL_HEADER_HEIGHT = 126;
+
+export function HomeScreen() {
+  const page = useRef(null);
+  const [headerHeight, setHeaderHeight] = useState(useSafeAreaInsets().top + USUAL_HEADER_HEIGHT);
+  const scrollY = useSharedValue(0);
+  const followScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollY.set(contentOffset.y),
+  );
+  useScrollToTop(page);
+
+  return (
+    <Screen header={<HomeHeader scrollY={scrollY} onFullHeight={setHeaderHeight} />}>
+      <Animated.ScrollView
+        ref={page}
+        onScroll={followScroll}
+        contentContainerStyle={{ paddingTop: headerHeight }}
+      >
+        <View className="gap-7 px-4 pb-8 pt-1.5">
+          <View className="gap-3">
+            <SearchTiles />
+            <ServiceTiles />
+          </View>
+          <RecentSearches />
+          <Highlights />
+        </View>
+      </Animated.ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { CITY_NAMES } from '#domain/cities.js';
+import * as field from '#domain/fields.js';
+import { canonicalLocality, suggestLocalities } from '#domain/localities.js';
+import { readSearch } from '#domain/search-changes.js';
+import { queryOf } from '#domain/search.js';
+import {
+  Avatar,
+  BackButton,
+  Body,
+  IconButton,
+  Input,
+  Row,
+  Screen,
+  Text,
+  TopBar,
+} from '../../components/kit';
+import { NearMeRow } from '../../components/search/NearMeRow';
+import { useUser } from '../../hooks/useUser';
+
+const SUGGESTIONS = 10;
+
+const PlaceRow = ({ icon, ...row }) => (
+  <Row leading={<Avatar icon={icon} size={40} />} trailing={null} {...row} />
+);
+
+function Choices({ cityId, typed, onChoose }) {
+  const names = useMemo(
+    () => suggestLocalities(cityId, typed, SUGGESTIONS).map(({ name }) => name),
+    [cityId, typed],
+  );
+  const asTyped = canonicalLocality(cityId, typed);
+  return (
+    <View className="-mt-3">
+      {!typed && (
+        <>
+          <NearMeRow cityId={cityId} onFound={(bbox) => onChoose({ bbox })} />
+          <PlaceRow
+            icon="city-variant-outline"
+            title={`All of ${CITY_NAMES[cityId]}`}
+            onPress={() => onChoose({})}
+          />
+          <Text variant="label" color="muted" role="heading" aria-level={2} className="pb-1 pt-4">
+            Well-known localities
+          </Text>
+        </>
+      )}
+      {names.map((locality) => (
+        <PlaceRow
+          key={locality}
+          icon="map-pin"
+          title={locality}
+          onPress={() => onChoose({ locality })}
+        />
+      ))}
+      {Boolean(asTyped) && !names.includes(asTyped) && (
+        <PlaceRow
+          icon="search"
+          title={`Search for “${asTyped}”`}
+          onPress={() => onChoose({ locality: asTyped })}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Takes a search as its params, and opens it in the place that is chosen. */
+export function ChooseLocalityScreen({ route, navigation }) {
+  const search = readSearch(route.params, useUser().cityId);
+  const { cityId } = search;
+  const [typed, setTyped] = useState(search.locality ?? '');
+  const settled = useDeferredValue(typed.trim());
+
+  function choose(place) {
+    // A position can arrive after the user has given up on it and left.
+    if (!navigation.isFocused()) return;
+    const params = queryOf({ ...search, locality: null, bbox: null, ...place });
+    navigation.popTo('Tabs', { screen: 'Search', params });
+  }
+
+  const clear = (
+    <IconButton icon="x" label="Clear" className="-mr-3" onPress={() => setTyped('')} />
+  );
+  const header = (
+    <TopBar>
+      <View className="flex-row items-center gap-1 py-3 pl-1 pr-4">
+        <BackButton />
+        <View className="flex-1">
+          <Input
+            autoFocus
+            selectTextOnFocus
+            label="Locality"
+            placeholder={`Locality in ${CITY_NAMES[cityId]}`}
+            value={typed}
+            maxLength={field.locality.maxLength}
+            suffix={typed ? clear : null}
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="search"
+            onChangeText={setTyped}
+            onSubmitEditing={() => choose({ locality: canonicalLocality(cityId, typed) })}
+          />
+        </View>
+      </View>
+    </TopBar>
+  );
+  return (
+    <Screen header={header}>
+      <Body>
+        <Choices cityId={cityId} typed={settled} onChoose={choose} />
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { Screen } from '../../components/kit';
+import { ResultsMap } from '../../components/map/ResultsMap';
+import { ResultsList } from '../../components/search/ResultsList';
+import { SearchHeader } from '../../components/search/SearchHeader';
+import { useSearch } from '../../components/search/useSearch';
+import { FiltersSheet } from '../../modals/FiltersSheet';
+
+export function SearchScreen({ route, navigation }) {
+  const { search, query, onChange } = useSearch(route, navigation);
+  const [isMap, setIsMap] = useState(false);
+  const [isFiltering, setIsFiltering] = useState(false);
+  const onPickLocality = () => navigation.navigate('ChooseLocality', search);
+
+  const header = (
+    <SearchHeader
+      {...{ search, onChange, isMap, onPickLocality }}
+      onToggleMap={() => setIsMap(!isMap)}
+      onFilter={() => setIsFiltering(true)}
+    />
+  );
+  return (
+    <Screen header={header}>
+      {isMap ? (
+        <ResultsMap filters={search} onPickLocality={onPickLocality} />
+      ) : (
+        <ResultsList {...{ search, query, onChange }} />
+      )}
+      <FiltersSheet
+        search={search}
+        isOpen={isFiltering}
+        onApply={onChange}
+        onClose={() => setIsFiltering(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+// How a search reads. Each function takes the strings of its query.
+import { CITY_NAMES } from './cities.js';
+import { AMENITIES, FURNISHINGS, TYPES } from './listing-kinds.js';
+import { formatRupeesShort } from './rupees.js';
+import { CATEGORIES, choicesIn } from './search-changes.js';
+import { MAX_EXACT_TOTAL, ROOM_CHOICES } from './search.js';
+import { formatDate } from './time.js';
+import { capitalise, countOf, groupDigits } from './words.js';
+
+const NOUNS = {
+  [CATEGORIES.homes]: ['home', 'homes'],
+  [CATEGORIES.commercial]: ['shop or office', 'shops and offices'],
+  [CATEGORIES.plots]: ['plot', 'plots'],
+};
+
+const nounsOf = ({ type }) => NOUNS[type] ?? ['property', 'properties'];
+
+/** "Homes for rent". */
+export const whatText = (search) => `${capitalise(nounsOf(search)[1])} for ${search.purpose}`;
+
+/** "Baner", "Near you", "All of Pune". */
+export const whereText = ({ cityId, locality, bbox }) =>
+  locality ?? (bbox ? 'Near you' : `All of ${CITY_NAMES[cityId]}`);
+
+/** "1 plot for sale", "1,000+ homes for rent". */
+export function totalText(search, total) {
+  const [one, many] = nounsOf(search);
+  const count =
+    total > MAX_EXACT_TOTAL
+      ? `${groupDigits(MAX_EXACT_TOTAL)}+ ${many}`
+      : countOf(total, one, many);
+  return `${count} for ${search.purpose}`;
+}
+
+function rangeText(min, max, format, unit = '') {
+  if (min && max) return `${format(min)} – ${format(max)}${unit}`;
+  if (min) return `From ${format(min)}${unit}`;
+  return max && `Up to ${format(max)}${unit}`;
+}
+
+/** "₹8,000 – ₹15,000", "Up to ₹50 L". */
+export const budgetText = ({ priceMin, priceMax }) =>
+  rangeText(priceMin, priceMax, (amount) => formatRupeesShort(Number(amount)));
+
+const labelsText = (chosen, labels) =>
+  choicesIn(chosen)
+    .map((key) => labels[key])
+    .join(', ');
+
+/**
+ * The filters that narrow a search, each with the parameters that hold it.
+ * @returns {{ text: string, names: string[] }[]}
+ */
+export function activeFilters(search) {
+  const { type, rooms, areaMin, areaMax, furnishing, amenities, availableFrom } = search;
+  return [
+    [!(type in NOUNS) && labelsText(type, TYPES), 'type'],
+    [budgetText(search), 'priceMin', 'priceMax'],
+    [rooms && `${labelsText(rooms, ROOM_CHOICES)} ${rooms === '1' ? 'room' : 'rooms'}`, 'rooms'],
+    [rangeText(areaMin, areaMax, groupDigits, ' sq ft'), 'areaMin', 'areaMax'],
+    [labelsText(furnishing, FURNISHINGS), 'furnishing'],
+    [labelsText(amenities, AMENITIES), 'amenities'],
+    [availableFrom && `Available by ${formatDate(availableFrom)}`, 'availableFrom'],
+  ].flatMap(([text, ...names]) => (text ? { text, names } : []));
+}
