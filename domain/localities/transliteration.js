@@ -4,12 +4,17 @@ const SHORTEST_FOLDED_NAME = 6;
 // A run of consonants that no word starts with is initials, and "KK Nagar" is not "K Nagar".
 const INITIALS_OR_FIRST_LETTER = /^(?!chh|.h[rv])[b-df-hj-np-tv-xz]{3,}|^./;
 
+// A side makes a short name no longer: Vashi East is not Vasai East.
+const SIDE = /(^(?:east|west)|(?:east|west)$)/;
+
 /**
  * Removes the differences that come from writing an Indian name in Latin letters: doubled letters,
  * ee and i, oo and u, y and i, w and v, and a dropped a or h.
  * @param {string} stem Lower case, without spaces.
  */
-export function foldTransliteration(stem) {
+export const foldTransliteration = (stem) => stem.split(SIDE).map(foldName).join('');
+
+function foldName(stem) {
   if (stem.length < SHORTEST_FOLDED_NAME) return stem;
   const respelled = stem
     .replace(/ee|e$/g, 'i')
