@@ -52,17 +52,18 @@ function severalOf(labels) {
 }
 
 const NO_BOX = 'Give the map area in degrees, as west,south,east,north';
-const degrees = (limit) => z.number(NO_BOX).min(-limit, NO_BOX).max(limit, NO_BOX);
+const EDGE_LIMITS = [180, 90, 180, 90];
 
 export const boxField = commaList(NO_BOX)
   .transform((edges) => edges.map(Number))
-  .pipe(
-    z
-      .tuple([degrees(180), degrees(90), degrees(180), degrees(90)], NO_BOX)
-      .refine(
-        ([west, south, east, north]) => west <= east && south <= north,
-        'The map area is reversed: give it as west,south,east,north',
-      ),
+  .refine(
+    (edges) =>
+      edges.length === 4 && edges.every((edge, side) => Math.abs(edge) <= EDGE_LIMITS[side]),
+    NO_BOX,
+  )
+  .refine(
+    ([west, south, east, north]) => west <= east && south <= north,
+    'The map area is reversed: give it as west,south,east,north',
   );
 
 const budget = field.optional(field.rupees({ min: 0, max: LARGEST.budget }));

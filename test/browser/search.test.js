@@ -35,6 +35,7 @@ const [closedId] = await server.addListings([
     .filter(({ type }) => ['apartment', 'house'].includes(type))
     .map((row) => ({ ...row, availableInDays: undefined })),
 ]);
+await owner.post(`/listings/${closedId}/close`);
 
 const inPune = () => server.signIn({ cityId: 'pune' });
 const cards = (person) => person.page.getByRole('button', { name: /, Verified$/ });
