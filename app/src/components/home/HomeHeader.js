@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { CITY_NAMES } from '#domain/cities.js';
 import { useUser } from '../../hooks/useUser';
+import { InboxButton } from '../inbox/InboxButton';
 import { Icon, Logo, Text, TopBar, Touchable } from '../kit';
 import { SearchPill } from '../search/SearchPill';
 
@@ -51,6 +52,7 @@ export function HomeHeader({ scrollY, onFullHeight }) {
             <Logo size={32} />
             <View className="grow" />
             <CitySwitch city={city} onPress={() => navigation.navigate('CityPicker')} />
+            <InboxButton />
           </View>
         </Animated.View>
         <View className="flex-row px-4 pb-3 pt-2.5">

@@ -42,7 +42,6 @@ export function SearchTiles() {
       {TILES.map(({ title, detail, scene, tint, search }) => (
         <View key={title} className="w-1/2 p-1.5">
           <Touchable
-            label={title}
             onPress={() => navigation.navigate('Search', search)}
             className={`grow justify-between overflow-hidden rounded-[21px] ${tint}`}
           >

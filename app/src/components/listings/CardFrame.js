@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { areaText, kindText, placeText, priceText } from '#domain/card-text.js';
 import { noteCard } from '../../services/seenCards';
 import { Photo, Pill, Touchable } from '../kit';
 import { Heart } from '../shortlist/Heart';
@@ -11,7 +10,6 @@ const VERIFIED = { label: 'Verified', icon: 'check-decagram' };
 export function CardFrame({ listing, badge, photoClassName, className, children }) {
   const navigation = useNavigation();
   const pill = typeof badge === 'string' ? { label: badge } : badge || VERIFIED;
-  const facts = [kindText, placeText, priceText, areaText].map((text) => text(listing));
 
   function open() {
     noteCard(listing);
@@ -20,7 +18,7 @@ export function CardFrame({ listing, badge, photoClassName, className, children 
 
   return (
     <View className={className}>
-      <Touchable label={[listing.title, ...facts, pill.label].join(', ')} onPress={open}>
+      <Touchable onPress={open}>
         <Photo url={listing.photo} className={`w-full rounded-[25px] ${photoClassName}`}>
           <View className="absolute left-3 right-16 top-3">
             <Pill tone="onPhoto" {...pill} />
