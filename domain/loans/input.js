@@ -4,15 +4,9 @@ import { CRORE } from '../rupees.js';
 
 export const MAX_LOAN_REQUESTS_A_DAY = 20;
 
-export const loanAmountField = field.rupees({
-  min: 10_000,
-  max: 100 * CRORE,
-  missing: 'Enter the amount you need',
-});
-
 export const loanSchema = z.strictObject({
   income: field.rupees({ min: 1_000, max: 10 * CRORE, missing: 'Enter your monthly income' }),
-  amount: loanAmountField,
+  amount: field.rupees({ min: 10_000, max: 100 * CRORE, missing: 'Enter the amount you need' }),
   consent: z.literal(true, 'Tick the box to let us share your details'),
   /** The lender that the consent named. */
   lenderName: z.string('Name the lender').optional(),

@@ -15,10 +15,16 @@ const staffMove =
       return moveBooking(services, booking, { move, actor: 'staff', changes });
     });
 
-async function chosenProvider(services, { staff, providerId, providerName }) {
+/** A typed name has no number, unless it is that of the provider who is already assigned. */
+const typedProvider = (booking, name) => ({
+  name,
+  phoneE164: name === booking.providerName ? booking.providerPhone : null,
+});
+
+async function chosenProvider(services, { staff, booking, providerId, providerName }) {
   const provider = providerId
     ? await findProvider(services, providerId)
-    : { name: providerName, phoneE164: null };
+    : typedProvider(booking, providerName);
   if (!provider) throw invalid({ providerName: 'That provider is no longer on the list' });
   return { providerName: provider.name, providerPhone: provider.phoneE164, handlerId: staff.id };
 }

@@ -5,10 +5,11 @@ import { useUser } from './useUser';
 /**
  * For the screen of a queue's item, whose `id` param names that item.
  * @param {string} queue As in `/staff/<queue>`.
+ * @param {(item: object) => boolean} [needsDecision] For a queue that also holds items in hand.
  * @returns {() => Promise<void>} Call it after a decision. It opens the next item that is not the
  *   staff member's own, within the desk's city, or goes back when there is none.
  */
-export function useNextInQueue(queue) {
+export function useNextInQueue(queue, needsDecision = () => true) {
   const navigation = useNavigation();
   const route = useRoute();
   const user = useUser();
@@ -20,7 +21,10 @@ export function useNextInQueue(queue) {
     const next =
       !error &&
       data.items.find(
-        ({ id, ownerId, userId }) => id !== route.params.id && (ownerId ?? userId) !== user.id,
+        (item) =>
+          item.id !== route.params.id &&
+          (item.ownerId ?? item.userId) !== user.id &&
+          needsDecision(item),
       );
     if (!navigation.isFocused()) return;
     if (next) navigation.replace(route.name, { id: next.id });

@@ -23,6 +23,7 @@ export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { OfflineBanner } from './OfflineBanner';
 export { PagedList } from './PagedList';
+export { PagedSection } from './PagedSection';
 export { Photo } from './Photo';
 export { Pill } from './Pill';
 export { QueryView } from './QueryView';

@@ -1,1 +1,3 @@
-export const loansRoutes = [];
+import { LoansScreen } from '../../screens/loans/LoansScreen';
+
+export const loansRoutes = [{ name: 'Loans', component: LoansScreen, path: 'loans' }];

@@ -1,0 +1,48 @@
+import { useRef } from 'react';
+import { addressTitle } from '#domain/addresses.js';
+import { describeArea, placeValues } from '#domain/places.js';
+import { useUser } from '../../hooks/useUser';
+import { Chips, Field, Notice } from '../kit';
+import { PlaceFields } from '../place/PlaceFields';
+
+export const NEW_ADDRESS = 'new';
+
+/**
+ * Fills a form's place from a known one, or lets it be typed.
+ * @param {{ places: object[], value: string }} props `value` is a place's id, or NEW_ADDRESS.
+ */
+export function AddressChoice({ form, places, value, onChange }) {
+  const { cityId } = useUser();
+  const typed = useRef({ cityId });
+  const placeWith = (id) => places.find((place) => place.id === id);
+  const chosen = placeWith(value);
+
+  function choose(id) {
+    if (!chosen) typed.current = form.getValues();
+    for (const [name, entry] of Object.entries(placeValues(placeWith(id) ?? typed.current))) {
+      form.setValue(name, entry);
+      form.clearErrors(name);
+    }
+    onChange(id);
+  }
+
+  const options = {
+    ...Object.fromEntries(places.map((place) => [place.id, addressTitle(place)])),
+    [NEW_ADDRESS]: 'Another address',
+  };
+  return (
+    <>
+      {places.length > 0 && (
+        <Field isRequired label="Where">
+          <Chips label="Where" options={options} value={value} onChange={choose} />
+          {chosen && (
+            <Notice icon="map-pin" title={chosen.address}>
+              {describeArea(chosen)}
+            </Notice>
+          )}
+        </Field>
+      )}
+      {!chosen && <PlaceFields form={form} />}
+    </>
+  );
+}

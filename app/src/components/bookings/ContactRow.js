@@ -1,0 +1,24 @@
+import { formatPhone } from '#domain/accounts.js';
+import { call } from '../../services/calls';
+import { Avatar, IconButton, Row } from '../kit';
+
+/** A person and their `part` in a request, with a way to ring them when there is a number. */
+export function ContactRow({ name, part, phone }) {
+  return (
+    <Row
+      leading={<Avatar name={name} size={44} />}
+      title={name ?? (phone ? 'No name given' : 'Deleted account')}
+      detail={phone ? `${part}\n${formatPhone(phone)}` : part}
+      trailing={
+        phone && (
+          <IconButton
+            icon="phone"
+            color="forest"
+            label={`Call ${part.toLowerCase()}`}
+            onPress={() => call(phone)}
+          />
+        )
+      }
+    />
+  );
+}

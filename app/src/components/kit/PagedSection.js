@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { itemsOf } from '../../redux/api/api';
+import { Button } from './Button';
+import { Section } from './Section';
+
+/** A short `pagedList`, newest first, within a page. It draws nothing while there are no items. */
+export function PagedSection({ title, query, className = '', children: renderItem }) {
+  const items = itemsOf(query.currentData);
+  if (items.length === 0 && !query.isError) return null;
+  return (
+    <Section title={title}>
+      <View className={className}>
+        {items.map((item) => renderItem(item))}
+        {query.isError && (
+          <Button kind="quiet" title="Could not refresh. Retry" onPress={() => query.refetch()} />
+        )}
+        {query.hasNextPage && (
+          <Button
+            kind="quiet"
+            title="Show earlier"
+            isBusy={query.isFetchingNextPage}
+            onPress={() => query.fetchNextPage()}
+          />
+        )}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,13 @@
+import { BookingQueue, ManagementQueue } from '../bookings/BookingQueue';
+import { LoanQueue } from '../loans/LoanQueue';
+import { PaymentQueue } from '../payments/PaymentQueue';
+import { ListingQueue } from '../verification/ListingQueue';
+
+/** The desk's tabs in order, under the names that the server counts them by. */
+export const QUEUES = [
+  { name: 'listings', title: 'Listings', Queue: ListingQueue },
+  { name: 'bookings', title: 'Bookings', Queue: BookingQueue },
+  { name: 'management', title: 'Management', Queue: ManagementQueue },
+  { name: 'loans', title: 'Loans', Queue: LoanQueue },
+  { name: 'payments', title: 'Payments', Queue: PaymentQueue },
+];

@@ -1,0 +1,11 @@
+/** A mutation that adds an item under `path`, or replaces the one that its `id` names. */
+export const saving = (path, tag) => ({
+  query: ({ id, ...data }) =>
+    id ? { method: 'PUT', url: `${path}/${id}`, data } : { method: 'POST', url: path, data },
+  invalidatesTags: [tag],
+});
+
+export const removing = (path, tag) => ({
+  query: (id) => ({ method: 'DELETE', url: `${path}/${id}` }),
+  invalidatesTags: [tag],
+});

@@ -1,0 +1,43 @@
+import { addressSchema } from '#domain/addresses.js';
+import { placeValues } from '#domain/places.js';
+import { QueryView, Screen, TextField } from '../../components/kit';
+import { PlaceEditor } from '../../components/place/PlaceEditor';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useUser } from '../../hooks/useUser';
+import {
+  useAddressesQuery,
+  useRemoveAddressMutation,
+  useSaveAddressMutation,
+} from '../../redux/api/addressesApi';
+
+function AddressForm({ address }) {
+  const { cityId } = useUser();
+  const [save] = useSaveAddressMutation();
+  const [remove] = useRemoveAddressMutation();
+  const form = useSchemaForm(addressSchema, {
+    label: address?.label ?? '',
+    ...placeValues(address ?? { cityId }),
+  });
+  return (
+    <PlaceEditor noun="address" id={address?.id} {...{ form, save, remove }}>
+      <TextField
+        control={form.control}
+        name="label"
+        label="Name"
+        placeholder="Home, Office"
+        autoCapitalize="words"
+      />
+    </PlaceEditor>
+  );
+}
+
+export function AddressScreen({ route }) {
+  const id = route.params?.id;
+  return (
+    <Screen title={id ? 'Edit address' : 'Add address'}>
+      <QueryView query={useAddressesQuery()}>
+        {({ items }) => <AddressForm address={items.find((address) => address.id === id)} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { CATEGORY_NAMES } from '#domain/bookings/categories.js';
+import { BOOKING_LIFECYCLE, hasQuoteExpired } from '#domain/bookings/lifecycle.js';
+import { canMove } from '#domain/lifecycle.js';
+import { BookingNotices } from '../../components/bookings/BookingNotices';
+import { BookingDetails, BookingHeading } from '../../components/bookings/BookingSummary';
+import { BookingTimeline } from '../../components/bookings/BookingTimeline';
+import { CancelBooking } from '../../components/bookings/CancelBooking';
+import { QuoteCard } from '../../components/bookings/QuoteCard';
+import { QuoteDecision } from '../../components/bookings/QuoteDecision';
+import { Body, QueryView, Screen } from '../../components/kit';
+import { useNow } from '../../hooks/useNow';
+import { useUser } from '../../hooks/useUser';
+import { useBookingQuery } from '../../redux/api/bookingsApi';
+import { StaffBookingScreen } from '../staff/StaffBookingScreen';
+
+function OwnBooking({ booking }) {
+  const now = useNow();
+  const canDecide =
+    canMove(BOOKING_LIFECYCLE, booking.status, 'accept', 'customer') &&
+    !hasQuoteExpired(booking, now);
+  return (
+    <Body footer={canDecide && <QuoteDecision booking={booking} />}>
+      <BookingHeading booking={booking} />
+      <BookingNotices booking={booking} />
+      <QuoteCard booking={booking} />
+      <BookingTimeline booking={booking} />
+      <BookingDetails booking={booking} />
+      <CancelBooking booking={booking} />
+    </Body>
+  );
+}
+
+export function BookingScreen({ route }) {
+  const user = useUser();
+  const query = useBookingQuery(route.params.id);
+  const { category, userId = user.id } = query.currentData ?? {};
+  // Staff arrive here from a notice about a booking that they handle.
+  if (userId !== user.id) return <StaffBookingScreen route={route} />;
+  return (
+    <Screen title={CATEGORY_NAMES[category] ?? 'Booking'}>
+      <QueryView query={query}>{(booking) => <OwnBooking booking={booking} />}</QueryView>
+    </Screen>
+  );
+}

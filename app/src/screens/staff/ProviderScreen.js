@@ -1,0 +1,60 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { formatPhone } from '#domain/accounts.js';
+import { CATEGORY_NAMES } from '#domain/bookings/categories.js';
+import { placeValues } from '#domain/places.js';
+import { providerSchema } from '#domain/providers.js';
+import { ChipsField, QueryView, Screen, TextField } from '../../components/kit';
+import { PlaceEditor } from '../../components/place/PlaceEditor';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useUser } from '../../hooks/useUser';
+import {
+  useProviderQuery,
+  useRemoveProviderMutation,
+  useSaveProviderMutation,
+} from '../../redux/api/providersApi';
+
+const schema = providerSchema();
+
+function ProviderForm({ provider }) {
+  const [save] = useSaveProviderMutation();
+  const [remove] = useRemoveProviderMutation();
+  const { id, name = '', phoneE164, trades = [] } = provider;
+  const form = useSchemaForm(schema, {
+    name,
+    phone: formatPhone(phoneE164 ?? ''),
+    trades,
+    ...placeValues(provider),
+  });
+  const { control } = form;
+  return (
+    <PlaceEditor noun="provider" {...{ id, form, save, remove }}>
+      <TextField isRequired control={control} name="name" label="Name" autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="phone"
+        label="Mobile number"
+        hint="Customers see it once they accept a quote"
+        inputMode="tel"
+      />
+      <ChipsField
+        isRequired
+        control={control}
+        name="trades"
+        label="Trades"
+        options={CATEGORY_NAMES}
+      />
+    </PlaceEditor>
+  );
+}
+
+export function ProviderScreen({ route }) {
+  const id = route.params?.id;
+  const { cityId } = useUser();
+  const query = useProviderQuery(id ?? skipToken);
+  const formFor = (provider) => <ProviderForm provider={provider} />;
+  return (
+    <Screen title={id ? 'Edit provider' : 'Add provider'}>
+      {id ? <QueryView query={query}>{formFor}</QueryView> : formFor({ cityId })}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import { canMove } from '#domain/lifecycle.js';
+import { lenderResponseSchema } from '#domain/loans/input.js';
+import { LOAN_LIFECYCLE } from '#domain/loans/lifecycle.js';
+import { Body, Button, QueryView, Screen, TextField } from '../../components/kit';
+import { LoanCard } from '../../components/loans/LoanCard';
+import { CustomerCard } from '../../components/staff/CustomerCard';
+import { StaffHistory } from '../../components/staff/StaffHistory';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNextInQueue } from '../../hooks/useNextInQueue';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useUser } from '../../hooks/useUser';
+import { useRecordLenderResponseMutation, useStaffLoanQuery } from '../../redux/api/loansApi';
+import { showSuccess } from '../../services/toasts';
+
+const RESPONSES = [
+  { move: 'decline', title: 'Declined', kind: 'secondary' },
+  { move: 'contact', title: 'Contacted', kind: 'primary' },
+];
+
+function HandledLoan({ loan }) {
+  const user = useUser();
+  const openNext = useNextInQueue('loans');
+  const [recordResponse] = useRecordLenderResponseMutation();
+  const form = useSchemaForm(lenderResponseSchema, { note: '' });
+  const markSaved = useLeaveGuard(form.formState.isDirty);
+  const responses = RESPONSES.filter(({ move }) =>
+    canMove(LOAN_LIFECYCLE, loan.status, move, 'staff'),
+  );
+  const canRespond = responses.length > 0 && loan.userId !== user.id;
+
+  const record = (move) =>
+    form.submit(async ({ note }) => {
+      await recordResponse({ id: loan.id, move, note }).unwrap();
+      showSuccess('Response recorded');
+      markSaved();
+      await openNext();
+    });
+
+  const footer = canRespond && (
+    <View className="flex-row gap-3">
+      {responses.map(({ move, ...look }) => (
+        <Button
+          key={move}
+          {...look}
+          className="flex-1"
+          writes
+          disabled={form.isSubmitting}
+          onPress={record(move)}
+        />
+      ))}
+    </View>
+  );
+  return (
+    <Body footer={footer}>
+      <View className="gap-3">
+        <CustomerCard request={loan} />
+        <LoanCard loan={loan} />
+      </View>
+      {canRespond && (
+        <TextField
+          isRequired
+          multiline
+          control={form.control}
+          name="note"
+          label="Lender’s response"
+          hint="The customer sees this note"
+        />
+      )}
+      <StaffHistory itemId={loan.id} />
+    </Body>
+  );
+}
+
+export function StaffLoanScreen({ route }) {
+  return (
+    <Screen title="Loan request">
+      <QueryView query={useStaffLoanQuery(route.params.id)}>
+        {(loan) => <HandledLoan loan={loan} />}
+      </QueryView>
+    </Screen>
+  );
+}
