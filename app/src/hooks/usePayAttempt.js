@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useConfirm } from '../components/kit';
@@ -13,6 +14,7 @@ const mayHavePaid = ({ status, code }) =>
  * `isUnanswered` means that the last try may or may not have reached the server.
  */
 export function usePayAttempt(key, { onAnswered, onRefused }) {
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const [send, { isLoading }] = usePayMutation();
@@ -21,6 +23,8 @@ export function usePayAttempt(key, { onAnswered, onRefused }) {
 
   async function attempt(request) {
     const { data: payment, error } = await send({ key, ...request });
+    // Someone who has left meanwhile meets this attempt again when they come back.
+    if (!navigation.isFocused()) return setIsUnanswered(true);
     setIsUnanswered(Boolean(error && mayHavePaid(error)));
     if (payment) {
       dispatch(attemptSeen(key));
