@@ -1,10 +1,9 @@
 import { gt, inArray, lte, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import { isPending } from '#domain/payments/lifecycle.js';
 import { withDeadline } from '../deadline.js';
 import { checkCharge } from './charges.js';
 import { GATEWAY_PATIENCE } from './gateway.js';
-import { pursueRefund } from './refunds.js';
+import { pursueRefund, returnStrayCharge } from './refunds.js';
 import { payments } from './tables.js';
 
 const BATCH = 50;
@@ -31,10 +30,17 @@ function claimDue({ db, clock }, dueBy) {
     .returning();
 }
 
+const NEXT_QUESTIONS = {
+  initiated: checkCharge,
+  authorized: checkCharge,
+  settled: pursueRefund,
+  failed: returnStrayCharge,
+};
+
 const followUp = (services, payment) =>
-  withDeadline(GATEWAY_PATIENCE, () =>
-    isPending(payment) ? checkCharge(services, payment) : pursueRefund(services, payment),
-  ).catch((err) => services.log.warn({ err, paymentId: payment.id }, 'payment check failed'));
+  withDeadline(GATEWAY_PATIENCE, () => NEXT_QUESTIONS[payment.status](services, payment)).catch(
+    (err) => services.log.warn({ err, paymentId: payment.id }, 'payment check failed'),
+  );
 
 /** Asks the gateway about each unresolved charge or refund that is due. It never charges. */
 export async function reconcilePayments(services) {

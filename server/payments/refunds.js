@@ -14,18 +14,25 @@ import { payments } from './tables.js';
 export async function pursueRefund(services, { id }) {
   const answer = refundAnswer.parse(await services.gateway.refund(id));
   await withPayment(services, id, async (services, payment) => {
-    const isSettled = payment.status === 'settled';
-    if (answer.status === 'refused' && isSettled) {
+    if (payment.status !== 'settled') return;
+    if (answer.status === 'refused') {
       services.log.warn({ paymentId: id }, 'gateway refused a refund');
       await changePayment(services, payment, { ...NOT_WAITING, refundReason: null });
-    } else if (answer.status === 'refunded' && isSettled) {
+    } else if (answer.status === 'refunded') {
       const changes = { ...NOT_WAITING, status: 'refunded', refundedAt: services.clock.now() };
       await changePayment(services, payment, changes, 'paymentRefunded');
-    } else if (answer.status === 'refunded') {
-      await changePayment(services, payment, NOT_WAITING);
     }
   });
   return answer;
+}
+
+/** Returns a charge that was made after its payment had failed as "Not charged". */
+export async function returnStrayCharge(services, { id }) {
+  const { gateway } = services;
+  const isOver =
+    (await gateway.refund(id)).status === 'refunded' ||
+    (await gateway.status(id))?.status === 'failed';
+  if (isOver) await changePayment(services, { id }, NOT_WAITING);
 }
 
 async function recordRefund(services, staff, id, reason) {

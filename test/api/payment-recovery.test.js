@@ -75,6 +75,7 @@ test('money taken after "Not charged" is sent back', async (t) => {
   });
   const payment = await after(2 * SECOND, payer, await pay(payer));
   const [charge] = await chargesFor(server, payment);
+  assert.equal((await rowOf(payment)).waitingSince, null);
   assert.deepEqual(
     [payment.status, charge.status, await balanceOf(payer)],
     ['failed', 'refunded', 0],
