@@ -3,7 +3,7 @@ import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { conflict } from '../errors.js';
 import { closeEnquiries } from './closing.js';
 import { withEnquiry } from './parties.js';
-import { blocks, enquiries } from './tables.js';
+import { blocks, enquiries, reveals } from './tables.js';
 
 export const blockOf = (blockerId, blockedId) =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
@@ -36,6 +36,10 @@ export const blockOtherParty = (services, user, enquiryId) =>
       .onConflictDoNothing();
     await closeEnquiries(services, sentBy(user.id, blockedId), 'seeker');
     await closeEnquiries(services, sentBy(blockedId, user.id), null);
+    // A reveal also shows the street address of each of the owner's listings.
+    await services.db
+      .delete(reveals)
+      .where(and(eq(reveals.seekerId, blockedId), eq(reveals.ownerId, user.id)));
   });
 
 export const unblockOtherParty = (services, user, enquiryId) =>

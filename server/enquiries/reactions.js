@@ -1,6 +1,7 @@
-import { and, eq, exists, inArray, isNotNull, ne, or } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNotNull, isNull, ne, or } from 'drizzle-orm';
 import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { users } from '../accounts/tables.js';
+import { inBatches } from '../db/batches.js';
 import { notify } from '../notifications/notify.js';
 import { closeEnquiries, isUnderWay } from './closing.js';
 import { nameOf, summaryOf } from './listing-summary.js';
@@ -9,8 +10,32 @@ import { blocks, enquiries, messages, proposals, reveals } from './tables.js';
 
 const about = (listing) => eq(enquiries.listingId, listing.id);
 
+/** Skips accounts that are being deleted: they may be waiting for the threads that we have locked. */
+async function notifyThoseStaying(services, notices) {
+  for (const batch of inBatches(notices)) {
+    const staying = await services.db
+      .select({ id: users.id })
+      .from(users)
+      .where(
+        and(
+          inArray(
+            users.id,
+            batch.map(({ userId }) => userId),
+          ),
+          isNull(users.deletedAt),
+        ),
+      )
+      .for('key share', { skipLocked: true });
+    const ids = new Set(staying.map(({ id }) => id));
+    await notify(
+      services,
+      batch.filter(({ userId }) => ids.has(userId)),
+    );
+  }
+}
+
 const tellSeekers = (services, threads, notice) =>
-  notify(
+  notifyThoseStaying(
     services,
     threads.map((enquiry) => noticeAbout(enquiry, enquiry.seekerId, notice)),
   );
@@ -64,7 +89,7 @@ async function emptyAbandonedThreads({ db }, userId) {
 export async function accountDeleted(services, { user: { id } }) {
   const { db } = services;
   const closed = await closeEnquiries(services, involves(id), 'system');
-  await notify(
+  await notifyThoseStaying(
     services,
     closed.map((enquiry) =>
       noticeAbout(enquiry, otherPartyId(enquiry, id), {

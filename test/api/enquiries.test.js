@@ -184,6 +184,7 @@ test('a block closes every shared thread and stops contact both ways until it is
 
   const { hasBlocked, ownerPhoneE164 } = await seeker.post(`${path}/unblock`);
   assert.deepEqual([hasBlocked, ownerPhoneE164], [false, null]);
+  assert.ok(!(await seeker.get(`/listings/${listingId}`)).address);
   await assertRefused(write(seeker, other.path, 'Hello?'), 409);
   await assertRefused(reveal(seeker, listingId), 409);
   await assertRefused(ask(seeker, await server.addListing(owner)), 409, {
@@ -235,4 +236,12 @@ test('an enquiry that races a deletion or a block never stays open', async () =>
       items.every((enquiry) => enquiry.listingId !== listingId || enquiry.status === 'closed'),
     );
   });
+});
+
+test('both sides of a thread can delete their accounts at the same moment', async () => {
+  for (let round = 0; round < 3; round += 1) {
+    const { owner, seeker, id } = await startThread(server, { text: 'Hello' });
+    await Promise.all([owner.delete('/me'), seeker.delete('/me')]);
+    assert.equal(await server.db.$count(messages, eq(messages.enquiryId, id)), 0);
+  }
 });
