@@ -20,6 +20,16 @@ test('an owner hears of an enquiry live, replies, and confirms a visit', async (
   expect(visit.status).toBe('confirmed');
 });
 
+test('Contact owner offers a call and leads to the thread', async () => {
+  const owner = await server.signIn();
+  await launch(await server.signIn(), `listings/${await server.addListing(owner)}`);
+  await press('Contact owner');
+  await press('Call owner');
+  expect(openURL).toHaveBeenLastCalledWith(`tel:${owner.user.phoneE164}`);
+  await press('Send a message');
+  await sees('Make an offer');
+});
+
 test('a seeker opens a thread from the inbox, calls, and proposes a visit and terms', async () => {
   const { owner, seeker, path } = await startThread(server);
   await owner.post(`${path}/messages`, { text: 'Hello' });

@@ -59,7 +59,6 @@ async function personUsing(page, url) {
     text,
     field,
     control,
-    allowSockets,
     visit: (screenPath) => page.goto(`${url}/app/${screenPath}`),
     press: (name) => control(name).click(),
     fill: (label, value) => field(label).fill(value),
