@@ -13,7 +13,7 @@ import { STEPS } from './steps';
 import { TypeStep } from './TypeStep';
 import { useListingForm } from './useListingForm';
 import { useSaveListing } from './useSaveListing';
-import { useStepBack } from './useStepBack';
+import { useKeptOnLeaving, useStepBack } from './goingBack';
 
 const TITLES = STEPS.map(({ title }) => title);
 
@@ -40,6 +40,7 @@ function SteppedForm({ id, listing, onSaved, onDiscard }) {
     },
   });
   useStepBack(step, goTo);
+  useKeptOnLeaving(id);
 
   const read = () => readListingForm({ ...form.getValues(), photos: photos.urls });
 

@@ -15,8 +15,8 @@ const TYPE_ICONS = {
 };
 
 const PROMISES = [
-  ['tag', 'Free, with no brokerage', 'Tenants and buyers deal with you directly.'],
-  ['shield', 'Verified by our staff', 'Usually within 48 hours, and then it is live.'],
+  ['tag', 'Free, with no brokerage', 'People deal with you directly.'],
+  ['shield', 'Verified by our staff', 'It usually takes under 48 hours.'],
   ['lock', 'Your number is not on show', 'Only people who enquire get it.'],
 ];
 
