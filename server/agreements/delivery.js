@@ -5,7 +5,7 @@ import { conflict, invalid, notFound } from '../errors.js';
 import { renderPdf } from '../pdf/render.js';
 import { transaction } from '../services.js';
 import { agreementDocument } from './draft/document.js';
-import { findAgreement, pdfKey, refuseIfErased } from './records.js';
+import { findAgreement, lockAgreement, pdfKey, refuseIfErased } from './records.js';
 import { hasPdf } from './shape.js';
 import { moveAsStaff } from './staff-moves.js';
 
@@ -21,7 +21,7 @@ export async function draftPdf(services, staff, id) {
 /** A new file gets a new key, so the earlier PDF stays whole until its successor has committed. */
 async function deliver(services, staff, id, { bytes, version }) {
   const delivered = await transaction(services, async (services) => {
-    const earlier = await findAgreement(services, staff, id, 'update');
+    const earlier = await lockAgreement(services, staff, id);
     const agreement = await moveAsStaff(services, staff, earlier, {
       move: hasPdf(earlier) ? 'replace' : 'deliver',
       changes: { edition: earlier.edition + 1, isPdfOutdated: false },

@@ -1,13 +1,17 @@
-import { and, between, eq, isNotNull, lt } from 'drizzle-orm';
+import { and, between, eq, isNotNull, lt, not } from 'drizzle-orm';
 import { pageOf } from '../db/paging.js';
 import { countQueue } from '../staff/queues.js';
 import { agreements, isOpen } from './tables.js';
 
-const { id, dueAt, deliveredAt } = agreements;
+const { id, dueAt, deliveredAt, isErased } = agreements;
 
 const SHELVES = {
   waiting: { holds: isOpen(agreements), by: { dueAt, id }, order: 'asc' },
-  delivered: { holds: isNotNull(deliveredAt), by: { deliveredAt, id }, order: 'desc' },
+  delivered: {
+    holds: and(isNotNull(deliveredAt), not(isErased)),
+    by: { deliveredAt, id },
+    order: 'desc',
+  },
 };
 
 const inCity = (cityId) => cityId && eq(agreements.cityId, cityId);

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
+import { holdAccount } from '../accounts/hold.js';
 import { conflict, notFound } from '../errors.js';
 import { statusAfter } from '../moves.js';
 import { agreements } from './tables.js';
@@ -19,6 +20,13 @@ export async function findAgreement({ db }, viewer, id, lock) {
   if (!agreement || !(viewer.isStaff || agreement.userId === viewer.id))
     throw notFound('agreement');
   return agreement;
+}
+
+/** An agreement, locked for a move. */
+export async function lockAgreement(services, viewer, id) {
+  const { userId } = await findAgreement(services, viewer, id);
+  await holdAccount(services, userId);
+  return findAgreement(services, viewer, id, 'update');
 }
 
 export function refuseIfErased({ isErased }) {

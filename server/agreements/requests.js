@@ -1,14 +1,14 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { MAX_REQUESTS_A_DAY, TIME_TO_DELIVER, premisesUseOf } from '#domain/agreements/rules.js';
 import { later, nextIstMidnight } from '#domain/time.js';
-import { users } from '../accounts/tables.js';
+import { withAccountHeld } from '../accounts/hold.js';
 import { phoneKey } from '../accounts/users.js';
 import { pageOf } from '../db/paging.js';
-import { invalid, notSignedIn, tryLater } from '../errors.js';
+import { invalid, tryLater } from '../errors.js';
 import { addToCount } from '../limits/counters.js';
 import { listings } from '../listings/tables.js';
 import { transaction } from '../services.js';
-import { findAgreement, moveAgreement, pdfKey } from './records.js';
+import { lockAgreement, moveAgreement, pdfKey } from './records.js';
 import { agreements, isOpen } from './tables.js';
 
 const ERASED = {
@@ -18,12 +18,6 @@ const ERASED = {
   address: '',
   cancelReason: null,
 };
-
-/** Holds off the account's deletion, which would otherwise miss a request still being saved. */
-async function holdAccount({ db }, user) {
-  const [account] = await db.select().from(users).where(eq(users.id, user.id)).for('key share');
-  if (account.deletedAt) throw notSignedIn();
-}
 
 async function countRequest(services, user, now) {
   const until = nextIstMidnight(now);
@@ -46,9 +40,8 @@ async function premisesOf({ db }, user, listingId) {
 }
 
 export const requestAgreement = (services, user, request) =>
-  transaction(services, async (services) => {
+  withAccountHeld(services, user, async (services) => {
     const now = services.clock.now();
-    await holdAccount(services, user);
     await countRequest(services, user, now);
     const listed = request.listingId ? await premisesOf(services, user, request.listingId) : {};
     const [agreement] = await services.db
@@ -79,7 +72,7 @@ export const listRequests = ({ db }, user, query) =>
 export const cancelRequest = (services, user, id) =>
   transaction(services, async (services) => {
     // Staff have a route of their own for this, which asks why and logs it.
-    const agreement = await findAgreement(services, { id: user.id }, id, 'update');
+    const agreement = await lockAgreement(services, { id: user.id }, id);
     return moveAgreement(services, agreement, { move: 'cancel', actor: 'requester' });
   });
 

@@ -3,12 +3,12 @@ import { conflict } from '../errors.js';
 import { notify } from '../notifications/notify.js';
 import { transaction } from '../services.js';
 import { actAsStaff } from '../staff/actions.js';
-import { findAgreement, moveAgreement } from './records.js';
+import { lockAgreement, moveAgreement } from './records.js';
 
 /** What each move is called in the staff log, and what the requester is told. */
 const STAFF_MOVES = {
   takeUp: {
-    action: 'took up',
+    action: 'taken up',
     kind: 'agreement_drafting',
     title: 'We are drafting your agreement',
     body: 'We will tell you as soon as it is ready.',
@@ -61,7 +61,7 @@ export async function moveAsStaff(services, staff, agreement, { move, changes, v
 
 const decide = (services, staff, id, decision) =>
   transaction(services, async (services) =>
-    moveAsStaff(services, staff, await findAgreement(services, staff, id, 'update'), decision),
+    moveAsStaff(services, staff, await lockAgreement(services, staff, id), decision),
   );
 
 export const takeUp = (services, staff, id) => decide(services, staff, id, { move: 'takeUp' });
@@ -71,7 +71,7 @@ export const cancelAsStaff = (services, staff, id, { reason }) =>
 
 export const correctDetails = (services, staff, id, { version, ...details }) =>
   transaction(services, async (services) => {
-    const agreement = await findAgreement(services, staff, id, 'update');
+    const agreement = await lockAgreement(services, staff, id);
     const changes = { ...details, isPdfOutdated: agreement.status === 'delivered' };
     const moved = await moveAsStaff(services, staff, agreement, {
       move: 'correct',

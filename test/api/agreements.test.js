@@ -184,7 +184,7 @@ test('staff complete, deliver, correct and replace a draft, and each step is log
     .orderBy(staffActions.position);
   assert.deepEqual(
     log.map(({ action }) => action),
-    ['took up', 'corrected', 'delivered', 'corrected', 'replaced'],
+    ['taken up', 'corrected', 'delivered', 'corrected', 'replaced'],
   );
   const { items } = await member.get('/notifications');
   assert.deepEqual(
@@ -246,6 +246,16 @@ test('deleting an account cancels its requests, and removes their names, address
     assert.deepEqual(filesOf(left), []);
   }
   await assertRefused(staff.request('GET', delivered.pdfUrl), 404);
+});
+
+test('an upload at the moment of a deletion leaves no file behind', async () => {
+  for (let round = 0; round < 4; round += 1) {
+    const member = await server.signIn();
+    const request = await requestAgreement(member);
+    const [{ status }] = await Promise.all([CALLS.upload(staff, request), member.delete('/me')]);
+    assert.ok([200, 409].includes(status), `The upload gave ${status}`);
+    assert.deepEqual(filesOf(request), []);
+  }
 });
 
 test('the queue runs from the earliest deadline, and flags what is past it', async () => {

@@ -52,12 +52,12 @@ test('acceptance 9: staff upload a PDF, and the requester sees it delivered and 
   await person.sees('1 Feb 2027');
   await person.look('agreements-submitted');
 
-  const desk = await open(staff, 'staff?queue=agreements');
-  await desk.press(/ಅನಿತಾ ರಾವ್ and/);
+  const [{ id }] = (await member.get('/agreements')).items;
+  const desk = await open(staff, `agreements/${id}`);
   await upload(desk, 'letter.pdf', Buffer.from('Not a PDF at all'));
   await desk.sees('Choose a PDF file');
   await upload(desk, 'agreement.pdf', pdfSaying('Uploaded agreement'));
-  await desk.sees('No agreements to fulfil');
+  await desk.sees('Agreement delivered');
 
   await person.sees('Delivered');
   await person.sees('Next: stamp, sign and register');
@@ -82,10 +82,8 @@ test('staff complete an overdue request, deliver its draft and go on to the next
   await server.moveClockBy(25 * HOUR);
   await requestAgreement(member, { address: 'Second request' });
 
-  const desk = await open(staff, 'staff?queue=agreements');
+  const desk = await open(staff, `agreements/${id}`);
   await desk.sees('Overdue');
-  await desk.look('agreements-queue');
-  await desk.press(/अमित शर्मा and/);
   await desk.press('Choose city and use');
   await desk.select('City', 'Pune');
   await desk.press('Residential');
@@ -101,13 +99,9 @@ test('staff complete an overdue request, deliver its draft and go on to the next
   await desk.press('Cancel request');
   await desk.press('This was requested twice');
   await desk.press('Yes, cancel it');
-  await desk.sees('No agreements to fulfil');
+  await desk.sees('Request cancelled');
 
-  await desk.press('Delivered');
-  await desk.fill('Reference', id.slice(0, 8));
-  await desk.seesNo(/ಅನಿತಾ ರಾವ್ and/);
-  await desk.look('agreements-queue-delivered');
-  await desk.press(/अमित शर्मा and/);
+  await desk.visit(`agreements/${id}`);
   await desk.press('Correct');
   await desk.fill('Monthly rent', '27,500');
   await desk.press('Save details');
@@ -156,4 +150,27 @@ test('the viewer explains a damaged or missing PDF, waits out being offline, and
   await person.sees('No connection');
   await person.goOnline();
   await drawnPage(person, 1);
+});
+
+test('the desk flags an overdue request, and finds a delivered one by its reference', async () => {
+  const member = await server.signIn();
+  const { id } = await uploadAgreement(
+    staff,
+    await requestAgreement(member, { landlordName: 'Owner 12' }),
+  );
+  await requestAgreement(member, { cityId: null, use: null });
+  await server.moveClockBy(25 * HOUR);
+  await requestAgreement(staff);
+
+  const desk = await open(staff, 'staff?queue=agreements');
+  await desk.sees('Overdue');
+  await desk.sees(/^This is yours/);
+  await desk.look('agreements-queue');
+  await desk.press('Delivered');
+  await desk.fill('Reference', id.slice(0, 8));
+  await desk.seesNo(/ಅನಿತಾ ರಾವ್ and/);
+  await desk.sees(/Owner 12 and/);
+  await desk.look('agreements-queue-delivered');
+  await desk.press(/Owner 12 and/);
+  await desk.sees('View the delivered PDF');
 });
