@@ -21,7 +21,11 @@ export async function serveWebApp(app) {
   app.get('/app', page, (request, reply) => reply.redirect('/app/'));
   app.get('/app/*', page, (request, reply) => {
     const file = request.params['*'];
-    if (PDF_VIEWER.test(file)) reply.header('content-security-policy', PDF_VIEWER_POLICY);
+    if (PDF_VIEWER.test(file)) {
+      reply.header('content-security-policy', PDF_VIEWER_POLICY);
+      // A sandboxed page has no origin to cluster by, and Chromium warns when asked to.
+      reply.raw.removeHeader('origin-agent-cluster');
+    }
     if (HASHED_FILE.test(file)) {
       return reply.sendFile(file, WEB_EXPORT, { maxAge: '1y', immutable: true });
     }

@@ -115,11 +115,11 @@ test('staff complete an overdue request, deliver its draft and go on to the next
   const person = await open(member, 'agreements');
   await person.sees('Cancelled');
   await person.look('agreements-list');
-  await person.press('Second request');
+  await person.press(/Second request/);
   await person.sees('This was requested twice');
   await person.look('agreements-cancelled');
   await person.press('Back');
-  await person.press('Flat 402');
+  await person.press(/Flat 402/);
   await person.press('View agreement');
   const canvas = await drawnPage(person, 1);
   assert.match(await canvas.textContent(), /₹27,500/);

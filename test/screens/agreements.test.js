@@ -47,7 +47,7 @@ test('a delivered PDF is handed to the WebView and to the share sheet', async ()
   const pdf = pdfSaying('Delivered');
   await uploadAgreement(staff, await requestAgreement(member), pdf);
   await launch(member, 'agreements');
-  await press(/^Flat 402/);
+  await press(/Flat 402/);
   await press('View agreement');
   await viewerSays('ready');
   expect(postMessage).toHaveBeenLastCalledWith(JSON.stringify({ pdf: pdf.toString('base64') }));

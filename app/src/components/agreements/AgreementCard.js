@@ -15,7 +15,7 @@ export function AgreementCard({ agreement, onPress }) {
   const endedAt = agreement.deliveredAt ?? agreement.cancelledAt;
   return (
     <View className="px-4 pt-4">
-      <Card label={`${address}, ${state.label}`} onPress={onPress}>
+      <Card onPress={onPress}>
         <View className="flex-row gap-3">
           <Avatar icon={use === 'commercial' ? 'briefcase' : 'home'} />
           <View className="flex-1 gap-0.5">

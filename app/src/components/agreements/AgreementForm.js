@@ -44,14 +44,14 @@ function TermFields({ control }) {
           control={control}
           name="lockInMonths"
           label="Lock-in (months)"
-          hint="Neither side can end it sooner"
+          hint="Shortest stay"
           className="flex-1"
         />
         <MonthsField
           control={control}
           name="noticeMonths"
           label="Notice (months)"
-          hint="Warning needed to end it early"
+          hint="To end it early"
           className="flex-1"
         />
       </View>

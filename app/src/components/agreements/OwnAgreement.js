@@ -3,6 +3,7 @@ import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
 import { canMove } from '#domain/lifecycle.js';
 import { useCancelAgreementMutation } from '../../redux/api/agreementsApi';
 import { withToast } from '../../services/toasts';
+import { SharePdfButton } from '../documents/SharePdfButton';
 import { Body, Button, Notice, useConfirm } from '../kit';
 import { AgreementProgress } from './AgreementProgress';
 import { AgreementDetails, AgreementHeading } from './AgreementSummary';
@@ -48,6 +49,7 @@ export function OwnAgreement({ agreement }) {
         </Notice>
       )}
       {pdfUrl ? <NextSteps agreement={agreement} /> : <AgreementProgress agreement={agreement} />}
+      {pdfUrl && <SharePdfButton {...deliveredPdf(agreement)} hasTitle />}
       <AgreementDetails agreement={agreement} />
       {canMove(AGREEMENT_LIFECYCLE, status, 'cancel', 'requester') && <CancelButton id={id} />}
     </Body>

@@ -1,15 +1,17 @@
 import { useShareFile } from '../../hooks/useShareFile';
-import { IconButton } from '../kit';
+import { Button, IconButton } from '../kit';
 
-export function SharePdfButton({ url, name }) {
+/** An icon for a header, or with `hasTitle` a button for a page. */
+export function SharePdfButton({ url, name, hasTitle }) {
   const [share, isSharing] = useShareFile();
-  return (
-    <IconButton
-      icon="share"
-      label="Share PDF"
-      writes
-      disabled={isSharing}
-      onPress={() => share({ url, name, type: 'application/pdf' })}
-    />
+  const action = {
+    icon: 'share',
+    writes: true,
+    onPress: () => share({ url, name, type: 'application/pdf' }),
+  };
+  return hasTitle ? (
+    <Button kind="secondary" title="Share PDF" isBusy={isSharing} {...action} />
+  ) : (
+    <IconButton label="Share PDF" disabled={isSharing} {...action} />
   );
 }

@@ -3,6 +3,8 @@
 
 // A canvas much larger than this comes out blank on some phones.
 const MAX_CANVAS_PIXELS = 8_000_000;
+// Small print breaks up at one canvas pixel for each of a desktop screen's.
+const MIN_DENSITY = 2;
 const SETTLE_MS = 150;
 
 const main = document.querySelector('main');
@@ -27,7 +29,8 @@ class InlinedDecoders {
 async function draw(sheet) {
   const page = pageOfSheet.get(sheet);
   const { width, height } = page.getViewport({ scale: 1 });
-  const sharp = (sheet.clientWidth * window.devicePixelRatio * window.visualViewport.scale) / width;
+  const density = Math.max(MIN_DENSITY, window.devicePixelRatio) * window.visualViewport.scale;
+  const sharp = (sheet.clientWidth * density) / width;
   const viewport = page.getViewport({
     scale: Math.min(sharp, Math.sqrt(MAX_CANVAS_PIXELS / (width * height))),
   });
