@@ -86,3 +86,14 @@ test('staff correct a request, read its draft and upload a PDF of their own', as
   rmSync(folder, { recursive: true });
   expect(String(await member.get(pdfUrl))).toContain('Our own');
 });
+
+test('the desk finds a delivered agreement by its reference', async () => {
+  const request = await requestAgreement(await server.signIn(), { landlordName: 'Owner 31' });
+  await uploadAgreement(staff, request);
+  await launch(staff, 'staff?queue=agreements');
+  await press('Delivered');
+  await fill('Reference', '00000000');
+  await sees('No delivered agreements found');
+  await fill('Reference', request.id.slice(0, 8));
+  await sees(/^Owner 31 and/);
+});

@@ -30,7 +30,6 @@ function QueuedAgreement({ agreement }) {
   const { id, status, pdfUrl } = agreement;
   return (
     <QueueCard
-      icon="file-text"
       title={`${agreement.landlordName} and ${agreement.tenantName}`}
       detail={[CITY_NAMES[agreement.cityId], rentAndTerm(agreement)].filter(Boolean).join('\n')}
       since={agreement.deliveredAt ?? agreement.createdAt}
