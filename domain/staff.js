@@ -2,7 +2,7 @@ import * as z from 'zod';
 import * as field from './fields.js';
 
 /** Queue counts are exact up to here. Any larger number means "more". */
-export const QUEUE_COUNT_LIMIT = 999;
+export const QUEUE_COUNT_LIMIT = 250;
 
 export const formatQueueCount = (count) =>
   count > QUEUE_COUNT_LIMIT ? `${QUEUE_COUNT_LIMIT}+` : String(count);

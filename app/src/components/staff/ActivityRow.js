@@ -2,10 +2,12 @@ import { formatInstant } from '#domain/time.js';
 import { capitalise } from '#domain/words.js';
 import { Avatar, Row } from '../kit';
 
+const IRREGULAR_PARTICIPLES = { 'took up': 'taken up' };
+
 /** One staff action. `namesItem` adds the kind of thing that it was done to. */
 export function ActivityRow({ entry, namesItem, onPress }) {
   const { staffName, action, itemKind, note, createdAt } = entry;
-  const deed = `${action.replaceAll('_', ' ')} by ${staffName ?? 'a former colleague'}`;
+  const deed = `${IRREGULAR_PARTICIPLES[action] ?? action} by ${staffName ?? 'a former colleague'}`;
   return (
     <Row
       leading={<Avatar name={staffName} size={40} />}
