@@ -23,8 +23,10 @@ const isHeader = ({ record }) => NEEDED_FIELDS.every((name) => record.map(fieldO
 const oneOf = (labels) => (cell) =>
   Object.keys(labels).find((key) => [key, labels[key]].map(bare).includes(bare(cell))) ?? cell;
 const wholeNumber = (cell) => (/^\d+$/.test(cell) ? Number(cell) : cell);
-const degrees = (cell) =>
-  /^[-+]?\d+([.,]\d+)?$/.test(cell) ? Number(cell.replace(',', '.')) : cell;
+const degrees = (cell) => {
+  const value = Number(cell.replace(',', '.'));
+  return Number.isFinite(value) ? value : cell;
+};
 const list = (cell) => cell.split(/\s*[,;|]\s*/);
 
 const READERS = {
