@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { canMove } from '#domain/lifecycle.js';
+import { listingProblems } from '#domain/listing-input.js';
+import { LISTING_LIFECYCLE, dealFor } from '#domain/listing-lifecycle.js';
+import {
+  useCloseListingMutation,
+  useDeleteListingMutation,
+  useSubmitListingMutation,
+} from '../../redux/api/listingsApi';
+import { withToast } from '../../services/toasts';
+import { ActionSheet, useConfirm } from '../kit';
+
+const SUBMIT_TITLES = { draft: 'Submit', rejected: 'Resubmit', closed: 'Relist' };
+
+/** What an owner can do with a listing in its present status. Also takes Sheet's props. */
+export function OwnListingActions({ listing, ...sheetProps }) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [submitListing] = useSubmitListingMutation();
+  const [closeListing] = useCloseListingMutation();
+  const [deleteListing] = useDeleteListingMutation();
+  const { id, status, purpose, title, enquiryCount } = listing;
+  const deal = dealFor(purpose);
+  const can = (move) => canMove(LISTING_LIFECYCLE, status, move, 'owner');
+  const isComplete = Object.keys(listingProblems(listing)).length === 0;
+
+  async function close() {
+    const isSure = await confirm({
+      title: `Mark as ${deal}?`,
+      message:
+        'It will not show in search, and we tell everyone who enquired. You can relist it later.',
+      confirmTitle: `Yes, it is ${deal}`,
+    });
+    if (isSure) await withToast(closeListing(id), `Marked as ${deal}`);
+  }
+
+  async function remove() {
+    const isSure = await confirm({
+      title: status === 'draft' ? 'Delete this draft?' : 'Delete this listing?',
+      message: `${enquiryCount > 0 ? 'Its open enquiries will close. ' : ''}This cannot be undone.`,
+      confirmTitle: 'Yes, delete',
+      isDestructive: true,
+    });
+    if (isSure) await withToast(deleteListing(id), 'Deleted');
+  }
+
+  const actions = [
+    { icon: 'edit-2', title: 'Edit', onPress: () => navigation.navigate('PostListing', { id }) },
+    can('submit') &&
+      isComplete && {
+        icon: 'send',
+        title: SUBMIT_TITLES[status],
+        onPress: () => withToast(submitListing(id), 'Sent for verification'),
+      },
+    can('close') && { icon: 'check-circle', title: `Mark ${deal}`, onPress: close },
+    status !== 'draft' && {
+      icon: 'briefcase',
+      title: 'Request management',
+      onPress: () =>
+        navigation.navigate('BookService', { category: 'property_management', listingId: id }),
+    },
+    { icon: 'trash-2', title: 'Delete', color: 'bad', onPress: remove },
+  ];
+  return (
+    <ActionSheet
+      {...sheetProps}
+      title={title ?? 'Draft'}
+      actions={actions.map((action) => action && { ...action, writes: true })}
+    />
+  );
+}

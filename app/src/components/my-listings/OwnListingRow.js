@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { CLOSED_REASONS } from '#domain/listing-lifecycle.js';
+import { formatAge, formatDay } from '#domain/time.js';
+import { countOf } from '#domain/words.js';
+import { useNow } from '../../hooks/useNow';
+import { Icon, IconButton, Notice, Text } from '../kit';
+import { ListingRow } from '../listings/ListingRow';
+
+const LATEST_EVENT = {
+  draft: ({ updatedAt }, now) => `Saved ${formatAge(updatedAt, now)}`,
+  pending_verification: ({ submittedAt }, now) => `Sent ${formatAge(submittedAt, now)}`,
+  live: ({ verifiedAt }) => `Verified ${formatDay(verifiedAt)}`,
+  rejected: () => 'Needs changes',
+  closed: ({ closedReason }) => CLOSED_REASONS[closedReason],
+};
+
+function Progress({ listing }) {
+  const { status, enquiryCount } = listing;
+  const color = enquiryCount > 0 ? 'forest' : 'muted';
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row items-center gap-1.5">
+        <Icon name="message-circle" size={15} color={color} />
+        <Text variant="caption" weight="semibold" color={color}>
+          {countOf(enquiryCount, 'enquiry', 'enquiries')}
+        </Text>
+      </View>
+      <Text variant="caption" color="muted">
+        {LATEST_EVENT[status](listing, useNow())}
+      </Text>
+    </View>
+  );
+}
+
+export function OwnListingRow({ listing, onMenu }) {
+  const navigation = useNavigation();
+  const { id, status, title, rejectReason } = listing;
+  const needsWork = status === 'draft' || status === 'rejected';
+  return (
+    <View className="mx-4 gap-1.5 border-b border-line pb-3.5 pt-2">
+      <ListingRow
+        listing={listing}
+        onPress={() => navigation.navigate(needsWork ? 'PostListing' : 'ListingDetail', { id })}
+        trailing={
+          <IconButton
+            icon="more-vertical"
+            label={`Actions for ${title ?? 'this draft'}`}
+            className="-mr-3"
+            onPress={onMenu}
+          />
+        }
+      />
+      <Progress listing={listing} />
+      {rejectReason && (
+        <View className="pt-1.5">
+          <Notice tone="bad">{rejectReason}</Notice>
+        </View>
+      )}
+    </View>
+  );
+}
