@@ -20,7 +20,6 @@ export function Tiles({ tiles, value, onPress, label }) {
       {tiles.map(({ key, title, detail, icon }) => (
         <View key={key} className="w-1/2 p-1.5">
           <Touchable
-            label={title}
             {...(isChoice && { role: 'radio', 'aria-checked': key === value })}
             onPress={() => onPress(key)}
             style={shadows.card}
