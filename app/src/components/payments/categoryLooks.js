@@ -15,7 +15,7 @@ export const CATEGORY_LOOKS = {
   },
   token_deposit: {
     icon: 'key',
-    detail: 'To hold a property or move in',
+    detail: 'To hold a property',
     heading: 'Pay token or deposit',
     nameLabel: 'Owner’s name',
     referenceHint: 'Optional, such as the property’s name',
