@@ -60,6 +60,26 @@ test('acceptance 4: shared flats in Pune from 8,000 to 15,000 are only the match
   await person.page.reload();
   await person.press('Remove filter: ₹8,000');
   await person.sees('3 properties for rent');
+  await cards(person).first().click();
+  await person.control('Contact owner').waitFor();
+});
+
+test('every tile on Home opens its screen', async () => {
+  const person = await open(await inPune());
+  for (const [tile, address] of Object.entries({
+    Buy: /search\?purpose=sale&type=apartment/,
+    Plots: /search\?purpose=sale&type=plot/,
+    'Post Property': /post/,
+    Pay: /pay/,
+    Services: /services/,
+    Interiors: /interior/,
+    Calculator: /calculator/,
+    Agreements: /agreements/,
+  })) {
+    await person.press(tile);
+    await person.page.waitForURL(address);
+    await person.press(/^(Back|Home)$/);
+  }
 });
 
 test('a search with no results offers to reset, and Commercial switches from rent to sale', async () => {
@@ -146,27 +166,28 @@ test('Home shows what is near when location is allowed, and search follows a cha
 test('on a 320-wide screen half covered by a keyboard, a field, its error and Apply are in view', async () => {
   const viewport = { width: 320, height: 380 };
   const person = await open(await inPune(), 'search?priceMax=lots', { viewport });
-  await person.press('Filters');
-  await person.fill('Minimum area', '1,200');
-  await person.fill('Maximum area', '900');
-  await person.fill('Available from', '2027-02-01');
-  await person.press('Apply');
-
-  const problem = 'Area minimum must be at most area maximum';
-  await person.sees(problem);
-  const apply = await person.control('Apply').boundingBox();
-  assert.ok(apply.y + apply.height <= viewport.height);
-  for (const part of [
-    person.field('Minimum area'),
-    person.field('Maximum area'),
-    person.text(problem),
-  ]) {
+  async function assertAboveApply(part) {
+    const apply = await person.control('Apply').boundingBox();
     const { x, y, width, height } = await part.boundingBox();
+    assert.ok(apply.y + apply.height <= viewport.height);
     assert.ok(
       x >= 0 && x + width <= viewport.width && y >= 0 && y + height <= apply.y,
       `${part} is at ${y}`,
     );
   }
+
+  await person.press('Filters');
+  await person.press('Apartment');
+  await person.fill('Minimum area', '1,200');
+  await person.fill('Maximum area', '900');
+  await person.fill('Available from', '2027-02-01');
+  await assertAboveApply(person.field('Available from'));
+  await person.press('Apply');
+
+  const problem = 'Area minimum must be at most area maximum';
+  await person.sees(problem);
+  await assertAboveApply(person.field('Maximum area'));
+  await assertAboveApply(person.text(problem));
   await person.look('search-filters-error');
   await person.fill('Maximum area', '1500');
   await person.seesNo(problem);

@@ -8,8 +8,8 @@ export const searchApi = addEndpoints([], (build) => ({
   search: pagedList(build, {
     query: (params) => ({ url: '/listings', params }),
     providesTags,
-    // Room for each recent search in a second order too.
-    extraOptions: { keepOffline: 2 * MAX_RECENT_SEARCHES },
+    // Other orders and fruitless searches take room too, and must not push a recent search out.
+    extraOptions: { keepOffline: 5 * MAX_RECENT_SEARCHES },
   }),
   /** The first few results, for a sideways row. */
   highlights: build.query({
