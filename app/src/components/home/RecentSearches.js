@@ -6,7 +6,8 @@ import {
   recentSearchesCleared,
   selectRecentSearches,
 } from '../../redux/slices/recentSearchesSlice';
-import { Button, Icon, Section, Sideways, Text, Touchable } from '../kit';
+import { Button, Section, Sideways, Touchable } from '../kit';
+import { SearchLines } from '../search/SearchLines';
 
 function RecentSearch({ search }) {
   const navigation = useNavigation();
@@ -18,15 +19,7 @@ function RecentSearch({ search }) {
       onPress={() => navigation.navigate('Search', search)}
       className="max-w-64 flex-row items-center gap-3 rounded-2xl bg-fill py-2.5 pl-3.5 pr-4"
     >
-      <Icon name="clock" size={18} color="forest" />
-      <View className="shrink">
-        <Text variant="label" numberOfLines={1}>
-          {where}
-        </Text>
-        <Text variant="caption" color="muted" numberOfLines={2}>
-          {what}
-        </Text>
-      </View>
+      <SearchLines icon="clock" title={where} detail={what} detailLines={2} />
     </Touchable>
   );
 }

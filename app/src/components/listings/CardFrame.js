@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { noteCard } from '../../services/seenCards';
-import { Photo, Pill, Touchable } from '../kit';
+import { Bone, Photo, Pill, Touchable } from '../kit';
 import { Heart } from '../shortlist/Heart';
 
 const VERIFIED = { label: 'Verified', icon: 'check-decagram' };
@@ -32,3 +32,14 @@ export function CardFrame({ listing, badge, photoClassName, className, children 
     </View>
   );
 }
+
+/** Three cards' worth of a Skeleton. */
+export const CardBones = ({ photoClassName, className = '' }) =>
+  [1, 2, 3].map((card) => (
+    <View key={card} className={`gap-2.5 ${className}`}>
+      <Bone className={`w-full rounded-[25px] ${photoClassName}`} />
+      <Bone className="h-4 w-2/5 rounded-lg" />
+      <Bone className="h-3.5 w-4/5 rounded-lg" />
+      <Bone className="h-3.5 w-3/5 rounded-lg" />
+    </View>
+  ));

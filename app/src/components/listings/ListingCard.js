@@ -4,9 +4,11 @@ import { areaText, roomsText } from '#domain/card-text.js';
 import { FURNISHINGS, TYPES } from '#domain/listing-kinds.js';
 import { DAY, formatAge } from '#domain/time.js';
 import { serverNow } from '../../services/serverClock';
-import { Bone, Icon, Skeleton, Text } from '../kit';
-import { CardFrame } from './CardFrame';
+import { Icon, Skeleton, Text } from '../kit';
+import { CardBones, CardFrame } from './CardFrame';
 import { Price } from './Price';
+
+const SIZE = { photoClassName: 'aspect-[4/3]' };
 
 function IconFact({ icon, text }) {
   if (!text) return null;
@@ -35,7 +37,7 @@ function Freshness({ confirmedAt }) {
 export const ListingCard = memo(function ListingCard({ listing, badge }) {
   return (
     <View className="px-4 pb-5 pt-2">
-      <CardFrame listing={listing} badge={badge} photoClassName="aspect-[4/3]">
+      <CardFrame listing={listing} badge={badge} {...SIZE}>
         <View className="gap-0.5 px-1 pt-3">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Price listing={listing} variant="section" />
@@ -61,14 +63,7 @@ export const ListingCard = memo(function ListingCard({ listing, badge }) {
 export function ListingCardsSkeleton() {
   return (
     <Skeleton>
-      {[1, 2].map((card) => (
-        <View key={card} className="gap-2.5">
-          <Bone className="aspect-[4/3] w-full rounded-[25px]" />
-          <Bone className="h-6 w-2/5 rounded-lg" />
-          <Bone className="h-4 w-4/5 rounded-lg" />
-          <Bone className="h-4 w-3/5 rounded-lg" />
-        </View>
-      ))}
+      <CardBones {...SIZE} />
     </Skeleton>
   );
 }

@@ -1,12 +1,14 @@
 import { ScrollView, View } from 'react-native';
 import { areaText, kindText } from '#domain/card-text.js';
-import { Bone, Button, Section, Skeleton, Text } from '../kit';
-import { CardFrame } from './CardFrame';
+import { Button, Section, Skeleton, Text } from '../kit';
+import { CardBones, CardFrame } from './CardFrame';
 import { Price } from './Price';
+
+const SIZE = { className: 'w-60', photoClassName: 'h-44' };
 
 function SmallCard({ listing }) {
   return (
-    <CardFrame listing={listing} className="w-60" photoClassName="h-44">
+    <CardFrame listing={listing} {...SIZE}>
       <View className="px-1 pt-2.5">
         <Price listing={listing} variant="heading" />
         <Text weight="medium" numberOfLines={1}>
@@ -37,14 +39,7 @@ function Placeholder({ query }) {
     <View className="-m-4">
       <Skeleton>
         <View className="flex-row gap-3.5">
-          {[1, 2, 3].map((card) => (
-            <View key={card} className="w-60 gap-2.5">
-              <Bone className="h-44 rounded-[25px]" />
-              <Bone className="h-4 w-1/2 rounded-lg" />
-              <Bone className="h-3.5 w-3/4 rounded-lg" />
-              <Bone className="h-3.5 w-2/3 rounded-lg" />
-            </View>
-          ))}
+          <CardBones {...SIZE} />
         </View>
       </Skeleton>
     </View>
