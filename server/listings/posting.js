@@ -2,10 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { needsReverification, ownFieldsOf } from '#domain/listing-changes.js';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
-import { nextIstMidnight } from '#domain/time.js';
-import { phoneKey } from '../accounts/users.js';
-import { tryLater } from '../errors.js';
-import { addToCount } from '../limits/counters.js';
+import { spendDailyAllowance } from '../limits/daily.js';
 import { statusAfter } from '../moves.js';
 import { announce, transaction } from '../services.js';
 import { claimPhotos } from '../uploads/uploads.js';
@@ -13,7 +10,11 @@ import { checkComplete, editedColumns } from './own-columns.js';
 import { lockListing, saveListing } from './store.js';
 import { listings } from './tables.js';
 
-export const MAX_NEW_LISTINGS_A_DAY = 200;
+const DAILY_LIMIT = {
+  name: 'listing',
+  max: 200,
+  cause: 'You have started too many listings today',
+};
 
 /** Runs `work` in a transaction that holds the listing. Somebody else's is a 404. */
 export const withOwnListing = (services, owner, id, work) =>
@@ -21,19 +22,10 @@ export const withOwnListing = (services, owner, id, work) =>
     work(services, await lockListing(services, id, eq(listings.ownerId, owner.id))),
   );
 
-async function countNewListing(services, owner) {
-  const now = services.clock.now();
-  const key = `listings:${phoneKey(services.config, owner.phoneE164)}`;
-  const { count, expiresAt } = await addToCount(services, key, { until: nextIstMidnight(now) });
-  if (count <= MAX_NEW_LISTINGS_A_DAY) return;
-  const cause = `You can start ${MAX_NEW_LISTINGS_A_DAY} listings a day`;
-  throw tryLater('listing_limit', cause, expiresAt - now);
-}
-
 export const createListing = (services, owner, fields) =>
   transaction(services, async (services) => {
     const columns = editedColumns({}, fields);
-    await countNewListing(services, owner);
+    await spendDailyAllowance(services, owner, DAILY_LIMIT);
     await claimPhotos(services, owner.id, columns.photos);
     const now = services.clock.now();
     const [listing] = await services.db

@@ -2,9 +2,10 @@ import fastifyStatic from '@fastify/static';
 import * as z from 'zod';
 import { PHOTO_LIMITS } from '#domain/photos.js';
 import { acceptFiles, withSpooledFile } from '../http/multipart.js';
+import { spendDailyAllowance } from '../limits/daily.js';
 import { checkPhotoFormat } from './formats.js';
 import { PHOTO_FOLDER } from './photo-files.js';
-import { countUpload, storePhoto } from './uploads.js';
+import { DAILY_UPLOADS, storePhoto } from './uploads.js';
 
 export async function uploadRoutes(app, services) {
   await acceptFiles(app);
@@ -20,7 +21,7 @@ export async function uploadRoutes(app, services) {
       },
     },
     async (request, reply) => {
-      await countUpload(services, request.user);
+      await spendDailyAllowance(services, request.user, DAILY_UPLOADS);
       const url = await withSpooledFile(request, PHOTO_LIMITS.uploadMegabytes, async (filePath) => {
         await checkPhotoFormat(filePath);
         return storePhoto(services, request.user, filePath);

@@ -1,29 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray } from 'drizzle-orm';
-import { DAY, later, nextIstMidnight } from '#domain/time.js';
-import { groupDigits } from '#domain/words.js';
-import { phoneKey } from '../accounts/users.js';
-import { invalid, tryLater } from '../errors.js';
-import { addToCount } from '../limits/counters.js';
+import { DAY, later } from '#domain/time.js';
+import { invalid } from '../errors.js';
 import { encodePhoto } from './encode.js';
 import { photoUrlFor, writePhotoFiles } from './photo-files.js';
 import { uploads } from './tables.js';
 
-export const MAX_UPLOADS_A_DAY = 1000;
+export const DAILY_UPLOADS = {
+  name: 'upload',
+  max: 1000,
+  cause: 'You have uploaded too many photos today',
+};
 
 // Long enough for a form left half filled on a phone to find its photos again.
 const UNUSED_PHOTO_LIFE = 7 * DAY;
 
 const nextSweep = ({ clock }) => later(clock.now(), UNUSED_PHOTO_LIFE);
-
-export async function countUpload(services, user) {
-  const now = services.clock.now();
-  const key = `uploads:${phoneKey(services.config, user.phoneE164)}`;
-  const { count, expiresAt } = await addToCount(services, key, { until: nextIstMidnight(now) });
-  if (count <= MAX_UPLOADS_A_DAY) return;
-  const cause = `You can upload ${groupDigits(MAX_UPLOADS_A_DAY)} photos a day`;
-  throw tryLater('upload_limit', cause, expiresAt - now);
-}
 
 /**
  * Re-encodes and stores a photo, and gives its address.

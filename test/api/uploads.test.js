@@ -6,7 +6,7 @@ import { DAY, nextIstMidnight } from '#domain/time.js';
 import { fileForm } from '../../dev/client.js';
 import { phoneKey } from '../../server/accounts/users.js';
 import { addToCount } from '../../server/limits/counters.js';
-import { MAX_UPLOADS_A_DAY } from '../../server/uploads/uploads.js';
+import { DAILY_UPLOADS } from '../../server/uploads/uploads.js';
 import {
   approve,
   draftListing,
@@ -224,8 +224,8 @@ test('the daily limit on uploads ends at midnight', async () => {
   const eager = await server.signIn();
   await server.moveClockTo(nextIstMidnight(await server.now()));
   const until = nextIstMidnight(await server.now());
-  const key = `uploads:${phoneKey(server.services.config, eager.user.phoneE164)}`;
-  await addToCount(server.services, key, { until, amount: MAX_UPLOADS_A_DAY - 1 });
+  const key = `${DAILY_UPLOADS.name}:${phoneKey(server.services.config, eager.user.phoneE164)}`;
+  await addToCount(server.services, key, { until, amount: DAILY_UPLOADS.max - 1 });
 
   assert.equal((await send(uniquePhoto(), eager)).status, 201);
   await assertRefused(send(uniquePhoto(), eager), 429, { code: 'upload_limit' });
