@@ -23,7 +23,7 @@ export function stepsAfterOffer({ listing, seekerId, offer: { price, deposit, st
   const requestAgreement = {
     title: 'Request agreement',
     screen: 'RequestAgreement',
-    params: asParams({ listingId, rent: price, deposit, startDate }),
+    params: asParams({ listingId, rent: price, deposit: deposit ?? 0, startDate }),
   };
   return [
     user.id === seekerId && listing.status === 'live' && payToken,
