@@ -30,7 +30,7 @@ test('Contact owner offers a call and leads to the thread', async () => {
   await sees('Make an offer');
 });
 
-test('a seeker opens a thread from the inbox, calls, and proposes a visit and terms', async () => {
+test('a seeker opens a thread from the inbox, calls, and proposes a visit', async () => {
   const { owner, seeker, path } = await startThread(server);
   await owner.post(`${path}/messages`, { text: 'Hello' });
   await launch(seeker, 'inbox');
@@ -43,7 +43,11 @@ test('a seeker opens a thread from the inbox, calls, and proposes a visit and te
   await press('Propose this time');
   await sees('Visit pending');
   expect(openURL).toHaveBeenCalledWith(`tel:${owner.user.phoneE164}`);
+});
 
+test('a seeker offers terms as they would type them', async () => {
+  const { owner, seeker, id, path } = await startThread(server);
+  await launch(seeker, `enquiries/${id}`);
   const startDate = await dayAfter(server, 10);
   await press('Make an offer');
   await fill('Monthly rent', '27.5k');
