@@ -37,8 +37,8 @@ test('a seeker opens a thread from the inbox, calls, and proposes a visit', asyn
   await press('The owner has replied');
   await sees(/^Never pay to visit/);
 
-  await press('Call owner');
-  await press('Call');
+  // The first press finishes only once its question is answered.
+  await Promise.all([press('Call owner'), press('Call')]);
   await press('Propose a visit');
   await press('Propose this time');
   await sees('Visit pending');
