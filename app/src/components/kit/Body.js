@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Frosted } from './Frosted';
@@ -33,6 +33,8 @@ export function Body({ footer, children, ...scrollProps }) {
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottom }}
         bottomOffset={footerHeight + ERROR_ROOM}
         keyboardShouldPersistTaps="handled"
+        // A page with no controls must still scroll from a keyboard.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         {...scrollProps}
       >
         <View className="grow gap-6 p-4 pb-8">{children}</View>
