@@ -80,7 +80,8 @@ export function BookingForm({ category, listing, addresses }) {
 
   const footer = (
     <>
-      {Object.keys(formState.errors).length > 0 && <FieldError message="Check the marked fields" />}
+      {/* The field at fault may be far out of sight. */}
+      <FieldError message={Object.values(formState.errors)[0]?.message} />
       <Button title={wording.submit} writes isBusy={form.isSubmitting} onPress={submit} />
     </>
   );

@@ -10,13 +10,7 @@ const TILES = Object.entries(HOME_SERVICES).map(([key, { name, icon, detail }]) 
 }));
 
 const Offer = ({ service: { name, icon, detail }, onPress }) => (
-  <Row
-    label={name}
-    leading={<Avatar icon={icon} />}
-    title={name}
-    detail={detail}
-    onPress={onPress}
-  />
+  <Row leading={<Avatar icon={icon} />} title={name} detail={detail} onPress={onPress} />
 );
 
 export function ServiceMenu({ onChoose }) {
