@@ -52,6 +52,13 @@ export default [
     expect: ownerOnly(),
     prepare: async ({ owner }) => ({ path: `/payments/${(await pay(owner)).id}` }),
   },
+  {
+    route: 'GET /payments/:id/receipt',
+    expect: ownerOnly(),
+    prepare: async ({ server, owner }) => ({
+      path: `/payments/${(await payAndSettle(server, owner)).id}/receipt`,
+    }),
+  },
   { route: 'GET /rewards', expect: signedIn() },
   { route: 'GET /staff/payments', expect: staffOnly() },
   {
