@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
@@ -11,11 +11,19 @@ import { Thumbnails } from './Thumbnails';
 export function ListingPhotos({ photos, height }) {
   const [chosen, setChosen] = useState(0);
   const [isGalleryOpen, setIsGalleryOpen] = useState(false);
+  // In a browser, a drag with the mouse ends in a click.
+  const isSwiping = useRef(false);
   if (photos.length === 0) return <Photo style={{ height }} />;
   const index = Math.min(chosen, photos.length - 1);
-  const paging = { photos, index, onIndexChange: setChosen };
+  const paging = { photos, index, onIndexChange: settleOn };
+
+  function settleOn(position) {
+    isSwiping.current = false;
+    setChosen(position);
+  }
 
   function openGallery() {
+    if (isSwiping.current) return;
     haptics.heavy();
     setIsGalleryOpen(true);
   }
@@ -42,7 +50,11 @@ export function ListingPhotos({ photos, height }) {
   return (
     <View>
       <View style={{ height }}>
-        <PhotoPager {...paging} renderPhoto={renderPhoto} />
+        <PhotoPager
+          {...paging}
+          renderPhoto={renderPhoto}
+          onSwipe={() => (isSwiping.current = true)}
+        />
         {photos.length > 1 && (
           <View className="absolute bottom-10 right-4" style={{ pointerEvents: 'none' }}>
             <Pill tone="onPhoto" icon="maximize-2" label={`${index + 1} / ${photos.length}`} />

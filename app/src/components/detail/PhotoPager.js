@@ -9,7 +9,7 @@ function claimSidewaysDrags(gesture) {
 }
 
 /** Photos to swipe through, filling their parent. Only the neighbours of `index` are loaded. */
-export function PhotoPager({ photos, index, onIndexChange, renderPhoto }) {
+export function PhotoPager({ photos, index, onIndexChange, onSwipe, renderPhoto }) {
   const carousel = useRef(null);
   const [size, setSize] = useState(null);
 
@@ -36,6 +36,7 @@ export function PhotoPager({ photos, index, onIndexChange, renderPhoto }) {
           renderWindowSize={3}
           style={size}
           onConfigurePanGesture={claimSidewaysDrags}
+          onScrollStart={onSwipe}
           onSnapToItem={onIndexChange}
           renderItem={({ item, index: position }) => (
             <View className="flex-1">{renderPhoto(item, position)}</View>
