@@ -3,8 +3,8 @@ export const MAX_COMPARED = 3;
 
 /** Why a seeker cannot have a listing that was once live. */
 export const ABSENCES = {
-  reverifying: { label: 'Being re-verified', tone: 'waiting' },
-  gone: { label: 'No longer available', tone: 'neutral' },
+  reverifying: { label: 'Being re-verified', tone: 'waiting', icon: 'clock' },
+  gone: { label: 'No longer available', tone: 'neutral', icon: 'slash' },
 };
 
 /** @returns {keyof ABSENCES | null} */

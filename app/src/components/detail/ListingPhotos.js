@@ -4,26 +4,23 @@ import { colors } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
 import { Photo, Pill, Touchable } from '../kit';
 import { Gallery } from './Gallery';
-import { PhotoPager } from './PhotoPager';
+import { PhotoPager, SWIPE_START } from './PhotoPager';
 import { Thumbnails } from './Thumbnails';
 
 /** The carousel, its thumbnails and the gallery, all on the same photo. */
 export function ListingPhotos({ photos, height }) {
   const [chosen, setChosen] = useState(0);
   const [isGalleryOpen, setIsGalleryOpen] = useState(false);
-  // In a browser, a drag with the mouse ends in a click.
-  const isSwiping = useRef(false);
+  const pressedAtX = useRef(null);
   if (photos.length === 0) return <Photo style={{ height }} />;
   const index = Math.min(chosen, photos.length - 1);
-  const paging = { photos, index, onIndexChange: settleOn };
+  const paging = { photos, index, onIndexChange: setChosen };
 
-  function settleOn(position) {
-    isSwiping.current = false;
-    setChosen(position);
-  }
-
-  function openGallery() {
-    if (isSwiping.current) return;
+  function openGallery(pageX) {
+    // In a browser, a swipe with the mouse ends in a click.
+    const wasSwipe = Math.abs(pageX - (pressedAtX.current ?? pageX)) > SWIPE_START;
+    pressedAtX.current = null;
+    if (wasSwipe) return;
     haptics.heavy();
     setIsGalleryOpen(true);
   }
@@ -33,7 +30,8 @@ export function ListingPhotos({ photos, height }) {
       label={`Open photo ${position + 1}`}
       tabIndex={position === index ? 0 : -1}
       className="flex-1"
-      onPress={openGallery}
+      onPointerDown={({ pageX }) => (pressedAtX.current = pageX)}
+      onPress={(event) => openGallery(event?.pageX)}
     >
       {/* The small copy is cached from the card, and stands in while the full one loads. */}
       <Photo url={url} className="flex-1" style={{ pointerEvents: 'none' }}>
@@ -50,11 +48,7 @@ export function ListingPhotos({ photos, height }) {
   return (
     <View>
       <View style={{ height }}>
-        <PhotoPager
-          {...paging}
-          renderPhoto={renderPhoto}
-          onSwipe={() => (isSwiping.current = true)}
-        />
+        <PhotoPager {...paging} renderPhoto={renderPhoto} />
         {photos.length > 1 && (
           <View className="absolute bottom-10 right-4" style={{ pointerEvents: 'none' }}>
             <Pill tone="onPhoto" icon="maximize-2" label={`${index + 1} / ${photos.length}`} />

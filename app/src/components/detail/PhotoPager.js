@@ -2,14 +2,17 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
+/** How far a finger moves before a press becomes a swipe. */
+export const SWIPE_START = 10;
+
 /** Leaves vertical drags to the page. */
 function claimSidewaysDrags(gesture) {
-  gesture.activeOffsetX([-10, 10]).failOffsetY([-12, 12]).maxPointers(1);
+  gesture.activeOffsetX([-SWIPE_START, SWIPE_START]).failOffsetY([-12, 12]).maxPointers(1);
   gesture.config.touchAction = 'pan-y';
 }
 
 /** Photos to swipe through, filling their parent. Only the neighbours of `index` are loaded. */
-export function PhotoPager({ photos, index, onIndexChange, onSwipe, renderPhoto }) {
+export function PhotoPager({ photos, index, onIndexChange, renderPhoto }) {
   const carousel = useRef(null);
   const [size, setSize] = useState(null);
 
@@ -36,7 +39,6 @@ export function PhotoPager({ photos, index, onIndexChange, onSwipe, renderPhoto 
           renderWindowSize={3}
           style={size}
           onConfigurePanGesture={claimSidewaysDrags}
-          onScrollStart={onSwipe}
           onSnapToItem={onIndexChange}
           renderItem={({ item, index: position }) => (
             <View className="flex-1">{renderPhoto(item, position)}</View>

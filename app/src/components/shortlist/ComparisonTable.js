@@ -11,14 +11,18 @@ function Heads({ listings }) {
       {listings.map(({ id, title, photo, locality }) => (
         <Touchable
           key={id}
-          label={title}
           className="flex-1 gap-1.5"
           onPress={() => navigation.navigate('ListingDetail', { id })}
         >
           <Photo url={photo} className="h-20 rounded-2xl" />
-          <Text variant="label" numberOfLines={2}>
-            {locality}
-          </Text>
+          <View>
+            <Text variant="label" numberOfLines={1}>
+              {locality}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {title}
+            </Text>
+          </View>
         </Touchable>
       ))}
     </View>
