@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startBrowser } from '../support/browser.js';
+
+const { server, open } = await startBrowser();
+
+test('acceptance 6: six comparables at 30 a sq ft show a rent of 27,000–33,000', async () => {
+  await server.addListings(Array(6).fill({ price: 30_000, areaSqft: 1000 }));
+  const person = await open(await server.signIn(), 'calculator');
+  await person.press('Calculate');
+  await person.sees('Enter the locality');
+  await person.sees('Enter the area');
+
+  await person.fill('Locality', 'whitefield');
+  await person.fill('Area', '1,000');
+  await person.look('calculator-form');
+  await person.press('Calculate');
+  await person.sees('₹27,000–33,000');
+  await person.sees('Based on 6 comparable listings in Whitefield');
+  await person.sees('What similar homes ask');
+  await person.sees('Not enough data');
+  await person.look('calculator-result');
+
+  await server.addListings([{ purpose: 'sale', locality: 'Hebbal', price: 1_20_00_000 }]);
+  await person.press('Calculate');
+  await person.sees('₹1,08,00,000–1,32,00,000');
+  await person.sees('low confidence');
+  await person.goOffline();
+  await person.sees("You're offline");
+  assert.ok(await person.control('Calculate').isDisabled());
+  await person.look('calculator-low-confidence');
+});
