@@ -37,7 +37,7 @@ test('staff work through the queue, past a stale version and their own listing',
   await person.sees('Check again: photos');
   await person.sees('1 added, 1 removed, new cover');
   await person.look('listings-review-stale');
-  await person.press('Open photo 1, new');
+  await person.press('Photo 1 Cover New');
   await person.press('Close photos');
   await person.field('Map of the location').scrollIntoViewIfNeeded();
   await person.look('listings-review-facts');

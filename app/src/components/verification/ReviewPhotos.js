@@ -15,11 +15,14 @@ export function ReviewPhotos({ listing: { photos, approved } }) {
           return (
             <Touchable
               key={url}
-              label={`Open photo ${position + 1}${isNew ? ', new' : ''}`}
               className={`p-1 ${position === 0 ? 'w-full' : 'w-1/2'}`}
               onPress={() => setOpenUrl(url)}
             >
-              <Photo url={url} className="aspect-[4/3] rounded-[20px] p-2.5">
+              <Photo
+                url={url}
+                label={`Photo ${position + 1}`}
+                className="aspect-[4/3] rounded-[20px] p-2.5"
+              >
                 <View className="flex-row gap-1.5">
                   {position === 0 && <Pill tone="onPhoto" label="Cover" />}
                   {isNew && <Pill tone="waiting" label="New" />}
