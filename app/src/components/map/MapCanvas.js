@@ -13,7 +13,7 @@ function regionOf({ lat, lng, zoom }, width) {
   return { latitude: lat, longitude: lng, longitudeDelta, latitudeDelta: longitudeDelta / 10 };
 }
 
-function FaceMarker({ lat, lng, label, face, onPress }) {
+function FaceMarker({ lat, lng, label, face, onPress, isBeneath }) {
   // Android copies a tracked marker into a bitmap on every frame.
   const [isPainted, setIsPainted] = useState(false);
   useEffect(() => {
@@ -27,6 +27,7 @@ function FaceMarker({ lat, lng, label, face, onPress }) {
       coordinate={{ latitude: lat, longitude: lng }}
       anchor={MIDDLE}
       tracksViewChanges={!isPainted}
+      zIndex={isBeneath ? 0 : 1}
       stopPropagation
       onPress={onPress}
     >
@@ -42,7 +43,7 @@ function FaceMarker({ lat, lng, label, face, onPress }) {
  * @param {(view: import('./views').MapView) => void} [props.onSettle] After every move, ours too.
  * @param {'still' | 'field' | 'page'} props.mode A picture, a form's control, or a screen of its own.
  * @param {{ key: string, lat: number, lng: number, label: string, face: import('react').ReactNode,
- *   onPress: () => void }[]} [props.markers] A marker whose face changes needs a new key.
+ *   onPress: () => void, isBeneath?: boolean }[]} [props.markers] A new face needs a new key.
  * @param {string} props.cityId Whose localities the web twin sketches when it has no tiles.
  */
 export function MapCanvas({ view, mode, label, markers = [], onSettle, onPress }) {

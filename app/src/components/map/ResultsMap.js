@@ -8,7 +8,7 @@ import { EmptyState } from '../kit';
 import { MapCanvas } from './MapCanvas';
 import { canShowMap } from './mapSupport';
 import { partingZoom, pinsOf } from './results/clusters';
-import { MarkerFace } from './results/MarkerFace';
+import { MarkerFace, PositionFace } from './results/MarkerFace';
 import { NearMe } from './results/NearMe';
 import { PinsStatus } from './results/PinsStatus';
 import { SpotPreview } from './results/SpotPreview';
@@ -27,7 +27,14 @@ function PinnedResults({ filters, onPickLocality }) {
   const [size, onLayout] = useSize();
   const [view, setView] = useState(() => openingView(filters));
   const [spot, setSpot] = useState(null);
+  const [position, setPosition] = useState(null);
   const { query, index, groups } = usePinGroups(filters, view, size);
+  const isPartial = query.data?.isPartial;
+
+  function showPosition(found) {
+    setPosition(found);
+    setView({ ...found, zoom: ZOOM.locality + 1 });
+  }
 
   function open(group) {
     const zoom = partingZoom(index, group);
@@ -41,11 +48,22 @@ function PinnedResults({ filters, onPickLocality }) {
     const label = count ? countOf(count, 'property', 'properties') : formatRupeesShort(price);
     return {
       ...{ lat, lng, label },
-      key: [lat, lng, label, isChosen].join(),
-      face: <MarkerFace group={group} isChosen={isChosen} />,
+      key: [lat, lng, label, isChosen, isPartial].join(),
+      face: <MarkerFace {...{ group, isChosen, isPartial }} />,
       onPress: () => open(group),
     };
   });
+  if (position) {
+    const onPress = () => showPosition(position);
+    markers.unshift({
+      ...position,
+      key: 'me',
+      label: 'You are here',
+      face: <PositionFace />,
+      onPress,
+      isBeneath: true,
+    });
+  }
 
   return (
     <View className="flex-1 overflow-hidden" onLayout={onLayout}>
@@ -57,16 +75,12 @@ function PinnedResults({ filters, onPickLocality }) {
         onSettle={setView}
         onPress={() => setSpot(null)}
       />
-      <PinsStatus query={query} isEmpty={groups.length === 0} />
+      <PinsStatus query={query} isEmpty={groups.length === 0} locality={filters.locality} />
       <ZoomButtons zoom={view.zoom} onChange={(zoom) => setView({ ...view, zoom })} />
       {spot ? (
         <SpotPreview filters={filters} pins={spot.pins} onClose={() => setSpot(null)} />
       ) : (
-        <NearMe
-          cityId={filters.cityId}
-          onFound={(position) => setView({ ...position, zoom: ZOOM.locality + 1 })}
-          onPickLocality={onPickLocality}
-        />
+        <NearMe cityId={filters.cityId} onFound={showPosition} onPickLocality={onPickLocality} />
       )}
     </View>
   );

@@ -45,16 +45,17 @@ export function SketchLayer({ map, cityId }) {
 
 const CENTRED = { position: 'absolute', width: 'max-content', translate: '-50% -50%' };
 
-export function FaceMarker({ map, lat, lng, label, face, onPress }) {
+export function FaceMarker({ map, lat, lng, label, face, onPress, isBeneath }) {
   const [element] = useState(() => document.createElement('div'));
   const press = useEffectEvent(onPress);
 
   useEffect(() => {
     const icon = L.divIcon({ html: element, className: '', iconSize: [0, 0] });
-    const marker = L.marker([lat, lng], { icon, keyboard: false, riseOnHover: true });
+    const zIndexOffset = isBeneath ? -1000 : 0;
+    const marker = L.marker([lat, lng], { icon, zIndexOffset, keyboard: false, riseOnHover: true });
     marker.on('click', () => press());
     return show(marker, map);
-  }, [map, element, lat, lng]);
+  }, [map, element, lat, lng, isBeneath]);
 
   return createPortal(
     <button type="button" aria-label={label} style={CENTRED}>

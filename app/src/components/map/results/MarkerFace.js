@@ -11,7 +11,7 @@ function lookOf(count, isChosen) {
 }
 
 /** A price tag, or a cluster's count. The padding holds its shadow and widens its target. */
-export function MarkerFace({ group: { price, count }, isChosen }) {
+export function MarkerFace({ group: { price, count }, isChosen, isPartial }) {
   return (
     <View className="p-2">
       <View
@@ -24,9 +24,15 @@ export function MarkerFace({ group: { price, count }, isChosen }) {
           color={count || isChosen ? 'white' : 'ink'}
           maxFontSizeMultiplier={1.3}
         >
-          {count ? groupDigits(count) : formatRupeesShort(price)}
+          {count ? groupDigits(count) + (isPartial ? '+' : '') : formatRupeesShort(price)}
         </Text>
       </View>
     </View>
   );
 }
+
+export const PositionFace = () => (
+  <View className="rounded-full bg-info/15 p-3">
+    <View className="h-5 w-5 rounded-full border-[3px] border-white bg-info" />
+  </View>
+);

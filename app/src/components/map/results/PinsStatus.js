@@ -2,16 +2,17 @@ import { ActivityIndicator, View } from 'react-native';
 import { colors, shadows } from '../../../constants/theme';
 import { Button, Text } from '../../kit';
 
-function describe({ error, currentData, data }, isEmpty) {
+function describe({ error, currentData, data }, isEmpty, locality) {
   if (error) return error.code === 'offline' ? 'The map needs a connection' : 'Pins did not load';
   if (!currentData) return 'Searching this area';
+  if (isEmpty && locality) return `Nothing here. The search is limited to ${locality}.`;
   if (isEmpty) return 'Nothing here. Move or zoom out.';
   return data.isPartial ? 'Zoom in to see every property' : null;
 }
 
 /** Floats over the map while its pins are not the whole story. */
-export function PinsStatus({ query, isEmpty }) {
-  const message = describe(query, isEmpty);
+export function PinsStatus({ query, isEmpty, locality }) {
+  const message = describe(query, isEmpty, locality);
   if (!message) return null;
   const canRetry = query.isError && query.error.code !== 'offline';
   return (
