@@ -1,11 +1,42 @@
-import { useImperativeHandle } from 'react';
+import { fireEvent, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
-export const animateToRegion = jest.fn();
+/** Builds the app with a Google Maps key or without one, which only Android minds. */
+export function setMapKey(hasAndroidMapKey) {
+  Constants.expoConfig.extra = { hasAndroidMapKey };
+}
 
-export const Marker = (props) => <View testID="marker" {...props} />;
+/** Drags the map to a new centre. */
+export async function moveMap({ lat, lng }) {
+  const map = await screen.findByTestId('map');
+  const { longitudeDelta } = map.props.shown;
+  fireEvent(map, 'move', { latitude: lat, longitude: lng, longitudeDelta });
+}
 
-export default function MapView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ animateToRegion }));
-  return <View testID="map" {...props} />;
+export const Marker = (props) => <View accessible testID="marker" {...props} />;
+
+/** Like a real map, it settles after every move, its first layout too, and never quite exactly. */
+export default function MapView({
+  ref,
+  initialRegion,
+  onMapReady,
+  onRegionChangeComplete,
+  ...props
+}) {
+  const [shown, setShown] = useState(null);
+  useImperativeHandle(ref, () => ({ animateToRegion: (region) => setShown(region) }));
+
+  const load = useEffectEvent(() => {
+    onMapReady();
+    setShown(initialRegion);
+  });
+  const settle = useEffectEvent(onRegionChangeComplete);
+  useEffect(() => void Promise.resolve().then(() => load()), []);
+  useEffect(() => {
+    if (shown) settle({ ...shown, latitude: shown.latitude + shown.longitudeDelta / 1000 });
+  }, [shown]);
+
+  return shown && <View testID="map" shown={shown} onMove={setShown} {...props} />;
 }
