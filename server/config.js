@@ -38,6 +38,7 @@ const settings = z.object({
     .string()
     .regex(/^https?:\/\/[^/]+\/.*\{z\}/, 'a tile address with {z}, {x} and {y}')
     .optional(),
+  MAP_TILE_CREDIT: z.string().optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
     .default('info'),
@@ -63,6 +64,7 @@ export function readConfig(environment, defaults = {}) {
     trustProxy: data.TRUST_PROXY,
     lenderName: data.LENDER_NAME,
     mapTileUrl: data.MAP_TILE_URL,
+    mapTileCredit: data.MAP_TILE_CREDIT,
     logLevel: data.LOG_LEVEL,
   };
 }

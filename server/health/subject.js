@@ -27,6 +27,7 @@ function healthRoutes(app, { db, clock, config, gateway }) {
             paymentsAvailable: z.boolean(),
             lenderName: z.string().nullable(),
             mapTileUrl: z.string().nullable(),
+            mapTileCredit: z.string().nullable(),
           }),
         },
       },
@@ -35,6 +36,7 @@ function healthRoutes(app, { db, clock, config, gateway }) {
       paymentsAvailable: Boolean(gateway),
       lenderName: config.lenderName ?? null,
       mapTileUrl: config.mapTileUrl ?? null,
+      mapTileCredit: config.mapTileCredit ?? null,
     }),
   );
 }

@@ -1,5 +1,5 @@
-import { useTileUrl } from './leaflet/useTileUrl';
+import { useTiles } from './leaflet/useTiles';
 
 export const canShowMap = () => true;
 
-export const useHasStreets = () => Boolean(useTileUrl());
+export const useHasStreets = () => Boolean(useTiles().url);

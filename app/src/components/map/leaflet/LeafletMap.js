@@ -3,9 +3,10 @@ import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../../constants/theme';
+import { Text } from '../../kit';
 import { ZOOM, isSameView } from '../views';
 import { FaceMarker, SketchLayer, TileLayer, viewOf } from './layers';
-import { useTileUrl } from './useTileUrl';
+import { useTiles } from './useTiles';
 
 // The z-index keeps Leaflet's own layers beneath whatever floats over the map.
 const FILL = { position: 'absolute', inset: 0, zIndex: 0, background: colors.fill };
@@ -32,7 +33,7 @@ export default function LeafletMap({ view, mode, cityId, label, markers = [], on
   const { lat, lng, zoom } = view;
   const element = useRef(null);
   const [map, setMap] = useState(null);
-  const tileUrl = useTileUrl();
+  const tiles = useTiles();
   const animate = !useReducedMotion() && mode === 'page';
 
   const settle = useEffectEvent(({ target }) => onSettle?.(viewOf(target)));
@@ -64,8 +65,13 @@ export default function LeafletMap({ view, mode, cityId, label, markers = [], on
     <div ref={element} role="group" aria-label={label} style={FILL}>
       {map && (
         <>
-          {tileUrl ? (
-            <TileLayer map={map} url={tileUrl} />
+          {tiles.credit && (
+            <Text variant="caption" className="absolute bottom-0 right-0 z-[800] bg-white/80 px-4">
+              {tiles.credit}
+            </Text>
+          )}
+          {tiles.url ? (
+            <TileLayer map={map} url={tiles.url} />
           ) : (
             <SketchLayer map={map} cityId={cityId} />
           )}
