@@ -22,10 +22,11 @@ export function Chip({ title, icon, isSelected, isMuted, ...props }) {
 }
 
 /** A row that scrolls sideways, with the page's gutter at both ends. */
-export function Sideways({ children, ...rowProps }) {
+export function Sideways({ ref, children, ...rowProps }) {
   return (
     <View>
       <ScrollView
+        ref={ref}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

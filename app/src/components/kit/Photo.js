@@ -14,7 +14,11 @@ export function Photo({ url, isFull, label = '', fit = 'cover', className = '', 
       className={`overflow-hidden ${fit === 'cover' ? 'bg-fill' : ''} ${className}`}
       style={style}
     >
-      {url ? (
+      {/* Shows until the photo covers it, and stays if there is none to be had. */}
+      <View className="absolute inset-0 items-center justify-center">
+        <Icon name="image" size={26} color="outline" />
+      </View>
+      {Boolean(url) && (
         <Image
           source={API_URL + (isFull ? url : cardPhotoUrl(url))}
           recyclingKey={url}
@@ -24,10 +28,6 @@ export function Photo({ url, isFull, label = '', fit = 'cover', className = '', 
           transition={200}
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <View className="absolute inset-0 items-center justify-center">
-          <Icon name="image" size={26} color="outline" />
-        </View>
       )}
       {children}
     </View>

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
  * Shadowed tiles in two columns. With a `value` (even null) they are a single choice.
  * @param {{ tiles: { key: string, title: string, icon: string, detail?: string }[], onPress: (key: string) => void }} props
  */
-export function Tiles({ tiles, value, onPress, label }) {
+export function Tiles({ tiles, value, onPress, label, writes }) {
   const isChoice = value !== undefined;
   return (
     <View
@@ -21,6 +21,7 @@ export function Tiles({ tiles, value, onPress, label }) {
         <View key={key} className="w-1/2 p-1.5">
           <Touchable
             {...(isChoice && { role: 'radio', 'aria-checked': key === value })}
+            writes={writes}
             onPress={() => onPress(key)}
             style={shadows.card}
             className={`grow gap-2.5 rounded-[21px] border-2 bg-white p-3.5 ${key === value ? 'border-brand' : 'border-white'}`}

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
 import { CASHBACK_PERCENT, FEE_PERCENT } from '#domain/payments/pricing.js';
 import { formatRupees } from '#domain/rupees.js';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCashbackBalance } from '../../redux/api/paymentsApi';
 import { Body, Button, Row, Screen, Tiles } from '../kit';
 import { CATEGORY_LOOKS } from './categoryLooks';
@@ -18,7 +17,6 @@ const TILES = Object.entries(PAYMENT_CATEGORIES).map(([key, title]) => ({
 
 export function PayMenu() {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const balance = useCashbackBalance();
   const history = (
     <Button
@@ -33,13 +31,13 @@ export function PayMenu() {
     <Screen title="Pay by credit card" actions={history}>
       <Body>
         <UnseenPayment />
-        <View aria-disabled={!isOnline} className={isOnline ? '' : 'opacity-40'}>
-          <Tiles
-            label="What to pay"
-            tiles={TILES}
-            onPress={(category) => isOnline && navigation.push('Pay', { category })}
-          />
-        </View>
+
+        <Tiles
+          label="What to pay"
+          tiles={TILES}
+          writes
+          onPress={(category) => navigation.push('Pay', { category })}
+        />
         <View className="rounded-[20px] bg-wash px-4">
           <Row
             icon="gift"

@@ -15,7 +15,6 @@ export function PayeeStep({ category, listing, knownPayee, form, onChosen }) {
 
   return (
     <Body
-      tabIndex={0}
       footer={
         knownPayee || isTyping ? (
           <Button title="Continue" writes isBusy={form.isSubmitting} onPress={proceed} />

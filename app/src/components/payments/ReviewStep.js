@@ -39,10 +39,7 @@ export function ReviewStep({ category, payee, listing, request, control, attempt
   const pay = () => attempt.pay({ ...request, cashbackUsed });
 
   return (
-    <Body
-      tabIndex={0}
-      footer={<PayButton attempt={attempt} total={totalOf(price)} onPress={pay} />}
-    >
+    <Body footer={<PayButton attempt={attempt} total={totalOf(price)} onPress={pay} />}>
       <StepContent>
         <BigAmount amount={amount} />
         <Card isOutlined>

@@ -53,7 +53,7 @@ export function ComparisonTable({ listings }) {
   return (
     <>
       <Heads listings={listings} />
-      <Body tabIndex={0}>
+      <Body>
         <View className="gap-3">
           {rows.map(({ label, cells }) => (
             <View key={label} accessible className="gap-1 border-b border-fill pb-3">

@@ -62,7 +62,6 @@ export function DeleteAccountScreen() {
   return (
     <Screen title="Delete account">
       <Body
-        tabIndex={0}
         footer={
           <Button
             kind="danger"

@@ -5,7 +5,7 @@ export function LegalScreen({ route }) {
   const { title, parts } = LEGAL_PAGES[route.name];
   return (
     <Screen title={title}>
-      <Body tabIndex={0}>
+      <Body>
         {Object.entries(parts).map(([heading, words]) => (
           <Section key={heading} title={heading}>
             <Text variant="input" color="label">

@@ -9,7 +9,7 @@ export function ReceiptScreen({ route }) {
     <Screen title="Receipt">
       <QueryView query={query}>
         {(payment) => (
-          <Body tabIndex={0} footer={<ReceiptActions payment={payment} />}>
+          <Body footer={<ReceiptActions payment={payment} />}>
             <PaymentDetails payment={payment} />
           </Body>
         )}

@@ -30,7 +30,6 @@ function PaymentForStaff({ payment }) {
   return (
     <>
       <Body
-        tabIndex={0}
         footer={
           canRefund && (
             <Button kind="danger" title="Refund" writes onPress={() => setIsAsking(true)} />
