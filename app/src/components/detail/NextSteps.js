@@ -54,7 +54,6 @@ export function NextSteps({ listing, isOwn }) {
           <Row
             key={step.title}
             {...step}
-            label={step.title}
             leading={<Avatar icon={icon} size={42} />}
             writes
             onPress={() => navigation.navigate(...to)}
