@@ -1,7 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { users } from '../accounts/tables.js';
+import { holdAccount } from '../accounts/hold.js';
+import { suspensions } from '../accounts/tables.js';
+import { phoneKey } from '../accounts/users.js';
 import { redeemCode } from '../auth/codes.js';
-import { invalid } from '../errors.js';
+import { conflict, invalid } from '../errors.js';
 import { notify } from '../notifications/notify.js';
 import { transaction } from '../services.js';
 import { lockAccount } from './account-lock.js';
@@ -14,11 +16,23 @@ const currentOf = (userId) =>
 
 const codeNeeded = () => invalid({ code: 'Changing your payout account needs a fresh code' });
 
-/** A user's payout account, or null. In a transaction, neither it nor its user can go before the end. */
+/** A user's payout account, or null. In a transaction, it cannot change before the end. */
 export async function payoutAccountOf({ db }, userId) {
-  await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('key share');
   const [account] = await db.select().from(payees).where(currentOf(userId)).for('share');
   return account ? withBankName(account) : null;
+}
+
+/** The payout account at which others may pay a user, whose deletion then waits for the payment. */
+export async function payableAccountOf(services, userId) {
+  const { db, config } = services;
+  const recipient = await holdAccount(services, userId);
+  if (!recipient?.phoneE164) return null;
+  if (
+    await db.$count(suspensions, eq(suspensions.phoneKey, phoneKey(config, recipient.phoneE164)))
+  ) {
+    throw conflict('owner_unavailable', 'This owner cannot be paid through Chaabi right now');
+  }
+  return payoutAccountOf(services, userId);
 }
 
 /** @param {string} address The caller's `addressKey`, against which wrong codes count. */

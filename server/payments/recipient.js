@@ -2,7 +2,7 @@ import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { takesRent } from '#domain/payments/categories.js';
 import { conflict, invalid, notAllowed, notFound } from '../errors.js';
 import { listings } from '../listings/tables.js';
-import { payoutAccountOf } from '../payees/payout-accounts.js';
+import { payableAccountOf } from '../payees/payout-accounts.js';
 import { getPayee } from '../payees/saved-payees.js';
 
 /**
@@ -28,7 +28,7 @@ export async function payableListing({ db }, user, { listingId, category: asked 
 }
 
 async function payoutTo(services, recipientId, { payoutAccountId }) {
-  const payee = await payoutAccountOf(services, recipientId);
+  const payee = await payableAccountOf(services, recipientId);
   if (payoutAccountId && payoutAccountId !== payee?.id) {
     throw conflict(
       'payout_account_changed',

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { categoryField } from '#domain/payments/payees.js';
 import { paymentRequestSchema } from '#domain/payments/request.js';
 import { idParams, listOf, pageQuery } from '../http/shapes.js';
-import { payoutAccountOf } from '../payees/payout-accounts.js';
+import { payableAccountOf } from '../payees/payout-accounts.js';
 import { isAttempt, pay } from './attempts.js';
 import { findPayment, getPayment, listReceived, listSent } from './queries.js';
 import { payableListing } from './recipient.js';
@@ -58,7 +58,7 @@ export function payRoutes(app, services) {
         ...query,
         listingId: id,
       });
-      const account = await payoutAccountOf(services, listing.ownerId);
+      const account = await payableAccountOf(services, listing.ownerId);
       return { category, account, listing: { ...listing.approved, id, status: listing.status } };
     },
   );

@@ -4,7 +4,7 @@ import { EmptyState, Screen } from '../kit';
 import { Pending, shownData } from '../kit/QueryView';
 import { PaymentSteps } from './PaymentSteps';
 
-const UNPAYABLE = ['own_listing', 'listing_not_live'];
+const UNPAYABLE = ['own_listing', 'listing_not_live', 'owner_unavailable'];
 
 /** Loads the saved payee and the listing that Pay was opened with, and then starts its steps. */
 export function NewPayment({ category: asked, listingId, payeeId, amount }) {
