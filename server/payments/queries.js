@@ -7,6 +7,7 @@ import { notFound } from '../errors.js';
 import { listings } from '../listings/tables.js';
 import { withBankName } from '../payees/banks.js';
 import { payees } from '../payees/tables.js';
+import { receivedShape } from './shapes.js';
 import { payments } from './tables.js';
 
 const selectPayments = (db) =>
@@ -32,7 +33,8 @@ const present = (payment) => ({
   isRefunding: payment.status === 'settled' && payment.waitingSince !== null,
 });
 
-const asReceived = (payment) => ({ ...payment, direction: 'received' });
+// Cut down here and not only by a route's schema, since receipts are drawn from it too.
+const asReceived = (payment) => receivedShape.parse({ ...payment, direction: 'received' });
 
 const receivedBy = (user) =>
   and(eq(payments.recipientId, user.id), inArray(payments.status, PAID_STATUSES));
