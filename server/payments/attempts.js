@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, inArray } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNotNull, or } from 'drizzle-orm';
 import { CARD_EXPIRED, hasExpired, networkOf } from '#domain/payments/card.js';
 import { DUPLICATE_WINDOW, PENDING_STATUSES } from '#domain/payments/lifecycle.js';
 import { priceOf } from '#domain/payments/pricing.js';
@@ -26,7 +26,19 @@ const termsHashOf = (config, { cashbackUsed, confirmDuplicate, payoutAccountId, 
     JSON.stringify(terms, (key, value) => value ?? undefined),
   );
 
-async function refuseDuplicate({ db, clock }, user, payee, amount) {
+/**
+ * A payment that is still unresolved counts however old it is, and an owner is the same payee after
+ * changing their account: both are moments at which people pay a second time.
+ */
+async function refuseDuplicate({ db, clock }, user, { payee, recipientId }, amount) {
+  const isUnresolved = and(
+    isNotNull(payments.waitingSince),
+    inArray(payments.status, PENDING_STATUSES),
+  );
+  const isJustPaid = and(
+    gte(payments.createdAt, later(clock.now(), -DUPLICATE_WINDOW)),
+    eq(payments.status, 'settled'),
+  );
   const [earlier] = await db
     .select({ createdAt: payments.createdAt })
     .from(payments)
@@ -34,10 +46,12 @@ async function refuseDuplicate({ db, clock }, user, payee, amount) {
     .where(
       and(
         eq(payments.userId, user.id),
-        gte(payments.createdAt, later(clock.now(), -DUPLICATE_WINDOW)),
         eq(payments.amount, amount),
-        inArray(payments.status, [...PENDING_STATUSES, 'settled']),
-        eq(payees.fingerprint, payee.fingerprint),
+        or(isUnresolved, isJustPaid),
+        or(
+          eq(payees.fingerprint, payee.fingerprint),
+          recipientId && eq(payments.recipientId, recipientId),
+        ),
       ),
     )
     .orderBy(desc(payments.createdAt))
@@ -59,9 +73,10 @@ async function recordAttempt(services, user, idempotencyKey, { card, ...request 
   const price = priceOf(request.amount, request.cashbackUsed);
   if (hasExpired(card.expiry, now)) throw invalid({ 'card.expiry': CARD_EXPIRED });
   if (price.cashbackUsed > price.fee) throw invalid({ cashbackUsed: 'Cashback pays only the fee' });
-  const { payee, ...purpose } = await resolveRecipient(services, user, request);
-  if (!request.confirmDuplicate) await refuseDuplicate(services, user, payee, request.amount);
+  const recipient = await resolveRecipient(services, user, request);
+  if (!request.confirmDuplicate) await refuseDuplicate(services, user, recipient, request.amount);
 
+  const { payee, ...purpose } = recipient;
   const [payment] = await db
     .insert(payments)
     .values({
