@@ -5,8 +5,6 @@ import { SECOND, later } from '#domain/time.js';
 import { announce, transaction } from '../services.js';
 import { payments } from './tables.js';
 
-const NOT_CHARGED = 'Not charged';
-
 export const waitingFrom = (now) => ({ waitingSince: now, checkAt: later(now, SECOND) });
 
 export const NOT_WAITING = { waitingSince: null, checkAt: null };
@@ -48,17 +46,18 @@ const MOVES = { authorized: 'authorize', settled: 'settle', failed: 'fail', refu
  */
 export const recordOutcome = (services, id, outcome) =>
   withPayment(services, id, async (services, payment) => {
-    const { status, gatewayRef } = outcome;
+    const { status, reason } = outcome;
+    const gatewayRef = outcome.gatewayRef ?? payment.gatewayRef;
     const move = MOVES[status];
     const now = services.clock.now();
 
-    if (payment.failureReason === NOT_CHARGED && move !== 'fail') {
+    if (payment.status === 'failed' && !payment.gatewayRef && move !== 'fail') {
       // The payer was told that nothing was taken and may have paid again, so this goes back.
       services.log.error({ paymentId: id }, 'gateway charged after the deadline');
       return changePayment(services, payment, { ...waitingFrom(now), gatewayRef });
     }
     if (!canMove(PAYMENT_LIFECYCLE, payment.status, move, 'gateway')) return undefined;
-    if (move === 'fail') return fail(services, payment, outcome);
+    if (move === 'fail') return fail(services, payment, { gatewayRef, reason });
     if (move === 'authorize') return changePayment(services, payment, { status, gatewayRef });
     const changes = { ...NOT_WAITING, status, gatewayRef, settledAt: now };
     return changePayment(services, payment, changes, 'paymentSettled');
@@ -67,5 +66,5 @@ export const recordOutcome = (services, id, outcome) =>
 /** A payment that the gateway once authorised is never written off: staff see it instead. */
 export const recordNoCharge = (services, id) =>
   withPayment(services, id, async (services, payment) => {
-    if (payment.status === 'initiated') await fail(services, payment, { reason: NOT_CHARGED });
+    if (payment.status === 'initiated') await fail(services, payment, { reason: 'Not charged' });
   });

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
+import { holdAccount } from '../accounts/hold.js';
 import { withDeadline } from '../deadline.js';
 import { conflict } from '../errors.js';
 import { statusAfter } from '../moves.js';
@@ -35,8 +36,16 @@ export async function returnStrayCharge(services, { id }) {
   if (isOver) await changePayment(services, { id }, NOT_WAITING);
 }
 
+/** The payment once any deletion of a party's account has ended. Later ones wait, and are refused. */
+async function withPartiesHeld(services, id) {
+  const find = () => findPayment(services, eq(payments.id, id));
+  const { userId, recipientId } = await find();
+  for (const party of [userId, recipientId]) if (party) await holdAccount(services, party);
+  return find();
+}
+
 async function recordRefund(services, staff, id, reason) {
-  const { userId, recipientId } = await findPayment(services, eq(payments.id, id));
+  const { userId, recipientId } = await withPartiesHeld(services, id);
   // Money that they received is as much a staff member's own as money that they sent.
   const ownerId = recipientId === staff.id ? recipientId : userId;
   const entry = { action: 'refunded', itemKind: 'payment', itemId: id, ownerId, note: reason };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { DAY, MINUTE, SECOND } from '#domain/time.js';
 import { payments } from '../../server/payments/tables.js';
@@ -82,7 +83,28 @@ test('money taken after "Not charged" is sent back', async (t) => {
   );
 });
 
-test('while the gateway is silent a payment never fails, and staff see it', async (t) => {
+test('money taken after "Not charged" is sent back though the payer has left', async (t) => {
+  const payer = await server.signIn();
+  const charge = t.mock.method(gateway, 'charge', async (payeeId, amount, details) => {
+    await server.moveClockBy(3 * MINUTE);
+    await payer.delete('/me');
+    return working.charge(payeeId, amount, { ...details, expiresAt: Infinity });
+  });
+  await tryToPay(payer, { payeeId: (await addPayee(payer)).id });
+  await server.moveClockBy(2 * SECOND);
+  const { paymentId } = charge.mock.calls[0].arguments[2];
+  assert.equal((await gateway.status(paymentId)).status, 'refunded');
+});
+
+test('an answer without a reference keeps the one that we have', async (t) => {
+  const payer = await server.signIn();
+  t.mock.method(gateway, 'status', async () => ({ status: 'failed', gatewayRef: null }));
+  const payment = await pay(payer);
+  const { status, gatewayRef } = await after(2 * SECOND, payer, payment);
+  assert.deepEqual([status, gatewayRef], ['failed', payment.gatewayRef]);
+});
+
+test('while the gateway is silent a payment never fails, still warns of a repeat, and staff see it', async (t) => {
   const payer = await server.signIn({ cityId: 'pune' });
   t.mock.method(gateway, 'charge', withLostAnswer(working.charge));
   const status = t.mock.method(gateway, 'status', silence);
@@ -90,6 +112,8 @@ test('while the gateway is silent a payment never fails, and staff see it', asyn
   assert.deepEqual((await staff.get('/staff/payments')).items, []);
 
   assert.equal((await after(DAY, payer, payment)).status, 'initiated');
+  const again = tryToPay(payer, { payeeId: payment.payeeId });
+  await assertRefused(again, 409, { code: 'duplicate_payment' });
   const { items } = await staff.get('/staff/payments?cityId=pune');
   assert.deepEqual(
     items.map(({ id, overdue }) => [id, overdue]),
@@ -142,6 +166,35 @@ test('neither party can delete their account mid-payment, and each keeps their s
   const kept = await stayer.get(`/payments/${stayers.id}`);
   assert.deepEqual([kept.amount, kept.payee, kept.listingId], [20_000, null, null]);
   assert.equal((await refund(leavers)).body.status, 'refunded');
+});
+
+test('of a payment and its payer’s deletion at the same moment, exactly one goes through', async (t) => {
+  t.mock.method(gateway, 'status', silence);
+  for (let headStart = 0; headStart < 12; headStart += 1) {
+    const payer = await server.signIn();
+    const payeeId = (await addPayee(payer)).id;
+    const [paying, leaving] = await Promise.all([
+      tryToPay(payer, { payeeId }),
+      sleep(headStart).then(() => payer.request('DELETE', '/me')),
+    ]);
+    assert.match(`${paying.status} ${leaving.status}`, /^(201 409|401 200)$/);
+    const kept = await server.db.$count(payments, eq(payments.userId, payer.user.id));
+    assert.equal(kept, paying.status === 201 ? 1 : 0);
+  }
+});
+
+test('a refund during its payer’s deletion goes through, and leaves no link to them', async () => {
+  for (let headStart = 0; headStart < 24; headStart += 3) {
+    const payer = await server.signIn();
+    const payment = await payAndSettle(server, payer);
+    const [leaving, refunding] = await Promise.all([
+      payer.request('DELETE', '/me'),
+      sleep(headStart).then(() => refund(payment)),
+    ]);
+    assert.equal(refunding.body.status, 'refunded');
+    if (leaving.status === 409) await payer.delete('/me');
+    assert.equal(await server.db.$count(staffActions, eq(staffActions.ownerId, payer.user.id)), 0);
+  }
 });
 
 test('a deleted account’s payments point at nobody, and go after 8 years', async () => {

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { suspensions } from '../../server/accounts/tables.js';
+import { phoneKey } from '../../server/accounts/users.js';
 import {
   addPayee,
   addPayoutAccount,
@@ -8,6 +10,7 @@ import {
   payAndSettle,
   tryToPay,
 } from '../support/payments.js';
+import { textOfPdf } from '../support/pdf.js';
 import { assertRefused, startServer } from '../support/server.js';
 
 const server = await startServer();
@@ -36,6 +39,9 @@ test('a token reaches the payout account, and the owner sees nothing of the card
   assert.deepEqual((await owner.get('/me/received')).items, [received]);
   assert.deepEqual([received.payerName, received.listingTitle], ['Test Seeker', 'Bright flat']);
   assert.doesNotMatch(Object.keys(received).join(), /card|fee|cashback|phone/i);
+  const receiptFor = async (party) => textOfPdf(await party.get(`/payments/${id}/receipt`));
+  assert.match(await receiptFor(seeker), /Visa/);
+  assert.doesNotMatch(await receiptFor(owner), /Visa|Card fee/);
   await assertRefused(owner.request('GET', `/payments/${failed.id}`), 404);
   await assertRefused(tryToPay(seeker, { payeeId: account.id }), 404);
   await assertRefused(tryToPay(owner, { listingId }), 403);
@@ -53,6 +59,13 @@ test('changing the payout account needs a fresh code, and voids an earlier revie
   const stale = tryToPay(seeker, { listingId, payoutAccountId: reviewed.id });
   await assertRefused(stale, 409, { code: 'payout_account_changed' });
   assert.equal((await pay(seeker, { listingId, payoutAccountId: account.id })).payeeId, account.id);
+});
+
+test('paying an owner twice brings the warning, though their account changed in between', async () => {
+  const { owner, seeker, listingId } = await ownerWithListing();
+  await payAndSettle(server, seeker, { listingId });
+  await addPayoutAccount(owner, { code: await freshCode(owner) });
+  await assertRefused(tryToPay(seeker, { listingId }), 409, { code: 'duplicate_payment' });
 });
 
 test('of two first payout accounts added at once, only one gets in without a code', async () => {
@@ -79,6 +92,18 @@ test('a closed shop still shows its details and takes rent, but no token', async
   assert.equal((await pay(seeker, { listingId })).category, 'rent');
   const token = tryToPay(seeker, { listingId, category: 'token_deposit' });
   await assertRefused(token, 409, { code: 'listing_not_live' });
+});
+
+test('a suspended owner’s closed shop takes no rent', async () => {
+  const { owner, seeker, listingId } = await ownerWithListing({ type: 'shop', rooms: null });
+  await owner.post(`/listings/${listingId}/close`);
+  await server.db.insert(suspensions).values({
+    phoneKey: phoneKey(server.services.config, owner.user.phoneE164),
+    createdAt: await server.now(),
+  });
+  const refusal = [409, { code: 'owner_unavailable' }];
+  await assertRefused(seeker.request('GET', `/listings/${listingId}/payee`), ...refusal);
+  await assertRefused(tryToPay(seeker, { listingId }), ...refusal);
 });
 
 test('a home’s listing takes only a token, and a draft takes nothing', async () => {
