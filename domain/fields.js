@@ -72,6 +72,9 @@ const inLivingMemory = [
 /** A calendar day, kept as `YYYY-MM-DD`. */
 export const date = z.iso.date('Choose a real date').refine(...inLivingMemory);
 
+const NO_MONTH = 'Give the month as YYYY-MM';
+export const month = z.string(NO_MONTH).regex(/^\d{4}-(0[1-9]|1[0-2])$/, NO_MONTH);
+
 /** An ISO 8601 instant with its offset, kept as that string. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'Choose a date and time' })

@@ -34,13 +34,13 @@ const withinTerm = (name, message) =>
       issues.every(({ path }) => ![undefined, 'termMonths', name].includes(path?.[0])),
   });
 
+export const PERIODS_WITHIN_TERM = [
+  withinTerm('lockInMonths', 'The lock-in cannot be longer than the term'),
+  withinTerm('noticeMonths', 'The notice period cannot be longer than the term'),
+];
+
 const detailsWith = (fields) =>
-  z
-    .strictObject({ ...DETAILS, ...fields })
-    .check(
-      withinTerm('lockInMonths', 'The lock-in cannot be longer than the term'),
-      withinTerm('noticeMonths', 'The notice period cannot be longer than the term'),
-    );
+  z.strictObject({ ...DETAILS, ...fields }).check(...PERIODS_WITHIN_TERM);
 
 /** Everything that a draft needs, as the form asks for it. */
 export const agreementDetailsSchema = detailsWith({});

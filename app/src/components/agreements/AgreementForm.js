@@ -1,10 +1,6 @@
-import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { MAX_TERM_MONTHS, agreementDetailsSchema } from '#domain/agreements/input.js';
+import { agreementDetailsSchema } from '#domain/agreements/input.js';
 import { USES, registrationNote } from '#domain/agreements/rules.js';
 import { CITY_NAMES } from '#domain/cities.js';
-import { lastDayOfTerm } from '#domain/months.js';
-import { formatDate } from '#domain/time.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import {
@@ -12,52 +8,18 @@ import {
   Body,
   Button,
   ChipsField,
-  DateField,
   FieldError,
   Notice,
   Section,
   SelectField,
   TextField,
 } from '../kit';
+import { PartyFields, PeriodFields, useCleanValue } from './TermFields';
 
-const MonthsField = (props) => (
-  <TextField isRequired inputMode="numeric" selectTextOnFocus {...props} />
-);
-
-const useCleanValue = (control, name) =>
-  agreementDetailsSchema.shape[name].safeParse(useWatch({ control, name })).data;
-
-function TermFields({ control }) {
+function RegistrationNote({ control }) {
   const cityId = useCleanValue(control, 'cityId');
-  const startDate = useCleanValue(control, 'startDate');
   const termMonths = useCleanValue(control, 'termMonths');
-  const hint =
-    startDate && termMonths
-      ? `Ends on ${formatDate(lastDayOfTerm(startDate, termMonths))}`
-      : `From 1 to ${MAX_TERM_MONTHS}`;
-  return (
-    <Section title="Terms">
-      <DateField control={control} name="startDate" label="Start date" isRequired />
-      <MonthsField control={control} name="termMonths" label="Term (months)" hint={hint} />
-      <View className="flex-row gap-3">
-        <MonthsField
-          control={control}
-          name="lockInMonths"
-          label="Lock-in (months)"
-          hint="Shortest stay"
-          className="flex-1"
-        />
-        <MonthsField
-          control={control}
-          name="noticeMonths"
-          label="Notice (months)"
-          hint="To end it early"
-          className="flex-1"
-        />
-      </View>
-      <Notice>{registrationNote({ cityId, termMonths })}</Notice>
-    </Section>
-  );
+  return <Notice>{registrationNote({ cityId, termMonths })}</Notice>;
 }
 
 /**
@@ -87,21 +49,7 @@ export function AgreementForm({ details, submitTitle, save, onSaved, children })
     >
       {children}
       <Section title="Parties">
-        <TextField
-          {...required}
-          name="landlordName"
-          label="Landlord's full name"
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <TextField
-          {...required}
-          name="tenantName"
-          label="Tenant's full name"
-          autoCapitalize="words"
-          autoCorrect={false}
-          hint="Write both names as they are on an ID card"
-        />
+        <PartyFields control={control} />
       </Section>
       <Section title="Property">
         <TextField
@@ -118,7 +66,10 @@ export function AgreementForm({ details, submitTitle, save, onSaved, children })
         <AmountField {...required} name="rent" label="Monthly rent" />
         <AmountField {...required} name="deposit" label="Deposit" />
       </Section>
-      <TermFields control={control} />
+      <Section title="Terms">
+        <PeriodFields control={control} />
+        <RegistrationNote control={control} />
+      </Section>
     </Body>
   );
 }

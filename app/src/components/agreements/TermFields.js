@@ -1,0 +1,62 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { MAX_TERM_MONTHS, agreementDetailsSchema } from '#domain/agreements/input.js';
+import { lastDayOfTerm } from '#domain/months.js';
+import { formatDate } from '#domain/time.js';
+import { DateField, TextField } from '../kit';
+
+const NameField = (props) => (
+  <TextField isRequired autoCapitalize="words" autoCorrect={false} {...props} />
+);
+
+const MonthsField = (props) => (
+  <TextField isRequired inputMode="numeric" selectTextOnFocus {...props} />
+);
+
+export const useCleanValue = (control, name) =>
+  agreementDetailsSchema.shape[name].safeParse(useWatch({ control, name })).data;
+
+export function PartyFields({ control }) {
+  return (
+    <>
+      <NameField control={control} name="landlordName" label="Landlord's full name" />
+      <NameField
+        control={control}
+        name="tenantName"
+        label="Tenant's full name"
+        hint="Write both names as they are on an ID card"
+      />
+    </>
+  );
+}
+
+export function PeriodFields({ control }) {
+  const startDate = useCleanValue(control, 'startDate');
+  const termMonths = useCleanValue(control, 'termMonths');
+  const hint =
+    startDate && termMonths
+      ? `Ends on ${formatDate(lastDayOfTerm(startDate, termMonths))}`
+      : `From 1 to ${MAX_TERM_MONTHS}`;
+  return (
+    <>
+      <DateField control={control} name="startDate" label="Start date" isRequired />
+      <MonthsField control={control} name="termMonths" label="Term (months)" hint={hint} />
+      <View className="flex-row gap-3">
+        <MonthsField
+          control={control}
+          name="lockInMonths"
+          label="Lock-in (months)"
+          hint="Shortest stay"
+          className="flex-1"
+        />
+        <MonthsField
+          control={control}
+          name="noticeMonths"
+          label="Notice (months)"
+          hint="To end it early"
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}

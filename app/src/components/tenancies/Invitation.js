@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { formatRupees } from '#domain/rupees.js';
+import { otherRole } from '#domain/tenancies/parties.js';
+import { formatDate, formatDay } from '#domain/time.js';
+import { countOf } from '#domain/words.js';
+import { Avatar, Body, Card, Fact, Notice, Row, Text } from '../kit';
+import { ActionButton } from './ActionButtons';
+
+const DECLINE_QUESTION = {
+  title: 'Decline this invitation?',
+  message: 'Whoever sent it is told.',
+  confirmTitle: 'Yes, decline',
+};
+
+const headlineOf = ({ inviterName, role }) =>
+  `${inviterName ?? 'Someone'} invites you as their ${role}`;
+
+export function InvitationLink({ invitation }) {
+  const navigation = useNavigation();
+  return (
+    <View className="rounded-[20px] border border-line px-4">
+      <Row
+        leading={<Avatar icon="mail" size={44} />}
+        title={headlineOf(invitation)}
+        detail={`Answer by ${formatDay(invitation.expiresAt)}`}
+        onPress={() => navigation.navigate('Tenancy', { id: invitation.id })}
+      />
+    </View>
+  );
+}
+
+export function Invitation({ invitation }) {
+  const navigation = useNavigation();
+  const { id, role, rent, deposit, startDate, termMonths, expiresAt } = invitation;
+  return (
+    <Body
+      footer={
+        <>
+          <ActionButton
+            title="Accept"
+            action={{ id, path: 'accept', done: 'You now share this rent book' }}
+          />
+          <ActionButton
+            kind="quietDanger"
+            isSmall
+            title="Decline"
+            question={DECLINE_QUESTION}
+            action={{ id, path: 'decline', done: 'Invitation declined' }}
+            onDone={() => navigation.goBack()}
+          />
+        </>
+      }
+    >
+      <View className="items-center gap-2">
+        <Avatar icon="mail" size={88} />
+        <Text variant="section" className="mt-2 text-center">
+          {headlineOf(invitation)}
+        </Text>
+        <Text color="muted" className="text-center">
+          You will both see one rent book. Nothing is ever charged by itself.
+        </Text>
+      </View>
+      <Card isOutlined>
+        <Fact label="Monthly rent" value={formatRupees(rent)} />
+        <Fact label="Deposit" value={formatRupees(deposit)} />
+        <Fact
+          label="Term"
+          value={`${countOf(termMonths, 'month')} from ${formatDate(startDate)}`}
+        />
+        <Fact label="Answer by" value={formatDay(expiresAt)} />
+      </Card>
+      <Notice tone="waiting">{`Accept only if you know that this is your ${otherRole(role)}. We have not verified them.`}</Notice>
+    </Body>
+  );
+}

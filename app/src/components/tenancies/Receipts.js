@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { formatRupees } from '#domain/rupees.js';
+import { sumOf } from '#domain/tenancies/book.js';
+import { panSchema } from '#domain/tenancies/input.js';
+import { financialYearOf, formatFinancialYear } from '#domain/tenancies/schedule.js';
+import { countOf } from '#domain/words.js';
+import { Avatar, Row, Section, Text } from '../kit';
+import { FormButton } from './ActionButtons';
+import { LedgerButton } from './LedgerButton';
+import { PanField } from './TenancyFields';
+
+/** @returns {(unit: 'month' | 'year', value: string | number) => void} */
+export function useOpenReceipts({ id }) {
+  const navigation = useNavigation();
+  return (unit, value) =>
+    navigation.navigate('Document', {
+      url: `/tenancies/${id}/receipts?${unit}=${value}`,
+      title: unit === 'year' ? 'Rent receipts' : 'Rent receipt',
+      name: `rent-receipts-${value}.pdf`,
+    });
+}
+
+function Pan({ tenancy: { id, landlordPan } }) {
+  const form = {
+    schema: panSchema,
+    defaults: { landlordPan: landlordPan ?? '' },
+    submitTitle: 'Save PAN',
+  };
+  return (
+    <Row
+      title="PAN on receipts"
+      detail={landlordPan ?? 'Not given'}
+      trailing={
+        <FormButton
+          isSmall
+          title={landlordPan ? 'Change PAN' : 'Add PAN'}
+          form={form}
+          action={{ id, method: 'PUT', path: 'pan', done: 'Saved' }}
+        >
+          {(control) => <PanField control={control} />}
+        </FormButton>
+      }
+    />
+  );
+}
+
+export function Receipts({ tenancy }) {
+  const openReceipts = useOpenReceipts(tenancy);
+  const paid = tenancy.months.filter((row) => row.paid > 0);
+  const years = [...new Set(paid.map(({ month }) => financialYearOf(month)))].reverse();
+  return (
+    <Section title="Receipts for HRA">
+      <Text color="muted">
+        {years.length > 0
+          ? 'One PDF for each financial year, ready to sign. For a single month, open it in the book.'
+          : 'Receipts appear here once rent is paid or recorded.'}
+      </Text>
+      <View>
+        {years.map((year) => {
+          const months = paid.filter(({ month }) => financialYearOf(month) === year);
+          return (
+            <Row
+              key={year}
+              leading={<Avatar icon="file-text" size={44} />}
+              title={formatFinancialYear(year)}
+              detail={`${formatRupees(sumOf(months, 'paid'))} · ${countOf(months.length, 'month')}`}
+              onPress={() => openReceipts('year', year)}
+            />
+          );
+        })}
+        <Pan tenancy={tenancy} />
+      </View>
+      <LedgerButton of={`/tenancies/${tenancy.id}`} />
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { formatRupees } from '#domain/rupees.js';
+import { TENANCY_LIFECYCLE } from '#domain/tenancies/ending.js';
+import { ROLES, otherRole } from '#domain/tenancies/parties.js';
+import { formatDate } from '#domain/time.js';
+import { Avatar, Card, Pill, Text } from '../kit';
+
+export function TenancyHeading({ tenancy }) {
+  const other = otherRole(tenancy.role);
+  return (
+    <View className="flex-row gap-3">
+      <Avatar icon="key" />
+      <View className="flex-1 gap-0.5">
+        <Text variant="row" weight="semibold" numberOfLines={2}>
+          {tenancy.address}
+        </Text>
+        <Text color="muted" numberOfLines={1}>{`${ROLES[other]}: ${tenancy[`${other}Name`]}`}</Text>
+        <View className="mt-1 flex-row flex-wrap items-center justify-between gap-2">
+          <Text weight="medium">{`${formatRupees(tenancy.rent)} / month`}</Text>
+          <Pill {...TENANCY_LIFECYCLE.states[tenancy.status]} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function standingOf({ totals, nextDue }) {
+  if (totals.overdue > 0) return `${formatRupees(totals.overdue)} overdue`;
+  if (!nextDue) return 'Nothing left to pay';
+  return `${formatRupees(nextDue.left)} due on ${formatDate(nextDue.dueDate)}`;
+}
+
+export function TenancyCard({ tenancy, onPress }) {
+  return (
+    <View className="px-4 pt-4">
+      <Card onPress={onPress}>
+        <TenancyHeading tenancy={tenancy} />
+        <View className="border-t border-line pt-3">
+          <Text variant="label" color={tenancy.totals.overdue > 0 ? 'bad' : 'label'}>
+            {standingOf(tenancy)}
+          </Text>
+        </View>
+      </Card>
+    </View>
+  );
+}

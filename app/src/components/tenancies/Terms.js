@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { formatRupees } from '#domain/rupees.js';
+import { canDelete } from '#domain/tenancies/parties.js';
+import { formatDate } from '#domain/time.js';
+import { countOf } from '#domain/words.js';
+import { useDeleteTenancyMutation } from '../../redux/api/tenanciesApi';
+import { withToast } from '../../services/toasts';
+import { Button, Card, Fact, useConfirm } from '../kit';
+import { Sharing } from './Sharing';
+
+const DELETE_QUESTION = {
+  title: 'Delete this tenancy?',
+  message:
+    'Its book and receipts go for good. If a term is wrong, add the tenancy again afterwards.',
+  confirmTitle: 'Yes, delete it',
+  isDestructive: true,
+};
+
+const inMonths = (count) => (count > 0 ? countOf(count, 'month') : 'None');
+
+function DeleteButton({ id }) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [deleteTenancy, { isLoading }] = useDeleteTenancyMutation();
+  async function askThenDelete() {
+    if (!(await confirm(DELETE_QUESTION))) return;
+    if (await withToast(deleteTenancy(id), 'Tenancy deleted')) navigation.goBack();
+  }
+  return (
+    <Button
+      kind="quietDanger"
+      title="Delete tenancy"
+      writes
+      isBusy={isLoading}
+      onPress={askThenDelete}
+    />
+  );
+}
+
+export function Terms({ tenancy }) {
+  return (
+    <View className="gap-3">
+      <Sharing tenancy={tenancy} />
+      <Card isOutlined>
+        <Fact label="Landlord" value={tenancy.landlordName} />
+        <Fact label="Tenant" value={tenancy.tenantName} />
+        <Fact label="Address" value={tenancy.address} />
+        <Fact label="Rent" value={`${formatRupees(tenancy.rent)}, due on day ${tenancy.dueDay}`} />
+        <Fact label="Deposit" value={formatRupees(tenancy.deposit)} />
+        <Fact
+          label="Term"
+          value={`${inMonths(tenancy.termMonths)} from ${formatDate(tenancy.startDate)}`}
+        />
+        <Fact label="Lock-in" value={inMonths(tenancy.lockInMonths)} />
+        <Fact label="Notice" value={inMonths(tenancy.noticeMonths)} />
+      </Card>
+      {canDelete(tenancy) && <DeleteButton id={tenancy.id} />}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { addEndpoints, pagedList } from './api';
+
+// A payment that settles or is refunded changes its tenancy's book.
+const providesTags = ['Tenancy', 'Payment'];
+const keptOffline = (keepOffline) => ({ providesTags, extraOptions: { keepOffline } });
+
+const tenanciesApi = addEndpoints([], (build) => {
+  const write = (query) => build.mutation({ query, invalidatesTags: ['Tenancy'] });
+  return {
+    tenancies: pagedList(build, {
+      query: (role) => ({ url: '/tenancies', params: { role } }),
+      ...keptOffline(2),
+    }),
+    tenancy: build.query({ query: (id) => `/tenancies/${id}`, ...keptOffline(5) }),
+    rentAgenda: build.query({ query: () => '/me/rent-agenda', ...keptOffline(1) }),
+    rentRoll: build.query({ query: () => '/me/rent-roll', ...keptOffline(1) }),
+    rentPayee: build.query({ query: (id) => `/tenancies/${id}/payee`, providesTags }),
+    createTenancy: write((data) => ({ method: 'POST', url: '/tenancies', data })),
+    startTenancy: write(({ id, ...data }) => ({
+      method: 'POST',
+      url: `/agreements/${id}/tenancy`,
+      data,
+    })),
+    actOnTenancy: write(({ id, path, method = 'POST', data }) => ({
+      method,
+      url: `/tenancies/${id}/${path}`,
+      data,
+    })),
+    deleteTenancy: write((id) => ({ method: 'DELETE', url: `/tenancies/${id}` })),
+  };
+});
+
+export const {
+  useActOnTenancyMutation,
+  useCreateTenancyMutation,
+  useDeleteTenancyMutation,
+  useRentAgendaQuery,
+  useRentPayeeQuery,
+  useRentRollQuery,
+  useStartTenancyMutation,
+  useTenanciesInfiniteQuery,
+  useTenancyQuery,
+} = tenanciesApi;

@@ -1,0 +1,37 @@
+import { USUAL_PERIODS } from '#domain/agreements/input.js';
+import { tenancySchema } from '#domain/tenancies/input.js';
+import { Body, Button, FieldError, Screen } from '../../components/kit';
+import { TenancyFields } from '../../components/tenancies/TenancyFields';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useCreateTenancyMutation } from '../../redux/api/tenanciesApi';
+
+const BLANK = Object.fromEntries(Object.keys(tenancySchema.shape).map((name) => [name, '']));
+
+export function NewTenancyScreen({ navigation, route }) {
+  const role = route.params?.role ?? 'tenant';
+  const form = useSchemaForm(tenancySchema, { ...BLANK, ...USUAL_PERIODS, role });
+  const [createTenancy] = useCreateTenancyMutation();
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const submit = form.submit(async (terms) => {
+    const { id } = await createTenancy(terms).unwrap();
+    allowLeaving();
+    navigation.replace('Tenancy', { id });
+  });
+  return (
+    <Screen title="Add tenancy">
+      <Body
+        footer={
+          <>
+            {Object.keys(form.formState.errors).length > 0 && (
+              <FieldError message="Check the fields marked in red" />
+            )}
+            <Button title="Open rent book" writes isBusy={form.isSubmitting} onPress={submit} />
+          </>
+        }
+      >
+        <TenancyFields control={form.control} />
+      </Body>
+    </Screen>
+  );
+}

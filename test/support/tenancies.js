@@ -1,0 +1,57 @@
+import { addMonths } from '#domain/months.js';
+import { istDate } from '#domain/time.js';
+import { paymentCall } from './payments.js';
+
+export const TENANCY_TERMS = {
+  role: 'tenant',
+  landlordName: 'Owner 12',
+  tenantName: 'Seeker 7',
+  address: 'Flat 402, Lake View Apartments, Whitefield',
+  rent: 20_000,
+  deposit: 100_000,
+  termMonths: 11,
+};
+
+/** The first day of the month that is `months` from the server's present one. */
+export const firstOfMonth = async (server, months) =>
+  addMonths(`${istDate(await server.now()).slice(0, 7)}-01`, months);
+
+/** A tenancy, with its `path`, that starts next month unless `fields` say otherwise. */
+export async function addTenancy(server, client, fields) {
+  const startDate = await firstOfMonth(server, 1);
+  const tenancy = await client.post('/tenancies', { ...TENANCY_TERMS, startDate, ...fields });
+  return { ...tenancy, path: `/tenancies/${tenancy.id}` };
+}
+
+export async function shareTenancy(server, creator, other, fields) {
+  const tenancy = await addTenancy(server, creator, {
+    otherPhone: other.user.phoneE164,
+    ...fields,
+  });
+  await other.post(`${tenancy.path}/accept`);
+  return tenancy;
+}
+
+/** The fields of a payment for one of a tenancy's months. */
+export const rentFor = ({ id, months }, index, fields) => ({
+  tenancyId: id,
+  month: months[index].month,
+  ...fields,
+});
+
+export async function payRent(server, tenant, ...rent) {
+  const payment = await tenant.post(
+    ...paymentCall({ confirmDuplicate: true, ...rentFor(...rent) }),
+  );
+  await server.moveClockBy(1500);
+  return payment;
+}
+
+export const cashFor = ({ months }, index, fields) => ({
+  kind: 'outside',
+  mode: 'cash',
+  month: months[index].month,
+  amount: 5000,
+  date: '2020-01-01',
+  ...fields,
+});
