@@ -1,6 +1,6 @@
 // The lines of a payment as the review, the receipt screen and the PDF all show them.
 import { formatRupees } from '../rupees.js';
-import { formatInstant, istDate } from '../time.js';
+import { formatInstant, formatMonth, istDate } from '../time.js';
 import { PAYMENT_CATEGORIES } from './categories.js';
 import { FEE_PERCENT } from './pricing.js';
 
@@ -22,10 +22,10 @@ export const priceLines = ({ amount, fee, cashbackUsed }) =>
     'Cashback used': cashbackUsed && formatRupees(-cashbackUsed),
   });
 
-export const payeeLines = ({ category, payee, listingTitle }) =>
+export const payeeLines = ({ category, payee, listingTitle, month }) =>
   lines({
     To: nameOrDeleted(payee?.name),
-    For: PAYMENT_CATEGORIES[category],
+    For: month ? `Rent for ${formatMonth(month)}` : PAYMENT_CATEGORIES[category],
     Property: listingTitle,
     Account: payee?.accountNo,
     Bank: payee?.bankName,

@@ -7,6 +7,9 @@ import { AMOUNT_LIMITS, amountField, feeFor } from './pricing.js';
 export const paymentRequestSchema = z.strictObject({
   payeeId: field.optional(field.text({ missing: 'Choose who to pay', max: 100 })),
   listingId: field.optional(field.id),
+  tenancyId: field.optional(field.id),
+  /** The month of the tenancy that this pays. */
+  month: field.optional(field.month),
   /** What an owner is paid for. A saved payee has a category of its own. */
   category: categoryField.optional(),
   /** The owner's account as the payer reviewed it. */

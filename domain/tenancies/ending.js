@@ -14,7 +14,7 @@ export const TENANCY_LIFECYCLE = {
     active: { label: 'Active', tone: 'good' },
     expiring: { label: 'Ending soon', tone: 'waiting' },
     on_notice: { label: 'On notice', tone: 'waiting' },
-    ended: { label: 'Over', tone: 'neutral' },
+    ended: { label: 'Ended', tone: 'neutral' },
   },
   moves: {
     giveNotice: { from: ['upcoming', 'active', 'expiring'], to: 'on_notice', by: PARTIES },

@@ -4,6 +4,7 @@ import { conflict, invalid, notAllowed, notFound } from '../errors.js';
 import { listings } from '../listings/tables.js';
 import { payableAccountOf } from '../payees/payout-accounts.js';
 import { getPayee } from '../payees/saved-payees.js';
+import { payableTenancy } from '../tenancies/card-rent.js';
 
 /**
  * A listing that this user may pay for, with the category that the payment falls under. It must be
@@ -39,12 +40,28 @@ async function payoutTo(services, recipientId, { payoutAccountId }) {
   return { payee, recipientId };
 }
 
+async function rentRecipient(services, user, request) {
+  const { payeeId, listingId, tenancyId, month, category = 'rent' } = request;
+  if (!tenancyId) throw invalid({ tenancyId: 'Say which tenancy this month belongs to' });
+  const { landlordId } = await payableTenancy(services, user, request);
+  if (listingId) throw invalid({ listingId: 'Pay for a listing or a tenancy, not both' });
+  if (category !== 'rent') throw invalid({ category: 'A tenancy takes only rent' });
+  const purpose = { category, tenancyId, month };
+  if (!payeeId) return { ...(await payoutTo(services, landlordId, request)), ...purpose };
+
+  const payee = await getPayee(services, user, payeeId);
+  if (payee.category !== category) throw invalid({ payeeId: 'Choose a payee saved for rent' });
+  return { payee, ...purpose };
+}
+
 /**
- * Who a request pays, and for what: one of the payer's saved payees, or a listing's owner.
- * @returns The `payee`'s row, and the payment's `category`, `listingId` and `recipientId`.
+ * Who a request pays, and for what: one of the payer's saved payees, a listing's owner or a
+ * tenancy's landlord.
+ * @returns The `payee`'s row, and the payment's `category`, `recipientId` and what it is for.
  */
 export async function resolveRecipient(services, user, request) {
   const { payeeId, listingId } = request;
+  if (request.tenancyId || request.month) return rentRecipient(services, user, request);
   if (payeeId) {
     const payee = await getPayee(services, user, payeeId);
     const { category } = payee;

@@ -23,6 +23,7 @@ export async function anonymisePayments({ db }, { user }) {
     .set({
       userId: null,
       listingId: sql`case when ${isNotNull(payments.recipientId)} then ${payments.listingId} end`,
+      tenancyId: null,
       cardNetwork: null,
       cardLast4: null,
       idempotencyKey: null,

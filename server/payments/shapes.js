@@ -17,6 +17,8 @@ export const receivedShape = z.object({
   payee: accountShape.nullable(),
   listingId: z.string().nullable(),
   listingTitle: z.string().nullable(),
+  tenancyId: z.string().nullable(),
+  month: z.string().nullable(),
   createdAt: z.date(),
   settledAt: z.date().nullable(),
   refundedAt: z.date().nullable(),

@@ -15,6 +15,8 @@ export const payments = pgTable(
     /** The user whose payout account is paid. */
     recipientId: userRef(),
     listingId: uuid().references(() => listings.id, { onDelete: 'set null' }),
+    tenancyId: uuid(),
+    month: text(),
     category: text().notNull(),
     amount: integer().notNull(),
     fee: integer().notNull(),

@@ -82,7 +82,7 @@ export function receiptsOf(book, { month, year }) {
   const asked = month
     ? [requireMonth(book, month)]
     : book.months.filter((row) => financialYearOf(row.month) === year);
-  const standing = book.entries.filter(stands);
+  const standing = book.entries.filter(stands).sort((a, b) => a.date.localeCompare(b.date));
   const rows = asked
     .filter(({ paid }) => paid > 0)
     .map((row) => ({ ...row, entries: standing.filter((entry) => entry.month === row.month) }));

@@ -85,7 +85,9 @@ export const tenancyShape = tenancySummaryShape.extend({
 export const rentAgendaShape = z.object({
   nextDue: monthShape.extend({ tenancyId: z.string(), address: z.string() }).nullable(),
   // An invitation may have reached a wrong number, so it holds no address and nothing of the book.
-  invitations: z.array(offerShape.extend({ inviterName: maybeText, expiresAt: z.date() })),
+  invitations: z.array(
+    offerShape.extend({ inviterName: maybeText, renewsId: maybeText, expiresAt: z.date() }),
+  ),
   counts: z.object({ tenant: z.int(), landlord: z.int() }),
 });
 

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, addDays, fromIst } from '#domain/time.js';
-import { unusedPhone } from '../../dev/client.js';
 import { sendRentReminders } from '../../server/tenancies/reminders.js';
 import { tenancies } from '../../server/tenancies/tables.js';
 import { requestAgreement, uploadAgreement } from '../support/agreements.js';

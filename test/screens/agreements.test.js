@@ -6,7 +6,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { pdfSaying, requestAgreement, uploadAgreement } from '../support/agreements.js';
-import { fill, launch, pickDate, press, sees, server, staff } from './support/phone.js';
+import { fill, launch, pickDate, press, relaunch, sees, server, staff } from './support/phone.js';
 import { postMessage } from './support/webview.js';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -42,7 +42,7 @@ test('a request starts from its listing and the agreed rent, and can be cancelle
   await sees('Cancelled');
 });
 
-test('a delivered PDF is handed to the WebView and to the share sheet', async () => {
+test('a delivered PDF is handed to the WebView and the share sheet, and goes at sign-out', async () => {
   const member = await server.signIn();
   const pdf = pdfSaying('Delivered');
   await uploadAgreement(staff, await requestAgreement(member), pdf);
@@ -60,6 +60,12 @@ test('a delivered PDF is handed to the WebView and to the share sheet', async ()
   const [uri] = shareAsync.mock.lastCall;
   expect(uri).toMatch(/agreement-\w{8}\.pdf$/);
   expect(await new File(uri).text()).toBe(pdf.toString());
+
+  screen.unmount();
+  await relaunch('profile');
+  await press('Sign out');
+  await press('Yes, sign out');
+  await waitFor(() => expect(new File(uri).exists).toBe(false));
 });
 
 test('staff correct a request, read its draft and upload a PDF of their own', async () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
+import { forgetSharedFiles } from '../services/sharing';
 import { forgetToken } from '../services/token';
 import { api } from './api/api';
 import { keepOfflineCopies } from './offlineCopies';
@@ -48,6 +49,7 @@ export function createAppStore() {
     async effect() {
       const forgetting = forgetToken();
       store.dispatch(api.util.resetApiState());
+      forgetSharedFiles();
       await forgetting;
     },
   });

@@ -5,3 +5,6 @@ export async function shareBytes(bytes, { name, type }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), MINUTE);
 }
+
+/** A download belongs to the browser, so the app keeps no copy to forget. */
+export function forgetSharedFiles() {}

@@ -15,7 +15,7 @@ export const grant = ({ owner, occupant, isLicence, termMonths, firstDay, lastDa
 export const payment = ({ owner, occupant, rentWord, rent, isCommercial }) => [
   `Monthly ${rentWord}`,
   rich`The ${occupant} will pay the ${owner} a ${rentWord} of ${money(rent)} a month. It stays the same throughout the term.`,
-  `The ${rentWord} is paid in advance, within the first five days of each month of the term. The ${owner} will give a receipt when asked.`,
+  `The ${rentWord} is paid in advance, by the first day of each month of the term. The ${owner} will give a receipt when asked.`,
   isCommercial &&
     `The ${occupant} bears any goods and services tax that is due on the ${rentWord}. Where the law requires tax to be deducted at source, the ${occupant} will deduct and deposit it, and give the ${owner} the certificate.`,
 ];

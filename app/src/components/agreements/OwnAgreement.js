@@ -5,6 +5,7 @@ import { useCancelAgreementMutation } from '../../redux/api/agreementsApi';
 import { withToast } from '../../services/toasts';
 import { SharePdfButton } from '../documents/SharePdfButton';
 import { Body, Button, Notice, useConfirm } from '../kit';
+import { StartTenancy } from '../tenancies/StartTenancy';
 import { AgreementProgress } from './AgreementProgress';
 import { AgreementDetails, AgreementHeading } from './AgreementSummary';
 import { deliveredPdf } from './deliveredPdf';
@@ -50,6 +51,7 @@ export function OwnAgreement({ agreement }) {
       )}
       {pdfUrl ? <NextSteps agreement={agreement} /> : <AgreementProgress agreement={agreement} />}
       {pdfUrl && <SharePdfButton {...deliveredPdf(agreement)} hasTitle />}
+      {pdfUrl && <StartTenancy agreement={agreement} />}
       <AgreementDetails agreement={agreement} />
       {canMove(AGREEMENT_LIFECYCLE, status, 'cancel', 'requester') && <CancelButton id={id} />}
     </Body>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Body, Button, Field, StepContent } from '../kit';
+import { RentTerms, SavedLandlords } from '../tenancies/RentPayee';
 import { AccountRow } from './AccountRow';
 import { ListingTerms } from './ListingTerms';
 import { NoAccountActions } from './NoAccountActions';
@@ -8,9 +9,10 @@ import { TokenWarning } from './TokenWarning';
 import { UnseenPayment } from './UnseenPayment';
 
 /** Shows the property, if there is one, and the known payee or the form for a new one. */
-export function PayeeStep({ category, listing, knownPayee, form, onChosen }) {
+export function PayeeStep({ category, listing, rent, knownPayee, form, onChosen }) {
   const [choseToType, setChoseToType] = useState(!listing || form.formState.isDirty);
-  const isTyping = choseToType && !knownPayee;
+  const [choseAnother, setChoseAnother] = useState(Boolean(rent) && form.formState.isDirty);
+  const isTyping = choseAnother || (choseToType && !knownPayee);
   const proceed = isTyping ? form.saveThen(onChosen) : () => onChosen(knownPayee);
 
   return (
@@ -26,12 +28,22 @@ export function PayeeStep({ category, listing, knownPayee, form, onChosen }) {
       <StepContent>
         <UnseenPayment />
         {listing && <ListingTerms listing={listing} />}
-        {knownPayee && (
+        {rent && <RentTerms rent={rent} isNewAccount={isTyping} />}
+        {knownPayee && !isTyping && (
           <Field label={knownPayee.isPayoutAccount ? 'The owner’s payout account' : 'Paying'}>
             <AccountRow account={knownPayee} />
           </Field>
         )}
+        {rent && !isTyping && (
+          <Button
+            kind="quiet"
+            isSmall
+            title="Pay another account"
+            onPress={() => setChoseAnother(true)}
+          />
+        )}
         <TokenWarning category={category} />
+        {isTyping && rent && <SavedLandlords onChosen={onChosen} />}
         {isTyping && <PayeeFields control={form.control} category={category} />}
       </StepContent>
     </Body>

@@ -25,16 +25,18 @@ const [PAYEE, CARD, REVIEW] = STEP_TITLES.keys();
 const cardStepSchema = z.object({ amount: amountField, card: cardSchema });
 
 /** The fields of a payment request that say who is paid. */
-const addressedTo = (payee, listing, category) => ({
+const addressedTo = (payee, { listing, rent, category }) => ({
   listingId: listing?.id,
+  tenancyId: rent?.tenancyId,
+  month: rent?.month,
   ...(payee.isPayoutAccount ? { category, payoutAccountId: payee.id } : { payeeId: payee.id }),
 });
 
 /** @param {{ knownPayee?: object }} props A saved payee or an owner's payout account, if there is one. */
-export function PaymentSteps({ category, listing, knownPayee, amount }) {
+export function PaymentSteps({ category, listing, rent, knownPayee, amount }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const firstStep = knownPayee && !listing ? CARD : PAYEE;
+  const firstStep = knownPayee && !listing && !rent ? CARD : PAYEE;
   const [step, setStep] = useState(firstStep);
   // Held as the payer saw it, so that a refresh cannot swap the account behind their review.
   const [payee, setPayee] = useState(knownPayee);
@@ -71,7 +73,7 @@ export function PaymentSteps({ category, listing, knownPayee, amount }) {
     if (hasExpired(values.card.expiry, serverNow())) {
       return cardForm.setError('card.expiry', { message: CARD_EXPIRED }, { shouldFocus: true });
     }
-    const who = addressedTo(payee, listing, category);
+    const who = addressedTo(payee, { listing, rent, category });
     setReviewed({ key: dispatch(openAttempt(who, values.amount)), request: { ...who, ...values } });
     setStep(REVIEW);
   }
@@ -81,7 +83,11 @@ export function PaymentSteps({ category, listing, knownPayee, amount }) {
     <Screen title={CATEGORY_LOOKS[category].heading} onBack={step > firstStep && stepBack}>
       <Steps titles={STEP_TITLES} current={step} />
       {step === PAYEE && (
-        <PayeeStep {...{ category, listing, knownPayee }} form={payeeForm} onChosen={choosePayee} />
+        <PayeeStep
+          {...{ category, listing, rent, knownPayee }}
+          form={payeeForm}
+          onChosen={choosePayee}
+        />
       )}
       {step === CARD && <CardStep payee={payee} form={cardForm} onFilled={review} />}
       {step === REVIEW && (

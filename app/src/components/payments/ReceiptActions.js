@@ -5,8 +5,12 @@ import { useShareFile } from '../../hooks/useShareFile';
 import { Button } from '../kit';
 
 /** Pay's params for a fresh payment like this one, if its payee can still be paid. */
-function paramsToRepeat({ direction, category, amount, payeeId, isPayeeSaved, listingId }) {
-  if (direction !== 'sent' || !(isPayeeSaved || listingId)) return null;
+function paramsToRepeat({ direction, status, tenancyId, month, ...payment }) {
+  const { category, amount, payeeId, isPayeeSaved, listingId } = payment;
+  if (direction !== 'sent') return null;
+  if (tenancyId)
+    return { tenancyId, ...(status !== 'settled' && { month, amount: String(amount) }) };
+  if (!(isPayeeSaved || listingId)) return null;
   return {
     category,
     amount: String(amount),

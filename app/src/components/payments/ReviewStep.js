@@ -31,7 +31,7 @@ function PayButton({ attempt: { isPaying, isUnanswered }, total, onPress }) {
 }
 
 export function ReviewStep({ category, payee, listing, request, control, attempt }) {
-  const { amount, card } = request;
+  const { amount, card, month } = request;
   const balance = useCashbackBalance() ?? 0;
   const spendable = spendableCashback(amount, balance);
   const cashbackUsed = useWatch({ control, name: 'usesCashback' }) ? spendable : 0;
@@ -43,7 +43,7 @@ export function ReviewStep({ category, payee, listing, request, control, attempt
       <StepContent>
         <BigAmount amount={amount} />
         <Card isOutlined>
-          <Lines lines={payeeLines({ category, payee, listingTitle: listing?.title })} />
+          <Lines lines={payeeLines({ category, payee, month, listingTitle: listing?.title })} />
           <Fact label="Card" value={describeCard(networkOf(card.number), card.number.slice(-4))} />
         </Card>
         {spendable > 0 && (

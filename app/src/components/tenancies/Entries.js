@@ -38,7 +38,7 @@ function Entry({ tenancy, entry }) {
       <Text variant="caption" color="muted">
         {describeSource(entry)}
       </Text>
-      <View className="flex-row justify-end gap-2">
+      <View className="flex-row justify-end gap-2 pt-1">
         {canReverse(tenancy, entry) && (
           <ActionButton
             kind="quietDanger"

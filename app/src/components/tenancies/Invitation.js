@@ -13,8 +13,8 @@ const DECLINE_QUESTION = {
   confirmTitle: 'Yes, decline',
 };
 
-const headlineOf = ({ inviterName, role }) =>
-  `${inviterName ?? 'Someone'} invites you as their ${role}`;
+const headlineOf = ({ inviterName, role, renewsId }) =>
+  `${inviterName ?? 'Someone'} invites you ${renewsId ? 'to renew' : `as their ${role}`}`;
 
 export function InvitationLink({ invitation }) {
   const navigation = useNavigation();

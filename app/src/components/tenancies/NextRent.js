@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { formatRupees } from '#domain/rupees.js';
 import { formatDate, formatMonth } from '#domain/time.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';

@@ -47,7 +47,7 @@ export function NextTerm({ tenancy }) {
   const { role, status, endDate, noticeOn, renewalId, ownListingId } = tenancy;
   const open = ({ id }) => navigation.push('Tenancy', { id });
   const canRenew = !renewalId && !noticeOn && canMove(TENANCY_LIFECYCLE, status, 'renew', role);
-  const canRelist = role === 'landlord' && status === 'ended';
+  const canRelist = !renewalId && role === 'landlord' && status === 'ended';
   if (!canRenew && !canRelist && !renewalId) return null;
   return (
     <Prompt

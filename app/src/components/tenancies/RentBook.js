@@ -1,43 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatRupees } from '#domain/rupees.js';
-import { MONTH_STATES, backlogOf } from '#domain/tenancies/book.js';
-import { MODES, canConfirm } from '#domain/tenancies/entries.js';
-import { backlogSchema } from '#domain/tenancies/input.js';
-import { formatDate, formatMonth, istDate } from '#domain/time.js';
-import { countOf } from '#domain/words.js';
-import { ChipsField, Icon, Pill, Text, Touchable } from '../kit';
-import { FormButton } from './ActionButtons';
-import { Prompt } from './Prompt';
-import { Sharing } from './Sharing';
-
-function Backlog({ tenancy: { id, months, createdAt } }) {
-  const backlog = backlogOf(months, istDate(createdAt));
-  if (backlog.length === 0) return null;
-  const form = {
-    message: `Each is recorded as paid in full on its due date: ${backlog.map(({ month }) => formatMonth(month)).join(', ')}.`,
-    schema: backlogSchema,
-    defaults: { mode: '' },
-    submitTitle: `Record ${countOf(backlog.length, 'month')}`,
-  };
-  return (
-    <Prompt
-      title="Already paid?"
-      message={`${countOf(backlog.length, 'month')} fell due before this book was opened.`}
-    >
-      <FormButton
-        isSmall
-        title="Record earlier months"
-        form={form}
-        action={{ id, path: 'backlog', done: 'Recorded' }}
-      >
-        {(control) => (
-          <ChipsField control={control} name="mode" label="Paid by" isRequired options={MODES} />
-        )}
-      </FormButton>
-    </Prompt>
-  );
-}
+import { MONTH_STATES } from '#domain/tenancies/book.js';
+import { canConfirm } from '#domain/tenancies/entries.js';
+import { formatDate, formatMonth } from '#domain/time.js';
+import { Icon, Pill, Text, Touchable } from '../kit';
+import { Suggestion } from './Suggestion';
 
 function MonthRow({ tenancy, row: { month, dueDate, due, paid, state } }) {
   const navigation = useNavigation();
@@ -74,13 +42,9 @@ function MonthRow({ tenancy, row: { month, dueDate, due, paid, state } }) {
 }
 
 export function RentBook({ tenancy }) {
-  const isWorthSharing = !tenancy.isShared && tenancy.status !== 'ended';
   return (
     <View className="gap-3">
-      <Backlog tenancy={tenancy} />
-      {isWorthSharing && (tenancy.invitation || tenancy.entries.length === 0) && (
-        <Sharing tenancy={tenancy} />
-      )}
+      <Suggestion tenancy={tenancy} />
       <View>
         {tenancy.months.map((row) => (
           <MonthRow key={row.month} tenancy={tenancy} row={row} />

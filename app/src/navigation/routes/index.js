@@ -12,6 +12,7 @@ import { postingRoutes } from './posting';
 import { searchRoutes } from './search';
 import { shortlistRoutes } from './shortlist';
 import { staffRoutes } from './staff';
+import { tenanciesRoutes } from './tenancies';
 
 /**
  * @typedef {object} Route
@@ -35,6 +36,7 @@ const ROUTES = [
   ...estimatesRoutes,
   ...paymentsRoutes,
   ...agreementsRoutes,
+  ...tenanciesRoutes,
   ...bookingsRoutes,
   ...loansRoutes,
   ...staffRoutes,

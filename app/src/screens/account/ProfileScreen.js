@@ -43,6 +43,12 @@ export function ProfileScreen() {
         )}
         <MenuGroup title="Property">
           <MenuLink icon="home" title="My listings" to="MyListings" />
+          <MenuLink
+            icon="key"
+            title="My tenancies"
+            detail="Rent book and HRA receipts"
+            to="Tenancies"
+          />
           <MenuLink icon="file-text" title="Agreements" to="Agreements" />
           <MenuLink icon="tool" title="Service bookings" to="Services" />
         </MenuGroup>

@@ -9,6 +9,7 @@ import { RecentSearches } from '../../components/home/RecentSearches';
 import { SearchTiles } from '../../components/home/SearchTiles';
 import { ServiceTiles } from '../../components/home/ServiceTiles';
 import { Screen } from '../../components/kit';
+import { NextRent } from '../../components/tenancies/NextRent';
 
 // Until it is measured: large text and the offline banner make it taller.
 const USUAL_HEADER_HEIGHT = 126;
@@ -31,6 +32,7 @@ export function HomeScreen() {
       >
         <View className="gap-7 px-4 pb-8 pt-1.5">
           <View className="gap-3">
+            <NextRent />
             <SearchTiles />
             <ServiceTiles />
           </View>

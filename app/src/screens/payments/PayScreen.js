@@ -2,6 +2,7 @@ import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
 import { EmptyState, Screen } from '../../components/kit';
 import { NewPayment } from '../../components/payments/NewPayment';
 import { PayMenu } from '../../components/payments/PayMenu';
+import { RentPayment } from '../../components/tenancies/RentPayment';
 import { useSettingsQuery } from '../../redux/api/accountApi';
 
 /** The choice of what to pay or, once the params say so, the steps of paying it. */
@@ -19,6 +20,7 @@ export function PayScreen({ navigation, route: { params = {} } }) {
       </Screen>
     );
   }
+  if (params.tenancyId) return <RentPayment key={JSON.stringify(params)} {...params} />;
   const isChosen =
     params.listingId || params.payeeId || Object.hasOwn(PAYMENT_CATEGORIES, params.category);
   return isChosen ? <NewPayment key={JSON.stringify(params)} {...params} /> : <PayMenu />;
