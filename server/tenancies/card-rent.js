@@ -3,7 +3,7 @@ import { formatRupees } from '#domain/rupees.js';
 import { formatMonth } from '#domain/time.js';
 import { invalid, notAllowed } from '../errors.js';
 import { withBankName } from '../payees/banks.js';
-import { payoutAccountOf } from '../payees/payout-accounts.js';
+import { payableAccountOf } from '../payees/payout-accounts.js';
 import { payees } from '../payees/tables.js';
 import { payments } from '../payments/tables.js';
 import { openBook, refuseOverpayment } from './books.js';
@@ -36,7 +36,7 @@ export async function rentPayeeOf(services, user, id) {
     .where(and(eq(rentEntries.tenancyId, id), eq(payments.status, 'settled')))
     .orderBy(desc(rentEntries.position));
   const saved = paid.find(({ payee }) => payee.userId === user.id && !payee.removedAt);
-  const payout = tenancy.landlordId && (await payoutAccountOf(services, tenancy.landlordId));
+  const payout = await payableAccountOf(services, tenancy.landlordId);
   const account = payout ?? (saved ? withBankName(saved.payee) : null);
   return {
     account: account && { ...account, isPayoutAccount: Boolean(payout) },

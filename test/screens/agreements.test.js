@@ -12,6 +12,9 @@ import { postMessage } from './support/webview.js';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+/** A press that asks a question finishes only once that is answered. */
+const pressAndAnswer = (name, answer) => Promise.all([press(name), press(answer)]);
+
 const viewerSays = async (data) =>
   fireEvent(await screen.findByTestId('webview'), 'message', { nativeEvent: { data } });
 
@@ -37,8 +40,7 @@ test('a request starts from its listing and the agreed rent, and can be cancelle
     },
   ]);
 
-  await press('Cancel request');
-  await press('Yes, cancel it');
+  await pressAndAnswer('Cancel request', 'Yes, cancel it');
   await sees('Cancelled');
 });
 
@@ -63,8 +65,7 @@ test('a delivered PDF is handed to the WebView and the share sheet, and goes at 
 
   screen.unmount();
   await relaunch('profile');
-  await press('Sign out');
-  await press('Yes, sign out');
+  await pressAndAnswer('Sign out', 'Yes, sign out');
   await waitFor(() => expect(new File(uri).exists).toBe(false));
 });
 
@@ -86,8 +87,7 @@ test('staff correct a request, read its draft and upload a PDF of their own', as
     assets: [{ uri: `file://${folder}/own.pdf`, name: 'own.pdf' }],
   });
   await press('Request');
-  await press(/Upload PDF/);
-  await press('Deliver PDF');
+  await pressAndAnswer(/Upload PDF/, 'Deliver PDF');
   await sees('PDF replaced');
   rmSync(folder, { recursive: true });
   expect(String(await member.get(pdfUrl))).toContain('Our own');
