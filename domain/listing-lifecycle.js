@@ -16,6 +16,12 @@ export const LISTING_LIFECYCLE = {
     reject: { from: ['pending_verification'], to: 'rejected', by: ['staff'] },
     reverify: { from: ['live'], to: 'pending_verification', by: ['owner'] },
     close: { from: ['live', 'pending_verification'], to: 'closed', by: ['owner', 'system'] },
+    confirm: { from: ['live', 'closed'], to: 'live', by: ['owner'] },
+    takeDown: {
+      from: ['live', 'pending_verification', 'rejected', 'closed'],
+      to: 'closed',
+      by: ['staff'],
+    },
   },
 };
 
@@ -28,7 +34,14 @@ export const CLOSED_REASONS = {
   rented: 'Rented',
   sold: 'Sold',
   withdrawn: 'Withdrawn',
+  expired: 'Not confirmed in time',
+  taken_down: 'Taken down',
+  suspended: 'Closed by a suspension',
 };
+
+/** Such a listing may be a scam, so its page is kept from the public. */
+export const isClosedByStaff = ({ closedReason }) =>
+  ['taken_down', 'suspended'].includes(closedReason);
 
 /** The reason for which an owner closes a listing. */
 export const dealFor = (purpose) => (purpose === 'sale' ? 'sold' : 'rented');

@@ -70,14 +70,15 @@ function chooseLook(random, seed) {
  * Draws one illustration. The same scene and seed always give the same picture.
  * @param {string} scene One of `SCENES`.
  * @param {number | string} seed
- * @returns {Promise<Buffer>} A 1200 x 900 JPEG whose subject survives a central square crop.
+ * @param {number} [width] 1200 pixels unless given.
+ * @returns {Promise<Buffer>} A 4:3 JPEG whose subject survives a central square crop.
  */
-export async function drawPicture(scene, seed) {
+export async function drawPicture(scene, seed, width = WIDTH) {
   if (!SCENES.includes(scene)) {
     throw new RangeError(`Unknown scene "${scene}". Choose one of: ${SCENES.join(', ')}.`);
   }
   const random = createRandom(`${scene}:${seed}`);
   const layers = PAINTERS[scene](chooseLook(random, seed));
   const svg = svgDocument(random.chance(0.5) ? place(WIDTH, 0, mirror(layers)) : layers);
-  return sharp(Buffer.from(svg)).jpeg({ quality: 84 }).toBuffer();
+  return sharp(Buffer.from(svg)).resize(width).jpeg({ quality: 84 }).toBuffer();
 }

@@ -8,18 +8,20 @@ import { announce, transaction } from '../services.js';
 import { sessions } from './tables.js';
 
 /** Opens a session for a number that has proved itself, creating its account on first use. */
-export async function startSession(services, phoneE164) {
-  const { db, clock, config } = services;
-  if (await db.$count(suspensions, eq(suspensions.phoneKey, phoneKey(config, phoneE164)))) {
-    throw notAllowed('This account has been suspended', 'suspended');
-  }
-  const user = await findOrCreateUser(services, phoneE164);
-  const [session] = await db
-    .insert(sessions)
-    .values({ userId: user.id, expiresAt: later(clock.now(), SIGN_IN.sessionLifetime) })
-    .returning();
-  return { user, session };
-}
+export const startSession = (services, phoneE164) =>
+  transaction(services, async (services) => {
+    const { db, clock, config } = services;
+    // This locks the account, so a suspension either ends this session or is seen just below.
+    const user = await findOrCreateUser(services, phoneE164);
+    if (await db.$count(suspensions, eq(suspensions.phoneKey, phoneKey(config, phoneE164)))) {
+      throw notAllowed('This account has been suspended', 'suspended');
+    }
+    const [session] = await db
+      .insert(sessions)
+      .values({ userId: user.id, expiresAt: later(clock.now(), SIGN_IN.sessionLifetime) })
+      .returning();
+    return { user, session };
+  });
 
 /** Prepares the look-up that every signed-in request makes: a session's user, if it still holds. */
 export function sessionUserFinder({ db, clock }) {

@@ -11,7 +11,7 @@ import { blocks, enquiries, messages, proposals, reveals } from './tables.js';
 const about = (listing) => eq(enquiries.listingId, listing.id);
 
 /** Skips accounts that are being deleted: they may be waiting for the threads that we have locked. */
-async function notifyThoseStaying(services, notices) {
+export async function notifyThoseStaying(services, notices) {
   for (const batch of inBatches(notices)) {
     const staying = await services.db
       .select({ id: users.id })
@@ -86,19 +86,24 @@ async function emptyAbandonedThreads({ db }, userId) {
   await db.delete(proposals).where(inArray(proposals.enquiryId, abandoned));
 }
 
-export async function accountDeleted(services, { user: { id } }) {
-  const { db } = services;
-  const closed = await closeEnquiries(services, involves(id), 'system');
+/** Closes all of a person's threads, and tells the other parties why. */
+export async function closeEnquiriesOf(services, userId, why) {
+  const closed = await closeEnquiries(services, involves(userId), 'system');
   await notifyThoseStaying(
     services,
     closed.map((enquiry) =>
-      noticeAbout(enquiry, otherPartyId(enquiry, id), {
+      noticeAbout(enquiry, otherPartyId(enquiry, userId), {
         kind: 'enquiry_closed',
         title: 'Enquiry closed',
-        body: 'The other person has deleted their account.',
+        body: why,
       }),
     ),
   );
+}
+
+export async function accountDeleted(services, { user: { id } }) {
+  const { db } = services;
+  await closeEnquiriesOf(services, id, 'The other person has deleted their account.');
   await db.delete(reveals).where(or(eq(reveals.seekerId, id), eq(reveals.ownerId, id)));
   await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)));
   await emptyAbandonedThreads(services, id);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { stateLabels } from '#domain/lifecycle.js';
 import * as field from '#domain/fields.js';
+import { canReopen } from '#domain/freshness.js';
 import { listingDraftSchema } from '#domain/listing-input.js';
 import { isCommercial } from '#domain/listing-kinds.js';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
@@ -47,6 +48,8 @@ export const listingShape = z.object({
   submittedAt: instant,
   verifiedAt: instant,
   confirmedAt: instant,
+  askedAt: instant,
+  canReopen: z.boolean(),
   createdAt: z.date(),
   updatedAt: z.date(),
 });
@@ -54,4 +57,8 @@ export const listingShape = z.object({
 export const namedListingShape = listingShape.extend({ ownerName: text });
 
 /** A stored row with the rest of what `listingShape` needs. */
-export const presentListing = (row) => ({ ...row, commercial: isCommercial(row.type) });
+export const presentListing = (row) => ({
+  ...row,
+  commercial: isCommercial(row.type),
+  canReopen: canReopen(row),
+});

@@ -40,6 +40,8 @@ export const listings = pgTable(
     verifiedAt: instant(),
     /** The last approval, or the owner's last word that it is still available. */
     confirmedAt: instant(),
+    /** When the owner was asked "Still available?", until the next approval or confirmation. */
+    askedAt: instant(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
     /** A deleted listing keeps its row, for the shortlists and threads that point at it. */
@@ -47,6 +49,12 @@ export const listings = pgTable(
   },
   (table) => [
     index('listings_by_owner').on(table.ownerId, table.status, table.createdAt, table.id),
+    index('listings_to_expire')
+      .on(table.confirmedAt)
+      .where(sql`${table.status} = 'live'`),
+    index('listings_to_ask_about')
+      .on(table.confirmedAt)
+      .where(sql`${table.status} = 'live' and ${table.askedAt} is null`),
     index('listings_to_verify')
       .on(table.submittedAt, table.id)
       .where(sql`${table.status} = 'pending_verification'`),

@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { ownFieldsOf } from '#domain/listing-changes.js';
+import { isClosedByStaff } from '#domain/listing-lifecycle.js';
 import { users } from '../accounts/tables.js';
 import { hasRevealed } from '../enquiries/reveals.js';
 import { enquiries } from '../enquiries/tables.js';
@@ -40,6 +41,7 @@ export async function viewListing(services, viewer, id) {
   const { ownerId, approved, status } = listing;
   const isBeingVerified = status === 'pending_verification' || status === 'rejected';
   if (ownerId === viewer.id || (isBeingVerified && viewer.isStaff)) return listing;
+  if (isClosedByStaff(listing) && !viewer.isStaff) throw notFound('listing');
   if (!approved || (isBeingVerified && !(await isFollowing(services, viewer, listing)))) {
     throw notFound('listing');
   }
@@ -52,5 +54,6 @@ export async function viewListing(services, viewer, id) {
     // A rejection is between the owner and staff.
     status: isBeingVerified ? 'pending_verification' : status,
     rejectReason: null,
+    askedAt: null,
   };
 }

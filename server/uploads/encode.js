@@ -36,7 +36,7 @@ const CARD_COPY = {
 const inTurn = pLimit(AT_ONCE);
 
 /** Loaded on first use, so that a process that never sees a photo stays small. */
-async function loadSharp() {
+export async function loadSharp() {
   const { default: sharp } = await import('sharp');
   // No photo is read twice, so a cache would only hold on to memory and files.
   sharp.cache(false);

@@ -6,17 +6,14 @@ import { uploads } from './tables.js';
 
 const BATCH_SIZE = 200;
 
+export const listingShowsUpload = and(
+  eq(listings.ownerId, uploads.ownerId),
+  sql`(${uploads.url} = any(${listings.photos}) or ${listings.approved} -> 'photos' ? ${uploads.url})`,
+);
+
 /** Deletes the chosen uploads that no listing shows, and gives the keys of their files. */
 async function deleteUnused({ db }, chosen) {
-  const listingsShowingIt = db
-    .select({ id: listings.id })
-    .from(listings)
-    .where(
-      and(
-        eq(listings.ownerId, uploads.ownerId),
-        sql`(${uploads.url} = any(${listings.photos}) or ${listings.approved} -> 'photos' ? ${uploads.url})`,
-      ),
-    );
+  const listingsShowingIt = db.select({ id: listings.id }).from(listings).where(listingShowsUpload);
   const deleted = await db
     .delete(uploads)
     .where(and(chosen, notExists(listingsShowingIt)))

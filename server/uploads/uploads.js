@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, inArray } from 'drizzle-orm';
 import { DAY, later } from '#domain/time.js';
 import { invalid } from '../errors.js';
+import { announce } from '../services.js';
 import { encodePhoto } from './encode.js';
 import { photoUrlFor, writePhotoFiles } from './photo-files.js';
 import { uploads } from './tables.js';
@@ -29,6 +30,7 @@ export async function storePhoto(services, owner, source) {
     .insert(uploads)
     .values({ url, ownerId: owner.id, sweepAt: nextSweep(services) });
   await writePhotoFiles(services, url, copies);
+  await announce(services, 'photoStored', { url, bytes: copies.full });
   return url;
 }
 

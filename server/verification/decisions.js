@@ -49,6 +49,7 @@ export const approveListing = (services, staff, id, { version }) =>
       listedAt: before.listedAt ?? now,
       verifiedAt: now,
       confirmedAt: now,
+      askedAt: null,
     });
     await tellOwner(services, listing, {
       kind: 'listing_approved',

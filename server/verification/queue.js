@@ -3,6 +3,7 @@ import { ownFieldsOf } from '#domain/listing-changes.js';
 import { VERIFICATION_TARGET_HOURS, verificationDueAt } from '#domain/listing-lifecycle.js';
 import { HOUR, later } from '#domain/time.js';
 import { pageOf } from '../db/paging.js';
+import { withFlags } from '../flags/flags.js';
 import { presentListing } from '../listings/shapes.js';
 import { listings } from '../listings/tables.js';
 import { findNamedListing, selectNamedListings } from '../listings/viewing.js';
@@ -26,6 +27,12 @@ function asReview({ clock }, listing) {
   };
 }
 
+const asReviews = (services, submitted) =>
+  withFlags(
+    services,
+    submitted.map((listing) => asReview(services, listing)),
+  );
+
 export async function listQueue(services, { cityId, ...paging }) {
   const { items, nextPage } = await pageOf(
     selectNamedListings(services),
@@ -36,11 +43,11 @@ export async function listQueue(services, { cityId, ...paging }) {
     },
     paging,
   );
-  return { items: items.map((listing) => asReview(services, listing)), nextPage };
+  return { items: await asReviews(services, items), nextPage };
 }
 
 export const findReview = async (services, id) =>
-  asReview(services, await findNamedListing(services, id, wasSubmitted));
+  (await asReviews(services, [await findNamedListing(services, id, wasSubmitted)]))[0];
 
 export async function countWaitingListings(services, { cityId }) {
   const isLate = lt(

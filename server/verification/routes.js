@@ -3,6 +3,7 @@ import * as field from '#domain/fields.js';
 import { OWN_FIELDS } from '#domain/listing-changes.js';
 import { SUBMISSIONS } from '#domain/listing-lifecycle.js';
 import { reasonSchema } from '#domain/staff.js';
+import { FLAG_FIELDS } from '../flags/flags.js';
 import { idParams, listOf } from '../http/shapes.js';
 import { listingShape, namedListingShape, presentListing } from '../listings/shapes.js';
 import { queueQuery } from '../staff/queues.js';
@@ -13,6 +14,7 @@ const queueItemShape = namedListingShape.extend({
   submission: z.enum(Object.keys(SUBMISSIONS)),
   dueAt: z.date().nullable(),
   overdue: z.boolean(),
+  ...FLAG_FIELDS,
 });
 
 const reviewShape = queueItemShape.extend({

@@ -1,0 +1,139 @@
+// Scores the reused-photo flag on generated images.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { availableParallelism, tmpdir } from 'node:os';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { groupDigits } from '#domain/words.js';
+import { findOrCreateUser } from '../server/accounts/users.js';
+import { readConfig } from '../server/config.js';
+import { SetupError } from '../server/errors.js';
+import { fingerprintOf } from '../server/flags/fingerprint.js';
+import { looksLike } from '../server/flags/photos.js';
+import { fingerprints } from '../server/flags/tables.js';
+import { runCommand } from '../server/process.js';
+import { encodePhoto } from '../server/uploads/encode.js';
+import { uploads } from '../server/uploads/tables.js';
+import { unusedPhone } from './client.js';
+import { LOCAL_DEFAULTS, buildLocalServer } from './local-server.js';
+import { SCENES, drawPicture } from './pictures/index.js';
+import { createRandom } from './random.js';
+import { storeFingerprints } from './store-fingerprints.js';
+
+const USAGE = `Usage: node dev/score-photo-flag.js [--stored <100 to 100000>] [--seed <text>]
+
+Stores the fingerprints of 10,000 generated pictures of rooms and buildings, then looks up resized
+and recompressed copies of some, and new pictures of the same scenes. Takes several minutes.
+Exits with 1 when a target is missed.`;
+
+const TARGETS = { caught: 0.95, falselyFlagged: 0.01 };
+const SHARES = { copied: 0.02, fresh: 0.1 };
+// Pictures that are never copied are drawn small, which is much quicker.
+const SMALL_WIDTH = 320;
+
+const inTurn = pLimit(availableParallelism());
+const times = (length, make) => inTurn.map(Array(Math.round(length)).keys(), make);
+
+const draw = (seed, index, width) =>
+  drawPicture(SCENES[index % SCENES.length], `${seed} ${index}`, width);
+
+const smallPictures = (seed, count) =>
+  times(count, async (index) => fingerprintOf(await draw(seed, index, SMALL_WIDTH)));
+
+/** A picture is uploaded, and somebody saves it, shrinks it, recompresses it and uploads that. */
+async function originalAndCopy(seed, index) {
+  const random = createRandom(`${seed} ${index}`);
+  const { full } = await encodePhoto(await draw(seed, index));
+  const copy = await sharp(full)
+    .resize(random.int(300, 1100))
+    .toFormat(random.pick(['jpeg', 'webp']), { quality: random.int(30, 85) })
+    .toBuffer();
+  return {
+    original: await fingerprintOf(full),
+    copy: await fingerprintOf((await encodePhoto(copy)).full),
+  };
+}
+
+/** For each fingerprint, the addresses of the owner's photos that the server takes it for. */
+async function lookUp(services, owner, allBands) {
+  const { db } = services;
+  const asker = await findOrCreateUser(services, unusedPhone());
+  const urls = await storeFingerprints(db, asker.id, allBands);
+  await db.execute(sql`analyze`);
+  const asked = alias(fingerprints, 'asked');
+  const pairs = await db
+    .select({ url: asked.url, match: fingerprints.url })
+    .from(asked)
+    .innerJoin(fingerprints, and(ne(fingerprints.url, asked.url), looksLike(fingerprints, asked)))
+    .innerJoin(uploads, eq(uploads.url, fingerprints.url))
+    .where(and(inArray(asked.url, urls), eq(uploads.ownerId, owner.id)));
+  return urls.map((url) => pairs.filter((pair) => pair.url === url).map(({ match }) => match));
+}
+
+function report(label, outcomes, target, isMet) {
+  const count = outcomes.filter(Boolean).length;
+  const share = count / outcomes.length;
+  const figure = `${count} of ${groupDigits(outcomes.length)} (${(share * 100).toFixed(1)}%)`;
+  console.log(`${label}: ${figure}; ${target}: ${isMet(share) ? 'met' : 'MISSED'}`);
+  if (!isMet(share)) process.exitCode = 1;
+}
+
+async function score(services, { stored, seed }) {
+  const owner = await findOrCreateUser(services, unusedPhone());
+  const pairs = await times(stored * SHARES.copied, (index) =>
+    originalAndCopy(`${seed} copied`, index),
+  );
+  const urls = await storeFingerprints(services.db, owner.id, [
+    ...pairs.map(({ original }) => original),
+    ...(await smallPictures(`${seed} stored`, stored - pairs.length)),
+  ]);
+  const ofCopies = await lookUp(
+    services,
+    owner,
+    pairs.map(({ copy }) => copy),
+  );
+  const ofFresh = await lookUp(
+    services,
+    owner,
+    await smallPictures(`${seed} fresh`, stored * SHARES.fresh),
+  );
+
+  console.log(`Generated images, not photographs: ${groupDigits(stored)} stored, seed "${seed}"`);
+  report(
+    'Copies matched to their original',
+    ofCopies.map((matches, index) => matches.includes(urls[index])),
+    `at least ${TARGETS.caught * 100}%`,
+    (share) => share >= TARGETS.caught,
+  );
+  report(
+    'New pictures flagged',
+    ofFresh.map((matches) => matches.length > 0),
+    `under ${TARGETS.falselyFlagged * 100}%`,
+    (share) => share < TARGETS.falselyFlagged,
+  );
+}
+
+await runCommand(async () => {
+  const { values } = parseArgs({
+    options: {
+      stored: { type: 'string', default: '10000' },
+      seed: { type: 'string', default: 'chaabi' },
+      help: { type: 'boolean' },
+    },
+  });
+  if (values.help) return console.log(USAGE);
+  const stored = Number(values.stored);
+  if (!Number.isInteger(stored) || stored < 100 || stored > 100_000) throw new SetupError(USAGE);
+
+  const dataDir = mkdtempSync(path.join(tmpdir(), 'chaabi-photos-'));
+  const app = await buildLocalServer(readConfig({ DATA_DIR: dataDir }, LOCAL_DEFAULTS));
+  try {
+    await score(app.services, { stored, seed: values.seed });
+  } finally {
+    await app.close();
+    rmSync(dataDir, { recursive: true });
+  }
+});

@@ -1,0 +1,59 @@
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { canReopen, expiresAt } from '#domain/freshness.js';
+import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
+import { formatDay } from '#domain/time.js';
+import { nameOf } from '../enquiries/listing-summary.js';
+import { conflict } from '../errors.js';
+import { withOwnListing } from '../listings/posting.js';
+import { saveListing } from '../listings/store.js';
+import { listings } from '../listings/tables.js';
+import { statusAfter } from '../moves.js';
+import { markRead } from '../notifications/inbox.js';
+import { notify } from '../notifications/notify.js';
+import { notifications } from '../notifications/tables.js';
+import { announce } from '../services.js';
+
+export const isLive = eq(listings.status, 'live');
+
+/** Asks "Still available?" about each of these live listings, unless that question already stands. */
+export async function askOwners(services, listingIds) {
+  const asked = await services.db
+    .update(listings)
+    .set({ askedAt: services.clock.now() })
+    .where(and(inArray(listings.id, listingIds), isLive, isNull(listings.askedAt)))
+    .returning();
+  await notify(
+    services,
+    asked.map((listing) => ({
+      userId: listing.ownerId,
+      kind: 'still_available',
+      title: 'Still available?',
+      body: `${nameOf(listing)} closes on ${formatDay(expiresAt(listing))} unless you confirm it.`,
+      about: { listingId: listing.id },
+    })),
+  );
+}
+
+const isQuestionAbout = (listingId) =>
+  and(
+    inArray(notifications.kind, ['still_available', 'listing_expired']),
+    sql`${notifications.about} ->> 'listingId' = ${listingId}`,
+  );
+
+/** The owner's word that it is still available, which also reopens one that closed for want of it. */
+export const confirmListing = (services, owner, id) =>
+  withOwnListing(services, owner, id, async (services, before) => {
+    const isClosed = before.status === 'closed';
+    if (isClosed && !canReopen(before)) {
+      throw conflict('needs_verification', 'This listing must be verified again. Relist it.');
+    }
+    const listing = await saveListing(services, before, {
+      status: statusAfter(LISTING_LIFECYCLE, before.status, 'confirm', 'owner'),
+      closedReason: null,
+      confirmedAt: services.clock.now(),
+      askedAt: null,
+    });
+    if (isClosed) await announce(services, 'listingReopened', { listing });
+    await markRead(services, owner.id, isQuestionAbout(listing.id));
+    return listing;
+  });

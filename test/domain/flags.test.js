@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { isFarBelow } from '#domain/flags/rules.js';
+import { suspectPhrases } from '#domain/flags/text.js';
+import { sampleListingRows } from '../../dev/samples/listing-rows.js';
+
+const found = (description) => suspectPhrases({ description });
+
+test('a mobile number is found however it is spaced', () => {
+  const gaps = fc.array(fc.constantFrom('', ' ', '*', '\u200b'), { minLength: 10, maxLength: 10 });
+  fc.assert(
+    fc.property(fc.integer({ min: 6e9, max: 1e10 - 1 }), gaps, (number, after) => {
+      const typed = [...String(number)].map((digit, index) => digit + after[index]).join('');
+      assert.deepEqual(found(`Call ${typed} today`), [String(number)]);
+    }),
+    { seed: 6 },
+  );
+});
+
+test('numbers and brokerage are found as people write them', () => {
+  const cases = {
+    'WhatsApp +91-98450-12345': '+919845012345',
+    'Rent 25000 9845012345': '9845012345',
+    'Office (080) 2345 6789': '08023456789',
+    '९८४५० १२३४५ पर कॉल करें': '9845012345',
+    'Nine eight four 50 one two 345': '9845012345',
+    'One month BROKERAGE applies': 'brokerage',
+    'No pets. Brokerage 15 days': 'brokerage',
+    'Brokerage 0.5% of the price': 'brokerage',
+    '10% commission': 'commission',
+    'No brokerage, only visiting charges': 'visiting charges',
+    'दलाली एक महीना': 'दलाली',
+  };
+  for (const [text, phrase] of Object.entries(cases)) assert.deepEqual(found(text), [phrase], text);
+});
+
+test('prices, dates and an honest "no brokerage" pass', () => {
+  const honest = [
+    'Price ₹8,50,00,000, deposit 90,000, 1200 sq ft, PIN 560066',
+    'Rent 60000-75000 by furnishing',
+    'Free from 01-02-2027 100 m from the metro',
+    'No brokerage or commission. Brokers please excuse.',
+    'Zero-brokerage home, brokerage free, 0% commission, I am not a broker',
+    'Brokerage charges: nil',
+    'बिना दलाली',
+    'Newly commissioned lift',
+  ];
+  for (const text of honest) assert.deepEqual(found(text), [], text);
+  assert.deepEqual(
+    [...sampleListingRows({ seed: 'flags', count: 500 })].flatMap(suspectPhrases),
+    [],
+  );
+});
+
+test('a low price is judged against how much the market itself varies', () => {
+  const [tight, wide] = [27_000, 12_000].map((low) => ({ low, mid: 30_000 }));
+  const verdicts = (market) => [25_000, 20_000, 15_000].map((price) => isFarBelow(price, market));
+  assert.deepEqual(verdicts(tight), [false, true, true]);
+  assert.deepEqual(verdicts(wide), [false, false, true]);
+});
