@@ -29,3 +29,6 @@ export const reportSchema = z.strictObject({
   reason: field.choice(REPORT_REASONS, 'Choose what is wrong'),
   note: field.optional(field.reason),
 });
+
+/** Staff decide no report that they made, nor one about themselves. */
+export const isPartyTo = ({ reporterId, userId }, user) => [reporterId, userId].includes(user.id);

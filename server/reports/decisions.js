@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
+import { isPartyTo } from '#domain/reports.js';
 import { users } from '../accounts/tables.js';
 import { nameOf } from '../enquiries/listing-summary.js';
 import { notifyThoseStaying } from '../enquiries/reactions.js';
@@ -61,8 +62,7 @@ const decision = (status, carryOut) => (services, staff, id, reason) =>
       action: status === 'dismissed' ? 'dismissed' : 'upheld',
       itemKind: 'report',
       itemId: id,
-      // A report is as much its maker's own as its subject's.
-      ownerId: report.reporterId === staff.id ? staff.id : account.id,
+      ownerId: isPartyTo(report, staff) ? staff.id : account.id,
       note: reason,
     });
     const answered = await carryOut(services, { staff, report, account, reason });

@@ -16,6 +16,9 @@ const SUBJECTS = {
 
 const SCREENS_BY_KIND = {
   listing_rejected: ['MyListings', { status: 'rejected' }],
+  listing_expired: ['MyListings', { status: 'closed' }],
+  listing_taken_down: ['MyListings', { status: 'closed' }],
+  account_restored: ['MyListings', { status: 'closed' }],
   payout_account_set: ['Payouts'],
 };
 

@@ -2,19 +2,21 @@ import { View } from 'react-native';
 import { placeText } from '#domain/card-text.js';
 import { TYPES } from '#domain/listing-kinds.js';
 import { formatDay } from '#domain/time.js';
+import { Freshness } from '../freshness/Freshness';
 import { Icon, Pill, Text } from '../kit';
 
 export function Headline({ listing }) {
-  const { title, type, purpose, verifiedAt, status } = listing;
+  const { title, type, purpose, verifiedAt, confirmedAt, status } = listing;
   const isVerified = verifiedAt && !['pending_verification', 'rejected'].includes(status);
   const place = placeText(listing);
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         {type && purpose && <Pill label={`${TYPES[type]} for ${purpose}`} />}
         {isVerified && (
           <Pill tone="good" icon="check-decagram" label={`Verified ${formatDay(verifiedAt)}`} />
         )}
+        {isVerified && status !== 'closed' && <Freshness confirmedAt={confirmedAt} />}
       </View>
       <Text variant="title" role="heading" aria-level={1} selectable>
         {title ?? 'Untitled draft'}

@@ -8,6 +8,7 @@ import { MarketNote } from '../estimates/MarketNote';
 import { Avatar, Row, Screen, StaleNote } from '../kit';
 import { Pending } from '../kit/QueryView';
 import { ListingStrip } from '../listings/ListingStrip';
+import { ReportListingRow } from '../reports/ReportListingRow';
 import { Heart } from '../shortlist/Heart';
 import { Amenities } from './Amenities';
 import { Costs } from './Costs';
@@ -53,6 +54,7 @@ function Particulars({ listing, isOwn }) {
       <Amenities amenities={listing.amenities} />
       <Location listing={listing} />
       <NextSteps listing={listing} isOwn={isOwn} />
+      {listing.verifiedAt && !isOwn && <ReportListingRow listing={listing} />}
       {listing.verifiedAt && !isOwn && <Similar listing={listing} />}
     </View>
   );

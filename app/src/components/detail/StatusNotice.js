@@ -1,5 +1,7 @@
+import { awaitsAnswer } from '#domain/freshness.js';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
 import { ABSENCES, absenceOf } from '#domain/shortlist.js';
+import { AvailabilityPrompt } from '../freshness/AvailabilityPrompt';
 import { Notice } from '../kit';
 
 const FOR_OWNER = {
@@ -17,11 +19,13 @@ const FOR_SEEKER = {
 
 export function StatusNotice({ listing, isOwn }) {
   const { status, rejectReason } = listing;
+  if (isOwn && (awaitsAnswer(listing) || listing.canReopen))
+    return <AvailabilityPrompt listing={listing} />;
   if (isOwn) {
     const { label, tone } = LISTING_LIFECYCLE.states[status];
     return (
       <Notice tone={tone} title={`Your listing: ${label}`}>
-        {status === 'rejected' ? rejectReason : FOR_OWNER[status]}
+        {rejectReason ?? FOR_OWNER[status]}
       </Notice>
     );
   }

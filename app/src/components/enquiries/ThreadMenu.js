@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
 import { canMove } from '#domain/lifecycle.js';
 import { useUser } from '../../hooks/useUser';
+import { ReportSheet } from '../../modals/ReportSheet';
 import { useActOnEnquiryMutation } from '../../redux/api/enquiriesApi';
 import { withToast } from '../../services/toasts';
 import { partyName } from '../../utils/threadText';
@@ -19,6 +20,7 @@ export function ThreadMenu({ enquiry }) {
   const confirm = useConfirm();
   const [actOnEnquiry] = useActOnEnquiryMutation();
   const [isOpen, setIsOpen] = useState(false);
+  const [isReporting, setIsReporting] = useState(false);
 
   async function actIfSure(action, question) {
     if (await confirm({ ...question, isDestructive: true }))
@@ -57,6 +59,7 @@ export function ThreadMenu({ enquiry }) {
   };
   const actions = [
     canMove(ENQUIRY_LIFECYCLE, status, 'close', side) && close,
+    { icon: 'flag', title: 'Report', writes: true, onPress: () => setIsReporting(true) },
     hasBlocked ? unblock : block,
   ];
 
@@ -69,6 +72,13 @@ export function ThreadMenu({ enquiry }) {
         actions={actions}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
+      />
+      <ReportSheet
+        title={`Report ${name}`}
+        enquiryId={id}
+        listing={side === 'seeker' ? enquiry.listing : undefined}
+        isOpen={isReporting}
+        onClose={() => setIsReporting(false)}
       />
     </>
   );

@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { areaText, roomsText } from '#domain/card-text.js';
 import { FURNISHINGS, TYPES } from '#domain/listing-kinds.js';
-import { DAY, formatAge } from '#domain/time.js';
-import { serverNow } from '../../services/serverClock';
+import { Freshness } from '../freshness/Freshness';
 import { Icon, Skeleton, Text } from '../kit';
 import { CardBones, CardFrame } from './CardFrame';
 import { Price } from './Price';
@@ -17,15 +16,6 @@ function IconFact({ icon, text }) {
       <Icon name={icon} size={17} color="forest" />
       <Text color="label">{text}</Text>
     </View>
-  );
-}
-
-function Freshness({ confirmedAt }) {
-  const now = serverNow();
-  return (
-    <Text variant="caption" color={now - new Date(confirmedAt) < DAY ? 'good' : 'muted'}>
-      Confirmed {formatAge(confirmedAt, now)}
-    </Text>
   );
 }
 

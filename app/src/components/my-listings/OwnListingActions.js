@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { canMove } from '#domain/lifecycle.js';
 import { listingProblems } from '#domain/listing-input.js';
-import { LISTING_LIFECYCLE, dealFor } from '#domain/listing-lifecycle.js';
-import {
-  useCloseListingMutation,
-  useDeleteListingMutation,
-  useSubmitListingMutation,
-} from '../../redux/api/listingsApi';
+import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
+import { useDeleteListingMutation, useSubmitListingMutation } from '../../redux/api/listingsApi';
 import { withToast } from '../../services/toasts';
+import { useAvailability } from '../freshness/useAvailability';
 import { ActionSheet, useConfirm } from '../kit';
 
 const SUBMIT_TITLES = { draft: 'Submit', rejected: 'Resubmit', closed: 'Relist' };
@@ -17,22 +14,11 @@ export function OwnListingActions({ listing, ...sheetProps }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const [submitListing] = useSubmitListingMutation();
-  const [closeListing] = useCloseListingMutation();
   const [deleteListing] = useDeleteListingMutation();
-  const { id, status, purpose, title, enquiryCount } = listing;
-  const deal = dealFor(purpose);
+  const { id, status, title, enquiryCount } = listing;
+  const { deal, keep, close } = useAvailability(listing);
   const can = (move) => canMove(LISTING_LIFECYCLE, status, move, 'owner');
   const isComplete = Object.keys(listingProblems(listing)).length === 0;
-
-  async function close() {
-    const isSure = await confirm({
-      title: `Mark as ${deal}?`,
-      message:
-        'It will not show in search, and we tell everyone who enquired. You can relist it later.',
-      confirmTitle: `Yes, it is ${deal}`,
-    });
-    if (isSure) await withToast(closeListing(id), `Marked as ${deal}`);
-  }
 
   async function remove() {
     const isSure = await confirm({
@@ -52,6 +38,7 @@ export function OwnListingActions({ listing, ...sheetProps }) {
         title: SUBMIT_TITLES[status],
         onPress: () => withToast(submitListing(id), 'Sent for verification'),
       },
+    status === 'live' && { icon: 'refresh-cw', title: 'Confirm it is available', onPress: keep },
     can('close') && { icon: 'check-circle', title: `Mark ${deal}`, onPress: close },
     status !== 'draft' && {
       icon: 'briefcase',

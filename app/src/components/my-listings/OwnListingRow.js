@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { CLOSED_REASONS } from '#domain/listing-lifecycle.js';
-import { formatAge, formatDay } from '#domain/time.js';
+import { formatAge } from '#domain/time.js';
 import { countOf } from '#domain/words.js';
 import { useNow } from '../../hooks/useNow';
+import { AvailabilityPrompt } from '../freshness/AvailabilityPrompt';
 import { Icon, IconButton, Notice, Text } from '../kit';
 import { ListingRow } from '../listings/ListingRow';
 
 const LATEST_EVENT = {
   draft: ({ updatedAt }, now) => `Saved ${formatAge(updatedAt, now)}`,
   pending_verification: ({ submittedAt }, now) => `Sent ${formatAge(submittedAt, now)}`,
-  live: ({ verifiedAt }) => `Verified ${formatDay(verifiedAt)}`,
+  live: ({ confirmedAt }, now) => `Confirmed ${formatAge(confirmedAt, now)}`,
   rejected: () => 'Needs changes',
   closed: ({ closedReason }) => CLOSED_REASONS[closedReason],
 };
@@ -52,6 +53,7 @@ export function OwnListingRow({ listing, onMenu }) {
         }
       />
       <Progress listing={listing} />
+      <AvailabilityPrompt listing={listing} />
       {rejectReason && (
         <View className="pt-1.5">
           <Notice tone="bad">{rejectReason}</Notice>

@@ -2,11 +2,13 @@ import { AgreementQueue } from '../agreements/AgreementQueue';
 import { BookingQueue, ManagementQueue } from '../bookings/BookingQueue';
 import { LoanQueue } from '../loans/LoanQueue';
 import { PaymentQueue } from '../payments/PaymentQueue';
+import { ReportQueue } from '../reports/ReportQueue';
 import { ListingQueue } from '../verification/ListingQueue';
 
 /** The desk's tabs in order, under the names that the server counts them by. */
 export const QUEUES = [
   { name: 'listings', title: 'Listings', Queue: ListingQueue },
+  { name: 'reports', title: 'Reports', Queue: ReportQueue },
   { name: 'agreements', title: 'Agreements', Queue: AgreementQueue },
   { name: 'bookings', title: 'Bookings', Queue: BookingQueue },
   { name: 'management', title: 'Management', Queue: ManagementQueue },

@@ -1,4 +1,5 @@
 import { placeText, priceText } from '#domain/card-text.js';
+import { FLAGS } from '#domain/flags/rules.js';
 import { SUBMISSIONS } from '#domain/listing-lifecycle.js';
 import { useNavigation } from '@react-navigation/native';
 import { useUser } from '../../hooks/useUser';
@@ -30,6 +31,9 @@ export function ListingQueue({ cityId }) {
           onPress={() => navigation.navigate('ReviewListing', { id: listing.id })}
         >
           <Pill tone="info" label={SUBMISSIONS[listing.submission]} />
+          {listing.flags.map((flag) => (
+            <Pill key={flag} tone="waiting" icon="flag" label={FLAGS[flag]} />
+          ))}
         </QueueCard>
       )}
     />

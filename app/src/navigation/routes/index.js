@@ -9,6 +9,7 @@ import { listingsRoutes } from './listings';
 import { loansRoutes } from './loans';
 import { paymentsRoutes } from './payments';
 import { postingRoutes } from './posting';
+import { reportsRoutes } from './reports';
 import { searchRoutes } from './search';
 import { shortlistRoutes } from './shortlist';
 import { staffRoutes } from './staff';
@@ -40,6 +41,7 @@ const ROUTES = [
   ...bookingsRoutes,
   ...loansRoutes,
   ...staffRoutes,
+  ...reportsRoutes,
 ];
 
 export const TABS = ROUTES.filter((route) => route.tab);

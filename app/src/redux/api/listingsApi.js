@@ -32,6 +32,7 @@ const listingsApi = addEndpoints([], (build) => {
     changeListing: write(({ id, ...data }) => ({ method: 'PATCH', url: `/listings/${id}`, data })),
     submitListing: write((id) => ({ method: 'POST', url: `/listings/${id}/submit` })),
     closeListing: write((id) => ({ method: 'POST', url: `/listings/${id}/close` })),
+    confirmListing: write((id) => ({ method: 'POST', url: `/listings/${id}/confirm` })),
     deleteListing: write((id) => ({ method: 'DELETE', url: `/listings/${id}` })),
   };
 });
@@ -39,6 +40,7 @@ const listingsApi = addEndpoints([], (build) => {
 export const {
   useChangeListingMutation,
   useCloseListingMutation,
+  useConfirmListingMutation,
   useCreateListingMutation,
   useDeleteListingMutation,
   useListingQuery,

@@ -1,3 +1,4 @@
+import { InboxAnswers } from '../../components/freshness/InboxAnswers';
 import { NotificationRow } from '../../components/inbox/NotificationRow';
 import { Button, PagedList, Screen } from '../../components/kit';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -49,7 +50,10 @@ export function InboxScreen({ navigation }) {
         query={notifications}
         empty={EMPTY}
         renderItem={({ item }) => (
-          <NotificationRow notification={item} now={now} onPress={() => open(item)} />
+          <>
+            <NotificationRow notification={item} now={now} onPress={() => open(item)} />
+            <InboxAnswers notification={item} />
+          </>
         )}
       />
     </Screen>

@@ -3,6 +3,7 @@ import { StaffHistory } from '../../components/staff/StaffHistory';
 import { Changes } from '../../components/verification/Changes';
 import { DecisionBar } from '../../components/verification/DecisionBar';
 import { ReviewFacts } from '../../components/verification/ReviewFacts';
+import { ReviewFlags } from '../../components/verification/ReviewFlags';
 import { ReviewHeading } from '../../components/verification/ReviewHeading';
 import { ReviewPhotos } from '../../components/verification/ReviewPhotos';
 import { useListingReviewQuery } from '../../redux/api/verificationApi';
@@ -22,6 +23,7 @@ export function ReviewListingScreen({ route }) {
         {(listing) => (
           <Body footer={<DecisionBar listing={listing} />}>
             <ReviewHeading listing={listing} />
+            {listing.dueAt && <ReviewFlags listing={listing} />}
             {listing.approved && listing.dueAt && <Changes listing={listing} />}
             <ReviewPhotos listing={listing} />
             <ReviewFacts listing={listing} />

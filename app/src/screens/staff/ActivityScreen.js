@@ -10,6 +10,7 @@ const SCREEN_OF_KIND = {
   'loan request': 'StaffLoan',
   payment: 'StaffPayment',
   provider: 'Provider',
+  report: 'Report',
 };
 
 export function ActivityScreen({ navigation }) {

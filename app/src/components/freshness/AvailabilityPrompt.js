@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { expiresAt } from '#domain/freshness.js';
+import { formatDay } from '#domain/time.js';
+import { Text } from '../kit';
+import { AvailabilityAnswers } from './AvailabilityAnswers';
+
+/** The question and its answers, for a page that shows an owner their own listing. */
+export function AvailabilityPrompt({ listing }) {
+  return (
+    <AvailabilityAnswers listing={listing} className="mt-1.5 rounded-2xl bg-wash p-3.5">
+      <View className="gap-0.5">
+        <Text variant="label">Still available?</Text>
+        <Text color="label">
+          {listing.canReopen
+            ? 'It is unchanged, so it can go live again at once.'
+            : `It closes on ${formatDay(expiresAt(listing))} unless you confirm it.`}
+        </Text>
+      </View>
+    </AvailabilityAnswers>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { placeText } from '#domain/card-text.js';
+import { REPORT_KINDS, isPartyTo } from '#domain/reports.js';
+import { useUser } from '../../hooks/useUser';
+import { useReportQueueInfiniteQuery } from '../../redux/api/reportsApi';
+import { PagedList, Pill, Row } from '../kit';
+import { QueueCard } from '../staff/QueueCard';
+
+const EMPTY = {
+  icon: 'flag',
+  title: 'No open reports',
+  message: 'Reports of listings and people arrive here, earliest deadline first.',
+};
+
+const faceOf = ({ enquiryId, listing, userName, note }) =>
+  listing && !enquiryId
+    ? { photo: listing.photo, title: listing.title, detail: note ?? placeText(listing) }
+    : {
+        icon: 'user',
+        title: userName ?? 'Unnamed account',
+        detail: note ?? 'Reported in a thread',
+      };
+
+export function ReportQueue({ cityId }) {
+  const navigation = useNavigation();
+  const user = useUser();
+  return (
+    <PagedList
+      query={useReportQueueInfiniteQuery({ cityId })}
+      empty={EMPTY}
+      header={
+        <View className="px-4">
+          <Row
+            icon="user-x"
+            title="Suspended accounts"
+            onPress={() => navigation.navigate('Suspensions')}
+          />
+        </View>
+      }
+      renderItem={({ item: report }) => (
+        <QueueCard
+          {...faceOf(report)}
+          since={report.createdAt}
+          isOverdue={report.overdue}
+          isOwn={isPartyTo(report, user)}
+          onPress={() => navigation.navigate('Report', { id: report.id })}
+        >
+          <Pill tone="waiting" icon="flag" label={REPORT_KINDS[report.reason]} />
+        </QueueCard>
+      )}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { CLOSED_REASONS } from '#domain/listing-lifecycle.js';
+import { formatQueueCount } from '#domain/staff.js';
+import { formatInstant } from '#domain/time.js';
+import { ContactRow } from '../bookings/ContactRow';
+import { Card, Fact, Pill, Section, Text } from '../kit';
+import { ListingRow } from '../listings/ListingRow';
+
+export function ReportedPerson({ report }) {
+  const { userName, userPhone, listing, timesReported, isSuspended } = report;
+  return (
+    <Card isOutlined>
+      <View className="-my-3">
+        <ContactRow name={userName} part={listing ? 'Owner' : 'Seeker'} phone={userPhone} />
+      </View>
+      <Fact label="Reports about them" value={formatQueueCount(timesReported)} />
+      {isSuspended && <Pill tone="bad" icon="user-x" label="Suspended" />}
+    </Card>
+  );
+}
+
+export function ReportedListing({ listing }) {
+  const navigation = useNavigation();
+  const { id, description, closedReason, deletedAt } = listing;
+  return (
+    <Section title="Their listing">
+      <ListingRow
+        listing={listing}
+        detail={deletedAt ? 'Deleted by its owner' : CLOSED_REASONS[closedReason]}
+        onPress={deletedAt ? undefined : () => navigation.navigate('ListingDetail', { id })}
+      />
+      {description && (
+        <Text selectable color="label">
+          {description}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+export function ReportedThread({ report: { messages, userId, userName } }) {
+  return (
+    <Section title="The thread">
+      {messages.map(({ id, fromId, text, at }) => {
+        const isTheirs = fromId === userId;
+        return (
+          <View
+            key={id}
+            className={`gap-0.5 rounded-2xl p-3 ${isTheirs ? 'mr-8 bg-fill' : 'ml-8 border border-line'}`}
+          >
+            <Text variant="caption" color="label">
+              {`${isTheirs ? (userName ?? 'Reported person') : 'Reporter'} · ${formatInstant(at)}`}
+            </Text>
+            <Text selectable variant="input">
+              {text}
+            </Text>
+          </View>
+        );
+      })}
+    </Section>
+  );
+}

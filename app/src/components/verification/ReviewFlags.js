@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { priceText } from '#domain/card-text.js';
+import { similarOnes, standingOf } from '#domain/estimates/market.js';
+import { FLAGS, OWNER_LISTINGS } from '#domain/flags/rules.js';
+import { quotePhrases } from '#domain/flags/text.js';
+import { Notice, Photo, Section, Text, Touchable } from '../kit';
+
+const { countedUpTo } = OWNER_LISTINGS;
+
+const EXPLANATIONS = {
+  reused_photo: ({ reusedPhotos }) =>
+    `Another owner's listing shows ${reusedPhotos.length} of these photos.`,
+  low_price: ({ marketMid: mid }, { price, type, purpose }) =>
+    `${standingOf(price, { mid })} ${similarOnes(type)}, which ask about ${priceText({ price: mid, purpose })}.`,
+  many_listings: ({ ownerListingCount: count }) =>
+    `This owner has ${count > countedUpTo ? `over ${countedUpTo}` : count} listings live or pending.`,
+  suspect_text: ({ phrases }) => `The text has ${quotePhrases(phrases)}.`,
+};
+
+function PhotoPair({ pair: { url, otherUrl, otherListingId }, number }) {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row gap-2">
+      <View className="flex-1 gap-1">
+        <Photo url={url} className="aspect-[4/3] rounded-2xl" />
+        <Text variant="caption" color="muted">{`Photo ${number} here`}</Text>
+      </View>
+      <Touchable
+        className="flex-1 gap-1"
+        onPress={() => navigation.navigate('ListingDetail', { id: otherListingId })}
+      >
+        <Photo url={otherUrl} className="aspect-[4/3] rounded-2xl" />
+        <Text variant="caption" weight="semibold" color="forest">
+          See the other listing
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+export function ReviewFlags({ listing }) {
+  const { flags, evidence, photos } = listing;
+  if (flags.length === 0) return null;
+  return (
+    <Section title="Worth a closer look">
+      {flags.map((flag) => (
+        <View key={flag} className="gap-3">
+          <Notice tone="waiting" icon="flag" title={FLAGS[flag]}>
+            {EXPLANATIONS[flag](evidence, listing)}
+          </Notice>
+          {flag === 'reused_photo' &&
+            evidence.reusedPhotos.map((pair) => (
+              <PhotoPair key={pair.url} pair={pair} number={photos.indexOf(pair.url) + 1} />
+            ))}
+        </View>
+      ))}
+    </Section>
+  );
+}

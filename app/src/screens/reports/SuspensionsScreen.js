@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { formatPhone } from '#domain/accounts.js';
+import { formatDay } from '#domain/time.js';
+import {
+  Avatar,
+  Button,
+  Card,
+  Fact,
+  PagedList,
+  Row,
+  Screen,
+  useConfirm,
+} from '../../components/kit';
+import { useLiftSuspensionMutation, useSuspensionsInfiniteQuery } from '../../redux/api/reportsApi';
+import { withToast } from '../../services/toasts';
+
+const EMPTY = {
+  icon: 'user-check',
+  title: 'Nobody is suspended',
+  message: 'An account that is suspended over a report stays here until the suspension is lifted.',
+};
+
+function Suspension({ suspension: { userId, userName, userPhone, reason, createdAt } }) {
+  const confirm = useConfirm();
+  const [liftSuspension, { isLoading }] = useLiftSuspensionMutation();
+
+  async function lift() {
+    const isSure = await confirm({
+      title: 'Lift this suspension?',
+      message: 'They can sign in again and reopen their listings.',
+      confirmTitle: 'Yes, lift it',
+    });
+    if (isSure) await withToast(liftSuspension(userId), 'Suspension lifted');
+  }
+
+  return (
+    <Card isOutlined className="mx-4 my-1.5">
+      <View className="-my-3">
+        <Row
+          leading={<Avatar name={userName} />}
+          title={userName ?? 'Unnamed account'}
+          detail={formatPhone(userPhone)}
+        />
+      </View>
+      <Fact label="Since" value={formatDay(createdAt)} />
+      <Fact label="Reason" value={reason} />
+      <Button
+        kind="secondary"
+        isSmall
+        title="Lift suspension"
+        writes
+        isBusy={isLoading}
+        onPress={lift}
+      />
+    </Card>
+  );
+}
+
+export function SuspensionsScreen() {
+  return (
+    <Screen title="Suspended accounts">
+      <PagedList
+        query={useSuspensionsInfiniteQuery()}
+        empty={EMPTY}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => <Suspension suspension={item} />}
+      />
+    </Screen>
+  );
+}

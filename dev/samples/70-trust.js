@@ -1,0 +1,63 @@
+import sharp from 'sharp';
+import { and, eq, ne } from 'drizzle-orm';
+import { ownFieldsOf } from '#domain/listing-changes.js';
+import { createListing, submitListing } from '../../server/listings/posting.js';
+import { listings } from '../../server/listings/tables.js';
+import { reportListing } from '../../server/reports/filing.js';
+import { fileKeysOf } from '../../server/uploads/photo-files.js';
+import { storePhoto } from '../../server/uploads/uploads.js';
+
+const firstListing = async ({ db }, ...conditions) =>
+  (
+    await db
+      .select()
+      .from(listings)
+      .where(and(...conditions))
+      .orderBy(listings.createdAt)
+      .limit(1)
+  )[0];
+
+/** A cheap twin of a live listing, with small copies of photos that another owner uploaded. */
+async function postFake(services, faker, { model, victim }) {
+  const photos = await Promise.all(
+    victim.photos.map(async (url) => {
+      const saved = sharp(services.files.pathOf(fileKeysOf(url)[0]));
+      return storePhoto(services, faker, await saved.resize(640).jpeg({ quality: 50 }).toBuffer());
+    }),
+  );
+  const { id } = await createListing(services, faker, {
+    ...ownFieldsOf(model),
+    photos,
+    title: 'Luxury flat at a throwaway rent',
+    price: Math.ceil(model.price / 3000) * 1000,
+    description: 'Owner is abroad. Pay the visiting fee on 90000 00099 to get the keys.',
+  });
+  await submitListing(services, faker, id);
+}
+
+async function add(services, { seeker, owner, owners, ownerListings }) {
+  const [faker, neighbour] = owners.slice(-2);
+  await postFake(services, faker, {
+    model: ownerListings[0],
+    victim: await firstListing(
+      services,
+      eq(listings.ownerId, owner.id),
+      eq(listings.status, 'rejected'),
+    ),
+  });
+  await reportListing(services, neighbour, ownerListings[1].id, {
+    reason: 'already_let',
+    note: 'The watchman says that a family moved in last week.',
+  });
+  const brokered = await firstListing(
+    services,
+    ne(listings.ownerId, owner.id),
+    eq(listings.status, 'live'),
+  );
+  await reportListing(services, seeker, brokered.id, {
+    reason: 'broker',
+    note: 'I was asked for a fee before I could see it.',
+  });
+}
+
+export default { label: 'flags and reports', add };
