@@ -189,6 +189,17 @@ CREATE TABLE "estimates" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "fingerprints" (
+	"url" text PRIMARY KEY NOT NULL,
+	"bands" integer[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "low_prices" (
+	"listing_id" uuid PRIMARY KEY NOT NULL,
+	"market_mid" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -227,6 +238,7 @@ CREATE TABLE "listings" (
 	"listed_at" timestamp (3) with time zone,
 	"verified_at" timestamp (3) with time zone,
 	"confirmed_at" timestamp (3) with time zone,
+	"asked_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone
@@ -312,6 +324,28 @@ CREATE TABLE "providers" (
 	"address" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"user_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"enquiry_id" uuid,
+	"message_count" integer,
+	"city_id" text NOT NULL,
+	"reason" text NOT NULL,
+	"note" text,
+	"status" text NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "suspended_accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"phone_key" text NOT NULL,
+	"reason" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -444,6 +478,8 @@ ALTER TABLE "proposals" ADD CONSTRAINT "proposals_from_id_users_id_fk" FOREIGN K
 ALTER TABLE "reveals" ADD CONSTRAINT "reveals_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reveals" ADD CONSTRAINT "reveals_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fingerprints" ADD CONSTRAINT "fingerprints_url_uploads_url_fk" FOREIGN KEY ("url") REFERENCES "public"."uploads"("url") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "low_prices" ADD CONSTRAINT "low_prices_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -452,6 +488,12 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "payments" ADD CONSTRAINT "payments_payee_id_payees_id_fk" FOREIGN KEY ("payee_id") REFERENCES "public"."payees"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_enquiry_id_enquiries_id_fk" FOREIGN KEY ("enquiry_id") REFERENCES "public"."enquiries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suspended_accounts" ADD CONSTRAINT "suspended_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suspended_accounts" ADD CONSTRAINT "suspended_accounts_phone_key_suspensions_phone_key_fk" FOREIGN KEY ("phone_key") REFERENCES "public"."suspensions"("phone_key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reward_balances" ADD CONSTRAINT "reward_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -492,7 +534,10 @@ CREATE INDEX "comparables_near" ON "comparables" USING gist (point("lng"::float8
 CREATE INDEX "comparables_by_age" ON "comparables" USING btree ("verified_at");--> statement-breakpoint
 CREATE INDEX "estimates_by_user" ON "estimates" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "estimates_by_age" ON "estimates" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "fingerprints_by_band" ON "fingerprints" USING gin ("bands") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "listings_by_owner" ON "listings" USING btree ("owner_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_to_expire" ON "listings" USING btree ("confirmed_at") WHERE "listings"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "listings_to_ask_about" ON "listings" USING btree ("confirmed_at") WHERE "listings"."status" = 'live' and "listings"."asked_at" is null;--> statement-breakpoint
 CREATE INDEX "listings_to_verify" ON "listings" USING btree ("submitted_at","id") WHERE "listings"."status" = 'pending_verification';--> statement-breakpoint
 CREATE INDEX "loans_by_user" ON "loans" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "loans_waiting" ON "loans" USING btree ("due_at","id") WHERE "loans"."due_at" is not null;--> statement-breakpoint
@@ -516,6 +561,11 @@ CREATE INDEX "payments_to_purge" ON "payments" USING btree ("created_at") WHERE 
 CREATE INDEX "providers_in_order" ON "providers" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "providers_by_city" ON "providers" USING btree ("city_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "providers_by_pin" ON "providers" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "reports_to_handle" ON "reports" USING btree ("due_at","id") WHERE "reports"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "reports_by_user" ON "reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_made_once" ON "reports" USING btree ("reporter_id",coalesce("enquiry_id", "listing_id")) WHERE "reports"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "suspended_accounts_in_order" ON "suspended_accounts" USING btree ("created_at","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reward_entries_one_of_each_kind" ON "reward_entries" USING btree ("payment_id","kind");--> statement-breakpoint
 CREATE INDEX "reward_entries_by_user" ON "reward_entries" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "live_listings_by_newest" ON "live_listings" USING btree ("by_newest","listed_at","id","lat","lng","family","locality","price","area","available_from","amenities","market","type","rooms","furnishing");--> statement-breakpoint
