@@ -12,6 +12,7 @@ import { ApiError, invalid } from '../server/errors.js';
 import { checkComplete, editedColumns } from '../server/listings/own-columns.js';
 import { listingBody } from '../server/listings/shapes.js';
 import { listings } from '../server/listings/tables.js';
+import { startAlerts } from '../server/saved-searches/alerts.js';
 import { transaction } from '../server/services.js';
 import { existingOwnerIds, ownerIdsFor } from './listing-owners.js';
 import { openPhotoPool } from './photo-pool.js';
@@ -20,6 +21,9 @@ export const MAX_ROWS_PER_LOAD = 5000;
 
 // A small load draws few pictures, so that tests stay quick.
 const ROWS_PER_COVER = 1000;
+
+// Any more are left to the sweep.
+const ALERTS_WITH_LOAD = 500;
 
 const rowSchema = listingBody.extend({
   ownerId: field.optional(field.id.toLowerCase()),
@@ -84,8 +88,10 @@ async function storeAsLive(services, rows) {
   const now = services.clock.now();
   const ownerIds = await ownerIdsFor(services, rows);
   const live = rows.map((row, index) => asLive(row, ownerIds[index], now));
-  await transaction(services, async ({ db }) => {
-    for (const batch of inBatches(live)) await db.insert(listings).values(batch);
+  await transaction(services, async (services) => {
+    for (const batch of inBatches(live)) await services.db.insert(listings).values(batch);
+    const ids = live.map(({ id }) => id);
+    await startAlerts(services, ids, ALERTS_WITH_LOAD);
   });
 }
 

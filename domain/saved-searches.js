@@ -1,0 +1,29 @@
+// A saved search holds the strings of its query, as a search in the app does.
+import { placeText } from './card-text.js';
+import { canonicalLocality, nearestLocalities } from './localities.js';
+import { whereText } from './search-text.js';
+import { queryOf } from './search.js';
+
+export const MAX_SAVED_SEARCHES = 100;
+
+function identityOf(search) {
+  const locality = search.locality && canonicalLocality(search.cityId, search.locality);
+  return JSON.stringify(queryOf({ ...search, locality, sort: null }));
+}
+
+/** The saved search that has these filters, whatever its order or spelling of the locality. */
+export function findSaved(savedSearches, search) {
+  const identity = identityOf(search);
+  return savedSearches.find(({ filters }) => identityOf(filters) === identity);
+}
+
+/** "Baner, Pune", "Near Baner, Pune". It stays true after the user has moved or changed city. */
+export function savedPlaceText(search) {
+  const { cityId, locality, bbox } = search;
+  if (locality) return placeText(search);
+  if (!bbox) return whereText(search);
+  const [west, south, east, north] = bbox.split(',').map(Number);
+  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  const [nearest] = nearestLocalities(cityId, centre, 1);
+  return `Near ${placeText({ cityId, locality: nearest?.name })}`;
+}
