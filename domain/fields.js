@@ -75,10 +75,11 @@ export const date = z.iso.date('Choose a real date').refine(...inLivingMemory);
 const NO_MONTH = 'Give the month as YYYY-MM';
 export const month = z.string(NO_MONTH).regex(/^\d{4}-(0[1-9]|1[0-2])$/, NO_MONTH);
 
-/** An ISO 8601 instant with its offset, kept as that string. */
+/** An ISO 8601 instant, rewritten in UTC: PostgreSQL refuses some offsets and long fractions. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'Choose a date and time' })
-  .refine(...inLivingMemory);
+  .refine(...inLivingMemory)
+  .transform((value) => new Date(value).toISOString());
 
 export const id = z.guid('This is not a valid id');
 export const version = z.int32('Say which version you saw').min(0);
