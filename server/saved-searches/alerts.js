@@ -9,20 +9,23 @@ import { listingsToAlert, sentAlerts } from './tables.js';
 
 export const ALERTS_WITH_APPROVAL = 20;
 
-const SWEEP_BATCH = { listings: 10, alerts: 500 };
+// Small, so that requests get their turn between batches.
+const SWEEP_BATCH = { listings: 5, alerts: 100 };
 
-const noticeOf = ({ userId, card }) => ({
-  userId,
-  kind: 'saved_search_match',
-  title: 'New match for your saved search',
-  body: `${kindText(card)} in ${placeText(card)} · ${priceText(card)} · ${areaText(card)}`,
-  about: { listingId: card.id },
-});
+function noticesOf({ card, userIds }) {
+  const notice = {
+    kind: 'saved_search_match',
+    title: 'New match for your saved search',
+    body: `${kindText(card)} in ${placeText(card)}\n${priceText(card)} · ${areaText(card)}`,
+    about: { listingId: card.id },
+  };
+  return userIds.map((userId) => ({ ...notice, userId }));
+}
 
 /** @returns {Promise<boolean>} Whether nobody is left to tell. */
 async function sendAlerts(services, listingIds, limit) {
   const { matches, isAll } = await claimMatches(services, listingIds, limit);
-  await notify(services, matches.map(noticeOf));
+  await notify(services, matches.flatMap(noticesOf));
   return isAll;
 }
 

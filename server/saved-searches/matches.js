@@ -25,7 +25,7 @@ const hasAccount = sql`(select ${users.deletedAt} is null from ${users}
 /**
  * Finds up to `limit` saved searches that these listings meet, the latest saved first, and notes
  * their users as told. A listing's owner and those told of it before are passed over.
- * @returns {Promise<{ matches: { userId: string, card: object }[], isAll: boolean }>}
+ * @returns {Promise<{ matches: { card: object, userIds: string[] }[], isAll: boolean }>}
  */
 export async function claimMatches({ db }, listingIds, limit) {
   const { rows } = await db.execute(sql`
@@ -38,9 +38,7 @@ export async function claimMatches({ db }, listingIds, limit) {
       array(select user_id::text from claimed where listing_id = found.listing_id) as seekers
     from found group by listing_id, card`);
   return {
-    matches: rows.flatMap(({ card, seekers }) =>
-      seekers.map((userId) => ({ userId, card: JSON.parse(card) })),
-    ),
+    matches: rows.map(({ card, seekers }) => ({ card: JSON.parse(card), userIds: seekers })),
     isAll: rows.reduce((sum, { searches }) => sum + searches, 0) < limit,
   };
 }

@@ -79,7 +79,7 @@ test('an approval alerts at once, once for each person, and never the owner', as
   const { items } = await seeker.get('/notifications');
   assert.deepEqual(
     items.map(({ listingId, body }) => [listingId, body]),
-    [[id, '2 BHK apartment in Whitefield, Bangalore · ₹31,000 / month · 1,000 sq ft']],
+    [[id, '2 BHK apartment in Whitefield, Bangalore\n₹31,000 / month · 1,000 sq ft']],
   );
 
   const latecomer = await seekerOf(pricedAt(31_000));

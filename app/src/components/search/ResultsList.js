@@ -4,17 +4,24 @@ import { totalText } from '#domain/search-text.js';
 import { SORTS } from '#domain/search.js';
 import { Chips, PagedList, Text } from '../kit';
 import { ListingCard, ListingCardsSkeleton } from '../listings/ListingCard';
+import { SaveSearchButton } from '../saved-searches/SaveSearchButton';
+import { SaveSearchCard } from '../saved-searches/SaveSearchCard';
 
 const renderCard = ({ item }) => <ListingCard listing={item} />;
 
+const totalOf = (query) => query.currentData?.pages[0].total;
+
 function Summary({ search, query, onChange }) {
-  const total = query.currentData?.pages[0].total;
+  const total = totalOf(query);
   if (total === 0 || (!total && query.isError)) return null;
   return (
     <View className="gap-1 pb-1 pt-4">
-      <Text variant="heading" role="heading" aria-level={1} aria-live="polite" className="px-4">
-        {total ? totalText(search, total) : 'Searching…'}
-      </Text>
+      <View className="flex-row items-center gap-3 px-4">
+        <Text variant="heading" role="heading" aria-level={1} aria-live="polite" className="flex-1">
+          {total ? totalText(search, total) : 'Searching…'}
+        </Text>
+        <SaveSearchButton search={search} />
+      </View>
       <Chips
         scrolls
         label="Sort by"
@@ -40,6 +47,7 @@ export function ResultsList({ search, query, onChange }) {
         title: 'No properties match; widen budget or area',
         action: { title: 'Reset filters', onPress: () => onChange(withoutFilters(search)) },
       }}
+      {...(totalOf(query) === 0 && { ListFooterComponent: <SaveSearchCard search={search} /> })}
     />
   );
 }

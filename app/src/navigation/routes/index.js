@@ -10,6 +10,7 @@ import { loansRoutes } from './loans';
 import { paymentsRoutes } from './payments';
 import { postingRoutes } from './posting';
 import { reportsRoutes } from './reports';
+import { savedSearchesRoutes } from './savedSearches';
 import { searchRoutes } from './search';
 import { shortlistRoutes } from './shortlist';
 import { staffRoutes } from './staff';
@@ -32,6 +33,7 @@ const ROUTES = [
   ...enquiriesRoutes,
   ...accountRoutes,
   ...detailRoutes,
+  ...savedSearchesRoutes,
   ...listingsRoutes,
   ...postingRoutes,
   ...estimatesRoutes,

@@ -49,6 +49,7 @@ export function ProfileScreen() {
             detail="Rent book and HRA receipts"
             to="Tenancies"
           />
+          <MenuLink icon="bell" title="Saved searches" to="SavedSearches" />
           <MenuLink icon="file-text" title="Agreements" to="Agreements" />
           <MenuLink icon="tool" title="Service bookings" to="Services" />
         </MenuGroup>

@@ -1,0 +1,16 @@
+import { searchSchema } from '#domain/search.js';
+import { saveSearch } from '../../server/saved-searches/searches.js';
+
+const WISHES = [
+  { purpose: 'sale', locality: 'HSR Layout', type: 'apartment', rooms: '3' },
+  { purpose: 'rent', locality: 'Whitefield', type: 'apartment', rooms: '2', priceMax: '40000' },
+];
+
+/** These come before the listings, a few of which then reach the seeker's inbox. */
+async function add(services, { seeker }) {
+  for (const wish of WISHES) {
+    await saveSearch(services, seeker, searchSchema.parse({ cityId: 'bangalore', ...wish }));
+  }
+}
+
+export default { label: 'saved searches', add };
