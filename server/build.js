@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import { requireSignIn } from './auth/guard.js';
-import { replyWithError, shapeErrors } from './http/error-replies.js';
+import { replyToBrokenHttp, replyWithError, shapeErrors } from './http/error-replies.js';
 import { setCommonHeaders } from './http/headers.js';
 import { loggingOptions, logRequests } from './http/logging.js';
 import { enforceSchemas } from './http/schemas.js';
@@ -27,6 +27,7 @@ export async function buildServer(parts) {
     requestTimeout: SLOWEST_UPLOAD_MS,
     trustProxy: config.trustProxy ?? false,
     frameworkErrors: replyWithError,
+    clientErrorHandler: replyToBrokenHttp,
   });
   const subjects = await loadSubjects();
   const services = { ...parts, db: database.db, log: app.log, subjects };

@@ -1,3 +1,4 @@
+import { STATUS_CODES } from 'node:http';
 import { ApiError, notFound, tooLarge, unavailable } from '../errors.js';
 
 // Socket and disk faults, and PostgreSQL's classes for a lost connection (08), exhausted
@@ -6,6 +7,9 @@ const OUTAGE_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOSPC|EDQUOT|08.
 // node-postgres gives these no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when|Client has encountered a conn)/;
+
+// Closing on a sender in mid-request would wipe out the answer before it is read.
+const LINGER_MS = 2000;
 
 const isOutage = (error) =>
   error instanceof Error &&
@@ -31,8 +35,26 @@ export function replyWithError(error, request, reply) {
   reply.code(status).type('application/json').send({ error: { code, message, fields } });
 }
 
+/** Answers what Node could not parse as HTTP, and so never became a request. */
+export function replyToBrokenHttp(error, socket) {
+  setTimeout(() => socket.destroy(), LINGER_MS).unref();
+  if (!socket.writable) return;
+  const statusCode = error.code === 'HPE_HEADER_OVERFLOW' ? 413 : 400;
+  const { status, code, message, fields } = asApiError({ statusCode });
+  const body = JSON.stringify({ error: { code, message, fields } });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(body)}`,
+  ];
+  socket.end([...head, '', body].join('\r\n'));
+}
+
 /** Gives every failure the one shape `{ error: { code, message, fields } }`. */
 export function shapeErrors(app) {
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(notFound(), request, reply));
+  // Node would answer an unknown Expect header with an empty 417. HTTP lets us ignore it.
+  app.server.on('checkExpectation', app.routing);
 }
