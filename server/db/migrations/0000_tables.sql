@@ -364,6 +364,39 @@ CREATE TABLE "reward_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "listings_to_alert" (
+	"listing_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_searches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"market" smallint NOT NULL,
+	"price_max" integer NOT NULL,
+	"price_min" integer NOT NULL,
+	"area_min" integer NOT NULL,
+	"area_max" integer NOT NULL,
+	"south" double precision NOT NULL,
+	"north" double precision NOT NULL,
+	"west" double precision NOT NULL,
+	"east" double precision NOT NULL,
+	"available_by" date NOT NULL,
+	"amenities" integer NOT NULL,
+	"types" integer NOT NULL,
+	"rooms" integer NOT NULL,
+	"furnishings" integer NOT NULL,
+	"locality" bigint,
+	"families" bigint[],
+	"filters" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sent_alerts" (
+	"listing_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "sent_alerts_listing_id_user_id_pk" PRIMARY KEY("listing_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "live_listings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"listed_at" bigint NOT NULL,
@@ -497,6 +530,10 @@ ALTER TABLE "suspended_accounts" ADD CONSTRAINT "suspended_accounts_phone_key_su
 ALTER TABLE "reward_balances" ADD CONSTRAINT "reward_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings_to_alert" ADD CONSTRAINT "listings_to_alert_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_alerts" ADD CONSTRAINT "sent_alerts_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_alerts" ADD CONSTRAINT "sent_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist" ADD CONSTRAINT "shortlist_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist" ADD CONSTRAINT "shortlist_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -568,6 +605,9 @@ CREATE UNIQUE INDEX "reports_made_once" ON "reports" USING btree ("reporter_id",
 CREATE INDEX "suspended_accounts_in_order" ON "suspended_accounts" USING btree ("created_at","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reward_entries_one_of_each_kind" ON "reward_entries" USING btree ("payment_id","kind");--> statement-breakpoint
 CREATE INDEX "reward_entries_by_user" ON "reward_entries" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "saved_searches_by_user" ON "saved_searches" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "saved_searches_to_match" ON "saved_searches" USING btree ("market","created_at","price_max","price_min","area_min","area_max","south","north","west","east","available_by","amenities","types","rooms","furnishings","locality","families","user_id");--> statement-breakpoint
+CREATE INDEX "sent_alerts_by_user" ON "sent_alerts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "live_listings_by_newest" ON "live_listings" USING btree ("by_newest","listed_at","id","lat","lng","family","locality","price","area","available_from","amenities","market","type","rooms","furnishing");--> statement-breakpoint
 CREATE INDEX "live_listings_by_price" ON "live_listings" USING btree ("by_price","price","id","listed_at","lat","lng","family","locality","area","available_from","amenities","market","type","rooms","furnishing");--> statement-breakpoint
 CREATE INDEX "live_listings_by_area" ON "live_listings" USING btree ("by_area","area","id","listed_at","lat","lng","family","locality","price","available_from","amenities","market","type","rooms","furnishing");--> statement-breakpoint
