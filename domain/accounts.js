@@ -46,6 +46,9 @@ export const profileChangesSchema = onboardingSchema
   })
   .partial();
 
+/** Stands where a deleted account's name was. */
+export const DELETED_ACCOUNT = 'Deleted account';
+
 export const isStaff = (user) => user.roles.includes('staff');
 
 export const isOnboarded = (user) => Boolean(user.name && user.cityId);

@@ -1,4 +1,5 @@
 // The lines of a payment as the review, the receipt screen and the PDF all show them.
+import { DELETED_ACCOUNT } from '../accounts.js';
 import { formatRupees } from '../rupees.js';
 import { formatInstant, formatMonth, istDate } from '../time.js';
 import { PAYMENT_CATEGORIES } from './categories.js';
@@ -8,7 +9,7 @@ import { FEE_PERCENT } from './pricing.js';
 const lines = (values) =>
   Object.entries(values).flatMap(([label, value]) => (value ? { label, value } : []));
 
-export const nameOrDeleted = (name) => name ?? 'Deleted account';
+export const nameOrDeleted = (name) => name ?? DELETED_ACCOUNT;
 
 export const describeCard = (network, last4) => `${network ?? 'Card'} ••${last4}`;
 

@@ -1,7 +1,8 @@
+import { DELETED_ACCOUNT } from '#domain/accounts.js';
 import { addDays, formatDate, istDate } from '#domain/time.js';
 
 export const partyName = ({ name, isDeleted }) =>
-  isDeleted ? 'Deleted account' : (name ?? 'Chaabi member');
+  isDeleted ? DELETED_ACCOUNT : (name ?? 'Chaabi member');
 
 /** An instant's day in India, as "Today", "Yesterday", "3 Feb" or, in another year, "3 Feb 2026". */
 export function dayLabel(instant, now) {

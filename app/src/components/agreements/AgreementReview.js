@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DELETED_ACCOUNT } from '#domain/accounts.js';
 import { canBeDrafted } from '#domain/agreements/rules.js';
 import { PdfViewer } from '../documents/PdfViewer';
 import { Body, BottomBar, Button, EmptyState, StatusTabs } from '../kit';
@@ -33,7 +34,7 @@ export function AgreementReview({ agreement }) {
     return (
       <EmptyState
         icon="user-x"
-        title="Deleted account"
+        title={DELETED_ACCOUNT}
         message="The details of this request were removed with its requester's account."
       />
     );

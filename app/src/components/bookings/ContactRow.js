@@ -1,4 +1,4 @@
-import { formatPhone } from '#domain/accounts.js';
+import { DELETED_ACCOUNT, formatPhone } from '#domain/accounts.js';
 import { call } from '../../services/calls';
 import { Avatar, IconButton, Row } from '../kit';
 
@@ -7,7 +7,7 @@ export function ContactRow({ name, part, phone }) {
   return (
     <Row
       leading={<Avatar name={name} size={44} />}
-      title={name ?? (phone ? 'No name given' : 'Deleted account')}
+      title={name ?? (phone ? 'No name given' : DELETED_ACCOUNT)}
       detail={phone ? `${part}\n${formatPhone(phone)}` : part}
       trailing={
         phone && (
