@@ -12,6 +12,7 @@ import {
   publishChange,
   withEnquiry,
 } from './parties.js';
+import { messageShape } from './shapes.js';
 import { enquiries, messages } from './tables.js';
 
 const WRITING_MOVES = { seeker: 'ask', owner: 'reply' };
@@ -32,7 +33,7 @@ export async function appendMessage(services, enquiry, user, content) {
     [`${side}ReadUpTo`]: number,
     activeAt: at,
   });
-  await publishChange(services, enquiry, { type: 'message', message });
+  await publishChange(services, enquiry, { type: 'message', message: messageShape.parse(message) });
   return message;
 }
 

@@ -13,7 +13,16 @@ const basisShape = z.object({
 const estimateShape = z.object({
   id: z.string(),
   userId: z.string(),
-  input: z.record(z.string(), z.unknown()),
+  input: z.object({
+    cityId: z.string(),
+    locality: z.string(),
+    type: z.string(),
+    areaSqft: z.int(),
+    rooms: z.int().nullish(),
+    furnishing: z.string().nullish(),
+    lat: z.number().nullish(),
+    lng: z.number().nullish(),
+  }),
   rentLow: z.int().nullable(),
   rentHigh: z.int().nullable(),
   valueLow: z.int().nullable(),

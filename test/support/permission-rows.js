@@ -28,3 +28,10 @@ export async function loadPermissionRows() {
   const files = await Promise.all(readdirSync(FOLDER).map((name) => import(new URL(name, FOLDER))));
   return files.flatMap((file) => file.default);
 }
+
+/** Makes what a row needs, and gives the arguments of `client.request` that call its route. */
+export async function prepareCall({ route, prepare }, cast) {
+  const [method, pattern] = route.split(' ');
+  const { path = pattern, body, headers } = (await prepare?.(cast)) ?? {};
+  return [method, path, body, headers];
+}
