@@ -28,7 +28,8 @@ export async function deleteAccount(services, user) {
   await transaction(services, async (services) => {
     const { db, clock } = services;
     const isUser = eq(users.id, user.id);
-    await db.select().from(users).where(isUser).for('update');
+    const [{ deletedAt }] = await db.select().from(users).where(isUser).for('update');
+    if (deletedAt) return;
 
     const keys = [];
     await announce(services, 'accountDeleted', { user, removeFile: (key) => keys.push({ key }) });

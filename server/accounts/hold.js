@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { notSignedIn } from '../errors.js';
 import { transaction } from '../services.js';
 import { users } from './tables.js';
@@ -11,6 +11,19 @@ import { users } from './tables.js';
 export async function holdAccount({ db }, userId) {
   const [account] = await db.select().from(users).where(eq(users.id, userId)).for('key share');
   return account;
+}
+
+/**
+ * Holds many accounts in the same way, and gives the ids of those that are not deleted.
+ * @param {{ skipLocked?: true }} [waiting] Leaves out an account whose deletion is under way.
+ */
+export async function holdLivingAccounts({ db }, userIds, waiting) {
+  const living = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, userIds), isNull(users.deletedAt)))
+    .for('key share', waiting);
+  return new Set(living.map(({ id }) => id));
 }
 
 /** A transaction for saving something of a user's, which their account's deletion cannot miss. */

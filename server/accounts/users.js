@@ -27,7 +27,8 @@ export async function findOrCreateUser({ db, clock }, phoneE164) {
   const [user] = await db
     .insert(users)
     .values({ phoneE164, createdAt: clock.now() })
-    .onConflictDoUpdate({ target: users.phoneE164, set: { phoneE164 } })
+    // This changes nothing. Setting the number would lock the row as strongly as a deletion does.
+    .onConflictDoUpdate({ target: users.phoneE164, set: { deletedAt: null } })
     .returning();
   return withRoles(user);
 }

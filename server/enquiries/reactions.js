@@ -1,7 +1,6 @@
 import { and, eq, exists, inArray, isNotNull, isNull, ne, or } from 'drizzle-orm';
 import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { users } from '../accounts/tables.js';
-import { inBatches } from '../db/batches.js';
 import { notify } from '../notifications/notify.js';
 import { closeEnquiries, isUnderWay } from './closing.js';
 import { nameOf, summaryOf } from './listing-summary.js';
@@ -11,28 +10,8 @@ import { blocks, enquiries, messages, proposals, reveals } from './tables.js';
 const about = (listing) => eq(enquiries.listingId, listing.id);
 
 /** Skips accounts that are being deleted: they may be waiting for the threads that we have locked. */
-export async function notifyThoseStaying(services, notices) {
-  for (const batch of inBatches(notices)) {
-    const staying = await services.db
-      .select({ id: users.id })
-      .from(users)
-      .where(
-        and(
-          inArray(
-            users.id,
-            batch.map(({ userId }) => userId),
-          ),
-          isNull(users.deletedAt),
-        ),
-      )
-      .for('key share', { skipLocked: true });
-    const ids = new Set(staying.map(({ id }) => id));
-    await notify(
-      services,
-      batch.filter(({ userId }) => ids.has(userId)),
-    );
-  }
-}
+export const notifyThoseStaying = (services, notices) =>
+  notify(services, notices, { skipLocked: true });
 
 const tellSeekers = (services, threads, notice) =>
   notifyThoseStaying(
@@ -103,6 +82,13 @@ export async function closeEnquiriesOf(services, userId, why) {
 
 export async function accountDeleted(services, { user: { id } }) {
   const { db } = services;
+  // Of two parties who leave at once, the second must see that the first has gone.
+  await db
+    .select({ id: enquiries.id })
+    .from(enquiries)
+    .where(involves(id))
+    .orderBy(enquiries.id)
+    .for('no key update');
   await closeEnquiriesOf(services, id, 'The other person has deleted their account.');
   await db.delete(reveals).where(or(eq(reveals.seekerId, id), eq(reveals.ownerId, id)));
   await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)));

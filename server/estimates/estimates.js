@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { eq, getTableColumns, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, lt, sql } from 'drizzle-orm';
 import { placeOf } from '#domain/estimates/likeness.js';
 import { marketView } from '#domain/estimates/market.js';
 import { comparableSince, estimatedRange } from '#domain/estimates/range.js';
+import { users } from '../accounts/tables.js';
 import { preparedOnce } from '../db/prepared.js';
 import { findCandidates, findComparables } from './comparables.js';
 import { comparables, estimates } from './tables.js';
@@ -32,11 +33,19 @@ export async function appraise(services, input) {
   );
 }
 
+/** Holds the account as `withAccountHeld` would, but in one round trip. A deleted one stores nothing. */
 const insertEstimate = preparedOnce('insert_estimate', (db) => {
-  const names = Object.keys(getTableColumns(estimates));
-  return db
-    .insert(estimates)
-    .values(Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])));
+  const values = Object.entries(getTableColumns(estimates)).map(([name, column]) => [
+    name,
+    sql`${sql.param(sql.placeholder(name), column)}::${sql.raw(column.getSQLType())}`.as(name),
+  ]);
+  return db.insert(estimates).select(
+    db
+      .select(Object.fromEntries(values))
+      .from(users)
+      .where(and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt)))
+      .for('key share'),
+  );
 });
 
 export async function createEstimate(services, user, input) {

@@ -2,9 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { needsReverification, ownFieldsOf } from '#domain/listing-changes.js';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
+import { withAccountHeld } from '../accounts/hold.js';
 import { spendDailyAllowance } from '../limits/daily.js';
 import { statusAfter } from '../moves.js';
-import { announce, transaction } from '../services.js';
+import { announce } from '../services.js';
 import { claimPhotos } from '../uploads/uploads.js';
 import { checkComplete, editedColumns } from './own-columns.js';
 import { lockListing, saveListing } from './store.js';
@@ -18,12 +19,12 @@ const DAILY_LIMIT = {
 
 /** Runs `work` in a transaction that holds the listing. Somebody else's is a 404. */
 export const withOwnListing = (services, owner, id, work) =>
-  transaction(services, async (services) =>
+  withAccountHeld(services, owner, async (services) =>
     work(services, await lockListing(services, id, eq(listings.ownerId, owner.id))),
   );
 
 export const createListing = (services, owner, fields) =>
-  transaction(services, async (services) => {
+  withAccountHeld(services, owner, async (services) => {
     const columns = editedColumns({}, fields);
     await spendDailyAllowance(services, owner, DAILY_LIMIT);
     await claimPhotos(services, owner.id, columns.photos);

@@ -1,9 +1,19 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { holdAccount } from '../accounts/hold.js';
 import { notFound } from '../errors.js';
 import { claimPhotos, releasePhotos } from '../uploads/uploads.js';
 import { listings } from './tables.js';
 
 export const isUndeleted = isNull(listings.deletedAt);
+
+/** Comes before `lockListing` when anyone but the owner is about to change it. */
+export function holdOwnerOf(services, id) {
+  const { db } = services;
+  return holdAccount(
+    services,
+    db.select({ id: listings.ownerId }).from(listings).where(eq(listings.id, id)),
+  );
+}
 
 /**
  * The listing, locked until the transaction ends.

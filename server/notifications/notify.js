@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { holdLivingAccounts } from '../accounts/hold.js';
 import { inBatches } from '../db/batches.js';
 import { publish } from '../live/publish.js';
 import { notifications } from './tables.js';
@@ -16,12 +17,18 @@ import { notifications } from './tables.js';
 
 /**
  * Puts notices in users' inboxes. Call it in the transaction of the event that they tell of.
+ * A deleted account gets none.
  * @param {Notice | Notice[]} notices
+ * @param {{ skipLocked?: true }} [waiting] For a caller that holds rows which a deletion also needs.
  */
-export async function notify(services, notices) {
+export async function notify(services, notices, waiting) {
   const createdAt = services.clock.now();
   const withIds = [notices].flat().map((notice) => ({ ...notice, id: randomUUID() }));
-  for (const batch of inBatches(withIds)) {
+  for (const addressed of inBatches(withIds)) {
+    const userIds = addressed.map(({ userId }) => userId);
+    const living = await holdLivingAccounts(services, userIds, waiting);
+    const batch = addressed.filter(({ userId }) => living.has(userId));
+    if (batch.length === 0) continue;
     await services.db.insert(notifications).values(
       batch.map(({ bySms, ...notice }) => ({
         ...notice,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray } from 'drizzle-orm';
 import { DAY, later } from '#domain/time.js';
+import { withAccountHeld } from '../accounts/hold.js';
 import { invalid } from '../errors.js';
 import { announce } from '../services.js';
 import { encodePhoto } from './encode.js';
@@ -26,10 +27,10 @@ export async function storePhoto(services, owner, source) {
   const copies = await encodePhoto(source);
   const url = photoUrlFor(randomUUID());
   // The row comes first, so that the sweep finds whatever a crash leaves half written.
-  await services.db
-    .insert(uploads)
-    .values({ url, ownerId: owner.id, sweepAt: nextSweep(services) });
-  await writePhotoFiles(services, url, copies);
+  await withAccountHeld(services, owner, ({ db }) =>
+    db.insert(uploads).values({ url, ownerId: owner.id, sweepAt: nextSweep(services) }),
+  );
+  await withAccountHeld(services, owner, () => writePhotoFiles(services, url, copies));
   await announce(services, 'photoStored', { url, bytes: copies.full });
   return url;
 }

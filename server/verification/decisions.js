@@ -1,7 +1,7 @@
 import { ownFieldsOf } from '#domain/listing-changes.js';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
 import { conflict } from '../errors.js';
-import { lockListing, saveListing } from '../listings/store.js';
+import { holdOwnerOf, lockListing, saveListing } from '../listings/store.js';
 import { statusAfter } from '../moves.js';
 import { notify } from '../notifications/notify.js';
 import { announce, transaction } from '../services.js';
@@ -12,6 +12,7 @@ const LOGGED_AS = { approve: 'approved', reject: 'rejected' };
 
 /** Locks the listing, checks that it is as staff saw it, and logs the decision. */
 async function startDecision(services, staff, { id, move, version, reason }) {
+  await holdOwnerOf(services, id);
   const before = await lockListing(services, id, wasSubmitted);
   await actAsStaff(services, staff, {
     action: LOGGED_AS[move],
