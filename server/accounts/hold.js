@@ -32,3 +32,13 @@ export const withAccountHeld = (services, user, work) =>
     if ((await holdAccount(services, user.id)).deletedAt) throw notSignedIn();
     return work(services);
   });
+
+/** Holds an account, and also makes its user's other writes that call this take turns. */
+export async function lockAccount({ db }, user) {
+  const [account] = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, user.id), isNull(users.deletedAt)))
+    .for('no key update');
+  if (!account) throw notSignedIn();
+}

@@ -1,11 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { MAX_REQUESTS_A_DAY, TIME_TO_DELIVER, premisesUseOf } from '#domain/agreements/rules.js';
-import { later, nextIstMidnight } from '#domain/time.js';
+import { later } from '#domain/time.js';
 import { withAccountHeld } from '../accounts/hold.js';
-import { phoneKey } from '../accounts/users.js';
 import { pageOf } from '../db/paging.js';
-import { invalid, tryLater } from '../errors.js';
-import { addToCount } from '../limits/counters.js';
+import { invalid } from '../errors.js';
+import { spendDailyAllowance } from '../limits/daily.js';
 import { listings } from '../listings/tables.js';
 import { transaction } from '../services.js';
 import { lockAgreement, moveAgreement, pdfKey } from './records.js';
@@ -19,14 +18,11 @@ const ERASED = {
   cancelReason: null,
 };
 
-async function countRequest(services, user, now) {
-  const until = nextIstMidnight(now);
-  const key = `agreements:${phoneKey(services.config, user.phoneE164)}`;
-  const { count } = await addToCount(services, key, { until });
-  if (count <= MAX_REQUESTS_A_DAY) return;
-  const cause = `You can request ${MAX_REQUESTS_A_DAY} agreements a day`;
-  throw tryLater('agreement_limit', cause, until - now);
-}
+const DAILY_LIMIT = {
+  name: 'agreement',
+  max: MAX_REQUESTS_A_DAY,
+  cause: `You can request ${MAX_REQUESTS_A_DAY} agreements a day`,
+};
 
 /** A listing's city and use, from what this user may see of it. */
 async function premisesOf({ db }, user, listingId) {
@@ -42,7 +38,7 @@ async function premisesOf({ db }, user, listingId) {
 export const requestAgreement = (services, user, request) =>
   withAccountHeld(services, user, async (services) => {
     const now = services.clock.now();
-    await countRequest(services, user, now);
+    await spendDailyAllowance(services, user, DAILY_LIMIT);
     const listed = request.listingId ? await premisesOf(services, user, request.listingId) : {};
     const [agreement] = await services.db
       .insert(agreements)

@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, isNotNull, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';

@@ -1,12 +1,11 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { holdAccount } from '../accounts/hold.js';
+import { holdAccount, lockAccount } from '../accounts/hold.js';
 import { suspensions } from '../accounts/tables.js';
 import { phoneKey } from '../accounts/users.js';
 import { redeemCode } from '../auth/codes.js';
 import { conflict, invalid } from '../errors.js';
 import { notify } from '../notifications/notify.js';
 import { transaction } from '../services.js';
-import { lockAccount } from './account-lock.js';
 import { withBankName } from './banks.js';
 import { registerPayee } from './registration.js';
 import { payees } from './tables.js';

@@ -1,10 +1,10 @@
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import * as field from '#domain/fields.js';
 import { MAX_SAVED_PAYEES } from '#domain/payments/payees.js';
+import { lockAccount } from '../accounts/hold.js';
 import { pageOf } from '../db/paging.js';
 import { limitReached, notFound } from '../errors.js';
 import { transaction } from '../services.js';
-import { lockAccount } from './account-lock.js';
 import { withBankName } from './banks.js';
 import { detailsHashOf, registerPayee } from './registration.js';
 import { payees } from './tables.js';

@@ -4,8 +4,8 @@ import { DUPLICATE_WINDOW, PENDING_STATUSES } from '#domain/payments/lifecycle.j
 import { priceOf } from '#domain/payments/pricing.js';
 import { formatRupees } from '#domain/rupees.js';
 import { formatAge, later } from '#domain/time.js';
+import { lockAccount } from '../accounts/hold.js';
 import { conflict, invalid } from '../errors.js';
-import { lockAccount } from '../payees/account-lock.js';
 import { payees } from '../payees/tables.js';
 import { keyedHash } from '../secret.js';
 import { announce, transaction } from '../services.js';

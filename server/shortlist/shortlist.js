@@ -1,8 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { MAX_SHORTLISTED, absenceOf } from '#domain/shortlist.js';
-import { users } from '../accounts/tables.js';
+import { lockAccount } from '../accounts/hold.js';
 import { pageOf } from '../db/paging.js';
-import { conflict, notFound, notSignedIn } from '../errors.js';
+import { conflict, notFound } from '../errors.js';
 import { listings } from '../listings/tables.js';
 import { transaction } from '../services.js';
 import { shortlist } from './tables.js';
@@ -41,16 +41,6 @@ export async function shortlistOf(services, user, query) {
 export async function shortlistedIds({ db }, user) {
   const rows = await db.select({ id: shortlist.listingId }).from(shortlist).where(ownedBy(user));
   return rows.map(({ id }) => id);
-}
-
-/** Makes one user's additions take turns, with each other and with the account's deletion. */
-async function lockAccount({ db }, user) {
-  const [account] = await db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, user.id), isNull(users.deletedAt)))
-    .for('no key update');
-  if (!account) throw notSignedIn();
 }
 
 async function checkCanAdd({ db }, user, listingId) {
