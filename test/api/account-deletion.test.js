@@ -12,6 +12,7 @@ import { addPayee, addPayoutAccount, payAndSettle } from '../support/payments.js
 import { loadPermissionRows, prepareCall } from '../support/permission-rows.js';
 import { startServerWithHook } from '../support/routes.js';
 import { assertRefused } from '../support/server.js';
+import { addTenancy, payRent, shareTenancy } from '../support/tenancies.js';
 
 const PERSON = {
   phone: '9876501234',
@@ -95,6 +96,15 @@ async function actAsSeeker(member, other) {
   return thread;
 }
 
+async function actAsTenant(member, other) {
+  const { name: tenantName, address } = PERSON;
+  await addTenancy(server, member, { tenantName, address });
+  await addTenancy(server, other, { otherPhone: member.user.phoneE164 });
+  const shared = await shareTenancy(server, member, other, { tenantName });
+  await payRent(server, member, shared, 0);
+  return shared;
+}
+
 async function actAsCustomer(member) {
   const { name, email, address, phone } = PERSON;
   const reason = `${name} is away`;
@@ -130,6 +140,7 @@ test('a person who has used every feature leaves only what the other party keeps
   const other = await server.signIn();
   const { cover, unshared } = await actAsOwner(member, other);
   const thread = await actAsSeeker(member, other);
+  const tenancy = await actAsTenant(member, other);
   const openRequests = await actAsCustomer(member);
   const records = await paymentRecords();
   assert.ok((await placesHolding(PERSON.name)).some((place) => place.endsWith('.pdf')));
@@ -140,7 +151,7 @@ test('a person who has used every feature leaves only what the other party keeps
   for (const [detail, words] of Object.entries(PERSON)) found[detail] = await placesHolding(words);
   assert.deepEqual(found, {
     phone: ['messages'],
-    name: [],
+    name: ['tenancies'],
     email: [],
     address: [],
     accountNo: [],
@@ -158,7 +169,7 @@ test('a person who has used every feature leaves only what the other party keeps
     'uploads',
     'users',
   ]);
-  assert.equal(records.length, 3);
+  assert.equal(records.length, 4);
   assert.deepEqual(await paymentRecords(), records);
 
   await server.nobody.get(cover);
@@ -167,6 +178,7 @@ test('a person who has used every feature leaves only what the other party keeps
   assert.equal((await other.get('/shortlist')).items[0].available, false);
   const { status, otherParty, messages } = await other.get(thread.path);
   assert.deepEqual([status, otherParty.isDeleted, messages.length], ['closed', true, 2]);
+  assert.equal((await other.get(tenancy.path)).months[0].paid, tenancy.rent);
   await assertRefused(member.request('GET', '/me'), 401);
 });
 
