@@ -20,17 +20,17 @@ export const LEGAL_PAGES = {
     title: 'Privacy notice',
     parts: {
       'What we keep':
-        'Your number, name, city and any email, and what you create here: listings, messages, searches, addresses, requests, tenancies and payment records.',
+        'Your number, name, city and any email, and what you create here: listings, messages, searches, addresses, requests, tenancies and payment records. Your phone keeps copies for use offline until you sign out.',
       'Who sees it':
-        "A seeker who contacts you about your listing sees your number and the property's address. An owner never sees a seeker's number unless the seeker sends it. Our staff see what they need to verify a listing, fulfil a request or look into a report.",
+        "A seeker who contacts you about your listing sees your name, your number and the property's address. An owner sees a seeker's name, but never their number unless they send it. Someone about to pay you sees your payout account's name, bank and last four digits. Our staff see what they need to verify a listing, fulfil a request or look into a report.",
       'Who else gets it':
-        'Our SMS provider gets your number and the texts we send. The payment gateway gets card and bank details. A service provider gets the details of your booking. The lender gets your loan enquiry, and only with your consent. There are no adverts or trackers.',
+        'Our SMS provider gets your number and the texts we send. The payment gateway gets card and bank details. A service provider gets the details of your booking. The lender gets your loan request, and only with your consent. The map provider sees which area you look at. There are no adverts or trackers.',
       'Cards and bank accounts':
-        'We never store a card number, expiry or CVV. Of cards and bank accounts we keep the last four digits.',
+        "We never store a card number, expiry or CVV, only the card's network and last four digits. Of a bank account we keep the name, IFSC and last four digits, and a code by which we can recognise it but not read it.",
       'Location and photos':
         'Your location is used only if you allow it, to find homes near you or to place a pin. We strip location and camera tags from every photo.',
       'Deleting your account':
-        'You can do so from Profile at any time. Payment records stay for 8 years for tax purposes, with no link to you. People you dealt with keep their side of a conversation, agreement or tenancy.',
+        'You can do so from Profile, except while a payment is going through. Payment records stay for 8 years for tax purposes, with no link to you. People you dealt with keep their copy of a conversation or tenancy, and any agreement that you shared. A listing that was public stays as a closed one, without its address.',
     },
   },
 };

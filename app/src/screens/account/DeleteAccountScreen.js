@@ -16,14 +16,16 @@ import { withToast } from '../../services/toasts';
 
 const WHAT_GOES = [
   'Your name, number, email and saved addresses',
-  'Drafts, shortlist, saved searches and estimates',
-  'Saved payees, your payout account and loan enquiries',
-  'Your listings and enquiries close, and open requests are cancelled',
+  'Drafts, shortlist, saved searches, estimates and your inbox',
+  'Saved payees, your payout account and any cashback that you have not spent',
+  'Your agreements with their PDFs, and loan requests',
+  'Your listings and enquiries close, and open bookings are cancelled',
 ];
 
 const WHAT_STAYS = [
   'The amount, fee, date, category and reference of each payment, for 8 years, with no link to you',
-  "The other person's side of a conversation, agreement or tenancy",
+  "The other person's copy of a conversation or tenancy, with whatever you wrote in it",
+  'The title, facts, pin and cover photo of a listing that was public, without its address',
   "A suspension and today's limits, should this number sign up again",
 ];
 
