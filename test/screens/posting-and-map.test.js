@@ -173,6 +173,13 @@ test('the map goes to the user, lists a tower, and finds new pins when moved', a
   await moveMap(apart);
   await control('₹21,003');
   expect(screen.queryByLabelText('3 properties')).toBeNull();
+
+  await press('Profile');
+  await sees('Name and email');
+  const hiddenMaps = screen.queryAllByTestId('map', { includeHiddenElements: true });
+  expect(hiddenMaps).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+  await press('Search');
+  await control('₹21,003');
 });
 
 test('however much a screen shows, there are at most 150 markers, and they hold every pin', () => {

@@ -1,11 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import NativeMap, { Marker } from 'react-native-maps';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import NativeMap from 'react-native-maps';
+import { useIsForeground } from '../../hooks/useIsForeground';
+import { Markers } from './Markers';
 import { degreesAcross, isSameView, zoomShowing } from './views';
 
-const MIDDLE = { x: 0.5, y: 0.5 };
 const GLIDE_MS = 300;
-const PAINT_MS = 500;
 
 function regionOf({ lat, lng, zoom }, width) {
   const longitudeDelta = degreesAcross(width, zoom);
@@ -13,40 +14,7 @@ function regionOf({ lat, lng, zoom }, width) {
   return { latitude: lat, longitude: lng, longitudeDelta, latitudeDelta: longitudeDelta / 10 };
 }
 
-function FaceMarker({ lat, lng, label, face, onPress, isBeneath }) {
-  // Android copies a tracked marker into a bitmap on every frame.
-  const [isPainted, setIsPainted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setIsPainted, PAINT_MS, true);
-    return () => clearTimeout(timer);
-  }, []);
-  return (
-    <Marker
-      accessibilityRole="button"
-      accessibilityLabel={label}
-      coordinate={{ latitude: lat, longitude: lng }}
-      anchor={MIDDLE}
-      tracksViewChanges={!isPainted}
-      zIndex={isBeneath ? 0 : 1}
-      stopPropagation
-      onPress={onPress}
-    >
-      {face}
-    </Marker>
-  );
-}
-
-/**
- * The one map, filling its parent. Mount it only if `canShowMap()`.
- * @param {object} props
- * @param {import('./views').MapView} props.view The map moves when this changes.
- * @param {(view: import('./views').MapView) => void} [props.onSettle] After every move, ours too.
- * @param {'still' | 'field' | 'page'} props.mode A picture, a form's control, or a screen of its own.
- * @param {{ key: string, lat: number, lng: number, label: string, face: import('react').ReactNode,
- *   onPress: () => void, isBeneath?: boolean }[]} [props.markers] A new face needs a new key.
- * @param {string} props.cityId Whose localities the web twin sketches when it has no tiles.
- */
-export function MapCanvas({ view, mode, label, markers = [], onSettle, onPress }) {
+function SteeredMap({ view, mode, label, markers = [], onSettle, onPress }) {
   const { lat, lng, zoom } = view;
   const { width } = useWindowDimensions();
   const map = useRef(null);
@@ -86,9 +54,28 @@ export function MapCanvas({ view, mode, label, markers = [], onSettle, onPress }
       onRegionChangeComplete={settle}
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress?.()}
     >
-      {markers.map(({ key, ...marker }) => (
-        <FaceMarker key={key} {...marker} />
-      ))}
+      {isReady && <Markers markers={markers} />}
     </NativeMap>
   );
+}
+
+/** Out of sight, Android's map puts its markers aside, and later brings back even removed ones. */
+function MapWhileInSight(props) {
+  const isInSight = [useIsFocused(), useIsForeground()].every(Boolean);
+  return isInSight && <SteeredMap {...props} />;
+}
+
+/**
+ * The one map, filling its parent. Mount it only if `canShowMap()`.
+ * @param {object} props
+ * @param {import('./views').MapView} props.view The map moves when this changes.
+ * @param {(view: import('./views').MapView) => void} [props.onSettle] After every move, ours too.
+ * @param {'still' | 'field' | 'page'} props.mode A picture, a form's control, or a screen of its own.
+ * @param {{ key: string, lat: number, lng: number, label: string, face: import('react').ReactNode,
+ *   onPress: () => void, isBeneath?: boolean }[]} [props.markers] A new face needs a new key.
+ * @param {string} props.cityId Whose localities the web twin sketches when it has no tiles.
+ */
+export function MapCanvas(props) {
+  const Canvas = Platform.OS === 'android' && props.markers ? MapWhileInSight : SteeredMap;
+  return <Canvas {...props} />;
 }
