@@ -20,6 +20,17 @@ test('a newcomer signs in, and the token goes to secure storage', async () => {
   expect(await SecureStore.getItemAsync('chaabi.token')).toMatch(/^ey/);
 });
 
+test('a code that was sent just before the app restarted can still be entered', async () => {
+  const phone = unusedPhone();
+  await server.nobody.post('/auth/otp', { phone });
+  await launch(server.nobody);
+  await fill('Mobile number', phone.slice(3));
+  await press('Send code');
+  await sees(/^Sent to/);
+  await fill('Code', await server.codeSentTo(phone));
+  await sees('Welcome to Chaabi');
+});
+
 test('sign-in appears when secure storage throws at launch', async () => {
   SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt the value'));
   await launch(await server.signIn());

@@ -8,8 +8,10 @@ export function PhoneForm({ typed, onSent }) {
   const form = useSchemaForm(typedPhoneSchema, { phone: typed });
   const hasOwnCountryCode = form.watch('phone').trim().startsWith('+');
   const send = form.submit(async ({ phone }) => {
-    const { phoneE164 } = await sendCode({ phone }).unwrap();
-    onSent({ typed: phone, phoneE164 });
+    const { data, error } = await sendCode({ phone });
+    // After a restart or a lost answer, the code that is already on its way needs somewhere to go.
+    if (error && error.code !== 'code_just_sent') throw error;
+    onSent({ typed: phone, sentTo: data?.phoneE164 ?? phone });
   });
   return (
     <>

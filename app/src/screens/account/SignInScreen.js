@@ -11,10 +11,10 @@ import { beginSession } from '../../redux/session';
 export function SignInScreen() {
   const dispatch = useDispatch();
   const [verifyCode] = useVerifyCodeMutation();
-  const [{ typed, phoneE164 }, setNumber] = useState({ typed: '' });
+  const [{ typed, sentTo }, setNumber] = useState({ typed: '' });
 
   async function signIn(code) {
-    await dispatch(beginSession(await verifyCode({ phone: phoneE164, code }).unwrap()));
+    await dispatch(beginSession(await verifyCode({ phone: sentTo, code }).unwrap()));
   }
 
   return (
@@ -26,9 +26,9 @@ export function SignInScreen() {
             Verified homes, straight from their owners.{'\n'}No brokerage, ever.
           </Text>
         </View>
-        {phoneE164 ? (
+        {sentTo ? (
           <StepContent>
-            <CodeForm phoneE164={phoneE164} submitTitle="Sign in" onCode={signIn} />
+            <CodeForm phoneE164={sentTo} submitTitle="Sign in" onCode={signIn} />
             <Button
               kind="quiet"
               isSmall
