@@ -15,6 +15,7 @@ module.exports = {
   ios: { bundleIdentifier: BUNDLE_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: BUNDLE_ID,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.brand },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -44,6 +45,8 @@ module.exports = {
           'Chaabi uses your location to show homes near you and to place your pin.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // The library links Core Motion, and Apple wants a text for whatever is linked.
+        motionUsagePermission: 'Chaabi does not use your motion activity.',
       },
     ],
   ],
