@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { enableScreens } from 'react-native-screens';
 import { isOnboarded, isStaff } from '#domain/accounts.js';
+import { guardScreen } from './guardScreen';
 import { MainTabs } from './MainTabs';
 import { PAGES } from './routes';
 
@@ -27,6 +28,7 @@ export function AccountStack({ user }) {
     );
   return (
     <Stack.Navigator
+      screenLayout={guardScreen}
       screenOptions={{
         headerShown: false,
         animation: isStill ? 'none' : 'slide_from_right',

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useLiveEvents } from '../hooks/useLiveEvents';
+import { guardScreen } from './guardScreen';
 import { TABS } from './routes';
 import { TabBar } from './TabBar';
 
@@ -9,6 +10,7 @@ export function MainTabs() {
   useLiveEvents();
   return (
     <Tabs.Navigator
+      screenLayout={guardScreen}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

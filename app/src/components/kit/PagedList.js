@@ -4,11 +4,23 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, colors } from '../../constants/theme';
 import { itemsOf } from '../../redux/api/api';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Pending, shownData } from './QueryView';
 import { StaleNote } from './StaleNote';
 
 const idOf = (item) => item.id;
+
+/** The list reports its end only once, which a refresh under way or a failed page would use up. */
+const More = ({ query }) => (
+  <View className="min-h-16 justify-center">
+    {query.isFetching ? (
+      <ActivityIndicator aria-label="Loading more" color={colors.brand} />
+    ) : (
+      <Button kind="quiet" title="Load more" onPress={() => query.fetchNextPage()} />
+    )}
+  </View>
+);
 
 /**
  * A `pagedList` query as an endless, pull-to-refresh list with all its states. Items, `header` and
@@ -46,11 +58,7 @@ export function PagedList({ query, empty, skeleton, header, ...listProps }) {
         ListEmptyComponent={
           data ? <EmptyState {...empty} /> : <Pending query={query} skeleton={skeleton} />
         }
-        ListFooterComponent={
-          query.isFetchingNextPage ? (
-            <ActivityIndicator aria-label="Loading more" color={colors.brand} className="py-6" />
-          ) : null
-        }
+        ListFooterComponent={data && query.hasNextPage ? <More query={query} /> : null}
         {...listProps}
       />
     </View>

@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef } from 'react';
+import { createContext, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
@@ -8,6 +8,9 @@ import { Text } from './Text';
 export const InSheet = createContext(false);
 
 const TALL = ['92%'];
+
+// Unless told otherwise a sheet takes every drag on Android, and rows in it cannot scroll sideways.
+const DRAG_START = [-8, 8];
 
 const Backdrop = (props) => (
   <BottomSheetBackdrop
@@ -39,14 +42,16 @@ function useModal(isOpen, onClose) {
     else modal.current.dismiss();
   }, [isOpen]);
 
+  // The latest listener hears first, so listening anew would put a sheet before the one on top of it.
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
     return () => back.remove();
-  }, [isOpen, onClose]);
+  }, [isOpen]);
 
   function onDismiss() {
     if (!isPresented.current) return;
@@ -108,6 +113,8 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
       topInset={top}
       snapPoints={isTall ? TALL : undefined}
       enableDynamicSizing={!isTall}
+      activeOffsetY={DRAG_START}
+      failOffsetX={DRAG_START}
       keyboardBehavior={isTall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}

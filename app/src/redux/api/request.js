@@ -34,6 +34,7 @@ export async function request(args, { dispatch, signal }, extraOptions) {
   const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   // Android refuses a POST that has no body and no content type.
   const data = config.data ?? (config.method ? {} : undefined);
+  const deadline = Date.now() + (config.timeout ?? http.defaults.timeout);
 
   let response;
   try {
@@ -41,7 +42,8 @@ export async function request(args, { dispatch, signal }, extraOptions) {
   } catch (error) {
     if (signal.aborted) return failure('abandoned');
     const checking = dispatch(checkConnection());
-    if (error.code === 'ETIMEDOUT') return failure('timeout');
+    // Android reports running out of time as just another network error.
+    if (error.code === 'ETIMEDOUT' || Date.now() >= deadline) return failure('timeout');
     return failure((await checking) ? 'interrupted' : 'offline');
   }
 

@@ -1,0 +1,82 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { Provider } from 'react-redux';
+import { SECOND } from '#domain/time.js';
+import { PagedList, Sheet, Text } from '../../app/src/components/kit/index.js';
+import { Markers } from '../../app/src/components/map/Markers.js';
+import { LEGAL_PAGES } from '../../app/src/constants/legal.js';
+import { request } from '../../app/src/redux/api/request.js';
+import { createAppStore } from '../../app/src/redux/store.js';
+import { http } from '../../app/src/services/http.js';
+import { launch, press, sees, server } from './support/phone.js';
+
+const { store } = createAppStore();
+const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
+
+test('markers only ever join at the end of those that stay', () => {
+  const markers = (keys) => (
+    <Markers markers={[...keys].map((key) => ({ key, label: key, lat: 0, lng: 0 }))} />
+  );
+  render(markers('bdf'));
+  screen.rerender(markers('afcb'));
+  const labels = screen.getAllByTestId('marker').map(({ props }) => props.accessibilityLabel);
+  expect(labels.join('')).toBe('bfac');
+});
+
+test('a network error after 15 seconds is a timeout, as Android reports one', async () => {
+  const clock = jest.spyOn(Date, 'now');
+  jest.spyOn(http, 'request').mockImplementationOnce(async () => {
+    clock.mockReturnValue(Date.now() + 15 * SECOND);
+    throw Object.assign(new Error('Network Error'), { code: 'ERR_NETWORK' });
+  });
+  const { error } = await request('/me', { dispatch: async () => true, signal: {} });
+  clock.mockRestore();
+  expect(error.code).toBe('timeout');
+});
+
+test('a list whose end was reached during a refresh still offers its next page', async () => {
+  const query = {
+    currentData: { pages: [{ items: [{ id: 'only' }] }] },
+    hasNextPage: true,
+    fetchNextPage: jest.fn(),
+  };
+  const list = (isFetching) => (
+    <PagedList query={{ ...query, isFetching }} renderItem={({ item }) => <Text>{item.id}</Text>} />
+  );
+  render(list(true), { wrapper });
+  await sees('only');
+  screen.rerender(list(false));
+  await press('Load more');
+  expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
+});
+
+test('a screen that throws leaves the app running, and can be tried again', async () => {
+  const complaints = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const fault = jest.replaceProperty(LEGAL_PAGES.Terms, 'parts', null);
+  await launch(server.nobody);
+  await press('Terms of use');
+  await sees('This screen could not be shown');
+  fault.restore();
+  await press('Retry');
+  await sees('What Chaabi is');
+  complaints.mockRestore();
+});
+
+if (Platform.OS === 'android') {
+  test('Back closes the sheet on top, also after the one beneath has redrawn', () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const closed = [];
+    const top = <Sheet isOpen onClose={() => closed.push('top')} />;
+    const sheets = () => (
+      <>
+        <Sheet isOpen onClose={() => closed.push('beneath')} />
+        {top}
+      </>
+    );
+    render(sheets(), { wrapper });
+    screen.rerender(sheets());
+    const [, latestListener] = listen.mock.lastCall;
+    act(() => void latestListener());
+    expect(closed).toEqual(['top']);
+  });
+}
