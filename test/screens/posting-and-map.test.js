@@ -167,6 +167,7 @@ test('the map goes to the user, lists a tower, and finds new pins when moved', a
   await press('Show map');
   await screen.findByTestId('map');
   await press('Near me');
+  await control('You are here');
   await press('3 properties');
   await sees(/₹21,002/);
 
