@@ -3,6 +3,7 @@ import { SIGN_IN } from '#domain/accounts.js';
 import { later } from '#domain/time.js';
 import { suspensions, users } from '../accounts/tables.js';
 import { findOrCreateUser, phoneKey, withRoles } from '../accounts/users.js';
+import { together } from '../db/together.js';
 import { notAllowed } from '../errors.js';
 import { announce, transaction } from '../services.js';
 import { sessions } from './tables.js';
@@ -23,16 +24,34 @@ export const startSession = (services, phoneE164) =>
     return { user, session };
   });
 
-/** Prepares the look-up that every signed-in request makes: a session's user, if it still holds. */
+/**
+ * Prepares the look-up that every signed-in request makes: a session's user, if it still holds.
+ * Requests that arrive together share one query, and nothing is kept from one query to the next.
+ */
 export function sessionUserFinder({ db, clock }) {
-  const query = db
-    .select({ ...getTableColumns(users), sessionId: sessions.id, sessionEnd: sessions.expiresAt })
+  const columns = { ...getTableColumns(users), sessionEnd: sessions.expiresAt };
+  const found = db
+    .select(columns)
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('session_user');
+    .where(eq(sessions.id, sql`wanted`))
+    .limit(1)
+    .as('found');
+  // The inner select hides the number of ids, so that PostgreSQL keeps one plan for any number.
+  const query = db
+    .select({
+      sessionId: sql`wanted`,
+      ...Object.fromEntries(Object.keys(columns).map((name) => [name, found[name]])),
+    })
+    .from(sql`unnest((select ${sql.placeholder('ids')}::uuid[])) wanted`)
+    .crossJoinLateral(found)
+    .prepare('session_users');
+  const rowOf = together(async (ids) => {
+    const rows = await query.execute({ ids });
+    return ids.map((id) => rows.find(({ sessionId }) => sessionId === id));
+  }, 100);
   return async (sessionId) => {
-    const [user] = await query.execute({ sessionId });
+    const user = await rowOf(sessionId);
     return user?.sessionEnd > clock.now() && !user.deletedAt ? withRoles(user) : undefined;
   };
 }

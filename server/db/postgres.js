@@ -1,9 +1,11 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { MINUTE } from '#domain/time.js';
 import { SetupError } from '../errors.js';
 import { NAMING, bringUpToDate } from './migrate.js';
 import { followChannel } from './postgres-listener.js';
+import { together } from './together.js';
 
 // Planning a search takes longer than running it. Without the values to go by, the planner must
 // also be kept from scans that cannot stop early.
@@ -16,6 +18,22 @@ function createPool(connectionString, options) {
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
   return pool;
+}
+
+// Few enough that a slow query holds up little, and that a crowd spreads over the connections.
+const QUERIES_PER_PIPELINE = 6;
+
+/** Sends queries that arrive together down one connection, none waiting for another's answer. */
+function pipelined(pool) {
+  const ask = together(async (queries) => {
+    const client = await pool.connect();
+    const answers = await Promise.all(
+      queries.map((query) => client.query(...query).catch((error) => error)),
+    );
+    client.release(answers.some((answer) => answer instanceof Error));
+    return answers;
+  }, QUERIES_PER_PIPELINE);
+  return { query: (...query) => ask(query) };
 }
 
 /** Servers that start together take turns. The lock ends with the connection. */
@@ -34,12 +52,18 @@ async function migrateAlone(pool) {
 /** @returns {Promise<import('./open.js').Database>} */
 export async function openPostgres(url) {
   const pool = createPool(url, { max: 10 });
-  const searchPool = createPool(url, { max: 4, onConnect: (client) => client.query(PLAN_ONCE) });
+  const searchPool = createPool(url, {
+    max: 4,
+    pipeline: true,
+    // A connection's plans end with it.
+    idleTimeoutMillis: 5 * MINUTE,
+    onConnect: (client) => client.query(PLAN_ONCE),
+  });
   const closers = [() => pool.end(), () => searchPool.end()];
   await migrateAlone(pool);
   return {
     db: drizzle(pool, NAMING),
-    searchDb: drizzle(searchPool, NAMING),
+    searchDb: drizzle({ client: pipelined(searchPool), ...NAMING }),
     listen: async (...subscription) => closers.push(await followChannel(url, ...subscription)),
     sweeps: [],
     close: async () => void (await Promise.all(closers.map((close) => close()))),
