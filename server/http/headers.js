@@ -1,10 +1,11 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 const originOfTiles = (tileUrl) => tileUrl.replace('{s}', '*').split('/', 3).join('/');
 
 export async function setCommonHeaders(app, { config, clock }) {
   const tileOrigins = config.mapTileUrl ? [originOfTiles(config.mapTileUrl)] : [];
-  await app.register(helmet, {
+  // Fastify's plugin for Helmet would read these options anew for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // Picked photos are blob: and data: addresses until they are uploaded.
@@ -18,6 +19,6 @@ export async function setCommonHeaders(app, { config, clock }) {
   app.addHook('onRequest', (request, reply, done) => {
     // Answers are private unless a route says otherwise. The app sets its clock by this time.
     reply.header('cache-control', 'no-store').header('x-server-time', clock.now().toISOString());
-    done();
+    setSecurityHeaders(request.raw, reply.raw, done);
   });
 }
