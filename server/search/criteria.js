@@ -42,22 +42,49 @@ export function criteriaOf(filters) {
   };
 }
 
+const isAmong = (column, mask) => sql`(1 << ${column}) & ${mask} <> 0`;
+
+const conditionsOn = (wanted) => ({
+  market: sql`${live.market} = ${wanted.market}`,
+  price: sql`${live.price} between ${wanted.priceMin} and ${wanted.priceMax}`,
+  family: sql`(${live.family} = any(${wanted.families})) is not false`,
+  locality: sql`(${live.locality} = ${wanted.locality}) is not false`,
+  box: sql`${live.lat} between ${wanted.south} and ${wanted.north}
+    and ${live.lng} between ${wanted.west} and ${wanted.east}`,
+  details: sql`${live.area} between ${wanted.areaMin} and ${wanted.areaMax}
+    and ${live.availableFrom} <= ${wanted.availableBy}
+    and ${live.amenities} & ${wanted.amenities} = ${wanted.amenities}
+    and ${isAmong(live.furnishing, wanted.furnishings)}`,
+  kind: sql`${isAmong(live.type, wanted.types)} and ${isAmong(live.rooms, wanted.rooms)}`,
+});
+
+const NO_FILTERS = criteriaOf({});
+
+const OFTEN_UNUSED = {
+  family: ['families'],
+  locality: ['families'],
+  box: ['west', 'south', 'east', 'north'],
+  details: ['areaMin', 'areaMax', 'availableBy', 'amenities', 'furnishings'],
+};
+
+/** Names conditions that every listing meets, because the search does not use their filters. */
+export const unusedConditions = (criteria) =>
+  Object.keys(OFTEN_UNUSED).filter((condition) =>
+    OFTEN_UNUSED[condition].every((name) => criteria[name] === NO_FILTERS[name]),
+  );
+
 /**
  * The one definition of a row of `live_listings` meeting a search.
  *
  * @param {Record<keyof ReturnType<criteriaOf>, import('drizzle-orm').SQLWrapper>} wanted Where the
  *   criteria are: placeholders, to find the listings of one search, or the columns of a table of
  *   stored criteria, to find the searches of one listing.
+ * @param {string[]} [settled] Conditions that are known to hold, and so need no testing.
  */
-export const meets = (wanted) => sql`${live.market} = ${wanted.market}
-  and ${live.price} between ${wanted.priceMin} and ${wanted.priceMax}
-  and ${live.area} between ${wanted.areaMin} and ${wanted.areaMax}
-  and ${live.lat} between ${wanted.south} and ${wanted.north}
-  and ${live.lng} between ${wanted.west} and ${wanted.east}
-  and ${live.availableFrom} <= ${wanted.availableBy}
-  and ${live.amenities} & ${wanted.amenities} = ${wanted.amenities}
-  and (1 << ${live.type}) & ${wanted.types} <> 0
-  and (1 << ${live.rooms}) & ${wanted.rooms} <> 0
-  and (1 << ${live.furnishing}) & ${wanted.furnishings} <> 0
-  and (${live.family} = any(${wanted.families})) is not false
-  and (${live.locality} = ${wanted.locality}) is not false`;
+export const meets = (wanted, settled = []) =>
+  sql.join(
+    Object.entries(conditionsOn(wanted))
+      .filter(([name]) => !settled.includes(name))
+      .map(([, condition]) => condition),
+    sql` and `,
+  );

@@ -35,6 +35,21 @@ function byKind(filters, { market }) {
   return { column: 'byKind', keys };
 }
 
+/** The conditions that all rows under a finder's keys meet. */
+export const settledBy = (finder) =>
+  ({ family: ['family'], byKind: ['market', 'kind'] })[finder] ?? ['market'];
+
+/** The ranges that hold the chosen types and rooms. */
+export function kindRanges(filters) {
+  const [types, rooms] = [codesFor(code.type, filters.type), codesFor(code.rooms, filters.rooms)];
+  return {
+    typeMin: Math.min(...types),
+    typeMax: Math.max(...types),
+    roomsMin: Math.min(...rooms),
+    roomsMax: Math.max(...rooms),
+  };
+}
+
 /**
  * @param {import('#domain/search.js').Filters} filters
  * @param {ReturnType<import('./criteria.js').criteriaOf>} criteria

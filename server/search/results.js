@@ -25,15 +25,13 @@ function fromCursor(sort, page) {
 export async function resultsJson(services, { page, limit, ...filters }) {
   const sort = filters.sort ?? 'newest';
   const position = page ? fromCursor(sort, page) : fromStart(sort);
-  const rows = await runSearch(services, 'cards', filters, { ...position, limit: limit + 1 });
+  const values = { ...position, shown: limit, limit: limit + 1 };
+  const [found] = await runSearch(services, 'cards', filters, values);
 
-  const cards = rows.slice(0, limit).map((row) => row.card);
-  const total = rows[0]?.total ?? 0;
-  const last = rows[limit - 1];
-  const nextPage =
-    rows.length > limit ? writeCursor([sort, last.key, last.id, total === position.enough]) : null;
+  const { total, cards, hasMore, lastKey, lastId } = found;
+  const nextPage = hasMore ? writeCursor([sort, lastKey, lastId, total === position.enough]) : null;
   const counted = page ? '' : `,"total":${total}`;
-  return `{"items":[${cards.join(',')}],"nextPage":${JSON.stringify(nextPage)}${counted}}`;
+  return `{"items":[${cards}],"nextPage":${JSON.stringify(nextPage)}${counted}}`;
 }
 
 /** A map area's pins, as JSON text. Of too many it keeps the newest, which lie all over the area. */

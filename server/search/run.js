@@ -1,16 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { criteriaOf } from './criteria.js';
-import { finderFor } from './finders.js';
+import { criteriaOf, unusedConditions } from './criteria.js';
+import { finderFor, kindRanges } from './finders.js';
 import { STATEMENTS } from './statements.js';
 
 const preparedByDatabase = new WeakMap();
 
-function prepared(db, kind, finder, sort) {
+function prepared(db, kind, shape) {
   if (!preparedByDatabase.has(db)) preparedByDatabase.set(db, new Map());
   const known = preparedByDatabase.get(db);
-  const name = ['search', kind, finder, sort].join(' ');
+  const name = [kind, ...Object.values(shape)].join(' ');
   if (!known.has(name)) {
-    const { fields, query } = STATEMENTS[kind](finder, sort);
+    const { fields, query } = STATEMENTS[kind](shape);
     known.set(
       name,
       db
@@ -31,6 +31,7 @@ function prepared(db, kind, finder, sort) {
 export function runSearch({ database }, kind, filters, values) {
   const criteria = criteriaOf(filters);
   const { column, keys } = finderFor(filters, criteria);
-  const statement = prepared(database.searchDb, kind, column, values.sort);
-  return statement.execute({ ...criteria, ...values, keys });
+  const shape = { finder: column, sort: values.sort, unused: unusedConditions(criteria) };
+  const statement = prepared(database.searchDb, kind, shape);
+  return statement.execute(Object.assign(criteria, kindRanges(filters), values, { keys }));
 }

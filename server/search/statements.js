@@ -1,7 +1,8 @@
-// The SQL of search. Each statement depends only on its finder and its order, never on a search's
-// values, so there are few of them and each is planned once.
-import { sql } from 'drizzle-orm';
+// The SQL of search. Each statement depends only on a search's shape, never on its values, so there
+// are few of them and each is planned once.
+import { and, sql } from 'drizzle-orm';
 import { criteriaOf, meets } from './criteria.js';
+import { settledBy } from './finders.js';
 import { liveListings as live } from './tables.js';
 
 const ASCENDING = { direction: sql`asc`, beyond: sql`>`, start: -1 };
@@ -18,54 +19,83 @@ export const ORDERS = {
 const given = sql.placeholder;
 const wanted = Object.fromEntries(Object.keys(criteriaOf({})).map((name) => [name, given(name)]));
 
-const matchesThrough = (finder) =>
-  sql`${live} where ${live[finder]} = any(${given('keys')}) and ${meets(wanted)}`;
+/**
+ * @typedef {object} Shape
+ * @property {string} finder
+ * @property {keyof ORDERS} [sort]
+ * @property {string[]} unused The conditions that the search does not need.
+ */
+
+// An index skips what lies outside a range several times faster than a set can be tested.
+const WITHIN_KIND_RANGES = sql`${live.type} between ${given('typeMin')} and ${given('typeMax')}
+  and ${live.rooms} between ${given('roomsMin')} and ${given('roomsMax')}`;
+
+const matchesAmong = (rows, settled) =>
+  sql`${live} where ${and(rows, meets(wanted, settled), WITHIN_KIND_RANGES.if(!settled.includes('kind')))}`;
+
+const matchesThrough = ({ finder, unused }) =>
+  matchesAmong(sql`${live[finder]} = any(${given('keys')})`, [...unused, ...settledBy(finder)]);
 
 const cardOf = (id) => sql`(select ${live.card} from ${live} where ${live.id} = ${id})`;
+
+const inOrder = ({ sort }) =>
+  sql`order by key ${ORDERS[sort].direction}, id ${ORDERS[sort].direction}`;
 
 /**
  * Collects matches up to `enough`. If that is all of them, it sorts them. Otherwise matches are
  * common, and a walk along the sorting index soon fills the page.
  */
-function withPage(finder, sort, columns) {
-  const { lead, key, direction, beyond } = ORDERS[sort];
+function withPage(shape, columnNames) {
+  const { lead, key, beyond } = ORDERS[shape.sort];
+  const names = ['key', ...columnNames];
+  const each = (apply) => sql.raw(names.map((name) => `${apply}(${name}) as ${name}`).join());
+  const columns = sql`${key} as ${sql.raw(names.join())}`;
   const cursor = sql`(${given('afterKey')}::bigint, ${given('afterId')}::uuid)`;
-  const onePage = sql`order by key ${direction}, id ${direction} limit ${given('limit')}`;
+  const onePage = sql`${inOrder(shape)} limit ${given('limit')}`;
+  const isCommon = sql`(select total = ${given('enough')} from found)`;
+  const ahead = sql`${isCommon} and ${lead} = ${wanted.market} and (${key}, id) ${beyond} ${cursor}`;
   return sql`with found as materialized (
-      select ${key} as key, ${columns} from ${matchesThrough(finder)} limit ${given('enough')}
-    ), tally as (
-      select count(*)::int as total, count(*) = ${given('enough')} as is_common from found
+      select count(*)::int as total, ${each('array_agg')}
+      from (select ${columns} from ${matchesThrough(shape)} limit ${given('enough')}) match
     ), page as (
-      (select * from found
-        where not (select is_common from tally) and (key, id) ${beyond} ${cursor} ${onePage})
+      (select * from (select ${each('unnest')} from found where total < ${given('enough')}) match
+        where (key, id) ${beyond} ${cursor} ${onePage})
       union all
-      (select ${key} as key, ${columns} from ${live}
-        where (select is_common from tally) and ${lead} = ${wanted.market}
-          and (${key}, id) ${beyond} ${cursor} and ${meets(wanted)} ${onePage})
+      (select ${columns} from ${matchesAmong(ahead, [...shape.unused, 'market'])} ${onePage})
     )`;
 }
 
+/** @type {Record<string, (shape: Shape) => { fields: object, query: import('drizzle-orm').SQL }>} */
 export const STATEMENTS = {
-  cards: (finder, sort) => ({
-    fields: { key: sql`key`.mapWith(Number), id: sql`id`, total: sql`total`, card: sql`card` },
-    query: sql`${withPage(finder, sort, sql`id`)}
-      select key, id, (select total from tally), ${cardOf(sql`page.id`)} from page
-      order by key ${ORDERS[sort].direction}, id ${ORDERS[sort].direction}`,
+  // The page holds one row more than is shown, if there is one, to tell that another page follows.
+  cards: (shape) => ({
+    fields: {
+      total: sql`total`,
+      cards: sql`array_to_string(
+        array(select ${cardOf(sql`shown`)} from unnest(ids[:${given('shown')}]) shown), ',')`,
+      hasMore: sql`cardinality(ids) > ${given('shown')}`,
+      lastKey: sql`keys[${given('shown')}]`.mapWith(Number),
+      lastId: sql`ids[${given('shown')}]`,
+    },
+    query: sql`${withPage(shape, ['id'])}
+      select (select total from found), array_agg(key ${inOrder(shape)}) as keys,
+        array_agg(id ${inOrder(shape)}) as ids
+      from page`,
   }),
 
-  pins: (finder, sort) => ({
+  pins: (shape) => ({
     fields: { total: sql`total`, pins: sql`pins` },
-    query: sql`${withPage(finder, sort, sql`id, lat, lng, price`)}
-      select (select total from tally), coalesce(json_agg(pin)::text, '[]') as pins
+    query: sql`${withPage(shape, ['id', 'lat', 'lng', 'price'])}
+      select (select total from found), coalesce(json_agg(pin)::text, '[]') as pins
       from (select id, lat, lng, price from page) pin`,
   }),
 
   // Within a city the ground is as good as flat.
-  nearest: (finder) => ({
+  nearest: (shape) => ({
     fields: { card: sql`card`.mapWith(JSON.parse) },
     query: sql`select ${cardOf(sql`near.id`)} from (
         select id, (lat - ${given('lat')}) ^ 2 + ((lng - ${given('lng')}) * cosd(lat)) ^ 2 as gap
-        from ${matchesThrough(finder)} and id <> ${given('exceptId')}
+        from ${matchesThrough(shape)} and id <> ${given('exceptId')}
         order by gap, id limit ${given('limit')}
       ) near order by gap, id`,
   }),
