@@ -1,4 +1,8 @@
 import { LogController } from 'fastify';
+import pino from 'pino';
+
+// A write for each line would take a tenth of a busy server's time. Pino writes the rest on exit.
+const BUFFERED = { sync: false, minLength: 8192, periodicFlush: 100 };
 
 /**
  * An error without its message. Database and provider errors quote the values that they were
@@ -20,7 +24,7 @@ export const loggingOptions = ({ logLevel, logStream }) => ({
   logController: new LogController({ disableRequestLogging: true }),
   logger: {
     level: logLevel,
-    stream: logStream,
+    stream: logStream ?? pino.destination(BUFFERED),
     serializers: { err: withoutValues, req: ({ method }) => ({ method }) },
   },
 });
