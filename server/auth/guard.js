@@ -22,7 +22,8 @@ export const signToken = (app, { user, session }) =>
 export async function requireSignIn(app, services) {
   await app.register(jwt, {
     secret: keyedHash(services.config, 'tokens', ''),
-    verify: { algorithms: ['HS256'] },
+    // This remembers only that a signature is good. The session is looked up every time.
+    verify: { algorithms: ['HS256'], cache: 2000 },
   });
   const findSessionUser = sessionUserFinder(services);
 

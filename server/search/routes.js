@@ -38,7 +38,7 @@ export function searchRoutes(app, services) {
     {
       schema: {
         summary: 'Search live listings',
-        querystring: searchSchema.safeExtend(pageQuery.shape),
+        querystring: z.compile(searchSchema.safeExtend(pageQuery.shape)),
         response: { 200: resultsShape },
       },
     },
@@ -50,7 +50,7 @@ export function searchRoutes(app, services) {
     {
       schema: {
         summary: "The pins of a search's results in a map area",
-        querystring: searchSchema.safeExtend({ bbox: boxField }),
+        querystring: z.compile(searchSchema.safeExtend({ bbox: boxField })),
         response: { 200: pinsShape },
       },
     },
