@@ -46,25 +46,31 @@ const columns = () => ({
   card: text().notNull(),
 });
 
-const INDEX_OPENINGS = {
-  newest: ['byNewest', 'listedAt', 'id'],
-  price: ['byPrice', 'price', 'id'],
-  area: ['byArea', 'area', 'id'],
-  locality: ['family', 'market', 'price'],
-  band: ['byBand', 'lng'],
-  amenities: ['byAmenities', 'price'],
-  kind: ['byKind', 'price'],
+// An index tests its columns in their order, so those that rule out the most come first.
+const COMMON = ['rooms', 'type', 'price', 'area', 'availableFrom', 'amenities'];
+const BOX = ['lat', 'lng'];
+const PLACE = ['family', 'locality'];
+const ENDING = ['listedAt', 'id', 'furnishing'];
+
+// A finder's index lacks the columns of searches that `finderFor` sends to another.
+const INDEXES = {
+  newest: ['byNewest', 'listedAt', 'id', ...COMMON, ...BOX, ...PLACE],
+  price: ['byPrice', 'price', 'id', ...COMMON, ...BOX, ...PLACE],
+  area: ['byArea', 'area', 'id', ...COMMON, ...BOX, ...PLACE],
+  locality: ['family', 'market', 'price', ...COMMON, ...BOX, ...PLACE],
+  band: ['byBand', 'lng', ...COMMON, ...BOX],
+  amenities: ['byAmenities', 'price', ...COMMON],
+  kind: ['byKind', 'price', ...COMMON],
 };
-const IN_EVERY_INDEX = ['listedAt', 'id', ...Object.keys(filterColumns())];
 
 /**
  * What search reads. Only a trigger on `listings` writes here, in the transaction of the change.
  * Any index can filter and sort by itself, so the table is visited just for one page's cards.
  */
 export const liveListings = pgTable('live_listings', columns(), (table) =>
-  Object.entries(INDEX_OPENINGS).map(([name, opening]) =>
+  Object.entries(INDEXES).map(([name, opening]) =>
     index(`live_listings_by_${name}`).on(
-      ...[...new Set([...opening, ...IN_EVERY_INDEX])].map((column) => table[column]),
+      ...[...new Set([...opening, ...ENDING])].map((column) => table[column]),
     ),
   ),
 );
