@@ -13,7 +13,10 @@ const AREA_LIMITS = { min: 50, max: 100_000 };
 // eslint-disable-next-line no-control-regex
 const UNPRINTABLE = /[\u0000-\u0008\u000b-\u001f\u007f\ud800-\udfff]/gu;
 
-const isBlank = (value) => typeof value === 'string' && value.trim() === '';
+// Pasted text brings joiners and direction marks. Among letters they matter, so they stay there.
+const NOTHING_VISIBLE = /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]*$/;
+
+const isBlank = (value) => typeof value === 'string' && NOTHING_VISIBLE.test(value);
 
 /** Lets a field be left out (undefined) or cleared (null or blank text, both giving null). */
 export const optional = (field) =>
@@ -25,6 +28,7 @@ export const text = ({ missing, max, multiline = false }) =>
     .string(missing)
     .overwrite((value) => (multiline ? value : value.replace(/\s+/g, ' ')))
     .overwrite((value) => value.replace(UNPRINTABLE, '').trim())
+    .overwrite((value) => (isBlank(value) ? '' : value))
     .min(1, missing)
     .max(max, `Use at most ${groupDigits(max)} characters`);
 

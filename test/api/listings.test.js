@@ -142,6 +142,13 @@ test('every edit after submission gets the full checks', async () => {
   assert.equal((await view(owner, id)).status, 'live');
 });
 
+test('a title or a name of invisible marks alone is missing', async () => {
+  const { id } = await liveListing();
+  const marks = '\u200b \u202a';
+  await assertRefused(owner.request('PATCH', `/listings/${id}`, { title: marks }), 400);
+  await assertRefused(owner.request('PATCH', '/me', { name: marks }), 400);
+});
+
 test('simultaneous edits all count', async () => {
   const { id } = await liveListing();
   const changes = { title: 'Sunny flat', deposit: 1, maintenance: 2, rooms: 3, furnishing: 'full' };
