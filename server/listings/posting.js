@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 import { needsReverification, ownFieldsOf } from '#domain/listing-changes.js';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
 import { withAccountHeld } from '../accounts/hold.js';
+import { notAllowed } from '../errors.js';
 import { spendDailyAllowance } from '../limits/daily.js';
 import { statusAfter } from '../moves.js';
 import { announce } from '../services.js';
@@ -17,11 +18,14 @@ const DAILY_LIMIT = {
   cause: 'You have started too many listings today',
 };
 
-/** Runs `work` in a transaction that holds the listing. Somebody else's is a 404. */
+/** Runs `work` in a transaction that holds the listing. Somebody else's is a 404, or a 403 if live. */
 export const withOwnListing = (services, owner, id, work) =>
-  withAccountHeld(services, owner, async (services) =>
-    work(services, await lockListing(services, id, eq(listings.ownerId, owner.id))),
-  );
+  withAccountHeld(services, owner, async (services) => {
+    const isInSight = or(eq(listings.ownerId, owner.id), eq(listings.status, 'live'));
+    const listing = await lockListing(services, id, isInSight);
+    if (listing.ownerId !== owner.id) throw notAllowed('Only its owner can change a listing');
+    return work(services, listing);
+  });
 
 export const createListing = (services, owner, fields) =>
   withAccountHeld(services, owner, async (services) => {

@@ -18,6 +18,8 @@ export const everyone = (status = 200) => ({
 });
 export const signedIn = (status = 200) => ({ ...everyone(status), nobody: 401 });
 export const ownerOnly = (status = 200) => ({ ...signedIn(404), owner: status });
+/** For changing a thing that anyone may see. */
+export const publicButOwned = (status = 200) => ({ ...signedIn(403), owner: status });
 export const ownerAndStaff = (status = 200) => ({ ...ownerOnly(status), staff: status });
 export const staffOnly = (status = 200) => ({ ...signedIn(403), staff: status });
 
