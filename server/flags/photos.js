@@ -2,6 +2,7 @@ import { and, eq, inArray, lt, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isUndeleted } from '../listings/store.js';
 import { listings } from '../listings/tables.js';
+import { transaction } from '../services.js';
 import { uploads } from '../uploads/tables.js';
 import { listingShowsUpload } from '../uploads/unused.js';
 import { fingerprintOf } from './fingerprint.js';
@@ -14,9 +15,14 @@ export const looksLike = (one, other) => sql`${one.bands} && ${other.bands} and 
   select sum(bit_count((a # b)::bit(32))) from unnest(${one.bands}, ${other.bands}) pair (a, b)
 ) <= ${MAX_DIFFERING_BITS}`;
 
-export async function keepFingerprint({ db, clock }, { url, bytes }) {
+export async function keepFingerprint(services, { url, bytes }) {
   const bands = await fingerprintOf(bytes);
-  if (bands) await db.insert(fingerprints).values({ url, bands, createdAt: clock.now() });
+  if (!bands) return;
+  await transaction(services, async ({ db, clock }) => {
+    // The photo may have gone with its account meanwhile.
+    const [upload] = await db.select().from(uploads).where(eq(uploads.url, url)).for('key share');
+    if (upload) await db.insert(fingerprints).values({ url, bands, createdAt: clock.now() });
+  });
 }
 
 /**

@@ -60,6 +60,7 @@ async function actAsOwner(member, other) {
   await other.put(`/shortlist/${live.id}`);
   await other.post(`/listings/${live.id}/enquiries`, { text: 'Is it free?' });
   await other.post(`/listings/${live.id}/reveal-phone`);
+  await other.post(`/listings/${live.id}/reports`, { reason: 'broker', note: `${name} is one` });
   await payAndSettle(server, other, { listingId: live.id });
   await bookingIn(
     'requested',
@@ -73,6 +74,7 @@ async function actAsOwner(member, other) {
 
 async function actAsSeeker(member, other) {
   const { name, accountNo, ifsc, phone } = PERSON;
+  await member.post('/saved-searches', { filters: { cityId: 'bangalore', purpose: 'rent' } });
   const thread = await startThread(server, {
     seeker: member,
     owner: other,
@@ -81,6 +83,7 @@ async function actAsSeeker(member, other) {
   const { listingId } = thread;
   await member.post(`/listings/${listingId}/reveal-phone`);
   await member.post(`${thread.path}/offers`, (await usualTerms(server)).offer);
+  await member.post(`${thread.path}/reports`, { reason: 'scam', note: `I am ${name}` });
   await member.put(`/shortlist/${listingId}`);
   await member.post('/estimates', {
     cityId: 'bangalore',
