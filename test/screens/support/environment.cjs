@@ -1,10 +1,16 @@
+const { globalAgent } = require('node:http');
+const { setTimeout: pause } = require('node:timers/promises');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const WebSocket = require('ws');
 
-/** Keeps Node's networking within reach, since Expo's preset replaces the globals with stubs. */
+const isRequesting = () => Object.keys(globalAgent.sockets).length > 0;
+
 module.exports = class extends ReactNativeEnvironment {
+  timers = [];
+
   async setup() {
     await super.setup();
+    // Keeps Node's networking within reach, since Expo's preset replaces the globals with stubs.
     this.global.nodeNetworking = {
       fetch,
       Blob,
@@ -14,5 +20,22 @@ module.exports = class extends ReactNativeEnvironment {
       AbortController,
       WebSocket,
     };
+    this.global.setTimeout = (...args) => {
+      this.timers.push(setTimeout(...args));
+      return this.timers.at(-1);
+    };
+  }
+
+  /** An answer that arrived after the last test would find the app's modules gone. */
+  async handleTestEvent({ name }) {
+    if (name !== 'run_finish') return;
+    do await pause(50);
+    while (isRequesting());
+  }
+
+  /** The app's cache sets timers for minutes ahead, which would keep Jest and the app alive. */
+  async teardown() {
+    for (const timer of this.timers) clearTimeout(timer);
+    await super.teardown();
   }
 };

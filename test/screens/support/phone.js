@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import App from '../../../app/App.js';
 import { createClient, driveLocalServer } from '../../../dev/client.js';
+import { CountingCommits, findTopmost } from './finding.js';
 
 const TOKEN_KEY = 'chaabi.token';
 
@@ -16,7 +17,7 @@ export const staff = createClient(server.url, process.env.STAFF_TOKEN);
 /** Starts the app with whatever the phone has stored, at a screen's link. */
 export function relaunch(screenPath = '') {
   Linking.getInitialURL.mockResolvedValue(`chaabi://${screenPath}`);
-  return render(<App />);
+  return render(<App />, { wrapper: CountingCommits });
 }
 
 /** Starts the whole app on a clean phone, signed in as the client if it has a token. */
@@ -28,18 +29,16 @@ export async function launch(client, screenPath) {
   return relaunch(screenPath);
 }
 
-const topmost = async (finding) => (await finding).at(-1);
-
 export const sees = async (words) =>
-  expect(await topmost(screen.findAllByText(words))).toBeTruthy();
+  expect(await findTopmost('Text', words)).toBeTruthy();
 
 export const control = (name, state) =>
-  topmost(screen.findAllByRole(/button|tab$|radio$|checkbox|link/, { name, ...state }));
+  findTopmost('Role', /button|tab$|radio$|checkbox|link/, { name, ...state });
 
 export const press = async (name) => fireEvent.press(await control(name, { disabled: false }));
 
 export const fill = async (label, value) =>
-  fireEvent.changeText(await topmost(screen.findAllByLabelText(label)), value);
+  fireEvent.changeText(await findTopmost('LabelText', label), value);
 
 /** Picks a `YYYY-MM-DD` day, which each platform's calendar reports as a time in the phone's zone. */
 export async function pickDate(label, day) {
