@@ -1,9 +1,6 @@
-const { globalAgent } = require('node:http');
-const { setTimeout: pause } = require('node:timers/promises');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const WebSocket = require('ws');
-
-const isRequesting = () => Object.keys(globalAgent.sockets).length > 0;
+const { untilQuiet } = require('./quiet.cjs');
 
 module.exports = class extends ReactNativeEnvironment {
   timers = [];
@@ -28,9 +25,7 @@ module.exports = class extends ReactNativeEnvironment {
 
   /** An answer that arrived after the last test would find the app's modules gone. */
   async handleTestEvent({ name }) {
-    if (name !== 'run_finish') return;
-    do await pause(50);
-    while (isRequesting());
+    if (name === 'run_finish') await untilQuiet();
   }
 
   /** The app's cache sets timers for minutes ahead, which would keep Jest and the app alive. */

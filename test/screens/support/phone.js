@@ -6,6 +6,7 @@ import { Linking, Platform } from 'react-native';
 import App from '../../../app/App.js';
 import { createClient, driveLocalServer } from '../../../dev/client.js';
 import { CountingCommits, findTopmost } from './finding.js';
+import { untilQuiet } from './quiet.cjs';
 
 const TOKEN_KEY = 'chaabi.token';
 
@@ -29,13 +30,16 @@ export async function launch(client, screenPath) {
   return relaunch(screenPath);
 }
 
-export const sees = async (words) =>
-  expect(await findTopmost('Text', words)).toBeTruthy();
+export const sees = async (words) => expect(await findTopmost('Text', words)).toBeTruthy();
 
 export const control = (name, state) =>
   findTopmost('Role', /button|tab$|radio$|checkbox|link/, { name, ...state });
 
-export const press = async (name) => fireEvent.press(await control(name, { disabled: false }));
+/** Waits for what the press asks of the server, but not for the answer to a question it raises. */
+export async function press(name) {
+  const handling = fireEvent.press(await control(name, { disabled: false }));
+  await Promise.race([handling, untilQuiet()]);
+}
 
 export const fill = async (label, value) =>
   fireEvent.changeText(await findTopmost('LabelText', label), value);
