@@ -3,7 +3,7 @@ import { saveSearch } from '../../server/saved-searches/searches.js';
 
 const WISHES = [
   { purpose: 'sale', locality: 'HSR Layout', type: 'apartment', rooms: '3' },
-  { purpose: 'rent', locality: 'Whitefield', type: 'apartment', rooms: '2', priceMax: '40000' },
+  { purpose: 'rent', locality: 'Whitefield', type: 'apartment', rooms: '2', priceMax: '23000' },
 ];
 
 /** These come before the listings, a few of which then reach the seeker's inbox. */
