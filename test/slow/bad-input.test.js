@@ -1,0 +1,129 @@
+// Spoils the valid request of every permission row in many ways, so a new route is covered as soon
+// as it has its row. SEED picks other requests, and REQUESTS says how many.
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { inspect, isDeepStrictEqual } from 'node:util';
+import { DAY, MINUTE, later } from '#domain/time.js';
+import { startPostgres } from '../../dev/postgres.js';
+import { createRandom } from '../../dev/random.js';
+import { errorShape } from '../../server/http/shapes.js';
+import { mutationsFor } from '../support/bad-input/mutations.js';
+import { callOf, onTheWire, send } from '../support/bad-input/wire.js';
+import { watchWrites } from '../support/bad-input/writes.js';
+import { uploadPhotos } from '../support/listings.js';
+import { loadPermissionRows } from '../support/permission-rows.js';
+
+const SEED = process.env.SEED ?? 1;
+const REQUESTS = Number(process.env.REQUESTS ?? 12_500);
+
+// Some spoiled requests are still valid, such as one with an odd name.
+const LEAST_SHARE_REFUSED = 0.8;
+const REFUSALS = [400, 401, 403, 404, 409, 413, 429];
+
+// These limits count tries, whatever comes of them.
+const COUNTS_OF_TRIES = ['rate count', 'wrong count', 'upload count'];
+
+const BRIEFLY = { maxStringLength: 200, maxArrayLength: 5, breakLength: Infinity, compact: true };
+
+const postgres = await startPostgres({ fsync: 'off' });
+process.env.TEST_DATABASE_URL = postgres.url;
+// The test server reads that setting as it loads.
+const { startServerWithRoutes } = await import('../support/routes.js');
+const { server, routes } = await startServerWithRoutes({
+  settings: { LOG_LEVEL: 'error' },
+}).finally(() => after(postgres.remove));
+
+// One request at a time and no timed work, so that each write has one possible cause.
+await server.app.sweeps.stop();
+const newWrites = await watchWrites(server.services);
+const rows = await loadPermissionRows();
+const { clock } = server.services;
+const staff = await server.staff();
+
+const tally = { sent: 0, refused: 0 };
+
+const allowedRole = ({ expect }) =>
+  ['owner', 'staff', 'stranger'].find((role) => expect[role] < 400) ?? 'owner';
+
+async function validCall(row) {
+  const [method, path] = row.route.split(' ');
+  // Each starts in a new minute, or the rate limits would keep calls from their routes.
+  clock.moveTo(later(clock.now(), MINUTE));
+  const owner = await server.signIn();
+  const callers = { owner: () => owner, staff: () => staff, stranger: server.signIn };
+  const caller = await callers[allowedRole(row)]();
+  const prepared = await row.prepare?.({ server, owner, staff, caller });
+  await newWrites();
+  return callOf(caller, method, { path, ...prepared });
+}
+
+function assertCleanRefusal({ status, headers, text }, written) {
+  assert.ok(REFUSALS.includes(status), `Answered ${status}`);
+  assert.match(headers['content-type'] ?? '', /^application\/json/);
+  assert.doesNotMatch(headers['cache-control'] ?? '', /max-age/, 'A cache may keep the refusal');
+  const body = JSON.parse(text);
+  assert.ok(isDeepStrictEqual(body, errorShape.safeParse(body).data), `Answered ${text}`);
+  assert.ok(body.error.message, 'Gave no reason');
+  assert.ok(written.length === 0, `Refused, but wrote to ${written}`);
+}
+
+/** @returns {Promise<boolean>} Whether the call has used up the valid one that it came from. */
+async function tryCall(call) {
+  const answer = await send(server.url, call);
+  const written = (await newWrites()).filter((what) => !COUNTS_OF_TRIES.includes(what));
+  tally.sent += 1;
+  if (answer.status < 400) return written.length > 0;
+  assertCleanRefusal(answer, written);
+  if (answer.status === 429) return true;
+  tally.refused += 1;
+  return false;
+}
+
+function describe(call) {
+  const { body, ...head } = onTheWire(call);
+  return inspect({ ...head, body: call.raw ?? call.json ?? body }, BRIEFLY);
+}
+
+const targets = [];
+// Reads come last, when the lists hold whatever odd things were accepted.
+for (const route of routes.toSorted((a, b) => (a.method === 'GET') - (b.method === 'GET'))) {
+  const row = rows.find((row) => row.route === `${route.method} ${route.url}`);
+  assert.ok(row, `${route.method} ${route.url} has no permission row`);
+  targets.push({ row, mutations: mutationsFor(route, await validCall(row)) });
+}
+const allWeight = targets
+  .flatMap(({ mutations }) => mutations)
+  .reduce((sum, { weight }) => sum + weight, 0);
+
+test('the watch notices rows, counts and files', async () => {
+  await uploadPhotos(staff, 1);
+  const written = await newWrites();
+  for (const what of ['uploads', 'upload count', 'files']) assert.ok(written.includes(what), what);
+});
+
+for (const { row, mutations } of targets) {
+  test(row.route, async () => {
+    const faults = new Map();
+    let valid = await validCall(row);
+    for (const { kind, weight, apply } of mutations) {
+      for (let turn = 0; turn < (REQUESTS * weight) / allWeight; turn += 1) {
+        const call = apply(createRandom(`${SEED} ${row.route} ${turn} ${kind}`), valid);
+        const isSpent = await tryCall(call).catch(({ message }) => {
+          faults.set(message, `${message} (${kind} ${turn}): ${describe(call)}`);
+          return true;
+        });
+        if (isSpent) valid = await validCall(row);
+      }
+    }
+    assert.ok(faults.size === 0, [...faults.values()].join('\n'));
+    const { status, text } = await send(server.url, valid);
+    assert.equal(status, row.expect[allowedRole(row)], text);
+  });
+}
+
+test('most were refused, and what was accepted breaks no timed work', async (t) => {
+  t.diagnostic(`${tally.refused} of ${tally.sent} requests to ${targets.length} routes refused`);
+  assert.ok(tally.refused >= REQUESTS * LEAST_SHARE_REFUSED);
+  await server.moveClockBy(60 * DAY);
+  assert.deepEqual(server.logLines, []);
+});
