@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useLiveEvents } from '../hooks/useLiveEvents';
+import { useSavedSearchesQuery } from '../redux/api/savedSearchesApi';
 import { guardScreen } from './guardScreen';
 import { TABS } from './routes';
 import { TabBar } from './TabBar';
@@ -8,6 +9,7 @@ const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
   useLiveEvents();
+  useSavedSearchesQuery(undefined, { selectFromResult: () => ({}) });
   return (
     <Tabs.Navigator
       screenLayout={guardScreen}

@@ -10,7 +10,8 @@ import { Chip } from '../kit';
 
 /** Saves a search, or removes it if it is saved. */
 export function SaveSearchButton({ search }) {
-  const { data } = useSavedSearchesQuery();
+  // MainTabs has asked for these, so that a results page makes no call but its own.
+  const { data } = useSavedSearchesQuery(undefined, { refetchOnMountOrArgChange: false });
   const [save, saving] = useSaveSearchMutation();
   const [remove, removing] = useRemoveSavedSearchMutation();
   const saved = useMemo(() => data && findSaved(data.items, search), [data, search]);
