@@ -3,7 +3,8 @@ import { users } from '../server/accounts/tables.js';
 import { inBatches } from '../server/db/batches.js';
 import { addToCount } from '../server/limits/counters.js';
 
-const POOL_SIZE = 500;
+// Enough that no sample owner is flagged for having many listings.
+const POOL_SIZE = 1000;
 const FOR_GOOD = new Date('2200-01-01');
 
 /** "Owner 1" has the number +91 90000 01001. */

@@ -5,8 +5,13 @@ import { createHash } from 'node:crypto';
 import { loadSharp } from '../uploads/encode.js';
 
 const EDGE = 64;
-const FREQUENCIES = 16;
-const TERMS = FREQUENCIES ** 2;
+// Brightness, and more coarsely two colour differences, which tell apart rooms of one layout.
+const CHANNELS = [
+  { mix: [0.299, 0.587, 0.114], frequencies: 16, weight: 1 },
+  { mix: [0.701, -0.587, -0.114], frequencies: 6, weight: 2 },
+  { mix: [-0.299, -0.587, 0.886], frequencies: 6, weight: 2 },
+];
+const TERMS = CHANNELS.reduce((sum, { frequencies }) => sum + frequencies ** 2, 0);
 // About one grey level of variation across the whole picture.
 const FAINTEST_DETAIL = EDGE ** 2;
 
@@ -21,7 +26,7 @@ function dot(left, right) {
   return sum;
 }
 
-const WAVES = times(FREQUENCIES, (frequency) =>
+const WAVES = times(CHANNELS[0].frequencies, (frequency) =>
   times(EDGE, (position) => Math.cos((Math.PI * frequency * (position + 0.5)) / EDGE)),
 );
 
@@ -30,12 +35,14 @@ const PLANES = times(BANDS * BITS_PER_BAND, (bit) =>
   Int8Array.from(createHash('shake128', { outputLength: TERMS }).update(`plane ${bit}`).digest()),
 );
 
-/** Finer terms are weaker in any photo, so each is scaled by its frequency. Brightness drops out. */
-function termsOf(pixels) {
-  const rows = times(EDGE, (row) => pixels.subarray(row * EDGE, (row + 1) * EDGE));
-  return WAVES.flatMap((across, x) => {
+/** Finer terms are weaker in any photo, so each is scaled by its frequency. The average drops out. */
+function termsOf(rgb, { mix: [red, green, blue], frequencies, weight }) {
+  const valueAt = (start) => red * rgb[start] + green * rgb[start + 1] + blue * rgb[start + 2];
+  const rows = times(EDGE, (y) => times(EDGE, (x) => valueAt(3 * (y * EDGE + x))));
+  const waves = WAVES.slice(0, frequencies);
+  return waves.flatMap((across, x) => {
     const column = rows.map((row) => dot(row, across));
-    return WAVES.map((down, y) => dot(column, down) * Math.hypot(x, y));
+    return waves.map((down, y) => dot(column, down) * Math.hypot(x, y) * weight);
   });
 }
 
@@ -48,13 +55,12 @@ export const bandOf = (position, bits) => (position << BITS_PER_BAND) | bits;
  */
 export async function fingerprintOf(photo) {
   const sharp = await loadSharp();
-  const terms = termsOf(
-    await sharp(photo)
-      .resize(EDGE, EDGE, { fit: 'fill', fastShrinkOnLoad: false })
-      .greyscale()
-      .raw()
-      .toBuffer(),
-  );
+  const rgb = await sharp(photo)
+    .resize(EDGE, EDGE, { fit: 'fill', fastShrinkOnLoad: false })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer();
+  const terms = CHANNELS.flatMap((channel) => termsOf(rgb, channel));
   if (Math.hypot(...terms) < FAINTEST_DETAIL) return null;
   return times(BANDS, (position) => {
     const planes = PLANES.slice(position * BITS_PER_BAND, (position + 1) * BITS_PER_BAND);

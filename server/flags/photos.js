@@ -8,7 +8,8 @@ import { listingShowsUpload } from '../uploads/unused.js';
 import { fingerprintOf } from './fingerprint.js';
 import { fingerprints } from './tables.js';
 
-const MAX_DIFFERING_BITS = 28;
+// Of 384. Run dev/score-photo-flag.js after changing this.
+const MAX_DIFFERING_BITS = 18;
 
 /** Copies share a whole band, which the index finds. Only those few are compared bit by bit. */
 export const looksLike = (one, other) => sql`${one.bands} && ${other.bands} and (

@@ -15,6 +15,18 @@ import { announce } from '../services.js';
 
 export const isLive = eq(listings.status, 'live');
 
+/** @param {{ news: (listing: object) => string }} notice `news` follows each listing's name. */
+export const tellOwners = (services, owned, { news, ...notice }) =>
+  notify(
+    services,
+    owned.map((listing) => ({
+      ...notice,
+      userId: listing.ownerId,
+      body: `${nameOf(listing)} ${news(listing)}.`,
+      about: { listingId: listing.id },
+    })),
+  );
+
 /** Asks "Still available?" about each of these live listings, unless that question already stands. */
 export async function askOwners(services, listingIds) {
   const asked = await services.db
@@ -22,16 +34,11 @@ export async function askOwners(services, listingIds) {
     .set({ askedAt: services.clock.now() })
     .where(and(inArray(listings.id, listingIds), isLive, isNull(listings.askedAt)))
     .returning();
-  await notify(
-    services,
-    asked.map((listing) => ({
-      userId: listing.ownerId,
-      kind: 'still_available',
-      title: 'Still available?',
-      body: `${nameOf(listing)} closes on ${formatDay(expiresAt(listing))} unless you confirm it.`,
-      about: { listingId: listing.id },
-    })),
-  );
+  await tellOwners(services, asked, {
+    kind: 'still_available',
+    title: 'Still available?',
+    news: (listing) => `closes on ${formatDay(expiresAt(listing))} unless you confirm it`,
+  });
 }
 
 const isQuestionAbout = (listingId) =>

@@ -3,11 +3,9 @@ import { FRESHNESS } from '#domain/freshness.js';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
 import { DAY, later } from '#domain/time.js';
 import { users } from '../accounts/tables.js';
-import { nameOf } from '../enquiries/listing-summary.js';
 import { listings } from '../listings/tables.js';
-import { notify } from '../notifications/notify.js';
 import { announce, transaction } from '../services.js';
-import { askOwners, isLive } from './question.js';
+import { askOwners, isLive, tellOwners } from './question.js';
 
 const BATCH_SIZE = 200;
 
@@ -43,16 +41,11 @@ async function expireBatch(services) {
     })
     .where(inArray(listings.id, ids))
     .returning();
-  await notify(
-    services,
-    expired.map((listing) => ({
-      userId: listing.ownerId,
-      kind: 'listing_expired',
-      title: 'Your listing has closed',
-      body: `${nameOf(listing)} went ${FRESHNESS.closeAfterDays} days without being confirmed.`,
-      about: { listingId: listing.id },
-    })),
-  );
+  await tellOwners(services, expired, {
+    kind: 'listing_expired',
+    title: 'Your listing has closed',
+    news: () => `went ${FRESHNESS.closeAfterDays} days without being confirmed`,
+  });
   for (const listing of expired) await announce(services, 'listingClosed', { listing });
   return ids.length;
 }
