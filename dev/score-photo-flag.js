@@ -3,8 +3,6 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { groupDigits } from '#domain/words.js';
@@ -12,11 +10,9 @@ import { findOrCreateUser } from '../server/accounts/users.js';
 import { readConfig } from '../server/config.js';
 import { SetupError } from '../server/errors.js';
 import { fingerprintOf } from '../server/flags/fingerprint.js';
-import { looksLike } from '../server/flags/photos.js';
-import { fingerprints } from '../server/flags/tables.js';
+import { findTwins } from '../server/flags/photos.js';
 import { runCommand } from '../server/process.js';
 import { encodePhoto } from '../server/uploads/encode.js';
-import { uploads } from '../server/uploads/tables.js';
 import { unusedPhone } from './client.js';
 import { LOCAL_DEFAULTS, buildLocalServer } from './local-server.js';
 import { SCENES, drawPicture } from './pictures/index.js';
@@ -57,20 +53,16 @@ async function originalAndCopy(seed, index) {
   };
 }
 
-/** For each fingerprint, the addresses of the owner's photos that the server takes it for. */
-async function lookUp(services, owner, allBands) {
-  const { db } = services;
+/** For each fingerprint, those of the stored photos that the server takes it for. */
+async function lookUp(services, storedUrls, allBands) {
   const asker = await findOrCreateUser(services, unusedPhone());
-  const urls = await storeFingerprints(db, asker.id, allBands);
-  await db.execute(sql`analyze`);
-  const asked = alias(fingerprints, 'asked');
-  const pairs = await db
-    .select({ url: asked.url, match: fingerprints.url })
-    .from(asked)
-    .innerJoin(fingerprints, and(ne(fingerprints.url, asked.url), looksLike(fingerprints, asked)))
-    .innerJoin(uploads, eq(uploads.url, fingerprints.url))
-    .where(and(inArray(asked.url, urls), eq(uploads.ownerId, owner.id)));
-  return urls.map((url) => pairs.filter((pair) => pair.url === url).map(({ match }) => match));
+  const urls = await storeFingerprints(services.db, asker.id, allBands);
+  const twins = (await findTwins(services, urls)).filter(({ otherUrl }) =>
+    storedUrls.includes(otherUrl),
+  );
+  return urls.map((url) =>
+    twins.filter((twin) => twin.url === url).map(({ otherUrl }) => otherUrl),
+  );
 }
 
 function report(label, outcomes, target, isMet) {
@@ -92,12 +84,12 @@ async function score(services, { stored, seed }) {
   ]);
   const ofCopies = await lookUp(
     services,
-    owner,
+    urls,
     pairs.map(({ copy }) => copy),
   );
   const ofFresh = await lookUp(
     services,
-    owner,
+    urls,
     await smallPictures(`${seed} fresh`, stored * SHARES.fresh),
   );
 

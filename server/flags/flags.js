@@ -43,17 +43,17 @@ function countListingsOf({ db }, ownerIds) {
     .where(inArray(users.id, ownerIds));
 }
 
-/** Gives submitted listings their `FLAG_FIELDS`, in three queries however many there are. */
+/** Gives submitted listings their `FLAG_FIELDS`, in the same few queries however many there are. */
 export async function withFlags(services, submitted) {
   const every = (name) => submitted.flatMap((listing) => listing[name]);
   const [reused, lowPrices, owners] = await Promise.all([
-    findReusedPhotos(services, every('photos')),
+    findReusedPhotos(services, submitted),
     findLowPrices(services, every('id')),
     countListingsOf(services, every('ownerId')),
   ]);
   return submitted.map((listing) => {
     const evidence = {
-      reusedPhotos: listing.photos.flatMap((photo) => reused.filter(({ url }) => url === photo)),
+      reusedPhotos: listing.photos.flatMap((url) => reused.get(url) ?? []),
       marketMid: lowPrices.find(({ listingId }) => listingId === listing.id)?.marketMid ?? null,
       ownerListingCount: owners.find(({ id }) => id === listing.ownerId).count,
       phrases: suspectPhrases(listing),

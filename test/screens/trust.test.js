@@ -9,7 +9,7 @@ async function reportedListing(reason) {
 test('a seeker reports a listing', async () => {
   const id = await server.addListing(await server.signIn());
   await launch(await server.signIn(), `listings/${id}`);
-  await press('Report this listing');
+  await press(/Report this listing/);
   await press('Wrong details');
   await fill('What happened?', 'It has one bedroom');
   await press('Send report');

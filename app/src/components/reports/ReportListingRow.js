@@ -12,7 +12,6 @@ export function ReportListingRow({ listing }) {
       <Row
         icon="flag"
         title={TITLE}
-        label={TITLE}
         detail="Already taken, a broker or a scam? Tell us."
         writes
         onPress={() => setIsOpen(true)}
