@@ -11,7 +11,7 @@ import { mutationsFor } from '../support/bad-input/mutations.js';
 import { callOf, onTheWire, send } from '../support/bad-input/wire.js';
 import { watchWrites } from '../support/bad-input/writes.js';
 import { uploadPhotos } from '../support/listings.js';
-import { loadPermissionRows } from '../support/permission-rows.js';
+import { loadPermissionRows, prepareCall } from '../support/permission-rows.js';
 
 const SEED = process.env.SEED ?? 1;
 const REQUESTS = Number(process.env.REQUESTS ?? 12_500);
@@ -46,15 +46,14 @@ const allowedRole = ({ expect }) =>
   ['owner', 'staff', 'stranger'].find((role) => expect[role] < 400) ?? 'owner';
 
 async function validCall(row) {
-  const [method, path] = row.route.split(' ');
   // Each starts in a new minute, or the rate limits would keep calls from their routes.
   clock.moveTo(later(clock.now(), MINUTE));
   const owner = await server.signIn();
   const callers = { owner: () => owner, staff: () => staff, stranger: server.signIn };
   const caller = await callers[allowedRole(row)]();
-  const prepared = await row.prepare?.({ server, owner, staff, caller });
+  const prepared = await prepareCall(row, { server, owner, staff, caller });
   await newWrites();
-  return callOf(caller, method, { path, ...prepared });
+  return callOf(caller, prepared);
 }
 
 function assertCleanRefusal({ status, headers, text }, written) {

@@ -19,7 +19,7 @@ const HANG_MS = 20_000;
  */
 
 /** @returns {Promise<Call>} What a permission row has prepared, as `client` would send it. */
-export async function callOf(client, method, { path, body, headers }) {
+export async function callOf(client, [method, path, body, headers]) {
   const [pathname, search] = path.split('?');
   const isForm = body instanceof FormData;
   return {
