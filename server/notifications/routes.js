@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { NOTICE_SUBJECT_IDS } from '#domain/notifications.js';
 import { emptyShape, idParams, listOf, pageQuery } from '../http/shapes.js';
+import { announce } from '../services.js';
 import { countUnread, listNotifications, markRead, readNotification } from './inbox.js';
 
 const notificationShape = z.object({
@@ -23,7 +24,10 @@ export function notificationRoutes(app, services) {
         response: { 200: listOf(notificationShape) },
       },
     },
-    ({ user, query }) => listNotifications(services, user.id, query),
+    async ({ user, query }) => {
+      await announce(services, 'inboxOpening', { user });
+      return listNotifications(services, user.id, query);
+    },
   );
 
   app.get(

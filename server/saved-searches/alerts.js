@@ -23,15 +23,15 @@ function noticesOf({ card, userIds }) {
 }
 
 /** @returns {Promise<boolean>} Whether nobody is left to tell. */
-async function sendAlerts(services, listingIds, limit) {
-  const { matches, isAll } = await claimMatches(services, listingIds, limit);
+async function sendAlerts(services, wanted) {
+  const { matches, isAll } = await claimMatches(services, wanted);
   await notify(services, matches.flatMap(noticesOf));
   return isAll;
 }
 
 /** Alerts those who wait for such listings. Call it in the transaction that makes them live. */
 export async function startAlerts(services, listingIds, atOnce = ALERTS_WITH_APPROVAL) {
-  if (await sendAlerts(services, listingIds, atOnce)) return;
+  if (await sendAlerts(services, { listingIds, limit: atOnce })) return;
   await services.db
     .insert(listingsToAlert)
     .select(sql`select unnest(${sql.param(listingIds)}::uuid[])`)
@@ -49,7 +49,7 @@ const sendNextBatch = (services) =>
       .for('update', { skipLocked: true });
     if (due.length === 0) return false;
     const listingIds = due.map(({ listingId }) => listingId);
-    if (await sendAlerts(services, listingIds, SWEEP_BATCH.alerts)) {
+    if (await sendAlerts(services, { listingIds, limit: SWEEP_BATCH.alerts })) {
       await db.delete(listingsToAlert).where(inArray(listingsToAlert.listingId, listingIds));
     }
     return true;
@@ -57,6 +57,15 @@ const sendNextBatch = (services) =>
 
 export async function finishAlerts(services) {
   while (await sendNextBatch(services));
+}
+
+/** Whoever opens their inbox does not wait for their turn in the sweep. */
+export async function finishAlertsTo(services, user) {
+  const waiting = await services.db.select().from(listingsToAlert);
+  if (waiting.length === 0) return;
+  const listingIds = waiting.map(({ listingId }) => listingId);
+  const wanted = { listingIds, limit: SWEEP_BATCH.alerts, userId: user.id };
+  while (!(await transaction(services, (services) => sendAlerts(services, wanted))));
 }
 
 export const forgetAlertsTo = ({ db }, user) =>

@@ -9,11 +9,12 @@ import { savedSearches as saved, sentAlerts as sent } from './tables.js';
 const isUntold = sql`(select true from ${sent}
   where ${sent.listingId} = ${live.id} and ${sent.userId} = ${saved.userId}) is null`;
 
-const matchesOf = (listingIds, limit) => sql`
+const matchesOf = ({ listingIds, limit, userId }) => sql`
   select ${live.id} as listing_id, ${live.card}, seeker.user_id
   from ${live} join ${listings} on ${listings.id} = ${live.id}, lateral (
     select ${saved.userId} from ${saved}
     where ${meets(saved)} and ${saved.userId} <> ${listings.ownerId} and ${isUntold}
+      ${userId && sql`and ${saved.userId} = ${userId}`}
     order by ${saved.createdAt} desc limit ${limit}
   ) seeker
   where ${live.id} = any(${sql.param(listingIds)}::uuid[]) limit ${limit}`;
@@ -24,14 +25,16 @@ const hasAccount = sql`(select ${users.deletedAt} is null from ${users}
 
 /**
  * Finds up to `limit` saved searches that these listings meet, the latest saved first, and notes
- * their users as told. A listing's owner and those told of it before are passed over.
+ * their users as told. A listing's owner and those told of it before are passed over. The notes are
+ * written in one order, so that two claims at once cannot deadlock.
+ * @param {{ listingIds: string[], limit: number, userId?: string }} wanted
  * @returns {Promise<{ matches: { card: object, userIds: string[] }[], isAll: boolean }>}
  */
-export async function claimMatches({ db }, listingIds, limit) {
+export async function claimMatches({ db }, wanted) {
   const { rows } = await db.execute(sql`
-    with found as (${matchesOf(listingIds, limit)}), claimed as (
+    with found as (${matchesOf(wanted)}), claimed as (
       insert into ${sent} (listing_id, user_id)
-      select listing_id, user_id from found where ${hasAccount}
+      select listing_id, user_id from found where ${hasAccount} order by listing_id, user_id
       on conflict do nothing returning listing_id, user_id
     )
     select card, count(*)::int as searches,
@@ -39,6 +42,6 @@ export async function claimMatches({ db }, listingIds, limit) {
     from found group by listing_id, card`);
   return {
     matches: rows.map(({ card, seekers }) => ({ card: JSON.parse(card), userIds: seekers })),
-    isAll: rows.reduce((sum, { searches }) => sum + searches, 0) < limit,
+    isAll: rows.reduce((sum, { searches }) => sum + searches, 0) < wanted.limit,
   };
 }

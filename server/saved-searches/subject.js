@@ -1,5 +1,11 @@
 import { SECOND } from '#domain/time.js';
-import { finishAlerts, forgetAlertsOf, forgetAlertsTo, startAlerts } from './alerts.js';
+import {
+  finishAlerts,
+  finishAlertsTo,
+  forgetAlertsOf,
+  forgetAlertsTo,
+  startAlerts,
+} from './alerts.js';
 import { savedSearchRoutes } from './routes.js';
 import { removeSearchesOf } from './searches.js';
 
@@ -9,6 +15,7 @@ export default {
   on: {
     listingApproved: (services, { listing, isFirst }) =>
       isFirst && startAlerts(services, [listing.id]),
+    inboxOpening: (services, { user }) => finishAlertsTo(services, user),
     listingDeleted: (services, { listing }) => forgetAlertsOf(services, listing),
     async accountDeleted(services, { user }) {
       await removeSearchesOf(services, user);

@@ -96,15 +96,27 @@ test('an approval alerts at once, once for each person, and never the owner', as
   assert.deepEqual(told, [[id], [id], [], []]);
 });
 
-test('a crowd is told once each, the latest saver first, while several servers sweep', async () => {
-  const crowd = await seekersOf(ALERTS_WITH_APPROVAL + 5, pricedAt(32_000));
+test('a crowd is told once each, the latest saver first, and nobody who opens their inbox waits', async (t) => {
+  await server.app.sweeps.stop();
+  t.after(() => server.app.sweeps.start());
+  const [reader, ...early] = await seekersOf(5, pricedAt(32_000));
+  const crowd = await seekersOf(ALERTS_WITH_APPROVAL, pricedAt(32_000));
   const latest = await seekerOf(pricedAt(32_000));
   const { id } = await postListing(await server.signIn(), { price: 32_000 });
   await approve(staff, id);
-  assert.deepEqual(await alertsTo(latest), [id]);
+  const sentTo = ({ user }) => server.db.$count(sentAlerts, eq(sentAlerts.userId, user.id));
+  assert.deepEqual([await sentTo(latest), await sentTo(reader)], [1, 0]);
+  assert.deepEqual(await alertsTo(reader), [id]);
+  assert.equal(await sentTo(early[0]), 0);
 
-  await Promise.all([finishAlerts(server.services), server.app.sweeps.runAll()]);
-  for (const seeker of [...crowd, latest]) assert.deepEqual(await alertsTo(seeker), [id]);
+  await Promise.all([
+    ...early.map(alertsTo),
+    finishAlerts(server.services),
+    server.app.sweeps.runAll(),
+  ]);
+  for (const seeker of [reader, ...early, ...crowd, latest]) {
+    assert.deepEqual(await alertsTo(seeker), [id]);
+  }
   assert.equal(await server.db.$count(listingsToAlert), 0);
 });
 
