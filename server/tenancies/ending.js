@@ -1,10 +1,11 @@
 import { and, eq, or } from 'drizzle-orm';
-import { earliestLastDay } from '#domain/tenancies/ending.js';
+import { depositStatementOf, earliestLastDay } from '#domain/tenancies/ending.js';
 import { termsOf } from '#domain/tenancies/input.js';
 import { termEndOf } from '#domain/tenancies/schedule.js';
 import { addDays, formatDate } from '#domain/time.js';
 import { holdAccount } from '../accounts/hold.js';
 import { conflict, invalid, notAllowed } from '../errors.js';
+import { openBook } from './books.js';
 import { isInvited } from './invitations.js';
 import { createTenancy } from './starting.js';
 import {
@@ -27,6 +28,7 @@ export const withoutNotice = (tenancy) => ({
 export const giveNotice = (services, user, { id, lastDay }) =>
   withTenancy(services, user, id, async (services, tenancy) => {
     requireMove(tenancy, 'giveNotice');
+    await refuseIfRenewed(services, user, tenancy, 'Decline the renewal, or give notice on it');
     const noticeOn = today(services);
     const [earliest, latest] = [earliestLastDay(tenancy, noticeOn), termEndOf(tenancy)];
     const endDate = lastDay ?? earliest;
@@ -66,19 +68,26 @@ export async function renewalIdOf(services, user, { id }) {
   return renewal?.id ?? null;
 }
 
-/** A renewal is a new tenancy from the next day, which the other party accepts or declines. */
+export async function refuseIfRenewed(services, user, tenancy, message) {
+  if (await renewalIdOf(services, user, tenancy)) throw conflict('already_renewed', message);
+}
+
+/**
+ * A renewal is a new tenancy from the next day, which the other party accepts or declines. It takes
+ * over what the landlord still holds of the deposit.
+ */
 export const renewTenancy = (services, user, id, { rent, termMonths }) =>
   withTenancy(services, user, id, async (services, tenancy) => {
     requireMove(tenancy, 'renew');
-    if (await renewalIdOf(services, user, tenancy)) {
-      throw conflict('already_renewed', 'This tenancy already has a renewal');
-    }
+    await refuseIfRenewed(services, user, tenancy, 'This tenancy already has a renewal');
+    const { months, entries } = await openBook(services, tenancy);
     const other = tenancy.isShared ? await holdAccount(services, otherPartyId(tenancy)) : null;
     const { role, dueDay, landlordPan, listingId } = tenancy;
     return createTenancy(services, user, {
       ...termsOf(tenancy),
       ...{ role, dueDay, landlordPan, listingId, rent, termMonths },
       renewsId: id,
+      deposit: Math.max(0, depositStatementOf(tenancy, months, entries).balance),
       startDate: addDays(tenancy.endDate, 1),
       lockInMonths: 0,
       noticeMonths: Math.min(tenancy.noticeMonths, termMonths),

@@ -7,6 +7,7 @@ import { writesForLandlord } from '#domain/tenancies/parties.js';
 import { istDate } from '#domain/time.js';
 import { conflict, invalid, limitReached, notAllowed, notFound } from '../errors.js';
 import { openBook, refuseOverpayment } from './books.js';
+import { refuseIfRenewed } from './ending.js';
 import { requireMove, tellOtherParty, today, withTenancy } from './store.js';
 import { rentEntries } from './tables.js';
 
@@ -16,6 +17,8 @@ const RECORDED_AS = {
   deduction: 'as a deduction from the deposit',
   deposit_return: 'of the deposit as returned',
 };
+
+const DEPOSIT_HAS_MOVED = 'The renewal carries this deposit over. Settle it there.';
 
 const withBook = (services, user, id, work) =>
   withTenancy(services, user, id, async (services, tenancy) =>
@@ -72,9 +75,10 @@ export const recordBacklog = (services, user, { id, mode }) =>
   });
 
 export const recordDepositEntry = (services, user, { id, ...entry }) =>
-  withBook(services, user, id, (services, book) => {
+  withBook(services, user, id, async (services, book) => {
     if (!writesForLandlord(book)) throw notAllowed('The landlord keeps the deposit’s statement');
     requireMove(book, 'settleDeposit');
+    await refuseIfRenewed(services, user, book, DEPOSIT_HAS_MOVED);
     refuseFuture(services, entry);
     const left = Math.max(0, depositStatementOf(book, book.months, book.entries).balance);
     if (entry.amount > left) {
@@ -112,6 +116,7 @@ export const reverseEntry = (services, user, { id, entryId }) =>
   withBook(services, user, id, async (services, book) => {
     const entry = requireEntry(book, entryId);
     if (!canReverse(book, entry)) throw conflict('wrong_state', 'You cannot take this entry back');
+    if (!entry.month) await refuseIfRenewed(services, user, book, DEPOSIT_HAS_MOVED);
     await writeEntries(services, book, [reversalOf(services, entry)]);
     await tellOfEntry(services, book, `took back an entry of ${formatRupees(entry.amount)}`);
   });

@@ -209,6 +209,29 @@ test('a renewal is offered before the term ends, and the other party accepts it'
   assert.deepEqual([renewal.startDate, renewal.rent], [addDays(endDate, 1), 21_000]);
 });
 
+test('a renewal takes over what is left of the deposit, which is never returned twice', async () => {
+  const landlord = await server.signIn();
+  const { path } = await addTenancy(server, landlord, {
+    role: 'landlord',
+    startDate: await firstOfMonth(server, -10),
+  });
+  const refund = { kind: 'deposit_return', amount: 30_000, date: '2020-01-01' };
+  const { entries } = await landlord.post(`${path}/deposit-entries`, refund);
+  const renewal = await landlord.post(`${path}/renewal`, { rent: 21_000, termMonths: 11 });
+  assert.equal(renewal.deposit, 70_000);
+  for (const call of [
+    [`${path}/deposit-entries`, refund],
+    [`${path}/entries/${entries[0].id}/reverse`],
+    [`${path}/notice`],
+  ]) {
+    await assertRefused(landlord.request('POST', ...call), 409, { code: 'already_renewed' });
+  }
+
+  await landlord.delete(`/tenancies/${renewal.id}`);
+  const { depositStatement } = await landlord.post(`${path}/deposit-entries`, refund);
+  assert.equal(depositStatement.balance, 40_000);
+});
+
 test('the other party keeps the book of a deleted account, and the last one takes it along', async () => {
   const [landlord, tenant] = await twoPeople();
   const tenancy = await shareTenancy(server, landlord, tenant, { role: 'landlord' });

@@ -57,7 +57,7 @@ export function DepositStatement({ tenancy, isSettling, today }) {
         <Notice tone="waiting">{`${formatRupees(totals.overdue)} of rent is overdue, and is not counted here.`}</Notice>
       )}
       <Entries tenancy={tenancy} entries={tenancy.entries.filter(({ month }) => !month)} />
-      {isSettling && balance > 0 && writesForLandlord(tenancy) && (
+      {isSettling && !renewalId && balance > 0 && writesForLandlord(tenancy) && (
         <>
           <AddEntry
             id={id}

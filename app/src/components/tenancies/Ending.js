@@ -69,7 +69,7 @@ export function Ending({ tenancy }) {
   return (
     <>
       <Timeline steps={milestonesOf(tenancy, today)} />
-      {can('giveNotice') && <GiveNotice tenancy={tenancy} today={today} />}
+      {can('giveNotice') && !tenancy.renewalId && <GiveNotice tenancy={tenancy} today={today} />}
       {can('withdrawNotice') && noticeBy === role && (
         <ActionButton
           kind="secondary"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { canMove } from '#domain/lifecycle.js';
+import { formatRupees } from '#domain/rupees.js';
 import { TENANCY_LIFECYCLE } from '#domain/tenancies/ending.js';
 import { renewalSchema } from '#domain/tenancies/input.js';
 import { otherRole } from '#domain/tenancies/parties.js';
@@ -9,10 +10,12 @@ import { AmountField, Button, TextField } from '../kit';
 import { FormButton } from './ActionButtons';
 import { Prompt } from './Prompt';
 
-function Renew({ tenancy: { id, role, isShared, rent, termMonths, endDate }, onRenewed }) {
+function Renew({ tenancy, onRenewed }) {
+  const { id, role, isShared, rent, termMonths, endDate, depositStatement } = tenancy;
+  const deposit = formatRupees(Math.max(0, depositStatement.balance));
   const asking = isShared ? ` Your ${otherRole(role)} is invited to accept it.` : '';
   const form = {
-    message: `The new term starts on ${formatDate(addDays(endDate, 1))}, with the same deposit.${asking}`,
+    message: `The new term starts on ${formatDate(addDays(endDate, 1))}, and takes over the deposit of ${deposit}.${asking}`,
     schema: renewalSchema,
     defaults: { rent: groupDigits(rent), termMonths },
     submitTitle: 'Start new term',
