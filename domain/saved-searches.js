@@ -1,6 +1,6 @@
 // A saved search holds the strings of its query, as a search in the app does.
 import { placeText } from './card-text.js';
-import { canonicalLocality, nearestLocalities } from './localities.js';
+import { canonicalLocality } from './localities.js';
 import { whereText } from './search-text.js';
 import { queryOf } from './search.js';
 
@@ -20,10 +20,6 @@ export function findSaved(savedSearches, search) {
 /** "Baner, Pune", "Near Baner, Pune". It stays true after the user has moved or changed city. */
 export function savedPlaceText(search) {
   const { cityId, locality, bbox } = search;
-  if (locality) return placeText(search);
-  if (!bbox) return whereText(search);
-  const [west, south, east, north] = bbox.split(',').map(Number);
-  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  const [nearest] = nearestLocalities(cityId, centre, 1);
-  return `Near ${placeText({ cityId, locality: nearest?.name })}`;
+  const where = whereText(search);
+  return locality || bbox ? placeText({ cityId, locality: where }) : where;
 }

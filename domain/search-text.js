@@ -1,6 +1,7 @@
 // How a search reads. Each function takes the strings of its query.
 import { CITY_NAMES } from './cities.js';
 import { AMENITIES, FURNISHINGS, TYPES } from './listing-kinds.js';
+import { nearestLocalities } from './localities.js';
 import { formatRupeesShort } from './rupees.js';
 import { CATEGORIES, choicesIn } from './search-changes.js';
 import { MAX_EXACT_TOTAL, ROOM_CHOICES } from './search.js';
@@ -18,9 +19,18 @@ const nounsOf = ({ type }) => NOUNS[type] ?? ['property', 'properties'];
 /** "Homes for rent". */
 export const whatText = (search) => `${capitalise(nounsOf(search)[1])} for ${search.purpose}`;
 
-/** "Baner", "Near you", "All of Pune". */
-export const whereText = ({ cityId, locality, bbox }) =>
-  locality ?? (bbox ? 'Near you' : `All of ${CITY_NAMES[cityId]}`);
+/** The listed locality that is closest to the middle of a search's box. */
+function localityAtCentre({ cityId, bbox }) {
+  const [west, south, east, north] = bbox.split(',').map(Number);
+  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  return nearestLocalities(cityId, centre, 1)[0].name;
+}
+
+/** "Baner", "Near Baner", "All of Pune". It stays true after the user has moved. */
+export function whereText(search) {
+  const { cityId, locality, bbox } = search;
+  return locality ?? (bbox ? `Near ${localityAtCentre(search)}` : `All of ${CITY_NAMES[cityId]}`);
+}
 
 /** "1 plot for sale", "1,000+ homes for rent". */
 export function totalText(search, total) {

@@ -3,13 +3,21 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { CITY_IDS } from '#domain/cities.js';
 import {
+  findLocality,
   localitiesOf,
   localityCovers,
   localityFamilyKey,
   localityScope,
 } from '#domain/localities.js';
-import { CATEGORIES, readSearch, withPurpose, withoutFilters } from '#domain/search-changes.js';
-import { activeFilters, totalText } from '#domain/search-text.js';
+import { savedPlaceText } from '#domain/saved-searches.js';
+import {
+  CATEGORIES,
+  nearbyBox,
+  readSearch,
+  withPurpose,
+  withoutFilters,
+} from '#domain/search-changes.js';
+import { activeFilters, totalText, whereText } from '#domain/search-text.js';
 import { searchSchema } from '#domain/search.js';
 
 const HOMES = { cityId: 'pune', purpose: 'rent', type: CATEGORIES.homes };
@@ -88,4 +96,15 @@ test('no listed place covers another family, unless that is named as its side', 
       }
     }
   }
+});
+
+test('a map area is named by its own place, wherever the user is now', () => {
+  const places = [{ bbox: nearbyBox(findLocality('pune', 'Baner')) }, { locality: 'Baner' }, {}];
+  const searches = places.map((place) => ({ ...HOMES, ...place }));
+  assert.deepEqual(searches.map(whereText), ['Near Baner', 'Baner', 'All of Pune']);
+  assert.deepEqual(searches.map(savedPlaceText), [
+    'Near Baner, Pune',
+    'Baner, Pune',
+    'All of Pune',
+  ]);
 });
