@@ -67,6 +67,8 @@ async function bargain(tenant, landlord, startDate) {
 async function payToken(tenant) {
   await tenant.press('Pay token');
   await tenant.sees('This is not escrow');
+  await tenant.sees('Agreed rent');
+  await tenant.sees('₹28,000 / month');
   await tenant.look('deal-token-payee');
   await tenant.press('Continue');
   await tenant.fill('Credit card number', CREDIT_CARD.number);

@@ -17,6 +17,8 @@ export function stepsAfterOffer({ listing, seekerId, offer: { price, deposit, st
     params: asParams({
       category: 'token_deposit',
       listingId,
+      price,
+      deposit,
       amount: fitsOnePayment ? deposit : null,
     }),
   };

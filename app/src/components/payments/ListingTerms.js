@@ -7,9 +7,11 @@ import { Card, Fact, Photo, Pill, Text } from '../kit';
 
 const inRupees = (amount, period = '') => (amount ? formatRupees(amount) + period : null);
 
-/** The property that a payment is for, as staff last approved it. */
-export function ListingTerms({ listing }) {
+/** The property that a payment is for, as staff last approved it, with any `agreed` figures. */
+export function ListingTerms({ listing, agreed }) {
   const isForRent = listing.purpose === 'rent';
+  const { price, deposit } = agreed || listing;
+  const source = agreed ? 'Agreed' : 'Listed';
   return (
     <Card isOutlined>
       <View className="flex-row items-center gap-3">
@@ -25,10 +27,13 @@ export function ListingTerms({ listing }) {
       <Fact label="Type" value={TYPES[listing.type]} />
       <Fact label="Area" value={`${groupDigits(listing.areaSqft)} sq ft`} />
       <Fact
-        label={isForRent ? 'Rent' : 'Price'}
-        value={inRupees(listing.price, isForRent ? ' / month' : '')}
+        label={`${source} ${isForRent ? 'rent' : 'price'}`}
+        value={inRupees(price, isForRent ? ' / month' : '')}
       />
-      <Fact label="Deposit" value={inRupees(listing.deposit)} />
+      <Fact
+        label={`${source} ${agreed && !isForRent ? 'token' : 'deposit'}`}
+        value={inRupees(deposit)}
+      />
       <Fact label="Maintenance" value={inRupees(listing.maintenance, ' / month')} />
     </Card>
   );

@@ -6,8 +6,11 @@ import { PaymentSteps } from './PaymentSteps';
 
 const UNPAYABLE = ['own_listing', 'listing_not_live', 'owner_unavailable'];
 
-/** Loads the saved payee and the listing that Pay was opened with, and then starts its steps. */
-export function NewPayment({ category: asked, listingId, payeeId, amount }) {
+/**
+ * Loads the saved payee and the listing that Pay was opened with, and then starts its steps.
+ * `price` and `deposit` are those of an accepted offer.
+ */
+export function NewPayment({ category: asked, listingId, payeeId, amount, price, deposit }) {
   const payeeQuery = usePayeeQuery(payeeId ?? skipToken);
   const listingQuery = useListingPayeeQuery(listingId ? { listingId, category: asked } : skipToken);
 
@@ -36,6 +39,7 @@ export function NewPayment({ category: asked, listingId, payeeId, amount }) {
     <PaymentSteps
       category={category}
       listing={listing}
+      agreed={price && { price: Number(price), deposit: Number(deposit ?? 0) }}
       knownPayee={saved ?? account}
       amount={amount ?? (category === 'rent' ? listing?.price : undefined)}
     />

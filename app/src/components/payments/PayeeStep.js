@@ -9,7 +9,7 @@ import { TokenWarning } from './TokenWarning';
 import { UnseenPayment } from './UnseenPayment';
 
 /** Shows the property, if there is one, and the known payee or the form for a new one. */
-export function PayeeStep({ category, listing, rent, knownPayee, form, onChosen }) {
+export function PayeeStep({ category, listing, agreed, rent, knownPayee, form, onChosen }) {
   const [choseToType, setChoseToType] = useState(!listing || form.formState.isDirty);
   const [choseAnother, setChoseAnother] = useState(Boolean(rent) && form.formState.isDirty);
   const isTyping = choseAnother || (choseToType && !knownPayee);
@@ -27,7 +27,7 @@ export function PayeeStep({ category, listing, rent, knownPayee, form, onChosen 
     >
       <StepContent>
         <UnseenPayment />
-        {listing && <ListingTerms listing={listing} />}
+        {listing && <ListingTerms listing={listing} agreed={agreed} />}
         {rent && <RentTerms rent={rent} isNewAccount={isTyping} />}
         {knownPayee && !isTyping && (
           <Field label={knownPayee.isPayoutAccount ? 'The owner’s payout account' : 'Paying'}>

@@ -33,7 +33,7 @@ const addressedTo = (payee, { listing, rent, category }) => ({
 });
 
 /** @param {{ knownPayee?: object }} props A saved payee or an owner's payout account, if there is one. */
-export function PaymentSteps({ category, listing, rent, knownPayee, amount }) {
+export function PaymentSteps({ category, listing, agreed, rent, knownPayee, amount }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const firstStep = knownPayee && !listing && !rent ? CARD : PAYEE;
@@ -84,7 +84,7 @@ export function PaymentSteps({ category, listing, rent, knownPayee, amount }) {
       <Steps titles={STEP_TITLES} current={step} />
       {step === PAYEE && (
         <PayeeStep
-          {...{ category, listing, rent, knownPayee }}
+          {...{ category, listing, agreed, rent, knownPayee }}
           form={payeeForm}
           onChosen={choosePayee}
         />
