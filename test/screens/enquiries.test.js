@@ -51,6 +51,8 @@ test('a seeker offers terms as they would type them', async () => {
   const startDate = await dayAfter(server, 10);
   await press('Make an offer');
   await fill('Monthly rent', '27.5k');
+  await press('Close');
+  await press('Keep editing');
   await pickDate('Move-in date', startDate);
   await press('Send offer');
   await sees('Offer pending');

@@ -1,14 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from '../components/kit';
-
-const QUESTION = {
-  title: 'Leave without saving?',
-  message: 'What you have typed here will be lost.',
-  confirmTitle: 'Discard',
-  cancelTitle: 'Keep editing',
-  isDestructive: true,
-};
+import { DISCARD_QUESTION, useConfirm } from '../components/kit/confirm';
 
 /**
  * Asks before the screen is left with unsaved typing.
@@ -20,7 +12,7 @@ export function useLeaveGuard(isDirty) {
   const isSaved = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isSaved.current || (await confirm(QUESTION))) navigation.dispatch(data.action);
+    if (isSaved.current || (await confirm(DISCARD_QUESTION))) navigation.dispatch(data.action);
   });
 
   return () => {

@@ -1,12 +1,12 @@
 import { profileChangesSchema } from '#domain/accounts.js';
 import { Button, Sheet, TextField } from '../components/kit';
-import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useSheetForm } from '../hooks/useSheetForm';
 import { useChangeProfileMutation } from '../redux/api/accountApi';
 import { showSuccess } from '../services/toasts';
 
 function DetailsForm({ user, onSaved }) {
   const [changeProfile] = useChangeProfileMutation();
-  const form = useSchemaForm(profileChangesSchema, { name: user.name, email: user.email ?? '' });
+  const form = useSheetForm(profileChangesSchema, { name: user.name, email: user.email ?? '' });
   const save = form.submit(async (changes) => {
     await changeProfile(changes).unwrap();
     showSuccess('Profile saved');

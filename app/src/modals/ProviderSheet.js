@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { assignmentSchema, quoteSchema } from '#domain/bookings/input.js';
 import { NearestProviders } from '../components/bookings/NearestProviders';
 import { AmountField, Button, Sheet, SheetBody, TextField } from '../components/kit';
-import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useSheetForm } from '../hooks/useSheetForm';
 
 function ProviderForm({ booking, isQuote, onSubmit }) {
-  const form = useSchemaForm(isQuote ? quoteSchema : assignmentSchema, {
+  const form = useSheetForm(isQuote ? quoteSchema : assignmentSchema, {
     providerName: booking.providerName ?? '',
     ...(isQuote && { quote: '' }),
   });

@@ -1,10 +1,10 @@
 import { reasonSchema } from '#domain/staff.js';
 import { Button, Chip, Sheet, Text, TextField } from '../components/kit';
-import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useSheetForm } from '../hooks/useSheetForm';
 import { View } from 'react-native';
 
 function ReasonForm({ message, suggestions = [], confirmTitle, onSubmit }) {
-  const form = useSchemaForm(reasonSchema, { reason: '' });
+  const form = useSheetForm(reasonSchema, { reason: '' });
   return (
     <>
       {message && <Text color="label">{message}</Text>}

@@ -2,7 +2,7 @@ import { OFFER, OFFER_DAYS_AHEAD } from '#domain/enquiries/offers.js';
 import { formatRupees } from '#domain/rupees.js';
 import { addDays, istDate } from '#domain/time.js';
 import { groupDigits } from '#domain/words.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import { serverNow } from '../../services/serverClock';
 import { AmountField, Button, DateField, Fact } from '../kit';
 
@@ -15,7 +15,7 @@ const LABELS = {
 export function OfferForm({ enquiry: { listing, offer }, onSubmit }) {
   const today = istDate(serverNow());
   const { price, deposit, startDate = '' } = offer ?? listing;
-  const { control, submit, isSubmitting } = useSchemaForm(OFFER.schema, {
+  const { control, submit, isSubmitting } = useSheetForm(OFFER.schema, {
     price: groupDigits(price),
     deposit: groupDigits(deposit ?? ''),
     startDate,

@@ -1,6 +1,6 @@
 import { VISIT_DAYS_AHEAD, VISIT_TIMES, visitFormSchema } from '#domain/enquiries/visits.js';
 import { addDays, istDate } from '#domain/time.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import { serverNow } from '../../services/serverClock';
 import { Button, DateField, SelectField } from '../kit';
 
@@ -9,7 +9,7 @@ const TIMES = Object.fromEntries(VISIT_TIMES.map((time) => [time, `${time} IST`]
 
 export function VisitForm({ onSubmit }) {
   const today = istDate(serverNow());
-  const { control, submit, isSubmitting } = useSchemaForm(schema, {
+  const { control, submit, isSubmitting } = useSheetForm(schema, {
     day: addDays(today, 1),
     time: '11:00',
   });

@@ -1,11 +1,23 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useEffectEvent, useRef } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DISCARD_QUESTION, useConfirm } from './confirm';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export const InSheet = createContext(false);
+
+const ReportTyping = createContext(null);
+
+/** While `isDirty`, the surrounding sheet ignores a swipe or a tap outside, and asks on Close or Back. */
+export function useSheetGuard(isDirty) {
+  const reportTyping = use(ReportTyping);
+  useEffect(() => {
+    reportTyping(isDirty);
+    return () => reportTyping(false);
+  }, [isDirty, reportTyping]);
+}
 
 const TALL = ['92%'];
 
@@ -21,6 +33,8 @@ const Backdrop = (props) => (
   />
 );
 
+const FixedBackdrop = (props) => <Backdrop {...props} pressBehavior="none" accessible={false} />;
+
 // The library's own background and handle announce themselves as sliders.
 const Background = ({ style }) => <View className="rounded-t-3xl bg-white" style={style} />;
 const Handle = () => (
@@ -29,8 +43,8 @@ const Handle = () => (
   </View>
 );
 
-/** Keeps the library's imperative modal in step with `isOpen`, and closes it on Android's Back. */
-function useModal(isOpen, onClose) {
+/** Keeps the library's imperative modal in step with `isOpen`, and hears Android's Back. */
+function useModal(isOpen, onClose, onBack) {
   const modal = useRef(null);
   const isPresented = useRef(false);
 
@@ -43,7 +57,7 @@ function useModal(isOpen, onClose) {
   }, [isOpen]);
 
   // The latest listener hears first, so listening anew would put a sheet before the one on top of it.
-  const close = useEffectEvent(onClose);
+  const close = useEffectEvent(onBack);
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -82,23 +96,30 @@ export function SheetBody({ footer, children }) {
  */
 export function Sheet({ isOpen, onClose, title, isTall, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  const [modal, onDismiss] = useModal(isOpen, onClose);
+  const confirm = useConfirm();
+  const [hasTyping, setHasTyping] = useState(false);
+  async function askToClose() {
+    if (!hasTyping || (await confirm(DISCARD_QUESTION))) onClose();
+  }
+  const [modal, onDismiss] = useModal(isOpen, onClose, askToClose);
   const dialog = (
     <View role="dialog" aria-modal aria-label={title} className={isTall ? 'flex-1' : ''}>
       <View className="flex-row items-center gap-2 pl-4 pr-2">
         <Text variant="section" role="heading" aria-level={2} className="flex-1">
           {title}
         </Text>
-        <IconButton icon="x" label="Close" onPress={onClose} />
+        <IconButton icon="x" label="Close" onPress={askToClose} />
       </View>
       <InSheet value>
-        {isTall ? (
-          children
-        ) : (
-          <View className="gap-4 px-4 pt-2" style={{ paddingBottom: bottom + 20 }}>
-            {children}
-          </View>
-        )}
+        <ReportTyping value={setHasTyping}>
+          {isTall ? (
+            children
+          ) : (
+            <View className="gap-4 px-4 pt-2" style={{ paddingBottom: bottom + 20 }}>
+              {children}
+            </View>
+          )}
+        </ReportTyping>
       </InSheet>
     </View>
   );
@@ -117,7 +138,8 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
       failOffsetX={DRAG_START}
       keyboardBehavior={isTall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasTyping}
+      backdropComponent={hasTyping ? FixedBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
     >

@@ -1,17 +1,10 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, use, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from './Button';
+import { Confirm } from './confirm';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-
-const Confirm = createContext(null);
-
-/**
- * @returns {(question: { title: string, message: string, confirmTitle: string, cancelTitle?: string,
- *   isDestructive?: boolean }) => Promise<boolean>}
- */
-export const useConfirm = () => use(Confirm);
 
 /** Hosts every sheet, and the one confirmation that screens and sheets share. */
 export function SheetProvider({ children }) {

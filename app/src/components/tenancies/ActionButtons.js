@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSheetForm } from '../../hooks/useSheetForm';
 import { useActOnTenancyMutation } from '../../redux/api/tenanciesApi';
 import { showSuccess, withToast } from '../../services/toasts';
 import { Button, Sheet, Text, useConfirm } from '../kit';
@@ -24,7 +24,7 @@ export function ActionButton({ action: { done, ...call }, question, onDone, ...b
 }
 
 function SheetForm({ message, schema, defaults, submitTitle, onSubmit, children }) {
-  const { control, submit, isSubmitting } = useSchemaForm(schema, defaults);
+  const { control, submit, isSubmitting } = useSheetForm(schema, defaults);
   return (
     <>
       {message && <Text color="label">{message}</Text>}
