@@ -61,7 +61,9 @@ export async function staffAgreementRoutes(app, services) {
 
   app.post(
     '/staff/agreements/:id/pdf',
-    aboutOne(`Deliver a PDF of your own: multipart "file", up to ${MAX_PDF_MEGABYTES} MB`),
+    aboutOne(`Deliver a PDF of your own: multipart "file", up to ${MAX_PDF_MEGABYTES} MB`, {
+      consumes: ['multipart/form-data'],
+    }),
     async (request) => {
       const { user, params } = request;
       const bytes = await receiveFile(request, MAX_PDF_MEGABYTES);
