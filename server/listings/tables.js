@@ -58,5 +58,8 @@ export const listings = pgTable(
     index('listings_to_verify')
       .on(table.submittedAt, table.id)
       .where(sql`${table.status} = 'pending_verification'`),
+    index('listings_to_verify_by_city')
+      .on(table.cityId, table.submittedAt, table.id)
+      .where(sql`${table.status} = 'pending_verification'`),
   ],
 );
