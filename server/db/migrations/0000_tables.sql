@@ -576,6 +576,7 @@ CREATE INDEX "listings_by_owner" ON "listings" USING btree ("owner_id","status",
 CREATE INDEX "listings_to_expire" ON "listings" USING btree ("confirmed_at") WHERE "listings"."status" = 'live';--> statement-breakpoint
 CREATE INDEX "listings_to_ask_about" ON "listings" USING btree ("confirmed_at") WHERE "listings"."status" = 'live' and "listings"."asked_at" is null;--> statement-breakpoint
 CREATE INDEX "listings_to_verify" ON "listings" USING btree ("submitted_at","id") WHERE "listings"."status" = 'pending_verification';--> statement-breakpoint
+CREATE INDEX "listings_to_verify_by_city" ON "listings" USING btree ("city_id","submitted_at","id") WHERE "listings"."status" = 'pending_verification';--> statement-breakpoint
 CREATE INDEX "loans_by_user" ON "loans" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "loans_waiting" ON "loans" USING btree ("due_at","id") WHERE "loans"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "loans_waiting_by_city" ON "loans" USING btree ("city_id","due_at","id") WHERE "loans"."due_at" is not null;--> statement-breakpoint
