@@ -5,6 +5,7 @@ import { after, afterEach } from 'node:test';
 import { chromium } from 'playwright-core';
 import { checkScreen } from './screen-checks.js';
 import { startServer } from './server.js';
+import { switchboardOf } from './switchboard.js';
 
 const PHONE = { width: 390, height: 844 };
 const PATIENCE_MS = 20_000;
@@ -19,29 +20,12 @@ function findChromium() {
   return found;
 }
 
-const isApiCall = ({ pathname }) => !pathname.startsWith('/app');
-
 /** A control is named by its whole label, or by the words that its label starts with. */
 const startingWith = (name) =>
   name instanceof RegExp ? name : new RegExp(`^${name.replace(/[^\w\s]/g, '\\$&')}($|[ ,.])`);
 
-/** Passes a page's sockets through, and gives a switch that cuts them and refuses new ones. */
-async function socketSwitch(page) {
-  const ends = [];
-  let areAllowed = true;
-  await page.routeWebSocket(isApiCall, (socket) => {
-    if (areAllowed) ends.push(socket, socket.connectToServer());
-    else socket.close();
-  });
-  return async (isOn) => {
-    areAllowed = isOn;
-    if (!isOn) await Promise.all(ends.splice(0).map((end) => end.close()));
-  };
-}
-
 /** What a person can do with one open app. `page` is there for everything else. */
-async function personUsing(page, url) {
-  const allowSockets = await socketSwitch(page);
+function personUsing(page, url, line) {
   const visible = (locator) => locator.filter({ visible: true });
   const text = (words) => visible(page.getByText(words, { exact: true }));
   const field = (label) => visible(page.getByLabel(label, { exact: true })).last();
@@ -69,13 +53,11 @@ async function personUsing(page, url) {
     look: (name) => checkScreen(page, name),
     /** Cuts the API off while the app itself is still served, as an installed app would be. */
     async goOffline() {
-      await page.route(isApiCall, (route) => route.abort());
-      await allowSockets(false);
+      line.cut();
       await announceNetworkChange();
     },
     async goOnline() {
-      await page.unroute(isApiCall);
-      await allowSockets(true);
+      line.restore();
       await announceNetworkChange();
     },
   };
@@ -86,6 +68,7 @@ export async function startBrowser(serverOptions) {
   const launching = chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu'] });
   after(async () => (await launching).close());
   const [server, browser] = await Promise.all([startServer(serverOptions), launching]);
+  const newLine = switchboardOf(server.app.server);
   const faults = [];
 
   afterEach(async () => {
@@ -108,6 +91,8 @@ export async function startBrowser(serverOptions) {
       ...contextOptions,
     });
     context.setDefaultTimeout(PATIENCE_MS);
+    const line = newLine();
+    await context.addCookies([{ ...line.cookie, url: server.url }]);
     const page = await context.newPage();
     page.on('pageerror', (error) => faults.push(error.stack));
     page.on('console', (message) => {
@@ -121,7 +106,7 @@ export async function startBrowser(serverOptions) {
       if (address.startsWith('http') && !address.startsWith(server.url))
         faults.push(`Called ${address}`);
     });
-    const person = await personUsing(page, server.url);
+    const person = personUsing(page, server.url, line);
     await person.visit(screenPath);
     return person;
   }
