@@ -52,3 +52,40 @@ test('a member changes their email and city', async () => {
   await person.sees('member@example.com');
   assert.equal((await member.get('/me')).cityId, 'pune');
 });
+
+test('a visitor reads the terms and the privacy notice, and keeps the number they typed', async () => {
+  const person = await open(server.nobody);
+  await person.fill('Mobile number', '91234');
+  await person.press('Terms of use');
+  await person.sees(/never charge brokerage/);
+  await person.look('account-terms');
+  await person.press('Back');
+  await person.press('Privacy notice');
+  await person.sees(/never store a card number/);
+  await person.look('account-privacy');
+  await person.press('Back');
+  assert.equal(await person.field('Mobile number').inputValue(), '91234');
+});
+
+test('a member thinks twice, then deletes their account', async () => {
+  const member = await server.signIn();
+  const person = await open(member, 'profile');
+  await person.press('Delete account');
+  await person.sees('What stays');
+  await person.look('account-delete');
+  await person.press('Delete my account');
+  await person.press('Keep my account');
+  await person.seesNo('We cannot bring it back.');
+  await member.get('/me');
+
+  // The closing socket signs the app out before the answer arrives.
+  await person.page.route('**/me', async (route) => {
+    const response = await route.fetch();
+    await person.sees('Send code');
+    await route.fulfill({ response });
+  });
+  await person.press('Delete my account');
+  await person.press('Yes, delete it');
+  await person.sees('Your account is deleted');
+  assert.equal((await member.request('GET', '/me')).status, 401);
+});

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import * as SecureStore from 'expo-secure-store';
 import { unusedPhone } from '../../dev/client.js';
 import { fill, launch, press, sees, server } from './support/phone.js';
@@ -44,4 +45,23 @@ test('a session that the server has ended returns to sign-in', async () => {
   await member.post('/auth/sign-out');
   await sees('Send code');
   expect(await SecureStore.getItemAsync('chaabi.token')).toBeNull();
+});
+
+test('a member reads the legal pages, then deletes their account', async () => {
+  const member = await server.signIn();
+  await launch(member, 'profile');
+  await press('Terms of use');
+  await sees('What Chaabi is');
+  await press('Back');
+  await press('Privacy notice');
+  await sees('What we keep');
+  await press('Back');
+  await press('Delete account');
+  const clearing = jest.spyOn(Image, 'clearDiskCache');
+  await press('Delete my account');
+  await press('Yes, delete it');
+  await sees('Send code');
+  expect((await member.request('GET', '/me')).status).toBe(401);
+  expect(await SecureStore.getItemAsync('chaabi.token')).toBeNull();
+  expect(clearing).toHaveBeenCalled();
 });

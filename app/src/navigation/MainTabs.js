@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ShortlistKeeper } from '../components/shortlist/ShortlistKeeper';
 import { useLiveEvents } from '../hooks/useLiveEvents';
 import { useSavedSearchesQuery } from '../redux/api/savedSearchesApi';
 import { guardScreen } from './guardScreen';
@@ -11,14 +12,17 @@ export function MainTabs() {
   useLiveEvents();
   useSavedSearchesQuery(undefined, { selectFromResult: () => ({}) });
   return (
-    <Tabs.Navigator
-      screenLayout={guardScreen}
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      {TABS.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <ShortlistKeeper />
+      <Tabs.Navigator
+        screenLayout={guardScreen}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {TABS.map(({ name, component }) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </>
   );
 }

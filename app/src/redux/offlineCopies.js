@@ -2,7 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isFulfilled, isPending, isRejectedWithValue } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import { isWithdrawn } from './api/request';
-import { copyKey, copySaved, copyWithdrawn, selectCopy } from './slices/offlineCopiesSlice';
+import {
+  copyKey,
+  copyOutdated,
+  copySaved,
+  copyWithdrawn,
+  selectCopy,
+} from './slices/offlineCopiesSlice';
 
 const PREFIX = 'chaabi.copy:';
 const PAGES_KEPT = 10;
@@ -19,24 +25,23 @@ const firstPages = (data) =>
     ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) }
     : data;
 
-async function save({ meta }, { dispatch, getState }) {
-  const { endpointName } = meta.arg;
-  const data = cachedData(getState(), meta.arg);
+async function save(query, { savedAt, keep }, { dispatch, getState }) {
+  const data = cachedData(getState(), query);
   if (data === undefined) return;
   const json = JSON.stringify(firstPages(data));
   const bytes = new TextEncoder().encode(json).length;
   if (bytes > MAX_COPY_BYTES) return;
-  const key = copyKey(meta.arg);
-  dispatch(
-    copySaved({
-      key,
-      endpointName,
-      bytes,
-      savedAt: meta.fulfilledTimeStamp,
-      keep: meta.baseQueryMeta.keepOffline,
-    }),
-  );
+  const key = copyKey(query);
+  dispatch(copySaved({ key, endpointName: query.endpointName, bytes, savedAt, keep }));
   await AsyncStorage.setItem(storageKey(getState(), key), json);
+}
+
+const saveAnswer = ({ meta: { arg, fulfilledTimeStamp, baseQueryMeta } }, store) =>
+  save(arg, { savedAt: fulfilledTimeStamp, keep: baseQueryMeta.keepOffline }, store);
+
+async function saveAgain({ payload: query }, store) {
+  const copy = selectCopy(store.getState(), copyKey(query));
+  if (copy) await save(query, { savedAt: copy.savedAt, keep: Infinity }, store);
 }
 
 async function restore({ meta: { arg: query } }, { dispatch, getState }) {
@@ -69,8 +74,9 @@ export function keepOfflineCopies({ startListening }) {
   startListening({ predicate: ofQuery(isPending), effect: restore });
   startListening({
     predicate: ofQuery((action) => isFulfilled(action) && action.meta.baseQueryMeta?.keepOffline),
-    effect: save,
+    effect: saveAnswer,
   });
+  startListening({ actionCreator: copyOutdated, effect: saveAgain });
   startListening({
     predicate: ofQuery((action) => isRejectedWithValue(action) && isWithdrawn(action.payload)),
     effect: ({ meta }, { dispatch }) => void dispatch(copyWithdrawn(copyKey(meta.arg))),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
+import { forgetPhotos } from '../services/photoCache';
 import { forgetSharedFiles } from '../services/sharing';
 import { forgetToken } from '../services/token';
 import { api } from './api/api';
@@ -47,7 +48,7 @@ export function createAppStore() {
   listeners.startListening({
     actionCreator: signedOut,
     async effect() {
-      const forgetting = forgetToken();
+      const forgetting = Promise.allSettled([forgetToken(), forgetPhotos()]);
       store.dispatch(api.util.resetApiState());
       forgetSharedFiles();
       await forgetting;

@@ -16,6 +16,8 @@ export function showSuccess(message) {
 
 /** @param {import('../redux/api/request').Failure | Error} failure */
 export function showFailure(failure) {
+  // Whoever asked has left the screen or signed out.
+  if (failure.code === 'abandoned') return;
   haptics.failure();
   show('error', failure.message);
 }

@@ -14,7 +14,10 @@ export const accountApi = addEndpoints([], (build) => ({
     query: (data) => ({ method: 'PATCH', url: '/me', data }),
     onQueryStarted: keepProfile,
   }),
-  deleteAccount: build.mutation({ query: () => ({ method: 'DELETE', url: '/me' }) }),
+  deleteAccount: build.mutation({
+    query: () => ({ method: 'DELETE', url: '/me' }),
+    extraOptions: { endsSession: true },
+  }),
   settings: build.query({ query: () => '/settings', extraOptions: { keepOffline: 1 } }),
 }));
 

@@ -21,6 +21,8 @@ const failure = (code, details) => ({
   error: { status: null, code, message: MESSAGES[code], fields: {}, ...details },
 });
 
+export const abandoned = () => failure('abandoned');
+
 /** Whether a failure says that the thing is gone or not ours, so that no copy of it may be shown. */
 export const isWithdrawn = (error) => [403, 404].includes(error?.status);
 
@@ -40,15 +42,17 @@ export async function request(args, { dispatch, signal }, extraOptions) {
   try {
     response = await http.request({ ...config, data, headers, signal });
   } catch (error) {
-    if (signal.aborted) return failure('abandoned');
+    if (signal.aborted) return abandoned();
     const checking = dispatch(checkConnection());
     // Android reports running out of time as just another network error.
     if (error.code === 'ETIMEDOUT' || Date.now() >= deadline) return failure('timeout');
     return failure((await checking) ? 'interrupted' : 'offline');
   }
 
+  // The app may hear that a request has ended its session before that request's own answer comes.
+  if (extraOptions?.endsSession && response.status < 400) return { data: response.data };
   // An answer meant for an earlier session must neither be shown to the next nor sign it out.
-  if (token !== currentToken()) return failure('abandoned');
+  if (token !== currentToken()) return abandoned();
   dispatch(noteConnection(true));
   const {
     status,

@@ -1,7 +1,26 @@
-import { addEndpoints, pagedList } from './api';
+import { currentToken } from '../../services/token';
+import { copyOutdated } from '../slices/offlineCopiesSlice';
+import { addEndpoints, api, pagedList } from './api';
+import { abandoned } from './request';
 
 // Changes leave one at a time, or a quick second press could overtake the first.
 let latestChange = Promise.resolve();
+
+/** Adds an entry, or without one removes it, in case the network goes before the next refresh. */
+const keepChange = (listingId, entry) => (dispatch) => {
+  const recipes = {
+    shortlistedIds: (ids) => ids.filter((id) => id !== listingId).concat(entry ? listingId : []),
+    shortlist({ pages }) {
+      for (const page of pages)
+        page.items = page.items.filter((item) => item.listingId !== listingId);
+      if (entry) pages[0].items.unshift(entry);
+    },
+  };
+  for (const [endpointName, recipe] of Object.entries(recipes)) {
+    dispatch(api.util.updateQueryData(endpointName, undefined, recipe));
+    dispatch(copyOutdated({ endpointName }));
+  }
+};
 
 export const shortlistApi = addEndpoints([], (build) => ({
   shortlist: pagedList(build, {
@@ -17,16 +36,16 @@ export const shortlistApi = addEndpoints([], (build) => ({
   }),
   setShortlisted: build.mutation({
     queryFn({ listingId, isShortlisted }, context, options, send) {
-      const method = isShortlisted ? 'PUT' : 'DELETE';
-      latestChange = latestChange.then(() => send({ method, url: `/shortlist/${listingId}` }));
+      const change = { method: isShortlisted ? 'PUT' : 'DELETE', url: `/shortlist/${listingId}` };
+      const token = currentToken();
+      latestChange = latestChange.then(() =>
+        token === currentToken() ? send(change) : abandoned(),
+      );
       return latestChange;
     },
     async onQueryStarted({ listingId, isShortlisted }, { dispatch, queryFulfilled }) {
       const [{ value }] = await Promise.allSettled([queryFulfilled]);
-      if (!value) return;
-      const changed = (ids) =>
-        isShortlisted ? [...ids, listingId] : ids.filter((id) => id !== listingId);
-      dispatch(shortlistApi.util.updateQueryData('shortlistedIds', undefined, changed));
+      if (value) dispatch(keepChange(listingId, isShortlisted && value.data));
     },
     invalidatesTags: ['Shortlist'],
   }),

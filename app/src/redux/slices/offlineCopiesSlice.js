@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 
 // Android allows an app 6 MB of this storage in all.
@@ -37,6 +37,9 @@ export const offlineCopiesSlice = createSlice({
   },
   selectors: { selectCopy: (copies, key) => copies.find((copy) => copy.key === key) },
 });
+
+/** Says that a query's cached data was changed by hand, so that its copy must follow. */
+export const copyOutdated = createAction('offlineCopies/copyOutdated');
 
 export const { copySaved, copyWithdrawn } = offlineCopiesSlice.actions;
 export const { selectCopy } = offlineCopiesSlice.selectors;

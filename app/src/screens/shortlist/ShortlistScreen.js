@@ -1,9 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { ABSENCES } from '#domain/shortlist.js';
 import { countOf } from '#domain/words.js';
 import { Button, PagedList, Screen, Text } from '../../components/kit';
 import { ListingCard, ListingCardsSkeleton } from '../../components/listings/ListingCard';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { itemsOf } from '../../redux/api/api';
 import { useShortlistInfiniteQuery, useShortlistedIdsQuery } from '../../redux/api/shortlistApi';
 
@@ -17,10 +16,7 @@ export function ShortlistScreen({ navigation }) {
   const query = useShortlistInfiniteQuery();
   const count = useShortlistedIdsQuery().data?.length;
   const canCompare = itemsOf(query.currentData).filter(({ available }) => available).length > 1;
-
-  // A tab stays mounted, and a listing may have closed since it was last in view.
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useRefreshOnReturn(query);
 
   const compare = (
     <Button

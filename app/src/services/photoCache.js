@@ -1,0 +1,17 @@
+import { Image } from 'expo-image';
+import { cardPhotoUrl } from '#domain/photos.js';
+import { API_URL } from '../constants/server';
+
+const kept = new Set();
+
+/** Fetches a photo's card-sized copy to the phone, so that it can be shown offline. */
+export async function keepCardPhoto(url) {
+  if (kept.has(url)) return;
+  kept.add(url);
+  if (!(await Image.prefetch(API_URL + cardPhotoUrl(url), 'disk'))) kept.delete(url);
+}
+
+export async function forgetPhotos() {
+  kept.clear();
+  await Image.clearDiskCache();
+}
