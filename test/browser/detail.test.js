@@ -25,17 +25,31 @@ const scrollTo = (person, words) =>
     .first()
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
+/** The carousel turns on a swipe's speed, so each event carries its time, however busy the machine. */
+async function flickLeft({ page }) {
+  const browser = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  const events = ['mousePressed', ...Array(11).fill('mouseMoved'), 'mouseReleased'];
+  for (const [step, type] of events.entries()) {
+    await browser.send('Input.dispatchMouseEvent', {
+      type,
+      x: 340 - 25 * step,
+      y: 200,
+      timestamp: start + step / 100,
+      button: 'left',
+      buttons: type === 'mouseReleased' ? 0 : 1,
+      clickCount: 1,
+    });
+  }
+}
+
 test('a seeker sees the photos, the whole cost and how the price compares', async () => {
   const person = await open(seeker, `listings/${homeId}`);
   await person.sees('6% below similar homes');
   await person.sees(/^Verified \d+ \w+ \d{4}$/);
   await person.look('detail-top');
 
-  const { mouse } = person.page;
-  await mouse.move(340, 200);
-  await mouse.down();
-  await mouse.move(40, 200, { steps: 12 });
-  await mouse.up();
+  await flickLeft(person);
   await person.sees('2 / 3');
   await person.seesNo(/ of 3$/);
   await person.press('Show photo 3');
