@@ -1,6 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
 import { http } from '../services/http';
 import { currentToken, keepToken, loadToken } from '../services/token';
+import { request } from './api/request';
 import { signedIn, signedOut } from './slices/sessionSlice';
 
 function userIdIn(token) {
@@ -32,4 +33,15 @@ export const endSession = () => (dispatch) => {
   const headers = { Authorization: `Bearer ${currentToken()}` };
   dispatch(signedOut());
   return Promise.allSettled([http.post('/auth/sign-out', {}, { headers })]);
+};
+
+/** Not a mutation, since the sign-out that it causes would abort one before its answer came. */
+export const deleteAccount = () => async (dispatch) => {
+  const result = await request(
+    { method: 'DELETE', url: '/me' },
+    { dispatch, signal: new AbortController().signal },
+    { endsSession: true },
+  );
+  if (result.data) dispatch(signedOut());
+  return result;
 };

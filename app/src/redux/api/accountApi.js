@@ -14,16 +14,11 @@ export const accountApi = addEndpoints([], (build) => ({
     query: (data) => ({ method: 'PATCH', url: '/me', data }),
     onQueryStarted: keepProfile,
   }),
-  deleteAccount: build.mutation({
-    query: () => ({ method: 'DELETE', url: '/me' }),
-    extraOptions: { endsSession: true },
-  }),
   settings: build.query({ query: () => '/settings', extraOptions: { keepOffline: 1 } }),
 }));
 
 export const {
   useChangeProfileMutation,
-  useDeleteAccountMutation,
   useProfileQuery,
   useSendCodeMutation,
   useSettingsQuery,

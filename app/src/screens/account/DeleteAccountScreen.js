@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
@@ -10,8 +11,7 @@ import {
   Text,
   useConfirm,
 } from '../../components/kit';
-import { useDeleteAccountMutation } from '../../redux/api/accountApi';
-import { signedOut } from '../../redux/slices/sessionSlice';
+import { deleteAccount } from '../../redux/session';
 import { withToast } from '../../services/toasts';
 
 const WHAT_GOES = [
@@ -48,7 +48,7 @@ function Points({ title, icon, color, points }) {
 export function DeleteAccountScreen() {
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
+  const [isDeleting, setIsDeleting] = useState(false);
 
   async function askAndDelete() {
     const isSure = await confirm({
@@ -58,8 +58,10 @@ export function DeleteAccountScreen() {
       cancelTitle: 'Keep my account',
       isDestructive: true,
     });
-    if (isSure && (await withToast(deleteAccount(), 'Your account is deleted')))
-      dispatch(signedOut());
+    if (!isSure) return;
+    setIsDeleting(true);
+    await withToast(dispatch(deleteAccount()), 'Your account is deleted');
+    setIsDeleting(false);
   }
 
   return (
@@ -70,7 +72,7 @@ export function DeleteAccountScreen() {
             kind="danger"
             title="Delete my account"
             writes
-            isBusy={isLoading}
+            isBusy={isDeleting}
             onPress={askAndDelete}
           />
         }
