@@ -4,7 +4,6 @@ import { CITY_NAMES } from '#domain/cities.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import {
-  AmountField,
   Body,
   Button,
   ChipsField,
@@ -14,7 +13,7 @@ import {
   SelectField,
   TextField,
 } from '../kit';
-import { PartyFields, PeriodFields, useCleanValue } from './TermFields';
+import { MoneySection, PartyFields, PeriodFields, useCleanValue } from './TermFields';
 
 function RegistrationNote({ control }) {
   const cityId = useCleanValue(control, 'cityId');
@@ -62,10 +61,7 @@ export function AgreementForm({ details, submitTitle, save, onSaved, children })
         <SelectField {...required} name="cityId" label="City" options={CITY_NAMES} />
         <ChipsField {...required} name="use" label="Use" options={USES} />
       </Section>
-      <Section title="Money">
-        <AmountField {...required} name="rent" label="Monthly rent" />
-        <AmountField {...required} name="deposit" label="Deposit" />
-      </Section>
+      <MoneySection control={control} />
       <Section title="Terms">
         <PeriodFields control={control} />
         <RegistrationNote control={control} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { MAX_TERM_MONTHS, agreementDetailsSchema } from '#domain/agreements/input.js';
 import { lastDayOfTerm } from '#domain/months.js';
 import { formatDate } from '#domain/time.js';
-import { DateField, TextField } from '../kit';
+import { AmountField, DateField, Section, TextField } from '../kit';
 
 const NameField = (props) => (
   <TextField isRequired autoCapitalize="words" autoCorrect={false} {...props} />
@@ -27,6 +27,15 @@ export function PartyFields({ control }) {
         hint="Write both names as they are on an ID card"
       />
     </>
+  );
+}
+
+export function MoneySection({ control }) {
+  return (
+    <Section title="Money">
+      <AmountField control={control} name="rent" label="Monthly rent" isRequired />
+      <AmountField control={control} name="deposit" label="Deposit" isRequired />
+    </Section>
   );
 }
 

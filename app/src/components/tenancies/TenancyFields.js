@@ -1,6 +1,6 @@
 import { ROLES } from '#domain/tenancies/parties.js';
-import { PartyFields, PeriodFields } from '../agreements/TermFields';
-import { AmountField, ChipsField, Section, TextField } from '../kit';
+import { MoneySection, PartyFields, PeriodFields } from '../agreements/TermFields';
+import { ChipsField, Section, TextField } from '../kit';
 
 export const PanField = ({ control }) => (
   <TextField
@@ -23,10 +23,7 @@ export function TenancyFields({ control }) {
         <TextField {...required} name="address" label="Address" multiline />
         <PanField control={control} />
       </Section>
-      <Section title="Money">
-        <AmountField {...required} name="rent" label="Monthly rent" />
-        <AmountField {...required} name="deposit" label="Deposit" />
-      </Section>
+      <MoneySection control={control} />
       <Section title="Terms">
         <PeriodFields control={control} />
         <TextField
