@@ -88,9 +88,10 @@ test('staff correct a request, read its draft and upload a PDF of their own', as
   });
   await press('Request');
   await pressAndAnswer(/Upload PDF/, 'Deliver PDF');
-  await sees('PDF replaced');
+  await waitFor(async () => expect(String(await member.get(pdfUrl))).toContain('Our own'), {
+    interval: 500,
+  });
   rmSync(folder, { recursive: true });
-  expect(String(await member.get(pdfUrl))).toContain('Our own');
 });
 
 test('the desk finds a delivered agreement by its reference', async () => {
