@@ -10,8 +10,6 @@ const range = (first, last) => Array.from({ length: last - first + 1 }, (_, step
 
 const RARE_AMENITY_SETS = range(0, 2 ** code.rareAmenities.count - 1);
 
-const hasSeveralBits = (mask) => (mask & (mask - 1)) !== 0;
-
 function byBand(cityId, { market, south, north }) {
   const [, citySouth, , cityNorth] = boxAround(cityById(cityId), MAX_PIN_KM_FROM_CITY);
   const bands = range(
@@ -60,9 +58,8 @@ export function finderFor(filters, criteria) {
   if (filters.bbox) return byBand(filters.cityId, criteria);
 
   const rare = code.rareAmenities.of(filters.amenities ?? []);
-  if (hasSeveralBits(rare)) return byAmenities(rare, criteria);
-  if (filters.type || filters.rooms) return byKind(filters, criteria);
   if (rare) return byAmenities(rare, criteria);
+  if (filters.type || filters.rooms) return byKind(filters, criteria);
 
   const isByArea = (filters.areaMin || filters.areaMax) && !(filters.priceMin && filters.priceMax);
   return { column: isByArea ? 'byArea' : 'byPrice', keys: [criteria.market] };

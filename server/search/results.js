@@ -7,24 +7,25 @@ import { ORDERS } from './statements.js';
 
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 
-const fromStart = (sort) => ({
+const fromStart = (sort, filters) => ({
   sort,
-  afterKey: ORDERS[sort].start,
+  afterKey: ORDERS[sort].start(filters),
   afterId: NO_ID,
   enough: MAX_EXACT_TOTAL + 1,
 });
 
-function fromCursor(sort, page) {
-  const parts = [z.literal(sort), z.int(), field.id, z.boolean()];
+function fromCursor(start, page) {
+  const parts = [z.literal(start.sort), z.int(), field.id, z.boolean()];
   const [, afterKey, afterId, isCommon] = readCursor(page, parts);
   // Matches that the first page found to be common need no counting again.
-  return { ...fromStart(sort), afterKey, afterId, ...(isCommon && { enough: 0 }) };
+  return { ...start, afterKey, afterId, ...(isCommon && { enough: 0 }) };
 }
 
 /** One page of a search, as JSON text made from the stored cards without parsing them. */
 export async function resultsJson(services, { page, limit, ...filters }) {
   const sort = filters.sort ?? 'newest';
-  const position = page ? fromCursor(sort, page) : fromStart(sort);
+  const start = fromStart(sort, filters);
+  const position = page ? fromCursor(start, page) : start;
   const values = { ...position, shown: limit, limit: limit + 1 };
   const [found] = await runSearch(services, 'cards', filters, values);
 
@@ -36,7 +37,7 @@ export async function resultsJson(services, { page, limit, ...filters }) {
 
 /** A map area's pins, as JSON text. Of too many it keeps the newest, which lie all over the area. */
 export async function pinsJson(services, filters) {
-  const newest = { ...fromStart('newest'), limit: MAX_PINS };
+  const newest = { ...fromStart('newest', filters), limit: MAX_PINS };
   const [{ total, pins }] = await runSearch(services, 'pins', filters, newest);
   return `{"items":${pins},"isPartial":${total > MAX_PINS}}`;
 }

@@ -5,15 +5,24 @@ import { criteriaOf, meets } from './criteria.js';
 import { settledBy } from './finders.js';
 import { liveListings as live } from './tables.js';
 
-const ASCENDING = { direction: sql`asc`, beyond: sql`>`, start: -1 };
-const DESCENDING = { direction: sql`desc`, beyond: sql`<`, start: Number.MAX_SAFE_INTEGER };
+// A walk starts at the search's own bound on the key, where there is one.
+const rising = (min) => ({
+  direction: sql`asc`,
+  beyond: sql`>`,
+  start: (filters) => filters[min] ?? -1,
+});
+const falling = (max) => ({
+  direction: sql`desc`,
+  beyond: sql`<`,
+  start: (filters) => Math.min((filters[max] ?? Infinity) + 1, Number.MAX_SAFE_INTEGER),
+});
 
 export const ORDERS = {
-  newest: { lead: live.byNewest, key: live.listedAt, ...DESCENDING },
-  price_asc: { lead: live.byPrice, key: live.price, ...ASCENDING },
-  price_desc: { lead: live.byPrice, key: live.price, ...DESCENDING },
-  area_asc: { lead: live.byArea, key: live.area, ...ASCENDING },
-  area_desc: { lead: live.byArea, key: live.area, ...DESCENDING },
+  newest: { lead: live.byNewest, key: live.listedAt, ...falling() },
+  price_asc: { lead: live.byPrice, key: live.price, ...rising('priceMin') },
+  price_desc: { lead: live.byPrice, key: live.price, ...falling('priceMax') },
+  area_asc: { lead: live.byArea, key: live.area, ...rising('areaMin') },
+  area_desc: { lead: live.byArea, key: live.area, ...falling('areaMax') },
 };
 
 const given = sql.placeholder;
