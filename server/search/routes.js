@@ -6,6 +6,8 @@ import { viewListing } from '../listings/viewing.js';
 import { nearbyPlaces, similarListings } from './neighbours.js';
 import { pinsJson, resultsJson } from './results.js';
 
+export const resultsQuery = z.compile(searchSchema.safeExtend(pageQuery.shape));
+
 const resultsShape = listOf(cardShape).extend({
   total: z
     .int()
@@ -38,7 +40,7 @@ export function searchRoutes(app, services) {
     {
       schema: {
         summary: 'Search live listings',
-        querystring: z.compile(searchSchema.safeExtend(pageQuery.shape)),
+        querystring: resultsQuery,
         response: { 200: resultsShape },
       },
     },
