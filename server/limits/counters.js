@@ -1,5 +1,23 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { preparedOnce } from '../db/prepared.js';
 import { counters } from './tables.js';
+
+const given = sql.placeholder;
+const lapsed = lte(counters.expiresAt, given('now'));
+
+const addition = preparedOnce('add_to_count', (db) =>
+  db
+    .insert(counters)
+    .values({ key: given('key'), count: given('amount'), expiresAt: given('until') })
+    .onConflictDoUpdate({
+      target: counters.key,
+      set: {
+        count: sql`excluded.count + case when ${lapsed} then 0 else ${counters.count} end`,
+        expiresAt: sql`case when ${lapsed} then excluded.expires_at else ${counters.expiresAt} end`,
+      },
+    })
+    .returning(),
+);
 
 /**
  * Adds to a count that all servers share. A new or lapsed count starts afresh and lasts `until`.
@@ -10,18 +28,8 @@ import { counters } from './tables.js';
  * @returns {Promise<{ count: number, expiresAt: Date }>}
  */
 export async function addToCount({ db, clock }, key, { until, amount = 1 }) {
-  const lapsed = lte(counters.expiresAt, clock.now());
-  const [counter] = await db
-    .insert(counters)
-    .values({ key, count: amount, expiresAt: until })
-    .onConflictDoUpdate({
-      target: counters.key,
-      set: {
-        count: sql`excluded.count + case when ${lapsed} then 0 else ${counters.count} end`,
-        expiresAt: sql`case when ${lapsed} then excluded.expires_at else ${counters.expiresAt} end`,
-      },
-    })
-    .returning();
+  const now = clock.now().toISOString();
+  const [counter] = await addition(db).execute({ key, amount, until, now });
   return counter;
 }
 
