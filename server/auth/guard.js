@@ -22,8 +22,9 @@ export const signToken = (app, { user, session }) =>
 export async function requireSignIn(app, services) {
   await app.register(jwt, {
     secret: keyedHash(services.config, 'tokens', ''),
-    // This remembers only that a signature is good. The session is looked up every time.
-    verify: { algorithms: ['HS256'], cache: 2000 },
+    // This remembers only that a signature is good. The session is looked up every time,
+    // and its end is checked there, on our own clock.
+    verify: { algorithms: ['HS256'], cache: 2000, ignoreExpiration: true },
   });
   const findSessionUser = sessionUserFinder(services);
 
