@@ -56,6 +56,8 @@ export async function enforceSchemas(app) {
         ...document,
         schema: {
           ...document.schema,
+          // An upload is streamed, so its route has no body schema for the description to show.
+          ...(document.schema?.consumes && { body: z.object({ file: z.file() }) }),
           security: document.route.config?.access === 'public' ? [] : [{ token: [] }],
           response: { ...document.schema?.response, default: errorShape },
         },
