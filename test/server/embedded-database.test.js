@@ -50,6 +50,27 @@ test('what a killed first start left behind does not break the next', async (t) 
   assert.equal(await (await open()).db.$count(marks), 0);
 });
 
+test('a log that cannot be written refuses the commit, and the database starts again', async (t) => {
+  const { db, listen } = await (await emptyInstallation(t)).open();
+  const [onPayload, onGap] = [t.mock.fn(), t.mock.fn()];
+  await listen('news', onPayload, onGap);
+  const save = (name) => db.transaction((tx) => tx.insert(marks).values({ name }));
+  await save('before');
+
+  const write = t.mock.method(fs, 'writeSync', () => {
+    throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+  });
+  await assert.rejects(
+    save('refused').finally(() => write.mock.restore()),
+    { code: '57P03' },
+  );
+
+  await save('after');
+  await db.execute(sql`notify news`);
+  assert.deepEqual(await db.select().from(marks), [{ name: 'before' }, { name: 'after' }]);
+  assert.deepEqual([onGap.mock.callCount(), onPayload.mock.callCount()], [1, 1]);
+});
+
 test('upkeep vacuums, analyses and checkpoints', async (t) => {
   const { db, sweeps } = await (await emptyInstallation(t)).open();
   const state = async () =>
