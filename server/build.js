@@ -26,6 +26,8 @@ export async function buildServer(parts) {
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: SLOWEST_UPLOAD_MS,
     trustProxy: config.trustProxy ?? false,
+    // A request that arrives during shutdown is served. Fastify's own refusal is not in our shape.
+    return503OnClosing: false,
     frameworkErrors: replyWithError,
     clientErrorHandler: replyToBrokenHttp,
   });

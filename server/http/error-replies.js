@@ -3,7 +3,8 @@ import { ApiError, notFound, tooLarge, unavailable } from '../errors.js';
 
 // Socket and disk faults, and PostgreSQL's classes for a lost connection (08), exhausted
 // resources (53) and a shutdown (57P).
-const OUTAGE_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOSPC|EDQUOT|08...|53...|57P..)$/;
+const OUTAGE_CODE =
+  /^(ECONN(REFUSED|RESET)|E(HOST|NET)UNREACH|EPIPE|ETIMEDOUT|ENOSPC|EDQUOT|08...|53...|57P..)$/;
 // node-postgres gives these no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when|Client has encountered a conn)/;
