@@ -38,11 +38,12 @@ export async function freePort() {
 /**
  * Starts a throwaway PostgreSQL on loopback.
  * @param {Record<string, string | number>} [settings] As in postgresql.conf.
+ * @param {string} [parent] Where to make its folder.
  */
-export async function startPostgres(settings = {}) {
+export async function startPostgres(settings = {}, parent = tmpdir()) {
   const programs = findProgramFolder();
   const user = unprivilegedUser();
-  const folder = mkdtempSync(path.join(tmpdir(), 'chaabi-postgres-'));
+  const folder = mkdtempSync(path.join(parent, 'chaabi-postgres-'));
   if (user.uid) chownSync(folder, user.uid, user.gid);
   const run = (program, ...args) =>
     execFileSync(path.join(programs, program), args, { ...user, cwd: folder, stdio: 'pipe' });

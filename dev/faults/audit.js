@@ -1,4 +1,26 @@
 import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isPending } from '#domain/payments/lifecycle.js';
+import { MINUTE } from '#domain/time.js';
+
+export async function finished({ insist }, payer, id) {
+  const giveUpAt = Date.now() + 5 * MINUTE;
+  for (;;) {
+    const { body: payment } = await insist(payer, 'GET', `/payments/${id}`);
+    if (!isPending(payment) && !payment.isRefunding) return payment;
+    assert.ok(Date.now() < giveUpAt, `Payment ${id} was never resolved`);
+    await sleep(400);
+  }
+}
+
+async function readAccount({ insist }, payer) {
+  async function everyItem(path, page = '') {
+    const { items, nextPage } = (await insist(payer, 'GET', `${path}?limit=100&page=${page}`)).body;
+    return nextPage ? [...items, ...(await everyItem(path, nextPage))] : items;
+  }
+  const { balance } = (await insist(payer, 'GET', '/rewards')).body;
+  return { balance, payments: await everyItem('/payments'), entries: await everyItem('/rewards') };
+}
 
 const sumOf = (entries) => entries.reduce((sum, { points }) => sum + points, 0);
 
@@ -14,12 +36,11 @@ function entriesOwed({ status, cashback, cashbackUsed }) {
 }
 
 /**
- * Throws unless our records equal the gateway's and every balance equals its entries.
  * @param {{ payments: object[], entries: object[], balance: number }[]} accounts
  * @param {object[]} charges The gateway's own record.
  * @param {string[]} answeredIds The payment that each attempt was answered with.
  */
-export function audit(accounts, charges, answeredIds) {
+function compare(accounts, charges, answeredIds) {
   const payments = accounts.flatMap((account) => account.payments);
   const ids = payments.map(({ id }) => id);
   assert.deepEqual(ids.toSorted(), answeredIds.toSorted(), 'Each attempt makes one payment');
@@ -40,4 +61,22 @@ export function audit(accounts, charges, answeredIds) {
       own.flatMap((payment) => entriesOwed(payment).map((entry) => [payment.id, ...entry])).sort(),
     );
   }
+}
+
+/**
+ * Waits for every payment to end, and throws unless our records then equal the gateway's and every
+ * balance equals its entries.
+ * @param {{ payer: { token: string }, id: string }[]} paid One entry for each attempt.
+ */
+export async function auditBooks(cluster, paid) {
+  for (const { payer, id } of paid) await finished(cluster, payer, id);
+  const payers = [...new Set(paid.map(({ payer }) => payer))];
+  const accounts = await Promise.all(payers.map((payer) => readAccount(cluster, payer)));
+  const charges = (await cluster.insist({}, 'GET', '/dev/charges')).body.items;
+  compare(
+    accounts,
+    charges,
+    paid.map(({ id }) => id),
+  );
+  return { accounts, charges };
 }

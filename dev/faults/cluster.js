@@ -1,33 +1,38 @@
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createClient } from '../client.js';
+import { createRandom } from '../random.js';
 import { spawnServer } from '../server-process.js';
 
-const FAULTY_SERVER = [path.join(import.meta.dirname, 'faulty-server.js')];
+export const FAULTY_SERVER = [path.join(import.meta.dirname, 'faulty-server.js')];
+export const REPLACEABLE_SERVER = [path.join(import.meta.dirname, 'replaceable-server.js')];
+
 const MOST_TRIES = 100;
 
-/** Faulty servers on one database and data folder, which can be killed and are always replaced. */
-export async function startCluster(environment, size, random) {
-  const start = () =>
-    spawnServer({ ...environment, FAULT_SEED: String(random.next()) }, FAULTY_SERVER);
-  // Promises, so that a request waits for a restart and never goes to a port that was given up.
-  const servers = [];
-  while (servers.length < size) servers.push(Promise.resolve(await start()));
-
-  /** Repeats a request until a server gives a definite answer, as someone pressing Retry would. */
-  async function insist({ token }, ...request) {
+/** Repeats a request until a server gives a definite answer, as someone pressing Retry would. */
+export const insistOn =
+  (reach) =>
+  async ({ token }, ...request) => {
     for (let tries = 0; tries < MOST_TRIES; tries += 1) {
-      const client = createClient((await random.pick(servers)).url, token);
+      const client = createClient((await reach()).url, token);
       const [{ value: response }] = await Promise.allSettled([client.request(...request)]);
       if (response?.status === 500) throw new Error(`${request[0]} ${request[1]} gave a 500`);
       if (response && ![429, 503].includes(response.status)) return response;
       await sleep(response ? 1000 : 50);
     }
     throw new Error(`${request[0]} ${request[1]} was never answered`);
-  }
+  };
+
+/** Servers on one database and data folder, which can be killed and are always replaced. */
+export async function startCluster(command, environment, { servers: size, seed }) {
+  const random = createRandom(`cluster ${seed}`);
+  const start = () => spawnServer({ ...environment, FAULT_SEED: String(random.next()) }, command);
+  // Promises, so that a request waits for a restart and never goes to a port that was given up.
+  const servers = [];
+  while (servers.length < size) servers.push(Promise.resolve(await start()));
 
   return {
-    insist,
+    insist: insistOn(() => random.pick(servers)),
     any: () => servers[0],
     killOne() {
       const index = random.int(0, size - 1);

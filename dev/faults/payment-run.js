@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
-import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { isPending } from '#domain/payments/lifecycle.js';
 import { spendableCashback } from '#domain/payments/pricing.js';
-import { MINUTE } from '#domain/time.js';
 import { CREDIT_CARD, DEBIT_CARD } from '../gateway/cards.js';
 import { createRandom } from '../random.js';
-import { audit } from './audit.js';
-import { startCluster } from './cluster.js';
+import { auditBooks, finished } from './audit.js';
+import { FAULTY_SERVER, startCluster } from './cluster.js';
 
 const PAYMENTS_PER_PAYER = 25;
 const ATTEMPTS_AT_ONCE = 24;
@@ -27,16 +24,6 @@ async function signInPayer(server) {
   const bank = { accountNo: '001234567890', ifsc: 'HDFC0001234' };
   const payee = await client.post('/payees', { category: 'rent', name: 'Test Payee', ...bank });
   return { token: client.token, payeeId: payee.id };
-}
-
-async function finished({ insist }, payer, id) {
-  const giveUpAt = Date.now() + 5 * MINUTE;
-  for (;;) {
-    const { body: payment } = await insist(payer, 'GET', `/payments/${id}`);
-    if (!isPending(payment) && !payment.isRefunding) return payment;
-    assert.ok(Date.now() < giveUpAt, `Payment ${id} was never resolved`);
-    await sleep(400);
-  }
 }
 
 /** Pays as an impatient user does, and gives the payment's id. */
@@ -63,15 +50,6 @@ async function refundTwice(cluster, staff, payer, id) {
   assert.equal((await finished(cluster, payer, id)).status, 'refunded');
 }
 
-async function readAccount({ insist }, payer) {
-  async function everyItem(path, page = '') {
-    const { items, nextPage } = (await insist(payer, 'GET', `${path}?limit=100&page=${page}`)).body;
-    return nextPage ? [...items, ...(await everyItem(path, nextPage))] : items;
-  }
-  const { balance } = (await insist(payer, 'GET', '/rewards')).body;
-  return { balance, payments: await everyItem('/payments'), entries: await everyItem('/rewards') };
-}
-
 /**
  * Pays and refunds through a faulty gateway while servers are killed, then audits the books. The
  * seed fixes the attempts and each server's run of faults; how they interleave is up to the machine.
@@ -79,7 +57,7 @@ async function readAccount({ insist }, payer) {
  */
 export async function runPaymentFaults(environment, { payments, kills, servers, seed }) {
   const random = createRandom(seed);
-  const cluster = await startCluster(environment, servers, createRandom(`cluster ${seed}`));
+  const cluster = await startCluster(FAULTY_SERVER, environment, { servers, seed });
   try {
     const server = await cluster.any();
     const staff = await server.staff();
@@ -100,10 +78,8 @@ export async function runPaymentFaults(environment, { payments, kills, servers, 
       return id;
     });
 
-    for (const { number, payer } of attempts) await finished(cluster, payer, ids[number]);
-    const accounts = await Promise.all(payers.map((payer) => readAccount(cluster, payer)));
-    const charges = (await cluster.insist({}, 'GET', '/dev/charges')).body.items;
-    audit(accounts, charges, ids);
+    const paid = attempts.map(({ number, payer }) => ({ payer, id: ids[number] }));
+    const { accounts, charges } = await auditBooks(cluster, paid);
 
     const count = (test) => accounts.flatMap((account) => account.payments).filter(test).length;
     return {

@@ -3,12 +3,11 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
 import * as z from 'zod';
 import * as field from '#domain/fields.js';
-import { SetupError } from '../../server/errors.js';
 import { runCommand } from '../../server/process.js';
 import { startPostgres } from '../postgres.js';
+import { readFlags } from './flags.js';
 import { runPaymentFaults } from './payment-run.js';
 
 const sizeSchema = z.object({
@@ -19,12 +18,7 @@ const sizeSchema = z.object({
 });
 
 await runCommand(async () => {
-  const flags = Object.keys(sizeSchema.shape).map((name) => [name, { type: 'string' }]);
-  const { data: size, error } = sizeSchema.safeParse(
-    parseArgs({ options: Object.fromEntries(flags) }).values,
-  );
-  if (error) throw new SetupError(`--${error.issues[0].path[0]}: ${error.issues[0].message}.`);
-
+  const size = readFlags(sizeSchema);
   const postgres = await startPostgres();
   const dataDir = mkdtempSync(path.join(tmpdir(), 'chaabi-faults-'));
   try {
