@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { outcomeOf, pay } from '../support/payments.js';
-import { fill, launch, press, sees, server, staff } from './support/phone.js';
+import { waitFor } from '@testing-library/react-native';
+import { addPayee, outcomeOf, pay } from '../support/payments.js';
+import { fill, launch, press, relaunch, sees, server, staff } from './support/phone.js';
 
 async function fillAll(values) {
   for (const [label, value] of Object.entries(values)) await fill(label, value);
@@ -36,6 +37,33 @@ test('rent is paid, and neither card nor account number stays on the phone', asy
   ]);
   expect(everWritten).toMatch(/openedAt/);
   expect(everWritten).not.toMatch(/4111 ?1111|001234567890|cvv\W/);
+});
+
+test('paying an unseen attempt again after a restart says that nothing new was charged', async () => {
+  const payer = await server.signIn();
+  const payeeId = (await addPayee(payer)).id;
+  const link = `pay?payeeId=${payeeId}&amount=20000`;
+  async function review() {
+    await fillAll({ 'Credit card number': '4111111111111111', Expiry: '1260', CVV: '123' });
+    await press('Review');
+    await sees('Pay ₹20,300');
+  }
+  const app = await launch(payer, link);
+  await review();
+  const key = await waitFor(async () => {
+    const { paymentAttempt } = JSON.parse(await AsyncStorage.getItem('persist:chaabi'));
+    expect(paymentAttempt).toMatch(/key/);
+    return JSON.parse(paymentAttempt).key;
+  });
+  app.unmount();
+  await outcomeOf(payer, await pay(payer, { payeeId }, key));
+
+  relaunch(link);
+  await sees('Before you pay, check your last payment');
+  await review();
+  await press('Pay ₹20,300');
+  await sees('This is your earlier payment. Nothing new was charged.');
+  expect((await payer.get('/payments')).items).toHaveLength(1);
 });
 
 test('history and rewards lead to a receipt', async () => {

@@ -2,9 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useConfirm } from '../components/kit';
-import { usePayMutation } from '../redux/api/paymentsApi';
+import { paymentsApi, usePayMutation } from '../redux/api/paymentsApi';
 import { attemptSeen } from '../redux/slices/paymentAttemptSlice';
 import { haptics } from '../services/haptics';
+import { showNews } from '../services/toasts';
+
+// Without it, someone who meant to pay a second time would take the old receipt for a new one.
+const EARLIER_TRY = 'This is your earlier payment. Nothing new was charged.';
 
 const mayHavePaid = ({ status, code }) =>
   (status === null || status >= 500) && code !== 'payments_unavailable';
@@ -18,6 +22,7 @@ export function usePayAttempt(key, { onAnswered, onRefused }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const [send, { isLoading }] = usePayMutation();
+  const { currentData: earlier } = paymentsApi.endpoints.attemptedPayment.useQueryState(key);
   const [isUnanswered, setIsUnanswered] = useState(false);
   const isRunning = useRef(false);
 
@@ -29,6 +34,7 @@ export function usePayAttempt(key, { onAnswered, onRefused }) {
     if (payment) {
       dispatch(attemptSeen(key));
       haptics[payment.status === 'failed' ? 'failure' : 'success']();
+      if (earlier) showNews(EARLIER_TRY);
       onAnswered(payment);
     } else if (error.code === 'duplicate_payment') {
       const isMeant = await confirm({
