@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { signOutEverywhere } from '../auth/sessions.js';
 import { inBatches } from '../db/batches.js';
 import { announce, transaction } from '../services.js';
@@ -13,10 +13,14 @@ const ERASED_PROFILE = {
   smsAlerts: false,
 };
 
+const FILES_AT_ONCE = 200;
+
 export async function eraseNotedFiles({ db, files }) {
-  for (const { key } of await db.select().from(filesToErase)) {
-    await files.remove(key);
-    await db.delete(filesToErase).where(eq(filesToErase.key, key));
+  for (;;) {
+    const keys = (await db.select().from(filesToErase).limit(FILES_AT_ONCE)).map(({ key }) => key);
+    if (keys.length === 0) return;
+    await Promise.all(keys.map((key) => files.remove(key)));
+    await db.delete(filesToErase).where(inArray(filesToErase.key, keys));
   }
 }
 

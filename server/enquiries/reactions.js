@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, isNotNull, ne, or } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';
@@ -13,31 +13,32 @@ const about = (listing) => eq(enquiries.listingId, listing.id);
 export const notifyThoseStaying = (services, notices) =>
   notify(services, notices, { skipLocked: true });
 
-const tellSeekers = (services, threads, notice) =>
+const tellSeekers = (services, threads, noticeFor) =>
   notifyThoseStaying(
     services,
-    threads.map((enquiry) => noticeAbout(enquiry, enquiry.seekerId, notice)),
+    threads.map((enquiry) => noticeAbout(enquiry, enquiry.seekerId, noticeFor(enquiry))),
   );
 
 /** The threads stay open, since one of these seekers may be the new tenant. */
-export async function listingClosed(services, { listing }) {
+export async function listingsClosed(services, { listings }) {
+  const byId = new Map(listings.map((listing) => [listing.id, summaryOf(listing)]));
   const threads = await services.db
     .select()
     .from(enquiries)
-    .where(and(about(listing), isUnderWay));
-  await tellSeekers(services, threads, {
+    .where(and(sql`${enquiries.listingId} = any(${sql.param([...byId.keys()])})`, isUnderWay));
+  await tellSeekers(services, threads, ({ listingId }) => ({
     kind: 'listing_unavailable',
     title: 'No longer available',
-    body: `${nameOf(summaryOf(listing))}, which you asked about, is off the market.`,
-  });
+    body: `${nameOf(byId.get(listingId))}, which you asked about, is off the market.`,
+  }));
 }
 
 export async function listingDeleted(services, { listing }) {
-  await tellSeekers(services, await closeEnquiries(services, about(listing), 'system'), {
+  await tellSeekers(services, await closeEnquiries(services, about(listing), 'system'), () => ({
     kind: 'enquiry_closed',
     title: 'Enquiry closed',
     body: `${nameOf(summaryOf(listing))}, which you asked about, was removed by its owner.`,
-  });
+  }));
 }
 
 /** A relisting is a fresh start, so those whom the owner turned away may ask again. */

@@ -65,6 +65,7 @@ export const proposals = pgTable(
     startDate: date(),
   },
   (table) => [
+    index('proposals_by_enquiry').on(table.enquiryId),
     uniqueIndex('proposals_standing')
       .on(table.enquiryId, table.kind)
       .where(sql`${table.status} <> 'superseded'`),

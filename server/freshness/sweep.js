@@ -1,10 +1,10 @@
-import { and, eq, exists, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNull, lte } from 'drizzle-orm';
 import { FRESHNESS } from '#domain/freshness.js';
-import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
 import { DAY, later } from '#domain/time.js';
 import { users } from '../accounts/tables.js';
+import { closeListings } from '../listings/closing.js';
 import { listings } from '../listings/tables.js';
-import { announce, transaction } from '../services.js';
+import { transaction } from '../services.js';
 import { askOwners, isLive, tellOwners } from './question.js';
 
 const BATCH_SIZE = 200;
@@ -31,22 +31,12 @@ async function lockUnconfirmed({ db, clock }, days, matching) {
 
 async function expireBatch(services) {
   const ids = await lockUnconfirmed(services, FRESHNESS.closeAfterDays);
-  const expired = await services.db
-    .update(listings)
-    .set({
-      status: LISTING_LIFECYCLE.moves.close.to,
-      closedReason: 'expired',
-      version: sql`${listings.version} + 1`,
-      updatedAt: services.clock.now(),
-    })
-    .where(inArray(listings.id, ids))
-    .returning();
+  const expired = await closeListings(services, inArray(listings.id, ids), 'expired');
   await tellOwners(services, expired, {
     kind: 'listing_expired',
     title: 'Your listing has closed',
     news: () => `went ${FRESHNESS.closeAfterDays} days without being confirmed`,
   });
-  for (const listing of expired) await announce(services, 'listingClosed', { listing });
   return ids.length;
 }
 

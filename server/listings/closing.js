@@ -1,10 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { LISTING_LIFECYCLE, dealFor } from '#domain/listing-lifecycle.js';
 import { statusAfter } from '../moves.js';
 import { announce } from '../services.js';
 import { ownColumns } from './own-columns.js';
 import { withOwnListing } from './posting.js';
-import { isUndeleted, saveListing } from './store.js';
+import { isUndeleted, nextVersion, rewriteListings, saveListing } from './store.js';
 import { listings } from './tables.js';
 
 /** Marks a listing rented or sold. */
@@ -14,9 +14,20 @@ export const closeListing = (services, owner, id) =>
       status: statusAfter(LISTING_LIFECYCLE, before.status, 'close', 'owner'),
       closedReason: dealFor((before.approved ?? before).purpose),
     });
-    await announce(services, 'listingClosed', { listing });
+    await announce(services, 'listingsClosed', { listings: [listing] });
     return listing;
   });
+
+/** Closes locked listings without their owners' say, and gives them. */
+export async function closeListings(services, matching, closedReason) {
+  const closed = await services.db
+    .update(listings)
+    .set({ ...nextVersion(services), status: LISTING_LIFECYCLE.moves.close.to, closedReason })
+    .where(and(matching, inArray(listings.status, LISTING_LIFECYCLE.moves.close.from)))
+    .returning();
+  await announce(services, 'listingsClosed', { listings: closed });
+  return closed;
+}
 
 /**
  * What stays of a listing that its owner has left for good, for the sake of others' threads and
@@ -38,26 +49,27 @@ function remainsOf({ approved, closedReason }) {
   };
 }
 
-async function erase(services, before) {
-  const deletedAt = services.clock.now();
-  const listing = await saveListing(services, before, { ...remainsOf(before), deletedAt });
-  await announce(services, 'listingDeleted', { listing });
-  return listing;
-}
+export const deleteListing = (services, owner, id) =>
+  withOwnListing(services, owner, id, async (services, before) => {
+    const deletedAt = services.clock.now();
+    const listing = await saveListing(services, before, { ...remainsOf(before), deletedAt });
+    await announce(services, 'listingDeleted', { listing });
+    return listing;
+  });
 
-export const deleteListing = (services, owner, id) => withOwnListing(services, owner, id, erase);
-
-async function withdraw(services, before) {
-  const listing = await saveListing(services, before, remainsOf(before));
-  if (before.status !== 'closed') await announce(services, 'listingClosed', { listing });
-}
-
-/** Closes the listings that the public has seen, and deletes the rest. */
+/** Closes the listings that the public has seen, and deletes the rest, which nobody follows. */
 export async function clearListingsOfAccount(services, { user }) {
   const owned = await services.db
     .select()
     .from(listings)
     .where(and(eq(listings.ownerId, user.id), isUndeleted))
     .for('no key update');
-  for (const listing of owned) await (listing.approved ? withdraw : erase)(services, listing);
+  const now = services.clock.now();
+  await rewriteListings(services, owned, (listing) => ({
+    ...remainsOf(listing),
+    deletedAt: listing.approved ? null : now,
+  }));
+  await announce(services, 'listingsClosed', {
+    listings: owned.filter(({ approved, status }) => approved && status !== 'closed'),
+  });
 }

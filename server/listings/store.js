@@ -1,5 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { holdAccount } from '../accounts/hold.js';
+import { inBatches } from '../db/batches.js';
 import { notFound } from '../errors.js';
 import { claimPhotos, releasePhotos } from '../uploads/uploads.js';
 import { listings } from './tables.js';
@@ -36,15 +38,41 @@ const photosHeldBy = ({ photos, approved }) => [
 
 const without = (urls, others) => urls.filter((url) => !others.includes(url));
 
-/** Writes the next version of a locked listing. Every change goes through here. */
+/** Goes with every change to a listing. */
+export const nextVersion = ({ clock }) => ({
+  version: sql`${listings.version} + 1`,
+  updatedAt: clock.now(),
+});
+
+/** Writes the next version of a locked listing. */
 export async function saveListing(services, before, changes) {
   const [listing] = await services.db
     .update(listings)
-    .set({ ...changes, version: before.version + 1, updatedAt: services.clock.now() })
+    .set({ ...changes, ...nextVersion(services) })
     .where(eq(listings.id, before.id))
     .returning();
   const [had, has] = [before, listing].map(photosHeldBy);
   await claimPhotos(services, listing.ownerId, without(has, had));
   await releasePhotos(services, listing.ownerId, without(had, has));
   return listing;
+}
+
+/**
+ * Gives many locked listings changes of their own, and leaves their uploads to the caller.
+ * @param {(listing: object) => object} changesOf Names the same columns for every listing.
+ */
+export async function rewriteListings(services, locked, changesOf) {
+  for (const batch of inBatches(locked)) {
+    const offered = Object.keys(changesOf(batch[0])).map((name) => [
+      name,
+      sql`excluded.${sql.identifier(toSnakeCase(name))}`,
+    ]);
+    await services.db
+      .insert(listings)
+      .values(batch.map((listing) => ({ ...listing, ...changesOf(listing) })))
+      .onConflictDoUpdate({
+        target: listings.id,
+        set: { ...Object.fromEntries(offered), ...nextVersion(services) },
+      });
+  }
 }

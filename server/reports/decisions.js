@@ -104,7 +104,9 @@ export const takeDownReported = decision(
       about: { listingId },
       bySms: true,
     });
-    if (before.status !== 'closed') await announce(services, 'listingClosed', { listing });
+    if (before.status !== 'closed') {
+      await announce(services, 'listingsClosed', { listings: [listing] });
+    }
     return eq(reports.listingId, listingId);
   },
 );

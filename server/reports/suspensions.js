@@ -1,16 +1,15 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
-import { canMove } from '#domain/lifecycle.js';
-import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
 import { suspensions, users } from '../accounts/tables.js';
 import { phoneKey } from '../accounts/users.js';
 import { signOutEverywhere } from '../auth/sessions.js';
 import { pageOf } from '../db/paging.js';
 import { closeEnquiriesOf } from '../enquiries/reactions.js';
 import { conflict, notFound } from '../errors.js';
-import { isUndeleted, saveListing } from '../listings/store.js';
+import { closeListings } from '../listings/closing.js';
+import { isUndeleted } from '../listings/store.js';
 import { listings } from '../listings/tables.js';
 import { notify } from '../notifications/notify.js';
-import { announce, transaction } from '../services.js';
+import { transaction } from '../services.js';
 import { actAsStaff } from '../staff/actions.js';
 import { suspendedAccounts } from './tables.js';
 
@@ -24,19 +23,13 @@ const actOnAccount = (services, staff, userId, entry) =>
 
 /** Locks the closed ones too, so that none can be reopened in this same moment. */
 async function closeListingsOf(services, userId) {
-  const owned = await services.db
-    .select()
+  const areTheirs = and(eq(listings.ownerId, userId), isUndeleted);
+  await services.db
+    .select({ id: listings.id })
     .from(listings)
-    .where(and(eq(listings.ownerId, userId), isUndeleted))
+    .where(areTheirs)
     .for('no key update');
-  for (const before of owned) {
-    if (!canMove(LISTING_LIFECYCLE, before.status, 'close', 'system')) continue;
-    const listing = await saveListing(services, before, {
-      status: LISTING_LIFECYCLE.moves.close.to,
-      closedReason: 'suspended',
-    });
-    await announce(services, 'listingClosed', { listing });
-  }
+  await closeListings(services, areTheirs, 'suspended');
 }
 
 /** @param {object} account A user's row, which the caller has locked. */

@@ -30,6 +30,7 @@ export const reports = pgTable(
     const isOpen = sql`${table.dueAt} is not null`;
     return [
       index('reports_to_handle').on(table.dueAt, table.id).where(isOpen),
+      index('reports_to_handle_by_city').on(table.cityId, table.dueAt, table.id).where(isOpen),
       index('reports_by_user').on(table.userId),
       index('reports_by_reporter').on(table.reporterId),
       uniqueIndex('reports_made_once')
