@@ -563,6 +563,7 @@ CREATE INDEX "enquiries_by_owner" ON "enquiries" USING btree ("owner_id","active
 CREATE INDEX "enquiries_unread_by_owner" ON "enquiries" USING btree ("owner_id") WHERE coalesce("enquiries"."owner_read_up_to", -1) < "enquiries"."message_count";--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("enquiry_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sent_once" ON "messages" USING btree ("client_id","enquiry_id","from_id");--> statement-breakpoint
+CREATE INDEX "proposals_by_enquiry" ON "proposals" USING btree ("enquiry_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "proposals_standing" ON "proposals" USING btree ("enquiry_id","kind") WHERE "proposals"."status" <> 'superseded';--> statement-breakpoint
 CREATE INDEX "reveals_by_owner" ON "reveals" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "comparables_in_locality" ON "comparables" USING btree ("locality_key","city_id","type","purpose","area_sqft","verified_at","price") WHERE "comparables"."is_counted";--> statement-breakpoint
@@ -600,6 +601,7 @@ CREATE INDEX "providers_in_order" ON "providers" USING btree ("created_at","id")
 CREATE INDEX "providers_by_city" ON "providers" USING btree ("city_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "providers_by_pin" ON "providers" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "reports_to_handle" ON "reports" USING btree ("due_at","id") WHERE "reports"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "reports_to_handle_by_city" ON "reports" USING btree ("city_id","due_at","id") WHERE "reports"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "reports_by_user" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_made_once" ON "reports" USING btree ("reporter_id",coalesce("enquiry_id", "listing_id")) WHERE "reports"."due_at" is not null;--> statement-breakpoint
