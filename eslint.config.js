@@ -2,7 +2,10 @@ import path from 'node:path';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import { buildFonts } from './app/build-fonts.js';
 import './app/build-pdf-viewer.js';
+
+await buildFonts();
 
 const mayNotImport = (folder, ...groups) => ({
   files: [`${folder}/**`],

@@ -1,12 +1,9 @@
 // Android's WebView cannot show a PDF, and a hosted viewer would see people's agreements. So pdf.js
 // is inlined into one page that may use no network. Metro, Jest and ESLint each load this file.
 const { createHash } = require('node:crypto');
-const { existsSync, mkdirSync, readFileSync } = require('node:fs');
-const path = require('node:path');
-const writeFileAtomic = require('write-file-atomic');
+const { readFileSync } = require('node:fs');
 const { colors, shadows } = require('./src/constants/theme');
-
-const OUTPUT = path.join(__dirname, 'generated/pdf-viewer.html');
+const { writeGenerated } = require('./write-generated');
 
 const read = (name, encoding = 'utf8') => readFileSync(require.resolve(name), encoding);
 const hashOf = (source) => `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
@@ -50,7 +47,4 @@ ${decoders.join('\n')}
 ${scripts.map((source) => `<script type="module">${source}</script>`).join('\n')}
 `;
 
-if (!existsSync(OUTPUT) || readFileSync(OUTPUT, 'utf8') !== html) {
-  mkdirSync(path.dirname(OUTPUT), { recursive: true });
-  writeFileAtomic.sync(OUTPUT, html);
-}
+writeGenerated('pdf-viewer.html', html);

@@ -1,5 +1,6 @@
 const { availableParallelism } = require('node:os');
 const path = require('node:path');
+const { buildFonts } = require('./build-fonts');
 require('./build-pdf-viewer');
 
 const support = (file) => path.join(__dirname, '../test/screens/support', file);
@@ -42,10 +43,12 @@ const project = (platform) => ({
   },
 });
 
-module.exports = {
+const config = {
   projects: [project('ios'), project('android')],
   // Jest's default leaves one of two cores idle.
   maxWorkers: Math.min(availableParallelism(), 4),
   // With an empty cache, the first test also waits for Babel to compile the app.
   testTimeout: 300_000,
 };
+
+module.exports = () => buildFonts().then(() => config);

@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { buildFonts } = require('./build-fonts');
 require('./build-pdf-viewer');
 
 const domainFolder = path.join(__dirname, '../domain');
@@ -14,4 +15,6 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = buildFonts().then(() =>
+  withNativeWind(config, { input: './global.css', inlineRem: 16 }),
+);
