@@ -4,6 +4,7 @@ const { untilQuiet } = require('./quiet.cjs');
 
 module.exports = class extends ReactNativeEnvironment {
   timers = [];
+  isOver = false;
 
   async setup() {
     await super.setup();
@@ -17,10 +18,13 @@ module.exports = class extends ReactNativeEnvironment {
       AbortController,
       WebSocket,
     };
-    this.global.setTimeout = (...args) => {
-      this.timers.push(setTimeout(...args));
-      return this.timers.at(-1);
-    };
+    for (const name of ['setTimeout', 'setInterval']) {
+      this.global[name] = (...args) => {
+        const timer = this.isOver ? undefined : globalThis[name](...args);
+        this.timers.push(timer);
+        return timer;
+      };
+    }
   }
 
   /** An answer that arrived after the last test would find the app's modules gone. */
@@ -30,6 +34,7 @@ module.exports = class extends ReactNativeEnvironment {
 
   /** The app's cache sets timers for minutes ahead, which would keep Jest and the app alive. */
   async teardown() {
+    this.isOver = true;
     for (const timer of this.timers) clearTimeout(timer);
     await super.teardown();
   }
