@@ -1,24 +1,12 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { after, afterEach } from 'node:test';
-import { chromium } from 'playwright-core';
+import { launchChromium, phoneOf } from '../../dev/chromium.js';
 import { checkScreen } from './screen-checks.js';
 import { startServer } from './server.js';
 import { switchboardOf } from './switchboard.js';
 
-const PHONE = { width: 390, height: 844 };
 const PATIENCE_MS = 20_000;
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'link', 'switch'];
-
-function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((folder) =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
-  );
-  const found = process.env.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
-  assert.ok(found, 'Install Chromium, or set CHROMIUM_PATH');
-  return found;
-}
 
 /** A control is named by its whole label, or by the words that its label starts with. */
 const startingWith = (name) =>
@@ -65,7 +53,7 @@ function personUsing(page, url, line) {
 
 /** Starts a server and Chromium for a test file. A test fails if a page logs a fault or calls out. */
 export async function startBrowser(serverOptions) {
-  const launching = chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu'] });
+  const launching = launchChromium();
   after(async () => (await launching).close());
   const [server, browser] = await Promise.all([startServer(serverOptions), launching]);
   const newLine = switchboardOf(server.app.server);
@@ -81,13 +69,11 @@ export async function startBrowser(serverOptions) {
    * @param {{ token?: string }} client Who is signed in: `server.nobody`, or from `server.signIn()`.
    */
   async function open(client, screenPath = '', contextOptions = {}) {
-    const localStorage = client.token ? [{ name: 'chaabi.token', value: client.token }] : [];
     const context = await browser.newContext({
-      viewport: PHONE,
+      ...phoneOf(client, server.url),
       timezoneId: 'America/Toronto',
       locale: 'en-IN',
       reducedMotion: 'reduce',
-      storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
       ...contextOptions,
     });
     context.setDefaultTimeout(PATIENCE_MS);
