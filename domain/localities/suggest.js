@@ -65,12 +65,14 @@ function matchTiers(query, meant) {
  */
 export function suggest(cityId, typed, limit) {
   const index = cityIndex(cityId);
+  // Prepared while a field is still empty, so that its first keystroke does not pay for it.
+  const candidates = candidatesOf(index);
   const query = searchable(tidy(typed, index.addressEndings));
   if (!query.unspaced) return index.entries.slice(0, limit);
 
   const found = new Set();
   for (const matches of matchTiers(query, identify(cityId, typed).centre)) {
-    for (const candidate of candidatesOf(index)) {
+    for (const candidate of candidates) {
       if (found.size >= limit) return [...found];
       if (matches(candidate)) found.add(candidate.entry);
     }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { SLOT_TIMES, firstOpenDay, slotProblem } from '#domain/bookings/slots.js';
@@ -12,7 +12,7 @@ const slotAt = (day, time) =>
   time && date.safeParse(day).success ? fromIst(day, time).toISOString() : '';
 
 /** A form's `slotStart`, picked as a day and a time in India wherever the phone is. */
-export function SlotField({ control }) {
+export const SlotField = memo(function SlotField({ control }) {
   const { field, fieldState } = useController({ control, name: 'slotStart' });
   const now = useNow();
   const [{ day, time }, setPicked] = useState({ day: firstOpenDay(now) });
@@ -59,4 +59,4 @@ export function SlotField({ control }) {
       </Field>
     </>
   );
-}
+});

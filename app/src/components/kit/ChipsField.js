@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { Chips } from './Chips';
 import { Field } from './Field';
 
-export function ChipsField({ control, name, options, ...fieldProps }) {
+export const ChipsField = memo(function ChipsField({ control, name, options, ...fieldProps }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
@@ -14,4 +15,4 @@ export function ChipsField({ control, name, options, ...fieldProps }) {
       />
     </Field>
   );
-}
+});

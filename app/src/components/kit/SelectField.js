@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 import { colors, typography } from '../../constants/theme';
@@ -63,7 +63,13 @@ function Wheel({ isInvalid, ...props }) {
 const Select = Platform.OS === 'ios' ? Wheel : Dropdown;
 
 /** @param {{ options: Record<string, string> }} props */
-export function SelectField({ control, name, options, placeholder = 'Choose', ...fieldProps }) {
+export const SelectField = memo(function SelectField({
+  control,
+  name,
+  options,
+  placeholder = 'Choose',
+  ...fieldProps
+}) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
@@ -76,4 +82,4 @@ export function SelectField({ control, name, options, placeholder = 'Choose', ..
       />
     </Field>
   );
-}
+});

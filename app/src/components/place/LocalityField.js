@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { findLocality, suggestLocalities } from '#domain/localities.js';
@@ -25,7 +26,9 @@ export function LocalityField({
   } = useController({ control, name });
   const typed = value ?? '';
   const meant = findLocality(cityId, typed);
-  const suggestions = suggestLocalities(cityId, typed);
+  // A letter shows at once, and the row of matches follows it.
+  const settled = useDeferredValue(typed);
+  const suggestions = useMemo(() => suggestLocalities(cityId, settled), [cityId, settled]);
 
   function type(text) {
     onChange(text);
