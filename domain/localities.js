@@ -1,7 +1,9 @@
 import { distanceKm } from './geo.js';
+import { CITIES } from './localities/cities.js';
 import { cityIndex } from './localities/city-index.js';
 import { identify } from './localities/identify.js';
 import { suggest } from './localities/suggest.js';
+import { tidy } from './localities/tidy.js';
 import { wordsOf } from './localities/words.js';
 
 /** @typedef {{ name: string, lat: number, lng: number }} Locality Its centre is approximate. */
@@ -49,6 +51,16 @@ export function localityKey(cityId, typed) {
  */
 export function localityFamilyKey(cityId, typed) {
   return identify(cityId, typed).familyKey;
+}
+
+/**
+ * Whether the text names the city itself, as "Bengaluru, Karnataka" does, and no place within it.
+ * @param {string} cityId
+ * @param {string} typed
+ */
+export function isWholeCity(cityId, typed) {
+  const { names, addressEndings } = CITIES.get(cityId);
+  return names.includes(wordsOf(tidy(typed, addressEndings)).join(' '));
 }
 
 const SIDES = ['East', 'West'];

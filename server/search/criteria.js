@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { localityScope } from '#domain/localities.js';
+import { isWholeCity, localityScope } from '#domain/localities.js';
 import * as code from './codes.js';
 import { liveListings as live } from './tables.js';
 
@@ -21,9 +21,10 @@ const maskOf = (numbering, chosen) =>
  */
 export function criteriaOf(filters) {
   const [west, south, east, north] = filters.bbox ?? WORLD;
-  const scope = filters.locality ? localityScope(filters.cityId, filters.locality) : {};
+  const { cityId, locality } = filters;
+  const scope = locality && !isWholeCity(cityId, locality) ? localityScope(cityId, locality) : {};
   return {
-    market: code.market.of(code.city.of(filters.cityId), code.purpose.of(filters.purpose)),
+    market: code.market.of(code.city.of(cityId), code.purpose.of(filters.purpose)),
     families: scope.familyKeys?.map(code.place.of) ?? null,
     locality: scope.key ? code.place.of(scope.key) : null,
     types: maskOf(code.type, filters.type),

@@ -54,7 +54,7 @@ export function kindRanges(filters) {
  * @returns {{ column: string, keys: number[] }}
  */
 export function finderFor(filters, criteria) {
-  if (filters.locality) return { column: 'family', keys: criteria.families };
+  if (criteria.families) return { column: 'family', keys: criteria.families };
   if (filters.bbox) return byBand(filters.cityId, criteria);
 
   const rare = code.rareAmenities.of(filters.amenities ?? []);

@@ -290,3 +290,13 @@ test("a draft's surroundings are hidden from others, and empty for its owner", a
   assert.deepEqual(await owner.get(`/listings/${id}/nearby`), { localities: [], listings: [] });
   assert.deepEqual((await owner.get(`/listings/${id}/similar`)).items, []);
 });
+
+test('a locality that is only the city’s name means the whole city', async () => {
+  const search = { ...BANGALORE, rooms: 2 };
+  const everywhere = await seeker.get(pathOf(search));
+  assert.ok(everywhere.total > 0);
+  for (const locality of ['Bangalore', ' bengaluru ', 'Bangalore, Karnataka']) {
+    assert.deepEqual(await seeker.get(pathOf({ ...search, locality })), everywhere, locality);
+  }
+  assert.deepEqual(await found({ ...search, locality: 'Pune' }), []);
+});
