@@ -16,6 +16,7 @@ export const LISTING_LIFECYCLE = {
     reject: { from: ['pending_verification'], to: 'rejected', by: ['staff'] },
     reverify: { from: ['live'], to: 'pending_verification', by: ['owner'] },
     close: { from: ['live', 'pending_verification'], to: 'closed', by: ['owner', 'system'] },
+    closeRejected: { from: ['rejected'], to: 'closed', by: ['owner'] },
     confirm: { from: ['live', 'closed'], to: 'live', by: ['owner'] },
     takeDown: {
       from: ['live', 'pending_verification', 'rejected', 'closed'],
@@ -24,6 +25,10 @@ export const LISTING_LIFECYCLE = {
     },
   },
 };
+
+/** The move that marks a listing rented or sold. A rejected one has it only if it was once live. */
+export const closingMoveOf = ({ status, verifiedAt }) =>
+  status === 'rejected' && verifiedAt ? 'closeRejected' : 'close';
 
 export const VERIFICATION_TARGET_HOURS = 48;
 

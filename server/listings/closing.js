@@ -1,5 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { LISTING_LIFECYCLE, dealFor } from '#domain/listing-lifecycle.js';
+import { LISTING_LIFECYCLE, closingMoveOf, dealFor } from '#domain/listing-lifecycle.js';
 import { statusAfter } from '../moves.js';
 import { announce } from '../services.js';
 import { ownColumns } from './own-columns.js';
@@ -11,8 +11,9 @@ import { listings } from './tables.js';
 export const closeListing = (services, owner, id) =>
   withOwnListing(services, owner, id, async (services, before) => {
     const listing = await saveListing(services, before, {
-      status: statusAfter(LISTING_LIFECYCLE, before.status, 'close', 'owner'),
+      status: statusAfter(LISTING_LIFECYCLE, before.status, closingMoveOf(before), 'owner'),
       closedReason: dealFor((before.approved ?? before).purpose),
+      rejectReason: null,
     });
     await announce(services, 'listingsClosed', { listings: [listing] });
     return listing;

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { MAX_SHORTLISTED } from '#domain/shortlist.js';
 import { shortlist } from '../../server/shortlist/tables.js';
+import { postListing, reject } from '../support/listings.js';
 import { allPages, assertRefused, startServer } from '../support/server.js';
 
 const server = await startServer();
@@ -83,4 +84,21 @@ test('deleting an account removes its shortlist', async () => {
   await leaver.put(`/shortlist/${await server.addListing(owner)}`);
   await leaver.delete('/me');
   assert.equal(await server.db.$count(shortlist, eq(shortlist.userId, leaver.user.id)), 0);
+});
+
+test('a listing whose edit was rejected can be marked rented, unlike one never live', async () => {
+  const [seeker, staff] = [await server.signIn(), await server.staff()];
+  const id = await server.addListing(owner);
+  await seeker.put(`/shortlist/${id}`);
+  await owner.patch(`/listings/${id}`, { price: 45_000 });
+  await reject(staff, id);
+
+  const { status, closedReason, rejectReason } = await owner.post(`/listings/${id}/close`);
+  assert.deepEqual([status, closedReason, rejectReason], ['closed', 'rented', null]);
+  const [{ absence, listing }] = (await seeker.get('/shortlist')).items;
+  assert.deepEqual([absence, listing.price], ['gone', 30_000]);
+
+  const neverLive = await reject(staff, (await postListing(owner)).id);
+  const closing = owner.request('POST', `/listings/${neverLive.id}/close`);
+  await assertRefused(closing, 409, { code: 'wrong_state' });
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { canMove } from '#domain/lifecycle.js';
 import { listingProblems } from '#domain/listing-input.js';
-import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
+import { LISTING_LIFECYCLE, closingMoveOf } from '#domain/listing-lifecycle.js';
 import { useDeleteListingMutation, useSubmitListingMutation } from '../../redux/api/listingsApi';
 import { withToast } from '../../services/toasts';
 import { useAvailability } from '../freshness/useAvailability';
@@ -39,7 +39,7 @@ export function OwnListingActions({ listing, ...sheetProps }) {
         onPress: () => withToast(submitListing(id), 'Sent for verification'),
       },
     status === 'live' && { icon: 'refresh-cw', title: 'Confirm it is available', onPress: keep },
-    can('close') && { icon: 'check-circle', title: `Mark ${deal}`, onPress: close },
+    can(closingMoveOf(listing)) && { icon: 'check-circle', title: `Mark ${deal}`, onPress: close },
     status !== 'draft' && {
       icon: 'briefcase',
       title: 'Request management',
