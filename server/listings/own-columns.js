@@ -3,16 +3,17 @@ import { listingProblems } from '#domain/listing-input.js';
 import { isCommercial } from '#domain/listing-kinds.js';
 import { invalid } from '../errors.js';
 import { localityColumns } from './locality-columns.js';
+import { asTyped, textColumns } from './typed-text.js';
 
 /** The columns that store a listing's own fields. */
 export function ownColumns(listing) {
   const fields = ownFieldsOf(listing);
-  return { ...fields, ...localityColumns(fields) };
+  return { ...fields, ...textColumns(fields), ...localityColumns(fields) };
 }
 
 /** `ownColumns` after an edit. `commercial` follows from the type, so it may only agree with it. */
 export function editedColumns(listing, { commercial, ...changes }) {
-  const columns = ownColumns(withChanges(listing, changes));
+  const columns = ownColumns(withChanges(asTyped(listing), changes));
   if (columns.type && commercial === !isCommercial(columns.type)) {
     throw invalid({ commercial: 'Shops and offices are commercial, and other types are not' });
   }

@@ -11,6 +11,7 @@ import { claimPhotos } from '../uploads/uploads.js';
 import { checkComplete, editedColumns } from './own-columns.js';
 import { lockListing, saveListing } from './store.js';
 import { listings } from './tables.js';
+import { asTyped } from './typed-text.js';
 
 const DAILY_LIMIT = {
   name: 'listing',
@@ -56,7 +57,8 @@ function effectOfEdit(services, before, columns) {
 export const changeListing = (services, owner, id, changes) =>
   withOwnListing(services, owner, id, async (services, before) => {
     const columns = editedColumns(before, changes);
-    if (isDeepStrictEqual(ownFieldsOf(columns), ownFieldsOf(before))) return before;
+    const [was, is] = [before, columns].map(asTyped).map(ownFieldsOf);
+    if (isDeepStrictEqual(was, is)) return before;
     if (before.status !== 'draft') checkComplete(columns);
     const listing = await saveListing(services, before, {
       ...columns,

@@ -5,6 +5,7 @@ import { canReopen } from '#domain/freshness.js';
 import { listingDraftSchema } from '#domain/listing-input.js';
 import { isCommercial } from '#domain/listing-kinds.js';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
+import { asTyped } from './typed-text.js';
 
 export const listingStatus = field.choice(
   stateLabels(LISTING_LIFECYCLE),
@@ -58,7 +59,7 @@ export const namedListingShape = listingShape.extend({ ownerName: text });
 
 /** A stored row with the rest of what `listingShape` needs. */
 export const presentListing = (row) => ({
-  ...row,
+  ...asTyped(row),
   commercial: isCommercial(row.type),
   canReopen: canReopen(row),
 });

@@ -14,6 +14,8 @@ export const listings = pgTable(
     type: text(),
     title: text(),
     description: text(),
+    /** The title and description as typed, when a phone number is hidden in the two above. */
+    typedText: jsonb(),
     price: integer(),
     deposit: integer(),
     maintenance: integer(),

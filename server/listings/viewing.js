@@ -50,6 +50,7 @@ export async function viewListing(services, viewer, id) {
   return {
     ...listing,
     ...ownFieldsOf(approved),
+    typedText: viewer.isStaff && status === 'live' ? listing.typedText : null,
     ...(!showsAddress && { address: null }),
     // A rejection is between the owner and staff.
     status: isBeingVerified ? 'pending_verification' : status,

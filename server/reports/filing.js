@@ -9,6 +9,7 @@ import { lockParties, withEnquiry } from '../enquiries/parties.js';
 import { conflict, notAllowed, notFound } from '../errors.js';
 import { askOwners } from '../freshness/question.js';
 import { spendDailyAllowance } from '../limits/daily.js';
+import { asTyped } from '../listings/typed-text.js';
 import { transaction } from '../services.js';
 import { reports } from './tables.js';
 
@@ -74,7 +75,7 @@ export const reportOtherParty = (services, reporter, enquiryId, complaint) =>
 /** Edited text goes live unverified, so staff hear of it. A listing has one such report open. */
 export async function reportEditedText(services, { listing, before }) {
   if (listing.status !== 'live') return;
-  const [known, phrases] = [before, listing].map(suspectPhrases);
+  const [known, phrases] = [before, listing].map(asTyped).map(suspectPhrases);
   if (phrases.every((phrase) => known.includes(phrase))) return;
   const { id: listingId, ownerId: userId, cityId } = listing;
   const [reason, note] = ['edited_text', `The edited text had ${quotePhrases(phrases)}.`];

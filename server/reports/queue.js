@@ -4,6 +4,7 @@ import { users } from '../accounts/tables.js';
 import { LISTING_COLUMNS, summaryOf } from '../enquiries/listing-summary.js';
 import { pageOfMessages } from '../enquiries/messages.js';
 import { listings } from '../listings/tables.js';
+import { asTyped } from '../listings/typed-text.js';
 import { deadlineQueue } from '../staff/deadline-queue.js';
 import { countQueue } from '../staff/queues.js';
 import { isSuspended } from './suspensions.js';
@@ -16,10 +17,14 @@ export const countReports = queue.count;
 async function withSubjects({ db }, rows) {
   const ids = rows.flatMap(({ listingId }) => listingId ?? []);
   const found = await db
-    .select({ ...LISTING_COLUMNS, closedReason: listings.closedReason })
+    .select({
+      ...LISTING_COLUMNS,
+      closedReason: listings.closedReason,
+      typedText: listings.typedText,
+    })
     .from(listings)
     .where(inArray(listings.id, ids));
-  const summaries = new Map(found.map((listing) => [listing.id, summaryOf(listing)]));
+  const summaries = new Map(found.map((listing) => [listing.id, asTyped(summaryOf(listing))]));
   return rows.map(({ customerName, customerPhone, ...report }) => ({
     ...report,
     userName: customerName,

@@ -97,3 +97,35 @@ test('a number or brokerage is flagged in the queue, and reported when edited in
   assert.deepEqual([report.reason, report.listingId, others], ['edited_text', listing.id, []]);
   assert.match(report.note, /9900011223.*brokerage/);
 });
+
+test('a number edited into a live listing is read by its owner and staff alone', async () => {
+  const [owner, seeker] = [await server.signIn(), await server.signIn()];
+  const id = await server.addListing(owner, { cityId: 'faridabad', locality: 'Sector 15' });
+  const path = `/listings/${id}`;
+  await seeker.put(`/shortlist/${id}`);
+  const thread = await seeker.post(`${path}/enquiries`);
+  const wordsOf = ({ title, description }) => ({ title, description });
+
+  const typed = { title: 'Flat, call 99000 11223', description: 'Or 98450-12345 after six' };
+  await owner.patch(path, { ...typed, title: 'Flat, call 99000 11224' });
+  await owner.patch(path, { title: typed.title });
+  assert.equal((await owner.patch(path, { deposit: 70_000 })).status, 'live');
+
+  assert.deepEqual(wordsOf(await seeker.get(path)), {
+    title: 'Flat, call [hidden]',
+    description: 'Or [hidden] after six',
+  });
+  const search = '/listings?cityId=faridabad&purpose=rent';
+  for (const page of [path, search, '/shortlist', `/enquiries/${thread.id}`]) {
+    const shown = JSON.stringify(await seeker.get(page));
+    assert.match(shown, /call \[hidden\]/, page);
+    assert.doesNotMatch(shown, /99000 11223|98450-12345/, page);
+  }
+
+  const report = (await allPages(staff, '/staff/reports')).find((item) => item.listingId === id);
+  assert.match(report.note, /9900011223/);
+  const [own] = (await owner.get('/me/listings')).items;
+  for (const listing of [own, await owner.get(path), await staff.get(path), report.listing]) {
+    assert.deepEqual(wordsOf(listing), typed);
+  }
+});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { hidePhoneNumbers } from '#domain/flags/phone-numbers.js';
 import { isFarBelow } from '#domain/flags/rules.js';
 import { suspectPhrases } from '#domain/flags/text.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
@@ -33,6 +34,17 @@ test('numbers and brokerage are found as people write them', () => {
     'दलाली एक महीना': 'दलाली',
   };
   for (const [text, phrase] of Object.entries(cases)) assert.deepEqual(found(text), [phrase], text);
+});
+
+test('hiding a number leaves the rest of the text as it was typed', () => {
+  const cases = {
+    '🏠 90 m²\n\nWhatsApp +91-98450-12345.': '🏠 90 m²\n\nWhatsApp [hidden].',
+    'Rent 25000 9845012345 9900011223': 'Rent 25000 [hidden] [hidden]',
+    '९८४५० १२३४५ पर कॉल करें': '[hidden] पर कॉल करें',
+    'From 01-02-2027: Nine eight four 50 one two 34 FIVE, Ok': 'From 01-02-2027: [hidden], Ok',
+    'Rent 60000-75000, PIN 560066': 'Rent 60000-75000, PIN 560066',
+  };
+  for (const [typed, shown] of Object.entries(cases)) assert.equal(hidePhoneNumbers(typed), shown);
 });
 
 test('prices, dates and an honest "no brokerage" pass', () => {
