@@ -215,6 +215,7 @@ CREATE TABLE "listings" (
 	"type" text,
 	"title" text,
 	"description" text,
+	"typed_text" jsonb,
 	"price" integer,
 	"deposit" integer,
 	"maintenance" integer,
