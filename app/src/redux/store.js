@@ -26,7 +26,7 @@ const PERSISTED_SLICES = [
 const slices = combineSlices(api, connectionSlice, ...PERSISTED_SLICES);
 
 /** Sign-out forgets everything here, so a slice added later cannot be missed. */
-const rootReducer = (state, action) =>
+const forgetOnSignOut = (state, action) =>
   slices(signedOut.match(action) ? { connection: state.connection } : state, action);
 
 export function createAppStore() {
@@ -35,7 +35,7 @@ export function createAppStore() {
   const store = configureStore({
     reducer: persistReducer(
       { key: 'chaabi', version: 1, storage: AsyncStorage, whitelist },
-      rootReducer,
+      forgetOnSignOut,
     ),
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false }).concat(

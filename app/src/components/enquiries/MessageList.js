@@ -29,7 +29,7 @@ export function MessageList({ ref, enquiry, onRevise }) {
   const hasEarlier = messages[0]?.number > 1;
   const loadEarlier = () => loadEarlierMessages({ id, before: messages[0].number });
 
-  function renderMessage({ item: message, index }) {
+  function renderRow({ item: message, index }) {
     const previous = newestFirst[index + 1];
     const startsDay = previous ? istDate(previous.at) !== istDate(message.at) : !hasEarlier;
     return (
@@ -59,7 +59,7 @@ export function MessageList({ ref, enquiry, onRevise }) {
       contentContainerClassName="p-4"
       keyboardShouldPersistTaps="handled"
       data={newestFirst}
-      renderItem={renderMessage}
+      renderItem={renderRow}
       initialNumToRender={20}
       onEndReached={() => hasEarlier && !earlier.isLoading && !earlier.isError && loadEarlier()}
       ListHeaderComponent={

@@ -3,11 +3,11 @@ import { withoutFilters } from '#domain/search-changes.js';
 import { totalText } from '#domain/search-text.js';
 import { SORTS } from '#domain/search.js';
 import { Chips, PagedList, Text } from '../kit';
-import { ListingCard, ListingCardsSkeleton } from '../listings/ListingCard';
+import { LargeCard, LargeCardsSkeleton } from '../listings/LargeCard';
 import { SaveSearchButton } from '../saved-searches/SaveSearchButton';
 import { SaveSearchCard } from '../saved-searches/SaveSearchCard';
 
-const renderCard = ({ item }) => <ListingCard listing={item} />;
+const renderCard = ({ item }) => <LargeCard listing={item} />;
 
 const totalOf = (query) => query.currentData?.pages[0].total;
 
@@ -41,7 +41,7 @@ export function ResultsList({ search, query, onChange }) {
       query={query}
       renderItem={renderCard}
       header={<Summary {...{ search, query, onChange }} />}
-      skeleton={<ListingCardsSkeleton />}
+      skeleton={<LargeCardsSkeleton />}
       empty={{
         icon: 'home-search-outline',
         title: 'No properties match; widen budget or area',

@@ -1,7 +1,7 @@
 import { ABSENCES } from '#domain/shortlist.js';
 import { countOf } from '#domain/words.js';
 import { Button, PagedList, Screen, Text } from '../../components/kit';
-import { ListingCard, ListingCardsSkeleton } from '../../components/listings/ListingCard';
+import { LargeCard, LargeCardsSkeleton } from '../../components/listings/LargeCard';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { itemsOf } from '../../redux/api/api';
 import { useShortlistInfiniteQuery, useShortlistedIdsQuery } from '../../redux/api/shortlistApi';
@@ -9,7 +9,7 @@ import { useShortlistInfiniteQuery, useShortlistedIdsQuery } from '../../redux/a
 const idOf = (entry) => entry.listingId;
 
 const renderEntry = ({ item }) => (
-  <ListingCard listing={item.listing} badge={ABSENCES[item.absence]} />
+  <LargeCard listing={item.listing} badge={ABSENCES[item.absence]} />
 );
 
 export function ShortlistScreen({ navigation }) {
@@ -34,7 +34,7 @@ export function ShortlistScreen({ navigation }) {
         query={query}
         keyExtractor={idOf}
         renderItem={renderEntry}
-        skeleton={<ListingCardsSkeleton />}
+        skeleton={<LargeCardsSkeleton />}
         header={
           count > 0 ? (
             <Text color="muted" className="px-4 pb-1">

@@ -24,7 +24,7 @@ function IconFact({ icon, text }) {
  * @param {{ listing: object, badge?: string | object }} props `badge` is a label, or a Pill's props,
  *   to show in place of "Verified".
  */
-export const ListingCard = memo(function ListingCard({ listing, badge }) {
+export const LargeCard = memo(function LargeCard({ listing, badge }) {
   return (
     <View className="px-4 pb-5 pt-2">
       <CardFrame listing={listing} badge={badge} {...SIZE}>
@@ -50,7 +50,7 @@ export const ListingCard = memo(function ListingCard({ listing, badge }) {
   );
 });
 
-export function ListingCardsSkeleton() {
+export function LargeCardsSkeleton() {
   return (
     <Skeleton>
       <CardBones {...SIZE} />
