@@ -34,12 +34,12 @@ export function PayeeStep({ category, listing, agreed, rent, knownPayee, form, o
             <AccountRow account={knownPayee} />
           </Field>
         )}
-        {rent && !isTyping && (
+        {rent && knownPayee && (
           <Button
             kind="quiet"
             isSmall
-            title="Pay another account"
-            onPress={() => setChoseAnother(true)}
+            title={choseAnother ? 'Pay the usual account' : 'Pay another account'}
+            onPress={() => setChoseAnother(!choseAnother)}
           />
         )}
         <TokenWarning category={category} />

@@ -28,7 +28,8 @@ function RentSteps({ tenancy, month, amount, payee: { account, isFirstPayment } 
 /** Pay, filled in for a month of a tenancy: the one given, or else the earliest unpaid. */
 export function RentPayment({ tenancyId, month, amount }) {
   const queries = [useTenancyQuery(tenancyId), useRentPayeeQuery(tenancyId)];
-  const awaited = queries.find((query) => !shownData(query));
+  // An offline copy has no timestamp, and may predate a payment or a refund.
+  const awaited = queries.find((query) => !shownData(query) || !query.fulfilledTimeStamp);
   if (awaited) {
     return (
       <Screen title="Pay">
