@@ -6,6 +6,9 @@ import { TextField } from '../kit';
 
 export const EMPTY_BANK_FIELDS = { accountNo: '', repeatedAccountNo: '', ifsc: '' };
 
+// Any other slip stays in the field, for the domain to refuse with its cause.
+const withoutGaps = (typed) => Array(typed.length).fill(/[^\s-]/);
+
 function useIfscHint(control) {
   const { value: ifsc } = readIfsc(useWatch({ control, name: 'ifsc' }));
   const { currentData: bank } = useBankQuery(ifsc?.slice(0, 4) ?? skipToken);
@@ -30,6 +33,7 @@ export function BankFields({ control, isRequired }) {
         name="ifsc"
         label="IFSC"
         autoCapitalize="characters"
+        mask={withoutGaps}
         hint={useIfscHint(control)}
       />
     </>
