@@ -55,12 +55,13 @@ const market = { cityId: given('cityId'), type: given('type'), purpose: sql`aske
 const pin = spotOf({ ...market, lat: given('lat'), lng: given('lng') });
 const isLocalityThin = sql`(select count(*) from in_locality) < ${constant(NEAREST.inLocality)}`;
 
-// Naming the market's columns one by one would tempt the planner to read the whole city.
+// Naming the market's columns one by one would tempt the planner to read the whole city. It
+// cannot see into coalesce; if it expected few matches, it would read the whole circle and sort it.
 const nearestToPin = candidatesWhere(
   sql`(${given('isPinExact')} or ${given('hasPin')} and ${isLocalityThin})
-    and ${counts} and ${marketOf(comparables)} = ${marketOf(market)}
     and ${spotOf(comparables)} <@ circle(${pin}, ${constant(NEARBY_DEGREES)})
-    and area_sqft between ${given('smallest')} and ${given('largest')}`,
+    and ${counts} and coalesce(${marketOf(comparables)} = ${marketOf(market)}
+      and area_sqft between ${given('smallest')} and ${given('largest')}, false)`,
   sql`${spotOf(comparables)} <-> ${pin}`,
   NEAREST.toPin,
 );
