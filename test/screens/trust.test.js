@@ -37,5 +37,6 @@ test('staff see who is suspended and why', async () => {
   await staff.post(`/staff/reports/${report.id}/suspend`, { reason: 'Sells gate passes' });
   await launch(staff, 'staff/suspensions');
   await sees('Sells gate passes');
-  await sees('Lift suspension');
+  await press('Lift suspension');
+  await sees('Lift this suspension?');
 });
