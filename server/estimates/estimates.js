@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, getTableColumns, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, lt, sql } from 'drizzle-orm';
 import { placeOf } from '#domain/estimates/likeness.js';
 import { marketView } from '#domain/estimates/market.js';
 import { comparableSince, estimatedRange } from '#domain/estimates/range.js';
 import { users } from '../accounts/tables.js';
 import { preparedOnce } from '../db/prepared.js';
+import { purgeRows } from '../purge.js';
 import { findCandidates, findComparables } from './comparables.js';
 import { comparables, estimates } from './tables.js';
 
@@ -68,20 +69,13 @@ export async function createEstimate(services, user, input) {
 export const forgetEstimates = ({ db }, { user }) =>
   db.delete(estimates).where(eq(estimates.userId, user.id));
 
-async function dropOlder({ db, clock }, table, id, instant) {
-  const batch = db
-    .select({ id })
-    .from(table)
-    .where(lt(instant, comparableSince(clock.now())))
-    .limit(SWEEP_BATCH)
-    .for('update', { skipLocked: true });
-  let dropped;
-  do dropped = await db.delete(table).where(inArray(id, batch)).returning({ id });
-  while (dropped.length >= SWEEP_BATCH);
+function dropOlder(services, id, instant) {
+  const where = lt(instant, comparableSince(services.clock.now()));
+  return purgeRows(services, id, { where, batchSize: SWEEP_BATCH });
 }
 
 /** Keeps the indexes to the twelve months that count, so that reads stay short over the years. */
 export async function dropOldPrices(services) {
-  await dropOlder(services, comparables, comparables.listingId, comparables.verifiedAt);
-  await dropOlder(services, estimates, estimates.id, estimates.createdAt);
+  await dropOlder(services, comparables.listingId, comparables.verifiedAt);
+  await dropOlder(services, estimates.id, estimates.createdAt);
 }

@@ -1,8 +1,9 @@
-import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { DAY, later } from '#domain/time.js';
 import { pageOf } from '../db/paging.js';
 import { notFound } from '../errors.js';
 import { publish } from '../live/publish.js';
+import { purgeRows } from '../purge.js';
 import { notifications } from './tables.js';
 
 const KEPT_FOR = 90 * DAY;
@@ -48,15 +49,7 @@ export async function readNotification(services, userId, id) {
 export const emptyInbox = ({ db }, { user }) =>
   db.delete(notifications).where(eq(notifications.userId, user.id));
 
-export async function purgeOldNotifications({ db, clock }) {
-  const { id, createdAt } = notifications;
-  const batch = db
-    .select({ id })
-    .from(notifications)
-    .where(lte(createdAt, later(clock.now(), -KEPT_FOR)))
-    .limit(PURGE_BATCH)
-    .for('update', { skipLocked: true });
-  let purged;
-  do purged = await db.delete(notifications).where(inArray(id, batch)).returning({ id });
-  while (purged.length >= PURGE_BATCH);
+export function purgeOldNotifications(services) {
+  const where = lte(notifications.createdAt, later(services.clock.now(), -KEPT_FOR));
+  return purgeRows(services, notifications.id, { where, batchSize: PURGE_BATCH });
 }

@@ -1,6 +1,7 @@
-import { and, eq, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
 import { conflict } from '../errors.js';
 import { payees } from '../payees/tables.js';
+import { purgeRows } from '../purge.js';
 import { payments } from './tables.js';
 
 const YEARS_KEPT = 8;
@@ -36,19 +37,9 @@ export async function anonymisePayments({ db }, { user }) {
   await db.delete(payees).where(eq(payees.userId, user.id));
 }
 
-export async function purgeAnonymousPayments({ db, clock }) {
-  const cutOff = new Date(clock.now());
+export function purgeAnonymousPayments(services) {
+  const cutOff = new Date(services.clock.now());
   cutOff.setUTCFullYear(cutOff.getUTCFullYear() - YEARS_KEPT);
-  const due = db
-    .select({ id: payments.id })
-    .from(payments)
-    .where(and(isNull(payments.userId), lte(payments.createdAt, cutOff)))
-    .limit(PURGE_BATCH);
-  let purged;
-  do {
-    purged = await db
-      .delete(payments)
-      .where(inArray(payments.id, due))
-      .returning({ id: payments.id });
-  } while (purged.length >= PURGE_BATCH);
+  const where = and(isNull(payments.userId), lte(payments.createdAt, cutOff));
+  return purgeRows(services, payments.id, { where, batchSize: PURGE_BATCH });
 }
