@@ -17,7 +17,7 @@ export const PRICE_LIMITS = {
   sale: { min: 100_000, max: 1_000_000_000 },
 };
 export const PHOTO_COUNT = { min: 3, max: 20 };
-export const MAX_ROOMS = 50;
+const MAX_ROOMS = 50;
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_PIN_KM_FROM_CITY = 100;
 

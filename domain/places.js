@@ -4,7 +4,7 @@ import * as field from './fields.js';
 import { pinProblem } from './listing-input.js';
 import { canonicalLocality, nearestLocalities } from './localities.js';
 
-export const PLACE_FIELDS = {
+const PLACE_FIELDS = {
   cityId: field.cityId,
   locality: field.locality,
   address: field.address,
@@ -16,7 +16,7 @@ export const PLACE_FIELDS = {
  * The listed locality closest to a pin, with its city, or nothing when no city reaches that far.
  * Localities decide and not centres, since much of Delhi lies nearer to Gurgaon's or Noida's.
  */
-export function placeAt(pin, cityIds = CITY_IDS) {
+function placeAt(pin, cityIds = CITY_IDS) {
   const [nearest] = cityIds
     .filter((cityId) => !pinProblem(cityId, pin))
     .map((cityId) => ({ cityId, ...nearestLocalities(cityId, pin, 1)[0] }))

@@ -2,8 +2,8 @@ import { DAY, HOUR, later } from '../time.js';
 import { CATEGORIES } from './categories.js';
 
 export const QUOTE_HOURS = 72;
-export const HOURS_TO_QUOTE = 24;
-export const HOURS_TO_ANSWER_CANCELLATION = 2;
+const HOURS_TO_QUOTE = 24;
+const HOURS_TO_ANSWER_CANCELLATION = 2;
 
 const UNAGREED = ['requested', 'quoted'];
 const AGREED = ['confirmed', 'in_progress'];

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, addDays, fromIst, istDate } from '../time.js';
 
-export const HOURS_OF_NOTICE = 3;
+const HOURS_OF_NOTICE = 3;
 
 const [FIRST_HOUR, LAST_HOUR] = [8, 20];
 

@@ -34,7 +34,7 @@ function withoutZone(text, endings) {
   );
 }
 
-function capitalise(text) {
+function titleCase(text) {
   return text.replace(/(^|[ .(-])[a-z]/g, (start) => start.toUpperCase());
 }
 
@@ -52,5 +52,5 @@ export function tidy(typed, addressEndings) {
   const last = words[words.length - 1];
   const kept = text.slice(words[0].index, last.index + last[0].length);
   const closed = kept.lastIndexOf('(') > kept.lastIndexOf(')') ? `${kept})` : kept;
-  return closed === closed.toLowerCase() ? capitalise(closed) : closed;
+  return closed === closed.toLowerCase() ? titleCase(closed) : closed;
 }

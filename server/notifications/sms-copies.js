@@ -10,7 +10,7 @@ export const SMS_COPIES = { tries: 4, retryAfter: 5 * MINUTE, maxLength: 300 };
 const BATCH = 25;
 
 /** Phones offer any six digits in an SMS as a sign-in code, so long numbers are spaced out. */
-export function smsText({ title, body }) {
+function smsText({ title, body }) {
   const text = `Chaabi: ${title}${/[.?!]$/.test(title) ? '' : '.'} ${body}`
     .replace(/\s+/g, ' ')
     .replace(/\d{6,}/g, (digits) => digits.match(/\d{1,3}/g).join(' '));

@@ -13,7 +13,7 @@ import {
   placeIn,
   slotIn,
 } from '../support/bookings.js';
-import { allPages, assertRefused, startServer } from '../support/server.js';
+import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
 const staff = await server.staff();
@@ -97,7 +97,7 @@ test('management is tied to a listing of one’s own, with one open request at a
   const request = { category: 'property_management', listingId: await server.addListing(owner) };
   await assertRefused(tryBooking(await server.signIn(), request), 404);
   const answers = await Promise.all([1, 2, 3].map(() => tryBooking(owner, request)));
-  assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 409, 409]);
+  assert.deepEqual(sortedStatuses(answers), [201, 409, 409]);
   const [first] = await allPages(owner, '/bookings');
   assert.deepEqual(
     (await allPages(staff, '/staff/management')).map(({ id }) => id),
@@ -196,7 +196,7 @@ test('a race between accepting and a dearer quote never confirms the dearer one'
       tryAccepting(cast.customer, seen),
       tryAccepting(cast.customer, seen),
     ]);
-    assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409, 409]);
+    assert.deepEqual(sortedStatuses(answers), [200, 409, 409]);
     const { status, quote } = await cast.customer.get(`/bookings/${seen.id}`);
     assert.equal(quote, status === 'confirmed' ? QUOTE.quote : 9000);
   }

@@ -6,7 +6,7 @@ import { HOUR, later, nextIstMidnight } from '#domain/time.js';
 import { messages } from '../../server/enquiries/tables.js';
 import { startThread } from '../support/enquiries.js';
 import { approve, draftListing } from '../support/listings.js';
-import { allPages, assertRefused, startServer } from '../support/server.js';
+import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
 const startNextDay = async () =>
@@ -26,7 +26,7 @@ test('asking many times at once makes one enquiry, one message and one notice', 
   const [owner, seeker] = await times(2, () => server.signIn());
   const listingId = await server.addListing(owner);
   const answers = await times(6, () => ask(seeker, listingId, { text: ' Is it free? ' }));
-  assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 200, 200, 200, 200, 201]);
+  assert.deepEqual(sortedStatuses(answers), [200, 200, 200, 200, 200, 201]);
   const enquiry = await owner.get(`/enquiries/${answers[0].body.id}`);
   assert.equal(enquiry.status, 'open');
   assert.deepEqual(

@@ -14,14 +14,13 @@ import {
   payAndSettle,
   tryToPay,
 } from '../support/payments.js';
-import { allPages, assertRefused, startServer } from '../support/server.js';
+import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
 const staff = await server.staff();
 
 const times = (count, call) =>
   Promise.all(Array.from({ length: count }, (_, index) => call(index)));
-const statusesOf = (responses) => responses.map(({ status }) => status).sort();
 const refund = ({ id }) =>
   staff.request('POST', `/staff/payments/${id}/refund`, { reason: 'Asked' });
 
@@ -115,7 +114,7 @@ test('20 parallel repeats of one attempt make one charge', async () => {
   const payer = await server.signIn();
   const payeeId = (await addPayee(payer)).id;
   const responses = await times(20, () => tryToPay(payer, { payeeId }, 'key'));
-  assert.deepEqual(statusesOf(responses), [...Array(19).fill(200), 201]);
+  assert.deepEqual(sortedStatuses(responses), [...Array(19).fill(200), 201]);
   assert.equal(new Set(responses.map(({ body }) => body.id)).size, 1);
   assert.equal((await chargesFor(server, responses[0].body)).length, 1);
 
@@ -130,7 +129,7 @@ test('two attempts at once make one charge and one warning', async () => {
   const payer = await server.signIn();
   const payeeId = (await addPayee(payer)).id;
   const responses = await times(2, (index) => tryToPay(payer, { payeeId }, `key-${index}`));
-  assert.deepEqual(statusesOf(responses), [201, 409]);
+  assert.deepEqual(sortedStatuses(responses), [201, 409]);
   const warned = responses.findIndex(({ body }) => body.error?.code === 'duplicate_payment');
   assert.equal((await chargesFor(server, ...(await allPages(payer, '/payments')))).length, 1);
   assert.equal(
@@ -187,7 +186,10 @@ test('history is paged, newest first, and filtered by category', async () => {
 test('parallel refunds make one reversal', async () => {
   const payer = await server.signIn();
   const payment = await payAndSettle(server, payer);
-  assert.deepEqual(statusesOf(await times(8, () => refund(payment))), [200, ...Array(7).fill(409)]);
+  assert.deepEqual(sortedStatuses(await times(8, () => refund(payment))), [
+    200,
+    ...Array(7).fill(409),
+  ]);
   assert.equal((await payer.get(`/payments/${payment.id}`)).refundReason, 'Asked');
   assert.equal((await chargesFor(server, payment))[0].status, 'refunded');
   assert.deepEqual(await ledgerOf(payer), [0, 'earn 100', 'reverse -100']);
@@ -213,7 +215,7 @@ test('cashback lowers the total but not the fee, and cannot be spent twice', asy
   const responses = await times(6, () =>
     tryToPay(payer, { payeeId, cashbackUsed: 100, confirmDuplicate: true, amount: 6700 }),
   );
-  assert.deepEqual(statusesOf(responses), [201, ...Array(5).fill(409)]);
+  assert.deepEqual(sortedStatuses(responses), [201, ...Array(5).fill(409)]);
   const { body: spender } = responses.find(({ status }) => status === 201);
   assert.deepEqual([spender.fee, (await chargesFor(server, spender))[0].total], [101, 6701]);
 });

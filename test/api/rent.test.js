@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { sumOf } from '#domain/tenancies/book.js';
 import { addPayee, addPayoutAccount, tryToPay } from '../support/payments.js';
 import { readPdf } from '../support/pdf.js';
-import { allPages, assertRefused, startServer } from '../support/server.js';
+import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 import { addTenancy, cashFor, payRent, rentFor, shareTenancy } from '../support/tenancies.js';
 
 const server = await startServer();
@@ -69,7 +69,7 @@ test('payments and entries at once cannot overpay a month, and a repeated key is
       tryToPay(tenant, rent(index)),
       index > 0 ? record(landlord, index, { amount: 15_000 }) : tryToPay(tenant, rent(index)),
     ]);
-    assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 400, 400]);
+    assert.deepEqual(sortedStatuses(answers), [201, 400, 400]);
   }
   const [first, repeat] = await Promise.all([1, 2].map(() => tryToPay(tenant, rent(3), 'one key')));
   assert.equal(first.body.id, repeat.body.id);

@@ -6,7 +6,7 @@ import { confirmListing } from '../../server/freshness/question.js';
 import { startThread } from '../support/enquiries.js';
 import { postListing } from '../support/listings.js';
 import { noticesOf, reportAsStranger } from '../support/reports.js';
-import { allPages, assertRefused, startServer } from '../support/server.js';
+import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
 const [staff, colleague] = [await server.staff(), await server.staff(1)];
@@ -18,8 +18,7 @@ const report = (client, id, body = { reason: 'scam' }) =>
 const decide = ({ id }, move, body, by = staff) =>
   by.request('POST', `/staff/reports/${id}/${move}`, body);
 const statusOf = async ({ id }) => (await staff.get(`/staff/reports/${id}`)).status;
-const statusesOf = async (requests) =>
-  (await Promise.all(requests)).map(({ status }) => status).sort();
+const statusesOf = async (requests) => sortedStatuses(await Promise.all(requests));
 const isInSearch = async (id) =>
   (await allPages(staff, '/listings?cityId=bangalore&purpose=rent&limit=100')).some(
     (card) => card.id === id,

@@ -9,7 +9,7 @@ import { notifications } from '../../server/notifications/tables.js';
 import { ALERTS_WITH_APPROVAL, finishAlerts } from '../../server/saved-searches/alerts.js';
 import { listingsToAlert, savedSearches, sentAlerts } from '../../server/saved-searches/tables.js';
 import { approve, postListing } from '../support/listings.js';
-import { allPages, assertRefused, startServer } from '../support/server.js';
+import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
 const staff = await server.staff();
@@ -65,7 +65,7 @@ test('wrong filters are named, and one search too many is refused', async () => 
 
   for (let price = 1; price < MAX_SAVED_SEARCHES; price += 1) await save(seeker, pricedAt(price));
   const last = await Promise.all([500, 501].map((price) => tryToSave(seeker, pricedAt(price))));
-  assert.deepEqual(last.map(({ status }) => status).sort(), [201, 429]);
+  assert.deepEqual(sortedStatuses(last), [201, 429]);
 });
 
 test('an approval alerts at once, once for each person, and never the owner', async () => {

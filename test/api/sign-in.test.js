@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '#domain/time.js';
 import { createClient, unusedPhone } from '../../dev/client.js';
 import { setStaff } from '../../server/accounts/users.js';
 import { codes } from '../../server/auth/tables.js';
-import { assertRefused, startServer } from '../support/server.js';
+import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer({ settings: { TRUST_PROXY: '127.0.0.1' } });
 
@@ -43,7 +43,7 @@ test('a code is stored hashed and works once, even when sent twice at once', asy
   const { phone, code } = await numberWithCode();
   assert.doesNotMatch(JSON.stringify(await server.db.select().from(codes)), new RegExp(code));
   const answers = await Promise.all([verify(phone, code), verify(phone, code)]);
-  assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 400]);
+  assert.deepEqual(sortedStatuses(answers), [200, 400]);
 });
 
 test('a code expires after five minutes', async () => {

@@ -5,7 +5,7 @@ import { sendRentReminders } from '../../server/tenancies/reminders.js';
 import { tenancies } from '../../server/tenancies/tables.js';
 import { requestAgreement, uploadAgreement } from '../support/agreements.js';
 import { addPayoutAccount } from '../support/payments.js';
-import { allPages, assertRefused, startServer } from '../support/server.js';
+import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 import {
   TENANCY_TERMS,
   addTenancy,
@@ -113,7 +113,7 @@ test('invitations are declined, withdrawn, limited to five a day, and expire', a
   await creator.delete(`${path}/invitation`);
   await assertClosed(undefined);
   const answers = await Promise.all([invite(), invite(), invite(), invite()]);
-  assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 200, 200, 429]);
+  assert.deepEqual(sortedStatuses(answers), [200, 200, 200, 429]);
   await server.moveClockBy(7 * DAY);
   await assertClosed('expired');
 });

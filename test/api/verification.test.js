@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '#domain/time.js';
 import { approve, postListing, reject, uploadPhotos } from '../support/listings.js';
-import { allPages, assertRefused, startServer } from '../support/server.js';
+import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
 const [owner, staff, colleague] = await Promise.all([
@@ -104,7 +104,7 @@ test('of simultaneous decisions, exactly one stands', async () => {
       decide(client, id, 'reject', { version, reason: 'Blurred' }),
     ]),
   );
-  assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409, 409, 409]);
+  assert.deepEqual(sortedStatuses(answers), [200, 409, 409, 409]);
   assert.equal((await noticesAbout(id)).length, 1);
   assert.equal((await staff.get(`/staff/activity?itemId=${id}`)).items.length, 1);
 });

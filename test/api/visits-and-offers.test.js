@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE, later } from '#domain/time.js';
 import { dayAfter, startThread, usualTerms } from '../support/enquiries.js';
-import { assertRefused, startServer } from '../support/server.js';
+import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
 
@@ -64,7 +64,7 @@ test("only the other side's latest offer can be accepted, and only once", async 
   await assertRefused(accept(owner, first), 409, { code: 'superseded' });
 
   const answers = await Promise.all([accept(seeker, counter), accept(seeker, counter)]);
-  assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409]);
+  assert.deepEqual(sortedStatuses(answers), [200, 409]);
   assert.deepEqual((await owner.get(path)).offer, { ...counter, status: 'accepted' });
 });
 

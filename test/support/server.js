@@ -67,3 +67,6 @@ export async function allPages(client, path) {
   }
   return items;
 }
+
+/** The statuses of responses that raced, lowest first. */
+export const sortedStatuses = (responses) => responses.map(({ status }) => status).sort();

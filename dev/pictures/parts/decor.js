@@ -20,12 +20,7 @@ import {
   times,
 } from './svg.js';
 
-export const brightsOf = (palette) => [
-  palette.accent,
-  palette.deep,
-  palette.fabric,
-  palette.feature,
-];
+const brightsOf = (palette) => [palette.accent, palette.deep, palette.fabric, palette.feature];
 
 // Each fits a 40 x 40 square.
 const MOTIFS = [

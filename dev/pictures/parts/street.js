@@ -46,7 +46,7 @@ export const scooter = (colour) => [
   circle(39, -82, 7, '#FFF1B8'),
 ];
 
-export const hatchback = (colour) => [
+const hatchback = (colour) => [
   glow(0, 0, 150, 13, SHADE, 0.5),
   padded('M-108-22v-30l20-40h96l40 34l52 8q10 4 10 28Z', colour, 5),
   path('M-92-60l12-26h34v26ZM-39-86h44l30 26h-74Z', downward('#D6EDF2', '#7FAFC4')),

@@ -72,7 +72,6 @@ export function leafOutline(x, y, length, angle, plumpness = 0.35) {
 export const rect = (x, y, w, h, fill, radius) => path(rectOutline(x, y, w, h, radius), fill);
 export const oval = (x, y, rx, ry, fill) => path(ovalOutline(x, y, rx, ry), fill);
 export const circle = (x, y, radius, fill) => oval(x, y, radius, radius, fill);
-export const polygon = (points, fill) => path(polygonOutline(points), fill);
 
 /** Soft light or shade. A gradient costs a fraction of what a blur filter does. */
 export function glow(x, y, rx, ry, colour, strength) {

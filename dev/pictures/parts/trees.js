@@ -34,7 +34,7 @@ function dabs(random, count, area, size, colour) {
 }
 
 /** An umbrella crown: a gulmohar in red, an amaltas in yellow, a neem in green. */
-export const shadeTree = (random, bloom = BLOSSOMS[0]) => [
+const shadeTree = (random, bloom = BLOSSOMS[0]) => [
   glow(20, 0, 150, 20, SHADE, 0.3),
   path('M-17 0q12-70 4-130h24q-4 70 8 130Z', '#6B4636'),
   stroke('M-4-120q-16-60-86-100M4-120q20-60 90-104M0-120q8-60-8-130', '#6B4636', 12),
