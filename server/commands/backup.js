@@ -5,7 +5,7 @@ import { readConfig } from '../config.js';
 import { openDatabase } from '../db/open.js';
 import { SetupError } from '../errors.js';
 import { openFiles } from '../files.js';
-import { storedSecret } from '../secret.js';
+import { secretIn } from '../secret.js';
 import { requireSecretWithPostgres } from './installation.js';
 
 /** Opens whatever the settings name. The local server's mark travels with its data. */
@@ -31,7 +31,8 @@ export const backup = {
       if (!(await holdsData(db))) {
         throw new SetupError('There is nothing to back up; check DATA_DIR and DATABASE_URL.');
       }
-      const secret = config.secret ?? (await storedSecret(config.dataDir));
+      const secret = config.secret ?? (await secretIn(config.dataDir));
+      if (!secret) throw new SetupError('Set SECRET to the one that the server runs with.');
       await writeBackup({ db, files, config: { ...config, secret } }, folder);
     });
     console.log(`Backed up to ${folder}. It holds personal data, so keep it private.`);

@@ -42,6 +42,11 @@ test('backing up an embedded installation needs its server stopped, and a new fo
   assert.match((await chaabi(['backup', inRoot('backup')], embedded)).output, /is not empty/);
 });
 
+test('a backup never makes up a secret that the server did not run with', async () => {
+  rmSync(inRoot('embedded/secret'));
+  assert.match((await chaabi(['backup', inRoot('secretless')], embedded)).output, /^Set SECRET/);
+});
+
 for (const engine of ['the embedded database', 'PostgreSQL']) {
   test(`a backup restores whole onto ${engine}, where sessions and writes carry on`, async () => {
     const target =
@@ -69,6 +74,8 @@ test('restore overwrites nothing unasked, with the wrong secret, or from a damag
   cpSync(inRoot('backup'), inRoot('damaged'), { recursive: true });
   writeFileSync(inRoot('damaged/rows/users.jsonl'), '');
   assert.match(await restore([inRoot('damaged'), '--replace']), /has lost rows/);
+  rmSync(path.join(inRoot('damaged/files'), Object.keys(contents.files)[0]));
+  assert.match(await restore([inRoot('damaged'), '--replace']), /has lost files/);
   assert.deepEqual(await contentsOf(target), contents);
   assert.match(await restore([inRoot('backup'), '--replace']), /^Restored/);
 });

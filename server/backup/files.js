@@ -1,0 +1,38 @@
+// Both ends of a copy are `Files`, so that each file lands whole and synced, or not at all.
+import { existsSync } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
+import path from 'node:path';
+import pLimit from 'p-limit';
+
+const AT_ONCE = 16;
+
+async function mapKeys({ root }, work) {
+  const entries = await readdir(root, { recursive: true, withFileTypes: true });
+  return pLimit(AT_ONCE).map(
+    entries.filter((entry) => entry.isFile()),
+    ({ parentPath, name }) => work(path.relative(root, path.join(parentPath, name))),
+  );
+}
+
+const has = (files, key) => existsSync(files.pathOf(key));
+
+export async function bytesIn(files) {
+  const sizes = await mapKeys(files, async (key) => (await stat(files.pathOf(key))).size);
+  return sizes.reduce((sum, size) => sum + size, 0);
+}
+
+export const copyFiles = (from, to) =>
+  mapKeys(from, async (key) => to.write(key, await from.read(key)));
+
+/** Copies what `to` lacks, passing over any file that a running server removes meanwhile. */
+export const copyNewFiles = (from, to) =>
+  mapKeys(from, async (key) => {
+    if (has(to, key)) return;
+    const bytes = await from.read(key).catch((error) => {
+      if (error.code !== 'ENOENT') throw error;
+    });
+    if (bytes) await to.write(key, bytes);
+  });
+
+export const removeFilesNotIn = (files, kept) =>
+  mapKeys(files, (key) => has(kept, key) || files.remove(key));
