@@ -1,3 +1,4 @@
+import { hidePhoneNumbers } from './flags/phone-numbers.js';
 import { listingDraftSchema } from './listing-input.js';
 import { localityKey } from './localities.js';
 
@@ -30,9 +31,11 @@ export const withChanges = (listing, changes) =>
     ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
   });
 
-/** Another spelling of a locality, or another order of amenities, means the same. */
-const meaningOf = ({ cityId, locality, amenities, ...fields }) => ({
+/** Another spelling of a locality, order of amenities or hidden number means the same to a seeker. */
+const meaningOf = ({ title, description, cityId, locality, amenities, ...fields }) => ({
   ...fields,
+  title: title && hidePhoneNumbers(title),
+  description: description && hidePhoneNumbers(description),
   cityId,
   locality: cityId && locality ? localityKey(cityId, locality) : locality,
   amenities: [...amenities].sort(),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { cityById } from './cities.js';
 import * as field from './fields.js';
+import { phoneNumbersIn } from './flags/phone-numbers.js';
 import { distanceKm } from './geo.js';
 import {
   AMENITIES,
@@ -97,6 +98,10 @@ export function listingProblems(listing) {
       has('purpose', 'type') &&
       !isOfferedFor(type, purpose) &&
       `${TYPES[type]} listings are for rent only`,
+    locality:
+      has('locality') &&
+      phoneNumbersIn(listing.locality).length > 0 &&
+      'Leave phone numbers out of the locality',
     lat: has('cityId', 'lat', 'lng') && pinProblem(cityId, listing),
     price: has('purpose', 'price') && priceProblem(purpose, price),
     rooms: hasRooms(type) && !has('rooms') && 'Choose the number of bedrooms',

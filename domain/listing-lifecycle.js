@@ -16,7 +16,7 @@ export const LISTING_LIFECYCLE = {
     reject: { from: ['pending_verification'], to: 'rejected', by: ['staff'] },
     reverify: { from: ['live'], to: 'pending_verification', by: ['owner'] },
     close: { from: ['live', 'pending_verification'], to: 'closed', by: ['owner', 'system'] },
-    closeRejected: { from: ['rejected'], to: 'closed', by: ['owner'] },
+    closeRejected: { from: ['rejected'], to: 'closed', by: ['owner', 'system'] },
     confirm: { from: ['live', 'closed'], to: 'live', by: ['owner'] },
     takeDown: {
       from: ['live', 'pending_verification', 'rejected', 'closed'],

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
 import { LISTING_LIFECYCLE, closingMoveOf, dealFor } from '#domain/listing-lifecycle.js';
 import { statusAfter } from '../moves.js';
 import { announce } from '../services.js';
@@ -19,12 +19,18 @@ export const closeListing = (services, owner, id) =>
     return listing;
   });
 
+const { close, closeRejected } = LISTING_LIFECYCLE.moves;
+const canBeClosed = or(
+  inArray(listings.status, close.from),
+  and(inArray(listings.status, closeRejected.from), isNotNull(listings.verifiedAt)),
+);
+
 /** Closes locked listings without their owners' say, and gives them. */
 export async function closeListings(services, matching, closedReason) {
   const closed = await services.db
     .update(listings)
-    .set({ ...nextVersion(services), status: LISTING_LIFECYCLE.moves.close.to, closedReason })
-    .where(and(matching, inArray(listings.status, LISTING_LIFECYCLE.moves.close.from)))
+    .set({ ...nextVersion(services), status: close.to, closedReason })
+    .where(and(matching, canBeClosed))
     .returning();
   await announce(services, 'listingsClosed', { listings: closed });
   return closed;

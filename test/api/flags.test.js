@@ -129,3 +129,12 @@ test('a number edited into a live listing is read by its owner and staff alone',
     assert.deepEqual(wordsOf(listing), typed);
   }
 });
+
+test('a phone number cannot be published as the locality', async () => {
+  const owner = await server.signIn();
+  const path = `/listings/${await server.addListing(owner)}`;
+  const { status, body } = await owner.request('PATCH', path, { locality: 'Call 98765 43210' });
+  assert.equal(status, 400);
+  assert.match(body.error.fields.locality, /phone numbers/);
+  await owner.patch(path, { locality: 'HSR Layout Sector 7 560102' });
+});

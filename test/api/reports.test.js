@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '#domain/time.js';
 import { deleteAccount } from '../../server/accounts/deletion.js';
 import { confirmListing } from '../../server/freshness/question.js';
 import { startThread } from '../support/enquiries.js';
-import { postListing } from '../support/listings.js';
+import { postListing, reject } from '../support/listings.js';
 import { noticesOf, reportAsStranger } from '../support/reports.js';
 import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
@@ -128,6 +128,9 @@ test('a suspension acts at once, and lifting it lets the owner reopen', async ()
   const { owner, seeker, listingId, path } = await startThread(server);
   const { id: userId, phoneE164: phone } = owner.user;
   const unapproved = await postListing(owner);
+  const onceLive = await server.addListing(owner);
+  await owner.patch(`/listings/${onceLive}`, { price: 31_000 });
+  await reject(staff, onceLive);
   const other = await reportAsStranger(server, listingId);
   await decide(await seeker.post(`${path}/reports`, { reason: 'broker' }), 'suspend', WHY);
 
@@ -146,6 +149,7 @@ test('a suspension acts at once, and lifting it lets the owner reopen', async ()
   await server.moveClockBy(MINUTE);
   assert.match((await server.smsTo(phone)).join(), /restored/);
   const restored = await server.signIn({ phone });
+  assert.equal((await restored.get(`/listings/${onceLive}`)).status, 'closed');
   await restored.post(`/listings/${listingId}/confirm`);
   assert.ok(await isInSearch(listingId));
   await assertRefused(restored.request('POST', `/listings/${unapproved.id}/confirm`), 409);
