@@ -1,9 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
 import { holdAccount } from '../accounts/hold.js';
 import { conflict, notFound } from '../errors.js';
 import { statusAfter } from '../moves.js';
-import { agreements } from './tables.js';
+import { agreements, isOpen } from './tables.js';
 
 const STAMPS = { takeUp: 'takenUpAt', deliver: 'deliveredAt', cancel: 'cancelledAt' };
 
@@ -48,3 +48,13 @@ export async function moveAgreement({ db, clock }, agreement, { move, actor, cha
     .returning();
   return moved;
 }
+
+export const cancelOpenAgreements = ({ db, clock }, matching) =>
+  db
+    .update(agreements)
+    .set({
+      [STAMPS.cancel]: clock.now(),
+      status: AGREEMENT_LIFECYCLE.moves.cancel.to,
+      version: sql`${agreements.version} + 1`,
+    })
+    .where(and(matching, isOpen(agreements)));

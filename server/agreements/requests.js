@@ -7,8 +7,8 @@ import { invalid } from '../errors.js';
 import { spendDailyAllowance } from '../limits/daily.js';
 import { listings } from '../listings/tables.js';
 import { transaction } from '../services.js';
-import { lockAgreement, moveAgreement, pdfKey } from './records.js';
-import { agreements, isOpen } from './tables.js';
+import { cancelOpenAgreements, lockAgreement, moveAgreement, pdfKey } from './records.js';
+import { agreements } from './tables.js';
 
 const ERASED = {
   isErased: true,
@@ -76,14 +76,7 @@ export const cancelRequest = (services, user, id) =>
 export async function eraseRequests(services, { user, removeFile }) {
   const { db } = services;
   const areTheirs = eq(agreements.userId, user.id);
-  const open = await db
-    .select()
-    .from(agreements)
-    .where(and(areTheirs, isOpen(agreements)))
-    .for('update');
-  for (const agreement of open) {
-    await moveAgreement(services, agreement, { move: 'cancel', actor: 'system' });
-  }
+  await cancelOpenAgreements(services, areTheirs);
   for (const { id, edition } of await db
     .update(agreements)
     .set(ERASED)

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import { CATEGORIES } from '#domain/bookings/categories.js';
 import { formatRupees } from '#domain/rupees.js';
 import { formatInstant } from '#domain/time.js';
@@ -60,15 +60,20 @@ export function tellCustomer(services, booking, event) {
 }
 
 /** Providers have no account, so they hear through the staff member who arranged them. */
-export async function tellHandler(services, booking, move) {
-  const { handlerId } = booking;
-  if (!handlerId || !(move in FOR_HANDLER)) return;
-  const isStillStaff = await services.db.$count(users, and(eq(users.id, handlerId), users.isStaff));
-  if (!isStillStaff) return;
-  await notify(services, {
-    ...noticeAbout(booking, FOR_HANDLER[move]),
-    userId: handlerId,
-    kind: 'customer_decided',
-    body: `${slotOf(booking)} Let the provider know.`,
-  });
+export async function tellHandlers(services, moved, move) {
+  const handlerIds = [...new Set(moved.flatMap(({ handlerId }) => handlerId ?? []))];
+  if (handlerIds.length === 0 || !(move in FOR_HANDLER)) return;
+  const stillStaff = await services.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, handlerIds), users.isStaff));
+  const notices = moved
+    .filter(({ handlerId }) => stillStaff.some(({ id }) => id === handlerId))
+    .map((booking) => ({
+      ...noticeAbout(booking, FOR_HANDLER[move]),
+      userId: booking.handlerId,
+      kind: 'customer_decided',
+      body: `${slotOf(booking)} Let the provider know.`,
+    }));
+  await notify(services, notices);
 }

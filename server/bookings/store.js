@@ -1,9 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { BOOKING_LIFECYCLE, QUOTE_HOURS, deadlineOf } from '#domain/bookings/lifecycle.js';
 import { HOUR, later } from '#domain/time.js';
 import { withOwnedRow } from '../accounts/owned-row.js';
 import { statusAfter } from '../moves.js';
-import { tellCustomer, tellHandler } from './notices.js';
+import { tellCustomer, tellHandlers } from './notices.js';
 import { bookings } from './tables.js';
 
 const NO_CANCELLATION = { cancelRequestedAt: null, cancelReason: null, keepReason: null };
@@ -44,7 +44,7 @@ export const withBooking = (services, target, work) =>
   withOwnedRow(services, { table: bookings, noun: 'booking', ...target }, work);
 
 /** Writes the next version of a locked booking, and tells nobody. */
-export async function recordMove({ db, clock }, before, { move, actor, changes }) {
+async function recordMove({ db, clock }, before, { move, actor, changes }) {
   const status = statusAfter(BOOKING_LIFECYCLE, before.status, move, actor);
   const next = { ...EFFECTS[move]?.(clock.now()), ...changes, status };
   const [booking] = await db
@@ -59,6 +59,17 @@ export async function recordMove({ db, clock }, before, { move, actor, changes }
 export async function moveBooking(services, before, step) {
   const booking = await recordMove(services, before, step);
   await tellCustomer(services, booking, step.move);
-  await tellHandler(services, { ...booking, handlerId: before.handlerId }, step.move);
+  await tellHandlers(services, [{ ...booking, handlerId: before.handlerId }], step.move);
   return booking;
+}
+
+/** Calls off the open bookings among some, tells nobody, and gives them. */
+export function callOffBookings({ db, clock }, matching) {
+  const { from, to } = BOOKING_LIFECYCLE.moves.callOff;
+  const version = sql`${bookings.version} + 1`;
+  return db
+    .update(bookings)
+    .set({ ...EFFECTS.callOff(clock.now()), status: to, dueAt: null, version })
+    .where(and(matching, inArray(bookings.status, from)))
+    .returning();
 }

@@ -1,7 +1,7 @@
-import { and, eq, isNotNull, lte } from 'drizzle-orm';
+import { eq, lte } from 'drizzle-orm';
 import { hasQuoteExpired } from '#domain/bookings/lifecycle.js';
-import { tellHandler } from './notices.js';
-import { moveBooking, recordMove, withBooking } from './store.js';
+import { tellHandlers } from './notices.js';
+import { callOffBookings, moveBooking, withBooking } from './store.js';
 import { bookings } from './tables.js';
 
 const BATCH_SIZE = 100;
@@ -42,13 +42,6 @@ export async function expireQuotes(services) {
 export async function clearBookingsOfAccount(services, { user }) {
   const { db } = services;
   const areTheirs = eq(bookings.userId, user.id);
-  const open = await db
-    .select()
-    .from(bookings)
-    .where(and(areTheirs, isNotNull(bookings.dueAt)));
-  for (const booking of open) {
-    await recordMove(services, booking, { move: 'callOff', actor: 'system' });
-    await tellHandler(services, booking, 'cancel');
-  }
+  await tellHandlers(services, await callOffBookings(services, areTheirs), 'cancel');
   await db.update(bookings).set(ERASED).where(areTheirs);
 }
