@@ -9,10 +9,11 @@ import { createStorage } from './storage.js';
 
 /**
  * Starts the real server on an empty database, until the end of the file or test that asks.
- * @param {{ settings?: Record<string, string>, standIns?: object }} [options]
+ * @param {{ settings?: Record<string, string>, standIns?: object, embedded?: boolean,
+ *   defer?: (cleanUp: () => Promise<void>) => void }} [options] `defer` is for use outside a test.
  */
-export async function startServer({ settings, standIns } = {}) {
-  const storage = await createStorage();
+export async function startServer({ settings, standIns, embedded, defer = after } = {}) {
+  const storage = await createStorage({ embedded });
   const logLines = [];
   const config = {
     ...readConfig({ LOG_LEVEL: 'info', ...storage.environment, ...settings }, LOCAL_DEFAULTS),
@@ -24,10 +25,13 @@ export async function startServer({ settings, standIns } = {}) {
     if (!(error instanceof ApiError) && !error.statusCode) console.error(error);
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  after(async () => {
+  async function close() {
     const closing = app.close();
     app.server.closeAllConnections();
     await closing;
+  }
+  defer(async () => {
+    await close();
     await storage.remove();
   });
 
@@ -38,7 +42,7 @@ export async function startServer({ settings, standIns } = {}) {
     await setStaff(services, client.user.phoneE164, true);
     return client;
   }
-  return { ...driver, newStaff, app, services, db: services.db, logLines };
+  return { ...driver, newStaff, close, app, services, db: services.db, logLines };
 }
 
 /**
