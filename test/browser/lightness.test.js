@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addOffices, officeTitle } from '../../dev/bench/app/offices.js';
+import {
+  cardsRedrawnBy,
+  kilobytes,
+  noteRedraws,
+  ofKind,
+  watchTraffic,
+} from '../../dev/bench/app/probes.js';
+import { startBrowser } from '../support/browser.js';
+
+const FIRST_VISIT_KILOBYTES = 1300;
+
+const { server, open } = await startBrowser();
+await server.addListings([{}]);
+await addOffices(server, 30);
+
+const paths = (requests) => requests.map(({ path }) => path);
+
+async function openHome() {
+  const person = await open(await server.signIn());
+  await person.sees('Verified');
+  await person.page.waitForLoadState('networkidle');
+  return person;
+}
+
+async function openResults(person) {
+  await person.press('Commercial');
+  await person.sees(officeTitle(1));
+}
+
+test('the app arrives compressed, without its map or PDF viewer, and only once', async () => {
+  const { page, visit, sees } = await openHome();
+  const files = await page.evaluate(() =>
+    performance
+      .getEntriesByType('resource')
+      .filter(({ name }) => name.includes('/app/'))
+      .map(({ name, transferSize }) => ({ path: name, bytes: transferSize })),
+  );
+  assert.ok(
+    kilobytes(files) > 0 && kilobytes(files) < FIRST_VISIT_KILOBYTES,
+    `${kilobytes(files)}`,
+  );
+  assert.doesNotMatch(paths(files).join(), /LeafletMap|pdf-viewer/);
+
+  const trafficOf = await watchTraffic(page);
+  const later = await trafficOf(() => visit('').then(() => sees('Verified')));
+  assert.doesNotMatch(paths(later).join(), /\.(js|css|ttf|webp)/);
+});
+
+test('a results page is one API call, and at most 300 KB with its small photos', async () => {
+  const person = await openHome();
+  const traffic = await (await watchTraffic(person.page))(() => openResults(person));
+  assert.deepEqual(paths(ofKind(traffic, 'api')), ['/listings']);
+  const photos = paths(ofKind(traffic, 'photos'));
+  assert.ok(photos.length >= 2 && photos.every((path) => path.endsWith('-card.webp')));
+  assert.ok(kilobytes(traffic) <= 300, `${kilobytes(traffic)} KB`);
+});
+
+test('a heart redraws one card', async () => {
+  const person = await openHome();
+  await person.page.addInitScript(noteRedraws);
+  await person.visit('');
+  const trafficOf = await watchTraffic(person.page);
+  await trafficOf(() => openResults(person));
+  const heart = person.page.getByRole('button', { name: 'Add to shortlist' }).first();
+  assert.equal(await cardsRedrawnBy(person.page, () => trafficOf(() => heart.click())), 1);
+  await person.control('Remove from shortlist').waitFor();
+});
+
+test('while the server keeps silent, results seen before return and a card opens', async () => {
+  const person = await openHome();
+  await openResults(person);
+  await person.press('For sale');
+  await person.seesNo(officeTitle(1));
+
+  await person.page.route(
+    ({ pathname }) => pathname.startsWith('/listings'),
+    () => {},
+  );
+  await person.press('For rent');
+  await person.text(officeTitle(1)).click();
+  await person.sees('per month');
+  await person.sees(officeTitle(1));
+});
