@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { LOCAL_DEFAULTS, buildLocalServer } from '../../dev/local-server.js';
+import { readConfig } from '../../server/config.js';
+import { chaabi } from '../support/commands.js';
+import { storedReleases } from '../support/releases.js';
+import { temporaryFolder } from '../support/storage.js';
+
+/** `actual` without the fields that later releases have added. */
+function knownTo(recorded, actual) {
+  if (!(recorded instanceof Object && actual instanceof Object)) return actual;
+  if (Array.isArray(actual)) return actual.map((item, index) => knownTo(recorded[index], item));
+  return Object.fromEntries(
+    Object.keys(recorded).map((key) => [key, knownTo(recorded[key], actual[key])]),
+  );
+}
+
+const WAYS_IN = {
+  'data folder': (release, dataDir) =>
+    execFileSync('tar', ['-xf', release.file('data.tar.xz'), '-C', dataDir]),
+  async backup(release, dataDir) {
+    execFileSync('tar', ['-xf', release.file('backup.tar.xz'), '-C', dataDir]);
+    const { output } = await chaabi(['restore', path.join(dataDir, 'backup')], {
+      DATA_DIR: dataDir,
+    });
+    assert.match(output, /^Restored/);
+  },
+};
+
+for (const release of storedReleases()) {
+  for (const [name, unpack] of Object.entries(WAYS_IN)) {
+    test(`a ${name} from ${release.version} gives every answer that it gave then`, async (t) => {
+      const { at, answers } = release.read('answers.json');
+      const dataDir = temporaryFolder();
+      await unpack(release, dataDir);
+      const app = await buildLocalServer(readConfig({ DATA_DIR: dataDir }, LOCAL_DEFAULTS), {
+        clock: { now: () => new Date(at) },
+      });
+      t.after(async () => {
+        await app.close();
+        rmSync(dataDir, { recursive: true });
+      });
+
+      for (const { path: url, token, body } of answers) {
+        const response = await app.inject({ url, headers: { authorization: `Bearer ${token}` } });
+        assert.equal(response.statusCode, 200, url);
+        if (body) assert.deepEqual({ url, body: knownTo(body, response.json()) }, { url, body });
+      }
+      for (const url of new Set(JSON.stringify(answers).match(/\/photos\/[^"]+/g))) {
+        assert.equal((await app.inject({ url })).statusCode, 200, url);
+      }
+    });
+  }
+}
