@@ -34,8 +34,8 @@ test('acceptance 9: staff upload a PDF, and the requester sees it delivered and 
   await person.sees('No agreements yet');
   await person.look('agreements-list-empty');
   await person.press('Request agreement');
-  await person.fill("Landlord's full name", 'ಅನಿತಾ ರಾವ್');
-  await person.fill("Tenant's full name", "K. Priya D'Souza");
+  await person.fill("Landlord’s full name", 'ಅನಿತಾ ರಾವ್');
+  await person.fill("Tenant’s full name", "K. Priya D'Souza");
   await person.fill('Address', 'Flat 402, Lake View Apartments, Whitefield 560066');
   await person.look('agreements-form');
   await person.fill('Monthly rent', '25k');
@@ -87,6 +87,7 @@ test('staff complete an overdue request, deliver its draft and go on to the next
   await desk.press('Choose city and use');
   await desk.select('City', 'Pune');
   await desk.press('Residential');
+  await desk.look('agreements-correction');
   await desk.press('Save details');
   await desk.sees('Leave and licence agreement');
   await desk.look('agreements-review');

@@ -48,6 +48,7 @@ test('a member changes their email and city', async () => {
 
   await person.press('City');
   await person.press('Pune');
+  await person.look('city-change');
   await person.press('Continue');
   await person.sees('member@example.com');
   assert.equal((await member.get('/me')).cityId, 'pune');

@@ -37,7 +37,7 @@ function ReportForm({ listing, enquiryId, draftRef, onSent }) {
     <>
       <Text color="label">
         They are not told who reported them.
-        {enquiryId && ` Our team will read this thread's last ${REPORTED_MESSAGES} messages.`}
+        {enquiryId && ` Our team will read this thread’s last ${REPORTED_MESSAGES} messages.`}
       </Text>
       <ChipsField
         isRequired

@@ -56,7 +56,7 @@ export function AgreementQueue({ cityId }) {
   });
   return (
     <>
-      <View className="gap-1 px-4 pb-1">
+      <View className="gap-2 px-4 pb-1">
         <Chips
           label="Agreements to show"
           options={DESK_SHELVES}

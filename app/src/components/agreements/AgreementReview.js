@@ -35,7 +35,7 @@ export function AgreementReview({ agreement }) {
       <EmptyState
         icon="user-x"
         title={DELETED_ACCOUNT}
-        message="The details of this request were removed with its requester's account."
+        message="The details of this request were removed with its requester’s account."
       />
     );
   }

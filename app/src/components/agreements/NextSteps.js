@@ -12,7 +12,7 @@ export function NextSteps({ agreement }) {
         <Step
           icon="stamper"
           title="Stamp"
-          detail="Read it together, then pay your state's stamp duty before anyone signs."
+          detail="Read it together, then pay your state’s stamp duty before anyone signs."
         />
         <Step
           icon="edit-3"

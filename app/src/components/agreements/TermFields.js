@@ -19,11 +19,11 @@ export const useCleanValue = (control, name) =>
 export function PartyFields({ control }) {
   return (
     <>
-      <NameField control={control} name="landlordName" label="Landlord's full name" />
+      <NameField control={control} name="landlordName" label="Landlord’s full name" />
       <NameField
         control={control}
         name="tenantName"
-        label="Tenant's full name"
+        label="Tenant’s full name"
         hint="Write both names as they are on an ID card"
       />
     </>

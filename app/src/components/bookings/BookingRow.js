@@ -3,19 +3,20 @@ import { CATEGORIES } from '#domain/bookings/categories.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
 import { formatRupees } from '#domain/rupees.js';
 import { formatInstant } from '#domain/time.js';
-import { Avatar, Pill, Row } from '../kit';
+import { Avatar, Pill, Text, Touchable } from '../kit';
 
 export function BookingRow({ booking: { category, slotStart, status, quote }, onPress }) {
   const { name, icon } = CATEGORIES[category];
   return (
-    <View className="px-4">
-      <Row
-        leading={<Avatar icon={icon} />}
-        title={quote ? `${name} · ${formatRupees(quote)}` : name}
-        detail={formatInstant(slotStart)}
-        trailing={<Pill {...BOOKING_LIFECYCLE.states[status]} />}
-        onPress={onPress}
-      />
-    </View>
+    <Touchable onPress={onPress} className="flex-row items-center gap-4 px-4 py-3">
+      <Avatar icon={icon} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="row" className="shrink">{quote ? `${name} · ${formatRupees(quote)}` : name}</Text>
+          <Pill {...BOOKING_LIFECYCLE.states[status]} />
+        </View>
+        <Text color="muted">{formatInstant(slotStart)}</Text>
+      </View>
+    </Touchable>
   );
 }

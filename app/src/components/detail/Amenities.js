@@ -26,7 +26,7 @@ export function Amenities({ amenities }) {
     <Section title="Amenities">
       <View className="flex-row flex-wrap gap-y-4 pt-1">
         {amenities.map((amenity) => (
-          <View key={amenity} className="w-1/2 flex-row items-center gap-3 pr-1">
+          <View key={amenity} className="w-1/2 flex-row items-center gap-3 pr-3">
             <Icon name={ICONS[amenity] ?? 'check'} size={22} color="label" />
             <Text color="label" weight="medium" className="flex-1">
               {AMENITIES[amenity]}

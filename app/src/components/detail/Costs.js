@@ -29,7 +29,7 @@ function RentingCosts({ listing }) {
         <Total label="Cash to move in" total={moveIn} />
       </View>
       <Text variant="caption" color="muted">
-        Moving in takes the deposit and the first month&apos;s total.
+        Moving in takes the deposit and the first month’s total.
         {!moveIn.isExact && ' Ask the owner about what is not stated.'}
       </Text>
     </Card>

@@ -26,10 +26,12 @@ export function KeyFacts({ listing }) {
         <View key={label} accessible className="w-1/2 flex-row items-center gap-2.5 pr-1">
           <Avatar icon={icon} size={42} />
           <View className="flex-1">
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
               {label}
             </Text>
-            <Text variant="label">{value}</Text>
+            <Text variant="label" maxFontSizeMultiplier={1.3}>
+              {value}
+            </Text>
           </View>
         </View>
       ))}

@@ -14,6 +14,10 @@ function distanceText(distanceKm) {
   return tenths < 10 ? `${tenths * 100} m` : `${tenths / 10} km`;
 }
 
+const Subheading = (props) => (
+  <Text variant="heading" role="heading" aria-level={3} className="mt-2" {...props} />
+);
+
 function Nearby({ listing }) {
   const navigation = useNavigation();
   const { currentData: nearby } = useNearbyQuery(listing.id);
@@ -21,12 +25,11 @@ function Nearby({ listing }) {
   const localities = nearby.localities.filter(({ name }) => name !== listing.locality);
   return (
     <>
-      <Text variant="heading" role="heading" aria-level={3} className="mt-2">
-        Nearby places
-      </Text>
+      <Subheading>Nearby places</Subheading>
       {localities.slice(0, SHOWN.localities).map(({ name, distanceKm }) => (
         <Fact key={name} label={name} value={distanceText(distanceKm)} />
       ))}
+      {nearby.listings.length > 0 && <Subheading>Listed nearby</Subheading>}
       <View>
         {nearby.listings.slice(0, SHOWN.listings).map((neighbour) => (
           <ListingRow

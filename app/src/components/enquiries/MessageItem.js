@@ -27,8 +27,8 @@ export function MessageItem({ message, enquiry, onRevise }) {
       <View className="flex-row gap-3">
         <Avatar icon={PROPOSAL_WORDING[kind].icon} size={40} />
         <View className="flex-1">
-          <View className="flex-row gap-2">
-            <Text variant="label" className="flex-1">
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Text variant="label" className="shrink">
               {step}
             </Text>
             <Stamp {...{ at, isOwn, isRead }} color="muted" />

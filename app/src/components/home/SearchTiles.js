@@ -40,7 +40,7 @@ export function SearchTiles() {
   return (
     <View role="group" aria-label="Find a property" className="-m-1.5 flex-row flex-wrap">
       {TILES.map(({ title, detail, scene, tint, search }) => (
-        <View key={title} className="w-1/2 p-1.5">
+        <View key={title} className="min-w-[50%] grow p-1.5">
           <Touchable
             onPress={() => navigation.navigate('Search', search)}
             className={`grow justify-between overflow-hidden rounded-[21px] ${tint}`}

@@ -29,7 +29,7 @@ export function ServiceTiles() {
           key={title}
           label={title}
           onPress={() => navigation.navigate(screen, params)}
-          className="w-1/3 items-center gap-1 px-1 py-2.5"
+          className="min-w-[33%] grow items-center gap-1 px-1 py-2.5"
         >
           <Icon name={icon} size={26} color="forest" />
           <Text variant="caption" weight="semibold" color="label" className="text-center">

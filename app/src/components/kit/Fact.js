@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 import { Text } from './Text';
 
-/** A name and its value on one line, as on a receipt. Nothing is drawn without a value. */
+/** A name and its value side by side if they fit, as on a receipt. Nothing is drawn without a value. */
 export function Fact({ label, value, isTotal, color = 'ink' }) {
   if (value === null || value === undefined || value === false) return null;
   return (
     <View
-      className={`flex-row justify-between gap-4 ${isTotal ? 'border-t border-line pt-3' : ''}`}
+      className={`flex-row flex-wrap justify-between gap-x-4 ${isTotal ? 'border-t border-line pt-3' : ''}`}
     >
       <Text
         variant={isTotal ? 'heading' : 'body'}
         color={isTotal ? 'ink' : 'muted'}
-        className="max-w-[60%]"
+        className="max-w-full"
       >
         {label}
       </Text>
@@ -19,7 +19,7 @@ export function Fact({ label, value, isTotal, color = 'ink' }) {
         selectable
         variant={isTotal ? 'heading' : 'label'}
         color={color}
-        className="flex-1 text-right"
+        className="max-w-full grow text-right"
       >
         {value}
       </Text>

@@ -37,6 +37,7 @@ export function Header({ title, isRoot, actions, onBack }) {
           aria-level={1}
           variant={isRoot ? 'title' : 'heading'}
           numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
           className="flex-1"
         >
           {title}

@@ -30,7 +30,7 @@ export function StatusTabs({ tabs, counts, value, onChange }) {
           className="grow justify-center"
         >
           <View
-            className={`items-center rounded-full px-4 py-2.5 ${key === value ? 'bg-ink' : 'bg-fill'}`}
+            className={`items-center rounded-full px-3 py-2.5 ${key === value ? 'bg-ink' : 'bg-fill'}`}
           >
             <Text variant="caption" weight="semibold" color={key === value ? 'white' : 'label'}>
               {counts?.[key] ? `${title} (${counts[key]})` : title}

@@ -31,11 +31,11 @@ export function Tiles({ tiles, value, onPress, label, writes }) {
               {key === value && <Icon name="check-circle" color="brand" />}
             </View>
             <View>
-              <Text variant="row" weight="semibold">
+              <Text variant="row" weight="semibold" maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>
               {detail && (
-                <Text variant="caption" color="muted">
+                <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
                   {detail}
                 </Text>
               )}

@@ -1,30 +1,30 @@
 import { View } from 'react-native';
 import { formatQueueCount } from '#domain/staff.js';
-import { Text, Touchable } from '../kit';
+import { Icon, Text, Touchable } from '../kit';
 import { QUEUES } from './queues';
 
-function QueueTab({ title, count: { waiting, overdue } = {}, isSelected, onPress }) {
-  const unlessSelected = (color) => (isSelected ? 'white' : color);
+function QueueTab({ title, count, isSelected, onPress }) {
+  const isBehind = count?.overdue > 0;
+  const waiting = count ? formatQueueCount(count.waiting) : '–';
+  const [restingFill, restingColor] = isBehind ? ['bg-badTint', 'bad'] : ['bg-fill', 'label'];
+  const color = isSelected ? 'white' : restingColor;
   return (
     <Touchable
       role="tab"
+      label={count ? `${title}, ${waiting} waiting${isBehind ? ', some overdue' : ''}` : title}
       aria-selected={isSelected}
       onPress={onPress}
-      className={`grow basis-[30%] items-center justify-center rounded-2xl p-1.5 ${isSelected ? 'bg-ink' : 'bg-fill'}`}
+      className={`grow items-center justify-center rounded-xl px-1.5 py-1 ${isSelected ? 'bg-ink' : restingFill}`}
     >
-      <Text
-        variant="caption"
-        weight="semibold"
-        color={unlessSelected('label')}
-        className="text-center"
-      >
-        {waiting ? `${title} (${formatQueueCount(waiting)})` : title}
+      <Text variant="caption" weight="medium" color={color}>
+        {title}
       </Text>
-      {overdue > 0 && (
-        <Text variant="caption" weight="medium" color={unlessSelected('bad')}>
-          {`${formatQueueCount(overdue)} overdue`}
+      <View className="flex-row items-center gap-1">
+        {isBehind && <Icon name="clock" size={13} color={color} />}
+        <Text variant="label" color={color}>
+          {waiting}
         </Text>
-      )}
+      </View>
     </Touchable>
   );
 }

@@ -36,20 +36,20 @@ export function Invitation({ invitation }) {
   return (
     <Body
       footer={
-        <>
+        <View className="flex-row gap-3">
           <ActionButton
-            title="Accept"
-            action={{ id, path: 'accept', done: 'You now share this rent book' }}
-          />
-          <ActionButton
-            kind="quietDanger"
-            isSmall
+            kind="secondary"
             title="Decline"
             question={DECLINE_QUESTION}
             action={{ id, path: 'decline', done: 'Invitation declined' }}
             onDone={() => navigation.goBack()}
           />
-        </>
+          <ActionButton
+            title="Accept"
+            className="flex-1"
+            action={{ id, path: 'accept', done: 'You now share this rent book' }}
+          />
+        </View>
       }
     >
       <View className="items-center gap-2">

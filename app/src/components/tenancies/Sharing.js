@@ -38,7 +38,7 @@ function OtherParty({ tenancy: { id, role, isCreator, otherParty } }) {
         <ActionButton
           kind="quietDanger"
           isSmall
-          title="Remove a wrong person"
+          title="Wrong person? Remove them"
           question={REMOVAL_QUESTION}
           action={{ id, method: 'DELETE', path: 'other-party', done: 'Removed' }}
         />

@@ -10,7 +10,7 @@ const { countedUpTo } = OWNER_LISTINGS;
 
 const EXPLANATIONS = {
   reused_photo: ({ reusedPhotos }) =>
-    `Another owner's listing shows ${reusedPhotos.length} of these photos.`,
+    `Another owner’s listing shows ${reusedPhotos.length} of these photos.`,
   low_price: ({ marketMid: mid }, { price, type, purpose }) =>
     `${standingOf(price, { mid })} ${similarOnes(type)}, which ask about ${priceText({ price: mid, purpose })}.`,
   many_listings: ({ ownerListingCount: count }) =>

@@ -20,10 +20,10 @@ export function SignInScreen() {
   return (
     <Screen header={<TopBar />}>
       <Body>
-        <View className="items-center gap-3 pb-6 pt-20">
+        <View className="items-center gap-3 pb-4 pt-14">
           <Logo size={72} />
           <Text variant="input" color="muted" className="text-center">
-            Verified homes, straight from their owners.{'\n'}No brokerage, ever.
+            Verified homes, direct from owners.{'\n'}No brokerage, ever.
           </Text>
         </View>
         {sentTo ? (

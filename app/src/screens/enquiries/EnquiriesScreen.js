@@ -12,7 +12,7 @@ const emptyStates = (navigation) => ({
     title: 'No enquiries received',
     message: 'When someone asks about a property of yours, it appears here.',
     action: {
-      title: 'Post a property',
+      title: 'Post property',
       writes: true,
       onPress: () => navigation.navigate('PostListing'),
     },

@@ -6,7 +6,7 @@ import { useReceivedInfiniteQuery } from '../../redux/api/paymentsApi';
 
 export function PayoutsScreen() {
   return (
-    <Screen title="Payouts">
+    <Screen title="Get paid">
       <PaymentList
         query={useReceivedInfiniteQuery()}
         header={

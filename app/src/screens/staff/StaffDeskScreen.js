@@ -11,6 +11,7 @@ export function StaffDeskScreen({ navigation, route }) {
   const { name, Queue } = QUEUES.find((queue) => queue.name === route.params?.queue) ?? QUEUES[0];
   const cityId = cityById(route.params?.cityId)?.id;
   const counts = useQueueCounts(cityId);
+  const count = counts[name];
   const actions = (
     <>
       <IconButton icon="users" label="Providers" onPress={() => navigation.navigate('Providers')} />
@@ -29,9 +30,12 @@ export function StaffDeskScreen({ navigation, route }) {
         onChange={(queue) => navigation.setParams({ queue })}
       />
       <View className="flex-row items-center gap-2 px-4 py-1">
-        <Text variant="label" className="flex-1">
-          {counts[name] && `${formatQueueCount(counts[name].waiting)} waiting`}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap gap-x-3">
+          {count && <Text variant="label">{`${formatQueueCount(count.waiting)} waiting`}</Text>}
+          {count?.overdue > 0 && (
+            <Text variant="label" color="bad">{`${formatQueueCount(count.overdue)} overdue`}</Text>
+          )}
+        </View>
         <CityFilter
           value={cityId}
           onChange={(choice) => navigation.setParams({ cityId: choice })}
