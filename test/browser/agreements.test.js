@@ -34,8 +34,8 @@ test('acceptance 9: staff upload a PDF, and the requester sees it delivered and 
   await person.sees('No agreements yet');
   await person.look('agreements-list-empty');
   await person.press('Request agreement');
-  await person.fill("Landlord’s full name", 'ಅನಿತಾ ರಾವ್');
-  await person.fill("Tenant’s full name", "K. Priya D'Souza");
+  await person.fill('Landlord’s full name', 'ಅನಿತಾ ರಾವ್');
+  await person.fill('Tenant’s full name', "K. Priya D'Souza");
   await person.fill('Address', 'Flat 402, Lake View Apartments, Whitefield 560066');
   await person.look('agreements-form');
   await person.fill('Monthly rent', '25k');

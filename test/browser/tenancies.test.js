@@ -80,8 +80,8 @@ test('a tenant and a landlord keep one book for eleven months, and see the same 
   await tenant.sees('No tenancies yet');
   await tenant.look('tenancies-list-empty');
   await tenant.press('Add tenancy');
-  await tenant.fill("Landlord’s full name", 'Owner 12');
-  await tenant.fill("Tenant’s full name", 'Seeker 7');
+  await tenant.fill('Landlord’s full name', 'Owner 12');
+  await tenant.fill('Tenant’s full name', 'Seeker 7');
   await tenant.fill('Address', TENANCY_TERMS.address);
   await tenant.look('tenancies-form');
   await tenant.fill('Monthly rent', '31k');

@@ -5,8 +5,8 @@ import { fill, launch, pickDate, press, sees, server } from './support/phone.js'
 test('a landlord enters a tenancy, and sees it at a glance', async () => {
   await launch(await server.signIn(), 'tenancies?role=landlord');
   await press('Add tenancy');
-  await fill("Landlord’s full name", 'Owner 12');
-  await fill("Tenant’s full name", 'Seeker 7');
+  await fill('Landlord’s full name', 'Owner 12');
+  await fill('Tenant’s full name', 'Seeker 7');
   await fill('Address', 'Shop 7, Main Road');
   await fill('Monthly rent', '20k');
   await fill('Deposit', '0');

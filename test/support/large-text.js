@@ -15,13 +15,16 @@ function scaleEveryText(scale) {
   }
 
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll('[style*=font-size], input, textarea, select')) {
+    for (const element of document.querySelectorAll(
+      '[style*=font-size], input, textarea, select',
+    )) {
       if (scaled.has(element)) continue;
       scaled.add(element);
       const factor = Math.min(scale, limitOf(element));
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
-      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+      if (lineHeight !== 'normal')
+        element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
     }
   }).observe(document, { childList: true, subtree: true });
 }
@@ -31,7 +34,9 @@ function findSpoiltWords() {
   function mayPassEdge(element) {
     if (!element) return false;
     const { overflowX, textOverflow } = getComputedStyle(element);
-    return overflowX === 'auto' || textOverflow === 'ellipsis' || mayPassEdge(element.parentElement);
+    return (
+      overflowX === 'auto' || textOverflow === 'ellipsis' || mayPassEdge(element.parentElement)
+    );
   }
 
   const spoilt = [];

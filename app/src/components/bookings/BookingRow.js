@@ -12,7 +12,9 @@ export function BookingRow({ booking: { category, slotStart, status, quote }, on
       <Avatar icon={icon} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text variant="row" className="shrink">{quote ? `${name} · ${formatRupees(quote)}` : name}</Text>
+          <Text variant="row" className="shrink">
+            {quote ? `${name} · ${formatRupees(quote)}` : name}
+          </Text>
           <Pill {...BOOKING_LIFECYCLE.states[status]} />
         </View>
         <Text color="muted">{formatInstant(slotStart)}</Text>

@@ -21,12 +21,14 @@ function Progress({ listing }) {
   const color = enquiryCount > 0 ? 'forest' : 'muted';
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-      {status !== 'draft' && (<View className="flex-row items-center gap-1.5">
-        <Icon name="message-circle" size={15} color={color} />
-        <Text variant="caption" weight="semibold" color={color}>
-          {countOf(enquiryCount, 'enquiry', 'enquiries')}
-        </Text>
-      </View>)}
+      {status !== 'draft' && (
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="message-circle" size={15} color={color} />
+          <Text variant="caption" weight="semibold" color={color}>
+            {countOf(enquiryCount, 'enquiry', 'enquiries')}
+          </Text>
+        </View>
+      )}
       <Text variant="caption" color="muted">
         {LATEST_EVENT[status](listing, useNow())}
       </Text>

@@ -9,7 +9,9 @@ export function SaveSearchCard({ search }) {
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="label">Happy to wait?</Text>
         <SaveSearchButton search={search} />
-        <Text color="muted" className="w-full">We can tell you when one is listed.</Text>
+        <Text color="muted" className="w-full">
+          We can tell you when one is listed.
+        </Text>
       </View>
     </Card>
   );

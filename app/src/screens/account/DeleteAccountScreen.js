@@ -24,11 +24,11 @@ const WHAT_GOES = [
 
 const WHAT_STAYS = [
   'The amount, fee, date, category and reference of each payment, for 8 years, with no link to your account',
-  "The other person’s copy of a conversation, with whatever you wrote in it",
+  'The other person’s copy of a conversation, with whatever you wrote in it',
   'A rent book that you shared, with the names, address and rent payments in it',
   'The title, facts, pin and cover photo of a listing that was public, without its address',
   'Any report that you made, without your name or note',
-  "A suspension and today’s limits, should this number sign up again",
+  'A suspension and today’s limits, should this number sign up again',
 ];
 
 function Points({ title, icon, color, points }) {
