@@ -19,7 +19,9 @@ function RentDue({ rent: { tenancyId, month, address, left, dueDate, state } }) 
         <Text variant="caption" weight="semibold" color={isOverdue ? 'bad' : 'forest'}>
           {`${isOverdue ? 'Rent overdue since' : 'Next rent due'} ${formatDate(dueDate)}`}
         </Text>
-        <Text variant="section">{formatRupees(left)}</Text>
+        <Text variant="section" maxFontSizeMultiplier={1.3}>
+          {formatRupees(left)}
+        </Text>
         <Text variant="caption" color="muted" numberOfLines={1}>
           {address}
         </Text>
