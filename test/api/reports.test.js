@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE } from '#domain/time.js';
+import { HOUR, MINUTE, nextIstMidnight } from '#domain/time.js';
 import { deleteAccount } from '../../server/accounts/deletion.js';
 import { confirmListing } from '../../server/freshness/question.js';
 import { startThread } from '../support/enquiries.js';
@@ -48,6 +48,7 @@ test('reports wait in the queue, and never take a listing down by themselves', a
 });
 
 test('repeated, unexplained, misdirected and too many reports get a clear answer', async () => {
+  await server.moveClockTo(nextIstMidnight(await server.now()));
   const [owner, seeker] = [await server.signIn(), await server.signIn()];
   const [id, last, ...others] = await server.addListings(
     Array(21).fill({ ownerId: owner.user.id }),

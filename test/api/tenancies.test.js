@@ -133,8 +133,9 @@ test('removing a wrong person undoes their notice and their word as landlord', a
 });
 
 test('each reminder goes once, and none for a month that is paid or was already past', async () => {
-  const [tenant, landlord] = await twoPeople();
   await moveToDay(addDays(await firstOfMonth(server, 1), 14));
+  // Signed in only now, since two long months would otherwise use up their 90 days.
+  const [tenant, landlord] = await twoPeople();
   const tenancy = await shareTenancy(server, tenant, landlord, {
     startDate: await firstOfMonth(server, -3),
   });
