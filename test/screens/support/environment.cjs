@@ -2,6 +2,13 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 const WebSocket = require('ws');
 const { untilQuiet } = require('./quiet.cjs');
 
+/** Babel can hold the thread until the server has dropped an idle connection, so none is kept. */
+function fetchAndClose(url, options) {
+  const headers = new Headers(options?.headers);
+  headers.set('connection', 'close');
+  return fetch(url, { ...options, headers });
+}
+
 module.exports = class extends ReactNativeEnvironment {
   timers = [];
   isOver = false;
@@ -10,7 +17,7 @@ module.exports = class extends ReactNativeEnvironment {
     await super.setup();
     // Keeps Node's networking within reach, since Expo's preset replaces the globals with stubs.
     this.global.nodeNetworking = {
-      fetch,
+      fetch: fetchAndClose,
       Blob,
       FormData,
       URL,
