@@ -24,6 +24,7 @@ export function Button({
   isBusy,
   isSmall,
   disabled,
+  maxFontSizeMultiplier,
   className = '',
   ...props
 }) {
@@ -52,6 +53,7 @@ export function Button({
           variant={isSmall ? 'label' : 'row'}
           weight="semibold"
           color={color}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           className="shrink text-center"
         >
           {title}

@@ -24,6 +24,7 @@ export function ShortlistScreen({ navigation }) {
       isSmall
       icon="columns"
       title="Compare"
+      maxFontSizeMultiplier={1.2}
       className="mr-2"
       onPress={() => navigation.navigate('Compare')}
     />
