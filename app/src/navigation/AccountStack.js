@@ -1,14 +1,10 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { enableScreens } from 'react-native-screens';
 import { isOnboarded, isStaff } from '#domain/accounts.js';
 import { guardScreen } from './guardScreen';
 import { MainTabs } from './MainTabs';
 import { PAGES } from './routes';
-
-// Phones have this on already. It hides covered screens from the keyboard and screen readers.
-if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator();
 

@@ -1,5 +1,6 @@
 import { Component } from 'react';
 import { EmptyState, Screen } from '../components/kit';
+import { Coverable } from './Coverable';
 
 /** A phone closes the whole app when a screen throws while drawing. This keeps the fault to that screen. */
 class CrashGuard extends Component {
@@ -24,4 +25,8 @@ class CrashGuard extends Component {
 }
 
 /** A navigator's `screenLayout`. */
-export const guardScreen = (props) => <CrashGuard {...props} />;
+export const guardScreen = (props) => (
+  <Coverable>
+    <CrashGuard {...props} />
+  </Coverable>
+);

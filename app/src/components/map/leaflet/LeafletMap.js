@@ -45,9 +45,7 @@ export default function LeafletMap({ view, mode, cityId, label, markers = [], on
   useEffect(() => {
     const created = create();
     created.on({ moveend: (event) => settle(event), click: () => press() });
-    const resizes = new ResizeObserver(([{ contentRect }]) => {
-      if (contentRect.width > 0) created.invalidateSize();
-    });
+    const resizes = new ResizeObserver(() => created.invalidateSize());
     resizes.observe(element.current);
     created.whenReady(() => setMap(created));
     return () => {
