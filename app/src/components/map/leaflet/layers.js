@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Sketch } from '../sketch/Sketch';
 import { boxOf } from '../views';
@@ -30,7 +30,7 @@ export function SketchLayer({ map, cityId }) {
   const [frame, setFrame] = useState(() => frameOf(map));
 
   useEffect(() => {
-    const redraw = () => setFrame(frameOf(map));
+    const redraw = () => startTransition(() => setFrame(frameOf(map)));
     map.on('moveend', redraw);
     return () => void map.off('moveend', redraw);
   }, [map]);

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import Svg, { Polygon, Text } from 'react-native-svg';
 import { colors, fonts, typography } from '../../../constants/theme';
 import { project } from '../views';
-import { PATCH_ZOOM, patchesOf } from './patches';
+import { PATCH_ZOOM, REACH, patchesOf } from './patches';
 
 const TINTS = [
   { fill: colors.mint },
@@ -36,12 +36,14 @@ export const Sketch = memo(function Sketch({ cityId, lat, lng, zoom, width, heig
   });
   const crosses = (outline, axis, length) =>
     outline.some((point) => point[axis] > 0) && outline.some((point) => point[axis] < length);
+  const mayReach = (position, length) =>
+    Math.abs(position - length / 2) <= length / 2 + REACH * scale;
 
-  const patches = patchesOf(cityId).map(({ centre, outline, ...patch }) => ({
-    ...patch,
-    ...place(centre),
-    outline: outline.map(place),
-  }));
+  const patches = patchesOf(cityId).map(({ name, rank, centre, outline }) => {
+    const { x, y } = place(centre);
+    const isNear = mayReach(x, width) && mayReach(y, height);
+    return { name, rank, x, y, outline: isNear ? outline().map(place) : [] };
+  });
   const isInSight = ({ outline }) => crosses(outline, 'x', width) && crosses(outline, 'y', height);
 
   return (

@@ -4,10 +4,12 @@ import { project } from '../views';
 /** Patches are measured in points at this zoom, where one is about 70 metres. */
 export const PATCH_ZOOM = 11;
 
-const REACH = 48;
+/** No patch goes further than this from its centre. */
+export const REACH = 48;
+
 const CORNERS = 10;
 
-const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+const squaredDistance = (a, b) => (a.x - b.x) ** 2 + (a.y - b.y) ** 2;
 
 const ringAround = ({ x, y }) =>
   Array.from({ length: CORNERS }, (_, corner) => {
@@ -17,7 +19,8 @@ const ringAround = ({ x, y }) =>
 
 /** The part of an outline that is nearer to `own` than to `other`. */
 function nearerPart(outline, own, other) {
-  const lead = (point) => distance(point, other) ** 2 - distance(point, own) ** 2;
+  const lead = (point) => squaredDistance(point, other) - squaredDistance(point, own);
+  if (outline.every((point) => lead(point) >= 0)) return outline;
   return outline.flatMap((from, index) => {
     const to = outline[(index + 1) % outline.length];
     const kept = lead(from) >= 0 ? [from] : [];
@@ -27,22 +30,27 @@ function nearerPart(outline, own, other) {
   });
 }
 
-function drawPatches(cityId) {
-  const centres = localitiesOf(cityId).map((locality) => ({
-    name: locality.name,
-    ...project(locality, PATCH_ZOOM),
-  }));
-  return centres.map((centre, rank) => ({
-    name: centre.name,
-    rank,
-    centre,
-    outline: centres
-      .filter((other) => other !== centre && distance(centre, other) < 2 * REACH)
-      .reduce((outline, other) => nearerPart(outline, centre, other), ringAround(centre)),
-  }));
+const outlineAround = (centre, centres) =>
+  centres
+    .filter((other) => other !== centre && squaredDistance(centre, other) < (2 * REACH) ** 2)
+    .reduce((outline, other) => nearerPart(outline, centre, other), ringAround(centre));
+
+function listPatches(cityId) {
+  const localities = localitiesOf(cityId);
+  const centres = localities.map((locality) => project(locality, PATCH_ZOOM));
+  return centres.map((centre, rank) => {
+    let outline;
+    return {
+      name: localities[rank].name,
+      rank,
+      centre,
+      // Most maps show a few of a city's hundreds.
+      outline: () => (outline ??= outlineAround(centre, centres)),
+    };
+  });
 }
 
 const patchesByCity = {};
 
 /** The ground nearest to each listed locality, best known first. These are not real boundaries. */
-export const patchesOf = (cityId) => (patchesByCity[cityId] ??= drawPatches(cityId));
+export const patchesOf = (cityId) => (patchesByCity[cityId] ??= listPatches(cityId));
