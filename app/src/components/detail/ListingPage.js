@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { similarOnes } from '#domain/estimates/market.js';
 import { capitalise } from '#domain/words.js';
@@ -34,7 +34,7 @@ function Similar({ listing }) {
   );
 }
 
-function Particulars({ listing, isOwn }) {
+const Particulars = memo(function Particulars({ listing, isOwn }) {
   const { ownerName } = listing;
   return (
     <View className="gap-7 px-4 pb-5">
@@ -58,12 +58,14 @@ function Particulars({ listing, isOwn }) {
       {listing.verifiedAt && !isOwn && <Similar listing={listing} />}
     </View>
   );
-}
+});
 
 /** Until `query` answers, `listing` is only a card, which is enough for the top of the page. */
 export function ListingPage({ listing, query }) {
   const isOwn = useUser().id === listing.ownerId;
   const isWhole = listing === query.currentData;
+  // The first frame holds only what is in view.
+  const beneath = useDeferredValue(query.currentData, null);
   const photosHeight = Math.round(useWindowDimensions().height * PHOTOS_SHARE_OF_SCREEN);
   const [isOverPhotos, setIsOverPhotos] = useState(true);
   const heart = (!isOwn || listing.status === 'live') && <Heart listingId={listing.id} />;
@@ -86,7 +88,8 @@ export function ListingPage({ listing, query }) {
           <Headline listing={listing} />
           <KeyFacts listing={listing} />
         </View>
-        {isWhole ? <Particulars listing={listing} isOwn={isOwn} /> : <Pending query={query} />}
+        {beneath === undefined && <Pending query={query} />}
+        {beneath && <Particulars listing={beneath} isOwn={isOwn} />}
       </ScrollView>
       <PriceBar listing={listing} isOwn={isOwn} />
     </Screen>

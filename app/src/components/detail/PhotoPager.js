@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
@@ -15,6 +15,8 @@ function claimSidewaysDrags(gesture) {
 export function PhotoPager({ photos, index, onIndexChange, renderPhoto }) {
   const carousel = useRef(null);
   const [size, setSize] = useState(null);
+  // A carousel is slow to mount, so a still photo comes first.
+  const canSwipe = useDeferredValue(size !== null && photos.length > 1);
 
   useEffect(() => {
     if (carousel.current?.getCurrentIndex() !== index) {
@@ -24,12 +26,12 @@ export function PhotoPager({ photos, index, onIndexChange, renderPhoto }) {
 
   function measure({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
-    if (width > 0) setSize({ width, height });
+    setSize({ width, height });
   }
 
   return (
     <View className="flex-1" onLayout={measure}>
-      {size ? (
+      {canSwipe ? (
         <Carousel
           key={size.width}
           ref={carousel}

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import { areaText, kindText } from '#domain/card-text.js';
 import { Button, Section, Skeleton, Text } from '../kit';
@@ -6,7 +7,7 @@ import { Price } from './Price';
 
 const SIZE = { className: 'w-60', photoClassName: 'h-44' };
 
-function SmallCard({ listing }) {
+const SmallCard = memo(function SmallCard({ listing }) {
   return (
     <CardFrame listing={listing} {...SIZE}>
       <View className="px-1 pt-2.5">
@@ -20,10 +21,10 @@ function SmallCard({ listing }) {
       </View>
     </CardFrame>
   );
-}
+});
 
 function Placeholder({ query }) {
-  if (query.isError && !query.isFetching) {
+  if (query.isError && !query.isFetching && !query.currentData) {
     return (
       <View className="flex-row items-center gap-2 rounded-[20px] bg-wash py-3 pl-4">
         <Text color="muted" className="flex-1">
@@ -53,7 +54,8 @@ function Placeholder({ query }) {
  *   result of a query hook whose data is `{ items }`.
  */
 export function ListingStrip({ title, query, action }) {
-  const cards = query.currentData?.items;
+  // A strip lies low on its page, so its cards wait for what is above.
+  const cards = useDeferredValue(query.currentData?.items, null);
   if (query.isUninitialized || cards?.length === 0) return null;
   return (
     <Section title={title} action={action}>
