@@ -16,7 +16,7 @@ function scaleEveryText(scale) {
 
   new MutationObserver(() => {
     for (const element of document.querySelectorAll(
-      '[style*=font-size], input, textarea, select',
+      '[dir=auto], [dir=auto] *, input, textarea, select',
     )) {
       if (scaled.has(element)) continue;
       scaled.add(element);

@@ -1,25 +1,40 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
 
-const SWEEP = [`${colors.white}00`, `${colors.white}B0`, `${colors.white}00`];
+const LIGHT = [`${colors.white}00`, `${colors.white}B0`, `${colors.white}00`];
+
+// Keyframes run no JavaScript for each frame, which leaves the thread to whatever is loading.
+const SWEEP = {
+  animationName: {
+    from: { transform: [{ translateX: '-100%' }] },
+    to: { transform: [{ translateX: '100%' }] },
+  },
+  animationDuration: 2000,
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+};
+
+function Sweep() {
+  if (useReducedMotion()) return null;
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, SWEEP]}>
+      <LinearGradient
+        colors={LIGHT}
+        start={{ x: 0, y: 0.5 }}
+        end={{ x: 1, y: 0.5 }}
+        style={{ flex: 1 }}
+      />
+    </Animated.View>
+  );
+}
 
 /** One grey block of a Skeleton, sized by `className`. */
 export const Bone = ({ className }) => <View className={`bg-fill ${className}`} />;
 
 /** Content-shaped Bones under a sweep of light. Without children it looks like a list of rows. */
 export function Skeleton({ children }) {
-  const { width } = useWindowDimensions();
-  const progress = useSharedValue(-1);
-  useEffect(() => progress.set(withRepeat(withTiming(1, { duration: 2000 }), -1)), [progress]);
-  const sweep = useAnimatedStyle(() => ({ transform: [{ translateX: progress.get() * width }] }));
   return (
     <View accessible role="progressbar" aria-label="Loading" className="gap-5 overflow-hidden p-4">
       {children ??
@@ -32,14 +47,7 @@ export function Skeleton({ children }) {
             </View>
           </View>
         ))}
-      <Animated.View style={[StyleSheet.absoluteFill, sweep]}>
-        <LinearGradient
-          colors={SWEEP}
-          start={{ x: 0, y: 0.5 }}
-          end={{ x: 1, y: 0.5 }}
-          style={{ flex: 1 }}
-        />
-      </Animated.View>
+      <Sweep />
     </View>
   );
 }
