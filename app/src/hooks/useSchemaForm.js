@@ -1,8 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { get, useForm } from 'react-hook-form';
 import { haptics } from '../services/haptics';
 import { showFailure } from '../services/toasts';
+
+/** Reading `formState.isDirty` instead would redraw the whole form at the first keystroke. */
+function useHasChanges({ subscribe }) {
+  const isDirty = useRef(false);
+  useEffect(() => {
+    const callback = (state) => void (isDirty.current = state.isDirty);
+    return subscribe({ formState: { isDirty: true }, callback });
+  }, [subscribe]);
+  return () => isDirty.current;
+}
 
 /**
  * A react-hook-form form checked by one of the domain's schemas. Give every field a default.
@@ -10,9 +20,12 @@ import { showFailure } from '../services/toasts';
  * `form.submit(action)` makes a press handler that runs `action` with the clean values, once at a
  * time. When `action` rejects (use `.unwrap()`), the server's field errors appear beside their
  * fields and any other failure as a toast. What was typed always stays.
+ *
+ * `form.hasChanges()` says whether any field differs from its default.
  */
 export function useSchemaForm(schema, defaultValues) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const hasChanges = useHasChanges(form);
   const isRunning = useRef(false);
 
   function report(failure) {
@@ -37,5 +50,5 @@ export function useSchemaForm(schema, defaultValues) {
     }
   };
 
-  return { ...form, submit, isSubmitting: form.formState.isSubmitting };
+  return { ...form, submit, hasChanges, isSubmitting: form.formState.isSubmitting };
 }

@@ -28,7 +28,7 @@ function RegistrationNote({ control }) {
 export function AgreementForm({ details, submitTitle, save, onSaved, children }) {
   const form = useSchemaForm(agreementDetailsSchema, details);
   const { control, formState } = form;
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const allowLeaving = useLeaveGuard(form.hasChanges);
   const submit = form.submit(async (values) => {
     const agreement = await save(values);
     allowLeaving();

@@ -68,7 +68,7 @@ export function BookingForm({ category, listing, addresses }) {
     ...(isInterior && { budget: '', rooms: [] }),
   });
   const { control, formState } = form;
-  const markSaved = useLeaveGuard(formState.isDirty);
+  const markSaved = useLeaveGuard(form.hasChanges);
 
   const submit = form.submit(async (request) => {
     const { id } = await requestBooking(request).unwrap();

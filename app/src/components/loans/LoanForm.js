@@ -16,7 +16,7 @@ export function LoanForm({ lenderName, amount = '', onLenderChanged }) {
   const page = useRef(null);
   const form = useSchemaForm(loanSchema, { ...BLANK, amount: groupDigits(amount) });
   const { control, setValue } = form;
-  useLeaveGuard(form.formState.isDirty);
+  useLeaveGuard(form.hasChanges);
 
   // Consent given to one lender does not pass to the next.
   useEffect(() => setValue('consent', false), [lenderName, setValue]);

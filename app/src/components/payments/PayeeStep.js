@@ -10,8 +10,8 @@ import { UnseenPayment } from './UnseenPayment';
 
 /** Shows the property, if there is one, and the known payee or the form for a new one. */
 export function PayeeStep({ category, listing, agreed, rent, knownPayee, form, onChosen }) {
-  const [choseToType, setChoseToType] = useState(!listing || form.formState.isDirty);
-  const [choseAnother, setChoseAnother] = useState(Boolean(rent) && form.formState.isDirty);
+  const [choseToType, setChoseToType] = useState(!listing || form.hasChanges());
+  const [choseAnother, setChoseAnother] = useState(Boolean(rent) && form.hasChanges());
   const isTyping = choseAnother || (choseToType && !knownPayee);
   const proceed = isTyping ? form.saveThen(onChosen) : () => onChosen(knownPayee);
 

@@ -1,10 +1,31 @@
-import { useDeferredValue, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { findLocality, suggestLocalities } from '#domain/localities.js';
 import { Chip, Field, Input, Sideways } from '../kit';
 
 const UNLISTED = 'Not on our list, so it stays as you typed it';
+
+const Suggestions = memo(function Suggestions({ localities, chosen, onPick }) {
+  if (localities.length === 0) return null;
+  return (
+    // The key scrolls the row back to its start, where the best match is.
+    <View key={localities[0].name} className="-mx-4">
+      <Sideways role="group" aria-label="Suggestions">
+        {localities.map((locality) => (
+          <Chip
+            key={locality.name}
+            icon="map-pin"
+            title={locality.name}
+            isSelected={locality.name === chosen}
+            onPress={() => onPick(locality)}
+          />
+        ))}
+      </Sideways>
+    </View>
+  );
+});
 
 /**
  * A locality, with the listed ones that match in a row beneath, where the keyboard cannot hide them.
@@ -25,29 +46,31 @@ export function LocalityField({
     fieldState: { error },
   } = useController({ control, name });
   const typed = value ?? '';
-  const meant = findLocality(cityId, typed);
   // A letter shows at once, and the row of matches follows it.
   const settled = useDeferredValue(typed);
-  const suggestions = useMemo(() => suggestLocalities(cityId, settled), [cityId, settled]);
+  const [meant, suggestions] = useMemo(
+    () => [findLocality(cityId, settled), suggestLocalities(cityId, settled)],
+    [cityId, settled],
+  );
 
   function type(text) {
     onChange(text);
     const found = findLocality(cityId, text);
-    if (found && found.name !== meant?.name) onPick?.(found);
+    if (found && found.name !== findLocality(cityId, typed)?.name) onPick?.(found);
   }
 
-  function pick(locality) {
+  const pick = useLatestCallback((locality) => {
     Keyboard.dismiss();
     onChange(locality.name);
     onPick?.(locality);
-  }
+  });
 
   return (
     <Field
       isRequired
       label={label}
       hint={
-        typed.trim() &&
+        settled.trim() &&
         !meant &&
         (suggestions.length > 0 ? 'Tap a match, or keep what you typed' : UNLISTED)
       }
@@ -64,22 +87,7 @@ export function LocalityField({
         autoComplete="off"
         autoCorrect={false}
       />
-      {suggestions.length > 0 && (
-        // The key scrolls the row back to its start, where the best match is.
-        <View key={suggestions[0].name} className="-mx-4">
-          <Sideways role="group" aria-label="Suggestions">
-            {suggestions.map((locality) => (
-              <Chip
-                key={locality.name}
-                icon="map-pin"
-                title={locality.name}
-                isSelected={locality.name === meant?.name}
-                onPress={() => pick(locality)}
-              />
-            ))}
-          </Sideways>
-        </View>
-      )}
+      <Suggestions localities={suggestions} chosen={meant?.name} onPick={pick} />
     </Field>
   );
 }

@@ -1,5 +1,6 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { findLocality } from '#domain/localities.js';
 import { Button, Field, Notice } from '../kit';
 import { canShowMap } from '../map/mapSupport';
 import { PinMap } from '../map/PinMap';
@@ -8,19 +9,26 @@ import { LocalityField } from './LocalityField';
 import { useOwnPosition } from './useOwnPosition';
 
 /** With no map to drag, the pin of an unlisted place goes on a listed one beside it. */
-function NearestLocality(props) {
-  const { control } = useForm({ defaultValues: { nearest: '' } });
+function NearestLocality({ control, cityId, onPick }) {
+  const locality = useWatch({ control, name: 'locality' });
+  const aside = useForm({ defaultValues: { nearest: '' } });
+  if (!locality || findLocality(cityId, locality)) return null;
   return (
-    <LocalityField control={control} name="nearest" label="Nearest listed locality" {...props} />
+    <LocalityField
+      control={aside.control}
+      name="nearest"
+      label="Nearest listed locality"
+      {...{ cityId, onPick }}
+    />
   );
 }
 
-export function PinField({ cityId, pin, error, isUnlisted, onChange, onLocated }) {
+export function PinField({ control, cityId, pin, error, onChange, onLocated }) {
   const { locate, isLocating, problem } = useOwnPosition(cityId, onLocated);
   const hasMap = canShowMap();
   return (
     <View className="gap-3">
-      {!hasMap && isUnlisted && <NearestLocality cityId={cityId} onPick={onChange} />}
+      {!hasMap && <NearestLocality {...{ control, cityId }} onPick={onChange} />}
       <Field
         isRequired
         label="Pin on the map"

@@ -13,7 +13,7 @@ import { PlaceFields } from './PlaceFields';
 export function PlaceEditor({ noun, id, form, save, remove, children }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const markSaved = useLeaveGuard(form.formState.isDirty);
+  const markSaved = useLeaveGuard(form.hasChanges);
 
   function finish(outcome) {
     showSuccess(`${capitalise(noun)} ${outcome}`);

@@ -13,14 +13,16 @@ const toTenCentimetres = (degrees) => Number(degrees.toFixed(6));
 
 /** The `cityId`, `locality`, `address`, `lat` and `lng` of a form. Start the last two as null. */
 export function PlaceFields({ form: { control, getValues, setValue, clearErrors, watch } }) {
-  const [cityId, locality] = useWatch({ control, name: ['cityId', 'locality'] });
+  const cityId = useWatch({ control, name: 'cityId' });
   const lat = useController({ control, name: 'lat' });
   const lng = useController({ control, name: 'lng' });
   const point = { lat: lat.field.value, lng: lng.field.value };
   const pin = Object.values(point).every(Number.isFinite) ? point : null;
-  const listed = findLocality(cityId, locality ?? '');
   // A pin that the user placed outranks the centre of a locality around it.
-  const [ownPin, setOwnPin] = useState(pin && listed && distanceKm(pin, listed) === 0 ? null : pin);
+  const [ownPin, setOwnPin] = useState(() => {
+    const listed = findLocality(cityId, getValues('locality') ?? '');
+    return pin && listed && distanceKm(pin, listed) === 0 ? null : pin;
+  });
 
   function setPin(place) {
     lng.field.onChange(place && toTenCentimetres(place.lng));
@@ -64,9 +66,8 @@ export function PlaceFields({ form: { control, getValues, setValue, clearErrors,
       />
       {Boolean(cityId) && (
         <PinField
-          {...{ cityId, pin }}
+          {...{ control, cityId, pin }}
           error={(lat.fieldState.error ?? lng.fieldState.error)?.message}
-          isUnlisted={Boolean(locality) && !listed}
           onChange={placeOwnPin}
           onLocated={moveToPosition}
         />

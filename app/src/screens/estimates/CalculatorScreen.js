@@ -22,7 +22,7 @@ export function CalculatorScreen() {
   const form = useSchemaForm(estimateSchema, { ...BLANK, cityId: useUser().cityId });
   const { control } = form;
   const [cityId, type] = useWatch({ control, name: ['cityId', 'type'] });
-  useLeaveGuard(form.formState.isDirty && !estimate);
+  useLeaveGuard(() => form.hasChanges() && !estimate);
 
   const calculate = form.submit((property) => {
     Keyboard.dismiss();

@@ -15,7 +15,7 @@ const schema = withRepeatedAccountNo(payoutAccountSchema);
 export function PayoutAccountScreen({ navigation }) {
   const { name, phoneE164 } = useUser();
   const form = useSchemaForm(schema, { name, ...EMPTY_BANK_FIELDS });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useLeaveGuard(form.hasChanges);
   const [setAccount] = useSetPayoutAccountMutation();
   const [sendCode] = useSendCodeMutation();
   const [awaitingCode, setAwaitingCode] = useState(null);

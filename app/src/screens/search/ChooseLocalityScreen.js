@@ -1,5 +1,6 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { CITY_NAMES } from '#domain/cities.js';
 import * as field from '#domain/fields.js';
 import { canonicalLocality, suggestLocalities } from '#domain/localities.js';
@@ -25,59 +26,59 @@ const PlaceRow = ({ icon, ...row }) => (
   <Row leading={<Avatar icon={icon} size={40} />} trailing={null} {...row} />
 );
 
-function Choices({ cityId, typed, onChoose }) {
-  const names = useMemo(
-    () => suggestLocalities(cityId, typed, SUGGESTIONS).map(({ name }) => name),
-    [cityId, typed],
-  );
+const Choices = memo(function Choices({ cityId, typed, onChoose }) {
+  const names = suggestLocalities(cityId, typed, SUGGESTIONS).map(({ name }) => name);
   const asTyped = canonicalLocality(cityId, typed);
   return (
-    <View className="-mt-3">
-      {!typed && (
-        <>
-          <NearMeRow cityId={cityId} onFound={(bbox) => onChoose({ bbox })} />
+    <Body>
+      <View className="-mt-3">
+        {!typed && (
+          <>
+            <NearMeRow cityId={cityId} onFound={(bbox) => onChoose({ bbox })} />
+            <PlaceRow
+              icon="city-variant-outline"
+              title={`All of ${CITY_NAMES[cityId]}`}
+              onPress={() => onChoose({})}
+            />
+            <Text variant="label" color="muted" role="heading" aria-level={2} className="pb-1 pt-4">
+              Well-known localities
+            </Text>
+          </>
+        )}
+        {names.map((locality) => (
           <PlaceRow
-            icon="city-variant-outline"
-            title={`All of ${CITY_NAMES[cityId]}`}
-            onPress={() => onChoose({})}
+            key={locality}
+            icon="map-pin"
+            title={locality}
+            onPress={() => onChoose({ locality })}
           />
-          <Text variant="label" color="muted" role="heading" aria-level={2} className="pb-1 pt-4">
-            Well-known localities
-          </Text>
-        </>
-      )}
-      {names.map((locality) => (
-        <PlaceRow
-          key={locality}
-          icon="map-pin"
-          title={locality}
-          onPress={() => onChoose({ locality })}
-        />
-      ))}
-      {Boolean(asTyped) && !names.includes(asTyped) && (
-        <PlaceRow
-          icon="search"
-          title={`Search for “${asTyped}”`}
-          onPress={() => onChoose({ locality: asTyped })}
-        />
-      )}
-    </View>
+        ))}
+        {Boolean(asTyped) && !names.includes(asTyped) && (
+          <PlaceRow
+            icon="search"
+            title={`Search for “${asTyped}”`}
+            onPress={() => onChoose({ locality: asTyped })}
+          />
+        )}
+      </View>
+    </Body>
   );
-}
+});
 
 /** Takes a search as its params, and opens it in the place that is chosen. */
 export function ChooseLocalityScreen({ route, navigation }) {
-  const search = readSearch(route.params, useUser().cityId);
+  const user = useUser();
+  const search = useMemo(() => readSearch(route.params, user.cityId), [route.params, user.cityId]);
   const { cityId } = search;
   const [typed, setTyped] = useState(search.locality ?? '');
   const settled = useDeferredValue(typed.trim());
 
-  function choose(place) {
+  const choose = useLatestCallback((place) => {
     // A position can arrive after the user has given up on it and left.
     if (!navigation.isFocused()) return;
     const params = queryOf({ ...search, locality: null, bbox: null, ...place });
     navigation.popTo('Tabs', { screen: 'Search', params });
-  }
+  });
 
   const clear = (
     <IconButton icon="x" label="Clear" className="-mr-3" onPress={() => setTyped('')} />
@@ -108,9 +109,7 @@ export function ChooseLocalityScreen({ route, navigation }) {
   );
   return (
     <Screen header={header}>
-      <Body>
-        <Choices cityId={cityId} typed={settled} onChoose={choose} />
-      </Body>
+      <Choices cityId={cityId} typed={settled} onChoose={choose} />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ function HandledLoan({ loan }) {
   const openNext = useNextInQueue('loans');
   const [recordResponse] = useRecordLenderResponseMutation();
   const form = useSchemaForm(lenderResponseSchema, { note: '' });
-  const markSaved = useLeaveGuard(form.formState.isDirty);
+  const markSaved = useLeaveGuard(form.hasChanges);
   const responses = RESPONSES.filter(({ move }) =>
     canMove(LOAN_LIFECYCLE, loan.status, move, 'staff'),
   );

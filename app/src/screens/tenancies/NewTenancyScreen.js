@@ -12,7 +12,7 @@ export function NewTenancyScreen({ navigation, route }) {
   const role = route.params?.role ?? 'tenant';
   const form = useSchemaForm(tenancySchema, { ...BLANK, ...USUAL_PERIODS, role });
   const [createTenancy] = useCreateTenancyMutation();
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useLeaveGuard(form.hasChanges);
   const submit = form.submit(async (terms) => {
     const { id } = await createTenancy(terms).unwrap();
     allowLeaving();
