@@ -11,8 +11,10 @@ const MARGIN = 40;
 /** The markers of a view. The previous pins stay until the answer for the latest box arrives. */
 export function usePinGroups(filters, view, { width, height }) {
   const box = boxOf(view, { width: width + 2 * MARGIN, height: height + 2 * MARGIN });
-  const bbox = useSettled(box.map((degrees) => degrees.toFixed(5)).join(), PAUSE_BETWEEN_MOVES_MS);
-  const query = usePinsQuery({ ...filters, bbox });
+  const edges = box.map((degrees) => degrees.toFixed(5)).join();
+  // The first box waits too, since it is drawn before the map has been measured.
+  const bbox = useSettled(edges, PAUSE_BETWEEN_MOVES_MS, null);
+  const query = usePinsQuery({ ...filters, bbox }, { skip: !bbox });
   // After a failure the previous pins may belong to other filters.
   const pins = (query.isError ? query.currentData : query.data)?.items;
   const index = useMemo(() => indexPins(pins ?? []), [pins]);
