@@ -1,10 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import { ENQUIRY_LIFECYCLE, isReopenable } from '#domain/enquiries/lifecycle.js';
 import { notAllowed, notFound } from '../errors.js';
+import { spendDailyAllowance } from '../limits/daily.js';
 import { statusAfter } from '../moves.js';
 import { transaction } from '../services.js';
 import { refuseIfBlocked } from './blocks.js';
-import { spendOneToday } from './daily-limits.js';
+import { DAILY_ENQUIRIES } from './daily-limits.js';
 import { listingUnavailable, nameOf, selectListing, summaryOf } from './listing-summary.js';
 import { appendMessage, pageOfMessages } from './messages.js';
 import { changeEnquiry, lockParties, notifyOtherParty, publishChange } from './parties.js';
@@ -61,7 +62,7 @@ async function addOpeningWords(services, enquiry, seeker, text) {
 
 async function openAfresh(services, seeker, { listing, closed, text }) {
   const enquiry = await (closed ? reopen(services, closed) : begin(services, seeker, listing));
-  await spendOneToday(services, seeker, 'enquiries');
+  await spendDailyAllowance(services, seeker, DAILY_ENQUIRIES);
   await addOpeningWords(services, enquiry, seeker, text);
   await publishChange(services, enquiry);
   await notifyOtherParty(services, enquiry, seeker, {

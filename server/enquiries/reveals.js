@@ -2,9 +2,10 @@ import { and, eq } from 'drizzle-orm';
 import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
 import { users } from '../accounts/tables.js';
 import { conflict } from '../errors.js';
+import { leftToday, spendDailyAllowance } from '../limits/daily.js';
 import { statusAfter } from '../moves.js';
 import { transaction } from '../services.js';
-import { leftToday, spendOneToday } from './daily-limits.js';
+import { DAILY_REVEALS } from './daily-limits.js';
 import { lockContact } from './opening.js';
 import { reveals } from './tables.js';
 
@@ -22,10 +23,10 @@ export const revealPhone = (services, seeker, listingId) =>
       .values({ seekerId: seeker.id, ownerId: enquiry.ownerId })
       .onConflictDoNothing()
       .returning();
-    if (isFirstTime) await spendOneToday(services, seeker, 'reveals');
+    if (isFirstTime) await spendDailyAllowance(services, seeker, DAILY_REVEALS);
     const [owner] = await services.db.select().from(users).where(eq(users.id, enquiry.ownerId));
     return {
       phoneE164: owner.phoneE164,
-      remainingToday: await leftToday(services, seeker, 'reveals'),
+      remainingToday: await leftToday(services, seeker, DAILY_REVEALS),
     };
   });

@@ -1,17 +1,30 @@
 import { nextIstMidnight } from '#domain/time.js';
 import { phoneKey } from '../accounts/users.js';
 import { tryLater } from '../errors.js';
-import { addToCount } from './counters.js';
+import { addToCount, currentCount } from './counters.js';
+
+/**
+ * @typedef {object} DailyLimit
+ * @property {string} name
+ * @property {number} max
+ * @property {string} [cause] Begins the sentence of the usual refusal, a 429 coded `<name>_limit`.
+ * @property {(waitMs: number) => Error} [refusal] Takes the place of that refusal.
+ */
+
+const keyOf = ({ config }, user, name) => `${name}:${phoneKey(config, user.phoneE164)}`;
 
 /**
  * Uses one of a number's allowance for the day. Call it in the transaction that it pays for.
- * @param {{ name: string, max: number, cause: string }} limit
- * @throws A 429 whose code is `<name>_limit`.
+ * @param {DailyLimit} limit
  */
-export async function spendDailyAllowance(services, user, { name, max, cause }) {
+export async function spendDailyAllowance(services, user, limit) {
+  const { name, max, cause, refusal = (wait) => tryLater(`${name}_limit`, cause, wait) } = limit;
   const now = services.clock.now();
   const until = nextIstMidnight(now);
-  const key = `${name}:${phoneKey(services.config, user.phoneE164)}`;
-  const { count } = await addToCount(services, key, { until });
-  if (count > max) throw tryLater(`${name}_limit`, cause, until - now);
+  const { count } = await addToCount(services, keyOf(services, user, name), { until });
+  if (count > max) throw refusal(until - now);
 }
+
+/** @param {DailyLimit} limit */
+export const leftToday = async (services, user, { name, max }) =>
+  max - (await currentCount(services, keyOf(services, user, name))).count;

@@ -87,6 +87,9 @@ test('a seeker opens 40 enquiries a day, and can still return to those', async (
   const ids = await server.addListings(Array(42).fill({}));
   const answers = await Promise.all(ids.map((id) => ask(seeker, id)));
   assert.equal(withStatus(answers, 429).length, 2);
+  const { code, message } = withStatus(answers, 429)[0].body.error;
+  assert.equal(code, 'enquiry_limit');
+  assert.match(message, /40 new enquiries.*midnight IST/);
   assert.equal((await allPages(seeker, '/enquiries?box=sent')).length, 40);
   assert.equal((await ask(seeker, withStatus(answers, 201)[0].body.listingId)).status, 200);
 });
