@@ -33,10 +33,11 @@ export async function buildServer(parts) {
   });
   const subjects = await loadSubjects();
   const services = { ...parts, db: database.db, log: app.log, subjects };
-  const sweeps = scheduleSweeps(services, [
-    ...subjects.flatMap((subject) => subject.sweeps ?? []),
-    ...database.sweeps,
-  ]);
+  const sweeps = scheduleSweeps(
+    services,
+    subjects.flatMap((subject) => subject.sweeps ?? []),
+    database.sweeps,
+  );
 
   app.decorate('services', services);
   app.decorate('sweeps', sweeps);

@@ -11,11 +11,17 @@ import pLimit from 'p-limit';
  * @property {boolean} [last] Carries out what other sweeps queue, so `runAll` leaves it to the end.
  */
 
-/** @param {Sweep[]} sweeps */
-export function scheduleSweeps(services, sweeps) {
-  const lanes = sweeps
+const laneOf = (sweep) => ({ sweep, inTurn: pLimit(1) });
+
+/**
+ * @param {Sweep[]} sweeps
+ * @param {Sweep[]} upkeep The database's own. No clock makes it due, so `runAll` leaves it out.
+ */
+export function scheduleSweeps(services, sweeps, upkeep) {
+  const dueByClock = sweeps
     .toSorted((a, b) => Number(a.last ?? false) - Number(b.last ?? false))
-    .map((sweep) => ({ sweep, inTurn: pLimit(1) }));
+    .map(laneOf);
+  const lanes = [...dueByClock, ...upkeep.map(laneOf)];
   let timers = [];
 
   function tick({ sweep, inTurn }) {
@@ -32,7 +38,7 @@ export function scheduleSweeps(services, sweeps) {
     },
     /** Finishes all work that is due now. */
     async runAll() {
-      for (const { sweep, inTurn } of lanes) await inTurn(sweep.run, services);
+      for (const { sweep, inTurn } of dueByClock) await inTurn(sweep.run, services);
     },
     async stop() {
       timers.forEach(clearInterval);
