@@ -49,6 +49,8 @@ export function fileForm(bytes, name = 'file') {
 
 export const unusedPhone = () => `+9198${randomInt(1e7, 1e8)}`;
 
+export const USUAL_PROFILE = { name: 'Test User', cityId: 'bangalore' };
+
 const USUAL_LISTING = {
   cityId: 'bangalore',
   locality: 'Whitefield',
@@ -73,7 +75,8 @@ export function driveLocalServer(url) {
     nobody.post('/dev/clock', { now: new Date(instant).toISOString() });
 
   /** A client for a number, by default a new one. Pass `name: null` to leave it before onboarding. */
-  async function signIn({ phone = unusedPhone(), name = 'Test User', cityId = 'bangalore' } = {}) {
+  async function signIn({ phone = unusedPhone(), ...profile } = {}) {
+    const { name, cityId } = { ...USUAL_PROFILE, ...profile };
     await nobody.post('/auth/otp', { phone });
     const { token, user } = await nobody.post('/auth/verify', {
       phone,

@@ -33,10 +33,10 @@ async function claimDatabase(database) {
 /**
  * The real server with stand-ins for the outside world, two staff accounts and the /dev routes.
  * @param {ReturnType<import('../server/config.js').readConfig>} settings
- * @param {object} [standIns] Replacements for `sms`, `gateway`, `files` or `clock`.
+ * @param {object} [standIns] Replacements for `database`, `sms`, `gateway`, `files` or `clock`.
  */
 export async function buildLocalServer(settings, standIns = {}) {
-  const database = await openDatabase(settings);
+  const database = standIns.database ?? (await openDatabase(settings));
   await claimDatabase(database);
   const secret = settings.secret ?? (await storedSecret(settings.dataDir));
   const clock = standIns.clock ?? createMovableClock();

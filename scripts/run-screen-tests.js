@@ -3,11 +3,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { APP_FOLDER } from '../dev/expo.js';
-import { spawnServer } from '../dev/server-process.js';
-import { createStorage } from '../test/support/storage.js';
+import { startServer } from '../test/support/server.js';
 
-const storage = await createStorage();
-const server = await spawnServer(storage.environment);
+let stopServer;
+const server = await startServer({ defer: (stop) => (stopServer = stop) });
 const jest = spawn(
   process.execPath,
   [createRequire(import.meta.url).resolve('jest/bin/jest'), ...process.argv.slice(2)],
@@ -23,6 +22,5 @@ const jest = spawn(
   },
 );
 const [exitCode] = await once(jest, 'exit');
-await server.stop();
-await storage.remove();
+await stopServer();
 process.exitCode = exitCode ?? 1;

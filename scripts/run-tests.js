@@ -22,7 +22,9 @@ const testsIn = (folder) =>
     .map((name) => path.join(folder, name));
 const files = targets.flatMap((target) => (target.endsWith('.js') ? target : testsIn(target)));
 
-const postgres = flags.postgres ? await startPostgres({ max_connections: 300 }) : undefined;
+const postgres = flags.postgres
+  ? await startPostgres({ max_connections: 300, fsync: 'off' })
+  : undefined;
 const { status } = spawnSync(
   process.execPath,
   ['--test', '--test-reporter=spec', `--test-concurrency=${flags.concurrency}`, ...files],

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { cardPhotoUrl } from '#domain/photos.js';
 import { addDays, fromIst, istDate } from '#domain/time.js';
-import { fileForm } from '../client.js';
+import { USUAL_PROFILE, fileForm } from '../client.js';
 import { CREDIT_CARD } from '../gateway/cards.js';
 
 const PLACE = { address: '14 Palm Grove, 2nd Cross', lat: 12.9698, lng: 77.75 };
@@ -48,9 +48,8 @@ export async function join(town, random) {
   const { call, expect, people } = town;
   const person = await signIn(town, `+9198${random.int(1e7, 1e8 - 1)}`);
   expect(person, '/me', has({ id: person.user.id }));
-  const profile = { name: 'Test User', cityId: 'bangalore' };
-  await call(person, 'PATCH', '/me', profile);
-  expect(person, '/me', has(profile));
+  await call(person, 'PATCH', '/me', USUAL_PROFILE);
+  expect(person, '/me', has(USUAL_PROFILE));
   people.push(person);
   return person;
 }

@@ -17,6 +17,7 @@ import { startNginx } from '../support/nginx.js';
 import { addPayee, chargesFor, outcomeOf, tryToPay } from '../support/payments.js';
 import { allPages, assertRefused } from '../support/server.js';
 import { temporaryFolder } from '../support/storage.js';
+import { nextMorning } from '../support/time.js';
 
 const folder = temporaryFolder();
 const postgres = await startPostgres();
@@ -81,6 +82,8 @@ test('a photo that one server stored is served by all, and an oversized one is r
 });
 
 test('of 25 numbers asked for at once, 20 are revealed', async () => {
+  const morning = nextMorning();
+  await Promise.all(servers.map((server) => server.moveClockTo(morning)));
   const seeker = await signIn();
   const owners = await times(25, () => backstage.signIn());
   const ids = await backstage.addListings(owners.map(({ user }) => ({ ownerId: user.id })));

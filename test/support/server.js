@@ -1,11 +1,23 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
-import { driveLocalServer } from '../../dev/client.js';
+import { sql } from 'drizzle-orm';
+import { USUAL_PROFILE, createClient, driveLocalServer, unusedPhone } from '../../dev/client.js';
 import { LOCAL_DEFAULTS, buildLocalServer } from '../../dev/local-server.js';
-import { setStaff } from '../../server/accounts/users.js';
+import { setStaff, updateUser, userShape } from '../../server/accounts/users.js';
+import { signToken } from '../../server/auth/guard.js';
+import { startSession } from '../../server/auth/sessions.js';
 import { readConfig } from '../../server/config.js';
+import { openDatabase } from '../../server/db/open.js';
 import { ApiError } from '../../server/errors.js';
 import { createStorage } from './storage.js';
+import { nextMorning } from './time.js';
+
+/** A test's database is short-lived and never killed, so it needs no upkeep and no wait for the disk. */
+async function openBriefly(config) {
+  const database = await openDatabase(config);
+  if (!config.databaseUrl) await database.db.execute(sql`set synchronous_commit = off`);
+  return { ...database, sweeps: [] };
+}
 
 /**
  * Starts the real server on an empty database, until the end of the file or test that asks.
@@ -19,7 +31,9 @@ export async function startServer({ settings, standIns, embedded, defer = after 
     ...readConfig({ LOG_LEVEL: 'info', ...storage.environment, ...settings }, LOCAL_DEFAULTS),
     logStream: { write: (line) => logLines.push(line) },
   };
-  const app = await buildLocalServer(config, standIns);
+  const app = await buildLocalServer(config, { database: await openBriefly(config), ...standIns });
+  const { services } = app;
+  if (!standIns?.clock) services.clock.moveTo(nextMorning());
   // The log leaves out error messages, and a failing test needs them.
   app.addHook('onError', async (request, reply, error) => {
     if (!(error instanceof ApiError) && !error.statusCode) console.error(error);
@@ -36,13 +50,22 @@ export async function startServer({ settings, standIns, embedded, defer = after 
   });
 
   const driver = driveLocalServer(url);
-  const { services } = app;
+  /** Only a test that names the number goes through the code by SMS, which is slow to do for all. */
+  async function signIn({ phone, ...profile } = {}) {
+    if (phone) return driver.signIn({ phone, ...profile });
+    const signedIn = await startSession(services, unusedPhone());
+    const user = await updateUser(services, signedIn.user.id, { ...USUAL_PROFILE, ...profile });
+    return {
+      ...createClient(url, signToken(app, signedIn)),
+      user: JSON.parse(JSON.stringify(userShape.parse(user))),
+    };
+  }
   async function newStaff() {
-    const client = await driver.signIn();
+    const client = await signIn();
     await setStaff(services, client.user.phoneE164, true);
     return client;
   }
-  return { ...driver, newStaff, close, app, services, db: services.db, logLines };
+  return { ...driver, signIn, newStaff, close, app, services, db: services.db, logLines };
 }
 
 /**

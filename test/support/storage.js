@@ -1,8 +1,18 @@
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import {
+  closeSync,
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  openSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import locks from 'fs-native-extensions';
 import { createScratchDatabase } from '../../dev/postgres.js';
 import { MIGRATIONS } from '../../server/db/migrate.js';
 import { openDatabase } from '../../server/db/open.js';
@@ -18,16 +28,16 @@ export const temporaryFolder = () => mkdtempSync(path.join(tmpdir(), 'chaabi-tes
 async function migratedTemplate() {
   const hash = createHash('sha256').update(JSON.stringify(readMigrationFiles(MIGRATIONS)));
   const template = path.join(CACHE, hash.digest('hex').slice(0, 16));
-  if (existsSync(template)) return template;
   mkdirSync(CACHE, { recursive: true });
-  const dataDir = mkdtempSync(`${template}-`);
-  await (await openDatabase({ dataDir })).close();
-  try {
+  // Test files that start together wait for the first to make it.
+  const lock = openSync(`${template}.lock`, 'a+');
+  await locks.waitForLock(lock);
+  if (!existsSync(template)) {
+    const dataDir = mkdtempSync(`${template}-`);
+    await (await openDatabase({ dataDir })).close();
     renameSync(dataDir, template);
-  } catch {
-    // Another test file got there first.
-    rmSync(dataDir, { recursive: true });
   }
+  closeSync(lock);
   return template;
 }
 
