@@ -250,7 +250,7 @@ test(
       const isForStaff = row.route.includes(' /staff/');
       const leaver = isForStaff || row.expect.owner < 400 ? owner : await server.signIn();
       const caller = isForStaff ? staff : leaver;
-      const call = await prepareCall(row, { server, owner, staff, caller });
+      const call = await prepareCall(row, { server, owner, staff });
       const traces = async () => [
         ...Object.values(await everyRow(server.db))
           .flat()

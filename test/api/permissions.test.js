@@ -6,6 +6,8 @@ import * as z from 'zod';
 import { startServerWithRoutes } from '../support/routes.js';
 import { loadPermissionRows, prepareCall } from '../support/permission-rows.js';
 
+const ROLES = ['nobody', 'stranger', 'owner', 'staff'];
+
 const { server, routes } = await startServerWithRoutes();
 const rows = await loadPermissionRows();
 const staff = await server.staff();
@@ -43,11 +45,15 @@ for (const row of rows) {
       ? { ...regulars, stranger: await server.signIn(), staff: await server.newStaff() }
       : regulars;
     const statuses = {};
-    for (const role of ['nobody', 'stranger', 'owner', 'staff']) {
-      const owner = await server.signIn();
-      const caller = callers[role] ?? owner;
-      const call = await prepareCall(row, { server, owner, staff, caller });
-      const answer = await caller.request(...call);
+    let owner, call;
+    // The refused go first and share one call, whose later success shows that they spent nothing.
+    for (const role of ROLES.toSorted((a, b) => row.expect[b] - row.expect[a])) {
+      if (!call) {
+        owner = await server.signIn();
+        call = await prepareCall(row, { server, owner, staff });
+      }
+      const answer = await (callers[role] ?? owner).request(...call);
+      if (answer.status < 400 && !row.route.startsWith('GET')) call = undefined;
       statuses[role] = answer.status;
       assertAsPublished(row.route, answer);
       if (role === 'stranger')
@@ -75,7 +81,7 @@ test('no staff route acts on the staff member’s own item', async () => {
   assert.ok(decisions.length > 10);
   for (const row of decisions) {
     const owner = await server.newStaff();
-    const call = await prepareCall(row, { server, owner, staff, caller: owner });
+    const call = await prepareCall(row, { server, owner, staff });
     const { status, body } = await owner.request(...call);
     assert.deepEqual([status, body.error?.code], [403, 'own_item'], row.route);
   }

@@ -51,7 +51,7 @@ async function validCall(row) {
   const owner = await server.signIn();
   const callers = { owner: () => owner, staff: () => staff, stranger: server.signIn };
   const caller = await callers[allowedRole(row)]();
-  const prepared = await prepareCall(row, { server, owner, staff, caller });
+  const prepared = await prepareCall(row, { server, owner, staff });
   await newWrites();
   return callOf(caller, prepared);
 }

@@ -4,7 +4,7 @@ import { readdirSync } from 'node:fs';
  * @typedef {object} PermissionRow
  * @property {string} route As registered, such as `PATCH /listings/:id`.
  * @property {{ nobody: number, stranger: number, owner: number, staff: number }} expect Statuses.
- * @property {(cast: { server: object, owner: object, staff: object, caller: object }) =>
+ * @property {(cast: { server: object, owner: object, staff: object }) =>
  *   Promise<{ path?: string, body?: unknown, headers?: object }>} [prepare] Makes a fresh thing
  *   that belongs to `owner`, and gives a valid request for it.
  * @property {boolean} [spendsCaller] The call signs its caller out, so each needs a new account.
