@@ -6,6 +6,9 @@ import 'react-native-worklets';
 
 configure({ asyncUtilTimeout: 120_000 });
 
+// React records a stack for each element that it makes, and Jest asks for 100 frames of each.
+Error.stackTraceLimit = 8;
+
 // The mocks draw a frame every millisecond, and record every reading of the clock.
 const FRAME_MS = 32;
 globalThis.performance.now = Date.now;
