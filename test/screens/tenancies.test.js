@@ -1,6 +1,29 @@
-import { addPayoutAccount } from '../support/payments.js';
-import { addTenancy, firstOfMonth } from '../support/tenancies.js';
-import { fill, launch, pickDate, press, sees, server } from './support/phone.js';
+import { screen } from '@testing-library/react-native';
+import { CREDIT_CARD } from '../../dev/gateway/cards.js';
+import { requestAgreement, uploadAgreement } from '../support/agreements.js';
+import { addPayee, addPayoutAccount } from '../support/payments.js';
+import { addTenancy, firstOfMonth, shareTenancy } from '../support/tenancies.js';
+import {
+  control,
+  fill,
+  launch,
+  pickDate,
+  press,
+  relaunch,
+  sees,
+  server,
+  staff,
+} from './support/phone.js';
+
+const twoPeople = async () => [await server.signIn(), await server.signIn()];
+const statusOf = async (client, { path }) => (await client.request('GET', path)).status;
+
+const invite = (landlord, tenant) =>
+  addTenancy(server, landlord, {
+    role: 'landlord',
+    termMonths: 3,
+    otherPhone: tenant.user.phoneE164,
+  });
 
 test('a landlord enters a tenancy, and sees it at a glance', async () => {
   await launch(await server.signIn(), 'tenancies?role=landlord');
@@ -18,24 +41,76 @@ test('a landlord enters a tenancy, and sees it at a glance', async () => {
   await sees(/0,000 overdue$/);
 });
 
-test('a tenant accepts an invitation, and is warned before the first payment', async () => {
-  const [landlord, tenant] = [await server.signIn(), await server.signIn()];
+test('a tenant accepts an invitation, is warned, and pays another account than the usual', async () => {
+  const [landlord, tenant] = await twoPeople();
   await addPayoutAccount(landlord);
-  const { id } = await addTenancy(server, landlord, {
-    role: 'landlord',
-    termMonths: 3,
-    otherPhone: tenant.user.phoneE164,
-  });
+  const payee = await addPayee(tenant, { name: 'Family Account' });
+  const { id, months } = await invite(landlord, tenant);
   await launch(tenant, `tenancies/${id}`);
   await press('Accept');
   await press(/^Pay rent for/);
   await sees('We have not verified this landlord');
   await sees('Test Landlord');
+
+  await press('Pay another account');
+  await sees('Pay the usual account');
+  expect(screen.queryByText('Test Landlord')).toBeNull();
+  await press(/^Family Account/);
+  await fill('Credit card number', CREDIT_CARD.number);
+  await fill('Expiry', CREDIT_CARD.expiry);
+  await fill('CVV', CREDIT_CARD.cvv);
+  await press('Review');
+  await press('Pay ₹20,300');
+  await sees('Cashback earned');
+  expect((await tenant.get('/payments')).items).toMatchObject([
+    { payeeId: payee.id, tenancyId: id, month: months[0].month },
+  ]);
+  expect((await landlord.get('/me/received')).items).toEqual([]);
 });
 
-test('tax withheld is recorded against a month, under the recorder’s name', async () => {
+test('an invitation is declined, and its sender can see that', async () => {
+  const [landlord, tenant] = await twoPeople();
+  const tenancy = await invite(landlord, tenant);
+  await launch(tenant, `tenancies/${tenancy.id}`);
+  await press('Decline');
+  await press('Yes, decline');
+  await sees('Invitation declined');
+  await sees('Home');
+  expect((await landlord.get(tenancy.path)).invitation.status).toBe('declined');
+  expect(await statusOf(tenant, tenancy)).toBe(404);
+});
+
+test('the wrong person is removed, an invitation withdrawn and the tenancy deleted', async () => {
+  const [tenant, other] = await twoPeople();
+  const tenancy = await shareTenancy(server, tenant, other, { termMonths: 3 });
+  const invitations = async () => (await other.get('/me/rent-agenda')).invitations;
+  await launch(tenant, `tenancies/${tenancy.id}`);
+  await press('Terms');
+  await press('Wrong person? Remove them');
+  await press('Yes, remove');
+  await press('Invite your landlord');
+  expect(await statusOf(other, tenancy)).toBe(404);
+
+  await fill('Their mobile number', other.user.phoneE164);
+  await fill('Repeat the number', other.user.phoneE164);
+  await press('Send invitation');
+  await sees('Waiting for your landlord');
+  expect(await invitations()).toHaveLength(1);
+  await press('Withdraw invitation');
+  await sees('Keep one book together');
+  expect(await invitations()).toHaveLength(0);
+
+  await press('Delete tenancy');
+  expect(await statusOf(tenant, tenancy)).toBe(200);
+  await press('Yes, delete it');
+  await sees('Tenancy deleted');
+  await sees('Home');
+  expect(await statusOf(tenant, tenancy)).toBe(404);
+});
+
+test('tax withheld is recorded against a month, under the recorder’s name, and taken back', async () => {
   const tenant = await server.signIn();
-  const { id, months } = await addTenancy(server, tenant);
+  const { id, path, months } = await addTenancy(server, tenant);
   await launch(tenant, `tenancies/${id}/${months[0].month}`);
   await press('Record a payment');
   await press('Tax withheld (TDS)');
@@ -43,15 +118,47 @@ test('tax withheld is recorded against a month, under the recorder’s name', as
   await press('Save entry');
   await sees('Recorded by the tenant, not confirmed by the landlord');
   await sees('₹19,600');
+
+  await press('Take back ₹400');
+  await press('Yes, take it back');
+  await sees('Correction');
+  expect(screen.queryByText('Take back')).toBeNull();
+  expect((await tenant.get(path)).months[0].left).toBe(20_000);
 });
 
-test('notice sets the last day and opens the deposit’s statement', async () => {
+test('notice sets the last day and opens the deposit’s statement, until it is withdrawn', async () => {
   const tenant = await server.signIn();
-  const { id } = await addTenancy(server, tenant, { termMonths: 3 });
+  const { id, path, endDate } = await addTenancy(server, tenant, { termMonths: 3 });
   await launch(tenant, `tenancies/${id}`);
   await press('Ending');
   await press('Give notice');
   await press('Confirm notice');
   await sees(/^You gave notice/);
   await sees('Add a deduction');
+
+  await press('Withdraw notice');
+  await press('Yes, withdraw it');
+  await sees('Give notice');
+  expect(await tenant.get(path)).toMatchObject({ noticeOn: null, endDate });
+});
+
+test('Relist opens the listing that an ended tenancy came from, or else a new one', async () => {
+  const landlord = await server.signIn();
+  const terms = { startDate: await firstOfMonth(server, -4), termMonths: 3 };
+  const listingId = await server.addListing(landlord, { type: 'shop', rooms: undefined });
+  await landlord.post(`/listings/${listingId}/close`);
+  const agreement = await requestAgreement(landlord, { ...terms, listingId });
+  await uploadAgreement(staff, agreement);
+  const listed = await landlord.post(`/agreements/${agreement.id}/tenancy`, { role: 'landlord' });
+  const typed = await addTenancy(server, landlord, { ...terms, role: 'landlord' });
+
+  const app = await launch(landlord, `tenancies/${listed.id}`);
+  await press('Relist the property');
+  await sees('Edit property');
+  expect(await control(/^Shop/, { checked: true })).toBeTruthy();
+  app.unmount();
+
+  await relaunch(`tenancies/${typed.id}`);
+  await press('Relist the property');
+  await sees('Post property');
 });
