@@ -2,7 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import * as z from 'zod';
 import { notSignedIn } from '../errors.js';
 import { keyedHash } from '../secret.js';
-import { users } from './tables.js';
+import { suspensions, users } from './tables.js';
 
 export const userShape = z.object({
   id: z.string(),
@@ -17,6 +17,9 @@ export const userShape = z.object({
 
 /** Stands for a number in limits and suspensions, which outlive its account. */
 export const phoneKey = (config, phoneE164) => keyedHash(config, 'phone', phoneE164);
+
+export const isNumberSuspended = async ({ db, config }, phoneE164) =>
+  (await db.$count(suspensions, eq(suspensions.phoneKey, phoneKey(config, phoneE164)))) > 0;
 
 export const withRoles = (user) => ({
   ...user,

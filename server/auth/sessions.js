@@ -1,8 +1,8 @@
 import { eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import { SIGN_IN } from '#domain/accounts.js';
 import { later } from '#domain/time.js';
-import { suspensions, users } from '../accounts/tables.js';
-import { findOrCreateUser, phoneKey, withRoles } from '../accounts/users.js';
+import { users } from '../accounts/tables.js';
+import { findOrCreateUser, isNumberSuspended, withRoles } from '../accounts/users.js';
 import { together } from '../db/together.js';
 import { notAllowed } from '../errors.js';
 import { announce, transaction } from '../services.js';
@@ -11,10 +11,10 @@ import { sessions } from './tables.js';
 /** Opens a session for a number that has proved itself, creating its account on first use. */
 export const startSession = (services, phoneE164) =>
   transaction(services, async (services) => {
-    const { db, clock, config } = services;
+    const { db, clock } = services;
     // This locks the account, so a suspension either ends this session or is seen just below.
     const user = await findOrCreateUser(services, phoneE164);
-    if (await db.$count(suspensions, eq(suspensions.phoneKey, phoneKey(config, phoneE164)))) {
+    if (await isNumberSuspended(services, phoneE164)) {
       throw notAllowed('This account has been suspended', 'suspended');
     }
     const [session] = await db

@@ -1,7 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { holdAccount, lockAccount } from '../accounts/hold.js';
-import { suspensions } from '../accounts/tables.js';
-import { phoneKey } from '../accounts/users.js';
+import { isNumberSuspended } from '../accounts/users.js';
 import { redeemCode } from '../auth/codes.js';
 import { conflict, invalid } from '../errors.js';
 import { notify } from '../notifications/notify.js';
@@ -23,12 +22,9 @@ export async function payoutAccountOf({ db }, userId) {
 
 /** The payout account at which others may pay a user, whose deletion then waits for the payment. */
 export async function payableAccountOf(services, userId) {
-  const { db, config } = services;
   const recipient = await holdAccount(services, userId);
   if (!recipient?.phoneE164) return null;
-  if (
-    await db.$count(suspensions, eq(suspensions.phoneKey, phoneKey(config, recipient.phoneE164)))
-  ) {
+  if (await isNumberSuspended(services, recipient.phoneE164)) {
     throw conflict('owner_unavailable', 'This owner cannot be paid through Chaabi right now');
   }
   return payoutAccountOf(services, userId);

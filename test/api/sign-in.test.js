@@ -1,10 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'drizzle-orm';
 import { DAY, HOUR, MINUTE, SECOND } from '#domain/time.js';
 import { createClient, unusedPhone } from '../../dev/client.js';
+import { waitUntil } from '../../dev/faults/waiting.js';
 import { setStaff } from '../../server/accounts/users.js';
+import { signToken } from '../../server/auth/guard.js';
+import { startSession } from '../../server/auth/sessions.js';
 import { codes } from '../../server/auth/tables.js';
+import { suspendReported } from '../../server/reports/decisions.js';
+import { transaction } from '../../server/services.js';
+import { reportAsStranger } from '../support/reports.js';
 import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
+import { isOnPostgres } from '../support/storage.js';
 
 const server = await startServer({ settings: { TRUST_PROXY: '127.0.0.1' } });
 
@@ -118,4 +126,48 @@ test('a token whose role was edited is refused', async () => {
   const edited = Buffer.from(JSON.stringify({ ...claims, role: 'staff' })).toString('base64url');
   const client = createClient(server.url, [header, edited, signature].join('.'));
   await assertRefused(client.request('GET', '/me'), 401);
+});
+
+async function reportedOwner() {
+  const [owner, staff] = [await server.signIn(), await server.newStaff()];
+  const { id } = await reportAsStranger(server, await server.addListing(owner));
+  return { phone: owner.user.phoneE164, staff, reportId: id };
+}
+
+/** Sends a request after `work` is done, and commits only once the request has ended or must wait. */
+async function overlap(work, sendRequest) {
+  const waiters = sql`select 1 from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  let request, hasEnded;
+  const result = await transaction(server.services, async (services) => {
+    const done = await work(services);
+    request = sendRequest().finally(() => (hasEnded = true));
+    await waitUntil(
+      'the request ends or waits',
+      async () => hasEnded || (await server.db.execute(waiters)).rows.length > 0,
+    );
+    return done;
+  });
+  return { result, request };
+}
+
+test('a sign-in during a suspension is refused', { skip: !isOnPostgres }, async () => {
+  const { phone, staff, reportId } = await reportedOwner();
+  const { code } = await numberWithCode(phone);
+  const { request } = await overlap(
+    (services) => suspendReported(services, staff.user, reportId, 'A broker'),
+    () => verify(phone, code),
+  );
+  await assertRefused(request, 403, { code: 'suspended' });
+});
+
+test('a suspension during a sign-in ends the new session', { skip: !isOnPostgres }, async () => {
+  const { phone, staff, reportId } = await reportedOwner();
+  const { result, request } = await overlap(
+    (services) => startSession(services, phone),
+    () => staff.request('POST', `/staff/reports/${reportId}/suspend`, { reason: 'A broker' }),
+  );
+  assert.equal((await request).status, 200);
+  const latecomer = createClient(server.url, signToken(server.app, result));
+  await assertRefused(latecomer.request('GET', '/me'), 401);
 });
