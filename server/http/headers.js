@@ -1,6 +1,10 @@
 import helmet from 'helmet';
 
-const originOfTiles = (tileUrl) => tileUrl.replace('{s}', '*').split('/', 3).join('/');
+/** A policy's wildcard must be a host's whole first label, so `tile-{s}.x.in` becomes `*.x.in`. */
+function originOfTiles(tileUrl) {
+  const [scheme, , host] = tileUrl.split('/');
+  return `${scheme}//${host.replace(/^.*\{s\}[^.]*/, '*')}`;
+}
 
 export async function setCommonHeaders(app, { config, clock }) {
   const tileOrigins = config.mapTileUrl ? [originOfTiles(config.mapTileUrl)] : [];
