@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 
-function healthRoutes(app, { db, clock, config, gateway }) {
+function healthRoutes(app, { db, clock }) {
   app.get(
     '/health',
     {
@@ -15,29 +15,6 @@ function healthRoutes(app, { db, clock, config, gateway }) {
       await db.execute(sql`select 1`);
       return { status: 'ok', now: clock.now() };
     },
-  );
-
-  app.get(
-    '/settings',
-    {
-      schema: {
-        summary: 'What the operator has set up',
-        response: {
-          200: z.object({
-            paymentsAvailable: z.boolean(),
-            lenderName: z.string().nullable(),
-            mapTileUrl: z.string().nullable(),
-            mapTileCredit: z.string().nullable(),
-          }),
-        },
-      },
-    },
-    () => ({
-      paymentsAvailable: Boolean(gateway),
-      lenderName: config.lenderName ?? null,
-      mapTileUrl: config.mapTileUrl ?? null,
-      mapTileCredit: config.mapTileCredit ?? null,
-    }),
   );
 }
 
