@@ -1,15 +1,14 @@
 // Loads a CSV of listings into a running local server, and reports what it refused and why.
-import { parseArgs } from 'node:util';
 import { countOf, groupDigits } from '#domain/words.js';
 import { readConfig } from '../server/config.js';
 import { inBatches } from '../server/db/batches.js';
 import { SetupError } from '../server/errors.js';
-import { runCommand } from '../server/process.js';
 import { createClient } from './client.js';
+import { runWithUsage } from './command-line.js';
 import { readListingsCsv } from './listings-csv.js';
 import { MAX_ROWS_PER_LOAD } from './load-listings.js';
 
-const HELP = `Usage: node dev/load-csv.js <file> [--all-lines]
+const USAGE = `Usage: node dev/load-csv.js <file> [--all-lines]
 
 Loads a CSV as live listings into the local server on PORT. Its header names city, locality,
 purpose, type, price, areaSqft, and any other listing field or ownerPhone.
@@ -53,14 +52,10 @@ function report(rows, { loaded, linesByReason }, linesShown) {
   }
 }
 
-await runCommand(async () => {
-  const { values: flags, positionals } = parseArgs({
-    allowPositionals: true,
-    options: { 'all-lines': { type: 'boolean' }, help: { type: 'boolean', short: 'h' } },
-  });
-  if (flags.help) return console.log(HELP);
-  if (positionals.length !== 1) throw new SetupError(HELP);
-  const rows = readListingsCsv(positionals[0]);
+const options = { 'all-lines': { type: 'boolean' } };
+
+await runWithUsage({ usage: USAGE, options, takesFile: true }, async (flags, file) => {
+  const rows = readListingsCsv(file);
   const outcome = await send(`http://127.0.0.1:${readConfig(process.env).port}`, rows);
   report(rows, outcome, flags['all-lines'] ? Infinity : FEW_LINES);
   if (outcome.loaded === 0) process.exitCode = 1;

@@ -1,22 +1,16 @@
 // Scores the calculator's range and the market view against real asking prices.
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { parseArgs } from 'node:util';
 import { inArray, sql } from 'drizzle-orm';
-import { readConfig } from '../server/config.js';
 import { inBatches } from '../server/db/batches.js';
 import { SetupError } from '../server/errors.js';
 import { appraise } from '../server/estimates/estimates.js';
 import { comparables } from '../server/estimates/tables.js';
 import { listings } from '../server/listings/tables.js';
-import { runCommand } from '../server/process.js';
 import { percentile } from './bench/measure.js';
+import { reportTarget, runWithUsage } from './command-line.js';
 import { readListingsCsv } from './listings-csv.js';
 import { MAX_ROWS_PER_LOAD, loadListings } from './load-listings.js';
-import { LOCAL_DEFAULTS, buildLocalServer } from './local-server.js';
-import { startPostgres } from './postgres.js';
 import { createRandom } from './random.js';
+import { withScratchServices } from './scratch.js';
 
 const USAGE = `Usage: node dev/score-estimates.js [--postgres] [--seed <text>] <listings.csv>
 
@@ -76,11 +70,6 @@ function describe(label, trials) {
   return `${label}: ${answered} of ${trials.length} answered${scores}`;
 }
 
-function reportTarget(summary, isMet) {
-  console.log(`${summary}: ${isMet ? 'met' : 'MISSED'}`);
-  if (!isMet) process.exitCode = 1;
-}
-
 async function scoreRows(services, rows, seed) {
   const sourceOf = ({ others }) => others.source ?? 'listings';
   const trials = [];
@@ -104,31 +93,13 @@ async function scoreRows(services, rows, seed) {
   );
 }
 
-await runCommand(async () => {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: {
-      help: { type: 'boolean' },
-      postgres: { type: 'boolean' },
-      seed: { type: 'string', default: 'chaabi' },
-    },
-  });
-  if (values.help) return console.log(USAGE);
-  if (positionals.length !== 1) throw new SetupError(USAGE);
-  const rows = readListingsCsv(positionals[0]);
-  console.log(`Scoring ${rows.length} listings, one source at a time`);
+const options = { postgres: { type: 'boolean' }, seed: { type: 'string', default: 'chaabi' } };
 
-  const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'chaabi-score-'));
-  let postgres, app;
-  try {
-    if (values.postgres) postgres = await startPostgres({ fsync: 'off' });
-    app = await buildLocalServer(
-      readConfig({ DATA_DIR, DATABASE_URL: postgres?.url }, LOCAL_DEFAULTS),
-    );
-    await scoreRows(app.services, rows, values.seed);
-  } finally {
-    await app?.close();
-    postgres?.remove();
-    rmSync(DATA_DIR, { recursive: true });
-  }
+await runWithUsage({ usage: USAGE, options, takesFile: true }, ({ postgres, seed }, file) => {
+  const rows = readListingsCsv(file);
+  console.log(`Scoring ${rows.length} listings, one source at a time`);
+  return withScratchServices(
+    (services) => scoreRows(services, rows, seed),
+    postgres && { fsync: 'off' },
+  );
 });

@@ -1,22 +1,18 @@
 // Scores the reused-photo flag on generated images.
-import { mkdtempSync, rmSync } from 'node:fs';
-import { availableParallelism, tmpdir } from 'node:os';
-import path from 'node:path';
-import { parseArgs } from 'node:util';
+import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { groupDigits } from '#domain/words.js';
 import { findOrCreateUser } from '../server/accounts/users.js';
-import { readConfig } from '../server/config.js';
 import { SetupError } from '../server/errors.js';
 import { fingerprintOf } from '../server/flags/fingerprint.js';
 import { findTwins } from '../server/flags/photos.js';
-import { runCommand } from '../server/process.js';
 import { encodePhoto } from '../server/uploads/encode.js';
 import { unusedPhone } from './client.js';
-import { LOCAL_DEFAULTS, buildLocalServer } from './local-server.js';
+import { reportTarget, runWithUsage } from './command-line.js';
 import { SCENES, drawPicture } from './pictures/index.js';
 import { createRandom } from './random.js';
+import { withScratchServices } from './scratch.js';
 import { storeFingerprints } from './store-fingerprints.js';
 
 const USAGE = `Usage: node dev/score-photo-flag.js [--stored <100 to 100000>] [--seed <text>]
@@ -69,8 +65,7 @@ function report(label, outcomes, target, isMet) {
   const count = outcomes.filter(Boolean).length;
   const share = count / outcomes.length;
   const figure = `${count} of ${groupDigits(outcomes.length)} (${(share * 100).toFixed(1)}%)`;
-  console.log(`${label}: ${figure}; ${target}: ${isMet(share) ? 'met' : 'MISSED'}`);
-  if (!isMet(share)) process.exitCode = 1;
+  reportTarget(`${label}: ${figure}; ${target}`, isMet(share));
 }
 
 async function score(services, { stored, seed }) {
@@ -108,24 +103,13 @@ async function score(services, { stored, seed }) {
   );
 }
 
-await runCommand(async () => {
-  const { values } = parseArgs({
-    options: {
-      stored: { type: 'string', default: '10000' },
-      seed: { type: 'string', default: 'chaabi' },
-      help: { type: 'boolean' },
-    },
-  });
-  if (values.help) return console.log(USAGE);
-  const stored = Number(values.stored);
-  if (!Number.isInteger(stored) || stored < 100 || stored > 100_000) throw new SetupError(USAGE);
+const options = {
+  stored: { type: 'string', default: '10000' },
+  seed: { type: 'string', default: 'chaabi' },
+};
 
-  const dataDir = mkdtempSync(path.join(tmpdir(), 'chaabi-photos-'));
-  const app = await buildLocalServer(readConfig({ DATA_DIR: dataDir }, LOCAL_DEFAULTS));
-  try {
-    await score(app.services, { stored, seed: values.seed });
-  } finally {
-    await app.close();
-    rmSync(dataDir, { recursive: true });
-  }
+await runWithUsage({ usage: USAGE, options }, (flags) => {
+  const stored = Number(flags.stored);
+  if (!Number.isInteger(stored) || stored < 100 || stored > 100_000) throw new SetupError(USAGE);
+  return withScratchServices((services) => score(services, { stored, seed: flags.seed }));
 });

@@ -1,12 +1,9 @@
 // The payments' fault run, on a throwaway PostgreSQL:
 //   node dev/faults/payments.js [--payments 1000] [--kills 30] [--servers 2] [--seed 1]
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import * as z from 'zod';
 import * as field from '#domain/fields.js';
 import { runCommand } from '../../server/process.js';
-import { startPostgres } from '../postgres.js';
+import { withScratchInstallation } from '../scratch.js';
 import { readFlags } from './flags.js';
 import { runPaymentFaults } from './payment-run.js';
 
@@ -19,13 +16,7 @@ const sizeSchema = z.object({
 
 await runCommand(async () => {
   const size = readFlags(sizeSchema);
-  const postgres = await startPostgres();
-  const dataDir = mkdtempSync(path.join(tmpdir(), 'chaabi-faults-'));
-  try {
-    console.table(await runPaymentFaults({ DATA_DIR: dataDir, DATABASE_URL: postgres.url }, size));
-    console.log('Our records equal the gateway’s, and every balance equals its entries.');
-  } finally {
-    postgres.remove();
-    rmSync(dataDir, { recursive: true });
-  }
+  const run = (environment) => runPaymentFaults(environment, size);
+  console.table(await withScratchInstallation(run, { fsync: 'on' }));
+  console.log('Our records equal the gateway’s, and every balance equals its entries.');
 });
