@@ -8,13 +8,11 @@ import { useState } from 'react';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { ToastHost } from './src/components/kit';
-import { useAppFonts } from './src/hooks/useAppFonts';
 import { Navigation } from './src/navigation/Navigation';
 import { createAppStore } from './src/redux/store';
 
 export default function App() {
   const [{ store, persistor }] = useState(createAppStore);
-  const areFontsReady = useAppFonts();
   return (
     <Provider store={store}>
       <PersistGate persistor={persistor}>
@@ -23,7 +21,7 @@ export default function App() {
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <KeyboardProvider>
-                  {areFontsReady && <Navigation />}
+                  <Navigation />
                   <ToastHost />
                   <StatusBar style="dark" />
                 </KeyboardProvider>

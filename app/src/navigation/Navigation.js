@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { QueryView, Screen, SheetProvider, TopBar } from '../components/kit';
 import { colors } from '../constants/theme';
+import { useAppFonts } from '../hooks/useAppFonts';
 import { useConnectionWatch } from '../hooks/useConnectionWatch';
 import { UserContext } from '../hooks/useUser';
 import { useProfileQuery } from '../redux/api/accountApi';
@@ -23,16 +24,17 @@ export function Navigation() {
   const isSignedIn = useSelector(selectIsSignedIn);
   const user = useSelector(selectUser);
   const profile = useProfileQuery(undefined, { skip: !isRestored || !isSignedIn });
+  const isReady = useAppFonts() && isRestored;
   useConnectionWatch();
 
   useEffect(() => {
-    dispatch(restoreSession()).then(() => {
-      setIsRestored(true);
-      SplashScreen.hide();
-    });
+    dispatch(restoreSession()).then(() => setIsRestored(true));
   }, [dispatch]);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
-  if (!isRestored) return null;
+  if (!isReady) return null;
   if (isSignedIn && !user) {
     return (
       <Screen header={<TopBar />}>
