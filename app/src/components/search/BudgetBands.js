@@ -21,9 +21,16 @@ const bandsOf = (steps) =>
     ]),
   );
 
+const BANDS = { rent: bandsOf(STEPS.rent), sale: bandsOf(STEPS.sale) };
+
+function bandOf([purpose, ...typed]) {
+  const band = typed.join(':');
+  return { purpose, band: band in BANDS[purpose] ? band : null };
+}
+
 /** Common budgets, which fill both fields with one tap. */
 export function BudgetBands({ form: { control, setValue } }) {
-  const [purpose, ...typed] = useWatch({ control, name: ['purpose', 'priceMin', 'priceMax'] });
+  const chosen = useWatch({ control, name: ['purpose', 'priceMin', 'priceMax'], compute: bandOf });
 
   function choose(band) {
     const [min, max] = band.split(':');
@@ -36,8 +43,8 @@ export function BudgetBands({ form: { control, setValue } }) {
       <Chips
         scrolls
         label="Common budgets"
-        options={bandsOf(STEPS[purpose])}
-        value={typed.join(':')}
+        options={BANDS[chosen.purpose]}
+        value={chosen.band}
         onChange={choose}
       />
     </View>

@@ -1,18 +1,17 @@
 import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Field } from '../kit';
 
 /** A minimum and a maximum side by side, for the fields `<name>Min` and `<name>Max`. */
 export function RangeFields({ form, name, noun, as: Bound, children, ...boundProps }) {
-  const { control, getFieldState, trigger } = form;
+  const { control, getFieldState, subscribe, trigger } = form;
   const [min, max] = [`${name}Min`, `${name}Max`];
 
   // A reversed range is reported on its minimum, but can be mended at either end.
-  const typedMax = useWatch({ control, name: max });
   useEffect(() => {
-    if (getFieldState(min).invalid) trigger(min);
-  }, [typedMax, min, getFieldState, trigger]);
+    const callback = () => getFieldState(min).invalid && trigger(min);
+    return subscribe({ name: max, formState: { values: true }, callback });
+  }, [min, max, getFieldState, subscribe, trigger]);
 
   const shared = {
     control,
