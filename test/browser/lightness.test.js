@@ -84,3 +84,33 @@ test('while the server keeps silent, results seen before return and a card opens
   await person.sees('per month');
   await person.sees(officeTitle(1));
 });
+
+test('a covered list keeps its place and its few cards, out of the keyboard’s reach', async () => {
+  const person = await openHome();
+  const { page } = person;
+  await openResults(person);
+  await person.text(officeTitle(3)).scrollIntoViewIfNeeded();
+  const placeOfCard = () => person.text(officeTitle(3)).boundingBox();
+  const before = await placeOfCard();
+
+  await person.text(officeTitle(3)).click();
+  await person.sees('The whole cost');
+  const sortChip = page.locator('[aria-label="Sort by"] [role=radio]').first();
+  await sortChip.focus();
+  assert.equal(await sortChip.evaluate((chip) => chip === document.activeElement), false);
+
+  await person.press('Back');
+  await person.control('Filters').waitFor();
+  assert.deepEqual(await placeOfCard(), before);
+  assert.ok((await page.getByText(/^Office number/).count()) <= 10);
+});
+
+test('a map asks for its pins once as it opens', async () => {
+  const person = await openHome();
+  const trafficOf = await watchTraffic(person.page);
+  await trafficOf(() => openResults(person));
+  const traffic = await trafficOf(() =>
+    Promise.all([person.page.waitForResponse('**/pins?*'), person.press('Show map')]),
+  );
+  assert.equal(paths(traffic).filter((path) => path === '/listings/pins').length, 1);
+});

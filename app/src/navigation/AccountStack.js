@@ -30,6 +30,8 @@ export function AccountStack({ user }) {
         animation: isStill ? 'none' : 'slide_from_right',
         // Without this a list on the web grows to its full height and mounts every row.
         cardStyle: { flex: 1 },
+        // In a browser, Coverable does this job.
+        detachPreviousScreen: Platform.OS !== 'web',
       }}
     >
       {audiences.includes('member') && <Stack.Screen name="Tabs" component={MainTabs} />}
