@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, startTransition, useDeferredValue, useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -56,7 +56,9 @@ export function LocalityField({
   function type(text) {
     onChange(text);
     const found = findLocality(cityId, text);
-    if (found && found.name !== findLocality(cityId, typed)?.name) onPick?.(found);
+    if (found && found.name !== findLocality(cityId, typed)?.name) {
+      startTransition(() => onPick?.(found));
+    }
   }
 
   const pick = useLatestCallback((locality) => {
