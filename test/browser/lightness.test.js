@@ -114,3 +114,23 @@ test('a map asks for its pins once as it opens', async () => {
   );
   assert.equal(paths(traffic).filter((path) => path === '/listings/pins').length, 1);
 });
+
+for (const [reducedMotion, sweeps] of [
+  ['no-preference', 1],
+  ['reduce', 0],
+]) {
+  test(`with motion at ${reducedMotion}, the browser runs ${sweeps} skeleton sweeps`, async () => {
+    const { page, press, sees } = await open(await server.signIn(), '', { reducedMotion });
+    await sees('Verified');
+    await page.route('**/listings?*', () => {});
+    await press('Commercial');
+    const skeleton = page.getByRole('progressbar', { name: 'Loading' });
+    const moves = await skeleton.evaluate(async (element) => {
+      await new Promise(requestAnimationFrame);
+      return element
+        .getAnimations({ subtree: true })
+        .map(({ effect }) => effect.getKeyframes().map(({ transform }) => transform));
+    });
+    assert.deepEqual(moves, Array(sweeps).fill(['translateX(-100%)', 'translateX(100%)']));
+  });
+}
