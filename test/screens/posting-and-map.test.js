@@ -119,6 +119,22 @@ test('the form and the picked photos survive the app being killed behind the pic
   expect(record.saves.at(-1)).toMatchObject({ width: 800, height: 600 });
 });
 
+test('after the app is killed mid-post, Home leads back to the listing until it is saved', async () => {
+  await startPosting('Plot');
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('persist:chaabi')).toMatch('14 Palm Grove'),
+  );
+  screen.unmount();
+
+  relaunch('');
+  await sees('Plot in Whitefield is not submitted yet. Step 2 of 4.');
+  await press(/^Continue posting/);
+  expect(await screen.findByDisplayValue('14 Palm Grove')).toBeOnTheScreen();
+  await press('Save draft');
+  await sees('Draft saved');
+  expect(screen.queryByText('Continue posting', { includeHiddenElements: true })).toBeNull();
+});
+
 test('passing the map on the way to a new title leaves a listing live and otherwise as it was', async () => {
   const owner = await server.signIn();
   const id = await server.addListing(owner, { deposit: 90_000, amenities: ['lift'] });
