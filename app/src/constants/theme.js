@@ -61,3 +61,6 @@ const shadow = (opacity) => ({ boxShadow: `0 0 12px rgba(0, 0, 0, ${opacity})` }
 export const shadows = { card: shadow(0.08), floating: shadow(0.125), photo: shadow(0.14) };
 
 export const GUTTER = 16;
+
+/** Text in a fixed bar grows only this far, as in the platforms' own bars. Content has no limit. */
+export const BAR_TEXT_SCALE = 1.3;

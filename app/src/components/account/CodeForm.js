@@ -6,7 +6,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSendCodeMutation } from '../../redux/api/accountApi';
 import { serverNow } from '../../services/serverClock';
 import { withToast } from '../../services/toasts';
-import { Button, TextField } from '../kit';
+import { Button, Text, TextField } from '../kit';
 
 function ResendButton({ phoneE164 }) {
   const [sendCode, { isLoading }] = useSendCodeMutation();
@@ -18,14 +18,21 @@ function ResendButton({ phoneE164 }) {
       setSentAt(serverNow());
   }
 
+  if (secondsLeft > 0) {
+    return (
+      <Text
+        color="muted"
+        className="-mt-3 py-3 text-center"
+      >{`Resend code in ${secondsLeft} s`}</Text>
+    );
+  }
   return (
     <Button
       kind="quiet"
       isSmall
       writes
       className="-mt-3"
-      title={secondsLeft > 0 ? `Resend code in ${secondsLeft} s` : 'Resend code'}
-      disabled={secondsLeft > 0}
+      title="Resend code"
       isBusy={isLoading}
       onPress={resend}
     />

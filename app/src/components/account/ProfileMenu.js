@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Row, Text } from '../kit';
+import { Row, Section } from '../kit';
 
 export function MenuGroup({ title, children }) {
   return (
-    <View className="border-t border-line pt-4">
-      <Text variant="label" color="muted" role="heading" aria-level={2} className="pb-1">
-        {title}
-      </Text>
-      {children}
-    </View>
+    <Section title={title}>
+      <View className="-mt-1">{children}</View>
+    </Section>
   );
 }
 

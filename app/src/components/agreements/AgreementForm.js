@@ -8,8 +8,8 @@ import {
   Button,
   ChipsField,
   FieldError,
+  FieldSection,
   Notice,
-  Section,
   SelectField,
   TextField,
 } from '../kit';
@@ -47,10 +47,10 @@ export function AgreementForm({ details, submitTitle, save, onSaved, children })
       }
     >
       {children}
-      <Section title="Parties">
+      <FieldSection title="Parties">
         <PartyFields control={control} />
-      </Section>
-      <Section title="Property">
+      </FieldSection>
+      <FieldSection title="Property">
         <TextField
           {...required}
           name="address"
@@ -60,12 +60,12 @@ export function AgreementForm({ details, submitTitle, save, onSaved, children })
         />
         <SelectField {...required} name="cityId" label="City" options={CITY_NAMES} />
         <ChipsField {...required} name="use" label="Use" options={USES} />
-      </Section>
+      </FieldSection>
       <MoneySection control={control} />
-      <Section title="Terms">
+      <FieldSection title="Terms">
         <PeriodFields control={control} />
         <RegistrationNote control={control} />
-      </Section>
+      </FieldSection>
     </Body>
   );
 }

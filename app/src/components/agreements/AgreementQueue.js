@@ -7,7 +7,7 @@ import { DESK_SHELVES, canBeDrafted } from '#domain/agreements/rules.js';
 import { CITY_NAMES } from '#domain/cities.js';
 import { useUser } from '../../hooks/useUser';
 import { useAgreementQueueInfiniteQuery } from '../../redux/api/agreementsApi';
-import { Chips, Field, Input, PagedList, Pill } from '../kit';
+import { CardsSkeleton, Chips, Field, Input, PagedList, Pill } from '../kit';
 import { QueueCard } from '../staff/QueueCard';
 import { rentAndTerm } from './AgreementCard';
 
@@ -78,6 +78,7 @@ export function AgreementQueue({ cityId }) {
       </View>
       <PagedList
         query={query}
+        skeleton={<CardsSkeleton />}
         empty={EMPTY[shelf]}
         renderItem={({ item }) => <QueuedAgreement agreement={item} />}
       />

@@ -80,7 +80,7 @@ export function ReviewDetails({ agreement, fulfilment }) {
           <Row
             icon="upload"
             title="Upload PDF"
-            detail={`Your own document, up to ${MAX_PDF_MEGABYTES} MB`}
+            detail={`Your own document, up to ${MAX_PDF_MEGABYTES}\u00A0MB`}
             writes
             disabled={isBusy}
             onPress={fulfilment.upload}

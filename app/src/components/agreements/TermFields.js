@@ -1,9 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { MAX_TERM_MONTHS, agreementDetailsSchema } from '#domain/agreements/input.js';
 import { lastDayOfTerm } from '#domain/months.js';
 import { formatDate } from '#domain/time.js';
-import { AmountField, DateField, Section, TextField } from '../kit';
+import { AmountField, DateField, FieldPair, FieldSection, TextField } from '../kit';
 
 const NameField = (props) => (
   <TextField isRequired autoCapitalize="words" autoCorrect={false} {...props} />
@@ -32,10 +31,10 @@ export function PartyFields({ control }) {
 
 export function MoneySection({ control }) {
   return (
-    <Section title="Money">
+    <FieldSection title="Money">
       <AmountField control={control} name="rent" label="Monthly rent" isRequired />
       <AmountField control={control} name="deposit" label="Deposit" isRequired />
-    </Section>
+    </FieldSection>
   );
 }
 
@@ -50,22 +49,20 @@ export function PeriodFields({ control }) {
     <>
       <DateField control={control} name="startDate" label="Start date" isRequired />
       <MonthsField control={control} name="termMonths" label="Term (months)" hint={hint} />
-      <View className="flex-row gap-3">
+      <FieldPair>
         <MonthsField
           control={control}
           name="lockInMonths"
           label="Lock-in (months)"
           hint="Shortest stay"
-          className="flex-1"
         />
         <MonthsField
           control={control}
           name="noticeMonths"
           label="Notice (months)"
           hint="To end it early"
-          className="flex-1"
         />
-      </View>
+      </FieldPair>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { describeArea } from '#domain/places.js';
 import { formatInstant } from '#domain/time.js';
 import { useUser } from '../../hooks/useUser';
 import { useBookingQueueInfiniteQuery } from '../../redux/api/bookingsApi';
-import { PagedList, Pill } from '../kit';
+import { CardsSkeleton, PagedList, Pill } from '../kit';
 import { QueueCard } from '../staff/QueueCard';
 
 function QueuedBooking({ booking }) {
@@ -32,6 +32,7 @@ function OpenBookings({ queue, cityId, emptyTitle }) {
   return (
     <PagedList
       query={useBookingQueueInfiniteQuery({ queue, cityId })}
+      skeleton={<CardsSkeleton />}
       empty={{
         icon: 'check-circle',
         title: emptyTitle,

@@ -11,13 +11,12 @@ export function BookingRow({ booking: { category, slotStart, status, quote }, on
     <Touchable onPress={onPress} className="flex-row items-center gap-4 px-4 py-3">
       <Avatar icon={icon} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text variant="row" className="shrink">
-            {quote ? `${name} · ${formatRupees(quote)}` : name}
-          </Text>
-          <Pill {...BOOKING_LIFECYCLE.states[status]} />
-        </View>
+        <Text variant="row">{name}</Text>
         <Text color="muted">{formatInstant(slotStart)}</Text>
+        <View className="mt-1 flex-row flex-wrap items-center gap-x-2.5">
+          <Pill {...BOOKING_LIFECYCLE.states[status]} />
+          {Boolean(quote) && <Text variant="label">{formatRupees(quote)}</Text>}
+        </View>
       </View>
     </Touchable>
   );

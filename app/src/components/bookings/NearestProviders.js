@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatPhone } from '#domain/accounts.js';
 import { useNearestProvidersQuery } from '../../redux/api/providersApi';
-import { Field, Icon, Notice, QueryView, Row } from '../kit';
+import { Field, Icon, Notice, QueryView, Row, Skeleton } from '../kit';
 
 const describe = ({ distanceKm, locality, phoneE164 }) =>
   [`${distanceKm.toFixed(1)} km · ${locality}`, phoneE164 && formatPhone(phoneE164)]
@@ -41,7 +41,7 @@ function Choices({ providers, chosenId, onChoose }) {
 export function NearestProviders({ bookingId, ...choice }) {
   return (
     <Field label="Nearest providers">
-      <QueryView query={useNearestProvidersQuery(bookingId)}>
+      <QueryView query={useNearestProvidersQuery(bookingId)} skeleton={<Skeleton />}>
         {({ items }) => <Choices providers={items} {...choice} />}
       </QueryView>
     </Field>

@@ -3,7 +3,7 @@ import { hasQuoteExpired } from '#domain/bookings/lifecycle.js';
 import { formatRupees } from '#domain/rupees.js';
 import { formatInstant } from '#domain/time.js';
 import { useNow } from '../../hooks/useNow';
-import { Card, Pill, Text } from '../kit';
+import { Card, Figure, Pill, Text } from '../kit';
 import { ContactRow } from './ContactRow';
 
 function termsOf(booking, now) {
@@ -26,7 +26,7 @@ export function QuoteCard({ booking }) {
         <Text variant="label" color="label">
           {status === 'quoted' ? 'Quote' : 'Agreed price'}
         </Text>
-        <Text variant="display">{formatRupees(quote)}</Text>
+        <Figure>{formatRupees(quote)}</Figure>
         <Text color="muted">{termsOf(booking, now)}</Text>
       </View>
       {budget !== null && quote > budget && (

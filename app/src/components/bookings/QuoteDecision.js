@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { hasSlotPassed } from '#domain/bookings/slots.js';
 import { NewSlotSheet } from '../../modals/NewSlotSheet';
 import { useActOnBookingMutation } from '../../redux/api/bookingsApi';
 import { serverNow } from '../../services/serverClock';
 import { showSuccess, withToast } from '../../services/toasts';
-import { Button, useConfirm } from '../kit';
+import { Button, ButtonRow, useConfirm } from '../kit';
 
 const CONFIRMED = 'Booking confirmed';
 
@@ -41,14 +40,14 @@ export function QuoteDecision({ booking }) {
   }
 
   return (
-    <View className="flex-row gap-3">
+    <ButtonRow>
       <Button kind="secondary" title="Decline" writes {...busyWith('decline')} onPress={decline} />
-      <Button title="Accept" className="flex-1" writes {...busyWith('accept')} onPress={accept} />
+      <Button title="Accept" className="grow" writes {...busyWith('accept')} onPress={accept} />
       <NewSlotSheet
         isOpen={versionInSheet === version}
         onClose={() => setVersionInSheet(undefined)}
         onSubmit={acceptWith}
       />
-    </View>
+    </ButtonRow>
   );
 }

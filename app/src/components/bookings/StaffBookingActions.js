@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
 import { canMove } from '#domain/lifecycle.js';
 import { ProviderSheet } from '../../modals/ProviderSheet';
 import { ReasonSheet } from '../../modals/ReasonSheet';
 import { useHandleBookingMutation } from '../../redux/api/bookingsApi';
 import { showFailure, showSuccess } from '../../services/toasts';
-import { ActionSheet, Button, useConfirm } from '../kit';
+import { ActionSheet, Button, ButtonRow, useConfirm } from '../kit';
 
 const DONE = {
   assign: 'Provider assigned',
@@ -85,12 +84,12 @@ export function StaffBookingActions({ booking, onDecided }) {
     .map(({ title, icon, color, onPress }) => ({ title, icon, color, onPress }));
 
   return (
-    <View className="flex-row gap-3">
+    <ButtonRow>
       <Button kind="secondary" title="More" writes disabled={isLoading} onPress={opens('more')} />
       <Button
         kind={main.color ? 'danger' : 'primary'}
         title={main.title}
-        className="flex-1"
+        className="grow"
         writes
         isBusy={isLoading}
         onPress={main.onPress}
@@ -114,6 +113,6 @@ export function StaffBookingActions({ booking, onDecided }) {
         onSubmit={run('keep')}
         {...sheetProps('keep')}
       />
-    </View>
+    </ButtonRow>
   );
 }

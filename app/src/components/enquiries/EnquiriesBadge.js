@@ -3,5 +3,5 @@ import { CountBadge } from '../kit';
 
 export function EnquiriesBadge() {
   const { data } = useEnquirySummaryQuery();
-  return <CountBadge count={data && data.unread.received + data.unread.sent} />;
+  return <CountBadge isInBar count={data && data.unread.received + data.unread.sent} />;
 }

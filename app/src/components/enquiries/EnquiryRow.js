@@ -4,7 +4,7 @@ import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
 import { istDate, istTime } from '#domain/time.js';
 import { selectDraft, selectUnsent } from '../../redux/slices/outboxSlice';
 import { dayLabel, partyName } from '../../utils/threadText';
-import { Avatar, CountBadge, Pill, Text, Touchable } from '../kit';
+import { Avatar, CountBadge, Pill, Text, Touchable, useIsTextLarge } from '../kit';
 
 function usePreview({ id, lastMessage, otherParty, ownerId, unreadCount }) {
   const draft = useSelector((state) => selectDraft(state, id));
@@ -23,6 +23,7 @@ function usePreview({ id, lastMessage, otherParty, ownerId, unreadCount }) {
 export function EnquiryRow({ enquiry, now, onPress }) {
   const { otherParty, listing, activeAt, unreadCount } = enquiry;
   const preview = usePreview(enquiry);
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-3 px-4 py-3">
       <Avatar name={otherParty.name} size={55} />
@@ -40,8 +41,8 @@ export function EnquiryRow({ enquiry, now, onPress }) {
             {istDate(activeAt) === istDate(now) ? istTime(activeAt) : dayLabel(activeAt, now)}
           </Text>
         </View>
-        <View className="flex-row items-center gap-2">
-          <Text color="label" numberOfLines={1} className="flex-1">
+        <View className={isTextLarge ? 'gap-1' : 'flex-row items-center justify-between gap-2'}>
+          <Text color="label" numberOfLines={1} className="shrink">
             {listing.title}
           </Text>
           <Pill {...ENQUIRY_LIFECYCLE.states[enquiry.status]} />

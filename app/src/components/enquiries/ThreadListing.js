@@ -22,12 +22,12 @@ export function ThreadListing({ enquiry: { listing, status } }) {
         <Text variant="label" numberOfLines={1}>
           {listing.title}
         </Text>
-        <Text color={listing.status === 'live' ? 'muted' : 'waiting'} numberOfLines={1}>
-          {detailOf(listing)}
-        </Text>
-      </View>
-      <View>
-        <Pill {...ENQUIRY_LIFECYCLE.states[status]} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text color={listing.status === 'live' ? 'muted' : 'waiting'} className="shrink">
+            {detailOf(listing)}
+          </Text>
+          <Pill {...ENQUIRY_LIFECYCLE.states[status]} />
+        </View>
       </View>
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { TYPES, isOfferedFor } from '#domain/listing-kinds.js';
 import { canonicalLocality } from '#domain/localities.js';
 import { formatRupees, formatRupeesShort } from '#domain/rupees.js';
 import { countOf, groupDigits } from '#domain/words.js';
+import { unbroken } from '../../utils/unbroken';
 import { Card, Pill, Section, Text } from '../kit';
 import { MarketSummary } from './MarketNote';
 
@@ -14,6 +15,23 @@ function basisOf({ comparables, confidence }, purpose, { cityId, locality, type 
   if (confidence === 'none') return `No comparable listings in ${city} in the last 12 months`;
   if (confidence === 'low') return `${basedOn} across ${city}, as ${place} has too few`;
   return `${basedOn} in ${place}`;
+}
+
+/** A sale's exact figures are too long for one line of a small phone, so lakhs and crores lead. */
+function Range({ purpose, low, high }) {
+  const exact = `${formatRupees(low)}–${groupDigits(high)}`;
+  const rounded = [low, high].map((end) => unbroken(formatRupeesShort(end))).join(' to ');
+  const [headline, detail] = purpose === 'rent' ? [exact, 'a month'] : [rounded, exact];
+  return (
+    <View>
+      <Text variant="section" weight="bold" selectable>
+        {headline}
+      </Text>
+      <Text color="muted" selectable>
+        {detail}
+      </Text>
+    </View>
+  );
 }
 
 function RangeCard({ title, purpose, low, high, basis, input }) {
@@ -27,16 +45,7 @@ function RangeCard({ title, purpose, low, high, basis, input }) {
         {basis.confidence === 'low' && <Pill tone="waiting" label="low confidence" />}
       </View>
       {hasRange ? (
-        <View>
-          <Text variant={purpose === 'rent' ? 'title' : 'section'} weight="bold" selectable>
-            {`${formatRupees(low)}–${groupDigits(high)}`}
-          </Text>
-          <Text color="muted">
-            {purpose === 'rent'
-              ? 'a month'
-              : `${formatRupeesShort(low)} to ${formatRupeesShort(high)}`}
-          </Text>
-        </View>
+        <Range {...{ purpose, low, high }} />
       ) : (
         <Text variant="section">Not enough data</Text>
       )}

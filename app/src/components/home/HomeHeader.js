@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { CITY_NAMES } from '#domain/cities.js';
+import { BAR_TEXT_SCALE } from '../../constants/theme';
 import { useUser } from '../../hooks/useUser';
 import { InboxButton } from '../inbox/InboxButton';
 import { Icon, Logo, Text, TopBar, Touchable } from '../kit';
@@ -22,7 +23,7 @@ function CitySwitch({ city, onPress }) {
           variant="label"
           color="forest"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="shrink"
         >
           {city}

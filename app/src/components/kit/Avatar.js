@@ -1,9 +1,14 @@
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsTextLarge } from './useIsTextLarge';
 
-/** A disc with a person's initial, or with an icon. */
-export function Avatar({ name, icon = 'user', size = 48 }) {
+/**
+ * A disc with a person's initial, or with an icon. It gives its room to large text beside it, unless
+ * it `standsAlone`.
+ */
+export function Avatar({ name, icon = 'user', size = 48, standsAlone }) {
+  if (useIsTextLarge() && !standsAlone) return null;
   return (
     <View
       aria-hidden

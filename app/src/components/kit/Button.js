@@ -24,7 +24,6 @@ export function Button({
   isBusy,
   isSmall,
   disabled,
-  maxFontSizeMultiplier,
   className = '',
   ...props
 }) {
@@ -53,7 +52,6 @@ export function Button({
           variant={isSmall ? 'label' : 'row'}
           weight="semibold"
           color={color}
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
           className="shrink text-center"
         >
           {title}
@@ -62,3 +60,8 @@ export function Button({
     </Touchable>
   );
 }
+
+/** Buttons side by side, or on a line each when their words need it. Give the main one `grow`. */
+export const ButtonRow = ({ children }) => (
+  <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-2">{children}</View>
+);

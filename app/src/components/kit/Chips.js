@@ -1,24 +1,32 @@
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 /** `isMuted` marks a choice that is not on offer but explains itself when pressed. */
 export function Chip({ title, icon, isSelected, isMuted, ...props }) {
   const restingLook = isMuted ? 'border-fill bg-fill' : 'border-disabled bg-white';
   const color = isSelected ? 'white' : isMuted ? 'muted' : 'label';
   return (
-    <Touchable label={title} className="max-w-full justify-center" {...props}>
+    <Touchable label={title} className="max-w-full justify-center py-1" {...props}>
       <View
-        className={`flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-[7px] ${isSelected ? 'border-pine bg-pine' : restingLook}`}
+        className={`flex-row items-center justify-center gap-1.5 rounded-[28px] border px-3.5 py-[7px] ${isSelected ? 'border-pine bg-pine' : restingLook}`}
       >
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text weight="medium" color={color} className="shrink">
-          {title}
-        </Text>
+        {title !== null && (
+          <Text weight="medium" color={color} className="shrink">
+            {title}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
+}
+
+/** A chip beside a line of text. It keeps only its `icon` when that text is large. */
+export function SideChip({ title, ...props }) {
+  return <Chip title={useIsTextLarge() ? null : title} {...props} />;
 }
 
 /** A row that scrolls sideways, with the page's gutter at both ends. */
@@ -28,7 +36,8 @@ export function Sideways({ ref, children, ...rowProps }) {
       <ScrollView
         ref={ref}
         horizontal
-        showsHorizontalScrollIndicator={false}
+        // A mouse cannot swipe.
+        showsHorizontalScrollIndicator={Platform.OS === 'web'}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow"
       >

@@ -15,12 +15,7 @@ export function Fact({ label, value, isTotal, color = 'ink' }) {
       >
         {label}
       </Text>
-      <Text
-        selectable
-        variant={isTotal ? 'heading' : 'label'}
-        color={color}
-        className="max-w-full grow text-right"
-      >
+      <Text selectable variant={isTotal ? 'heading' : 'label'} color={color} className="max-w-full">
         {value}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BAR_TEXT_SCALE } from '../../constants/theme';
 import { Frosted } from './Frosted';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
@@ -37,8 +38,8 @@ export function Header({ title, isRoot, actions, onBack }) {
           aria-level={1}
           variant={isRoot ? 'title' : 'heading'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          className="flex-1"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="flex-1 py-1"
         >
           {title}
         </Text>

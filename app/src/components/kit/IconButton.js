@@ -14,7 +14,7 @@ export function IconButton({ icon, color = 'ink', isRaised, count, className = '
     >
       <Icon name={icon} size={isRaised ? 20 : 24} color={color} />
       <View className="absolute -right-0.5 -top-0.5">
-        <CountBadge count={count} />
+        <CountBadge isInBar count={count} />
       </View>
     </Touchable>
   );

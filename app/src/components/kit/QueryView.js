@@ -1,6 +1,7 @@
 import { isWithdrawn } from '../../redux/api/request';
 import { Failure } from './Failure';
 import { Skeleton } from './Skeleton';
+import { DetailSkeleton } from './skeletons';
 import { StaleNote } from './StaleNote';
 
 /** A query's data, unless the server has since said that it is gone or not ours. */
@@ -16,7 +17,7 @@ export function Pending({ query, skeleton = <Skeleton /> }) {
 }
 
 /** Gives a query its loading, failed and offline states. `children` draws its data. */
-export function QueryView({ query, skeleton, children }) {
+export function QueryView({ query, skeleton = <DetailSkeleton />, children }) {
   const data = shownData(query);
   if (data === undefined) return <Pending query={query} skeleton={skeleton} />;
   return (

@@ -5,7 +5,7 @@ import { Text } from './Text';
 export function Section({ title, action, className = '', children }) {
   return (
     <View className={`gap-3 ${className}`}>
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
         <Text variant="section" role="heading" aria-level={2} className="shrink">
           {title}
         </Text>

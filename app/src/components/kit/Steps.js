@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export function StepCircle({ number, isDone, isCurrent }) {
   return (
@@ -24,15 +25,18 @@ const Joint = ({ isShown, isPassed }) => (
   <View className={`h-0.5 flex-1 ${isShown ? (isPassed ? 'bg-brand' : 'bg-line') : ''}`} />
 );
 
-/** Joined circles over a stepped form. `current` counts from 0. */
+/** Joined circles over a stepped form, or one line in large text. `current` counts from 0. */
 export function Steps({ titles, current }) {
+  const progress = `Step ${current + 1} of ${titles.length}: ${titles[current]}`;
+  if (useIsTextLarge()) {
+    return (
+      <Text variant="caption" weight="medium" color="forest" className="px-4 py-1">
+        {progress}
+      </Text>
+    );
+  }
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Step ${current + 1} of ${titles.length}: ${titles[current]}`}
-      className="flex-row px-2 py-2"
-    >
+    <View accessible role="img" aria-label={progress} className="flex-row px-2 py-2">
       {titles.map((title, index) => (
         <View key={title} className="flex-1 gap-1">
           <View className="flex-row items-center">

@@ -4,13 +4,15 @@ import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 /**
- * Shadowed tiles in two columns. With a `value` (even null) they are a single choice.
+ * Shadowed tiles in two columns, or one in large text. With a `value` (even null) they are a choice.
  * @param {{ tiles: { key: string, title: string, icon: string, detail?: string }[], onPress: (key: string) => void }} props
  */
 export function Tiles({ tiles, value, onPress, label, writes }) {
   const isChoice = value !== undefined;
+  const width = useIsTextLarge() ? 'w-full' : 'w-1/2';
   return (
     <View
       role={isChoice ? 'radiogroup' : 'group'}
@@ -18,7 +20,7 @@ export function Tiles({ tiles, value, onPress, label, writes }) {
       className="-m-1.5 flex-row flex-wrap"
     >
       {tiles.map(({ key, title, detail, icon }) => (
-        <View key={key} className="w-1/2 p-1.5">
+        <View key={key} className={`${width} p-1.5`}>
           <Touchable
             {...(isChoice && { role: 'radio', 'aria-checked': key === value })}
             writes={writes}
@@ -27,15 +29,15 @@ export function Tiles({ tiles, value, onPress, label, writes }) {
             className={`grow gap-2.5 rounded-[21px] border-2 bg-white p-3.5 ${key === value ? 'border-brand' : 'border-white'}`}
           >
             <View className="flex-row justify-between">
-              <Avatar icon={icon} size={44} />
+              <Avatar standsAlone icon={icon} size={44} />
               {key === value && <Icon name="check-circle" color="brand" />}
             </View>
             <View>
-              <Text variant="row" weight="semibold" maxFontSizeMultiplier={1.3}>
+              <Text variant="row" weight="semibold">
                 {title}
               </Text>
               {detail && (
-                <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
+                <Text variant="caption" color="muted">
                   {detail}
                 </Text>
               )}

@@ -11,7 +11,7 @@ function Capsule({ icon, color, text1, isVisible, props }) {
   return (
     <Touchable
       label={text1}
-      className="w-[94%] rounded-[32px] bg-white/80"
+      className="mx-2 self-stretch rounded-[32px] bg-white/80"
       style={shadows.photo}
       onPress={() => {
         Toast.hide();

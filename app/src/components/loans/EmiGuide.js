@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { emiTermsSchema, repaymentOf } from '#domain/loans/emi.js';
 import { loanSchema } from '#domain/loans/input.js';
 import { formatRupees } from '#domain/rupees.js';
-import { Card, Fact, Section, Text, TextField } from '../kit';
+import { Card, Fact, FieldPair, Section, Text, TextField } from '../kit';
 
 function Repayment({ amount, income, terms }) {
   const { emi, interest, total } = repaymentOf({ amount, ...terms });
@@ -40,22 +40,10 @@ export function EmiGuide({ loanControl }) {
   const amount = read('amount');
   return (
     <Section title="EMI guide">
-      <View className="flex-row gap-3">
-        <TextField
-          className="flex-1"
-          control={control}
-          name="rate"
-          label="Rate (% a year)"
-          inputMode="decimal"
-        />
-        <TextField
-          className="flex-1"
-          control={control}
-          name="years"
-          label="Tenure (years)"
-          inputMode="numeric"
-        />
-      </View>
+      <FieldPair>
+        <TextField control={control} name="rate" label="Rate (% a year)" inputMode="decimal" />
+        <TextField control={control} name="years" label="Tenure (years)" inputMode="numeric" />
+      </FieldPair>
       {amount !== undefined && terms && (
         <Repayment {...{ amount, terms }} income={read('income')} />
       )}

@@ -5,7 +5,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmitLoanMutation } from '../../redux/api/loansApi';
 import { showSuccess } from '../../services/toasts';
-import { AmountField, Body, Button, CheckboxField, Section, Text } from '../kit';
+import { AmountField, Body, Button, CheckboxField, FieldSection, Text } from '../kit';
 import { EmiGuide } from './EmiGuide';
 import { LoanHistory } from './LoanHistory';
 
@@ -43,7 +43,7 @@ export function LoanForm({ lenderName, amount = '', onLenderChanged }) {
       }
     >
       <LoanHistory />
-      <Section title="Ask about a loan">
+      <FieldSection title="Ask about a loan">
         <Text color="muted">
           {`We pass your request to ${lenderName}, our partner lender, and show their response here.`}
         </Text>
@@ -54,7 +54,7 @@ export function LoanForm({ lenderName, amount = '', onLenderChanged }) {
           name="consent"
           label={`Share my name, number, city and these figures with ${lenderName}, and let them contact me`}
         />
-      </Section>
+      </FieldSection>
       <EmiGuide loanControl={control} />
     </Body>
   );

@@ -3,7 +3,7 @@ import { CITY_NAMES } from '#domain/cities.js';
 import { formatRupees } from '#domain/rupees.js';
 import { useUser } from '../../hooks/useUser';
 import { useLoanQueueInfiniteQuery } from '../../redux/api/loansApi';
-import { PagedList } from '../kit';
+import { CardsSkeleton, PagedList } from '../kit';
 import { QueueCard } from '../staff/QueueCard';
 
 const EMPTY = {
@@ -18,6 +18,7 @@ export function LoanQueue({ cityId }) {
   return (
     <PagedList
       query={useLoanQueueInfiniteQuery({ cityId })}
+      skeleton={<CardsSkeleton />}
       empty={EMPTY}
       renderItem={({ item: loan }) => (
         <QueueCard

@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { networkOf, ungrouped } from '#domain/payments/card.js';
-import { TextField } from '../kit';
+import { FieldPair, TextField } from '../kit';
 
 // Both masks leave any other typing alone, for the domain to read or refuse with its cause.
 function inGroupsOfFour(typed) {
@@ -27,7 +26,7 @@ export function CardFields({ control }) {
         autoComplete="cc-number"
         mask={inGroupsOfFour}
       />
-      <View className="flex-row gap-3">
+      <FieldPair>
         <TextField
           {...digits}
           name="card.expiry"
@@ -35,17 +34,9 @@ export function CardFields({ control }) {
           placeholder="MM/YY"
           autoComplete="cc-exp"
           mask={monthSlashYear}
-          className="flex-1"
         />
-        <TextField
-          {...digits}
-          name="card.cvv"
-          label="CVV"
-          autoComplete="cc-csc"
-          secureTextEntry
-          className="flex-1"
-        />
-      </View>
+        <TextField {...digits} name="card.cvv" label="CVV" autoComplete="cc-csc" secureTextEntry />
+      </FieldPair>
       <TextField
         control={control}
         name="card.name"

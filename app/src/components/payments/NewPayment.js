@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useListingPayeeQuery, usePayeeQuery } from '../../redux/api/payeesApi';
-import { EmptyState, Screen } from '../kit';
+import { EmptyState, FormSkeleton, Screen } from '../kit';
 import { Pending, shownData } from '../kit/QueryView';
 import { PaymentSteps } from './PaymentSteps';
 
@@ -27,7 +27,7 @@ export function NewPayment({ category: asked, listingId, payeeId, amount, price,
   if (awaited) {
     return (
       <Screen title="Pay">
-        <Pending query={awaited} />
+        <Pending query={awaited} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }

@@ -4,7 +4,7 @@ import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
 import { CASHBACK_PERCENT, FEE_PERCENT } from '#domain/payments/pricing.js';
 import { formatRupees } from '#domain/rupees.js';
 import { useCashbackBalance } from '../../redux/api/paymentsApi';
-import { Body, Button, Row, Screen, Tiles } from '../kit';
+import { Body, HeaderButton, Row, Screen, Tiles } from '../kit';
 import { CATEGORY_LOOKS } from './categoryLooks';
 import { SavedPayees } from './SavedPayees';
 import { UnseenPayment } from './UnseenPayment';
@@ -19,13 +19,7 @@ export function PayMenu() {
   const navigation = useNavigation();
   const balance = useCashbackBalance();
   const history = (
-    <Button
-      kind="quiet"
-      isSmall
-      icon="clock"
-      title="History"
-      onPress={() => navigation.navigate('Payments')}
-    />
+    <HeaderButton icon="clock" title="History" onPress={() => navigation.navigate('Payments')} />
   );
   return (
     <Screen title="Pay by credit card" actions={history}>
@@ -42,7 +36,7 @@ export function PayMenu() {
           <Row
             icon="gift"
             color="forest"
-            title={balance > 0 ? `Rewards: ${formatRupees(balance)} to spend` : 'Rewards'}
+            title={balance > 0 ? `Rewards: ${formatRupees(balance)}` : 'Rewards'}
             detail={`${FEE_PERCENT}% card fee, ${CASHBACK_PERCENT}% cashback`}
             onPress={() => navigation.navigate('Rewards')}
           />

@@ -5,7 +5,7 @@ import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
 import { nameOrDeleted } from '#domain/payments/receipt.js';
 import { formatRupees } from '#domain/rupees.js';
 import { useStaffPaymentsInfiniteQuery } from '../../redux/api/paymentsApi';
-import { IconButton, Input, PagedList, Pill } from '../kit';
+import { CardsSkeleton, IconButton, Input, PagedList, Pill } from '../kit';
 import { QueueCard } from '../staff/QueueCard';
 
 const NONE_WAITING = {
@@ -54,7 +54,7 @@ export function PaymentQueue({ cityId }) {
       <View className="px-4 py-2">
         <Input
           label="Find a payment"
-          placeholder="Mobile number, ID or reference"
+          placeholder="Mobile, ID or reference"
           value={typed}
           onChangeText={type}
           onSubmitEditing={find}
@@ -68,6 +68,8 @@ export function PaymentQueue({ cityId }) {
       </View>
       <PagedList
         query={query}
+        tabIndex={0}
+        skeleton={<CardsSkeleton />}
         empty={search ? NONE_FOUND : NONE_WAITING}
         renderItem={({ item }) => <QueuedPayment payment={item} />}
       />

@@ -4,25 +4,32 @@ import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
 import { nameOrDeleted } from '#domain/payments/receipt.js';
 import { formatRupees } from '#domain/rupees.js';
 import { formatDay } from '#domain/time.js';
-import { Avatar, Text, Touchable } from '../kit';
+import { unbroken } from '../../utils/unbroken';
+import { Avatar, Text, Touchable, useIsTextLarge } from '../kit';
 import { CATEGORY_LOOKS } from './categoryLooks';
 
 export function PaymentRow({ payment, onPress, className = '' }) {
   const { label, tone } = PAYMENT_LIFECYCLE.states[payment.status];
   const otherParty = payment.direction === 'sent' ? payment.payee?.name : payment.payerName;
+  const isTextLarge = useIsTextLarge();
   return (
-    <Touchable onPress={onPress} className={`flex-row items-center gap-3 ${className}`}>
+    <Touchable
+      onPress={onPress}
+      className={`${isTextLarge ? '' : 'flex-row items-center gap-3'} ${className}`}
+    >
       <Avatar icon={CATEGORY_LOOKS[payment.category].icon} />
-      <View className="flex-1 gap-0.5">
+      <View className="shrink grow gap-0.5">
         <Text variant="row" numberOfLines={1}>
           {nameOrDeleted(otherParty)}
         </Text>
         <Text
           variant="caption"
           color="muted"
-        >{`${PAYMENT_CATEGORIES[payment.category]} · ${formatDay(payment.createdAt)}`}</Text>
+        >{`${PAYMENT_CATEGORIES[payment.category]} · ${unbroken(formatDay(payment.createdAt))}`}</Text>
       </View>
-      <View className="items-end gap-0.5">
+      <View
+        className={isTextLarge ? 'flex-row flex-wrap items-center gap-x-3' : 'items-end gap-0.5'}
+      >
         <Text variant="row" weight="semibold">
           {formatRupees(payment.amount)}
         </Text>

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePayoutAccountQuery } from '../../redux/api/payeesApi';
-import { Bone, Button, Card, Text } from '../kit';
-import { Pending } from '../kit/QueryView';
+import { Button, Card, PendingPart, Text } from '../kit';
 import { AccountRow } from './AccountRow';
 
 export function PayoutAccountCard() {
   const navigation = useNavigation();
   const query = usePayoutAccountQuery();
-  if (!query.data) return <Pending query={query} skeleton={<Bone className="h-40" />} />;
+  if (!query.data) return <PendingPart name="Your payout account" query={query} />;
 
   const { account } = query.data;
   const edit = () => navigation.navigate('PayoutAccount');

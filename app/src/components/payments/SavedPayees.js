@@ -5,13 +5,13 @@ import { describeAccount } from '#domain/payments/payees.js';
 import { itemsOf } from '../../redux/api/api';
 import { usePayeesInfiniteQuery, useRemovePayeeMutation } from '../../redux/api/payeesApi';
 import { withToast } from '../../services/toasts';
-import { Button, IconButton, Section, Text, useConfirm } from '../kit';
-import { Pending } from '../kit/QueryView';
+import { Button, IconButton, PendingPart, Section, Text, useConfirm, useIsTextLarge } from '../kit';
 
 function SavedPayee({ payee }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const [removePayee] = useRemovePayeeMutation();
+  const isTextLarge = useIsTextLarge();
   const purpose = [PAYMENT_CATEGORIES[payee.category], payee.accountNo && payee.reference];
 
   async function remove() {
@@ -25,8 +25,8 @@ function SavedPayee({ payee }) {
   }
 
   return (
-    <View className="flex-row items-center gap-1 border-b border-line py-3">
-      <View className="flex-1 gap-0.5 pr-2">
+    <View className="flex-row flex-wrap items-center gap-1 border-b border-line py-3">
+      <View className={`gap-0.5 pr-2 ${isTextLarge ? 'w-full' : 'flex-1'}`}>
         <Text variant="row" numberOfLines={2}>
           {payee.name}
         </Text>
@@ -63,7 +63,7 @@ export function SavedPayees() {
   return (
     <Section title="Saved payees">
       <View>
-        {!query.data && <Pending query={query} />}
+        {!query.data && <PendingPart name="These" query={query} />}
         {query.data && payees.length === 0 && (
           <Text color="muted">Whoever you pay is saved here for next time.</Text>
         )}

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { AREA_UNITS, readArea } from '#domain/typed-numbers.js';
 import { groupDigits } from '#domain/words.js';
-import { Field, Input, Text, Touchable } from '../kit';
+import { Field, Input, Text, Touchable, useIsTextLarge } from '../kit';
 
 // The chosen unit rides in the value behind an invisible mark, which the domain's reader drops.
 const UNIT_MARK = '\u2063';
@@ -15,7 +15,7 @@ const withUnit = (typed, unit) =>
 
 function UnitChooser({ unit, onChange }) {
   return (
-    <View role="radiogroup" aria-label="Unit" className="-mr-1.5 flex-row">
+    <View role="radiogroup" aria-label="Unit" className="-mr-1.5 flex-row flex-wrap">
       {Object.entries(AREA_UNITS).map(([key, title]) => (
         <Touchable
           key={key}
@@ -26,11 +26,7 @@ function UnitChooser({ unit, onChange }) {
           className="justify-center"
         >
           <View className={`rounded-full px-2.5 py-1.5 ${key === unit ? 'bg-pine' : 'bg-white'}`}>
-            <Text
-              weight="medium"
-              color={key === unit ? 'white' : 'label'}
-              maxFontSizeMultiplier={1.2}
-            >
+            <Text weight="medium" color={key === unit ? 'white' : 'label'}>
               {title}
             </Text>
           </View>
@@ -46,6 +42,7 @@ export function AreaField({ control, name, label = 'Area', ...fieldProps }) {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const isTextLarge = useIsTextLarge();
   const [typed, unitInValue] = String(value ?? '').split(UNIT_MARK);
   const [chosenUnit, setChosenUnit] = useState(unitInValue ?? 'sqft');
   const isBareNumber = typed.trim() !== '' && !namesItsUnit(typed);
@@ -57,6 +54,7 @@ export function AreaField({ control, name, label = 'Area', ...fieldProps }) {
     onChange(withUnit(typed.replace(/\s*[a-z].*/i, ''), chosen));
   }
 
+  const units = <UnitChooser unit={unit} onChange={chooseUnit} />;
   return (
     <Field
       isRequired
@@ -71,8 +69,9 @@ export function AreaField({ control, name, label = 'Area', ...fieldProps }) {
         value={typed}
         onChangeText={(text) => onChange(withUnit(text.replaceAll(UNIT_MARK, ''), unit))}
         isInvalid={Boolean(error)}
-        suffix={<UnitChooser unit={unit} onChange={chooseUnit} />}
+        suffix={!isTextLarge && units}
       />
+      {isTextLarge && units}
     </Field>
   );
 }

@@ -1,17 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { amenityChoices, isAsked } from '#domain/listing-form.js';
 import { FURNISHINGS } from '#domain/listing-kinds.js';
-import { AmountField, ChipsField, DateField, Section, TextField } from '../kit';
+import { AmountField, ChipsField, DateField, FieldSection, TextField } from '../kit';
 import { AreaField } from './AreaField';
 import { PriceGuide } from './PriceGuide';
 import { RoomsField } from './RoomsField';
-
-const Group = ({ title, children }) => (
-  <Section title={title}>
-    <View className="gap-5 pb-2">{children}</View>
-  </Section>
-);
 
 export function DetailsStep({ control, listingId }) {
   const [type, purpose, amenities] = useWatch({ control, name: ['type', 'purpose', 'amenities'] });
@@ -19,14 +12,14 @@ export function DetailsStep({ control, listingId }) {
   const field = (name, label) => ({ control, name, label });
   return (
     <>
-      <Group title="The property">
+      <FieldSection title="The property">
         {asks('rooms') && <RoomsField control={control} />}
         <AreaField control={control} name="areaSqft" />
         {asks('furnishing') && (
           <ChipsField {...field('furnishing', 'Furnishing')} options={FURNISHINGS} />
         )}
-      </Group>
-      <Group title="Your terms">
+      </FieldSection>
+      <FieldSection title="Your terms">
         <AmountField
           isRequired
           {...field('price', purpose === 'rent' ? 'Monthly rent' : 'Price')}
@@ -38,8 +31,8 @@ export function DetailsStep({ control, listingId }) {
           {...field('availableFrom', 'Available from')}
           hint="Leave it empty if it is available now"
         />
-      </Group>
-      <Group title="What stands out">
+      </FieldSection>
+      <FieldSection title="What stands out">
         <ChipsField
           {...field('amenities', 'Amenities')}
           options={amenityChoices(type, amenities)}
@@ -50,7 +43,7 @@ export function DetailsStep({ control, listingId }) {
           {...field('description', 'Description')}
           placeholder="Which way it faces, what is close by, who it suits"
         />
-      </Group>
+      </FieldSection>
     </>
   );
 }

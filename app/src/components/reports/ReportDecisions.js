@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { REPORT_STATES, isPartyTo } from '#domain/reports.js';
 import { useNextInQueue } from '../../hooks/useNextInQueue';
 import { useUser } from '../../hooks/useUser';
 import { ReasonSheet } from '../../modals/ReasonSheet';
 import { useDecideOnReportMutation } from '../../redux/api/reportsApi';
 import { showFailure, showSuccess } from '../../services/toasts';
-import { Button, Notice } from '../kit';
+import { Button, ButtonRow, Notice } from '../kit';
 
 const PENALTIES = {
   'take-down': {
@@ -58,13 +57,13 @@ export function ReportDecisions({ report }) {
           onPress={() => setPenalty('take-down')}
         />
       )}
-      <View className="flex-row gap-3">
+      <ButtonRow>
         {!isSuspended && (
           <Button
             {...control}
             kind="quietDanger"
             title="Suspend"
-            className="flex-1"
+            className="grow"
             onPress={() => setPenalty('suspend')}
           />
         )}
@@ -73,10 +72,10 @@ export function ReportDecisions({ report }) {
           kind="quiet"
           title="Dismiss"
           label="Dismiss report"
-          className="flex-1"
+          className="grow"
           onPress={() => decide('dismiss').catch(showFailure)}
         />
-      </View>
+      </ButtonRow>
       {Object.entries(PENALTIES).map(([move, wording]) => (
         <ReasonSheet
           key={move}

@@ -4,7 +4,7 @@ import { placeText } from '#domain/card-text.js';
 import { REPORT_KINDS, isPartyTo } from '#domain/reports.js';
 import { useUser } from '../../hooks/useUser';
 import { useReportQueueInfiniteQuery } from '../../redux/api/reportsApi';
-import { PagedList, Pill, Row } from '../kit';
+import { CardsSkeleton, PagedList, Pill, Row } from '../kit';
 import { QueueCard } from '../staff/QueueCard';
 
 const EMPTY = {
@@ -28,6 +28,7 @@ export function ReportQueue({ cityId }) {
   return (
     <PagedList
       query={useReportQueueInfiniteQuery({ cityId })}
+      skeleton={<CardsSkeleton />}
       empty={EMPTY}
       header={
         <View className="px-4">

@@ -6,7 +6,7 @@ import {
   useSavedSearchesQuery,
 } from '../../redux/api/savedSearchesApi';
 import { withToast } from '../../services/toasts';
-import { Chip } from '../kit';
+import { SideChip } from '../kit';
 
 /** Saves a search, or removes it if it is saved. */
 export function SaveSearchButton({ search }) {
@@ -22,7 +22,7 @@ export function SaveSearchButton({ search }) {
       : withToast(save({ filters: search }), 'Saved. New matches will reach your inbox.');
 
   return (
-    <Chip
+    <SideChip
       writes
       icon={saved ? 'check' : 'bell'}
       title={saved ? 'Saved' : 'Save search'}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
-import { Body, Photo, Text, Touchable } from '../kit';
+import { Body, Photo, Row, StepCircle, Text, Touchable, useIsTextLarge } from '../kit';
 import { comparisonRows } from './comparisonRows';
 
 function Heads({ listings }) {
@@ -29,42 +29,68 @@ function Heads({ listings }) {
   );
 }
 
-function Cell({ text, isBest }) {
-  return (
-    <View className="flex-1 items-start">
-      {isBest ? (
-        <View className="-mx-1.5 rounded-lg bg-goodTint px-1.5">
-          <Text variant="label" color="good">
-            {text}
-          </Text>
-        </View>
-      ) : (
-        <Text weight="medium" color={text ? 'ink' : 'muted'}>
-          {text || '–'}
-        </Text>
-      )}
+function Value({ text, isBest }) {
+  return isBest ? (
+    <View className="-mx-1.5 shrink rounded-lg bg-goodTint px-1.5">
+      <Text variant="label" color="good">
+        {text}
+      </Text>
     </View>
+  ) : (
+    <Text weight="medium" color={text ? 'ink' : 'muted'} className="shrink">
+      {text || '–'}
+    </Text>
   );
 }
 
-/** Listings in columns, under photos that stay in view. */
+const Columns = ({ cells }) => (
+  <View className="flex-row gap-2">
+    {cells.map((cell, index) => (
+      <View key={index} className="flex-1 items-start">
+        <Value {...cell} />
+      </View>
+    ))}
+  </View>
+);
+
+function NumberedHeads({ listings }) {
+  const navigation = useNavigation();
+  return listings.map(({ id, title }, index) => (
+    <Row
+      key={id}
+      leading={<StepCircle number={index + 1} />}
+      title={title}
+      trailing={null}
+      onPress={() => navigation.navigate('ListingDetail', { id })}
+    />
+  ));
+}
+
+const NumberedLines = ({ cells }) =>
+  cells.map((cell, index) => (
+    <View key={index} className="flex-row items-center gap-4">
+      <StepCircle number={index + 1} />
+      <Value {...cell} />
+    </View>
+  ));
+
+/** Listings in columns, under photos that stay in view. Large text gets numbered lines instead. */
 export function ComparisonTable({ listings }) {
   const rows = comparisonRows(listings, useNow());
+  const isTextLarge = useIsTextLarge();
+  const Values = isTextLarge ? NumberedLines : Columns;
   return (
     <>
-      <Heads listings={listings} />
+      {!isTextLarge && <Heads listings={listings} />}
       <Body>
         <View className="gap-3">
+          {isTextLarge && <NumberedHeads listings={listings} />}
           {rows.map(({ label, cells }) => (
             <View key={label} accessible className="gap-1 border-b border-fill pb-3">
               <Text variant="caption" color="muted">
                 {label}
               </Text>
-              <View className="flex-row gap-2">
-                {cells.map((cell, column) => (
-                  <Cell key={listings[column].id} {...cell} />
-                ))}
-              </View>
+              <Values cells={cells} />
             </View>
           ))}
           <Text variant="caption" color="muted">

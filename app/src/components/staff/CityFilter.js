@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { CITY_NAMES } from '#domain/cities.js';
-import { Chip, Chips, Sheet } from '../kit';
+import { Chips, Sheet, SideChip } from '../kit';
 
 const EVERYWHERE = 'all';
 const OPTIONS = { [EVERYWHERE]: 'All cities', ...CITY_NAMES };
@@ -16,7 +16,7 @@ export function CityFilter({ value = EVERYWHERE, onChange }) {
 
   return (
     <>
-      <Chip
+      <SideChip
         icon="map-pin"
         title={OPTIONS[value]}
         label={`${OPTIONS[value]}, filter by city`}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatAge } from '#domain/time.js';
 import { useNow } from '../../hooks/useNow';
-import { Avatar, Card, Icon, Photo, Pill, Text } from '../kit';
+import { Avatar, Card, Icon, Photo, Pill, Text, useIsTextLarge } from '../kit';
 
 /**
  * One item of a staff queue, with the list's side padding.
@@ -22,11 +22,12 @@ export function QueueCard({
   children,
 }) {
   const age = formatAge(since, useNow());
+  const showsPhoto = !useIsTextLarge() && Boolean(photo);
   return (
     <View className="px-4 py-1.5">
       <Card isOutlined onPress={onPress}>
         <View className="flex-row items-center gap-3">
-          {Boolean(photo) && <Photo url={photo} className="h-14 w-14 rounded-2xl" />}
+          {showsPhoto && <Photo url={photo} className="h-14 w-14 rounded-2xl" />}
           {Boolean(icon) && <Avatar icon={icon} />}
           <View className="flex-1">
             <Text variant="row" weight="semibold" numberOfLines={2}>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { formatQueueCount } from '#domain/staff.js';
-import { Icon, Text, Touchable } from '../kit';
+import { Icon, Sideways, Text, Touchable, useIsTextLarge } from '../kit';
 import { QUEUES } from './queues';
 
 function QueueTab({ title, count, isSelected, onPress }) {
@@ -29,10 +29,13 @@ function QueueTab({ title, count, isSelected, onPress }) {
   );
 }
 
-/** The tabs wrap and do not scroll, so that no overdue queue is out of sight. */
+const Wrapping = (props) => <View className="flex-row flex-wrap gap-1.5 px-4 pt-1" {...props} />;
+
+/** The tabs wrap, so that no overdue queue is out of sight, unless they would fill the screen. */
 export function QueueTabs({ counts, value, onChange }) {
+  const Tabs = useIsTextLarge() ? Sideways : Wrapping;
   return (
-    <View role="tablist" className="flex-row flex-wrap gap-1.5 px-4 pt-1">
+    <Tabs role="tablist">
       {QUEUES.map(({ name, title }) => (
         <QueueTab
           key={name}
@@ -42,6 +45,6 @@ export function QueueTabs({ counts, value, onChange }) {
           onPress={() => onChange(name)}
         />
       ))}
-    </View>
+    </Tabs>
   );
 }

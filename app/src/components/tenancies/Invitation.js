@@ -4,7 +4,7 @@ import { formatRupees } from '#domain/rupees.js';
 import { otherRole } from '#domain/tenancies/parties.js';
 import { formatDate, formatDay } from '#domain/time.js';
 import { countOf } from '#domain/words.js';
-import { Avatar, Body, Card, Fact, Notice, Row, Text } from '../kit';
+import { Avatar, Body, ButtonRow, Card, Fact, Notice, Row, Text } from '../kit';
 import { ActionButton } from './ActionButtons';
 
 const DECLINE_QUESTION = {
@@ -36,7 +36,7 @@ export function Invitation({ invitation }) {
   return (
     <Body
       footer={
-        <View className="flex-row gap-3">
+        <ButtonRow>
           <ActionButton
             kind="secondary"
             title="Decline"
@@ -46,14 +46,14 @@ export function Invitation({ invitation }) {
           />
           <ActionButton
             title="Accept"
-            className="flex-1"
+            className="grow"
             action={{ id, path: 'accept', done: 'You now share this rent book' }}
           />
-        </View>
+        </ButtonRow>
       }
     >
       <View className="items-center gap-2">
-        <Avatar icon="mail" size={88} />
+        <Avatar standsAlone icon="mail" size={88} />
         <Text variant="section" className="mt-2 text-center">
           {headlineOf(invitation)}
         </Text>

@@ -3,25 +3,24 @@ import { formatRupees } from '#domain/rupees.js';
 import { formatDate, formatMonth } from '#domain/time.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useRentAgendaQuery } from '../../redux/api/tenanciesApi';
-import { Card, Text, Touchable } from '../kit';
+import { Card, Text, Touchable, useIsTextLarge } from '../kit';
 import { InvitationLink } from './Invitation';
 import { PayRentButton } from './PayRentButton';
 
 function RentDue({ rent: { tenancyId, month, address, left, dueDate, state } }) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const isOverdue = state === 'overdue';
   return (
-    <Card isOutlined className="flex-row items-center">
+    <Card isOutlined className={isTextLarge ? '' : 'flex-row items-center'}>
       <Touchable
-        className="flex-1"
+        className={isTextLarge ? '' : 'flex-1'}
         onPress={() => navigation.navigate('Tenancy', { id: tenancyId })}
       >
         <Text variant="caption" weight="semibold" color={isOverdue ? 'bad' : 'forest'}>
           {`${isOverdue ? 'Rent overdue since' : 'Next rent due'} ${formatDate(dueDate)}`}
         </Text>
-        <Text variant="section" maxFontSizeMultiplier={1.3}>
-          {formatRupees(left)}
-        </Text>
+        <Text variant="section">{formatRupees(left)}</Text>
         <Text variant="caption" color="muted" numberOfLines={1}>
           {address}
         </Text>

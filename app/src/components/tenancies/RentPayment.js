@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AMOUNT_LIMITS } from '#domain/payments/pricing.js';
 import { useRentPayeeQuery, useTenancyQuery } from '../../redux/api/tenanciesApi';
-import { EmptyState, Screen } from '../kit';
+import { EmptyState, FormSkeleton, Screen } from '../kit';
 import { Pending, shownData } from '../kit/QueryView';
 import { PaymentSteps } from '../payments/PaymentSteps';
 
@@ -33,7 +33,7 @@ export function RentPayment({ tenancyId, month, amount }) {
   if (awaited) {
     return (
       <Screen title="Pay">
-        <Pending query={awaited} />
+        <Pending query={awaited} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }

@@ -2,8 +2,7 @@ import { View } from 'react-native';
 import { formatRupees } from '#domain/rupees.js';
 import { formatMonth } from '#domain/time.js';
 import { useRentRollQuery } from '../../redux/api/tenanciesApi';
-import { Card, Text } from '../kit';
-import { Pending } from '../kit/QueryView';
+import { Card, PendingPart, Text } from '../kit';
 import { LedgerButton } from './LedgerButton';
 import { Totals } from './Totals';
 
@@ -72,7 +71,7 @@ function MonthlyChart({ months }) {
 /** All of a landlord's tenancies at a glance. */
 export function RentRoll() {
   const query = useRentRollQuery();
-  if (!query.data) return <Pending query={query} />;
+  if (!query.data) return <PendingPart name="Your totals" query={query} />;
   return (
     <View className="gap-3">
       <Totals totals={query.data.totals} role="landlord" />

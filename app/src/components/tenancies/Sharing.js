@@ -68,8 +68,8 @@ export function Sharing({ tenancy }) {
   }
   return (
     <Prompt
-      title={SETBACKS[invitation?.status] ?? 'Keep one book together'}
-      message="It also works for you alone."
+      title={SETBACKS[invitation?.status] ?? 'Share this rent book'}
+      message="You would both see the same payments. Sharing is optional."
     >
       <FormButton
         isSmall

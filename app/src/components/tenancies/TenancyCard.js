@@ -11,10 +11,10 @@ export function TenancyHeading({ tenancy }) {
     <View className="flex-row gap-3">
       <Avatar icon="key" />
       <View className="flex-1 gap-0.5">
-        <Text variant="row" weight="semibold" numberOfLines={2}>
+        <Text variant="row" weight="semibold" numberOfLines={3}>
           {tenancy.address}
         </Text>
-        <Text color="muted" numberOfLines={1}>{`${ROLES[other]}: ${tenancy[`${other}Name`]}`}</Text>
+        <Text color="muted">{`${ROLES[other]}: ${tenancy[`${other}Name`]}`}</Text>
         <View className="mt-1 flex-row flex-wrap items-center justify-between gap-2">
           <Text weight="medium">{`${formatRupees(tenancy.rent)} / month`}</Text>
           <Pill {...TENANCY_LIFECYCLE.states[tenancy.status]} />

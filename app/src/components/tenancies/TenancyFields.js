@@ -1,6 +1,6 @@
 import { ROLES } from '#domain/tenancies/parties.js';
 import { MoneySection, PartyFields, PeriodFields } from '../agreements/TermFields';
-import { ChipsField, Section, TextField } from '../kit';
+import { ChipsField, FieldSection, TextField } from '../kit';
 
 export const PanField = ({ control }) => (
   <TextField
@@ -18,13 +18,13 @@ export function TenancyFields({ control }) {
   return (
     <>
       <ChipsField {...required} name="role" label="You are the" options={ROLES} />
-      <Section title="Who and where">
+      <FieldSection title="Who and where">
         <PartyFields control={control} />
         <TextField {...required} name="address" label="Address" multiline />
         <PanField control={control} />
-      </Section>
+      </FieldSection>
       <MoneySection control={control} />
-      <Section title="Terms">
+      <FieldSection title="Terms">
         <PeriodFields control={control} />
         <TextField
           control={control}
@@ -33,7 +33,7 @@ export function TenancyFields({ control }) {
           inputMode="numeric"
           hint="From 1 to 31. Left empty, it is the start date’s day."
         />
-      </Section>
+      </FieldSection>
     </>
   );
 }

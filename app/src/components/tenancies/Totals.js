@@ -3,7 +3,7 @@ import { formatRupees } from '#domain/rupees.js';
 import { DUE_WITHIN_DAYS } from '#domain/tenancies/book.js';
 import { Text } from '../kit';
 
-const Figure = ({ label, amount, color }) => (
+const Total = ({ label, amount, color }) => (
   <View
     accessible
     role="group"
@@ -13,7 +13,7 @@ const Figure = ({ label, amount, color }) => (
     <Text variant="caption" color="muted">
       {label}
     </Text>
-    <Text variant="heading" color={amount > 0 ? color : 'ink'}>
+    <Text variant="row" weight="semibold" color={amount > 0 ? color : 'ink'}>
       {formatRupees(amount)}
     </Text>
   </View>
@@ -21,14 +21,10 @@ const Figure = ({ label, amount, color }) => (
 
 export function Totals({ totals, role }) {
   return (
-    <View className="flex-row flex-wrap justify-between gap-3 rounded-[20px] bg-wash p-4">
-      <Figure
-        label={role === 'tenant' ? 'Paid' : 'Collected'}
-        amount={totals.paid}
-        color="forest"
-      />
-      <Figure label={`Due in ${DUE_WITHIN_DAYS} days`} amount={totals.due} />
-      <Figure label="Overdue" amount={totals.overdue} color="bad" />
+    <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-3 rounded-[20px] bg-wash px-3.5 py-4">
+      <Total label={role === 'tenant' ? 'Paid' : 'Collected'} amount={totals.paid} color="forest" />
+      <Total label={`Due in ${DUE_WITHIN_DAYS} days`} amount={totals.due} />
+      <Total label="Overdue" amount={totals.overdue} color="bad" />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { canMove } from '#domain/lifecycle.js';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
 import { useNextInQueue } from '../../hooks/useNextInQueue';
@@ -7,7 +6,7 @@ import { useUser } from '../../hooks/useUser';
 import { ReasonSheet } from '../../modals/ReasonSheet';
 import { useDecideOnListingMutation } from '../../redux/api/verificationApi';
 import { showSuccess, withToast } from '../../services/toasts';
-import { Button, Notice } from '../kit';
+import { Button, ButtonRow, Notice } from '../kit';
 import { changesBetween } from './facts';
 
 const USUAL_REASONS = [
@@ -58,7 +57,7 @@ export function DecisionBar({ listing }) {
   return (
     <>
       <LateChanges listing={listing} />
-      <View className="flex-row gap-3">
+      <ButtonRow>
         <Button
           kind="quietDanger"
           title="Reject"
@@ -69,12 +68,12 @@ export function DecisionBar({ listing }) {
         <Button
           title="Approve"
           icon="check"
-          className="flex-1"
+          className="grow"
           writes
           isBusy={isBusy}
           onPress={approve}
         />
-      </View>
+      </ButtonRow>
       <ReasonSheet
         isOpen={isRejecting}
         onClose={() => setIsRejecting(false)}

@@ -4,7 +4,7 @@ import { SUBMISSIONS } from '#domain/listing-lifecycle.js';
 import { useNavigation } from '@react-navigation/native';
 import { useUser } from '../../hooks/useUser';
 import { useListingQueueInfiniteQuery } from '../../redux/api/verificationApi';
-import { PagedList, Pill } from '../kit';
+import { CardsSkeleton, PagedList, Pill } from '../kit';
 import { QueueCard } from '../staff/QueueCard';
 
 const EMPTY = {
@@ -19,6 +19,7 @@ export function ListingQueue({ cityId }) {
   return (
     <PagedList
       query={useListingQueueInfiniteQuery({ cityId })}
+      skeleton={<CardsSkeleton />}
       empty={EMPTY}
       renderItem={({ item: listing }) => (
         <QueueCard

@@ -6,6 +6,7 @@ import { CITY_NAMES } from '#domain/cities.js';
 import { MenuGroup, MenuLink } from '../../components/account/ProfileMenu';
 import { SmsAlertsRow } from '../../components/account/SmsAlertsRow';
 import { Avatar, Body, Row, Screen, Text, useConfirm } from '../../components/kit';
+import { shadows } from '../../constants/theme';
 import { useUser } from '../../hooks/useUser';
 import { ProfileDetailsSheet } from '../../modals/ProfileDetailsSheet';
 import { endSession } from '../../redux/session';
@@ -30,8 +31,10 @@ export function ProfileScreen() {
     <Screen title="Profile" isRoot>
       <Body>
         <View className="items-center gap-1">
-          <Avatar name={user.name} size={96} />
-          <Text variant="section" className="mt-2 text-center">
+          <View className="rounded-full" style={shadows.card}>
+            <Avatar standsAlone name={user.name} size={96} />
+          </View>
+          <Text variant="section" weight="bold" className="mt-2 text-center">
             {user.name}
           </Text>
           <Text color="muted">{formatPhone(user.phoneE164)}</Text>
@@ -75,12 +78,14 @@ export function ProfileScreen() {
           <MenuLink icon="map-pin" title="Saved addresses" to="Addresses" />
           <SmsAlertsRow />
         </MenuGroup>
-        <MenuGroup title="Account">
+        <MenuGroup title="About Chaabi">
           <MenuLink icon="book-open" title="Terms of use" to="Terms" />
           <MenuLink icon="lock" title="Privacy notice" to="Privacy" />
+        </MenuGroup>
+        <View className="-mt-3 border-t border-line pt-3">
           <Row icon="log-out" title="Sign out" color="bad" trailing={null} onPress={signOut} />
           <MenuLink icon="trash-2" title="Delete account" color="bad" to="DeleteAccount" />
-        </MenuGroup>
+        </View>
       </Body>
       <ProfileDetailsSheet user={user} isOpen={isEditing} onClose={() => setIsEditing(false)} />
     </Screen>

@@ -1,6 +1,6 @@
 import { addressSchema } from '#domain/addresses.js';
 import { placeValues } from '#domain/places.js';
-import { QueryView, Screen, TextField } from '../../components/kit';
+import { FormSkeleton, QueryView, Screen, TextField } from '../../components/kit';
 import { PlaceEditor } from '../../components/place/PlaceEditor';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
@@ -35,7 +35,7 @@ export function AddressScreen({ route }) {
   const id = route.params?.id;
   return (
     <Screen title={id ? 'Edit address' : 'Add address'}>
-      <QueryView query={useAddressesQuery()}>
+      <QueryView query={useAddressesQuery()} skeleton={<FormSkeleton />}>
         {({ items }) => <AddressForm address={items.find((address) => address.id === id)} />}
       </QueryView>
     </Screen>

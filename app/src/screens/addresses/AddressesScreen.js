@@ -10,6 +10,7 @@ import {
   QueryView,
   Row,
   Screen,
+  Skeleton,
 } from '../../components/kit';
 import { useAddressesQuery } from '../../redux/api/addressesApi';
 
@@ -49,7 +50,7 @@ function AddressList({ addresses, onOpen }) {
 export function AddressesScreen({ navigation }) {
   return (
     <Screen title="Saved addresses">
-      <QueryView query={useAddressesQuery()}>
+      <QueryView query={useAddressesQuery()} skeleton={<Skeleton />}>
         {({ items }) => (
           <AddressList
             addresses={items}

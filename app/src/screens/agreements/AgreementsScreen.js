@@ -1,5 +1,5 @@
 import { AgreementCard } from '../../components/agreements/AgreementCard';
-import { BottomBar, Button, PagedList, Screen } from '../../components/kit';
+import { BottomBar, Button, CardsSkeleton, PagedList, Screen } from '../../components/kit';
 import { useAgreementsInfiniteQuery } from '../../redux/api/agreementsApi';
 
 const EMPTY = {
@@ -13,6 +13,7 @@ export function AgreementsScreen({ navigation }) {
     <Screen title="Agreements">
       <PagedList
         query={useAgreementsInfiniteQuery()}
+        skeleton={<CardsSkeleton />}
         empty={EMPTY}
         renderItem={({ item }) => (
           <AgreementCard

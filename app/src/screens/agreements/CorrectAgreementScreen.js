@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { detailsOf } from '#domain/agreements/input.js';
 import { AgreementForm } from '../../components/agreements/AgreementForm';
 import { asTyped } from '../../components/agreements/startingDetails';
-import { QueryView, Screen } from '../../components/kit';
+import { FormSkeleton, QueryView, Screen } from '../../components/kit';
 import { useAgreementQuery, useCorrectAgreementMutation } from '../../redux/api/agreementsApi';
 import { showSuccess } from '../../services/toasts';
 
@@ -34,7 +34,7 @@ export function CorrectAgreementScreen({ navigation, route }) {
   }
   return (
     <Screen title="Correct details">
-      <QueryView query={useAgreementQuery(route.params.id)}>
+      <QueryView query={useAgreementQuery(route.params.id)} skeleton={<FormSkeleton />}>
         {(agreement) => <CorrectionForm agreement={agreement} onSaved={finish} />}
       </QueryView>
     </Screen>

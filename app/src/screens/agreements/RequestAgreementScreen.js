@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { istDate } from '#domain/time.js';
 import { AgreementForm } from '../../components/agreements/AgreementForm';
 import { startingDetails } from '../../components/agreements/startingDetails';
-import { Notice, Screen, Skeleton } from '../../components/kit';
+import { FormSkeleton, Notice, Screen } from '../../components/kit';
 import { useUser } from '../../hooks/useUser';
 import { useRequestAgreementMutation } from '../../redux/api/agreementsApi';
 import { useListingQuery } from '../../redux/api/listingsApi';
@@ -27,7 +27,7 @@ export function RequestAgreementScreen({ navigation, route }) {
   return (
     <Screen title="Request agreement">
       {isWaiting ? (
-        <Skeleton />
+        <FormSkeleton />
       ) : (
         <AgreementForm
           details={startingDetails({ user, listing, agreed, today: istDate(serverNow()) })}

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { CATEGORIES } from '#domain/bookings/categories.js';
 import { BookingForm } from '../../components/bookings/BookingForm';
-import { EmptyState, QueryView, Screen } from '../../components/kit';
+import { EmptyState, FormSkeleton, QueryView, Screen } from '../../components/kit';
 import { useAddressesQuery } from '../../redux/api/addressesApi';
 import { useListingQuery } from '../../redux/api/listingsApi';
 
@@ -23,13 +23,19 @@ export function BookServiceScreen({ navigation, route }) {
   }
 
   const formFor = (listing) => (
-    <QueryView query={addresses}>
+    <QueryView query={addresses} skeleton={<FormSkeleton />}>
       {({ items }) => <BookingForm key={category} {...{ category, listing }} addresses={items} />}
     </QueryView>
   );
   return (
     <Screen title={CATEGORIES[category].name}>
-      {listingId ? <QueryView query={listingQuery}>{formFor}</QueryView> : formFor()}
+      {listingId ? (
+        <QueryView query={listingQuery} skeleton={<FormSkeleton />}>
+          {formFor}
+        </QueryView>
+      ) : (
+        formFor()
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { InboxAnswers } from '../../components/freshness/InboxAnswers';
 import { NotificationRow } from '../../components/inbox/NotificationRow';
-import { Button, PagedList, Screen } from '../../components/kit';
+import { HeaderButton, PagedList, Screen } from '../../components/kit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import {
@@ -36,9 +36,8 @@ export function InboxScreen({ navigation }) {
       title="Inbox"
       actions={
         hasUnread && (
-          <Button
-            kind="quiet"
-            isSmall
+          <HeaderButton
+            icon="check"
             title="Mark all read"
             writes
             onPress={() => withToast(readAll())}

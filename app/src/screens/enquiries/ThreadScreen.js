@@ -7,11 +7,21 @@ import { canMove } from '#domain/lifecycle.js';
 import { CallButton } from '../../components/enquiries/CallButton';
 import { Conversation } from '../../components/enquiries/Conversation';
 import { ThreadMenu } from '../../components/enquiries/ThreadMenu';
-import { QueryView, Screen } from '../../components/kit';
+import { Bone, QueryView, Screen, Skeleton } from '../../components/kit';
 import { useUser } from '../../hooks/useUser';
 import { useEnquiryQuery } from '../../redux/api/enquiriesApi';
 import { draftSuggested } from '../../redux/slices/outboxSlice';
 import { partyName } from '../../utils/threadText';
+
+const SKELETON = (
+  <Skeleton>
+    <Bone className="h-14 rounded-2xl" />
+    <Bone className="h-11 w-2/3 rounded-[20px]" />
+    <Bone className="h-11 w-1/2 self-end rounded-[20px]" />
+    <Bone className="h-16 w-3/4 rounded-[20px]" />
+    <Bone className="h-11 w-3/5 self-end rounded-[20px]" />
+  </Skeleton>
+);
 
 function HeaderActions({ enquiry }) {
   const side = sideOf(enquiry, useUser().id);
@@ -45,7 +55,9 @@ export function ThreadScreen({ navigation, route }) {
         title={enquiry ? partyName(enquiry.otherParty) : 'Enquiry'}
         actions={enquiry && <HeaderActions enquiry={enquiry} />}
       >
-        <QueryView query={query}>{() => <Conversation key={id} enquiry={enquiry} />}</QueryView>
+        <QueryView query={query} skeleton={SKELETON}>
+          {() => <Conversation key={id} enquiry={enquiry} />}
+        </QueryView>
       </Screen>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,4 @@
-import { Body, EmptyState, QueryView, Screen } from '../../components/kit';
+import { Body, EmptyState, FormSkeleton, QueryView, Screen } from '../../components/kit';
 import { LoanForm } from '../../components/loans/LoanForm';
 import { LoanHistory } from '../../components/loans/LoanHistory';
 import { useSettingsQuery } from '../../redux/api/accountApi';
@@ -18,7 +18,7 @@ export function LoansScreen({ route }) {
   const settings = useSettingsQuery();
   return (
     <Screen title="Loans">
-      <QueryView query={settings}>
+      <QueryView query={settings} skeleton={<FormSkeleton />}>
         {({ lenderName }) =>
           lenderName ? (
             <LoanForm

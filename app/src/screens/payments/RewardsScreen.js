@@ -2,7 +2,17 @@ import { View } from 'react-native';
 import { CASHBACK_CAP, CASHBACK_PERCENT } from '#domain/payments/pricing.js';
 import { formatRupees } from '#domain/rupees.js';
 import { formatDay } from '#domain/time.js';
-import { Avatar, Notice, PagedList, Row, Screen, Text } from '../../components/kit';
+import {
+  Avatar,
+  Bone,
+  Figure,
+  Notice,
+  PagedList,
+  Row,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../components/kit';
 import { useCashbackBalance, useRewardsInfiniteQuery } from '../../redux/api/paymentsApi';
 
 const KINDS = {
@@ -14,18 +24,23 @@ const KINDS = {
 
 const RULE = `Earn ${CASHBACK_PERCENT}% of every payment, up to ${formatRupees(CASHBACK_CAP)} each time. Spend it on the card fee of your next one.`;
 
+const SKELETON = (
+  <>
+    <Bone className="m-4 h-44 rounded-[25px]" />
+    <Skeleton />
+  </>
+);
+
 function Balance() {
   const balance = useCashbackBalance();
   if (balance === undefined) return null;
   return (
     <View className="gap-3 p-4">
       <View className="items-center gap-1 rounded-[25px] bg-mint px-6 py-7">
-        <Text variant="label" color="forest">
+        <Text variant="label" color="forest" className="text-center">
           Cashback balance
         </Text>
-        <Text variant="display" color="pine">
-          {formatRupees(balance)}
-        </Text>
+        <Figure color="pine">{formatRupees(balance)}</Figure>
         <Text color="label" className="mt-1 text-center">
           {RULE}
         </Text>
@@ -64,6 +79,7 @@ export function RewardsScreen({ navigation }) {
       <PagedList
         query={useRewardsInfiniteQuery()}
         header={<Balance />}
+        skeleton={SKELETON}
         renderItem={({ item }) => (
           <Entry
             entry={item}

@@ -1,4 +1,4 @@
-import { EmptyState, QueryView, Screen } from '../../components/kit';
+import { EmptyState, FormSkeleton, QueryView, Screen } from '../../components/kit';
 import { ListingForm } from '../../components/posting/ListingForm';
 import { useUser } from '../../hooks/useUser';
 import { useListingQuery } from '../../redux/api/listingsApi';
@@ -6,7 +6,7 @@ import { useListingQuery } from '../../redux/api/listingsApi';
 function SavedListingForm({ id }) {
   const user = useUser();
   return (
-    <QueryView query={useListingQuery(id)}>
+    <QueryView query={useListingQuery(id)} skeleton={<FormSkeleton />}>
       {(listing) =>
         listing.ownerId === user.id ? (
           <ListingForm key={id} listing={listing} />

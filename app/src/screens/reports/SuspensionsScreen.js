@@ -5,6 +5,7 @@ import {
   Avatar,
   Button,
   Card,
+  CardsSkeleton,
   Fact,
   PagedList,
   Row,
@@ -61,6 +62,7 @@ export function SuspensionsScreen() {
     <Screen title="Suspended accounts">
       <PagedList
         query={useSuspensionsInfiniteQuery()}
+        skeleton={<CardsSkeleton />}
         empty={EMPTY}
         keyExtractor={({ userId }) => userId}
         renderItem={({ item }) => <Suspension suspension={item} />}

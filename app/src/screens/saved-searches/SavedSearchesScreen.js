@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Body, EmptyState, Notice, QueryView, Screen } from '../../components/kit';
+import { Body, EmptyState, Notice, QueryView, Screen, Skeleton } from '../../components/kit';
 import { SavedSearchRow } from '../../components/saved-searches/SavedSearchRow';
 import { useSavedSearchesQuery } from '../../redux/api/savedSearchesApi';
 
@@ -30,7 +30,7 @@ export function SavedSearchesScreen({ navigation }) {
   const openSearch = (params) => navigation.popTo('Tabs', { screen: 'Search', params });
   return (
     <Screen title="Saved searches">
-      <QueryView query={useSavedSearchesQuery()}>
+      <QueryView query={useSavedSearchesQuery()} skeleton={<Skeleton />}>
         {({ items }) => <SavedSearches searches={items} onOpen={openSearch} />}
       </QueryView>
     </Screen>

@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { MAX_COMPARED } from '#domain/shortlist.js';
-import { BottomBar, Button, PagedList, Screen, StaleNote, Text } from '../../components/kit';
+import {
+  BottomBar,
+  Button,
+  HeaderButton,
+  PagedList,
+  Screen,
+  StaleNote,
+  Text,
+} from '../../components/kit';
 import { CompareChoice } from '../../components/shortlist/CompareChoice';
 import { ComparisonTable } from '../../components/shortlist/ComparisonTable';
 import { itemsOf } from '../../redux/api/api';
@@ -60,7 +68,7 @@ export function CompareScreen() {
 
   if ((allFit || hasChosen) && chosen.length > 1) {
     const change = (
-      <Button kind="quiet" isSmall title="Change" onPress={() => setHasChosen(false)} />
+      <HeaderButton icon="repeat" title="Change" onPress={() => setHasChosen(false)} />
     );
     return (
       <Screen title="Compare" actions={!allFit && change}>

@@ -1,6 +1,6 @@
 import { ABSENCES } from '#domain/shortlist.js';
 import { countOf } from '#domain/words.js';
-import { Button, PagedList, Screen, Text } from '../../components/kit';
+import { HeaderButton, PagedList, Screen, Text } from '../../components/kit';
 import { LargeCard, LargeCardsSkeleton } from '../../components/listings/LargeCard';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { itemsOf } from '../../redux/api/api';
@@ -19,12 +19,10 @@ export function ShortlistScreen({ navigation }) {
   useRefreshOnReturn(query);
 
   const compare = (
-    <Button
+    <HeaderButton
       kind="secondary"
-      isSmall
       icon="columns"
       title="Compare"
-      maxFontSizeMultiplier={1.2}
       className="mr-2"
       onPress={() => navigation.navigate('Compare')}
     />
@@ -33,6 +31,7 @@ export function ShortlistScreen({ navigation }) {
     <Screen title="Shortlist" isRoot actions={canCompare && compare}>
       <PagedList
         query={query}
+        tabIndex={0}
         keyExtractor={idOf}
         renderItem={renderEntry}
         skeleton={<LargeCardsSkeleton />}

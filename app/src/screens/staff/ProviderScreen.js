@@ -3,7 +3,7 @@ import { formatPhone } from '#domain/accounts.js';
 import { CATEGORY_NAMES } from '#domain/bookings/categories.js';
 import { placeValues } from '#domain/places.js';
 import { providerSchema } from '#domain/providers.js';
-import { ChipsField, QueryView, Screen, TextField } from '../../components/kit';
+import { ChipsField, FormSkeleton, QueryView, Screen, TextField } from '../../components/kit';
 import { PlaceEditor } from '../../components/place/PlaceEditor';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
@@ -54,7 +54,13 @@ export function ProviderScreen({ route }) {
   const formFor = (provider) => <ProviderForm provider={provider} />;
   return (
     <Screen title={id ? 'Edit provider' : 'Add provider'}>
-      {id ? <QueryView query={query}>{formFor}</QueryView> : formFor({ cityId })}
+      {id ? (
+        <QueryView query={query} skeleton={<FormSkeleton />}>
+          {formFor}
+        </QueryView>
+      ) : (
+        formFor({ cityId })
+      )}
     </Screen>
   );
 }

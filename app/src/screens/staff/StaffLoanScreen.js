@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { canMove } from '#domain/lifecycle.js';
 import { lenderResponseSchema } from '#domain/loans/input.js';
 import { LOAN_LIFECYCLE } from '#domain/loans/lifecycle.js';
-import { Body, Button, QueryView, Screen, TextField } from '../../components/kit';
+import { Body, Button, ButtonRow, QueryView, Screen, TextField } from '../../components/kit';
 import { LoanCard } from '../../components/loans/LoanCard';
 import { CustomerCard } from '../../components/staff/CustomerCard';
 import { StaffHistory } from '../../components/staff/StaffHistory';
@@ -38,18 +38,18 @@ function HandledLoan({ loan }) {
     });
 
   const footer = canRespond && (
-    <View className="flex-row gap-3">
+    <ButtonRow>
       {responses.map(({ move, ...look }) => (
         <Button
           key={move}
           {...look}
-          className="flex-1"
+          className="grow"
           writes
           disabled={form.isSubmitting}
           onPress={record(move)}
         />
       ))}
-    </View>
+    </ButtonRow>
   );
   return (
     <Body footer={footer}>

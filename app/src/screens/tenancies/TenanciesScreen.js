@@ -1,5 +1,12 @@
 import { View } from 'react-native';
-import { BottomBar, Button, PagedList, Screen, StatusTabs } from '../../components/kit';
+import {
+  BottomBar,
+  Button,
+  CardsSkeleton,
+  PagedList,
+  Screen,
+  StatusTabs,
+} from '../../components/kit';
 import { InvitationLink } from '../../components/tenancies/Invitation';
 import { RentRoll } from '../../components/tenancies/RentRoll';
 import { TenancyCard } from '../../components/tenancies/TenancyCard';
@@ -22,6 +29,7 @@ export function TenanciesScreen({ navigation, route }) {
       <StatusTabs tabs={TABS} value={role} onChange={(role) => navigation.setParams({ role })} />
       <PagedList
         query={useTenanciesInfiniteQuery(role)}
+        skeleton={<CardsSkeleton />}
         empty={{ icon: 'key', title: 'No tenancies yet', message: PITCHES[role] }}
         header={
           <View className="gap-4 px-4 pt-2">

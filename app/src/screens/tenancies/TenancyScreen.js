@@ -1,4 +1,4 @@
-import { QueryView, Screen, Skeleton } from '../../components/kit';
+import { DetailSkeleton, QueryView, Screen } from '../../components/kit';
 import { Invitation } from '../../components/tenancies/Invitation';
 import { TenancyPage } from '../../components/tenancies/TenancyPage';
 import { useRentAgendaQuery, useTenancyQuery } from '../../redux/api/tenanciesApi';
@@ -21,7 +21,7 @@ export function TenancyScreen({ route }) {
   return (
     <Screen title="Tenancy">
       {agenda.isFetching ? (
-        <Skeleton />
+        <DetailSkeleton />
       ) : (
         <QueryView query={query}>
           {(tenancy) => <TenancyPage key={id} tenancy={tenancy} />}

@@ -22,7 +22,6 @@ export function MarkerFace({ group: { price, count }, isChosen, isPartial }) {
           variant={count ? 'label' : 'caption'}
           weight="bold"
           color={count || isChosen ? 'white' : 'ink'}
-          maxFontSizeMultiplier={1.3}
         >
           {count ? groupDigits(count) + (isPartial ? '+' : '') : formatRupeesShort(price)}
         </Text>

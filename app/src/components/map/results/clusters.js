@@ -5,14 +5,14 @@ const MAX_MARKERS = 150;
 
 // Pins that are still together at this zoom are on one spot, such as a tower.
 const SPOT_ZOOM = ZOOM.closest - 1;
-// About the width of a price tag, in points.
+// About the width of a price tag, in points, at the usual text size.
 const MARKER_ROOM = 64;
 // A map settles a little short of the zoom that it was asked for.
 const ZOOM_SLACK = 0.25;
 
 /** @param {{ id: string, lat: number, lng: number, price: number }[]} pins */
-export const indexPins = (pins) =>
-  new Supercluster({ radius: MARKER_ROOM, extent: 256, maxZoom: SPOT_ZOOM }).load(
+export const indexPins = (pins, fontScale = 1) =>
+  new Supercluster({ radius: MARKER_ROOM * fontScale, extent: 256, maxZoom: SPOT_ZOOM }).load(
     pins.map((pin) => ({
       type: 'Feature',
       properties: pin,

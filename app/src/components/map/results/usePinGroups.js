@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSettled } from '../../../hooks/useSettled';
 import { usePinsQuery } from '../../../redux/api/searchApi';
 import { boxOf } from '../views';
@@ -17,6 +18,7 @@ export function usePinGroups(filters, view, { width, height }) {
   const query = usePinsQuery({ ...filters, bbox }, { skip: !bbox });
   // After a failure the previous pins may belong to other filters.
   const pins = (query.isError ? query.currentData : query.data)?.items;
-  const index = useMemo(() => indexPins(pins ?? []), [pins]);
+  const { fontScale } = useWindowDimensions();
+  const index = useMemo(() => indexPins(pins ?? [], fontScale), [pins, fontScale]);
   return { query, index, groups: groupsIn(index, box, view.zoom) };
 }

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { Button } from './Button';
+import { Bone, Skeleton } from './Skeleton';
+import { Text } from './Text';
+
+/** Stands in for one part of a page, which `name` names, while the rest of it stays of use. */
+export function PendingPart({ name, query }) {
+  if (!query.isError || query.isFetching) {
+    return (
+      <View className="-m-4">
+        <Skeleton>
+          <Bone className="h-36 rounded-[20px]" />
+        </Skeleton>
+      </View>
+    );
+  }
+  const fate =
+    query.error.code === 'offline' ? 'will load when you are back online' : 'did not load';
+  return (
+    <View className="flex-row items-center gap-2 rounded-[20px] bg-wash py-3 pl-4">
+      <Text color="muted" className="flex-1">{`${name} ${fate}.`}</Text>
+      <Button kind="quiet" isSmall title="Retry" onPress={() => query.refetch()} />
+    </View>
+  );
+}
