@@ -5,53 +5,81 @@ import { startBrowser } from '../support/browser.js';
 import { startThread, usualTerms } from '../support/enquiries.js';
 import { doubleText, spoiltWords } from '../support/large-text.js';
 import { payAndSettle } from '../support/payments.js';
+import { WINDOWS } from '../support/screen-checks.js';
 import { addTenancy } from '../support/tenancies.js';
 
 const { server, open } = await startBrowser();
 
 async function busySeeker() {
-  const { owner, seeker, listingId, path } = await startThread(server, {
+  const { owner, seeker, path } = await startThread(server, {
     text: 'Is maintenance included?',
     listing: { furnishing: 'unfurnished', amenities: ['air_conditioning', 'swimming_pool'] },
   });
   await owner.post(`${path}/offers`, (await usualTerms(server)).offer);
-  await seeker.put(`/shortlist/${listingId}`);
-  await seeker.put(`/shortlist/${await server.addListing(owner)}`);
+  await server.addListings(Array(6).fill({ purpose: 'sale', price: 1_20_00_000 }));
   await payAndSettle(server, seeker);
   await addTenancy(server, seeker);
   return seeker;
 }
 
-/** Each screen, its main action, and the presses that lead to it from the one before. */
-const MAIN_SCREENS = [
-  ['home', 'Rent', []],
-  ['post', 'Next', ['Post Property']],
-  ['services', 'Painting', ['Back', 'Services']],
-  ['booking', 'Request quote', ['Painting']],
-  ['calculator', 'Calculate', ['Back', 'Back', 'Calculator']],
-  ['pay', 'Pay again', ['Back', /^Pay$/]],
-  ['payments', /Test Landlord/, ['History']],
-  ['receipt', 'Share receipt', [/Test Landlord/]],
-  ['search', /^Verified ₹/, ['Back', 'Back', 'Back', 'Rent']],
-  ['filters', 'Apply', ['Filters']],
-  ['shortlist', 'Compare', ['Apply', /^Shortlist$/]],
-  ['enquiries', /Test Owner/, ['Enquiries']],
-  ['thread', 'Offer to answer', [/Test Owner/]],
-  ['listing', 'Contact owner', [/Apartment in Whitefield/]],
-  ['profile', 'My listings', ['Back', 'Back', 'Profile']],
-  ['rent-book', 'Pay rent', ['My tenancies', /Flat 402/]],
+const filling = (values) => async (person) => {
+  for (const [label, value] of Object.entries(values)) await person.fill(label, value);
+};
+
+async function fillCard(person) {
+  await filling({ Amount: '20000', 'Credit card number': CREDIT_CARD.number, CVV: '123' })(person);
+  await person.field('Expiry').pressSequentially('1260');
+}
+
+/** What no link opens: each one's name, its main action, and the way to it from the one before. */
+const STEPS_AND_SHEETS = [
+  ['post-location', 'Next', ['Post Property', 'Apartment', 'Next']],
+  ['post-details', 'Next', [filling({ Locality: 'Whitefield', Address: '14 Palm Grove' }), 'Next']],
+  ['post-area', 'Next', [/^2$/, filling({ 'Monthly rent': '25k', Area: '110' }), 'sq yd']],
+  ['post-photos', 'Submit', ['Next']],
+  ['continue-posting', 'Continue posting', ['Back']],
+  ['card', 'Review', [/^Pay$/, 'Pay again', fillCard]],
+  ['review', 'Pay ₹20,300', ['Review']],
+  ['confirmation', 'Yes, pay again', ['Pay ₹20,300']],
+  ['paid', 'Share receipt', ['Yes, pay again']],
+  [
+    'estimate',
+    'Calculate',
+    [
+      'Back',
+      'Back',
+      'Calculator',
+      filling({ Locality: 'Whitefield', Area: '1000' }),
+      'Calculate',
+      (person) => person.sees('Estimated rent'),
+    ],
+  ],
+  ['filters', 'Apply', ['Back', /^Rent Flats/, 'Filters']],
+  ['map', 'Near me', ['Apply', 'Show map']],
+  ['offer', 'Accept', ['Enquiries', /Test Owner/, 'Offer to answer']],
+  ['visit', 'Propose this time', ['Close', 'Propose a visit']],
+  ['contact', 'Send a message', ['Close', /Apartment in Whitefield/, 'Contact owner']],
+  ['report', 'Send report', ['Close', 'Report this listing']],
+  [
+    'invitation',
+    'Send invitation',
+    ['Close', 'Back', 'Back', 'Home', /^Next rent due/, 'Invite your landlord'],
+  ],
+  ['tenancy-terms', 'Ending', ['Close', 'Terms']],
+  ['tenancy-receipts', 'Ending', ['Receipts']],
 ];
 
-test('with text at 200%, the main screens keep their words whole and their action in reach', async () => {
-  const person = await open(await busySeeker());
-  await doubleText(person.page);
+test('with text at 200%, steps and sheets keep their words whole and their action in reach', async () => {
+  const person = await open(await busySeeker(), '', {
+    viewport: WINDOWS[320],
+    prepare: doubleText,
+  });
   const faults = [];
-  for (const [name, action, way] of MAIN_SCREENS) {
-    for (const control of way) await person.press(control);
-    await person.control(action).waitFor();
-    await person.look(`large-text-${name}`);
-    faults.push(...(await spoiltWords(person.page)).map((fault) => `${name}: ${fault}`));
+  for (const [name, action, way] of STEPS_AND_SHEETS) {
+    for (const move of way) await (typeof move === 'function' ? move(person) : person.press(move));
     await person.control(action).click({ trial: true });
+    await person.look(`large-text/step-${name}`);
+    faults.push(...(await spoiltWords(person.page)).map((fault) => `${name}: ${fault}`));
   }
   assert.deepEqual(faults, []);
   assert.equal(await person.text('Receipts').evaluate(({ style }) => style.fontSize), '24px');
@@ -62,10 +90,7 @@ test('with motion on, a stepped form and its sheet come to rest and can be used'
   await payAndSettle(server, payer);
   const person = await open(payer, 'pay', { reducedMotion: 'no-preference' });
   await person.press('Pay again');
-  await person.fill('Amount', '20000');
-  await person.fill('Credit card number', CREDIT_CARD.number);
-  await person.field('Expiry').pressSequentially('1260');
-  await person.fill('CVV', '123');
+  await fillCard(person);
   await person.press('Review');
   const stepAtRest = '[style*="opacity: 1;"][style*="translateX(0px) scale(1)"]';
   await person.page.locator(stepAtRest, { hasText: 'Twenty thousand rupees' }).waitFor();

@@ -23,6 +23,7 @@ test('acceptance 6: six comparables at 30 a sq ft show a rent of 27,000–33,000
 
   await server.addListings([{ purpose: 'sale', locality: 'Hebbal', price: 1_20_00_000 }]);
   await person.press('Calculate');
+  await person.sees('₹1.08 Cr to ₹1.32 Cr');
   await person.sees('₹1,08,00,000–1,32,00,000');
   await person.sees('low confidence');
   await person.goOffline();

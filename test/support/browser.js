@@ -31,7 +31,19 @@ function personUsing(page, url, line) {
     text,
     field,
     control,
+    skeleton: visible(page.getByRole('progressbar', { name: 'Loading' })).first(),
     visit: (screenPath) => page.goto(`${url}/app/${screenPath}`),
+    /** Opens a link in the running app, which is far quicker than a `visit`. */
+    async follow(screenPath) {
+      await page.evaluate((address) => {
+        if (location.pathname === address) return;
+        history.pushState(null, '', address);
+        // Within this call the page would be free of its content security policy.
+        setTimeout(() => dispatchEvent(new PopStateEvent('popstate')));
+      }, `/app/${screenPath}`);
+      // The navigator claims the history entry once it has drawn the screen.
+      await page.waitForFunction(() => history.state);
+    },
     press: (name) => control(name).click(),
     fill: (label, value) => field(label).fill(value),
     select: (label, option) => field(label).selectOption({ label: option }),
@@ -67,8 +79,9 @@ export async function startBrowser(serverOptions) {
   /**
    * Opens the app on a phone of its own, far from India's time zone.
    * @param {{ token?: string }} client Who is signed in: `server.nobody`, or from `server.signIn()`.
+   * @param {object} [options] A browser context's, and `prepare(page)` to run before the app loads.
    */
-  async function open(client, screenPath = '', contextOptions = {}) {
+  async function open(client, screenPath = '', { prepare, ...contextOptions } = {}) {
     const context = await browser.newContext({
       ...phoneOf(client, server.url),
       timezoneId: 'America/Toronto',
@@ -93,6 +106,7 @@ export async function startBrowser(serverOptions) {
         faults.push(`Called ${address}`);
     });
     const person = personUsing(page, server.url, line);
+    await prepare?.(page);
     await person.visit(screenPath);
     return person;
   }

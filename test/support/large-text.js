@@ -18,7 +18,8 @@ function scaleEveryText(scale) {
     for (const element of document.querySelectorAll(
       '[dir=auto], [dir=auto] *, input, textarea, select',
     )) {
-      if (scaled.has(element)) continue;
+      // A phone leaves the text of a drawing as it is.
+      if (scaled.has(element) || element instanceof SVGElement) continue;
       scaled.add(element);
       const factor = Math.min(scale, limitOf(element));
       const { fontSize, lineHeight } = getComputedStyle(element);
@@ -43,25 +44,38 @@ function findSpoiltWords() {
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const text = texts.currentNode;
-    if (text.parentElement.closest('[aria-hidden=true]')) continue;
+    if (text.parentElement.closest('[aria-hidden=true], .leaflet-pane')) continue;
+    const button = text.parentElement.closest('[role=button]')?.getBoundingClientRect();
+    const [start, end] = [
+      Math.max(0, button?.left ?? 0),
+      Math.min(innerWidth, button?.right ?? innerWidth),
+    ];
     for (const { 0: word, index } of text.data.matchAll(/[\p{L}\d₹,]+/gu)) {
       const range = new Range();
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
       const pieces = [...range.getClientRects()];
-      if (new Set(pieces.map(({ top }) => top)).size > 1) spoilt.push(`"${word}" is split`);
-      const isOutside = pieces.some(({ left, right }) => left < 0 || right > innerWidth);
-      if (isOutside && !mayPassEdge(text.parentElement)) spoilt.push(`"${word}" is off the screen`);
+      // An account number or an ID can be wider than the screen.
+      const isCode = /^(?=.*\d)\w{12,}$/.test(word);
+      if (new Set(pieces.map(({ top }) => top)).size > 1 && !isCode)
+        spoilt.push(`"${word}" is split`);
+      const isOutside = pieces.some(({ left, right }) => left < start - 1 || right > end + 1);
+      if (isOutside && !mayPassEdge(text.parentElement)) spoilt.push(`"${word}" is cut off`);
     }
   }
   return spoilt;
 }
 
-/** Restarts the app with text as large as a phone's 200% setting makes it. */
+/** Gives a page that has yet to load the effects of a phone's 200% text setting. */
 export async function doubleText(page) {
   await page.addInitScript(scaleEveryText, 2);
-  await page.reload();
+  // A phone tells the app of the setting, where a browser's window always reports a scale of 1.
+  await page.route('**/_expo/**/*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    const body = script.replaceAll('fontScale:1,', 'fontScale:2,');
+    await route.fulfill({ body, contentType: 'text/javascript' });
+  });
 }
 
-/** The words that are split over two lines or run off the side of the screen. */
+/** The words that are split over two lines or run off the side of the screen or their button. */
 export const spoiltWords = (page) => page.evaluate(findSpoiltWords);

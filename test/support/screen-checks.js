@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import axe from 'axe-core';
 
-const WINDOWS = {
+export const WINDOWS = {
   320: { width: 320, height: 640 },
   390: { width: 390, height: 844 },
   desktop: { width: 1280, height: 800 },
@@ -28,6 +28,7 @@ async function photograph(page, name, sizes) {
     await page.screenshot({ path: `screenshots/${size}/${name}.png` });
   }
   await page.setViewportSize(original);
+  await page.waitForTimeout(SETTLE_MS);
 }
 
 /** SCREENSHOTS lists the sizes to photograph, as in `320,390,desktop`. */

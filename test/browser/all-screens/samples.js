@@ -1,0 +1,46 @@
+import { SAMPLE_OWNER, SAMPLE_SEEKER } from '../../../dev/logins.js';
+import { addSampleContent } from '../../../dev/samples/index.js';
+
+const firstOf = async (client, path, isWanted = () => true) =>
+  (await client.get(path)).items.find(isWanted);
+
+/** Fills a server, and gives its people and the params of each sample that a view can be `of`. */
+export async function addSamples(server) {
+  await addSampleContent(server.services);
+  const seeker = await server.signIn({ phone: SAMPLE_SEEKER.phoneE164 });
+  const owner = await server.signIn({ phone: SAMPLE_OWNER.phoneE164 });
+  const staff = await server.staff(1);
+  const newcomer = await server.signIn({ name: null });
+
+  for (const { listingId } of (await seeker.get('/shortlist')).items)
+    await owner.put(`/shortlist/${listingId}`);
+  const ofBroker = await firstOf(staff, '/staff/reports', ({ reason }) => reason === 'broker');
+  await staff.post(`/staff/reports/${ofBroker.id}/suspend`, { reason: 'Acts as a broker' });
+
+  const agreement = await firstOf(seeker, '/agreements');
+  const tenancy = await firstOf(seeker, '/tenancies?role=tenant');
+  const idOf = async (...search) => ({ id: (await firstOf(...search)).id });
+  return {
+    people: { visitor: server.nobody, newcomer, seeker, owner, staff },
+    samples: {
+      agreement: { id: agreement.id },
+      document: { url: agreement.pdfUrl, title: 'Rental agreement' },
+      tenancy: { id: tenancy.id },
+      rentMonth: { id: tenancy.id, month: tenancy.startDate.slice(0, 7) },
+      payee: { payeeId: (await firstOf(seeker, '/payees')).id },
+      listing: await idOf(owner, '/me/listings?status=live', ({ type }) => type === 'house'),
+      enquiry: await idOf(
+        seeker,
+        '/enquiries?box=sent',
+        ({ ownerId }) => ownerId === owner.user.id,
+      ),
+      payment: await idOf(seeker, '/payments'),
+      quotedBooking: await idOf(seeker, '/bookings', ({ status }) => status === 'quoted'),
+      queuedListing: await idOf(staff, '/staff/listings'),
+      queuedAgreement: await idOf(staff, '/staff/agreements'),
+      report: await idOf(staff, '/staff/reports'),
+      loan: await idOf(staff, '/staff/loans'),
+      provider: await idOf(staff, '/staff/providers'),
+    },
+  };
+}

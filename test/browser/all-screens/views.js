@@ -1,0 +1,116 @@
+/**
+ * @typedef {object} View A screen, or one tab of a screen.
+ * @property {string} route
+ * @property {string} [tab] Tells apart the views of one route.
+ * @property {'visitor' | 'newcomer' | 'seeker' | 'owner' | 'staff'} who
+ * @property {object} [params]
+ * @property {string} [of] The sample that it is about, which gives it further params.
+ * @property {string | RegExp} filled Words that it shows on the sample content.
+ * @property {string | RegExp} [empty] Words that it shows on a new installation, if it can be empty.
+ * @property {boolean} [needsNoServer] It shows its `filled` words without asking for anything.
+ */
+
+const seenBy = (who, views) => views.map((view) => ({ who, ...view }));
+
+const queue = (name, filled, empty) => ({
+  route: 'StaffDesk',
+  tab: name,
+  params: { queue: name },
+  filled,
+  empty,
+});
+
+/**
+ * The app keeps what it has loaded, and then has no failure to show. So two views that read the same
+ * thing are given to different people, and a view comes before any that reads its thing in passing.
+ * @type {View[]}
+ */
+export const VIEWS = [
+  { who: 'visitor', route: 'SignIn', filled: 'Send code', needsNoServer: true },
+  { who: 'newcomer', route: 'Welcome', filled: 'Welcome to Chaabi', needsNoServer: true },
+
+  ...seenBy('seeker', [
+    { route: 'SavedSearches', filled: /HSR Layout/, empty: 'No saved searches' },
+    { route: 'Loans', filled: 'Your requests', empty: 'Ask about a loan' },
+    { route: 'Home', filled: /sq ft · /, empty: 'Post Property' },
+    { route: 'Search', filled: /for rent$/, empty: /^No properties match/ },
+    { route: 'ChooseLocality', filled: 'Well-known localities', needsNoServer: true },
+    { route: 'ListingDetail', of: 'listing', filled: 'The whole cost' },
+    { route: 'Compare', filled: 'Deposit', empty: 'Nothing to compare yet' },
+    { route: 'Enquiries', filled: 'Sample Owner', empty: 'No enquiries sent' },
+    { route: 'Thread', of: 'enquiry', filled: 'It is. Who would be staying?' },
+    { route: 'Inbox', filled: /quote/i, empty: 'Nothing new' },
+    { route: 'Calculator', filled: 'Calculate', needsNoServer: true },
+    { route: 'Rewards', filled: 'Cashback earned', empty: 'No cashback yet' },
+    { route: 'Pay', filled: 'Sample Landlord', empty: /^Whoever you pay is saved/ },
+    { route: 'Pay', tab: 'again', of: 'payee', filled: /^Credit card number/ },
+    { route: 'Payments', filled: 'Sample Landlord', empty: 'No payments yet' },
+    { route: 'Receipt', of: 'payment', filled: 'Share receipt' },
+    { route: 'Agreements', filled: /Sample Residency/, empty: 'No agreements yet' },
+    { route: 'RequestAgreement', filled: 'Submit request', needsNoServer: true },
+    { route: 'Agreement', of: 'agreement', filled: /Sample Residency/ },
+    { route: 'Document', of: 'document', filled: '100%' },
+    { route: 'Tenancies', filled: /Sample Court/, empty: 'No tenancies yet' },
+    { route: 'NewTenancy', filled: 'Open rent book', needsNoServer: true },
+    { route: 'Tenancy', of: 'tenancy', filled: /Sample Court/ },
+    { route: 'Services', filled: 'Painting', needsNoServer: true },
+    {
+      route: 'Services',
+      tab: 'bookings',
+      params: { tab: 'bookings' },
+      filled: 'Plumber',
+      empty: 'No bookings yet',
+    },
+    { route: 'Booking', of: 'quotedBooking', filled: '₹3,400' },
+    { route: 'Addresses', filled: /Sample Residency/, empty: 'No saved addresses' },
+    { route: 'Profile', filled: 'Sample Seeker', needsNoServer: true },
+    { route: 'CityPicker', filled: 'Which city?', needsNoServer: true },
+    { route: 'Terms', filled: 'Terms of use', needsNoServer: true },
+    { route: 'Privacy', filled: 'Privacy notice', needsNoServer: true },
+    { route: 'DeleteAccount', filled: 'What stays', needsNoServer: true },
+  ]),
+
+  ...seenBy('owner', [
+    { route: 'Shortlist', filled: /sq ft/, empty: 'Nothing shortlisted yet' },
+    { route: 'MyListings', filled: /^₹/, empty: /^No live listings/ },
+    { route: 'PostListing', filled: 'Next', needsNoServer: true },
+    { route: 'PostListing', tab: 'edit', of: 'listing', filled: 'This listing is live' },
+    { route: 'Payouts', filled: 'Sample Seeker', empty: 'Nothing received yet' },
+    { route: 'PayoutAccount', filled: 'Save account', needsNoServer: true },
+    {
+      route: 'Tenancies',
+      tab: 'landlord',
+      params: { role: 'landlord' },
+      filled: /Sample Market/,
+      empty: /^Add a home or shop that you let/,
+    },
+    { route: 'RentMonth', of: 'rentMonth', filled: '₹28,000' },
+    {
+      route: 'BookService',
+      params: { category: 'interior' },
+      filled: /^Budget/,
+    },
+  ]),
+
+  ...seenBy('staff', [
+    queue('listings', /^₹/, 'No listings to verify'),
+    queue('reports', /watchman/, 'No open reports'),
+    queue('agreements', /Sample Traders/, 'No agreements to fulfil'),
+    queue('bookings', 'Plumber', 'No open bookings'),
+    queue('management', 'Property management', 'No management requests'),
+    queue('loans', '₹12,00,000', 'No loan requests waiting'),
+    queue('payments', 'No payment is stuck', 'No payment is stuck'),
+    { route: 'ReviewListing', of: 'queuedListing', filled: 'Approve' },
+    { route: 'Report', of: 'report', filled: /watchman/ },
+    { route: 'Suspensions', filled: 'Lift suspension', empty: 'Nobody is suspended' },
+    { route: 'Agreement', tab: 'review', of: 'queuedAgreement', filled: /Sample Arcade/ },
+    { route: 'CorrectAgreement', of: 'agreement', filled: 'Save details' },
+    { route: 'StaffBooking', of: 'quotedBooking', filled: '₹3,400' },
+    { route: 'StaffLoan', of: 'loan', filled: 'Sample Owner' },
+    { route: 'StaffPayment', of: 'payment', filled: 'Refund' },
+    { route: 'StaffActivity', filled: /Staff Two/, empty: 'Nothing yet' },
+    { route: 'Providers', filled: /^Sample /, empty: 'No providers here yet' },
+    { route: 'Provider', of: 'provider', filled: /^Trades/ },
+    { route: 'Address', filled: 'Save address' },
+  ]),
+];

@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { linkTo } from './route-table.js';
+
+const nameOf = ({ route, tab }) =>
+  [route.replace(/\B[A-Z]/g, '-$&').toLowerCase(), tab].filter(Boolean).join('-');
+
+/**
+ * Gives a way to go through views, on one loaded page for each person.
+ * @param {Function} open From `startBrowser`.
+ * @param {{ people: object, samples?: object }} content
+ */
+export function walkerOf(open, { people, samples = {} }) {
+  /**
+   * @param {import('./views.js').View[]} views
+   * @param {{ prepare?: Function, check: Function }} steps `prepare` gets each page before it loads.
+   *   `check` gets the view and its person, who can `arrive()` at it and `look(state)`.
+   */
+  return async function walk(views, { prepare, check }) {
+    const faults = [];
+    for (const who of new Set(views.map((view) => view.who))) {
+      const person = await open(people[who], 'profile', { prepare });
+      await person.sees(/^(Profile|Send code|Welcome to Chaabi)$/);
+      for (const view of views.filter((other) => other.who === who)) {
+        const look = (state) => person.look(`${state}/${nameOf(view)}`);
+        const arrive = () =>
+          person.follow(linkTo(view.route, { ...view.params, ...samples[view.of] }));
+        await check({ ...person, arrive, look }, view).catch(({ message }) =>
+          faults.push(`${nameOf(view)}: ${message}`),
+        );
+      }
+      await person.page.context().close();
+    }
+    assert.ok(faults.length === 0, faults.join('\n'));
+  };
+}
