@@ -13,7 +13,7 @@ const { server, open } = await startBrowser();
 async function busySeeker() {
   const { owner, seeker, path } = await startThread(server, {
     text: 'Is maintenance included?',
-    listing: { furnishing: 'unfurnished', amenities: ['air_conditioning', 'swimming_pool'] },
+    listing: { furnishing: 'unfurnished', amenities: ['air_conditioning', 'lift'] },
   });
   await owner.post(`${path}/offers`, (await usualTerms(server)).offer);
   await server.addListings(Array(6).fill({ purpose: 'sale', price: 1_20_00_000 }));
@@ -65,8 +65,8 @@ const STEPS_AND_SHEETS = [
     'Send invitation',
     ['Close', 'Back', 'Back', 'Home', /^Next rent due/, 'Invite your landlord'],
   ],
-  ['tenancy-terms', 'Ending', ['Close', 'Terms']],
-  ['tenancy-receipts', 'Ending', ['Receipts']],
+  ['tenancy-terms', 'Invite your landlord', ['Close', 'Terms']],
+  ['tenancy-receipts', 'Add PAN', ['Receipts']],
 ];
 
 test('with text at 200%, steps and sheets keep their words whole and their action in reach', async () => {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { istTime } from '#domain/time.js';
 import { shadows } from '../../constants/theme';
-import { Icon, Text } from '../kit';
+import { Icon, Text, useIsTextLarge } from '../kit';
 
 /** A message's time and, on one's own, a tick that doubles once it is read. */
 export function Stamp({ at, isOwn, isRead, color }) {
@@ -21,9 +21,10 @@ export function Stamp({ at, isOwn, isRead, color }) {
 
 /** Typed words: dark on the right when one's own. `children` go beneath them. */
 export function Bubble({ text, isOwn, children }) {
+  const width = useIsTextLarge() ? 'max-w-[92%]' : 'max-w-[75%]';
   return (
     <View
-      className={`max-w-[75%] rounded-3xl px-3.5 py-2 ${isOwn ? 'self-end rounded-br-lg bg-charcoal' : 'self-start rounded-bl-lg bg-white'}`}
+      className={`${width} rounded-3xl px-3.5 py-2 ${isOwn ? 'self-end rounded-br-lg bg-charcoal' : 'self-start rounded-bl-lg bg-white'}`}
       style={shadows.card}
     >
       <Text selectable variant="input" color={isOwn ? 'white' : 'ink'}>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { priceText } from '#domain/card-text.js';
 import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
-import { Photo, Pill, Text, Touchable } from '../kit';
+import { Photo, Pill, Text, Touchable, useIsTextLarge } from '../kit';
 
 function detailOf(listing) {
   if (listing.status === 'live') return priceText(listing);
@@ -12,18 +12,23 @@ function detailOf(listing) {
 /** What a thread is about, and how the enquiry stands. */
 export function ThreadListing({ enquiry: { listing, status } }) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       onPress={() => navigation.navigate('ListingDetail', { id: listing.id })}
       className="flex-row items-center gap-3 border-b border-line px-4 pb-2.5 pt-1"
     >
-      <Photo url={listing.photo} className="h-11 w-11 rounded-xl" />
+      {!isTextLarge && <Photo url={listing.photo} className="h-11 w-11 rounded-xl" />}
       <View className="flex-1">
         <Text variant="label" numberOfLines={1}>
           {listing.title}
         </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text color={listing.status === 'live' ? 'muted' : 'waiting'} className="shrink">
+        <View className="flex-row items-center justify-between gap-x-2">
+          <Text
+            color={listing.status === 'live' ? 'muted' : 'waiting'}
+            numberOfLines={1}
+            className="shrink"
+          >
             {detailOf(listing)}
           </Text>
           <Pill {...ENQUIRY_LIFECYCLE.states[status]} />

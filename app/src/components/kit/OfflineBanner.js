@@ -8,7 +8,7 @@ export function OfflineBanner() {
   return (
     <View
       role="alert"
-      className="flex-row items-center justify-center gap-2 bg-charcoal px-4 py-1.5"
+      className="mb-1.5 flex-row items-center justify-center gap-2 bg-charcoal px-4 py-1.5"
     >
       <Icon name="wifi-off" size={14} color="white" />
       <Text variant="label" color="white">

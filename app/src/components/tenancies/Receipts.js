@@ -28,20 +28,20 @@ function Pan({ tenancy: { id, landlordPan } }) {
     submitTitle: 'Save PAN',
   };
   return (
-    <Row
-      title="PAN on receipts"
-      detail={landlordPan ?? 'Not given'}
-      trailing={
-        <FormButton
-          isSmall
-          title={landlordPan ? 'Change PAN' : 'Add PAN'}
-          form={form}
-          action={{ id, method: 'PUT', path: 'pan', done: 'Saved' }}
-        >
-          {(control) => <PanField control={control} />}
-        </FormButton>
-      }
-    />
+    <View className="flex-row flex-wrap items-center justify-between gap-3 py-3">
+      <View className="shrink">
+        <Text variant="row">PAN on receipts</Text>
+        <Text color="muted">{landlordPan ?? 'Not given'}</Text>
+      </View>
+      <FormButton
+        isSmall
+        title={landlordPan ? 'Change PAN' : 'Add PAN'}
+        form={form}
+        action={{ id, method: 'PUT', path: 'pan', done: 'Saved' }}
+      >
+        {(control) => <PanField control={control} />}
+      </FormButton>
+    </View>
   );
 }
 
