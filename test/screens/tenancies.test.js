@@ -97,7 +97,7 @@ test('the wrong person is removed, an invitation withdrawn and the tenancy delet
   await sees('Waiting for your landlord');
   expect(await invitations()).toHaveLength(1);
   await press('Withdraw invitation');
-  await sees('Keep one book together');
+  await sees('Share this rent book');
   expect(await invitations()).toHaveLength(0);
 
   await press('Delete tenancy');
