@@ -1,4 +1,3 @@
-const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { buildFonts } = require('./build-fonts');
 require('./build-pdf-viewer');
@@ -45,8 +44,9 @@ const project = (platform) => ({
 
 const config = {
   projects: [project('ios'), project('android')],
-  // Jest's default leaves one of two cores idle.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // `npm test` runs one Jest for each platform. A worker would load the app for both, and on a busy
+  // machine cannot give that memory back in the half second that Jest allows it to exit.
+  maxWorkers: 1,
   // With an empty cache, the first test also waits for Babel to compile the app.
   testTimeout: 300_000,
 };
