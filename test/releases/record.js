@@ -26,7 +26,7 @@ async function callEveryRoute() {
     );
     if (!role || row.expect.nobody !== 401) continue;
     const caller = cast[role];
-    const call = await prepareCall(row, { ...cast, caller });
+    const call = await prepareCall(row, cast);
     if (call[0] === 'GET') reads.push({ caller, path: call[1] });
     else await caller.request(...call);
   }

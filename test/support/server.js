@@ -22,16 +22,18 @@ async function openBriefly(config) {
 /**
  * Starts the real server on an empty database, until the end of the file or test that asks.
  * @param {{ settings?: Record<string, string>, standIns?: object, embedded?: boolean,
- *   defer?: (cleanUp: () => Promise<void>) => void }} [options] `defer` is for use outside a test.
+ *   durable?: boolean, defer?: (cleanUp: () => Promise<void>) => void }} [options] `durable` opens
+ *   the database as production does, and `defer` is for use outside a test.
  */
-export async function startServer({ settings, standIns, embedded, defer = after } = {}) {
+export async function startServer({ settings, standIns, embedded, durable, defer = after } = {}) {
   const storage = await createStorage({ embedded });
   const logLines = [];
   const config = {
     ...readConfig({ LOG_LEVEL: 'info', ...storage.environment, ...settings }, LOCAL_DEFAULTS),
     logStream: { write: (line) => logLines.push(line) },
   };
-  const app = await buildLocalServer(config, { database: await openBriefly(config), ...standIns });
+  const database = await (durable ? openDatabase : openBriefly)(config);
+  const app = await buildLocalServer(config, { database, ...standIns });
   const { services } = app;
   if (!standIns?.clock) services.clock.moveTo(nextMorning());
   // The log leaves out error messages, and a failing test needs them.
