@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { addressSchema } from '#domain/addresses.js';
 import { idParams, listOf, pageQuery } from '../http/shapes.js';
+import { creating } from '../repeats/creating.js';
 import { addAddress, listAddresses, removeAddress, replaceAddress } from './addresses.js';
 import { placeShape } from './place.js';
+import { addresses } from './tables.js';
 
 const addressShape = placeShape.extend({ label: z.string().nullable() });
 const oneAddress = { params: idParams, response: { 200: addressShape } };
@@ -22,10 +24,13 @@ export function addressRoutes(app, services) {
 
   app.post(
     '/me/addresses',
-    {
-      schema: { summary: 'Save an address', body: addressSchema, response: { 201: addressShape } },
-    },
-    async ({ user, body }, reply) => reply.code(201).send(await addAddress(services, user, body)),
+    creating(services, {
+      schema: { summary: 'Save an address', body: addressSchema },
+      shape: addressShape,
+      table: addresses,
+      create: (services, { user, body }) => addAddress(services, user, body),
+      amend: (services, { user, body }, { id }) => replaceAddress(services, user, id, body),
+    }),
   );
 
   app.put(

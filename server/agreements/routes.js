@@ -2,10 +2,12 @@ import { agreementRequestSchema } from '#domain/agreements/input.js';
 import { agreementFileName } from '#domain/agreements/rules.js';
 import { idParams, listOf, pageQuery } from '../http/shapes.js';
 import { pdfResponse, sendPdf } from '../pdf/send.js';
+import { creating } from '../repeats/creating.js';
 import { readDeliveredPdf } from './delivery.js';
 import { findAgreement } from './records.js';
 import { cancelRequest, listRequests, requestAgreement } from './requests.js';
 import { agreementShape, showAgreement, showPage } from './shape.js';
+import { agreements } from './tables.js';
 
 /** The options of a route about one agreement. */
 export const aboutOne = (summary, schema) => ({
@@ -15,15 +17,13 @@ export const aboutOne = (summary, schema) => ({
 export function agreementRoutes(app, services) {
   app.post(
     '/agreements',
-    {
-      schema: {
-        summary: 'Request an agreement, due in 24 hours',
-        body: agreementRequestSchema,
-        response: { 201: agreementShape },
-      },
-    },
-    async ({ user, body }, reply) =>
-      reply.code(201).send(showAgreement(services, await requestAgreement(services, user, body))),
+    creating(services, {
+      schema: { summary: 'Request an agreement, due in 24 hours', body: agreementRequestSchema },
+      shape: agreementShape,
+      table: agreements,
+      create: (services, { user, body }) => requestAgreement(services, user, body),
+      present: (agreement) => showAgreement(services, agreement),
+    }),
   );
 
   app.get(

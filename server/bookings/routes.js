@@ -1,9 +1,11 @@
 import { acceptanceSchema, bookingSchema } from '#domain/bookings/input.js';
 import { reasonSchema } from '#domain/staff.js';
 import { idParams, listOf, pageQuery } from '../http/shapes.js';
+import { creating } from '../repeats/creating.js';
 import { acceptQuote, cancelBooking, declineQuote, requestCancellation } from './customer-moves.js';
 import { findBooking, listBookings, requestBooking } from './requests.js';
 import { bookingShape, forCustomer } from './shapes.js';
+import { bookings } from './tables.js';
 
 const aboutOne = (schema) => ({
   schema: { ...schema, params: idParams, response: { 200: bookingShape } },
@@ -28,15 +30,16 @@ export function bookingRoutes(app, services) {
 
   app.post(
     '/bookings',
-    {
+    creating(services, {
       schema: {
         summary: 'Request a quote for a service, interiors or property management',
         body: bookingSchema,
-        response: { 201: bookingShape },
       },
-    },
-    async ({ user, body }, reply) =>
-      reply.code(201).send(await requestBooking(services, user, body)),
+      shape: bookingShape,
+      table: bookings,
+      create: (services, { user, body }) => requestBooking(services, user, body),
+      present: forCustomer,
+    }),
   );
 
   app.get(

@@ -1,28 +1,30 @@
 import { PROPOSAL_KINDS } from '#domain/enquiries/proposals.js';
 import { capitalise } from '#domain/words.js';
 import { idParams } from '../http/shapes.js';
+import { creating } from '../repeats/creating.js';
 import { answerProposal, propose } from './proposals.js';
 import { PROPOSAL_SHAPES } from './shapes.js';
+import { proposals } from './tables.js';
 
 /** `POST /enquiries/:id/visits` and `/offers`, and a route such as `/offers/:id/accept` for each move. */
 export function proposalRoutes(app, services) {
   for (const [kind, { lifecycle, schema }] of Object.entries(PROPOSAL_KINDS)) {
-    app.post(
-      `/enquiries/:id/${kind}s`,
-      {
-        config: { perMinute: 30 },
+    const create = (services, { user, params, body }) =>
+      propose(services, user, params.id, kind, body);
+    app.post(`/enquiries/:id/${kind}s`, {
+      config: { perMinute: 30 },
+      ...creating(services, {
         schema: {
           summary: `Propose a new ${kind}, in place of any earlier one`,
           params: idParams,
           body: schema,
-          response: { 201: PROPOSAL_SHAPES[kind] },
         },
-      },
-      ({ user, params, body }, reply) => {
-        reply.code(201);
-        return propose(services, user, params.id, kind, body);
-      },
-    );
+        shape: PROPOSAL_SHAPES[kind],
+        table: proposals,
+        create,
+        amend: create,
+      }),
+    });
 
     for (const move of Object.keys(lifecycle.moves)) {
       app.post(

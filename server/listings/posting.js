@@ -6,6 +6,7 @@ import { withAccountHeld } from '../accounts/hold.js';
 import { notAllowed } from '../errors.js';
 import { spendDailyAllowance } from '../limits/daily.js';
 import { statusAfter } from '../moves.js';
+import { keyReused } from '../repeats/keys.js';
 import { announce } from '../services.js';
 import { claimPhotos } from '../uploads/uploads.js';
 import { checkComplete, editedColumns } from './own-columns.js';
@@ -67,6 +68,13 @@ export const changeListing = (services, owner, id, changes) =>
     await announce(services, 'listingEdited', { listing, before });
     if (listing.status !== before.status) await announce(services, 'listingSubmitted', { listing });
     return listing;
+  });
+
+/** For a repeated create. It must not undo what the owner has done to the draft by other ways. */
+export const replaceDraft = (services, owner, { id, version }, fields) =>
+  withOwnListing(services, owner, id, (services, draft) => {
+    if (draft.version !== version) throw keyReused();
+    return changeListing(services, owner, id, { ...fields, ...ownFieldsOf(fields) });
   });
 
 /** Sends a draft, a rejected listing or a closed one to staff. */

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { idParams, listOf, pageQuery } from '../http/shapes.js';
+import { creating } from '../repeats/creating.js';
 import { closeListing, deleteListing } from './closing.js';
 import { countOwnListings, listOwnListings } from './my-listings.js';
-import { changeListing, createListing, submitListing } from './posting.js';
+import { changeListing, createListing, replaceDraft, submitListing } from './posting.js';
 import {
   listingBody,
   listingShape,
@@ -10,6 +11,7 @@ import {
   namedListingShape,
   presentListing,
 } from './shapes.js';
+import { listings } from './tables.js';
 import { viewListing } from './viewing.js';
 
 export function listingRoutes(app, services) {
@@ -22,9 +24,14 @@ export function listingRoutes(app, services) {
 
   app.post(
     '/listings',
-    { schema: { summary: 'Start a draft', body: listingBody, response: { 201: listingShape } } },
-    async ({ user, body }, reply) =>
-      reply.code(201).send(presentListing(await createListing(services, user, body))),
+    creating(services, {
+      schema: { summary: 'Start a draft', body: listingBody },
+      shape: listingShape,
+      table: listings,
+      create: (services, { user, body }) => createListing(services, user, body),
+      amend: (services, { user, body }, draft) => replaceDraft(services, user, draft, body),
+      present: presentListing,
+    }),
   );
   app.get(
     '/listings/:id',

@@ -2,9 +2,11 @@ import * as z from 'zod';
 import { lenderResponseSchema, loanSchema } from '#domain/loans/input.js';
 import { LOAN_LIFECYCLE } from '#domain/loans/lifecycle.js';
 import { idParams, listOf, pageQuery } from '../http/shapes.js';
+import { creating } from '../repeats/creating.js';
 import { STAFF_VIEW_FIELDS } from '../staff/deadline-queue.js';
 import { queueQuery } from '../staff/queues.js';
 import { findLoan, listLoans, loanQueue, recordResponse, submitLoan } from './leads.js';
+import { loans } from './tables.js';
 
 const loanShape = z.object({
   id: z.string(),
@@ -24,14 +26,15 @@ const staffLoanShape = loanShape.extend(STAFF_VIEW_FIELDS);
 export function loanRoutes(app, services) {
   app.post(
     '/loans',
-    {
+    creating(services, {
       schema: {
         summary: 'Ask the partner lender about a loan. Income is monthly.',
         body: loanSchema,
-        response: { 201: loanShape },
       },
-    },
-    async ({ user, body }, reply) => reply.code(201).send(await submitLoan(services, user, body)),
+      shape: loanShape,
+      table: loans,
+      create: (services, { user, body }) => submitLoan(services, user, body),
+    }),
   );
 
   app.get(

@@ -3,13 +3,11 @@ import { categoryField } from '#domain/payments/payees.js';
 import { paymentRequestSchema } from '#domain/payments/request.js';
 import { idParams, listOf, pageQuery } from '../http/shapes.js';
 import { payableAccountOf } from '../payees/payout-accounts.js';
+import { idempotencyKey } from '../repeats/creating.js';
 import { isAttempt, pay } from './attempts.js';
 import { findPayment, getPayment, listReceived, listSent } from './queries.js';
 import { payableListing } from './recipient.js';
 import { listingPayeeShape, paymentShape, receivedShape, sentOrReceivedShape } from './shapes.js';
-
-const KEY_RULE = 'Send an Idempotency-Key header of 1 to 255 plain characters';
-const idempotencyKey = z.string(KEY_RULE).regex(/^[ -~]{1,255}$/, KEY_RULE);
 
 const byCategory = { category: categoryField.optional() };
 

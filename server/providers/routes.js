@@ -6,6 +6,7 @@ import { providerSchema } from '#domain/providers.js';
 import { placeShape } from '../addresses/place.js';
 import { notFound } from '../errors.js';
 import { idParams, listOf } from '../http/shapes.js';
+import { creating } from '../repeats/creating.js';
 import { queueQuery } from '../staff/queues.js';
 import {
   addProvider,
@@ -14,6 +15,7 @@ import {
   removeProvider,
   replaceProvider,
 } from './providers.js';
+import { providers } from './tables.js';
 
 export const providerShape = placeShape.extend({
   name: z.string(),
@@ -40,9 +42,13 @@ export function providerRoutes(app, services) {
 
   app.post(
     '/staff/providers',
-    { schema: { summary: 'Add a provider', body, response: { 201: providerShape } } },
-    async (request, reply) =>
-      reply.code(201).send(await addProvider(services, request.user, request.body)),
+    creating(services, {
+      schema: { summary: 'Add a provider', body },
+      shape: providerShape,
+      table: providers,
+      create: (services, { user, body }) => addProvider(services, user, body),
+      amend: (services, { user, body }, { id }) => replaceProvider(services, user, id, body),
+    }),
   );
 
   app.get(

@@ -8,6 +8,7 @@ import {
   rentEntrySchema,
 } from '#domain/tenancies/input.js';
 import { idParams } from '../http/shapes.js';
+import { creating } from '../repeats/creating.js';
 import { removeOtherParty } from './departures.js';
 import { giveNotice, withdrawNotice } from './ending.js';
 import {
@@ -20,22 +21,44 @@ import {
 import { acceptInvitation, invite, withdrawInvitation } from './invitations.js';
 import { tenancyShape } from './shapes.js';
 import { setPan } from './starting.js';
+import { tenancies } from './tables.js';
 import { getTenancy } from './views.js';
 
 const entryParams = idParams.extend({ entryId: field.id });
 
+/** For `creating`, on a route that makes a tenancy or adds to one. */
+export const answersWithTenancy = (services) => ({
+  table: tenancies,
+  shape: tenancyShape,
+  present: ({ id }, { user }) => getTenancy(services, user, id),
+});
+
 /** What a party does to a tenancy. Each answers with the tenancy as it then stands. */
 export function actionRoutes(app, services) {
-  const action = (method, path, act, { status = 200, ...schema }) =>
+  const answer = answersWithTenancy(services);
+
+  async function perform(services, act, { user, params, body }) {
+    await act(services, user, { ...body, ...params });
+    return { id: params.id };
+  }
+
+  const action = (method, path, act, schema) =>
     app.route({
       method,
       url: `/tenancies/:id/${path}`,
-      schema: { params: idParams, response: { [status]: tenancyShape }, ...schema },
-      async handler({ user, params, body }, reply) {
-        await act(services, user, { ...body, ...params });
-        return reply.code(status).send(await getTenancy(services, user, params.id));
-      },
+      schema: { params: idParams, response: { 200: tenancyShape }, ...schema },
+      handler: async (request) => answer.present(await perform(services, act, request), request),
     });
+
+  const recording = (path, act, schema) =>
+    app.post(
+      `/tenancies/:id/${path}`,
+      creating(services, {
+        ...answer,
+        schema: { params: idParams, ...schema },
+        create: (services, request) => perform(services, act, request),
+      }),
+    );
 
   action('PUT', 'invitation', invite, {
     summary: 'Invite the other party by phone number',
@@ -45,20 +68,17 @@ export function actionRoutes(app, services) {
   action('POST', 'accept', acceptInvitation, { summary: 'Accept an invitation' });
   action('DELETE', 'other-party', removeOtherParty, { summary: 'Remove whoever accepted' });
   action('PUT', 'pan', setPan, { summary: 'Give or clear the landlord’s PAN', body: panSchema });
-  action('POST', 'entries', recordRent, {
+  recording('entries', recordRent, {
     summary: 'Record rent paid outside the app, or tax withheld',
     body: rentEntrySchema,
-    status: 201,
   });
-  action('POST', 'backlog', recordBacklog, {
+  recording('backlog', recordBacklog, {
     summary: 'Record the months before the tenancy was entered as paid',
     body: backlogSchema,
-    status: 201,
   });
-  action('POST', 'deposit-entries', recordDepositEntry, {
+  recording('deposit-entries', recordDepositEntry, {
     summary: 'Record a deduction from the deposit, or its return',
     body: depositEntrySchema,
-    status: 201,
   });
   action('POST', 'entries/:entryId/confirm', confirmEntry, {
     summary: 'As the landlord, confirm what the tenant recorded',

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { renewalSchema, roleField, tenancySchema } from '#domain/tenancies/input.js';
 import { emptyShape, idParams, listOf, pageQuery } from '../http/shapes.js';
 import { accountShape } from '../payees/shapes.js';
+import { creating } from '../repeats/creating.js';
+import { answersWithTenancy } from './action-routes.js';
 import { rentPayeeOf } from './card-rent.js';
 import { renewTenancy } from './ending.js';
 import { declineInvitation, textIfNewcomer } from './invitations.js';
@@ -16,14 +18,12 @@ export function startingRoutes(app, services) {
 
   app.post(
     '/tenancies',
-    {
-      schema: { summary: 'Enter a tenancy', body: tenancySchema, response: { 201: tenancyShape } },
-    },
-    async ({ user, body }, reply) => {
-      const { id } = await createTenancy(services, user, body);
-      if (body.otherPhone) textIfNewcomer(services, body.otherPhone);
-      return reply.code(201).send(await getTenancy(services, user, id));
-    },
+    creating(services, {
+      ...answersWithTenancy(services),
+      schema: { summary: 'Enter a tenancy', body: tenancySchema },
+      create: (services, { user, body }) => createTenancy(services, user, body),
+      onCreated: ({ body }) => body.otherPhone && textIfNewcomer(services, body.otherPhone),
+    }),
   );
 
   app.post(
@@ -44,18 +44,15 @@ export function startingRoutes(app, services) {
 
   app.post(
     '/tenancies/:id/renewal',
-    {
+    creating(services, {
+      ...answersWithTenancy(services),
       schema: {
         summary: 'Start the next term, and invite the other party to it',
         params: idParams,
         body: renewalSchema,
-        response: { 201: tenancyShape },
       },
-    },
-    async ({ user, params, body }, reply) => {
-      const { id } = await renewTenancy(services, user, params.id, body);
-      return reply.code(201).send(await getTenancy(services, user, id));
-    },
+      create: (services, { user, params, body }) => renewTenancy(services, user, params.id, body),
+    }),
   );
 
   app.post(

@@ -5,22 +5,28 @@ import { ProposalActions } from '../components/enquiries/ProposalActions';
 import { PROPOSAL_WORDING } from '../components/enquiries/proposalWording';
 import { VisitForm } from '../components/enquiries/VisitForm';
 import { Pill, Sheet, Text } from '../components/kit';
+import { useKeyed } from '../hooks/useKeyed';
 import { useProposeMutation } from '../redux/api/enquiriesApi';
 import { haptics } from '../services/haptics';
 
 const FORMS = { visit: VisitForm, offer: OfferForm };
 
-/** A thread's visit or offer with its actions or, when `isEditing`, the form for a new one. */
-export function ProposalSheet({ enquiry, kind, isEditing, isOpen, onEdit, onClose }) {
-  const [propose] = useProposeMutation();
-  const { lifecycle, describe } = PROPOSAL_KINDS[kind];
+function NewProposal({ enquiry, kind, onSent }) {
+  const propose = useKeyed(useProposeMutation());
   const Form = FORMS[kind];
 
   async function submit(terms) {
     await propose({ enquiryId: enquiry.id, kind, terms }).unwrap();
     haptics.success();
-    onClose();
+    onSent();
   }
+
+  return <Form enquiry={enquiry} onSubmit={submit} />;
+}
+
+/** A thread's visit or offer with its actions or, when `isEditing`, the form for a new one. */
+export function ProposalSheet({ enquiry, kind, isEditing, isOpen, onEdit, onClose }) {
+  const { lifecycle, describe } = PROPOSAL_KINDS[kind];
 
   return (
     <Sheet
@@ -29,7 +35,7 @@ export function ProposalSheet({ enquiry, kind, isEditing, isOpen, onEdit, onClos
       onClose={onClose}
     >
       {isEditing ? (
-        <Form enquiry={enquiry} onSubmit={submit} />
+        <NewProposal enquiry={enquiry} kind={kind} onSent={onClose} />
       ) : (
         <>
           <Pill {...lifecycle.states[enquiry[kind].status]} />

@@ -5,6 +5,7 @@ import { MAX_SAVED_ADDRESSES, addressSchema } from '#domain/addresses.js';
 import { INTERIOR_ROOMS } from '#domain/bookings/categories.js';
 import { bookingFormSchema } from '#domain/bookings/input.js';
 import { placeValues } from '#domain/places.js';
+import { useKeyed } from '../../hooks/useKeyed';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
@@ -49,7 +50,7 @@ const placesOfListing = (listing) =>
 export function BookingForm({ category, listing, addresses }) {
   const navigation = useNavigation();
   const { cityId } = useUser();
-  const [requestBooking] = useRequestBookingMutation();
+  const requestBooking = useKeyed(useRequestBookingMutation());
   const [saveAddress] = useSaveAddressMutation();
   const wording = WORDING[category] ?? USUAL_WORDING;
   const isInterior = category === 'interior';

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { loanSchema } from '#domain/loans/input.js';
 import { groupDigits } from '#domain/words.js';
+import { useKeyed } from '../../hooks/useKeyed';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmitLoanMutation } from '../../redux/api/loansApi';
@@ -12,7 +13,7 @@ import { LoanHistory } from './LoanHistory';
 const BLANK = { income: '', amount: '', consent: false };
 
 export function LoanForm({ lenderName, amount = '', onLenderChanged }) {
-  const [submitLoan] = useSubmitLoanMutation();
+  const submitLoan = useKeyed(useSubmitLoanMutation());
   const page = useRef(null);
   const form = useSchemaForm(loanSchema, { ...BLANK, amount: groupDigits(amount) });
   const { control, setValue } = form;

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { needsReverification } from '#domain/listing-changes.js';
 import { differences, formValuesOf, readListingForm } from '#domain/listing-form.js';
+import { isKeyTaken } from '../../redux/api/keyedPost';
 import {
   useChangeListingMutation,
   useCreateListingMutation,
   useSubmitListingMutation,
 } from '../../redux/api/listingsApi';
+import { newListingKey, newListingKeyTaken } from '../../redux/slices/postingSlice';
 import { showFailure, showSuccess } from '../../services/toasts';
 import { useConfirm } from '../kit';
 
@@ -30,6 +33,7 @@ function outcomeOf(before, after) {
  */
 export function useSaveListing(listing, { onSaved, onRefused }) {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const confirm = useConfirm();
   const [create] = useCreateListingMutation();
   const [change] = useChangeListingMutation();
@@ -39,7 +43,7 @@ export function useSaveListing(listing, { onSaved, onRefused }) {
 
   /** Sends only what the owner changed. Gives nothing if they decide against it. */
   async function save(fields) {
-    if (!listing.id) return create(fields).unwrap();
+    if (!listing.id) return create({ ...fields, key: dispatch(newListingKey()) }).unwrap();
     const changes = differences(readListingForm(formValuesOf(listing)).listing, fields);
     if (Object.keys(changes).length === 0) return listing;
     const isUnlisting = listing.status === 'live' && needsReverification(listing, changes);
@@ -59,6 +63,7 @@ export function useSaveListing(listing, { onSaved, onRefused }) {
       showSuccess(outcomeOf(listing, result));
       if (navigation.isFocused()) navigation.popTo('MyListings', { status: result.status });
     } catch (failure) {
+      if (isKeyTaken(failure)) dispatch(newListingKeyTaken());
       if (!onRefused(failure.fields ?? {})) showFailure(failure);
     } finally {
       isRunning.current = false;

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useKeyed } from '../../hooks/useKeyed';
 import { useSheetForm } from '../../hooks/useSheetForm';
 import { useActOnTenancyMutation } from '../../redux/api/tenanciesApi';
 import { showSuccess, withToast } from '../../services/toasts';
@@ -23,13 +24,15 @@ export function ActionButton({ action: { done, ...call }, question, onDone, ...b
   return <Button writes isBusy={isLoading} onPress={press} {...buttonProps} />;
 }
 
-function SheetForm({ message, schema, defaults, submitTitle, onSubmit, children }) {
+function SheetForm({ message, schema, defaults, submitTitle, call, onSent, children }) {
+  const act = useKeyed(useActOnTenancyMutation());
   const { control, submit, isSubmitting } = useSheetForm(schema, defaults);
+  const send = submit(async (data) => onSent(await act({ ...call, data }).unwrap()));
   return (
     <>
       {message && <Text color="label">{message}</Text>}
       {children(control)}
-      <Button title={submitTitle} writes isBusy={isSubmitting} onPress={submit(onSubmit)} />
+      <Button title={submitTitle} writes isBusy={isSubmitting} onPress={send} />
     </>
   );
 }
@@ -40,10 +43,8 @@ function SheetForm({ message, schema, defaults, submitTitle, onSubmit, children 
  *   defaults: object, submitTitle: string, message?: string } }} props Also takes Button's.
  */
 export function FormButton({ action: { done, ...call }, form, onDone, children, ...buttonProps }) {
-  const [act] = useActOnTenancyMutation();
   const [isOpen, setIsOpen] = useState(false);
-  async function send(data) {
-    const tenancy = await act({ ...call, data }).unwrap();
+  function finish(tenancy) {
     setIsOpen(false);
     showSuccess(done);
     onDone?.(tenancy);
@@ -52,7 +53,7 @@ export function FormButton({ action: { done, ...call }, form, onDone, children, 
     <>
       <Button kind="secondary" writes onPress={() => setIsOpen(true)} {...buttonProps} />
       <Sheet title={buttonProps.title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <SheetForm {...form} onSubmit={send}>
+        <SheetForm {...form} call={call} onSent={finish}>
           {children}
         </SheetForm>
       </Sheet>

@@ -1,6 +1,7 @@
 import { MINUTE } from '#domain/time.js';
 import { uploadForm } from '../../services/uploadForm';
 import { addEndpoints, pagedList } from './api';
+import { keyedPost } from './keyedPost';
 
 const agreementsApi = addEndpoints([], (build) => {
   const invalidatesTags = ['Agreement', 'StaffQueue'];
@@ -18,7 +19,7 @@ const agreementsApi = addEndpoints([], (build) => {
       providesTags: ['Agreement'],
       extraOptions: { keepOffline: 5 },
     }),
-    requestAgreement: write((data) => ({ method: 'POST', url: '/agreements', data })),
+    requestAgreement: write((data) => keyedPost('/agreements', data)),
     cancelAgreement: write((id) => ({ method: 'POST', url: `/agreements/${id}/cancel` })),
     agreementQueue: pagedList(build, {
       query: (params) => ({ url: '/staff/agreements', params }),

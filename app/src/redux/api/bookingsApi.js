@@ -1,4 +1,5 @@
 import { addEndpoints, pagedList } from './api';
+import { keyedPost } from './keyedPost';
 
 const providesTags = ['Booking'];
 const invalidatesTags = ['Booking', 'StaffQueue'];
@@ -20,7 +21,7 @@ const bookingsApi = addEndpoints([], (build) => ({
     extraOptions: { keepOffline: 10 },
   }),
   requestBooking: build.mutation({
-    query: (data) => ({ method: 'POST', url: '/bookings', data }),
+    query: (data) => keyedPost('/bookings', data),
     invalidatesTags,
   }),
   actOnBooking: build.mutation(actionUnder('/bookings')),

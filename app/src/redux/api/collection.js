@@ -1,7 +1,9 @@
+import { keyedPost } from './keyedPost';
+
 /** A mutation that adds an item under `path`, or replaces the one that its `id` names. */
 export const saving = (path, tag) => ({
-  query: ({ id, ...data }) =>
-    id ? { method: 'PUT', url: `${path}/${id}`, data } : { method: 'POST', url: path, data },
+  query: ({ id, key, ...data }) =>
+    id ? { method: 'PUT', url: `${path}/${id}`, data } : keyedPost(path, { key, ...data }),
   invalidatesTags: [tag],
 });
 

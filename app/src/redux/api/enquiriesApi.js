@@ -1,5 +1,6 @@
 import { joinMessages } from '#domain/enquiries/messages.js';
 import { addEndpoints, pagedList } from './api';
+import { keyedPost } from './keyedPost';
 
 const EARLIER_PAGE_SIZE = 50;
 
@@ -65,7 +66,8 @@ export const enquiriesApi = addEndpoints(['EnquiryList'], (build) => ({
     invalidatesTags: ['Enquiry'],
   }),
   propose: build.mutation({
-    query: ({ enquiryId, kind, terms }) => post(`/enquiries/${enquiryId}/${kind}s`, terms),
+    query: ({ enquiryId, kind, key, terms }) =>
+      keyedPost(`/enquiries/${enquiryId}/${kind}s`, { key, ...terms }),
     invalidatesTags: ['Enquiry'],
   }),
   answerProposal: build.mutation({

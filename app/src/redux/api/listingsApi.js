@@ -1,4 +1,5 @@
 import { addEndpoints, pagedList } from './api';
+import { keyedPost } from './keyedPost';
 
 /** Everything that can show a listing. */
 export const LISTING_VIEWS = [
@@ -28,7 +29,7 @@ const listingsApi = addEndpoints([], (build) => {
       providesTags: ['MyListings'],
       extraOptions: { keepOffline: 1 },
     }),
-    createListing: write((data) => ({ method: 'POST', url: '/listings', data })),
+    createListing: write((data) => keyedPost('/listings', data)),
     changeListing: write(({ id, ...data }) => ({ method: 'PATCH', url: `/listings/${id}`, data })),
     submitListing: write((id) => ({ method: 'POST', url: `/listings/${id}/submit` })),
     closeListing: write((id) => ({ method: 'POST', url: `/listings/${id}/close` })),

@@ -1,4 +1,5 @@
 import { addEndpoints, pagedList } from './api';
+import { keyedPost } from './keyedPost';
 
 const providesTags = ['Loan'];
 const invalidatesTags = ['Loan', 'StaffQueue'];
@@ -10,7 +11,7 @@ const loansApi = addEndpoints([], (build) => ({
     extraOptions: { keepOffline: 1 },
   }),
   submitLoan: build.mutation({
-    query: (data) => ({ method: 'POST', url: '/loans', data }),
+    query: (data) => keyedPost('/loans', data),
     invalidatesTags,
   }),
   loanQueue: pagedList(build, {

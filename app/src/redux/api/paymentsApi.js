@@ -1,16 +1,12 @@
 import { addEndpoints, pagedList } from './api';
+import { keyedPost } from './keyedPost';
 
 const providesTags = ['Payment'];
 const keptOffline = (keepOffline) => ({ providesTags, extraOptions: { keepOffline } });
 
 export const paymentsApi = addEndpoints(['Payee'], (build) => ({
   pay: build.mutation({
-    query: ({ key, ...data }) => ({
-      method: 'POST',
-      url: '/payments',
-      headers: { 'Idempotency-Key': key },
-      data,
-    }),
+    query: (data) => keyedPost('/payments', data),
     // After a refusal too, which may mean that the balance or an owner's account has changed.
     invalidatesTags: ['Payment', 'Payee'],
   }),

@@ -1,4 +1,5 @@
 import { addEndpoints, pagedList } from './api';
+import { keyedPost } from './keyedPost';
 
 // A payment that settles or is refunded changes its tenancy's book.
 const providesTags = ['Tenancy', 'Payment'];
@@ -15,16 +16,15 @@ const tenanciesApi = addEndpoints([], (build) => {
     rentAgenda: build.query({ query: () => '/me/rent-agenda', ...keptOffline(1) }),
     rentRoll: build.query({ query: () => '/me/rent-roll', ...keptOffline(1) }),
     rentPayee: build.query({ query: (id) => `/tenancies/${id}/payee`, providesTags }),
-    createTenancy: write((data) => ({ method: 'POST', url: '/tenancies', data })),
+    createTenancy: write((data) => keyedPost('/tenancies', data)),
     startTenancy: write(({ id, ...data }) => ({
       method: 'POST',
       url: `/agreements/${id}/tenancy`,
       data,
     })),
-    actOnTenancy: write(({ id, path, method = 'POST', data }) => ({
+    actOnTenancy: write(({ id, path, method = 'POST', key, data }) => ({
+      ...keyedPost(`/tenancies/${id}/${path}`, { key, ...data }),
       method,
-      url: `/tenancies/${id}/${path}`,
-      data,
     })),
     deleteTenancy: write((id) => ({ method: 'DELETE', url: `/tenancies/${id}` })),
   };

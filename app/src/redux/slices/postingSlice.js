@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, nanoid } from '@reduxjs/toolkit';
 
 /**
  * @typedef {object} FormPhoto It waits its turn until it has a `url` or a `problem`.
@@ -14,6 +14,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {object} edits The fields that differ from the saved listing, as typed.
  * @property {FormPhoto[] | null} photos Null while they are the saved ones.
  * @property {string[]} unreadable Names of picked files that were not photos.
+ * @property {string | null} [key] The idempotency key of a new listing, from its first try at saving.
  */
 
 export const NEW_LISTING = 'new';
@@ -65,6 +66,15 @@ export const {
   workSaved,
 } = postingSlice.actions;
 export const { selectWork } = postingSlice.selectors;
+
+/** Gives the new listing's key, which lasts as long as the work that it saves. */
+export const newListingKey = () => (dispatch, getState) => {
+  const key = selectWork(getState(), NEW_LISTING).key ?? nanoid();
+  dispatch(workChanged({ id: NEW_LISTING, key }));
+  return key;
+};
+
+export const newListingKeyTaken = () => workChanged({ id: NEW_LISTING, key: null });
 
 export const holdsChanges = ({ edits, photos }) => photos !== null || Object.keys(edits).length > 0;
 

@@ -2,6 +2,7 @@ import { addressSchema } from '#domain/addresses.js';
 import { placeValues } from '#domain/places.js';
 import { FormSkeleton, QueryView, Screen, TextField } from '../../components/kit';
 import { PlaceEditor } from '../../components/place/PlaceEditor';
+import { useKeyed } from '../../hooks/useKeyed';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import {
@@ -12,7 +13,7 @@ import {
 
 function AddressForm({ address }) {
   const { cityId } = useUser();
-  const [save] = useSaveAddressMutation();
+  const save = useKeyed(useSaveAddressMutation());
   const [remove] = useRemoveAddressMutation();
   const form = useSchemaForm(addressSchema, {
     label: address?.label ?? '',

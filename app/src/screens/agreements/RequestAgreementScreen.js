@@ -3,6 +3,7 @@ import { istDate } from '#domain/time.js';
 import { AgreementForm } from '../../components/agreements/AgreementForm';
 import { startingDetails } from '../../components/agreements/startingDetails';
 import { FormSkeleton, Notice, Screen } from '../../components/kit';
+import { useKeyed } from '../../hooks/useKeyed';
 import { useUser } from '../../hooks/useUser';
 import { useRequestAgreementMutation } from '../../redux/api/agreementsApi';
 import { useListingQuery } from '../../redux/api/listingsApi';
@@ -14,7 +15,7 @@ export function RequestAgreementScreen({ navigation, route }) {
   const { listingId, ...agreed } = route.params ?? {};
   const user = useUser();
   const { data: listing, error } = useListingQuery(listingId ?? skipToken);
-  const [requestAgreement] = useRequestAgreementMutation();
+  const requestAgreement = useKeyed(useRequestAgreementMutation());
   // The listing only saves typing, so the form works without one that has gone or will not load.
   const isWaiting = Boolean(listingId) && !listing && !error;
   const link = isWithdrawn(error) ? {} : { listingId };

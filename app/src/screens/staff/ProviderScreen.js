@@ -5,6 +5,7 @@ import { placeValues } from '#domain/places.js';
 import { providerSchema } from '#domain/providers.js';
 import { ChipsField, FormSkeleton, QueryView, Screen, TextField } from '../../components/kit';
 import { PlaceEditor } from '../../components/place/PlaceEditor';
+import { useKeyed } from '../../hooks/useKeyed';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import {
@@ -16,7 +17,7 @@ import {
 const schema = providerSchema();
 
 function ProviderForm({ provider }) {
-  const [save] = useSaveProviderMutation();
+  const save = useKeyed(useSaveProviderMutation());
   const [remove] = useRemoveProviderMutation();
   const { id, name = '', phoneE164, trades = [] } = provider;
   const form = useSchemaForm(schema, {

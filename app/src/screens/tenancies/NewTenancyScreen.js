@@ -2,6 +2,7 @@ import { USUAL_PERIODS } from '#domain/agreements/input.js';
 import { tenancySchema } from '#domain/tenancies/input.js';
 import { Body, Button, FieldError, Screen } from '../../components/kit';
 import { TenancyFields } from '../../components/tenancies/TenancyFields';
+import { useKeyed } from '../../hooks/useKeyed';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useCreateTenancyMutation } from '../../redux/api/tenanciesApi';
@@ -11,7 +12,7 @@ const BLANK = Object.fromEntries(Object.keys(tenancySchema.shape).map((name) => 
 export function NewTenancyScreen({ navigation, route }) {
   const role = route.params?.role ?? 'tenant';
   const form = useSchemaForm(tenancySchema, { ...BLANK, ...USUAL_PERIODS, role });
-  const [createTenancy] = useCreateTenancyMutation();
+  const createTenancy = useKeyed(useCreateTenancyMutation());
   const allowLeaving = useLeaveGuard(form.hasChanges);
   const submit = form.submit(async (terms) => {
     const { id } = await createTenancy(terms).unwrap();
