@@ -2,10 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { ownFieldsOf } from '#domain/listing-changes.js';
+import { nextIstMidnight } from '#domain/time.js';
+import { phoneKey } from '../../server/accounts/users.js';
+import { addToCount } from '../../server/limits/counters.js';
 import { createListing } from '../../server/listings/posting.js';
 import { listings } from '../../server/listings/tables.js';
 import { FLAT, draftListing, postListing, reject, uploadPhotos } from '../support/listings.js';
-import { allPages, assertRefused, startServer } from '../support/server.js';
+import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
 const [owner, seeker, staff] = await Promise.all([
@@ -265,4 +268,18 @@ test('a draft that was on its way while its account was deleted is not kept', as
   await assert.rejects(createListing(server.services, leaver.user, { address: 'Private Lane' }), {
     status: 401,
   });
+});
+
+test('an owner starts 200 listings a day, and more after midnight', async () => {
+  const eager = await server.signIn();
+  const start = () => eager.request('POST', '/listings', {});
+  await server.moveClockTo(nextIstMidnight(await server.now()));
+  const until = nextIstMidnight(await server.now());
+  const key = `listing:${phoneKey(server.services.config, eager.user.phoneE164)}`;
+  await addToCount(server.services, key, { until, amount: 198 });
+
+  assert.deepEqual(sortedStatuses(await Promise.all([start(), start(), start()])), [201, 201, 429]);
+  await assertRefused(start(), 429, { code: 'listing_limit' });
+  await server.moveClockTo(until);
+  assert.equal((await start()).status, 201);
 });
