@@ -48,15 +48,18 @@ const noticeAbout = ({ id, category }, news) => ({
   about: { bookingId: id },
 });
 
-export function tellCustomer(services, booking, event) {
-  const [kind, news, body] = FOR_CUSTOMER[event](booking);
-  return notify(services, {
-    ...noticeAbout(booking, news),
-    userId: booking.userId,
-    kind: `booking_${kind}`,
-    body,
-    bySms: event === 'quote',
+export function tellCustomers(services, moved, event) {
+  const notices = moved.map((booking) => {
+    const [kind, news, body] = FOR_CUSTOMER[event](booking);
+    return {
+      ...noticeAbout(booking, news),
+      userId: booking.userId,
+      kind: `booking_${kind}`,
+      body,
+      bySms: event === 'quote',
+    };
   });
+  return notify(services, notices);
 }
 
 /** Providers have no account, so they hear through the staff member who arranged them. */

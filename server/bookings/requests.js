@@ -10,7 +10,7 @@ import { conflict, invalid, notFound } from '../errors.js';
 import { spendDailyAllowance } from '../limits/daily.js';
 import { lockListing } from '../listings/store.js';
 import { listings } from '../listings/tables.js';
-import { tellCustomer } from './notices.js';
+import { tellCustomers } from './notices.js';
 import { forCustomer } from './shapes.js';
 import { bookings } from './tables.js';
 
@@ -51,7 +51,7 @@ export const requestBooking = (services, user, request) =>
       const message = 'You have already requested management for this listing. See Services.';
       throw conflict('already_requested', message);
     }
-    await tellCustomer(services, booking, 'request');
+    await tellCustomers(services, [booking], 'request');
     return booking;
   });
 

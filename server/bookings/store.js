@@ -1,9 +1,10 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import { BOOKING_LIFECYCLE, QUOTE_HOURS, deadlineOf } from '#domain/bookings/lifecycle.js';
 import { HOUR, later } from '#domain/time.js';
 import { withOwnedRow } from '../accounts/owned-row.js';
+import { rewriteRows } from '../db/rewrite.js';
 import { statusAfter } from '../moves.js';
-import { tellCustomer, tellHandlers } from './notices.js';
+import { tellCustomers, tellHandlers } from './notices.js';
 import { bookings } from './tables.js';
 
 const NO_CANCELLATION = { cancelRequestedAt: null, cancelReason: null, keepReason: null };
@@ -43,25 +44,29 @@ const EFFECTS = {
 export const withBooking = (services, target, work) =>
   withOwnedRow(services, { table: bookings, noun: 'booking', ...target }, work);
 
-/** Writes the next version of a locked booking, and tells nobody. */
-async function recordMove({ db, clock }, before, { move, actor, changes }) {
+/** The columns of a booking's next version. */
+function columnsAfter({ clock }, before, { move, actor, changes }) {
   const status = statusAfter(BOOKING_LIFECYCLE, before.status, move, actor);
   const next = { ...EFFECTS[move]?.(clock.now()), ...changes, status };
-  const [booking] = await db
-    .update(bookings)
-    .set({ ...next, version: before.version + 1, dueAt: deadlineOf({ ...before, ...next }) })
-    .where(eq(bookings.id, before.id))
-    .returning();
-  return booking;
+  return { ...next, version: before.version + 1, dueAt: deadlineOf({ ...before, ...next }) };
 }
 
-/** @param {{ move: string, actor: string, changes?: object }} step */
-export async function moveBooking(services, before, step) {
-  const booking = await recordMove(services, before, step);
-  await tellCustomer(services, booking, step.move);
-  await tellHandlers(services, [{ ...booking, handlerId: before.handlerId }], step.move);
-  return booking;
+/**
+ * Makes one move on locked bookings, in the same few queries however many there are.
+ * @param {{ move: string, actor: string, changes?: object }} step
+ */
+export async function moveBookings(services, locked, step) {
+  const moved = await rewriteRows(services, bookings, locked, (before) =>
+    columnsAfter(services, before, step),
+  );
+  await tellCustomers(services, moved, step.move);
+  const asArranged = moved.map((booking, at) => ({ ...booking, handlerId: locked[at].handlerId }));
+  await tellHandlers(services, asArranged, step.move);
+  return moved;
 }
+
+export const moveBooking = async (services, before, step) =>
+  (await moveBookings(services, [before], step))[0];
 
 /** Calls off the open bookings among some, tells nobody, and gives them. */
 export function callOffBookings({ db, clock }, matching) {

@@ -1,7 +1,8 @@
-import { eq, lte } from 'drizzle-orm';
-import { hasQuoteExpired } from '#domain/bookings/lifecycle.js';
+import { and, eq, inArray, lte } from 'drizzle-orm';
+import { holdLivingAccounts } from '../accounts/hold.js';
+import { transaction } from '../services.js';
 import { tellHandlers } from './notices.js';
-import { callOffBookings, moveBooking, withBooking } from './store.js';
+import { callOffBookings, moveBookings } from './store.js';
 import { bookings } from './tables.js';
 
 const BATCH_SIZE = 100;
@@ -18,24 +19,23 @@ const ERASED = {
   keepReason: null,
 };
 
-/** Decides again under the lock, since staff or another server may have got there first. */
-const expireQuote = (services, id) =>
-  withBooking(services, { id }, async (services, booking) => {
-    if (!hasQuoteExpired(booking, services.clock.now())) return;
-    await moveBooking(services, booking, { move: 'expire', actor: 'system' });
-  });
+async function expireBatch(services) {
+  const isDue = lte(bookings.quoteExpiresAt, services.clock.now());
+  const select = (where) => services.db.select().from(bookings).where(where);
+  const due = await select(isDue).orderBy(bookings.quoteExpiresAt).limit(BATCH_SIZE);
+  if (due.length === 0) return 0;
+  const every = (name) => due.map((booking) => booking[name]);
+  await holdLivingAccounts(services, every('userId'));
+  // Asked again under the lock, since staff or another server may have got there first.
+  const locked = await select(and(inArray(bookings.id, every('id')), isDue))
+    .orderBy(bookings.id)
+    .for('update');
+  await moveBookings(services, locked, { move: 'expire', actor: 'system' });
+  return due.length;
+}
 
 export async function expireQuotes(services) {
-  let due;
-  do {
-    due = await services.db
-      .select({ id: bookings.id })
-      .from(bookings)
-      .where(lte(bookings.quoteExpiresAt, services.clock.now()))
-      .orderBy(bookings.quoteExpiresAt)
-      .limit(BATCH_SIZE);
-    for (const { id } of due) await expireQuote(services, id);
-  } while (due.length === BATCH_SIZE);
+  while ((await transaction(services, expireBatch)) === BATCH_SIZE);
 }
 
 /** Cancels a deleted account's open bookings, and erases where and what each one was. */

@@ -1,7 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import { holdAccount } from '../accounts/hold.js';
-import { inBatches } from '../db/batches.js';
+import { rewriteRows } from '../db/rewrite.js';
 import { notFound } from '../errors.js';
 import { claimPhotos, releasePhotos } from '../uploads/uploads.js';
 import { listings } from './tables.js';
@@ -61,18 +60,9 @@ export async function saveListing(services, before, changes) {
  * Gives many locked listings changes of their own, and leaves their uploads to the caller.
  * @param {(listing: object) => object} changesOf Names the same columns for every listing.
  */
-export async function rewriteListings(services, locked, changesOf) {
-  for (const batch of inBatches(locked)) {
-    const offered = Object.keys(changesOf(batch[0])).map((name) => [
-      name,
-      sql`excluded.${sql.identifier(toSnakeCase(name))}`,
-    ]);
-    await services.db
-      .insert(listings)
-      .values(batch.map((listing) => ({ ...listing, ...changesOf(listing) })))
-      .onConflictDoUpdate({
-        target: listings.id,
-        set: { ...Object.fromEntries(offered), ...nextVersion(services) },
-      });
-  }
-}
+export const rewriteListings = (services, locked, changesOf) =>
+  rewriteRows(services, listings, locked, (listing) => ({
+    ...changesOf(listing),
+    version: listing.version + 1,
+    updatedAt: services.clock.now(),
+  }));

@@ -225,6 +225,22 @@ test('a quote expires after 72 hours, once, and nothing else does', async () => 
   assert.equal((await customer.get(`/bookings/${confirmed.id}`)).status, 'confirmed');
 });
 
+test('quotes that expire together each get their own deadline and notice', async () => {
+  const quotes = [];
+  for (const time of ['10:00', '12:00', '14:00']) {
+    const cast = await newCast();
+    const slotStart = await slotIn(cast.customer, 5, time);
+    quotes.push([cast.customer, await bookingIn('quoted', cast, { slotStart })]);
+  }
+  await server.moveClockTo(later(quotes[0][1].slotStart, -MINUTE));
+
+  for (const [customer, quoted] of quotes) {
+    const { status, version, dueAt } = await staff.get(`/staff/bookings/${quoted.id}`);
+    assert.deepEqual([status, version, dueAt], ['requested', quoted.version + 1, quoted.slotStart]);
+    assert.deepEqual((await noticesAbout(customer, quoted)).slice(2), ['booking_quote_expired']);
+  }
+});
+
 test('a quote is texted, and accepting it after the slot has passed asks for a new one', async () => {
   const cast = await newCast();
   const { customer } = cast;
