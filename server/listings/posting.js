@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq, or } from 'drizzle-orm';
 import { needsReverification, ownFieldsOf } from '#domain/listing-changes.js';
 import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
 import { withAccountHeld } from '../accounts/hold.js';
@@ -10,7 +9,7 @@ import { keyReused } from '../repeats/keys.js';
 import { announce } from '../services.js';
 import { claimPhotos } from '../uploads/uploads.js';
 import { checkComplete, editedColumns } from './own-columns.js';
-import { lockListing, saveListing } from './store.js';
+import { lockListingInSight, saveListing } from './store.js';
 import { listings } from './tables.js';
 import { asTyped } from './typed-text.js';
 
@@ -23,8 +22,7 @@ const DAILY_LIMIT = {
 /** Runs `work` in a transaction that holds the listing. Somebody else's is a 404, or a 403 if live. */
 export const withOwnListing = (services, owner, id, work) =>
   withAccountHeld(services, owner, async (services) => {
-    const isInSight = or(eq(listings.ownerId, owner.id), eq(listings.status, 'live'));
-    const listing = await lockListing(services, id, isInSight);
+    const listing = await lockListingInSight(services, owner, id);
     if (listing.ownerId !== owner.id) throw notAllowed('Only its owner can change a listing');
     return work(services, listing);
   });
