@@ -1,11 +1,15 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { isFarBelow } from '#domain/flags/rules.js';
+import { preparedOnce } from '../db/prepared.js';
 import { marketFor } from '../estimates/estimates.js';
 import { listings } from '../listings/tables.js';
 import { lowPrices } from './tables.js';
 
-export const forgetLowPrice = ({ db }, { listing }) =>
-  db.delete(lowPrices).where(eq(lowPrices.listingId, listing.id));
+const deleteLowPrice = preparedOnce('delete_low_price', (db) =>
+  db.delete(lowPrices).where(eq(lowPrices.listingId, sql.placeholder('id'))),
+);
+
+export const forgetLowPrice = ({ db }, { listing }) => deleteLowPrice(db).execute(listing);
 
 /** Done as a listing joins the queue, so that a page of the queue works out no market views. */
 export async function judgePrice(services, { listing }) {

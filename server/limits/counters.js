@@ -45,5 +45,6 @@ export async function currentCount({ db, clock }, key) {
 export const keepCountUntil = ({ db }, key, expiresAt) =>
   db.update(counters).set({ expiresAt }).where(eq(counters.key, key));
 
+// Most counts lapse between two sweeps, so an index would save this nothing and slow each write.
 export const dropLapsedCounts = ({ db, clock }) =>
   db.delete(counters).where(lte(counters.expiresAt, clock.now()));
