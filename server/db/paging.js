@@ -13,10 +13,10 @@ const CURSOR_PARTS = {
 
 export const writeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
 
-/** The values in a `page` parameter, each checked against its schema. */
-export function readCursor(page, schemas) {
+/** The values in a `page` parameter, checked against a tuple schema. */
+export function readCursor(page, schema) {
   try {
-    return z.tuple(schemas).parse(JSON.parse(Buffer.from(page, 'base64url')));
+    return schema.parse(JSON.parse(Buffer.from(page, 'base64url')));
   } catch {
     throw invalid({ page: 'Pass the nextPage of the page before' });
   }
@@ -36,11 +36,7 @@ export function readCursor(page, schemas) {
 export async function pageOf(select, { where, by, order = 'desc' }, { page, limit }) {
   const columns = Object.values(by);
   const cursor =
-    page &&
-    readCursor(
-      page,
-      columns.map((column) => CURSOR_PARTS[column.columnType]),
-    );
+    page && readCursor(page, z.tuple(columns.map((column) => CURSOR_PARTS[column.columnType])));
   const beyond = sql.raw(order === 'desc' ? '<' : '>');
   const rows = await select
     .where(and(where, cursor ? sql`${columns} ${beyond} ${cursor}` : undefined))

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { users } from '../accounts/tables.js';
 import { listings } from '../listings/tables.js';
 import { meets } from '../search/criteria.js';
-import { liveListings as live } from '../search/tables.js';
+import { liveCards, liveListings as live } from '../search/tables.js';
 import { savedSearches as saved, sentAlerts as sent } from './tables.js';
 
 // Unlike NOT EXISTS, this is one look-up for each match however stale the planner's figures are.
@@ -10,7 +10,7 @@ const isUntold = sql`(select true from ${sent}
   where ${sent.listingId} = ${live.id} and ${sent.userId} = ${saved.userId}) is null`;
 
 const matchesOf = ({ listingIds, limit, userId }) => sql`
-  select ${live.id} as listing_id, ${live.card}, seeker.user_id
+  select ${live.id} as listing_id, seeker.user_id
   from ${live} join ${listings} on ${listings.id} = ${live.id}, lateral (
     select ${saved.userId} from ${saved}
     where ${meets(saved)} and ${saved.userId} <> ${listings.ownerId} and ${isUntold}
@@ -37,9 +37,9 @@ export async function claimMatches({ db }, wanted) {
       select listing_id, user_id from found where ${hasAccount} order by listing_id, user_id
       on conflict do nothing returning listing_id, user_id
     )
-    select card, count(*)::int as searches,
+    select (select card from ${liveCards} where id = found.listing_id), count(*)::int as searches,
       array(select user_id::text from claimed where listing_id = found.listing_id) as seekers
-    from found group by listing_id, card`);
+    from found group by listing_id`);
   return {
     matches: rows.map(({ card, seekers }) => ({ card: JSON.parse(card), userIds: seekers })),
     isAll: rows.reduce((sum, { searches }) => sum + searches, 0) < wanted.limit,

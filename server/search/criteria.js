@@ -14,6 +14,26 @@ export const codesFor = (numbering, chosen) => chosen?.map(numbering.of) ?? numb
 const maskOf = (numbering, chosen) =>
   codesFor(numbering, chosen).reduce((mask, number) => mask | (1 << number), 0);
 
+const ANYWHERE = { families: null, locality: null };
+
+function readPlaces(cityId, typed) {
+  if (isWholeCity(cityId, typed)) return ANYWHERE;
+  const { familyKeys, key } = localityScope(cityId, typed);
+  return { families: familyKeys.map(code.place.of), locality: key ? code.place.of(key) : null };
+}
+
+// Reading every name afresh would take nearly a tenth of the server's time.
+const placesRead = new Map();
+const MOST_NAMES_KEPT = 5000;
+
+function placesOf(cityId, typed) {
+  if (!typed) return ANYWHERE;
+  const name = `${cityId} ${typed}`;
+  if (placesRead.size > MOST_NAMES_KEPT) placesRead.clear();
+  if (!placesRead.has(name)) placesRead.set(name, readPlaces(cityId, typed));
+  return placesRead.get(name);
+}
+
 /**
  * A search in the terms of `live_listings`. An absent filter becomes a value that passes
  * everything, so that all searches share one condition.
@@ -21,12 +41,11 @@ const maskOf = (numbering, chosen) =>
  */
 export function criteriaOf(filters) {
   const [west, south, east, north] = filters.bbox ?? WORLD;
-  const { cityId, locality } = filters;
-  const scope = locality && !isWholeCity(cityId, locality) ? localityScope(cityId, locality) : {};
+  const { families, locality } = placesOf(filters.cityId, filters.locality);
   return {
-    market: code.market.of(code.city.of(cityId), code.purpose.of(filters.purpose)),
-    families: scope.familyKeys?.map(code.place.of) ?? null,
-    locality: scope.key ? code.place.of(scope.key) : null,
+    market: code.market.of(code.city.of(filters.cityId), code.purpose.of(filters.purpose)),
+    families,
+    locality,
     types: maskOf(code.type, filters.type),
     rooms: maskOf(code.rooms, filters.rooms),
     furnishings: maskOf(code.furnishing, filters.furnishing),
@@ -63,7 +82,7 @@ const NO_FILTERS = criteriaOf({});
 
 const OFTEN_UNUSED = {
   family: ['families'],
-  locality: ['families'],
+  locality: ['locality'],
   box: ['west', 'south', 'east', 'north'],
   details: ['areaMin', 'areaMax', 'availableBy', 'amenities', 'furnishings'],
 };

@@ -48,6 +48,12 @@ export function kindRanges(filters) {
   };
 }
 
+const hasGap = (mask) => /10+1/.test(mask.toString(2));
+
+/** The conditions that all rows within those ranges meet. */
+export const settledByRanges = ({ types, rooms }) =>
+  hasGap(types) || hasGap(rooms) ? [] : ['kind'];
+
 /**
  * @param {import('#domain/search.js').Filters} filters
  * @param {ReturnType<import('./criteria.js').criteriaOf>} criteria

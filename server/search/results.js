@@ -14,9 +14,15 @@ const fromStart = (sort, filters) => ({
   enough: MAX_EXACT_TOTAL + 1,
 });
 
+const CURSORS = Object.fromEntries(
+  Object.keys(ORDERS).map((sort) => [
+    sort,
+    z.tuple([z.literal(sort), z.int(), field.id, z.boolean()]),
+  ]),
+);
+
 function fromCursor(start, page) {
-  const parts = [z.literal(start.sort), z.int(), field.id, z.boolean()];
-  const [, afterKey, afterId, isCommon] = readCursor(page, parts);
+  const [, afterKey, afterId, isCommon] = readCursor(page, CURSORS[start.sort]);
   // Matches that the first page found to be common need no counting again.
   return { ...start, afterKey, afterId, ...(isCommon && { enough: 0 }) };
 }

@@ -16,7 +16,7 @@ const market = code.market.sql(code.city.sql(listings.cityId), code.purpose.sql(
 const type = code.type.sql(listings.type);
 const rooms = code.rooms.sql(sql`least(coalesce(${listings.rooms}, 0), ${MOST_ROOMS})`);
 
-/** How each column of `live_listings` follows from a listing. */
+/** How each column of `live_listings` and `live_cards` follows from a listing. */
 export const LIVE_ROW = {
   id: listings.id,
   listedAt: sql`(extract(epoch from ${listings.listedAt}) * 1000)::bigint`,

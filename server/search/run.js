@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { criteriaOf, unusedConditions } from './criteria.js';
-import { finderFor, kindRanges } from './finders.js';
+import { finderFor, kindRanges, settledByRanges } from './finders.js';
 import { STATEMENTS } from './statements.js';
 
 const preparedByDatabase = new WeakMap();
@@ -31,7 +31,8 @@ function prepared(db, kind, shape) {
 export function runSearch({ database }, kind, filters, values) {
   const criteria = criteriaOf(filters);
   const { column, keys } = finderFor(filters, criteria);
-  const shape = { finder: column, sort: values.sort, unused: unusedConditions(criteria) };
+  const unused = [...unusedConditions(criteria), ...settledByRanges(criteria)];
+  const shape = { finder: column, sort: values.sort, unused };
   const statement = prepared(database.searchDb, kind, shape);
   return statement.execute(Object.assign(criteria, kindRanges(filters), values, { keys }));
 }

@@ -3,7 +3,7 @@
 import { and, sql } from 'drizzle-orm';
 import { criteriaOf, meets } from './criteria.js';
 import { settledBy } from './finders.js';
-import { liveListings as live } from './tables.js';
+import { liveCards, liveListings as live } from './tables.js';
 
 // A walk starts at the search's own bound on the key, where there is one.
 const rising = (min) => ({
@@ -39,13 +39,17 @@ const wanted = Object.fromEntries(Object.keys(criteriaOf({})).map((name) => [nam
 const WITHIN_KIND_RANGES = sql`${live.type} between ${given('typeMin')} and ${given('typeMax')}
   and ${live.rooms} between ${given('roomsMin')} and ${given('roomsMax')}`;
 
-const matchesAmong = (rows, settled) =>
-  sql`${live} where ${and(rows, meets(wanted, settled), WITHIN_KIND_RANGES.if(!settled.includes('kind')))}`;
+/** @param {string[]} settled The conditions that all of `rows` meet. */
+function matchesAmong(rows, settled, { unused }) {
+  const inRange = WITHIN_KIND_RANGES.if(!settled.includes('kind'));
+  return sql`${live} where ${and(rows, meets(wanted, [...unused, ...settled]), inRange)}`;
+}
 
-const matchesThrough = ({ finder, unused }) =>
-  matchesAmong(sql`${live[finder]} = any(${given('keys')})`, [...unused, ...settledBy(finder)]);
+const matchesThrough = (shape) =>
+  matchesAmong(sql`${live[shape.finder]} = any(${given('keys')})`, settledBy(shape.finder), shape);
 
-const cardOf = (id) => sql`(select ${live.card} from ${live} where ${live.id} = ${id})`;
+const cardOf = (id) =>
+  sql`(select ${liveCards.card} from ${liveCards} where ${liveCards.id} = ${id})`;
 
 const inOrder = ({ sort }) =>
   sql`order by key ${ORDERS[sort].direction}, id ${ORDERS[sort].direction}`;
@@ -70,7 +74,7 @@ function withPage(shape, columnNames) {
       (select * from (select ${each('unnest')} from found where total < ${given('enough')}) match
         where (key, id) ${beyond} ${cursor} ${onePage})
       union all
-      (select ${columns} from ${matchesAmong(ahead, [...shape.unused, 'market'])} ${onePage})
+      (select ${columns} from ${matchesAmong(ahead, ['market'], shape)} ${onePage})
     )`;
 }
 

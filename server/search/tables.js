@@ -42,8 +42,6 @@ const columns = () => ({
   byNewest: smallint().notNull(),
   byPrice: smallint().notNull(),
   byArea: smallint().notNull(),
-  /** JSON, ready to send. */
-  card: text().notNull(),
 });
 
 // An index tests its columns in their order, so those that rule out the most come first.
@@ -65,7 +63,7 @@ const INDEXES = {
 
 /**
  * What search reads. Only a trigger on `listings` writes here, in the transaction of the change.
- * Any index can filter and sort by itself, so the table is visited just for one page's cards.
+ * Any index can filter and sort by itself, so the table is visited just for pages changed of late.
  */
 export const liveListings = pgTable('live_listings', columns(), (table) =>
   Object.entries(INDEXES).map(([name, opening]) =>
@@ -75,12 +73,26 @@ export const liveListings = pgTable('live_listings', columns(), (table) =>
   ),
 );
 
-const rowValues = Object.keys(columns()).map(
-  (name) => sql`${LIVE_ROW[name]} as ${sql.identifier(toSnakeCase(name))}`,
-);
+const cardColumns = () => ({ id: uuid().notNull(), card: text().notNull() });
 
-/** The rows that `live_listings` should hold. The trigger copies from here. */
-export const liveListingRows = pgView('live_listing_rows', columns()).as(
-  sql`select ${sql.join(rowValues, sql`,\n`)}
-from ${listings} where ${listings.status} = 'live' and ${listings.deletedAt} is null`,
-);
+/** Each live listing's card as JSON, ready to send. The same trigger writes them. */
+export const liveCards = pgTable('live_cards', cardColumns(), (table) => [
+  index('live_cards_by_id').using('hash', table.id),
+]);
+
+// The planner cannot see into coalesce. On a new table, it would read an index of all live listings.
+const isInSearch = sql`coalesce(${listings.status} = 'live' and ${listings.deletedAt} is null)`;
+
+function viewOfLiveListings(viewName, fields) {
+  const values = Object.keys(fields).map(
+    (name) => sql`${LIVE_ROW[name]} as ${sql.identifier(toSnakeCase(name))}`,
+  );
+  return pgView(viewName, fields).as(
+    sql`select ${sql.join(values, sql`,\n`)}
+from ${listings} where ${isInSearch}`,
+  );
+}
+
+// The rows that the two tables should hold. The trigger copies from here.
+export const liveListingRows = viewOfLiveListings('live_listing_rows', columns());
+export const liveCardRows = viewOfLiveListings('live_card_rows', cardColumns());

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { CARD_FIELDS, cardShape } from '#domain/cards.js';
 import { distanceKm } from '#domain/geo.js';
 import { MAX_EXACT_TOTAL, MAX_PINS, SORTS, searchSchema } from '#domain/search.js';
@@ -11,7 +11,7 @@ import { createRandom } from '../../dev/random.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { inBatches } from '../../server/db/batches.js';
 import { criteriaOf, meets } from '../../server/search/criteria.js';
-import { liveListings } from '../../server/search/tables.js';
+import { liveCards, liveListings } from '../../server/search/tables.js';
 import { approve } from '../support/listings.js';
 import { allPages, assertRefused, startServer } from '../support/server.js';
 
@@ -299,4 +299,43 @@ test('a locality that is only the city’s name means the whole city', async () 
     assert.deepEqual(await seeker.get(pathOf({ ...search, locality })), everywhere, locality);
   }
   assert.deepEqual(await found({ ...search, locality: 'Pune' }), []);
+});
+
+test('types and rooms that are not neighbours leave out those between them', async () => {
+  for (const kind of [{ rooms: '1,3' }, { type: 'apartment,pg' }]) {
+    for (const place of [{}, { locality: 'Whitefield' }, { bbox: WORLD }, { amenities: 'gym' }]) {
+      assert.ok(
+        await assertSameResults(seeker, generated, { ...BANGALORE, ...kind, ...place, limit: 100 }),
+      );
+    }
+  }
+});
+
+test('only an edit to what search filters by rewrites its row, and each shows at once', async () => {
+  const owner = await server.signIn();
+  const inNoida = { cityId: 'noida', locality: 'Sector 62' };
+  const id = await server.addListing(owner, { ...inNoida, areaSqft: 1234 });
+  const rowAddress = () =>
+    server.db
+      .select({ at: sql`ctid::text` })
+      .from(liveListings)
+      .where(eq(liveListings.id, id));
+  const cardsOfArea = async (area) =>
+    (await seeker.get(pathOf({ ...inNoida, areaMin: area, areaMax: area }))).items.map((card) => [
+      card.id,
+      card.title,
+      card.areaSqft,
+    ]);
+
+  const before = await rowAddress();
+  await owner.patch(`/listings/${id}`, { title: 'Renamed' });
+  assert.deepEqual(await rowAddress(), before);
+  assert.deepEqual(await cardsOfArea(1234), [[id, 'Renamed', 1234]]);
+
+  await owner.patch(`/listings/${id}`, { areaSqft: 1235 });
+  assert.deepEqual(await cardsOfArea(1234), []);
+  assert.deepEqual(await cardsOfArea(1235), [[id, 'Renamed', 1235]]);
+
+  await owner.delete(`/listings/${id}`);
+  assert.equal(await server.db.$count(liveCards, eq(liveCards.id, id)), 0);
 });
