@@ -9,7 +9,7 @@ function detailOf(listing) {
   return listing.status === 'pending_verification' ? 'Being re-verified' : 'No longer available';
 }
 
-/** What a thread is about, and how the enquiry stands. */
+/** What a thread is about and, if that leaves room for the messages, how the enquiry stands. */
 export function ThreadListing({ enquiry: { listing, status } }) {
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
@@ -31,7 +31,7 @@ export function ThreadListing({ enquiry: { listing, status } }) {
           >
             {detailOf(listing)}
           </Text>
-          <Pill {...ENQUIRY_LIFECYCLE.states[status]} />
+          {!isTextLarge && <Pill {...ENQUIRY_LIFECYCLE.states[status]} />}
         </View>
       </View>
     </Touchable>

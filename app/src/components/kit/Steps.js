@@ -48,7 +48,6 @@ export function Steps({ titles, current }) {
             variant="caption"
             weight="medium"
             color={index === current ? 'ink' : 'muted'}
-            maxFontSizeMultiplier={1.3}
             className="text-center"
           >
             {title}
