@@ -1,3 +1,4 @@
+const { globalAgent } = require('node:http');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const WebSocket = require('ws');
 const { untilQuiet } = require('./quiet.cjs');
@@ -43,6 +44,8 @@ module.exports = class extends ReactNativeEnvironment {
   async teardown() {
     this.isOver = true;
     for (const timer of this.timers) clearTimeout(timer);
+    // An idle connection would pass to the next file, and its listeners keep this whole app in memory.
+    globalAgent.destroy();
     await super.teardown();
   }
 };
