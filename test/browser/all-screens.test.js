@@ -27,6 +27,13 @@ async function holdReads(page) {
   return release;
 }
 
+/** A tab refreshes just after it opens. The page's own timers keep their order on a busy machine. */
+const outwaitRefresh = (page) =>
+  page.evaluate(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 250));
+    for (let frame = 0; frame < 3; frame += 1) await new Promise(requestAnimationFrame);
+  });
+
 async function showsWholeWords(person, view, state) {
   await person.arrive();
   await person.sees(view.filled);
@@ -59,6 +66,7 @@ test('a screen whose read fails says so, and Retry shows it loading and then fil
       async check(person, view) {
         await failReads(person.page);
         await person.arrive();
+        await outwaitRefresh(person.page);
         await person.text(FAILED).first().scrollIntoViewIfNeeded();
         await person.skeleton.waitFor({ state: 'detached' });
         await person.look('failed');
