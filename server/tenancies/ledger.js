@@ -16,8 +16,12 @@ const COLUMNS = {
   property: 'Property',
 };
 
-/** A spreadsheet would drop the zeros of cheque 000123, and read flat 12/3 as a date. */
-const asText = (typed) => (/^[\d\s.,:/()%e+-]+$/i.test(typed ?? '') ? `'${typed}` : typed);
+const WORDS_IN_VALUES = /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|[ap]m|rs|inr/gi;
+const VALUE = /^(?=.*\d)[\d\s.,:/()%₹$et+-]+$|^(true|false)$/i;
+
+/** A spreadsheet would drop the zeros of cheque 000123, and read flat 12/3 or "Jan 27" as a date. */
+const asText = (typed) =>
+  typed && VALUE.test(typed.replace(WORDS_IN_VALUES, '')) ? `'${typed}` : typed;
 
 function linesOf({ months, entries, tenantName, landlordName, address }) {
   const charges = months.map(({ month, dueDate, due }) => ({

@@ -216,3 +216,15 @@ test('the ledger has plain amounts, and what users typed stays text', async () =
   );
   assert.deepEqual(await landlord.get('/me/rent-roll/ledger.csv?year=2025'), csv);
 });
+
+test('only references that a spreadsheet would turn into values are marked as text', async () => {
+  const values = ['12/3', '1e5', 'Jan 2027', 'MAR-12', '₹500', 'Rs. 500', '12 pm', 'TRUE'];
+  const words = ['Cheque 000123', 'March', 'Rent for Jan 2027'];
+  const { landlord, record, path } = await letHome({ rent: 125_000 });
+  for (const note of [...values, ...words]) await record(landlord, 0, { note });
+  const lines = parse(await landlord.get(`${path}/ledger.csv`), { columns: true, bom: true });
+  assert.deepEqual(
+    new Set(lines.map(({ Reference }) => Reference)),
+    new Set(['', ...values.map((value) => `'${value}`), ...words]),
+  );
+});
