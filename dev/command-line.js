@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { SetupError } from '../server/errors.js';
-import { runCommand } from '../server/process.js';
+import { runCommand } from '../server/run-command.js';
 
 /**
  * Runs a command that answers `--help`, or a missing file, with its usage.

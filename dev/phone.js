@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { readConfig } from '../server/config.js';
 import { SetupError } from '../server/errors.js';
-import { runCommand } from '../server/process.js';
+import { runCommand } from '../server/run-command.js';
 import { runExpo } from './expo.js';
 import { LOCAL_DEFAULTS } from './local-server.js';
 import { runLocally } from './run-locally.js';

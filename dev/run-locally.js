@@ -1,4 +1,4 @@
-import { listen } from '../server/process.js';
+import { listen } from '../server/listen.js';
 import { buildLocalServer } from './local-server.js';
 import { addSampleContent } from './samples/index.js';
 import { createLocalSms } from './sms.js';

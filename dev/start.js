@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
 import { readConfig } from '../server/config.js';
-import { runCommand } from '../server/process.js';
+import { runCommand } from '../server/run-command.js';
 import { LOCAL_DEFAULTS } from './local-server.js';
 import { runLocally } from './run-locally.js';
 import { refreshWebExport } from './web-export.js';

@@ -1,4 +1,4 @@
 import { refreshWebExport } from '../dev/web-export.js';
-import { runCommand } from '../server/process.js';
+import { runCommand } from '../server/run-command.js';
 
 await runCommand(refreshWebExport);

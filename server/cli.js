@@ -3,7 +3,7 @@ import { backup, restore } from './commands/backup.js';
 import { serve } from './commands/serve.js';
 import { staff } from './commands/staff.js';
 import { SetupError } from './errors.js';
-import { runCommand } from './process.js';
+import { runCommand } from './run-command.js';
 
 const COMMANDS = { serve, staff, backup, restore };
 

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#domain/time.js';
 import { systemClock } from '../../server/clock.js';
 import { readConfig } from '../../server/config.js';
-import { listen } from '../../server/process.js';
+import { listen } from '../../server/listen.js';
 import { createLocalGateway } from '../gateway/local.js';
 import { LOCAL_DEFAULTS, buildLocalServer } from '../local-server.js';
 import { createRandom } from '../random.js';

@@ -3,7 +3,7 @@
 import * as z from 'zod';
 import * as field from '#domain/fields.js';
 import { SetupError } from '../../server/errors.js';
-import { runCommand } from '../../server/process.js';
+import { runCommand } from '../../server/run-command.js';
 import { readFlags } from './flags.js';
 import { NO_SMALL_DISK, runOutages } from './outage-run.js';
 

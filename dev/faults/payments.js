@@ -2,7 +2,7 @@
 //   node dev/faults/payments.js [--payments 1000] [--kills 30] [--servers 2] [--seed 1]
 import * as z from 'zod';
 import * as field from '#domain/fields.js';
-import { runCommand } from '../../server/process.js';
+import { runCommand } from '../../server/run-command.js';
 import { withScratchInstallation } from '../scratch.js';
 import { readFlags } from './flags.js';
 import { runPaymentFaults } from './payment-run.js';

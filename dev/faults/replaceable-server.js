@@ -2,7 +2,7 @@
 // serve every server alike, and share neither a server's death nor its disk.
 import { systemClock } from '../../server/clock.js';
 import { readConfig } from '../../server/config.js';
-import { listen } from '../../server/process.js';
+import { listen } from '../../server/listen.js';
 import { createLocalGateway } from '../gateway/local.js';
 import { LOCAL_DEFAULTS, buildLocalServer } from '../local-server.js';
 import { openSharedSms } from './shared-sms.js';

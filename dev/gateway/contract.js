@@ -14,7 +14,7 @@ import {
   refundAnswer,
   registrationAnswer,
 } from '../../server/payments/gateway.js';
-import { runCommand } from '../../server/process.js';
+import { runCommand } from '../../server/run-command.js';
 import { CREDIT_CARD, DEBIT_CARD } from './cards.js';
 
 const text = (value) => ({ type: 'string', default: value });

@@ -6,7 +6,7 @@ import { readConfig } from '../config.js';
 import { SetupError } from '../errors.js';
 import { openFiles } from '../files.js';
 import { GATEWAY_METHODS } from '../payments/gateway.js';
-import { listen } from '../process.js';
+import { listen } from '../listen.js';
 import { SMS_SENDER_METHODS } from '../sms.js';
 import { openInstallation } from './installation.js';
 
