@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { CITY_IDS, CITY_NAMES } from './cities.js';
+import { CITY_IDS } from './cities.js';
 import * as field from './fields.js';
 import { pinProblem } from './listing-input.js';
 import { canonicalLocality, nearestLocalities } from './localities.js';
@@ -52,7 +52,3 @@ export const placeValues = ({ cityId, locality, address, lat, lng }) => ({
   lat: lat ?? null,
   lng: lng ?? null,
 });
-
-/** "Whitefield, Bangalore". */
-export const describeArea = ({ locality, cityId }) =>
-  [locality, CITY_NAMES[cityId]].filter(Boolean).join(', ');

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { addressTitle } from '#domain/addresses.js';
-import { describeArea, placeValues } from '#domain/places.js';
+import { placeText } from '#domain/card-text.js';
+import { placeValues } from '#domain/places.js';
 import { useUser } from '../../hooks/useUser';
 import { Chips, Field, Notice } from '../kit';
 import { PlaceFields } from '../place/PlaceFields';
@@ -37,7 +38,7 @@ export function AddressChoice({ form, places, value, onChange }) {
           <Chips label="Where" options={options} value={value} onChange={choose} />
           {chosen && (
             <Notice icon="map-pin" title={chosen.address}>
-              {describeArea(chosen)}
+              {placeText(chosen)}
             </Notice>
           )}
         </Field>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { CATEGORIES } from '#domain/bookings/categories.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
-import { describeArea } from '#domain/places.js';
+import { placeText } from '#domain/card-text.js';
 import { formatInstant } from '#domain/time.js';
 import { useUser } from '../../hooks/useUser';
 import { useBookingQueueInfiniteQuery } from '../../redux/api/bookingsApi';
@@ -16,7 +16,7 @@ function QueuedBooking({ booking }) {
     <QueueCard
       icon={icon}
       title={name}
-      detail={`${formatInstant(booking.slotStart)}\n${describeArea(booking)}`}
+      detail={`${formatInstant(booking.slotStart)}\n${placeText(booking)}`}
       since={booking.createdAt}
       isOverdue={booking.overdue}
       isOwn={booking.userId === user.id}

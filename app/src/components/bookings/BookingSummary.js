@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { CATEGORIES, INTERIOR_ROOMS } from '#domain/bookings/categories.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
-import { describeArea } from '#domain/places.js';
+import { placeText } from '#domain/card-text.js';
 import { formatRupees } from '#domain/rupees.js';
 import { formatInstant } from '#domain/time.js';
 import { Avatar, Fact, Pill, Section, Text } from '../kit';
@@ -31,7 +31,7 @@ export function BookingDetails({ booking }) {
   return (
     <Section title="Details">
       <Fact label="Address" value={address} />
-      <Fact label="Locality" value={describeArea(booking)} />
+      <Fact label="Locality" value={placeText(booking)} />
       <Fact label="Budget" value={budget && formatRupees(budget)} />
       <Fact label="Rooms" value={rooms?.map((room) => INTERIOR_ROOMS[room]).join(', ')} />
       {Boolean(notes) && (

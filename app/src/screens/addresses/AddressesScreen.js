@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { MAX_SAVED_ADDRESSES, addressTitle } from '#domain/addresses.js';
-import { describeArea } from '#domain/places.js';
+import { placeText } from '#domain/card-text.js';
 import {
   Avatar,
   Body,
@@ -38,7 +38,7 @@ function AddressList({ addresses, onOpen }) {
             key={address.id}
             leading={<Avatar icon="map-pin" />}
             title={addressTitle(address)}
-            detail={`${address.address}\n${describeArea(address)}`}
+            detail={`${address.address}\n${placeText(address)}`}
             onPress={() => onOpen({ id: address.id })}
           />
         ))}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { CATEGORIES, CATEGORY_NAMES } from '#domain/bookings/categories.js';
-import { describeArea } from '#domain/places.js';
+import { placeText } from '#domain/card-text.js';
 import { Avatar, Chips, IconButton, PagedList, Row, Screen } from '../../components/kit';
 import { CityFilter } from '../../components/staff/CityFilter';
 import { useProvidersInfiniteQuery } from '../../redux/api/providersApi';
@@ -13,7 +13,7 @@ const ProviderRow = ({ provider, onPress }) => (
     <Row
       leading={<Avatar icon={CATEGORIES[provider.trades[0]].icon} />}
       title={provider.name}
-      detail={`${provider.trades.map((trade) => TRADES[trade]).join(', ')}\n${describeArea(provider)}`}
+      detail={`${provider.trades.map((trade) => TRADES[trade]).join(', ')}\n${placeText(provider)}`}
       onPress={onPress}
     />
   </View>
