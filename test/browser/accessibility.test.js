@@ -13,7 +13,7 @@ const { server, open } = await startBrowser();
 async function busySeeker() {
   const { owner, seeker, path } = await startThread(server, {
     text: 'Is maintenance included?',
-    listing: { furnishing: 'unfurnished', amenities: ['air_conditioning', 'lift'] },
+    listing: { furnishing: 'unfurnished', amenities: ['air_conditioning', 'swimming_pool'] },
   });
   await owner.post(`${path}/offers`, (await usualTerms(server)).offer);
   await server.addListings(Array(6).fill({ purpose: 'sale', price: 1_20_00_000 }));

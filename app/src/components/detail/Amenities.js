@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AMENITIES } from '#domain/listing-kinds.js';
-import { Icon, Section, Text } from '../kit';
+import { Icon, Section, Text, useIsTextLarge } from '../kit';
 
 const ICONS = {
   lift: 'elevator-passenger-outline',
@@ -21,12 +21,13 @@ const ICONS = {
 };
 
 export function Amenities({ amenities }) {
+  const width = useIsTextLarge() ? 'w-full' : 'w-1/2';
   if (amenities.length === 0) return null;
   return (
     <Section title="Amenities">
       <View className="flex-row flex-wrap gap-y-4 pt-1">
         {amenities.map((amenity) => (
-          <View key={amenity} className="w-1/2 flex-row items-center gap-3 pr-3">
+          <View key={amenity} className={`flex-row items-center gap-3 pr-3 ${width}`}>
             <Icon name={ICONS[amenity] ?? 'check'} size={22} color="label" />
             <Text color="label" weight="medium" className="flex-1">
               {AMENITIES[amenity]}

@@ -3,12 +3,13 @@ import { areaText } from '#domain/card-text.js';
 import { FURNISHINGS } from '#domain/listing-kinds.js';
 import { countOf } from '#domain/words.js';
 import { useNow } from '../../hooks/useNow';
-import { Avatar, Text } from '../kit';
+import { Avatar, Text, useIsTextLarge } from '../kit';
 import { availabilityText } from './wording';
 
 export function KeyFacts({ listing }) {
   const { rooms, furnishing, status } = listing;
   const now = useNow();
+  const width = useIsTextLarge() ? 'w-full' : 'w-1/2';
   const facts = [
     { icon: 'bed-outline', label: 'Rooms', value: rooms && countOf(rooms, 'bedroom') },
     { icon: 'maximize', label: 'Area', value: areaText(listing) },
@@ -23,15 +24,13 @@ export function KeyFacts({ listing }) {
   return (
     <View className="flex-row flex-wrap gap-y-4 border-y border-line py-5">
       {facts.map(({ icon, label, value }) => (
-        <View key={label} accessible className="w-1/2 flex-row items-center gap-2.5 pr-1">
+        <View key={label} accessible className={`flex-row items-center gap-2.5 pr-1 ${width}`}>
           <Avatar icon={icon} size={42} />
           <View className="flex-1">
-            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" color="muted">
               {label}
             </Text>
-            <Text variant="label" maxFontSizeMultiplier={1.3}>
-              {value}
-            </Text>
+            <Text variant="label">{value}</Text>
           </View>
         </View>
       ))}

@@ -19,7 +19,7 @@ export function Field({ label, isRequired, hint, error, className = '', children
           {label}
           {isRequired && (
             <Text aria-hidden variant="label" color="bad">
-              {' *'}
+              {'\u00A0*'}
             </Text>
           )}
         </Text>

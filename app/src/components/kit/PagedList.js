@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, colors } from '../../constants/theme';
 import { itemsOf } from '../../redux/api/api';
@@ -47,6 +47,8 @@ export function PagedList({ query, empty, skeleton, header, ...listProps }) {
         data={items}
         keyExtractor={idOf}
         keyboardShouldPersistTaps="handled"
+        // A list with no controls must still scroll from a keyboard.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         // Otherwise an item that arrives at the top lands out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottom + GUTTER }}

@@ -7,7 +7,7 @@ import { Icon, Skeleton, Text } from '../kit';
 import { CardBones, CardFrame } from './CardFrame';
 import { Price } from './Price';
 
-const SIZE = { photoClassName: 'aspect-[4/3]' };
+const SIZE = { photoClassName: 'aspect-[4/3] web:max-h-[350px]' };
 
 function IconFact({ icon, text }) {
   if (!text) return null;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { kindText, placeText, priceText } from '#domain/card-text.js';
-import { Photo, Text, Touchable } from '../kit';
+import { Photo, Text, Touchable, useIsTextLarge } from '../kit';
 
 /**
  * A card, a listing or a partial draft in one compact line, with no side padding.
@@ -10,14 +10,17 @@ import { Photo, Text, Touchable } from '../kit';
  */
 export function ListingRow({ listing, detail, trailing, onPress }) {
   const Box = onPress ? Touchable : View;
+  const hasRoomForPhoto = !useIsTextLarge();
   const price = priceText(listing);
   const place = placeText(listing);
   return (
     <View className="flex-row items-center gap-1">
       <Box className="flex-1 flex-row items-center gap-3.5 py-2" {...(onPress && { onPress })}>
-        <Photo url={listing.photo ?? listing.photos?.[0]} className="h-20 w-20 rounded-[20px]" />
+        {hasRoomForPhoto && (
+          <Photo url={listing.photo ?? listing.photos?.[0]} className="h-20 w-20 rounded-[20px]" />
+        )}
         <View className="flex-1 gap-0.5">
-          <Text variant="row" weight="semibold" numberOfLines={1}>
+          <Text variant="row" weight="semibold" numberOfLines={2}>
             {listing.title ?? kindText(listing) ?? 'Untitled listing'}
           </Text>
           {price && <Text weight="medium">{price}</Text>}

@@ -68,7 +68,6 @@ export function PaymentQueue({ cityId }) {
       </View>
       <PagedList
         query={query}
-        tabIndex={0}
         skeleton={<CardsSkeleton />}
         empty={search ? NONE_FOUND : NONE_WAITING}
         renderItem={({ item }) => <QueuedPayment payment={item} />}

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
-import { Field } from '../kit';
+import { Field, FieldPair } from '../kit';
 
 /** A minimum and a maximum side by side, for the fields `<name>Min` and `<name>Max`. */
 export function RangeFields({ form, name, noun, as: Bound, children, ...boundProps }) {
@@ -15,17 +14,16 @@ export function RangeFields({ form, name, noun, as: Bound, children, ...boundPro
 
   const shared = {
     control,
-    className: 'flex-1',
     hint: undefined,
     placeholder: 'Any',
     ...boundProps,
   };
   return (
     <Field>
-      <View className="flex-row gap-3">
+      <FieldPair>
         <Bound {...shared} name={min} label={`Minimum ${noun}`} />
         <Bound {...shared} name={max} label={`Maximum ${noun}`} />
-      </View>
+      </FieldPair>
       {children}
     </Field>
   );

@@ -31,7 +31,6 @@ export function ShortlistScreen({ navigation }) {
     <Screen title="Shortlist" isRoot actions={canCompare && compare}>
       <PagedList
         query={query}
-        tabIndex={0}
         keyExtractor={idOf}
         renderItem={renderEntry}
         skeleton={<LargeCardsSkeleton />}
