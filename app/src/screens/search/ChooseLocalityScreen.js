@@ -1,22 +1,12 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { CITY_NAMES } from '#domain/cities.js';
-import * as field from '#domain/fields.js';
 import { canonicalLocality, suggestLocalities } from '#domain/localities.js';
 import { readSearch } from '#domain/search-changes.js';
 import { queryOf } from '#domain/search.js';
-import {
-  Avatar,
-  BackButton,
-  Body,
-  IconButton,
-  Input,
-  Row,
-  Screen,
-  Text,
-  TopBar,
-} from '../../components/kit';
+import { Avatar, BackButton, Body, Row, Screen, Text, TopBar } from '../../components/kit';
+import { LocalityBox } from '../../components/search/LocalityBox';
 import { NearMeRow } from '../../components/search/NearMeRow';
 import { useUser } from '../../hooks/useUser';
 
@@ -70,8 +60,7 @@ export function ChooseLocalityScreen({ route, navigation }) {
   const user = useUser();
   const search = useMemo(() => readSearch(route.params, user.cityId), [route.params, user.cityId]);
   const { cityId } = search;
-  const [typed, setTyped] = useState(search.locality ?? '');
-  const settled = useDeferredValue(typed.trim());
+  const [settled, setSettled] = useState(search.locality ?? '');
 
   const choose = useLatestCallback((place) => {
     // A position can arrive after the user has given up on it and left.
@@ -80,28 +69,15 @@ export function ChooseLocalityScreen({ route, navigation }) {
     navigation.popTo('Tabs', { screen: 'Search', params });
   });
 
-  const clear = (
-    <IconButton icon="x" label="Clear" className="-mr-3" onPress={() => setTyped('')} />
-  );
   const header = (
     <TopBar>
       <View className="flex-row items-center gap-1 py-3 pl-1 pr-4">
         <BackButton />
         <View className="flex-1">
-          <Input
-            autoFocus
-            selectTextOnFocus
-            label="Locality"
-            placeholder={`Locality in ${CITY_NAMES[cityId]}`}
-            value={typed}
-            maxLength={field.locality.maxLength}
-            suffix={typed ? clear : null}
-            autoCapitalize="words"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="search"
-            onChangeText={setTyped}
-            onSubmitEditing={() => choose({ locality: canonicalLocality(cityId, typed) })}
+          <LocalityBox
+            {...{ cityId, settled }}
+            onSettle={setSettled}
+            onSubmit={(typed) => choose({ locality: canonicalLocality(cityId, typed) })}
           />
         </View>
       </View>
