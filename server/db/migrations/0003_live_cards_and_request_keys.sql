@@ -50,7 +50,8 @@ DECLARE
 	ids uuid[] := ARRAY(SELECT id FROM changed);
 BEGIN
 	IF TG_OP <> 'INSERT' THEN
-		DELETE FROM live_cards WHERE id = ANY (ids);
+		-- With ANY, a hash index would check each row that it finds against all the ids again.
+		DELETE FROM live_cards USING unnest(ids) changed_id WHERE id = changed_id;
 		DELETE FROM live_listings held WHERE id = ANY (ids) AND (
 			SELECT ROW(wanted.*) = ROW(held.*) FROM live_listing_rows wanted WHERE wanted.id = held.id
 		) IS NOT TRUE;
