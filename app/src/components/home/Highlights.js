@@ -35,7 +35,8 @@ function Highlight({ title, ...filters }) {
       onPress={() => navigation.navigate('Search', search)}
     />
   );
-  return <ListingStrip title={title} query={query} action={seeAll} />;
+  // Without the key, the last city's cards would outlast its name by a frame.
+  return <ListingStrip key={search.cityId} title={title} query={query} action={seeAll} />;
 }
 
 export function Highlights() {
