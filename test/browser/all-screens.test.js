@@ -58,7 +58,7 @@ test('with text at 200%, every screen still fits a small phone', () =>
     check: (person, view) => showsWholeWords(person, view, 'large-text'),
   }));
 
-test('a screen whose read fails says so, and Retry shows it loading and then filled', () =>
+test('a screen whose read fails says so, and one Retry shows it loading and then filled', () =>
   walk(
     VIEWS.filter(({ needsNoServer }) => !needsNoServer),
     {
@@ -72,7 +72,7 @@ test('a screen whose read fails says so, and Retry shows it loading and then fil
         await person.look('failed');
 
         const release = await holdReads(person.page);
-        for (const retry of (await person.text('Retry').all()).reverse()) await retry.click();
+        await person.text('Retry').last().click();
         await person.skeleton.waitFor();
         await person.look('loading');
 

@@ -8,6 +8,7 @@
  * @property {string | RegExp} filled Words that it shows on the sample content.
  * @property {string | RegExp} [empty] Words that it shows on a new installation, if it can be empty.
  * @property {boolean} [needsNoServer] It shows its `filled` words without asking for anything.
+ * @property {boolean} [needsOwnPage] The tabs beneath hold its reads, so any earlier Retry fills it.
  */
 
 const seenBy = (who, views) => views.map((view) => ({ who, ...view }));
@@ -32,11 +33,11 @@ export const VIEWS = [
   ...seenBy('seeker', [
     { route: 'SavedSearches', filled: /HSR Layout/, empty: 'No saved searches' },
     { route: 'Loans', filled: 'Your requests', empty: 'Ask about a loan' },
-    { route: 'Home', filled: /sq ft · /, empty: 'Post Property' },
+    { route: 'Home', filled: /sq ft · /, empty: 'Post Property', needsOwnPage: true },
     { route: 'Search', filled: /for rent$/, empty: /^No properties match/ },
     { route: 'ChooseLocality', filled: 'Well-known localities', needsNoServer: true },
     { route: 'ListingDetail', of: 'listing', filled: 'The whole cost' },
-    { route: 'Compare', filled: 'Deposit', empty: 'Nothing to compare yet' },
+    { route: 'Compare', filled: 'Deposit', empty: 'Nothing to compare yet', needsOwnPage: true },
     { route: 'Enquiries', filled: 'Sample Owner', empty: 'No enquiries sent' },
     { route: 'Thread', of: 'enquiry', filled: 'It is. Who would be staying?' },
     { route: 'Inbox', filled: /quote/i, empty: 'Nothing new' },

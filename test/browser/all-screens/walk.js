@@ -4,6 +4,8 @@ import { linkTo } from './route-table.js';
 const nameOf = ({ route, tab }) =>
   [route.replace(/\B[A-Z]/g, '-$&').toLowerCase(), tab].filter(Boolean).join('-');
 
+const pageOf = (view) => (view.needsOwnPage ? view : view.who);
+
 /**
  * Gives a way to go through views, on one loaded page for each person.
  * @param {Function} open From `startBrowser`.
@@ -17,10 +19,11 @@ export function walkerOf(open, { people, samples = {} }) {
    */
   return async function walk(views, { prepare, check }) {
     const faults = [];
-    for (const who of new Set(views.map((view) => view.who))) {
-      const person = await open(people[who], 'profile', { prepare });
+    for (const page of new Set(views.map(pageOf))) {
+      const onPage = views.filter((view) => pageOf(view) === page);
+      const person = await open(people[onPage[0].who], 'profile', { prepare });
       await person.sees(/^(Profile|Send code|Welcome to Chaabi)$/);
-      for (const view of views.filter((other) => other.who === who)) {
+      for (const view of onPage) {
         const look = (state) => person.look(`${state}/${nameOf(view)}`);
         const arrive = () =>
           person.follow(linkTo(view.route, { ...view.params, ...samples[view.of] }));

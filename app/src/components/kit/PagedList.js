@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, colors } from '../../constants/theme';
+import { useRetry } from '../../hooks/useRetry';
 import { itemsOf } from '../../redux/api/api';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -33,10 +34,11 @@ export function PagedList({ query, empty, skeleton, header, ...listProps }) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const data = shownData(query);
   const items = useMemo(() => itemsOf(data), [data]);
+  const retry = useRetry(query);
 
   async function refresh() {
     setIsRefreshing(true);
-    await query.refetch();
+    await retry();
     setIsRefreshing(false);
   }
 

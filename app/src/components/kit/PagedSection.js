@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { itemsOf } from '../../redux/api/api';
 import { Button } from './Button';
+import { RetryButton } from './RetryButton';
 import { Section } from './Section';
 
 /** A short `pagedList`, newest first, within a page. It draws nothing while there are no items. */
@@ -12,7 +13,7 @@ export function PagedSection({ title, query, className = '', children: renderIte
       <View className={className}>
         {items.map((item) => renderItem(item))}
         {query.isError && (
-          <Button kind="quiet" title="Could not refresh. Retry" onPress={() => query.refetch()} />
+          <RetryButton query={query} isSmall={false} title="Could not refresh. Retry" />
         )}
         {query.hasNextPage && (
           <Button

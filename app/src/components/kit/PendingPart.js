@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Button } from './Button';
+import { RetryButton } from './RetryButton';
 import { Bone, Skeleton } from './Skeleton';
 import { Text } from './Text';
 
@@ -19,7 +19,7 @@ export function PendingPart({ name, query }) {
   return (
     <View className="flex-row items-center gap-2 rounded-[20px] bg-wash py-3 pl-4">
       <Text color="muted" className="flex-1">{`${name} ${fate}.`}</Text>
-      <Button kind="quiet" isSmall title="Retry" onPress={() => query.refetch()} />
+      <RetryButton query={query} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useRetry } from '../../hooks/useRetry';
 import { isWithdrawn } from '../../redux/api/request';
 import { Failure } from './Failure';
 import { Skeleton } from './Skeleton';
@@ -9,8 +10,9 @@ export const shownData = ({ currentData, error }) => (isWithdrawn(error) ? undef
 
 /** What stands in for a query that has no data: its failure, or a skeleton. */
 export function Pending({ query, skeleton = <Skeleton /> }) {
+  const retry = useRetry(query);
   return query.isError && !query.isFetching ? (
-    <Failure error={query.error} onRetry={query.refetch} />
+    <Failure error={query.error} onRetry={retry} />
   ) : (
     skeleton
   );

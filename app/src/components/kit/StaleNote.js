@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { copyKey, selectCopy } from '../../redux/slices/offlineCopiesSlice';
 import { onServerClock } from '../../services/serverClock';
-import { Button } from './Button';
+import { RetryButton } from './RetryButton';
 import { Text } from './Text';
 
 function Age({ query, canRetry }) {
@@ -20,7 +20,7 @@ function Age({ query, canRetry }) {
       <Text variant="caption" color="muted" className="shrink">
         {canRetry ? `Could not refresh. ${age}` : age}
       </Text>
-      {canRetry && <Button kind="quiet" isSmall title="Retry" onPress={() => query.refetch()} />}
+      {canRetry && <RetryButton query={query} />}
     </View>
   );
 }

@@ -32,6 +32,7 @@ export { PendingPart } from './PendingPart';
 export { Photo } from './Photo';
 export { Pill } from './Pill';
 export { QueryView } from './QueryView';
+export { RetryButton } from './RetryButton';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { Section } from './Section';

@@ -1,7 +1,7 @@
 import { memo, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import { areaText, kindText } from '#domain/card-text.js';
-import { Button, Section, Skeleton, Text } from '../kit';
+import { RetryButton, Section, Skeleton, Text } from '../kit';
 import { CardBones, CardFrame } from './CardFrame';
 import { Price } from './Price';
 
@@ -32,7 +32,7 @@ function Placeholder({ query }) {
             ? 'These will load when you are back online.'
             : 'These did not load.'}
         </Text>
-        <Button kind="quiet" isSmall title="Retry" onPress={() => query.refetch()} />
+        <RetryButton query={query} />
       </View>
     );
   }

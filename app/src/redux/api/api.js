@@ -1,5 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { request } from './request';
+import { isWithdrawn, request } from './request';
 
 export const api = createApi({
   baseQuery: request,
@@ -11,6 +11,7 @@ export const api = createApi({
     'Agreement',
     'Booking',
     'Enquiry',
+    'Failed',
     'Listing',
     'Loan',
     'MyListings',
@@ -24,9 +25,29 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
-/** Adds a subject's endpoints, with any cache tags that no other subject uses. */
+/** Repeats each failed read that something still shows. */
+export const retryFailedReads = () => api.util.invalidateTags(['Failed']);
+
+const taggingFailure = ({ providesTags = [], ...definition }) => ({
+  ...definition,
+  providesTags: (data, error) =>
+    error && !isWithdrawn(error) ? [...providesTags, 'Failed'] : providesTags,
+});
+
+const builderOf = (build) => ({
+  ...build,
+  query: (definition) => build.query(taggingFailure(definition)),
+  infiniteQuery: (definition) => build.infiniteQuery(taggingFailure(definition)),
+});
+
+/**
+ * Adds a subject's endpoints, with any cache tags that no other subject uses. A read gives its
+ * `providesTags` as a list.
+ */
 export const addEndpoints = (addTagTypes, endpoints) =>
-  api.enhanceEndpoints({ addTagTypes }).injectEndpoints({ endpoints });
+  api
+    .enhanceEndpoints({ addTagTypes })
+    .injectEndpoints({ endpoints: (build) => endpoints(builderOf(build)) });
 
 /**
  * An endpoint for one of the server's `{ items, nextPage }` lists.

@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 import { colors, shadows } from '../../../constants/theme';
-import { Button, Text } from '../../kit';
+import { RetryButton, Text } from '../../kit';
 
 function describe({ error, currentData, data }, isEmpty, locality) {
   if (error) return error.code === 'offline' ? 'The map needs a connection' : 'Pins did not load';
@@ -25,15 +25,7 @@ export function PinsStatus({ query, isEmpty, locality }) {
       <Text weight="medium" className="shrink py-2">
         {message}
       </Text>
-      {canRetry && (
-        <Button
-          kind="quiet"
-          isSmall
-          title="Retry"
-          className="-mr-4"
-          onPress={() => query.refetch()}
-        />
-      )}
+      {canRetry && <RetryButton query={query} className="-mr-4" />}
     </View>
   );
 }

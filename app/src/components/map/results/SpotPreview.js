@@ -5,7 +5,7 @@ import { countOf } from '#domain/words.js';
 import { itemsOf } from '../../../redux/api/api';
 import { useSpotListingsInfiniteQuery } from '../../../redux/api/mapApi';
 import { noteCard } from '../../../services/seenCards';
-import { Bone, Button, Skeleton, Text } from '../../kit';
+import { Bone, Button, RetryButton, Skeleton, Text } from '../../kit';
 import { ListingRow } from '../../listings/ListingRow';
 import { Heart } from '../../shortlist/Heart';
 import { MapCard } from './MapCard';
@@ -23,7 +23,8 @@ function boxAround(pins) {
     .join();
 }
 
-function NoRows({ query: { currentData, error, isFetching, refetch } }) {
+function NoRows({ query }) {
+  const { currentData, error, isFetching } = query;
   if (isFetching) {
     return (
       <Skeleton>
@@ -36,7 +37,7 @@ function NoRows({ query: { currentData, error, isFetching, refetch } }) {
       <Text color="muted" className="flex-1">
         {currentData ? 'Nothing here matches any more' : error?.message}
       </Text>
-      {error && <Button kind="quiet" isSmall title="Retry" onPress={() => refetch()} />}
+      {error && <RetryButton query={query} />}
     </View>
   );
 }
