@@ -21,7 +21,7 @@ const PAYEES = [
   { category: 'rent', name: 'Sample Landlord', accountNo: '000401234521', ifsc: 'ICIC0001234' },
 ];
 
-async function add(present, { seeker, owner, staff, ownerListings }) {
+async function add(present, { seeker, owner, owners, staff, ownerListings }) {
   let now = later(present.clock.now(), -70 * DAY);
   const clock = { now: () => now };
   const services = {
@@ -30,10 +30,10 @@ async function add(present, { seeker, owner, staff, ownerListings }) {
     gateway: createLocalGateway(present.config.dataDir, clock),
   };
 
-  async function payDaysAgo(days, fields) {
+  async function payDaysAgo(days, { payer = seeker, gateway = services.gateway, ...fields }) {
     now = later(present.clock.now(), -days * DAY);
     const request = paymentRequestSchema.parse({ card: CREDIT_CARD, ...fields });
-    const { id } = await pay(services, seeker, randomUUID(), request);
+    const { id } = await pay({ ...services, gateway }, payer, randomUUID(), request);
     now = later(now, MINUTE);
     await reconcilePayments(services);
     return id;
@@ -64,6 +64,18 @@ async function add(present, { seeker, owner, staff, ownerListings }) {
     listingId: ownerListings[0].id,
     category: 'token_deposit',
     amount: 10_000,
+  });
+
+  // The gateway keeps no record of this one, so it stays in the staff's queue.
+  const [payer] = owners;
+  await payDaysAgo(2, {
+    payer,
+    gateway: {
+      ...services.gateway,
+      charge: async () => ({ gatewayRef: 'local_unrecorded', status: 'authorized' }),
+    },
+    payeeId: (await savePayee(services, payer, PAYEES[1])).id,
+    amount: 4750,
   });
 }
 

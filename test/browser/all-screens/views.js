@@ -100,7 +100,7 @@ export const VIEWS = [
     queue('bookings', 'Plumber', 'No open bookings'),
     queue('management', 'Property management', 'No management requests'),
     queue('loans', '₹12,00,000', 'No loan requests waiting'),
-    queue('payments', 'No payment is stuck', 'No payment is stuck'),
+    queue('payments', '₹4,750', 'No payment is stuck'),
     { route: 'ReviewListing', of: 'queuedListing', filled: 'Approve' },
     { route: 'Report', of: 'report', filled: /watchman/ },
     { route: 'Suspensions', filled: 'Lift suspension', empty: 'Nobody is suspended' },
