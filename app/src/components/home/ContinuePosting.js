@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { NEW_LISTING, holdsChanges, selectWork } from '../../redux/slices/postingSlice';
@@ -12,11 +13,8 @@ function selectProgress(state) {
   return `${name} is not submitted yet. Step ${work.step + 1} of ${STEPS.length}.`;
 }
 
-/** A listing that was never saved is only on this phone, so no other screen would mention it. */
-export function ContinuePosting() {
+const Reminder = memo(function Reminder({ progress }) {
   const navigation = useNavigation();
-  const progress = useSelector(selectProgress);
-  if (!progress) return null;
   return (
     <View className="rounded-[20px] border border-line px-4">
       <Row
@@ -27,4 +25,11 @@ export function ContinuePosting() {
       />
     </View>
   );
+});
+
+/** A listing that was never saved is only on this phone, so no other screen would mention it. */
+export function ContinuePosting() {
+  // Home lies under the form, whose every keystroke may change the title.
+  const progress = useDeferredValue(useSelector(selectProgress));
+  return progress && <Reminder progress={progress} />;
 }

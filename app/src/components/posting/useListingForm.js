@@ -19,7 +19,7 @@ export function useListingForm(id, listing) {
   const [faulty, setFaulty] = useState(null);
 
   const keep = useEffectEvent((values, name) => {
-    form.clearErrors(name);
+    if (form.getFieldState(name).invalid) form.clearErrors(name);
     const edits = differences(saved, values);
     // A new listing's city is the profile's, which may have changed when this work is resumed.
     if (edits.locality) edits.cityId = values.cityId;
