@@ -29,7 +29,8 @@ const Reminder = memo(function Reminder({ progress }) {
 
 /** A listing that was never saved is only on this phone, so no other screen would mention it. */
 export function ContinuePosting() {
+  const progress = useSelector(selectProgress);
   // Home lies under the form, whose every keystroke may change the title.
-  const progress = useDeferredValue(useSelector(selectProgress));
-  return progress && <Reminder progress={progress} />;
+  const settled = useDeferredValue(progress);
+  return progress && settled && <Reminder progress={settled} />;
 }
