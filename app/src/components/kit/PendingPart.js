@@ -3,14 +3,14 @@ import { RetryButton } from './RetryButton';
 import { Bone, Skeleton } from './Skeleton';
 import { Text } from './Text';
 
+const BLOCK = <Bone className="h-36 rounded-[20px]" />;
+
 /** Stands in for one part of a page, which `name` names, while the rest of it stays of use. */
-export function PendingPart({ name, query }) {
-  if (!query.isError || query.isFetching) {
+export function PendingPart({ name, query, bones = BLOCK }) {
+  if (!query.isError || query.isFetching || query.currentData) {
     return (
       <View className="-m-4">
-        <Skeleton>
-          <Bone className="h-36 rounded-[20px]" />
-        </Skeleton>
+        <Skeleton>{bones}</Skeleton>
       </View>
     );
   }

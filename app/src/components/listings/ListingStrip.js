@@ -1,7 +1,7 @@
 import { memo, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import { areaText, kindText } from '#domain/card-text.js';
-import { RetryButton, Section, Skeleton, Text } from '../kit';
+import { PendingPart, Section, Text } from '../kit';
 import { CardBones, CardFrame } from './CardFrame';
 import { Price } from './Price';
 
@@ -23,29 +23,11 @@ const SmallCard = memo(function SmallCard({ listing }) {
   );
 });
 
-function Placeholder({ query }) {
-  if (query.isError && !query.isFetching && !query.currentData) {
-    return (
-      <View className="flex-row items-center gap-2 rounded-[20px] bg-wash py-3 pl-4">
-        <Text color="muted" className="flex-1">
-          {query.error.code === 'offline'
-            ? 'These will load when you are back online.'
-            : 'These did not load.'}
-        </Text>
-        <RetryButton query={query} />
-      </View>
-    );
-  }
-  return (
-    <View className="-m-4">
-      <Skeleton>
-        <View className="flex-row gap-3.5">
-          <CardBones {...SIZE} />
-        </View>
-      </Skeleton>
-    </View>
-  );
-}
+const BONES = (
+  <View className="flex-row gap-3.5">
+    <CardBones {...SIZE} />
+  </View>
+);
 
 /**
  * A titled, sideways row of cards, or nothing when there are none. It belongs inside a page's
@@ -71,7 +53,7 @@ export function ListingStrip({ title, query, action }) {
           ))}
         </ScrollView>
       ) : (
-        <Placeholder query={query} />
+        <PendingPart name="These" query={query} bones={BONES} />
       )}
     </Section>
   );
