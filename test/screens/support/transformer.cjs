@@ -3,6 +3,9 @@ const path = require('node:path');
 const babelJest = require('babel-jest');
 const { tryLock } = require('fs-native-extensions');
 const writeFileAtomic = require('write-file-atomic');
+const { presets } = require('../../../app/babel.config');
+
+const [[expoPreset, expoOptions]] = presets;
 
 const pause = (ms) => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, ms);
 
@@ -10,7 +13,7 @@ const pause = (ms) => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 
 const compilerFor = (platform) =>
   babelJest.createTransformer({
     caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
-    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind', lazyImports: () => true }]],
+    presets: [[expoPreset, { ...expoOptions, lazyImports: () => true }]],
   });
 
 /** Workers need the same modules at the same moment, so one compiles while the others wait. */
