@@ -1,7 +1,7 @@
 // Records what this release stores, for every later release to open. Run it once, when releasing:
 //   npm run build && node test/releases/record.js
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { MINUTE } from '#domain/time.js';
@@ -9,9 +9,9 @@ import { startBrowser } from '../support/browser.js';
 import { chaabi } from '../support/commands.js';
 import { approve, postListing } from '../support/listings.js';
 import { loadPermissionRows, prepareCall } from '../support/permission-rows.js';
-import { LEFT_ON_PHONE, RELEASES } from '../support/releases.js';
+import { LEFT_ON_PHONE, RELEASES, storedReleases } from '../support/releases.js';
 
-const { version } = JSON.parse(readFileSync(path.join(RELEASES, '../../package.json'), 'utf8'));
+const version = `format-${storedReleases().length + 1}`;
 const output = (name) => path.join(RELEASES, version, name);
 const { server, open } = await startBrowser();
 const [staff, stranger] = [await server.staff(), await server.signIn()];
