@@ -1,6 +1,6 @@
 export default {
   dialect: 'postgresql',
   casing: 'snake_case',
-  schema: './server/*/tables.js',
-  out: './server/db/migrations',
+  schema: './server/*/*/tables.js',
+  out: './server/migrations',
 };

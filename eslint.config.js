@@ -4,24 +4,31 @@ import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 import { buildFonts } from './app/build-fonts.js';
 import './app/build-pdf-viewer.js';
+import { noFolderCycles } from './scripts/lint/no-folder-cycles.js';
 
 await buildFonts();
 
-const mayNotImport = (folder, ...groups) => ({
-  files: [`${folder}/**`],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: groups.map((regex) => ({
-          regex,
-          message: 'Imports run one way: see docs/architecture.md.',
-        })),
-      },
-    ],
-  },
+const ONE_WAY = 'Imports run one way: see docs/architecture.md.';
+
+/** Of the folders in `parent`, `target` may import only itself and those `allowed`. */
+const importsOnly = (parent, target, ...allowed) => ({
+  target: path.join(parent, target),
+  from: parent,
+  except: [target, ...allowed],
+  message: ONE_WAY,
 });
-const folders = (...names) => `^(\\.\\./)+(${names.join('|')})/`;
+
+// The rest of the order follows from there being no cycles.
+const LAYERS = [
+  importsOnly('.', 'domain', 'node_modules'),
+  importsOnly('.', 'app', 'domain', 'node_modules'),
+  importsOnly('.', 'server', 'domain', 'node_modules'),
+  importsOnly('.', 'scripts', 'app', 'server', 'node_modules'),
+  importsOnly('.', 'dev', 'scripts', 'server', 'domain', 'node_modules'),
+  importsOnly('server', 'plumbing'),
+  importsOnly('app/src/components', 'kit'),
+  importsOnly('app/src/components', 'shared', 'kit'),
+];
 
 // Expo gives every file a browser's 1,200 globals. They hide slips such as an undeclared `name` or
 // `status`, and the import rules read the whole list again at every import.
@@ -37,11 +44,12 @@ const ON_A_PHONE = { ...globals['react-native'], TextEncoder: 'readonly', TextDe
 
 const RUN_IN_A_BROWSER = [
   '**/*.web.js',
-  'app/src/components/map/leaflet/**',
-  'app/src/components/documents/viewerPage.js',
-  'dev/{chromium.js,bench/app*,bench/app/**}',
+  'app/src/components/shared/map/leaflet/**',
+  'app/src/components/shared/documents/viewerPage.js',
+  'dev/drivers/chromium.js',
+  'measure/speed/{app*,app/**}',
   'test/{browser,releases}/**',
-  'test/support/{browser,large-text,screen-checks}.js',
+  'test/support/{browser,large-text,probes,screen-checks}.js',
 ];
 
 export default [
@@ -50,7 +58,9 @@ export default [
   ...expo.map(withoutGlobals),
   {
     languageOptions: { ecmaVersion: 'latest' },
+    plugins: { chaabi: { rules: { 'no-folder-cycles': noFolderCycles } } },
     settings: {
+      'import/internal-regex': '^#domain/',
       'import/resolver': {
         alias: { map: [['#domain', path.join(import.meta.dirname, 'domain')]] },
       },
@@ -59,6 +69,15 @@ export default [
       // With no type checker, nothing else catches a misspelt import.
       'import/named': 'error',
       'import/no-named-as-default': 'off',
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: LAYERS }],
+      'chaabi/no-folder-cycles': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
@@ -73,8 +92,13 @@ export default [
     ignores: ['app/**', 'test/screens/**'],
     rules: Object.fromEntries(rulesOfReact.map((rule) => [rule, 'off'])),
   },
-  mayNotImport('domain', folders('app', 'server', 'dev', 'test'), '^node:', '^react'),
-  mayNotImport('app', folders('server', 'dev', 'test')),
-  mayNotImport('server', folders('app', 'dev', 'test')),
-  mayNotImport('dev', folders('app', 'test')),
+  {
+    files: ['domain/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(node:|react)', message: ONE_WAY }] },
+      ],
+    },
+  },
 ];

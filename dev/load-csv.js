@@ -1,12 +1,12 @@
 // Loads a CSV of listings into a running local server, and reports what it refused and why.
-import { countOf, groupDigits } from '#domain/words.js';
-import { readConfig } from '../server/config.js';
-import { inBatches } from '../server/db/batches.js';
-import { SetupError } from '../server/errors.js';
-import { createClient } from './client.js';
-import { runWithUsage } from './command-line.js';
-import { readListingsCsv } from './listings-csv.js';
-import { MAX_ROWS_PER_LOAD } from './load-listings.js';
+import { countOf, groupDigits } from '#domain/basics/words.js';
+import { readConfig } from '../server/plumbing/config.js';
+import { inBatches } from '../server/plumbing/db/batches.js';
+import { SetupError } from '../server/plumbing/errors.js';
+import { createClient } from './drivers/client.js';
+import { readListingsCsv } from './loader/csv.js';
+import { MAX_ROWS_PER_LOAD } from './loader/listings.js';
+import { runWithUsage } from './tools/command-line.js';
 
 const USAGE = `Usage: node dev/load-csv.js <file> [--all-lines]
 

@@ -1,10 +1,10 @@
 import { networkInterfaces } from 'node:os';
-import { readConfig } from '../server/config.js';
-import { SetupError } from '../server/errors.js';
-import { runCommand } from '../server/run-command.js';
-import { runExpo } from './expo.js';
-import { LOCAL_DEFAULTS } from './local-server.js';
-import { runLocally } from './run-locally.js';
+import { runExpo } from '../scripts/expo/run.js';
+import { runCommand } from '../server/commands/run-command.js';
+import { readConfig } from '../server/plumbing/config.js';
+import { SetupError } from '../server/plumbing/errors.js';
+import { LOCAL_DEFAULTS } from './local-server/build.js';
+import { runLocally } from './local-server/run.js';
 
 function addressOnLocalNetwork(port) {
   const found = Object.values(networkInterfaces())

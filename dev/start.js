@@ -1,10 +1,10 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import { readConfig } from '../server/config.js';
-import { runCommand } from '../server/run-command.js';
-import { LOCAL_DEFAULTS } from './local-server.js';
-import { runLocally } from './run-locally.js';
-import { refreshWebExport } from './web-export.js';
+import { refreshWebExport } from '../scripts/expo/web-export.js';
+import { runCommand } from '../server/commands/run-command.js';
+import { readConfig } from '../server/plumbing/config.js';
+import { LOCAL_DEFAULTS } from './local-server/build.js';
+import { runLocally } from './local-server/run.js';
 
 const HELP = `Usage: chaabi-local [--empty] [--api-only]
 

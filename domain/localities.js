@@ -1,4 +1,4 @@
-import { distanceKm } from './geo.js';
+import { distanceKm } from './basics/geo.js';
 import { CITIES } from './localities/cities.js';
 import { cityIndex } from './localities/city-index.js';
 import { identify } from './localities/identify.js';

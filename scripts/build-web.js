@@ -1,4 +1,4 @@
-import { refreshWebExport } from '../dev/web-export.js';
-import { runCommand } from '../server/run-command.js';
+import { runCommand } from '../server/commands/run-command.js';
+import { refreshWebExport } from './expo/web-export.js';
 
 await runCommand(refreshWebExport);

@@ -1,6 +1,6 @@
 // Compiles the iOS and Android bundles, which catches imports that only the web accepts.
-import { runExpo } from '../dev/expo.js';
-import { runCommand } from '../server/run-command.js';
+import { runCommand } from '../server/commands/run-command.js';
+import { runExpo } from './expo/run.js';
 
 // Hermes ships no compiler for Linux on Arm.
 const canCompile = process.platform !== 'linux' || process.arch === 'x64';

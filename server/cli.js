@@ -1,9 +1,9 @@
 #!/usr/bin/env node
-import { backup, restore } from './commands/backup.js';
+import { backup, restore } from './commands/backup-and-restore.js';
+import { runCommand } from './commands/run-command.js';
 import { serve } from './commands/serve.js';
 import { staff } from './commands/staff.js';
-import { SetupError } from './errors.js';
-import { runCommand } from './run-command.js';
+import { SetupError } from './plumbing/errors.js';
 
 const COMMANDS = { serve, staff, backup, restore };
 

@@ -4,17 +4,17 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
+import { MINUTE, SECOND, later } from '#domain/basics/time.js';
 import { priceOf, totalOf } from '#domain/payments/pricing.js';
-import { MINUTE, SECOND, later } from '#domain/time.js';
-import { loadAdapter } from '../../server/adapters.js';
-import { SetupError } from '../../server/errors.js';
+import { loadAdapter } from '../../server/commands/adapters.js';
+import { runCommand } from '../../server/commands/run-command.js';
+import { SetupError } from '../../server/plumbing/errors.js';
 import {
   GATEWAY_METHODS,
   outcomeAnswer,
   refundAnswer,
   registrationAnswer,
-} from '../../server/payments/gateway.js';
-import { runCommand } from '../../server/run-command.js';
+} from '../../server/plumbing/gateway.js';
 import { CREDIT_CARD, DEBIT_CARD } from './cards.js';
 
 const text = (value) => ({ type: 'string', default: value });

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import path from 'node:path';
-import { MINUTE, SECOND } from '#domain/time.js';
+import { MINUTE, SECOND } from '#domain/basics/time.js';
 import { DEBIT_CARD } from './cards.js';
 import { openJournal } from './journal.js';
 
@@ -15,7 +15,7 @@ function declineReason(amount, { card, expiresAt }, now) {
 /**
  * A gateway that moves no money. Its record lives in the data folder, apart from the database, and
  * holds no card or account number. It does not merge repeated charges, so that one would show.
- * @returns {import('../../server/payments/gateway.js').PaymentGateway & { charges(): object[] }}
+ * @returns {import('../../server/plumbing/gateway.js').PaymentGateway & { charges(): object[] }}
  */
 export function createLocalGateway(dataDir, clock) {
   const charges = [];

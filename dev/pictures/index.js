@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { createRandom } from '../random.js';
+import { createRandom } from '../tools/random.js';
 import { createCamera } from './parts/camera.js';
 import { FACADES, INTERIORS, SKIES } from './parts/palettes.js';
 import { mirror, place, svgDocument, WIDTH } from './parts/svg.js';

@@ -1,5 +1,5 @@
-import { searchSchema } from '#domain/search.js';
-import { saveSearch } from '../../server/saved-searches/searches.js';
+import { searchSchema } from '#domain/search/filters.js';
+import { saveSearch } from '../../server/features/saved-searches/searches.js';
 
 const WISHES = [
   { purpose: 'sale', locality: 'HSR Layout', type: 'apartment', rooms: '3' },

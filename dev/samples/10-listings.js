@@ -1,9 +1,9 @@
 import { and, desc, eq, inArray } from 'drizzle-orm';
-import { DAY, addDays, istDate, later } from '#domain/time.js';
-import { users } from '../../server/accounts/tables.js';
-import { withRoles } from '../../server/accounts/users.js';
-import { listings } from '../../server/listings/tables.js';
-import { loadListings } from '../load-listings.js';
+import { DAY, addDays, istDate, later } from '#domain/basics/time.js';
+import { users } from '../../server/features/accounts/tables.js';
+import { withRoles } from '../../server/features/accounts/users.js';
+import { listings } from '../../server/features/listings/tables.js';
+import { loadListings } from '../loader/listings.js';
 import { sampleListingRows } from './listing-rows.js';
 import { playOwnersStories, playQueueStories } from './listing-stories.js';
 

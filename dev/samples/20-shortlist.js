@@ -1,7 +1,7 @@
 import { and, desc, eq } from 'drizzle-orm';
-import { MAX_COMPARED } from '#domain/shortlist.js';
-import { listings } from '../../server/listings/tables.js';
-import { addToShortlist } from '../../server/shortlist/shortlist.js';
+import { MAX_COMPARED } from '#domain/shortlist/rules.js';
+import { listings } from '../../server/features/listings/tables.js';
+import { addToShortlist } from '../../server/features/shortlist/shortlist.js';
 
 /** Flats alike enough to be worth comparing. */
 async function add(services, { seeker }) {

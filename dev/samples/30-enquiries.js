@@ -1,10 +1,10 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { HOUR, MINUTE, addDays, fromIst, istDate, later } from '#domain/time.js';
-import { markEnquiryRead, sendMessage } from '../../server/enquiries/messages.js';
-import { openEnquiry } from '../../server/enquiries/opening.js';
-import { answerProposal, propose } from '../../server/enquiries/proposals.js';
-import { revealPhone } from '../../server/enquiries/reveals.js';
-import { listings } from '../../server/listings/tables.js';
+import { HOUR, MINUTE, addDays, fromIst, istDate, later } from '#domain/basics/time.js';
+import { markEnquiryRead, sendMessage } from '../../server/features/enquiries/messages.js';
+import { openEnquiry } from '../../server/features/enquiries/opening.js';
+import { answerProposal, propose } from '../../server/features/enquiries/proposals.js';
+import { revealPhone } from '../../server/features/enquiries/reveals.js';
+import { listings } from '../../server/features/listings/tables.js';
 
 /** Opens a thread some hours ago. Each later step happens a few minutes after the one before. */
 async function startThread(present, seeker, listing, hoursAgo, text) {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { DAY, MINUTE, later } from '#domain/basics/time.js';
 import { paymentRequestSchema } from '#domain/payments/request.js';
-import { DAY, MINUTE, later } from '#domain/time.js';
-import { setPayoutAccount } from '../../server/payees/payout-accounts.js';
-import { savePayee } from '../../server/payees/saved-payees.js';
-import { pay } from '../../server/payments/attempts.js';
-import { reconcilePayments } from '../../server/payments/reconciliation.js';
-import { refundPayment } from '../../server/payments/refunds.js';
+import { pay } from '../../server/features/checkout/attempts.js';
+import { setPayoutAccount } from '../../server/features/payees/payout-accounts.js';
+import { savePayee } from '../../server/features/payees/saved-payees.js';
+import { reconcilePayments } from '../../server/features/payments/reconciliation.js';
+import { refundPayment } from '../../server/features/payments/refunds.js';
 import { CREDIT_CARD, DEBIT_CARD } from '../gateway/cards.js';
 import { createLocalGateway } from '../gateway/local.js';
 

@@ -1,8 +1,8 @@
-import { addMonths } from '#domain/months.js';
-import { istDate } from '#domain/time.js';
-import { deliverDraft } from '../../server/agreements/delivery.js';
-import { requestAgreement } from '../../server/agreements/requests.js';
-import { takeUp } from '../../server/agreements/staff-moves.js';
+import { addMonths } from '#domain/basics/months.js';
+import { istDate } from '#domain/basics/time.js';
+import { deliverDraft } from '../../server/features/agreements/delivery.js';
+import { requestAgreement } from '../../server/features/agreements/requests.js';
+import { takeUp } from '../../server/features/agreements/staff-moves.js';
 
 export default {
   label: 'agreements',

@@ -1,10 +1,10 @@
-import { addMonths } from '#domain/months.js';
+import { addMonths } from '#domain/basics/months.js';
+import { addDays, istDate } from '#domain/basics/time.js';
 import { tenancySchema } from '#domain/tenancies/input.js';
 import { periodsOf } from '#domain/tenancies/schedule.js';
-import { addDays, istDate } from '#domain/time.js';
-import { recordRent } from '../../server/tenancies/entries.js';
-import { acceptInvitation } from '../../server/tenancies/invitations.js';
-import { createTenancy } from '../../server/tenancies/starting.js';
+import { recordRent } from '../../server/features/tenancies/entries.js';
+import { acceptInvitation } from '../../server/features/tenancies/invitations.js';
+import { createTenancy } from '../../server/features/tenancies/starting.js';
 
 async function add(services, { seeker, owner }) {
   const today = istDate(services.clock.now());

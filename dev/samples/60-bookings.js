@@ -1,13 +1,13 @@
-import { CITY_IDS } from '#domain/cities.js';
+import { CITY_IDS } from '#domain/basics/cities.js';
+import { addDays, fromIst, istDate } from '#domain/basics/time.js';
 import { findLocality, localitiesOf } from '#domain/localities.js';
-import { placeValues } from '#domain/places.js';
-import { addDays, fromIst, istDate } from '#domain/time.js';
-import { addAddress } from '../../server/addresses/addresses.js';
-import { acceptQuote } from '../../server/bookings/customer-moves.js';
-import { requestBooking } from '../../server/bookings/requests.js';
-import { sendQuote } from '../../server/bookings/staff-moves.js';
-import { addProvider, nearestProviders } from '../../server/providers/providers.js';
-import { transaction } from '../../server/services.js';
+import { placeValues } from '#domain/places/place.js';
+import { addAddress } from '../../server/features/addresses/addresses.js';
+import { acceptQuote } from '../../server/features/bookings/customer-moves.js';
+import { requestBooking } from '../../server/features/bookings/requests.js';
+import { sendQuote } from '../../server/features/bookings/staff-moves.js';
+import { addProvider, nearestProviders } from '../../server/features/providers/providers.js';
+import { transaction } from '../../server/plumbing/services.js';
 
 const FIRMS = {
   'Sample Repairs': ['electrician', 'carpenter', 'plumber'],

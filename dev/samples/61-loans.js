@@ -1,4 +1,4 @@
-import { recordResponse, submitLoan } from '../../server/loans/leads.js';
+import { recordResponse, submitLoan } from '../../server/features/loans/leads.js';
 
 export default {
   label: 'loan requests',

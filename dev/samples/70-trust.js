@@ -1,11 +1,11 @@
-import sharp from 'sharp';
 import { and, eq, ne } from 'drizzle-orm';
-import { ownFieldsOf } from '#domain/listing-changes.js';
-import { createListing, submitListing } from '../../server/listings/posting.js';
-import { listings } from '../../server/listings/tables.js';
-import { reportListing } from '../../server/reports/filing.js';
-import { fileKeysOf } from '../../server/uploads/photo-files.js';
-import { storePhoto } from '../../server/uploads/uploads.js';
+import sharp from 'sharp';
+import { ownFieldsOf } from '#domain/listings/changes.js';
+import { createListing, submitListing } from '../../server/features/listings/posting.js';
+import { listings } from '../../server/features/listings/tables.js';
+import { reportListing } from '../../server/features/reports/filing.js';
+import { fileKeysOf } from '../../server/features/uploads/photo-files.js';
+import { storePhoto } from '../../server/features/uploads/uploads.js';
 
 const firstListing = async ({ db }, ...conditions) =>
   (

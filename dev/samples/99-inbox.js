@@ -1,4 +1,4 @@
-import { notifications } from '../../server/notifications/tables.js';
+import { notifications } from '../../server/features/notifications/tables.js';
 
 /** The samples' SMS copies would push the tour and the sign-in codes off the terminal. */
 async function add({ db }) {

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
-import { marks } from '../../server/db/tables.js';
-import { ensureAccount } from '../accounts.js';
-import { SAMPLE_OWNER, SAMPLE_SEEKER, STAFF_ACCOUNTS } from '../logins.js';
+import { marks } from '../../server/plumbing/db/tables.js';
+import { ensureAccount } from '../logins/accounts.js';
+import { SAMPLE_OWNER, SAMPLE_SEEKER, STAFF_ACCOUNTS } from '../logins/people.js';
 
 /**
  * Fills a new local database. Each numbered file here exports `{ label, add(services, cast) }` as

@@ -1,5 +1,5 @@
-import { CITIES } from '#domain/cities.js';
-import { distanceKm } from '#domain/geo.js';
+import { CITIES } from '#domain/basics/cities.js';
+import { distanceKm } from '#domain/basics/geo.js';
 import { localitiesOf } from '#domain/localities.js';
 import { MARKETS } from './listing-markets.js';
 import { weightedPicker } from './listing-weights.js';

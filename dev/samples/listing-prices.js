@@ -1,5 +1,5 @@
-import { PRICE_LIMITS } from '#domain/listing-input.js';
-import { RENT_ONLY_TYPES } from '#domain/listing-kinds.js';
+import { PRICE_LIMITS } from '#domain/listings/input.js';
+import { RENT_ONLY_TYPES } from '#domain/listings/kinds.js';
 import { PROFILES } from './listing-profiles.js';
 
 const FURNISHING_PREMIUMS = {

@@ -1,5 +1,5 @@
-import { AMENITIES } from '#domain/listing-kinds.js';
-import { createRandom } from '../random.js';
+import { AMENITIES } from '#domain/listings/kinds.js';
+import { createRandom } from '../tools/random.js';
 import { placePicker } from './listing-places.js';
 import { askingTerms } from './listing-prices.js';
 import { PROFILES } from './listing-profiles.js';

@@ -1,10 +1,14 @@
 // Takes a few sample listings through the product's own moves, so that every status has some.
-import { PHOTO_COUNT } from '#domain/listing-input.js';
-import { HOUR, later } from '#domain/time.js';
-import { closeListing } from '../../server/listings/closing.js';
-import { changeListing, createListing, submitListing } from '../../server/listings/posting.js';
-import { storePhoto } from '../../server/uploads/uploads.js';
-import { rejectListing } from '../../server/verification/decisions.js';
+import { HOUR, later } from '#domain/basics/time.js';
+import { PHOTO_COUNT } from '#domain/listings/input.js';
+import { closeListing } from '../../server/features/listings/closing.js';
+import {
+  changeListing,
+  createListing,
+  submitListing,
+} from '../../server/features/listings/posting.js';
+import { storePhoto } from '../../server/features/uploads/uploads.js';
+import { rejectListing } from '../../server/features/verification/decisions.js';
 import { SCENES_BY_TYPE, drawPicture } from '../pictures/index.js';
 import { sampleListingRows } from './listing-rows.js';
 

@@ -3,7 +3,7 @@
  * @template T
  * @param {T[]} items
  * @param {(item: T, index: number) => number} weightOf
- * @returns {(random: import('../random.js').Random) => T}
+ * @returns {(random: import('../tools/random.js').Random) => T}
  */
 export function weightedPicker(items, weightOf) {
   let total = 0;

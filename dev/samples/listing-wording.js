@@ -1,4 +1,4 @@
-import { FURNISHINGS } from '#domain/listing-kinds.js';
+import { FURNISHINGS } from '#domain/listings/kinds.js';
 import {
   AMENITY_HIGHLIGHTS,
   BUILDING_NAMES,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import * as field from '../fields.js';
-import { PRICE_LIMITS } from '../listing-input.js';
+import * as field from '../input/fields.js';
+import { PRICE_LIMITS } from '../listings/input.js';
 import { USES } from './rules.js';
 
 export const MAX_TERM_MONTHS = 36;

@@ -1,7 +1,7 @@
 /** The states in which a request waits for staff. */
 export const OPEN_STATUSES = ['submitted', 'drafting'];
 
-/** @type {import('../lifecycle.js').Lifecycle} */
+/** @type {import('../basics/lifecycle.js').Lifecycle} */
 export const AGREEMENT_LIFECYCLE = {
   noun: 'agreement',
   states: {

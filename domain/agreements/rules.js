@@ -1,5 +1,5 @@
-import { isCommercial } from '../listing-kinds.js';
-import { HOUR } from '../time.js';
+import { HOUR } from '../basics/time.js';
+import { isCommercial } from '../listings/kinds.js';
 import { OPEN_STATUSES } from './lifecycle.js';
 
 export const USES = { residential: 'Residential', commercial: 'Commercial' };

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import * as field from '../fields.js';
-import { placedSchema } from '../places.js';
-import { CRORE } from '../rupees.js';
+import { CRORE } from '../basics/rupees.js';
+import * as field from '../input/fields.js';
+import { placedSchema } from '../places/place.js';
 import { CATEGORY_NAMES, INTERIOR_ROOMS } from './categories.js';
 
 export const MAX_BOOKINGS_A_DAY = 50;

@@ -1,4 +1,4 @@
-import { DAY, HOUR, later } from '../time.js';
+import { DAY, HOUR, later } from '../basics/time.js';
 import { CATEGORIES } from './categories.js';
 
 export const QUOTE_HOURS = 72;
@@ -8,7 +8,7 @@ const HOURS_TO_ANSWER_CANCELLATION = 2;
 const UNAGREED = ['requested', 'quoted'];
 const AGREED = ['confirmed', 'in_progress'];
 
-/** @type {import('../lifecycle.js').Lifecycle} */
+/** @type {import('../basics/lifecycle.js').Lifecycle} */
 export const BOOKING_LIFECYCLE = {
   noun: 'booking',
   states: {

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, addDays, fromIst, istDate } from '../time.js';
+import { HOUR, MINUTE, addDays, fromIst, istDate } from '../basics/time.js';
 
 const HOURS_OF_NOTICE = 3;
 

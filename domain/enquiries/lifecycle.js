@@ -1,6 +1,6 @@
 const UNDER_WAY = ['open', 'responded'];
 
-/** @type {import('../lifecycle.js').Lifecycle} */
+/** @type {import('../basics/lifecycle.js').Lifecycle} */
 export const ENQUIRY_LIFECYCLE = {
   noun: 'enquiry',
   states: {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import * as field from '../fields.js';
+import * as field from '../input/fields.js';
 
 // At four bytes a character, a message still fits the NOTIFY that carries it between servers.
 export const MAX_MESSAGE_LENGTH = 1500;

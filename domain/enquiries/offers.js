@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import * as field from '../fields.js';
-import { PRICE_LIMITS, listingProblems } from '../listing-input.js';
-import { formatRupees } from '../rupees.js';
-import { addDays, formatDate, istDate } from '../time.js';
+import { formatRupees } from '../basics/rupees.js';
+import { addDays, formatDate, istDate } from '../basics/time.js';
+import * as field from '../input/fields.js';
+import { PRICE_LIMITS, listingProblems } from '../listings/input.js';
 
 export const OFFER_DAYS_AHEAD = 365;
 

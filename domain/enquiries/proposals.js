@@ -6,7 +6,7 @@ import { VISIT } from './visits.js';
  * it, which is how a visit is moved and an offer countered.
  *
  * @typedef {object} ProposalKind
- * @property {import('../lifecycle.js').Lifecycle} lifecycle Its actors are `proposer` and `recipient`.
+ * @property {import('../basics/lifecycle.js').Lifecycle} lifecycle Its actors are `proposer` and `recipient`.
  * @property {string} agreeingMove The recipient's yes.
  * @property {import('zod').ZodObject} schema Its terms.
  * @property {(terms: object, context: { listing: object, now: Date }) => Record<string, string>} problems

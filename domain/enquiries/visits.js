@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import * as field from '../fields.js';
-import { addDays, formatInstant, fromIst, istDate } from '../time.js';
+import { addDays, formatInstant, fromIst, istDate } from '../basics/time.js';
+import * as field from '../input/fields.js';
 
 export const VISIT_DAYS_AHEAD = 60;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import * as field from '../fields.js';
-import { listingDraftSchema, pinProblem } from '../listing-input.js';
-import { PURPOSES, TYPES } from '../listing-kinds.js';
+import * as field from '../input/fields.js';
+import { listingDraftSchema, pinProblem } from '../listings/input.js';
+import { PURPOSES, TYPES } from '../listings/kinds.js';
 
 const { rooms, furnishing, lat, lng } = listingDraftSchema.shape;
 

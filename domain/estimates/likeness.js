@@ -1,8 +1,8 @@
 // How much one listing says about another's price. The constants are fitted to real asking prices
-// of flats and houses: run dev/score-estimates.js after changing one.
-import { cityById } from '../cities.js';
-import { distanceKm } from '../geo.js';
-import { hasRooms } from '../listing-kinds.js';
+// of flats and houses: run measure/scores/estimates.js after changing one.
+import { cityById } from '../basics/cities.js';
+import { distanceKm } from '../basics/geo.js';
+import { hasRooms } from '../listings/kinds.js';
 import { identify } from '../localities/identify.js';
 
 /** How a price's logarithm follows those of area and bedrooms, and each step of furnishing. */

@@ -1,5 +1,5 @@
-import { plainDigits } from '../typed-numbers.js';
-import { phoneNumbersIn } from './phone-numbers.js';
+import { phoneNumbersIn } from '../input/phones-in-text.js';
+import { plainDigits } from '../input/typed-numbers.js';
 
 const FEE = String.raw`\b(?:brokerages?|brokrage|brokers?|commission|dalali?|(?:agent|agency|consultancy|visit|visiting) (?:fees?|charges?)|property (?:dealers?|consultants?)|estate agents?)\b|दलाली?|ब्रोकर(?:ेज)?|कमीशन`;
 const FEES = `(?:${FEE})(?: ?(?:or|and|/|&)? ?(?:${FEE}))*`;

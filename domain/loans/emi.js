@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import * as field from '../fields.js';
-import { plainDigits } from '../typed-numbers.js';
+import * as field from '../input/fields.js';
+import { plainDigits } from '../input/typed-numbers.js';
 
 const MAX_RATE = 40;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import * as field from '../fields.js';
-import { CRORE } from '../rupees.js';
+import { CRORE } from '../basics/rupees.js';
+import * as field from '../input/fields.js';
 
 export const MAX_LOAN_REQUESTS_A_DAY = 20;
 

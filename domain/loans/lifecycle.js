@@ -2,7 +2,7 @@ export const HOURS_TO_RESPOND = 48;
 
 /**
  * Nothing here says "approved": Chaabi passes on a lead, and only the lender decides.
- * @type {import('../lifecycle.js').Lifecycle}
+ * @type {import('../basics/lifecycle.js').Lifecycle}
  */
 export const LOAN_LIFECYCLE = {
   noun: 'loan request',

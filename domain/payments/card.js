@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import * as field from '../fields.js';
-import { istDate } from '../time.js';
-import { plainDigits } from '../typed-numbers.js';
+import { istDate } from '../basics/time.js';
+import * as field from '../input/fields.js';
+import { plainDigits } from '../input/typed-numbers.js';
 
 const NETWORKS = [
   ['Visa', /^4/],

@@ -1,4 +1,4 @@
-import { isCommercial } from '../listing-kinds.js';
+import { isCommercial } from '../listings/kinds.js';
 
 export const PAYMENT_CATEGORIES = {
   rent: 'Rent',

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '../time.js';
+import { DAY, MINUTE } from '../basics/time.js';
 
 export const DUPLICATE_WINDOW = 10 * MINUTE;
 
@@ -10,7 +10,7 @@ export const PENDING_STATUSES = ['initiated', 'authorized'];
 /** The statuses of a payment whose money reached the payee. */
 export const PAID_STATUSES = ['settled', 'refunded'];
 
-/** @type {import('../lifecycle.js').Lifecycle} */
+/** @type {import('../basics/lifecycle.js').Lifecycle} */
 export const PAYMENT_LIFECYCLE = {
   noun: 'payment',
   states: {

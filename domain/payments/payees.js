@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { codeField } from '../accounts.js';
-import * as field from '../fields.js';
+import { codeField } from '../accounts/accounts.js';
+import * as field from '../input/fields.js';
 import { ungrouped } from './card.js';
 import { PAYMENT_CATEGORIES } from './categories.js';
 

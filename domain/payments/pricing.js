@@ -1,4 +1,4 @@
-import * as field from '../fields.js';
+import * as field from '../input/fields.js';
 
 export const AMOUNT_LIMITS = { min: 100, max: 5_00_000 };
 export const FEE_PERCENT = 1.5;

@@ -1,7 +1,7 @@
 // The lines of a payment as the review, the receipt screen and the PDF all show them.
-import { DELETED_ACCOUNT } from '../accounts.js';
-import { formatRupees } from '../rupees.js';
-import { formatInstant, formatMonth, istDate } from '../time.js';
+import { DELETED_ACCOUNT } from '../accounts/accounts.js';
+import { formatRupees } from '../basics/rupees.js';
+import { formatInstant, formatMonth, istDate } from '../basics/time.js';
 import { PAYMENT_CATEGORIES } from './categories.js';
 import { FEE_PERCENT } from './pricing.js';
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import * as field from '../fields.js';
+import * as field from '../input/fields.js';
 import { cardSchema } from './card.js';
 import { categoryField } from './payees.js';
 import { AMOUNT_LIMITS, amountField, feeFor } from './pricing.js';

@@ -1,12 +1,12 @@
-import { lastDayOfTerm } from '../months.js';
-import { addDays } from '../time.js';
+import { lastDayOfTerm } from '../basics/months.js';
+import { addDays } from '../basics/time.js';
 import { sumOf } from './book.js';
 import { termEndOf } from './schedule.js';
 
 const RENEWAL_DAYS_AHEAD = 45;
 const PARTIES = ['tenant', 'landlord'];
 
-/** @type {import('../lifecycle.js').Lifecycle} The status follows from the dates: see `statusOf`. */
+/** @type {import('../basics/lifecycle.js').Lifecycle} The status follows from the dates: see `statusOf`. */
 export const TENANCY_LIFECYCLE = {
   noun: 'tenancy',
   states: {

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { PERIODS_WITHIN_TERM, USUAL_PERIODS, agreementDetailsSchema } from '../agreements/input.js';
-import * as field from '../fields.js';
-import { PRICE_LIMITS } from '../listing-input.js';
+import * as field from '../input/fields.js';
+import { phoneField } from '../input/phone.js';
+import { PRICE_LIMITS } from '../listings/input.js';
 import { ungrouped } from '../payments/card.js';
-import { phoneField } from '../phone.js';
 import { DEPOSIT_KINDS, MODES, RENT_KINDS } from './entries.js';
 import { ROLES } from './parties.js';
 

@@ -1,4 +1,4 @@
-import { addDays, fromIst, istDate } from '../time.js';
+import { addDays, fromIst, istDate } from '../basics/time.js';
 import { renewalOpensOn } from './ending.js';
 import { periodsOf } from './schedule.js';
 

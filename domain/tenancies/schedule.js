@@ -1,5 +1,5 @@
-import { addMonths, lastDayOfTerm } from '../months.js';
-import { DAY, addDays, fromIst } from '../time.js';
+import { addMonths, lastDayOfTerm } from '../basics/months.js';
+import { DAY, addDays, fromIst } from '../basics/time.js';
 
 export const monthOf = (date) => date.slice(0, 7);
 

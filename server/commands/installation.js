@@ -1,7 +1,7 @@
-import { isMarkedLocal } from '../db/marks.js';
-import { openDatabase } from '../db/open.js';
-import { SetupError } from '../errors.js';
-import { storedSecret } from '../secret.js';
+import { isMarkedLocal } from '../plumbing/db/marks.js';
+import { openDatabase } from '../plumbing/db/open.js';
+import { SetupError } from '../plumbing/errors.js';
+import { storedSecret } from '../plumbing/secret.js';
 
 /** Several servers may share a PostgreSQL, so none of them can make up the secret. */
 export function requireSecretWithPostgres(config) {

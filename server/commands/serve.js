@@ -1,14 +1,14 @@
 import { parseArgs } from 'node:util';
-import { loadAdapter } from '../adapters.js';
-import { buildServer } from '../build.js';
-import { systemClock } from '../clock.js';
-import { readConfig } from '../config.js';
-import { SetupError } from '../errors.js';
-import { openFiles } from '../files.js';
-import { GATEWAY_METHODS } from '../payments/gateway.js';
-import { listen } from '../listen.js';
-import { SMS_SENDER_METHODS } from '../sms.js';
+import { buildServer } from '../assembly/build.js';
+import { systemClock } from '../plumbing/clock.js';
+import { readConfig } from '../plumbing/config.js';
+import { SetupError } from '../plumbing/errors.js';
+import { openFiles } from '../plumbing/files.js';
+import { GATEWAY_METHODS } from '../plumbing/gateway.js';
+import { SMS_SENDER_METHODS } from '../plumbing/sms.js';
+import { loadAdapter } from './adapters.js';
 import { openInstallation } from './installation.js';
+import { listen } from './listen.js';
 
 export const serve = {
   usage: 'serve',

@@ -1,8 +1,8 @@
-import { readPhone } from '#domain/phone.js';
-import { setStaff } from '../accounts/users.js';
-import { systemClock } from '../clock.js';
-import { readConfig } from '../config.js';
-import { SetupError } from '../errors.js';
+import { readPhone } from '#domain/input/phone.js';
+import { setStaff } from '../features/accounts/users.js';
+import { systemClock } from '../plumbing/clock.js';
+import { readConfig } from '../plumbing/config.js';
+import { SetupError } from '../plumbing/errors.js';
 import { openInstallation } from './installation.js';
 
 export const staff = {

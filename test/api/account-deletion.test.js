@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MINUTE, nextIstMidnight } from '#domain/basics/time.js';
 import { DAILY_LIMITS } from '#domain/enquiries/lifecycle.js';
-import { MINUTE, nextIstMidnight } from '#domain/time.js';
-import { payments } from '../../server/payments/tables.js';
+import { payments } from '../../server/features/payments/tables.js';
 import { pdfSaying, requestAgreement, uploadAgreement } from '../support/agreements.js';
 import { LOAN, bookingIn, placeIn } from '../support/bookings.js';
 import { everyFile, everyRow } from '../support/contents.js';

@@ -5,9 +5,9 @@ import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
 import { MAX_REQUESTS_A_DAY, agreementReference } from '#domain/agreements/rules.js';
-import { DAY, MINUTE, later, nextIstMidnight } from '#domain/time.js';
-import { fileForm } from '../../dev/client.js';
-import { staffActions } from '../../server/staff/tables.js';
+import { DAY, MINUTE, later, nextIstMidnight } from '#domain/basics/time.js';
+import { fileForm } from '../../dev/drivers/client.js';
+import { staffActions } from '../../server/features/staff/tables.js';
 import {
   AGREEMENT_DETAILS,
   pdfSaying,

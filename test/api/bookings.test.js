@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_SAVED_ADDRESSES } from '#domain/addresses.js';
+import { HOUR, MINUTE, later } from '#domain/basics/time.js';
 import { MAX_BOOKINGS_A_DAY } from '#domain/bookings/input.js';
-import { HOUR, MINUTE, later } from '#domain/time.js';
-import { expireQuotes } from '../../server/bookings/system-moves.js';
+import { MAX_SAVED_ADDRESSES } from '#domain/places/addresses.js';
+import { expireQuotes } from '../../server/features/bookings/system-moves.js';
 import {
   QUOTE,
   REASON,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE } from '#domain/time.js';
-import { rateOf } from '../../server/limits/request-rates.js';
+import { MINUTE } from '#domain/basics/time.js';
+import { rateOf } from '../../server/plumbing/limits/request-rates.js';
 import { startServerWithRoutes } from '../support/routes.js';
 import { assertRefused } from '../support/server.js';
 

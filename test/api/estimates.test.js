@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
-import { DAY } from '#domain/time.js';
-import { createRandom } from '../../dev/random.js';
-import { marketFor } from '../../server/estimates/estimates.js';
-import { comparables, estimates } from '../../server/estimates/tables.js';
-import { transaction } from '../../server/services.js';
+import { DAY } from '#domain/basics/time.js';
+import { createRandom } from '../../dev/tools/random.js';
+import { marketFor } from '../../server/features/estimates/estimates.js';
+import { comparables, estimates } from '../../server/features/estimates/tables.js';
+import { transaction } from '../../server/plumbing/services.js';
 import { assertRefused, startServer } from '../support/server.js';
 
 // Each test has a city of its own, so that none is a comparable of another.

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inArray } from 'drizzle-orm';
 import sharp from 'sharp';
-import { fileForm } from '../../dev/client.js';
+import { fileForm } from '../../dev/drivers/client.js';
 import { drawPicture } from '../../dev/pictures/index.js';
-import { fingerprints } from '../../server/flags/tables.js';
+import { fingerprints } from '../../server/features/flags/tables.js';
 import { approve, draftListing, postListing, uploadPhotos } from '../support/listings.js';
 import { allPages, startServer } from '../support/server.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR, later } from '#domain/time.js';
-import { keepListingsFresh } from '../../server/freshness/sweep.js';
+import { DAY, HOUR, later } from '#domain/basics/time.js';
+import { keepListingsFresh } from '../../server/features/freshness/sweep.js';
 import { startThread } from '../support/enquiries.js';
 import { approve, postListing } from '../support/listings.js';
 import { noticesOf } from '../support/reports.js';

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
-import { DAY } from '#domain/time.js';
-import { createLocalSms } from '../../dev/sms.js';
-import { notify } from '../../server/notifications/notify.js';
-import { SMS_COPIES, sendSmsCopies } from '../../server/notifications/sms-copies.js';
-import { notifications } from '../../server/notifications/tables.js';
+import { DAY } from '#domain/basics/time.js';
+import { createLocalSms } from '../../dev/stand-ins/sms.js';
+import { notify } from '../../server/features/notifications/notify.js';
+import { SMS_COPIES, sendSmsCopies } from '../../server/features/notifications/sms-copies.js';
+import { notifications } from '../../server/features/notifications/tables.js';
 import { startThread } from '../support/enquiries.js';
 import { allPages, startServer } from '../support/server.js';
 

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
-import { ownFieldsOf } from '#domain/listing-changes.js';
-import { nextIstMidnight } from '#domain/time.js';
-import { phoneKey } from '../../server/accounts/users.js';
-import { addToCount } from '../../server/limits/counters.js';
-import { createListing } from '../../server/listings/posting.js';
-import { listings } from '../../server/listings/tables.js';
+import { nextIstMidnight } from '#domain/basics/time.js';
+import { ownFieldsOf } from '#domain/listings/changes.js';
+import { phoneKey } from '../../server/features/accounts/users.js';
+import { createListing } from '../../server/features/listings/posting.js';
+import { listings } from '../../server/features/listings/tables.js';
+import { addToCount } from '../../server/plumbing/limits/counters.js';
 import { FLAT, draftListing, postListing, reject, uploadPhotos } from '../support/listings.js';
 import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 

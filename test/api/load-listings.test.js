@@ -5,8 +5,8 @@ import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { promisify } from 'node:util';
-import { unusedPhone } from '../../dev/client.js';
-import { readListingsCsv } from '../../dev/listings-csv.js';
+import { unusedPhone } from '../../dev/drivers/client.js';
+import { readListingsCsv } from '../../dev/loader/csv.js';
 import { startServer } from '../support/server.js';
 import { temporaryFolder } from '../support/storage.js';
 

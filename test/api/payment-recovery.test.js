@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
-import { DAY, MINUTE, SECOND } from '#domain/time.js';
-import { payments } from '../../server/payments/tables.js';
-import { staffActions } from '../../server/staff/tables.js';
+import { DAY, MINUTE, SECOND } from '#domain/basics/time.js';
+import { payments } from '../../server/features/payments/tables.js';
+import { staffActions } from '../../server/features/staff/tables.js';
 import {
   addPayee,
   addPayoutAccount,

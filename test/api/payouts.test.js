@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { suspensions } from '../../server/accounts/tables.js';
-import { phoneKey } from '../../server/accounts/users.js';
+import { suspensions } from '../../server/features/accounts/tables.js';
+import { phoneKey } from '../../server/features/accounts/users.js';
 import {
   addPayee,
   addPayoutAccount,

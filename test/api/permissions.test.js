@@ -3,8 +3,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import * as z from 'zod';
-import { startServerWithRoutes } from '../support/routes.js';
 import { loadPermissionRows, prepareCall } from '../support/permission-rows.js';
+import { startServerWithRoutes } from '../support/routes.js';
 
 const ROLES = ['nobody', 'stranger', 'owner', 'staff'];
 

@@ -1,8 +1,8 @@
 // Who may see what, beyond each route's own row: stored files, the WebSocket and side doors.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SIGN_IN } from '#domain/accounts.js';
-import { setStaff } from '../../server/accounts/users.js';
+import { SIGN_IN } from '#domain/accounts/accounts.js';
+import { setStaff } from '../../server/features/accounts/users.js';
 import { requestAgreement, uploadAgreement } from '../support/agreements.js';
 import { everyFile } from '../support/contents.js';
 import { startThread } from '../support/enquiries.js';

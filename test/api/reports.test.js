@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE, nextIstMidnight } from '#domain/time.js';
-import { deleteAccount } from '../../server/accounts/deletion.js';
-import { confirmListing } from '../../server/freshness/question.js';
+import { HOUR, MINUTE, nextIstMidnight } from '#domain/basics/time.js';
+import { deleteAccount } from '../../server/features/accounts/deletion.js';
+import { confirmListing } from '../../server/features/freshness/question.js';
 import { startThread } from '../support/enquiries.js';
 import { postListing, reject } from '../support/listings.js';
 import { noticesOf, reportAsStranger } from '../support/reports.js';

@@ -1,14 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
-import { MAX_SAVED_SEARCHES } from '#domain/saved-searches.js';
-import { createRandom } from '../../dev/random.js';
-import { randomSearchLike } from '../../dev/random-search.js';
+import { MAX_SAVED_SEARCHES } from '#domain/search/saved.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
-import { notifications } from '../../server/notifications/tables.js';
-import { ALERTS_WITH_APPROVAL, finishAlerts } from '../../server/saved-searches/alerts.js';
-import { listingsToAlert, savedSearches, sentAlerts } from '../../server/saved-searches/tables.js';
+import { createRandom } from '../../dev/tools/random.js';
+import { notifications } from '../../server/features/notifications/tables.js';
+import { ALERTS_WITH_APPROVAL, finishAlerts } from '../../server/features/saved-searches/alerts.js';
+import {
+  listingsToAlert,
+  savedSearches,
+  sentAlerts,
+} from '../../server/features/saved-searches/tables.js';
 import { approve, postListing } from '../support/listings.js';
+import { randomSearchLike } from '../support/random-search.js';
 import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();

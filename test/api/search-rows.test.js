@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inArray, sql } from 'drizzle-orm';
-import { FRESHNESS } from '#domain/freshness.js';
-import { DAY } from '#domain/time.js';
-import { listings } from '../../server/listings/tables.js';
+import { DAY } from '#domain/basics/time.js';
+import { FRESHNESS } from '#domain/listings/freshness.js';
+import { listings } from '../../server/features/listings/tables.js';
 import {
   liveCardRows,
   liveCards,
   liveListingRows,
   liveListings,
-} from '../../server/search/tables.js';
+} from '../../server/features/search/tables.js';
 import { REASON } from '../support/bookings.js';
 import { reportAsStranger } from '../support/reports.js';
 import { allPages, sortedStatuses, startServer } from '../support/server.js';

@@ -1,18 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq, sql } from 'drizzle-orm';
-import { CARD_FIELDS, cardShape } from '#domain/cards.js';
-import { distanceKm } from '#domain/geo.js';
-import { MAX_EXACT_TOTAL, MAX_PINS, SORTS, searchSchema } from '#domain/search.js';
-import { addDays, istDate } from '#domain/time.js';
-import { assertSameResults, loadedListings, plainFilter } from '../../dev/plain-search.js';
-import { randomSearchLike } from '../../dev/random-search.js';
-import { createRandom } from '../../dev/random.js';
+import { distanceKm } from '#domain/basics/geo.js';
+import { addDays, istDate } from '#domain/basics/time.js';
+import { CARD_FIELDS, cardShape } from '#domain/listings/cards.js';
+import { MAX_EXACT_TOTAL, MAX_PINS, SORTS, searchSchema } from '#domain/search/filters.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
-import { inBatches } from '../../server/db/batches.js';
-import { criteriaOf, meets } from '../../server/search/criteria.js';
-import { liveCards, liveListings } from '../../server/search/tables.js';
+import { createRandom } from '../../dev/tools/random.js';
+import { criteriaOf, meets } from '../../server/features/search/criteria.js';
+import { liveCards, liveListings } from '../../server/features/search/tables.js';
+import { inBatches } from '../../server/plumbing/db/batches.js';
 import { approve } from '../support/listings.js';
+import { assertSameResults, loadedListings, plainFilter } from '../support/plain-search.js';
+import { randomSearchLike } from '../support/random-search.js';
 import { allPages, assertRefused, startServer } from '../support/server.js';
 
 const server = await startServer();

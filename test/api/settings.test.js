@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Fastify from 'fastify';
-import { systemClock } from '../../server/clock.js';
-import { readConfig } from '../../server/config.js';
-import { setCommonHeaders } from '../../server/http/headers.js';
+import { systemClock } from '../../server/plumbing/clock.js';
+import { readConfig } from '../../server/plumbing/config.js';
+import { setCommonHeaders } from '../../server/plumbing/http/headers.js';
 import { startServer } from '../support/server.js';
 
 const OWN_IMAGES = "'self' data: blob:";

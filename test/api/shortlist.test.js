@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
-import { MAX_SHORTLISTED } from '#domain/shortlist.js';
-import { shortlist } from '../../server/shortlist/tables.js';
+import { MAX_SHORTLISTED } from '#domain/shortlist/rules.js';
+import { shortlist } from '../../server/features/shortlist/tables.js';
 import { postListing, reject } from '../support/listings.js';
 import { allPages, assertRefused, startServer } from '../support/server.js';
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR } from '#domain/time.js';
-import { addresses } from '../../server/addresses/tables.js';
-import { bookings } from '../../server/bookings/tables.js';
-import { loans } from '../../server/loans/tables.js';
-import { notifications } from '../../server/notifications/tables.js';
-import { staffActions } from '../../server/staff/tables.js';
+import { HOUR } from '#domain/basics/time.js';
+import { addresses } from '../../server/features/addresses/tables.js';
+import { bookings } from '../../server/features/bookings/tables.js';
+import { loans } from '../../server/features/loans/tables.js';
+import { notifications } from '../../server/features/notifications/tables.js';
+import { staffActions } from '../../server/features/staff/tables.js';
 import {
   LOAN,
   QUOTE,

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, addDays, fromIst } from '#domain/time.js';
-import { sendRentReminders } from '../../server/tenancies/reminders.js';
-import { tenancies } from '../../server/tenancies/tables.js';
+import { DAY, addDays, fromIst } from '#domain/basics/time.js';
+import { sendRentReminders } from '../../server/features/tenancies/reminders.js';
+import { tenancies } from '../../server/features/tenancies/tables.js';
 import { requestAgreement, uploadAgreement } from '../support/agreements.js';
 import { addPayoutAccount } from '../support/payments.js';
 import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { PHOTO_LIMITS, cardPhotoUrl } from '#domain/photos.js';
-import { DAY, nextIstMidnight } from '#domain/time.js';
-import { fileForm } from '../../dev/client.js';
-import { phoneKey } from '../../server/accounts/users.js';
-import { addToCount } from '../../server/limits/counters.js';
-import { DAILY_UPLOADS } from '../../server/uploads/uploads.js';
+import { DAY, nextIstMidnight } from '#domain/basics/time.js';
+import { PHOTO_LIMITS, cardPhotoUrl } from '#domain/listings/photos.js';
+import { fileForm } from '../../dev/drivers/client.js';
+import { phoneKey } from '../../server/features/accounts/users.js';
+import { DAILY_UPLOADS } from '../../server/features/uploads/uploads.js';
+import { addToCount } from '../../server/plumbing/limits/counters.js';
 import {
   approve,
   draftListing,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE } from '#domain/time.js';
+import { HOUR, MINUTE } from '#domain/basics/time.js';
 import { approve, postListing, reject, uploadPhotos } from '../support/listings.js';
 import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
@@ -12,7 +12,7 @@ const [owner, staff, colleague] = await Promise.all([
 ]);
 
 const approvals = [];
-server.services.subjects.push({
+server.services.features.push({
   on: { listingApproved: (services, event) => approvals.push(event) },
 });
 

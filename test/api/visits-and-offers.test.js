@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, MINUTE, later } from '#domain/time.js';
+import { DAY, MINUTE, later } from '#domain/basics/time.js';
 import { dayAfter, startThread, usualTerms } from '../support/enquiries.js';
 import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { HOUR } from '#domain/time.js';
+import { HOUR } from '#domain/basics/time.js';
 import { pdfSaying, requestAgreement, uploadAgreement } from '../support/agreements.js';
 import { startBrowser } from '../support/browser.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findLocality } from '#domain/localities.js';
-import { CATEGORIES, nearbyBox } from '#domain/search-changes.js';
+import { CATEGORIES, nearbyBox } from '#domain/search/changes.js';
 import { CREDIT_CARD } from '../../dev/gateway/cards.js';
 import { startBrowser } from '../support/browser.js';
 import { dayAfter } from '../support/enquiries.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatPhone } from '#domain/accounts.js';
-import { fromIst } from '#domain/time.js';
+import { formatPhone } from '#domain/accounts/accounts.js';
+import { fromIst } from '#domain/basics/time.js';
 import { startBrowser } from '../support/browser.js';
 import { dayAfter, startThread } from '../support/enquiries.js';
 

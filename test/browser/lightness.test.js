@@ -1,14 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addOffices, officeTitle } from '../../dev/bench/app/offices.js';
-import {
-  cardsRedrawnBy,
-  kilobytes,
-  noteRedraws,
-  ofKind,
-  watchTraffic,
-} from '../../dev/bench/app/probes.js';
 import { startBrowser } from '../support/browser.js';
+import { addOffices, officeTitle } from '../support/offices.js';
+import { cardsRedrawnBy, kilobytes, noteRedraws, ofKind, watchTraffic } from '../support/probes.js';
 
 const FIRST_VISIT_KILOBYTES = 1300;
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR } from '#domain/time.js';
+import { HOUR } from '#domain/basics/time.js';
 import { startBrowser } from '../support/browser.js';
 import { postListing, reject, uploadPhotos } from '../support/listings.js';
 

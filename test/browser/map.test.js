@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { formatRupees } from '#domain/basics/rupees.js';
 import { findLocality, localitiesOf } from '#domain/localities.js';
-import { formatRupees } from '#domain/rupees.js';
-import { createRandom } from '../../dev/random.js';
+import { createRandom } from '../../dev/tools/random.js';
 import { startBrowser } from '../support/browser.js';
 
 const { server, open } = await startBrowser();

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cardPhotoUrl } from '#domain/photos.js';
-import { MINUTE } from '#domain/time.js';
-import { setStaff } from '../../server/accounts/users.js';
+import { MINUTE } from '#domain/basics/time.js';
+import { cardPhotoUrl } from '#domain/listings/photos.js';
+import { setStaff } from '../../server/features/accounts/users.js';
 import { startBrowser } from '../support/browser.js';
 import { approve, postListing } from '../support/listings.js';
 

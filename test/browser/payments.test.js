@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE } from '#domain/time.js';
+import { MINUTE } from '#domain/basics/time.js';
 import { CREDIT_CARD, DEBIT_CARD } from '../../dev/gateway/cards.js';
 import { startBrowser } from '../support/browser.js';
 import { addPayee, addPayoutAccount, chargesFor, pay, payAndSettle } from '../support/payments.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { distanceKm } from '#domain/geo.js';
+import { distanceKm } from '#domain/basics/geo.js';
 import { findLocality } from '#domain/localities.js';
 import { drawPicture } from '../../dev/pictures/index.js';
 import { startBrowser } from '../support/browser.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { priceText } from '#domain/card-text.js';
+import { priceText } from '#domain/listings/wording.js';
 import { findLocality } from '#domain/localities.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { startBrowser } from '../support/browser.js';

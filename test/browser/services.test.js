@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, later } from '#domain/time.js';
+import { HOUR, later } from '#domain/basics/time.js';
 import { LOAN, book, bookingIn, placeIn, providerIn, slotIn } from '../support/bookings.js';
 import { startBrowser } from '../support/browser.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { formatMonth, fromIst } from '#domain/time.js';
+import { formatMonth, fromIst } from '#domain/basics/time.js';
 import { CREDIT_CARD } from '../../dev/gateway/cards.js';
 import { requestAgreement, uploadAgreement } from '../support/agreements.js';
 import { startBrowser } from '../support/browser.js';

@@ -1,7 +1,7 @@
 // Follows every link between features, on the sample content.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SAMPLE_OWNER, SAMPLE_SEEKER } from '../../dev/logins.js';
+import { SAMPLE_OWNER, SAMPLE_SEEKER } from '../../dev/logins/people.js';
 import { addSampleContent } from '../../dev/samples/index.js';
 import { startBrowser } from '../support/browser.js';
 import { allPages } from '../support/server.js';

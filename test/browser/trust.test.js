@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY } from '#domain/time.js';
-import { fileForm } from '../../dev/client.js';
+import { DAY } from '#domain/basics/time.js';
+import { fileForm } from '../../dev/drivers/client.js';
 import { drawPicture } from '../../dev/pictures/index.js';
 import { startBrowser } from '../support/browser.js';
 import { startThread } from '../support/enquiries.js';

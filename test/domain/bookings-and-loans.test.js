@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { MINUTE, addDays, fromIst, later } from '#domain/basics/time.js';
 import { SLOT_TIMES, firstOpenDay, slotProblem } from '#domain/bookings/slots.js';
 import { emiTermsSchema, repaymentOf } from '#domain/loans/emi.js';
-import { MINUTE, addDays, fromIst, later } from '#domain/time.js';
 
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 5, numRuns: 300 });
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { addDays, fromIst, istDate, istTime } from '#domain/basics/time.js';
 import { joinMessages } from '#domain/enquiries/messages.js';
 import { VISIT_TIMES, visitFormSchema } from '#domain/enquiries/visits.js';
-import { problemsByField } from '#domain/fields.js';
-import { addDays, fromIst, istDate, istTime } from '#domain/time.js';
+import { problemsByField } from '#domain/input/fields.js';
 
 const check = (property) => fc.assert(property, { seed: 11 });
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { rentingCosts } from '#domain/costs.js';
 import { placeOf } from '#domain/estimates/likeness.js';
 import { marketView, standingOf } from '#domain/estimates/market.js';
 import { estimatedRange } from '#domain/estimates/range.js';
+import { rentingCosts } from '#domain/listings/costs.js';
 
 fc.configureGlobal({ seed: 6 });
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { hidePhoneNumbers } from '#domain/flags/phone-numbers.js';
 import { isFarBelow } from '#domain/flags/rules.js';
 import { suspectPhrases } from '#domain/flags/text.js';
+import { hidePhoneNumbers } from '#domain/input/phones-in-text.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 
 const found = (description) => suspectPhrases({ description });

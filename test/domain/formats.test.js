@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { formatRupees, formatRupeesShort, rupeesInWords } from '#domain/rupees.js';
-import { formatInstant, fromIst, istDate, istTime, nextIstMidnight } from '#domain/time.js';
-import { readAmount } from '#domain/typed-numbers.js';
+import { formatRupees, formatRupeesShort, rupeesInWords } from '#domain/basics/rupees.js';
+import { formatInstant, fromIst, istDate, istTime, nextIstMidnight } from '#domain/basics/time.js';
+import { readAmount } from '#domain/input/typed-numbers.js';
 
 fc.configureGlobal({ seed: 1, numRuns: 1000 });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { OWN_FIELDS, changedFields, needsReverification } from '#domain/listing-changes.js';
+import { OWN_FIELDS, changedFields, needsReverification } from '#domain/listings/changes.js';
 
 // Each field's value before and after an edit, and whether staff must see that edit.
 const EDITS = {

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { ownFieldsOf } from '#domain/listing-changes.js';
+import { ownFieldsOf } from '#domain/listings/changes.js';
 import {
   amenityChoices,
   formValuesOf,
   readListingForm,
   suggestTitle,
-} from '#domain/listing-form.js';
-import { PRICE_LIMITS } from '#domain/listing-input.js';
-import { TYPES, hasRooms } from '#domain/listing-kinds.js';
+} from '#domain/listings/form.js';
+import { PRICE_LIMITS } from '#domain/listings/input.js';
+import { TYPES, hasRooms } from '#domain/listings/kinds.js';
 import { FLAT } from '../support/listings.js';
 
 const COMPLETE = { ...FLAT, photos: ['/a.jpg', '/b.jpg', '/c.jpg'] };

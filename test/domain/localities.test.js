@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { distanceKm } from '#domain/geo.js';
+import { distanceKm } from '#domain/basics/geo.js';
+import { CITIES } from '#domain/localities/cities.js';
+import { buildIndex } from '#domain/localities/city-index.js';
 import {
   canonicalLocality,
   findLocality,
@@ -11,8 +13,6 @@ import {
   nearestLocalities,
   suggestLocalities,
 } from '#domain/localities.js';
-import { CITIES } from '#domain/localities/cities.js';
-import { buildIndex } from '#domain/localities/city-index.js';
 
 const CITY_IDS = [...CITIES.keys()];
 const PLACES = CITY_IDS.flatMap((city) => localitiesOf(city).map((place) => ({ city, place })));

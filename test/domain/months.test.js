@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { addMonths as referenceAddMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import fc from 'fast-check';
-import { addMonths, lastDayOfTerm } from '#domain/months.js';
-import { addDays } from '#domain/time.js';
+import { addMonths, lastDayOfTerm } from '#domain/basics/months.js';
+import { addDays } from '#domain/basics/time.js';
 
 const anyDay = fc.nat(40_000).map((days) => addDays('1990-01-01', days));
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { createRequire } from 'node:module';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { problemsByField } from '#domain/fields.js';
+import { problemsByField } from '#domain/input/fields.js';
 import { cardSchema, hasExpired, networkOf } from '#domain/payments/card.js';
 import {
   maskAccountNo,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { CITY_IDS } from '#domain/cities.js';
+import { CITY_IDS } from '#domain/basics/cities.js';
 import {
   findLocality,
   localitiesOf,
@@ -9,16 +9,16 @@ import {
   localityFamilyKey,
   localityScope,
 } from '#domain/localities.js';
-import { savedPlaceText } from '#domain/saved-searches.js';
 import {
   CATEGORIES,
   nearbyBox,
   readSearch,
   withPurpose,
   withoutFilters,
-} from '#domain/search-changes.js';
-import { activeFilters, totalText, whereText } from '#domain/search-text.js';
-import { searchSchema } from '#domain/search.js';
+} from '#domain/search/changes.js';
+import { searchSchema } from '#domain/search/filters.js';
+import { savedPlaceText } from '#domain/search/saved.js';
+import { activeFilters, totalText, whereText } from '#domain/search/wording.js';
 
 const HOMES = { cityId: 'pune', purpose: 'rent', type: CATEGORIES.homes };
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { DAY, HOUR, addDays, fromIst, istDate, later } from '#domain/basics/time.js';
 import { bookOf, sumOf, totalsOf } from '#domain/tenancies/book.js';
 import { earliestLastDay } from '#domain/tenancies/ending.js';
 import { nextReminderAt, remindersDue } from '#domain/tenancies/reminders.js';
@@ -11,7 +12,6 @@ import {
   scheduleOf,
   termEndOf,
 } from '#domain/tenancies/schedule.js';
-import { DAY, HOUR, addDays, fromIst, istDate, later } from '#domain/time.js';
 
 const SEEDED = { seed: 7, numRuns: 150 };
 

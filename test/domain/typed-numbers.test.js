@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { codeField } from '#domain/accounts.js';
-import { readPhone } from '#domain/phone.js';
-import { formatRupees } from '#domain/rupees.js';
-import { readAmount, readArea } from '#domain/typed-numbers.js';
+import { codeField } from '#domain/accounts/accounts.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { readPhone } from '#domain/input/phone.js';
+import { readAmount, readArea } from '#domain/input/typed-numbers.js';
 
 fc.configureGlobal({ seed: 1, numRuns: 2000 });
 

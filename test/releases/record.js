@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { MINUTE } from '#domain/time.js';
+import { MINUTE } from '#domain/basics/time.js';
 import { startBrowser } from '../support/browser.js';
 import { chaabi } from '../support/commands.js';
 import { approve, postListing } from '../support/listings.js';

@@ -1,9 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { Provider } from 'react-redux';
-import { SECOND } from '#domain/time.js';
+import { SECOND } from '#domain/basics/time.js';
 import { PagedList, Sheet, Text } from '../../app/src/components/kit/index.js';
-import { Markers } from '../../app/src/components/map/Markers.js';
+import { Markers } from '../../app/src/components/shared/map/Markers.js';
 import { LEGAL_PAGES } from '../../app/src/constants/legal.js';
 import { request } from '../../app/src/redux/api/request.js';
 import { createAppStore } from '../../app/src/redux/store.js';

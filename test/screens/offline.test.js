@@ -9,7 +9,7 @@ import { checkConnection, selectIsOnline } from '../../app/src/redux/slices/conn
 import { copySaved, offlineCopiesSlice } from '../../app/src/redux/slices/offlineCopiesSlice.js';
 import { createAppStore } from '../../app/src/redux/store.js';
 import { http } from '../../app/src/services/http.js';
-import { unusedPhone } from '../../dev/client.js';
+import { unusedPhone } from '../../dev/drivers/client.js';
 import { fill, launch, press, relaunch, sees, server } from './support/phone.js';
 
 const ANDROID_LIMITS = { value: 2_000_000, total: 6_000_000 };

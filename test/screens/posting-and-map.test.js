@@ -5,7 +5,7 @@ import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { findLocality } from '#domain/localities.js';
-import { groupsIn, indexPins } from '../../app/src/components/map/results/clusters.js';
+import { groupsIn, indexPins } from '../../app/src/components/search-map/clusters.js';
 import { record } from './support/image-manipulator.js';
 import { moveMap, setMapKey } from './support/maps.js';
 import { control, fill, launch, press, relaunch, sees, server } from './support/phone.js';

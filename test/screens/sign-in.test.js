@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import * as SecureStore from 'expo-secure-store';
-import { unusedPhone } from '../../dev/client.js';
+import { unusedPhone } from '../../dev/drivers/client.js';
 import { fill, launch, press, sees, server } from './support/phone.js';
 
 test('a newcomer signs in, and the token goes to secure storage', async () => {

@@ -4,9 +4,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
-import { spawnServer } from '../../dev/server-process.js';
-import { markLocal } from '../../server/db/marks.js';
-import { openDatabase } from '../../server/db/open.js';
+import { spawnServer } from '../../dev/drivers/server-process.js';
+import { markLocal } from '../../server/plumbing/db/marks.js';
+import { openDatabase } from '../../server/plumbing/db/open.js';
 import { CHAABI, chaabi } from '../support/commands.js';
 import { createStorage } from '../support/storage.js';
 

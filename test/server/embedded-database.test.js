@@ -3,10 +3,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
-import { createClient } from '../../dev/client.js';
-import { spawnServer } from '../../dev/server-process.js';
-import { openDatabase } from '../../server/db/open.js';
-import { marks } from '../../server/db/tables.js';
+import { createClient } from '../../dev/drivers/client.js';
+import { spawnServer } from '../../dev/drivers/server-process.js';
+import { openDatabase } from '../../server/plumbing/db/open.js';
+import { marks } from '../../server/plumbing/db/tables.js';
 import { createStorage } from '../support/storage.js';
 
 async function emptyInstallation(t) {

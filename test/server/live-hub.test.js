@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { EventEmitter } from 'node:events';
 import { test } from 'node:test';
-import { CLOSE_CODES } from '#domain/live.js';
-import { SOCKET_LIMITS, createHub } from '../../server/live/hub.js';
+import { CLOSE_CODES } from '#domain/live/protocol.js';
+import { SOCKET_LIMITS, createHub } from '../../server/plumbing/live/hub.js';
 
 function joinedSocket({ sessionEnd = 2, bufferedAmount = 0 } = {}) {
   const calls = [];

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { MINUTE } from '#domain/time.js';
-import { agreementDocument } from '../../server/agreements/draft/document.js';
-import { renderPdf } from '../../server/pdf/render.js';
-import { PAGE } from '../../server/pdf/theme.js';
+import { MINUTE } from '#domain/basics/time.js';
+import { agreementDocument } from '../../server/features/agreements/draft/document.js';
+import { renderPdf } from '../../server/plumbing/pdf/render.js';
+import { PAGE } from '../../server/plumbing/pdf/theme.js';
 import { AGREEMENT_DETAILS } from '../support/agreements.js';
 import { readPdf, textOfPdf } from '../support/pdf.js';
 

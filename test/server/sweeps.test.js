@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR } from '#domain/time.js';
-import { scheduleSweeps } from '../../server/sweeps.js';
+import { HOUR } from '#domain/basics/time.js';
+import { scheduleSweeps } from '../../server/plumbing/sweeps.js';
 
 test('the database’s upkeep runs with the server, and not at each move of the clock', async () => {
   const ran = [];

@@ -3,10 +3,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { inspect, isDeepStrictEqual } from 'node:util';
-import { DAY, MINUTE, later } from '#domain/time.js';
-import { startPostgres } from '../../dev/postgres.js';
-import { createRandom } from '../../dev/random.js';
-import { errorShape } from '../../server/http/shapes.js';
+import { DAY, MINUTE, later } from '#domain/basics/time.js';
+import { startPostgres } from '../../dev/drivers/postgres.js';
+import { createRandom } from '../../dev/tools/random.js';
+import { errorShape } from '../../server/plumbing/http/shapes.js';
 import { mutationsFor } from '../support/bad-input/mutations.js';
 import { callOf, onTheWire, send } from '../support/bad-input/wire.js';
 import { watchWrites } from '../support/bad-input/writes.js';

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { APP_FOLDER } from '../../dev/expo.js';
+import { APP_FOLDER } from '../../scripts/expo/run.js';
 
 const BUNDLE_FOLDERS = {
   web: 'dist/_expo/static/js/web',

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
-import { startPostgres } from '../../dev/postgres.js';
-import { openDatabase } from '../../server/db/open.js';
+import { startPostgres } from '../../dev/drivers/postgres.js';
+import { openDatabase } from '../../server/plumbing/db/open.js';
 
 test('connections that drop as their transactions begin are replaced', async (t) => {
   const postgres = await startPostgres();

@@ -9,8 +9,8 @@ import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
-import { createClient } from '../../dev/client.js';
-import { spawnServer } from '../../dev/server-process.js';
+import { createClient } from '../../dev/drivers/client.js';
+import { spawnServer } from '../../dev/drivers/server-process.js';
 import { approve, postListing } from '../support/listings.js';
 import { temporaryFolder } from '../support/storage.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
-import { launchChromium, phoneOf } from '../../dev/chromium.js';
+import { launchChromium, phoneOf } from '../../dev/drivers/chromium.js';
 import { uniquePhoto } from '../support/listings.js';
 import { startServer } from '../support/server.js';
 

@@ -1,5 +1,5 @@
+import { addDays, fromIst, istDate } from '#domain/basics/time.js';
 import { findLocality } from '#domain/localities.js';
-import { addDays, fromIst, istDate } from '#domain/time.js';
 
 export function placeIn(locality = 'Whitefield', cityId = 'bangalore') {
   const { lat, lng } = findLocality(cityId, locality);

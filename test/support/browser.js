@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
-import { launchChromium, phoneOf } from '../../dev/chromium.js';
+import { launchChromium, phoneOf } from '../../dev/drivers/chromium.js';
 import { checkScreen } from './screen-checks.js';
 import { startServer } from './server.js';
 import { switchboardOf } from './switchboard.js';

@@ -2,10 +2,10 @@ import { createHash } from 'node:crypto';
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { sql } from 'drizzle-orm';
-import { tablesIn } from '../../server/backup/catalogue.js';
-import { readConfig } from '../../server/config.js';
-import { openDatabase } from '../../server/db/open.js';
-import { openFiles } from '../../server/files.js';
+import { tablesIn } from '../../server/commands/backup/catalogue.js';
+import { readConfig } from '../../server/plumbing/config.js';
+import { openDatabase } from '../../server/plumbing/db/open.js';
+import { openFiles } from '../../server/plumbing/files.js';
 
 /** Every row of every table, as sorted JSON text under the table's name. */
 export function everyRow(db) {

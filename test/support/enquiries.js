@@ -1,4 +1,4 @@
-import { addDays, fromIst, istDate } from '#domain/time.js';
+import { addDays, fromIst, istDate } from '#domain/basics/time.js';
 
 /** A seeker's enquiry about a new live listing. Either person is new unless given. */
 export async function startThread(server, { owner, seeker, text, listing } = {}) {

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
-import { fileForm } from '../../dev/client.js';
+import { fileForm } from '../../dev/drivers/client.js';
 
 /** Everything that a listing needs but its photos. */
 export const FLAT = {

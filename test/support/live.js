@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import WebSocket from 'ws';
-import { LIVE_PROTOCOL } from '#domain/live.js';
+import { LIVE_PROTOCOL } from '#domain/live/protocol.js';
 
 const PATIENCE_MS = 20_000;
 

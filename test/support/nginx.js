@@ -3,8 +3,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { waitUntil } from '../../dev/faults/waiting.js';
-import { freePort } from '../../dev/postgres.js';
+import { freePort } from '../../dev/drivers/postgres.js';
+import { waitUntil } from '../../dev/drivers/waiting.js';
 import { temporaryFolder } from './storage.js';
 
 const GUIDE = path.join(import.meta.dirname, '../../docs/scaling.md');

@@ -1,14 +1,19 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
 import { sql } from 'drizzle-orm';
-import { USUAL_PROFILE, createClient, driveLocalServer, unusedPhone } from '../../dev/client.js';
-import { LOCAL_DEFAULTS, buildLocalServer } from '../../dev/local-server.js';
-import { setStaff, updateUser, userShape } from '../../server/accounts/users.js';
-import { signToken } from '../../server/auth/guard.js';
-import { startSession } from '../../server/auth/sessions.js';
-import { readConfig } from '../../server/config.js';
-import { openDatabase } from '../../server/db/open.js';
-import { ApiError } from '../../server/errors.js';
+import {
+  USUAL_PROFILE,
+  createClient,
+  driveLocalServer,
+  unusedPhone,
+} from '../../dev/drivers/client.js';
+import { LOCAL_DEFAULTS, buildLocalServer } from '../../dev/local-server/build.js';
+import { setStaff, updateUser, userShape } from '../../server/features/accounts/users.js';
+import { signToken } from '../../server/features/auth/guard.js';
+import { startSession } from '../../server/features/auth/sessions.js';
+import { readConfig } from '../../server/plumbing/config.js';
+import { openDatabase } from '../../server/plumbing/db/open.js';
+import { ApiError } from '../../server/plumbing/errors.js';
 import { createStorage } from './storage.js';
 import { nextMorning } from './time.js';
 

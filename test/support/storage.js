@@ -13,9 +13,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import locks from 'fs-native-extensions';
-import { createScratchDatabase } from '../../dev/postgres.js';
-import { MIGRATIONS } from '../../server/db/migrate.js';
-import { openDatabase } from '../../server/db/open.js';
+import { createScratchDatabase } from '../../dev/drivers/postgres.js';
+import { MIGRATIONS } from '../../server/plumbing/db/migrate.js';
+import { openDatabase } from '../../server/plumbing/db/open.js';
 
 const CACHE = path.join(import.meta.dirname, '../../node_modules/.cache/chaabi');
 

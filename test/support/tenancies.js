@@ -1,5 +1,5 @@
-import { addMonths } from '#domain/months.js';
-import { istDate } from '#domain/time.js';
+import { addMonths } from '#domain/basics/months.js';
+import { istDate } from '#domain/basics/time.js';
 import { paymentCall } from './payments.js';
 
 export const TENANCY_TERMS = {

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { SECOND } from '#domain/time.js';
+import { SECOND } from '#domain/basics/time.js';
 import { API_URL } from '../constants/server';
 import { checkConnection } from '../redux/slices/connectionSlice';
 import { useIsOnline } from './useIsOnline';

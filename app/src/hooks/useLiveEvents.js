@@ -6,7 +6,7 @@ import { showMessage, showReadMark } from '../redux/api/enquiriesApi';
 import { useReadNotificationMutation } from '../redux/api/notificationsApi';
 import { keepLiveConnection } from '../services/liveConnection';
 import { showNews } from '../services/toasts';
-import { ALL_NOTICE_TAGS, screenOfNotice, tagsOfNotice } from '../utils/noticeSubjects';
+import { ALL_NOTICE_TAGS, screenOfNotice, tagsOfNotice } from '../utils/noticeTargets';
 import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
 import { useUser } from './useUser';

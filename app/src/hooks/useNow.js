@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { MINUTE } from '#domain/time.js';
+import { MINUTE } from '#domain/basics/time.js';
 import { serverNow } from '../services/serverClock';
 
 /** The server's time. The component redraws as it passes. */

@@ -1,8 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { AMENITIES, FURNISHINGS, TYPES, hasRooms, isOfferedFor } from '#domain/listing-kinds.js';
-import { CATEGORIES, choicesIn, typesOfferedFor, withoutFilters } from '#domain/search-changes.js';
-import { ROOM_CHOICES, searchSchema } from '#domain/search.js';
+import { groupDigits } from '#domain/basics/words.js';
+import { AMENITIES, FURNISHINGS, TYPES, hasRooms, isOfferedFor } from '#domain/listings/kinds.js';
+import { CATEGORIES, choicesIn, typesOfferedFor, withoutFilters } from '#domain/search/changes.js';
+import { ROOM_CHOICES, searchSchema } from '#domain/search/filters.js';
 import {
   AmountField,
   Button,
@@ -18,7 +19,6 @@ import { BudgetBands } from '../components/search/BudgetBands';
 import { PurposeSwitch } from '../components/search/PurposeSwitch';
 import { RangeFields } from '../components/search/RangeFields';
 import { useSchemaForm } from '../hooks/useSchemaForm';
-import { groupDigits } from '#domain/words.js';
 
 const each = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
 

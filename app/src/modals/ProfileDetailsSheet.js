@@ -1,6 +1,5 @@
-import { profileChangesSchema } from '#domain/accounts.js';
-import { Button, Sheet, TextField } from '../components/kit';
-import { useSheetForm } from '../hooks/useSheetForm';
+import { profileChangesSchema } from '#domain/accounts/accounts.js';
+import { Button, Sheet, TextField, useSheetForm } from '../components/kit';
 import { useChangeProfileMutation } from '../redux/api/accountApi';
 import { showSuccess } from '../services/toasts';
 

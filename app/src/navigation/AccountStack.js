@@ -1,7 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { isOnboarded, isStaff } from '#domain/accounts.js';
+import { isOnboarded, isStaff } from '#domain/accounts/accounts.js';
 import { guardScreen } from './guardScreen';
 import { MainTabs } from './MainTabs';
 import { PAGES } from './routes';

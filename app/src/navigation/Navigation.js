@@ -4,7 +4,6 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { QueryView, Screen, SheetProvider, TopBar } from '../components/kit';
 import { colors } from '../constants/theme';
-import { useAppFonts } from '../hooks/useAppFonts';
 import { useConnectionWatch } from '../hooks/useConnectionWatch';
 import { UserContext } from '../hooks/useUser';
 import { useProfileQuery } from '../redux/api/accountApi';
@@ -12,6 +11,7 @@ import { restoreSession } from '../redux/session';
 import { selectIsSignedIn, selectUser } from '../redux/slices/sessionSlice';
 import { AccountStack } from './AccountStack';
 import { linking } from './linking';
+import { useAppFonts } from './useAppFonts';
 
 SplashScreen.preventAutoHideAsync();
 

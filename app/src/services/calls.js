@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import { formatPhone } from '#domain/accounts.js';
+import { formatPhone } from '#domain/accounts/accounts.js';
 import { showNews } from './toasts';
 
 /** Opens the dialler. A tablet may have none. */

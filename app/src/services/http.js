@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { SECOND } from '#domain/time.js';
+import { SECOND } from '#domain/basics/time.js';
 import { API_URL } from '../constants/server';
 
 const GATEWAY_STATUSES = [502, 504];

@@ -1,5 +1,5 @@
-import { CLOSE_CODES, HEARTBEAT_EVERY, LIVE_PROTOCOL } from '#domain/live.js';
-import { SECOND } from '#domain/time.js';
+import { SECOND } from '#domain/basics/time.js';
+import { CLOSE_CODES, HEARTBEAT_EVERY, LIVE_PROTOCOL } from '#domain/live/protocol.js';
 import { API_URL } from '../constants/server';
 import { currentToken } from './token';
 

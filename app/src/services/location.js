@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { MINUTE, SECOND } from '#domain/time.js';
+import { MINUTE, SECOND } from '#domain/basics/time.js';
 
 const PATIENCE = 15 * SECOND;
 

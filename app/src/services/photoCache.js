@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { cardPhotoUrl } from '#domain/photos.js';
+import { cardPhotoUrl } from '#domain/listings/photos.js';
 import { API_URL } from '../constants/server';
 
 const kept = new Set();

@@ -1,4 +1,4 @@
-import { MINUTE } from '#domain/time.js';
+import { MINUTE } from '#domain/basics/time.js';
 
 export async function shareBytes(bytes, { name, type }) {
   const href = URL.createObjectURL(new Blob([bytes], { type }));

@@ -1,4 +1,4 @@
-import { PHOTO_LIMITS } from '#domain/photos.js';
+import { PHOTO_LIMITS } from '#domain/listings/photos.js';
 import { openImage } from './images';
 
 const QUALITIES = [0.8, 0.6];

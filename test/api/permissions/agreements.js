@@ -1,4 +1,4 @@
-import { fileForm } from '../../../dev/client.js';
+import { fileForm } from '../../../dev/drivers/client.js';
 import {
   AGREEMENT_DETAILS,
   pdfSaying,

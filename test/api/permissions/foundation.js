@@ -1,4 +1,4 @@
-import { unusedPhone } from '../../../dev/client.js';
+import { unusedPhone } from '../../../dev/drivers/client.js';
 import { everyone, signedIn, staffOnly } from '../../support/permission-rows.js';
 
 export default [

@@ -1,4 +1,4 @@
-import { fileForm } from '../../../dev/client.js';
+import { fileForm } from '../../../dev/drivers/client.js';
 import { draftListing, postListing, uniquePhoto, uploadPhotos } from '../../support/listings.js';
 import {
   everyone,

@@ -6,17 +6,17 @@ import { rowsAbout } from '../../support/rows-about.js';
 const WHY = { reason: 'A broker' };
 const COMPLAINT = { reason: 'broker' };
 
-const reportOn = async (server, subject) =>
-  reportAsStranger(server, await server.addListing(subject));
+const reportOn = async (server, reported) =>
+  reportAsStranger(server, await server.addListing(reported));
 
 const onListing = rowsAbout(async ({ server, owner }) => ({ id: await server.addListing(owner) }));
 const onThread = rowsAbout(({ server, owner }) => startThread(server, { owner }));
 const onReport = rowsAbout(({ server, owner }) => reportOn(server, owner));
 const onSuspension = rowsAbout(async ({ server, staff }) => {
-  const subject = await server.signIn();
-  const { id } = await reportOn(server, subject);
+  const reported = await server.signIn();
+  const { id } = await reportOn(server, reported);
   await staff.post(`/staff/reports/${id}/suspend`, WHY);
-  return subject.user;
+  return reported.user;
 });
 
 export default [

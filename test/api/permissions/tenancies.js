@@ -1,4 +1,4 @@
-import { unusedPhone } from '../../../dev/client.js';
+import { unusedPhone } from '../../../dev/drivers/client.js';
 import { requestAgreement, uploadAgreement } from '../../support/agreements.js';
 import { ownerOnly, signedIn } from '../../support/permission-rows.js';
 import {

@@ -1,4 +1,4 @@
-import { SAMPLE_OWNER, SAMPLE_SEEKER } from '../../../dev/logins.js';
+import { SAMPLE_OWNER, SAMPLE_SEEKER } from '../../../dev/logins/people.js';
 import { addSampleContent } from '../../../dev/samples/index.js';
 
 const firstOf = async (client, path, isWanted = () => true) =>

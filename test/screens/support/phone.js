@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import App from '../../../app/App.js';
-import { createClient, driveLocalServer } from '../../../dev/client.js';
+import { createClient, driveLocalServer } from '../../../dev/drivers/client.js';
 import { CountingCommits, findTopmost } from './finding.js';
 import { untilQuiet } from './quiet.cjs';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { SORTS } from '#domain/search.js';
-import { writeCursor } from '../../../server/db/paging.js';
+import { SORTS } from '#domain/search/filters.js';
+import { writeCursor } from '../../../server/plumbing/db/paging.js';
 import { brokenForm } from './multipart.js';
 import { DAYS, IDS, INSTANTS, NUMBERS, garble, oddBytes, oddText, oddValue } from './values.js';
 

@@ -64,7 +64,7 @@ function nearMiss(random, valid) {
 
 /**
  * Something to send in place of a valid value, if there is one.
- * @param {import('../../../dev/random.js').Random} random
+ * @param {import('../../../dev/tools/random.js').Random} random
  */
 export const oddValue = (random, valid) =>
   valid !== undefined && random.chance(0.35)

@@ -1,6 +1,6 @@
 import { mock } from 'node:test';
 import { sql } from 'drizzle-orm';
-import { tablesIn } from '../../../server/backup/catalogue.js';
+import { tablesIn } from '../../../server/commands/backup/catalogue.js';
 
 // A note is part of the transaction that it tells of, so a rollback takes it back too.
 const NOTE_TAKER = sql`

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { SIGN_IN, codeSchema, digitsOfCode, formatPhone } from '#domain/accounts.js';
-import { SECOND } from '#domain/time.js';
+import { SIGN_IN, codeSchema, digitsOfCode, formatPhone } from '#domain/accounts/accounts.js';
+import { SECOND } from '#domain/basics/time.js';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSendCodeMutation } from '../../redux/api/accountApi';

@@ -1,4 +1,4 @@
-import { typedPhoneSchema } from '#domain/accounts.js';
+import { typedPhoneSchema } from '#domain/accounts/accounts.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSendCodeMutation } from '../../redux/api/accountApi';
 import { Button, TextField } from '../kit';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
 import { agreementTitle } from '#domain/agreements/rules.js';
-import { formatRupees } from '#domain/rupees.js';
-import { formatDay, formatInstant } from '#domain/time.js';
-import { countOf } from '#domain/words.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDay, formatInstant } from '#domain/basics/time.js';
+import { countOf } from '#domain/basics/words.js';
 import { Avatar, Card, Pill, Text } from '../kit';
 
 export const rentAndTerm = ({ rent, termMonths }) =>

@@ -1,9 +1,9 @@
 import { agreementDetailsSchema } from '#domain/agreements/input.js';
 import { USES, registrationNote } from '#domain/agreements/rules.js';
-import { CITY_NAMES } from '#domain/cities.js';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { CITY_NAMES } from '#domain/basics/cities.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import {
+  useLeaveGuard,
   Body,
   Button,
   ChipsField,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { isOverdue } from '#domain/agreements/rules.js';
-import { formatInstant } from '#domain/time.js';
+import { formatInstant } from '#domain/basics/time.js';
 import { useNow } from '../../hooks/useNow';
 import { Notice, Timeline } from '../kit';
 

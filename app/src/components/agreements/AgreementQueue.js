@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { referenceField } from '#domain/agreements/input.js';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
 import { DESK_SHELVES, canBeDrafted } from '#domain/agreements/rules.js';
-import { CITY_NAMES } from '#domain/cities.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
 import { useUser } from '../../hooks/useUser';
 import { useAgreementQueueInfiniteQuery } from '../../redux/api/agreementsApi';
 import { CardsSkeleton, Chips, Field, Input, PagedList, Pill } from '../kit';
-import { QueueCard } from '../staff/QueueCard';
+import { QueueCard } from '../shared/staff/QueueCard';
 import { rentAndTerm } from './AgreementCard';
 
 const EMPTY = {

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
 import { USES, agreementReference, agreementTitle } from '#domain/agreements/rules.js';
-import { CITY_NAMES } from '#domain/cities.js';
-import { lastDayOfTerm } from '#domain/months.js';
-import { formatRupees } from '#domain/rupees.js';
-import { formatDate } from '#domain/time.js';
-import { countOf } from '#domain/words.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
+import { lastDayOfTerm } from '#domain/basics/months.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDate } from '#domain/basics/time.js';
+import { countOf } from '#domain/basics/words.js';
 import { Card, Fact, Pill, Section, Text } from '../kit';
 
 const NOT_CHOSEN = 'Not chosen yet';

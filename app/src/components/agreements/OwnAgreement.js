@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
-import { canMove } from '#domain/lifecycle.js';
+import { canMove } from '#domain/basics/lifecycle.js';
 import { useCancelAgreementMutation } from '../../redux/api/agreementsApi';
 import { withToast } from '../../services/toasts';
-import { SharePdfButton } from '../documents/SharePdfButton';
 import { Body, Button, Notice, useConfirm } from '../kit';
-import { StartTenancy } from '../tenancies/StartTenancy';
+import { SharePdfButton } from '../shared/documents/SharePdfButton';
 import { AgreementProgress } from './AgreementProgress';
 import { AgreementDetails, AgreementHeading } from './AgreementSummary';
 import { deliveredPdf } from './deliveredPdf';
 import { NextSteps } from './NextSteps';
+import { StartTenancy } from './StartTenancy';
 
 const CANCEL_QUESTION = {
   title: 'Cancel this request?',

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { MAX_PDF_MEGABYTES } from '#domain/agreements/rules.js';
-import { formatInstant } from '#domain/time.js';
-import { ReasonSheet } from '../../modals/ReasonSheet';
-import { Button, Notice, Pill, Row } from '../kit';
-import { StaffHistory } from '../staff/StaffHistory';
+import { formatInstant } from '#domain/basics/time.js';
+import { ReasonSheet, Button, Notice, Pill, Row } from '../kit';
+import { StaffHistory } from '../shared/staff/StaffHistory';
 import { AgreementDetails, AgreementHeading } from './AgreementSummary';
 import { deliveredPdf } from './deliveredPdf';
 

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { MAX_TERM_MONTHS, agreementDetailsSchema } from '#domain/agreements/input.js';
-import { lastDayOfTerm } from '#domain/months.js';
-import { formatDate } from '#domain/time.js';
+import { lastDayOfTerm } from '#domain/basics/months.js';
+import { formatDate } from '#domain/basics/time.js';
 import { AmountField, DateField, FieldPair, FieldSection, TextField } from '../kit';
 
 const NameField = (props) => (

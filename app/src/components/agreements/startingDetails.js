@@ -1,6 +1,6 @@
 import { USUAL_PERIODS } from '#domain/agreements/input.js';
 import { premisesUseOf } from '#domain/agreements/rules.js';
-import { groupDigits } from '#domain/words.js';
+import { groupDigits } from '#domain/basics/words.js';
 
 function addressOf({ address, locality }) {
   if (!address || address.toLowerCase().includes(locality?.toLowerCase() ?? '')) return address;
@@ -21,7 +21,7 @@ function fromListing(listing, user, today) {
 }
 
 /** Details as the text that the form's fields hold. */
-export const asTyped = (details) =>
+export const formValuesOf = (details) =>
   Object.fromEntries(
     Object.entries(details).map(([name, value]) => [
       name,
@@ -41,5 +41,5 @@ export function startingDetails({ user, listing, agreed, today }) {
     ...(listing && fromListing(listing, user, today)),
   };
   const { rent = known.rent, deposit = known.deposit, startDate = known.startDate } = agreed;
-  return asTyped({ ...known, rent, deposit, startDate });
+  return formValuesOf({ ...known, rent, deposit, startDate });
 }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
 import { MAX_PDF_MEGABYTES } from '#domain/agreements/rules.js';
-import { canMove } from '#domain/lifecycle.js';
-import { useNextInQueue } from '../../hooks/useNextInQueue';
+import { canMove } from '#domain/basics/lifecycle.js';
 import {
   useDeliverDraftMutation,
   useTakeUpAgreementMutation,
@@ -12,6 +11,7 @@ import {
 } from '../../redux/api/agreementsApi';
 import { showFailure, showSuccess, withToast } from '../../services/toasts';
 import { useConfirm } from '../kit';
+import { useNextInQueue } from '../shared/staff/useNextInQueue';
 
 const PDF = 'application/pdf';
 

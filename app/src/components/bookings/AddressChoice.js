@@ -1,10 +1,10 @@
 import { useRef } from 'react';
-import { addressTitle } from '#domain/addresses.js';
-import { placeText } from '#domain/card-text.js';
-import { placeValues } from '#domain/places.js';
+import { placeText } from '#domain/listings/wording.js';
+import { addressTitle } from '#domain/places/addresses.js';
+import { placeValues } from '#domain/places/place.js';
 import { useUser } from '../../hooks/useUser';
 import { Chips, Field, Notice } from '../kit';
-import { PlaceFields } from '../place/PlaceFields';
+import { PlaceFields } from '../shared/place/PlaceFields';
 
 export const NEW_ADDRESS = 'new';
 

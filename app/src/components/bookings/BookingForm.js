@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { MAX_SAVED_ADDRESSES, addressSchema } from '#domain/addresses.js';
 import { INTERIOR_ROOMS } from '#domain/bookings/categories.js';
 import { bookingFormSchema } from '#domain/bookings/input.js';
-import { placeValues } from '#domain/places.js';
+import { MAX_SAVED_ADDRESSES, addressSchema } from '#domain/places/addresses.js';
+import { placeValues } from '#domain/places/place.js';
 import { useKeyed } from '../../hooks/useKeyed';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useSaveAddressMutation } from '../../redux/api/addressesApi';
 import { useRequestBookingMutation } from '../../redux/api/bookingsApi';
 import { showSuccess, withToast } from '../../services/toasts';
 import {
+  useLeaveGuard,
   AmountField,
   Body,
   Button,

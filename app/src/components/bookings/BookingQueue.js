@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatInstant } from '#domain/basics/time.js';
 import { CATEGORIES } from '#domain/bookings/categories.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
-import { placeText } from '#domain/card-text.js';
-import { formatInstant } from '#domain/time.js';
+import { placeText } from '#domain/listings/wording.js';
 import { useUser } from '../../hooks/useUser';
 import { useBookingQueueInfiniteQuery } from '../../redux/api/bookingsApi';
 import { CardsSkeleton, PagedList, Pill } from '../kit';
-import { QueueCard } from '../staff/QueueCard';
+import { QueueCard } from '../shared/staff/QueueCard';
 
 function QueuedBooking({ booking }) {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatInstant } from '#domain/basics/time.js';
 import { CATEGORIES } from '#domain/bookings/categories.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
-import { formatRupees } from '#domain/rupees.js';
-import { formatInstant } from '#domain/time.js';
 import { Avatar, Pill, Text, Touchable } from '../kit';
 
 export function BookingRow({ booking: { category, slotStart, status, quote }, onPress }) {

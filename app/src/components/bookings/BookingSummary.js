@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatInstant } from '#domain/basics/time.js';
 import { CATEGORIES, INTERIOR_ROOMS } from '#domain/bookings/categories.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
-import { placeText } from '#domain/card-text.js';
-import { formatRupees } from '#domain/rupees.js';
-import { formatInstant } from '#domain/time.js';
+import { placeText } from '#domain/listings/wording.js';
 import { Avatar, Fact, Pill, Section, Text } from '../kit';
-import { PinMap } from '../map/PinMap';
+import { PinMap } from '../shared/map/PinMap';
 
 export function BookingHeading({ booking: { category, slotStart, status, overdue } }) {
   const { icon, slotName } = CATEGORIES[category];

@@ -1,5 +1,5 @@
+import { formatInstant } from '#domain/basics/time.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
-import { formatInstant } from '#domain/time.js';
 import { Section, Timeline } from '../kit';
 
 const STAGES = [

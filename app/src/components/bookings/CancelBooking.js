@@ -1,10 +1,9 @@
 import { useState } from 'react';
+import { canMove } from '#domain/basics/lifecycle.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
-import { canMove } from '#domain/lifecycle.js';
-import { ReasonSheet } from '../../modals/ReasonSheet';
 import { useActOnBookingMutation } from '../../redux/api/bookingsApi';
 import { showSuccess, withToast } from '../../services/toasts';
-import { Button, useConfirm } from '../kit';
+import { ReasonSheet, Button, useConfirm } from '../kit';
 
 /** Cancels freely until the booking is confirmed, and asks staff after that. */
 export function CancelBooking({ booking: { id, status, cancelRequestedAt } }) {

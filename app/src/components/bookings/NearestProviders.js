@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatPhone } from '#domain/accounts.js';
+import { formatPhone } from '#domain/accounts/accounts.js';
 import { useNearestProvidersQuery } from '../../redux/api/providersApi';
 import { Field, Icon, Notice, QueryView, Row, Skeleton } from '../kit';
 

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatInstant } from '#domain/basics/time.js';
 import { hasQuoteExpired } from '#domain/bookings/lifecycle.js';
-import { formatRupees } from '#domain/rupees.js';
-import { formatInstant } from '#domain/time.js';
 import { useNow } from '../../hooks/useNow';
-import { Card, Figure, Pill, Text } from '../kit';
-import { ContactRow } from './ContactRow';
+import { Card, Figure, Pill, Text, ContactRow } from '../kit';
 
 function termsOf(booking, now) {
   if (booking.status !== 'quoted') return 'Paid directly to the provider';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { hasSlotPassed } from '#domain/bookings/slots.js';
-import { NewSlotSheet } from '../../modals/NewSlotSheet';
 import { useActOnBookingMutation } from '../../redux/api/bookingsApi';
 import { serverNow } from '../../services/serverClock';
 import { showSuccess, withToast } from '../../services/toasts';
 import { Button, ButtonRow, useConfirm } from '../kit';
+import { NewSlotSheet } from './NewSlotSheet';
 
 const CONFIRMED = 'Booking confirmed';
 

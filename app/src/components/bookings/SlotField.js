@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { formatInstant, fromIst, istDate } from '#domain/basics/time.js';
 import { SLOT_TIMES, firstOpenDay, slotProblem } from '#domain/bookings/slots.js';
-import { date } from '#domain/fields.js';
-import { formatInstant, fromIst, istDate } from '#domain/time.js';
+import { date } from '#domain/input/fields.js';
 import { useNow } from '../../hooks/useNow';
 import { Chip, Field } from '../kit';
 import { DateInput } from '../kit/DateInput';

@@ -1,11 +1,10 @@
 import { useState } from 'react';
+import { canMove } from '#domain/basics/lifecycle.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
-import { canMove } from '#domain/lifecycle.js';
-import { ProviderSheet } from '../../modals/ProviderSheet';
-import { ReasonSheet } from '../../modals/ReasonSheet';
 import { useHandleBookingMutation } from '../../redux/api/bookingsApi';
 import { showFailure, showSuccess } from '../../services/toasts';
-import { ActionSheet, Button, ButtonRow, useConfirm } from '../kit';
+import { ReasonSheet, ActionSheet, Button, ButtonRow, useConfirm } from '../kit';
+import { ProviderSheet } from './ProviderSheet';
 
 const DONE = {
   assign: 'Provider assigned',

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AMENITIES } from '#domain/listing-kinds.js';
+import { AMENITIES } from '#domain/listings/kinds.js';
 import { Icon, Section, Text, useIsTextLarge } from '../kit';
 
 const ICONS = {

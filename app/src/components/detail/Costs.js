@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { pricePerSqft, rentingCosts } from '#domain/costs.js';
-import { formatRupees } from '#domain/rupees.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { pricePerSqft, rentingCosts } from '#domain/listings/costs.js';
 import { Card, Fact, Section, Text } from '../kit';
-import { chargeText, totalText } from './wording';
+import { chargeText, totalText } from '../shared/listings/wording';
 
 function Total({ label, total }) {
   return (

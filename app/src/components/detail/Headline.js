@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { placeText } from '#domain/card-text.js';
-import { TYPES } from '#domain/listing-kinds.js';
-import { formatDay } from '#domain/time.js';
-import { Freshness } from '../freshness/Freshness';
+import { formatDay } from '#domain/basics/time.js';
+import { TYPES } from '#domain/listings/kinds.js';
+import { placeText } from '#domain/listings/wording.js';
 import { Icon, Pill, Text } from '../kit';
+import { Freshness } from '../shared/listings/Freshness';
 
 export function Headline({ listing }) {
   const { title, type, purpose, verifiedAt, confirmedAt, status } = listing;

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { areaText } from '#domain/card-text.js';
-import { FURNISHINGS } from '#domain/listing-kinds.js';
-import { countOf } from '#domain/words.js';
+import { countOf } from '#domain/basics/words.js';
+import { FURNISHINGS } from '#domain/listings/kinds.js';
+import { areaText } from '#domain/listings/wording.js';
 import { useNow } from '../../hooks/useNow';
 import { Avatar, Text, useIsTextLarge } from '../kit';
-import { availabilityText } from './wording';
+import { availabilityText } from '../shared/listings/wording';
 
 export function KeyFacts({ listing }) {
   const { rooms, furnishing, status } = listing;

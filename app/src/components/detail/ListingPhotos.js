@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
 import { Photo, Pill, Touchable } from '../kit';
-import { Gallery } from './Gallery';
-import { PhotoPager, SWIPE_START } from './PhotoPager';
-import { Thumbnails } from './Thumbnails';
+import { Gallery } from '../shared/gallery/Gallery';
+import { PhotoPager, SWIPE_START } from '../shared/gallery/PhotoPager';
+import { Thumbnails } from '../shared/gallery/Thumbnails';
 
 /** The carousel, its thumbnails and the gallery, all on the same photo. */
 export function ListingPhotos({ photos, height }) {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useNearbyQuery } from '../../redux/api/searchApi';
 import { Fact, Section, Text } from '../kit';
-import { ListingRow } from '../listings/ListingRow';
-import { PinMap } from '../map/PinMap';
+import { ListingRow } from '../shared/listings/ListingRow';
+import { PinMap } from '../shared/map/PinMap';
 
 const SHOWN = { localities: 4, listings: 3 };
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { isCommercial } from '#domain/listing-kinds.js';
+import { isCommercial } from '#domain/listings/kinds.js';
 import { Avatar, Row, Section } from '../kit';
 
 function stepsFor({ id: listingId, status, purpose, type, price, deposit }, isOwn) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatRupeesShort } from '#domain/rupees.js';
+import { formatRupeesShort } from '#domain/basics/rupees.js';
 import { ContactOwnerButton } from '../enquiries/ContactOwnerButton';
 import { BottomBar, Button, Text } from '../kit';
 

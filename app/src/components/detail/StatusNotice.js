@@ -1,6 +1,6 @@
-import { awaitsAnswer } from '#domain/freshness.js';
-import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
-import { ABSENCES, absenceOf } from '#domain/shortlist.js';
+import { awaitsAnswer } from '#domain/listings/freshness.js';
+import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
+import { ABSENCES, absenceOf } from '#domain/shortlist/rules.js';
 import { AvailabilityPrompt } from '../freshness/AvailabilityPrompt';
 import { Notice } from '../kit';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { istTime } from '#domain/time.js';
+import { istTime } from '#domain/basics/time.js';
 import { shadows } from '../../constants/theme';
 import { Icon, Text, useIsTextLarge } from '../kit';
 

@@ -1,9 +1,9 @@
-import { formatPhone } from '#domain/accounts.js';
+import { formatPhone } from '#domain/accounts/accounts.js';
 import { useRevealPhoneMutation } from '../../redux/api/enquiriesApi';
 import { call } from '../../services/calls';
 import { withToast } from '../../services/toasts';
-import { partyName } from '../../utils/threadText';
 import { IconButton, useConfirm } from '../kit';
+import { partyName } from './threadText';
 
 /** Shows the owner's number and offers to call it, revealing it first if need be. */
 export function CallButton({ enquiry: { listingId, otherParty, ownerPhoneE164 } }) {

@@ -4,8 +4,8 @@ import { useUser } from '../../hooks/useUser';
 import { useOpenEnquiryMutation } from '../../redux/api/enquiriesApi';
 import { selectDraft } from '../../redux/slices/outboxSlice';
 import { withToast } from '../../services/toasts';
-import { partyName } from '../../utils/threadText';
 import { Button, Notice, Text } from '../kit';
+import { partyName } from './threadText';
 
 function causeOf({ closedBy, otherParty, hasBlocked }, side) {
   if (otherParty.isDeleted) return 'The other person has deleted their account.';

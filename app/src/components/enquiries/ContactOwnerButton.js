@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ContactSheet } from '../../modals/ContactSheet';
 import { useOpenEnquiryMutation, useRevealPhoneMutation } from '../../redux/api/enquiriesApi';
 import { withToast } from '../../services/toasts';
 import { Button } from '../kit';
+import { ContactSheet } from './ContactSheet';
 
 /** Opens the enquiry, reveals the owner's number and offers to call. Also takes Button's props. */
 export function ContactOwnerButton({ listing, ...buttonProps }) {

@@ -2,13 +2,13 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isInPlay } from '#domain/enquiries/proposals.js';
-import { useMarkThreadRead } from '../../hooks/useMarkThreadRead';
-import { ProposalSheet } from '../../modals/ProposalSheet';
 import { ClosedNote } from './ClosedNote';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
+import { ProposalSheet } from './ProposalSheet';
 import { ProposalShortcuts } from './ProposalShortcuts';
 import { ThreadListing } from './ThreadListing';
+import { useMarkThreadRead } from './useMarkThreadRead';
 
 export function Conversation({ enquiry }) {
   const { bottom } = useSafeAreaInsets();

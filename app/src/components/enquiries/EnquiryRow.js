@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { istDate, istTime } from '#domain/basics/time.js';
 import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
-import { istDate, istTime } from '#domain/time.js';
 import { selectDraft, selectUnsent } from '../../redux/slices/outboxSlice';
-import { dayLabel, partyName } from '../../utils/threadText';
 import { Avatar, CountBadge, Pill, Text, Touchable, useIsTextLarge } from '../kit';
+import { dayLabel, partyName } from './threadText';
 
 function usePreview({ id, lastMessage, otherParty, ownerId, unreadCount }) {
   const draft = useSelector((state) => selectDraft(state, id));

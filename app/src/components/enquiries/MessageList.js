@@ -1,14 +1,14 @@
 import { ActivityIndicator, FlatList, View } from 'react-native';
-import { istDate } from '#domain/time.js';
+import { istDate } from '#domain/basics/time.js';
 import { colors } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
-import { useUnsentMessages } from '../../hooks/useUnsentMessages';
 import { useLoadEarlierMessagesMutation } from '../../redux/api/enquiriesApi';
-import { dayLabel, partyName } from '../../utils/threadText';
 import { Button, Notice, Pill } from '../kit';
 import { MessageItem } from './MessageItem';
 import { SafetyLine } from './SafetyLine';
+import { dayLabel, partyName } from './threadText';
 import { UnsentMessage } from './UnsentMessage';
+import { useUnsentMessages } from './useUnsentMessages';
 
 function Beginning({ enquiry: { otherParty, ownerId } }) {
   if (otherParty.id === ownerId) return <SafetyLine />;

@@ -1,10 +1,9 @@
+import { formatRupees } from '#domain/basics/rupees.js';
+import { addDays, istDate } from '#domain/basics/time.js';
+import { groupDigits } from '#domain/basics/words.js';
 import { OFFER, OFFER_DAYS_AHEAD } from '#domain/enquiries/offers.js';
-import { formatRupees } from '#domain/rupees.js';
-import { addDays, istDate } from '#domain/time.js';
-import { groupDigits } from '#domain/words.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
 import { serverNow } from '../../services/serverClock';
-import { AmountField, Button, DateField, Fact } from '../kit';
+import { useSheetForm, AmountField, Button, DateField, Fact } from '../kit';
 
 const LABELS = {
   rent: { price: 'Monthly rent', deposit: 'Deposit', startDate: 'Move-in date' },

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { canMove } from '#domain/basics/lifecycle.js';
+import { capitalise } from '#domain/basics/words.js';
 import { PROPOSAL_KINDS, isInPlay, roleIn } from '#domain/enquiries/proposals.js';
-import { canMove } from '#domain/lifecycle.js';
-import { capitalise } from '#domain/words.js';
 import { useUser } from '../../hooks/useUser';
 import { useAnswerProposalMutation } from '../../redux/api/enquiriesApi';
 import { withToast } from '../../services/toasts';
-import { stepsAfterOffer } from '../../utils/stepsAfterOffer';
 import { Button } from '../kit';
 import { PROPOSAL_WORDING } from './proposalWording';
+import { stepsAfterOffer } from './stepsAfterOffer';
 
 /** What the user can do about a thread's visit or offer. `onLeave` runs before another screen opens. */
 export function ProposalActions({ enquiry, kind, onRevise, onLeave }) {

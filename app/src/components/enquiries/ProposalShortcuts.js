@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { capitalise } from '#domain/basics/words.js';
 import { isAgreed, isInPlay } from '#domain/enquiries/proposals.js';
-import { capitalise } from '#domain/words.js';
 import { Chip, Sideways } from '../kit';
 import { PROPOSAL_WORDING } from './proposalWording';
 

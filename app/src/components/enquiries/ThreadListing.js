@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { priceText } from '#domain/card-text.js';
 import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
+import { priceText } from '#domain/listings/wording.js';
 import { Photo, Pill, Text, Touchable, useIsTextLarge } from '../kit';
 
 function detailOf(listing) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
+import { canMove } from '#domain/basics/lifecycle.js';
 import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
-import { canMove } from '#domain/lifecycle.js';
 import { useUser } from '../../hooks/useUser';
-import { ReportSheet } from '../../modals/ReportSheet';
 import { useActOnEnquiryMutation } from '../../redux/api/enquiriesApi';
 import { withToast } from '../../services/toasts';
-import { partyName } from '../../utils/threadText';
 import { ActionSheet, IconButton, useConfirm } from '../kit';
+import { ReportSheet } from '../shared/reporting/ReportSheet';
+import { partyName } from './threadText';
 
 const AFTER_CLOSING = {
   seeker: 'You can reopen it while the listing is live.',

@@ -1,8 +1,7 @@
+import { addDays, istDate } from '#domain/basics/time.js';
 import { VISIT_DAYS_AHEAD, VISIT_TIMES, visitFormSchema } from '#domain/enquiries/visits.js';
-import { addDays, istDate } from '#domain/time.js';
-import { useSheetForm } from '../../hooks/useSheetForm';
 import { serverNow } from '../../services/serverClock';
-import { Button, DateField, SelectField } from '../kit';
+import { useSheetForm, Button, DateField, SelectField } from '../kit';
 
 const schema = visitFormSchema(serverNow);
 const TIMES = Object.fromEntries(VISIT_TIMES.map((time) => [time, `${time} IST`]));

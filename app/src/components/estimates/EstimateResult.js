@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { CITY_NAMES } from '#domain/cities.js';
-import { TYPES, isOfferedFor } from '#domain/listing-kinds.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
+import { formatRupees, formatRupeesShort } from '#domain/basics/rupees.js';
+import { countOf, groupDigits } from '#domain/basics/words.js';
+import { TYPES, isOfferedFor } from '#domain/listings/kinds.js';
 import { canonicalLocality } from '#domain/localities.js';
-import { formatRupees, formatRupeesShort } from '#domain/rupees.js';
-import { countOf, groupDigits } from '#domain/words.js';
 import { unbroken } from '../../utils/unbroken';
 import { Card, Pill, Section, Text } from '../kit';
 import { MarketSummary } from './MarketNote';

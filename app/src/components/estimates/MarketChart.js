@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatRupeesShort } from '#domain/rupees.js';
+import { formatRupeesShort } from '#domain/basics/rupees.js';
 import { shadows } from '../../constants/theme';
 import { Text } from '../kit';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { similarOnes, standingOf } from '#domain/estimates/market.js';
-import { listingDraftSchema } from '#domain/listing-input.js';
-import { useMarket } from '../../hooks/useMarket';
+import { listingDraftSchema } from '#domain/listings/input.js';
 import { Card, Text } from '../kit';
 import { MarketChart } from './MarketChart';
+import { useMarket } from './useMarket';
 
 export function MarketSummary({ market, type, price }) {
   return (

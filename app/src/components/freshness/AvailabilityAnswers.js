@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { awaitsAnswer } from '#domain/freshness.js';
+import { awaitsAnswer } from '#domain/listings/freshness.js';
 import { Button } from '../kit';
 import { useAvailability } from './useAvailability';
 

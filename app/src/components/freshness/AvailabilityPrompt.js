@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { expiresAt } from '#domain/freshness.js';
-import { formatDay } from '#domain/time.js';
+import { formatDay } from '#domain/basics/time.js';
+import { expiresAt } from '#domain/listings/freshness.js';
 import { Text } from '../kit';
 import { AvailabilityAnswers } from './AvailabilityAnswers';
 

@@ -1,4 +1,4 @@
-import { dealFor } from '#domain/listing-lifecycle.js';
+import { dealFor } from '#domain/listings/lifecycle.js';
 import { useCloseListingMutation, useConfirmListingMutation } from '../../redux/api/listingsApi';
 import { withToast } from '../../services/toasts';
 import { useConfirm } from '../kit';

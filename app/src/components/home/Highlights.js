@@ -1,13 +1,13 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { CITY_NAMES } from '#domain/cities.js';
-import { nearbyBox, readSearch } from '#domain/search-changes.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
+import { nearbyBox, readSearch } from '#domain/search/changes.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
 import { useHighlightsQuery } from '../../redux/api/searchApi';
 import { positionIfAllowed } from '../../services/location';
 import { Button } from '../kit';
-import { ListingStrip } from '../listings/ListingStrip';
+import { ListingStrip } from '../shared/listings/ListingStrip';
 
 /** The area around the phone, if location has been allowed, which may happen on another screen. */
 function useNearbyBox() {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { CITY_NAMES } from '#domain/cities.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
 import { BAR_TEXT_SCALE } from '../../constants/theme';
 import { useUser } from '../../hooks/useUser';
 import { InboxButton } from '../inbox/InboxButton';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { activeFilters, whatText, whereText } from '#domain/search-text.js';
+import { activeFilters, whatText, whereText } from '#domain/search/wording.js';
 import {
   recentSearchesCleared,
   selectRecentSearches,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { CATEGORIES } from '#domain/search-changes.js';
+import { CATEGORIES } from '#domain/search/changes.js';
 import { Text, Touchable } from '../kit';
 import { TileArt } from './TileArt';
 

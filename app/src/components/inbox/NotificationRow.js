@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { formatAge } from '#domain/time.js';
-import { iconOfNotice } from '../../utils/noticeSubjects';
+import { formatAge } from '#domain/basics/time.js';
+import { iconOfNotice } from '../../utils/noticeTargets';
 import { Avatar, Text, Touchable } from '../kit';
 
 export function NotificationRow({ notification, now, onPress }) {

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { CRORE, rupeesInWords } from '#domain/rupees.js';
-import { readAmount } from '#domain/typed-numbers.js';
-import { groupDigits } from '#domain/words.js';
+import { CRORE, rupeesInWords } from '#domain/basics/rupees.js';
+import { groupDigits } from '#domain/basics/words.js';
+import { readAmount } from '#domain/input/typed-numbers.js';
 import { TextField } from './TextField';
 
 /**

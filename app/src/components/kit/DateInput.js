@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { formatDate, istDate } from '#domain/time.js';
+import { formatDate, istDate } from '#domain/basics/time.js';
 import { colors } from '../../constants/theme';
 import { serverNow } from '../../services/serverClock';
 import { Button } from './Button';

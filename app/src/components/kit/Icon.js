@@ -1,8 +1,8 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
 import Feather from '@expo/vector-icons/Feather';
 import { memo } from 'react';
-import materialFont from '../../../generated/MaterialIcons.ttf';
 import materialGlyphs from '../../../generated/material-glyphs.json';
+import materialFont from '../../../generated/MaterialIcons.ttf';
 import { colors } from '../../constants/theme';
 
 const Material = createIconSet(materialGlyphs, 'material-community', materialFont);

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { cardPhotoUrl } from '#domain/photos.js';
+import { cardPhotoUrl } from '#domain/listings/photos.js';
 import { API_URL } from '../../constants/server';
 import { Icon } from './Icon';
 

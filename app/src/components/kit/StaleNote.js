@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatAge } from '#domain/time.js';
+import { formatAge } from '#domain/basics/time.js';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { copyKey, selectCopy } from '../../redux/slices/offlineCopiesSlice';

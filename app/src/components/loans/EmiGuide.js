@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { formatRupees } from '#domain/basics/rupees.js';
 import { emiTermsSchema, repaymentOf } from '#domain/loans/emi.js';
 import { loanSchema } from '#domain/loans/input.js';
-import { formatRupees } from '#domain/rupees.js';
 import { Card, Fact, FieldPair, Section, Text, TextField } from '../kit';
 
 function Repayment({ amount, income, terms }) {

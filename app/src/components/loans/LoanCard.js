@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDay } from '#domain/basics/time.js';
 import { LOAN_LIFECYCLE } from '#domain/loans/lifecycle.js';
-import { formatRupees } from '#domain/rupees.js';
-import { formatDay } from '#domain/time.js';
 import { Card, Fact, Notice, Pill, Text } from '../kit';
 
 /** A loan request with the lender's response. */

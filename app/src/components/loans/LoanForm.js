@@ -1,12 +1,19 @@
 import { useEffect, useRef } from 'react';
+import { groupDigits } from '#domain/basics/words.js';
 import { loanSchema } from '#domain/loans/input.js';
-import { groupDigits } from '#domain/words.js';
 import { useKeyed } from '../../hooks/useKeyed';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmitLoanMutation } from '../../redux/api/loansApi';
 import { showSuccess } from '../../services/toasts';
-import { AmountField, Body, Button, CheckboxField, FieldSection, Text } from '../kit';
+import {
+  useLeaveGuard,
+  AmountField,
+  Body,
+  Button,
+  CheckboxField,
+  FieldSection,
+  Text,
+} from '../kit';
 import { EmiGuide } from './EmiGuide';
 import { LoanHistory } from './LoanHistory';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { CITY_NAMES } from '#domain/cities.js';
-import { formatRupees } from '#domain/rupees.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
+import { formatRupees } from '#domain/basics/rupees.js';
 import { useUser } from '../../hooks/useUser';
 import { useLoanQueueInfiniteQuery } from '../../redux/api/loansApi';
 import { CardsSkeleton, PagedList } from '../kit';
-import { QueueCard } from '../staff/QueueCard';
+import { QueueCard } from '../shared/staff/QueueCard';
 
 const EMPTY = {
   icon: 'check-circle',

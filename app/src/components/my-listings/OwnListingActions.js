@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { canMove } from '#domain/lifecycle.js';
-import { listingProblems } from '#domain/listing-input.js';
-import { LISTING_LIFECYCLE, closingMoveOf } from '#domain/listing-lifecycle.js';
+import { canMove } from '#domain/basics/lifecycle.js';
+import { listingProblems } from '#domain/listings/input.js';
+import { LISTING_LIFECYCLE, closingMoveOf } from '#domain/listings/lifecycle.js';
 import { useDeleteListingMutation, useSubmitListingMutation } from '../../redux/api/listingsApi';
 import { withToast } from '../../services/toasts';
 import { useAvailability } from '../freshness/useAvailability';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { CLOSED_REASONS } from '#domain/listing-lifecycle.js';
-import { formatAge } from '#domain/time.js';
-import { countOf } from '#domain/words.js';
+import { formatAge } from '#domain/basics/time.js';
+import { countOf } from '#domain/basics/words.js';
+import { CLOSED_REASONS } from '#domain/listings/lifecycle.js';
 import { useNow } from '../../hooks/useNow';
 import { AvailabilityPrompt } from '../freshness/AvailabilityPrompt';
 import { Icon, IconButton, Notice, Text } from '../kit';
-import { ListingRow } from '../listings/ListingRow';
+import { ListingRow } from '../shared/listings/ListingRow';
 
 const LATEST_EVENT = {
   draft: ({ updatedAt }, now) => `Saved ${formatAge(updatedAt, now)}`,

@@ -1,4 +1,4 @@
-import { VERIFICATION_TARGET_HOURS } from '#domain/listing-lifecycle.js';
+import { VERIFICATION_TARGET_HOURS } from '#domain/listings/lifecycle.js';
 
 export const EMPTY_TABS = {
   draft: {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatRupees, rupeesInWords } from '#domain/rupees.js';
+import { formatRupees, rupeesInWords } from '#domain/basics/rupees.js';
 import { Figure, Text } from '../kit';
 
 export function BigAmount({ amount }) {

@@ -1,8 +1,8 @@
-import { cityById } from '#domain/cities.js';
-import { TYPES } from '#domain/listing-kinds.js';
-import { formatRupees } from '#domain/rupees.js';
-import { groupDigits } from '#domain/words.js';
 import { View } from 'react-native';
+import { cityById } from '#domain/basics/cities.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { groupDigits } from '#domain/basics/words.js';
+import { TYPES } from '#domain/listings/kinds.js';
 import { Card, Fact, Photo, Pill, Text } from '../kit';
 
 const inRupees = (amount, period = '') => (amount ? formatRupees(amount) + period : null);

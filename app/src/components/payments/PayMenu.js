@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { formatRupees } from '#domain/basics/rupees.js';
 import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
 import { CASHBACK_PERCENT, FEE_PERCENT } from '#domain/payments/pricing.js';
-import { formatRupees } from '#domain/rupees.js';
 import { useCashbackBalance } from '../../redux/api/paymentsApi';
 import { Body, HeaderButton, Row, Screen, Tiles } from '../kit';
 import { CATEGORY_LOOKS } from './categoryLooks';

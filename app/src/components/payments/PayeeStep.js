@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Body, Button, Field, StepContent } from '../kit';
-import { RentTerms, SavedLandlords } from '../tenancies/RentPayee';
 import { AccountRow } from './AccountRow';
 import { ListingTerms } from './ListingTerms';
 import { NoAccountActions } from './NoAccountActions';
 import { PayeeFields } from './PayeeFields';
+import { RentTerms, SavedLandlords } from './RentPayee';
 import { TokenWarning } from './TokenWarning';
 import { UnseenPayment } from './UnseenPayment';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { formatRupees } from '#domain/basics/rupees.js';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
 import { nameOrDeleted } from '#domain/payments/receipt.js';
-import { formatRupees } from '#domain/rupees.js';
 import { useStaffPaymentsInfiniteQuery } from '../../redux/api/paymentsApi';
 import { CardsSkeleton, IconButton, Input, PagedList, Pill } from '../kit';
-import { QueueCard } from '../staff/QueueCard';
+import { QueueCard } from '../shared/staff/QueueCard';
 
 const NONE_WAITING = {
   icon: 'check-circle',

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDay } from '#domain/basics/time.js';
 import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
 import { nameOrDeleted } from '#domain/payments/receipt.js';
-import { formatRupees } from '#domain/rupees.js';
-import { formatDay } from '#domain/time.js';
 import { unbroken } from '../../utils/unbroken';
 import { Avatar, Text, Touchable, useIsTextLarge } from '../kit';
 import { CATEGORY_LOOKS } from './categoryLooks';

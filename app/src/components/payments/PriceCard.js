@@ -1,6 +1,6 @@
+import { formatRupees } from '#domain/basics/rupees.js';
 import { totalOf } from '#domain/payments/pricing.js';
 import { priceLines } from '#domain/payments/receipt.js';
-import { formatRupees } from '#domain/rupees.js';
 import { Card, Fact } from '../kit';
 import { Lines } from './Lines';
 

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
+import { formatRupees } from '#domain/basics/rupees.js';
 import { networkOf } from '#domain/payments/card.js';
 import { priceOf, spendableCashback, totalOf } from '#domain/payments/pricing.js';
 import { describeCard, payeeLines } from '#domain/payments/receipt.js';
-import { formatRupees } from '#domain/rupees.js';
 import { useCashbackBalance } from '../../redux/api/paymentsApi';
 import { Body, Button, Card, CheckboxField, Fact, Notice, StepContent } from '../kit';
 import { BigAmount } from './BigAmount';

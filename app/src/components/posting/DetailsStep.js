@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
-import { amenityChoices, isAsked } from '#domain/listing-form.js';
-import { FURNISHINGS } from '#domain/listing-kinds.js';
+import { amenityChoices, isAsked } from '#domain/listings/form.js';
+import { FURNISHINGS } from '#domain/listings/kinds.js';
 import { AmountField, ChipsField, DateField, FieldSection, TextField } from '../kit';
 import { AreaField } from './AreaField';
 import { PriceGuide } from './PriceGuide';

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { readListingForm } from '#domain/listing-form.js';
+import { readListingForm } from '#domain/listings/form.js';
 import { NEW_LISTING, workForgotten, workSaved } from '../../redux/slices/postingSlice';
 import { Body, StepContent, Steps } from '../kit';
 import { DetailsStep } from './DetailsStep';
 import { FormActions } from './FormActions';
 import { ResumedNotice, StatusNotice } from './FormNotices';
+import { useKeptOnLeaving, useStepBack } from './goingBack';
 import { LocationStep } from './LocationStep';
 import { PhotosStep } from './photos/PhotosStep';
 import { usePhotos } from './photos/usePhotos';
@@ -13,7 +14,6 @@ import { STEPS } from './steps';
 import { TypeStep } from './TypeStep';
 import { useListingForm } from './useListingForm';
 import { useSaveListing } from './useSaveListing';
-import { useKeptOnLeaving, useStepBack } from './goingBack';
 
 const TITLES = STEPS.map(({ title }) => title);
 

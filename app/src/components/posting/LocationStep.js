@@ -1,5 +1,5 @@
 import { Section, Text } from '../kit';
-import { PlaceFields } from '../place/PlaceFields';
+import { PlaceFields } from '../shared/place/PlaceFields';
 
 export function LocationStep({ form }) {
   return (

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { PURPOSES, TYPES, isOfferedFor } from '#domain/listing-kinds.js';
+import { PURPOSES, TYPES, isOfferedFor } from '#domain/listings/kinds.js';
 import { Avatar, Chip, Chips, Field, Row, Section } from '../kit';
 
 const TYPE_ICONS = {

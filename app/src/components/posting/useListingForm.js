@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useStore } from 'react-redux';
-import { differences, formValuesOf, suggestTitle } from '#domain/listing-form.js';
+import { differences, formValuesOf, suggestTitle } from '#domain/listings/form.js';
 import { holdsChanges, selectWork, workChanged } from '../../redux/slices/postingSlice';
 import { haptics } from '../../services/haptics';
 import { STEPS } from './steps';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { needsReverification } from '#domain/listing-changes.js';
-import { differences, formValuesOf, readListingForm } from '#domain/listing-form.js';
+import { needsReverification } from '#domain/listings/changes.js';
+import { differences, formValuesOf, readListingForm } from '#domain/listings/form.js';
 import { isKeyTaken } from '../../redux/api/keyedPost';
 import {
   useChangeListingMutation,

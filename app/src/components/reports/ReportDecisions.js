@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { REPORT_STATES, isPartyTo } from '#domain/reports.js';
-import { useNextInQueue } from '../../hooks/useNextInQueue';
+import { REPORT_STATES, isPartyTo } from '#domain/reports/rules.js';
 import { useUser } from '../../hooks/useUser';
-import { ReasonSheet } from '../../modals/ReasonSheet';
 import { useDecideOnReportMutation } from '../../redux/api/reportsApi';
 import { showFailure, showSuccess } from '../../services/toasts';
-import { Button, ButtonRow, Notice } from '../kit';
+import { ReasonSheet, Button, ButtonRow, Notice } from '../kit';
+import { useNextInQueue } from '../shared/staff/useNextInQueue';
 
 const PENALTIES = {
   'take-down': {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { REPORT_KINDS, REPORT_STATES } from '#domain/reports.js';
-import { formatAge } from '#domain/time.js';
+import { formatAge } from '#domain/basics/time.js';
+import { REPORT_KINDS, REPORT_STATES } from '#domain/reports/rules.js';
 import { useNow } from '../../hooks/useNow';
 import { Notice, Pill, Text } from '../kit';
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { placeText } from '#domain/card-text.js';
-import { REPORT_KINDS, isPartyTo } from '#domain/reports.js';
+import { placeText } from '#domain/listings/wording.js';
+import { REPORT_KINDS, isPartyTo } from '#domain/reports/rules.js';
 import { useUser } from '../../hooks/useUser';
 import { useReportQueueInfiniteQuery } from '../../redux/api/reportsApi';
 import { CardsSkeleton, PagedList, Pill, Row } from '../kit';
-import { QueueCard } from '../staff/QueueCard';
+import { QueueCard } from '../shared/staff/QueueCard';
 
 const EMPTY = {
   icon: 'flag',

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { CLOSED_REASONS } from '#domain/listing-lifecycle.js';
-import { formatQueueCount } from '#domain/staff.js';
-import { formatInstant } from '#domain/time.js';
-import { ContactRow } from '../bookings/ContactRow';
-import { Card, Fact, Pill, Section, Text } from '../kit';
-import { ListingRow } from '../listings/ListingRow';
+import { formatInstant } from '#domain/basics/time.js';
+import { CLOSED_REASONS } from '#domain/listings/lifecycle.js';
+import { formatQueueCount } from '#domain/staff/desk.js';
+import { ContactRow, Card, Fact, Pill, Section, Text } from '../kit';
+import { ListingRow } from '../shared/listings/ListingRow';
 
 export function ReportedPerson({ report }) {
   const { userName, userPhone, listing, timesReported, isSuspended } = report;

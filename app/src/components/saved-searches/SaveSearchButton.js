@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { findSaved } from '#domain/saved-searches.js';
+import { findSaved } from '#domain/search/saved.js';
 import {
   useRemoveSavedSearchMutation,
   useSaveSearchMutation,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { savedPlaceText } from '#domain/saved-searches.js';
-import { activeFilters, whatText } from '#domain/search-text.js';
+import { savedPlaceText } from '#domain/search/saved.js';
+import { activeFilters, whatText } from '#domain/search/wording.js';
 import { useRemoveSavedSearchMutation } from '../../redux/api/savedSearchesApi';
 import { withToast } from '../../services/toasts';
 import { Avatar, IconButton, Row, useConfirm } from '../kit';

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { CRORE, LAKH } from '#domain/rupees.js';
-import { budgetText } from '#domain/search-text.js';
-import { groupDigits } from '#domain/words.js';
+import { CRORE, LAKH } from '#domain/basics/rupees.js';
+import { groupDigits } from '#domain/basics/words.js';
+import { budgetText } from '#domain/search/wording.js';
 import { Chips } from '../kit';
 
 const STEPS = {
@@ -10,13 +10,13 @@ const STEPS = {
   sale: [50 * LAKH, CRORE, 2 * CRORE, 5 * CRORE],
 };
 
-const asTyped = (amount) => (amount ? groupDigits(amount) : '');
+const groupedOrBlank = (amount) => (amount ? groupDigits(amount) : '');
 
 /** The range below, between and above the steps, each under the text that it puts in the fields. */
 const bandsOf = (steps) =>
   Object.fromEntries(
     [undefined, ...steps].map((priceMin, step) => [
-      `${asTyped(priceMin)}:${asTyped(steps[step])}`,
+      `${groupedOrBlank(priceMin)}:${groupedOrBlank(steps[step])}`,
       budgetText({ priceMin, priceMax: steps[step] }),
     ]),
   );

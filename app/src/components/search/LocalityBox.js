@@ -1,6 +1,6 @@
 import { startTransition, useState } from 'react';
-import { CITY_NAMES } from '#domain/cities.js';
-import * as field from '#domain/fields.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
+import * as field from '#domain/input/fields.js';
 import { IconButton, Input } from '../kit';
 
 /** Keeps its own text, so that a letter shows before the page that follows `settled` is redrawn. */

@@ -1,8 +1,8 @@
 import { ActivityIndicator } from 'react-native';
-import { nearbyBox } from '#domain/search-changes.js';
+import { nearbyBox } from '#domain/search/changes.js';
 import { colors } from '../../constants/theme';
 import { Avatar, FieldError, Row } from '../kit';
-import { useOwnPosition } from '../place/useOwnPosition';
+import { useOwnPosition } from '../shared/place/useOwnPosition';
 
 export function NearMeRow({ cityId, onFound }) {
   const { locate, isLocating, problem } = useOwnPosition(cityId, (position) =>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { PURPOSES } from '#domain/listing-kinds.js';
+import { PURPOSES } from '#domain/listings/kinds.js';
 import { Text, Touchable } from '../kit';
 
 export function PurposeSwitch({ value, onChange }) {

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { withoutFilters } from '#domain/search-changes.js';
-import { totalText } from '#domain/search-text.js';
-import { SORTS } from '#domain/search.js';
+import { withoutFilters } from '#domain/search/changes.js';
+import { SORTS } from '#domain/search/filters.js';
+import { totalText } from '#domain/search/wording.js';
 import { Chips, PagedList, Text } from '../kit';
-import { LargeCard, LargeCardsSkeleton } from '../listings/LargeCard';
 import { SaveSearchButton } from '../saved-searches/SaveSearchButton';
 import { SaveSearchCard } from '../saved-searches/SaveSearchCard';
+import { LargeCard, LargeCardsSkeleton } from '../shared/listings/LargeCard';
 
 const renderCard = ({ item }) => <LargeCard listing={item} />;
 

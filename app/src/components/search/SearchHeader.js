@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { withPurpose } from '#domain/search-changes.js';
-import { activeFilters, whatText, whereText } from '#domain/search-text.js';
+import { withPurpose } from '#domain/search/changes.js';
+import { activeFilters, whatText, whereText } from '#domain/search/wording.js';
 import { Chip, IconButton, Sideways, TopBar } from '../kit';
 import { PurposeSwitch } from './PurposeSwitch';
 import { SearchPill } from './SearchPill';

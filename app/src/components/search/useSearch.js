@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useDispatch } from 'react-redux';
-import { readSearch } from '#domain/search-changes.js';
-import { queryOf } from '#domain/search.js';
+import { readSearch } from '#domain/search/changes.js';
+import { queryOf } from '#domain/search/filters.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
 import { useSearchInfiniteQuery } from '../../redux/api/searchApi';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Touchable } from '../kit';
-import { ListingRow } from '../listings/ListingRow';
+import { ListingRow } from '../shared/listings/ListingRow';
 
 /** A shortlisted listing as a tick box. */
 export function CompareChoice({ listing, isChosen, onToggle }) {

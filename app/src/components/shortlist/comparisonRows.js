@@ -1,8 +1,8 @@
-import { areaText } from '#domain/card-text.js';
-import { pricePerSqft, rentingCosts } from '#domain/costs.js';
-import { AMENITIES, FURNISHINGS, TYPES } from '#domain/listing-kinds.js';
-import { formatRupees, formatRupeesShort } from '#domain/rupees.js';
-import { availabilityText, chargeText, totalText } from '../detail/wording';
+import { formatRupees, formatRupeesShort } from '#domain/basics/rupees.js';
+import { pricePerSqft, rentingCosts } from '#domain/listings/costs.js';
+import { AMENITIES, FURNISHINGS, TYPES } from '#domain/listings/kinds.js';
+import { areaText } from '#domain/listings/wording.js';
+import { availabilityText, chargeText, totalText } from '../shared/listings/wording';
 
 const isRental = ({ purpose }) => purpose === 'rent';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { CITY_NAMES } from '#domain/cities.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
 import { Chips, Sheet, SideChip } from '../kit';
 
 const EVERYWHERE = 'all';

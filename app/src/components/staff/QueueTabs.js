@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatQueueCount } from '#domain/staff.js';
+import { formatQueueCount } from '#domain/staff/desk.js';
 import { Icon, Sideways, Text, Touchable, useIsTextLarge } from '../kit';
 import { QUEUES } from './queues';
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { SECOND } from '#domain/time.js';
+import { SECOND } from '#domain/basics/time.js';
 import { api } from '../../redux/api/api';
 import { useQueueCountsQuery } from '../../redux/api/staffApi';
 

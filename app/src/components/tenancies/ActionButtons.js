@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useKeyed } from '../../hooks/useKeyed';
-import { useSheetForm } from '../../hooks/useSheetForm';
 import { useActOnTenancyMutation } from '../../redux/api/tenanciesApi';
 import { showSuccess, withToast } from '../../services/toasts';
-import { Button, Sheet, Text, useConfirm } from '../kit';
+import { useSheetForm, Button, Sheet, Text, useConfirm } from '../kit';
 
 /**
  * @typedef {object} Action

@@ -1,7 +1,7 @@
-import { formatRupees } from '#domain/rupees.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { groupDigits } from '#domain/basics/words.js';
 import { depositEntrySchema } from '#domain/tenancies/input.js';
 import { writesForLandlord } from '#domain/tenancies/parties.js';
-import { groupDigits } from '#domain/words.js';
 import { Card, Fact, Notice, Section, TextField } from '../kit';
 import { FormButton } from './ActionButtons';
 import { Entries } from './Entries';

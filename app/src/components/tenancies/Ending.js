@@ -1,9 +1,9 @@
-import { canMove } from '#domain/lifecycle.js';
-import { lastDayOfTerm } from '#domain/months.js';
+import { canMove } from '#domain/basics/lifecycle.js';
+import { lastDayOfTerm } from '#domain/basics/months.js';
+import { formatDate, istDate } from '#domain/basics/time.js';
 import { TENANCY_LIFECYCLE, earliestLastDay } from '#domain/tenancies/ending.js';
 import { noticeSchema } from '#domain/tenancies/input.js';
 import { otherRole } from '#domain/tenancies/parties.js';
-import { formatDate, istDate } from '#domain/time.js';
 import { useNow } from '../../hooks/useNow';
 import { DateField, Timeline } from '../kit';
 import { ActionButton, FormButton } from './ActionButtons';

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { formatRupees } from '#domain/rupees.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDate } from '#domain/basics/time.js';
 import {
   canConfirm,
   canReverse,
   describeEntry,
   describeSource,
 } from '#domain/tenancies/entries.js';
-import { formatDate } from '#domain/time.js';
 import { Text } from '../kit';
 import { ActionButton } from './ActionButtons';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatRupees } from '#domain/rupees.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDate, formatDay } from '#domain/basics/time.js';
+import { countOf } from '#domain/basics/words.js';
 import { otherRole } from '#domain/tenancies/parties.js';
-import { formatDate, formatDay } from '#domain/time.js';
-import { countOf } from '#domain/words.js';
 import { Avatar, Body, ButtonRow, Card, Fact, Notice, Row, Text } from '../kit';
 import { ActionButton } from './ActionButtons';
 

@@ -1,6 +1,6 @@
-import { formatRupees } from '#domain/rupees.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDate } from '#domain/basics/time.js';
 import { MONTH_STATES } from '#domain/tenancies/book.js';
-import { formatDate } from '#domain/time.js';
 import { Body, Button, Card, Fact, Pill, Section, Text } from '../kit';
 import { Entries } from './Entries';
 import { PayRentButton } from './PayRentButton';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatRupees } from '#domain/rupees.js';
-import { formatDate, formatMonth } from '#domain/time.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDate, formatMonth } from '#domain/basics/time.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useRentAgendaQuery } from '../../redux/api/tenanciesApi';
 import { Card, Text, Touchable, useIsTextLarge } from '../kit';

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { canMove } from '#domain/lifecycle.js';
-import { formatRupees } from '#domain/rupees.js';
+import { canMove } from '#domain/basics/lifecycle.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { addDays, formatDate } from '#domain/basics/time.js';
+import { groupDigits } from '#domain/basics/words.js';
 import { TENANCY_LIFECYCLE } from '#domain/tenancies/ending.js';
 import { renewalSchema } from '#domain/tenancies/input.js';
 import { otherRole } from '#domain/tenancies/parties.js';
-import { addDays, formatDate } from '#domain/time.js';
-import { groupDigits } from '#domain/words.js';
-import { AmountField, Button, TextField } from '../kit';
+import { AmountField, Button, TextField, Prompt } from '../kit';
 import { FormButton } from './ActionButtons';
-import { Prompt } from './Prompt';
 
 function Renew({ tenancy, onRenewed }) {
   const { id, role, isShared, rent, termMonths, endDate, depositStatement } = tenancy;

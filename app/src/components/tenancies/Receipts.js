@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatRupees } from '#domain/rupees.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { countOf } from '#domain/basics/words.js';
 import { sumOf } from '#domain/tenancies/book.js';
 import { panSchema } from '#domain/tenancies/input.js';
 import { financialYearOf, formatFinancialYear } from '#domain/tenancies/schedule.js';
-import { countOf } from '#domain/words.js';
 import { Avatar, Row, Section, Text } from '../kit';
 import { FormButton } from './ActionButtons';
 import { LedgerButton } from './LedgerButton';

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
+import { istDate } from '#domain/basics/time.js';
+import { groupDigits } from '#domain/basics/words.js';
 import { MODES, RENT_KINDS } from '#domain/tenancies/entries.js';
 import { rentEntrySchema } from '#domain/tenancies/input.js';
-import { istDate } from '#domain/time.js';
-import { groupDigits } from '#domain/words.js';
 import { serverNow } from '../../services/serverClock';
 import { AmountField, ChipsField, DateField, TextField } from '../kit';
 import { FormButton } from './ActionButtons';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatRupees } from '#domain/rupees.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDate, formatMonth } from '#domain/basics/time.js';
 import { MONTH_STATES } from '#domain/tenancies/book.js';
 import { canConfirm } from '#domain/tenancies/entries.js';
-import { formatDate, formatMonth } from '#domain/time.js';
 import { Icon, Pill, Text, Touchable } from '../kit';
 import { Suggestion } from './Suggestion';
 

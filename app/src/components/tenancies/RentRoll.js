@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { formatRupees } from '#domain/rupees.js';
-import { formatMonth } from '#domain/time.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatMonth } from '#domain/basics/time.js';
 import { useRentRollQuery } from '../../redux/api/tenanciesApi';
 import { Card, PendingPart, Text } from '../kit';
 import { LedgerButton } from './LedgerButton';

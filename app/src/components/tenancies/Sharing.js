@@ -1,9 +1,8 @@
+import { formatDay } from '#domain/basics/time.js';
 import { invitationFormSchema } from '#domain/tenancies/input.js';
 import { INVITATION_DAYS, otherRole } from '#domain/tenancies/parties.js';
-import { formatDay } from '#domain/time.js';
-import { TextField } from '../kit';
+import { TextField, Prompt } from '../kit';
 import { ActionButton, FormButton } from './ActionButtons';
-import { Prompt } from './Prompt';
 
 const SETBACKS = {
   declined: 'Your invitation was declined',

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatMonth, istDate } from '#domain/basics/time.js';
+import { countOf } from '#domain/basics/words.js';
 import { backlogOf } from '#domain/tenancies/book.js';
 import { MODES } from '#domain/tenancies/entries.js';
 import { backlogSchema } from '#domain/tenancies/input.js';
-import { formatMonth, istDate } from '#domain/time.js';
-import { countOf } from '#domain/words.js';
 import { usePayoutAccountQuery } from '../../redux/api/payeesApi';
-import { Button, ChipsField } from '../kit';
+import { Button, ChipsField, Prompt } from '../kit';
 import { FormButton } from './ActionButtons';
-import { Prompt } from './Prompt';
 import { Sharing } from './Sharing';
 
 function Backlog({ id, backlog }) {

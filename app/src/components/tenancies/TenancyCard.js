@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { formatRupees } from '#domain/rupees.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDate } from '#domain/basics/time.js';
 import { TENANCY_LIFECYCLE } from '#domain/tenancies/ending.js';
 import { ROLES, otherRole } from '#domain/tenancies/parties.js';
-import { formatDate } from '#domain/time.js';
 import { Avatar, Card, Pill, Text } from '../kit';
 
 export function TenancyHeading({ tenancy }) {

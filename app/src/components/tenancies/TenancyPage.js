@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatDate, formatMonth } from '#domain/time.js';
+import { formatDate, formatMonth } from '#domain/basics/time.js';
 import { Body, Notice, StatusTabs } from '../kit';
 import { Ending } from './Ending';
 import { NextTerm } from './NextTerm';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatRupees } from '#domain/rupees.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDate } from '#domain/basics/time.js';
+import { countOf } from '#domain/basics/words.js';
 import { canDelete } from '#domain/tenancies/parties.js';
-import { formatDate } from '#domain/time.js';
-import { countOf } from '#domain/words.js';
 import { useDeleteTenancyMutation } from '../../redux/api/tenanciesApi';
 import { withToast } from '../../services/toasts';
 import { Button, Card, Fact, useConfirm } from '../kit';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatRupees } from '#domain/rupees.js';
+import { formatRupees } from '#domain/basics/rupees.js';
 import { DUE_WITHIN_DAYS } from '#domain/tenancies/book.js';
 import { Text } from '../kit';
 

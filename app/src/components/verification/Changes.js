@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatDay } from '#domain/time.js';
+import { formatDay } from '#domain/basics/time.js';
 import { Card, Icon, Section, Text } from '../kit';
 import { changesBetween } from './facts';
 

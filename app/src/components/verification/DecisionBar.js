@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { canMove } from '#domain/lifecycle.js';
-import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
-import { useNextInQueue } from '../../hooks/useNextInQueue';
+import { canMove } from '#domain/basics/lifecycle.js';
+import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
 import { useUser } from '../../hooks/useUser';
-import { ReasonSheet } from '../../modals/ReasonSheet';
 import { useDecideOnListingMutation } from '../../redux/api/verificationApi';
 import { showSuccess, withToast } from '../../services/toasts';
-import { Button, ButtonRow, Notice } from '../kit';
+import { ReasonSheet, Button, ButtonRow, Notice } from '../kit';
+import { useNextInQueue } from '../shared/staff/useNextInQueue';
 import { changesBetween } from './facts';
 
 const USUAL_REASONS = [

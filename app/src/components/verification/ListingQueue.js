@@ -1,11 +1,11 @@
-import { placeText, priceText } from '#domain/card-text.js';
-import { FLAGS } from '#domain/flags/rules.js';
-import { SUBMISSIONS } from '#domain/listing-lifecycle.js';
 import { useNavigation } from '@react-navigation/native';
+import { FLAGS } from '#domain/flags/rules.js';
+import { SUBMISSIONS } from '#domain/listings/lifecycle.js';
+import { placeText, priceText } from '#domain/listings/wording.js';
 import { useUser } from '../../hooks/useUser';
 import { useListingQueueInfiniteQuery } from '../../redux/api/verificationApi';
 import { CardsSkeleton, PagedList, Pill } from '../kit';
-import { QueueCard } from '../staff/QueueCard';
+import { QueueCard } from '../shared/staff/QueueCard';
 
 const EMPTY = {
   icon: 'check-circle',

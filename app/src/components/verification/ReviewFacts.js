@@ -1,5 +1,5 @@
 import { Card, Fact, Section, Text } from '../kit';
-import { PinMap } from '../map/PinMap';
+import { PinMap } from '../shared/map/PinMap';
 import { factOf } from './facts';
 
 const DETAILS = [

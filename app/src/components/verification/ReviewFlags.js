@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { priceText } from '#domain/card-text.js';
 import { similarOnes, standingOf } from '#domain/estimates/market.js';
 import { FLAGS, OWNER_LISTINGS } from '#domain/flags/rules.js';
 import { quotePhrases } from '#domain/flags/text.js';
+import { priceText } from '#domain/listings/wording.js';
 import { Notice, Photo, Section, Text, Touchable } from '../kit';
 
 const { countedUpTo } = OWNER_LISTINGS;

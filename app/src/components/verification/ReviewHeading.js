@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { placeText, priceText } from '#domain/card-text.js';
-import { LISTING_LIFECYCLE, SUBMISSIONS } from '#domain/listing-lifecycle.js';
-import { HOUR, formatAge, formatDuration } from '#domain/time.js';
-import { countOf } from '#domain/words.js';
+import { HOUR, formatAge, formatDuration } from '#domain/basics/time.js';
+import { countOf } from '#domain/basics/words.js';
+import { LISTING_LIFECYCLE, SUBMISSIONS } from '#domain/listings/lifecycle.js';
+import { placeText, priceText } from '#domain/listings/wording.js';
 import { useNow } from '../../hooks/useNow';
 import { Pill, Text } from '../kit';
 

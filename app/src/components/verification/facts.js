@@ -1,11 +1,11 @@
-import { areaText } from '#domain/card-text.js';
-import { CITY_NAMES } from '#domain/cities.js';
-import { distanceKm } from '#domain/geo.js';
-import { changedFields } from '#domain/listing-changes.js';
-import { AMENITIES, FURNISHINGS, PURPOSES, TYPES } from '#domain/listing-kinds.js';
-import { formatRupees } from '#domain/rupees.js';
-import { formatDate } from '#domain/time.js';
-import { capitalise, groupDigits } from '#domain/words.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
+import { distanceKm } from '#domain/basics/geo.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDate } from '#domain/basics/time.js';
+import { capitalise, groupDigits } from '#domain/basics/words.js';
+import { changedFields } from '#domain/listings/changes.js';
+import { AMENITIES, FURNISHINGS, PURPOSES, TYPES } from '#domain/listings/kinds.js';
+import { areaText } from '#domain/listings/wording.js';
 
 const among = (labels) => (key) => labels[key];
 

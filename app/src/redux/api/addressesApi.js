@@ -1,4 +1,4 @@
-import { MAX_SAVED_ADDRESSES } from '#domain/addresses.js';
+import { MAX_SAVED_ADDRESSES } from '#domain/places/addresses.js';
 import { addEndpoints } from './api';
 import { removing, saving } from './collection';
 

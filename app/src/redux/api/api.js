@@ -41,7 +41,7 @@ const builderOf = (build) => ({
 });
 
 /**
- * Adds a subject's endpoints, with any cache tags that no other subject uses. A read gives its
+ * Adds a feature's endpoints, with any cache tags that no other feature uses. A read gives its
  * `providesTags` as a list.
  */
 export const addEndpoints = (addTagTypes, endpoints) =>

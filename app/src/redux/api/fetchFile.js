@@ -1,4 +1,4 @@
-import { MINUTE } from '#domain/time.js';
+import { MINUTE } from '#domain/basics/time.js';
 import { request } from './request';
 
 // An address can arrive in a link, and the token must go to no other server.

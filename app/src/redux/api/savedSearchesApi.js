@@ -1,4 +1,4 @@
-import { MAX_SAVED_SEARCHES } from '#domain/saved-searches.js';
+import { MAX_SAVED_SEARCHES } from '#domain/search/saved.js';
 import { addEndpoints } from './api';
 import { removing, saving } from './collection';
 

@@ -1,4 +1,4 @@
-import { MINUTE } from '#domain/time.js';
+import { MINUTE } from '#domain/basics/time.js';
 import { uploadForm } from '../../services/uploadForm';
 import { addEndpoints } from './api';
 

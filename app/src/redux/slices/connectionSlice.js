@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { SECOND } from '#domain/time.js';
+import { SECOND } from '#domain/basics/time.js';
 import { http } from '../../services/http';
 
 export const connectionSlice = createSlice({

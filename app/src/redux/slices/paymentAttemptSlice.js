@@ -1,5 +1,5 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
-import { DAY } from '#domain/time.js';
+import { DAY } from '#domain/basics/time.js';
 import { serverNow } from '../../services/serverClock';
 
 // Long enough to outlast a restart, and far too short to take next month's rent for a repeat.

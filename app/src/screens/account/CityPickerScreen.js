@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import { isOnboarded, onboardingSchema } from '#domain/accounts.js';
-import { CITIES } from '#domain/cities.js';
+import { isOnboarded, onboardingSchema } from '#domain/accounts/accounts.js';
+import { CITIES } from '#domain/basics/cities.js';
 import { Body, Button, FieldError, Screen, Section, TextField, Tiles } from '../../components/kit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';

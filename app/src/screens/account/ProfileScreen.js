@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { formatPhone, isStaff } from '#domain/accounts.js';
-import { CITY_NAMES } from '#domain/cities.js';
+import { formatPhone, isStaff } from '#domain/accounts/accounts.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
 import { MenuGroup, MenuLink } from '../../components/account/ProfileMenu';
 import { SmsAlertsRow } from '../../components/account/SmsAlertsRow';
 import { Avatar, Body, Row, Screen, Text, useConfirm } from '../../components/kit';

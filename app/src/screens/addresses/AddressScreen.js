@@ -1,7 +1,7 @@
-import { addressSchema } from '#domain/addresses.js';
-import { placeValues } from '#domain/places.js';
+import { addressSchema } from '#domain/places/addresses.js';
+import { placeValues } from '#domain/places/place.js';
 import { FormSkeleton, QueryView, Screen, TextField } from '../../components/kit';
-import { PlaceEditor } from '../../components/place/PlaceEditor';
+import { PlaceEditor } from '../../components/shared/place/PlaceEditor';
 import { useKeyed } from '../../hooks/useKeyed';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { MAX_SAVED_ADDRESSES, addressTitle } from '#domain/addresses.js';
-import { placeText } from '#domain/card-text.js';
+import { placeText } from '#domain/listings/wording.js';
+import { MAX_SAVED_ADDRESSES, addressTitle } from '#domain/places/addresses.js';
 import {
   Avatar,
   Body,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { detailsOf } from '#domain/agreements/input.js';
 import { AgreementForm } from '../../components/agreements/AgreementForm';
-import { asTyped } from '../../components/agreements/startingDetails';
+import { formValuesOf } from '../../components/agreements/startingDetails';
 import { FormSkeleton, QueryView, Screen } from '../../components/kit';
 import { useAgreementQuery, useCorrectAgreementMutation } from '../../redux/api/agreementsApi';
 import { showSuccess } from '../../services/toasts';
@@ -19,7 +19,7 @@ function CorrectionForm({ agreement, onSaved }) {
 
   return (
     <AgreementForm
-      details={asTyped(opened)}
+      details={formValuesOf(opened)}
       submitTitle="Save details"
       save={save}
       onSaved={onSaved}

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { istDate } from '#domain/time.js';
+import { istDate } from '#domain/basics/time.js';
 import { AgreementForm } from '../../components/agreements/AgreementForm';
 import { startingDetails } from '../../components/agreements/startingDetails';
 import { FormSkeleton, Notice, Screen } from '../../components/kit';

@@ -1,6 +1,6 @@
+import { canMove } from '#domain/basics/lifecycle.js';
 import { CATEGORY_NAMES } from '#domain/bookings/categories.js';
 import { BOOKING_LIFECYCLE, hasQuoteExpired } from '#domain/bookings/lifecycle.js';
-import { canMove } from '#domain/lifecycle.js';
 import { BookingNotices } from '../../components/bookings/BookingNotices';
 import { BookingDetails, BookingHeading } from '../../components/bookings/BookingSummary';
 import { BookingTimeline } from '../../components/bookings/BookingTimeline';

@@ -1,4 +1,4 @@
-import { ABSENCES } from '#domain/shortlist.js';
+import { ABSENCES } from '#domain/shortlist/rules.js';
 import { ListingPage } from '../../components/detail/ListingPage';
 import { Bone, EmptyState, Screen, Skeleton } from '../../components/kit';
 import { Pending } from '../../components/kit/QueryView';

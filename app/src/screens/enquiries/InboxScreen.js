@@ -10,7 +10,7 @@ import {
   useUnreadNotificationsQuery,
 } from '../../redux/api/notificationsApi';
 import { withToast } from '../../services/toasts';
-import { screenOfNotice } from '../../utils/noticeSubjects';
+import { screenOfNotice } from '../../utils/noticeTargets';
 
 const EMPTY = {
   icon: 'bell',

@@ -2,16 +2,16 @@ import { useEffect } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
+import { canMove } from '#domain/basics/lifecycle.js';
 import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
-import { canMove } from '#domain/lifecycle.js';
 import { CallButton } from '../../components/enquiries/CallButton';
 import { Conversation } from '../../components/enquiries/Conversation';
 import { ThreadMenu } from '../../components/enquiries/ThreadMenu';
+import { partyName } from '../../components/enquiries/threadText';
 import { Bone, QueryView, Screen, Skeleton } from '../../components/kit';
 import { useUser } from '../../hooks/useUser';
 import { useEnquiryQuery } from '../../redux/api/enquiriesApi';
 import { draftSuggested } from '../../redux/slices/outboxSlice';
-import { partyName } from '../../utils/threadText';
 
 const SKELETON = (
   <Skeleton>

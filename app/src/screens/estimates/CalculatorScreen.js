@@ -1,14 +1,21 @@
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
-import { CITY_NAMES } from '#domain/cities.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
 import { estimateSchema } from '#domain/estimates/input.js';
-import { FURNISHINGS, TYPES, hasRooms } from '#domain/listing-kinds.js';
+import { FURNISHINGS, TYPES, hasRooms } from '#domain/listings/kinds.js';
 import { EstimateResult } from '../../components/estimates/EstimateResult';
-import { Body, Button, ChipsField, Screen, SelectField, Text } from '../../components/kit';
-import { LocalityField } from '../../components/place/LocalityField';
+import {
+  Body,
+  Button,
+  ChipsField,
+  Screen,
+  SelectField,
+  Text,
+  useLeaveGuard,
+} from '../../components/kit';
 import { AreaField } from '../../components/posting/AreaField';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { LocalityField } from '../../components/shared/place/LocalityField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useCreateEstimateMutation } from '../../redux/api/estimatesApi';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { stateLabels } from '#domain/lifecycle.js';
-import { LISTING_LIFECYCLE } from '#domain/listing-lifecycle.js';
+import { stateLabels } from '#domain/basics/lifecycle.js';
+import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
 import { IconButton, PagedList, Screen, StatusTabs } from '../../components/kit';
 import { EMPTY_TABS } from '../../components/my-listings/emptyTabs';
 import { OwnListingActions } from '../../components/my-listings/OwnListingActions';

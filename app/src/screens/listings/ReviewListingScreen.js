@@ -1,5 +1,5 @@
 import { Body, Bone, QueryView, Screen, Skeleton } from '../../components/kit';
-import { StaffHistory } from '../../components/staff/StaffHistory';
+import { StaffHistory } from '../../components/shared/staff/StaffHistory';
 import { Changes } from '../../components/verification/Changes';
 import { DecisionBar } from '../../components/verification/DecisionBar';
 import { ReviewFacts } from '../../components/verification/ReviewFacts';

@@ -1,9 +1,16 @@
 import { useState } from 'react';
 import { payoutAccountSchema, withRepeatedAccountNo } from '#domain/payments/payees.js';
 import { CodeForm } from '../../components/account/CodeForm';
-import { Body, Button, Notice, Screen, Sheet, TextField } from '../../components/kit';
+import {
+  Body,
+  Button,
+  Notice,
+  Screen,
+  Sheet,
+  TextField,
+  useLeaveGuard,
+} from '../../components/kit';
 import { BankFields, EMPTY_BANK_FIELDS } from '../../components/payments/BankFields';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useSendCodeMutation } from '../../redux/api/accountApi';

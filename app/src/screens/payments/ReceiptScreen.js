@@ -1,7 +1,7 @@
 import { Body, QueryView, Screen } from '../../components/kit';
 import { PaymentDetails } from '../../components/payments/PaymentDetails';
 import { ReceiptActions } from '../../components/payments/ReceiptActions';
-import { useWatchedPayment } from '../../hooks/useWatchedPayment';
+import { useWatchedPayment } from '../../components/payments/useWatchedPayment';
 
 export function ReceiptScreen({ route }) {
   const query = useWatchedPayment('payment', route.params.id);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDay } from '#domain/basics/time.js';
 import { CASHBACK_CAP, CASHBACK_PERCENT } from '#domain/payments/pricing.js';
-import { formatRupees } from '#domain/rupees.js';
-import { formatDay } from '#domain/time.js';
 import {
   Avatar,
   Bone,

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { formatPhone } from '#domain/accounts.js';
-import { canMove } from '#domain/lifecycle.js';
+import { formatPhone } from '#domain/accounts/accounts.js';
+import { canMove } from '#domain/basics/lifecycle.js';
+import { formatRupees } from '#domain/basics/rupees.js';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
-import { formatRupees } from '#domain/rupees.js';
-import { Body, Button, Fact, Notice, QueryView, Screen } from '../../components/kit';
+import { Body, Button, Fact, Notice, QueryView, Screen, ReasonSheet } from '../../components/kit';
 import { PaymentDetails } from '../../components/payments/PaymentDetails';
-import { StaffHistory } from '../../components/staff/StaffHistory';
-import { useWatchedPayment } from '../../hooks/useWatchedPayment';
-import { ReasonSheet } from '../../modals/ReasonSheet';
+import { useWatchedPayment } from '../../components/payments/useWatchedPayment';
+import { StaffHistory } from '../../components/shared/staff/StaffHistory';
 import { useRefundPaymentMutation } from '../../redux/api/paymentsApi';
 import { showSuccess } from '../../services/toasts';
 

@@ -2,7 +2,7 @@ import { Body, QueryView, Screen } from '../../components/kit';
 import { ReportDecisions } from '../../components/reports/ReportDecisions';
 import { ReportedListing, ReportedPerson, ReportedThread } from '../../components/reports/Reported';
 import { ReportHeading } from '../../components/reports/ReportHeading';
-import { StaffHistory } from '../../components/staff/StaffHistory';
+import { StaffHistory } from '../../components/shared/staff/StaffHistory';
 import { useReportQuery } from '../../redux/api/reportsApi';
 
 export function ReportScreen({ route }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { formatPhone } from '#domain/accounts.js';
-import { formatDay } from '#domain/time.js';
+import { formatPhone } from '#domain/accounts/accounts.js';
+import { formatDay } from '#domain/basics/time.js';
 import {
   Avatar,
   Button,

@@ -1,10 +1,10 @@
 import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { CITY_NAMES } from '#domain/cities.js';
+import { CITY_NAMES } from '#domain/basics/cities.js';
 import { canonicalLocality, suggestLocalities } from '#domain/localities.js';
-import { readSearch } from '#domain/search-changes.js';
-import { queryOf } from '#domain/search.js';
+import { readSearch } from '#domain/search/changes.js';
+import { queryOf } from '#domain/search/filters.js';
 import { Avatar, BackButton, Body, Row, Screen, Text, TopBar } from '../../components/kit';
 import { LocalityBox } from '../../components/search/LocalityBox';
 import { NearMeRow } from '../../components/search/NearMeRow';
@@ -18,7 +18,7 @@ const PlaceRow = ({ icon, ...row }) => (
 
 const Choices = memo(function Choices({ cityId, typed, onChoose }) {
   const names = suggestLocalities(cityId, typed, SUGGESTIONS).map(({ name }) => name);
-  const asTyped = canonicalLocality(cityId, typed);
+  const typedName = canonicalLocality(cityId, typed);
   return (
     <Body>
       <View className="-mt-3">
@@ -43,11 +43,11 @@ const Choices = memo(function Choices({ cityId, typed, onChoose }) {
             onPress={() => onChoose({ locality })}
           />
         ))}
-        {Boolean(asTyped) && !names.includes(asTyped) && (
+        {Boolean(typedName) && !names.includes(typedName) && (
           <PlaceRow
             icon="search"
-            title={`Search for “${asTyped}”`}
-            onPress={() => onChoose({ locality: asTyped })}
+            title={`Search for “${typedName}”`}
+            onPress={() => onChoose({ locality: typedName })}
           />
         )}
       </View>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Screen } from '../../components/kit';
-import { ResultsMap } from '../../components/map/ResultsMap';
 import { ResultsList } from '../../components/search/ResultsList';
 import { SearchHeader } from '../../components/search/SearchHeader';
 import { useSearch } from '../../components/search/useSearch';
+import { ResultsMap } from '../../components/search-map/ResultsMap';
 import { FiltersSheet } from '../../modals/FiltersSheet';
 
 export function SearchScreen({ route, navigation }) {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { MAX_COMPARED } from '#domain/shortlist.js';
+import { MAX_COMPARED } from '#domain/shortlist/rules.js';
 import {
   BottomBar,
   Button,

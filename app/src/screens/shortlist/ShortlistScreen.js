@@ -1,7 +1,7 @@
-import { ABSENCES } from '#domain/shortlist.js';
-import { countOf } from '#domain/words.js';
+import { countOf } from '#domain/basics/words.js';
+import { ABSENCES } from '#domain/shortlist/rules.js';
 import { HeaderButton, PagedList, Screen, Text } from '../../components/kit';
-import { LargeCard, LargeCardsSkeleton } from '../../components/listings/LargeCard';
+import { LargeCard, LargeCardsSkeleton } from '../../components/shared/listings/LargeCard';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { itemsOf } from '../../redux/api/api';
 import { useShortlistInfiniteQuery, useShortlistedIdsQuery } from '../../redux/api/shortlistApi';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { PagedList, Screen } from '../../components/kit';
-import { ActivityRow } from '../../components/staff/ActivityRow';
+import { ActivityRow } from '../../components/shared/staff/ActivityRow';
 import { useStaffActivityInfiniteQuery } from '../../redux/api/staffApi';
 
 const SCREEN_OF_KIND = {

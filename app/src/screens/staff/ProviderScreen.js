@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { formatPhone } from '#domain/accounts.js';
+import { formatPhone } from '#domain/accounts/accounts.js';
 import { CATEGORY_NAMES } from '#domain/bookings/categories.js';
-import { placeValues } from '#domain/places.js';
-import { providerSchema } from '#domain/providers.js';
+import { providerSchema } from '#domain/bookings/providers.js';
+import { placeValues } from '#domain/places/place.js';
 import { ChipsField, FormSkeleton, QueryView, Screen, TextField } from '../../components/kit';
-import { PlaceEditor } from '../../components/place/PlaceEditor';
+import { PlaceEditor } from '../../components/shared/place/PlaceEditor';
 import { useKeyed } from '../../hooks/useKeyed';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';

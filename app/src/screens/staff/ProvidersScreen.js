@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { CATEGORIES, CATEGORY_NAMES } from '#domain/bookings/categories.js';
-import { placeText } from '#domain/card-text.js';
+import { placeText } from '#domain/listings/wording.js';
 import { Avatar, Chips, IconButton, PagedList, Row, Screen } from '../../components/kit';
 import { CityFilter } from '../../components/staff/CityFilter';
 import { useProvidersInfiniteQuery } from '../../redux/api/providersApi';

@@ -8,9 +8,9 @@ import { BookingTimeline } from '../../components/bookings/BookingTimeline';
 import { QuoteCard } from '../../components/bookings/QuoteCard';
 import { StaffBookingActions } from '../../components/bookings/StaffBookingActions';
 import { Body, QueryView, Row, Screen } from '../../components/kit';
-import { CustomerCard } from '../../components/staff/CustomerCard';
-import { StaffHistory } from '../../components/staff/StaffHistory';
-import { useNextInQueue } from '../../hooks/useNextInQueue';
+import { CustomerCard } from '../../components/shared/staff/CustomerCard';
+import { StaffHistory } from '../../components/shared/staff/StaffHistory';
+import { useNextInQueue } from '../../components/shared/staff/useNextInQueue';
 import { useUser } from '../../hooks/useUser';
 import { useStaffBookingQuery } from '../../redux/api/bookingsApi';
 

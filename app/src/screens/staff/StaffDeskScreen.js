@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { cityById } from '#domain/cities.js';
-import { formatQueueCount } from '#domain/staff.js';
+import { cityById } from '#domain/basics/cities.js';
+import { formatQueueCount } from '#domain/staff/desk.js';
 import { IconButton, Screen, Text } from '../../components/kit';
 import { CityFilter } from '../../components/staff/CityFilter';
 import { QUEUES } from '../../components/staff/queues';

@@ -1,13 +1,20 @@
 import { View } from 'react-native';
-import { canMove } from '#domain/lifecycle.js';
+import { canMove } from '#domain/basics/lifecycle.js';
 import { lenderResponseSchema } from '#domain/loans/input.js';
 import { LOAN_LIFECYCLE } from '#domain/loans/lifecycle.js';
-import { Body, Button, ButtonRow, QueryView, Screen, TextField } from '../../components/kit';
+import {
+  Body,
+  Button,
+  ButtonRow,
+  QueryView,
+  Screen,
+  TextField,
+  useLeaveGuard,
+} from '../../components/kit';
 import { LoanCard } from '../../components/loans/LoanCard';
-import { CustomerCard } from '../../components/staff/CustomerCard';
-import { StaffHistory } from '../../components/staff/StaffHistory';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useNextInQueue } from '../../hooks/useNextInQueue';
+import { CustomerCard } from '../../components/shared/staff/CustomerCard';
+import { StaffHistory } from '../../components/shared/staff/StaffHistory';
+import { useNextInQueue } from '../../components/shared/staff/useNextInQueue';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useRecordLenderResponseMutation, useStaffLoanQuery } from '../../redux/api/loansApi';

@@ -1,9 +1,8 @@
 import { USUAL_PERIODS } from '#domain/agreements/input.js';
 import { tenancySchema } from '#domain/tenancies/input.js';
-import { Body, Button, FieldError, Screen } from '../../components/kit';
+import { Body, Button, FieldError, Screen, useLeaveGuard } from '../../components/kit';
 import { TenancyFields } from '../../components/tenancies/TenancyFields';
 import { useKeyed } from '../../hooks/useKeyed';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useCreateTenancyMutation } from '../../redux/api/tenanciesApi';
 

@@ -1,4 +1,4 @@
-import { formatMonth } from '#domain/time.js';
+import { formatMonth } from '#domain/basics/time.js';
 import { EmptyState, QueryView, Screen } from '../../components/kit';
 import { MonthPage } from '../../components/tenancies/MonthPage';
 import { useTenancyQuery } from '../../redux/api/tenanciesApi';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { PHOTO_COUNT } from '#domain/listing-input.js';
+import { PHOTO_COUNT } from '#domain/listings/input.js';
 import { ActionSheet, Icon, Text, Touchable } from '../../kit';
 import { PhotoTile } from './PhotoTile';
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { PHOTO_COUNT } from '#domain/listing-input.js';
+import { PHOTO_COUNT } from '#domain/listings/input.js';
 import { FieldError, Pill, Section, Text } from '../../kit';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoNotices } from './PhotoNotices';

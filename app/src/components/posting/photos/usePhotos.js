@@ -1,8 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { PHOTO_COUNT } from '#domain/listing-input.js';
-import { countOf } from '#domain/words.js';
+import { countOf } from '#domain/basics/words.js';
+import { PHOTO_COUNT } from '#domain/listings/input.js';
 import {
   isWaiting,
   photoChanged,

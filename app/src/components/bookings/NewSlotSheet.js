@@ -1,0 +1,28 @@
+import { newSlotSchema } from '#domain/bookings/input.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { Button, Sheet, Text } from '../kit';
+import { SlotField } from './SlotField';
+
+function NewSlotForm({ onSubmit }) {
+  const form = useSchemaForm(newSlotSchema, { slotStart: '' });
+  return (
+    <>
+      <Text color="label">The time you first chose has passed. The price stays the same.</Text>
+      <SlotField control={form.control} />
+      <Button
+        title="Accept with this time"
+        writes
+        isBusy={form.isSubmitting}
+        onPress={form.submit(onSubmit)}
+      />
+    </>
+  );
+}
+
+export function NewSlotSheet({ isOpen, onClose, onSubmit }) {
+  return (
+    <Sheet title="Choose a new time" isOpen={isOpen} onClose={onClose}>
+      <NewSlotForm onSubmit={onSubmit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { formatPhone } from '#domain/accounts/accounts.js';
+import { DAILY_LIMITS } from '#domain/enquiries/lifecycle.js';
+import { call } from '../../services/calls';
+import { Avatar, Button, Notice, Sheet, Text } from '../kit';
+import { SafetyLine } from './SafetyLine';
+import { partyName } from './threadText';
+
+function OwnerNumber({ owner, phoneE164, remainingToday }) {
+  return (
+    <View className="flex-row items-center gap-4">
+      <Avatar name={owner.name} size={56} />
+      <View className="flex-1">
+        <Text color="label">{partyName(owner)}</Text>
+        <Text variant="section" selectable>
+          {formatPhone(phoneE164)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {`${remainingToday} of ${DAILY_LIMITS.reveals} numbers left today`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** @param {{ reveal?: { data?: object, error?: object } }} props The outcome of asking for the number. */
+export function ContactSheet({
+  isOpen,
+  onClose,
+  onMessage,
+  enquiry,
+  reveal: { data, error } = {},
+}) {
+  return (
+    <Sheet title="Enquiry sent" isOpen={isOpen} onClose={onClose}>
+      {data && <OwnerNumber owner={enquiry.otherParty} {...data} />}
+      {error && (
+        <Notice tone="info" title="The number cannot be shown yet">
+          {error.message}
+        </Notice>
+      )}
+      <SafetyLine />
+      {data && <Button icon="phone" title="Call owner" onPress={() => call(data.phoneE164)} />}
+      <Button
+        kind={data ? 'secondary' : 'primary'}
+        icon="message-circle"
+        title="Send a message"
+        onPress={onMessage}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { ActivityIndicator, View } from 'react-native';
+import { colors, shadows } from '../../constants/theme';
+import { RetryButton, Text } from '../kit';
+
+function describe({ error, currentData, data }, isEmpty, locality) {
+  if (error) return error.code === 'offline' ? 'The map needs a connection' : 'Pins did not load';
+  if (!currentData) return 'Searching this area';
+  if (isEmpty && locality) return `Nothing here. The search is limited to ${locality}.`;
+  if (isEmpty) return 'Nothing here. Move or zoom out.';
+  return data.isPartial ? 'Zoom in to see every property' : null;
+}
+
+/** Floats over the map while its pins are not the whole story. */
+export function PinsStatus({ query, isEmpty, locality }) {
+  const message = describe(query, isEmpty, locality);
+  if (!message) return null;
+  const canRetry = query.isError && query.error.code !== 'offline';
+  return (
+    <View
+      role="status"
+      className="absolute left-3 top-3 min-h-11 max-w-[76%] flex-row items-center gap-2 rounded-3xl bg-white px-4"
+      style={shadows.floating}
+    >
+      {query.isFetching && <ActivityIndicator aria-hidden color={colors.brand} />}
+      <Text weight="medium" className="shrink py-2">
+        {message}
+      </Text>
+      {canRetry && <RetryButton query={query} className="-mr-4" />}
+    </View>
+  );
+}

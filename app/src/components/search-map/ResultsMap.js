@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { cityById } from '#domain/basics/cities.js';
+import { formatRupeesShort } from '#domain/basics/rupees.js';
+import { countOf } from '#domain/basics/words.js';
+import { findLocality } from '#domain/localities.js';
+import { EmptyState } from '../kit';
+import { MapCanvas } from '../shared/map/MapCanvas';
+import { canShowMap } from '../shared/map/mapSupport';
+import { useSize } from '../shared/map/viewport/useSize';
+import { ZOOM } from '../shared/map/viewport/views';
+import { ZoomButtons } from '../shared/map/ZoomButtons';
+import { partingZoom, pinsOf } from './clusters';
+import { MarkerFace, PositionFace } from './MarkerFace';
+import { NearMe } from './NearMe';
+import { PinsStatus } from './PinsStatus';
+import { SpotPreview } from './SpotPreview';
+import { usePinGroups } from './usePinGroups';
+
+function openingView({ cityId, locality = '' }) {
+  const listed = findLocality(cityId, locality);
+  const { lat, lng } = listed ?? cityById(cityId);
+  return { lat, lng, zoom: listed ? ZOOM.locality : ZOOM.city };
+}
+
+function PinnedResults({ filters, onPickLocality }) {
+  const [size, onLayout] = useSize();
+  const [view, setView] = useState(() => openingView(filters));
+  const [spot, setSpot] = useState(null);
+  const [position, setPosition] = useState(null);
+  const { query, index, groups } = usePinGroups(filters, view, size);
+  const isPartial = query.data?.isPartial;
+
+  function showPosition(found) {
+    setPosition(found);
+    setView({ ...found, zoom: ZOOM.locality + 1 });
+  }
+
+  function open(group) {
+    const zoom = partingZoom(index, group);
+    setSpot(zoom ? null : { ...group, pins: pinsOf(index, group) });
+    if (zoom) setView({ lat: group.lat, lng: group.lng, zoom: Math.max(zoom, view.zoom + 1) });
+  }
+
+  const markers = groups.map((group) => {
+    const { lat, lng, count, price } = group;
+    const isChosen = spot?.lat === lat && spot.lng === lng;
+    const label = count ? countOf(count, 'property', 'properties') : formatRupeesShort(price);
+    return {
+      ...{ lat, lng, label },
+      key: [lat, lng, label, isChosen, isPartial].join(),
+      face: <MarkerFace {...{ group, isChosen, isPartial }} />,
+      onPress: () => open(group),
+    };
+  });
+  if (position) {
+    const onPress = () => showPosition(position);
+    markers.unshift({
+      ...position,
+      key: 'me',
+      label: 'You are here',
+      face: <PositionFace />,
+      onPress,
+      isBeneath: true,
+    });
+  }
+
+  return (
+    <View className="flex-1 overflow-hidden" onLayout={onLayout}>
+      <MapCanvas
+        mode="page"
+        label="Map of results"
+        cityId={filters.cityId}
+        {...{ view, markers }}
+        onSettle={setView}
+        onPress={() => setSpot(null)}
+      />
+      <PinsStatus query={query} isEmpty={groups.length === 0} locality={filters.locality} />
+      <ZoomButtons zoom={view.zoom} onChange={(zoom) => setView({ ...view, zoom })} />
+      {spot ? (
+        <SpotPreview filters={filters} pins={spot.pins} onClose={() => setSpot(null)} />
+      ) : (
+        <NearMe cityId={filters.cityId} onFound={showPosition} onPickLocality={onPickLocality} />
+      )}
+    </View>
+  );
+}
+
+/**
+ * A search's results as price pins, refreshed as the map moves.
+ * @param {{ filters: Record<string, string>, onPickLocality: () => void }} props
+ */
+export function ResultsMap(props) {
+  if (!canShowMap()) {
+    return (
+      <EmptyState icon="map" title="No map on this phone" message="The list has every result." />
+    );
+  }
+  const { cityId, locality } = props.filters;
+  return <PinnedResults key={`${cityId} ${locality}`} {...props} />;
+}

@@ -1,0 +1,60 @@
+import { memo, useDeferredValue } from 'react';
+import { ScrollView, View } from 'react-native';
+import { areaText, kindText } from '#domain/listings/wording.js';
+import { PendingPart, Section, Text } from '../../kit';
+import { CardBones, CardFrame } from './CardFrame';
+import { Price } from './Price';
+
+const SIZE = { className: 'w-60', photoClassName: 'h-44' };
+
+const SmallCard = memo(function SmallCard({ listing }) {
+  return (
+    <CardFrame listing={listing} {...SIZE}>
+      <View className="px-1 pt-2.5">
+        <Price listing={listing} variant="heading" />
+        <Text weight="medium" numberOfLines={1}>
+          {kindText(listing)}
+        </Text>
+        <Text color="muted" numberOfLines={1}>
+          {areaText(listing)} · {listing.locality}
+        </Text>
+      </View>
+    </CardFrame>
+  );
+});
+
+const BONES = (
+  <View className="flex-row gap-3.5">
+    <CardBones {...SIZE} />
+  </View>
+);
+
+/**
+ * A titled, sideways row of cards, or nothing when there are none. It belongs inside a page's
+ * gutter, and scrolls out to the screen's edges.
+ * @param {{ title: string, query: object, action?: import('react').ReactNode }} props `query` is the
+ *   result of a query hook whose data is `{ items }`.
+ */
+export function ListingStrip({ title, query, action }) {
+  // A strip lies low on its page, so its cards wait for what is above.
+  const cards = useDeferredValue(query.currentData?.items, null);
+  if (query.isUninitialized || cards?.length === 0) return null;
+  return (
+    <Section title={title} action={action}>
+      {cards ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mx-4"
+          contentContainerClassName="gap-3.5 px-4"
+        >
+          {cards.map((listing) => (
+            <SmallCard key={listing.id} listing={listing} />
+          ))}
+        </ScrollView>
+      ) : (
+        <PendingPart name="These" query={query} bones={BONES} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { cityById } from '#domain/basics/cities.js';
+import { CentrePin } from './CentrePin';
+import { MapCanvas } from './MapCanvas';
+import { useHasStreets } from './mapSupport';
+import { ZOOM, isCentredOn, isSameView } from './viewport/views';
+import { ZoomButtons } from './ZoomButtons';
+
+/** A map that is dragged beneath a fixed pin. Until there is a `pin`, it shows the whole city. */
+export function PinPicker({ cityId, pin, onChange }) {
+  const closeZoom = useHasStreets() ? ZOOM.street : ZOOM.locality;
+  const [chosenZoom, setChosenZoom] = useState(null);
+  const { lat, lng } = pin ?? cityById(cityId);
+  const view = { lat, lng, zoom: chosenZoom ?? (pin ? closeZoom : ZOOM.city) };
+
+  // A map also settles by itself, a hair off. Moving the pin for that would unlist a live listing.
+  function follow(settled) {
+    if (isSameView(settled, view)) return;
+    setChosenZoom(settled.zoom);
+    if (!isCentredOn(settled, view)) onChange({ lat: settled.lat, lng: settled.lng });
+  }
+
+  return (
+    <View className="h-60 overflow-hidden rounded-[25px] bg-fill">
+      <MapCanvas mode="field" label="Map beneath the pin" {...{ cityId, view }} onSettle={follow} />
+      <CentrePin isPlaced={Boolean(pin)} />
+      <ZoomButtons zoom={view.zoom} onChange={setChosenZoom} />
+    </View>
+  );
+}

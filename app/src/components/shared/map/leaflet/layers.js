@@ -1,0 +1,66 @@
+import L from 'leaflet';
+import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { Sketch } from '../sketch/Sketch';
+import { boxOf } from '../viewport/views';
+
+// The sketch reaches beyond the map's edges, so that a drag uncovers no blank ground.
+const SKETCH_SPREAD = 3;
+
+export const viewOf = (map) => ({ ...map.getCenter().wrap(), zoom: map.getZoom() });
+
+function show(layer, map) {
+  layer.addTo(map);
+  return () => void layer.remove();
+}
+
+export function TileLayer({ map, url }) {
+  // Tile servers want to know which site is asking, and our pages send no referrer by default.
+  useEffect(() => show(L.tileLayer(url, { referrerPolicy: 'origin' }), map), [map, url]);
+  return null;
+}
+
+function frameOf(map) {
+  const { x: width, y: height } = map.getSize().multiplyBy(SKETCH_SPREAD);
+  return { ...viewOf(map), width, height };
+}
+
+export function SketchLayer({ map, cityId }) {
+  const [element] = useState(() => L.SVG.create('svg'));
+  const [frame, setFrame] = useState(() => frameOf(map));
+
+  useEffect(() => {
+    const redraw = () => startTransition(() => setFrame(frameOf(map)));
+    map.on('moveend', redraw);
+    return () => void map.off('moveend', redraw);
+  }, [map]);
+
+  useLayoutEffect(() => {
+    const [west, south, east, north] = boxOf(frame, frame);
+    return show(L.svgOverlay(element, L.latLngBounds([south, west], [north, east])), map);
+  }, [map, element, frame]);
+
+  return createPortal(<Sketch cityId={cityId} {...frame} />, element);
+}
+
+const CENTRED = { position: 'absolute', width: 'max-content', translate: '-50% -50%' };
+
+export function FaceMarker({ map, lat, lng, label, face, onPress, isBeneath }) {
+  const [element] = useState(() => document.createElement('div'));
+  const press = useEffectEvent(onPress);
+
+  useEffect(() => {
+    const icon = L.divIcon({ html: element, className: '', iconSize: [0, 0] });
+    const zIndexOffset = isBeneath ? -1000 : 0;
+    const marker = L.marker([lat, lng], { icon, zIndexOffset, keyboard: false, riseOnHover: true });
+    marker.on('click', () => press());
+    return show(marker, map);
+  }, [map, element, lat, lng, isBeneath]);
+
+  return createPortal(
+    <button type="button" aria-label={label} style={CENTRED}>
+      {face}
+    </button>,
+    element,
+  );
+}

@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { CITY_NAMES } from '#domain/basics/cities.js';
+import { distanceKm } from '#domain/basics/geo.js';
+import { findLocality, nearestLocalities } from '#domain/localities.js';
+import { SelectField, TextField } from '../../kit';
+import { LocalityField } from './LocalityField';
+import { PinField } from './PinField';
+
+const LOCALITY_REACH_KM = 3;
+
+const toTenCentimetres = (degrees) => Number(degrees.toFixed(6));
+
+/** The `cityId`, `locality`, `address`, `lat` and `lng` of a form. Start the last two as null. */
+export function PlaceFields({ form: { control, getValues, setValue, clearErrors, watch } }) {
+  const cityId = useWatch({ control, name: 'cityId' });
+  const lat = useController({ control, name: 'lat' });
+  const lng = useController({ control, name: 'lng' });
+  const point = { lat: lat.field.value, lng: lng.field.value };
+  const pin = Object.values(point).every(Number.isFinite) ? point : null;
+  // A pin that the user placed outranks the centre of a locality around it.
+  const [ownPin, setOwnPin] = useState(() => {
+    const listed = findLocality(cityId, getValues('locality') ?? '');
+    return pin && listed && distanceKm(pin, listed) === 0 ? null : pin;
+  });
+
+  function setPin(place) {
+    lng.field.onChange(place && toTenCentimetres(place.lng));
+    lat.field.onChange(place && toTenCentimetres(place.lat));
+  }
+
+  function placeOwnPin(place) {
+    setOwnPin(place);
+    setPin(place);
+  }
+
+  const moveToLocality = (centre) =>
+    setPin(ownPin && distanceKm(ownPin, centre) < LOCALITY_REACH_KM ? ownPin : centre);
+
+  function moveToPosition(position) {
+    placeOwnPin(position);
+    const [nearest] = nearestLocalities(cityId, position, 1);
+    if (getValues('locality') || nearest.distanceKm > LOCALITY_REACH_KM) return;
+    setValue('locality', nearest.name, { shouldDirty: true });
+    clearErrors('locality');
+  }
+
+  const startAfreshInNewCity = useEffectEvent((values, { name, type }) => {
+    if (name !== 'cityId' || type !== 'change' || values.cityId === cityId) return;
+    setValue('locality', '');
+    placeOwnPin(null);
+  });
+  useEffect(() => watch((...change) => startAfreshInNewCity(...change)).unsubscribe, [watch]);
+
+  return (
+    <>
+      <SelectField isRequired control={control} name="cityId" label="City" options={CITY_NAMES} />
+      <LocalityField control={control} name="locality" cityId={cityId} onPick={moveToLocality} />
+      <TextField
+        isRequired
+        control={control}
+        name="address"
+        label="Address"
+        placeholder="Number, building and street"
+        autoComplete="street-address"
+      />
+      {Boolean(cityId) && (
+        <PinField
+          {...{ control, cityId, pin }}
+          error={(lat.fieldState.error ?? lng.fieldState.error)?.message}
+          onChange={placeOwnPin}
+          onLocated={moveToPosition}
+        />
+      )}
+    </>
+  );
+}

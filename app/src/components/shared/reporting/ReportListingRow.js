@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Row } from '../../kit';
+import { ReportSheet } from './ReportSheet';
+
+const TITLE = 'Report this listing';
+
+export function ReportListingRow({ listing }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View className="border-y border-line">
+      <Row
+        icon="flag"
+        title={TITLE}
+        detail="Already taken, a broker or a scam? Tell us."
+        writes
+        onPress={() => setIsOpen(true)}
+      />
+      <ReportSheet
+        title={TITLE}
+        listing={listing}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { formatAge } from '#domain/basics/time.js';
+import { useNow } from '../../../hooks/useNow';
+import { Avatar, Card, Icon, Photo, Pill, Text, useIsTextLarge } from '../../kit';
+
+/**
+ * One item of a staff queue, with the list's side padding.
+ * @param {object} props
+ * @param {string} props.since When it joined the queue.
+ * @param {string} [props.photo] A stored photo's path, to lead with. Or give an `icon`.
+ * @param {import('react').ReactNode} [props.children] More Pills.
+ */
+export function QueueCard({
+  title,
+  detail,
+  since,
+  isOverdue,
+  isOwn,
+  photo,
+  icon,
+  onPress,
+  children,
+}) {
+  const age = formatAge(since, useNow());
+  const showsPhoto = !useIsTextLarge() && Boolean(photo);
+  return (
+    <View className="px-4 py-1.5">
+      <Card isOutlined onPress={onPress}>
+        <View className="flex-row items-center gap-3">
+          {showsPhoto && <Photo url={photo} className="h-14 w-14 rounded-2xl" />}
+          {Boolean(icon) && <Avatar icon={icon} />}
+          <View className="flex-1">
+            <Text variant="row" weight="semibold" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text color="muted" numberOfLines={3}>
+              {detail}
+            </Text>
+          </View>
+          {onPress && <Icon name="chevron-right" color="outline" />}
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <Pill icon="clock" label={age} />
+          {isOverdue && <Pill tone="bad" label="Overdue" />}
+          {children}
+        </View>
+        {isOwn && (
+          <Text variant="caption" color="muted">
+            This is yours, so a colleague must handle it.
+          </Text>
+        )}
+      </Card>
+    </View>
+  );
+}

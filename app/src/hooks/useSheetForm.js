@@ -1,9 +1,0 @@
-import { useSheetGuard } from '../components/kit';
-import { useSchemaForm } from './useSchemaForm';
-
-/** `useSchemaForm` inside a Sheet, which then asks before it discards any changes. */
-export function useSheetForm(schema, defaultValues) {
-  const form = useSchemaForm(schema, defaultValues);
-  useSheetGuard(form.formState.isDirty);
-  return form;
-}

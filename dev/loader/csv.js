@@ -1,0 +1,109 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
+import { CITY_NAMES } from '#domain/basics/cities.js';
+import { OWN_FIELDS } from '#domain/listings/changes.js';
+import { AMENITIES, FURNISHINGS, PURPOSES, TYPES } from '#domain/listings/kinds.js';
+import { SetupError } from '../../server/plumbing/errors.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const ROWS_TO_SEEK_HEADER_IN = 20;
+const NEEDED_FIELDS = ['cityId', 'locality', 'purpose', 'type', 'price', 'areaSqft'];
+const NO_VALUE = /^(|[-–—]|#?n\/?a|nan|none|null|\\N)$/i;
+
+const bare = (words) => words.toLowerCase().replace(/[^a-z0-9]/g, '');
+
+const FIELD_OF_HEADING = new Map([
+  ...[...OWN_FIELDS, 'ownerPhone'].map((name) => [bare(name), name]),
+  ...Object.entries({ city: 'cityId', area: 'areaSqft', latitude: 'lat', longitude: 'lng' }),
+]);
+const fieldOf = (heading) => FIELD_OF_HEADING.get(bare(heading));
+const isHeader = ({ record }) => NEEDED_FIELDS.every((name) => record.map(fieldOf).includes(name));
+
+// A cell that these readers do not recognise is passed on as typed, for the product's rules to judge.
+const oneOf = (labels) => (cell) =>
+  Object.keys(labels).find((key) => [key, labels[key]].map(bare).includes(bare(cell))) ?? cell;
+const wholeNumber = (cell) => (/^\d+$/.test(cell) ? Number(cell) : cell);
+const degrees = (cell) => {
+  const value = Number(cell.replace(',', '.'));
+  return Number.isFinite(value) ? value : cell;
+};
+const list = (cell) => cell.split(/\s*[,;|]\s*/);
+
+const READERS = {
+  cityId: oneOf(CITY_NAMES),
+  purpose: oneOf(PURPOSES),
+  type: oneOf(TYPES),
+  furnishing: oneOf(FURNISHINGS),
+  amenities: (cell) => list(cell).map(oneOf(AMENITIES)),
+  photos: list,
+  price: wholeNumber,
+  deposit: wholeNumber,
+  maintenance: wholeNumber,
+  areaSqft: wholeNumber,
+  rooms: wholeNumber,
+  lat: degrees,
+  lng: degrees,
+};
+
+const recordsIn = (bytes, options) =>
+  parse(bytes, {
+    bom: true,
+    info: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_records_with_empty_values: true,
+    ...options,
+  });
+
+/** The header and the records under it. The delimiter is whichever one yields a header. */
+function readTable(bytes) {
+  const delimiter = DELIMITERS.find((delimiter) =>
+    recordsIn(bytes, { delimiter, to: ROWS_TO_SEEK_HEADER_IN, skip_records_with_error: true }).some(
+      isHeader,
+    ),
+  );
+  if (!delimiter) throw new Error(`it needs a header row with ${NEEDED_FIELDS.join(', ')}`);
+  const records = recordsIn(bytes, { delimiter });
+  const [header, ...body] = records.slice(records.findIndex(isHeader));
+  return { headings: header.record, body };
+}
+
+function columnsOf(headings) {
+  const fields = headings.map(fieldOf);
+  const repeated = fields.find((field, position) => field && fields.indexOf(field) < position);
+  if (repeated) throw new Error(`two columns give ${repeated}; remove one`);
+  return headings.map((heading, position) => ({ heading, field: fields[position] }));
+}
+
+function readRow(columns, { record, info: { lines: line } }) {
+  if (record.some((cell) => cell.includes('\ufffd'))) {
+    throw new Error(`line ${line} is not UTF-8 text; save the file as "CSV UTF-8"`);
+  }
+  if (record.slice(columns.length).some(Boolean)) {
+    throw new Error(`line ${line} has more cells than the header; quote cells that hold commas`);
+  }
+  const row = { line, listing: {}, others: {} };
+  columns.forEach(({ heading, field }, position) => {
+    const cell = record[position]?.trim() ?? '';
+    if (NO_VALUE.test(cell)) return;
+    if (field) row.listing[field] = READERS[field]?.(cell) ?? cell;
+    else row.others[heading] = cell;
+  });
+  return row;
+}
+
+/**
+ * Reads a CSV of listings, as a program or a spreadsheet saves it.
+ * @returns {{ line: number, listing: object, others: Record<string, string> }[]} `listing` is a row
+ *   for `POST /dev/listings`, and `others` holds the columns that name no listing field.
+ */
+export function readListingsCsv(filePath) {
+  try {
+    const { headings, body } = readTable(readFileSync(filePath));
+    const columns = columnsOf(headings);
+    return body.map((record) => readRow(columns, record));
+  } catch (error) {
+    throw new SetupError(`${filePath} cannot be read: ${error.message}.`);
+  }
+}

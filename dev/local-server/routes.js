@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { MINUTE } from '#domain/basics/time.js';
+import * as field from '#domain/input/fields.js';
+import { phoneField } from '#domain/input/phone.js';
+import { invalid, notAllowed } from '../../server/plumbing/errors.js';
+import { MAX_ROWS_PER_LOAD, loadListings } from '../loader/listings.js';
+import { isDirectCaller } from './direct-callers.js';
+
+const local = (schema) => ({ config: { access: 'public' }, schema: { ...schema, hide: true } });
+
+export function devRoutes(app, services) {
+  const { clock, gateway, sms } = services;
+
+  app.addHook('onRequest', async (request) => {
+    if (!isDirectCaller(request)) throw notAllowed();
+  });
+
+  app.get('/dev/sms', local({ querystring: z.object({ phone: phoneField }) }), ({ query }) => ({
+    items: sms.messagesTo(query.phone),
+  }));
+
+  app.get('/dev/charges', local({}), () => ({ items: gateway.charges() }));
+
+  app.post(
+    '/dev/clock',
+    local({ body: z.strictObject({ now: field.instant }) }),
+    async ({ body }) => {
+      // The clock runs on, so an instant that has only just passed is not a mistake.
+      if (clock.now() - new Date(body.now) > MINUTE) {
+        throw invalid({ now: 'The clock only moves forward' });
+      }
+      clock.moveTo(body.now);
+      await app.sweeps.runAll();
+      return { now: clock.now() };
+    },
+  );
+
+  app.post(
+    '/dev/listings',
+    {
+      ...local({
+        body: z.strictObject({ items: z.array(z.looseObject({})).max(MAX_ROWS_PER_LOAD) }),
+      }),
+      bodyLimit: 32 * 1024 * 1024,
+    },
+    ({ body }) => loadListings(services, body.items),
+  );
+}

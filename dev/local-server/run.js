@@ -1,0 +1,17 @@
+import { listen } from '../../server/commands/listen.js';
+import { addSampleContent } from '../samples/index.js';
+import { createLocalSms } from '../stand-ins/sms.js';
+import { buildLocalServer } from './build.js';
+import { TOUR } from './tour.js';
+
+/** Starts the local server, telling the terminal of each step and each SMS. */
+export async function runLocally(config, { withSamples }) {
+  console.log('Opening the database…');
+  const sms = createLocalSms(({ to, text }) => console.log(`SMS to ${to}: ${text}`));
+  const app = await buildLocalServer(config, { sms });
+  if (withSamples) {
+    await addSampleContent(app.services, (label) => console.log(`Adding sample ${label}…`));
+  }
+  console.log(`\nChaabi is running at ${await listen(app, config)}`);
+  if (withSamples) console.log(TOUR);
+}

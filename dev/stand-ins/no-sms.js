@@ -1,0 +1,2 @@
+/** @type {import('../../server/plumbing/sms.js').SmsSender} */
+export default { send: async () => {} };

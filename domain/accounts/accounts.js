@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { DAY, MINUTE, SECOND } from '../basics/time.js';
+import * as field from '../input/fields.js';
+import { plainDigits } from '../input/typed-numbers.js';
+
+export const SIGN_IN = {
+  codeLength: 6,
+  codeLifetime: 5 * MINUTE,
+  resendAfter: 30 * SECOND,
+  codesPerHour: 5,
+  wrongTriesPerAddress: 5,
+  addressLock: 15 * MINUTE,
+  wrongTriesPerHour: 20,
+  sessionLifetime: 90 * DAY,
+};
+
+const CODE_HINT = `Enter the ${SIGN_IN.codeLength}-digit code`;
+
+export const digitsOfCode = (typed) => plainDigits(typed).replace(/\D/g, '');
+
+export const codeField = z
+  .string(CODE_HINT)
+  .overwrite(digitsOfCode)
+  .length(SIGN_IN.codeLength, CODE_HINT);
+
+export const codeSchema = z.strictObject({ code: codeField });
+
+/** The server reads the number (see phone.js), which keeps every country's rules out of the app. */
+export const typedPhoneSchema = z.strictObject({
+  phone: field.text({ missing: 'Enter a mobile number', max: 60 }),
+});
+
+export const onboardingSchema = z.strictObject({
+  name: field.personName('Enter your name'),
+  cityId: field.cityId,
+});
+
+export const profileChangesSchema = onboardingSchema
+  .extend({
+    email: field.optional(
+      field
+        .text({ missing: 'Enter an email address', max: 254 })
+        .pipe(z.email('Enter an email address, such as name@example.com')),
+    ),
+    smsAlerts: z.boolean('Choose on or off'),
+  })
+  .partial();
+
+/** Stands where a deleted account's name was. */
+export const DELETED_ACCOUNT = 'Deleted account';
+
+export const isStaff = (user) => user.roles.includes('staff');
+
+export const isOnboarded = (user) => Boolean(user.name && user.cityId);
+
+/** "+91 91234 56789". Numbers from other countries stay in E.164. */
+export const formatPhone = (phoneE164) => phoneE164.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');

@@ -1,0 +1,29 @@
+// How a listing reads in a line or two. Each function takes a card, a listing or a partial draft,
+// and gives nothing for what the draft lacks.
+import { CITY_NAMES } from '../basics/cities.js';
+import { formatRupeesShort } from '../basics/rupees.js';
+import { countOf, groupDigits } from '../basics/words.js';
+import { TYPES } from './kinds.js';
+
+const SIZED_IN_BHK = ['apartment', 'house', 'shared_flat'];
+
+/** "2 BHK apartment", "PG", "Plot". */
+export const kindText = ({ type, rooms }) =>
+  rooms && SIZED_IN_BHK.includes(type) ? `${rooms} BHK ${TYPES[type].toLowerCase()}` : TYPES[type];
+
+/** What follows the figure of a price: " / month", or nothing for a sale. */
+export const periodText = ({ purpose }) => (purpose === 'rent' ? ' / month' : '');
+
+/** "₹25,000 / month", "₹1.25 Cr". */
+export const priceText = (listing) =>
+  listing.price ? formatRupeesShort(listing.price) + periodText(listing) : undefined;
+
+/** "1,200 sq ft". */
+export const areaText = ({ areaSqft }) => (areaSqft ? `${groupDigits(areaSqft)} sq ft` : undefined);
+
+/** "2 rooms". */
+export const roomsText = ({ rooms }) => (rooms ? countOf(rooms, 'room') : undefined);
+
+/** "Baner, Pune". */
+export const placeText = ({ locality, cityId }) =>
+  [locality, CITY_NAMES[cityId]].filter(Boolean).join(', ') || undefined;

@@ -1,0 +1,10 @@
+import * as z from 'zod';
+import * as field from '../input/fields.js';
+
+/** Queue counts are exact up to here. Any larger number means "more". */
+export const QUEUE_COUNT_LIMIT = 250;
+
+export const formatQueueCount = (count) =>
+  count > QUEUE_COUNT_LIMIT ? `${QUEUE_COUNT_LIMIT}+` : String(count);
+
+export const reasonSchema = z.strictObject({ reason: field.reason });

@@ -1,8 +1,0 @@
-import { HOUR } from '#domain/time.js';
-import { eraseNotedFiles } from './deletion.js';
-import { profileRoutes } from './routes.js';
-
-export default {
-  routes: [profileRoutes],
-  sweeps: [{ name: 'erase files of deleted accounts', everyMs: HOUR, run: eraseNotedFiles }],
-};

@@ -1,0 +1,25 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { SetupError } from '../plumbing/errors.js';
+
+/**
+ * Loads the operator's adapter: the default export of a file or an installed package.
+ * @param {string} setting The setting that names it, for messages.
+ * @param {string} specifier `./sms.js`, an absolute path or a package name.
+ * @param {string[]} methods What the interface requires.
+ */
+export async function loadAdapter(setting, specifier, methods) {
+  let adapter;
+  try {
+    const file = createRequire(process.cwd() + path.sep).resolve(specifier);
+    adapter = (await import(pathToFileURL(file))).default;
+  } catch (error) {
+    throw new SetupError(`${setting} could not be loaded: ${error.message.split('\n')[0]}.`);
+  }
+  const missing = methods.filter((method) => typeof adapter?.[method] !== 'function');
+  if (missing.length > 0) {
+    throw new SetupError(`The default export of ${setting} lacks ${missing.join('(), ')}().`);
+  }
+  return adapter;
+}

@@ -1,0 +1,8 @@
+import { HOUR } from '#domain/basics/time.js';
+import { eraseNotedFiles } from './deletion.js';
+import { profileRoutes } from './routes.js';
+
+export default {
+  routes: [profileRoutes],
+  sweeps: [{ name: 'erase files of deleted accounts', everyMs: HOUR, run: eraseNotedFiles }],
+};

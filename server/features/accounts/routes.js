@@ -1,0 +1,25 @@
+import { profileChangesSchema } from '#domain/accounts/accounts.js';
+import { emptyShape } from '../../plumbing/http/shapes.js';
+import { deleteAccount } from './deletion.js';
+import { updateUser, userShape } from './users.js';
+
+export function profileRoutes(app, services) {
+  const response = { 200: userShape };
+
+  app.get('/me', { schema: { summary: 'The signed-in user', response } }, ({ user }) => user);
+
+  app.patch(
+    '/me',
+    { schema: { summary: 'Change the profile', body: profileChangesSchema, response } },
+    ({ user, body }) => updateUser(services, user.id, body),
+  );
+
+  app.delete(
+    '/me',
+    { schema: { summary: 'Delete the account', response: { 200: emptyShape } } },
+    async ({ user }) => {
+      await deleteAccount(services, user);
+      return {};
+    },
+  );
+}

@@ -1,0 +1,27 @@
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../../plumbing/db/columns.js';
+
+/** A deleted account keeps only its id, so that the other party's threads still hang together. */
+export const users = pgTable('users', {
+  id: primaryId(),
+  phoneE164: text('phone_e164').unique('users_phone'),
+  name: text(),
+  email: text(),
+  cityId: text(),
+  isStaff: boolean().notNull().default(false),
+  smsAlerts: boolean().notNull().default(true),
+  createdAt: instant().notNull(),
+  deletedAt: instant(),
+});
+
+/** A column that points at a user. */
+export const userRef = () => uuid().references(() => users.id);
+
+/** Kept by the number's keyed hash, so that deleting the account does not lift it. */
+export const suspensions = pgTable('suspensions', {
+  phoneKey: text().primaryKey(),
+  createdAt: instant().notNull(),
+});
+
+/** Files of deleted accounts, noted in the deletion's transaction so that a crash leaves none behind. */
+export const filesToErase = pgTable('files_to_erase', { key: text().primaryKey() });

@@ -1,0 +1,53 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import * as z from 'zod';
+import { notSignedIn } from '../../plumbing/errors.js';
+import { keyedHash } from '../../plumbing/secret.js';
+import { suspensions, users } from './tables.js';
+
+export const userShape = z.object({
+  id: z.string(),
+  phoneE164: z.string(),
+  name: z.string().nullable(),
+  email: z.string().nullable(),
+  cityId: z.string().nullable(),
+  roles: z.array(z.enum(['user', 'staff'])),
+  smsAlerts: z.boolean(),
+  createdAt: z.date(),
+});
+
+/** Stands for a number in limits and suspensions, which outlive its account. */
+export const phoneKey = (config, phoneE164) => keyedHash(config, 'phone', phoneE164);
+
+export const isNumberSuspended = async ({ db, config }, phoneE164) =>
+  (await db.$count(suspensions, eq(suspensions.phoneKey, phoneKey(config, phoneE164)))) > 0;
+
+export const withRoles = (user) => ({
+  ...user,
+  roles: user.isStaff ? ['user', 'staff'] : ['user'],
+});
+
+export async function findOrCreateUser({ db, clock }, phoneE164) {
+  const [user] = await db
+    .insert(users)
+    .values({ phoneE164, createdAt: clock.now() })
+    // This changes nothing. Setting the number would lock the row as strongly as a deletion does.
+    .onConflictDoUpdate({ target: users.phoneE164, set: { deletedAt: null } })
+    .returning();
+  return withRoles(user);
+}
+
+export async function updateUser({ db }, userId, changes) {
+  const [user] = await db
+    .update(users)
+    .set({ ...changes, deletedAt: null })
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+    .returning();
+  if (!user) throw notSignedIn();
+  return withRoles(user);
+}
+
+/** Granting works before the number has ever signed in. */
+export async function setStaff(services, phoneE164, isStaff) {
+  if (isStaff) await findOrCreateUser(services, phoneE164);
+  await services.db.update(users).set({ isStaff }).where(eq(users.phoneE164, phoneE164));
+}

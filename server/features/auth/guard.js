@@ -1,0 +1,51 @@
+import jwt from '@fastify/jwt';
+import { notAllowed, notSignedIn } from '../../plumbing/errors.js';
+import { keyedHash } from '../../plumbing/secret.js';
+import { sessionUserFinder } from './sessions.js';
+
+const inSeconds = (instant) => Math.floor(instant / 1000);
+
+export const signToken = (app, { user, session }) =>
+  app.jwt.sign({
+    sub: user.id,
+    sid: session.id,
+    role: user.isStaff ? 'staff' : 'user',
+    roles: user.roles,
+    iat: inSeconds(app.services.clock.now()),
+    exp: inSeconds(session.expiresAt),
+  });
+
+/**
+ * Closes every route whose `config.access` is not `public`, and keeps /staff/ for staff. The role
+ * is read from the database, not the token, so that a change acts at once.
+ */
+export async function requireSignIn(app, services) {
+  await app.register(jwt, {
+    secret: keyedHash(services.config, 'tokens', ''),
+    // This remembers only that a signature is good. The session is looked up every time,
+    // and its end is checked there, on our own clock.
+    verify: { algorithms: ['HS256'], cache: 2000, ignoreExpiration: true },
+  });
+  const findSessionUser = sessionUserFinder(services);
+
+  function sessionIdIn(token) {
+    try {
+      return app.jwt.verify(token).sid;
+    } catch {
+      throw notSignedIn();
+    }
+  }
+
+  app.decorate('userOfToken', async (token) => {
+    const user = await findSessionUser(sessionIdIn(token));
+    if (!user) throw notSignedIn();
+    return user;
+  });
+
+  app.addHook('onRequest', async (request) => {
+    const { url, config } = request.routeOptions;
+    if (request.is404 || config.access === 'public') return;
+    request.user = await app.userOfToken(/^Bearer (.+)$/i.exec(request.headers.authorization)?.[1]);
+    if (url.startsWith('/staff/') && !request.user.isStaff) throw notAllowed();
+  });
+}

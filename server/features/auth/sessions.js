@@ -1,0 +1,76 @@
+import { eq, getTableColumns, lte, sql } from 'drizzle-orm';
+import { SIGN_IN } from '#domain/accounts/accounts.js';
+import { later } from '#domain/basics/time.js';
+import { batchCalls } from '../../plumbing/db/batch-calls.js';
+import { notAllowed } from '../../plumbing/errors.js';
+import { publish } from '../../plumbing/live/publish.js';
+import { transaction } from '../../plumbing/services.js';
+import { users } from '../accounts/tables.js';
+import { findOrCreateUser, isNumberSuspended, withRoles } from '../accounts/users.js';
+import { sessions } from './tables.js';
+
+/** Opens a session for a number that has proved itself, creating its account on first use. */
+export const startSession = (services, phoneE164) =>
+  transaction(services, async (services) => {
+    const { db, clock } = services;
+    // This locks the account, so a suspension either ends this session or is seen just below.
+    const user = await findOrCreateUser(services, phoneE164);
+    if (await isNumberSuspended(services, phoneE164)) {
+      throw notAllowed('This account has been suspended', 'suspended');
+    }
+    const [session] = await db
+      .insert(sessions)
+      .values({ userId: user.id, expiresAt: later(clock.now(), SIGN_IN.sessionLifetime) })
+      .returning();
+    return { user, session };
+  });
+
+/**
+ * Prepares the look-up that every signed-in request makes: a session's user, if it still holds.
+ * Requests that arrive together share one query, and nothing is kept from one query to the next.
+ */
+export function sessionUserFinder({ db, clock }) {
+  const columns = { ...getTableColumns(users), sessionEnd: sessions.expiresAt };
+  const found = db
+    .select(columns)
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql`wanted`))
+    .limit(1)
+    .as('found');
+  // The inner select hides the number of ids, so that PostgreSQL keeps one plan for any number.
+  const query = db
+    .select({
+      sessionId: sql`wanted`,
+      ...Object.fromEntries(Object.keys(columns).map((name) => [name, found[name]])),
+    })
+    .from(sql`unnest((select ${sql.placeholder('ids')}::uuid[])) wanted`)
+    .crossJoinLateral(found)
+    .prepare('session_users');
+  const rowOf = batchCalls(async (ids) => {
+    const rows = await query.execute({ ids });
+    return ids.map((id) => rows.find(({ sessionId }) => sessionId === id));
+  }, 100);
+  return async (sessionId) => {
+    const user = await rowOf(sessionId);
+    return user?.sessionEnd > clock.now() && !user.deletedAt ? withRoles(user) : undefined;
+  };
+}
+
+const endSessions = (services, userId, where) =>
+  transaction(services, async (services) => {
+    const ended = await services.db.delete(sessions).where(where).returning();
+    await publish(
+      services,
+      ended.map(({ id }) => ({ userId, type: 'session_ended', sessionId: id })),
+    );
+  });
+
+export const signOut = (services, user) =>
+  endSessions(services, user.id, eq(sessions.id, user.sessionId));
+
+export const signOutEverywhere = (services, userId) =>
+  endSessions(services, userId, eq(sessions.userId, userId));
+
+export const dropExpiredSessions = ({ db, clock }) =>
+  db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));

@@ -1,0 +1,113 @@
+import { and, desc, eq, gte, inArray, isNotNull, or } from 'drizzle-orm';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatAge, later } from '#domain/basics/time.js';
+import { CARD_EXPIRED, hasExpired, networkOf } from '#domain/payments/card.js';
+import { DUPLICATE_WINDOW, PENDING_STATUSES } from '#domain/payments/lifecycle.js';
+import { priceOf } from '#domain/payments/pricing.js';
+import { conflict, invalid } from '../../plumbing/errors.js';
+import { announce } from '../../plumbing/events.js';
+import { requireGateway } from '../../plumbing/gateway.js';
+import { keyedHash } from '../../plumbing/secret.js';
+import { transaction } from '../../plumbing/services.js';
+import { lockAccount } from '../accounts/hold.js';
+import { payees } from '../payees/tables.js';
+import { chargeCard } from '../payments/charges.js';
+import { waitingFrom } from '../payments/outcomes.js';
+import { payments } from '../payments/tables.js';
+import { resolveRecipient } from './recipient.js';
+
+export const isAttempt = (user, idempotencyKey) =>
+  and(eq(payments.userId, user.id), eq(payments.idempotencyKey, idempotencyKey));
+
+/** Who is paid and how much. How it is paid may differ between the tries of one attempt. */
+const termsHashOf = (config, { cashbackUsed, confirmDuplicate, payoutAccountId, ...terms }) =>
+  keyedHash(
+    config,
+    'payment terms',
+    JSON.stringify(terms, (key, value) => value ?? undefined),
+  );
+
+/**
+ * A payment that is still unresolved counts however old it is, and an owner is the same payee after
+ * changing their account: both are moments at which people pay a second time.
+ */
+async function refuseDuplicate({ db, clock }, user, { payee, recipientId }, amount) {
+  const isUnresolved = and(
+    isNotNull(payments.waitingSince),
+    inArray(payments.status, PENDING_STATUSES),
+  );
+  const isJustPaid = and(
+    gte(payments.createdAt, later(clock.now(), -DUPLICATE_WINDOW)),
+    eq(payments.status, 'settled'),
+  );
+  const [earlier] = await db
+    .select({ createdAt: payments.createdAt })
+    .from(payments)
+    .innerJoin(payees, eq(payees.id, payments.payeeId))
+    .where(
+      and(
+        eq(payments.userId, user.id),
+        eq(payments.amount, amount),
+        or(isUnresolved, isJustPaid),
+        or(
+          eq(payees.fingerprint, payee.fingerprint),
+          recipientId && eq(payments.recipientId, recipientId),
+        ),
+      ),
+    )
+    .orderBy(desc(payments.createdAt))
+    .limit(1);
+  if (!earlier) return;
+  const age = formatAge(earlier.createdAt, clock.now());
+  throw conflict('duplicate_payment', `You sent ${formatRupees(amount)} to this payee ${age}.`);
+}
+
+async function recordAttempt(services, user, idempotencyKey, { card, ...request }) {
+  const { db, clock, config } = services;
+  await lockAccount(services, user);
+  const termsHash = termsHashOf(config, request);
+  const [earlier] = await db.select().from(payments).where(isAttempt(user, idempotencyKey));
+  if (earlier?.termsHash === termsHash) return { payment: earlier, isNew: false };
+  if (earlier) throw conflict('idempotency_key_reused', 'That key belongs to another payment');
+
+  const now = clock.now();
+  const price = priceOf(request.amount, request.cashbackUsed);
+  if (hasExpired(card.expiry, now)) throw invalid({ 'card.expiry': CARD_EXPIRED });
+  if (price.cashbackUsed > price.fee) throw invalid({ cashbackUsed: 'Cashback pays only the fee' });
+  const recipient = await resolveRecipient(services, user, request);
+  if (!request.confirmDuplicate) await refuseDuplicate(services, user, recipient, request.amount);
+
+  const { payee, ...purpose } = recipient;
+  const [payment] = await db
+    .insert(payments)
+    .values({
+      ...purpose,
+      ...price,
+      ...waitingFrom(now),
+      userId: user.id,
+      payeeId: payee.id,
+      status: 'initiated',
+      cardNetwork: networkOf(card.number),
+      cardLast4: card.number.slice(-4),
+      idempotencyKey,
+      termsHash,
+      createdAt: now,
+    })
+    .returning();
+  await announce(services, 'paymentStarting', { payment });
+  return { payment, isNew: true };
+}
+
+/**
+ * Pays once for each key. The row commits before the gateway hears of it, and only the call that
+ * made the row charges, so neither a repeat nor a crash can charge twice.
+ * @returns {Promise<{ id: string, isNew: boolean }>}
+ */
+export async function pay(services, user, idempotencyKey, request) {
+  requireGateway(services);
+  const { payment, isNew } = await transaction(services, (services) =>
+    recordAttempt(services, user, idempotencyKey, request),
+  );
+  if (isNew) await chargeCard(services, payment, request.card);
+  return { id: payment.id, isNew };
+}

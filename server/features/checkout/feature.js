@@ -1,0 +1,3 @@
+import { payRoutes } from './routes.js';
+
+export default { routes: [payRoutes] };

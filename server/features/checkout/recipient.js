@@ -1,0 +1,78 @@
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { takesRent } from '#domain/payments/categories.js';
+import { conflict, invalid, notAllowed, notFound } from '../../plumbing/errors.js';
+import { listings } from '../listings/tables.js';
+import { payableAccountOf } from '../payees/payout-accounts.js';
+import { getPayee } from '../payees/saved-payees.js';
+import { payableTenancy } from '../tenancies/card-rent.js';
+
+/**
+ * A listing that this user may pay for, with the category that the payment falls under. It must be
+ * live, except that a shop's rent outlasts its listing.
+ */
+export async function payableListing({ db }, user, { listingId, category: asked }) {
+  const [listing] = await db
+    .select()
+    .from(listings)
+    .where(
+      and(eq(listings.id, listingId), isNotNull(listings.approved), isNull(listings.deletedAt)),
+    );
+  if (!listing) throw notFound('listing');
+  if (listing.ownerId === user.id) throw notAllowed('This listing is yours', 'own_listing');
+
+  const category = asked ?? (takesRent(listing.approved) ? 'rent' : 'token_deposit');
+  const isShopRent = category === 'rent' && takesRent(listing.approved);
+  if (listing.status !== 'live' && !isShopRent) {
+    throw conflict('listing_not_live', 'This listing is not live, so it cannot take a payment');
+  }
+  return { listing, category, isShopRent };
+}
+
+async function payoutTo(services, recipientId, { payoutAccountId }) {
+  const payee = await payableAccountOf(services, recipientId);
+  if (payoutAccountId && payoutAccountId !== payee?.id) {
+    throw conflict(
+      'payout_account_changed',
+      'The owner has changed their account. Check it again.',
+    );
+  }
+  if (!payee) throw conflict('no_payout_account', 'The owner has not added a payout account');
+  return { payee, recipientId };
+}
+
+async function rentRecipient(services, user, request) {
+  const { payeeId, listingId, tenancyId, month, category = 'rent' } = request;
+  if (!tenancyId) throw invalid({ tenancyId: 'Say which tenancy this month belongs to' });
+  const { landlordId } = await payableTenancy(services, user, request);
+  if (listingId) throw invalid({ listingId: 'Pay for a listing or a tenancy, not both' });
+  if (category !== 'rent') throw invalid({ category: 'A tenancy takes only rent' });
+  const purpose = { category, tenancyId, month };
+  if (!payeeId) return { ...(await payoutTo(services, landlordId, request)), ...purpose };
+
+  const payee = await getPayee(services, user, payeeId);
+  if (payee.category !== category) throw invalid({ payeeId: 'Choose a payee saved for rent' });
+  return { payee, ...purpose };
+}
+
+/**
+ * Who a request pays, and for what: one of the payer's saved payees, a listing's owner or a
+ * tenancy's landlord.
+ * @returns The `payee`'s row, and the payment's `category`, `recipientId` and what it is for.
+ */
+export async function resolveRecipient(services, user, request) {
+  const { payeeId, listingId } = request;
+  if (request.tenancyId || request.month) return rentRecipient(services, user, request);
+  if (payeeId) {
+    const payee = await getPayee(services, user, payeeId);
+    const { category } = payee;
+    if (listingId) await payableListing(services, user, { listingId, category });
+    return { payee, category, listingId };
+  }
+  if (!listingId) throw invalid({ payeeId: 'Choose who to pay' });
+
+  const { listing, category, isShopRent } = await payableListing(services, user, request);
+  if (category !== 'token_deposit' && !isShopRent) {
+    throw invalid({ category: 'A listing takes a token, or rent if it is a shop or an office' });
+  }
+  return { ...(await payoutTo(services, listing.ownerId, request)), category, listingId };
+}

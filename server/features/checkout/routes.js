@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { categoryField } from '#domain/payments/payees.js';
+import { paymentRequestSchema } from '#domain/payments/request.js';
+import { idParams } from '../../plumbing/http/shapes.js';
+import { idempotencyKey } from '../idempotency/creating.js';
+import { payableAccountOf } from '../payees/payout-accounts.js';
+import { findPayment, getPayment } from '../payments/queries.js';
+import { listingPayeeShape, paymentShape } from '../payments/shapes.js';
+import { isAttempt, pay } from './attempts.js';
+import { payableListing } from './recipient.js';
+
+export function payRoutes(app, services) {
+  app.post(
+    '/payments',
+    {
+      config: { perMinute: 120 },
+      schema: {
+        summary: 'Pay by credit card. A repeat with the same key gives the same payment.',
+        headers: z.object({ 'idempotency-key': idempotencyKey }),
+        body: paymentRequestSchema,
+        response: { 200: paymentShape, 201: paymentShape },
+      },
+    },
+    async ({ user, headers, body }, reply) => {
+      const { id, isNew } = await pay(services, user, headers['idempotency-key'], body);
+      return reply.code(isNew ? 201 : 200).send(await getPayment(services, user, id));
+    },
+  );
+
+  app.get(
+    '/payment-attempts',
+    {
+      schema: {
+        summary: 'The payment that an idempotency key made, for a client that missed the answer',
+        querystring: z.object({ key: idempotencyKey }),
+        response: { 200: paymentShape },
+      },
+    },
+    ({ user, query }) => findPayment(services, isAttempt(user, query.key)),
+  );
+
+  app.get(
+    '/listings/:id/payee',
+    {
+      schema: {
+        summary: 'What a payer reviews: the listing as approved, and its owner’s payout account',
+        params: idParams,
+        querystring: z.object({ category: categoryField.optional() }),
+        response: { 200: listingPayeeShape },
+      },
+    },
+    async ({ user, params: { id }, query }) => {
+      const { listing, category } = await payableListing(services, user, {
+        ...query,
+        listingId: id,
+      });
+      const account = await payableAccountOf(services, listing.ownerId);
+      return { category, account, listing: { ...listing.approved, id, status: listing.status } };
+    },
+  );
+}

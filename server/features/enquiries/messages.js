@@ -1,0 +1,98 @@
+import { and, eq, lt } from 'drizzle-orm';
+import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
+import { pageOf } from '../../plumbing/db/paging.js';
+import { notFound } from '../../plumbing/errors.js';
+import { statusAfter } from '../../plumbing/lifecycle.js';
+import { markReadAbout } from '../notifications/inbox.js';
+import { listingOf, nameOf } from './listing-summary.js';
+import {
+  changeEnquiry,
+  involves,
+  notifyOtherParty,
+  publishChange,
+  withEnquiry,
+} from './parties.js';
+import { messageShape } from './shapes.js';
+import { enquiries, messages } from './tables.js';
+
+const WRITING_MOVES = { seeker: 'ask', owner: 'reply' };
+
+/** Adds to a thread that the caller has locked. Whoever writes has read what came before. */
+export async function appendMessage(services, enquiry, user, content) {
+  const side = sideOf(enquiry, user.id);
+  const status = statusAfter(ENQUIRY_LIFECYCLE, enquiry.status, WRITING_MOVES[side], side);
+  const number = enquiry.messageCount + 1;
+  const at = services.clock.now();
+  const [message] = await services.db
+    .insert(messages)
+    .values({ ...content, enquiryId: enquiry.id, number, fromId: user.id, at })
+    .returning();
+  await changeEnquiry(services, enquiry, {
+    status,
+    messageCount: number,
+    [`${side}ReadUpTo`]: number,
+    activeAt: at,
+  });
+  await publishChange(services, enquiry, { type: 'message', message: messageShape.parse(message) });
+  return message;
+}
+
+/** @returns {Promise<{ message: object, isNew: boolean }>} A repeated `clientId` gives the stored one. */
+export const sendMessage = (services, user, enquiryId, { text, clientId }) =>
+  withEnquiry(services, user, enquiryId, async (services, enquiry) => {
+    const [stored] = clientId
+      ? await services.db
+          .select()
+          .from(messages)
+          .where(
+            and(
+              eq(messages.clientId, clientId),
+              eq(messages.enquiryId, enquiryId),
+              eq(messages.fromId, user.id),
+            ),
+          )
+      : [];
+    if (stored) return { message: stored, isNew: false };
+
+    const message = await appendMessage(services, enquiry, user, { text, clientId });
+    if (enquiry.status === 'open' && user.id === enquiry.ownerId) {
+      await notifyOtherParty(services, enquiry, user, {
+        kind: 'enquiry_responded',
+        title: 'The owner has replied',
+        body: nameOf(await listingOf(services, enquiry)),
+      });
+    }
+    return { message, isNew: true };
+  });
+
+/** Newest first. */
+export const pageOfMessages = ({ db }, enquiryId, { before, ...query }) =>
+  pageOf(
+    db.select().from(messages),
+    {
+      where: and(eq(messages.enquiryId, enquiryId), before && lt(messages.number, before)),
+      by: { number: messages.number },
+    },
+    query,
+  );
+
+export async function listMessages(services, user, enquiryId, query) {
+  const isParty = await services.db.$count(
+    enquiries,
+    and(eq(enquiries.id, enquiryId), involves(user.id)),
+  );
+  if (!isParty) throw notFound('enquiry');
+  return pageOfMessages(services, enquiryId, query);
+}
+
+/** Moves the user's read mark forward, to the end unless `upTo` names a message's number. */
+export const markEnquiryRead = (services, user, enquiryId, { upTo = Infinity }) =>
+  withEnquiry(services, user, enquiryId, async (services, enquiry) => {
+    await markReadAbout(services, user.id, { enquiryId: enquiry.id });
+    const side = sideOf(enquiry, user.id);
+    const mark = `${side}ReadUpTo`;
+    const number = Math.min(upTo, enquiry.messageCount);
+    if (number <= (enquiry[mark] ?? -1)) return;
+    await changeEnquiry(services, enquiry, { [mark]: number });
+    await publishChange(services, enquiry, { type: 'read', readerId: user.id, side, upTo: number });
+  });

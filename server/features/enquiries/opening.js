@@ -1,0 +1,91 @@
+import { and, eq } from 'drizzle-orm';
+import { ENQUIRY_LIFECYCLE, isReopenable } from '#domain/enquiries/lifecycle.js';
+import { notAllowed, notFound } from '../../plumbing/errors.js';
+import { statusAfter } from '../../plumbing/lifecycle.js';
+import { transaction } from '../../plumbing/services.js';
+import { spendDailyAllowance } from '../accounts/daily-allowance.js';
+import { refuseIfBlocked } from './blocks.js';
+import { DAILY_ENQUIRIES } from './daily-limits.js';
+import { listingUnavailable, nameOf, selectListing, summaryOf } from './listing-summary.js';
+import { appendMessage, pageOfMessages } from './messages.js';
+import { changeEnquiry, lockParties, notifyOtherParty, publishChange } from './parties.js';
+import { enquiries } from './tables.js';
+
+/** Locks a listing whose owner the seeker may contact, and their enquiry about it if there is one. */
+export async function lockContact(services, seeker, listingId) {
+  const [found] = await selectListing(services, listingId);
+  if (!found?.approved) throw notFound('listing');
+  if (found.ownerId === seeker.id) throw notAllowed('This is your own listing', 'own_listing');
+  await lockParties(services, seeker.id, found.ownerId);
+  const [listing] = await selectListing(services, listingId).for('share');
+  if (listing.deletedAt) throw notFound('listing');
+  await refuseIfBlocked(services, seeker.id, listing.ownerId);
+  const [enquiry] = await services.db
+    .select()
+    .from(enquiries)
+    .where(and(eq(enquiries.listingId, listingId), eq(enquiries.seekerId, seeker.id)))
+    .for('no key update');
+  return { listing: summaryOf(listing), enquiry };
+}
+
+async function begin(services, seeker, listing) {
+  if (listing.status !== 'live') throw listingUnavailable(listing);
+  const now = services.clock.now();
+  const [enquiry] = await services.db
+    .insert(enquiries)
+    .values({
+      listingId: listing.id,
+      seekerId: seeker.id,
+      ownerId: listing.ownerId,
+      status: 'open',
+      createdAt: now,
+      activeAt: now,
+    })
+    .returning();
+  return enquiry;
+}
+
+const reopen = (services, enquiry) =>
+  changeEnquiry(services, enquiry, {
+    status: statusAfter(ENQUIRY_LIFECYCLE, enquiry.status, 'reopen', 'seeker'),
+    closedBy: null,
+    activeAt: services.clock.now(),
+  });
+
+/** Words that are already the thread's latest come from a repeated request. */
+async function addOpeningWords(services, enquiry, seeker, text) {
+  if (!text) return;
+  const [latest] = (await pageOfMessages(services, enquiry.id, { limit: 1 })).items;
+  if (latest?.fromId === seeker.id && latest.text === text) return;
+  await appendMessage(services, enquiry, seeker, { text });
+}
+
+async function openAfresh(services, seeker, { listing, closed, text }) {
+  const enquiry = await (closed ? reopen(services, closed) : begin(services, seeker, listing));
+  await spendDailyAllowance(services, seeker, DAILY_ENQUIRIES);
+  await addOpeningWords(services, enquiry, seeker, text);
+  await publishChange(services, enquiry);
+  await notifyOtherParty(services, enquiry, seeker, {
+    kind: 'enquiry_received',
+    title: closed ? 'Enquiry reopened' : 'New enquiry',
+    body: `${nameOf(listing)}: someone is waiting for your reply.`,
+    // Closing and reopening must not be a way to text an owner over and over.
+    bySms: closed?.closedBy !== 'seeker',
+  });
+  return enquiry;
+}
+
+/**
+ * Opens, reopens or finds the seeker's one enquiry about a listing. It is safe to repeat.
+ * @returns {Promise<{ id: string, isNew: boolean }>}
+ */
+export const openEnquiry = (services, seeker, listingId, { text }) =>
+  transaction(services, async (services) => {
+    const { listing, enquiry: earlier } = await lockContact(services, seeker, listingId);
+    if (earlier && !isReopenable(earlier, listing)) {
+      await addOpeningWords(services, earlier, seeker, text);
+      return { id: earlier.id, isNew: false };
+    }
+    const { id } = await openAfresh(services, seeker, { listing, closed: earlier, text });
+    return { id, isNew: !earlier };
+  });

@@ -1,0 +1,92 @@
+import { and, eq, ne } from 'drizzle-orm';
+import { capitalise } from '#domain/basics/words.js';
+import { PROPOSAL_KINDS, isAgreed, isInPlay, roleIn } from '#domain/enquiries/proposals.js';
+import { conflict, invalid, notFound } from '../../plumbing/errors.js';
+import { statusAfter } from '../../plumbing/lifecycle.js';
+import { listingOf, listingUnavailable, nameOf } from './listing-summary.js';
+import { appendMessage } from './messages.js';
+import { notifyOtherParty, withEnquiry } from './parties.js';
+import { proposals } from './tables.js';
+
+const TITLES = {
+  visit: { first: 'Visit proposed', replacing: 'New visit time proposed' },
+  offer: { first: 'Offer made', replacing: 'New terms offered' },
+};
+
+export const standingIn = (enquiryId) =>
+  and(eq(proposals.enquiryId, enquiryId), ne(proposals.status, 'superseded'));
+
+/** Every step is a line in the thread, and a notice to the other side. */
+async function record(services, { enquiry, listing, user }, proposal, title) {
+  const { kind, status } = proposal;
+  const terms = PROPOSAL_KINDS[kind].describe(proposal, listing);
+  await appendMessage(services, enquiry, user, { kind, text: `${title}\n${terms}` });
+  await notifyOtherParty(services, enquiry, user, {
+    kind: `${kind}_${status}`,
+    title,
+    body: `${nameOf(listing)}: ${terms}`,
+  });
+}
+
+function problemsWith({ clock }, kind, terms, listing) {
+  if (listing.status === 'closed') throw listingUnavailable(listing);
+  return PROPOSAL_KINDS[kind].problems(terms, { listing, now: clock.now() });
+}
+
+/** Puts a `visit` or an `offer` to the other side, in place of any earlier one. */
+export const propose = (services, user, enquiryId, kind, terms) =>
+  withEnquiry(services, user, enquiryId, async (services, enquiry) => {
+    const listing = await listingOf(services, enquiry);
+    const problems = problemsWith(services, kind, terms, listing);
+    if (Object.keys(problems).length > 0) throw invalid(problems);
+
+    const { db } = services;
+    const ofThisKind = and(standingIn(enquiryId), eq(proposals.kind, kind));
+    const [earlier] = await db.select().from(proposals).where(ofThisKind);
+    await db.update(proposals).set({ status: 'superseded' }).where(ofThisKind);
+    const startsAt = terms.startsAt && new Date(terms.startsAt);
+    const [proposal] = await db
+      .insert(proposals)
+      .values({ ...terms, startsAt, enquiryId, kind, fromId: user.id, status: 'proposed' })
+      .returning();
+    const title = TITLES[kind][isInPlay(earlier) ? 'replacing' : 'first'];
+    await record(services, { enquiry, listing, user }, proposal, title);
+    return proposal;
+  });
+
+function statusAfterAnswer(proposal, user, move) {
+  const { kind, status } = proposal;
+  const { lifecycle } = PROPOSAL_KINDS[kind];
+  const role = roleIn(proposal, user.id);
+  if (status === 'superseded') {
+    throw conflict('superseded', `This ${kind} has been replaced by a newer one`);
+  }
+  if (!lifecycle.moves[move].by.includes(role)) {
+    throw conflict('not_your_move', `Only the other person can ${move} this ${kind}`);
+  }
+  return statusAfter(lifecycle, status, move, role);
+}
+
+/** Makes one of the lifecycle's moves. Naming the proposal means nobody agrees to terms unseen. */
+export async function answerProposal(services, user, { kind, id }, move) {
+  const isThisOne = and(eq(proposals.id, id), eq(proposals.kind, kind));
+  const [found] = await services.db.select().from(proposals).where(isThisOne);
+  if (!found) throw notFound(kind);
+
+  return withEnquiry(services, user, found.enquiryId, async (services, enquiry) => {
+    const [current] = await services.db.select().from(proposals).where(isThisOne);
+    const status = statusAfterAnswer(current, user, move);
+    const listing = await listingOf(services, enquiry);
+    if (isAgreed({ kind, status })) {
+      const [problem] = Object.values(problemsWith(services, kind, current, listing));
+      if (problem) throw conflict('out_of_date', `${problem}. Propose a new ${kind} instead.`);
+    }
+    const [proposal] = await services.db
+      .update(proposals)
+      .set({ status })
+      .where(isThisOne)
+      .returning();
+    await record(services, { enquiry, listing, user }, proposal, `${capitalise(kind)} ${status}`);
+    return proposal;
+  });
+}

@@ -1,0 +1,112 @@
+import { sql } from 'drizzle-orm';
+import {
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../../plumbing/db/columns.js';
+import { userRef } from '../accounts/tables.js';
+import { listings } from '../listings/tables.js';
+
+/** Whether a side has something to read. An enquiry that it has never opened counts. */
+export const hasUnread = (table, side) =>
+  sql`coalesce(${table[`${side}ReadUpTo`]}, -1) < ${table.messageCount}`;
+
+export const enquiries = pgTable(
+  'enquiries',
+  {
+    id: primaryId(),
+    listingId: uuid()
+      .notNull()
+      .references(() => listings.id),
+    seekerId: userRef().notNull(),
+    ownerId: userRef().notNull(),
+    status: text().notNull(),
+    /** The `seeker`, `owner` or `system` whose closing still holds. */
+    closedBy: text(),
+    /** Also the number of the latest message. */
+    messageCount: integer().notNull().default(0),
+    seekerReadUpTo: integer().notNull().default(0),
+    ownerReadUpTo: integer(),
+    createdAt: instant().notNull(),
+    activeAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex('enquiries_by_listing').on(table.listingId, table.seekerId),
+    ...['seeker', 'owner'].flatMap((side) => [
+      index(`enquiries_by_${side}`).on(table[`${side}Id`], table.activeAt, table.id),
+      index(`enquiries_unread_by_${side}`).on(table[`${side}Id`]).where(hasUnread(table, side)),
+    ]),
+  ],
+);
+
+const enquiryRef = () =>
+  uuid()
+    .notNull()
+    .references(() => enquiries.id);
+
+/** Visits and offers. A thread has one of each kind that stands; a new one supersedes it. */
+export const proposals = pgTable(
+  'proposals',
+  {
+    id: primaryId(),
+    enquiryId: enquiryRef(),
+    kind: text().notNull(),
+    fromId: userRef().notNull(),
+    status: text().notNull(),
+    startsAt: instant(),
+    price: integer(),
+    deposit: integer(),
+    startDate: date(),
+  },
+  (table) => [
+    index('proposals_by_enquiry').on(table.enquiryId),
+    uniqueIndex('proposals_standing')
+      .on(table.enquiryId, table.kind)
+      .where(sql`${table.status} <> 'superseded'`),
+  ],
+);
+
+export const messages = pgTable(
+  'messages',
+  {
+    id: primaryId(),
+    enquiryId: enquiryRef(),
+    /** Counts up from 1 in each thread with no gaps, so a client can tell what it has missed. */
+    number: integer().notNull(),
+    fromId: userRef().notNull(),
+    text: text().notNull(),
+    /** `text` for what a person typed, or the kind of proposal whose step it records. */
+    kind: text().notNull().default('text'),
+    /** Chosen by the sender, so that sending again stores nothing new. */
+    clientId: uuid(),
+    at: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex('messages_in_order').on(table.enquiryId, table.number),
+    uniqueIndex('messages_sent_once').on(table.clientId, table.enquiryId, table.fromId),
+  ],
+);
+
+export const reveals = pgTable(
+  'reveals',
+  { seekerId: userRef().notNull(), ownerId: userRef().notNull() },
+  (table) => [
+    primaryKey({ name: 'reveals_pair', columns: [table.seekerId, table.ownerId] }),
+    index('reveals_by_owner').on(table.ownerId),
+  ],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  { blockerId: userRef().notNull(), blockedId: userRef().notNull() },
+  (table) => [
+    primaryKey({ name: 'blocks_pair', columns: [table.blockerId, table.blockedId] }),
+    index('blocks_by_blocked').on(table.blockedId),
+  ],
+);

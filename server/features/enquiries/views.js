@@ -1,0 +1,105 @@
+import { and, eq, exists, max, sql } from 'drizzle-orm';
+import { SIDE_OF_BOX, sideOf } from '#domain/enquiries/lifecycle.js';
+import { pageOf } from '../../plumbing/db/paging.js';
+import { notFound } from '../../plumbing/errors.js';
+import { users } from '../accounts/tables.js';
+import { listings } from '../listings/tables.js';
+import { blockOf } from './blocks.js';
+import { LISTING_COLUMNS, summaryOf } from './listing-summary.js';
+import { pageOfMessages } from './messages.js';
+import { involves } from './parties.js';
+import { standingIn } from './proposals.js';
+import { hasRevealed } from './reveals.js';
+import { blocks, enquiries, hasUnread, messages, proposals } from './tables.js';
+
+const MESSAGES_CARRIED = 50;
+
+function selectAs({ db }, user, columns) {
+  const { id, activeAt, ownerId, seekerId } = enquiries;
+  const otherId = sql`case when ${eq(ownerId, user.id)} then ${seekerId} else ${ownerId} end`;
+  return db
+    .select({
+      id,
+      activeAt,
+      enquiry: enquiries,
+      listing: LISTING_COLUMNS,
+      other: users,
+      ...columns,
+    })
+    .from(enquiries)
+    .innerJoin(listings, eq(listings.id, enquiries.listingId))
+    .innerJoin(users, eq(users.id, otherId));
+}
+
+function seenBy(user, { enquiry, listing, other, ...extras }) {
+  const readUpTo = enquiry[`${sideOf(enquiry, user.id)}ReadUpTo`];
+  return {
+    ...enquiry,
+    ...extras,
+    listing: summaryOf(listing),
+    otherParty: { id: other.id, name: other.name, isDeleted: other.deletedAt !== null },
+    unreadCount:
+      readUpTo === null ? Math.max(1, enquiry.messageCount) : enquiry.messageCount - readUpTo,
+  };
+}
+
+const inBox = (box, user) => eq(enquiries[`${SIDE_OF_BOX[box]}Id`], user.id);
+
+/** A user's enquiries in one box or both, the most recently active first. */
+export async function listEnquiries(services, user, { box, ...query }) {
+  const { items, nextPage } = await pageOf(
+    selectAs(services, user, { lastMessage: messages }).leftJoin(
+      messages,
+      and(eq(messages.enquiryId, enquiries.id), eq(messages.number, enquiries.messageCount)),
+    ),
+    {
+      where: box ? inBox(box, user) : involves(user.id),
+      by: { activeAt: enquiries.activeAt, id: enquiries.id },
+    },
+    query,
+  );
+  return { items: items.map((row) => seenBy(user, row)), nextPage };
+}
+
+/** How many threads in each box have something unread, and which box was active last. */
+export async function summariseBoxes({ db }, user) {
+  async function summarise(box) {
+    const isUnread = and(inBox(box, user), hasUnread(enquiries, SIDE_OF_BOX[box]));
+    const [latest] = await db
+      .select({ at: max(enquiries.activeAt) })
+      .from(enquiries)
+      .where(inBox(box, user));
+    return { box, activeAt: latest.at, unread: await db.$count(enquiries, isUnread) };
+  }
+  const [received, sent] = await Promise.all(['received', 'sent'].map(summarise));
+  const latest = received.activeAt > sent.activeAt ? received : sent;
+  return {
+    unread: { received: received.unread, sent: sent.unread },
+    latestBox: latest.activeAt && latest.box,
+  };
+}
+
+export async function viewEnquiry(services, user, enquiryId) {
+  const { db } = services;
+  const hasBlocked = exists(db.select().from(blocks).where(blockOf(user.id, users.id)));
+  const [row] = await selectAs(services, user, { hasBlocked }).where(
+    and(eq(enquiries.id, enquiryId), involves(user.id)),
+  );
+  if (!row) throw notFound('enquiry');
+
+  const { enquiry, other } = row;
+  // In this order, a proposal that can be accepted is never newer than the message that shows it.
+  const standing = await db.select().from(proposals).where(standingIn(enquiryId));
+  const latest = await pageOfMessages(services, enquiryId, { limit: MESSAGES_CARRIED });
+  const showsPhone =
+    user.id === enquiry.seekerId &&
+    enquiry.status !== 'closed' &&
+    (await hasRevealed(services, enquiry));
+  return {
+    ...seenBy(user, row),
+    messages: latest.items.toReversed(),
+    ownerPhoneE164: showsPhone ? other.phoneE164 : null,
+    visit: standing.find(({ kind }) => kind === 'visit') ?? null,
+    offer: standing.find(({ kind }) => kind === 'offer') ?? null,
+  };
+}

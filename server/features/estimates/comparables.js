@@ -1,0 +1,124 @@
+import { sql } from 'drizzle-orm';
+import { ENOUGH_COMPARABLES, comparableAreas, comparableSince } from '#domain/estimates/range.js';
+import { preparedOnce } from '../../plumbing/db/prepared.js';
+import { comparables, marketOf, spotOf } from './tables.js';
+
+// The market view reads a few dozen rows however many listings there are. Three times as many made
+// it no more accurate.
+const NEAREST = { inLocality: 12, toPin: 16, inCity: 8 };
+const NEARBY_DEGREES = 0.06;
+const AREA_REACH = 2;
+const NO_LISTING = '00000000-0000-0000-0000-000000000000';
+
+const given = sql.placeholder;
+// Written into the statement, so that the planner can keep one plan for it.
+const constant = (number) => sql.raw(String(number));
+
+const counts = sql`is_counted and verified_at >= ${given('since')}`;
+const inMarket = sql`${counts} and city_id = ${given('cityId')} and type = ${given('type')}
+  and purpose = asked.purpose`;
+const inLocality = sql`locality_key = ${given('localityKey')}`;
+
+const rateWhere = (place) => sql`
+  select count(*)::int as comparables,
+    percentile_cont(0.5) within group (order by price::float8 / area_sqft) as median_rate
+  from comparables
+  where ${inMarket} and ${place} and area_sqft between ${given('areaMin')} and ${given('areaMax')}`;
+
+// Coalesce stops at its first value, so the city is read only when the locality has too few.
+const rate = sql`coalesce(
+  (select json_build_array(comparables, median_rate, true) from (${rateWhere(inLocality)}) found
+    where comparables >= ${constant(ENOUGH_COMPARABLES)}),
+  (select json_build_array(comparables, median_rate, false) from (${rateWhere(sql`true`)}) found))`;
+
+const candidatesWhere = (condition, order, limit) => sql`(
+  select listing_id, price, area_sqft, rooms, furnishing, lat, lng, locality_key from comparables
+  where ${condition} and listing_id <> ${given('listingId')}
+  order by ${order} limit ${constant(limit)})`;
+
+const nearestInArea = (condition, eachWay) => sql`
+  ${candidatesWhere(
+    sql`${inMarket} and ${condition}
+      and area_sqft between ${given('smallest')} and ${given('areaSqft')}`,
+    sql`area_sqft desc, verified_at desc`,
+    eachWay,
+  )}
+  union all
+  ${candidatesWhere(
+    sql`${inMarket} and ${condition}
+      and area_sqft > ${given('areaSqft')} and area_sqft <= ${given('largest')}`,
+    sql`area_sqft`,
+    eachWay,
+  )}`;
+
+const market = { cityId: given('cityId'), type: given('type'), purpose: sql`asked.purpose` };
+const pin = spotOf({ ...market, lat: given('lat'), lng: given('lng') });
+const isLocalityThin = sql`(select count(*) from in_locality) < ${constant(NEAREST.inLocality)}`;
+
+// Naming the market's columns one by one would tempt the planner to read the whole city. It
+// cannot see into coalesce; if it expected few matches, it would read the whole circle and sort it.
+const nearestToPin = candidatesWhere(
+  sql`(${given('isPinExact')} or ${given('hasPin')} and ${isLocalityThin})
+    and ${spotOf(comparables)} <@ circle(${pin}, ${constant(NEARBY_DEGREES)})
+    and ${counts} and coalesce(${marketOf(comparables)} = ${marketOf(market)}
+      and area_sqft between ${given('smallest')} and ${given('largest')}, false)`,
+  sql`${spotOf(comparables)} <-> ${pin}`,
+  NEAREST.toPin,
+);
+
+const candidates = sql`(
+  with in_locality as (${nearestInArea(inLocality, NEAREST.inLocality)})
+  select coalesce(json_agg(json_build_array(price, area_sqft, rooms, furnishing, lat, lng, ${inLocality})), '[]')
+  from (
+    table in_locality union ${nearestToPin} union (${nearestInArea(isLocalityThin, NEAREST.inCity)})
+  ) found)`;
+
+const readRate = ([count, medianRate, isLocal]) => ({ comparables: count, medianRate, isLocal });
+
+const readCandidates = (rows) =>
+  rows.map(([price, areaSqft, rooms, furnishing, lat, lng, isLocal]) => ({
+    price,
+    areaSqft,
+    rooms,
+    furnishing,
+    lat,
+    lng,
+    isLocal,
+  }));
+
+/** The caller's transaction if there is one, and otherwise the connections that plan only once. */
+const readerOf = ({ db, database }) => (db === database.db ? database.searchDb : db);
+
+function finder(name, fields, purposes) {
+  const statement = preparedOnce(name, (db) =>
+    db
+      .select({ purpose: sql`asked.purpose`, ...fields })
+      .from(sql`(values ${purposes}) asked (purpose)`),
+  );
+  return (services, property) =>
+    statement(readerOf(services)).execute({
+      ...property,
+      ...comparableAreas(property.areaSqft),
+      smallest: Math.ceil(property.areaSqft / AREA_REACH),
+      largest: property.areaSqft * AREA_REACH,
+      since: comparableSince(services.clock.now()).toISOString(),
+      listingId: property.listingId ?? NO_LISTING,
+      hasPin: Boolean(property.pin),
+      lat: property.pin?.lat ?? 0,
+      lng: property.pin?.lng ?? 0,
+    });
+}
+
+/** For a property with the fields of `placeOf`: one row of `{ candidates }` for its market view. */
+export const findCandidates = finder(
+  'market_candidates',
+  { candidates: candidates.mapWith(readCandidates) },
+  sql`(${given('purpose')}::text)`,
+);
+
+/** The same for rent and for sale in one trip, each row with its `purpose` and median `rate`. */
+export const findComparables = finder(
+  'estimate_comparables',
+  { rate: rate.mapWith(readRate), candidates: candidates.mapWith(readCandidates) },
+  sql`('rent'), ('sale')`,
+);

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, getTableColumns, isNull, lt, sql } from 'drizzle-orm';
+import { placeOf } from '#domain/estimates/likeness.js';
+import { marketView } from '#domain/estimates/market.js';
+import { comparableSince, estimatedRange } from '#domain/estimates/range.js';
+import { preparedOnce } from '../../plumbing/db/prepared.js';
+import { purgeRows } from '../../plumbing/db/purge.js';
+import { users } from '../accounts/tables.js';
+import { findCandidates, findComparables } from './comparables.js';
+import { comparables, estimates } from './tables.js';
+
+const SWEEP_BATCH = 1000;
+
+/**
+ * What listings like this one ask. It works inside a transaction, and for a listing in any status.
+ * @param {object} listing A stored row or a draft's fields. One with an `id` is left out of its own view.
+ * @returns {Promise<import('#domain/estimates/market.js').Market | null>}
+ */
+export async function marketFor(services, listing) {
+  const property = { ...listing, ...placeOf(listing), listingId: listing.id };
+  const [{ candidates }] = await findCandidates(services, property);
+  return marketView(property, candidates);
+}
+
+/** A property's range and market view, under `rent` and under `sale`. */
+export async function appraise(services, input) {
+  const property = { ...input, ...placeOf(input) };
+  const rows = await findComparables(services, property);
+  return Object.fromEntries(
+    rows.map(({ purpose, rate, candidates }) => {
+      const market = rate.comparables > 0 ? marketView({ ...property, purpose }, candidates) : null;
+      return [purpose, { ...estimatedRange(input.areaSqft, rate), market }];
+    }),
+  );
+}
+
+/** Holds the account as `withAccountHeld` would, but in one round trip. A deleted one stores nothing. */
+const insertEstimate = preparedOnce('insert_estimate', (db) => {
+  const values = Object.entries(getTableColumns(estimates)).map(([name, column]) => [
+    name,
+    sql`${sql.param(sql.placeholder(name), column)}::${sql.raw(column.getSQLType())}`.as(name),
+  ]);
+  return db.insert(estimates).select(
+    db
+      .select(Object.fromEntries(values))
+      .from(users)
+      .where(and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt)))
+      .for('key share'),
+  );
+});
+
+export async function createEstimate(services, user, input) {
+  const { rent, sale } = await appraise(services, input);
+  const estimate = {
+    id: randomUUID(),
+    userId: user.id,
+    input,
+    rentLow: rent.low,
+    rentHigh: rent.high,
+    valueLow: sale.low,
+    valueHigh: sale.high,
+    comparables: rent.comparables + sale.comparables,
+    createdAt: services.clock.now(),
+  };
+  await insertEstimate(services.db).execute(estimate);
+  return { ...estimate, rent, value: sale };
+}
+
+export const forgetEstimates = ({ db }, { user }) =>
+  db.delete(estimates).where(eq(estimates.userId, user.id));
+
+function dropOlder(services, id, instant) {
+  const where = lt(instant, comparableSince(services.clock.now()));
+  return purgeRows(services, id, { where, batchSize: SWEEP_BATCH });
+}
+
+/** Keeps the indexes to the twelve months that count, so that reads stay short over the years. */
+export async function dropOldPrices(services) {
+  await dropOlder(services, comparables.listingId, comparables.verifiedAt);
+  await dropOlder(services, estimates.id, estimates.createdAt);
+}

@@ -1,0 +1,84 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../../plumbing/db/columns.js';
+import { userRef } from '../accounts/tables.js';
+
+export const marketOf = ({ cityId, type, purpose }) =>
+  sql`${cityId}::text || ${type} || ${purpose}`;
+
+/**
+ * A pin on a plane where each city, type and purpose has a strip of its own. Without an extension,
+ * that is how one GiST index finds the nearest pins of a single market.
+ */
+export const spotOf = ({ lat, lng, ...market }) =>
+  sql`point(${lng}::float8 + 1000 * (hashtext(${marketOf(market)}) % 100000), ${lat})`;
+
+/** Each listing as it stood when last live. A trigger on `listings` writes these rows. */
+export const comparables = pgTable(
+  'comparables',
+  {
+    listingId: uuid().primaryKey(),
+    verifiedAt: instant().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    price: integer().notNull(),
+    areaSqft: integer().notNull(),
+    rooms: integer(),
+    /** Whether the listing is live or closed now. */
+    isCounted: boolean().notNull(),
+    cityId: text().notNull(),
+    type: text().notNull(),
+    purpose: text().notNull(),
+    localityKey: text().notNull(),
+    furnishing: text(),
+  },
+  (table) => {
+    const byArea = [
+      table.cityId,
+      table.type,
+      table.purpose,
+      table.areaSqft,
+      table.verifiedAt,
+      table.price,
+    ];
+    const counted = sql`${table.isCounted}`;
+    return [
+      index('comparables_in_locality')
+        .on(table.localityKey, ...byArea)
+        .where(counted),
+      index('comparables_in_city')
+        .on(...byArea)
+        .where(counted),
+      index('comparables_near').using('gist', spotOf(table)).where(counted),
+      index('comparables_by_age').on(table.verifiedAt),
+    ];
+  },
+);
+
+export const estimates = pgTable(
+  'estimates',
+  {
+    id: primaryId(),
+    userId: userRef().notNull(),
+    input: jsonb().notNull(),
+    rentLow: integer(),
+    rentHigh: integer(),
+    valueLow: integer(),
+    valueHigh: integer(),
+    comparables: integer().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('estimates_by_user').on(table.userId),
+    index('estimates_by_age').on(table.createdAt),
+  ],
+);

@@ -1,0 +1,3 @@
+import { listingPageRoutes, myListingRoutes } from './routes.js';
+
+export default { routes: [listingPageRoutes, myListingRoutes] };

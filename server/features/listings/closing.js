@@ -1,0 +1,82 @@
+import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
+import { LISTING_LIFECYCLE, closingMoveOf, dealFor } from '#domain/listings/lifecycle.js';
+import { announce } from '../../plumbing/events.js';
+import { statusAfter } from '../../plumbing/lifecycle.js';
+import { ownColumns } from './own-columns.js';
+import { withOwnListing } from './posting.js';
+import { isUndeleted, nextVersion, rewriteListings, saveListing } from './store.js';
+import { listings } from './tables.js';
+
+/** Marks a listing rented or sold. */
+export const closeListing = (services, owner, id) =>
+  withOwnListing(services, owner, id, async (services, before) => {
+    const listing = await saveListing(services, before, {
+      status: statusAfter(LISTING_LIFECYCLE, before.status, closingMoveOf(before), 'owner'),
+      closedReason: dealFor((before.approved ?? before).purpose),
+      rejectReason: null,
+    });
+    await announce(services, 'listingsClosed', { listings: [listing] });
+    return listing;
+  });
+
+const { close, closeRejected } = LISTING_LIFECYCLE.moves;
+const canBeClosed = or(
+  inArray(listings.status, close.from),
+  and(inArray(listings.status, closeRejected.from), isNotNull(listings.verifiedAt)),
+);
+
+/** Closes locked listings without their owners' say, and gives them. */
+export async function closeListings(services, matching, closedReason) {
+  const closed = await services.db
+    .update(listings)
+    .set({ ...nextVersion(services), status: close.to, closedReason })
+    .where(and(matching, canBeClosed))
+    .returning();
+  await announce(services, 'listingsClosed', { listings: closed });
+  return closed;
+}
+
+/**
+ * What stays of a listing that its owner has left for good, for the sake of others' threads and
+ * shortlists: approved facts and the cover photo, with no address and nothing unapproved.
+ */
+function remainsOf({ approved, closedReason }) {
+  const kept = approved && {
+    ...approved,
+    address: null,
+    description: null,
+    photos: approved.photos.slice(0, 1),
+  };
+  return {
+    ...ownColumns(kept ?? {}),
+    approved: kept,
+    status: 'closed',
+    closedReason: closedReason ?? 'withdrawn',
+    rejectReason: null,
+  };
+}
+
+export const deleteListing = (services, owner, id) =>
+  withOwnListing(services, owner, id, async (services, before) => {
+    const deletedAt = services.clock.now();
+    const listing = await saveListing(services, before, { ...remainsOf(before), deletedAt });
+    await announce(services, 'listingDeleted', { listing });
+    return listing;
+  });
+
+/** Closes the listings that the public has seen, and deletes the rest, which nobody follows. */
+export async function clearListingsOfAccount(services, { user }) {
+  const owned = await services.db
+    .select()
+    .from(listings)
+    .where(and(eq(listings.ownerId, user.id), isUndeleted))
+    .for('no key update');
+  const now = services.clock.now();
+  await rewriteListings(services, owned, (listing) => ({
+    ...remainsOf(listing),
+    deletedAt: listing.approved ? null : now,
+  }));
+  await announce(services, 'listingsClosed', {
+    listings: owned.filter(({ approved, status }) => approved && status !== 'closed'),
+  });
+}

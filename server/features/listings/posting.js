@@ -1,0 +1,92 @@
+import { isDeepStrictEqual } from 'node:util';
+import { needsReverification, ownFieldsOf } from '#domain/listings/changes.js';
+import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
+import { notAllowed } from '../../plumbing/errors.js';
+import { announce } from '../../plumbing/events.js';
+import { statusAfter } from '../../plumbing/lifecycle.js';
+import { spendDailyAllowance } from '../accounts/daily-allowance.js';
+import { withAccountHeld } from '../accounts/hold.js';
+import { keyReused } from '../idempotency/keys.js';
+import { claimPhotos } from '../uploads/uploads.js';
+import { checkComplete, editedColumns } from './own-columns.js';
+import { lockListingInSight, saveListing } from './store.js';
+import { listings } from './tables.js';
+import { inOwnersWords } from './typed-text.js';
+
+const DAILY_LIMIT = {
+  name: 'listing',
+  max: 200,
+  cause: 'You have started too many listings today',
+};
+
+/** Runs `work` in a transaction that holds the listing. Somebody else's is a 404, or a 403 if live. */
+export const withOwnListing = (services, owner, id, work) =>
+  withAccountHeld(services, owner, async (services) => {
+    const listing = await lockListingInSight(services, owner, id);
+    if (listing.ownerId !== owner.id) throw notAllowed('Only its owner can change a listing');
+    return work(services, listing);
+  });
+
+export const createListing = (services, owner, fields) =>
+  withAccountHeld(services, owner, async (services) => {
+    const columns = editedColumns({}, fields);
+    await spendDailyAllowance(services, owner, DAILY_LIMIT);
+    await claimPhotos(services, owner.id, columns.photos);
+    const now = services.clock.now();
+    const [listing] = await services.db
+      .insert(listings)
+      .values({ ...columns, ownerId: owner.id, status: 'draft', createdAt: now, updatedAt: now })
+      .returning();
+    return listing;
+  });
+
+const joiningQueue = ({ clock }, { status }, move) => ({
+  status: statusAfter(LISTING_LIFECYCLE, status, move, 'owner'),
+  submittedAt: clock.now(),
+});
+
+/** An edit reaches the public at once only on a live listing that need not be verified again. */
+function effectOfEdit(services, before, columns) {
+  if (before.status !== 'live') return {};
+  return needsReverification(before, columns)
+    ? joiningQueue(services, before, 'reverify')
+    : { approved: ownFieldsOf(columns) };
+}
+
+export const changeListing = (services, owner, id, changes) =>
+  withOwnListing(services, owner, id, async (services, before) => {
+    const columns = editedColumns(before, changes);
+    const [was, is] = [before, columns].map(inOwnersWords).map(ownFieldsOf);
+    if (isDeepStrictEqual(was, is)) return before;
+    if (before.status !== 'draft') checkComplete(columns);
+    const listing = await saveListing(services, before, {
+      ...columns,
+      ...effectOfEdit(services, before, columns),
+    });
+    await announce(services, 'listingEdited', { listing, before });
+    if (listing.status !== before.status) await announce(services, 'listingSubmitted', { listing });
+    return listing;
+  });
+
+/** For a repeated create. It must not undo what the owner has done to the draft by other ways. */
+export const replaceDraft = (services, owner, { id, version }, fields) =>
+  withOwnListing(services, owner, id, (services, draft) => {
+    if (draft.version !== version) throw keyReused();
+    return changeListing(services, owner, id, { ...fields, ...ownFieldsOf(fields) });
+  });
+
+/** Sends a draft, a rejected listing or a closed one to staff. */
+export const submitListing = (services, owner, id) =>
+  withOwnListing(services, owner, id, async (services, before) => {
+    const queued = joiningQueue(services, before, 'submit');
+    checkComplete(before);
+    const listing = await saveListing(services, before, {
+      ...queued,
+      rejectReason: null,
+      closedReason: null,
+      // An approved relisting counts as new.
+      listedAt: before.status === 'closed' ? null : before.listedAt,
+    });
+    await announce(services, 'listingSubmitted', { listing });
+    return listing;
+  });

@@ -1,0 +1,31 @@
+import { idParams } from '../../plumbing/http/shapes.js';
+import { creating } from '../idempotency/creating.js';
+import { closeListing, deleteListing } from './closing.js';
+import { changeListing, createListing, replaceDraft, submitListing } from './posting.js';
+import { listingBody, listingShape, presentListing } from './shapes.js';
+import { listings } from './tables.js';
+
+export function listingRoutes(app, services) {
+  /** A route that does one thing to the listing in its path, and answers with that listing. */
+  const onListing = (action, summary, schema) => ({
+    schema: { summary, params: idParams, response: { 200: listingShape }, ...schema },
+    handler: async ({ user, params, body }) =>
+      presentListing(await action(services, user, params.id, body)),
+  });
+
+  app.post(
+    '/listings',
+    creating(services, {
+      schema: { summary: 'Start a draft', body: listingBody },
+      shape: listingShape,
+      table: listings,
+      create: (services, { user, body }) => createListing(services, user, body),
+      amend: (services, { user, body }, draft) => replaceDraft(services, user, draft, body),
+      present: presentListing,
+    }),
+  );
+  app.patch('/listings/:id', onListing(changeListing, 'Edit a listing', { body: listingBody }));
+  app.delete('/listings/:id', onListing(deleteListing, 'Delete a listing'));
+  app.post('/listings/:id/submit', onListing(submitListing, 'Send a listing for verification'));
+  app.post('/listings/:id/close', onListing(closeListing, 'Mark a listing rented or sold'));
+}

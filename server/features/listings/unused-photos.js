@@ -1,0 +1,48 @@
+import { and, eq, inArray, lte, notExists, sql } from 'drizzle-orm';
+import { transaction } from '../../plumbing/services.js';
+import { fileKeysOf } from '../uploads/photo-files.js';
+import { uploads } from '../uploads/tables.js';
+import { listings } from './tables.js';
+
+const BATCH_SIZE = 200;
+
+export const listingShowsUpload = and(
+  eq(listings.ownerId, uploads.ownerId),
+  sql`(${uploads.url} = any(${listings.photos}) or ${listings.approved} -> 'photos' ? ${uploads.url})`,
+);
+
+/** Deletes the chosen uploads that no listing shows, and gives the keys of their files. */
+async function deleteUnused({ db }, chosen) {
+  const listingsShowingIt = db.select({ id: listings.id }).from(listings).where(listingShowsUpload);
+  const deleted = await db
+    .delete(uploads)
+    .where(and(chosen, notExists(listingsShowingIt)))
+    .returning({ url: uploads.url });
+  return deleted.flatMap(({ url }) => fileKeysOf(url));
+}
+
+async function sweepBatch(services) {
+  const { db, clock, files } = services;
+  const due = await db
+    .select({ url: uploads.url })
+    .from(uploads)
+    .where(lte(uploads.sweepAt, clock.now()))
+    .limit(BATCH_SIZE)
+    .for('update', { skipLocked: true });
+  if (due.length === 0) return 0;
+  const urls = due.map(({ url }) => url);
+  const fileKeys = await deleteUnused(services, inArray(uploads.url, urls));
+  await db.update(uploads).set({ sweepAt: null }).where(inArray(uploads.url, urls));
+  // Before the commit, so that after a crash the rows are still there to be swept again.
+  await Promise.all(fileKeys.map((key) => files.remove(key)));
+  return due.length;
+}
+
+export async function sweepUnusedUploads(services) {
+  while ((await transaction(services, sweepBatch)) === BATCH_SIZE);
+}
+
+/** Call it once the account's listings have been cleared. */
+export async function removeUnsharedUploads(services, { user, removeFile }) {
+  for (const key of await deleteUnused(services, eq(uploads.ownerId, user.id))) removeFile(key);
+}

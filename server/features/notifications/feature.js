@@ -1,0 +1,13 @@
+import { HOUR, SECOND } from '#domain/basics/time.js';
+import { emptyInbox, purgeOldNotifications } from './inbox.js';
+import { notificationRoutes } from './routes.js';
+import { sendSmsCopies } from './sms-copies.js';
+
+export default {
+  routes: [notificationRoutes],
+  sweeps: [
+    { name: 'purge old notifications', everyMs: HOUR, run: purgeOldNotifications },
+    { name: 'send SMS copies', everyMs: SECOND, run: sendSmsCopies, last: true },
+  ],
+  on: { accountDeleted: emptyInbox },
+};

@@ -1,0 +1,55 @@
+import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { DAY, later } from '#domain/basics/time.js';
+import { pageOf } from '../../plumbing/db/paging.js';
+import { purgeRows } from '../../plumbing/db/purge.js';
+import { notFound } from '../../plumbing/errors.js';
+import { publish } from '../../plumbing/live/publish.js';
+import { notifications } from './tables.js';
+
+const KEPT_FOR = 90 * DAY;
+const PURGE_BATCH = 5000;
+
+const flattened = ({ about, ...notification }) => ({ ...about, ...notification });
+
+const unreadBy = (userId) => and(eq(notifications.userId, userId), isNull(notifications.readAt));
+
+export async function listNotifications({ db }, userId, query) {
+  const { items, nextPage } = await pageOf(
+    db.select().from(notifications),
+    { where: eq(notifications.userId, userId), by: { position: notifications.position } },
+    query,
+  );
+  return { items: items.map(flattened), nextPage };
+}
+
+export const countUnread = ({ db }, userId) => db.$count(notifications, unreadBy(userId));
+
+/** Marks all of a user's notifications, or those that match, and tells their other devices. */
+export async function markRead(services, userId, matching) {
+  const marked = await services.db
+    .update(notifications)
+    .set({ readAt: services.clock.now() })
+    .where(and(unreadBy(userId), matching))
+    .returning({ id: notifications.id });
+  if (marked.length > 0) await publish(services, [{ userId, type: 'inbox_read' }]);
+}
+
+/** For when the user has seen the thing itself, such as `{ enquiryId }`. */
+export const markReadAbout = (services, userId, about) =>
+  markRead(services, userId, sql`${notifications.about} @> ${JSON.stringify(about)}::text::jsonb`);
+
+export async function readNotification(services, userId, id) {
+  const isThisOne = and(eq(notifications.id, id), eq(notifications.userId, userId));
+  await markRead(services, userId, isThisOne);
+  const [notification] = await services.db.select().from(notifications).where(isThisOne);
+  if (!notification) throw notFound('notification');
+  return flattened(notification);
+}
+
+export const emptyInbox = ({ db }, { user }) =>
+  db.delete(notifications).where(eq(notifications.userId, user.id));
+
+export function purgeOldNotifications(services) {
+  const where = lte(notifications.createdAt, later(services.clock.now(), -KEPT_FOR));
+  return purgeRows(services, notifications.id, { where, batchSize: PURGE_BATCH });
+}

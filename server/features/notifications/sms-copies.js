@@ -1,0 +1,69 @@
+import { eq, inArray, lte, sql } from 'drizzle-orm';
+import { MINUTE, later } from '#domain/basics/time.js';
+import { transaction } from '../../plumbing/services.js';
+import { sendSms } from '../../plumbing/sms.js';
+import { users } from '../accounts/tables.js';
+import { notifications } from './tables.js';
+
+export const SMS_COPIES = { tries: 4, retryAfter: 5 * MINUTE, maxLength: 300 };
+
+const BATCH = 25;
+
+/** Phones offer any six digits in an SMS as a sign-in code, so long numbers are spaced out. */
+function smsText({ title, body }) {
+  const text = `Chaabi: ${title}${/[.?!]$/.test(title) ? '' : '.'} ${body}`
+    .replace(/\s+/g, ' ')
+    .replace(/\d{6,}/g, (digits) => digits.match(/\d{1,3}/g).join(' '));
+  const letters = [...text];
+  const { maxLength } = SMS_COPIES;
+  return letters.length > maxLength ? `${letters.slice(0, maxLength - 1).join('')}…` : text;
+}
+
+const among = (copies) =>
+  inArray(
+    notifications.id,
+    copies.map(({ id }) => id),
+  );
+
+/** Books each copy's next try before making this one, so that no other server takes it meanwhile. */
+const claimDueCopies = (services) =>
+  transaction(services, async ({ db, clock }) => {
+    const { id, title, body, smsTries, smsDueAt } = notifications;
+    const copies = await db
+      .select({ id, title, body, smsTries, to: users.phoneE164, smsAlerts: users.smsAlerts })
+      .from(notifications)
+      .innerJoin(users, eq(users.id, notifications.userId))
+      .where(lte(smsDueAt, clock.now()))
+      .orderBy(smsDueAt)
+      .limit(BATCH)
+      .for('update', { of: notifications, skipLocked: true });
+    if (copies.length === 0) return copies;
+    await db
+      .update(notifications)
+      .set({ smsTries: sql`${smsTries} + 1`, smsDueAt: later(clock.now(), SMS_COPIES.retryAfter) })
+      .where(among(copies));
+    return copies;
+  });
+
+/** @returns {Promise<boolean>} Whether the copy needs no further try. */
+async function trySending({ sms, log }, copy) {
+  if (!copy.to || !copy.smsAlerts) return true;
+  try {
+    await sendSms(sms, { to: copy.to, text: smsText(copy) });
+    return true;
+  } catch (err) {
+    log.warn({ err }, 'an SMS copy was not sent');
+    return copy.smsTries + 1 >= SMS_COPIES.tries;
+  }
+}
+
+/** Texts what is due. It stops early when a whole batch fails, since the provider is then down. */
+export async function sendSmsCopies(services) {
+  for (;;) {
+    const copies = await claimDueCopies(services);
+    const outcomes = await Promise.all(copies.map((copy) => trySending(services, copy)));
+    const finished = copies.filter((copy, index) => outcomes[index]);
+    if (finished.length === 0) return;
+    await services.db.update(notifications).set({ smsDueAt: null }).where(among(finished));
+  }
+}

@@ -1,0 +1,83 @@
+import * as z from 'zod';
+import { categoryField, payeeSchema, payoutAccountSchema } from '#domain/payments/payees.js';
+import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
+import { addressKey } from '../../plumbing/limits/request-rates.js';
+import { bankNameOf } from './banks.js';
+import { payoutAccountOf, setPayoutAccount } from './payout-accounts.js';
+import { getPayee, listPayees, removePayee, savePayee } from './saved-payees.js';
+import { accountShape, payeeShape } from './shapes.js';
+
+export function payeeRoutes(app, services) {
+  const onePayee = (summary) => ({
+    schema: { summary, params: idParams, response: { 200: payeeShape } },
+  });
+
+  app.post(
+    '/payees',
+    { schema: { summary: 'Save a payee', body: payeeSchema, response: { 201: payeeShape } } },
+    async ({ user, body }, reply) => reply.code(201).send(await savePayee(services, user, body)),
+  );
+
+  app.get(
+    '/payees',
+    {
+      schema: {
+        summary: 'Saved payees, newest first',
+        querystring: pageQuery.extend({ category: categoryField.optional() }),
+        response: { 200: listOf(payeeShape) },
+      },
+    },
+    ({ user, query }) => listPayees(services, user, query),
+  );
+
+  app.get('/payees/:id', onePayee('A saved payee'), ({ user, params }) =>
+    getPayee(services, user, params.id),
+  );
+
+  app.delete('/payees/:id', onePayee('Remove a saved payee'), ({ user, params }) =>
+    removePayee(services, user, params.id),
+  );
+
+  app.get(
+    '/banks/:code',
+    {
+      schema: {
+        summary: 'The bank behind the first four letters of an IFSC, if known',
+        params: z.object({
+          code: z
+            .string()
+            .toUpperCase()
+            .regex(/^[A-Z]{4}$/),
+        }),
+        response: { 200: z.object({ name: z.string().nullable() }) },
+      },
+    },
+    ({ params }) => ({ name: bankNameOf(params.code) }),
+  );
+}
+
+export function payoutAccountRoutes(app, services) {
+  const response = { 200: z.object({ account: accountShape.nullable() }) };
+
+  app.get(
+    '/me/payout-account',
+    { schema: { summary: 'The account at which the user is paid', response } },
+    async ({ user }) => ({ account: await payoutAccountOf(services, user.id) }),
+  );
+
+  app.put(
+    '/me/payout-account',
+    {
+      config: { perMinute: 20 },
+      schema: {
+        summary: 'Add a payout account, or change it with a code from POST /auth/otp',
+        body: payoutAccountSchema,
+        response,
+      },
+    },
+    async (request) => {
+      const address = addressKey(services.config, request);
+      return { account: await setPayoutAccount(services, request.user, request.body, address) };
+    },
+  );
+}

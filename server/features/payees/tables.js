@@ -1,0 +1,33 @@
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../../plumbing/db/columns.js';
+import { userRef } from '../accounts/tables.js';
+
+/** Accounts registered with the gateway: those that a user pays, and their own payout account. */
+export const payees = pgTable(
+  'payees',
+  {
+    id: primaryId(),
+    userId: userRef().notNull(),
+    /** A payment category, or `payout`. */
+    category: text().notNull(),
+    name: text().notNull(),
+    /** Masked, but for the last four digits. */
+    accountNo: text(),
+    ifsc: text(),
+    reference: text(),
+    /** A keyed hash of where the money goes, however the payee was named. */
+    fingerprint: text().notNull(),
+    /** A keyed hash of everything typed, so that saving it twice gives one row. */
+    detailsHash: text().notNull(),
+    createdAt: instant().notNull(),
+    /** A removed or replaced payee keeps its row, for the receipts that name it. */
+    removedAt: instant(),
+  },
+  (table) => [
+    index('payees_by_user').on(table.userId, table.createdAt, table.id),
+    uniqueIndex('payees_one_payout_account')
+      .on(table.userId)
+      .where(sql`${table.category} = 'payout' and ${table.removedAt} is null`),
+  ],
+);

@@ -1,0 +1,81 @@
+import { and, arrayContains, between, eq, sql } from 'drizzle-orm';
+import { distanceKm } from '#domain/basics/geo.js';
+import { withFullPlace } from '#domain/places/place.js';
+import { pageOf } from '../../plumbing/db/paging.js';
+import { notFound } from '../../plumbing/errors.js';
+import { transaction } from '../../plumbing/services.js';
+import { actAsStaff } from '../staff/actions.js';
+import { providers } from './tables.js';
+
+const NEAREST_OFFERED = 10;
+
+// About 100 km. Distance decides and not the city, since Delhi's neighbours share tradespeople.
+const REACH_IN_DEGREES = 1;
+
+const offers = (trade) => arrayContains(providers.trades, [trade]);
+
+export const listProviders = ({ db }, { cityId, trade, ...paging }) =>
+  pageOf(
+    db.select().from(providers),
+    {
+      where: and(cityId && eq(providers.cityId, cityId), trade && offers(trade)),
+      by: { createdAt: providers.createdAt, id: providers.id },
+    },
+    paging,
+  );
+
+export const findProvider = async ({ db }, id) =>
+  (await db.select().from(providers).where(eq(providers.id, id)))[0];
+
+export async function nearestProviders({ db }, trade, { lat, lng }) {
+  const isNear = (column, degrees) =>
+    between(column, degrees - REACH_IN_DEGREES, degrees + REACH_IN_DEGREES);
+  const nearest = await db
+    .select()
+    .from(providers)
+    .where(and(offers(trade), isNear(providers.lat, lat), isNear(providers.lng, lng)))
+    .orderBy(
+      sql`(${providers.lat} - ${lat}) ^ 2 + ((${providers.lng} - ${lng}) * cosd(${lat})) ^ 2`,
+      providers.id,
+    )
+    .limit(NEAREST_OFFERED);
+  return nearest.map((provider) => ({
+    ...provider,
+    distanceKm: distanceKm(provider, { lat, lng }),
+  }));
+}
+
+/** Runs a statement that writes one provider, and logs it. */
+const writeProvider = (services, staff, action, statement) =>
+  transaction(services, async (services) => {
+    const [provider] = await statement(services).returning();
+    if (!provider) throw notFound('provider');
+    await actAsStaff(services, staff, {
+      action,
+      itemKind: 'provider',
+      itemId: provider.id,
+      ownerId: null,
+      note: provider.name,
+    });
+    return provider;
+  });
+
+const columnsOf = ({ phone, ...fields }) => ({
+  ...withFullPlace(fields),
+  phoneE164: phone ?? null,
+});
+
+export const addProvider = (services, staff, fields) =>
+  writeProvider(services, staff, 'added', ({ db, clock }) =>
+    db.insert(providers).values({ ...columnsOf(fields), createdAt: clock.now() }),
+  );
+
+export const replaceProvider = (services, staff, id, fields) =>
+  writeProvider(services, staff, 'edited', ({ db }) =>
+    db.update(providers).set(columnsOf(fields)).where(eq(providers.id, id)),
+  );
+
+export const removeProvider = (services, staff, id) =>
+  writeProvider(services, staff, 'removed', ({ db }) =>
+    db.delete(providers).where(eq(providers.id, id)),
+  );

@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { cardShape } from '#domain/listings/cards.js';
+import { REPORT_KINDS, REPORT_STATES } from '#domain/reports/rules.js';
+import { messageShape } from '../enquiries/shapes.js';
+
+const text = z.string().nullable();
+
+const PERSON_FIELDS = { userId: z.string(), userName: text, userPhone: text };
+
+export const reportShape = z.object({
+  id: z.string(),
+  reason: z.enum(Object.keys(REPORT_KINDS)),
+  note: text,
+  status: z.enum(Object.keys(REPORT_STATES)),
+  listingId: text,
+  enquiryId: text,
+  createdAt: z.date(),
+});
+
+export const queuedReportShape = reportShape.extend({
+  ...PERSON_FIELDS,
+  reporterId: text,
+  dueAt: z.date().nullable(),
+  overdue: z.boolean(),
+  listing: cardShape
+    .omit({ verifiedAt: true, confirmedAt: true })
+    .extend({ description: text, closedReason: text, deletedAt: z.date().nullable() })
+    .nullable(),
+});
+
+export const reportDetailShape = queuedReportShape.extend({
+  reporterName: text,
+  messages: z.array(messageShape).describe('Oldest first, and only while the report is open'),
+  timesReported: z.int(),
+  isSuspended: z.boolean(),
+});
+
+export const suspensionShape = z.object({
+  ...PERSON_FIELDS,
+  reason: z.string(),
+  createdAt: z.date(),
+});

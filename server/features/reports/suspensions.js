@@ -1,0 +1,105 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { pageOf } from '../../plumbing/db/paging.js';
+import { conflict, notFound } from '../../plumbing/errors.js';
+import { transaction } from '../../plumbing/services.js';
+import { suspensions, users } from '../accounts/tables.js';
+import { phoneKey } from '../accounts/users.js';
+import { signOutEverywhere } from '../auth/sessions.js';
+import { closeEnquiriesOf } from '../enquiries/reactions.js';
+import { closeListings } from '../listings/closing.js';
+import { isUndeleted } from '../listings/store.js';
+import { listings } from '../listings/tables.js';
+import { notify } from '../notifications/notify.js';
+import { actAsStaff } from '../staff/actions.js';
+import { suspendedAccounts } from './tables.js';
+
+const isOf = (userId) => eq(suspendedAccounts.userId, userId);
+
+export const isSuspended = async ({ db }, userId) =>
+  (await db.$count(suspendedAccounts, isOf(userId))) > 0;
+
+const actOnAccount = (services, staff, userId, entry) =>
+  actAsStaff(services, staff, { ...entry, itemKind: 'account', itemId: userId, ownerId: userId });
+
+/** Locks the closed ones too, so that none can be reopened in this same moment. */
+async function closeListingsOf(services, userId) {
+  const areTheirs = and(eq(listings.ownerId, userId), isUndeleted);
+  await services.db
+    .select({ id: listings.id })
+    .from(listings)
+    .where(areTheirs)
+    .for('no key update');
+  await closeListings(services, areTheirs, 'suspended');
+}
+
+/** @param {object} account A user's row, which the caller has locked. */
+export async function suspendAccount(services, staff, account, reason) {
+  const { db, clock, config } = services;
+  const userId = account.id;
+  if (account.isStaff) {
+    throw conflict('is_staff', 'This person is staff. The operator must revoke that first.');
+  }
+  if (await isSuspended(services, userId)) {
+    throw conflict('already_suspended', 'This account is already suspended');
+  }
+  await actOnAccount(services, staff, userId, { action: 'suspended', note: reason });
+  const suspension = { phoneKey: phoneKey(config, account.phoneE164), createdAt: clock.now() };
+  await db.insert(suspensions).values(suspension).onConflictDoNothing();
+  await db.insert(suspendedAccounts).values({ ...suspension, userId, reason });
+  await signOutEverywhere(services, userId);
+  await closeEnquiriesOf(
+    services,
+    userId,
+    'We have suspended the other person. Send them no money.',
+  );
+  await closeListingsOf(services, userId);
+  await notify(services, {
+    userId,
+    kind: 'account_suspended',
+    title: 'Your account is suspended',
+    body: 'Our team found that it broke the terms of use.',
+    about: {},
+    bySms: true,
+  });
+}
+
+export const liftSuspension = (services, staff, userId) =>
+  transaction(services, async (services) => {
+    const [lifted] = await services.db.delete(suspendedAccounts).where(isOf(userId)).returning();
+    if (!lifted) throw notFound('suspension');
+    await actOnAccount(services, staff, userId, { action: 'restored' });
+    await services.db.delete(suspensions).where(eq(suspensions.phoneKey, lifted.phoneKey));
+    await notify(services, {
+      userId,
+      kind: 'account_restored',
+      title: 'Your account is restored',
+      body: 'You can sign in again, and reopen your listings from My listings.',
+      about: {},
+      bySms: true,
+    });
+  });
+
+export const listSuspensions = ({ db }, query) =>
+  pageOf(
+    db
+      .select({
+        ...getTableColumns(suspendedAccounts),
+        userName: users.name,
+        userPhone: users.phoneE164,
+      })
+      .from(suspendedAccounts)
+      .innerJoin(users, eq(users.id, suspendedAccounts.userId)),
+    { by: { createdAt: suspendedAccounts.createdAt, userId: suspendedAccounts.userId } },
+    query,
+  );
+
+/** Stops a request that was already under way when its sender was suspended. */
+export async function keepOutOfSearch(services, { listing }) {
+  if (await isSuspended(services, listing.ownerId)) {
+    throw conflict('owner_suspended', 'The owner of this listing is suspended');
+  }
+}
+
+/** The suspension itself stays, under the number's keyed hash. */
+export const forgetSuspendedAccount = ({ db }, user) =>
+  db.delete(suspendedAccounts).where(isOf(user.id));

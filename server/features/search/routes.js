@@ -1,0 +1,89 @@
+import * as z from 'zod';
+import { cardShape } from '#domain/listings/cards.js';
+import { MAX_EXACT_TOTAL, MAX_PINS, boxField, searchSchema } from '#domain/search/filters.js';
+import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
+import { viewListing } from '../listing-pages/viewing.js';
+import { nearbyPlaces, similarListings } from './neighbours.js';
+import { pinsJson, resultsJson } from './results.js';
+
+export const resultsQuery = z.compile(searchSchema.safeExtend(pageQuery.shape));
+
+const resultsShape = listOf(cardShape).extend({
+  total: z
+    .int()
+    .optional()
+    .describe(`On the first page. Exact up to ${MAX_EXACT_TOTAL}; a larger number means more.`),
+});
+
+const pinsShape = z.object({
+  items: z.array(cardShape.pick({ id: true, lat: true, lng: true, price: true })),
+  isPartial: z.boolean().describe(`The area holds more than these, its newest ${MAX_PINS}.`),
+});
+
+const distanceKm = z.number();
+const nearCardShape = cardShape.extend({ distanceKm });
+
+const nearbyShape = z.object({
+  localities: z.array(z.object({ name: z.string(), lat: z.number(), lng: z.number(), distanceKm })),
+  listings: z.array(nearCardShape),
+});
+
+export function searchRoutes(app, services) {
+  // Text of this type goes out as it is, so these routes' response schemas only document it.
+  const sendJsonOf =
+    (answer) =>
+    async ({ query }, reply) =>
+      reply.type('application/json').send(await answer(services, query));
+
+  app.get(
+    '/listings',
+    {
+      schema: {
+        summary: 'Search live listings',
+        querystring: resultsQuery,
+        response: { 200: resultsShape },
+      },
+    },
+    sendJsonOf(resultsJson),
+  );
+
+  app.get(
+    '/listings/pins',
+    {
+      schema: {
+        summary: "The pins of a search's results in a map area",
+        querystring: z.compile(searchSchema.safeExtend({ bbox: boxField })),
+        response: { 200: pinsShape },
+      },
+    },
+    sendJsonOf(pinsJson),
+  );
+
+  app.get(
+    '/listings/:id/similar',
+    {
+      schema: {
+        summary: 'Live listings like this one, nearest first',
+        params: idParams,
+        response: { 200: listOf(nearCardShape) },
+      },
+    },
+    async ({ user, params }) => ({
+      items: await similarListings(services, await viewListing(services, user, params.id)),
+      nextPage: null,
+    }),
+  );
+
+  app.get(
+    '/listings/:id/nearby',
+    {
+      schema: {
+        summary: 'The localities and live listings nearest to this one',
+        params: idParams,
+        response: { 200: nearbyShape },
+      },
+    },
+    async ({ user, params }) =>
+      nearbyPlaces(services, await viewListing(services, user, params.id)),
+  );
+}

@@ -1,0 +1,42 @@
+import { sql } from 'drizzle-orm';
+import { CARD_FIELDS } from '#domain/listings/cards.js';
+import { MOST_ROOMS } from '#domain/search/filters.js';
+import { listings } from '../listings/tables.js';
+import * as code from './codes.js';
+
+function cardValue(name) {
+  if (name === 'photo') return sql`${listings.photos}[1]`;
+  return listings[name].columnType === 'PgTimestamp'
+    ? sql`to_char(${listings[name]} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : listings[name];
+}
+
+const cardValues = CARD_FIELDS.map((name) => sql`${cardValue(name)} as ${sql.identifier(name)}`);
+const market = code.market.sql(code.city.sql(listings.cityId), code.purpose.sql(listings.purpose));
+const type = code.type.sql(listings.type);
+const rooms = code.rooms.sql(sql`least(coalesce(${listings.rooms}, 0), ${MOST_ROOMS})`);
+
+/** How each column of `live_listings` and `live_cards` follows from a listing. */
+export const LIVE_ROW = {
+  id: listings.id,
+  listedAt: sql`(extract(epoch from ${listings.listedAt}) * 1000)::bigint`,
+  lat: listings.lat,
+  lng: listings.lng,
+  family: code.place.sql(listings.localityFamilyKey),
+  locality: code.place.sql(listings.localityKey),
+  price: listings.price,
+  area: listings.areaSqft,
+  availableFrom: sql`coalesce(${listings.availableFrom}, '-infinity')`,
+  amenities: code.amenities.sql(listings.amenities),
+  market,
+  type,
+  rooms,
+  furnishing: code.furnishing.sql(listings.furnishing),
+  byKind: code.withRooms.sql(code.withType.sql(market, type), rooms),
+  byBand: code.withBand.sql(market, code.band.sql(listings.lat)),
+  byAmenities: code.withRareAmenities.sql(market, code.rareAmenities.sql(listings.amenities)),
+  byNewest: market,
+  byPrice: market,
+  byArea: market,
+  card: sql`(select row_to_json(card)::text from (select ${sql.join(cardValues, sql`, `)}) card)`,
+};

@@ -1,0 +1,59 @@
+import { and, eq, getTableColumns, isNotNull, lt } from 'drizzle-orm';
+import * as z from 'zod';
+import { pageOf } from '../../plumbing/db/paging.js';
+import { notFound } from '../../plumbing/errors.js';
+import { users } from '../accounts/tables.js';
+import { countQueue } from './queues.js';
+
+/** What staff see of a request beyond its own fields. */
+export const STAFF_VIEW_FIELDS = {
+  customerName: z.string().nullable(),
+  customerPhone: z.string().nullable(),
+  dueAt: z.date().nullable(),
+  overdue: z.boolean(),
+};
+
+/**
+ * The staff's view of a table of requests, whose rows have a `userId`, a `cityId` and, for as long
+ * as they are open, a `dueAt`. A `scope` narrows it to one of several queues in that table.
+ */
+export function deadlineQueue(table, noun) {
+  const select = ({ db }) =>
+    db
+      .select({
+        ...getTableColumns(table),
+        customerName: users.name,
+        customerPhone: users.phoneE164,
+      })
+      .from(table)
+      .innerJoin(users, eq(users.id, table.userId));
+  const isWaiting = (cityId, scope) =>
+    and(scope, isNotNull(table.dueAt), cityId && eq(table.cityId, cityId));
+  const flagged = ({ clock }, row) => ({
+    ...row,
+    overdue: row.dueAt !== null && row.dueAt < clock.now(),
+  });
+
+  return {
+    async find(services, id) {
+      const [row] = await select(services).where(eq(table.id, id));
+      if (!row) throw notFound(noun);
+      return flagged(services, row);
+    },
+    async list(services, { cityId, ...paging }, scope) {
+      const { items, nextPage } = await pageOf(
+        select(services),
+        { where: isWaiting(cityId, scope), by: { dueAt: table.dueAt, id: table.id }, order: 'asc' },
+        paging,
+      );
+      return { items: items.map((row) => flagged(services, row)), nextPage };
+    },
+    async count(services, { cityId }, scope) {
+      const isLate = lt(table.dueAt, services.clock.now());
+      return {
+        waiting: await countQueue(services, table, isWaiting(cityId, scope)),
+        overdue: await countQueue(services, table, and(isWaiting(cityId, scope), isLate)),
+      };
+    },
+  };
+}

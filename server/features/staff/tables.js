@@ -1,0 +1,23 @@
+import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../../plumbing/db/columns.js';
+import { userRef } from '../accounts/tables.js';
+
+export const staffActions = pgTable(
+  'staff_actions',
+  {
+    id: primaryId(),
+    position: bigint({ mode: 'number' }).generatedByDefaultAsIdentity(),
+    staffId: userRef().notNull(),
+    action: text().notNull(),
+    itemKind: text().notNull(),
+    itemId: uuid().notNull(),
+    ownerId: userRef(),
+    note: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('staff_actions_in_order').on(table.position),
+    index('staff_actions_by_item').on(table.itemId, table.position),
+    index('staff_actions_by_owner').on(table.ownerId),
+  ],
+);

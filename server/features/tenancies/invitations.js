@@ -1,0 +1,141 @@
+import { and, desc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { DAY, later } from '#domain/basics/time.js';
+import { countryOfPhone } from '#domain/input/phone.js';
+import { INVITATIONS_A_DAY, INVITATION_DAYS, otherRole } from '#domain/tenancies/parties.js';
+import { conflict, invalid, notFound } from '../../plumbing/errors.js';
+import { sendSms } from '../../plumbing/sms.js';
+import { spendDailyAllowance } from '../accounts/daily-allowance.js';
+import { withAccountHeld } from '../accounts/hold.js';
+import { users } from '../accounts/tables.js';
+import { phoneKey } from '../accounts/users.js';
+import { notify } from '../notifications/notify.js';
+import {
+  changeTenancy,
+  holdParties,
+  requireRoomForTenancy,
+  seatOf,
+  tellOtherParty,
+  withTenancy,
+} from './store.js';
+import { tenancies } from './tables.js';
+
+const MOST_SHOWN = 20;
+const DAILY_LIMIT = {
+  name: 'invitation',
+  max: INVITATIONS_A_DAY,
+  cause: `You can send ${INVITATIONS_A_DAY} invitations a day`,
+};
+
+export const closedInvitation = (invitationStatus = null) => ({
+  invitationStatus,
+  inviteeKey: null,
+  inviteeLast4: null,
+  invitationExpiresAt: null,
+});
+
+export const isInvited = ({ config, clock }, user) =>
+  and(
+    eq(tenancies.inviteeKey, phoneKey(config, user.phoneE164)),
+    gt(tenancies.invitationExpiresAt, clock.now()),
+  );
+
+/** It is addressed to a number, and the tenancy is the same whether or not that has an account. */
+export async function openInvitation(services, user, tenancy, phone) {
+  const { db, config, clock } = services;
+  if (phone === user.phoneE164) throw invalid({ otherPhone: 'This is your own number' });
+  if (!config.phoneCountries.includes(countryOfPhone(phone))) {
+    throw invalid({ otherPhone: 'Numbers from that country cannot sign in here' });
+  }
+  await spendDailyAllowance(services, user, DAILY_LIMIT);
+  await changeTenancy(services, tenancy, {
+    invitationStatus: 'pending',
+    inviteeKey: phoneKey(config, phone),
+    inviteeLast4: phone.slice(-4),
+    invitationExpiresAt: later(clock.now(), INVITATION_DAYS * DAY),
+  });
+  const [invitee] = await db
+    .select()
+    .from(users)
+    .where(eq(users.phoneE164, phone))
+    .for('key share');
+  if (!invitee) return;
+  await notify(services, {
+    userId: invitee.id,
+    kind: 'tenancy_invitation',
+    title: `You are invited to ${tenancy.renewsId ? 'renew a tenancy' : 'share a rent book'}`,
+    body: `Accept or decline within ${INVITATION_DAYS} days.`,
+    about: { tenancyId: tenancy.id },
+    bySms: true,
+  });
+}
+
+/** Texts a number that has no inbox. Nobody waits for it, since the wait would give that away. */
+export function textIfNewcomer({ db, sms, log }, phone) {
+  const text = `You are invited to share a rent book on Chaabi. Sign in with this number within ${INVITATION_DAYS} days to see it.`;
+  db.$count(users, eq(users.phoneE164, phone))
+    .then((accounts) => accounts === 0 && sendSms(sms, { to: phone, text }))
+    .catch((err) => log.warn({ err }, 'invitation was not texted'));
+}
+
+export async function invite(services, user, { id, otherPhone }) {
+  await withTenancy(services, user, id, (services, tenancy) => {
+    if (tenancy.isShared) throw conflict('wrong_state', 'This tenancy is already shared');
+    return openInvitation(services, user, tenancy, otherPhone);
+  });
+  textIfNewcomer(services, otherPhone);
+}
+
+export const withdrawInvitation = (services, user, { id }) =>
+  withTenancy(services, user, id, (services, tenancy) => {
+    if (tenancy.isShared) throw conflict('wrong_state', 'The invitation has been accepted');
+    return changeTenancy(services, tenancy, closedInvitation());
+  });
+
+const withInvitation = (services, user, id, answer) =>
+  withAccountHeld(services, user, async (services) => {
+    const isOpen = and(eq(tenancies.id, id), isInvited(services, user));
+    const select = () => services.db.select().from(tenancies).where(isOpen);
+    await holdParties(services, await select());
+    const [row] = await select().for('no key update');
+    if (!row) throw notFound('invitation');
+    await answer(services, { ...row, role: otherRole(row.creatorRole) });
+  });
+
+export const acceptInvitation = (services, user, { id }) =>
+  withInvitation(services, user, id, async (services, tenancy) => {
+    await requireRoomForTenancy(services, user);
+    await changeTenancy(services, tenancy, {
+      ...closedInvitation(),
+      [seatOf(tenancy.role)]: user.id,
+    });
+    await tellOtherParty(services, tenancy, {
+      kind: 'tenancy_accepted',
+      title: 'Your invitation was accepted',
+      body: `Check that it is your ${tenancy.role} who joined.`,
+    });
+  });
+
+export const declineInvitation = (services, user, id) =>
+  withInvitation(services, user, id, async (services, tenancy) => {
+    await changeTenancy(services, tenancy, closedInvitation('declined'));
+    await tellOtherParty(services, tenancy, {
+      kind: 'tenancy_declined',
+      title: 'Your invitation was declined',
+      body: 'The rent book still works for you alone.',
+    });
+  });
+
+export async function invitationsTo(services, user) {
+  const rows = await services.db
+    .select({ ...getTableColumns(tenancies), inviterName: users.name })
+    .from(tenancies)
+    .innerJoin(users, eq(users.id, sql`coalesce(${tenancies.tenantId}, ${tenancies.landlordId})`))
+    .where(isInvited(services, user))
+    .orderBy(desc(tenancies.invitationExpiresAt))
+    .limit(MOST_SHOWN);
+  return rows.map((row) => ({
+    ...row,
+    role: otherRole(row.creatorRole),
+    expiresAt: row.invitationExpiresAt,
+  }));
+}

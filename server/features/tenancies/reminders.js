@@ -1,0 +1,86 @@
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { formatDate, formatMonth, istDate } from '#domain/basics/time.js';
+import { statusOf } from '#domain/tenancies/ending.js';
+import { nextReminderAt, remindersDue } from '#domain/tenancies/reminders.js';
+import { transaction } from '../../plumbing/services.js';
+import { notify } from '../notifications/notify.js';
+import { withMonths } from './books.js';
+import { holdParties } from './store.js';
+import { tenancies } from './tables.js';
+
+const BATCH = 100;
+
+const HOW_DUE = { rent_due_soon: 'due soon', rent_due: 'due', rent_overdue: 'overdue' };
+
+/** A landlord hears of rent that is not yet late only if they keep the book alone. */
+function rentNotice({ months, tenantId, landlordId }, { kind, month }) {
+  const row = months.find((candidate) => candidate.month === month);
+  if (!row?.left) return null;
+  return {
+    to: kind === 'rent_overdue' ? [tenantId, landlordId] : [tenantId ?? landlordId],
+    title: `Rent for ${formatMonth(month)} is ${HOW_DUE[kind]}`,
+    body: `${formatRupees(row.left)} ${kind === 'rent_overdue' ? 'was' : 'is'} due on ${formatDate(row.dueDate)}.`,
+  };
+}
+
+const renewalNotice = (book, now) =>
+  statusOf(book, istDate(now)) === 'expiring' && {
+    to: [book.tenantId, book.landlordId],
+    title: `Your tenancy ends on ${formatDate(book.endDate)}`,
+    body: 'You can renew it from the rent book.',
+  };
+
+const noticesOf = (book, now) =>
+  remindersDue(book, now).flatMap((reminder) => {
+    const notice = reminder.month ? rentNotice(book, reminder) : renewalNotice(book, now);
+    if (!notice) return [];
+    const { to, ...words } = notice;
+    const { kind, month } = reminder;
+    const about = { tenancyId: book.id };
+    return to
+      .filter(Boolean)
+      .map((userId) => ({ ...words, userId, kind, about, bySms: Boolean(month) }));
+  });
+
+const isAmong = (rows) =>
+  inArray(
+    tenancies.id,
+    rows.map(({ id }) => id),
+  );
+
+function scheduleNext({ db }, rows, now) {
+  const times = JSON.stringify(rows.map((row) => ({ id: row.id, at: nextReminderAt(row, now) })));
+  return db
+    .update(tenancies)
+    .set({ remindAt: sql`coming.at` })
+    .from(sql`json_to_recordset(${times}::text::json) as coming(id uuid, at timestamptz)`)
+    .where(and(isAmong(rows), eq(tenancies.id, sql`coming.id`)));
+}
+
+async function remindBatch(services, now) {
+  const isDue = lte(tenancies.remindAt, now);
+  const select = (where) => services.db.select().from(tenancies).where(where);
+  const found = await select(isDue).orderBy(tenancies.remindAt).limit(BATCH);
+  if (found.length === 0) return 0;
+  await holdParties(services, found);
+  // Asked again under the lock, which leaves out those that another server has just dealt with.
+  const held = await select(and(isAmong(found), isDue))
+    .orderBy(tenancies.id)
+    .for('no key update');
+  const books = await withMonths(services, held);
+  await notify(
+    services,
+    books.flatMap((book) => noticesOf(book, now)),
+  );
+  await scheduleNext(services, held, now);
+  return found.length;
+}
+
+export async function sendRentReminders(services) {
+  const now = services.clock.now();
+  let count;
+  do {
+    count = await transaction(services, (services) => remindBatch(services, now));
+  } while (count >= BATCH);
+}

@@ -1,0 +1,3 @@
+import { photoRoutes, uploadRoutes } from './routes.js';
+
+export default { routes: [uploadRoutes, photoRoutes] };

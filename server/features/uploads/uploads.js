@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, inArray } from 'drizzle-orm';
+import { DAY, later } from '#domain/basics/time.js';
+import { invalid } from '../../plumbing/errors.js';
+import { announce } from '../../plumbing/events.js';
+import { withAccountHeld } from '../accounts/hold.js';
+import { encodePhoto } from './encode.js';
+import { photoUrlFor, writePhotoFiles } from './photo-files.js';
+import { uploads } from './tables.js';
+
+export const DAILY_UPLOADS = {
+  name: 'upload',
+  max: 1000,
+  cause: 'You have uploaded too many photos today',
+};
+
+// Long enough for a form left half filled on a phone to find its photos again.
+const UNUSED_PHOTO_LIFE = 7 * DAY;
+
+const nextSweep = ({ clock }) => later(clock.now(), UNUSED_PHOTO_LIFE);
+
+/**
+ * Re-encodes and stores a photo, and gives its address.
+ * @param {string | Buffer} source A file's path, or its bytes.
+ */
+export async function storePhoto(services, owner, source) {
+  const copies = await encodePhoto(source);
+  const url = photoUrlFor(randomUUID());
+  // The row comes first, so that the sweep finds whatever a crash leaves half written.
+  await withAccountHeld(services, owner, ({ db }) =>
+    db.insert(uploads).values({ url, ownerId: owner.id, sweepAt: nextSweep(services) }),
+  );
+  await withAccountHeld(services, owner, () => writePhotoFiles(services, url, copies));
+  await announce(services, 'photoStored', { url, bytes: copies.full });
+  return url;
+}
+
+async function setSweep({ db }, ownerId, urls, sweepAt) {
+  if (urls.length === 0) return [];
+  return db
+    .update(uploads)
+    .set({ sweepAt })
+    .where(and(inArray(uploads.url, urls), eq(uploads.ownerId, ownerId)))
+    .returning({ url: uploads.url });
+}
+
+/** Saves uploads from the sweep. Any that is not the owner's, or is gone, is a field error. */
+export async function claimPhotos(services, ownerId, urls) {
+  const claimed = await setSweep(services, ownerId, urls, null);
+  if (claimed.length === urls.length) return;
+  throw invalid({ photos: 'A photo is not among your uploads. Remove it and add it again.' });
+}
+
+/** Hands uploads to the sweep, which spares those that another listing still shows. */
+export const releasePhotos = (services, ownerId, urls) =>
+  setSweep(services, ownerId, urls, nextSweep(services));

@@ -1,0 +1,37 @@
+/** Every event that a feature can announce, and what it carries. */
+const EVENTS = {
+  /** `removeFile(key)` erases a stored file once the deletion has committed. */
+  accountDeleted: ['user', 'removeFile'],
+  inboxOpening: ['user'],
+
+  photoStored: ['url', 'bytes'],
+
+  listingSubmitted: ['listing'],
+  /** `isFirst` is true once after it is posted, and once after each relisting. */
+  listingApproved: ['listing', 'isFirst'],
+  listingEdited: ['listing', 'before'],
+  listingsClosed: ['listings'],
+  listingReopened: ['listing'],
+  listingDeleted: ['listing'],
+
+  paymentStarting: ['payment'],
+  paymentSettled: ['payment'],
+  paymentFailed: ['payment'],
+  paymentRefunded: ['payment'],
+};
+
+function requireEvent(name) {
+  if (!Object.hasOwn(EVENTS, name)) throw new Error(`There is no event named ${name}`);
+  return EVENTS[name];
+}
+
+/** Stops a start on a reaction that could never run. */
+export const checkReactions = (features) =>
+  features.flatMap(({ on = {} }) => Object.keys(on)).forEach(requireEvent);
+
+/** Lets every feature react to an event, one after another, in the caller's transaction. */
+export async function announce(services, name, event) {
+  const missing = requireEvent(name).find((part) => !(part in event));
+  if (missing) throw new Error(`The event ${name} lacks its ${missing}`);
+  for (const feature of services.features) await feature.on?.[name]?.(services, event);
+}
