@@ -27,3 +27,6 @@ export const roomsText = ({ rooms }) => (rooms ? countOf(rooms, 'room') : undefi
 /** "Baner, Pune". */
 export const placeText = ({ locality, cityId }) =>
   [locality, CITY_NAMES[cityId]].filter(Boolean).join(', ') || undefined;
+
+/** "2 BHK apartment in Baner". Unlike a title, it can hold no name or street. */
+export const listingName = (listing) => `${kindText(listing)} in ${listing.locality}`;

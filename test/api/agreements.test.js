@@ -2,12 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
-import { eq } from 'drizzle-orm';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
 import { MAX_REQUESTS_A_DAY, agreementReference } from '#domain/agreements/rules.js';
 import { DAY, MINUTE, later, nextIstMidnight } from '#domain/basics/time.js';
 import { fileForm } from '../../dev/drivers/client.js';
-import { staffActions } from '../../server/features/staff/tables.js';
 import {
   AGREEMENT_DETAILS,
   pdfSaying,
@@ -177,11 +175,7 @@ test('staff complete, deliver, correct and replace a draft, and each step is log
   assert.match(await textOfPdf(await member.get(replaced.pdfUrl)), /₹27,500/);
   assert.equal(filesOf(request).length, 1);
 
-  const log = await server.db
-    .select()
-    .from(staffActions)
-    .where(eq(staffActions.itemId, request.id))
-    .orderBy(staffActions.position);
+  const log = (await staff.get(`/staff/activity?itemId=${request.id}`)).items.toReversed();
   assert.deepEqual(
     log.map(({ action }) => action),
     ['taken up', 'corrected', 'delivered', 'corrected', 'replaced'],

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDispatch } from 'react-redux';
+import { screenOfNotice } from '#domain/notices/catalogue.js';
 import { api } from '../redux/api/api';
 import { showMessage, showReadMark } from '../redux/api/enquiriesApi';
 import { useReadNotificationMutation } from '../redux/api/notificationsApi';
 import { keepLiveConnection } from '../services/liveConnection';
 import { showNews } from '../services/toasts';
-import { ALL_NOTICE_TAGS, screenOfNotice, tagsOfNotice } from '../utils/noticeTargets';
+import { ALL_NOTICE_TAGS, tagsOfNotice } from '../utils/noticeTargets';
 import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
 import { useUser } from './useUser';

@@ -7,38 +7,11 @@ import { lockAgreement, moveAgreement } from './records.js';
 
 /** What each move is called in the staff log, and what the requester is told. */
 const STAFF_MOVES = {
-  takeUp: {
-    action: 'taken up',
-    kind: 'agreement_drafting',
-    title: 'We are drafting your agreement',
-    body: 'We will tell you as soon as it is ready.',
-  },
-  correct: {
-    action: 'corrected',
-    kind: 'agreement_corrected',
-    title: "We updated your agreement's details",
-    body: 'Open the request to check them.',
-  },
-  deliver: {
-    action: 'delivered',
-    kind: 'agreement_delivered',
-    title: 'Your agreement is ready',
-    body: 'Next: stamp, sign and register.',
-    bySms: true,
-  },
-  replace: {
-    action: 'replaced',
-    kind: 'agreement_replaced',
-    title: 'Your agreement has been corrected',
-    body: 'Use the new PDF in place of the earlier one.',
-    bySms: true,
-  },
-  cancel: {
-    action: 'cancelled',
-    kind: 'agreement_cancelled',
-    title: 'We could not prepare your agreement',
-    body: 'Open the request to see why.',
-  },
+  takeUp: { logged: 'agreement_taken_up', told: 'agreement_drafting' },
+  correct: { logged: 'agreement_corrected', told: 'agreement_corrected' },
+  deliver: { logged: 'agreement_delivered', told: 'agreement_delivered' },
+  replace: { logged: 'agreement_replaced', told: 'agreement_replaced' },
+  cancel: { logged: 'agreement_cancelled', told: 'agreement_cancelled' },
 };
 
 /**
@@ -48,14 +21,14 @@ const STAFF_MOVES = {
  */
 export async function moveAsStaff(services, staff, agreement, { move, changes, version, note }) {
   const { id, userId } = agreement;
-  const { action, ...notice } = STAFF_MOVES[move];
-  const entry = { action, note, itemKind: 'agreement', itemId: id, ownerId: userId };
+  const { logged, told } = STAFF_MOVES[move];
+  const entry = { kind: logged, values: { note }, itemId: id, ownerId: userId };
   await actAsStaff(services, staff, entry);
   const moved = await moveAgreement(services, agreement, { move, changes, actor: 'staff' });
   if (version !== undefined && version !== agreement.version) {
     throw conflict('stale_version', 'A colleague has just changed this request. Check it again.');
   }
-  await notify(services, { ...notice, userId, about: { agreementId: id } });
+  await notify(services, { kind: told, userId, about: { agreementId: id } });
   return moved;
 }
 

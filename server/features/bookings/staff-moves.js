@@ -1,16 +1,15 @@
-import { formatRupees } from '#domain/basics/rupees.js';
 import { conflict, invalid } from '../../plumbing/errors.js';
 import { findProvider } from '../providers/providers.js';
 import { actAsStaff } from '../staff/actions.js';
 import { moveBooking, withBooking } from './store.js';
 
-/** `decide` gives the columns that the move changes, and the `note` for the log. */
+/** `decide` gives the columns that the move changes, and the `values` for the log. */
 const staffMove =
-  (move, action, decide = () => ({})) =>
+  (move, kind, decide = () => ({})) =>
   (services, staff, id, input) =>
     withBooking(services, { id }, async (services, booking) => {
-      const { note, ...changes } = await decide(services, { staff, booking, ...input });
-      const entry = { action, note, itemKind: 'booking', itemId: id, ownerId: booking.userId };
+      const { values, ...changes } = await decide(services, { staff, booking, ...input });
+      const entry = { kind, values, itemId: id, ownerId: booking.userId };
       await actAsStaff(services, staff, entry);
       return moveBooking(services, booking, { move, actor: 'staff', changes });
     });
@@ -29,28 +28,32 @@ async function chosenProvider(services, { staff, booking, providerId, providerNa
   return { providerName: provider.name, providerPhone: provider.phoneE164, handlerId: staff.id };
 }
 
-export const assignProvider = staffMove('assign', 'assigned', async (services, choice) => {
+export const assignProvider = staffMove('assign', 'booking_assigned', async (services, choice) => {
   const provider = await chosenProvider(services, choice);
-  return { ...provider, note: provider.providerName };
+  return { ...provider, values: { provider: provider.providerName } };
 });
 
-export const sendQuote = staffMove('quote', 'quoted', async (services, { quote, ...choice }) => {
-  const provider = await chosenProvider(services, choice);
-  return { ...provider, quote, note: `${formatRupees(quote)}, ${provider.providerName}` };
-});
+export const sendQuote = staffMove(
+  'quote',
+  'booking_quoted',
+  async (services, { quote, ...choice }) => {
+    const provider = await chosenProvider(services, choice);
+    return { ...provider, quote, values: { quote, provider: provider.providerName } };
+  },
+);
 
-export const startWork = staffMove('start', 'started');
+export const startWork = staffMove('start', 'booking_started');
 
-export const completeWork = staffMove('complete', 'completed');
+export const completeWork = staffMove('complete', 'booking_completed');
 
-export const callOffBooking = staffMove('callOff', 'cancelled', (services, { reason }) => ({
+export const callOffBooking = staffMove('callOff', 'booking_cancelled', (services, { reason }) => ({
   cancelReason: reason,
-  note: reason,
+  values: { note: reason },
 }));
 
-export const keepBooking = staffMove('keep', 'kept', (services, { booking, reason }) => {
+export const keepBooking = staffMove('keep', 'booking_kept', (services, { booking, reason }) => {
   if (!booking.cancelRequestedAt) {
     throw conflict('wrong_state', 'Nobody is waiting for this booking to be cancelled');
   }
-  return { keepReason: reason, note: reason };
+  return { keepReason: reason, values: { note: reason } };
 });

@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
-import { listingOf, nameOf } from './listing-summary.js';
+import { listingOf } from './listing-summary.js';
 import { notifyOtherParty, publishChange, withEnquiry } from './parties.js';
 import { enquiries } from './tables.js';
 
@@ -27,7 +27,6 @@ export const closeEnquiry = (services, user, enquiryId) =>
     await closeEnquiries(services, eq(enquiries.id, enquiryId), side);
     await notifyOtherParty(services, enquiry, user, {
       kind: 'enquiry_closed',
-      title: 'Enquiry closed',
-      body: nameOf(await listingOf(services, enquiry)),
+      values: { listing: await listingOf(services, enquiry) },
     });
   });

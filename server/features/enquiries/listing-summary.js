@@ -1,5 +1,4 @@
 import { eq } from 'drizzle-orm';
-import { kindText } from '#domain/listings/wording.js';
 import { conflict } from '../../plumbing/errors.js';
 import { listings } from '../listings/tables.js';
 
@@ -20,9 +19,6 @@ export const selectListing = ({ db }, listingId) =>
 
 export const listingOf = async (services, enquiry) =>
   summaryOf((await selectListing(services, enquiry.listingId))[0]);
-
-/** Names a listing in a notice without its title, which may hold a name or a street. */
-export const nameOf = (listing) => `${kindText(listing)} in ${listing.locality}`;
 
 export const listingUnavailable = (listing) =>
   conflict(

@@ -4,7 +4,7 @@ import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { markReadAbout } from '../notifications/inbox.js';
-import { listingOf, nameOf } from './listing-summary.js';
+import { listingOf } from './listing-summary.js';
 import {
   changeEnquiry,
   involves,
@@ -58,8 +58,7 @@ export const sendMessage = (services, user, enquiryId, { text, clientId }) =>
     if (enquiry.status === 'open' && user.id === enquiry.ownerId) {
       await notifyOtherParty(services, enquiry, user, {
         kind: 'enquiry_responded',
-        title: 'The owner has replied',
-        body: nameOf(await listingOf(services, enquiry)),
+        values: { listing: await listingOf(services, enquiry) },
       });
     }
     return { message, isNew: true };

@@ -6,7 +6,7 @@ import { transaction } from '../../plumbing/services.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { refuseIfBlocked } from './blocks.js';
 import { DAILY_ENQUIRIES } from './daily-limits.js';
-import { listingUnavailable, nameOf, selectListing, summaryOf } from './listing-summary.js';
+import { listingUnavailable, selectListing, summaryOf } from './listing-summary.js';
 import { appendMessage, pageOfMessages } from './messages.js';
 import { changeEnquiry, lockParties, notifyOtherParty, publishChange } from './parties.js';
 import { enquiries } from './tables.js';
@@ -67,10 +67,8 @@ async function openAfresh(services, seeker, { listing, closed, text }) {
   await publishChange(services, enquiry);
   await notifyOtherParty(services, enquiry, seeker, {
     kind: 'enquiry_received',
-    title: closed ? 'Enquiry reopened' : 'New enquiry',
-    body: `${nameOf(listing)}: someone is waiting for your reply.`,
-    // Closing and reopening must not be a way to text an owner over and over.
-    bySms: closed?.closedBy !== 'seeker',
+    variant: closed && (closed.closedBy === 'seeker' ? 'reopened_by_closer' : 'reopened'),
+    values: { listing },
   });
   return enquiry;
 }

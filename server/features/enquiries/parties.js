@@ -64,4 +64,7 @@ export const noticeAbout = (enquiry, userId, notice) => ({
 });
 
 export const notifyOtherParty = (services, enquiry, user, notice) =>
-  notify(services, noticeAbout(enquiry, otherPartyId(enquiry, user.id), notice));
+  notify(
+    services,
+    noticeAbout(enquiry, otherPartyId(enquiry, user.id), { ...notice, personId: user.id }),
+  );

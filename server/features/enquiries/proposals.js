@@ -1,31 +1,24 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { capitalise } from '#domain/basics/words.js';
 import { PROPOSAL_KINDS, isAgreed, isInPlay, roleIn } from '#domain/enquiries/proposals.js';
+import { noticeText } from '#domain/notices/catalogue.js';
 import { conflict, invalid, notFound } from '../../plumbing/errors.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
-import { listingOf, listingUnavailable, nameOf } from './listing-summary.js';
+import { listingOf, listingUnavailable } from './listing-summary.js';
 import { appendMessage } from './messages.js';
 import { notifyOtherParty, withEnquiry } from './parties.js';
 import { proposals } from './tables.js';
-
-const TITLES = {
-  visit: { first: 'Visit proposed', replacing: 'New visit time proposed' },
-  offer: { first: 'Offer made', replacing: 'New terms offered' },
-};
 
 export const standingIn = (enquiryId) =>
   and(eq(proposals.enquiryId, enquiryId), ne(proposals.status, 'superseded'));
 
 /** Every step is a line in the thread, and a notice to the other side. */
-async function record(services, { enquiry, listing, user }, proposal, title) {
-  const { kind, status } = proposal;
-  const terms = PROPOSAL_KINDS[kind].describe(proposal, listing);
-  await appendMessage(services, enquiry, user, { kind, text: `${title}\n${terms}` });
-  await notifyOtherParty(services, enquiry, user, {
-    kind: `${kind}_${status}`,
-    title,
-    body: `${nameOf(listing)}: ${terms}`,
-  });
+async function record(services, { enquiry, listing, user }, proposal, variant) {
+  const { kind, status, startsAt } = proposal;
+  const terms = { ...proposal, purpose: listing.purpose };
+  const notice = { kind: `${kind}_${status}`, variant, values: { listing, startsAt, terms } };
+  const text = `${noticeText(notice, 'title')}\n${PROPOSAL_KINDS[kind].describe(proposal, listing)}`;
+  await appendMessage(services, enquiry, user, { kind, text });
+  await notifyOtherParty(services, enquiry, user, notice);
 }
 
 function problemsWith({ clock }, kind, terms, listing) {
@@ -49,8 +42,8 @@ export const propose = (services, user, enquiryId, kind, terms) =>
       .insert(proposals)
       .values({ ...terms, startsAt, enquiryId, kind, fromId: user.id, status: 'proposed' })
       .returning();
-    const title = TITLES[kind][isInPlay(earlier) ? 'replacing' : 'first'];
-    await record(services, { enquiry, listing, user }, proposal, title);
+    const variant = isInPlay(earlier) ? 'replacing' : undefined;
+    await record(services, { enquiry, listing, user }, proposal, variant);
     return proposal;
   });
 
@@ -86,7 +79,7 @@ export async function answerProposal(services, user, { kind, id }, move) {
       .set({ status })
       .where(isThisOne)
       .returning();
-    await record(services, { enquiry, listing, user }, proposal, `${capitalise(kind)} ${status}`);
+    await record(services, { enquiry, listing, user }, proposal);
     return proposal;
   });
 }

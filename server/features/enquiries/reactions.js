@@ -3,7 +3,7 @@ import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';
 import { closeEnquiries, isUnderWay } from './closing.js';
-import { nameOf, summaryOf } from './listing-summary.js';
+import { summaryOf } from './listing-summary.js';
 import { involves, noticeAbout } from './parties.js';
 import { blocks, enquiries, messages, proposals, reveals } from './tables.js';
 
@@ -28,16 +28,15 @@ export async function listingsClosed(services, { listings }) {
     .where(and(sql`${enquiries.listingId} = any(${sql.param([...byId.keys()])})`, isUnderWay));
   await tellSeekers(services, threads, ({ listingId }) => ({
     kind: 'listing_unavailable',
-    title: 'No longer available',
-    body: `${nameOf(byId.get(listingId))}, which you asked about, is off the market.`,
+    values: { listing: byId.get(listingId) },
   }));
 }
 
 export async function listingDeleted(services, { listing }) {
   await tellSeekers(services, await closeEnquiries(services, about(listing), 'system'), () => ({
     kind: 'enquiry_closed',
-    title: 'Enquiry closed',
-    body: `${nameOf(summaryOf(listing))}, which you asked about, was removed by its owner.`,
+    variant: 'listing_deleted',
+    values: { listing: summaryOf(listing) },
   }));
 }
 
@@ -66,16 +65,18 @@ async function emptyAbandonedThreads({ db }, userId) {
   await db.delete(proposals).where(inArray(proposals.enquiryId, abandoned));
 }
 
-/** Closes all of a person's threads, and tells the other parties why. */
-export async function closeEnquiriesOf(services, userId, why) {
+/**
+ * Closes all of a person's threads, and tells the other parties why.
+ * @param {'account_deleted' | 'suspended'} cause
+ */
+export async function closeEnquiriesOf(services, userId, cause) {
   const closed = await closeEnquiries(services, involves(userId), 'system');
   await notifyThoseStaying(
     services,
     closed.map((enquiry) =>
       noticeAbout(enquiry, otherPartyId(enquiry, userId), {
         kind: 'enquiry_closed',
-        title: 'Enquiry closed',
-        body: why,
+        variant: cause,
       }),
     ),
   );
@@ -90,7 +91,7 @@ export async function accountDeleted(services, { user: { id } }) {
     .where(involves(id))
     .orderBy(enquiries.id)
     .for('no key update');
-  await closeEnquiriesOf(services, id, 'The other person has deleted their account.');
+  await closeEnquiriesOf(services, id, 'account_deleted');
   await db.delete(reveals).where(or(eq(reveals.seekerId, id), eq(reveals.ownerId, id)));
   await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)));
   await emptyAbandonedThreads(services, id);

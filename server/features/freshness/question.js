@@ -1,11 +1,10 @@
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { formatDay } from '#domain/basics/time.js';
+import { istDate } from '#domain/basics/time.js';
 import { canReopen, expiresAt } from '#domain/listings/freshness.js';
 import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
 import { conflict } from '../../plumbing/errors.js';
 import { announce } from '../../plumbing/events.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
-import { nameOf } from '../enquiries/listing-summary.js';
 import { withOwnListing } from '../listings/posting.js';
 import { saveListing } from '../listings/store.js';
 import { listings } from '../listings/tables.js';
@@ -15,14 +14,14 @@ import { notifications } from '../notifications/tables.js';
 
 export const isLive = eq(listings.status, 'live');
 
-/** @param {{ news: (listing: object) => string }} notice `news` follows each listing's name. */
-export const tellOwners = (services, owned, { news, ...notice }) =>
+/** @param {(listing: object) => object} valuesOf Those that the notice needs besides the listing. */
+export const tellOwners = (services, owned, kind, valuesOf) =>
   notify(
     services,
     owned.map((listing) => ({
-      ...notice,
+      kind,
       userId: listing.ownerId,
-      body: `${nameOf(listing)} ${news(listing)}.`,
+      values: { listing, ...valuesOf(listing) },
       about: { listingId: listing.id },
     })),
   );
@@ -34,11 +33,9 @@ export async function askOwners(services, listingIds) {
     .set({ askedAt: services.clock.now() })
     .where(and(inArray(listings.id, listingIds), isLive, isNull(listings.askedAt)))
     .returning();
-  await tellOwners(services, asked, {
-    kind: 'still_available',
-    title: 'Still available?',
-    news: (listing) => `closes on ${formatDay(expiresAt(listing))} unless you confirm it`,
-  });
+  await tellOwners(services, asked, 'still_available', (listing) => ({
+    closesOn: istDate(expiresAt(listing)),
+  }));
 }
 
 const isQuestionAbout = (listingId) =>

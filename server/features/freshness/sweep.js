@@ -32,11 +32,9 @@ async function lockUnconfirmed({ db, clock }, days, matching) {
 async function expireBatch(services) {
   const ids = await lockUnconfirmed(services, FRESHNESS.closeAfterDays);
   const expired = await closeListings(services, inArray(listings.id, ids), 'expired');
-  await tellOwners(services, expired, {
-    kind: 'listing_expired',
-    title: 'Your listing has closed',
-    news: () => `went ${FRESHNESS.closeAfterDays} days without being confirmed`,
-  });
+  await tellOwners(services, expired, 'listing_expired', () => ({
+    days: FRESHNESS.closeAfterDays,
+  }));
   return ids.length;
 }
 

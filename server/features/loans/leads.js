@@ -21,15 +21,8 @@ const DAILY_LIMIT = {
   cause: `You can send ${MAX_LOAN_REQUESTS_A_DAY} loan requests a day`,
 };
 
-const READ_THE_NOTE = 'Open Loans to read their note.';
-const NOTICES = {
-  submitted: { title: 'Loan request sent', body: 'We will tell you when the lender responds.' },
-  contacted: { title: 'The lender has responded', body: READ_THE_NOTE },
-  declined: { title: 'The lender declined your loan request', body: READ_THE_NOTE },
-};
-
 const tellCustomer = (services, { id, userId, status }) =>
-  notify(services, { ...NOTICES[status], userId, kind: `loan_${status}`, about: { loanId: id } });
+  notify(services, { userId, kind: `loan_${status}`, about: { loanId: id } });
 
 const areOf = (user) => eq(loans.userId, user.id);
 
@@ -82,11 +75,9 @@ export async function findLoan({ db }, user, id) {
 /** @param {{ move: 'contact' | 'decline', note: string }} response */
 export const recordResponse = (services, staff, id, { move, note }) =>
   withOwnedRow(services, { table: loans, noun, id }, async (services, loan) => {
-    const action = `marked ${LOAN_LIFECYCLE.moves[move].to}`;
     await actAsStaff(services, staff, {
-      action,
-      note,
-      itemKind: noun,
+      kind: `loan_request_marked_${LOAN_LIFECYCLE.moves[move].to}`,
+      values: { note },
       itemId: id,
       ownerId: loan.userId,
     });

@@ -1,25 +1,32 @@
-import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
+import { noticeText } from '#domain/notices/catalogue.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { purgeRows } from '../../plumbing/db/purge.js';
 import { notFound } from '../../plumbing/errors.js';
 import { publish } from '../../plumbing/live/publish.js';
+import { selectNotices } from './stored.js';
 import { notifications } from './tables.js';
 
 const KEPT_FOR = 90 * DAY;
 const PURGE_BATCH = 5000;
 
-const flattened = ({ about, ...notification }) => ({ ...about, ...notification });
+const worded = (notice) => ({
+  ...notice.about,
+  ...notice,
+  title: noticeText(notice, 'title'),
+  body: noticeText(notice, 'body'),
+});
 
 const unreadBy = (userId) => and(eq(notifications.userId, userId), isNull(notifications.readAt));
 
 export async function listNotifications({ db }, userId, query) {
   const { items, nextPage } = await pageOf(
-    db.select().from(notifications),
+    selectNotices(db),
     { where: eq(notifications.userId, userId), by: { position: notifications.position } },
     query,
   );
-  return { items: items.map(flattened), nextPage };
+  return { items: items.map(worded), nextPage };
 }
 
 export const countUnread = ({ db }, userId) => db.$count(notifications, unreadBy(userId));
@@ -41,13 +48,25 @@ export const markReadAbout = (services, userId, about) =>
 export async function readNotification(services, userId, id) {
   const isThisOne = and(eq(notifications.id, id), eq(notifications.userId, userId));
   await markRead(services, userId, isThisOne);
-  const [notification] = await services.db.select().from(notifications).where(isThisOne);
+  const [notification] = await selectNotices(services.db).where(isThisOne);
   if (!notification) throw notFound('notification');
-  return flattened(notification);
+  return worded(notification);
 }
 
-export const emptyInbox = ({ db }, { user }) =>
-  db.delete(notifications).where(eq(notifications.userId, user.id));
+/** Empties a deleted account's inbox, and takes it out of other people's. */
+export async function forgetNotices({ db }, { user }) {
+  await db.delete(notifications).where(eq(notifications.userId, user.id));
+  // A locked row may be in the inbox of someone who is leaving too, and waiting for it could deadlock.
+  const aboutThem = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(eq(notifications.personId, user.id))
+    .for('no key update', { skipLocked: true });
+  await db
+    .update(notifications)
+    .set({ personId: null })
+    .where(inArray(notifications.id, aboutThem));
+}
 
 export function purgeOldNotifications(services) {
   const where = lte(notifications.createdAt, later(services.clock.now(), -KEPT_FOR));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isTexted, noticeText, valuesToStore } from '#domain/notices/catalogue.js';
 import { inBatches } from '../../plumbing/db/batches.js';
 import { publish } from '../../plumbing/live/publish.js';
 import { holdLivingAccounts } from '../accounts/hold.js';
@@ -7,13 +8,26 @@ import { notifications } from './tables.js';
 /**
  * @typedef {object} Notice
  * @property {string} userId
- * @property {string} kind What clients branch on, such as `listing_approved`.
- * @property {string} title
- * @property {string} body Names no person or street address, since it outlives their account.
- * @property {Record<string, string>} about The id of what it opens: `enquiryId`, `tenancyId`,
- *   `paymentId`, `agreementId`, `bookingId`, `loanId` or `listingId`. The first of these wins.
- * @property {boolean} [bySms] Also text it, unless the user has turned that off.
+ * @property {string} kind From the catalogue, such as `listing_approved`. Clients branch on it.
+ * @property {string} [variant] One of that kind's.
+ * @property {object} [values] At least those that its words name.
+ * @property {string} [personId] The other customer whose doing it tells of, and its `{person}`.
+ * @property {Record<string, string>} [about] The ids of what it opens, such as `enquiryId`.
  */
+
+const rowOf = (notice, createdAt) => ({
+  about: {},
+  ...notice,
+  id: randomUUID(),
+  values: valuesToStore(notice),
+  createdAt,
+  smsDueAt: isTexted(notice) ? createdAt : null,
+});
+
+function liveEventOf(row) {
+  const { id, userId, kind, about } = row;
+  return { type: 'notification', id, userId, kind, title: noticeText(row, 'title'), ...about };
+}
 
 /**
  * Puts notices in users' inboxes. Call it in the transaction of the event that they tell of.
@@ -23,29 +37,12 @@ import { notifications } from './tables.js';
  */
 export async function notify(services, notices, waiting) {
   const createdAt = services.clock.now();
-  const withIds = [notices].flat().map((notice) => ({ ...notice, id: randomUUID() }));
-  for (const addressed of inBatches(withIds)) {
+  for (const addressed of inBatches([notices].flat().map((notice) => rowOf(notice, createdAt)))) {
     const userIds = addressed.map(({ userId }) => userId);
     const living = await holdLivingAccounts(services, userIds, waiting);
     const batch = addressed.filter(({ userId }) => living.has(userId));
     if (batch.length === 0) continue;
-    await services.db.insert(notifications).values(
-      batch.map(({ bySms, ...notice }) => ({
-        ...notice,
-        createdAt,
-        smsDueAt: bySms ? createdAt : null,
-      })),
-    );
-    await publish(
-      services,
-      batch.map(({ id, userId, kind, title, about }) => ({
-        id,
-        userId,
-        type: 'notification',
-        kind,
-        title,
-        ...about,
-      })),
-    );
+    await services.db.insert(notifications).values(batch);
+    await publish(services, batch.map(liveEventOf));
   }
 }

@@ -1,8 +1,10 @@
 import { eq, inArray, lte, sql } from 'drizzle-orm';
 import { MINUTE, later } from '#domain/basics/time.js';
+import { noticeText } from '#domain/notices/catalogue.js';
 import { transaction } from '../../plumbing/services.js';
 import { sendSms } from '../../plumbing/sms.js';
 import { users } from '../accounts/tables.js';
+import { selectNotices } from './stored.js';
 import { notifications } from './tables.js';
 
 export const SMS_COPIES = { tries: 4, retryAfter: 5 * MINUTE, maxLength: 300 };
@@ -10,8 +12,8 @@ export const SMS_COPIES = { tries: 4, retryAfter: 5 * MINUTE, maxLength: 300 };
 const BATCH = 25;
 
 /** Phones offer any six digits in an SMS as a sign-in code, so long numbers are spaced out. */
-function smsText({ title, body }) {
-  const text = `Chaabi: ${title}${/[.?!]$/.test(title) ? '' : '.'} ${body}`
+function smsText(notice) {
+  const text = `Chaabi: ${noticeText(notice, 'sms')}`
     .replace(/\s+/g, ' ')
     .replace(/\d{6,}/g, (digits) => digits.match(/\d{1,3}/g).join(' '));
   const letters = [...text];
@@ -28,10 +30,8 @@ const among = (copies) =>
 /** Books each copy's next try before making this one, so that no other server takes it meanwhile. */
 const claimDueCopies = (services) =>
   transaction(services, async ({ db, clock }) => {
-    const { id, title, body, smsTries, smsDueAt } = notifications;
-    const copies = await db
-      .select({ id, title, body, smsTries, to: users.phoneE164, smsAlerts: users.smsAlerts })
-      .from(notifications)
+    const { smsTries, smsDueAt } = notifications;
+    const copies = await selectNotices(db, { to: users.phoneE164, smsAlerts: users.smsAlerts })
       .innerJoin(users, eq(users.id, notifications.userId))
       .where(lte(smsDueAt, clock.now()))
       .orderBy(smsDueAt)

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
 
@@ -10,8 +10,10 @@ export const notifications = pgTable(
     position: bigint({ mode: 'number' }).generatedByDefaultAsIdentity(),
     userId: userRef().notNull(),
     kind: text().notNull(),
-    title: text().notNull(),
-    body: text().notNull(),
+    variant: text(),
+    values: jsonb().notNull(),
+    /** The other customer whose doing it tells of. A foreign key would wait for their deletion. */
+    personId: uuid(),
     about: jsonb().notNull(),
     createdAt: instant().notNull(),
     readAt: instant(),
@@ -21,6 +23,9 @@ export const notifications = pgTable(
   },
   (table) => [
     index('notifications_by_user').on(table.userId, table.position),
+    index('notifications_by_person')
+      .on(table.personId)
+      .where(sql`${table.personId} is not null`),
     index('notifications_by_age').on(table.createdAt),
     index('notifications_unread')
       .on(table.userId)

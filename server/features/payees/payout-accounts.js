@@ -49,10 +49,8 @@ export async function setPayoutAccount(services, user, { code, ...details }, add
     await notify(services, {
       userId: user.id,
       kind: 'payout_account_set',
-      title: replaced ? 'Payout account changed' : 'Payout account added',
-      body: `Payments to you now go to the account ending in ${account.accountNo.slice(-4)}.`,
-      about: {},
-      bySms: true,
+      variant: replaced && 'changed',
+      values: { last4: account.accountNo.slice(-4) },
     });
   });
   return withBankName(account);

@@ -31,9 +31,8 @@ export async function changePayment(services, { id }, changes, event) {
   if (event) await announce(services, event, { payment });
 }
 
-function fail(services, payment, { gatewayRef, reason }) {
-  const failureReason = reason || 'The payment did not go through';
-  const changes = { ...NOT_WAITING, status: 'failed', cashback: 0, gatewayRef, failureReason };
+function fail(services, payment, failure, gatewayRef) {
+  const changes = { ...NOT_WAITING, status: 'failed', cashback: 0, gatewayRef, failure };
   return changePayment(services, payment, changes, 'paymentFailed');
 }
 
@@ -58,7 +57,10 @@ export const recordOutcome = (services, id, outcome) =>
       return changePayment(services, payment, { ...waitingFrom(now), gatewayRef });
     }
     if (!canMove(PAYMENT_LIFECYCLE, payment.status, move, 'gateway')) return undefined;
-    if (move === 'fail') return fail(services, payment, { gatewayRef, reason });
+    if (move === 'fail') {
+      const failure = reason ? { kind: 'declined', reason } : { kind: 'unexplained' };
+      return fail(services, payment, failure, gatewayRef);
+    }
     if (move === 'authorize') return changePayment(services, payment, { status, gatewayRef });
     const changes = { ...NOT_WAITING, status, gatewayRef, settledAt: now };
     return changePayment(services, payment, changes, 'paymentSettled');
@@ -67,5 +69,5 @@ export const recordOutcome = (services, id, outcome) =>
 /** A payment that the gateway once authorised is never written off: staff see it instead. */
 export const recordNoCharge = (services, id) =>
   withPayment(services, id, async (services, payment) => {
-    if (payment.status === 'initiated') await fail(services, payment, { reason: 'Not charged' });
+    if (payment.status === 'initiated') await fail(services, payment, { kind: 'not_charged' });
   });

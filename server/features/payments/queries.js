@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
+import { failureText } from '#domain/notices/payment-failures.js';
 import { PAID_STATUSES } from '#domain/payments/lifecycle.js';
 import { totalOf } from '#domain/payments/pricing.js';
 import { pageOf } from '../../plumbing/db/paging.js';
@@ -28,6 +29,8 @@ const present = (payment) => ({
   ...payment,
   direction: 'sent',
   total: totalOf(payment),
+  failureKind: payment.failure?.kind ?? null,
+  failureReason: payment.failure && failureText(payment.failure),
   payee: payment.payee && withBankName(payment.payee),
   isPayeeSaved: payment.payee?.removedAt === null && !payment.recipientId,
   isRefunding: payment.status === 'settled' && payment.waitingSince !== null,

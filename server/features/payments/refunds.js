@@ -48,7 +48,7 @@ async function recordRefund(services, staff, id, reason) {
   const { userId, recipientId } = await withPartiesHeld(services, id);
   // Money that they received is as much a staff member's own as money that they sent.
   const ownerId = recipientId === staff.id ? recipientId : userId;
-  const entry = { action: 'refunded', itemKind: 'payment', itemId: id, ownerId, note: reason };
+  const entry = { kind: 'payment_refunded', itemId: id, ownerId, values: { note: reason } };
   await actAsStaff(services, staff, entry);
   await withPayment(services, id, async (services, payment) => {
     statusAfter(PAYMENT_LIFECYCLE, payment.status, 'refund', 'staff');

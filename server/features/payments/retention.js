@@ -29,7 +29,7 @@ export async function anonymisePayments({ db }, { user }) {
       cardLast4: null,
       idempotencyKey: null,
       termsHash: null,
-      failureReason: null,
+      failure: null,
       refundReason: null,
     })
     .where(sent);

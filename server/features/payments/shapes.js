@@ -33,6 +33,7 @@ export const paymentShape = receivedShape.extend({
   cashback: z.int(),
   cashbackUsed: z.int(),
   total: z.int(),
+  failureKind: z.string().nullable(),
   failureReason: z.string().nullable(),
   cardNetwork: z.string().nullable(),
   cardLast4: z.string().nullable(),

@@ -1,5 +1,5 @@
 import { isNotNull, isNull } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
 import { listings } from '../listings/tables.js';
@@ -24,7 +24,8 @@ export const payments = pgTable(
     cashbackUsed: integer().notNull(),
     status: text().notNull(),
     gatewayRef: text(),
-    failureReason: text(),
+    /** One of `PAYMENT_FAILURES` as its `kind`, beside its values. */
+    failure: jsonb(),
     refundReason: text(),
     cardNetwork: text(),
     cardLast4: text('card_last4'),

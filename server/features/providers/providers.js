@@ -46,16 +46,15 @@ export async function nearestProviders({ db }, trade, { lat, lng }) {
 }
 
 /** Runs a statement that writes one provider, and logs it. */
-const writeProvider = (services, staff, action, statement) =>
+const writeProvider = (services, staff, kind, statement) =>
   transaction(services, async (services) => {
     const [provider] = await statement(services).returning();
     if (!provider) throw notFound('provider');
     await actAsStaff(services, staff, {
-      action,
-      itemKind: 'provider',
+      kind,
       itemId: provider.id,
       ownerId: null,
-      note: provider.name,
+      values: { provider: provider.name },
     });
     return provider;
   });
@@ -66,16 +65,16 @@ const columnsOf = ({ phone, ...fields }) => ({
 });
 
 export const addProvider = (services, staff, fields) =>
-  writeProvider(services, staff, 'added', ({ db, clock }) =>
+  writeProvider(services, staff, 'provider_added', ({ db, clock }) =>
     db.insert(providers).values({ ...columnsOf(fields), createdAt: clock.now() }),
   );
 
 export const replaceProvider = (services, staff, id, fields) =>
-  writeProvider(services, staff, 'edited', ({ db }) =>
+  writeProvider(services, staff, 'provider_edited', ({ db }) =>
     db.update(providers).set(columnsOf(fields)).where(eq(providers.id, id)),
   );
 
 export const removeProvider = (services, staff, id) =>
-  writeProvider(services, staff, 'removed', ({ db }) =>
+  writeProvider(services, staff, 'provider_removed', ({ db }) =>
     db.delete(providers).where(eq(providers.id, id)),
   );

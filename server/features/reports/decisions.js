@@ -6,7 +6,6 @@ import { announce } from '../../plumbing/events.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { transaction } from '../../plumbing/services.js';
 import { users } from '../accounts/tables.js';
-import { nameOf } from '../enquiries/listing-summary.js';
 import { notifyThoseStaying } from '../enquiries/reactions.js';
 import { lockListing, saveListing } from '../listings/store.js';
 import { notify } from '../notifications/notify.js';
@@ -14,12 +13,6 @@ import { actAsStaff } from '../staff/actions.js';
 import { isOpen } from './filing.js';
 import { suspendAccount } from './suspensions.js';
 import { reports } from './tables.js';
-
-const TOLD_TO_REPORTER = {
-  dismissed: 'We looked into it and took no action this time.',
-  taken_down: 'We have taken the listing down.',
-  suspended: 'We have suspended the account.',
-};
 
 /** Locks the reported account, so that decisions about one person happen in turn. */
 async function lockOpenReport({ db }, id) {
@@ -48,9 +41,7 @@ async function settle(services, matching, status) {
     [...reporterIds].map((userId) => ({
       userId,
       kind: 'report_decided',
-      title: 'Thank you for your report',
-      body: TOLD_TO_REPORTER[status],
-      about: {},
+      variant: status,
     })),
   );
 }
@@ -60,11 +51,10 @@ const decision = (status, carryOut) => (services, staff, id, reason) =>
   transaction(services, async (services) => {
     const { report, account } = await lockOpenReport(services, id);
     await actAsStaff(services, staff, {
-      action: status === 'dismissed' ? 'dismissed' : 'upheld',
-      itemKind: 'report',
+      kind: status === 'dismissed' ? 'report_dismissed' : 'report_upheld',
       itemId: id,
       ownerId: isPartyTo(report, staff) ? staff.id : account.id,
-      note: reason,
+      values: { note: reason },
     });
     const answered = await carryOut(services, { staff, report, account, reason });
     await settle(services, and(eq(reports.userId, account.id), answered), status);
@@ -86,11 +76,10 @@ export const takeDownReported = decision(
       throw conflict('wrong_state', 'This listing has already been taken down');
     }
     await actAsStaff(services, staff, {
-      action: 'taken down',
-      itemKind: 'listing',
+      kind: 'listing_taken_down',
       itemId: listingId,
       ownerId: userId,
-      note: reason,
+      values: { note: reason },
     });
     const listing = await saveListing(services, before, {
       status: statusAfter(LISTING_LIFECYCLE, before.status, 'takeDown', 'staff'),
@@ -100,10 +89,8 @@ export const takeDownReported = decision(
     await notify(services, {
       userId,
       kind: 'listing_taken_down',
-      title: 'Your listing was taken down',
-      body: `${nameOf(listing)} is out of search. See why in My listings.`,
+      values: { listing },
       about: { listingId },
-      bySms: true,
     });
     if (before.status !== 'closed') {
       await announce(services, 'listingsClosed', { listings: [listing] });

@@ -19,7 +19,7 @@ export const isSuspended = async ({ db }, userId) =>
   (await db.$count(suspendedAccounts, isOf(userId))) > 0;
 
 const actOnAccount = (services, staff, userId, entry) =>
-  actAsStaff(services, staff, { ...entry, itemKind: 'account', itemId: userId, ownerId: userId });
+  actAsStaff(services, staff, { ...entry, itemId: userId, ownerId: userId });
 
 /** Locks the closed ones too, so that none can be reopened in this same moment. */
 async function closeListingsOf(services, userId) {
@@ -42,41 +42,26 @@ export async function suspendAccount(services, staff, account, reason) {
   if (await isSuspended(services, userId)) {
     throw conflict('already_suspended', 'This account is already suspended');
   }
-  await actOnAccount(services, staff, userId, { action: 'suspended', note: reason });
+  await actOnAccount(services, staff, userId, {
+    kind: 'account_suspended',
+    values: { note: reason },
+  });
   const suspension = { phoneKey: phoneKey(config, account.phoneE164), createdAt: clock.now() };
   await db.insert(suspensions).values(suspension).onConflictDoNothing();
   await db.insert(suspendedAccounts).values({ ...suspension, userId, reason });
   await signOutEverywhere(services, userId);
-  await closeEnquiriesOf(
-    services,
-    userId,
-    'We have suspended the other person. Send them no money.',
-  );
+  await closeEnquiriesOf(services, userId, 'suspended');
   await closeListingsOf(services, userId);
-  await notify(services, {
-    userId,
-    kind: 'account_suspended',
-    title: 'Your account is suspended',
-    body: 'Our team found that it broke the terms of use.',
-    about: {},
-    bySms: true,
-  });
+  await notify(services, { userId, kind: 'account_suspended' });
 }
 
 export const liftSuspension = (services, staff, userId) =>
   transaction(services, async (services) => {
     const [lifted] = await services.db.delete(suspendedAccounts).where(isOf(userId)).returning();
     if (!lifted) throw notFound('suspension');
-    await actOnAccount(services, staff, userId, { action: 'restored' });
+    await actOnAccount(services, staff, userId, { kind: 'account_restored' });
     await services.db.delete(suspensions).where(eq(suspensions.phoneKey, lifted.phoneKey));
-    await notify(services, {
-      userId,
-      kind: 'account_restored',
-      title: 'Your account is restored',
-      body: 'You can sign in again, and reopen your listings from My listings.',
-      about: {},
-      bySms: true,
-    });
+    await notify(services, { userId, kind: 'account_restored' });
   });
 
 export const listSuspensions = ({ db }, query) =>

@@ -1,7 +1,6 @@
 // A listing can match thousands of searches. Its approval alerts only the first few, so that staff
 // never wait for the rest, and a sweep takes over from there.
 import { eq, inArray, sql } from 'drizzle-orm';
-import { areaText, kindText, placeText, priceText } from '#domain/listings/wording.js';
 import { transaction } from '../../plumbing/services.js';
 import { notify } from '../notifications/notify.js';
 import { claimMatches } from './matches.js';
@@ -15,8 +14,7 @@ const SWEEP_BATCH = { listings: 5, alerts: 100 };
 function noticesOf({ card, userIds }) {
   const notice = {
     kind: 'saved_search_match',
-    title: 'New match for your saved search',
-    body: `${kindText(card)} in ${placeText(card)}\n${priceText(card)} · ${areaText(card)}`,
+    values: { kind: card, place: card, price: card, area: card },
     about: { listingId: card.id },
   };
   return userIds.map((userId) => ({ ...notice, userId }));

@@ -1,3 +1,4 @@
+import { STAFF_ACTIONS, actionValuesToStore } from '#domain/notices/staff-actions.js';
 import { notAllowed } from '../../plumbing/errors.js';
 import { staffActions } from './tables.js';
 
@@ -7,15 +8,22 @@ import { staffActions } from './tables.js';
  *
  * @param {{ id: string }} staff
  * @param {object} entry
- * @param {string} entry.action A past-tense verb, such as `approved`.
- * @param {string} entry.itemKind Such as `listing`.
+ * @param {keyof STAFF_ACTIONS} entry.kind
  * @param {string} entry.itemId
  * @param {string | null} entry.ownerId Whose item it is.
- * @param {string} [entry.note]
+ * @param {object} [entry.values] Those that its kind names, or the `note` that was typed.
  */
 export async function actAsStaff({ db, clock }, staff, entry) {
+  const { itemKind } = STAFF_ACTIONS[entry.kind];
   if (entry.ownerId === staff.id) {
-    throw notAllowed(`This ${entry.itemKind} is yours, so a colleague must handle it`, 'own_item');
+    throw notAllowed(`This ${itemKind} is yours, so a colleague must handle it`, 'own_item');
   }
-  await db.insert(staffActions).values({ ...entry, staffId: staff.id, createdAt: clock.now() });
+  await db
+    .insert(staffActions)
+    .values({
+      ...entry,
+      values: actionValuesToStore(entry),
+      staffId: staff.id,
+      createdAt: clock.now(),
+    });
 }

@@ -1,6 +1,7 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import * as z from 'zod';
 import * as field from '#domain/input/fields.js';
+import { describeAction } from '#domain/notices/staff-actions.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { users } from '../accounts/tables.js';
@@ -10,6 +11,8 @@ const entryShape = z.object({
   id: z.string(),
   staffId: z.string(),
   staffName: z.string().nullable(),
+  kind: z.string(),
+  title: z.string(),
   action: z.string(),
   itemKind: z.string(),
   itemId: z.string(),
@@ -17,8 +20,8 @@ const entryShape = z.object({
   createdAt: z.date(),
 });
 
-const listActivity = ({ db }, { itemId, ...paging }) =>
-  pageOf(
+async function listActivity({ db }, { itemId, ...paging }) {
+  const { items, nextPage } = await pageOf(
     db
       .select({ ...getTableColumns(staffActions), staffName: users.name })
       .from(staffActions)
@@ -26,12 +29,14 @@ const listActivity = ({ db }, { itemId, ...paging }) =>
     { where: itemId && eq(staffActions.itemId, itemId), by: { position: staffActions.position } },
     paging,
   );
+  return { items: items.map((entry) => ({ ...entry, ...describeAction(entry) })), nextPage };
+}
 
 /** Notes are free text about a person, so they go with that person's account. Who did what stays. */
 export const eraseNotesAbout = ({ db }, { user }) =>
   db
     .update(staffActions)
-    .set({ ownerId: null, note: null })
+    .set({ ownerId: null, values: null })
     .where(eq(staffActions.ownerId, user.id));
 
 export function activityRoutes(app, services) {

@@ -1,4 +1,4 @@
-import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
 
@@ -8,11 +8,11 @@ export const staffActions = pgTable(
     id: primaryId(),
     position: bigint({ mode: 'number' }).generatedByDefaultAsIdentity(),
     staffId: userRef().notNull(),
-    action: text().notNull(),
-    itemKind: text().notNull(),
+    kind: text().notNull(),
     itemId: uuid().notNull(),
     ownerId: userRef(),
-    note: text(),
+    /** Null once the item's owner has deleted their account. */
+    values: jsonb(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -1,6 +1,4 @@
 import { and, desc, eq } from 'drizzle-orm';
-import { formatRupees } from '#domain/basics/rupees.js';
-import { formatMonth } from '#domain/basics/time.js';
 import { invalid, notAllowed } from '../../plumbing/errors.js';
 import { withBankName } from '../payees/banks.js';
 import { payableAccountOf } from '../payees/payout-accounts.js';
@@ -47,13 +45,13 @@ export async function rentPayeeOf(services, user, id) {
 const isEntryFor = (payment) => eq(rentEntries.paymentId, payment.id);
 
 /** A landlord whose own account was paid already hears of it from payments. */
-async function tellLandlord(services, payment, outcome) {
+async function tellLandlord(services, payment, variant) {
   if (payment.recipientId) return;
   const tenancy = await findTenancy(services, { id: payment.userId }, payment.tenancyId);
   await tellOtherParty(services, tenancy, {
     kind: 'rent_book_changed',
-    title: `${formatRupees(payment.amount)} of the rent for ${formatMonth(payment.month)} was ${outcome}`,
-    body: 'This was a card payment to an account that your tenant typed in.',
+    variant,
+    values: payment,
   });
 }
 
@@ -79,7 +77,7 @@ export async function markRent(services, { payment }) {
     .update(rentEntries)
     .set({ status: 'confirmed', note: payment.gatewayRef })
     .where(isEntryFor(payment));
-  await tellLandlord(services, payment, 'paid');
+  await tellLandlord(services, payment, 'card_paid');
 }
 
 /** It goes by the entry, since a deleted payer's payment no longer names its tenancy. */
@@ -90,5 +88,5 @@ export async function unmarkRent(services, { payment }) {
   await db
     .insert(rentEntries)
     .values({ ...reversalOf(services, entry), status: 'confirmed', createdAt: clock.now() });
-  if (payment.tenancyId) await tellLandlord(services, payment, 'refunded');
+  if (payment.tenancyId) await tellLandlord(services, payment, 'card_refunded');
 }

@@ -43,11 +43,7 @@ export const removeOtherParty = (services, user, { id }) =>
       [seatOf(role)]: null,
       ...(tenancy.noticeBy === role && withoutNotice(tenancy)),
     });
-    await tellOtherParty(services, tenancy, {
-      kind: 'tenancy_removed',
-      title: 'You were removed from a rent book',
-      body: 'Whoever invited you has stopped sharing it.',
-    });
+    await tellOtherParty(services, tenancy, { kind: 'tenancy_removed' });
   });
 
 /** The other party keeps the book, and one that nobody else has goes with the account. */

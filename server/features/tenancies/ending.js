@@ -40,9 +40,7 @@ export const giveNotice = (services, user, { id, lastDay }) =>
     await changeTenancy(services, tenancy, { noticeBy: tenancy.role, noticeOn, endDate });
     await tellOtherParty(services, tenancy, {
       kind: 'tenancy_notice',
-      title: `Your ${tenancy.role} has given notice`,
-      body: `The last day is ${formatDate(endDate)}.`,
-      bySms: true,
+      values: { lastDay: endDate },
     });
   });
 
@@ -53,9 +51,7 @@ export const withdrawNotice = (services, user, { id }) =>
     await changeTenancy(services, tenancy, withoutNotice(tenancy));
     await tellOtherParty(services, tenancy, {
       kind: 'tenancy_notice_withdrawn',
-      title: `Your ${tenancy.role} has withdrawn their notice`,
-      body: `The term runs until ${formatDate(termEndOf(tenancy))}.`,
-      bySms: true,
+      values: { lastDay: termEndOf(tenancy) },
     });
   });
 

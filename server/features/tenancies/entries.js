@@ -11,13 +11,6 @@ import { refuseIfRenewed } from './ending.js';
 import { requireMove, tellOtherParty, today, withTenancy } from './store.js';
 import { rentEntries } from './tables.js';
 
-const RECORDED_AS = {
-  outside: 'as rent paid',
-  tax_withheld: 'as tax withheld',
-  deduction: 'as a deduction from the deposit',
-  deposit_return: 'of the deposit as returned',
-};
-
 const DEPOSIT_HAS_MOVED = 'The renewal carries this deposit over. Settle it there.';
 
 const withBook = (services, user, id, work) =>
@@ -25,12 +18,8 @@ const withBook = (services, user, id, work) =>
     work(services, await openBook(services, tenancy)),
   );
 
-const tellOfEntry = (services, book, deed) =>
-  tellOtherParty(services, book, {
-    kind: 'rent_book_changed',
-    title: `Your ${book.role} ${deed}`,
-    body: 'Open the rent book to check it.',
-  });
+const tellOfEntry = (services, book, variant, amount) =>
+  tellOtherParty(services, book, { kind: 'rent_book_changed', variant, values: { amount } });
 
 const writeEntries = ({ db, clock }, { id, role }, entries) =>
   db.insert(rentEntries).values(
@@ -48,8 +37,7 @@ async function record(services, book, entries) {
     throw limitReached('too_many_entries', `A rent book takes ${MAX_ENTRIES} entries`);
   }
   await writeEntries(services, book, entries);
-  const total = formatRupees(sumOf(entries, 'amount'));
-  await tellOfEntry(services, book, `recorded ${total} ${RECORDED_AS[entries[0].kind]}`);
+  await tellOfEntry(services, book, entries[0].kind, sumOf(entries, 'amount'));
 }
 
 function refuseFuture(services, { date }) {
@@ -102,7 +90,7 @@ export const confirmEntry = (services, user, { id, entryId }) =>
       .update(rentEntries)
       .set({ status: 'confirmed' })
       .where(eq(rentEntries.id, entryId));
-    await tellOfEntry(services, book, `confirmed ${formatRupees(entry.amount)}`);
+    await tellOfEntry(services, book, 'confirmed', entry.amount);
   });
 
 export const reversalOf = (services, { id, tenancyId, kind, month, amount, paymentId }) => ({
@@ -118,5 +106,5 @@ export const reverseEntry = (services, user, { id, entryId }) =>
     if (!canReverse(book, entry)) throw conflict('wrong_state', 'You cannot take this entry back');
     if (!entry.month) await refuseIfRenewed(services, user, book, DEPOSIT_HAS_MOVED);
     await writeEntries(services, book, [reversalOf(services, entry)]);
-    await tellOfEntry(services, book, `took back an entry of ${formatRupees(entry.amount)}`);
+    await tellOfEntry(services, book, 'reversed', entry.amount);
   });

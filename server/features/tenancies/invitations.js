@@ -1,6 +1,7 @@
 import { and, desc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
 import { countryOfPhone } from '#domain/input/phone.js';
+import { noticeText } from '#domain/notices/catalogue.js';
 import { INVITATIONS_A_DAY, INVITATION_DAYS, otherRole } from '#domain/tenancies/parties.js';
 import { conflict, invalid, notFound } from '../../plumbing/errors.js';
 import { sendSms } from '../../plumbing/sms.js';
@@ -62,16 +63,17 @@ export async function openInvitation(services, user, tenancy, phone) {
   await notify(services, {
     userId: invitee.id,
     kind: 'tenancy_invitation',
-    title: `You are invited to ${tenancy.renewsId ? 'renew a tenancy' : 'share a rent book'}`,
-    body: `Accept or decline within ${INVITATION_DAYS} days.`,
+    variant: tenancy.renewsId && 'renewal',
+    personId: user.id,
+    values: { days: INVITATION_DAYS },
     about: { tenancyId: tenancy.id },
-    bySms: true,
   });
 }
 
 /** Texts a number that has no inbox. Nobody waits for it, since the wait would give that away. */
 export function textIfNewcomer({ db, sms, log }, phone) {
-  const text = `You are invited to share a rent book on Chaabi. Sign in with this number within ${INVITATION_DAYS} days to see it.`;
+  const values = { days: INVITATION_DAYS };
+  const text = noticeText({ kind: 'tenancy_invitation', variant: 'to_newcomer', values }, 'sms');
   db.$count(users, eq(users.phoneE164, phone))
     .then((accounts) => accounts === 0 && sendSms(sms, { to: phone, text }))
     .catch((err) => log.warn({ err }, 'invitation was not texted'));
@@ -108,21 +110,13 @@ export const acceptInvitation = (services, user, { id }) =>
       ...closedInvitation(),
       [seatOf(tenancy.role)]: user.id,
     });
-    await tellOtherParty(services, tenancy, {
-      kind: 'tenancy_accepted',
-      title: 'Your invitation was accepted',
-      body: `Check that it is your ${tenancy.role} who joined.`,
-    });
+    await tellOtherParty(services, tenancy, { kind: 'tenancy_accepted' });
   });
 
 export const declineInvitation = (services, user, id) =>
   withInvitation(services, user, id, async (services, tenancy) => {
     await changeTenancy(services, tenancy, closedInvitation('declined'));
-    await tellOtherParty(services, tenancy, {
-      kind: 'tenancy_declined',
-      title: 'Your invitation was declined',
-      body: 'The rent book still works for you alone.',
-    });
+    await tellOtherParty(services, tenancy, { kind: 'tenancy_declined' });
   });
 
 export async function invitationsTo(services, user) {

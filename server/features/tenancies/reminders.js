@@ -1,6 +1,5 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
-import { formatRupees } from '#domain/basics/rupees.js';
-import { formatDate, formatMonth, istDate } from '#domain/basics/time.js';
+import { istDate } from '#domain/basics/time.js';
 import { statusOf } from '#domain/tenancies/ending.js';
 import { nextReminderAt, remindersDue } from '#domain/tenancies/reminders.js';
 import { transaction } from '../../plumbing/services.js';
@@ -11,36 +10,29 @@ import { tenancies } from './tables.js';
 
 const BATCH = 100;
 
-const HOW_DUE = { rent_due_soon: 'due soon', rent_due: 'due', rent_overdue: 'overdue' };
-
 /** A landlord hears of rent that is not yet late only if they keep the book alone. */
 function rentNotice({ months, tenantId, landlordId }, { kind, month }) {
   const row = months.find((candidate) => candidate.month === month);
   if (!row?.left) return null;
   return {
     to: kind === 'rent_overdue' ? [tenantId, landlordId] : [tenantId ?? landlordId],
-    title: `Rent for ${formatMonth(month)} is ${HOW_DUE[kind]}`,
-    body: `${formatRupees(row.left)} ${kind === 'rent_overdue' ? 'was' : 'is'} due on ${formatDate(row.dueDate)}.`,
+    values: { month, amount: row.left, dueDate: row.dueDate },
   };
 }
 
 const renewalNotice = (book, now) =>
   statusOf(book, istDate(now)) === 'expiring' && {
     to: [book.tenantId, book.landlordId],
-    title: `Your tenancy ends on ${formatDate(book.endDate)}`,
-    body: 'You can renew it from the rent book.',
+    values: { lastDay: book.endDate },
   };
 
 const noticesOf = (book, now) =>
   remindersDue(book, now).flatMap((reminder) => {
     const notice = reminder.month ? rentNotice(book, reminder) : renewalNotice(book, now);
     if (!notice) return [];
-    const { to, ...words } = notice;
-    const { kind, month } = reminder;
+    const { to, values } = notice;
     const about = { tenancyId: book.id };
-    return to
-      .filter(Boolean)
-      .map((userId) => ({ ...words, userId, kind, about, bySms: Boolean(month) }));
+    return to.filter(Boolean).map((userId) => ({ userId, kind: reminder.kind, values, about }));
   });
 
 const isAmong = (rows) =>

@@ -76,11 +76,7 @@ export const setPan = (services, user, { id, landlordPan }) =>
   withTenancy(services, user, id, async (services, tenancy) => {
     if (landlordPan === tenancy.landlordPan) return;
     await changeTenancy(services, tenancy, { landlordPan });
-    await tellOtherParty(services, tenancy, {
-      kind: 'tenancy_pan_changed',
-      title: `Your ${tenancy.role} changed the PAN on the rent receipts`,
-      body: 'Open the tenancy to check it.',
-    });
+    await tellOtherParty(services, tenancy, { kind: 'tenancy_pan_changed' });
   });
 
 /** For a tenancy entered by mistake. */

@@ -66,7 +66,15 @@ export async function requireRoomForTenancy({ db }, user) {
   }
 }
 
+/** The notice's `{role}` and `{person}` are those of the party who acted. */
 export async function tellOtherParty(services, tenancy, notice) {
   const userId = otherPartyId(tenancy);
-  if (userId) await notify(services, { ...notice, userId, about: { tenancyId: tenancy.id } });
+  if (!userId) return;
+  await notify(services, {
+    ...notice,
+    userId,
+    personId: tenancy[seatOf(tenancy.role)],
+    values: { ...notice.values, role: tenancy.role },
+    about: { tenancyId: tenancy.id },
+  });
 }

@@ -9,18 +9,17 @@ import { notify } from '../notifications/notify.js';
 import { actAsStaff } from '../staff/actions.js';
 import { wasSubmitted } from './queue.js';
 
-const LOGGED_AS = { approve: 'approved', reject: 'rejected' };
+const LOGGED_AS = { approve: 'listing_approved', reject: 'listing_rejected' };
 
 /** Locks the listing, checks that it is as staff saw it, and logs the decision. */
 async function startDecision(services, staff, { id, move, version, reason }) {
   await holdOwnerOf(services, id);
   const before = await lockListing(services, id, wasSubmitted);
   await actAsStaff(services, staff, {
-    action: LOGGED_AS[move],
-    itemKind: 'listing',
+    kind: LOGGED_AS[move],
     itemId: id,
     ownerId: before.ownerId,
-    note: reason,
+    values: { note: reason },
   });
   const status = statusAfter(LISTING_LIFECYCLE, before.status, move, 'staff');
   if (version !== before.version) {
@@ -29,12 +28,12 @@ async function startDecision(services, staff, { id, move, version, reason }) {
   return { before, status };
 }
 
-const tellOwner = (services, listing, notice) =>
+const tellOwner = (services, listing, kind) =>
   notify(services, {
-    ...notice,
+    kind,
+    values: { locality: listing.locality },
     userId: listing.ownerId,
     about: { listingId: listing.id },
-    bySms: true,
   });
 
 export const approveListing = (services, staff, id, { version }) =>
@@ -53,11 +52,7 @@ export const approveListing = (services, staff, id, { version }) =>
       confirmedAt: now,
       askedAt: null,
     });
-    await tellOwner(services, listing, {
-      kind: 'listing_approved',
-      title: 'Your listing is live',
-      body: `Your property in ${listing.locality} is verified and now shows in search.`,
-    });
+    await tellOwner(services, listing, 'listing_approved');
     await announce(services, 'listingApproved', { listing, isFirst: before.listedAt === null });
     return listing;
   });
@@ -67,11 +62,6 @@ export const rejectListing = (services, staff, id, { version, reason }) =>
     const decision = { id, move: 'reject', version, reason };
     const { before, status } = await startDecision(services, staff, decision);
     const listing = await saveListing(services, before, { status, rejectReason: reason });
-    await tellOwner(services, listing, {
-      kind: 'listing_rejected',
-      title: 'Your listing needs changes',
-      // The reason may name a person or an address, so it stays on the listing.
-      body: `We could not verify your property in ${listing.locality}. See why in My listings.`,
-    });
+    await tellOwner(services, listing, 'listing_rejected');
     return listing;
   });

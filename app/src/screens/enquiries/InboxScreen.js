@@ -1,3 +1,4 @@
+import { screenOfNotice } from '#domain/notices/catalogue.js';
 import { InboxAnswers } from '../../components/freshness/InboxAnswers';
 import { NotificationRow } from '../../components/inbox/NotificationRow';
 import { HeaderButton, PagedList, Screen } from '../../components/kit';
@@ -10,7 +11,6 @@ import {
   useUnreadNotificationsQuery,
 } from '../../redux/api/notificationsApi';
 import { withToast } from '../../services/toasts';
-import { screenOfNotice } from '../../utils/noticeTargets';
 
 const EMPTY = {
   icon: 'bell',

@@ -1,0 +1,68 @@
+import { ACCOUNT_NOTICES } from './accounts.js';
+import { AGREEMENT_NOTICES } from './agreements.js';
+import { BOOKING_NOTICES } from './bookings.js';
+import { ENQUIRY_NOTICES } from './enquiries.js';
+import { LISTING_NOTICES } from './listings.js';
+import { LOAN_NOTICES } from './loans.js';
+import { PAYMENT_NOTICES } from './payments.js';
+import { PROPOSAL_NOTICES } from './proposals.js';
+import { REPORT_NOTICES } from './reports.js';
+import { fillSentence, placeholdersIn, storedValues } from './sentences.js';
+import { TENANCY_NOTICES } from './tenancies.js';
+import { PERSON, TEXT } from './values.js';
+
+/**
+ * Every kind of notice. Inboxes store kinds, variants and values by name, so none may be renamed or
+ * removed, nor a sentence given a new value, without a migration.
+ * @type {Record<string, import('./entries.js').NoticeKind>}
+ */
+export const NOTICES = {
+  ...ACCOUNT_NOTICES,
+  ...AGREEMENT_NOTICES,
+  ...BOOKING_NOTICES,
+  ...ENQUIRY_NOTICES,
+  ...LISTING_NOTICES,
+  ...LOAN_NOTICES,
+  ...PAYMENT_NOTICES,
+  ...PROPOSAL_NOTICES,
+  ...REPORT_NOTICES,
+  ...TENANCY_NOTICES,
+};
+
+/** The variant of a notice that was stored as finished words. */
+const VERBATIM = {
+  values: { title: TEXT, body: TEXT },
+  title: '{title}',
+  body: '{body}',
+  sms: '{title}. {body}',
+};
+
+function entryOf({ kind, variant }) {
+  if (variant === 'verbatim') return VERBATIM;
+  const entry = NOTICES[kind];
+  const otherWords = variant ? entry?.variants?.[variant] : {};
+  if (!entry || !otherWords) throw new Error(`The catalogue has no ${kind} ${variant ?? 'notice'}`);
+  return { ...entry, ...otherWords, values: { ...entry.values, person: PERSON } };
+}
+
+export const isTexted = (notice) => Boolean(entryOf(notice).sms);
+
+/** Those of a new notice's `values` that its words need, as they are stored. */
+export function valuesToStore(notice) {
+  const { title, body, sms, values } = entryOf(notice);
+  const names = placeholdersIn(title, body, sms).filter((name) => name !== 'person');
+  return storedValues(names, values, notice.values ?? {});
+}
+
+/**
+ * A stored notice's title, body or SMS.
+ * @param {{ kind: string, variant?: string | null, values: object, person?: object }} notice
+ * @param {'title' | 'body' | 'sms'} part
+ */
+export function noticeText(notice, part) {
+  const entry = entryOf(notice);
+  return fillSentence(entry[part], entry.values, { ...notice.values, person: notice.person });
+}
+
+/** The arguments of `navigate` that open it. A newer server may send kinds that this app lacks. */
+export const screenOfNotice = (notice) => NOTICES[notice.kind]?.opens(notice) ?? ['Inbox'];

@@ -1,0 +1,35 @@
+import { noticeKinds, pageOf } from './entries.js';
+import { LISTING } from './values.js';
+
+export const ENQUIRY_NOTICES = noticeKinds(
+  { opens: pageOf('Thread', 'enquiryId'), values: { listing: LISTING } },
+  {
+    enquiry_received: {
+      title: 'New enquiry',
+      body: '{listing}: someone is waiting for your reply.',
+      sms: 'New enquiry. {listing}: someone is waiting for your reply.',
+      variants: {
+        reopened: {
+          title: 'Enquiry reopened',
+          sms: 'Enquiry reopened. {listing}: someone is waiting for your reply.',
+        },
+        // Closing and reopening must not be a way to text an owner over and over.
+        reopened_by_closer: { title: 'Enquiry reopened', sms: null },
+      },
+    },
+    enquiry_responded: { title: 'The owner has replied', body: '{listing}' },
+    enquiry_closed: {
+      title: 'Enquiry closed',
+      body: '{listing}',
+      variants: {
+        listing_deleted: { body: '{listing}, which you asked about, was removed by its owner.' },
+        account_deleted: { body: 'The other person has deleted their account.' },
+        suspended: { body: 'We have suspended the other person. Send them no money.' },
+      },
+    },
+    listing_unavailable: {
+      title: 'No longer available',
+      body: '{listing}, which you asked about, is off the market.',
+    },
+  },
+);

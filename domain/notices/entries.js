@@ -1,0 +1,23 @@
+/**
+ * @typedef {object} Wording Sentences, as in sentences.js. All but the title may name `{person}`.
+ * @property {string} title
+ * @property {string} body Names no street address, since it outlives other people's accounts.
+ * @property {string | null} [sms] With one, the notice is also texted.
+ *
+ * @typedef {object} Handling
+ * @property {Record<string, import('./sentences.js').ValueKind>} values
+ * @property {(notice: object) => [screen: string, params?: object]} opens
+ * @property {Record<string, Partial<Wording>>} [variants] Other words for the same kind of news.
+ *
+ * @typedef {Wording & Handling} NoticeKind
+ */
+
+/**
+ * A feature's kinds of notice, each with what they have in `common` unless it says otherwise.
+ * @returns {Record<string, NoticeKind>}
+ */
+export const noticeKinds = (common, kinds) =>
+  Object.fromEntries(Object.entries(kinds).map(([kind, own]) => [kind, { ...common, ...own }]));
+
+/** Opens the page of the thing whose id a notice carries under `idName`. */
+export const pageOf = (screen, idName) => (notice) => [screen, { id: notice[idName] }];

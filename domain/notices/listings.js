@@ -1,0 +1,45 @@
+import { areaText, kindText, placeText, priceText } from '../listings/wording.js';
+import { noticeKinds, pageOf } from './entries.js';
+import { DATE, LISTING, TEXT } from './values.js';
+
+export const ownListingsIn = (status) => () => ['MyListings', { status }];
+
+export const LISTING_NOTICES = noticeKinds(
+  {
+    opens: pageOf('ListingDetail', 'listingId'),
+    values: { listing: LISTING, locality: TEXT, closesOn: DATE, days: TEXT },
+  },
+  {
+    listing_approved: {
+      title: 'Your listing is live',
+      body: 'Your property in {locality} is verified and now shows in search.',
+      sms: 'Your listing is live. Your property in {locality} is verified and now shows in search.',
+    },
+    // The reason may name a person or an address, so it stays on the listing.
+    listing_rejected: {
+      opens: ownListingsIn('rejected'),
+      title: 'Your listing needs changes',
+      body: 'We could not verify your property in {locality}. See why in My listings.',
+      sms: 'Your listing needs changes. We could not verify your property in {locality}. See why in My listings.',
+    },
+    still_available: {
+      title: 'Still available?',
+      body: '{listing} closes on {closesOn} unless you confirm it.',
+    },
+    listing_expired: {
+      opens: ownListingsIn('closed'),
+      title: 'Your listing has closed',
+      body: '{listing} went {days} days without being confirmed.',
+    },
+    saved_search_match: {
+      title: 'New match for your saved search',
+      body: '{kind} in {place}\n{price} · {area}',
+      values: {
+        kind: { say: kindText, store: ({ type, rooms }) => ({ type, rooms }) },
+        place: { say: placeText, store: ({ cityId, locality }) => ({ cityId, locality }) },
+        price: { say: priceText, store: ({ purpose, price }) => ({ purpose, price }) },
+        area: { say: areaText, store: ({ areaSqft }) => ({ areaSqft }) },
+      },
+    },
+  },
+);

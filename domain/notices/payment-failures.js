@@ -1,0 +1,13 @@
+import { fillSentence } from './sentences.js';
+import { TEXT } from './values.js';
+
+/** Why a payment failed. A payment stores the `kind`, beside any values. */
+export const PAYMENT_FAILURES = {
+  // In the gateway's own words.
+  declined: '{reason}',
+  unexplained: 'The payment did not go through',
+  not_charged: 'Not charged',
+};
+
+export const failureText = ({ kind, ...values }) =>
+  fillSentence(PAYMENT_FAILURES[kind], { reason: TEXT }, values);

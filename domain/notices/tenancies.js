@@ -1,0 +1,96 @@
+import { ROLES } from '../tenancies/parties.js';
+import { noticeKinds, pageOf } from './entries.js';
+import { DATE, MONTH, RUPEES, TEXT } from './values.js';
+
+const TO_A_TYPED_ACCOUNT = 'This was a card payment to an account that your tenant typed in.';
+
+export const TENANCY_NOTICES = noticeKinds(
+  {
+    opens: pageOf('Tenancy', 'tenancyId'),
+    values: {
+      role: { say: (role) => ROLES[role].toLowerCase() },
+      amount: RUPEES,
+      month: MONTH,
+      dueDate: DATE,
+      lastDay: DATE,
+      days: TEXT,
+    },
+  },
+  {
+    tenancy_invitation: {
+      title: 'You are invited to share a rent book',
+      body: 'Accept or decline within {days} days.',
+      sms: 'You are invited to share a rent book. Accept or decline within {days} days.',
+      variants: {
+        renewal: {
+          title: 'You are invited to renew a tenancy',
+          sms: 'You are invited to renew a tenancy. Accept or decline within {days} days.',
+        },
+        to_newcomer: {
+          sms: 'You are invited to share a rent book on Chaabi. Sign in with this number within {days} days to see it.',
+        },
+      },
+    },
+    tenancy_accepted: {
+      title: 'Your invitation was accepted',
+      body: 'Check that it is your {role} who joined.',
+    },
+    tenancy_declined: {
+      title: 'Your invitation was declined',
+      body: 'The rent book still works for you alone.',
+    },
+    tenancy_removed: {
+      title: 'You were removed from a rent book',
+      body: 'Whoever invited you has stopped sharing it.',
+    },
+    tenancy_pan_changed: {
+      title: 'Your {role} changed the PAN on the rent receipts',
+      body: 'Open the tenancy to check it.',
+    },
+    tenancy_notice: {
+      title: 'Your {role} has given notice',
+      body: 'The last day is {lastDay}.',
+      sms: 'Your {role} has given notice. The last day is {lastDay}.',
+    },
+    tenancy_notice_withdrawn: {
+      title: 'Your {role} has withdrawn their notice',
+      body: 'The term runs until {lastDay}.',
+      sms: 'Your {role} has withdrawn their notice. The term runs until {lastDay}.',
+    },
+    tenancy_expiring: {
+      title: 'Your tenancy ends on {lastDay}',
+      body: 'You can renew it from the rent book.',
+    },
+    rent_due_soon: {
+      title: 'Rent for {month} is due soon',
+      body: '{amount} is due on {dueDate}.',
+      sms: 'Rent for {month} is due soon. {amount} is due on {dueDate}.',
+    },
+    rent_due: {
+      title: 'Rent for {month} is due',
+      body: '{amount} is due on {dueDate}.',
+      sms: 'Rent for {month} is due. {amount} is due on {dueDate}.',
+    },
+    rent_overdue: {
+      title: 'Rent for {month} is overdue',
+      body: '{amount} was due on {dueDate}.',
+      sms: 'Rent for {month} is overdue. {amount} was due on {dueDate}.',
+    },
+    rent_book_changed: {
+      body: 'Open the rent book to check it.',
+      variants: {
+        outside: { title: 'Your {role} recorded {amount} as rent paid' },
+        tax_withheld: { title: 'Your {role} recorded {amount} as tax withheld' },
+        deduction: { title: 'Your {role} recorded {amount} as a deduction from the deposit' },
+        deposit_return: { title: 'Your {role} recorded {amount} of the deposit as returned' },
+        confirmed: { title: 'Your {role} confirmed {amount}' },
+        reversed: { title: 'Your {role} took back an entry of {amount}' },
+        card_paid: { title: '{amount} of the rent for {month} was paid', body: TO_A_TYPED_ACCOUNT },
+        card_refunded: {
+          title: '{amount} of the rent for {month} was refunded',
+          body: TO_A_TYPED_ACCOUNT,
+        },
+      },
+    },
+  },
+);
