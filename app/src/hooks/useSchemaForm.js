@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { get, useForm } from 'react-hook-form';
 import { haptics } from '../services/haptics';
 import { showFailure } from '../services/toasts';
+import { useOneAtATime } from './useOneAtATime';
 
 /** Reading `formState.isDirty` instead would redraw the whole form at the first keystroke. */
 function useHasChanges({ subscribe }) {
@@ -26,7 +27,7 @@ function useHasChanges({ subscribe }) {
 export function useSchemaForm(schema, defaultValues) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const hasChanges = useHasChanges(form);
-  const isRunning = useRef(false);
+  const oneAtATime = useOneAtATime();
 
   function report(failure) {
     const problems = Object.entries(failure.fields ?? {}).filter(
@@ -38,17 +39,8 @@ export function useSchemaForm(schema, defaultValues) {
       form.setError(name, { message }, { shouldFocus: true });
   }
 
-  const submit = (action) => async () => {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    try {
-      await form.handleSubmit((values) => action(values), haptics.failure)();
-    } catch (failure) {
-      report(failure);
-    } finally {
-      isRunning.current = false;
-    }
-  };
+  const submit = (action) => () =>
+    oneAtATime(form.handleSubmit((values) => action(values), haptics.failure)).catch(report);
 
   return { ...form, submit, hasChanges, isSubmitting: form.formState.isSubmitting };
 }

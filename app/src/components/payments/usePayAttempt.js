@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { paymentsApi, usePayMutation } from '../../redux/api/paymentsApi';
 import { attemptSeen } from '../../redux/slices/paymentAttemptSlice';
 import { haptics } from '../../services/haptics';
@@ -24,7 +25,7 @@ export function usePayAttempt(key, { onAnswered, onRefused }) {
   const [send, { isLoading }] = usePayMutation();
   const { currentData: earlier } = paymentsApi.endpoints.attemptedPayment.useQueryState(key);
   const [isUnanswered, setIsUnanswered] = useState(false);
-  const isRunning = useRef(false);
+  const oneAtATime = useOneAtATime();
 
   async function attempt(request) {
     const { data: payment, error } = await send({ key, ...request });
@@ -49,12 +50,7 @@ export function usePayAttempt(key, { onAnswered, onRefused }) {
     }
   }
 
-  async function pay(request) {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    await attempt(request);
-    isRunning.current = false;
-  }
+  const pay = (request) => oneAtATime(() => attempt(request));
 
   return { pay, isPaying: isLoading, isUnanswered };
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { needsReverification } from '#domain/listings/changes.js';
 import { differences, formValuesOf, readListingForm } from '#domain/listings/form.js';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { isKeyTaken } from '../../redux/api/keyedPost';
 import {
   useChangeListingMutation,
@@ -39,7 +40,7 @@ export function useSaveListing(listing, { onSaved, onRefused }) {
   const [change] = useChangeListingMutation();
   const [submit] = useSubmitListingMutation();
   const [sending, setSending] = useState(null);
-  const isRunning = useRef(false);
+  const oneAtATime = useOneAtATime();
 
   /** Sends only what the owner changed. Gives nothing if they decide against it. */
   async function save(fields) {
@@ -52,8 +53,6 @@ export function useSaveListing(listing, { onSaved, onRefused }) {
   }
 
   async function send(action, fields) {
-    if (isRunning.current) return;
-    isRunning.current = true;
     setSending(action);
     try {
       const saved = await save(fields);
@@ -66,10 +65,9 @@ export function useSaveListing(listing, { onSaved, onRefused }) {
       if (isKeyTaken(failure)) dispatch(newListingKeyTaken());
       if (!onRefused(failure.fields ?? {})) showFailure(failure);
     } finally {
-      isRunning.current = false;
       setSending(null);
     }
   }
 
-  return { send, sending };
+  return { send: (action, fields) => oneAtATime(() => send(action, fields)), sending };
 }
