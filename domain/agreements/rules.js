@@ -1,5 +1,6 @@
 import { HOUR } from '../basics/time.js';
 import { isCommercial } from '../listings/kinds.js';
+import { isPastDue } from '../staff/desk.js';
 import { OPEN_STATUSES } from './lifecycle.js';
 
 export const USES = { residential: 'Residential', commercial: 'Commercial' };
@@ -20,7 +21,7 @@ export const isLeaveAndLicence = ({ cityId }) => LEAVE_AND_LICENCE_CITIES.includ
 export const canBeDrafted = ({ cityId, use }) => Boolean(cityId && use);
 
 export const isOverdue = ({ status, dueAt }, now) =>
-  OPEN_STATUSES.includes(status) && new Date(dueAt) < now;
+  OPEN_STATUSES.includes(status) && isPastDue(dueAt, now);
 
 export function agreementTitle(agreement) {
   if (isLeaveAndLicence(agreement)) return 'Leave and licence agreement';

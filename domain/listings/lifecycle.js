@@ -1,5 +1,3 @@
-import { HOUR, later } from '../basics/time.js';
-
 /** @type {import('../basics/lifecycle.js').Lifecycle} */
 export const LISTING_LIFECYCLE = {
   noun: 'listing',
@@ -31,9 +29,6 @@ export const closingMoveOf = ({ status, verifiedAt }) =>
   status === 'rejected' && verifiedAt ? 'closeRejected' : 'close';
 
 export const VERIFICATION_TARGET_HOURS = 48;
-
-export const verificationDueAt = (submittedAt) =>
-  later(submittedAt, VERIFICATION_TARGET_HOURS * HOUR);
 
 export const CLOSED_REASONS = {
   rented: 'Rented',

@@ -8,3 +8,6 @@ export const formatQueueCount = (count) =>
   count > QUEUE_COUNT_LIMIT ? `${QUEUE_COUNT_LIMIT}+` : String(count);
 
 export const reasonSchema = z.strictObject({ reason: field.reason });
+
+/** An item that waits for nobody has no `dueAt`. */
+export const isPastDue = (dueAt, now) => Boolean(dueAt) && new Date(dueAt) < now;

@@ -1,12 +1,13 @@
-import { and, between, eq, isNotNull, lt, not } from 'drizzle-orm';
+import { and, between, eq, isNotNull, not } from 'drizzle-orm';
 import { pageOf } from '../../plumbing/db/paging.js';
-import { countQueue } from '../staff/queues.js';
+import { queueDeadlines } from '../staff/deadlines.js';
 import { agreements, isOpen } from './tables.js';
 
-const { id, dueAt, deliveredAt, isErased } = agreements;
+const { id, deliveredAt, isErased } = agreements;
+const deadlines = queueDeadlines(agreements);
 
 const SHELVES = {
-  waiting: { holds: isOpen(agreements), by: { dueAt, id }, order: 'asc' },
+  waiting: { holds: isOpen(agreements), ...deadlines.earliestFirst },
   delivered: {
     holds: and(isNotNull(deliveredAt), not(isErased)),
     by: { deliveredAt, id },
@@ -26,11 +27,5 @@ export function listQueue({ db }, query) {
   return pageOf(db.select().from(agreements), { where, ...sorting }, query);
 }
 
-export async function countAgreementQueue(services, { cityId }) {
-  const isWaiting = and(SHELVES.waiting.holds, inCity(cityId));
-  const isPastDue = lt(dueAt, services.clock.now());
-  return {
-    waiting: await countQueue(services, agreements, isWaiting),
-    overdue: await countQueue(services, agreements, and(isWaiting, isPastDue)),
-  };
-}
+export const countAgreementQueue = (services, { cityId }) =>
+  deadlines.count(services, and(SHELVES.waiting.holds, inCity(cityId)));

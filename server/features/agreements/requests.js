@@ -1,6 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { MAX_REQUESTS_A_DAY, TIME_TO_DELIVER, premisesUseOf } from '#domain/agreements/rules.js';
 import { later } from '#domain/basics/time.js';
+import { listingSeenBy } from '#domain/listings/sight.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { invalid } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
@@ -30,7 +31,7 @@ async function premisesOf({ db }, user, listingId) {
     .select()
     .from(listings)
     .where(and(eq(listings.id, listingId), isNull(listings.deletedAt)));
-  const seen = listing?.ownerId === user.id ? listing : listing?.approved;
+  const seen = listing && listingSeenBy({ id: user.id }, listing);
   if (!seen) throw invalid({ listingId: 'That listing is no longer available' });
   return { cityId: seen.cityId, use: seen.type && premisesUseOf(seen.type) };
 }

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { deadlineQueue } from '../staff/deadline-queue.js';
+import { requestQueue } from '../staff/request-queue.js';
 import { bookings } from './tables.js';
 
-const { find, list, count } = deadlineQueue(bookings, 'booking');
+const { find, list, count } = requestQueue(bookings, 'booking');
 
 const queueNamed = (name) => ({
   list: (services, query) => list(services, query, eq(bookings.queue, name)),

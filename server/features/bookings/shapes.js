@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { CATEGORIES } from '#domain/bookings/categories.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
 import { placeShape } from '../addresses/place.js';
-import { STAFF_VIEW_FIELDS } from '../staff/deadline-queue.js';
+import { STAFF_VIEW_FIELDS } from '../staff/request-queue.js';
 
 const words = z.string().nullable();
 const moment = z.date().nullable();

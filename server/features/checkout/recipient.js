@@ -1,7 +1,6 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { takesRent } from '#domain/payments/categories.js';
 import { conflict, invalid, notAllowed, notFound } from '../../plumbing/errors.js';
-import { listings } from '../listings/tables.js';
+import { listingOf } from '../listings/summary.js';
 import { payableAccountOf } from '../payees/payout-accounts.js';
 import { getPayee } from '../payees/saved-payees.js';
 import { payableTenancy } from '../tenancies/card-rent.js';
@@ -10,18 +9,13 @@ import { payableTenancy } from '../tenancies/card-rent.js';
  * A listing that this user may pay for, with the category that the payment falls under. It must be
  * live, except that a shop's rent outlasts its listing.
  */
-export async function payableListing({ db }, user, { listingId, category: asked }) {
-  const [listing] = await db
-    .select()
-    .from(listings)
-    .where(
-      and(eq(listings.id, listingId), isNotNull(listings.approved), isNull(listings.deletedAt)),
-    );
-  if (!listing) throw notFound('listing');
+export async function payableListing(services, user, { listingId, category: asked }) {
+  const listing = await listingOf(services, { listingId });
+  if (!listing || listing.deletedAt) throw notFound('listing');
   if (listing.ownerId === user.id) throw notAllowed('This listing is yours', 'own_listing');
 
-  const category = asked ?? (takesRent(listing.approved) ? 'rent' : 'token_deposit');
-  const isShopRent = category === 'rent' && takesRent(listing.approved);
+  const category = asked ?? (takesRent(listing) ? 'rent' : 'token_deposit');
+  const isShopRent = category === 'rent' && takesRent(listing);
   if (listing.status !== 'live' && !isShopRent) {
     throw conflict('listing_not_live', 'This listing is not live, so it cannot take a payment');
   }

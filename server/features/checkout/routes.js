@@ -55,7 +55,7 @@ export function payRoutes(app, services) {
         listingId: id,
       });
       const account = await payableAccountOf(services, listing.ownerId);
-      return { category, account, listing: { ...listing.approved, id, status: listing.status } };
+      return { category, account, listing };
     },
   );
 }

@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
-import { listingOf } from './listing-summary.js';
+import { listingOf } from '../listings/summary.js';
 import { notifyOtherParty, publishChange, withEnquiry } from './parties.js';
 import { enquiries } from './tables.js';
 

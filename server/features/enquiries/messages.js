@@ -3,8 +3,8 @@ import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
+import { listingOf } from '../listings/summary.js';
 import { markReadAbout } from '../notifications/inbox.js';
-import { listingOf } from './listing-summary.js';
 import {
   changeEnquiry,
   involves,

@@ -3,7 +3,7 @@ import { PROPOSAL_KINDS, isAgreed, isInPlay, roleIn } from '#domain/enquiries/pr
 import { noticeText } from '#domain/notices/catalogue.js';
 import { conflict, invalid, notFound } from '../../plumbing/errors.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
-import { listingOf, listingUnavailable } from './listing-summary.js';
+import { listingOf, listingUnavailable } from '../listings/summary.js';
 import { appendMessage } from './messages.js';
 import { notifyOtherParty, withEnquiry } from './parties.js';
 import { proposals } from './tables.js';

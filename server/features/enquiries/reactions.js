@@ -1,9 +1,9 @@
 import { and, eq, exists, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { users } from '../accounts/tables.js';
+import { summaryOf } from '../listings/summary.js';
 import { notify } from '../notifications/notify.js';
 import { closeEnquiries, isUnderWay } from './closing.js';
-import { summaryOf } from './listing-summary.js';
 import { involves, noticeAbout } from './parties.js';
 import { blocks, enquiries, messages, proposals, reveals } from './tables.js';
 

@@ -1,6 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { ownFieldsOf } from '#domain/listings/changes.js';
-import { isClosedByStaff } from '#domain/listings/lifecycle.js';
+import { isUnderReview, listingSeenBy, mayOpenPage } from '#domain/listings/sight.js';
 import { notFound } from '../../plumbing/errors.js';
 import { hasRevealed } from '../enquiries/reveals.js';
 import { enquiries } from '../enquiries/tables.js';
@@ -15,29 +14,13 @@ async function isFollowing({ db }, viewer, { id }) {
   );
 }
 
-/**
- * A listing as this viewer may see it. The owner sees it as it stands, and so do staff while it is
- * being verified. Everyone else gets only what was approved.
- */
-export async function viewListing(services, viewer, id) {
+export async function viewListing(services, user, id) {
   const listing = await findNamedListing(services, id);
-  const { ownerId, approved, status } = listing;
-  const isBeingVerified = status === 'pending_verification' || status === 'rejected';
-  if (ownerId === viewer.id || (isBeingVerified && viewer.isStaff)) return listing;
-  if (isClosedByStaff(listing) && !viewer.isStaff) throw notFound('listing');
-  if (!approved || (isBeingVerified && !(await isFollowing(services, viewer, listing)))) {
-    throw notFound('listing');
-  }
-  const showsAddress =
-    viewer.isStaff || (await hasRevealed(services, { seekerId: viewer.id, ownerId }));
-  return {
-    ...listing,
-    ...ownFieldsOf(approved),
-    typedText: viewer.isStaff && status === 'live' ? listing.typedText : null,
-    ...(!showsAddress && { address: null }),
-    // A rejection is between the owner and staff.
-    status: isBeingVerified ? 'pending_verification' : status,
-    rejectReason: null,
-    askedAt: null,
+  const viewer = {
+    ...user,
+    isFollowing: isUnderReview(listing) && (await isFollowing(services, user, listing)),
+    knowsOwner: await hasRevealed(services, { seekerId: user.id, ownerId: listing.ownerId }),
   };
+  if (!mayOpenPage(viewer, listing)) throw notFound('listing');
+  return listingSeenBy(viewer, listing);
 }

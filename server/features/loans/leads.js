@@ -10,7 +10,7 @@ import { withAccountHeld } from '../accounts/hold.js';
 import { withOwnedRow } from '../accounts/owned-row.js';
 import { notify } from '../notifications/notify.js';
 import { actAsStaff } from '../staff/actions.js';
-import { deadlineQueue } from '../staff/deadline-queue.js';
+import { requestQueue } from '../staff/request-queue.js';
 import { loans } from './tables.js';
 
 const { noun } = LOAN_LIFECYCLE;
@@ -26,7 +26,7 @@ const tellCustomer = (services, { id, userId, status }) =>
 
 const areOf = (user) => eq(loans.userId, user.id);
 
-export const loanQueue = deadlineQueue(loans, noun);
+export const loanQueue = requestQueue(loans, noun);
 
 function consentedLender({ config: { lenderName } }, named = lenderName) {
   if (!lenderName) throw unavailable('loans_unavailable', 'Loans are unavailable');

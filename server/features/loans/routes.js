@@ -3,8 +3,8 @@ import { lenderResponseSchema, loanSchema } from '#domain/loans/input.js';
 import { LOAN_LIFECYCLE } from '#domain/loans/lifecycle.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
-import { STAFF_VIEW_FIELDS } from '../staff/deadline-queue.js';
 import { queueQuery } from '../staff/queues.js';
+import { STAFF_VIEW_FIELDS } from '../staff/request-queue.js';
 import { findLoan, listLoans, loanQueue, recordResponse, submitLoan } from './leads.js';
 import { loans } from './tables.js';
 

@@ -1,10 +1,11 @@
-import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or } from 'drizzle-orm';
 import { failureText } from '#domain/notices/payment-failures.js';
 import { PAID_STATUSES } from '#domain/payments/lifecycle.js';
 import { totalOf } from '#domain/payments/pricing.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
 import { users } from '../accounts/tables.js';
+import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
 import { withBankName } from '../payees/banks.js';
 import { payees } from '../payees/tables.js';
@@ -18,7 +19,7 @@ const selectPayments = (db) =>
       payee: payees,
       payerName: users.name,
       payerPhone: users.phoneE164,
-      listingTitle: sql`${listings.approved} ->> 'title'`,
+      listing: LISTING_COLUMNS,
     })
     .from(payments)
     .leftJoin(payees, eq(payees.id, payments.payeeId))
@@ -28,6 +29,7 @@ const selectPayments = (db) =>
 const present = (payment) => ({
   ...payment,
   direction: 'sent',
+  listingTitle: summaryOf(payment.listing)?.title ?? null,
   total: totalOf(payment),
   failureKind: payment.failure?.kind ?? null,
   failureReason: payment.failure && failureText(payment.failure),

@@ -4,16 +4,16 @@ import * as field from '#domain/input/fields.js';
 import { phoneField } from '#domain/input/phone.js';
 import { SLOW_PAYMENT } from '#domain/payments/lifecycle.js';
 import { users } from '../accounts/tables.js';
-import { countQueue } from '../staff/queues.js';
+import { queueDeadlines } from '../staff/deadlines.js';
 import { findPayment, pageOfPayments } from './queries.js';
 import { payments } from './tables.js';
 
 const usersWhere = (db, condition) => db.select({ id: users.id }).from(users).where(condition);
 
 /** A payment's city is its payer's. */
-const waitingLongerThan = ({ db, clock }, duration, cityId) =>
+const isSlowIn = ({ db, clock }, cityId) =>
   and(
-    lte(payments.waitingSince, later(clock.now(), -duration)),
+    lte(payments.waitingSince, later(clock.now(), -SLOW_PAYMENT.shownAfter)),
     cityId && inArray(payments.userId, usersWhere(db, eq(users.cityId, cityId))),
   );
 
@@ -27,11 +27,14 @@ function matching({ db }, search) {
   );
 }
 
-const forStaff = ({ clock }, staff, payment) => ({
+const deadlines = queueDeadlines(payments, {
+  from: 'waitingSince',
+  allowed: SLOW_PAYMENT.overdueAfter,
+});
+
+const forStaff = (services, staff, payment) => ({
   ...payment,
-  overdue:
-    payment.waitingSince !== null &&
-    clock.now() - payment.waitingSince >= SLOW_PAYMENT.overdueAfter,
+  ...deadlines.of(services, payment),
   isOwn: [payment.userId, payment.recipientId].includes(staff.id),
 });
 
@@ -42,20 +45,10 @@ export const getPaymentForStaff = async (services, staff, id) =>
 export async function listPaymentsForStaff(services, staff, { search, cityId, ...query }) {
   const paging = search
     ? { where: matching(services, search) }
-    : {
-        where: waitingLongerThan(services, SLOW_PAYMENT.shownAfter, cityId),
-        by: { waitingSince: payments.waitingSince, id: payments.id },
-        order: 'asc',
-      };
+    : { where: isSlowIn(services, cityId), ...deadlines.earliestFirst };
   const page = await pageOfPayments(services, paging, query);
   return { ...page, items: page.items.map((payment) => forStaff(services, staff, payment)) };
 }
 
-export async function countSlowPayments(services, { cityId }) {
-  const count = (duration) =>
-    countQueue(services, payments, waitingLongerThan(services, duration, cityId));
-  return {
-    waiting: await count(SLOW_PAYMENT.shownAfter),
-    overdue: await count(SLOW_PAYMENT.overdueAfter),
-  };
-}
+export const countSlowPayments = (services, { cityId }) =>
+  deadlines.count(services, isSlowIn(services, cityId));

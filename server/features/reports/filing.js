@@ -7,9 +7,9 @@ import { conflict, notAllowed, notFound } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { holdAccount } from '../accounts/hold.js';
-import { listingOf, selectListing } from '../enquiries/listing-summary.js';
 import { lockParties, withEnquiry } from '../enquiries/parties.js';
 import { askOwners } from '../freshness/question.js';
+import { listingOf, selectListing } from '../listings/summary.js';
 import { inOwnersWords } from '../listings/typed-text.js';
 import { reports } from './tables.js';
 

@@ -1,16 +1,15 @@
 import { eq, inArray } from 'drizzle-orm';
 import { REPORTED_MESSAGES } from '#domain/reports/rules.js';
 import { users } from '../accounts/tables.js';
-import { LISTING_COLUMNS, summaryOf } from '../enquiries/listing-summary.js';
 import { pageOfMessages } from '../enquiries/messages.js';
+import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
-import { inOwnersWords } from '../listings/typed-text.js';
-import { deadlineQueue } from '../staff/deadline-queue.js';
 import { countQueue } from '../staff/queues.js';
+import { requestQueue } from '../staff/request-queue.js';
 import { isSuspended } from './suspensions.js';
 import { reports } from './tables.js';
 
-const queue = deadlineQueue(reports, 'report');
+const queue = requestQueue(reports, 'report');
 
 export const countReports = queue.count;
 
@@ -19,13 +18,12 @@ async function withReported({ db }, rows) {
   const found = await db
     .select({
       ...LISTING_COLUMNS,
-      closedReason: listings.closedReason,
       typedText: listings.typedText,
     })
     .from(listings)
     .where(inArray(listings.id, ids));
   const summaries = new Map(
-    found.map((listing) => [listing.id, inOwnersWords(summaryOf(listing))]),
+    found.map((listing) => [listing.id, { ...summaryOf(listing), ...listing.typedText }]),
   );
   return rows.map(({ customerName, customerPhone, ...report }) => ({
     ...report,

@@ -4,31 +4,24 @@ import { pageOf } from '../../plumbing/db/paging.js';
 import { conflict, notFound } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
 import { lockAccount } from '../accounts/hold.js';
+import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
 import { shortlist } from './tables.js';
 
-// A listing's other columns may hold an edit that staff have not seen.
-const { status, approved, verifiedAt, confirmedAt, deletedAt } = listings;
-const PUBLIC_COLUMNS = { status, approved, verifiedAt, confirmedAt };
+const { status, verifiedAt, deletedAt } = listings;
 
 const ownedBy = (user) => eq(shortlist.userId, user.id);
 const entryOf = (user, listingId) => and(ownedBy(user), eq(shortlist.listingId, listingId));
 
 const selectEntries = ({ db }) =>
   db
-    .select({ listingId: shortlist.listingId, createdAt: shortlist.createdAt, ...PUBLIC_COLUMNS })
+    .select({ listingId: shortlist.listingId, createdAt: shortlist.createdAt, ...LISTING_COLUMNS })
     .from(shortlist)
     .innerJoin(listings, eq(listings.id, shortlist.listingId));
 
 function asEntry({ listingId, createdAt, ...row }) {
-  const absence = absenceOf(row);
-  const listing = {
-    ...row.approved,
-    id: listingId,
-    photo: row.approved.photos[0],
-    verifiedAt: row.verifiedAt,
-    confirmedAt: row.confirmedAt,
-  };
+  const listing = summaryOf(row);
+  const absence = absenceOf(listing);
   return { listingId, createdAt, available: !absence, absence, listing };
 }
 

@@ -1,9 +1,9 @@
-import { and, eq, getTableColumns, isNotNull, lt } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import * as z from 'zod';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
 import { users } from '../accounts/tables.js';
-import { countQueue } from './queues.js';
+import { queueDeadlines } from './deadlines.js';
 
 /** What staff see of a request beyond its own fields. */
 export const STAFF_VIEW_FIELDS = {
@@ -17,7 +17,7 @@ export const STAFF_VIEW_FIELDS = {
  * The staff's view of a table of requests, whose rows have a `userId`, a `cityId` and, for as long
  * as they are open, a `dueAt`. A `scope` narrows it to one of several queues in that table.
  */
-export function deadlineQueue(table, noun) {
+export function requestQueue(table, noun) {
   const select = ({ db }) =>
     db
       .select({
@@ -29,10 +29,8 @@ export function deadlineQueue(table, noun) {
       .innerJoin(users, eq(users.id, table.userId));
   const isWaiting = (cityId, scope) =>
     and(scope, isNotNull(table.dueAt), cityId && eq(table.cityId, cityId));
-  const flagged = ({ clock }, row) => ({
-    ...row,
-    overdue: row.dueAt !== null && row.dueAt < clock.now(),
-  });
+  const deadlines = queueDeadlines(table);
+  const flagged = (services, row) => ({ ...row, ...deadlines.of(services, row) });
 
   return {
     async find(services, id) {
@@ -43,17 +41,11 @@ export function deadlineQueue(table, noun) {
     async list(services, { cityId, ...paging }, scope) {
       const { items, nextPage } = await pageOf(
         select(services),
-        { where: isWaiting(cityId, scope), by: { dueAt: table.dueAt, id: table.id }, order: 'asc' },
+        { where: isWaiting(cityId, scope), ...deadlines.earliestFirst },
         paging,
       );
       return { items: items.map((row) => flagged(services, row)), nextPage };
     },
-    async count(services, { cityId }, scope) {
-      const isLate = lt(table.dueAt, services.clock.now());
-      return {
-        waiting: await countQueue(services, table, isWaiting(cityId, scope)),
-        overdue: await countQueue(services, table, and(isWaiting(cityId, scope), isLate)),
-      };
-    },
+    count: (services, { cityId }, scope) => deadlines.count(services, isWaiting(cityId, scope)),
   };
 }

@@ -1,0 +1,40 @@
+import { eq } from 'drizzle-orm';
+import { ANYONE, listingSeenBy } from '#domain/listings/sight.js';
+import { conflict } from '../../plumbing/errors.js';
+import { listings } from './tables.js';
+
+const { id, ownerId, status, closedReason, approved, verifiedAt, confirmedAt, deletedAt } =
+  listings;
+
+/** What `summaryOf` needs. */
+export const LISTING_COLUMNS = {
+  id,
+  ownerId,
+  status,
+  closedReason,
+  approved,
+  verifiedAt,
+  confirmedAt,
+  deletedAt,
+};
+
+/** A listing as threads, shortlists and payments name it, or nothing if it was never approved. */
+export function summaryOf(listing) {
+  const seen = listing && listingSeenBy(ANYONE, listing);
+  return seen && { ...seen, photo: seen.photos[0] };
+}
+
+export const selectListing = ({ db }, listingId) =>
+  db.select(LISTING_COLUMNS).from(listings).where(eq(id, listingId));
+
+/** The summary of the listing that an enquiry or a request names. */
+export const listingOf = async (services, { listingId }) =>
+  summaryOf((await selectListing(services, listingId))[0]);
+
+export const listingUnavailable = (listing) =>
+  conflict(
+    'listing_unavailable',
+    listing.status === 'pending_verification'
+      ? 'This listing is being re-verified. Try again once it is live.'
+      : 'This listing is no longer available',
+  );
