@@ -72,7 +72,7 @@ test('a screen whose read fails says so, and one Retry shows it loading and then
         await person.look('failed');
 
         const release = await holdReads(person.page);
-        await person.text('Retry').last().click();
+        await person.tap(person.text('Retry').last());
         await person.skeleton.waitFor();
         await person.look('loading');
 

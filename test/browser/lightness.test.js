@@ -74,7 +74,7 @@ test('while the server keeps silent, results seen before return and a card opens
     () => {},
   );
   await person.press('For rent');
-  await person.text(officeTitle(1)).click();
+  await person.tap(person.text(officeTitle(1)));
   await person.sees('per month');
   await person.sees(officeTitle(1));
 });
@@ -87,7 +87,7 @@ test('a covered list keeps its place and its few cards, out of the keyboard’s 
   const placeOfCard = () => person.text(officeTitle(3)).boundingBox();
   const before = await placeOfCard();
 
-  await person.text(officeTitle(3)).click();
+  await person.tap(person.text(officeTitle(3)));
   await person.sees('The whole cost');
   const sortChip = page.locator('[aria-label="Sort by"] [role=radio]').first();
   await sortChip.focus();

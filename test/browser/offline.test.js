@@ -44,7 +44,7 @@ test('searches, opened listings, the shortlist and their photos outlast a restar
   const person = await open(seeker, SEARCH);
   await seesPhoto(person, cardPhotoUrl(flat.photos[0]));
   await person.press('Add to shortlist');
-  await person.text(flat.title).click();
+  await person.tap(person.text(flat.title));
   await person.sees('The whole cost');
   await seesPhoto(person, flat.photos[0]);
 
@@ -54,7 +54,7 @@ test('searches, opened listings, the shortlist and their photos outlast a restar
   await person.press(/^Search again/);
   await person.sees(/^Updated /);
   await seesPhoto(person, cardPhotoUrl(flat.photos[0]));
-  await person.text(flat.title).last().click();
+  await person.tap(person.text(flat.title).last());
   await person.sees('The whole cost');
   await seesPhoto(person, flat.photos[0]);
   for (const action of ['Contact owner', 'Request agreement', 'Pay token']) {

@@ -169,7 +169,7 @@ test('acceptance 11: offline, Pay is disabled while history and receipts still r
   await person.look('payments-menu-offline');
   await person.press('History');
   await person.sees('₹3,013');
-  await person.page.getByRole('radio', { name: 'Rent' }).click();
+  await person.tap(person.page.getByRole('radio', { name: 'Rent' }));
   await person.seesNo('₹3,013');
   await person.press('Test Landlord');
   await person.sees('Cashback earned');

@@ -60,7 +60,7 @@ test('acceptance 4: shared flats in Pune from 8,000 to 15,000 are only the match
   await person.page.reload();
   await person.press('Remove filter: ₹8,000');
   await person.sees('3 properties for rent');
-  await cards(person).first().click();
+  await person.tap(cards(person).first());
   await person.control('Contact owner').waitFor();
 });
 

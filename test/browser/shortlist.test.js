@@ -16,7 +16,7 @@ test('acceptance 1: a new user finds the shortlist empty, with a Search button',
   const person = await open(await server.signIn(), 'shortlist');
   await person.sees('Nothing shortlisted yet');
   await person.look('shortlist-empty');
-  await person.page.getByRole('button', { name: 'Search', exact: true }).click();
+  await person.tap(person.page.getByRole('button', { name: 'Search', exact: true }));
   await person.page.waitForURL(/\/app\/search/);
 });
 

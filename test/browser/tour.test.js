@@ -113,7 +113,7 @@ test('each kind of notice opens what it is about', async () => {
     for (const notice of await allPages(member, '/notifications')) {
       if (opened.has(notice.kind)) continue;
       opened.add(notice.kind);
-      await person.text(notice.title).first().click();
+      await person.tap(person.text(notice.title).first());
       await arrives(person, destinationOf(notice));
       await person.press('Back');
     }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
 import { launchChromium, phoneOf } from '../../dev/drivers/chromium.js';
+import { newFinger } from './finger.js';
 import { checkScreen } from './screen-checks.js';
 import { startServer } from './server.js';
 import { switchboardOf } from './switchboard.js';
@@ -24,6 +25,7 @@ function personUsing(page, url, line) {
         (all, one) => all.or(one),
       ),
     ).last();
+  const tap = newFinger();
   const announceNetworkChange = () =>
     page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
   return {
@@ -44,7 +46,8 @@ function personUsing(page, url, line) {
       // The navigator claims the history entry once it has drawn the screen.
       await page.waitForFunction(() => history.state);
     },
-    press: (name) => control(name).click(),
+    tap,
+    press: (name) => tap(control(name)),
     fill: (label, value) => field(label).fill(value),
     select: (label, option) => field(label).selectOption({ label: option }),
     sees: (words) => text(words).first().waitFor(),

@@ -1,10 +1,16 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DISCARD_QUESTION, useConfirm } from './confirm';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export const InSheet = createContext(false);
 
@@ -24,16 +30,27 @@ const TALL = ['92%'];
 // Unless told otherwise a sheet takes every drag on Android, and rows in it cannot scroll sideways.
 const DRAG_START = [-8, 8];
 
-const Backdrop = (props) => (
+const FixedBackdrop = (props) => (
   <BottomSheetBackdrop
     {...props}
     appearsOnIndex={0}
     disappearsOnIndex={-1}
-    accessibilityLabel="Dismiss"
+    pressBehavior="none"
+    accessible={false}
+    accessibilityRole={null}
+    accessibilityLabel={null}
   />
 );
 
-const FixedBackdrop = (props) => <Backdrop {...props} pressBehavior="none" accessible={false} />;
+/** The library's own tap would let the second of two taps close the sheet that the first opened. */
+function Backdrop(props) {
+  const { close } = useBottomSheet();
+  return (
+    <FixedBackdrop {...props}>
+      <Touchable label="Dismiss" className="flex-1" onPress={() => close()} />
+    </FixedBackdrop>
+  );
+}
 
 // The library's own background and handle announce themselves as sliders.
 const Background = ({ style }) => <View className="rounded-t-3xl bg-white" style={style} />;

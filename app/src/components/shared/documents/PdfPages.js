@@ -21,6 +21,7 @@ const ZoomControl = ({ zoom, onChange, bottom }) => (
     <IconButton
       icon="minus"
       label="Zoom out"
+      isRepeatable
       disabled={zoom === ZOOM.min}
       onPress={() => onChange(zoom - ZOOM.step)}
     />
@@ -28,6 +29,7 @@ const ZoomControl = ({ zoom, onChange, bottom }) => (
     <IconButton
       icon="plus"
       label="Zoom in"
+      isRepeatable
       disabled={zoom === ZOOM.max}
       onPress={() => onChange(zoom + ZOOM.step)}
     />

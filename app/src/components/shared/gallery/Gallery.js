@@ -38,6 +38,7 @@ export function Gallery({ photos, index, onIndexChange, onClose }) {
               icon="chevron-left"
               color="white"
               label="Previous photo"
+              isRepeatable
               onPress={() => step(-1)}
             />
             <Text variant="label" color="white" aria-live="polite">
@@ -47,6 +48,7 @@ export function Gallery({ photos, index, onIndexChange, onClose }) {
               icon="chevron-right"
               color="white"
               label="Next photo"
+              isRepeatable
               onPress={() => step(1)}
             />
           </View>

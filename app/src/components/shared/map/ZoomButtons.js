@@ -8,8 +8,8 @@ export function ZoomButtons({ zoom, onChange }) {
     onChange(Math.max(ZOOM.widest, Math.min(ZOOM.closest, Math.round(zoom) + step)));
   return (
     <View className="absolute right-3 top-3 gap-2">
-      <IconButton isRaised icon="plus" label="Zoom in" onPress={() => stepBy(1)} />
-      <IconButton isRaised icon="minus" label="Zoom out" onPress={() => stepBy(-1)} />
+      <IconButton isRaised icon="plus" label="Zoom in" isRepeatable onPress={() => stepBy(1)} />
+      <IconButton isRaised icon="minus" label="Zoom out" isRepeatable onPress={() => stepBy(-1)} />
     </View>
   );
 }
