@@ -9,7 +9,20 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 const IST_OFFSET = 5.5 * HOUR;
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+export const MONTHS = [
+  'Jan',
+  'Feb',
+  'Mar',
+  'Apr',
+  'May',
+  'Jun',
+  'Jul',
+  'Aug',
+  'Sep',
+  'Oct',
+  'Nov',
+  'Dec',
+];
 
 /** @typedef {Date | string | number} Instant A Date, an ISO 8601 string or epoch milliseconds. */
 

@@ -4,7 +4,9 @@ import * as z from 'zod';
 import { CITY_NAMES } from '../basics/cities.js';
 import { formatRupees } from '../basics/rupees.js';
 import { groupDigits } from '../basics/words.js';
-import { readAmount, readArea, readWholeNumber } from './typed-numbers.js';
+import { readAmount } from './amounts.js';
+import { readArea } from './areas.js';
+import { readWholeNumber } from './typed-numbers.js';
 
 const LONGEST_TYPED_VALUE = 60;
 const AREA_LIMITS = { min: 50, max: 100_000 };

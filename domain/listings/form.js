@@ -1,6 +1,7 @@
 // A listing as its form holds it: text as typed, with a blank for whatever is missing.
 import { groupDigits } from '../basics/words.js';
-import { readAmount, readWholeNumber } from '../input/typed-numbers.js';
+import { readAmount } from '../input/amounts.js';
+import { readWholeNumber } from '../input/typed-numbers.js';
 import { canonicalLocality } from '../localities.js';
 import { listingDraftSchema, listingProblems } from './input.js';
 import { AMENITIES, hasRooms, isCommercial } from './kinds.js';

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { CRORE } from '../basics/rupees.js';
 import { groupDigits } from '../basics/words.js';
+import { readArea } from '../input/areas.js';
 import * as field from '../input/fields.js';
-import { readArea } from '../input/typed-numbers.js';
 import { AMENITIES, FURNISHINGS, PURPOSES, TYPES } from '../listings/kinds.js';
 
 /** A larger total only means "more than this". */

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { formatRupees, formatRupeesShort, rupeesInWords } from '#domain/basics/rupees.js';
 import { formatInstant, fromIst, istDate, istTime, nextIstMidnight } from '#domain/basics/time.js';
-import { readAmount } from '#domain/input/typed-numbers.js';
+import { readAmount } from '#domain/input/amounts.js';
 
 fc.configureGlobal({ seed: 1, numRuns: 1000 });
 

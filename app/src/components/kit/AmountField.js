@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { CRORE, rupeesInWords } from '#domain/basics/rupees.js';
 import { groupDigits } from '#domain/basics/words.js';
-import { readAmount } from '#domain/input/typed-numbers.js';
+import { readAmount } from '#domain/input/amounts.js';
 import { TextField } from './TextField';
 
 /**
@@ -13,9 +13,19 @@ function rupeeMask(typed) {
   return [...groupDigits(typed.replaceAll(',', ''))].map((mark) => (mark === ',' ? mark : /\d/));
 }
 
+export const amountHint = (rupees) =>
+  rupees > 0 && rupees < 1000 * CRORE ? rupeesInWords(rupees) : undefined;
+
 /** Rupees as people type them, with the amount in words beneath unless there is a `hint`. */
 export function AmountField(props) {
   const { value } = readAmount(useWatch({ control: props.control, name: props.name }) ?? '');
-  const inWords = value > 0 && value < 1000 * CRORE ? rupeesInWords(value) : undefined;
-  return <TextField prefix="₹" inputMode="decimal" mask={rupeeMask} hint={inWords} {...props} />;
+  return (
+    <TextField
+      prefix="₹"
+      inputMode="decimal"
+      mask={rupeeMask}
+      hint={amountHint(value)}
+      {...props}
+    />
+  );
 }

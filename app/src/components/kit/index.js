@@ -11,6 +11,7 @@ export { useConfirm } from './confirm';
 export { ContactRow } from './ContactRow';
 export { CountBadge } from './CountBadge';
 export { DateField } from './DateField';
+export { DepositField } from './DepositField';
 export { EmptyState } from './EmptyState';
 export { Fact } from './Fact';
 export { Failure } from './Failure';

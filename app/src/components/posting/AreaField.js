@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { groupDigits } from '#domain/basics/words.js';
-import { AREA_UNITS, readArea } from '#domain/input/typed-numbers.js';
+import { AREA_UNITS, readArea } from '#domain/input/areas.js';
 import { Field, Input, Text, Touchable, useIsTextLarge } from '../kit';
 
 // The chosen unit rides in the value behind an invisible mark, which the domain's reader drops.

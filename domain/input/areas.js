@@ -1,0 +1,59 @@
+import { AMBIGUOUS_POINT, factorOf, plainDigits, splitQuantity } from './typed-numbers.js';
+
+export const AREA_UNITS = { sqft: 'sq ft', sqyd: 'sq yd', sqm: 'sq m' };
+
+const SQFT_PER_SQM = 10.7639;
+
+const SQFT_PER_UNIT = [
+  [/^((sqr?|square)?(ft|feet|foot)|sft|sf|ft2|(वर्ग)?फ\u093c?[ुी]ट)$/, 1],
+  [/^((sqr?|square)?(yr?ds?|yards?)|ga[jz]|yd2|(वर्ग)?गज\u093c?)$/, 9],
+  [/^((sqr?|square)(m|mts?|mtrs?|met(er|re)s?)|m2|वर्गमीटर)$/, SQFT_PER_SQM],
+  [/^cents?$/, 435.6],
+  [/^gunth?(as?|e)$/, 1089],
+  [/^grounds?$/, 2400],
+  [/^(acres?|एकड\u093c?)$/, 43_560],
+  [/^hectares?$/, 10_000 * SQFT_PER_SQM],
+];
+
+const REGIONAL_UNIT =
+  /^(bigh[ae]|biswa|marl[ae]|kanal|kat+ha|cottah|dhur|ankanam|बीघा|मरला|कनाल)s?$/;
+const DIFFERS_BY_REGION = 'That unit differs by region. Give the area in sq ft, sq yd or sq m.';
+
+const KIND_OF_AREA =
+  /\(?\b(carpet|(super[ -]?)?built[ -]?up|super|plot|land|approx\.?)( area)?\b[):.]*/g;
+const TIMES = / ?(?:[x×*]|by) ?(?=\d)/;
+
+const SQFT_BY_UNIT_OF_SIDE = [...SQFT_PER_UNIT, [/^(m|mtrs?|met(er|re)s?)$/, SQFT_PER_SQM]];
+
+/** "30x40", "30' x 40'", "9 by 12 m". */
+function readSides(sides, chosenUnit) {
+  const [one, other] = sides.map((side) => splitQuantity(side.replace(/['’′]/, 'ft'), '30x40'));
+  const unreadable = [one, other].find(({ problem }) => problem);
+  if (unreadable) return unreadable;
+  const units = [one.unit, other.unit].filter(Boolean);
+  const factors = new Set(units.map((unit) => factorOf(unit, SQFT_BY_UNIT_OF_SIDE)));
+  const [factor] = units.length > 0 ? factors : [factorOf(chosenUnit, SQFT_PER_UNIT)];
+  if (!factor || factors.size > 1) return { problem: 'Give both sides in feet, as in 30x40' };
+  return { value: Math.round(one.number * other.number * factor) };
+}
+
+/**
+ * Reads an area as whole square feet. A unit in the text wins over the one chosen beside it.
+ * @param {string | number} typed
+ * @param {keyof AREA_UNITS} [chosenUnit]
+ * @returns {import('./typed-numbers.js').Reading}
+ */
+export function readArea(typed, chosenUnit = 'sqft') {
+  const text = plainDigits(typed).toLowerCase().replace(KIND_OF_AREA, '').trim();
+  const sides = text.split(TIMES);
+  if (sides.length === 2) return readSides(sides, chosenUnit);
+  const { problem, number, decimals, unit } = splitQuantity(text, '1,200');
+  if (problem) return { problem };
+  if (REGIONAL_UNIT.test(unit)) return { problem: DIFFERS_BY_REGION };
+  const sqftPerUnit = factorOf(unit || chosenUnit, SQFT_PER_UNIT);
+  if (!sqftPerUnit) return { problem: 'Give the area in sq ft, sq yd or sq m' };
+  // Deeds give metres to three decimals. Nobody does so for feet, nor sells 1.200 sq m.
+  const mayMeanThousands = sqftPerUnit === 1 || (number < 10 && sqftPerUnit <= SQFT_PER_SQM);
+  if (decimals.length === 3 && mayMeanThousands) return AMBIGUOUS_POINT;
+  return { value: Math.round(number * sqftPerUnit) };
+}
