@@ -2,12 +2,17 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { haptics } from './haptics';
 
-function show(type, message, onPress) {
-  Toast.show({ type, text1: message, props: { onPress } });
+const TIME_TO_UNDO_MS = 6000;
+
+function show(type, message, props, visibilityTime) {
+  Toast.show({ type, text1: message, props, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export const showNews = (message, onPress) => show('info', message, onPress);
+export const showNews = (message, onPress) => show('info', message, { onPress });
+
+/** For something cheap that was done without asking. */
+export const showUndo = (message, onUndo) => show('success', message, { onUndo }, TIME_TO_UNDO_MS);
 
 export function showSuccess(message) {
   haptics.success();

@@ -68,7 +68,9 @@ export function ListingPage({ listing, query }) {
   const beneath = useDeferredValue(query.currentData, null);
   const photosHeight = Math.round(useWindowDimensions().height * PHOTOS_SHARE_OF_SCREEN);
   const [isOverPhotos, setIsOverPhotos] = useState(true);
-  const heart = (!isOwn || listing.status === 'live') && <Heart listingId={listing.id} />;
+  const heart = (!isOwn || listing.status === 'live') && (
+    <Heart listingId={listing.id} isAvailable={!isWhole || listing.status === 'live'} />
+  );
 
   return (
     <Screen

@@ -4,8 +4,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { activeFilters, whatText, whereText } from '#domain/search/wording.js';
 import {
   recentSearchesCleared,
+  searched,
   selectRecentSearches,
 } from '../../redux/slices/recentSearchesSlice';
+import { showUndo } from '../../services/toasts';
 import { Button, Section, Sideways, Touchable } from '../kit';
 import { SearchLines } from '../search/SearchLines';
 
@@ -28,6 +30,14 @@ export function RecentSearches() {
   const dispatch = useDispatch();
   const searches = useSelector(selectRecentSearches);
   if (searches.length === 0) return null;
+
+  function clearAll() {
+    dispatch(recentSearchesCleared());
+    showUndo('Recent searches cleared', () =>
+      [...searches].reverse().forEach((search) => dispatch(searched(search))),
+    );
+  }
+
   const clear = (
     <Button
       kind="quiet"
@@ -35,7 +45,7 @@ export function RecentSearches() {
       title="Clear"
       label="Clear recent searches"
       className="-my-2 -mr-4"
-      onPress={() => dispatch(recentSearchesCleared())}
+      onPress={clearAll}
     />
   );
   return (

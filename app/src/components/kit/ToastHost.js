@@ -1,33 +1,38 @@
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { shadows } from '../../constants/theme';
+import { Button } from './Button';
 import { Frosted } from './Frosted';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function Capsule({ icon, color, text1, isVisible, props }) {
+const hidingFirst = (action) => () => {
+  Toast.hide();
+  action?.();
+};
+
+function Capsule({ icon, color, text1, isVisible, props: { onPress, onUndo } }) {
   if (!isVisible) return null;
   return (
-    <Touchable
-      label={text1}
-      className="mx-2 self-stretch rounded-[32px] bg-white/80"
-      style={shadows.photo}
-      onPress={() => {
-        Toast.hide();
-        props.onPress?.();
-      }}
-    >
-      <Frosted
-        role="status"
-        className="min-h-16 flex-row items-center gap-3 overflow-hidden rounded-[32px] px-5 py-3"
-      >
-        <Icon name={icon} size={22} color={color} />
-        <Text variant="label" className="flex-1">
-          {text1}
-        </Text>
+    <View className="mx-2 self-stretch rounded-[32px] bg-white/80" style={shadows.photo}>
+      <Frosted role="status" className="flex-row items-center overflow-hidden rounded-[32px]">
+        <Touchable
+          label={text1}
+          className="min-h-16 flex-1 flex-row items-center gap-3 px-5 py-3"
+          onPress={hidingFirst(onPress)}
+        >
+          <Icon name={icon} size={22} color={color} />
+          <Text variant="label" className="flex-1">
+            {text1}
+          </Text>
+        </Touchable>
+        {onUndo && (
+          <Button kind="quiet" title="Undo" className="-ml-5" onPress={hidingFirst(onUndo)} />
+        )}
       </Frosted>
-    </Touchable>
+    </View>
   );
 }
 

@@ -1,24 +1,21 @@
 import { useMemo } from 'react';
 import { findSaved } from '#domain/search/saved.js';
-import {
-  useRemoveSavedSearchMutation,
-  useSaveSearchMutation,
-  useSavedSearchesQuery,
-} from '../../redux/api/savedSearchesApi';
+import { useSaveSearchMutation, useSavedSearchesQuery } from '../../redux/api/savedSearchesApi';
 import { withToast } from '../../services/toasts';
 import { SideChip } from '../kit';
+import { useRemoveSearch } from './useRemoveSearch';
 
 /** Saves a search, or removes it if it is saved. */
 export function SaveSearchButton({ search }) {
   // MainTabs has asked for these, so that a results page makes no call but its own.
   const { data } = useSavedSearchesQuery(undefined, { refetchOnMountOrArgChange: false });
   const [save, saving] = useSaveSearchMutation();
-  const [remove, removing] = useRemoveSavedSearchMutation();
+  const [remove, isRemoving] = useRemoveSearch();
   const saved = useMemo(() => data && findSaved(data.items, search), [data, search]);
 
   const toggle = () =>
     saved
-      ? withToast(remove(saved.id), 'Saved search removed')
+      ? remove(saved)
       : withToast(save({ filters: search }), 'Saved. New matches will reach your inbox.');
 
   return (
@@ -28,7 +25,7 @@ export function SaveSearchButton({ search }) {
       title={saved ? 'Saved' : 'Save search'}
       label={saved ? 'Saved. Remove this search' : 'Save search'}
       isSelected={Boolean(saved)}
-      disabled={saving.isLoading || removing.isLoading}
+      disabled={saving.isLoading || isRemoving}
       onPress={toggle}
     />
   );

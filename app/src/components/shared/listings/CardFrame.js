@@ -27,7 +27,7 @@ export function CardFrame({ listing, badge, photoClassName, className, children 
         {children}
       </Touchable>
       <View className="absolute right-2.5 top-2.5">
-        <Heart listingId={listing.id} />
+        <Heart listingId={listing.id} isAvailable={!badge} />
       </View>
     </View>
   );

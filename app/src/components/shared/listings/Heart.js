@@ -1,13 +1,21 @@
 import { useSetShortlistedMutation, useShortlistedIdsQuery } from '../../../redux/api/shortlistApi';
 import { haptics } from '../../../services/haptics';
-import { withToast } from '../../../services/toasts';
-import { IconButton } from '../../kit';
+import { showUndo, withToast } from '../../../services/toasts';
+import { IconButton, useConfirm } from '../../kit';
 
 // Every heart shares one query, which a newly mounted card must not repeat.
 const REFRESH_AFTER_SECONDS = 300;
 
+const REMOVE_FOR_GOOD = {
+  title: 'Remove it from your shortlist?',
+  message: 'It is not in search now, so you cannot add it back.',
+  confirmTitle: 'Yes, remove',
+  isDestructive: true,
+};
+
 /** Shows a press at once, and falls back to what the server holds if the change fails. */
-export function Heart({ listingId }) {
+export function Heart({ listingId, isAvailable = true }) {
+  const confirm = useConfirm();
   const { isSaved } = useShortlistedIdsQuery(undefined, {
     refetchOnMountOrArgChange: REFRESH_AFTER_SECONDS,
     selectFromResult: ({ data }) => ({ isSaved: Boolean(data?.includes(listingId)) }),
@@ -16,9 +24,14 @@ export function Heart({ listingId }) {
   // Lists recycle their rows, so the change under way may be another listing's.
   const isOn = isLoading && asked?.listingId === listingId ? asked.isShortlisted : isSaved;
 
-  function toggle() {
+  const change = (isShortlisted) => withToast(setShortlisted({ listingId, isShortlisted }));
+
+  async function toggle() {
     haptics.medium();
-    withToast(setShortlisted({ listingId, isShortlisted: !isOn }));
+    if (isOn && !isAvailable && !(await confirm(REMOVE_FOR_GOOD))) return;
+    if ((await change(!isOn)) && isOn && isAvailable) {
+      showUndo('Removed from your shortlist', () => change(true));
+    }
   }
 
   return (
