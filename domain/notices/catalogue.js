@@ -64,5 +64,12 @@ export function noticeText(notice, part) {
   return fillSentence(entry[part], entry.values, { ...notice.values, person: notice.person });
 }
 
-/** The arguments of `navigate` that open it. A newer server may send kinds that this app lacks. */
-export const screenOfNotice = (notice) => NOTICES[notice.kind]?.opens(notice) ?? ['Inbox'];
+/**
+ * The arguments of `navigate` that open a notice: what it is about, or else its own page.
+ * @param {string[]} screens Those that the user has. A former staff member lacks the desk's.
+ */
+export function screenOfNotice(notice, screens) {
+  // A newer server may send kinds that this app lacks.
+  const target = NOTICES[notice.kind]?.opens?.(notice);
+  return screens.includes(target?.[0]) ? target : ['Notice', { id: notice.id }];
+}

@@ -6,7 +6,9 @@
  *
  * @typedef {object} Handling
  * @property {Record<string, import('./sentences.js').ValueKind>} values
- * @property {(notice: object) => [screen: string, params?: object]} opens
+ * @property {(notice: object) => [screen: string, params?: object]} [opens]
+ * @property {{ text: string, next: string, opens: [screen: string, params?: object] }} [ownPage] For
+ *   news with no screen to open: what it means, and the button for what to do about it.
  * @property {Record<string, Partial<Wording>>} [variants] Other words for the same kind of news.
  *
  * @typedef {Wording & Handling} NoticeKind

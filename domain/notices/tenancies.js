@@ -42,6 +42,12 @@ export const TENANCY_NOTICES = noticeKinds(
     tenancy_removed: {
       title: 'You were removed from a rent book',
       body: 'Whoever invited you has stopped sharing it.',
+      opens: null,
+      ownPage: {
+        text: 'If this was a mistake, ask them to invite you again. You can also keep a rent book of your own.',
+        next: 'Open tenancies',
+        opens: ['Tenancies'],
+      },
     },
     tenancy_pan_changed: {
       title: 'Your {role} changed the PAN on the rent receipts',

@@ -138,7 +138,8 @@ test('staff quote with the nearest provider, and the next item of their city ope
   await desk.press('Yes, cancel it');
   await desk.sees('2 waiting');
   await desk.visit('staff/activity');
-  await desk.sees('Booking quoted by Staff One');
+  await desk.sees('Quoted by Staff One');
+  await desk.sees(/, booked by /);
   await desk.look('desk-activity');
   const { quote, providerName } = await customer.get(`/bookings/${id}`);
   assert.deepEqual([quote, providerName], [1250, 'Provider 7']);

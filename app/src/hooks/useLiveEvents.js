@@ -51,7 +51,8 @@ export function useLiveEvents() {
     },
     notification(notice) {
       refresh('Notification', ...tagsOfNotice(notice));
-      toast(notice.title, screenOfNotice(notice), () => readNotification(notice.id));
+      const screen = screenOfNotice(notice, navigation.getState().routeNames);
+      toast(notice.title, screen, () => readNotification(notice.id));
     },
   };
   const onEvent = useEffectEvent((event) => reactions[event.type]?.(event));

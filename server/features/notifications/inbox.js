@@ -45,12 +45,17 @@ export async function markRead(services, userId, matching) {
 export const markReadAbout = (services, userId, about) =>
   markRead(services, userId, sql`${notifications.about} @> ${JSON.stringify(about)}::text::jsonb`);
 
+export async function findNotification({ db }, userId, id) {
+  const [notice] = await selectNotices(db).where(
+    and(eq(notifications.id, id), eq(notifications.userId, userId)),
+  );
+  if (!notice) throw notFound('notification');
+  return worded(notice);
+}
+
 export async function readNotification(services, userId, id) {
-  const isThisOne = and(eq(notifications.id, id), eq(notifications.userId, userId));
-  await markRead(services, userId, isThisOne);
-  const [notification] = await selectNotices(services.db).where(isThisOne);
-  if (!notification) throw notFound('notification');
-  return worded(notification);
+  await markRead(services, userId, eq(notifications.id, id));
+  return findNotification(services, userId, id);
 }
 
 /** Empties a deleted account's inbox, and takes it out of other people's. */

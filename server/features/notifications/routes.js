@@ -2,7 +2,13 @@ import * as z from 'zod';
 import { NOTICE_TARGET_IDS } from '#domain/notices/targets.js';
 import { announce } from '../../plumbing/events.js';
 import { emptyShape, idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
-import { countUnread, listNotifications, markRead, readNotification } from './inbox.js';
+import {
+  countUnread,
+  findNotification,
+  listNotifications,
+  markRead,
+  readNotification,
+} from './inbox.js';
 
 const notificationShape = z.object({
   id: z.string(),
@@ -50,15 +56,17 @@ export function notificationRoutes(app, services) {
     },
   );
 
+  const oneNotification = { params: idParams, response: { 200: notificationShape } };
+
+  app.get(
+    '/notifications/:id',
+    { schema: { summary: 'One notification', ...oneNotification } },
+    ({ user, params }) => findNotification(services, user.id, params.id),
+  );
+
   app.post(
     '/notifications/:id/read',
-    {
-      schema: {
-        summary: 'Mark a notification read',
-        params: idParams,
-        response: { 200: notificationShape },
-      },
-    },
+    { schema: { summary: 'Mark a notification read', ...oneNotification } },
     ({ user, params }) => readNotification(services, user.id, params.id),
   );
 }

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { STAFF_ACTIONS, actionValuesToStore } from '#domain/notices/staff-actions.js';
 import { notAllowed } from '../../plumbing/errors.js';
 import { staffActions } from './tables.js';
@@ -18,12 +19,17 @@ export async function actAsStaff({ db, clock }, staff, entry) {
   if (entry.ownerId === staff.id) {
     throw notAllowed(`This ${itemKind} is yours, so a colleague must handle it`, 'own_item');
   }
-  await db
-    .insert(staffActions)
-    .values({
-      ...entry,
-      values: actionValuesToStore(entry),
-      staffId: staff.id,
-      createdAt: clock.now(),
-    });
+  await db.insert(staffActions).values({
+    ...entry,
+    values: actionValuesToStore(entry),
+    staffId: staff.id,
+    createdAt: clock.now(),
+  });
 }
+
+/** Notes are free text about a person, so they go with that person's account. Who did what stays. */
+export const eraseNotesAbout = ({ db }, { user }) =>
+  db
+    .update(staffActions)
+    .set({ ownerId: null, values: null })
+    .where(eq(staffActions.ownerId, user.id));

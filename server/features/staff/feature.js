@@ -1,4 +1,4 @@
-import { activityRoutes, eraseNotesAbout } from './activity.js';
+import { eraseNotesAbout } from './actions.js';
 import { queueRoutes } from './queues.js';
 
-export default { routes: [queueRoutes, activityRoutes], on: { accountDeleted: eraseNotesAbout } };
+export default { routes: [queueRoutes], on: { accountDeleted: eraseNotesAbout } };

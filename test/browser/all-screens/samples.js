@@ -34,6 +34,11 @@ export async function addSamples(server) {
         '/enquiries?box=sent',
         ({ ownerId }) => ownerId === owner.user.id,
       ),
+      notice: await idOf(
+        seeker,
+        '/notifications?limit=100',
+        ({ kind }) => kind === 'loan_submitted',
+      ),
       payment: await idOf(seeker, '/payments'),
       quotedBooking: await idOf(seeker, '/bookings', ({ status }) => status === 'quoted'),
       queuedListing: await idOf(staff, '/staff/listings'),

@@ -41,6 +41,7 @@ export const VIEWS = [
     { route: 'Enquiries', filled: 'Sample Owner', empty: 'No enquiries sent' },
     { route: 'Thread', of: 'enquiry', filled: 'It is. Who would be staying?' },
     { route: 'Inbox', filled: /quote/i, empty: 'Nothing new' },
+    { route: 'Notice', of: 'notice', filled: 'Loan request sent' },
     { route: 'Calculator', filled: 'Calculate', needsNoServer: true },
     { route: 'Rewards', filled: 'Cashback earned', empty: 'No cashback yet' },
     { route: 'Pay', filled: 'Sample Landlord', empty: /^Whoever you pay is saved/ },

@@ -1,6 +1,5 @@
 import { EnquiriesBadge } from '../../components/enquiries/EnquiriesBadge';
 import { EnquiriesScreen } from '../../screens/enquiries/EnquiriesScreen';
-import { InboxScreen } from '../../screens/enquiries/InboxScreen';
 import { ThreadScreen } from '../../screens/enquiries/ThreadScreen';
 
 export const enquiriesRoutes = [
@@ -11,5 +10,4 @@ export const enquiriesRoutes = [
     tab: { icon: 'message-circle', Badge: EnquiriesBadge },
   },
   { name: 'Thread', component: ThreadScreen, path: 'enquiries/:id' },
-  { name: 'Inbox', component: InboxScreen, path: 'inbox' },
 ];

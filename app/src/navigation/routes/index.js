@@ -5,6 +5,7 @@ import { detailRoutes } from './detail';
 import { enquiriesRoutes } from './enquiries';
 import { estimatesRoutes } from './estimates';
 import { homeRoutes } from './home';
+import { inboxRoutes } from './inbox';
 import { listingsRoutes } from './listings';
 import { loansRoutes } from './loans';
 import { paymentsRoutes } from './payments';
@@ -32,6 +33,7 @@ const ROUTES = [
   ...shortlistRoutes,
   ...enquiriesRoutes,
   ...accountRoutes,
+  ...inboxRoutes,
   ...detailRoutes,
   ...savedSearchesRoutes,
   ...listingsRoutes,

@@ -1,6 +1,7 @@
 import { addEndpoints, pagedList } from './api';
 
 export const {
+  useNotificationQuery,
   useNotificationsInfiniteQuery,
   useReadAllNotificationsMutation,
   useReadNotificationMutation,
@@ -10,6 +11,10 @@ export const {
     query: () => ({ url: '/notifications' }),
     providesTags: ['Notification'],
     extraOptions: { keepOffline: 1 },
+  }),
+  notification: build.query({
+    query: (id) => `/notifications/${id}`,
+    extraOptions: { keepOffline: 5 },
   }),
   unreadNotifications: build.query({
     query: () => '/notifications/unread',

@@ -1,22 +1,14 @@
 import { View } from 'react-native';
+import { STAFF_ITEMS } from '#domain/notices/staff-items.js';
 import { PagedList, Screen } from '../../components/kit';
 import { ActivityRow } from '../../components/shared/staff/ActivityRow';
 import { useStaffActivityInfiniteQuery } from '../../redux/api/staffApi';
 
-const SCREEN_OF_KIND = {
-  listing: 'ReviewListing',
-  agreement: 'Agreement',
-  booking: 'StaffBooking',
-  'loan request': 'StaffLoan',
-  payment: 'StaffPayment',
-  provider: 'Provider',
-  report: 'Report',
-};
-
 export function ActivityScreen({ navigation }) {
-  const openerOf = ({ itemKind, itemId }) =>
-    SCREEN_OF_KIND[itemKind] &&
-    (() => navigation.navigate(SCREEN_OF_KIND[itemKind], { id: itemId }));
+  function openerOf({ itemKind, itemId, isItemGone }) {
+    const screen = !isItemGone && STAFF_ITEMS[itemKind]?.screen;
+    return screen ? () => navigation.navigate(screen, { id: itemId }) : undefined;
+  }
   return (
     <Screen title="Who did what">
       <PagedList

@@ -1,10 +1,17 @@
-import { DetailSkeleton, QueryView, Screen } from '../../components/kit';
+import { DetailSkeleton, EmptyState, QueryView, Screen } from '../../components/kit';
 import { Invitation } from '../../components/tenancies/Invitation';
 import { TenancyPage } from '../../components/tenancies/TenancyPage';
 import { useRentAgendaQuery, useTenancyQuery } from '../../redux/api/tenanciesApi';
 
+const NOT_SHARED = {
+  icon: 'key',
+  title: 'You no longer have this rent book',
+  message:
+    'Its invitation was declined, withdrawn or left too long, or it has been deleted or is no longer shared with you.',
+};
+
 /** A tenancy or, for someone who has yet to accept it, only its invitation. */
-export function TenancyScreen({ route }) {
+export function TenancyScreen({ navigation, route }) {
   const { id } = route.params;
   const query = useTenancyQuery(id);
   const isClosedToUs = query.error?.status === 404;
@@ -15,6 +22,14 @@ export function TenancyScreen({ route }) {
     return (
       <Screen title="Invitation">
         <Invitation invitation={invitation} />
+      </Screen>
+    );
+  }
+  if (isClosedToUs && agenda.isSuccess && !agenda.isFetching) {
+    const action = { title: 'Open tenancies', onPress: () => navigation.popTo('Tenancies') };
+    return (
+      <Screen title="Tenancy">
+        <EmptyState {...NOT_SHARED} action={action} />
       </Screen>
     );
   }

@@ -28,7 +28,7 @@ export function InboxScreen({ navigation }) {
 
   function open(notification) {
     if (isOnline && !notification.readAt) readOne(notification.id);
-    navigation.navigate(...screenOfNotice(notification));
+    navigation.navigate(...screenOfNotice(notification, navigation.getState().routeNames));
   }
 
   return (

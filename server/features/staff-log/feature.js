@@ -1,0 +1,3 @@
+import { staffLogRoutes } from './routes.js';
+
+export default { routes: [staffLogRoutes] };
