@@ -1,5 +1,6 @@
 import Fastify from 'fastify';
 import { requireSignIn } from '../features/auth/guard.js';
+import { answerRepeats } from '../features/idempotency/repeats.js';
 import { replyToBrokenHttp, replyWithError, shapeErrors } from '../plumbing/http/error-replies.js';
 import { setCommonHeaders } from '../plumbing/http/headers.js';
 import { healthRoutes } from '../plumbing/http/health.js';
@@ -57,6 +58,7 @@ export async function buildServer(parts) {
   await setCommonHeaders(app, services);
   await requireSignIn(app, services);
   limitRequestRates(app, services);
+  answerRepeats(app, services);
   await enforceSchemas(app);
 
   for (const routes of [

@@ -4,10 +4,11 @@ import { http } from '../../app/src/services/http.js';
 import { addTenancy } from '../support/tenancies.js';
 import { fill, launch, press, relaunch, sees, server } from './support/phone.js';
 
-/** The server acts on the press, and the phone runs out of time before it hears so. */
+/** The server acts on the press, and the phone runs out of time both to hear so and to ask. */
 async function pressUnanswered(name) {
   const losing = http.interceptors.response.use((response) => {
-    if (response.config.method !== 'post') return response;
+    const { method, url } = response.config;
+    if (method !== 'post' && !url.startsWith('/writes/')) return response;
     throw Object.assign(new Error('No answer'), { code: 'ETIMEDOUT' });
   });
   await press(name);

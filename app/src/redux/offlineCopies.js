@@ -20,6 +20,9 @@ const storageKey = (state, key) => `${PREFIX}${state.session.userId}:${key}`;
 const cachedData = (state, { endpointName, originalArgs }) =>
   api.endpoints[endpointName].select(originalArgs)(state).data;
 
+const replaceCachedData = ({ endpointName, originalArgs }, value) =>
+  api.util.patchQueryData(endpointName, originalArgs, [{ op: 'replace', path: [], value }]);
+
 const firstPages = (data) =>
   data.pages
     ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) }
@@ -44,14 +47,32 @@ async function saveAgain({ payload: query }, store) {
   if (copy) await save(query, { savedAt: copy.savedAt, keep: Infinity }, store);
 }
 
+const isAnswer = (data) => typeof data === 'object' && data !== null;
+
+/** Nothing, for a copy that is damaged or holds a Wi-Fi portal's page, as the first release's can. */
+function readCopy(json) {
+  try {
+    const data = JSON.parse(json);
+    return (data.pages ?? [data]).every(isAnswer) ? data : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 async function restore({ meta: { arg: query } }, { dispatch, getState }) {
   const key = copyKey(query);
   const isWanted = () => selectCopy(getState(), key) && cachedData(getState(), query) === undefined;
   if (!isWanted()) return;
   const json = await AsyncStorage.getItem(storageKey(getState(), key));
   if (!json || !isWanted()) return;
-  const fill = { op: 'replace', path: [], value: JSON.parse(json) };
-  dispatch(api.util.patchQueryData(query.endpointName, query.originalArgs, [fill]));
+  const data = readCopy(json);
+  dispatch(data ? replaceCachedData(query, data) : copyWithdrawn(key));
+}
+
+/** From the cache too, or it would show again when the next request fails for want of a network. */
+function withdraw({ meta: { arg: query } }, { dispatch }) {
+  dispatch(copyWithdrawn(copyKey(query)));
+  dispatch(replaceCachedData(query, undefined));
 }
 
 /** Also the wipe at sign-out, which empties the list. */
@@ -79,7 +100,7 @@ export function keepOfflineCopies({ startListening }) {
   startListening({ actionCreator: copyOutdated, effect: saveAgain });
   startListening({
     predicate: ofQuery((action) => isRejectedWithValue(action) && isWithdrawn(action.payload)),
-    effect: ({ meta }, { dispatch }) => void dispatch(copyWithdrawn(copyKey(meta.arg))),
+    effect: withdraw,
   });
   startListening({
     predicate: (action, state, before) => state.offlineCopies !== before.offlineCopies,

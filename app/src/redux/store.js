@@ -4,6 +4,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { forgetPhotos } from '../services/photoCache';
 import { forgetSharedFiles } from '../services/sharing';
 import { forgetToken } from '../services/token';
+import { forgetWrites } from '../services/writeIds';
 import { api } from './api/api';
 import { keepOfflineCopies } from './offlineCopies';
 import { connectionChanged, connectionSlice } from './slices/connectionSlice';
@@ -51,6 +52,7 @@ export function createAppStore() {
       const forgetting = Promise.allSettled([forgetToken(), forgetPhotos()]);
       store.dispatch(api.util.resetApiState());
       forgetSharedFiles();
+      forgetWrites();
       await forgetting;
     },
   });

@@ -2,7 +2,8 @@ import axios from 'axios';
 import { SECOND } from '#domain/basics/time.js';
 import { API_URL } from '../constants/server';
 
-const GATEWAY_STATUSES = [502, 504];
+// What the proxy in front of our server may say for it. Its 502 and 504 mean that ours is down.
+const PROXY_REFUSALS = [413, 429, 500, 503];
 
 /** Resolves for every answer from our server, whatever its status, and rejects when there is none. */
 export const http = axios.create({
@@ -12,10 +13,14 @@ export const http = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
-// When the server is down, the proxy in front of it answers, without the time that ours always sends.
+/** A Wi-Fi portal answers every address with its own page, under any status. */
+function isOurs({ status, headers, data }) {
+  if (!headers['x-server-time']) return PROXY_REFUSALS.includes(status);
+  // Axios hands over as text whatever it could not read as JSON.
+  return status >= 400 || typeof data !== 'string';
+}
+
 http.interceptors.response.use((response) => {
-  if (GATEWAY_STATUSES.includes(response.status) && !response.headers['x-server-time']) {
-    throw new Error('The server cannot be reached');
-  }
+  if (!isOurs(response)) throw new Error('The server cannot be reached');
   return response;
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { codeField } from '#domain/accounts/accounts.js';
+import { SIGN_IN, codeField } from '#domain/accounts/accounts.js';
 import { countryOfPhone, phoneField } from '#domain/input/phone.js';
 import { invalid } from '../../plumbing/errors.js';
 import { emptyShape } from '../../plumbing/http/shapes.js';
@@ -9,11 +9,28 @@ import { redeemCode, sendCode } from './codes.js';
 import { signToken } from './guard.js';
 import { signOut, startSession } from './sessions.js';
 
+/** @type {import('../idempotency/repeats.js').Repeat} */
+const WITHOUT_THE_NUMBER = {
+  lifetime: SIGN_IN.codeLifetime,
+  keep: () => null,
+  answer: (kept, { body }) => ({ phoneE164: body.phone }),
+};
+
+/** Keeps what the token says but not its signature. A session that has since ended stays so. */
+const withoutTheToken = (app) => ({
+  lifetime: SIGN_IN.codeLifetime,
+  keep: ({ token }) => app.jwt.decode(token),
+  async answer(claims) {
+    const token = app.jwt.sign(claims);
+    return { token, user: await app.userOfToken(token) };
+  },
+});
+
 export function authRoutes(app, services) {
   app.post(
     '/auth/otp',
     {
-      config: { access: 'public', perMinute: 120 },
+      config: { access: 'public', perMinute: 120, repeat: WITHOUT_THE_NUMBER },
       schema: {
         summary: 'Text a one-time code',
         body: z.strictObject({ phone: phoneField }),
@@ -32,7 +49,7 @@ export function authRoutes(app, services) {
   app.post(
     '/auth/verify',
     {
-      config: { access: 'public', perMinute: 300 },
+      config: { access: 'public', perMinute: 300, repeat: withoutTheToken(app) },
       schema: {
         summary: 'Exchange a code for a token',
         body: z.strictObject({ phone: phoneField, code: codeField }),

@@ -20,3 +20,19 @@ export const requestKeys = pgTable(
     index('request_keys_to_drop').on(table.expiresAt),
   ],
 );
+
+/** Each write that has lately come with a `Write-Id`, and its answer. */
+export const recentWrites = pgTable(
+  'recent_writes',
+  {
+    /** Of the id together with its sender. */
+    idHash: text().primaryKey(),
+    userId: userRef(),
+    requestHash: text().notNull(),
+    /** Null while the write is under way. */
+    status: integer(),
+    answer: text(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('recent_writes_to_drop').on(table.expiresAt)],
+);

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { unusedPhone } from '../../../dev/drivers/client.js';
-import { everyone, signedIn, staffOnly } from '../../support/permission-rows.js';
+import { everyone, ownerOnly, signedIn, staffOnly } from '../../support/permission-rows.js';
 
 export default [
   { route: 'GET /', expect: everyone(302) },
@@ -27,5 +28,14 @@ export default [
   { route: 'GET /me', expect: signedIn() },
   { route: 'DELETE /me', expect: signedIn(), spendsCaller: true },
   { route: 'PATCH /me', expect: signedIn(), prepare: () => ({ body: { name: 'K. Priya' } }) },
+  {
+    route: 'GET /writes/:id',
+    expect: ownerOnly(),
+    async prepare({ owner }) {
+      const id = randomUUID();
+      await owner.patch('/me', { name: 'K. Priya' }, { 'write-id': id });
+      return { path: `/writes/${id}` };
+    },
+  },
   { route: 'GET /staff/queues', expect: staffOnly() },
 ];

@@ -1,6 +1,9 @@
+import { SECOND } from '#domain/basics/time.js';
+import { takesWriteId } from '#domain/basics/writes.js';
 import { http } from '../../services/http';
 import { noteServerTime } from '../../services/serverClock';
 import { currentToken } from '../../services/token';
+import { confirmWrite, writeIdOf } from '../../services/writeIds';
 import { checkConnection, noteConnection } from '../slices/connectionSlice';
 import { signedOut } from '../slices/sessionSlice';
 
@@ -26,14 +29,31 @@ export const abandoned = () => failure('abandoned');
 /** Whether a failure says that the thing is gone or not ours, so that no copy of it may be shown. */
 export const isWithdrawn = (error) => [403, 404].includes(error?.status);
 
+/** The answer that a write would have brought, if the server can be asked and says that it worked. */
+async function recoverAnswer(writeId, { headers, signal, endsSession }) {
+  const response = await http
+    .get(`/writes/${writeId}`, { headers, signal, timeout: 5 * SECOND })
+    .catch(() => undefined);
+  if (response?.status === 200) return { ...response, data: JSON.parse(response.data.answer) };
+  if (response?.status === 401 && endsSession) return { ...response, status: 200, data: {} };
+  return undefined;
+}
+
 /**
- * The base query. It never retries by itself, since a repeated write could pay twice.
+ * The base query. It never sends anything twice by itself. When a write's answer is lost it asks
+ * what became of it, and if it cannot find out, the server knows the user's next try for a repeat.
  * @param {string | import('axios').AxiosRequestConfig} args A path to GET, or an axios request.
  */
 export async function request(args, { dispatch, signal }, extraOptions) {
   const config = typeof args === 'string' ? { url: args } : args;
+  const endsSession = extraOptions?.endsSession;
   const token = currentToken();
-  const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+  const writeId = takesWriteId(config) ? writeIdOf(config) : undefined;
+  const headers = {
+    ...config.headers,
+    ...(token && { Authorization: `Bearer ${token}` }),
+    ...(writeId && { 'Write-Id': writeId }),
+  };
   // Android refuses a POST that has no body and no content type.
   const data = config.data ?? (config.method ? {} : undefined);
   const deadline = Date.now() + (config.timeout ?? http.defaults.timeout);
@@ -43,21 +63,24 @@ export async function request(args, { dispatch, signal }, extraOptions) {
     response = await http.request({ ...config, data, headers, signal });
   } catch (error) {
     if (signal.aborted) return abandoned();
-    const checking = dispatch(checkConnection());
     // Android reports running out of time as just another network error.
-    if (error.code === 'ETIMEDOUT' || Date.now() >= deadline) return failure('timeout');
-    return failure((await checking) ? 'interrupted' : 'offline');
+    const isLate = error.code === 'ETIMEDOUT' || Date.now() >= deadline;
+    const checking = dispatch(checkConnection());
+    if (writeId && token) response = await recoverAnswer(writeId, { headers, signal, endsSession });
+    if (!response && isLate) return failure('timeout');
+    if (!response) return failure((await checking) ? 'interrupted' : 'offline');
   }
 
-  // The app may hear that a request has ended its session before that request's own answer comes.
-  if (extraOptions?.endsSession && response.status < 400) return { data: response.data };
-  // An answer meant for an earlier session must neither be shown to the next nor sign it out.
-  if (token !== currentToken()) return abandoned();
-  dispatch(noteConnection(true));
   const {
     status,
     headers: { 'x-server-time': serverTime },
   } = response;
+  if (writeId && status < 400) confirmWrite(writeId);
+  // The app may hear that a request has ended its session before that request's own answer comes.
+  if (endsSession && status < 400) return { data: response.data };
+  // An answer meant for an earlier session must neither be shown to the next nor sign it out.
+  if (token !== currentToken()) return abandoned();
+  dispatch(noteConnection(true));
   if (serverTime) noteServerTime(serverTime);
   if (status < 400) return { data: response.data, meta: extraOptions };
   if (status === 401) dispatch(signedOut());

@@ -1,0 +1,6 @@
+/**
+ * Whether a call may carry a `Write-Id`. A payment has a key and rules of its own, and nothing may
+ * be kept that was made from its card.
+ */
+export const takesWriteId = ({ method, url }) =>
+  ['POST', 'PUT', 'PATCH', 'DELETE'].includes(method) && url !== '/payments';
