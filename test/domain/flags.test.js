@@ -32,6 +32,14 @@ test('numbers and brokerage are found as people write them', () => {
     '10% commission': 'commission',
     'No brokerage, only visiting charges': 'visiting charges',
     'दलाली एक महीना': 'दलाली',
+    "Our service charge is 15 days' rent": 'service charge',
+    'Service charges as applicable': 'service charges',
+    'One month rent as service fee': 'service fee',
+    'Contact Sample Realtors': 'realtors',
+    'We are a leading real estate firm': 'real estate firm',
+    'Brokerage not negotiable': 'brokerage',
+    'One month brokerage, no pets': 'brokerage',
+    'Fee of 1.0% commission': 'commission',
   };
   for (const [text, phrase] of Object.entries(cases)) assert.deepEqual(found(text), [phrase], text);
 });
@@ -57,6 +65,16 @@ test('prices, dates and an honest "no brokerage" pass', () => {
     'Brokerage charges: nil',
     'बिना दलाली',
     'Newly commissioned lift',
+    'Brokers, please excuse',
+    'Brokers need not call',
+    'Brokers/dealers plz excuse',
+    'Move in without paying brokerage',
+    'There is no need to pay any broker',
+    'You don’t have to pay commission',
+    'No agents or brokers',
+    'ब्रोकर संपर्क न करें',
+    'Society service charge of ₹2,000 a month',
+    'The service charge is 1500 a month',
   ];
   for (const text of honest) assert.deepEqual(found(text), [], text);
   assert.deepEqual(
