@@ -20,8 +20,8 @@ export default {
       lockInMonths: 3,
       noticeMonths: 1,
     };
-    const { id } = await requestAgreement(services, seeker, flat);
-    await deliverDraft(services, staff, id, await takeUp(services, staff, id));
+    const { id, version } = await requestAgreement(services, seeker, flat);
+    await deliverDraft(services, staff, id, await takeUp(services, staff, id, { version }));
 
     await requestAgreement(services, owner, {
       ...flat,

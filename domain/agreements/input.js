@@ -1,9 +1,12 @@
 import * as z from 'zod';
+import { addMonths } from '../basics/months.js';
+import { formatDate, istDate } from '../basics/time.js';
 import * as field from '../input/fields.js';
 import { PRICE_LIMITS } from '../listings/input.js';
 import { USES } from './rules.js';
 
 export const MAX_TERM_MONTHS = 36;
+const MAX_MONTHS_AHEAD = 12;
 export const USUAL_PERIODS = { termMonths: 11, lockInMonths: 0, noticeMonths: 1 };
 
 const months = (min) =>
@@ -25,13 +28,17 @@ const DETAILS = {
 
 export const DETAIL_FIELDS = Object.keys(DETAILS);
 
+/** Shows a check's error beside other fields' errors, and not only once those are mended. */
+const onceValid =
+  (...names) =>
+  ({ issues }) =>
+    issues.every(({ path }) => ![undefined, ...names].includes(path?.[0]));
+
 const withinTerm = (name, message) =>
   z.refine((details) => details[name] <= details.termMonths, {
     message,
     path: [name],
-    // Shown beside other fields' errors, and not only once those are mended.
-    when: ({ issues }) =>
-      issues.every(({ path }) => ![undefined, 'termMonths', name].includes(path?.[0])),
+    when: onceValid('termMonths', name),
   });
 
 export const PERIODS_WITHIN_TERM = [
@@ -39,8 +46,25 @@ export const PERIODS_WITHIN_TERM = [
   withinTerm('noticeMonths', 'The notice period cannot be longer than the term'),
 ];
 
+const lettersOf = (name) =>
+  name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+
+/** Two people may share a name, but a deed has to say which of them is which. */
+const PARTIES_DIFFER = z.refine(
+  ({ landlordName, tenantName }) => lettersOf(landlordName) !== lettersOf(tenantName),
+  {
+    message:
+      'This is also the landlord’s name. If two people share it, add a parent’s name to tell them apart.',
+    path: ['tenantName'],
+    when: onceValid('landlordName', 'tenantName'),
+  },
+);
+
 const detailsWith = (fields) =>
-  z.strictObject({ ...DETAILS, ...fields }).check(...PERIODS_WITHIN_TERM);
+  z.strictObject({ ...DETAILS, ...fields }).check(...PERIODS_WITHIN_TERM, PARTIES_DIFFER);
 
 /** Everything that a draft needs, as the form asks for it. */
 export const agreementDetailsSchema = detailsWith({});
@@ -56,6 +80,19 @@ export const agreementRequestSchema = detailsWith({
 });
 
 export const agreementCorrectionSchema = detailsWith({ version: field.version });
+
+/** People put a running tenancy on paper late, so it may have begun a longest term ago. */
+export function startDateRange(now) {
+  const today = istDate(now);
+  return { min: addMonths(today, -MAX_TERM_MONTHS), max: addMonths(today, MAX_MONTHS_AHEAD) };
+}
+
+/** Why an agreement cannot start on this day, or nothing when it can. */
+export function startDateProblem(startDate, now) {
+  const { min, max } = startDateRange(now);
+  if (startDate >= min && startDate <= max) return undefined;
+  return `Choose a start date from ${formatDate(min)} to ${formatDate(max)}`;
+}
 
 export const referenceField = z
   .string()

@@ -20,8 +20,9 @@ export const isLeaveAndLicence = ({ cityId }) => LEAVE_AND_LICENCE_CITIES.includ
 
 export const canBeDrafted = ({ cityId, use }) => Boolean(cityId && use);
 
-export const isOverdue = ({ status, dueAt }, now) =>
-  OPEN_STATUSES.includes(status) && isPastDue(dueAt, now);
+/** A correction keeps its request's deadline, since the requester is still without a right PDF. */
+export const isOverdue = ({ status, isPdfOutdated, dueAt }, now) =>
+  (OPEN_STATUSES.includes(status) || isPdfOutdated) && isPastDue(dueAt, now);
 
 export function agreementTitle(agreement) {
   if (isLeaveAndLicence(agreement)) return 'Leave and licence agreement';

@@ -17,6 +17,7 @@ export const HOME_SERVICES = {
   plumber: homeService('Plumber', 'pipe-wrench', 'Leaks, taps and drains'),
 };
 
+/** Where `meetsFirst`, the slot is for a talk that leads to the quote, and not for the work. */
 export const CATEGORIES = {
   ...HOME_SERVICES,
   interior: {
@@ -25,6 +26,7 @@ export const CATEGORIES = {
     detail: 'Renovate with a designer, within your budget',
     workDays: 120,
     slotName: 'Consultation',
+    meetsFirst: true,
     queue: 'bookings',
   },
   property_management: {
@@ -33,6 +35,7 @@ export const CATEGORIES = {
     detail: 'Have a property of yours looked after',
     workDays: 365,
     slotName: 'Call-back',
+    meetsFirst: true,
     queue: 'management',
   },
 };

@@ -13,8 +13,6 @@ export const someOf = (labels, missing) =>
     .min(1, missing)
     .overwrite((chosen) => Object.keys(labels).filter((key) => chosen.includes(key)));
 
-export const providerNameField = field.personName('Enter the provider’s name');
-
 const NO_SLOT = 'Choose a time';
 const slotStart = z.string(NO_SLOT).min(1, NO_SLOT).pipe(field.instant);
 const budget = field.rupees({ min: 1_000, max: 10 * CRORE, missing: 'Enter your budget' });
@@ -55,13 +53,4 @@ export const newSlotSchema = z.strictObject({ slotStart });
 export const acceptanceSchema = z.strictObject({
   version: field.version,
   slotStart: field.optional(slotStart),
-});
-
-export const assignmentSchema = z.strictObject({
-  providerName: providerNameField,
-  providerId: field.optional(field.id),
-});
-
-export const quoteSchema = assignmentSchema.extend({
-  quote: field.rupees({ min: 1, max: 10 * CRORE, missing: 'Enter the price' }),
 });

@@ -4,6 +4,7 @@ import { CATEGORIES } from './categories.js';
 export const QUOTE_HOURS = 72;
 const HOURS_TO_QUOTE = 24;
 const HOURS_TO_ANSWER_CANCELLATION = 2;
+const DAYS_TO_START_AFTER_MEETING = 7;
 
 const UNAGREED = ['requested', 'quoted'];
 const AGREED = ['confirmed', 'in_progress'];
@@ -35,6 +36,12 @@ export const BOOKING_LIFECYCLE = {
   },
 };
 
+/** Work neither starts nor ends over the head of a customer who has asked to cancel. */
+export const awaitsCancellationAnswer = ({ cancelRequestedAt }, move) =>
+  Boolean(cancelRequestedAt) && ['start', 'complete'].includes(move);
+
+export const wasAcceptedAfterMeeting = ({ confirmedAt, slotStart }) => confirmedAt >= slotStart;
+
 export const hasQuoteExpired = ({ status, quoteExpiresAt }, now) =>
   status === 'quoted' && new Date(quoteExpiresAt) <= now;
 
@@ -44,7 +51,10 @@ const DEADLINES = {
   requested: ({ requestedAt, slotStart }) =>
     earliest(later(requestedAt, HOURS_TO_QUOTE * HOUR), slotStart > requestedAt && slotStart),
   quoted: ({ quoteExpiresAt }) => quoteExpiresAt,
-  confirmed: ({ slotStart }) => slotStart,
+  confirmed: (booking) =>
+    wasAcceptedAfterMeeting(booking)
+      ? later(booking.confirmedAt, DAYS_TO_START_AFTER_MEETING * DAY)
+      : booking.slotStart,
   in_progress: ({ startedAt, category }) => later(startedAt, CATEGORIES[category].workDays * DAY),
 };
 

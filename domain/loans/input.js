@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { CRORE } from '../basics/rupees.js';
+import { decisionSchema } from '../input/decision.js';
 import * as field from '../input/fields.js';
+import { promisesLoan } from './promises.js';
 
 export const MAX_LOAN_REQUESTS_A_DAY = 20;
 
@@ -12,11 +14,11 @@ export const loanSchema = z.strictObject({
   lenderName: z.string('Name the lender').optional(),
 });
 
-export const lenderResponseSchema = z.strictObject({
+export const lenderResponseSchema = decisionSchema({
   note: field
     .text({ missing: 'Write what the lender said', max: 500, multiline: true })
     .refine(
-      (note) => !/\bapproved\b/i.test(note),
-      'Leave out “approved”: only the lender may tell the customer that',
+      (note) => !promisesLoan(note),
+      'Do not say that the loan is granted: only the lender may tell the customer that',
     ),
 });

@@ -16,3 +16,5 @@ export const LOAN_LIFECYCLE = {
     decline: { from: ['submitted', 'contacted'], to: 'declined', by: ['staff'] },
   },
 };
+
+export const LOAN_SHELVES = { waiting: 'Waiting', contacted: 'Contacted', declined: 'Declined' };

@@ -22,6 +22,10 @@ export const BOOKING_NOTICES = noticeKinds(
       title: '{service}: provider assigned',
       body: 'Open the booking to see who it is.',
     },
+    booking_provider_updated: {
+      title: '{service}: the provider’s details have changed',
+      body: 'Open the booking for their name and number.',
+    },
     booking_quoted: {
       title: '{service}: your quote is {quote}',
       body: 'Accept or decline it by {quoteExpiresAt}.',
@@ -30,6 +34,9 @@ export const BOOKING_NOTICES = noticeKinds(
     booking_confirmed: {
       title: '{service}: confirmed',
       body: '{appointment} on {slotStart}. Pay the provider directly.',
+      variants: {
+        after_meeting: { body: 'Agree a starting day with the provider, and pay them directly.' },
+      },
     },
     booking_quote_declined: {
       title: '{service}: quote declined',

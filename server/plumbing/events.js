@@ -14,6 +14,8 @@ const EVENTS = {
   listingReopened: ['listing'],
   listingDeleted: ['listing'],
 
+  providerEdited: ['provider'],
+
   paymentStarting: ['payment'],
   paymentSettled: ['payment'],
   paymentFailed: ['payment'],

@@ -61,6 +61,7 @@ test('bad input names its field', async () => {
     [{ address: '  ' }, 'address', 'Enter the address'],
     [{ slotStart: '2090-02-30T10:00:00+05:30' }, 'slotStart', 'Choose a date and time'],
     [{ slotStart: '2090-02-03T10:00:00' }, 'slotStart', 'Choose a date and time'],
+    [{ slotStart: '2099-02-03T10:00:00+05:30' }, 'slotStart', /within the next 90 days/],
     [{ lat: 43.65, lng: -79.38 }, 'lat', /outside the cities/],
     [{ lat: null }, 'lat', 'Place the pin on the map'],
     [{ cityId: 'pune' }, 'lat', /100 km from Pune/],
@@ -301,4 +302,16 @@ test('addresses are saved, replaced, removed and limited', async () => {
   assert.equal(answers.filter(({ status }) => status === 429).length, 1);
   await user.delete(`/me/addresses/${home.id}`);
   assert.equal((await allPages(user, '/me/addresses')).length, MAX_SAVED_ADDRESSES - 1);
+});
+
+test('a change to an address leaves the rest as it is, and gives all of a place or none', async () => {
+  const user = await server.signIn();
+  const { id } = await user.post('/me/addresses', { ...placeIn(), label: 'Home' });
+  const change = (changes) => user.request('PATCH', `/me/addresses/${id}`, changes);
+  const moved = { id, label: 'Home', ...placeIn('Baner', 'pune') };
+  assert.deepEqual((await change(placeIn('BANER', 'pune'))).body, moved);
+  assert.deepEqual((await change({})).body, moved);
+  assert.deepEqual((await change({ label: '' })).body, { ...moved, label: null });
+  await assertRefused(change({ cityId: 'delhi' }), 400, { fields: { lat: /Place the pin/ } });
+  await assertRefused(change({ ...placeIn(), cityId: 'delhi' }), 400, { fields: { lat: /Delhi/ } });
 });

@@ -86,6 +86,31 @@ test('staff neither answer their own lead nor say "approved"', async () => {
   });
 });
 
+test('a note may say "Not approved", but not "Loan sanctioned"', async () => {
+  const loan = await (await server.signIn()).post('/loans', LOAN);
+  await assertRefused(respond(loan, 'contact', { note: 'Loan sanctioned' }), 400, {
+    fields: { note: /only the lender/ },
+  });
+  assert.equal(
+    (await respond(loan, 'decline', { note: 'Not approved' })).body.note,
+    'Not approved',
+  );
+});
+
+test('an answered lead stays on its shelf, and a response names the version that it saw', async () => {
+  const user = await server.signIn({ cityId: 'noida' });
+  const [first, second] = [await user.post('/loans', LOAN), await user.post('/loans', LOAN)];
+  const shelf = async (name) =>
+    (await allPages(staff, `/staff/loans?cityId=noida&limit=1&shelf=${name}`)).map(({ id }) => id);
+  for (const loan of [second, first]) await respond(loan, 'contact');
+  assert.deepEqual(await shelf('contacted'), [first.id, second.id]);
+
+  const decline = (version) => respond(first, 'decline', { ...NOTE, version });
+  await assertRefused(decline(first.version), 409, { code: 'stale_version' });
+  await decline(first.version + 1);
+  assert.deepEqual([await shelf('contacted'), await shelf('declined')], [[second.id], [first.id]]);
+});
+
 test('without a lender, loans say that they are unavailable', async (t) => {
   const { config } = server.services;
   const { lenderName } = config;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { HOUR } from '#domain/basics/time.js';
-import { pdfSaying, requestAgreement, uploadAgreement } from '../support/agreements.js';
+import { choosePdf, pdfSaying, requestAgreement, uploadAgreement } from '../support/agreements.js';
 import { startBrowser } from '../support/browser.js';
 
 const { server, open } = await startBrowser();
@@ -22,9 +22,7 @@ async function drawnPage({ page }, number) {
 }
 
 async function upload(person, name, buffer) {
-  const choosing = person.page.waitForEvent('filechooser');
-  await person.press('Upload PDF');
-  await (await choosing).setFiles({ name, mimeType: 'application/pdf', buffer });
+  await choosePdf(person, name, buffer);
   await person.press('Deliver PDF');
 }
 
@@ -95,6 +93,7 @@ test('staff complete an overdue request, deliver its draft and go on to the next
   assert.match(await (await drawnPage(desk, 1)).textContent(), /The Licensor/);
   await desk.look('agreements-review-draft');
   await desk.press('Deliver this draft');
+  await desk.press('Yes, deliver it');
 
   await desk.sees('Second request');
   await desk.press('Cancel request');
@@ -111,6 +110,7 @@ test('staff complete an overdue request, deliver its draft and go on to the next
   await desk.look('agreements-review-history');
   await desk.press('Read draft');
   await desk.press('Replace with this draft');
+  await desk.press('Yes, replace it');
   await desk.sees('PDF replaced');
 
   const person = await open(member, 'agreements');

@@ -92,6 +92,7 @@ async function getAgreement(tenant, desk) {
   await desk.press(/Test Owner and Test Seeker/);
   await desk.press('Take up and read draft');
   await desk.press('Deliver this draft');
+  await desk.press('Yes, deliver it');
   await tenant.press('View agreement');
   const firstPage = tenant.page.frameLocator('iframe:visible').getByLabel('Page 1 of');
   return firstPage.locator('canvas').textContent();

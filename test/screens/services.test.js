@@ -23,6 +23,7 @@ test('a customer accepts a quote', async () => {
   const { id } = await bookingIn('quoted', { customer, staff });
   await launch(customer, `bookings/${id}`);
   await press('Accept');
+  await press('Yes, accept');
   await sees('Request cancellation');
 });
 
@@ -34,7 +35,6 @@ test('an address is saved and removed', async () => {
   await press('Save address');
   await press(/4 Lake Road/);
   await press('Remove address');
-  await press('Yes, remove');
   await sees('No saved addresses');
 });
 
@@ -76,6 +76,7 @@ test('staff work through the desk, its providers and its log', async () => {
   await press(new RegExp(id));
   await fill('Lender’s response', 'The amount is too high');
   await press('Declined');
+  await press('Yes, mark it declined');
   await sees('Response recorded');
   expect((await customer.get(`/loans/${id}`)).status).toBe('declined');
 });

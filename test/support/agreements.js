@@ -40,3 +40,10 @@ export function pdfSaying(words) {
 
 export const uploadAgreement = (staff, { id }, bytes = pdfSaying('Agreement')) =>
   staff.post(`/staff/agreements/${id}/pdf`, fileForm(bytes));
+
+/** Presses Upload PDF in a browser, and picks a file. */
+export async function choosePdf(person, name, buffer) {
+  const choosing = person.page.waitForEvent('filechooser');
+  await person.press('Upload PDF');
+  await (await choosing).setFiles({ name, mimeType: 'application/pdf', buffer });
+}

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { get, useForm } from 'react-hook-form';
 import { haptics } from '../services/haptics';
 import { showFailure } from '../services/toasts';
+import { useEdits } from './useEdits';
 import { useOneAtATime } from './useOneAtATime';
 
 /** Reading `formState.isDirty` instead would redraw the whole form at the first keystroke. */
@@ -43,4 +44,14 @@ export function useSchemaForm(schema, defaultValues) {
     oneAtATime(form.handleSubmit((values) => action(values), haptics.failure)).catch(report);
 
   return { ...form, submit, hasChanges, isSubmitting: form.formState.isSubmitting };
+}
+
+/**
+ * `useSchemaForm` for something that is already stored: see `useEdits`. Its `submitEdits` is like
+ * `submit`, but gives the action only what was edited here.
+ */
+export function useEditForm(schema, stored, together) {
+  const form = useSchemaForm(schema, stored);
+  const editsAmong = useEdits(form, stored, together);
+  return { ...form, submitEdits: (action) => form.submit((values) => action(editsAmong(values))) };
 }

@@ -1,12 +1,16 @@
 import { profileChangesSchema } from '#domain/accounts/accounts.js';
-import { Button, Sheet, TextField, useSheetForm } from '../components/kit';
-import { useChangeProfileMutation } from '../redux/api/accountApi';
+import { Button, Sheet, TextField, useSheetGuard } from '../components/kit';
+import { useEditForm } from '../hooks/useSchemaForm';
+import { useChangeProfileMutation, useProfileQuery } from '../redux/api/accountApi';
 import { showSuccess } from '../services/toasts';
 
 function DetailsForm({ user, onSaved }) {
+  // The profile was loaded when the app started, and another device may have changed it since.
+  useProfileQuery();
   const [changeProfile] = useChangeProfileMutation();
-  const form = useSheetForm(profileChangesSchema, { name: user.name, email: user.email ?? '' });
-  const save = form.submit(async (changes) => {
+  const form = useEditForm(profileChangesSchema, { name: user.name, email: user.email ?? '' });
+  useSheetGuard(form.formState.isDirty);
+  const save = form.submitEdits(async (changes) => {
     await changeProfile(changes).unwrap();
     showSuccess('Profile saved');
     onSaved();

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { MAX_SAVED_ADDRESSES } from '#domain/places/addresses.js';
+import { withChangedPlace } from '#domain/places/changes.js';
 import { withFullPlace } from '#domain/places/place.js';
 import { lockName } from '../../plumbing/db/locks.js';
 import { pageOf } from '../../plumbing/db/paging.js';
@@ -32,15 +33,18 @@ export const addAddress = (services, user, fields) =>
     return address;
   });
 
-export async function replaceAddress({ db }, user, id, fields) {
+export async function changeAddress({ db }, user, id, changes) {
   const [address] = await db
     .update(addresses)
-    .set({ label: null, ...withFullPlace(fields) })
+    .set({ id, ...withChangedPlace(changes) })
     .where(isOwn(user, id))
     .returning();
   if (!address) throw notFound('address');
   return address;
 }
+
+export const replaceAddress = (services, user, id, fields) =>
+  changeAddress(services, user, id, { label: null, ...fields });
 
 export async function removeAddress({ db }, user, id) {
   const [address] = await db.delete(addresses).where(isOwn(user, id)).returning();

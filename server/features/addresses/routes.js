@@ -1,8 +1,15 @@
 import * as z from 'zod';
 import { addressSchema } from '#domain/places/addresses.js';
+import { placedChangesSchema } from '#domain/places/changes.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
-import { addAddress, listAddresses, removeAddress, replaceAddress } from './addresses.js';
+import {
+  addAddress,
+  changeAddress,
+  listAddresses,
+  removeAddress,
+  replaceAddress,
+} from './addresses.js';
 import { placeShape } from './place.js';
 import { addresses } from './tables.js';
 
@@ -37,6 +44,18 @@ export function addressRoutes(app, services) {
     '/me/addresses/:id',
     { schema: { summary: 'Replace a saved address', body: addressSchema, ...oneAddress } },
     ({ user, params, body }) => replaceAddress(services, user, params.id, body),
+  );
+
+  app.patch(
+    '/me/addresses/:id',
+    {
+      schema: {
+        summary: 'Change a saved address’s name, or its place',
+        body: placedChangesSchema(addressSchema),
+        ...oneAddress,
+      },
+    },
+    ({ user, params, body }) => changeAddress(services, user, params.id, body),
   );
 
   app.delete(

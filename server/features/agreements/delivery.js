@@ -38,12 +38,12 @@ async function deliver(services, staff, id, { bytes, version }) {
 export const deliverDraft = async (services, staff, id, { version }) =>
   deliver(services, staff, id, { version, bytes: await draftPdf(services, staff, id) });
 
-export async function deliverUpload(services, staff, id, bytes) {
+export async function deliverUpload(services, staff, id, { bytes, version }) {
   if (bytes.toString('latin1', 0, 5) !== '%PDF-') throw invalid({ file: 'Choose a PDF file' });
   if (!bytes.includes('%%EOF')) {
     throw invalid({ file: 'This PDF is incomplete. Save it again, then upload it.' });
   }
-  return deliver(services, staff, id, { bytes });
+  return deliver(services, staff, id, { bytes, version });
 }
 
 /** The lock keeps a replacement from removing the file between finding it and reading it. */

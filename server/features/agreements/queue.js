@@ -1,13 +1,13 @@
 import { and, between, eq, isNotNull, not } from 'drizzle-orm';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { queueDeadlines } from '../staff/deadlines.js';
-import { agreements, isOpen } from './tables.js';
+import { agreements, awaitsPdf } from './tables.js';
 
 const { id, deliveredAt, isErased } = agreements;
 const deadlines = queueDeadlines(agreements);
 
 const SHELVES = {
-  waiting: { holds: isOpen(agreements), ...deadlines.earliestFirst },
+  waiting: { holds: awaitsPdf(agreements), ...deadlines.earliestFirst },
   delivered: {
     holds: and(isNotNull(deliveredAt), not(isErased)),
     by: { deliveredAt, id },

@@ -1,7 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { startDateProblem } from '#domain/agreements/input.js';
 import { AGREEMENT_LIFECYCLE } from '#domain/agreements/lifecycle.js';
-import { conflict, notFound } from '../../plumbing/errors.js';
+import { conflict, invalid, notFound } from '../../plumbing/errors.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
+import { refuseIfStale } from '../../plumbing/versions.js';
 import { holdAccount } from '../accounts/hold.js';
 import { agreements, isOpen } from './tables.js';
 
@@ -33,15 +35,22 @@ export function refuseIfErased({ isErased }) {
   if (isErased) throw conflict('account_deleted', 'The requester has deleted their account');
 }
 
-/** Makes one of the lifecycle's moves on a locked agreement. */
-export async function moveAgreement({ db, clock }, agreement, { move, actor, changes }) {
+export function checkStartDate({ clock }, startDate) {
+  const problem = startDateProblem(startDate, clock.now());
+  if (problem) throw invalid({ startDate: problem });
+}
+
+/** Makes one of the lifecycle's moves on a locked agreement, whose actor saw its `version`. */
+export async function moveAgreement({ db, clock }, agreement, { move, actor, changes, version }) {
   refuseIfErased(agreement);
+  const status = statusAfter(AGREEMENT_LIFECYCLE, agreement.status, move, actor);
+  refuseIfStale(agreement, version, 'This request has just changed. Check it first.');
   const [moved] = await db
     .update(agreements)
     .set({
       ...changes,
       ...(STAMPS[move] && { [STAMPS[move]]: clock.now() }),
-      status: statusAfter(AGREEMENT_LIFECYCLE, agreement.status, move, actor),
+      status,
       version: agreement.version + 1,
     })
     .where(eq(agreements.id, agreement.id))

@@ -8,11 +8,18 @@ import { transaction } from '../../plumbing/services.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { withAccountHeld } from '../accounts/hold.js';
 import { listings } from '../listings/tables.js';
-import { cancelOpenAgreements, lockAgreement, moveAgreement, pdfKey } from './records.js';
+import {
+  cancelOpenAgreements,
+  checkStartDate,
+  lockAgreement,
+  moveAgreement,
+  pdfKey,
+} from './records.js';
 import { agreements } from './tables.js';
 
 const ERASED = {
   isErased: true,
+  isPdfOutdated: false,
   landlordName: '',
   tenantName: '',
   address: '',
@@ -39,6 +46,7 @@ async function premisesOf({ db }, user, listingId) {
 export const requestAgreement = (services, user, request) =>
   withAccountHeld(services, user, async (services) => {
     const now = services.clock.now();
+    checkStartDate(services, request.startDate);
     await spendDailyAllowance(services, user, DAILY_LIMIT);
     const listed = request.listingId ? await premisesOf(services, user, request.listingId) : {};
     const [agreement] = await services.db
@@ -66,11 +74,11 @@ export const listRequests = ({ db }, user, query) =>
     query,
   );
 
-export const cancelRequest = (services, user, id) =>
+export const cancelRequest = (services, user, id, { version }) =>
   transaction(services, async (services) => {
     // Staff have a route of their own for this, which asks why and logs it.
     const agreement = await lockAgreement(services, { id: user.id }, id);
-    return moveAgreement(services, agreement, { move: 'cancel', actor: 'requester' });
+    return moveAgreement(services, agreement, { move: 'cancel', actor: 'requester', version });
   });
 
 /** Cancels a deleted account's open requests, and removes every name, address and PDF. */

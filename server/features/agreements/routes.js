@@ -1,5 +1,6 @@
 import { agreementRequestSchema } from '#domain/agreements/input.js';
 import { agreementFileName } from '#domain/agreements/rules.js';
+import { decisionSchema } from '#domain/input/decision.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { pdfResponse, sendPdf } from '../../plumbing/pdf/send.js';
 import { creating } from '../idempotency/creating.js';
@@ -44,9 +45,9 @@ export function agreementRoutes(app, services) {
 
   app.post(
     '/agreements/:id/cancel',
-    aboutOne('Cancel your request, until it is delivered'),
-    async ({ user, params }) =>
-      showAgreement(services, await cancelRequest(services, user, params.id)),
+    aboutOne('Cancel your request, until it is delivered', { body: decisionSchema() }),
+    async ({ user, params, body }) =>
+      showAgreement(services, await cancelRequest(services, user, params.id, body)),
   );
 
   app.get(

@@ -3,7 +3,7 @@ import { conflict } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
 import { notify } from '../notifications/notify.js';
 import { actAsStaff } from '../staff/actions.js';
-import { lockAgreement, moveAgreement } from './records.js';
+import { checkStartDate, lockAgreement, moveAgreement } from './records.js';
 
 /** What each move is called in the staff log, and what the requester is told. */
 const STAFF_MOVES = {
@@ -16,18 +16,19 @@ const STAFF_MOVES = {
 
 /**
  * Moves a locked agreement, logs who did it and tells the requester.
- * @param {{ move: string, changes?: object, version?: number, note?: string }} decision `version`
- *   is the one that staff saw, for a decision that rests on the details.
+ * @param {{ move: string, changes?: object, version?: number, note?: string }} decision
  */
 export async function moveAsStaff(services, staff, agreement, { move, changes, version, note }) {
   const { id, userId } = agreement;
   const { logged, told } = STAFF_MOVES[move];
   const entry = { kind: logged, values: { note }, itemId: id, ownerId: userId };
   await actAsStaff(services, staff, entry);
-  const moved = await moveAgreement(services, agreement, { move, changes, actor: 'staff' });
-  if (version !== undefined && version !== agreement.version) {
-    throw conflict('stale_version', 'A colleague has just changed this request. Check it again.');
-  }
+  const moved = await moveAgreement(services, agreement, {
+    move,
+    changes,
+    version,
+    actor: 'staff',
+  });
   await notify(services, { kind: told, userId, about: { agreementId: id } });
   return moved;
 }
@@ -37,14 +38,21 @@ const decide = (services, staff, id, decision) =>
     moveAsStaff(services, staff, await lockAgreement(services, staff, id), decision),
   );
 
-export const takeUp = (services, staff, id) => decide(services, staff, id, { move: 'takeUp' });
+export const takeUp = (services, staff, id, { version }) =>
+  decide(services, staff, id, { move: 'takeUp', version });
 
-export const cancelAsStaff = (services, staff, id, { reason }) =>
-  decide(services, staff, id, { move: 'cancel', changes: { cancelReason: reason }, note: reason });
+export const cancelAsStaff = (services, staff, id, { reason, version }) =>
+  decide(services, staff, id, {
+    move: 'cancel',
+    changes: { cancelReason: reason },
+    note: reason,
+    version,
+  });
 
 export const correctDetails = (services, staff, id, { version, ...details }) =>
   transaction(services, async (services) => {
     const agreement = await lockAgreement(services, staff, id);
+    if (details.startDate !== agreement.startDate) checkStartDate(services, details.startDate);
     const changes = { ...details, isPdfOutdated: agreement.status === 'delivered' };
     const moved = await moveAsStaff(services, staff, agreement, {
       move: 'correct',

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { agreementCorrectionSchema, referenceField } from '#domain/agreements/input.js';
 import { DESK_SHELVES, MAX_PDF_MEGABYTES, agreementFileName } from '#domain/agreements/rules.js';
+import { decisionSchema, reasonedDecisionSchema } from '#domain/input/decision.js';
 import * as field from '#domain/input/fields.js';
-import { reasonSchema } from '#domain/staff/desk.js';
 import { acceptFiles, receiveFile } from '../../plumbing/http/multipart.js';
 import { listOf } from '../../plumbing/http/shapes.js';
 import { pdfResponse, sendPdf } from '../../plumbing/pdf/send.js';
@@ -36,7 +36,11 @@ export async function staffAgreementRoutes(app, services) {
     async ({ query }) => showPage(services, await listQueue(services, query)),
   );
 
-  app.post('/staff/agreements/:id/take-up', aboutOne('Start drafting'), answerWith(takeUp));
+  app.post(
+    '/staff/agreements/:id/take-up',
+    aboutOne('Start drafting', { body: decisionSchema() }),
+    answerWith(takeUp),
+  );
 
   app.put(
     '/staff/agreements/:id/details',
@@ -63,17 +67,21 @@ export async function staffAgreementRoutes(app, services) {
     '/staff/agreements/:id/pdf',
     aboutOne(`Deliver a PDF of your own: multipart "file", up to ${MAX_PDF_MEGABYTES} MB`, {
       consumes: ['multipart/form-data'],
+      querystring: z.object({ version: z.preprocess(Number, field.version).optional() }),
     }),
     async (request) => {
-      const { user, params } = request;
+      const { user, params, query } = request;
       const bytes = await receiveFile(request, MAX_PDF_MEGABYTES);
-      return showAgreement(services, await deliverUpload(services, user, params.id, bytes));
+      return showAgreement(
+        services,
+        await deliverUpload(services, user, params.id, { bytes, ...query }),
+      );
     },
   );
 
   app.post(
     '/staff/agreements/:id/cancel',
-    aboutOne('Cancel a request that cannot be fulfilled', { body: reasonSchema }),
+    aboutOne('Cancel a request that cannot be fulfilled', { body: reasonedDecisionSchema }),
     answerWith(cancelAsStaff),
   );
 }

@@ -1,10 +1,13 @@
-import { inArray } from 'drizzle-orm';
+import { inArray, or } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { OPEN_STATUSES } from '#domain/agreements/lifecycle.js';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
 
 export const isOpen = (table) => inArray(table.status, OPEN_STATUSES).inlineParams();
+
+/** An open request, or a delivered one whose correction has yet to reach its PDF. */
+export const awaitsPdf = (table) => or(isOpen(table), table.isPdfOutdated);
 
 export const agreements = pgTable(
   'agreements',
@@ -42,9 +45,9 @@ export const agreements = pgTable(
   (table) => [
     index('agreements_by_user').on(table.userId, table.createdAt, table.id),
     index('agreements_delivered').on(table.deliveredAt, table.id),
-    index('agreements_to_fulfil').on(table.dueAt, table.id).where(isOpen(table)),
+    index('agreements_to_fulfil').on(table.dueAt, table.id).where(awaitsPdf(table)),
     index('agreements_to_fulfil_by_city')
       .on(table.cityId, table.dueAt, table.id)
-      .where(isOpen(table)),
+      .where(awaitsPdf(table)),
   ],
 );

@@ -1,31 +1,30 @@
-import { BOOKING_LIFECYCLE, hasQuoteExpired } from '#domain/bookings/lifecycle.js';
-import { hasSlotPassed } from '#domain/bookings/slots.js';
+import { hasQuoteExpired } from '#domain/bookings/lifecycle.js';
+import { needsNewSlot } from '#domain/bookings/slots.js';
 import { conflict } from '../../plumbing/errors.js';
-import { statusAfter } from '../../plumbing/lifecycle.js';
 import { checkedSlot } from './requests.js';
-import { moveBooking, withBooking } from './store.js';
+import { checkDecision, moveBooking, withBooking } from './store.js';
 
-const customerMove = (move, changesFor) => (services, user, id, input) =>
-  withBooking(services, { id, userId: user.id }, (services, booking) =>
-    moveBooking(services, booking, {
-      move,
-      actor: 'customer',
-      changes: changesFor?.(services, booking, input),
-    }),
-  );
-
-export const acceptQuote = customerMove('accept', (services, booking, { version, slotStart }) => {
-  const now = services.clock.now();
+function refuseIfExpired({ clock }, booking) {
   const wasSwept = booking.status === 'requested' && booking.quoteOutcome === 'expired';
-  if (wasSwept || hasQuoteExpired(booking, now)) {
+  if (wasSwept || hasQuoteExpired(booking, clock.now())) {
     throw conflict('quote_expired', 'This quote has expired. We will send you a fresh one.');
   }
-  statusAfter(BOOKING_LIFECYCLE, booking.status, 'accept', 'customer');
-  if (version !== booking.version) {
-    throw conflict('stale_version', 'This quote has been replaced. Check the new one.');
-  }
+}
+
+const customerMove = (move, changesFor) => (services, user, id, input) =>
+  withBooking(services, { id, userId: user.id }, (services, booking) => {
+    const step = { move, actor: 'customer' };
+    if (move === 'accept') refuseIfExpired(services, booking);
+    checkDecision(booking, { ...step, version: input.version });
+    return moveBooking(services, booking, {
+      ...step,
+      changes: changesFor?.(services, booking, input),
+    });
+  });
+
+export const acceptQuote = customerMove('accept', (services, booking, { slotStart }) => {
   if (slotStart) return { slotStart: checkedSlot(services, slotStart) };
-  if (hasSlotPassed(booking, now)) {
+  if (needsNewSlot(booking, services.clock.now())) {
     throw conflict('slot_passed', 'The time you chose has passed. Choose a new one to accept.');
   }
   return {};

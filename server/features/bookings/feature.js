@@ -1,4 +1,5 @@
 import { MINUTE } from '#domain/basics/time.js';
+import { followProvider } from './provider.js';
 import { QUEUES } from './queues.js';
 import { bookingRoutes } from './routes.js';
 import { staffBookingRoutes } from './staff-routes.js';
@@ -8,5 +9,5 @@ export default {
   routes: [bookingRoutes, staffBookingRoutes],
   sweeps: [{ name: 'expire quotes', everyMs: MINUTE, run: expireQuotes }],
   queues: { bookings: QUEUES.bookings.count, management: QUEUES.management.count },
-  on: { accountDeleted: clearBookingsOfAccount },
+  on: { accountDeleted: clearBookingsOfAccount, providerEdited: followProvider },
 };

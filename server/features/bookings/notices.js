@@ -1,4 +1,5 @@
 import { and, inArray } from 'drizzle-orm';
+import { wasAcceptedAfterMeeting } from '#domain/bookings/lifecycle.js';
 import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';
 
@@ -25,7 +26,7 @@ const VARIANTS_FOR_HANDLER = {
   requestCancellation: 'asks_to_cancel',
 };
 
-const noticeAbout = (booking) => ({
+export const noticeAbout = (booking) => ({
   values: { ...booking, service: booking.category, appointment: booking.category },
   about: { bookingId: booking.id },
 });
@@ -34,6 +35,7 @@ export function tellCustomers(services, moved, event) {
   const notices = moved.map((booking) => ({
     ...noticeAbout(booking),
     ...FOR_CUSTOMER[event],
+    ...(event === 'accept' && wasAcceptedAfterMeeting(booking) && { variant: 'after_meeting' }),
     userId: booking.userId,
   }));
   return notify(services, notices);

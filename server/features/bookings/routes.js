@@ -1,5 +1,5 @@
 import { acceptanceSchema, bookingSchema } from '#domain/bookings/input.js';
-import { reasonSchema } from '#domain/staff/desk.js';
+import { decisionSchema, reasonedDecisionSchema } from '#domain/input/decision.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
 import { acceptQuote, cancelBooking, declineQuote, requestCancellation } from './customer-moves.js';
@@ -18,7 +18,7 @@ const ACTIONS = {
   'request-cancellation': {
     run: requestCancellation,
     summary: 'Ask staff to cancel a confirmed booking',
-    body: reasonSchema,
+    body: reasonedDecisionSchema,
   },
 };
 
@@ -57,6 +57,10 @@ export function bookingRoutes(app, services) {
   app.get('/bookings/:id', aboutOne({ summary: 'A booking' }), answerWith(findBooking));
 
   for (const [name, { run, ...schema }] of Object.entries(ACTIONS)) {
-    app.post(`/bookings/:id/${name}`, aboutOne(schema), answerWith(run));
+    app.post(
+      `/bookings/:id/${name}`,
+      aboutOne({ body: decisionSchema(), ...schema }),
+      answerWith(run),
+    );
   }
 }

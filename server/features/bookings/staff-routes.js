@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { assignmentSchema, quoteSchema } from '#domain/bookings/input.js';
-import { reasonSchema } from '#domain/staff/desk.js';
+import { assignmentSchema, quoteSchema } from '#domain/bookings/providers.js';
+import { decisionSchema, reasonedDecisionSchema } from '#domain/input/decision.js';
+import { phoneField } from '#domain/input/phone.js';
 import { idParams, listOf } from '../../plumbing/http/shapes.js';
 import { nearestProviders } from '../providers/providers.js';
 import { providerShape } from '../providers/routes.js';
@@ -19,12 +20,20 @@ import {
 const oneBooking = { params: idParams, response: { 200: staffBookingShape } };
 
 const ACTIONS = {
-  assign: { run: assignProvider, summary: 'Assign or change the provider', body: assignmentSchema },
-  quote: { run: sendQuote, summary: 'Send or replace a quote', body: quoteSchema },
+  assign: {
+    run: assignProvider,
+    summary: 'Assign or change the provider',
+    body: assignmentSchema(phoneField),
+  },
+  quote: { run: sendQuote, summary: 'Send or replace a quote', body: quoteSchema(phoneField) },
   start: { run: startWork, summary: 'Mark the work as started' },
   complete: { run: completeWork, summary: 'Mark the work as completed' },
-  cancel: { run: callOffBooking, summary: 'Cancel a booking', body: reasonSchema },
-  keep: { run: keepBooking, summary: 'Turn down a request to cancel', body: reasonSchema },
+  cancel: { run: callOffBooking, summary: 'Cancel a booking', body: reasonedDecisionSchema },
+  keep: {
+    run: keepBooking,
+    summary: 'Turn down a request to cancel',
+    body: reasonedDecisionSchema,
+  },
 };
 
 export function staffBookingRoutes(app, services) {
@@ -66,7 +75,7 @@ export function staffBookingRoutes(app, services) {
   for (const [name, { run, ...schema }] of Object.entries(ACTIONS)) {
     app.post(
       `/staff/bookings/:id/${name}`,
-      { schema: { ...schema, ...oneBooking } },
+      { schema: { body: decisionSchema(), ...schema, ...oneBooking } },
       async ({ user, params, body }) => {
         await run(services, user, params.id, body);
         return findBookingForStaff(services, params.id);

@@ -3,6 +3,7 @@ import { HOUR, later } from '#domain/basics/time.js';
 import { BOOKING_LIFECYCLE, QUOTE_HOURS, deadlineOf } from '#domain/bookings/lifecycle.js';
 import { rewriteRows } from '../../plumbing/db/rewrite.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
+import { refuseIfStale } from '../../plumbing/versions.js';
 import { withOwnedRow } from '../accounts/owned-row.js';
 import { tellCustomers, tellHandlers } from './notices.js';
 import { bookings } from './tables.js';
@@ -15,6 +16,7 @@ const dropQuote = (quoteOutcome) => (now) => ({
   quote: null,
   quotedAt: null,
   quoteExpiresAt: null,
+  providerId: null,
   providerName: null,
   providerPhone: null,
   handlerId: null,
@@ -35,7 +37,7 @@ const EFFECTS = {
   requestCancellation: (now) => ({ cancelRequestedAt: now, keepReason: null }),
   keep: () => NO_CANCELLATION,
   start: (now) => ({ startedAt: now }),
-  complete: (now) => ({ ...NO_CANCELLATION, completedAt: now }),
+  complete: (now) => ({ completedAt: now }),
   cancel: end,
   callOff: end,
 };
@@ -43,6 +45,16 @@ const EFFECTS = {
 /** @param {{ id: string, userId?: string }} target */
 export const withBooking = (services, target, work) =>
   withOwnedRow(services, { table: bookings, noun: 'booking', ...target }, work);
+
+/** Refuses a move that the booking's status forbids, or that was decided on an earlier version. */
+export function checkDecision(booking, { move, actor, version }) {
+  statusAfter(BOOKING_LIFECYCLE, booking.status, move, actor);
+  const message =
+    booking.status === 'quoted'
+      ? 'A new quote has just been sent. Check it first.'
+      : 'This booking has just changed. Check it first.';
+  refuseIfStale(booking, version, message);
+}
 
 /** The columns of a booking's next version. */
 function columnsAfter({ clock }, before, { move, actor, changes }) {

@@ -20,6 +20,8 @@ export const bookings = pgTable(
     notes: text().notNull().default(''),
     budget: integer(),
     rooms: text().array(),
+    /** The listed provider whose corrections the booking follows while it is open. */
+    providerId: uuid(),
     /** Copied from the provider list, so that the job keeps them if the provider leaves it. */
     providerName: text(),
     providerPhone: text(),
@@ -51,6 +53,7 @@ export const bookings = pgTable(
     index('bookings_open_by_city')
       .on(table.queue, table.cityId, table.dueAt, table.id)
       .where(isNotNull(table.dueAt)),
+    index('bookings_open_by_provider').on(table.providerId).where(isNotNull(table.dueAt)),
     index('bookings_to_expire').on(table.quoteExpiresAt).where(isNotNull(table.quoteExpiresAt)),
     uniqueIndex('bookings_one_open_per_listing')
       .on(table.listingId)

@@ -5,6 +5,7 @@ import { HOURS_TO_RESPOND, LOAN_LIFECYCLE } from '#domain/loans/lifecycle.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { conflict, notFound, unavailable } from '../../plumbing/errors.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
+import { refuseIfStale } from '../../plumbing/versions.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { withAccountHeld } from '../accounts/hold.js';
 import { withOwnedRow } from '../accounts/owned-row.js';
@@ -27,6 +28,12 @@ const tellCustomer = (services, { id, userId, status }) =>
 const areOf = (user) => eq(loans.userId, user.id);
 
 export const loanQueue = requestQueue(loans, noun);
+
+export function listShelf(services, { shelf, ...query }) {
+  if (shelf === 'waiting') return loanQueue.list(services, query);
+  const by = { respondedAt: loans.respondedAt, id: loans.id };
+  return loanQueue.listWhere(services, query, { where: eq(loans.status, shelf), by });
+}
 
 function consentedLender({ config: { lenderName } }, named = lenderName) {
   if (!lenderName) throw unavailable('loans_unavailable', 'Loans are unavailable');
@@ -72,8 +79,8 @@ export async function findLoan({ db }, user, id) {
   return loan;
 }
 
-/** @param {{ move: 'contact' | 'decline', note: string }} response */
-export const recordResponse = (services, staff, id, { move, note }) =>
+/** @param {{ move: 'contact' | 'decline', note: string, version?: number }} response */
+export const recordResponse = (services, staff, id, { move, note, version }) =>
   withOwnedRow(services, { table: loans, noun, id }, async (services, loan) => {
     await actAsStaff(services, staff, {
       kind: `loan_request_marked_${LOAN_LIFECYCLE.moves[move].to}`,
@@ -82,9 +89,16 @@ export const recordResponse = (services, staff, id, { move, note }) =>
       ownerId: loan.userId,
     });
     const status = statusAfter(LOAN_LIFECYCLE, loan.status, move, 'staff');
+    refuseIfStale(loan, version, 'A colleague has just recorded a response. Read it first.');
     await services.db
       .update(loans)
-      .set({ status, note, respondedAt: services.clock.now(), dueAt: null })
+      .set({
+        status,
+        note,
+        respondedAt: services.clock.now(),
+        dueAt: null,
+        version: loan.version + 1,
+      })
       .where(eq(loans.id, id));
     await tellCustomer(services, { ...loan, status });
   });

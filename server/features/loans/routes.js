@@ -1,11 +1,12 @@
 import * as z from 'zod';
+import * as field from '#domain/input/fields.js';
 import { lenderResponseSchema, loanSchema } from '#domain/loans/input.js';
-import { LOAN_LIFECYCLE } from '#domain/loans/lifecycle.js';
+import { LOAN_LIFECYCLE, LOAN_SHELVES } from '#domain/loans/lifecycle.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
 import { queueQuery } from '../staff/queues.js';
 import { STAFF_VIEW_FIELDS } from '../staff/request-queue.js';
-import { findLoan, listLoans, loanQueue, recordResponse, submitLoan } from './leads.js';
+import { findLoan, listLoans, listShelf, loanQueue, recordResponse, submitLoan } from './leads.js';
 import { loans } from './tables.js';
 
 const loanShape = z.object({
@@ -15,6 +16,7 @@ const loanShape = z.object({
   income: z.int(),
   amount: z.int(),
   status: z.enum(Object.keys(LOAN_LIFECYCLE.states)),
+  version: z.int(),
   lenderName: z.string(),
   note: z.string().nullable(),
   createdAt: z.date(),
@@ -63,12 +65,16 @@ export function staffLoanRoutes(app, services) {
     '/staff/loans',
     {
       schema: {
-        summary: 'Loan requests that wait for the lender, earliest deadline first',
-        querystring: queueQuery,
+        summary: 'Waiting loan requests, earliest deadline first; or answered ones, latest first',
+        querystring: queueQuery.extend({
+          shelf: field
+            .choice(LOAN_SHELVES, 'Choose waiting, contacted or declined')
+            .default('waiting'),
+        }),
         response: { 200: listOf(staffLoanShape) },
       },
     },
-    ({ query }) => loanQueue.list(services, query),
+    ({ query }) => listShelf(services, query),
   );
 
   app.get(

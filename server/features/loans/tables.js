@@ -10,6 +10,7 @@ export const loans = pgTable(
     userId: userRef().notNull(),
     cityId: text(),
     status: text().notNull(),
+    version: integer().notNull().default(1),
     income: integer().notNull(),
     amount: integer().notNull(),
     /** The lender that the user consented to, at `createdAt`. */
@@ -22,6 +23,7 @@ export const loans = pgTable(
   },
   (table) => [
     index('loans_by_user').on(table.userId, table.createdAt, table.id),
+    index('loans_answered').on(table.status, table.respondedAt, table.id),
     index('loans_waiting').on(table.dueAt, table.id).where(isNotNull(table.dueAt)),
     index('loans_waiting_by_city')
       .on(table.cityId, table.dueAt, table.id)

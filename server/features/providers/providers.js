@@ -1,8 +1,9 @@
 import { and, arrayContains, between, eq, sql } from 'drizzle-orm';
 import { distanceKm } from '#domain/basics/geo.js';
-import { withFullPlace } from '#domain/places/place.js';
+import { withChangedPlace } from '#domain/places/changes.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
+import { announce } from '../../plumbing/events.js';
 import { transaction } from '../../plumbing/services.js';
 import { actAsStaff } from '../staff/actions.js';
 import { providers } from './tables.js';
@@ -59,20 +60,27 @@ const writeProvider = (services, staff, kind, statement) =>
     return provider;
   });
 
-const columnsOf = ({ phone, ...fields }) => ({
-  ...withFullPlace(fields),
-  phoneE164: phone ?? null,
-});
+const columnsOf = ({ phone, ...fields }) => ({ ...withChangedPlace(fields), phoneE164: phone });
 
 export const addProvider = (services, staff, fields) =>
   writeProvider(services, staff, 'provider_added', ({ db, clock }) =>
     db.insert(providers).values({ ...columnsOf(fields), createdAt: clock.now() }),
   );
 
+export const changeProvider = (services, staff, id, changes) =>
+  transaction(services, async (services) => {
+    const provider = await writeProvider(services, staff, 'provider_edited', ({ db }) =>
+      db
+        .update(providers)
+        .set({ id, ...columnsOf(changes) })
+        .where(eq(providers.id, id)),
+    );
+    await announce(services, 'providerEdited', { provider });
+    return provider;
+  });
+
 export const replaceProvider = (services, staff, id, fields) =>
-  writeProvider(services, staff, 'provider_edited', ({ db }) =>
-    db.update(providers).set(columnsOf(fields)).where(eq(providers.id, id)),
-  );
+  changeProvider(services, staff, id, { phone: null, ...fields });
 
 export const removeProvider = (services, staff, id) =>
   writeProvider(services, staff, 'provider_removed', ({ db }) =>

@@ -3,6 +3,7 @@ import { CATEGORY_NAMES } from '#domain/bookings/categories.js';
 import { providerSchema } from '#domain/bookings/providers.js';
 import * as field from '#domain/input/fields.js';
 import { phoneField } from '#domain/input/phone.js';
+import { placedChangesSchema } from '#domain/places/changes.js';
 import { notFound } from '../../plumbing/errors.js';
 import { idParams, listOf } from '../../plumbing/http/shapes.js';
 import { placeShape } from '../addresses/place.js';
@@ -10,6 +11,7 @@ import { creating } from '../idempotency/creating.js';
 import { queueQuery } from '../staff/queues.js';
 import {
   addProvider,
+  changeProvider,
   findProvider,
   listProviders,
   removeProvider,
@@ -65,6 +67,18 @@ export function providerRoutes(app, services) {
     '/staff/providers/:id',
     { schema: { summary: 'Replace a provider’s details', body, ...oneProvider } },
     (request) => replaceProvider(services, request.user, request.params.id, request.body),
+  );
+
+  app.patch(
+    '/staff/providers/:id',
+    {
+      schema: {
+        summary: 'Change some of a provider’s details',
+        body: placedChangesSchema(body),
+        ...oneProvider,
+      },
+    },
+    (request) => changeProvider(services, request.user, request.params.id, request.body),
   );
 
   app.delete(

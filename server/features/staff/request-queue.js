@@ -27,10 +27,17 @@ export function requestQueue(table, noun) {
       })
       .from(table)
       .innerJoin(users, eq(users.id, table.userId));
-  const isWaiting = (cityId, scope) =>
-    and(scope, isNotNull(table.dueAt), cityId && eq(table.cityId, cityId));
+  const isWaiting = (scope) => and(scope, isNotNull(table.dueAt));
+  const inCity = (cityId, where) => and(where, cityId && eq(table.cityId, cityId));
   const deadlines = queueDeadlines(table);
   const flagged = (services, row) => ({ ...row, ...deadlines.of(services, row) });
+
+  /** Any of the requests, open or not. `where` and the sorting are as for `pageOf`. */
+  async function listWhere(services, { cityId, ...paging }, { where, ...sorting }) {
+    const selection = { where: inCity(cityId, where), ...sorting };
+    const { items, nextPage } = await pageOf(select(services), selection, paging);
+    return { items: items.map((row) => flagged(services, row)), nextPage };
+  }
 
   return {
     async find(services, id) {
@@ -38,14 +45,10 @@ export function requestQueue(table, noun) {
       if (!row) throw notFound(noun);
       return flagged(services, row);
     },
-    async list(services, { cityId, ...paging }, scope) {
-      const { items, nextPage } = await pageOf(
-        select(services),
-        { where: isWaiting(cityId, scope), ...deadlines.earliestFirst },
-        paging,
-      );
-      return { items: items.map((row) => flagged(services, row)), nextPage };
-    },
-    count: (services, { cityId }, scope) => deadlines.count(services, isWaiting(cityId, scope)),
+    listWhere,
+    list: (services, query, scope) =>
+      listWhere(services, query, { where: isWaiting(scope), ...deadlines.earliestFirst }),
+    count: (services, { cityId }, scope) =>
+      deadlines.count(services, inCity(cityId, isWaiting(scope))),
   };
 }

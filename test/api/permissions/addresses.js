@@ -9,5 +9,6 @@ export default [
   { route: 'GET /me/addresses', expect: signedIn() },
   { route: 'POST /me/addresses', expect: signedIn(201), prepare: () => ({ body }) },
   onAddress('PUT /me/addresses/:id', ownerOnly(), body),
+  onAddress('PATCH /me/addresses/:id', ownerOnly(), { label: 'Home' }),
   onAddress('DELETE /me/addresses/:id', ownerOnly()),
 ];

@@ -10,5 +10,6 @@ export default [
   { route: 'POST /staff/providers', expect: staffOnly(201), prepare: () => ({ body }) },
   onProvider('GET /staff/providers/:id', staffOnly()),
   onProvider('PUT /staff/providers/:id', staffOnly(), body),
+  onProvider('PATCH /staff/providers/:id', staffOnly(), { name: 'Provider 2' }),
   onProvider('DELETE /staff/providers/:id', staffOnly()),
 ];

@@ -6,12 +6,14 @@ import { formatDay, formatInstant } from '#domain/basics/time.js';
 import { countOf } from '#domain/basics/words.js';
 import { Avatar, Card, Pill, Text } from '../kit';
 
+const BEING_CORRECTED = { label: 'Being corrected', tone: 'waiting' };
+
 export const rentAndTerm = ({ rent, termMonths }) =>
   `${formatRupees(rent)} / month · ${countOf(termMonths, 'month')}`;
 
 export function AgreementCard({ agreement, onPress }) {
   const { address, status, use, dueAt } = agreement;
-  const state = AGREEMENT_LIFECYCLE.states[status];
+  const state = agreement.isPdfOutdated ? BEING_CORRECTED : AGREEMENT_LIFECYCLE.states[status];
   const endedAt = agreement.deliveredAt ?? agreement.cancelledAt;
   return (
     <View className="px-4 pt-4">

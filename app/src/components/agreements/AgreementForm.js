@@ -1,7 +1,8 @@
-import { agreementDetailsSchema } from '#domain/agreements/input.js';
+import { agreementDetailsSchema, startDateRange } from '#domain/agreements/input.js';
 import { USES, registrationNote } from '#domain/agreements/rules.js';
 import { CITY_NAMES } from '#domain/basics/cities.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useSchemaForm';
+import { serverNow } from '../../services/serverClock';
 import {
   useLeaveGuard,
   Body,
@@ -26,7 +27,7 @@ function RegistrationNote({ control }) {
  * @param {{ save: (details: object) => Promise<object>, onSaved: (agreement: object) => void }} props
  */
 export function AgreementForm({ details, submitTitle, save, onSaved, children }) {
-  const form = useSchemaForm(agreementDetailsSchema, details);
+  const form = useEditForm(agreementDetailsSchema, details);
   const { control, formState } = form;
   const allowLeaving = useLeaveGuard(form.hasChanges);
   const submit = form.submit(async (values) => {
@@ -63,7 +64,7 @@ export function AgreementForm({ details, submitTitle, save, onSaved, children })
       </FieldSection>
       <MoneySection control={control} />
       <FieldSection title="Terms">
-        <PeriodFields control={control} />
+        <PeriodFields control={control} startRange={startDateRange(serverNow())} />
         <RegistrationNote control={control} />
       </FieldSection>
     </Body>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { DELETED_ACCOUNT } from '#domain/accounts/accounts.js';
 import { canBeDrafted } from '#domain/agreements/rules.js';
-import { Body, BottomBar, Button, EmptyState, StatusTabs } from '../kit';
+import { Body, BottomBar, Button, EmptyState, Notice, StatusTabs } from '../kit';
 import { PdfViewer } from '../shared/documents/PdfViewer';
 import { ReviewDetails } from './ReviewDetails';
 import { useFulfilment } from './useFulfilment';
@@ -13,8 +13,19 @@ export function AgreementReview({ agreement }) {
   const fulfilment = useFulfilment(agreement);
   const { can, isBusy } = fulfilment;
   const [tab, setTab] = useState('request');
+  const [readVersion, setReadVersion] = useState();
   const canSend = can('deliver') || can('replace');
   const hasDraft = canSend && canBeDrafted(agreement);
+
+  function showTab(name, { version } = agreement) {
+    setTab(name);
+    setReadVersion(version);
+  }
+
+  async function takeUpAndRead() {
+    const taken = await fulfilment.takeUp();
+    if (taken) showTab('draft', taken);
+  }
 
   function nextStep() {
     if (!hasDraft) return { title: 'Choose city and use', onPress: fulfilment.correct };
@@ -23,11 +34,8 @@ export function AgreementReview({ agreement }) {
       return { title, onPress: async () => (await fulfilment.deliverDraft()) && setTab('request') };
     }
     return can('takeUp')
-      ? {
-          title: 'Take up and read draft',
-          onPress: async () => (await fulfilment.takeUp()) && setTab('draft'),
-        }
-      : { title: 'Read draft', onPress: () => setTab('draft') };
+      ? { title: 'Take up and read draft', onPress: takeUpAndRead }
+      : { title: 'Read draft', onPress: () => showTab('draft') };
   }
 
   if (agreement.isErased) {
@@ -42,7 +50,7 @@ export function AgreementReview({ agreement }) {
   const button = canSend && <Button {...nextStep()} writes isBusy={isBusy} />;
   return (
     <>
-      {hasDraft && <StatusTabs tabs={TABS} value={tab} onChange={setTab} />}
+      {hasDraft && <StatusTabs tabs={TABS} value={tab} onChange={(name) => showTab(name)} />}
       {hasDraft && tab === 'draft' ? (
         <>
           <PdfViewer
@@ -50,7 +58,14 @@ export function AgreementReview({ agreement }) {
             url={`/staff/agreements/${agreement.id}/draft`}
             title="Draft agreement"
           />
-          <BottomBar>{button}</BottomBar>
+          <BottomBar>
+            {agreement.version > readVersion && !isBusy && (
+              <Notice tone="waiting" title="This request changed while you were reading">
+                Check the request and the draft again before you send it.
+              </Notice>
+            )}
+            {button}
+          </BottomBar>
         </>
       ) : (
         <Body footer={button}>

@@ -19,11 +19,12 @@ const CANCEL_QUESTION = {
   isDestructive: true,
 };
 
-function CancelButton({ id }) {
+function CancelButton({ agreement: { id, version } }) {
   const confirm = useConfirm();
   const [cancel, { isLoading }] = useCancelAgreementMutation();
   async function askThenCancel() {
-    if (await confirm(CANCEL_QUESTION)) await withToast(cancel(id), 'Your request is cancelled');
+    if (await confirm(CANCEL_QUESTION))
+      await withToast(cancel({ id, version }), 'Your request is cancelled');
   }
   return (
     <Button
@@ -39,7 +40,7 @@ function CancelButton({ id }) {
 /** A request as its requester sees it. */
 export function OwnAgreement({ agreement }) {
   const navigation = useNavigation();
-  const { id, status, pdfUrl, isPdfOutdated } = agreement;
+  const { status, pdfUrl, isPdfOutdated } = agreement;
   const view = () => navigation.navigate('Document', deliveredPdf(agreement));
   return (
     <Body footer={pdfUrl && <Button title="View agreement" icon="file-text" onPress={view} />}>
@@ -53,7 +54,9 @@ export function OwnAgreement({ agreement }) {
       {pdfUrl && <SharePdfButton {...deliveredPdf(agreement)} hasTitle />}
       {pdfUrl && <StartTenancy agreement={agreement} />}
       <AgreementDetails agreement={agreement} />
-      {canMove(AGREEMENT_LIFECYCLE, status, 'cancel', 'requester') && <CancelButton id={id} />}
+      {canMove(AGREEMENT_LIFECYCLE, status, 'cancel', 'requester') && (
+        <CancelButton agreement={agreement} />
+      )}
     </Body>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { MAX_PDF_MEGABYTES } from '#domain/agreements/rules.js';
 import { formatInstant } from '#domain/basics/time.js';
 import { ReasonSheet, Button, Notice, Pill, Row } from '../kit';
 import { StaffHistory } from '../shared/staff/StaffHistory';
+import { useDecisionSheets } from '../shared/useDecisionSheets';
 import { AgreementDetails, AgreementHeading } from './AgreementSummary';
 import { deliveredPdf } from './deliveredPdf';
 
@@ -14,25 +14,26 @@ const USUAL_REASONS = [
   'The address is incomplete',
 ];
 
-function CancelRow({ onSubmit }) {
-  const [isAsking, setIsAsking] = useState(false);
+const CHANGED_QUESTION = {
+  title: 'This request has changed since you began',
+  message: 'A colleague has taken it up or corrected it.',
+};
+
+function CancelRow({ version, onSubmit }) {
+  const { opens, sheetProps } = useDecisionSheets({
+    version,
+    ifChanged: CHANGED_QUESTION,
+    decide: (name, decision) => onSubmit(decision),
+  });
   return (
     <>
-      <Row
-        icon="x-circle"
-        color="bad"
-        title="Cancel request"
-        writes
-        onPress={() => setIsAsking(true)}
-      />
+      <Row icon="x-circle" color="bad" title="Cancel request" writes onPress={opens('cancel')} />
       <ReasonSheet
         title="Cancel this request?"
         message="The requester sees your reason."
         suggestions={USUAL_REASONS}
         confirmTitle="Yes, cancel it"
-        isOpen={isAsking}
-        onClose={() => setIsAsking(false)}
-        onSubmit={onSubmit}
+        {...sheetProps('cancel')}
       />
     </>
   );
@@ -85,7 +86,7 @@ export function ReviewDetails({ agreement, fulfilment }) {
             onPress={fulfilment.upload}
           />
         )}
-        {can('cancel') && <CancelRow onSubmit={fulfilment.turnDown} />}
+        {can('cancel') && <CancelRow version={agreement.version} onSubmit={fulfilment.turnDown} />}
       </View>
       <StaffHistory itemId={agreement.id} />
     </>

@@ -38,7 +38,7 @@ export function MoneySection({ control }) {
   );
 }
 
-export function PeriodFields({ control }) {
+export function PeriodFields({ control, startRange }) {
   const startDate = useCleanValue(control, 'startDate');
   const termMonths = useCleanValue(control, 'termMonths');
   const hint =
@@ -47,7 +47,7 @@ export function PeriodFields({ control }) {
       : `From 1 to ${MAX_TERM_MONTHS}`;
   return (
     <>
-      <DateField control={control} name="startDate" label="Start date" isRequired />
+      <DateField control={control} name="startDate" label="Start date" isRequired {...startRange} />
       <MonthsField control={control} name="termMonths" label="Term (months)" hint={hint} />
       <FieldPair>
         <MonthsField

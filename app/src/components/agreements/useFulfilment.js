@@ -15,6 +15,34 @@ import { useNextInQueue } from '../shared/staff/useNextInQueue';
 
 const PDF = 'application/pdf';
 
+const DRAFT_QUESTIONS = {
+  deliver: {
+    title: 'Deliver this draft?',
+    message: 'The requester is told at once that it is ready to sign.',
+    confirmTitle: 'Yes, deliver it',
+  },
+  replace: {
+    title: 'Replace the delivered PDF?',
+    message:
+      'The requester gets this draft. Their earlier PDF is deleted, even if it was uploaded.',
+    confirmTitle: 'Yes, replace it',
+    isDestructive: true,
+  },
+};
+
+const questionsAbout = ({ name }) => ({
+  deliver: {
+    title: 'Deliver this PDF?',
+    message: `The requester gets ${name} as it is, and is told at once.`,
+    confirmTitle: 'Deliver PDF',
+  },
+  replace: {
+    ...DRAFT_QUESTIONS.replace,
+    message: `The requester gets ${name} as it is. Their earlier PDF is deleted.`,
+    confirmTitle: 'Deliver PDF',
+  },
+});
+
 async function pickPdf() {
   const { assets } = await getDocumentAsync({ type: PDF, base64: false });
   if (!assets) return undefined;
@@ -25,7 +53,7 @@ async function pickPdf() {
   return { uri, name, type: PDF };
 }
 
-/** What staff can do with a request. Each action shows its own outcome. */
+/** What staff can do with a request. Each action names the version on which it was begun. */
 export function useFulfilment({ id, status, version }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -36,9 +64,10 @@ export function useFulfilment({ id, status, version }) {
   const [turnDown] = useTurnDownAgreementMutation();
   const can = (move) => canMove(AGREEMENT_LIFECYCLE, status, move, 'staff');
 
-  async function finish(delivery) {
+  async function askThenSend(questions, send) {
+    if (!(await confirm(can('replace') ? questions.replace : questions.deliver))) return undefined;
     const delivered = await withToast(
-      delivery,
+      send(),
       can('replace') ? 'PDF replaced' : 'Agreement delivered',
     );
     if (delivered && can('deliver')) await openNext();
@@ -48,21 +77,15 @@ export function useFulfilment({ id, status, version }) {
   return {
     can,
     isBusy: takingUp.isLoading || delivering.isLoading || uploading.isLoading,
-    takeUp: () => withToast(takeUp({ id })),
+    takeUp: () => withToast(takeUp({ id, version })),
     correct: () => navigation.navigate('CorrectAgreement', { id }),
-    deliverDraft: () => finish(deliverDraft({ id, version })),
+    deliverDraft: () => askThenSend(DRAFT_QUESTIONS, () => deliverDraft({ id, version })),
     async upload() {
       const file = await pickPdf().catch(showFailure);
-      if (!file) return;
-      const isSure = await confirm({
-        title: can('replace') ? 'Replace the delivered PDF?' : 'Deliver this PDF?',
-        message: `The requester gets ${file.name} as it is, and is told at once.`,
-        confirmTitle: 'Deliver PDF',
-      });
-      if (isSure) await finish(upload({ id, file }));
+      if (file) await askThenSend(questionsAbout(file), () => upload({ id, version, file }));
     },
-    async turnDown({ reason }) {
-      await turnDown({ id, reason }).unwrap();
+    async turnDown(decision) {
+      await turnDown({ id, ...decision }).unwrap();
       showSuccess('Request cancelled');
       await openNext();
     },

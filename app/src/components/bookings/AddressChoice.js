@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { placeText } from '#domain/listings/wording.js';
 import { addressTitle } from '#domain/places/addresses.js';
 import { placeValues } from '#domain/places/place.js';
@@ -15,15 +15,23 @@ export const NEW_ADDRESS = 'new';
 export function AddressChoice({ form, places, value, onChange }) {
   const { cityId } = useUser();
   const typed = useRef({ cityId });
-  const placeWith = (id) => places.find((place) => place.id === id);
-  const chosen = placeWith(value);
+  const chosen = places.find(({ id }) => id === value);
+  const chosenContent = chosen && JSON.stringify(placeValues(chosen));
 
-  function choose(id) {
-    if (!chosen) typed.current = form.getValues();
-    for (const [name, entry] of Object.entries(placeValues(placeWith(id) ?? typed.current))) {
+  function fillFrom(place) {
+    for (const [name, entry] of Object.entries(placeValues(place))) {
       form.setValue(name, entry);
       form.clearErrors(name);
     }
+  }
+
+  // The chosen place can itself change, when a fresh copy follows the one that was cached.
+  const followChosen = useEffectEvent(() => void (chosen && fillFrom(chosen)));
+  useEffect(() => followChosen(), [chosenContent]);
+
+  function choose(id) {
+    if (!chosen) typed.current = form.getValues();
+    if (id === NEW_ADDRESS) fillFrom(typed.current);
     onChange(id);
   }
 

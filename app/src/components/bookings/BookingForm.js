@@ -56,7 +56,8 @@ export function BookingForm({ category, listing, addresses }) {
   const isInterior = category === 'interior';
 
   const places = [...placesOfListing(listing), ...addresses];
-  const [placeId, setPlaceId] = useState(places[0]?.id ?? NEW_ADDRESS);
+  const [pickedId, setPickedId] = useState(places[0]?.id);
+  const placeId = places.some(({ id }) => id === pickedId) ? pickedId : NEW_ADDRESS;
   const canSave = placeId === NEW_ADDRESS && addresses.length < MAX_SAVED_ADDRESSES;
   const wishes = useForm({ defaultValues: { savesAddress: addresses.length === 0 } });
 
@@ -101,7 +102,7 @@ export function BookingForm({ category, listing, addresses }) {
           />
         </>
       )}
-      <AddressChoice form={form} places={places} value={placeId} onChange={setPlaceId} />
+      <AddressChoice form={form} places={places} value={placeId} onChange={setPickedId} />
       {canSave && (
         <CheckboxField control={wishes.control} name="savesAddress" label="Save this address" />
       )}

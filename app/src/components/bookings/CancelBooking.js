@@ -1,15 +1,21 @@
-import { useState } from 'react';
 import { canMove } from '#domain/basics/lifecycle.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
 import { useActOnBookingMutation } from '../../redux/api/bookingsApi';
 import { showSuccess, withToast } from '../../services/toasts';
 import { ReasonSheet, Button, useConfirm } from '../kit';
+import { useDecisionSheets } from '../shared/useDecisionSheets';
+import { changedQuestion } from './changedQuestion';
 
 /** Cancels freely until the booking is confirmed, and asks staff after that. */
-export function CancelBooking({ booking: { id, status, cancelRequestedAt } }) {
+export function CancelBooking({ booking }) {
+  const { id, status, version, cancelRequestedAt } = booking;
   const confirm = useConfirm();
   const [act, { isLoading }] = useActOnBookingMutation();
-  const [isAsking, setIsAsking] = useState(false);
+  const { opens, sheetProps } = useDecisionSheets({
+    version,
+    ifChanged: changedQuestion(booking),
+    decide: ask,
+  });
   const can = (move) => canMove(BOOKING_LIFECYCLE, status, move, 'customer');
 
   async function cancel() {
@@ -20,12 +26,11 @@ export function CancelBooking({ booking: { id, status, cancelRequestedAt } }) {
       cancelTitle: 'Keep it',
       isDestructive: true,
     });
-    if (isSure) withToast(act({ id, action: 'cancel' }), 'Booking cancelled');
+    if (isSure) withToast(act({ id, action: 'cancel', version }), 'Booking cancelled');
   }
 
-  async function ask({ reason }) {
-    await act({ id, action: 'request-cancellation', reason }).unwrap();
-    setIsAsking(false);
+  async function ask(action, values) {
+    await act({ id, action, ...values }).unwrap();
     showSuccess('Request sent');
   }
 
@@ -45,7 +50,7 @@ export function CancelBooking({ booking: { id, status, cancelRequestedAt } }) {
           kind="quietDanger"
           title="Request cancellation"
           writes
-          onPress={() => setIsAsking(true)}
+          onPress={opens('request-cancellation')}
         />
       )}
       <ReasonSheet
@@ -53,9 +58,7 @@ export function CancelBooking({ booking: { id, status, cancelRequestedAt } }) {
         message="The provider has set this time aside, so our staff check with them first."
         suggestions={['I no longer need it', 'The time no longer suits me']}
         confirmTitle="Send request"
-        isOpen={isAsking}
-        onClose={() => setIsAsking(false)}
-        onSubmit={ask}
+        {...sheetProps('request-cancellation')}
       />
     </>
   );

@@ -1,22 +1,37 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { assignmentSchema, quoteSchema } from '#domain/bookings/input.js';
+import { formatPhone } from '#domain/accounts/accounts.js';
+import { assignmentSchema, quoteSchema } from '#domain/bookings/providers.js';
 import { AmountField, Button, Sheet, SheetBody, TextField, useSheetForm } from '../kit';
 import { NearestProviders } from './NearestProviders';
 
+const [ASSIGNMENT, QUOTE] = [assignmentSchema(), quoteSchema()];
+
 function ProviderForm({ booking, isQuote, onSubmit }) {
-  const form = useSheetForm(isQuote ? quoteSchema : assignmentSchema, {
+  const [assigned] = useState({
     providerName: booking.providerName ?? '',
+    providerPhone: formatPhone(booking.providerPhone ?? ''),
+  });
+  const form = useSheetForm(isQuote ? QUOTE : ASSIGNMENT, {
+    ...assigned,
     ...(isQuote && { quote: '' }),
   });
-  const { control } = form;
+  const { control, getValues, setValue } = form;
   const [picked, setPicked] = useState({});
   const typedName = useWatch({ control, name: 'providerName' });
   const providerId = picked.name === typedName ? picked.id : undefined;
 
+  // The assigned provider's number comes and goes with their name, so that it passes to nobody else.
+  const isAssigned = typedName === assigned.providerName;
+  useEffect(() => {
+    const [from, to] = isAssigned ? ['', assigned.providerPhone] : [assigned.providerPhone, ''];
+    if (getValues('providerPhone') === from) setValue('providerPhone', to);
+  }, [isAssigned, assigned, getValues, setValue]);
+
   function choose(provider) {
     setPicked(provider);
-    form.setValue('providerName', provider.name, { shouldValidate: true });
+    setValue('providerName', provider.name, { shouldValidate: true });
+    setValue('providerPhone', '');
   }
 
   const submit = form.submit((values) => onSubmit({ ...values, providerId }));
@@ -40,6 +55,15 @@ function ProviderForm({ booking, isQuote, onSubmit }) {
         placeholder="Pick below, or type a name"
         autoCapitalize="words"
       />
+      {!providerId && Boolean(typedName) && (
+        <TextField
+          control={control}
+          name="providerPhone"
+          label="Provider’s mobile number"
+          hint="The customer sees it once they accept the quote"
+          inputMode="tel"
+        />
+      )}
       <NearestProviders bookingId={booking.id} chosenId={providerId} onChoose={choose} />
     </SheetBody>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { hasSlotPassed } from '#domain/bookings/slots.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import { needsNewSlot } from '#domain/bookings/slots.js';
 import { useActOnBookingMutation } from '../../redux/api/bookingsApi';
 import { serverNow } from '../../services/serverClock';
 import { showSuccess, withToast } from '../../services/toasts';
@@ -8,8 +9,10 @@ import { NewSlotSheet } from './NewSlotSheet';
 
 const CONFIRMED = 'Booking confirmed';
 
+/** Each answer names the version that its question was asked about. */
 export function QuoteDecision({ booking }) {
-  const { id, version } = booking;
+  const { id, version, providerName } = booking;
+  const price = formatRupees(booking.quote);
   const confirm = useConfirm();
   const [act, { isLoading, originalArgs }] = useActOnBookingMutation();
   // The sheet hides the price, so it closes if the quote is replaced beneath it.
@@ -19,9 +22,14 @@ export function QuoteDecision({ booking }) {
     isBusy: isLoading && originalArgs.action === action,
   });
 
-  function accept() {
-    if (hasSlotPassed(booking, serverNow())) setVersionInSheet(version);
-    else withToast(act({ id, action: 'accept', version }), CONFIRMED);
+  async function accept() {
+    if (needsNewSlot(booking, serverNow())) return setVersionInSheet(version);
+    const isSure = await confirm({
+      title: `Accept the quote of ${price}?`,
+      message: `You pay ${providerName} directly. After this, only our staff can cancel the booking.`,
+      confirmTitle: 'Yes, accept',
+    });
+    if (isSure) withToast(act({ id, action: 'accept', version }), CONFIRMED);
   }
 
   async function acceptWith({ slotStart }) {
@@ -33,10 +41,10 @@ export function QuoteDecision({ booking }) {
   async function decline() {
     const isSure = await confirm({
       title: 'Decline this quote?',
-      message: 'The booking stays open, and we will look for another price.',
+      message: `The booking stays open, and we will look for a better price than ${price}.`,
       confirmTitle: 'Yes, decline',
     });
-    if (isSure) withToast(act({ id, action: 'decline' }), 'Quote declined');
+    if (isSure) withToast(act({ id, action: 'decline', version }), 'Quote declined');
   }
 
   return (

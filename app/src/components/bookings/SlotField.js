@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { formatInstant, fromIst, istDate } from '#domain/basics/time.js';
-import { SLOT_TIMES, firstOpenDay, slotProblem } from '#domain/bookings/slots.js';
+import { SLOT_TIMES, firstOpenDay, lastOpenDay, slotProblem } from '#domain/bookings/slots.js';
 import { date } from '#domain/input/fields.js';
 import { useNow } from '../../hooks/useNow';
 import { Chip, Field } from '../kit';
@@ -31,6 +31,7 @@ export const SlotField = memo(function SlotField({ control }) {
         <DateInput
           label="Preferred date"
           min={istDate(now)}
+          max={lastOpenDay(now)}
           value={day}
           isInvalid={Boolean(dayProblem)}
           onChange={(picked) => pick({ day: picked })}

@@ -1,9 +1,10 @@
-import { useState } from 'react';
 import { canMove } from '#domain/basics/lifecycle.js';
-import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
+import { BOOKING_LIFECYCLE, awaitsCancellationAnswer } from '#domain/bookings/lifecycle.js';
 import { useHandleBookingMutation } from '../../redux/api/bookingsApi';
 import { showFailure, showSuccess } from '../../services/toasts';
 import { ReasonSheet, ActionSheet, Button, ButtonRow, useConfirm } from '../kit';
+import { useDecisionSheets } from '../shared/useDecisionSheets';
+import { changedQuestion } from './changedQuestion';
 import { ProviderSheet } from './ProviderSheet';
 
 const DONE = {
@@ -15,34 +16,40 @@ const DONE = {
   keep: 'Booking kept',
 };
 
+const QUESTIONS = {
+  start: {
+    title: 'Has the work started?',
+    message: 'The customer is told, and this cannot be undone.',
+    confirmTitle: 'Yes, it has started',
+  },
+  complete: {
+    title: 'Is the work complete?',
+    message: 'The customer is told, and the booking cannot be reopened.',
+    confirmTitle: 'Yes, complete it',
+  },
+};
+
 /** The likeliest next move as a button, with the rest in a menu beside it. */
 export function StaffBookingActions({ booking, onDecided }) {
-  const { id, status, providerName, cancelRequestedAt } = booking;
+  const { id, status, version, providerName, cancelRequestedAt } = booking;
   const confirm = useConfirm();
   const [handle, { isLoading }] = useHandleBookingMutation();
-  const [sheet, setSheet] = useState();
-  const sheetProps = (name) => ({
-    isOpen: sheet === name,
-    onClose: () => setSheet((open) => (open === name ? undefined : open)),
+  const { opens, sheetProps } = useDecisionSheets({
+    version,
+    ifChanged: changedQuestion(booking),
+    decide: run,
   });
 
-  const run = (action) => async (values) => {
+  async function run(action, values) {
     await handle({ id, action, ...values }).unwrap();
-    setSheet(undefined);
     showSuccess(DONE[action]);
     if (action !== 'assign') onDecided();
-  };
-
-  async function complete() {
-    const isSure = await confirm({
-      title: 'Is the work complete?',
-      message: 'The customer is told, and the booking cannot be reopened.',
-      confirmTitle: 'Yes, complete it',
-    });
-    if (isSure) run('complete')().catch(showFailure);
   }
 
-  const opens = (name) => () => setSheet(name);
+  const asksThenRuns = (action) => async () => {
+    if (await confirm(QUESTIONS[action])) run(action, { version }).catch(showFailure);
+  };
+
   const callOff = {
     move: 'callOff',
     title: 'Cancel booking',
@@ -64,13 +71,13 @@ export function StaffBookingActions({ booking, onDecided }) {
       icon: 'tag',
       onPress: opens('quote'),
     },
+    { move: 'start', title: 'Start work', icon: 'play', onPress: asksThenRuns('start') },
     {
-      move: 'start',
-      title: 'Start work',
-      icon: 'play',
-      onPress: () => run('start')().catch(showFailure),
+      move: 'complete',
+      title: 'Complete',
+      icon: 'check-circle',
+      onPress: asksThenRuns('complete'),
     },
-    { move: 'complete', title: 'Complete', icon: 'check-circle', onPress: complete },
     {
       move: 'assign',
       title: providerName ? 'Change provider' : 'Assign provider',
@@ -80,6 +87,7 @@ export function StaffBookingActions({ booking, onDecided }) {
     !cancelRequestedAt && callOff,
   ]
     .filter((action) => action && canMove(BOOKING_LIFECYCLE, status, action.move, 'staff'))
+    .filter(({ move }) => !awaitsCancellationAnswer(booking, move))
     .map(({ title, icon, color, onPress }) => ({ title, icon, color, onPress }));
 
   return (
@@ -94,22 +102,24 @@ export function StaffBookingActions({ booking, onDecided }) {
         onPress={main.onPress}
       />
       <ActionSheet title="More actions" actions={others} {...sheetProps('more')} />
-      <ProviderSheet isQuote booking={booking} onSubmit={run('quote')} {...sheetProps('quote')} />
-      <ProviderSheet booking={booking} onSubmit={run('assign')} {...sheetProps('assign')} />
+      <ProviderSheet isQuote booking={booking} {...sheetProps('quote')} />
+      <ProviderSheet booking={booking} {...sheetProps('assign')} />
       <ReasonSheet
         title="Cancel this booking?"
         message="The customer sees your reason."
         suggestions={['Cancelled at your request', 'No provider is free at that time']}
         confirmTitle="Yes, cancel it"
-        onSubmit={run('cancel')}
         {...sheetProps('cancel')}
       />
       <ReasonSheet
         title="Keep this booking?"
         message="The customer sees why it cannot be cancelled."
-        suggestions={['The provider is on the way', 'Materials have been bought']}
+        suggestions={[
+          'The provider is on the way',
+          'Materials have been bought',
+          'The work is already done',
+        ]}
         confirmTitle="Turn down the request"
-        onSubmit={run('keep')}
         {...sheetProps('keep')}
       />
     </ButtonRow>

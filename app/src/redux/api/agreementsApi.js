@@ -20,7 +20,11 @@ const agreementsApi = addEndpoints([], (build) => {
       extraOptions: { keepOffline: 5 },
     }),
     requestAgreement: write((data) => keyedPost('/agreements', data)),
-    cancelAgreement: write((id) => ({ method: 'POST', url: `/agreements/${id}/cancel` })),
+    cancelAgreement: write(({ id, ...data }) => ({
+      method: 'POST',
+      url: `/agreements/${id}/cancel`,
+      data,
+    })),
     agreementQueue: pagedList(build, {
       query: (params) => ({ url: '/staff/agreements', params }),
       providesTags: ['StaffQueue'],
@@ -30,10 +34,11 @@ const agreementsApi = addEndpoints([], (build) => {
     deliverDraft: staffWrite('deliver'),
     turnDownAgreement: staffWrite('cancel'),
     uploadAgreement: build.mutation({
-      queryFn: async ({ id, file }, api, options, request) =>
+      queryFn: async ({ id, version, file }, api, options, request) =>
         request({
           method: 'POST',
           url: `/staff/agreements/${id}/pdf`,
+          params: { version },
           data: await uploadForm(file),
           timeout: 2 * MINUTE,
         }),

@@ -1,9 +1,9 @@
 import { keyedPost } from './keyedPost';
 
-/** A mutation that adds an item under `path`, or replaces the one that its `id` names. */
+/** A mutation that adds an item under `path`, or changes the one that its `id` names. */
 export const saving = (path, tag) => ({
   query: ({ id, key, ...data }) =>
-    id ? { method: 'PUT', url: `${path}/${id}`, data } : keyedPost(path, { key, ...data }),
+    id ? { method: 'PATCH', url: `${path}/${id}`, data } : keyedPost(path, { key, ...data }),
   invalidatesTags: [tag],
 });
 

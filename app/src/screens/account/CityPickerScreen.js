@@ -22,11 +22,16 @@ const CITY_ICONS = {
 
 const TILES = CITIES.map(({ id, name }) => ({ key: id, title: name, icon: CITY_ICONS[id] }));
 
+const citySchema = onboardingSchema.pick({ cityId: true });
+
 export function CityPickerScreen({ navigation }) {
   const user = useUser();
   const isFirstUse = !isOnboarded(user);
   const [changeProfile] = useChangeProfileMutation();
-  const form = useSchemaForm(onboardingSchema, { name: user.name ?? '', cityId: user.cityId });
+  const form = useSchemaForm(isFirstUse ? onboardingSchema : citySchema, {
+    cityId: user.cityId,
+    ...(isFirstUse && { name: user.name ?? '' }),
+  });
   const { field: city, fieldState } = useController({ control: form.control, name: 'cityId' });
 
   const save = form.submit(async (profile) => {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { detailsOf } from '#domain/agreements/input.js';
 import { AgreementForm } from '../../components/agreements/AgreementForm';
 import { formValuesOf } from '../../components/agreements/startingDetails';
@@ -8,20 +7,12 @@ import { showSuccess } from '../../services/toasts';
 
 function CorrectionForm({ agreement, onSaved }) {
   const [correct] = useCorrectAgreementMutation();
-  const [opened] = useState(detailsOf(agreement));
-
-  // Only what was edited here is changed, so a colleague's correction of another field survives.
-  function save(details) {
-    const { id, version } = agreement;
-    const edits = Object.entries(details).filter(([name, value]) => value !== opened[name]);
-    return correct({ id, version, ...detailsOf(agreement), ...Object.fromEntries(edits) }).unwrap();
-  }
-
+  const { id, version } = agreement;
   return (
     <AgreementForm
-      details={formValuesOf(opened)}
+      details={formValuesOf(detailsOf(agreement))}
       submitTitle="Save details"
-      save={save}
+      save={(details) => correct({ id, version, ...details }).unwrap()}
       onSaved={onSaved}
     />
   );

@@ -6,6 +6,7 @@ import { BookingDetails, BookingHeading } from '../../components/bookings/Bookin
 import { BookingTimeline } from '../../components/bookings/BookingTimeline';
 import { CancelBooking } from '../../components/bookings/CancelBooking';
 import { QuoteCard } from '../../components/bookings/QuoteCard';
+import { QuoteChange } from '../../components/bookings/QuoteChange';
 import { QuoteDecision } from '../../components/bookings/QuoteDecision';
 import { Body, QueryView, Screen } from '../../components/kit';
 import { useNow } from '../../hooks/useNow';
@@ -22,6 +23,7 @@ function OwnBooking({ booking }) {
     <Body footer={canDecide && <QuoteDecision booking={booking} />}>
       <BookingHeading booking={booking} />
       <BookingNotices booking={booking} />
+      {canDecide && <QuoteChange key={booking.id} booking={booking} />}
       <QuoteCard booking={booking} />
       <BookingTimeline booking={booking} />
       <BookingDetails booking={booking} />

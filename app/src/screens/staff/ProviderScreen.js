@@ -2,30 +2,45 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { formatPhone } from '#domain/accounts/accounts.js';
 import { CATEGORY_NAMES } from '#domain/bookings/categories.js';
 import { providerSchema } from '#domain/bookings/providers.js';
+import { PLACE_PARTS } from '#domain/places/changes.js';
 import { placeValues } from '#domain/places/place.js';
-import { ChipsField, FormSkeleton, QueryView, Screen, TextField } from '../../components/kit';
+import {
+  ChipsField,
+  FormSkeleton,
+  QueryView,
+  Screen,
+  TextField,
+  useConfirm,
+} from '../../components/kit';
 import { PlaceEditor } from '../../components/shared/place/PlaceEditor';
 import { useKeyed } from '../../hooks/useKeyed';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import {
   useProviderQuery,
   useRemoveProviderMutation,
   useSaveProviderMutation,
 } from '../../redux/api/providersApi';
+import { withToast } from '../../services/toasts';
 
 const schema = providerSchema();
 
+const REMOVAL_QUESTION = {
+  title: 'Remove this provider?',
+  message: 'Bookings that are already made stay as they are.',
+  confirmTitle: 'Yes, remove',
+  isDestructive: true,
+};
+
 function ProviderForm({ provider }) {
+  const confirm = useConfirm();
   const save = useKeyed(useSaveProviderMutation());
-  const [remove] = useRemoveProviderMutation();
+  const [removeProvider] = useRemoveProviderMutation();
   const { id, name = '', phoneE164, trades = [] } = provider;
-  const form = useSchemaForm(schema, {
-    name,
-    phone: formatPhone(phoneE164 ?? ''),
-    trades,
-    ...placeValues(provider),
-  });
+  const stored = { name, phone: formatPhone(phoneE164 ?? ''), trades, ...placeValues(provider) };
+  const form = useEditForm(schema, stored, PLACE_PARTS);
+  const remove = async () =>
+    (await confirm(REMOVAL_QUESTION)) && withToast(removeProvider(id), 'Provider removed');
   const { control } = form;
   return (
     <PlaceEditor noun="provider" {...{ id, form, save, remove }}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { canMove } from '#domain/basics/lifecycle.js';
 import { lenderResponseSchema } from '#domain/loans/input.js';
@@ -9,6 +10,7 @@ import {
   QueryView,
   Screen,
   TextField,
+  useConfirm,
   useLeaveGuard,
 } from '../../components/kit';
 import { LoanCard } from '../../components/loans/LoanCard';
@@ -25,7 +27,16 @@ const RESPONSES = [
   { move: 'contact', title: 'Contacted', kind: 'primary' },
 ];
 
+const DECLINE_QUESTION = {
+  title: 'Has the lender declined?',
+  message: 'The customer is told, and the request cannot be reopened.',
+  confirmTitle: 'Yes, mark it declined',
+  isDestructive: true,
+};
+
 function HandledLoan({ loan }) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
   const user = useUser();
   const openNext = useNextInQueue('loans');
   const [recordResponse] = useRecordLenderResponseMutation();
@@ -38,10 +49,12 @@ function HandledLoan({ loan }) {
 
   const record = (move) =>
     form.submit(async ({ note }) => {
-      await recordResponse({ id: loan.id, move, note }).unwrap();
+      if (move === 'decline' && !(await confirm(DECLINE_QUESTION))) return;
+      await recordResponse({ id: loan.id, version: loan.version, move, note }).unwrap();
       showSuccess('Response recorded');
       markSaved();
-      await openNext();
+      if (loan.dueAt) await openNext();
+      else navigation.goBack();
     });
 
   const footer = canRespond && (

@@ -1,39 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { capitalise } from '#domain/basics/words.js';
-import { showSuccess, withToast } from '../../../services/toasts';
-import { useLeaveGuard, Body, Button, useConfirm } from '../../kit';
+import { showSuccess } from '../../../services/toasts';
+import { useLeaveGuard, Body, Button } from '../../kit';
 import { PlaceFields } from './PlaceFields';
 
 /**
  * The page that adds something with a place or, given its `id`, edits or removes it.
- * @param {{ noun: string, save: Function, remove: Function }} props `save` and `remove` start
- *   mutations, and `children` are the fields above the place.
+ * @param {{ noun: string, save: Function, remove: Function }} props `save` starts a
+ *   mutation, `remove` says whether it has gone, and `children` are the fields above the place.
  */
 export function PlaceEditor({ noun, id, form, save, remove, children }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const markSaved = useLeaveGuard(form.hasChanges);
 
-  function finish(outcome) {
-    showSuccess(`${capitalise(noun)} ${outcome}`);
+  function leave() {
     markSaved();
     navigation.goBack();
   }
 
-  const submit = form.submit(async (values) => {
+  async function send(values) {
     await save({ id, ...values }).unwrap();
-    finish('saved');
-  });
-
-  async function confirmRemoval() {
-    const isSure = await confirm({
-      title: `Remove this ${noun}?`,
-      message: 'Bookings that are already made stay as they are.',
-      confirmTitle: 'Yes, remove',
-      isDestructive: true,
-    });
-    if (isSure && (await withToast(remove(id)))) finish('removed');
+    showSuccess(`${capitalise(noun)} saved`);
+    leave();
   }
+
+  const submit = id ? form.submitEdits(send) : form.submit(send);
+  const removeAndLeave = async () => (await remove()) && leave();
 
   return (
     <Body
@@ -41,7 +33,7 @@ export function PlaceEditor({ noun, id, form, save, remove, children }) {
     >
       {children}
       <PlaceFields form={form} />
-      {id && <Button kind="quietDanger" title={`Remove ${noun}`} writes onPress={confirmRemoval} />}
+      {id && <Button kind="quietDanger" title={`Remove ${noun}`} writes onPress={removeAndLeave} />}
     </Body>
   );
 }
