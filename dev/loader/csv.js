@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
-import { CITY_NAMES } from '#domain/basics/cities.js';
+import { toIsoDate } from '#domain/input/dates.js';
 import { OWN_FIELDS } from '#domain/listings/changes.js';
-import { AMENITIES, FURNISHINGS, PURPOSES, TYPES } from '#domain/listings/kinds.js';
+import { FACTS } from '#domain/listings/facts.js';
 import { SetupError } from '../../server/plumbing/errors.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -20,8 +20,8 @@ const fieldOf = (heading) => FIELD_OF_HEADING.get(bare(heading));
 const isHeader = ({ record }) => NEEDED_FIELDS.every((name) => record.map(fieldOf).includes(name));
 
 // A cell that these readers do not recognise is passed on as typed, for the product's rules to judge.
-const oneOf = (labels) => (cell) =>
-  Object.keys(labels).find((key) => [key, labels[key]].map(bare).includes(bare(cell))) ?? cell;
+const oneOf = (cell, { options }) =>
+  Object.keys(options).find((key) => [key, options[key]].map(bare).includes(bare(cell))) ?? cell;
 const wholeNumber = (cell) => (/^\d+$/.test(cell) ? Number(cell) : cell);
 const degrees = (cell) => {
   const value = Number(cell.replace(',', '.'));
@@ -29,21 +29,19 @@ const degrees = (cell) => {
 };
 const list = (cell) => cell.split(/\s*[,;|]\s*/);
 
-const READERS = {
-  cityId: oneOf(CITY_NAMES),
-  purpose: oneOf(PURPOSES),
-  type: oneOf(TYPES),
-  furnishing: oneOf(FURNISHINGS),
-  amenities: (cell) => list(cell).map(oneOf(AMENITIES)),
+const READER_OF_KIND = {
+  oneOf,
+  severalOf: (cell, fact) => list(cell).map((item) => oneOf(item, fact)),
   photos: list,
-  price: wholeNumber,
+  rupees: wholeNumber,
   deposit: wholeNumber,
-  maintenance: wholeNumber,
-  areaSqft: wholeNumber,
-  rooms: wholeNumber,
-  lat: degrees,
-  lng: degrees,
+  area: wholeNumber,
+  count: wholeNumber,
+  degrees,
+  date: toIsoDate,
 };
+
+const readCell = (cell, fact) => READER_OF_KIND[fact?.kind]?.(cell, fact) ?? cell;
 
 const recordsIn = (bytes, options) =>
   parse(bytes, {
@@ -87,7 +85,7 @@ function readRow(columns, { record, info: { lines: line } }) {
   columns.forEach(({ heading, field }, position) => {
     const cell = record[position]?.trim() ?? '';
     if (NO_VALUE.test(cell)) return;
-    if (field) row.listing[field] = READERS[field]?.(cell) ?? cell;
+    if (field) row.listing[field] = readCell(cell, FACTS[field]);
     else row.others[heading] = cell;
   });
   return row;

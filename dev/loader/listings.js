@@ -4,7 +4,8 @@ import { cityById } from '#domain/basics/cities.js';
 import * as field from '#domain/input/fields.js';
 import { phoneField } from '#domain/input/phone.js';
 import { ownFieldsOf } from '#domain/listings/changes.js';
-import { MAX_TITLE_LENGTH, PHOTO_COUNT } from '#domain/listings/input.js';
+import { FACTS } from '#domain/listings/facts.js';
+import { PHOTO_COUNT } from '#domain/listings/input.js';
 import { TYPES } from '#domain/listings/kinds.js';
 import { findLocality } from '#domain/localities.js';
 import { checkComplete, editedColumns } from '../../server/features/listings/own-columns.js';
@@ -38,7 +39,7 @@ function completed(given, pool) {
   const summary = `${TYPES[type]} in ${locality}`;
   return {
     ...given,
-    title: given.title ?? summary.slice(0, MAX_TITLE_LENGTH),
+    title: given.title ?? summary.slice(0, FACTS.title.schema.maxLength),
     description: given.description ?? `${summary}, direct from the owner. Visits by appointment.`,
     address: given.address ?? `1 Main Road, ${locality}`,
     ...(centre && given.lat === null && given.lng === null && { lat: centre.lat, lng: centre.lng }),

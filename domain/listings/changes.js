@@ -1,28 +1,11 @@
-import { hidePhoneNumbers } from '../input/phones-in-text.js';
-import { localityKey } from '../localities.js';
-import { listingDraftSchema } from './input.js';
+import { ALL_FACTS, FACTS, byFact } from './facts.js';
 
 /** The fields that an owner fills in. */
-export const OWN_FIELDS = Object.keys(listingDraftSchema.shape);
-
-/** What staff vouch for: the price, the photos, the place, and what is on offer. */
-const VERIFIED_FIELDS = [
-  'price',
-  'photos',
-  'address',
-  'locality',
-  'cityId',
-  'lat',
-  'lng',
-  'purpose',
-  'type',
-];
-
-const BLANKS = { amenities: [], photos: [] };
+export const OWN_FIELDS = Object.keys(FACTS);
 
 /** All of a listing's own fields and nothing else, with blanks for those that it lacks. */
 export const ownFieldsOf = (listing) =>
-  Object.fromEntries(OWN_FIELDS.map((name) => [name, listing[name] ?? BLANKS[name] ?? null]));
+  byFact(({ name, isList }) => listing[name] ?? (isList ? [] : null));
 
 /** The own fields after an edit. A field that is undefined in `changes` stays as it was. */
 export const withChanges = (listing, changes) =>
@@ -32,24 +15,26 @@ export const withChanges = (listing, changes) =>
   });
 
 /** Another spelling of a locality, order of amenities or hidden number means the same to a seeker. */
-const meaningOf = ({ title, description, cityId, locality, amenities, ...fields }) => ({
-  ...fields,
-  title: title && hidePhoneNumbers(title),
-  description: description && hidePhoneNumbers(description),
-  cityId,
-  locality: cityId && locality ? localityKey(cityId, locality) : locality,
-  amenities: [...amenities].sort(),
-});
+function meaningOf({ name, meaning }, listing) {
+  const value = listing[name];
+  return JSON.stringify(value && meaning ? meaning(value, listing) : value);
+}
 
 /**
  * The names of the own fields whose values differ.
  * @param {object} after Values that have passed `listingDraftSchema`. It may be partial.
  */
 export function changedFields(before, after) {
-  const [was, is] = [ownFieldsOf(before), withChanges(before, after)].map(meaningOf);
-  return OWN_FIELDS.filter((name) => JSON.stringify(was[name]) !== JSON.stringify(is[name]));
+  const [was, is] = [ownFieldsOf(before), withChanges(before, after)];
+  const changed = ALL_FACTS.filter((fact) => meaningOf(fact, was) !== meaningOf(fact, is));
+  return changed.map(({ name }) => name);
 }
 
-/** Whether this edit would send a live listing back to staff. */
-export const needsReverification = (before, after) =>
-  changedFields(before, after).some((name) => VERIFIED_FIELDS.includes(name));
+/**
+ * Whether an edit would send a live listing back to staff.
+ * @param {object} vouched The own fields as staff last approved them, so that small edits add up.
+ */
+export const needsReverification = (vouched, edited) =>
+  changedFields(vouched, edited).some((name) =>
+    FACTS[name].reverify?.(vouched[name], edited[name]),
+  );

@@ -3,52 +3,27 @@ import { groupDigits } from '../basics/words.js';
 import { readAmount } from '../input/amounts.js';
 import { readWholeNumber } from '../input/typed-numbers.js';
 import { canonicalLocality } from '../localities.js';
-import { listingDraftSchema, listingProblems } from './input.js';
-import { AMENITIES, hasRooms, isCommercial } from './kinds.js';
+import { ALL_FACTS, appliesTo, byFact } from './facts.js';
+import { depositOf, listingDraftSchema, listingProblems } from './input.js';
+import { hasRooms } from './kinds.js';
 import { kindText } from './wording.js';
 
 const FIELDS = listingDraftSchema.shape;
-const LISTS = ['amenities', 'photos'];
-const COORDINATES = ['lat', 'lng'];
 
-const isBuilt = ({ type }) => type !== 'plot';
-
-const ASKED_IF = {
-  rooms: ({ type }) => hasRooms(type),
-  furnishing: isBuilt,
-  maintenance: isBuilt,
-  deposit: ({ purpose }) => purpose === 'rent',
-};
-
-/** Whether a field makes sense for this type and purpose. */
-export const isAsked = (name, values) => ASKED_IF[name]?.(values) ?? true;
-
-const PLOT_AMENITIES = ['security', 'water_supply', 'clubhouse', 'play_area', 'garden'];
-const COMMERCIAL_AMENITIES = [
-  'lift',
-  'parking',
-  'power_backup',
-  'security',
-  'water_supply',
-  'air_conditioning',
-  'wifi',
-];
-
-/** The amenities worth offering for a type, and any that are chosen already. */
-export function amenityChoices(type, chosen) {
-  if (hasRooms(type)) return AMENITIES;
-  const offered = [...(isCommercial(type) ? COMMERCIAL_AMENITIES : PLOT_AMENITIES), ...chosen];
-  return Object.fromEntries(offered.map((amenity) => [amenity, AMENITIES[amenity]]));
+/** A fact's options that suit a type, and any that are chosen already. */
+export function optionsFor({ options, suiting }, type, chosen) {
+  if (!suiting) return options;
+  const offered = [...suiting(type), ...chosen];
+  return Object.fromEntries(offered.map((key) => [key, options[key]]));
 }
 
-function formValueOf(name, value) {
-  if (LISTS.includes(name)) return value ?? [];
-  if (COORDINATES.includes(name)) return value ?? null;
+function formValueOf({ kind, isList }, value) {
+  if (isList) return value ?? [];
+  if (kind === 'degrees') return value ?? null;
   return typeof value === 'number' ? groupDigits(value) : (value ?? '');
 }
 
-export const formValuesOf = (listing) =>
-  Object.fromEntries(Object.keys(FIELDS).map((name) => [name, formValueOf(name, listing[name])]));
+export const formValuesOf = (listing) => byFact((fact) => formValueOf(fact, listing[fact.name]));
 
 /**
  * @returns {{ listing: object, unreadable: Record<string, string>, problems: Record<string, string> }}
@@ -57,11 +32,15 @@ export const formValuesOf = (listing) =>
 export function readListingForm(values) {
   const listing = {};
   const unreadable = {};
-  for (const [name, schema] of Object.entries(FIELDS)) {
-    const { data, error } = schema.safeParse(isAsked(name, values) ? values[name] : null);
+  for (const fact of ALL_FACTS) {
+    const { name } = fact;
+    const { data, error } = FIELDS[name].safeParse(appliesTo(fact, values) ? values[name] : null);
     if (error) unreadable[name] = error.issues[0].message;
     else listing[name] = data;
   }
+  const deposit = depositOf(listing);
+  listing.deposit = deposit.value;
+  if (deposit.problem) unreadable.deposit = deposit.problem;
   // A price beyond every limit is told the limits of its own purpose.
   const { value: price } = readAmount(values.price);
   const problems = listingProblems({ ...listing, price });

@@ -2,67 +2,29 @@ import * as z from 'zod';
 import { cityById } from '../basics/cities.js';
 import { distanceKm } from '../basics/geo.js';
 import { formatRupees } from '../basics/rupees.js';
+import { depositInRupees } from '../input/deposits.js';
 import * as field from '../input/fields.js';
 import { phoneNumbersIn } from '../input/phones-in-text.js';
-import { AMENITIES, FURNISHINGS, PURPOSES, TYPES, hasRooms, isOfferedFor } from './kinds.js';
+import { ALL_FACTS, FACTS, appliesTo, byFact } from './facts.js';
+import { TYPES, isOfferedFor } from './kinds.js';
 
-export const PRICE_LIMITS = {
-  rent: { min: 1_000, max: 10_000_000 },
-  sale: { min: 100_000, max: 1_000_000_000 },
-};
-export const PHOTO_COUNT = { min: 3, max: 20 };
-const MAX_ROOMS = 50;
-export const MAX_TITLE_LENGTH = 120;
+export const PRICE_LIMITS = FACTS.price.limits;
+export const PHOTO_COUNT = FACTS.photos.limits;
 export const MAX_PIN_KM_FROM_CITY = 100;
 
-const REQUIRED = {
-  purpose: 'Choose rent or sale',
-  type: 'Choose a property type',
-  cityId: 'Choose a city',
-  locality: 'Enter the locality',
-  address: 'Enter the address',
-  lat: 'Place the pin on the map',
-  lng: 'Place the pin on the map',
-  title: 'Give the listing a title',
-  price: 'Enter the price',
-  areaSqft: 'Enter the area',
-};
-
-const withoutRepeats = (values) => [...new Set(values)];
-
 /** A listing's own fields. Any may be missing, since a draft can be partial. */
-export const listingDraftSchema = z.strictObject({
-  purpose: field.optional(field.choice(PURPOSES, REQUIRED.purpose)),
-  type: field.optional(field.choice(TYPES, REQUIRED.type)),
-  cityId: field.optional(field.cityId),
-  locality: field.optional(field.locality),
-  address: field.optional(field.address),
-  lat: field.optional(field.latitude),
-  lng: field.optional(field.longitude),
-  title: field.optional(field.text({ missing: REQUIRED.title, max: MAX_TITLE_LENGTH })),
-  description: field.optional(
-    field.text({ missing: 'Describe the property', max: 4000, multiline: true }),
-  ),
-  price: field.optional(field.rupees({ min: PRICE_LIMITS.rent.min, max: PRICE_LIMITS.sale.max })),
-  deposit: field.optional(field.rupees({ min: 0, max: PRICE_LIMITS.sale.max })),
-  maintenance: field.optional(field.rupees({ min: 0, max: PRICE_LIMITS.rent.max })),
-  areaSqft: field.optional(field.areaSqft),
-  rooms: field.optional(field.wholeNumber({ min: 1, max: MAX_ROOMS })),
-  furnishing: field.optional(field.choice(FURNISHINGS, 'Choose the furnishing')),
-  availableFrom: field.optional(field.date),
-  amenities: z
-    .array(
-      field.choice(AMENITIES, 'Choose amenities from the list'),
-      'Choose amenities from the list',
-    )
-    .overwrite(withoutRepeats)
-    .optional(),
-  photos: z
-    .array(field.text({ missing: 'Upload this photo again', max: 200 }), 'Add photos')
-    .overwrite(withoutRepeats)
-    .max(PHOTO_COUNT.max, `Add at most ${PHOTO_COUNT.max} photos`)
-    .optional(),
-});
+export const listingDraftSchema = z.strictObject(
+  byFact(({ schema, isList }) => (isList ? schema.optional() : field.optional(schema))),
+);
+
+/**
+ * That schema lets a deposit through as so many months, since an edit need not repeat the rent.
+ * @returns {import('../input/typed-numbers.js').Reading} It in rupees.
+ */
+export function depositOf({ deposit, purpose, price }) {
+  const isMonthlyRent = purpose === 'rent' && price <= PRICE_LIMITS.rent.max;
+  return depositInRupees(deposit, isMonthlyRent ? price : null);
+}
 
 /** Why a pin cannot belong to the city, or nothing when it can. */
 export function pinProblem(cityId, pin) {
@@ -97,11 +59,13 @@ export function listingProblems(listing) {
       'Leave phone numbers out of the locality',
     lat: has('cityId', 'lat', 'lng') && pinProblem(cityId, listing),
     price: has('purpose', 'price') && priceProblem(purpose, price),
-    rooms: hasRooms(type) && !has('rooms') && 'Choose the number of bedrooms',
     photos: photos.length < PHOTO_COUNT.min && `Add at least ${PHOTO_COUNT.min} photos`,
   };
+  const missing = ALL_FACTS.filter(
+    (fact) => fact.required && appliesTo(fact, listing) && !has(fact.name),
+  );
   return Object.fromEntries([
-    ...Object.entries(REQUIRED).filter(([name]) => !has(name)),
+    ...missing.map(({ name, required }) => [name, required]),
     ...Object.entries(broken).filter(([, problem]) => problem),
   ]);
 }

@@ -2,14 +2,14 @@
 // and gives nothing for what the draft lacks.
 import { CITY_NAMES } from '../basics/cities.js';
 import { formatRupeesShort } from '../basics/rupees.js';
-import { countOf, groupDigits } from '../basics/words.js';
-import { TYPES } from './kinds.js';
-
-const SIZED_IN_BHK = ['apartment', 'house', 'shared_flat'];
+import { FACTS, factText } from './facts.js';
+import { TYPES, isSizedInBhk } from './kinds.js';
 
 /** "2 BHK apartment", "PG", "Plot". */
 export const kindText = ({ type, rooms }) =>
-  rooms && SIZED_IN_BHK.includes(type) ? `${rooms} BHK ${TYPES[type].toLowerCase()}` : TYPES[type];
+  rooms && isSizedInBhk(type)
+    ? `${factText(FACTS.rooms, { type, rooms })} ${TYPES[type].toLowerCase()}`
+    : TYPES[type];
 
 /** What follows the figure of a price: " / month", or nothing for a sale. */
 export const periodText = ({ purpose }) => (purpose === 'rent' ? ' / month' : '');
@@ -19,10 +19,7 @@ export const priceText = (listing) =>
   listing.price ? formatRupeesShort(listing.price) + periodText(listing) : undefined;
 
 /** "1,200 sq ft". */
-export const areaText = ({ areaSqft }) => (areaSqft ? `${groupDigits(areaSqft)} sq ft` : undefined);
-
-/** "2 rooms". */
-export const roomsText = ({ rooms }) => (rooms ? countOf(rooms, 'room') : undefined);
+export const areaText = (listing) => factText(FACTS.areaSqft, listing);
 
 /** "Baner, Pune". */
 export const placeText = ({ locality, cityId }) =>

@@ -1,5 +1,6 @@
 // What the app does to a search, which it holds as the strings of its query.
 import { COMMERCIAL_TYPES, RESIDENTIAL_TYPES, isOfferedFor } from '../listings/kinds.js';
+import { choicesIn } from './comma-lists.js';
 import { boxAround, queryOf, searchSchema } from './filters.js';
 
 const NEARBY_KM = 3;
@@ -10,8 +11,6 @@ export const CATEGORIES = {
   commercial: COMMERCIAL_TYPES.join(),
   plots: 'plot',
 };
-
-export const choicesIn = (commaList) => commaList?.split(',') ?? [];
 
 /** A link's params as a search: of homes to rent unless they say otherwise, less any that are wrong. */
 export function readSearch(params, cityId) {

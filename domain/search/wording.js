@@ -1,12 +1,10 @@
 // How a search reads. Each function takes the strings of its query.
 import { CITY_NAMES } from '../basics/cities.js';
-import { formatRupeesShort } from '../basics/rupees.js';
-import { formatDate } from '../basics/time.js';
 import { capitalise, countOf, groupDigits } from '../basics/words.js';
-import { AMENITIES, FURNISHINGS, TYPES } from '../listings/kinds.js';
 import { nearestLocalities } from '../localities.js';
-import { CATEGORIES, choicesIn } from './changes.js';
-import { MAX_EXACT_TOTAL, ROOM_CHOICES } from './filters.js';
+import { CATEGORIES } from './changes.js';
+import { FACT_FILTERS, filterOn } from './fact-filters.js';
+import { MAX_EXACT_TOTAL } from './filters.js';
 
 const NOUNS = {
   [CATEGORIES.homes]: ['home', 'homes'],
@@ -42,34 +40,17 @@ export function totalText(search, total) {
   return `${count} for ${search.purpose}`;
 }
 
-function rangeText(min, max, format, unit = '') {
-  if (min && max) return `${format(min)} – ${format(max)}${unit}`;
-  if (min) return `From ${format(min)}${unit}`;
-  return max && `Up to ${format(max)}${unit}`;
-}
-
 /** "₹8,000 – ₹15,000", "Up to ₹50 L". */
-export const budgetText = ({ priceMin, priceMax }) =>
-  rangeText(priceMin, priceMax, (amount) => formatRupeesShort(Number(amount)));
-
-const labelsText = (chosen, labels) =>
-  choicesIn(chosen)
-    .map((key) => labels[key])
-    .join(', ');
+export const budgetText = filterOn('price').text;
 
 /**
- * The filters that narrow a search, each with the parameters that hold it.
+ * The filters that narrow a search, each with the parameters that hold it. A whole category of
+ * types is not one, since `whatText` names it.
  * @returns {{ text: string, names: string[] }[]}
  */
-export function activeFilters(search) {
-  const { type, rooms, areaMin, areaMax, furnishing, amenities, availableFrom } = search;
-  return [
-    [!(type in NOUNS) && labelsText(type, TYPES), 'type'],
-    [budgetText(search), 'priceMin', 'priceMax'],
-    [rooms && `${labelsText(rooms, ROOM_CHOICES)} ${rooms === '1' ? 'room' : 'rooms'}`, 'rooms'],
-    [rangeText(areaMin, areaMax, groupDigits, ' sq ft'), 'areaMin', 'areaMax'],
-    [labelsText(furnishing, FURNISHINGS), 'furnishing'],
-    [labelsText(amenities, AMENITIES), 'amenities'],
-    [availableFrom && `Available by ${formatDate(availableFrom)}`, 'availableFrom'],
-  ].flatMap(([text, ...names]) => (text ? { text, names } : []));
+export function activeFilters({ type, ...others }) {
+  const narrowing = type in NOUNS ? others : { type, ...others };
+  return FACT_FILTERS.filter(({ names }) => names.some((name) => narrowing[name])).map(
+    ({ text, names }) => ({ text: text(narrowing), names }),
+  );
 }

@@ -34,7 +34,11 @@ test('edits of different fields that race are all kept, on one card', async () =
   const { owner, ids } = await ownerOfTwo();
   const path = `/listings/${ids[0]}`;
   for (const round of [1, 2, 3, 4, 5]) {
-    const changes = { title: `Round ${round}`, areaSqft: 900 + round, rooms: round };
+    const changes = {
+      title: `Round ${round}`,
+      areaSqft: 900 + round,
+      furnishing: round % 2 ? 'full' : 'semi',
+    };
     const answers = await Promise.all([
       owner.request('POST', `${path}/confirm`),
       ...Object.entries(changes).map(([name, to]) => owner.request('PATCH', path, { [name]: to })),

@@ -16,9 +16,9 @@ const EDITS = {
   description: ['Quiet', null, false],
   price: [30_000, 30_001, true],
   deposit: [null, 0, false],
-  maintenance: [0, 1500, false],
+  maintenance: [0, 1500, true],
   areaSqft: [1000, 1100, false],
-  rooms: [2, 3, false],
+  rooms: [2, 3, true],
   furnishing: ['semi', 'full', false],
   availableFrom: [null, '2027-02-01', false],
   amenities: [['lift', 'gym'], ['lift'], false],
@@ -48,4 +48,20 @@ test('any mix of edits is found exactly, and goes to staff if one of them must',
 test('another spelling, another order of amenities and a field left out change nothing', () => {
   const after = { locality: 'sec-50', amenities: ['gym', 'lift'], price: undefined };
   assert.deepEqual(changedFields(before, after), []);
+});
+
+test('a higher charge, other bedrooms or an area over a tenth away goes back to staff', () => {
+  const vouched = { ...before, deposit: 125_000, maintenance: 2500, rooms: 2, areaSqft: 1050 };
+  const goesBack = (name, ...values) =>
+    values.map((value) => needsReverification(vouched, { ...vouched, [name]: value }));
+  assert.deepEqual(goesBack('deposit', 900_000, 125_001), [true, true]);
+  assert.deepEqual(goesBack('deposit', 124_999, 0, null), [false, false, false]);
+  assert.deepEqual(goesBack('maintenance', 25_000, 2000), [true, false]);
+  assert.deepEqual(goesBack('rooms', 4, 1), [true, true]);
+  assert.deepEqual(goesBack('areaSqft', 2400, 1156, 944), [true, true, true]);
+  assert.deepEqual(goesBack('areaSqft', 1155, 945), [false, false]);
+});
+
+test('a charge that staff never saw is a higher one', () => {
+  assert.equal(needsReverification({ ...before, deposit: null }, { deposit: 50_000 }), true);
 });

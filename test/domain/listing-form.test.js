@@ -2,12 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { ownFieldsOf } from '#domain/listings/changes.js';
-import {
-  amenityChoices,
-  formValuesOf,
-  readListingForm,
-  suggestTitle,
-} from '#domain/listings/form.js';
+import { FACTS } from '#domain/listings/facts.js';
+import { formValuesOf, optionsFor, readListingForm, suggestTitle } from '#domain/listings/form.js';
 import { PRICE_LIMITS } from '#domain/listings/input.js';
 import { TYPES, hasRooms } from '#domain/listings/kinds.js';
 import { FLAT } from '../support/listings.js';
@@ -73,6 +69,15 @@ test('answers that no longer apply are dropped, even unreadable ones', () => {
 });
 
 test('an amenity that is chosen stays on offer, so that it can be unchosen', () => {
-  assert.equal(amenityChoices('plot', []).lift, undefined);
-  assert.equal(amenityChoices('plot', ['lift']).lift, 'Lift');
+  const offered = (amenities) => optionsFor(FACTS.amenities, 'plot', amenities);
+  assert.equal(offered([]).lift, undefined);
+  assert.equal(offered(['lift']).lift, 'Lift');
+});
+
+test('a deposit may be none, or so many months of a rent', () => {
+  const depositOf = (deposit) => read({ price: '24k', deposit }).listing.deposit;
+  assert.deepEqual(['Nil', 'No deposit', '2 months'].map(depositOf), [0, 0, 48_000]);
+  assert.deepEqual(read({ price: '', deposit: '2 months' }).unreadable, {
+    deposit: 'Without a monthly rent, give the deposit in rupees',
+  });
 });

@@ -69,7 +69,7 @@ test('a search reads in plain words', () => {
   const search = { ...HOMES, priceMax: '12500000', rooms: '4,5', areaMin: '1200' };
   assert.deepEqual(
     activeFilters(search).map(({ text }) => text),
-    ['Up to ₹1.25 Cr', '4, 5+ rooms', 'From 1,200 sq ft'],
+    ['Up to ₹1.25 Cr', '4, 5+ BHK', 'From 1,200 sq ft'],
   );
   assert.equal(totalText(HOMES, 1000), '1,000 homes for rent');
   assert.equal(totalText(HOMES, 1001), '1,000+ homes for rent');

@@ -3,10 +3,11 @@ import {
   AMENITIES,
   COMMERCIAL_TYPES,
   FURNISHINGS,
+  MOST_ROOMS,
   RESIDENTIAL_TYPES,
   isCommercial,
 } from '#domain/listings/kinds.js';
-import { MOST_ROOMS, SORTS, boxAround, queryOf } from '#domain/search/filters.js';
+import { SORTS, boxAround, queryOf } from '#domain/search/filters.js';
 
 /**
  * A search that someone who wants a place like this listing might make. Starting from a listing

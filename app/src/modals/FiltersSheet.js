@@ -1,35 +1,38 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { groupDigits } from '#domain/basics/words.js';
-import { AMENITIES, FURNISHINGS, TYPES, hasRooms, isOfferedFor } from '#domain/listings/kinds.js';
-import { CATEGORIES, choicesIn, typesOfferedFor, withoutFilters } from '#domain/search/changes.js';
-import { ROOM_CHOICES, searchSchema } from '#domain/search/filters.js';
-import {
-  AmountField,
-  Button,
-  ChipsField,
-  DateField,
-  Field,
-  Sheet,
-  SheetBody,
-  Text,
-  TextField,
-} from '../components/kit';
-import { BudgetBands } from '../components/search/BudgetBands';
+import { appliesTo, factPrompt } from '#domain/listings/facts.js';
+import { RESIDENTIAL_TYPES, TYPES, isOfferedFor } from '#domain/listings/kinds.js';
+import { CATEGORIES, typesOfferedFor, withoutFilters } from '#domain/search/changes.js';
+import { choicesIn } from '#domain/search/comma-lists.js';
+import { FACT_FILTERS } from '#domain/search/fact-filters.js';
+import { searchSchema } from '#domain/search/filters.js';
+import { Button, ChipsField, Field, Sheet, SheetBody } from '../components/kit';
+import { FilterField } from '../components/search/FilterField';
 import { PurposeSwitch } from '../components/search/PurposeSwitch';
-import { RangeFields } from '../components/search/RangeFields';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 
-const each = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
+const isRange = ({ test }) => test === 'between';
+
+const BENEATH_TYPE = [
+  ...FACT_FILTERS.filter(isRange),
+  ...FACT_FILTERS.filter((filter) => !isRange(filter) && filter.param !== 'type'),
+];
+
+const byParam = (filters, valueOf) =>
+  Object.fromEntries(
+    filters.flatMap((filter) => filter.names.map((name) => [name, valueOf(name, filter)])),
+  );
+
+function formValueOf(filter, text) {
+  if (filter.options) return choicesIn(text);
+  return isRange(filter) ? groupDigits(text ?? '') : (text ?? '');
+}
 
 /** A search of all homes starts with no type ticked, so that one tap narrows it to that type. */
 const formValuesOf = (search) => ({
-  availableFrom: '',
   ...search,
-  ...each(['priceMin', 'priceMax', 'areaMin', 'areaMax'], (name) =>
-    groupDigits(search[name] ?? ''),
-  ),
-  ...each(['type', 'rooms', 'furnishing', 'amenities'], (name) => choicesIn(search[name])),
+  ...byParam(FACT_FILTERS, (name, filter) => formValueOf(filter, search[name])),
   ...(search.type === CATEGORIES.homes && { type: [] }),
 });
 
@@ -40,7 +43,8 @@ function FiltersForm({ search, onApply }) {
   const form = useSchemaForm(searchSchema, formValuesOf(search));
   const { control } = form;
   const [purpose, types] = useWatch({ control, name: ['purpose', 'type'] });
-  const asksRooms = types.length === 0 || types.some(hasRooms);
+  const typesMeant = types.length > 0 ? types : RESIDENTIAL_TYPES;
+  const isAsked = ({ fact }) => typesMeant.some((type) => appliesTo(fact, { type, purpose }));
 
   function changePurpose(next) {
     form.setValue('purpose', next);
@@ -53,9 +57,8 @@ function FiltersForm({ search, onApply }) {
 
   const { locality, bbox } = search;
   const reset = () => form.reset(formValuesOf({ ...withoutFilters(search), locality, bbox }));
-  const apply = form.submit((filters) =>
-    onApply(asksRooms ? filters : { ...filters, rooms: null }),
-  );
+  const unasked = BENEATH_TYPE.filter((filter) => !isAsked(filter));
+  const apply = form.submit((filters) => onApply({ ...filters, ...byParam(unasked, () => null) }));
   const footer = (
     <View className="flex-row gap-2">
       <Button kind="quiet" title="Reset" onPress={reset} />
@@ -73,28 +76,13 @@ function FiltersForm({ search, onApply }) {
         label={types.length > 0 ? 'Type' : 'Type: any home'}
         options={typeOptionsFor(purpose)}
       />
-      <RangeFields form={form} name="price" noun="budget" as={AmountField}>
-        <BudgetBands form={form} />
-      </RangeFields>
-      <RangeFields
-        form={form}
-        name="area"
-        noun="area"
-        as={TextField}
-        inputMode="numeric"
-        suffix={<Text color="muted">sq ft</Text>}
-      />
-      {asksRooms && (
-        <ChipsField control={control} name="rooms" label="Rooms" options={ROOM_CHOICES} />
-      )}
-      <ChipsField control={control} name="furnishing" label="Furnishing" options={FURNISHINGS} />
-      <ChipsField control={control} name="amenities" label="Amenities" options={AMENITIES} />
-      <DateField
-        control={control}
-        name="availableFrom"
-        label="Available from"
-        hint="Shows what is free on or before this day."
-      />
+      {BENEATH_TYPE.filter(isAsked).map((filter) => (
+        <FilterField
+          key={filter.param}
+          {...{ form, filter }}
+          label={factPrompt(filter.fact, { purpose })}
+        />
+      ))}
     </SheetBody>
   );
 }

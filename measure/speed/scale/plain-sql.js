@@ -1,7 +1,7 @@
 // Search as it is usually first written: an index on each column, OFFSET and COUNT(*).
 import { and, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { MOST_ROOMS } from '#domain/search/filters.js';
+import { MOST_ROOMS } from '#domain/listings/kinds.js';
 import { buildOnce } from './kept-postgres.js';
 import { conditionsOf, orderOf } from './rival-filters.js';
 import { CARD_COLUMNS } from './source-rows.js';

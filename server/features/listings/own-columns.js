@@ -1,5 +1,5 @@
 import { ownFieldsOf, withChanges } from '#domain/listings/changes.js';
-import { listingProblems } from '#domain/listings/input.js';
+import { depositOf, listingProblems } from '#domain/listings/input.js';
 import { isCommercial } from '#domain/listings/kinds.js';
 import { invalid } from '../../plumbing/errors.js';
 import { localityColumns } from './locality-columns.js';
@@ -13,7 +13,10 @@ export function ownColumns(listing) {
 
 /** `ownColumns` after an edit. `commercial` follows from the type, so it may only agree with it. */
 export function editedColumns(listing, { commercial, ...changes }) {
-  const columns = ownColumns(withChanges(inOwnersWords(listing), changes));
+  const edited = withChanges(inOwnersWords(listing), changes);
+  const { value: deposit, problem } = depositOf(edited);
+  if (problem) throw invalid({ deposit: problem });
+  const columns = ownColumns({ ...edited, deposit });
   if (columns.type && commercial === !isCommercial(columns.type)) {
     throw invalid({ commercial: 'Shops and offices are commercial, and other types are not' });
   }

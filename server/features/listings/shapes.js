@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { stateLabels } from '#domain/basics/lifecycle.js';
 import * as field from '#domain/input/fields.js';
+import { byFact } from '#domain/listings/facts.js';
 import { canReopen } from '#domain/listings/freshness.js';
 import { listingDraftSchema } from '#domain/listings/input.js';
 import { isCommercial } from '#domain/listings/kinds.js';
@@ -17,33 +18,20 @@ export const listingBody = listingDraftSchema.extend({
 });
 
 const text = z.string().nullable();
-const number = z.number().nullable();
 const instant = z.date().nullable();
+
+/** Any of them may be missing from a draft. */
+export const ownFieldsShape = z.object(
+  byFact(({ shape, isList }) => (isList ? shape : shape.nullable())),
+);
 
 export const listingShape = z.object({
   id: z.string(),
   ownerId: z.string(),
   status: listingStatus,
   version: z.int(),
-  purpose: text,
-  type: text,
+  ...ownFieldsShape.shape,
   commercial: z.boolean(),
-  title: text,
-  description: text,
-  price: number,
-  deposit: number,
-  maintenance: number,
-  areaSqft: number,
-  rooms: number,
-  furnishing: text,
-  amenities: z.array(z.string()),
-  photos: z.array(z.string()),
-  availableFrom: text,
-  cityId: text,
-  locality: text,
-  address: text,
-  lat: number,
-  lng: number,
   rejectReason: text,
   closedReason: text,
   submittedAt: instant,

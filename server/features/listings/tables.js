@@ -1,7 +1,23 @@
 import { sql } from 'drizzle-orm';
 import { date, doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { byFact } from '#domain/listings/facts.js';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
+
+const textList = () => text().array().notNull().default([]);
+
+const COLUMN_OF_KIND = {
+  words: text,
+  oneOf: text,
+  severalOf: textList,
+  photos: textList,
+  rupees: integer,
+  deposit: integer,
+  area: integer,
+  count: integer,
+  degrees: doublePrecision,
+  date,
+};
 
 export const listings = pgTable(
   'listings',
@@ -10,28 +26,11 @@ export const listings = pgTable(
     ownerId: userRef().notNull(),
     status: text().notNull(),
     version: integer().notNull().default(1),
-    purpose: text(),
-    type: text(),
-    title: text(),
-    description: text(),
-    /** The title and description as typed, when a phone number is hidden in the two above. */
+    ...byFact(({ kind }) => COLUMN_OF_KIND[kind]()),
+    /** The title and description as typed, when a phone number is hidden in their own columns. */
     typedText: jsonb(),
-    price: integer(),
-    deposit: integer(),
-    maintenance: integer(),
-    areaSqft: integer(),
-    rooms: integer(),
-    furnishing: text(),
-    amenities: text().array().notNull().default([]),
-    photos: text().array().notNull().default([]),
-    availableFrom: date(),
-    cityId: text(),
-    address: text(),
-    locality: text(),
     localityKey: text(),
     localityFamilyKey: text(),
-    lat: doublePrecision(),
-    lng: doublePrecision(),
     rejectReason: text(),
     closedReason: text(),
     /** The listing's own fields as the public last saw them. */

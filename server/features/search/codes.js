@@ -3,8 +3,7 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { CITY_IDS } from '#domain/basics/cities.js';
-import { AMENITIES, FURNISHINGS, PURPOSES, TYPES } from '#domain/listings/kinds.js';
-import { ROOM_CHOICES } from '#domain/search/filters.js';
+import { AMENITIES, FURNISHINGS, PURPOSES, ROOM_CHOICES, TYPES } from '#domain/listings/kinds.js';
 
 /** Numbers the values from 1. A listing that has none of them gets 0. */
 const numbering = (values) => ({

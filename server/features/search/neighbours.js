@@ -1,6 +1,7 @@
 import { distanceKm } from '#domain/basics/geo.js';
+import { MOST_ROOMS } from '#domain/listings/kinds.js';
 import { nearestLocalities } from '#domain/localities.js';
-import { MOST_ROOMS, boxAround } from '#domain/search/filters.js';
+import { boxAround } from '#domain/search/filters.js';
 import { runSearch } from './run.js';
 
 const SHOWN = { localities: 5, nearby: 5, similar: 8 };

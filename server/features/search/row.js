@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { CARD_FIELDS } from '#domain/listings/cards.js';
-import { MOST_ROOMS } from '#domain/search/filters.js';
+import { MOST_ROOMS } from '#domain/listings/kinds.js';
 import { listings } from '../listings/tables.js';
 import * as code from './codes.js';
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import * as field from '#domain/input/fields.js';
-import { cardShape } from '#domain/listings/cards.js';
+import { approvedFields, cardShape } from '#domain/listings/cards.js';
+import { PARTICULARS } from '#domain/listings/facts.js';
 import { ABSENCES } from '#domain/shortlist/rules.js';
 import { emptyShape, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { addToShortlist, removeFromShortlist, shortlistOf, shortlistedIds } from './shortlist.js';
@@ -11,12 +12,7 @@ const entryShape = z.object({
   absence: z.enum(Object.keys(ABSENCES)).nullable(),
   createdAt: z.date(),
   /** A card, with what Compare needs besides. */
-  listing: cardShape.extend({
-    deposit: z.int().nullish(),
-    maintenance: z.int().nullish(),
-    availableFrom: z.string().nullish(),
-    amenities: z.array(z.string()),
-  }),
+  listing: cardShape.extend(approvedFields(PARTICULARS)),
 });
 
 export function shortlistRoutes(app, services) {

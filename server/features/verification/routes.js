@@ -1,11 +1,15 @@
 import * as z from 'zod';
 import * as field from '#domain/input/fields.js';
-import { OWN_FIELDS } from '#domain/listings/changes.js';
 import { SUBMISSIONS } from '#domain/listings/lifecycle.js';
 import { reasonSchema } from '#domain/staff/desk.js';
 import { idParams, listOf } from '../../plumbing/http/shapes.js';
 import { FLAG_FIELDS } from '../flags/flags.js';
-import { listingShape, namedListingShape, presentListing } from '../listings/shapes.js';
+import {
+  listingShape,
+  namedListingShape,
+  ownFieldsShape,
+  presentListing,
+} from '../listings/shapes.js';
 import { queueQuery } from '../staff/queues.js';
 import { approveListing, rejectListing } from './decisions.js';
 import { findReview, listQueue } from './queue.js';
@@ -17,11 +21,7 @@ const queueItemShape = namedListingShape.extend({
   ...FLAG_FIELDS,
 });
 
-const reviewShape = queueItemShape.extend({
-  approved: listingShape
-    .pick(Object.fromEntries(OWN_FIELDS.map((name) => [name, true])))
-    .nullable(),
-});
+const reviewShape = queueItemShape.extend({ approved: ownFieldsShape.nullable() });
 
 const seenVersion = z.strictObject({ version: field.version });
 

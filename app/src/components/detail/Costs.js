@@ -1,8 +1,13 @@
 import { View } from 'react-native';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { pricePerSqft, rentingCosts } from '#domain/listings/costs.js';
+import { FACTS, appliesTo, factLabel } from '#domain/listings/facts.js';
 import { Card, Fact, Section, Text } from '../kit';
-import { chargeText, totalText } from '../shared/listings/wording';
+import { statedText, totalText } from '../shared/listings/wording';
+
+const Charge = ({ fact, listing, period = '' }) => (
+  <Fact label={factLabel(fact, listing)} value={statedText(fact, listing) + period} />
+);
 
 function Total({ label, total }) {
   return (
@@ -21,9 +26,9 @@ function RentingCosts({ listing }) {
   const { monthly, moveIn } = rentingCosts(listing);
   return (
     <Card isOutlined>
-      <Fact label="Rent" value={formatRupees(listing.price)} />
-      <Fact label="Maintenance" value={chargeText(listing.maintenance)} />
-      <Fact label="Deposit" value={chargeText(listing.deposit)} />
+      <Charge fact={FACTS.price} listing={listing} />
+      <Charge fact={FACTS.maintenance} listing={listing} />
+      <Charge fact={FACTS.deposit} listing={listing} />
       <View className="flex-row flex-wrap gap-2">
         <Total label="Monthly total" total={monthly} />
         <Total label="Cash to move in" total={moveIn} />
@@ -37,16 +42,15 @@ function RentingCosts({ listing }) {
 }
 
 function BuyingCosts({ listing }) {
-  const { price, areaSqft, deposit, maintenance, type } = listing;
+  const { areaSqft, deposit, maintenance } = listing;
   return (
     <Card isOutlined>
-      <Fact label="Price" value={formatRupees(price)} />
+      <Charge fact={FACTS.price} listing={listing} />
       <Fact label="Per sq ft" value={areaSqft && formatRupees(pricePerSqft(listing))} />
-      <Fact label="Deposit" value={deposit > 0 && formatRupees(deposit)} />
-      <Fact
-        label="Monthly maintenance"
-        value={(type !== 'plot' || maintenance > 0) && chargeText(maintenance)}
-      />
+      {deposit > 0 && <Charge fact={FACTS.deposit} listing={listing} />}
+      {(maintenance > 0 || appliesTo(FACTS.maintenance, listing)) && (
+        <Charge fact={FACTS.maintenance} listing={listing} period={maintenance ? ' / month' : ''} />
+      )}
       <Text variant="caption" color="muted">
         Stamp duty and registration are extra.
       </Text>

@@ -10,9 +10,9 @@ import { Pending } from '../kit/QueryView';
 import { Heart } from '../shared/listings/Heart';
 import { ListingStrip } from '../shared/listings/ListingStrip';
 import { ReportListingRow } from '../shared/reporting/ReportListingRow';
-import { Amenities } from './Amenities';
 import { Costs } from './Costs';
 import { Description } from './Description';
+import { Features } from './Features';
 import { FloatingHeader } from './FloatingHeader';
 import { Headline } from './Headline';
 import { KeyFacts } from './KeyFacts';
@@ -51,7 +51,7 @@ const Particulars = memo(function Particulars({ listing, isOwn }) {
           />
         </View>
       )}
-      <Amenities amenities={listing.amenities} />
+      <Features listing={listing} />
       <Location listing={listing} />
       <NextSteps listing={listing} isOwn={isOwn} />
       {listing.verifiedAt && !isOwn && <ReportListingRow listing={listing} />}

@@ -8,7 +8,16 @@ import { Field, Input, Text, Touchable, useIsTextLarge } from '../kit';
 // The chosen unit rides in the value behind an invisible mark, which the domain's reader drops.
 const UNIT_MARK = '\u2063';
 
-const namesItsUnit = (typed) => /[a-z]/i.test(typed);
+// The "x" of "30x40" is no unit.
+const sidesOf = (typed) => typed.split(/(?:[x×*]|by) ?(?=\d)/i);
+const UNIT_ONWARDS = /[a-z\u0904-\u0939'’′].*/i;
+
+const namesItsUnit = (typed) => sidesOf(typed).some((side) => UNIT_ONWARDS.test(side));
+
+const withoutUnit = (typed) =>
+  sidesOf(typed)
+    .map((side) => side.replace(UNIT_ONWARDS, '').trim())
+    .join('x');
 
 const withUnit = (typed, unit) =>
   unit === 'sqft' || !typed.trim() || namesItsUnit(typed) ? typed : typed + UNIT_MARK + unit;
@@ -51,7 +60,7 @@ export function AreaField({ control, name, label = 'Area', ...fieldProps }) {
 
   function chooseUnit(chosen) {
     setChosenUnit(chosen);
-    onChange(withUnit(typed.replace(/\s*[a-z].*/i, ''), chosen));
+    onChange(withUnit(withoutUnit(typed), chosen));
   }
 
   const units = <UnitChooser unit={unit} onChange={chooseUnit} />;
@@ -59,7 +68,7 @@ export function AreaField({ control, name, label = 'Area', ...fieldProps }) {
     <Field
       isRequired
       label={label}
-      hint={sqft > 0 && (unitInValue || !isBareNumber) && `That is ${groupDigits(sqft)} sq ft`}
+      hint={sqft > 0 && /[^\d,. ]/.test(value) && `That is ${groupDigits(sqft)} sq ft`}
       error={error?.message}
       {...fieldProps}
     >

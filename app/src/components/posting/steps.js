@@ -1,23 +1,19 @@
+import { factsIn } from '#domain/listings/facts.js';
+
+export const DETAILS = [
+  { title: 'The property', facts: factsIn('property') },
+  { title: 'Your terms', facts: factsIn('terms') },
+  { title: 'What stands out', facts: factsIn('features', 'words') },
+];
+
+const namesOf = (facts) => facts.map(({ name }) => name);
+
 /** Each step's fields, from top to bottom. */
 export const STEPS = [
-  { title: 'Type', fields: ['purpose', 'type'] },
-  { title: 'Location', fields: ['cityId', 'locality', 'address', 'lat', 'lng'] },
-  {
-    title: 'Details',
-    fields: [
-      'rooms',
-      'areaSqft',
-      'furnishing',
-      'price',
-      'deposit',
-      'maintenance',
-      'availableFrom',
-      'amenities',
-      'title',
-      'description',
-    ],
-  },
-  { title: 'Photos', fields: ['photos'] },
+  { title: 'Type', fields: namesOf(factsIn('kind')) },
+  { title: 'Location', fields: namesOf(factsIn('place')) },
+  { title: 'Details', fields: namesOf(DETAILS.flatMap(({ facts }) => facts)) },
+  { title: 'Photos', fields: namesOf(factsIn('photos')) },
 ];
 
 export const LAST_STEP = STEPS.length - 1;

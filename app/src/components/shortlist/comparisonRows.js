@@ -1,12 +1,12 @@
 import { formatRupees, formatRupeesShort } from '#domain/basics/rupees.js';
 import { pricePerSqft, rentingCosts } from '#domain/listings/costs.js';
-import { AMENITIES, FURNISHINGS, TYPES } from '#domain/listings/kinds.js';
-import { areaText } from '#domain/listings/wording.js';
-import { availabilityText, chargeText, totalText } from '../shared/listings/wording';
+import { FACTS, KEY_FACTS, factLabel, factText, factsIn } from '#domain/listings/facts.js';
+import { statedText, totalText } from '../shared/listings/wording';
 
 const isRental = ({ purpose }) => purpose === 'rent';
 
-const rentingTotal = (name) => ({
+const rentingTotal = (name, label) => ({
+  label,
   text: (listing) => isRental(listing) && totalText(rentingCosts(listing)[name]),
   rank(listing) {
     const { amount, isExact } = rentingCosts(listing)[name];
@@ -14,33 +14,44 @@ const rentingTotal = (name) => ({
   },
 });
 
+const aspectOf = (fact, purpose = 'rent') => ({
+  label: factLabel(fact, { purpose }),
+  text: (listing, now) => factText(fact, listing, now),
+});
+
+const rentalCharge = (fact) => ({
+  ...aspectOf(fact),
+  text: (listing) => isRental(listing) && statedText(fact, listing),
+});
+
+const eachChoiceOf = ({ name, options }) =>
+  Object.entries(options).map(([key, label]) => ({
+    label,
+    text: (listing) => listing[name]?.includes(key) && 'Yes',
+  }));
+
 /** `text` gives nothing where an aspect does not apply. The lowest `rank` is the best. */
-const ASPECTS = {
-  Rent: { text: (listing) => isRental(listing) && formatRupees(listing.price) },
-  Price: {
+const ASPECTS = [
+  rentalCharge(FACTS.price),
+  {
+    ...aspectOf(FACTS.price, 'sale'),
     text: (listing) => !isRental(listing) && formatRupeesShort(listing.price),
     rank: ({ price }) => price,
   },
-  Maintenance: { text: ({ maintenance }) => chargeText(maintenance) },
-  'Monthly total': rentingTotal('monthly'),
-  Deposit: { text: (listing) => isRental(listing) && chargeText(listing.deposit) },
-  'Cash to move in': rentingTotal('moveIn'),
-  Area: {
-    text: areaText,
-    rank: ({ areaSqft }) => -areaSqft,
+  { ...aspectOf(FACTS.maintenance), text: (listing) => statedText(FACTS.maintenance, listing) },
+  rentingTotal('monthly', 'Monthly total'),
+  rentalCharge(FACTS.deposit),
+  rentingTotal('moveIn', 'Cash to move in'),
+  { ...aspectOf(FACTS.areaSqft), rank: ({ areaSqft }) => -areaSqft },
+  {
+    label: 'Per sq ft',
+    text: (listing) => formatRupees(pricePerSqft(listing)),
+    rank: pricePerSqft,
   },
-  'Per sq ft': { text: (listing) => formatRupees(pricePerSqft(listing)), rank: pricePerSqft },
-  Type: { text: ({ type }) => TYPES[type] },
-  Bedrooms: { text: ({ rooms }) => rooms && String(rooms) },
-  Furnishing: { text: ({ furnishing }) => FURNISHINGS[furnishing] },
-  Available: { text: availabilityText },
-  ...Object.fromEntries(
-    Object.entries(AMENITIES).map(([key, label]) => [
-      label,
-      { text: ({ amenities }) => amenities.includes(key) && 'Yes' },
-    ]),
-  ),
-};
+  aspectOf(FACTS.type),
+  ...KEY_FACTS.filter((fact) => fact !== FACTS.areaSqft).map((fact) => aspectOf(fact)),
+  ...factsIn('features').flatMap(eachChoiceOf),
+];
 
 /** Nothing is best when all tie, when a figure is unknown, or between a rent and a sale. */
 function bestAmong(listings, rank) {
@@ -51,14 +62,12 @@ function bestAmong(listings, rank) {
 
 /** @returns {{ label: string, cells: { text?: string, isBest?: boolean }[] }[]} */
 export function comparisonRows(listings, now) {
-  return Object.entries(ASPECTS)
-    .map(([label, { text, rank }]) => {
-      const best = bestAmong(listings, rank);
-      const cells = listings.map((listing, column) => ({
-        text: text(listing, now),
-        isBest: best[column],
-      }));
-      return { label, cells };
-    })
-    .filter(({ cells }) => cells.some(({ text }) => text));
+  return ASPECTS.map(({ label, text, rank }) => {
+    const best = bestAmong(listings, rank);
+    const cells = listings.map((listing, column) => ({
+      text: text(listing, now),
+      isBest: best[column],
+    }));
+    return { label, cells };
+  }).filter(({ cells }) => cells.some(({ text }) => text));
 }

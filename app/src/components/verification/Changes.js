@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatDay } from '#domain/basics/time.js';
 import { Card, Icon, Section, Text } from '../kit';
-import { changesBetween } from './facts';
+import { changesBetween } from './changesBetween';
 
 function Change({ label, was, now }) {
   return (

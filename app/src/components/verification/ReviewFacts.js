@@ -1,25 +1,18 @@
+import { PARTICULARS, factsIn } from '#domain/listings/facts.js';
 import { Card, Fact, Section, Text } from '../kit';
+import { factProps } from '../shared/listings/wording';
 import { PinMap } from '../shared/map/PinMap';
-import { factOf } from './facts';
 
-const DETAILS = [
-  'type',
-  'purpose',
-  'price',
-  'deposit',
-  'maintenance',
-  'areaSqft',
-  'rooms',
-  'furnishing',
-  'availableFrom',
-  'amenities',
-];
-const PLACE = ['address', 'locality', 'cityId'];
+const DETAILS = [...factsIn('kind'), ...PARTICULARS];
+// As an address is written, from the street to the city. The map shows the pin.
+const PLACE = factsIn('place')
+  .filter(({ text }) => text)
+  .reverse();
 
-const Facts = ({ listing, names }) => (
+const Facts = ({ listing, facts }) => (
   <Card isOutlined>
-    {names.map((name) => (
-      <Fact key={name} {...factOf(listing, name)} />
+    {facts.map((fact) => (
+      <Fact key={fact.name} {...factProps(fact, listing)} />
     ))}
   </Card>
 );
@@ -30,7 +23,7 @@ export function ReviewFacts({ listing }) {
   return (
     <>
       <Section title="Details">
-        <Facts listing={listing} names={DETAILS} />
+        <Facts listing={listing} facts={DETAILS} />
       </Section>
       {description && (
         <Section title="Description">
@@ -40,7 +33,7 @@ export function ReviewFacts({ listing }) {
         </Section>
       )}
       <Section title="Location">
-        <Facts listing={listing} names={PLACE} />
+        <Facts listing={listing} facts={PLACE} />
         <PinMap key={[lat, lng].join()} {...{ lat, lng, cityId }} />
       </Section>
     </>

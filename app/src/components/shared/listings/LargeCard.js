@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { FURNISHINGS, TYPES } from '#domain/listings/kinds.js';
-import { areaText, roomsText } from '#domain/listings/wording.js';
+import { KEY_FACTS, factText } from '#domain/listings/facts.js';
+import { TYPES } from '#domain/listings/kinds.js';
 import { Icon, Skeleton, Text } from '../../kit';
 import { CardBones, CardFrame } from './CardFrame';
 import { Freshness } from './Freshness';
 import { Price } from './Price';
 
 const SIZE = { photoClassName: 'aspect-[4/3] web:max-h-[350px]' };
+const FACTS_SHOWN = KEY_FACTS.filter(({ isOnCard }) => isOnCard);
 
 function IconFact({ icon, text }) {
   if (!text) return null;
@@ -40,9 +41,9 @@ export const LargeCard = memo(function LargeCard({ listing, badge }) {
             {TYPES[listing.type]} · {listing.locality}
           </Text>
           <View className="flex-row flex-wrap gap-x-4 gap-y-1 pt-1.5">
-            <IconFact icon="bed-outline" text={roomsText(listing)} />
-            <IconFact icon="vector-square" text={areaText(listing)} />
-            <IconFact icon="sofa-outline" text={FURNISHINGS[listing.furnishing]} />
+            {FACTS_SHOWN.map((fact) => (
+              <IconFact key={fact.name} icon={fact.icon} text={factText(fact, listing)} />
+            ))}
           </View>
         </View>
       </CardFrame>

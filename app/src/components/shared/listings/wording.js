@@ -1,11 +1,14 @@
 import { formatRupees } from '#domain/basics/rupees.js';
-import { formatDate, istDate } from '#domain/basics/time.js';
+import { factLabel, factText } from '#domain/listings/facts.js';
 
-export const availabilityText = ({ availableFrom }, now) =>
-  availableFrom && availableFrom > istDate(now) ? `From ${formatDate(availableFrom)}` : 'Now';
+/** One of a listing's facts, as a Fact's props. */
+export const factProps = (fact, listing) => ({
+  label: factLabel(fact, listing),
+  value: factText(fact, listing),
+});
 
-export const chargeText = (amount) =>
-  Number.isInteger(amount) ? formatRupees(amount) : 'Not stated';
+/** For a fact whose absence is worth saying. */
+export const statedText = (fact, listing) => factText(fact, listing) ?? 'Not stated';
 
 /** One of `rentingCosts`' totals. */
 export const totalText = ({ amount, isExact }) =>

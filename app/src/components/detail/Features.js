@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AMENITIES } from '#domain/listings/kinds.js';
+import { factLabel, factsIn } from '#domain/listings/facts.js';
 import { Icon, Section, Text, useIsTextLarge } from '../kit';
 
 const ICONS = {
@@ -20,21 +20,22 @@ const ICONS = {
   pet_friendly: 'paw-outline',
 };
 
-export function Amenities({ amenities }) {
+/** A section for each list of features that the owner has chosen from, such as amenities. */
+export function Features({ listing }) {
   const width = useIsTextLarge() ? 'w-full' : 'w-1/2';
-  if (amenities.length === 0) return null;
-  return (
-    <Section title="Amenities">
+  const stated = factsIn('features').filter(({ name }) => listing[name]?.length > 0);
+  return stated.map((fact) => (
+    <Section key={fact.name} title={factLabel(fact, listing)}>
       <View className="flex-row flex-wrap gap-y-4 pt-1">
-        {amenities.map((amenity) => (
-          <View key={amenity} className={`flex-row items-center gap-3 pr-3 ${width}`}>
-            <Icon name={ICONS[amenity] ?? 'check'} size={22} color="label" />
+        {listing[fact.name].map((feature) => (
+          <View key={feature} className={`flex-row items-center gap-3 pr-3 ${width}`}>
+            <Icon name={ICONS[feature] ?? 'check'} size={22} color="label" />
             <Text color="label" weight="medium" className="flex-1">
-              {AMENITIES[amenity]}
+              {fact.options[feature]}
             </Text>
           </View>
         ))}
       </View>
     </Section>
-  );
+  ));
 }

@@ -5,26 +5,26 @@ import { Chips, Field, Input } from '../kit';
 const MOST_ON_A_CHIP = 5;
 const CHOICES = { 1: '1', 2: '2', 3: '3', 4: '4', 5: '5', more: 'More' };
 
-export function RoomsField({ control }) {
-  const { field, fieldState } = useController({ control, name: 'rooms' });
+/** A small number as chips. Unless it is required, pressing the chosen chip clears it. */
+export function CountField({ control, name, ...fieldProps }) {
+  const { label, isRequired } = fieldProps;
+  const { field, fieldState } = useController({ control, name });
   const [isTyped, setIsTyped] = useState(Boolean(field.value) && !(field.value in CHOICES));
+  const chosen = isTyped ? 'more' : field.value;
 
-  function choose(choice) {
+  function press(chip) {
+    const choice = chip === chosen && !isRequired ? '' : chip;
     setIsTyped(choice === 'more');
     field.onChange(choice === 'more' ? String(MOST_ON_A_CHIP + 1) : choice);
   }
 
   return (
-    <Field isRequired label="Bedrooms" hint="A 1 RK counts as 1" error={fieldState.error?.message}>
-      <Chips
-        label="Bedrooms"
-        options={CHOICES}
-        value={isTyped ? 'more' : field.value}
-        onChange={choose}
-      />
+    <Field {...fieldProps} error={fieldState.error?.message}>
+      <Chips label={label} options={CHOICES} value={chosen} onChange={press} />
       {isTyped && (
         <Input
-          label="Number of bedrooms"
+          ref={field.ref}
+          label={`Number of ${label.toLowerCase()}`}
           inputMode="numeric"
           value={field.value}
           onChangeText={field.onChange}

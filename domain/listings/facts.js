@@ -1,0 +1,44 @@
+// The ways to read the table of facts.
+import { FACT_TABLE } from './fact-table.js';
+
+/** @typedef {(typeof FACT_TABLE)[string] & { name: string }} Fact */
+
+/** @type {Fact[]} */
+export const ALL_FACTS = Object.entries(FACT_TABLE).map(([name, entry]) => ({ name, ...entry }));
+
+/** An object with a key for each fact. */
+export const byFact = (valueOf, facts = ALL_FACTS) =>
+  Object.fromEntries(facts.map((fact) => [fact.name, valueOf(fact)]));
+
+export const FACTS = byFact((fact) => fact);
+
+export const factsIn = (...sections) =>
+  ALL_FACTS.filter(({ section }) => sections.includes(section));
+
+/** All but its kind, place, words and photos: what Compare sets side by side. */
+export const PARTICULARS = factsIn('property', 'terms', 'features');
+
+/** Those that describe a property at a glance. Amounts are shown apart, with their totals. */
+export const KEY_FACTS = factsIn('property', 'terms').filter(({ isAmount }) => !isAmount);
+
+export const appliesTo = ({ types, purposes }, { type, purpose }) =>
+  (!types || types.includes(type)) && (!purposes || purposes.includes(purpose));
+
+/** Whether every listing that staff have approved states it. */
+export const isAlwaysStated = ({ required, types, purposes }) =>
+  Boolean(required) && !types && !purposes;
+
+const worded = (words, listing) => (typeof words === 'function' ? words(listing) : words);
+
+export const factLabel = ({ label }, listing) => worded(label, listing);
+
+export const factPrompt = ({ prompt, label }, listing) => worded(prompt ?? label, listing);
+
+/**
+ * How a fact of a card, a listing or a draft reads, or nothing if there is nothing to say.
+ * @param {Date} [now] With it, a day that has passed reads as "Now".
+ */
+export function factText({ name, text, unstated }, listing, now) {
+  const value = listing[name] ?? null;
+  return (value !== null && text(value, listing, now)) || unstated;
+}
