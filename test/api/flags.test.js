@@ -109,7 +109,7 @@ test('a number edited into a live listing is read by its owner and staff alone',
   const typed = { title: 'Flat, call 99000 11223', description: 'Or 98450-12345 after six' };
   await owner.patch(path, { ...typed, title: 'Flat, call 99000 11224' });
   await owner.patch(path, { title: typed.title });
-  assert.equal((await owner.patch(path, { deposit: 70_000 })).status, 'live');
+  assert.equal((await owner.patch(path, { furnishing: 'full' })).status, 'live');
 
   assert.deepEqual(wordsOf(await seeker.get(path)), {
     title: 'Flat, call [hidden]',

@@ -7,7 +7,8 @@ import { CARD_FIELDS, cardShape } from '#domain/listings/cards.js';
 import { MAX_EXACT_TOTAL, MAX_PINS, SORTS, searchSchema } from '#domain/search/filters.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { createRandom } from '../../dev/tools/random.js';
-import { criteriaOf, meets } from '../../server/features/search/criteria.js';
+import { meets } from '../../server/features/search/conditions.js';
+import { criteriaOf } from '../../server/features/search/criteria.js';
 import { liveCards, liveListings } from '../../server/features/search/tables.js';
 import { inBatches } from '../../server/plumbing/db/batches.js';
 import { approve } from '../support/listings.js';
@@ -68,7 +69,7 @@ test('the same filter finds the stored searches that one listing meets', async (
   const types = {
     families: 'bigint[]',
     locality: 'bigint',
-    availableBy: 'date',
+    availableFrom: 'date',
     west: 'float8',
     south: 'float8',
     east: 'float8',

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { users } from '../accounts/tables.js';
 import { listings } from '../listings/tables.js';
-import { meets } from '../search/criteria.js';
+import { meets } from '../search/conditions.js';
 import { liveCards, liveListings as live } from '../search/tables.js';
 import { savedSearches as saved, sentAlerts as sent } from './tables.js';
 

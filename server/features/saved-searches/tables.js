@@ -1,9 +1,7 @@
 import {
   bigint,
-  date,
   doublePrecision,
   index,
-  integer,
   jsonb,
   pgTable,
   primaryKey,
@@ -13,27 +11,37 @@ import {
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
 import { listings } from '../listings/tables.js';
+import { FACT_CRITERIA } from '../search/stored-filters.js';
 
 const listingRef = () => uuid().references(() => listings.id, { onDelete: 'cascade' });
 
-/** What search's `criteriaOf` makes of the filters. A change to its codes must rewrite these. */
+/**
+ * What search's `criteriaOf` makes of the filters. Each default passes every listing, so a search
+ * that was saved before a filter existed keeps its meaning.
+ */
 const criteriaColumns = () => ({
-  priceMax: integer().notNull(),
-  priceMin: integer().notNull(),
-  areaMin: integer().notNull(),
-  areaMax: integer().notNull(),
+  ...Object.fromEntries(
+    FACT_CRITERIA.map(({ name, column, of }) => [name, column().notNull().default(of({}))]),
+  ),
   south: doublePrecision().notNull(),
   north: doublePrecision().notNull(),
   west: doublePrecision().notNull(),
   east: doublePrecision().notNull(),
-  availableBy: date().notNull(),
-  amenities: integer().notNull(),
-  types: integer().notNull(),
-  rooms: integer().notNull(),
-  furnishings: integer().notNull(),
   locality: bigint({ mode: 'number' }),
   families: bigint({ mode: 'number' }).array(),
 });
+
+// An index tests its columns in their order, and these rule out the most.
+const TESTED_FIRST = [
+  'priceMax',
+  'priceMin',
+  'areaMin',
+  'areaMax',
+  'south',
+  'north',
+  'west',
+  'east',
+];
 
 export const savedSearches = pgTable(
   'saved_searches',
@@ -52,7 +60,9 @@ export const savedSearches = pgTable(
     index('saved_searches_to_match').on(
       table.market,
       table.createdAt,
-      ...Object.keys(criteriaColumns()).map((name) => table[name]),
+      ...[...new Set([...TESTED_FIRST, ...Object.keys(criteriaColumns())])].map(
+        (name) => table[name],
+      ),
       table.userId,
     ),
   ],

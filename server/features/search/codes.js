@@ -2,40 +2,44 @@
 // makes it from what a search asks for, and `sql` from a listing's columns.
 import { createHash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { CITY_IDS } from '#domain/basics/cities.js';
-import { AMENITIES, FURNISHINGS, PURPOSES, ROOM_CHOICES, TYPES } from '#domain/listings/kinds.js';
+import { FACTS } from '#domain/listings/facts.js';
 
-/** Numbers the values from 1. A listing that has none of them gets 0. */
-const numbering = (values) => ({
-  all: [0, ...values.map((_, position) => position + 1)],
-  of: (value) => values.indexOf(value) + 1,
-  sql: (column) => sql`coalesce(array_position(${`{${values}}`}::text[], (${column})::text), 0)`,
+/** One choice as its permanent code. A listing that states none gets 0. */
+export const numbering = (choices) => ({
+  all: [0, ...Object.values(choices).map(({ code }) => code)],
+  of: (key) => choices[key]?.code ?? 0,
+  sql(column) {
+    const cases = Object.entries(choices).map(([key, { code }]) => sql`when ${key} then ${code}`);
+    return sql`(case (${column})::text ${sql.join(cases, sql` `)} else 0 end)`;
+  },
 });
 
-/** A set of values, as one bit each. */
-const bits = (values) => ({
-  count: values.length,
-  of: (chosen) => values.reduce((mask, value, bit) => mask | (chosen.includes(value) << bit), 0),
-  sql: (column) =>
-    sql`(${sql.join(
-      values.map((value, bit) => sql`((${value} = any(${column}))::int << ${bit})`),
-      sql` | `,
-    )})`,
+/** A set of choices, as the bit at each one's code. */
+export const bits = (choices) => ({
+  of: (keys) =>
+    keys.reduce((mask, key) => (choices[key] ? mask | (1 << choices[key].code) : mask), 0),
+  sql(column) {
+    const eachBit = Object.entries(choices).map(
+      ([key, { code }]) => sql`((${key} = any(${column}))::int << ${code})`,
+    );
+    return sql`(${sql.join(eachBit, sql` | `)})`;
+  },
 });
 
 /** Two codes as one, the second of which is below `size`. */
 const pair = (size) => ({
+  size,
   of: (first, second) => first * size + second,
   sql: (first, second) => sql`(${first} * ${size} + ${second})`,
 });
 
-export const city = numbering(CITY_IDS);
-export const purpose = numbering(Object.keys(PURPOSES));
-export const type = numbering(Object.keys(TYPES));
-export const rooms = numbering(Object.keys(ROOM_CHOICES));
-export const furnishing = numbering(Object.keys(FURNISHINGS));
-export const amenities = bits(Object.keys(AMENITIES));
-export const rareAmenities = bits([
+export const city = numbering(FACTS.cityId.choices);
+export const purpose = numbering(FACTS.purpose.choices);
+export const type = numbering(FACTS.type.choices);
+export const rooms = numbering(FACTS.rooms.filter.choices);
+
+// So few listings have one of these that an index of their combinations pays.
+const RARE_AMENITIES = [
   'gym',
   'swimming_pool',
   'clubhouse',
@@ -43,7 +47,10 @@ export const rareAmenities = bits([
   'air_conditioning',
   'wifi',
   'pet_friendly',
-]);
+];
+export const rareAmenities = bits(
+  Object.fromEntries(RARE_AMENITIES.map((amenity, code) => [amenity, { code }])),
+);
 
 // Strips of about two kilometres.
 const BANDS_PER_DEGREE = 50;
@@ -59,9 +66,9 @@ export const place = {
     sql`('x' || left(encode(sha256(convert_to(${key}, 'UTF8')), 'hex'), 13))::bit(52)::bigint`,
 };
 
-/** A city and a purpose, which every search names. */
-export const market = pair(purpose.all.length);
+/** A city and a purpose, which every search names. Saved searches store it, so its size is fixed. */
+export const market = pair(3);
 export const withType = pair(32);
-export const withRooms = pair(rooms.all.length);
+export const withRooms = pair(Math.max(...rooms.all) + 1);
 export const withBand = pair(90 * BANDS_PER_DEGREE);
-export const withRareAmenities = pair(2 ** rareAmenities.count);
+export const withRareAmenities = pair(2 ** RARE_AMENITIES.length);

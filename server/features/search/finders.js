@@ -1,72 +1,92 @@
-// A finder names the index that reaches a search's matches soonest, and the values of its first
-// column under which they all lie. It changes how fast the answer comes, never what it is.
+// A finder is a way into `live_listings`. Each index starts with a column that starts no other, so
+// a query picks its index by asking for some values of that column: the keys under which all of the
+// search's matches lie. The finder changes how fast the answer comes, never what it is.
 import { cityById } from '#domain/basics/cities.js';
 import { MAX_PIN_KM_FROM_CITY } from '#domain/listings/input.js';
 import { boxAround } from '#domain/search/filters.js';
 import * as code from './codes.js';
-import { codesFor } from './criteria.js';
+import { kindCodesOf } from './kinds.js';
+
+/**
+ * @typedef {import('#domain/search/filters.js').Filters} Filters
+ * @typedef {object} Finder
+ * @property {string} column The first column of its index.
+ * @property {(filters: Filters, criteria: object) => number[]} keysFor
+ * @property {string[]} guarantees The conditions that every row under those keys meets.
+ */
 
 const range = (first, last) => Array.from({ length: last - first + 1 }, (_, step) => first + step);
 
-const RARE_AMENITY_SETS = range(0, 2 ** code.rareAmenities.count - 1);
+/** A key for each place that the typed locality stands for. */
+const BY_LOCALITY = {
+  column: 'family',
+  guarantees: ['family'],
+  keysFor: (_, { families }) => families,
+};
 
-function byBand(cityId, { market, south, north }) {
-  const [, citySouth, , cityNorth] = boxAround(cityById(cityId), MAX_PIN_KM_FROM_CITY);
-  const bands = range(
-    code.band.of(Math.max(south, citySouth)),
-    code.band.of(Math.min(north, cityNorth)),
-  );
-  return { column: 'byBand', keys: bands.map((band) => code.withBand.of(market, band)) };
-}
+/** A key for each east-west strip of the city that the map area touches. */
+const BY_MAP_AREA = {
+  column: 'byBand',
+  guarantees: ['market'],
+  keysFor({ cityId }, { market, south, north }) {
+    // No pin lies outside this box, so a map of all India needs no more strips than the city has.
+    const [, citySouth, , cityNorth] = boxAround(cityById(cityId), MAX_PIN_KM_FROM_CITY);
+    const first = code.band.of(Math.max(south, citySouth));
+    const last = code.band.of(Math.min(north, cityNorth));
+    return range(first, last).map((band) => code.withBand.of(market, band));
+  },
+};
 
-function byAmenities(rare, { market }) {
-  const sets = RARE_AMENITY_SETS.filter((set) => (set & rare) === rare);
-  return { column: 'byAmenities', keys: sets.map((set) => code.withRareAmenities.of(market, set)) };
-}
+const RARE_AMENITY_SETS = range(0, code.withRareAmenities.size - 1);
 
-function byKind(filters, { market }) {
-  const keys = codesFor(code.type, filters.type).flatMap((type) =>
-    codesFor(code.rooms, filters.rooms).map((rooms) =>
-      code.withRooms.of(code.withType.of(market, type), rooms),
-    ),
-  );
-  return { column: 'byKind', keys };
-}
+const rareAmenitiesOf = ({ amenities }) => code.rareAmenities.of(amenities ?? []);
 
-/** The conditions that all rows under a finder's keys meet. */
-export const settledBy = (finder) =>
-  ({ family: ['family'], byKind: ['market', 'kind'] })[finder] ?? ['market'];
+/** A key for each set of rare amenities that includes all those wanted. */
+const BY_RARE_AMENITIES = {
+  column: 'byAmenities',
+  guarantees: ['market'],
+  keysFor(filters, { market }) {
+    const wanted = rareAmenitiesOf(filters);
+    const sets = RARE_AMENITY_SETS.filter((set) => (set & wanted) === wanted);
+    return sets.map((set) => code.withRareAmenities.of(market, set));
+  },
+};
 
-/** The ranges that hold the chosen types and rooms. */
-export function kindRanges(filters) {
-  const [types, rooms] = [codesFor(code.type, filters.type), codesFor(code.rooms, filters.rooms)];
-  return {
-    typeMin: Math.min(...types),
-    typeMax: Math.max(...types),
-    roomsMin: Math.min(...rooms),
-    roomsMax: Math.max(...rooms),
-  };
-}
+/** A key for each pairing of a chosen type with a chosen number of rooms. */
+const BY_KIND = {
+  column: 'byKind',
+  guarantees: ['market', 'kind'],
+  keysFor(filters, { market }) {
+    const { types, roomCounts } = kindCodesOf(filters);
+    return types.flatMap((type) => {
+      const marketAndType = code.withType.of(market, type);
+      return roomCounts.map((rooms) => code.withRooms.of(marketAndType, rooms));
+    });
+  },
+};
 
-const hasGap = (mask) => /10+1/.test(mask.toString(2));
+/** One key, for the whole market. The range on the index's second column narrows it. */
+const wholeMarket = (column) => ({
+  column,
+  guarantees: ['market'],
+  keysFor: (_, { market }) => [market],
+});
 
-/** The conditions that all rows within those ranges meet. */
-export const settledByRanges = ({ types, rooms }) =>
-  hasGap(types) || hasGap(rooms) ? [] : ['kind'];
+const BY_AREA = wholeMarket('byArea');
+const BY_PRICE = wholeMarket('byPrice');
 
 /**
- * @param {import('#domain/search/filters.js').Filters} filters
- * @param {ReturnType<import('./criteria.js').criteriaOf>} criteria
- * @returns {{ column: string, keys: number[] }}
+ * The finder that leaves the fewest rows to test, judging by which filters the search uses.
+ * @param {Filters} filters
+ * @returns {Finder}
  */
 export function finderFor(filters, criteria) {
-  if (criteria.families) return { column: 'family', keys: criteria.families };
-  if (filters.bbox) return byBand(filters.cityId, criteria);
+  if (criteria.families) return BY_LOCALITY;
+  if (filters.bbox) return BY_MAP_AREA;
+  if (rareAmenitiesOf(filters)) return BY_RARE_AMENITIES;
+  if (filters.type || filters.rooms) return BY_KIND;
 
-  const rare = code.rareAmenities.of(filters.amenities ?? []);
-  if (rare) return byAmenities(rare, criteria);
-  if (filters.type || filters.rooms) return byKind(filters, criteria);
-
-  const isByArea = (filters.areaMin || filters.areaMax) && !(filters.priceMin && filters.priceMax);
-  return { column: isByArea ? 'byArea' : 'byPrice', keys: [criteria.market] };
+  const limitsArea = filters.areaMin || filters.areaMax;
+  const limitsPriceAtBothEnds = filters.priceMin && filters.priceMax;
+  return limitsArea && !limitsPriceAtBothEnds ? BY_AREA : BY_PRICE;
 }

@@ -2,14 +2,14 @@ import * as z from 'zod';
 import * as field from '#domain/input/fields.js';
 import { MAX_EXACT_TOTAL, MAX_PINS } from '#domain/search/filters.js';
 import { readCursor, writeCursor } from '../../plumbing/db/paging.js';
+import { ORDERS } from './orders.js';
 import { runSearch } from './run.js';
-import { ORDERS } from './statements.js';
 
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 
 const fromStart = (sort, filters) => ({
   sort,
-  afterKey: ORDERS[sort].start(filters),
+  afterKey: ORDERS[sort].keyBeforeFirst(filters),
   afterId: NO_ID,
   enough: MAX_EXACT_TOTAL + 1,
 });

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { CARD_FIELDS } from '#domain/listings/cards.js';
-import { MOST_ROOMS } from '#domain/listings/kinds.js';
 import { listings } from '../listings/tables.js';
 import * as code from './codes.js';
+import { byFilteredFact } from './stored-filters.js';
 
 function cardValue(name) {
   if (name === 'photo') return sql`${listings.photos}[1]`;
@@ -13,8 +13,7 @@ function cardValue(name) {
 
 const cardValues = CARD_FIELDS.map((name) => sql`${cardValue(name)} as ${sql.identifier(name)}`);
 const market = code.market.sql(code.city.sql(listings.cityId), code.purpose.sql(listings.purpose));
-const type = code.type.sql(listings.type);
-const rooms = code.rooms.sql(sql`least(coalesce(${listings.rooms}, 0), ${MOST_ROOMS})`);
+const facts = byFilteredFact(({ rowValue }, name) => rowValue(listings[name]));
 
 /** How each column of `live_listings` and `live_cards` follows from a listing. */
 export const LIVE_ROW = {
@@ -24,15 +23,9 @@ export const LIVE_ROW = {
   lng: listings.lng,
   family: code.place.sql(listings.localityFamilyKey),
   locality: code.place.sql(listings.localityKey),
-  price: listings.price,
-  area: listings.areaSqft,
-  availableFrom: sql`coalesce(${listings.availableFrom}, '-infinity')`,
-  amenities: code.amenities.sql(listings.amenities),
   market,
-  type,
-  rooms,
-  furnishing: code.furnishing.sql(listings.furnishing),
-  byKind: code.withRooms.sql(code.withType.sql(market, type), rooms),
+  ...facts,
+  byKind: code.withRooms.sql(code.withType.sql(market, facts.type), facts.rooms),
   byBand: code.withBand.sql(market, code.band.sql(listings.lat)),
   byAmenities: code.withRareAmenities.sql(market, code.rareAmenities.sql(listings.amenities)),
   byNewest: market,

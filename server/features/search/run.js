@@ -1,38 +1,40 @@
 import { sql } from 'drizzle-orm';
-import { criteriaOf, unusedConditions } from './criteria.js';
-import { finderFor, kindRanges, settledByRanges } from './finders.js';
+import { unusedConditions } from './conditions.js';
+import { criteriaOf } from './criteria.js';
+import { finderFor } from './finders.js';
+import { kindRangesOf } from './kinds.js';
 import { STATEMENTS } from './statements.js';
 
 const preparedByDatabase = new WeakMap();
 
-function prepared(db, kind, shape) {
+/** Searches have few shapes, so each one's statement is written and planned only once. */
+function prepared(db, question, shape) {
   if (!preparedByDatabase.has(db)) preparedByDatabase.set(db, new Map());
   const known = preparedByDatabase.get(db);
-  const name = [kind, ...Object.values(shape)].join(' ');
-  if (!known.has(name)) {
-    const { fields, query } = STATEMENTS[kind](shape);
-    known.set(
-      name,
-      db
-        .select(fields)
-        .from(sql`(${query}) answer`)
-        .prepare(name),
-    );
+  const identity = `${question} ${shape.finder.column} ${shape.sort} ${shape.unused}`;
+  if (!known.has(identity)) {
+    const { fields, query } = STATEMENTS[question](shape);
+    const statement = db.select(fields).from(sql`(${query}) answer`);
+    // PostgreSQL would cut a name as long as the identity to 63 bytes, and confuse two.
+    known.set(identity, statement.prepare(`search ${question} ${known.size}`));
   }
-  return known.get(name);
+  return known.get(identity);
 }
 
 /**
  * Runs one of the statements for a search. It must not be called inside a transaction.
- * @param {keyof STATEMENTS} kind
+ * @param {keyof STATEMENTS} question
  * @param {import('#domain/search/filters.js').Filters} filters
  * @param {object} values Those of the statement's own placeholders, and its `sort` if it has one.
  */
-export function runSearch({ database }, kind, filters, values) {
+export function runSearch({ database }, question, filters, values) {
   const criteria = criteriaOf(filters);
-  const { column, keys } = finderFor(filters, criteria);
-  const unused = [...unusedConditions(criteria), ...settledByRanges(criteria)];
-  const shape = { finder: column, sort: values.sort, unused };
-  const statement = prepared(database.searchDb, kind, shape);
-  return statement.execute(Object.assign(criteria, kindRanges(filters), values, { keys }));
+  const finder = finderFor(filters, criteria);
+  const kindRanges = kindRangesOf(filters);
+  const unused = unusedConditions(criteria);
+  if (kindRanges.isExact) unused.push('kind');
+
+  const statement = prepared(database.searchDb, question, { finder, sort: values.sort, unused });
+  const keys = finder.keysFor(filters, criteria);
+  return statement.execute(Object.assign(criteria, kindRanges.bounds, values, { keys }));
 }

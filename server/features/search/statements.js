@@ -1,115 +1,60 @@
-// The SQL of search. Each statement depends only on a search's shape, never on its values, so there
-// are few of them and each is planned once.
-import { and, sql } from 'drizzle-orm';
-import { criteriaOf, meets } from './criteria.js';
-import { settledBy } from './finders.js';
+// The three questions that search asks of the database. Each function takes a search's shape, and
+// gives a `query` and the `fields` to select from it.
+import { sql } from 'drizzle-orm';
+import { given, matchesThroughFinder } from './matching.js';
+import { ORDERS } from './orders.js';
+import { orderBy, withPage } from './page.js';
 import { liveCards, liveListings as live } from './tables.js';
-
-// A walk starts at the search's own bound on the key, where there is one.
-const rising = (min) => ({
-  direction: sql`asc`,
-  beyond: sql`>`,
-  start: (filters) => filters[min] ?? -1,
-});
-const falling = (max) => ({
-  direction: sql`desc`,
-  beyond: sql`<`,
-  start: (filters) => Math.min((filters[max] ?? Infinity) + 1, Number.MAX_SAFE_INTEGER),
-});
-
-export const ORDERS = {
-  newest: { lead: live.byNewest, key: live.listedAt, ...falling() },
-  price_asc: { lead: live.byPrice, key: live.price, ...rising('priceMin') },
-  price_desc: { lead: live.byPrice, key: live.price, ...falling('priceMax') },
-  area_asc: { lead: live.byArea, key: live.area, ...rising('areaMin') },
-  area_desc: { lead: live.byArea, key: live.area, ...falling('areaMax') },
-};
-
-const given = sql.placeholder;
-const wanted = Object.fromEntries(Object.keys(criteriaOf({})).map((name) => [name, given(name)]));
-
-/**
- * @typedef {object} Shape
- * @property {string} finder
- * @property {keyof ORDERS} [sort]
- * @property {string[]} unused The conditions that the search does not need.
- */
-
-// An index skips what lies outside a range several times faster than a set can be tested.
-const WITHIN_KIND_RANGES = sql`${live.type} between ${given('typeMin')} and ${given('typeMax')}
-  and ${live.rooms} between ${given('roomsMin')} and ${given('roomsMax')}`;
-
-/** @param {string[]} settled The conditions that all of `rows` meet. */
-function matchesAmong(rows, settled, { unused }) {
-  const inRange = WITHIN_KIND_RANGES.if(!settled.includes('kind'));
-  return sql`${live} where ${and(rows, meets(wanted, [...unused, ...settled]), inRange)}`;
-}
-
-const matchesThrough = (shape) =>
-  matchesAmong(sql`${live[shape.finder]} = any(${given('keys')})`, settledBy(shape.finder), shape);
 
 const cardOf = (id) =>
   sql`(select ${liveCards.card} from ${liveCards} where ${liveCards.id} = ${id})`;
 
-const inOrder = ({ sort }) =>
-  sql`order by key ${ORDERS[sort].direction}, id ${ORDERS[sort].direction}`;
-
 /**
- * Collects matches up to `enough`. If that is all of them, it sorts them. Otherwise matches are
- * common, and a walk along the sorting index soon fills the page.
+ * One row: the total, the cards of a page joined by commas, and where the next page starts. The
+ * `limit` is one more than is `shown`, so a page that reaches it has another after it.
  */
-function withPage(shape, columnNames) {
-  const { lead, key, beyond } = ORDERS[shape.sort];
-  const names = ['key', ...columnNames];
-  const each = (apply) => sql.raw(names.map((name) => `${apply}(${name}) as ${name}`).join());
-  const columns = sql`${key} as ${sql.raw(names.join())}`;
-  const cursor = sql`(${given('afterKey')}::bigint, ${given('afterId')}::uuid)`;
-  const onePage = sql`${inOrder(shape)} limit ${given('limit')}`;
-  const isCommon = sql`(select total = ${given('enough')} from found)`;
-  const ahead = sql`${isCommon} and ${lead} = ${wanted.market} and (${key}, id) ${beyond} ${cursor}`;
-  return sql`with found as materialized (
-      select count(*)::int as total, ${each('array_agg')}
-      from (select ${columns} from ${matchesThrough(shape)} limit ${given('enough')}) match
-    ), page as (
-      (select * from (select ${each('unnest')} from found where total < ${given('enough')}) match
-        where (key, id) ${beyond} ${cursor} ${onePage})
-      union all
-      (select ${columns} from ${matchesAmong(ahead, ['market'], shape)} ${onePage})
-    )`;
-}
-
-/** @type {Record<string, (shape: Shape) => { fields: object, query: import('drizzle-orm').SQL }>} */
-export const STATEMENTS = {
-  // The page holds one row more than is shown, if there is one, to tell that another page follows.
-  cards: (shape) => ({
+function cards(shape) {
+  const inOrder = orderBy(ORDERS[shape.sort]);
+  const shown = given('shown');
+  const shownCards = sql`array(select ${cardOf(sql`shown_id`)} from unnest(ids[:${shown}]) shown_id)`;
+  return {
+    query: sql`${withPage(shape, ['id'])}
+      select
+        (select total from collected),
+        array_agg(key ${inOrder}) as keys,
+        array_agg(id ${inOrder}) as ids
+      from page`,
     fields: {
       total: sql`total`,
-      cards: sql`array_to_string(
-        array(select ${cardOf(sql`shown`)} from unnest(ids[:${given('shown')}]) shown), ',')`,
-      hasMore: sql`cardinality(ids) > ${given('shown')}`,
-      lastKey: sql`keys[${given('shown')}]`.mapWith(Number),
-      lastId: sql`ids[${given('shown')}]`,
+      cards: sql`array_to_string(${shownCards}, ',')`,
+      hasMore: sql`cardinality(ids) > ${shown}`,
+      lastKey: sql`keys[${shown}]`.mapWith(Number),
+      lastId: sql`ids[${shown}]`,
     },
-    query: sql`${withPage(shape, ['id'])}
-      select (select total from found), array_agg(key ${inOrder(shape)}) as keys,
-        array_agg(id ${inOrder(shape)}) as ids
-      from page`,
-  }),
+  };
+}
 
-  pins: (shape) => ({
-    fields: { total: sql`total`, pins: sql`pins` },
-    query: sql`${withPage(shape, ['id', 'lat', 'lng', 'price'])}
-      select (select total from found), coalesce(json_agg(pin)::text, '[]') as pins
-      from (select id, lat, lng, price from page) pin`,
-  }),
+/** One row: the total, and the pins of a page as JSON text. */
+const pins = (shape) => ({
+  query: sql`${withPage(shape, ['id', 'lat', 'lng', 'price'])}
+    select (select total from collected), coalesce(json_agg(pin)::text, '[]') as pins
+    from (select id, lat, lng, price from page) pin`,
+  fields: { total: sql`total`, pins: sql`pins` },
+});
 
+/** A row for each of the `limit` matches nearest to a point, other than `exceptId`, with its card. */
+function nearest(shape) {
   // Within a city the ground is as good as flat.
-  nearest: (shape) => ({
+  const northward = sql`(lat - ${given('lat')})`;
+  const eastward = sql`((lng - ${given('lng')}) * cosd(lat))`;
+  const nearestIds = sql`
+    select id, ${northward} ^ 2 + ${eastward} ^ 2 as distance_squared
+    from ${live} where ${matchesThroughFinder(shape)} and id <> ${given('exceptId')}
+    order by distance_squared, id limit ${given('limit')}`;
+  return {
+    query: sql`select ${cardOf(sql`near.id`)} from (${nearestIds}) near order by distance_squared, id`,
     fields: { card: sql`card`.mapWith(JSON.parse) },
-    query: sql`select ${cardOf(sql`near.id`)} from (
-        select id, (lat - ${given('lat')}) ^ 2 + ((lng - ${given('lng')}) * cosd(lat)) ^ 2 as gap
-        from ${matchesThrough(shape)} and id <> ${given('exceptId')}
-        order by gap, id limit ${given('limit')}
-      ) near order by gap, id`,
-  }),
-};
+  };
+}
+
+export const STATEMENTS = { cards, pins, nearest };

@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import {
   bigint,
-  date,
   doublePrecision,
   index,
   integer,
@@ -14,27 +13,17 @@ import {
 } from 'drizzle-orm/pg-core';
 import { listings } from '../listings/tables.js';
 import { LIVE_ROW } from './row.js';
-
-// Widest first, so that no space goes on alignment.
-const filterColumns = () => ({
-  lat: doublePrecision().notNull(),
-  lng: doublePrecision().notNull(),
-  family: bigint({ mode: 'number' }).notNull(),
-  locality: bigint({ mode: 'number' }).notNull(),
-  price: integer().notNull(),
-  area: integer().notNull(),
-  availableFrom: date().notNull(),
-  amenities: integer().notNull(),
-  market: smallint().notNull(),
-  type: smallint().notNull(),
-  rooms: smallint().notNull(),
-  furnishing: smallint().notNull(),
-});
+import { FILTERED_FACTS, byFilteredFact } from './stored-filters.js';
 
 const columns = () => ({
   id: uuid().primaryKey(),
   listedAt: bigint({ mode: 'number' }).notNull(),
-  ...filterColumns(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  family: bigint({ mode: 'number' }).notNull(),
+  locality: bigint({ mode: 'number' }).notNull(),
+  market: smallint().notNull(),
+  ...byFilteredFact(({ rowColumn }) => rowColumn().notNull()),
   // Each of these leads one index and is in no other, so a query picks its index by naming one.
   byKind: integer().notNull(),
   byBand: integer().notNull(),
@@ -45,16 +34,17 @@ const columns = () => ({
 });
 
 // An index tests its columns in their order, so those that rule out the most come first.
-const COMMON = ['rooms', 'type', 'price', 'area', 'availableFrom', 'amenities'];
+const COMMON = ['rooms', 'type', 'price', 'areaSqft', 'availableFrom', 'amenities'];
 const BOX = ['lat', 'lng'];
 const PLACE = ['family', 'locality'];
-const ENDING = ['listedAt', 'id', 'furnishing'];
+// A fact that is given no earlier place comes last in every index.
+const ENDING = ['listedAt', 'id', ...FILTERED_FACTS];
 
 // A finder's index lacks the columns of searches that `finderFor` sends to another.
 const INDEXES = {
   newest: ['byNewest', 'listedAt', 'id', ...COMMON, ...BOX, ...PLACE],
   price: ['byPrice', 'price', 'id', ...COMMON, ...BOX, ...PLACE],
-  area: ['byArea', 'area', 'id', ...COMMON, ...BOX, ...PLACE],
+  area: ['byArea', 'areaSqft', 'id', ...COMMON, ...BOX, ...PLACE],
   locality: ['family', 'market', 'price', ...COMMON, ...BOX, ...PLACE],
   band: ['byBand', 'lng', ...COMMON, ...BOX],
   amenities: ['byAmenities', 'price', ...COMMON],

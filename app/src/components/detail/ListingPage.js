@@ -86,7 +86,7 @@ export function ListingPage({ listing, query }) {
         <ListingPhotos photos={listing.photos ?? [listing.photo]} height={photosHeight} />
         <View className="gap-5 p-4 pb-6">
           <StaleNote query={query} />
-          {isWhole && <StatusNotice listing={listing} isOwn={isOwn} />}
+          {listing.status && <StatusNotice listing={listing} isOwn={isOwn} />}
           <Headline listing={listing} />
           <KeyFacts listing={listing} />
         </View>

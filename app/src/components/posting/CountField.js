@@ -23,7 +23,6 @@ export function CountField({ control, name, ...fieldProps }) {
       <Chips label={label} options={CHOICES} value={chosen} onChange={press} />
       {isTyped && (
         <Input
-          ref={field.ref}
           label={`Number of ${label.toLowerCase()}`}
           inputMode="numeric"
           value={field.value}
