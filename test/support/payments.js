@@ -47,6 +47,8 @@ export async function payAndSettle(server, client, fields) {
   return client.get(`/payments/${id}`);
 }
 
+export const paymentsOf = async (client) => (await client.get('/payments')).items;
+
 export const chargesFor = async (server, ...payments) =>
   (await server.nobody.get('/dev/charges')).items.filter(({ paymentId }) =>
     payments.some(({ id }) => id === paymentId),

@@ -33,16 +33,18 @@ const forgetOnSignOut = (state, action) =>
 export function createAppStore() {
   const listeners = createListenerMiddleware();
   const whitelist = PERSISTED_SLICES.map((slice) => slice.name);
+  const extraArgument = { flushStorage: () => persistor.flush() };
   const store = configureStore({
     reducer: persistReducer(
       { key: 'chaabi', version: 1, storage: AsyncStorage, whitelist },
       forgetOnSignOut,
     ),
     middleware: (defaults) =>
-      defaults({ serializableCheck: false, immutableCheck: false }).concat(
-        listeners.middleware,
-        api.middleware,
-      ),
+      defaults({
+        thunk: { extraArgument },
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(listeners.middleware, api.middleware),
   });
 
   keepOfflineCopies(listeners);
@@ -63,5 +65,6 @@ export function createAppStore() {
     },
   });
 
-  return { store, persistor: persistStore(store) };
+  const persistor = persistStore(store);
+  return { store, persistor };
 }

@@ -14,10 +14,8 @@ import { payees } from '../payees/tables.js';
 import { chargeCard } from '../payments/charges.js';
 import { waitingFrom } from '../payments/outcomes.js';
 import { payments } from '../payments/tables.js';
+import { isAttempt, refuseIfClosed } from './keys.js';
 import { resolveRecipient } from './recipient.js';
-
-export const isAttempt = (user, idempotencyKey) =>
-  and(eq(payments.userId, user.id), eq(payments.idempotencyKey, idempotencyKey));
 
 /** Who is paid and how much. How it is paid may differ between the tries of one attempt. */
 const termsHashOf = (config, { cashbackUsed, confirmDuplicate, payoutAccountId, ...terms }) =>
@@ -69,6 +67,7 @@ async function recordAttempt(services, user, idempotencyKey, { card, ...request 
   const [earlier] = await db.select().from(payments).where(isAttempt(user, idempotencyKey));
   if (earlier?.termsHash === termsHash) return { payment: earlier, isNew: false };
   if (earlier) throw conflict('idempotency_key_reused', 'That key belongs to another payment');
+  await refuseIfClosed(services, user, idempotencyKey);
 
   const now = clock.now();
   const price = priceOf(request.amount, request.cashbackUsed);

@@ -6,7 +6,8 @@ import { idempotencyKey } from '../idempotency/creating.js';
 import { payableAccountOf } from '../payees/payout-accounts.js';
 import { findPayment, getPayment } from '../payments/queries.js';
 import { listingPayeeShape, paymentShape } from '../payments/shapes.js';
-import { isAttempt, pay } from './attempts.js';
+import { pay } from './attempts.js';
+import { closeAttempt, isAttempt } from './keys.js';
 import { payableListing } from './recipient.js';
 
 export function payRoutes(app, services) {
@@ -37,6 +38,19 @@ export function payRoutes(app, services) {
       },
     },
     ({ user, query }) => findPayment(services, isAttempt(user, query.key)),
+  );
+
+  app.post(
+    '/payment-attempts/close',
+    {
+      config: { perMinute: 120 },
+      schema: {
+        summary: 'The payment that an idempotency key made. If it made none, it now never will.',
+        body: z.strictObject({ key: idempotencyKey }),
+        response: { 200: z.object({ payment: paymentShape.nullable() }) },
+      },
+    },
+    async ({ user, body }) => ({ payment: await closeAttempt(services, user, body.key) }),
   );
 
   app.get(

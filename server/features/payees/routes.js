@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { categoryField, payeeSchema, payoutAccountSchema } from '#domain/payments/payees.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { addressKey } from '../../plumbing/limits/request-rates.js';
+import { idempotencyKey } from '../idempotency/creating.js';
 import { bankNameOf } from './banks.js';
 import { payoutAccountOf, setPayoutAccount } from './payout-accounts.js';
 import { getPayee, listPayees, removePayee, savePayee } from './saved-payees.js';
@@ -14,8 +15,20 @@ export function payeeRoutes(app, services) {
 
   app.post(
     '/payees',
-    { schema: { summary: 'Save a payee', body: payeeSchema, response: { 201: payeeShape } } },
-    async ({ user, body }, reply) => reply.code(201).send(await savePayee(services, user, body)),
+    {
+      schema: {
+        summary: 'Save a payee',
+        headers: z.object({
+          'idempotency-key': idempotencyKey
+            .optional()
+            .describe('Other details under the same key replace the unpaid payee that it saved'),
+        }),
+        body: payeeSchema,
+        response: { 201: payeeShape },
+      },
+    },
+    async ({ user, headers, body }, reply) =>
+      reply.code(201).send(await savePayee(services, user, body, headers['idempotency-key'])),
   );
 
   app.get(

@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, not } from 'drizzle-orm';
 import * as field from '#domain/input/fields.js';
 import { MAX_SAVED_PAYEES } from '#domain/payments/payees.js';
 import { pageOf } from '../../plumbing/db/paging.js';
@@ -37,30 +37,44 @@ export async function listPayees({ db }, user, { category, ...query }) {
   return { ...page, items: page.items.map(withBankName) };
 }
 
-/** Saving the same details again gives the payee that is already there. */
-export async function savePayee(services, user, details) {
-  const isSame = eq(payees.detailsHash, detailsHashOf(services.config, details));
-  const saved = await findSaved(services, user, isSame);
-  if (saved) return saved;
+async function registerIfRoom(services, user, details) {
   if ((await services.db.$count(payees, savedBy(user))) >= MAX_SAVED_PAYEES) {
     throw limitReached('too_many_payees', `You have ${MAX_SAVED_PAYEES} payees. Remove one first.`);
   }
-  const payee = await registerPayee(services, user, details);
+  return registerPayee(services, user, details);
+}
+
+const removeSaved = ({ db, clock }, user, condition) =>
+  db.update(payees).set({ removedAt: clock.now() }).where(savedBy(user, condition)).returning();
+
+/**
+ * Saving the same details again gives the payee that is already there. Other details under the same
+ * key are a correction, so they replace the payee which that key saved.
+ */
+export async function savePayee(services, user, details, correctionKey) {
+  const isSame = eq(payees.detailsHash, detailsHashOf(services.config, details));
+  const saved = await findSaved(services, user, isSame);
+  const payee = saved ?? (await registerIfRoom(services, user, details));
   return transaction(services, async (services) => {
     await lockAccount(services, user);
-    const savedMeanwhile = await findSaved(services, user, isSame);
-    if (savedMeanwhile) return savedMeanwhile;
-    await services.db.insert(payees).values(payee);
+    if (correctionKey) {
+      await removeSaved(services, user, and(eq(payees.correctionKey, correctionKey), not(isSame)));
+    }
+    const savedByNow = saved ?? (await findSaved(services, user, isSame));
+    if (savedByNow) return savedByNow;
+    await services.db.insert(payees).values({ ...payee, correctionKey });
     return withBankName(payee);
   });
 }
 
-export async function removePayee({ db, clock }, user, id) {
-  const [payee] = await db
+export const keepPaidPayee = ({ db }, { payment }) =>
+  db
     .update(payees)
-    .set({ removedAt: clock.now() })
-    .where(savedBy(user, eq(payees.id, id)))
-    .returning();
+    .set({ correctionKey: null })
+    .where(and(eq(payees.id, payment.payeeId), isNotNull(payees.correctionKey)));
+
+export async function removePayee(services, user, id) {
+  const [payee] = await removeSaved(services, user, eq(payees.id, id));
   if (!payee) throw notFound('payee');
   return withBankName(payee);
 }

@@ -20,6 +20,8 @@ export const payees = pgTable(
     fingerprint: text().notNull(),
     /** A keyed hash of everything typed, so that saving it twice gives one row. */
     detailsHash: text().notNull(),
+    /** The `Idempotency-Key` that saved it, under which it can be corrected until it is paid. */
+    correctionKey: text(),
     createdAt: instant().notNull(),
     /** A removed or replaced payee keeps its row, for the receipts that name it. */
     removedAt: instant(),

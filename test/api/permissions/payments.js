@@ -46,6 +46,11 @@ export default [
       return { path: `/payment-attempts?key=${key}` };
     },
   },
+  {
+    route: 'POST /payment-attempts/close',
+    expect: signedIn(),
+    prepare: () => ({ body: { key: randomUUID() } }),
+  },
   { route: 'GET /payments', expect: signedIn() },
   {
     route: 'GET /payments/:id',

@@ -2,13 +2,11 @@ import { View } from 'react-native';
 import { AmountField, Body, Button, Notice, StepContent } from '../kit';
 import { AccountRow } from './AccountRow';
 import { CardFields } from './CardFields';
-import { UnseenPayment } from './UnseenPayment';
 
 export function CardStep({ payee, form, onFilled }) {
   return (
     <Body footer={<Button title="Review" writes onPress={form.submit(onFilled)} />}>
       <StepContent>
-        <UnseenPayment />
         <View className="rounded-[20px] bg-wash px-4">
           <AccountRow account={payee} />
         </View>

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useListingPayeeQuery, usePayeeQuery } from '../../redux/api/payeesApi';
-import { EmptyState, FormSkeleton, Screen } from '../kit';
-import { Pending, shownData } from '../kit/QueryView';
+import { shownData } from '../kit/QueryView';
+import { NothingToPay, PayPending } from './PayFrame';
 import { PaymentSteps } from './PaymentSteps';
 
 const UNPAYABLE = ['own_listing', 'listing_not_live', 'owner_unavailable'];
@@ -15,22 +15,12 @@ export function NewPayment({ category: asked, listingId, payeeId, amount, price,
   const listingQuery = useListingPayeeQuery(listingId ? { listingId, category: asked } : skipToken);
 
   if (UNPAYABLE.includes(listingQuery.error?.code) && !shownData(listingQuery)) {
-    return (
-      <Screen title="Pay">
-        <EmptyState icon="slash" title="Nothing to pay here" message={listingQuery.error.message} />
-      </Screen>
-    );
+    return <NothingToPay icon="slash" message={listingQuery.error.message} />;
   }
   const awaited = [payeeId && payeeQuery, listingId && listingQuery].find(
     (query) => query && !shownData(query),
   );
-  if (awaited) {
-    return (
-      <Screen title="Pay">
-        <Pending query={awaited} skeleton={<FormSkeleton />} />
-      </Screen>
-    );
-  }
+  if (awaited) return <PayPending query={awaited} />;
 
   const { currentData: saved } = payeeQuery;
   const { listing, account, category: usual } = listingQuery.currentData ?? {};

@@ -4,10 +4,10 @@ import { formatRupees } from '#domain/basics/rupees.js';
 import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
 import { CASHBACK_PERCENT, FEE_PERCENT } from '#domain/payments/pricing.js';
 import { useCashbackBalance } from '../../redux/api/paymentsApi';
-import { Body, HeaderButton, Row, Screen, Tiles } from '../kit';
+import { Body, HeaderButton, Row, Tiles } from '../kit';
 import { CATEGORY_LOOKS } from './categoryLooks';
+import { PayFrame } from './PayFrame';
 import { SavedPayees } from './SavedPayees';
-import { UnseenPayment } from './UnseenPayment';
 
 const TILES = Object.entries(PAYMENT_CATEGORIES).map(([key, title]) => ({
   key,
@@ -22,10 +22,8 @@ export function PayMenu() {
     <HeaderButton icon="clock" title="History" onPress={() => navigation.navigate('Payments')} />
   );
   return (
-    <Screen title="Pay by credit card" actions={history}>
+    <PayFrame title="Pay by credit card" actions={history}>
       <Body>
-        <UnseenPayment />
-
         <Tiles
           label="What to pay"
           tiles={TILES}
@@ -43,6 +41,6 @@ export function PayMenu() {
         </View>
         <SavedPayees />
       </Body>
-    </Screen>
+    </PayFrame>
   );
 }

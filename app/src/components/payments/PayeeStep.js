@@ -6,7 +6,6 @@ import { NoAccountActions } from './NoAccountActions';
 import { PayeeFields } from './PayeeFields';
 import { RentTerms, SavedLandlords } from './RentPayee';
 import { TokenWarning } from './TokenWarning';
-import { UnseenPayment } from './UnseenPayment';
 
 /** Shows the property, if there is one, and the known payee or the form for a new one. */
 export function PayeeStep({ category, listing, agreed, rent, knownPayee, form, onChosen }) {
@@ -26,7 +25,6 @@ export function PayeeStep({ category, listing, agreed, rent, knownPayee, form, o
       }
     >
       <StepContent>
-        <UnseenPayment />
         {listing && <ListingTerms listing={listing} agreed={agreed} />}
         {rent && <RentTerms rent={rent} isNewAccount={isTyping} />}
         {knownPayee && !isTyping && (

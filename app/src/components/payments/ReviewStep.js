@@ -1,16 +1,20 @@
 import { useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
 import { formatRupees } from '#domain/basics/rupees.js';
+import { formatInstant } from '#domain/basics/time.js';
 import { networkOf } from '#domain/payments/card.js';
 import { priceOf, spendableCashback, totalOf } from '#domain/payments/pricing.js';
 import { describeCard, payeeLines } from '#domain/payments/receipt.js';
 import { useCashbackBalance } from '../../redux/api/paymentsApi';
+import { selectAttempt } from '../../redux/slices/paymentAttemptSlice';
 import { Body, Button, Card, CheckboxField, Fact, Notice, StepContent } from '../kit';
 import { BigAmount } from './BigAmount';
 import { Lines } from './Lines';
 import { PriceCard } from './PriceCard';
 import { TokenWarning } from './TokenWarning';
 
-function PayButton({ attempt: { isPaying, isUnanswered }, total, onPress }) {
+function PayButton({ attempt: { isPaying, isUnanswered, retry }, total, onPay }) {
+  const { missed } = useSelector(selectAttempt);
   const title = isUnanswered ? 'Retry' : `Pay ${formatRupees(total)}`;
   return (
     <>
@@ -19,12 +23,17 @@ function PayButton({ attempt: { isPaying, isUnanswered }, total, onPress }) {
           This may have gone through. Retry finds out, and cannot charge you twice.
         </Notice>
       )}
+      {missed && !isUnanswered && (
+        <Notice tone="waiting" title="This is a new payment">
+          {`It is separate from the ${formatRupees(missed.amount)} that you sent on ${formatInstant(missed.createdAt)}.`}
+        </Notice>
+      )}
       <Button
         title={isPaying ? 'Paying…' : title}
         icon="lock"
         writes
         isBusy={isPaying}
-        onPress={onPress}
+        onPress={isUnanswered ? retry : onPay}
       />
     </>
   );
@@ -34,19 +43,21 @@ export function ReviewStep({ category, payee, listing, request, control, attempt
   const { amount, card, month } = request;
   const balance = useCashbackBalance() ?? 0;
   const spendable = spendableCashback(amount, balance);
-  const cashbackUsed = useWatch({ control, name: 'usesCashback' }) ? spendable : 0;
+  const usesCashback = useWatch({ control, name: 'usesCashback' });
+  // A payment that went through unheard has already spent the balance.
+  const cashbackUsed = attempt.sent?.cashbackUsed ?? (usesCashback ? spendable : 0);
   const price = priceOf(amount, cashbackUsed);
   const pay = () => attempt.pay({ ...request, cashbackUsed });
 
   return (
-    <Body footer={<PayButton attempt={attempt} total={totalOf(price)} onPress={pay} />}>
+    <Body footer={<PayButton attempt={attempt} total={totalOf(price)} onPay={pay} />}>
       <StepContent>
         <BigAmount amount={amount} />
         <Card isOutlined>
           <Lines lines={payeeLines({ category, payee, month, listingTitle: listing?.title })} />
           <Fact label="Card" value={describeCard(networkOf(card.number), card.number.slice(-4))} />
         </Card>
-        {spendable > 0 && (
+        {spendable > 0 && !attempt.sent && (
           <CheckboxField
             control={control}
             name="usesCashback"

@@ -1,56 +1,76 @@
 import { useNavigation } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
-import { paymentsApi, usePayMutation } from '../../redux/api/paymentsApi';
-import { attemptSeen } from '../../redux/slices/paymentAttemptSlice';
+import { usePayMutation } from '../../redux/api/paymentsApi';
+import {
+  attemptAnswered,
+  attemptTookNothing,
+  openAttempt,
+  selectAttempt,
+} from '../../redux/slices/paymentAttemptSlice';
 import { haptics } from '../../services/haptics';
-import { showNews } from '../../services/toasts';
 import { useConfirm } from '../kit';
-
-// Without it, someone who meant to pay a second time would take the old receipt for a new one.
-const EARLIER_TRY = 'This is your earlier payment. Nothing new was charged.';
 
 const mayHavePaid = ({ status, code }) =>
   (status === null || status >= 500) && code !== 'payments_unavailable';
 
+const duplicateQuestion = ({ message }) => ({
+  title: 'Pay a second time?',
+  message: `${message} This would be a separate payment.`,
+  confirmTitle: 'Yes, pay again',
+  cancelTitle: 'Don’t pay',
+});
+
 /**
- * Sends a reviewed payment, always under the one key, so that pressing again cannot pay twice.
- * `isUnanswered` means that the last try may or may not have reached the server.
+ * Sends a reviewed payment. `sent` is its request, key included, for as long as this screen answers
+ * for it, and `retry` sends that very request. After `letGo`, PayFrame shows what became of it.
  */
-export function usePayAttempt(key, { onAnswered, onRefused }) {
+export function usePayAttempt({ onAnswered, onRefused }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const [send, { isLoading }] = usePayMutation();
-  const { currentData: earlier } = paymentsApi.endpoints.attemptedPayment.useQueryState(key);
-  const [isUnanswered, setIsUnanswered] = useState(false);
   const oneAtATime = useOneAtATime();
+  const [post] = usePayMutation();
+  const [latest, setLatest] = useState(null);
+  const [isPaying, setIsPaying] = useState(false);
+  const { key, paymentId } = useSelector(selectAttempt);
+  const sent = key && latest?.key === key ? latest : null;
+  const letGo = () => setLatest(null);
 
-  async function attempt(request) {
-    const { data: payment, error } = await send({ key, ...request });
+  async function send(request, { isRetry }) {
+    setLatest(request);
+    if (!isRetry) await dispatch(openAttempt(request));
+    const { data: payment, error } = await post(request);
     // Someone who has left meanwhile meets this attempt again when they come back.
-    if (!navigation.isFocused()) return setIsUnanswered(true);
-    setIsUnanswered(Boolean(error && mayHavePaid(error)));
+    if (!navigation.isFocused() || (error && mayHavePaid(error))) return undefined;
     if (payment) {
-      dispatch(attemptSeen(key));
+      dispatch(attemptAnswered({ key: request.key, paymentId: payment.id }));
       haptics[payment.status === 'failed' ? 'failure' : 'success']();
-      if (earlier) showNews(EARLIER_TRY);
-      onAnswered(payment);
-    } else if (error.code === 'duplicate_payment') {
-      const isMeant = await confirm({
-        title: 'Pay a second time?',
-        message: `${error.message} This would be a separate payment.`,
-        confirmTitle: 'Yes, pay again',
-        cancelTitle: 'Don’t pay',
-      });
-      if (isMeant) await attempt({ ...request, confirmDuplicate: true });
-    } else if (!mayHavePaid(error)) {
-      onRefused(error);
+      return onAnswered(payment);
     }
+    if (error.code !== 'duplicate_payment') onRefused(error);
+    else if (await confirm(duplicateQuestion(error))) {
+      return send({ ...request, confirmDuplicate: true }, { isRetry });
+    }
+    // That a retry was refused says nothing of the try before it.
+    if (!isRetry) dispatch(attemptTookNothing(request.key));
+    return letGo();
   }
 
-  const pay = (request) => oneAtATime(() => attempt(request));
+  const start = (request, options) =>
+    oneAtATime(() => {
+      setIsPaying(true);
+      return send(request, options).finally(() => setIsPaying(false));
+    });
 
-  return { pay, isPaying: isLoading, isUnanswered };
+  return {
+    sent,
+    isPaying,
+    isUnanswered: Boolean(sent) && !isPaying && !paymentId,
+    pay: (reviewed) => start({ ...reviewed, key: nanoid() }, { isRetry: false }),
+    retry: () => start(sent, { isRetry: true }),
+    letGo,
+  };
 }

@@ -1,8 +1,8 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { payeeSchema, withRepeatedAccountNo } from '#domain/payments/payees.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useRemovePayeeMutation, useSavePayeeMutation } from '../../redux/api/payeesApi';
-import { serverNow } from '../../services/serverClock';
+import { useSavePayeeMutation } from '../../redux/api/payeesApi';
 import { EMPTY_BANK_FIELDS } from './BankFields';
 
 const schema = withRepeatedAccountNo(payeeSchema);
@@ -11,18 +11,13 @@ const schema = withRepeatedAccountNo(payeeSchema);
 export function usePayeeForm(category) {
   const form = useSchemaForm(schema, { category, name: '', reference: '', ...EMPTY_BANK_FIELDS });
   const [savePayee] = useSavePayeeMutation();
-  const [removePayee] = useRemovePayeeMutation();
-  const [openedAt] = useState(serverNow);
-  const [createdId, setCreatedId] = useState(null);
+  // It outlasts a successful save, so that going back to correct the details replaces them too.
+  const [key] = useState(nanoid);
 
   const saveThen = (onSaved) =>
-    form.submit(async ({ repeatedAccountNo, ...details }) => {
-      const payee = await savePayee(details).unwrap();
-      // Going back to correct the details must not leave the wrong ones among the saved payees.
-      if (createdId && createdId !== payee.id) removePayee(createdId);
-      setCreatedId(new Date(payee.createdAt) > openedAt ? payee.id : null);
-      onSaved(payee);
-    });
+    form.submit(async ({ repeatedAccountNo, ...details }) =>
+      onSaved(await savePayee({ key, ...details }).unwrap()),
+    );
 
   return { ...form, saveThen };
 }

@@ -1,4 +1,5 @@
 import { addEndpoints, pagedList } from './api';
+import { keyedPost } from './keyedPost';
 
 const reads = { providesTags: ['Payee'] };
 const writes = { invalidatesTags: (result) => (result ? ['Payee'] : []) };
@@ -11,7 +12,7 @@ const payeesApi = addEndpoints(['Payee'], (build) => ({
   }),
   payee: build.query({ query: (id) => `/payees/${id}` }),
   savePayee: build.mutation({
-    query: (data) => ({ method: 'POST', url: '/payees', data }),
+    query: (data) => keyedPost('/payees', data),
     ...writes,
   }),
   removePayee: build.mutation({

@@ -10,9 +10,9 @@ export const paymentsApi = addEndpoints(['Payee'], (build) => ({
     // After a refusal too, which may mean that the balance or an owner's account has changed.
     invalidatesTags: ['Payment', 'Payee'],
   }),
-  attemptedPayment: build.query({
-    query: (key) => ({ url: '/payment-attempts', params: { key } }),
-    providesTags,
+  // A query, since asking again changes nothing and should happen by itself on reconnecting.
+  closedAttempt: build.query({
+    query: (key) => ({ method: 'POST', url: '/payment-attempts/close', data: { key } }),
   }),
   payment: build.query({ query: (id) => `/payments/${id}`, ...keptOffline(30) }),
   payments: pagedList(build, {
@@ -33,7 +33,7 @@ export const paymentsApi = addEndpoints(['Payee'], (build) => ({
 }));
 
 export const {
-  useAttemptedPaymentQuery,
+  useClosedAttemptQuery,
   usePayMutation,
   usePaymentsInfiniteQuery,
   useReceivedInfiniteQuery,

@@ -1,31 +1,41 @@
-import { createSlice, nanoid } from '@reduxjs/toolkit';
-import { DAY } from '#domain/basics/time.js';
+import { createSlice } from '@reduxjs/toolkit';
 import { serverNow } from '../../services/serverClock';
 
-// Long enough to outlast a restart, and far too short to take next month's rent for a repeat.
-const KEY_LIFETIME = DAY;
-
-/** The latest attempt whose outcome the user has not seen. It never holds a card. */
+/**
+ * The attempt whose outcome the payer has yet to see: its `key`, `amount`, `openedAt` and, once
+ * answered, `paymentId`. `missed` is a payment that they learned of only afterwards, and might take
+ * the next one for. It never holds a card.
+ */
 export const paymentAttemptSlice = createSlice({
   name: 'paymentAttempt',
   initialState: {},
   reducers: {
-    attemptOpened: (state, { payload }) => payload,
-    attemptSeen: (state, { payload: key }) => (state.key === key ? {} : state),
+    attemptOpened: ({ missed }, { payload }) => ({ missed, ...payload }),
+    attemptAnswered: (state, { payload }) =>
+      state.key === payload.key ? { ...state, ...payload } : state,
+    attemptTookNothing: (state, { payload: key }) =>
+      state.key === key ? { missed: state.missed } : state,
+    missedPaymentSeen: (state, { payload: { amount, createdAt } }) => ({
+      missed: { amount, createdAt },
+    }),
+    outcomeSeen: (state, { payload: paymentId }) => (state.paymentId === paymentId ? {} : state),
   },
-  selectors: { selectAttemptKey: (attempt) => attempt.key },
+  selectors: {
+    selectAttempt: (attempt) => attempt,
+    // An attempt stored by version 0.1 has its amount among its `terms`.
+    selectAttemptAmount: ({ amount, terms }) => (terms ? JSON.parse(terms)[1] : amount),
+  },
 });
 
-export const { attemptSeen } = paymentAttemptSlice.actions;
-export const { selectAttemptKey } = paymentAttemptSlice.selectors;
+export const { attemptAnswered, attemptTookNothing, missedPaymentSeen, outcomeSeen } =
+  paymentAttemptSlice.actions;
+export const { selectAttempt, selectAttemptAmount } = paymentAttemptSlice.selectors;
 
-/** Gives the idempotency key for paying on these terms: the stored one if they are unchanged. */
-export const openAttempt = (who, amount) => (dispatch, getState) => {
-  const terms = JSON.stringify([who, amount]);
-  const now = serverNow().getTime();
-  const stored = getState().paymentAttempt;
-  if (stored.terms === terms && now - stored.openedAt < KEY_LIFETIME) return stored.key;
-  const key = nanoid();
-  dispatch(paymentAttemptSlice.actions.attemptOpened({ key, terms, openedAt: now }));
-  return key;
-};
+/** Resolves once the attempt is in the phone's storage, so that no restart can forget a sent one. */
+export const openAttempt =
+  ({ key, amount }) =>
+  (dispatch, getState, { flushStorage }) => {
+    const openedAt = serverNow().getTime();
+    dispatch(paymentAttemptSlice.actions.attemptOpened({ key, amount, openedAt }));
+    return flushStorage();
+  };

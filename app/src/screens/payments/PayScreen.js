@@ -1,6 +1,7 @@
 import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
-import { EmptyState, Screen } from '../../components/kit';
+import { EmptyState } from '../../components/kit';
 import { NewPayment } from '../../components/payments/NewPayment';
+import { PayFrame } from '../../components/payments/PayFrame';
 import { PayMenu } from '../../components/payments/PayMenu';
 import { RentPayment } from '../../components/tenancies/RentPayment';
 import { useSettingsQuery } from '../../redux/api/accountApi';
@@ -10,14 +11,14 @@ export function PayScreen({ navigation, route: { params = {} } }) {
   const { data: settings } = useSettingsQuery();
   if (settings?.paymentsAvailable === false) {
     return (
-      <Screen title="Pay">
+      <PayFrame>
         <EmptyState
           icon="credit-card"
           title="Payments are unavailable"
           message="Card payments are not switched on here. Your earlier receipts are safe."
           action={{ title: 'Payment history', onPress: () => navigation.navigate('Payments') }}
         />
-      </Screen>
+      </PayFrame>
     );
   }
   if (params.tenancyId) return <RentPayment key={JSON.stringify(params)} {...params} />;

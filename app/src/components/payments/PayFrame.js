@@ -1,0 +1,32 @@
+import { useSelector } from 'react-redux';
+import { selectAttempt } from '../../redux/slices/paymentAttemptSlice';
+import { EmptyState, FormSkeleton, Screen } from '../kit';
+import { Pending } from '../kit/QueryView';
+import { UnseenPayment } from './UnseenPayment';
+
+/**
+ * The Screen of every part of Pay. An attempt whose outcome the payer has not seen takes the place
+ * of its content, so no payment can start before they have.
+ * @param {{ ownKey?: string }} props The key of an attempt that the content itself answers for.
+ */
+export function PayFrame({ title = 'Pay', actions, onBack, ownKey, children }) {
+  const { key } = useSelector(selectAttempt);
+  const isUnseen = Boolean(key) && key !== ownKey;
+  return (
+    <Screen title={title} actions={actions} onBack={!isUnseen && onBack}>
+      {isUnseen ? <UnseenPayment attemptKey={key} /> : children}
+    </Screen>
+  );
+}
+
+export const NothingToPay = ({ icon, message }) => (
+  <PayFrame>
+    <EmptyState icon={icon} title="Nothing to pay here" message={message} />
+  </PayFrame>
+);
+
+export const PayPending = ({ query }) => (
+  <PayFrame>
+    <Pending query={query} skeleton={<FormSkeleton />} />
+  </PayFrame>
+);
