@@ -6,6 +6,16 @@ import { PRICE_LIMITS, listingProblems } from '../listings/input.js';
 
 export const OFFER_DAYS_AHEAD = 365;
 
+const DEPOSIT_MONTHS = { usual: 12, most: 36 };
+const USUAL_TOKEN_SHARE = 0.2;
+
+/** Some homes are let on a heavy deposit and little rent, so what the owner asks sets a limit too. */
+function depositProblem({ price, deposit }, listing) {
+  if (listing.purpose === 'sale') return deposit >= price && 'A token must be less than the price';
+  const most = Math.max(DEPOSIT_MONTHS.most * price, 2 * (listing.deposit ?? 0));
+  return deposit > most && `At this rent, the deposit can be at most ${formatRupees(most)}`;
+}
+
 /** @type {import('./proposals.js').ProposalKind} */
 export const OFFER = {
   lifecycle: {
@@ -24,16 +34,18 @@ export const OFFER = {
     },
   },
   agreeingMove: 'accept',
+  agreedField: 'agreedOffer',
   schema: z.strictObject({
     price: field.rupees({ min: PRICE_LIMITS.rent.min, max: PRICE_LIMITS.sale.max }),
     deposit: field.optional(field.rupees({ min: 0, max: PRICE_LIMITS.sale.max })),
     startDate: field.date,
   }),
 
-  problems({ price, startDate }, { listing, now }) {
+  problems({ price, deposit, startDate }, { listing, now }) {
     const today = istDate(now);
     const problems = {
       price: listingProblems({ purpose: listing.purpose, price }).price,
+      deposit: depositProblem({ price, deposit }, listing),
       startDate:
         (startDate < today && 'That day has already passed') ||
         (startDate > addDays(today, OFFER_DAYS_AHEAD) && 'Choose a day within the next year'),
@@ -52,3 +64,19 @@ export const OFFER = {
       .join(', ');
   },
 };
+
+/** Sentences about terms that are allowed, but look like a slip of the finger. */
+export function doubtsAbout({ price, deposit }, listing) {
+  const listed = formatRupees(listing.price);
+  const isRent = listing.purpose === 'rent';
+  return [
+    price < listing.price / 2 && `This is less than half of the listed ${listed}.`,
+    price > listing.price * 2 && `This is more than twice the listed ${listed}.`,
+    isRent &&
+      deposit > Math.max(DEPOSIT_MONTHS.usual * price, listing.deposit ?? 0) &&
+      `The deposit is more than ${DEPOSIT_MONTHS.usual} months’ rent.`,
+    !isRent &&
+      deposit > USUAL_TOKEN_SHARE * price &&
+      'The token is more than a fifth of the price.',
+  ].filter(Boolean);
+}

@@ -13,6 +13,7 @@ export const VISIT = {
       confirmed: { label: 'Confirmed', tone: 'good' },
       declined: { label: 'Declined', tone: 'bad' },
       cancelled: { label: 'Cancelled', tone: 'neutral' },
+      lapsed: { label: 'Past', tone: 'neutral' },
       superseded: { label: 'Moved', tone: 'neutral' },
     },
     moves: {
@@ -23,6 +24,7 @@ export const VISIT = {
     },
   },
   agreeingMove: 'confirm',
+  agreedField: 'agreedVisit',
   schema: z.strictObject({ startsAt: field.instant }),
 
   problems({ startsAt }, { now }) {

@@ -16,9 +16,31 @@ const VISIT_NOTICES = noticeKinds(
       title: 'Visit proposed',
       variants: { replacing: { title: 'New visit time proposed' } },
     },
-    visit_confirmed: { title: 'Visit confirmed' },
-    visit_declined: { title: 'Visit declined' },
-    visit_cancelled: { title: 'Visit cancelled' },
+    visit_confirmed: {
+      title: 'Visit confirmed',
+      variants: { short_notice: { sms: 'Your visit on {startsAt} is confirmed: {listing}.' } },
+    },
+    visit_declined: {
+      title: 'Visit declined',
+      variants: { was_change: { title: 'New visit time declined' } },
+    },
+    visit_cancelled: {
+      title: 'Visit cancelled',
+      variants: {
+        was_change: { title: 'New visit time withdrawn' },
+        was_agreed: { sms: 'Your visit on {startsAt} is cancelled: {listing}.' },
+      },
+    },
+    visit_reminder: {
+      title: 'Visit coming up',
+      sms: 'Reminder of your visit on {startsAt}: {listing}.',
+      variants: {
+        off_market: {
+          body: '{listing}: {startsAt}. It is off the market, so check that the visit is still on.',
+          sms: 'Check that your visit on {startsAt} is still on: {listing} is off the market.',
+        },
+      },
+    },
   },
 );
 
@@ -30,8 +52,14 @@ const OFFER_NOTICES = noticeKinds(
       variants: { replacing: { title: 'New terms offered' } },
     },
     offer_accepted: { title: 'Offer accepted' },
-    offer_declined: { title: 'Offer declined' },
-    offer_withdrawn: { title: 'Offer withdrawn' },
+    offer_declined: {
+      title: 'Offer declined',
+      variants: { was_change: { title: 'New terms declined' } },
+    },
+    offer_withdrawn: {
+      title: 'Offer withdrawn',
+      variants: { was_change: { title: 'New terms withdrawn' } },
+    },
   },
 );
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE, later } from '#domain/basics/time.js';
-import { dayAfter, startThread, usualTerms } from '../support/enquiries.js';
-import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
+import { PROPOSAL_KINDS } from '#domain/enquiries/proposals.js';
+import { agree, dayAfter, startThread, usualTerms } from '../support/enquiries.js';
+import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
 
@@ -90,4 +91,79 @@ test('nothing is agreed on a closed listing, and nothing at all in a closed thre
     code: 'wrong_state',
   });
   assert.equal((await owner.get(path)).offer.status, 'proposed');
+});
+
+for (const [kind, { agreedField, agreeingMove }] of Object.entries(PROPOSAL_KINDS)) {
+  test(`an agreed ${kind} stands until a change to it is agreed`, async () => {
+    const thread = await startThread(server);
+    const { owner, seeker, path } = thread;
+    const terms = (await usualTerms(server))[kind];
+    const agreed = await agree(thread, kind, terms);
+    const change =
+      kind === 'visit' ? { startsAt: later(terms.startsAt, DAY) } : { ...terms, price: 27_000 };
+    const proposeChange = () => seeker.post(`${path}/${kind}s`, change);
+    const standing = () => owner.get(path).then((seen) => [seen[kind], seen[agreedField]]);
+
+    for (const [person, move] of [
+      [seeker, 'withdraw'],
+      [owner, 'decline'],
+    ]) {
+      const proposed = await proposeChange();
+      assert.deepEqual(await standing(), [proposed, agreed]);
+      await person.post(`/${kind}s/${proposed.id}/${move}`);
+      assert.deepEqual(await standing(), [agreed, agreed]);
+      assert.match((await owner.get(path)).messages.at(-1).text, /^New .* (withdrawn|declined)\n/);
+    }
+
+    const changed = await owner.post(`/${kind}s/${(await proposeChange()).id}/${agreeingMove}`);
+    assert.deepEqual(await standing(), [changed, changed]);
+  });
+}
+
+test('cancelling a confirmed visit leaves a proposed new time to be answered', async () => {
+  const thread = await startThread(server);
+  const { owner, seeker, path } = thread;
+  const confirmed = await agree(thread, 'visit', (await usualTerms(server)).visit);
+  const proposed = await owner.post(`${path}/visits`, { startsAt: later(confirmed.startsAt, DAY) });
+  await owner.post(`/visits/${confirmed.id}/cancel`);
+  const { visit, agreedVisit } = await seeker.get(path);
+  assert.deepEqual([visit, agreedVisit], [proposed, null]);
+  const withdrawn = await owner.post(`/visits/${proposed.id}/withdraw`);
+  assert.deepEqual((await seeker.get(path)).visit, withdrawn);
+});
+
+test('each side lists what it has agreed in open threads, soonest first', async () => {
+  const first = await startThread(server);
+  const { owner } = first;
+  const second = await startThread(server, { owner });
+  const { visit, offer } = await usualTerms(server);
+  const late = await agree(first, 'visit', { startsAt: later(visit.startsAt, DAY) });
+  const early = await agree(second, 'visit', visit);
+  const accepted = await agree(first, 'offer', offer);
+  await second.seeker.post(`${second.path}/offers`, offer);
+  const ids = async (person, list) => (await allPages(person, list)).map(({ id }) => id);
+
+  assert.deepEqual(await ids(owner, '/visits?limit=1'), [early.id, late.id]);
+  assert.deepEqual(await ids(first.seeker, '/visits'), [late.id]);
+  assert.deepEqual(await ids(owner, '/offers'), [accepted.id]);
+  assert.deepEqual(await ids(owner, `/offers?listingId=${second.listingId}`), []);
+  assert.deepEqual(await ids(second.seeker, `/offers?listingId=${first.listingId}`), []);
+  await owner.post(`${first.path}/close`);
+  assert.deepEqual(await ids(first.seeker, '/offers'), []);
+});
+
+test('a token or deposit out of all proportion is refused, unless the owner asks for it', async () => {
+  const startDate = await dayAfter(server, 30);
+  async function offer(listing, terms) {
+    const { seeker, path } = await startThread(server, { listing });
+    return seeker.request('POST', `${path}/offers`, { startDate, ...terms });
+  }
+  await assertRefused(
+    offer({ purpose: 'sale', price: 90_00_000 }, { price: '85L', deposit: '2 Cr' }),
+    400,
+    { fields: { deposit: 'A token must be less than the price' } },
+  );
+  const heavy = { price: '28k', deposit: '15L' };
+  await assertRefused(offer({}, heavy), 400, { fields: { deposit: /at most ₹10,08,000/ } });
+  assert.equal((await offer({ deposit: 15_00_000 }, heavy)).status, 201);
 });

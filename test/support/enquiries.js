@@ -1,4 +1,5 @@
 import { addDays, fromIst, istDate } from '#domain/basics/time.js';
+import { PROPOSAL_KINDS } from '#domain/enquiries/proposals.js';
 
 /** A seeker's enquiry about a new live listing. Either person is new unless given. */
 export async function startThread(server, { owner, seeker, text, listing } = {}) {
@@ -18,4 +19,10 @@ export async function usualTerms(server) {
     visit: { startsAt: fromIst(day, '11:00').toISOString() },
     offer: { price: 28_000, deposit: 80_000, startDate: day },
   };
+}
+
+/** The seeker proposes a `visit` or an `offer`, and the owner agrees to it. */
+export async function agree({ owner, seeker, path }, kind, terms) {
+  const { id } = await seeker.post(`${path}/${kind}s`, terms);
+  return owner.post(`/${kind}s/${id}/${PROPOSAL_KINDS[kind].agreeingMove}`);
 }

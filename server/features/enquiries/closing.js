@@ -2,6 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { listingOf } from '../listings/summary.js';
+import { cancelComingVisits } from './coming-visits.js';
 import { notifyOtherParty, publishChange, withEnquiry } from './parties.js';
 import { enquiries } from './tables.js';
 
@@ -16,6 +17,7 @@ export async function closeEnquiries(services, matching, closedBy) {
     .set({ status: close.to, closedBy })
     .where(and(matching, isUnderWay))
     .returning();
+  await cancelComingVisits(services, closed);
   await publishChange(services, closed);
   return closed;
 }

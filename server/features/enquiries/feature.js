@@ -1,3 +1,5 @@
+import { MINUTE } from '#domain/basics/time.js';
+import { remindAndLapseVisits } from './coming-visits.js';
 import { contactRoutes } from './contact-routes.js';
 import { messageRoutes } from './message-routes.js';
 import { proposalRoutes } from './proposal-routes.js';
@@ -6,5 +8,6 @@ import { enquiryRoutes } from './routes.js';
 
 export default {
   routes: [contactRoutes, enquiryRoutes, messageRoutes, proposalRoutes],
+  sweeps: [{ name: 'remind of and lapse visits', everyMs: MINUTE, run: remindAndLapseVisits }],
   on: { accountDeleted, listingApproved, listingsClosed, listingDeleted },
 };

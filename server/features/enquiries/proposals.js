@@ -1,15 +1,20 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { PROPOSAL_KINDS, isAgreed, isInPlay, roleIn } from '#domain/enquiries/proposals.js';
+import {
+  PROPOSAL_KINDS,
+  agreedIn,
+  isAgreed,
+  isInPlay,
+  roleIn,
+} from '#domain/enquiries/proposals.js';
+import { isShortNotice } from '#domain/enquiries/visit-timetable.js';
 import { noticeText } from '#domain/notices/catalogue.js';
 import { conflict, invalid, notFound } from '../../plumbing/errors.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { listingOf, listingUnavailable } from '../listings/summary.js';
 import { appendMessage } from './messages.js';
 import { notifyOtherParty, withEnquiry } from './parties.js';
+import { standingIn, storeProposal } from './standing.js';
 import { proposals } from './tables.js';
-
-export const standingIn = (enquiryId) =>
-  and(eq(proposals.enquiryId, enquiryId), ne(proposals.status, 'superseded'));
 
 /** Every step is a line in the thread, and a notice to the other side. */
 async function record(services, { enquiry, listing, user }, proposal, variant) {
@@ -33,15 +38,16 @@ export const propose = (services, user, enquiryId, kind, terms) =>
     const problems = problemsWith(services, kind, terms, listing);
     if (Object.keys(problems).length > 0) throw invalid(problems);
 
-    const { db } = services;
-    const ofThisKind = and(standingIn(enquiryId), eq(proposals.kind, kind));
-    const [earlier] = await db.select().from(proposals).where(ofThisKind);
-    await db.update(proposals).set({ status: 'superseded' }).where(ofThisKind);
+    const { [kind]: earlier } = await standingIn(services, enquiryId);
     const startsAt = terms.startsAt && new Date(terms.startsAt);
-    const [proposal] = await db
-      .insert(proposals)
-      .values({ ...terms, startsAt, enquiryId, kind, fromId: user.id, status: 'proposed' })
-      .returning();
+    const proposal = await storeProposal(services, {
+      ...terms,
+      startsAt,
+      enquiryId,
+      kind,
+      fromId: user.id,
+      status: 'proposed',
+    });
     const variant = isInPlay(earlier) ? 'replacing' : undefined;
     await record(services, { enquiry, listing, user }, proposal, variant);
     return proposal;
@@ -54,10 +60,22 @@ function statusAfterAnswer(proposal, user, move) {
   if (status === 'superseded') {
     throw conflict('superseded', `This ${kind} has been replaced by a newer one`);
   }
+  if (status === 'lapsed') {
+    throw conflict('out_of_date', 'That time has already passed. Propose a new visit instead.');
+  }
   if (!lifecycle.moves[move].by.includes(role)) {
     throw conflict('not_your_move', `Only the other person can ${move} this ${kind}`);
   }
   return statusAfter(lifecycle, status, move, role);
+}
+
+/** Turning down a change is other news than calling off what was agreed. */
+function variantOfAnswer(proposal, agreedBefore, now) {
+  if (isAgreed(proposal)) {
+    return proposal.kind === 'visit' && isShortNotice(proposal, now) ? 'short_notice' : undefined;
+  }
+  if (!agreedBefore) return undefined;
+  return agreedBefore.id === proposal.id ? 'was_agreed' : 'was_change';
 }
 
 /** Makes one of the lifecycle's moves. Naming the proposal means nobody agrees to terms unseen. */
@@ -74,12 +92,10 @@ export async function answerProposal(services, user, { kind, id }, move) {
       const [problem] = Object.values(problemsWith(services, kind, current, listing));
       if (problem) throw conflict('out_of_date', `${problem}. Propose a new ${kind} instead.`);
     }
-    const [proposal] = await services.db
-      .update(proposals)
-      .set({ status })
-      .where(isThisOne)
-      .returning();
-    await record(services, { enquiry, listing, user }, proposal);
+    const agreedBefore = agreedIn(await standingIn(services, enquiry.id), kind);
+    const proposal = await storeProposal(services, { ...current, status });
+    const variant = variantOfAnswer(proposal, agreedBefore, services.clock.now());
+    await record(services, { enquiry, listing, user }, proposal, variant);
     return proposal;
   });
 }

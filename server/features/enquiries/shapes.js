@@ -73,7 +73,12 @@ export const enquiryShape = commonShape.extend({
   hasBlocked: z.boolean(),
   visit: PROPOSAL_SHAPES.visit.nullable(),
   offer: PROPOSAL_SHAPES.offer.nullable(),
+  agreedVisit: PROPOSAL_SHAPES.visit.nullable().describe('Stands while `visit` is a change to it'),
+  agreedOffer: PROPOSAL_SHAPES.offer.nullable().describe('Stands while `offer` is a change to it'),
 });
+
+export const agreedShape = (kind) =>
+  PROPOSAL_SHAPES[kind].extend(commonShape.pick({ listing: true, otherParty: true }).shape);
 
 export const boxSummaryShape = z.object({
   unread: z.object({ received: z.int(), sent: z.int() }),

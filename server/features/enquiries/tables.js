@@ -50,7 +50,7 @@ const enquiryRef = () =>
     .notNull()
     .references(() => enquiries.id);
 
-/** Visits and offers. A thread has one of each kind that stands; a new one supersedes it. */
+/** Visits and offers. Which of a thread's stand, and which are superseded, is up to standing.js. */
 export const proposals = pgTable(
   'proposals',
   {
@@ -63,12 +63,17 @@ export const proposals = pgTable(
     price: integer(),
     deposit: integer(),
     startDate: date(),
+    /** While a visit is proposed or confirmed: the time of its next reminder, or of its lapsing. */
+    dueAt: instant(),
   },
   (table) => [
     index('proposals_by_enquiry').on(table.enquiryId),
     uniqueIndex('proposals_standing')
-      .on(table.enquiryId, table.kind)
+      .on(table.enquiryId, table.kind, table.status)
       .where(sql`${table.status} <> 'superseded'`),
+    index('proposals_due')
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
   ],
 );
 

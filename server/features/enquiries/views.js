@@ -8,13 +8,13 @@ import { listings } from '../listings/tables.js';
 import { blockOf } from './blocks.js';
 import { pageOfMessages } from './messages.js';
 import { involves } from './parties.js';
-import { standingIn } from './proposals.js';
 import { hasRevealed } from './reveals.js';
-import { blocks, enquiries, hasUnread, messages, proposals } from './tables.js';
+import { standingIn } from './standing.js';
+import { blocks, enquiries, hasUnread, messages } from './tables.js';
 
 const MESSAGES_CARRIED = 50;
 
-function selectAs({ db }, user, columns) {
+export function selectAs({ db }, user, columns) {
   const { id, activeAt, ownerId, seekerId } = enquiries;
   const otherId = sql`case when ${eq(ownerId, user.id)} then ${seekerId} else ${ownerId} end`;
   return db
@@ -31,7 +31,7 @@ function selectAs({ db }, user, columns) {
     .innerJoin(users, eq(users.id, otherId));
 }
 
-function seenBy(user, { enquiry, listing, other, ...extras }) {
+export function seenBy(user, { enquiry, listing, other, ...extras }) {
   const readUpTo = enquiry[`${sideOf(enquiry, user.id)}ReadUpTo`];
   return {
     ...enquiry,
@@ -89,7 +89,7 @@ export async function viewEnquiry(services, user, enquiryId) {
 
   const { enquiry, other } = row;
   // In this order, a proposal that can be accepted is never newer than the message that shows it.
-  const standing = await db.select().from(proposals).where(standingIn(enquiryId));
+  const standing = await standingIn(services, enquiryId);
   const latest = await pageOfMessages(services, enquiryId, { limit: MESSAGES_CARRIED });
   const showsPhone =
     user.id === enquiry.seekerId &&
@@ -99,7 +99,6 @@ export async function viewEnquiry(services, user, enquiryId) {
     ...seenBy(user, row),
     messages: latest.items.toReversed(),
     ownerPhoneE164: showsPhone ? other.phoneE164 : null,
-    visit: standing.find(({ kind }) => kind === 'visit') ?? null,
-    offer: standing.find(({ kind }) => kind === 'offer') ?? null,
+    ...standing,
   };
 }

@@ -48,6 +48,8 @@ export default [
   },
   { route: 'GET /enquiries', expect: signedIn() },
   { route: 'GET /enquiries/summary', expect: signedIn() },
+  { route: 'GET /visits', expect: signedIn() },
+  { route: 'GET /offers', expect: signedIn() },
   inThread('GET /enquiries/:id', ownerOnly()),
   inThread('GET /enquiries/:id/messages', ownerOnly()),
   inThread('POST /enquiries/:id/messages', ownerOnly(201), () => ({ text: 'Hello' })),

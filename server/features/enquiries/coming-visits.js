@@ -1,0 +1,76 @@
+// What happens to a visit without either side's answer: reminders, lapsing, and its thread closing.
+import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
+import { hasLapsed, isWorthReminding, nextDueAt } from '#domain/enquiries/visit-timetable.js';
+import { transaction } from '../../plumbing/services.js';
+import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
+import { listings } from '../listings/tables.js';
+import { notify } from '../notifications/notify.js';
+import { noticeAbout, publishChange } from './parties.js';
+import { storeProposal } from './standing.js';
+import { enquiries, proposals } from './tables.js';
+
+const BATCH = 50;
+const SIDES = ['seeker', 'owner'];
+
+const selectVisits = ({ db }, matching) =>
+  db
+    .select({ visit: proposals, enquiry: enquiries, listing: LISTING_COLUMNS })
+    .from(proposals)
+    .innerJoin(enquiries, eq(enquiries.id, proposals.enquiryId))
+    .innerJoin(listings, eq(listings.id, enquiries.listingId))
+    .where(and(isNotNull(proposals.dueAt), matching))
+    .orderBy(proposals.dueAt);
+
+/** Skips an account that is being deleted, which may be waiting for the thread that we hold. */
+function tell(services, sides, { visit: { startsAt }, enquiry, listing }, notice) {
+  const values = { listing: summaryOf(listing), startsAt };
+  const to = (side) => noticeAbout(enquiry, enquiry[`${side}Id`], { ...notice, values });
+  return notify(services, sides.map(to), { skipLocked: true });
+}
+
+async function attendTo(services, row) {
+  const { visit, enquiry, listing } = row;
+  const now = services.clock.now();
+  if (hasLapsed(visit, now)) {
+    await storeProposal(services, { ...visit, status: 'lapsed' });
+    await publishChange(services, enquiry);
+    return;
+  }
+  await services.db
+    .update(proposals)
+    .set({ dueAt: nextDueAt(visit, now) })
+    .where(eq(proposals.id, visit.id));
+  if (!isWorthReminding(visit, now)) return;
+  const variant = listing.status === 'closed' ? 'off_market' : undefined;
+  await tell(services, SIDES, row, { kind: 'visit_reminder', variant });
+}
+
+const attendToBatch = (services) =>
+  transaction(services, async (services) => {
+    const due = await selectVisits(services, lte(proposals.dueAt, services.clock.now()))
+      .limit(BATCH)
+      .for('no key update', { of: [enquiries, proposals], skipLocked: true });
+    for (const row of due) await attendTo(services, row);
+    return due.length;
+  });
+
+export async function remindAndLapseVisits(services) {
+  while ((await attendToBatch(services)) === BATCH);
+}
+
+/** For threads that have just closed. Whoever still expects a confirmed visit is told not to go. */
+export async function cancelComingVisits(services, closed) {
+  const coming = await selectVisits(
+    services,
+    and(
+      sql`${proposals.enquiryId} = any(${sql.param(closed.map(({ id }) => id))})`,
+      gt(proposals.startsAt, services.clock.now()),
+    ),
+  );
+  for (const row of coming) {
+    await storeProposal(services, { ...row.visit, status: 'cancelled' });
+    if (row.visit.status !== 'confirmed') continue;
+    const unaware = SIDES.filter((side) => side !== row.enquiry.closedBy);
+    await tell(services, unaware, row, { kind: 'visit_cancelled', variant: 'was_agreed' });
+  }
+}
