@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { formatRupees } from '../basics/rupees.js';
 import { addDays, formatDate, istDate } from '../basics/time.js';
+import { depositField, depositFrom } from '../input/deposits.js';
 import * as field from '../input/fields.js';
 import { PRICE_LIMITS, listingProblems } from '../listings/input.js';
 
@@ -35,11 +36,13 @@ export const OFFER = {
   },
   agreeingMove: 'accept',
   agreedField: 'agreedOffer',
-  schema: z.strictObject({
-    price: field.rupees({ min: PRICE_LIMITS.rent.min, max: PRICE_LIMITS.sale.max }),
-    deposit: field.optional(field.rupees({ min: 0, max: PRICE_LIMITS.sale.max })),
-    startDate: field.date,
-  }),
+  schema: z
+    .strictObject({
+      price: field.rupees({ min: PRICE_LIMITS.rent.min, max: PRICE_LIMITS.sale.max }),
+      deposit: field.optional(depositField),
+      startDate: field.date,
+    })
+    .check(depositFrom('price')),
 
   problems({ price, deposit, startDate }, { listing, now }) {
     const today = istDate(now);
@@ -80,3 +83,8 @@ export function doubtsAbout({ price, deposit }, listing) {
       'The token is more than a fifth of the price.',
   ].filter(Boolean);
 }
+
+/** An owner marks a home rented or sold on accepting an offer, often before the token is paid. */
+export const takesToken = ({ status, closedReason }, hasAcceptedOffer) =>
+  status === 'live' ||
+  (hasAcceptedOffer && status === 'closed' && ['rented', 'sold'].includes(closedReason));

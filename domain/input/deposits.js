@@ -36,12 +36,15 @@ export function depositInRupees(deposit, monthlyRent) {
     : { problem: 'Without a monthly rent, give the deposit in rupees' };
 }
 
-/** A check for an object with a `deposit` and a `rent`, which leaves that deposit in rupees. */
-export const DEPOSIT_FROM_RENT = z.superRefine((terms, context) => {
-  const { value, problem } = depositInRupees(terms.deposit, terms.rent);
-  if (problem) context.addIssue({ code: 'custom', path: ['deposit'], message: problem });
-  else terms.deposit = value;
-});
+/** A check for an object with a `deposit` and a monthly rent, which leaves that deposit in rupees. */
+export const depositFrom = (rentName) =>
+  z.superRefine((terms, context) => {
+    const { value, problem } = depositInRupees(terms.deposit, terms[rentName]);
+    if (problem) context.addIssue({ code: 'custom', path: ['deposit'], message: problem });
+    else terms.deposit = value;
+  });
+
+export const DEPOSIT_FROM_RENT = depositFrom('rent');
 
 /** The rupees that a form's deposit comes to, if it can be read yet. */
 export const typedDeposit = (deposit, rent) =>

@@ -163,6 +163,7 @@ test('a token or deposit out of all proportion is refused, unless the owner asks
     400,
     { fields: { deposit: 'A token must be less than the price' } },
   );
+  assert.equal((await offer({}, { price: '28k', deposit: '2 months' })).body.deposit, 56_000);
   const heavy = { price: '28k', deposit: '15L' };
   await assertRefused(offer({}, heavy), 400, { fields: { deposit: /at most ₹10,08,000/ } });
   assert.equal((await offer({ deposit: 15_00_000 }, heavy)).status, 201);

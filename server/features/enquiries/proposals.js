@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import {
   PROPOSAL_KINDS,
   agreedIn,
@@ -8,6 +8,7 @@ import {
 } from '#domain/enquiries/proposals.js';
 import { isShortNotice } from '#domain/enquiries/visit-timetable.js';
 import { noticeText } from '#domain/notices/catalogue.js';
+import { absenceOf } from '#domain/shortlist/rules.js';
 import { conflict, invalid, notFound } from '../../plumbing/errors.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { listingOf, listingUnavailable } from '../listings/summary.js';
@@ -27,7 +28,7 @@ async function record(services, { enquiry, listing, user }, proposal, variant) {
 }
 
 function problemsWith({ clock }, kind, terms, listing) {
-  if (listing.status === 'closed') throw listingUnavailable(listing);
+  if (absenceOf(listing) === 'gone') throw listingUnavailable(listing);
   return PROPOSAL_KINDS[kind].problems(terms, { listing, now: clock.now() });
 }
 
