@@ -15,7 +15,11 @@ module.exports = {
   ios: { bundleIdentifier: BUNDLE_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: BUNDLE_ID,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.brand },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -30,6 +34,13 @@ module.exports = {
       { image: './assets/splash.png', imageWidth: 160, backgroundColor: colors.white },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Chaabi adds a visit to your calendar when you ask it to.',
+        remindersPermission: 'Chaabi does not use your reminders.',
+      },
+    ],
     [
       'expo-image-picker',
       {

@@ -7,6 +7,8 @@ import { dayAfter, startThread } from '../support/enquiries.js';
 
 const { server, open } = await startBrowser();
 
+const WAITING = 'Waiting for connection';
+
 async function say(person, words) {
   await person.fill('Message', words);
   await person.press('Send message');
@@ -111,35 +113,62 @@ test('on a patchy connection no message is lost, missed or doubled', async () =>
     { times: 1 },
   );
   await person.press('Send message');
-  await person.sees('Not sent');
+  await person.sees(WAITING);
   await owner.post(`${path}/messages`, { text: 'Sent while you were away' });
   await person.goOnline();
   await person.sees('Sent while you were away');
-  await person.seesNo('Not sent');
+  await person.seesNo(WAITING);
 
-  await person.page.route('**/messages', (route) => route.abort(), { times: 1 });
+  await person.page.route('**/messages', (route) =>
+    route.request().postData().includes('Never arrived') ? route.abort() : route.fallback(),
+  );
   await say(person, 'Never arrived');
-  await person.sees('Not sent');
+  await person.sees(WAITING);
+  await say(person, 'Typed later');
   await person.fill('Message', 'Half typed');
   await person.goOffline();
   await person.page.waitForFunction(() => JSON.stringify(localStorage).includes('Half typed'));
   await person.page.reload();
   await person.sees("You're offline");
-  await person.sees('Not sent');
+  await person.sees(WAITING);
   assert.equal(await person.field('Message').inputValue(), 'Half typed');
   assert.ok(await person.control('Send message').isDisabled());
   await person.look('enquiries-thread-offline');
 
+  await person.page.unroute('**/messages');
   await person.goOnline();
-  await person.press('Send again');
-  await person.seesNo('Not sent');
+  await person.seesNo(WAITING);
   await person.seesNo('Sending…');
-  const expected = ['Stored unheard', 'Sent while you were away', 'Never arrived'];
+  const expected = ['Stored unheard', 'Sent while you were away', 'Never arrived', 'Typed later'];
   assert.deepEqual(
     (await owner.get(path)).messages.map(({ text }) => text),
     expected,
   );
   for (const words of expected) assert.equal(await person.text(words).count(), 1);
+});
+
+test('the outbox empties with no thread open, and a refused message does not hold it up', async () => {
+  const closing = await startThread(server);
+  const { seeker } = closing;
+  const { owner, id, path } = await startThread(server, { seeker });
+  const person = await open(seeker, `enquiries/${closing.id}`);
+  await person.page.route('**/messages', (route) => route.abort());
+  await say(person, 'Too late');
+  await person.follow(`enquiries/${id}`);
+  await person.seesNo('Too late');
+  await say(person, 'In time');
+  await person.page.waitForFunction(() => /text[\\":]+In time/.test(JSON.stringify(localStorage)));
+  await person.visit('enquiries');
+  await person.sees('Sending: In time');
+  assert.equal(await person.text('A message was not sent').count(), 0);
+
+  await closing.owner.post(`${closing.path}/close`);
+  await person.page.unroute('**/messages');
+  await person.sees('You: In time');
+  assert.equal((await owner.get(path)).messageCount, 1);
+  await person.press(/Closed A message was not sent/);
+  await person.sees('Not sent');
+  await person.look('enquiries-thread-refused');
 });
 
 test('a long thread catches up after its socket drops, and scrolls back to its start', async () => {

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { OutboxSender } from '../components/enquiries/OutboxSender';
 import { ShortlistKeeper } from '../components/shortlist/ShortlistKeeper';
 import { useLiveEvents } from '../hooks/useLiveEvents';
 import { useSavedSearchesQuery } from '../redux/api/savedSearchesApi';
@@ -14,6 +15,7 @@ export function MainTabs() {
   return (
     <>
       <ShortlistKeeper />
+      <OutboxSender />
       <Tabs.Navigator
         screenLayout={guardScreen}
         screenOptions={{ headerShown: false }}

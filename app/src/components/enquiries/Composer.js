@@ -2,8 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { messageSchema } from '#domain/enquiries/messages.js';
-import { send } from '../../redux/sending';
-import { draftChanged, selectDraft } from '../../redux/slices/outboxSlice';
+import { draftChanged, messageQueued, selectDraft } from '../../redux/slices/outboxSlice';
 import { FieldError, Icon, Input, Touchable } from '../kit';
 
 // Phones grow a text box with its content by themselves; `fieldSizing` asks a browser to.
@@ -17,7 +16,7 @@ export function Composer({ enquiryId, onSent }) {
   const setDraft = (text) => dispatch(draftChanged({ enquiryId, text }));
 
   function sendDraft() {
-    dispatch(send({ enquiryId, clientId: randomUUID(), text: data.text }));
+    dispatch(messageQueued({ enquiryId, clientId: randomUUID(), text: data.text }));
     setDraft('');
     onSent();
   }

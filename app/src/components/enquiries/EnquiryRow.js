@@ -8,11 +8,11 @@ import { dayLabel, partyName } from './threadText';
 
 function usePreview({ id, lastMessage, otherParty, ownerId, unreadCount }) {
   const draft = useSelector((state) => selectDraft(state, id));
-  const hasFailed = useSelector((state) =>
-    selectUnsent(state, id).some(({ isSending }) => !isSending),
-  );
+  const unsent = useSelector((state) => selectUnsent(state, id));
   const color = unreadCount ? 'ink' : 'muted';
-  if (hasFailed) return { text: 'A message was not sent', color: 'bad' };
+  if (unsent.some(({ refusal }) => refusal))
+    return { text: 'A message was not sent', color: 'bad' };
+  if (unsent.length > 0) return { text: `Sending: ${unsent.at(-1).text}`, color };
   if (draft && !unreadCount) return { text: `Draft: ${draft}`, color: 'forest' };
   if (!lastMessage)
     return { text: otherParty.id === ownerId ? 'Enquiry sent' : 'Is interested', color };

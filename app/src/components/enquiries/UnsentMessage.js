@@ -1,44 +1,52 @@
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { send } from '../../redux/sending';
-import { unsentRemoved } from '../../redux/slices/outboxSlice';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { messageQueued, unsentRemoved } from '../../redux/slices/outboxSlice';
 import { Button, Text, useConfirm } from '../kit';
 import { Bubble } from './Bubble';
 
-const QUESTION = {
-  title: 'Discard this message?',
-  message: 'It has not been sent.',
-  confirmTitle: 'Yes, discard it',
-  isDestructive: true,
-};
-
 export function UnsentMessage({ message, canSend }) {
+  const { clientId, text, failures, refusal } = message;
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const discard = async () =>
-    (await confirm(QUESTION)) && dispatch(unsentRemoved(message.clientId));
+  const isHeldUp = !useIsOnline() || failures > 0;
+  const progress = isHeldUp ? 'Waiting for connection' : 'Sending…';
+
+  async function discard() {
+    const question = {
+      title: 'Discard this message?',
+      message: refusal
+        ? 'It has not been sent.'
+        : 'We will stop trying to send it. If it has already arrived, it stays in the thread.',
+      confirmTitle: 'Yes, discard it',
+      isDestructive: true,
+    };
+    if (await confirm(question)) dispatch(unsentRemoved(clientId));
+  }
+
   return (
     <View className="pt-1.5">
-      <Bubble text={message.text} isOwn>
-        <Text
-          variant="caption"
-          color={message.isSending ? 'disabled' : 'badTint'}
-          className="self-end"
-        >
-          {message.isSending ? 'Sending…' : 'Not sent'}
+      <Bubble text={text} isOwn>
+        <Text variant="caption" color={refusal ? 'badTint' : 'disabled'} className="self-end">
+          {refusal ? 'Not sent' : progress}
         </Text>
       </Bubble>
-      {!message.isSending && (
+      {Boolean(refusal) && (
+        <Text variant="caption" color="bad" className="pt-1 text-right">
+          {refusal}
+        </Text>
+      )}
+      {Boolean(refusal || isHeldUp) && (
         <View className="flex-row justify-end">
           <Button kind="quietDanger" isSmall title="Discard" onPress={discard} />
-          {canSend && (
+          {Boolean(refusal) && canSend && (
             <Button
               kind="quiet"
               isSmall
               icon="rotate-cw"
               title="Send again"
               writes
-              onPress={() => dispatch(send(message))}
+              onPress={() => dispatch(messageQueued(message))}
             />
           )}
         </View>

@@ -1,4 +1,5 @@
 import { joinMessages } from '#domain/enquiries/messages.js';
+import { unsentRemoved } from '../slices/outboxSlice';
 import { addEndpoints, pagedList } from './api';
 import { keyedPost } from './keyedPost';
 
@@ -86,6 +87,7 @@ export const showMessage = (enquiryId, message) => (dispatch, getState) => {
   const thread = enquiriesApi.endpoints.enquiry.select(enquiryId)(getState()).data;
   const followsOn = thread && message.number <= (thread.messages.at(-1)?.number ?? 0) + 1;
   if (followsOn) dispatch(addToThread(enquiryId, [message]));
+  dispatch(unsentRemoved(message.clientId));
   dispatch(enquiriesApi.util.invalidateTags(['Enquiry']));
 };
 
