@@ -35,5 +35,17 @@ export const PAYMENT_NOTICES = noticeKinds(
         },
       },
     },
+    payment_not_refunded: {
+      title: 'Your refund of {total} did not go through',
+      body: 'The payment still stands, and our staff have been told.',
+    },
+    refund_refused: {
+      opens: pageOf('StaffPayment', 'paymentId'),
+      title: 'The gateway refused a refund of {total}',
+      body: 'The payer has not got their money back. The gateway gave no reason.',
+      variants: {
+        with_reason: { body: 'The payer has not got their money back. The gateway said: {reason}' },
+      },
+    },
   },
 );

@@ -43,7 +43,9 @@ const WORDING = {
     'marked declined': ['Marked declined by {staff}'],
   },
   payment: {
+    'refund started': ['Refund started by {staff}'],
     refunded: ['Refunded by {staff}'],
+    'refund refused': ['The gateway refused a refund by {staff}'],
   },
 };
 

@@ -90,6 +90,7 @@ test('a respelt school replaces one saved unheard, but not one that was paid unh
   }
   const line = await faultyLine(person, `${server.url}/payees`);
   line.loses = 'answer';
+  await person.page.route('**/writes/*', (route) => route.abort());
   await person.fill('Student ID', 'S-1');
   await name('Tset School');
   await person.sees('The connection dropped. Try again.');
@@ -162,7 +163,7 @@ test('a payment left at Checking is shown before the next one', async (t) => {
 test('an attempt stored by version 0.1 is shown, whether or not it was sent', async () => {
   const payer = await server.signIn();
   const { id, payeeId } = await pay(payer, { amount: 4000 }, 'sent');
-  const outcomes = { sent: id, unsent: /^The payment of ₹4,000 that you began on/ };
+  const outcomes = { sent: id, unsent: /you began a payment of ₹4,000/ };
   for (const [key, words] of Object.entries(outcomes)) {
     const attempt = { key, terms: JSON.stringify([{ payeeId }, 4000]), openedAt: Date.now() };
     const stored = JSON.stringify({

@@ -1,4 +1,5 @@
 import { totalOf } from '#domain/payments/pricing.js';
+import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';
 
 /** Leaves out a party that the payment lacks: a typed payee has no account, nor a deleted payer. */
@@ -8,7 +9,11 @@ function tell(services, payment, notices) {
     services,
     notices
       .filter(({ userId }) => userId)
-      .map((notice) => ({ ...notice, values, about: { paymentId: payment.id } })),
+      .map((notice) => ({
+        ...notice,
+        values: { ...values, ...notice.values },
+        about: { paymentId: payment.id },
+      })),
   );
 }
 
@@ -32,3 +37,18 @@ export const tellOfRefund = (services, { payment }) =>
     { userId: payment.userId, kind: 'payment_refunded' },
     { userId: payment.recipientId, kind: 'payment_refunded', variant: 'to_recipient' },
   ]);
+
+/** The staff member who started it must take it further or, if they have left, any colleague. */
+export async function tellOfRefusedRefund(services, payment, { staffId, reason }) {
+  const staff = await services.db.select({ id: users.id }).from(users).where(users.isStaff);
+  const starter = staff.find(({ id }) => id === staffId);
+  await tell(services, payment, [
+    { userId: payment.userId, kind: 'payment_not_refunded' },
+    ...(starter ? [starter] : staff).map(({ id }) => ({
+      userId: id,
+      kind: 'refund_refused',
+      variant: reason ? 'with_reason' : undefined,
+      values: { reason },
+    })),
+  ]);
+}

@@ -6,22 +6,36 @@ import { GATEWAY_PATIENCE, refundAnswer, requireGateway } from '../../plumbing/g
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { transaction } from '../../plumbing/services.js';
 import { holdAccount } from '../accounts/hold.js';
-import { actAsStaff } from '../staff/actions.js';
+import { actAsStaff, concludeAction } from '../staff/actions.js';
+import { tellOfRefusedRefund } from './notices.js';
 import { NOT_WAITING, changePayment, waitingFrom, withPayment } from './outcomes.js';
 import { findPayment } from './queries.js';
 import { payments } from './tables.js';
+
+async function recordRefunded(services, payment) {
+  await concludeAction(services, payment.id, 'payment_refunded');
+  const changes = { ...NOT_WAITING, status: 'refunded', refundedAt: services.clock.now() };
+  await changePayment(services, payment, changes, 'paymentRefunded');
+}
+
+async function recordRefusal(services, payment, { reason }) {
+  services.log.warn({ paymentId: payment.id }, 'gateway refused a refund');
+  const { staffId } = await concludeAction(services, payment.id, 'payment_refund_refused');
+  await changePayment(services, payment, { ...NOT_WAITING, refundReason: null });
+  await tellOfRefusedRefund(services, payment, { staffId, reason });
+}
 
 /** Asks the gateway for a refund that is already on record, and gives its answer. */
 export async function pursueRefund(services, { id }) {
   const answer = refundAnswer.parse(await services.gateway.refund(id));
   await withPayment(services, id, async (services, payment) => {
     if (payment.status !== 'settled') return;
-    if (answer.status === 'refused') {
-      services.log.warn({ paymentId: id }, 'gateway refused a refund');
-      await changePayment(services, payment, { ...NOT_WAITING, refundReason: null });
-    } else if (answer.status === 'refunded') {
-      const changes = { ...NOT_WAITING, status: 'refunded', refundedAt: services.clock.now() };
-      await changePayment(services, payment, changes, 'paymentRefunded');
+    // Deleting the payer's account also writes to the staff log.
+    if (payment.userId) await holdAccount(services, payment.userId);
+    if (answer.status === 'refunded') await recordRefunded(services, payment);
+    // The request and reconciliation may each hear of the same refusal.
+    if (answer.status === 'refused' && payment.waitingSince) {
+      await recordRefusal(services, payment, answer);
     }
   });
   return answer;
@@ -44,11 +58,11 @@ async function withPartiesHeld(services, id) {
   return find();
 }
 
-async function recordRefund(services, staff, id, reason) {
+async function recordDecision(services, staff, id, reason) {
   const { userId, recipientId } = await withPartiesHeld(services, id);
   // Money that they received is as much a staff member's own as money that they sent.
   const ownerId = recipientId === staff.id ? recipientId : userId;
-  const entry = { kind: 'payment_refunded', itemId: id, ownerId, values: { note: reason } };
+  const entry = { kind: 'payment_refund_started', itemId: id, ownerId, values: { note: reason } };
   await actAsStaff(services, staff, entry);
   await withPayment(services, id, async (services, payment) => {
     statusAfter(PAYMENT_LIFECYCLE, payment.status, 'refund', 'staff');
@@ -62,7 +76,7 @@ async function recordRefund(services, staff, id, reason) {
 /** The decision commits before the gateway is asked, so reconciliation finishes it after a crash. */
 export async function refundPayment(services, staff, id, reason) {
   requireGateway(services);
-  await transaction(services, (services) => recordRefund(services, staff, id, reason));
+  await transaction(services, (services) => recordDecision(services, staff, id, reason));
   const answer = await withDeadline(GATEWAY_PATIENCE, () => pursueRefund(services, { id })).catch(
     (err) => services.log.warn({ err, paymentId: id }, 'refund has no outcome yet'),
   );

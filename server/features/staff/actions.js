@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
 import { STAFF_ACTIONS, actionValuesToStore } from '#domain/notices/staff-actions.js';
 import { notAllowed } from '../../plumbing/errors.js';
 import { staffActions } from './tables.js';
@@ -25,6 +25,24 @@ export async function actAsStaff({ db, clock }, staff, entry) {
     staffId: staff.id,
     createdAt: clock.now(),
   });
+}
+
+/**
+ * Renames an item's latest action, once a third party has decided how it ends.
+ * @param {keyof STAFF_ACTIONS} kind
+ * @returns {Promise<{ staffId: string }>}
+ */
+export async function concludeAction({ db }, itemId, kind) {
+  const latest = db
+    .select({ position: max(staffActions.position) })
+    .from(staffActions)
+    .where(eq(staffActions.itemId, itemId));
+  const [action] = await db
+    .update(staffActions)
+    .set({ kind })
+    .where(eq(staffActions.position, latest))
+    .returning();
+  return action;
 }
 
 /** Notes are free text about a person, so they go with that person's account. Who did what stays. */

@@ -47,7 +47,7 @@ function Made({ found }) {
   const payment = useWatchedPayment('payment', found.id).currentData ?? found;
   return (
     <Body footer={<WaysOn charged={payment.status === 'failed' ? undefined : payment} />}>
-      <Reminder />
+      <Reminder>{`You sent it on ${formatInstant(payment.createdAt)}.`}</Reminder>
       <PaymentDetails payment={payment} />
     </Body>
   );
@@ -61,7 +61,7 @@ function NeverMade() {
       <EmptyState
         icon="slash"
         title="Nothing was charged"
-        message={`The payment of ${amount} that you began on ${time} was not made, and cannot go through later.`}
+        message={`On ${time} you began a payment of ${amount}. It was not made, and cannot go through later.`}
       />
     </Body>
   );

@@ -5,6 +5,9 @@ import { isPending } from '#domain/payments/lifecycle.js';
 import { useNow } from '../../hooks/useNow';
 import { paymentsApi } from '../../redux/api/paymentsApi';
 
+// History, rewards and who did what, which are still mounted on or beneath this screen.
+const CHANGED_BY_ITS_END = ['Payment', 'StaffQueue'];
+
 /**
  * The query of one payment, which keeps asking while its charge or refund is under way.
  * @param {'payment' | 'staffPayment'} endpoint
@@ -17,8 +20,7 @@ export function useWatchedPayment(endpoint, id) {
   const isUnderWay = Boolean(payment && (isPending(payment) || payment.isRefunding));
 
   useEffect(() => {
-    // History and rewards, still mounted beneath this screen, change when it ends.
-    if (isUnderWay) return () => void dispatch(paymentsApi.util.invalidateTags(['Payment']));
+    if (isUnderWay) return () => void dispatch(paymentsApi.util.invalidateTags(CHANGED_BY_ITS_END));
   }, [isUnderWay, dispatch]);
 
   const pause = now - new Date(payment?.createdAt) < MINUTE ? SECOND : 5 * SECOND;
