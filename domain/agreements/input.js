@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { addMonths } from '../basics/months.js';
 import { formatDate, istDate } from '../basics/time.js';
+import { DEPOSIT_FROM_RENT, depositField } from '../input/deposits.js';
 import * as field from '../input/fields.js';
 import { PRICE_LIMITS } from '../listings/input.js';
 import { USES } from './rules.js';
@@ -19,7 +20,7 @@ const DETAILS = {
   cityId: field.cityId,
   use: field.choice(USES, 'Choose residential or commercial'),
   rent: field.rupees({ ...PRICE_LIMITS.rent, missing: 'Enter the monthly rent' }),
-  deposit: field.rupees({ min: 0, max: PRICE_LIMITS.sale.max, missing: 'Enter the deposit, or 0' }),
+  deposit: depositField,
   startDate: field.date,
   termMonths: months(1),
   lockInMonths: months(0),
@@ -41,7 +42,9 @@ const withinTerm = (name, message) =>
     when: onceValid('termMonths', name),
   });
 
-export const PERIODS_WITHIN_TERM = [
+/** For any schema that has these terms. */
+export const TERM_CHECKS = [
+  DEPOSIT_FROM_RENT,
   withinTerm('lockInMonths', 'The lock-in cannot be longer than the term'),
   withinTerm('noticeMonths', 'The notice period cannot be longer than the term'),
 ];
@@ -64,7 +67,7 @@ const PARTIES_DIFFER = z.refine(
 );
 
 const detailsWith = (fields) =>
-  z.strictObject({ ...DETAILS, ...fields }).check(...PERIODS_WITHIN_TERM, PARTIES_DIFFER);
+  z.strictObject({ ...DETAILS, ...fields }).check(...TERM_CHECKS, PARTIES_DIFFER);
 
 /** Everything that a draft needs, as the form asks for it. */
 export const agreementDetailsSchema = detailsWith({});

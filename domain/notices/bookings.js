@@ -66,6 +66,7 @@ export const BOOKING_NOTICES = noticeKinds(
     },
     // For the staff member who arranged the provider.
     customer_decided: {
+      opens: pageOf('StaffBooking', 'bookingId'),
       body: '{appointment} on {slotStart}. Let the provider know.',
       variants: {
         accepted: { title: '{service}: the customer accepted your quote' },

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { PERIODS_WITHIN_TERM, USUAL_PERIODS, agreementDetailsSchema } from '../agreements/input.js';
+import { TERM_CHECKS, USUAL_PERIODS, agreementDetailsSchema } from '../agreements/input.js';
 import * as field from '../input/fields.js';
 import { phoneField } from '../input/phone.js';
 import { PRICE_LIMITS } from '../listings/input.js';
@@ -37,7 +37,7 @@ export const tenancySchema = z
     landlordPan,
     otherPhone: field.optional(phoneField),
   })
-  .check(...PERIODS_WITHIN_TERM);
+  .check(...TERM_CHECKS);
 
 export const panSchema = z.strictObject({ landlordPan: landlordPan.unwrap() });
 

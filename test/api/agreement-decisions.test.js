@@ -105,3 +105,14 @@ test('two parties of one name must be told apart', async () => {
   assert.equal((await ask({ landlordName, tenantName: 'R. Kumar s/o S. Kumar' })).status, 201);
   assert.equal((await ask({ landlordName: 'कमल', tenantName: 'कमला' })).status, 201);
 });
+
+test('the deposit of an agreement or a tenancy can be given in months of rent', async () => {
+  const { cityId, use, ...terms } = { ...AGREEMENT_DETAILS, deposit: '2 months' };
+  const agreement = await requestAgreement(member, terms);
+  const { body: corrected } = await correct(agreement, { ...terms, rent: '30k' });
+  const tenancy = await member.post('/tenancies', { ...terms, role: 'tenant' });
+  assert.deepEqual(
+    [agreement.deposit, corrected.deposit, tenancy.deposit],
+    [50_000, 60_000, 50_000],
+  );
+});

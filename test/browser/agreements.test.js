@@ -104,7 +104,9 @@ test('staff complete an overdue request, deliver its draft and go on to the next
   await desk.visit(`agreements/${id}`);
   await desk.press('Correct');
   await desk.fill('Monthly rent', '27,500');
+  await desk.fill('Deposit', '2 months');
   await desk.press('Save details');
+  await desk.sees('₹55,000');
   await desk.sees('The delivered PDF has the old details');
   await desk.text('Who did what').scrollIntoViewIfNeeded();
   await desk.look('agreements-review-history');

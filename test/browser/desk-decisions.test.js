@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, later } from '#domain/basics/time.js';
 import { choosePdf, pdfSaying, requestAgreement, uploadAgreement } from '../support/agreements.js';
-import { LOAN, QUOTE, REASON, book, bookingIn, slotIn } from '../support/bookings.js';
+import { LOAN, QUOTE, REASON, book, bookingIn, providerIn, slotIn } from '../support/bookings.js';
 import { startBrowser } from '../support/browser.js';
 
 const { server, open } = await startBrowser();
@@ -72,6 +72,22 @@ test('a provider’s number does not pass to the next name that is typed', async
   await desk.press('Assign');
   await desk.sees('Provider assigned');
   assert.equal((await stored(booking)).providerPhone, null);
+});
+
+test('a new price does not bring back a number that has since been corrected', async () => {
+  const provider = await staff.post(
+    '/staff/providers',
+    providerIn('Hebbal', { phone: '9123456789' }),
+  );
+  const booking = await book(customer);
+  await staff.post(`/staff/bookings/${booking.id}/quote`, { ...QUOTE, providerId: provider.id });
+  const desk = await open(staff, `staff/bookings/${booking.id}`);
+  await desk.press('Replace quote');
+  await desk.fill('Price', '700');
+  await colleague.patch(`/staff/providers/${provider.id}`, { phone: '9123456798' });
+  await desk.press('Send quote');
+  await desk.sees('Quote sent');
+  assert.equal((await stored(booking)).providerPhone, '+919123456798');
 });
 
 test('starting work asks first, and gives way to a request to cancel', async () => {

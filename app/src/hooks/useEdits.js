@@ -26,11 +26,13 @@ export function useEdits(form, stored, together = []) {
   const follow = useEffectEvent(() => {
     const edited = editedSince(followed.current);
     const unlike = differingIn(stored, form.getValues());
+    const { isSubmitting, isSubmitted, isSubmitSuccessful } = form.formState;
     // The form's own save comes back this way too, in the server's spelling.
-    const mayBeOwn = form.isSubmitting || form.formState.isSubmitSuccessful;
+    const mayBeOwn = isSubmitting || isSubmitSuccessful;
     for (const name of differingIn(stored, followed.current)) {
       if (!edited.includes(name)) form.resetField(name, { defaultValue: stored[name] });
-      else if (unlike.includes(name) && !mayBeOwn) form.setError(name, ALSO_CHANGED);
+      else if (unlike.includes(name) && !mayBeOwn)
+        form.setError(name, ALSO_CHANGED, { shouldFocus: isSubmitted });
     }
     followed.current = stored;
   });

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { MAX_TERM_MONTHS, agreementDetailsSchema } from '#domain/agreements/input.js';
 import { lastDayOfTerm } from '#domain/basics/months.js';
 import { formatDate } from '#domain/basics/time.js';
-import { AmountField, DateField, FieldPair, FieldSection, TextField } from '../kit';
+import { AmountField, DateField, DepositField, FieldPair, FieldSection, TextField } from '../kit';
 
 const NameField = (props) => (
   <TextField isRequired autoCapitalize="words" autoCorrect={false} {...props} />
@@ -33,7 +33,7 @@ export function MoneySection({ control }) {
   return (
     <FieldSection title="Money">
       <AmountField control={control} name="rent" label="Monthly rent" isRequired />
-      <AmountField control={control} name="deposit" label="Deposit" isRequired />
+      <DepositField control={control} name="deposit" rentName="rent" label="Deposit" isRequired />
     </FieldSection>
   );
 }

@@ -34,7 +34,12 @@ function ProviderForm({ booking, isQuote, onSubmit }) {
     setValue('providerPhone', '');
   }
 
-  const submit = form.submit((values) => onSubmit({ ...values, providerId }));
+  const submit = form.submit(({ providerPhone, ...values }) => {
+    // Sending an untouched number back could undo a correction made on the provider list.
+    const keepsNumber =
+      typedName === booking.providerName && getValues('providerPhone') === assigned.providerPhone;
+    return onSubmit({ ...values, providerId, ...(!keepsNumber && { providerPhone }) });
+  });
   return (
     <SheetBody
       footer={

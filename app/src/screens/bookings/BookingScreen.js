@@ -10,9 +10,7 @@ import { QuoteChange } from '../../components/bookings/QuoteChange';
 import { QuoteDecision } from '../../components/bookings/QuoteDecision';
 import { Body, QueryView, Screen } from '../../components/kit';
 import { useNow } from '../../hooks/useNow';
-import { useUser } from '../../hooks/useUser';
 import { useBookingQuery } from '../../redux/api/bookingsApi';
-import { StaffBookingScreen } from '../staff/StaffBookingScreen';
 
 function OwnBooking({ booking }) {
   const now = useNow();
@@ -33,13 +31,9 @@ function OwnBooking({ booking }) {
 }
 
 export function BookingScreen({ route }) {
-  const user = useUser();
   const query = useBookingQuery(route.params.id);
-  const { category, userId = user.id } = query.currentData ?? {};
-  // Staff arrive here from a notice about a booking that they handle.
-  if (userId !== user.id) return <StaffBookingScreen route={route} />;
   return (
-    <Screen title={CATEGORY_NAMES[category] ?? 'Booking'}>
+    <Screen title={CATEGORY_NAMES[query.currentData?.category] ?? 'Booking'}>
       <QueryView query={query}>{(booking) => <OwnBooking booking={booking} />}</QueryView>
     </Screen>
   );
