@@ -19,6 +19,16 @@ async function openHome() {
   return person;
 }
 
+/** Watches from Home's start until its last requests, which follow the live socket's greeting. */
+async function watchFromSettledHome({ page, visit, sees }) {
+  const trafficOf = await watchTraffic(page);
+  const greeting = new Promise((resolve) =>
+    page.on('websocket', (socket) => socket.once('framereceived', resolve)),
+  );
+  await trafficOf(() => visit('').then(() => Promise.all([sees('Verified'), greeting])));
+  return trafficOf;
+}
+
 async function openResults(person) {
   await person.press('Commercial');
   await person.sees(officeTitle(1));
@@ -45,7 +55,8 @@ test('the app arrives compressed, without its map or PDF viewer, and only once',
 
 test('a results page is one API call, and at most 300 KB with its small photos', async () => {
   const person = await openHome();
-  const traffic = await (await watchTraffic(person.page))(() => openResults(person));
+  const trafficOf = await watchFromSettledHome(person);
+  const traffic = await trafficOf(() => openResults(person));
   assert.deepEqual(paths(ofKind(traffic, 'api')), ['/listings']);
   const photos = paths(ofKind(traffic, 'photos'));
   assert.ok(photos.length >= 2 && photos.every((path) => path.endsWith('-card.webp')));

@@ -4,6 +4,12 @@ const PATIENCE_MS = 60_000;
 
 const kindOf = (path) => /^\/(app|photos)\//.exec(path)?.[1] ?? 'api';
 
+/** By the page's own timers, which on a busy machine wait for the work that it still has to do. */
+const pauseIn = (page) =>
+  page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 700))),
+  );
+
 /** Gives `during(action)`, which lists what crossed the network until it fell quiet again. */
 export async function watchTraffic(page) {
   const devtools = await page.context().newCDPSession(page);
@@ -28,7 +34,7 @@ export async function watchTraffic(page) {
     await action();
     const finished = () => [...requests.values()].filter((request) => 'bytes' in request);
     const deadline = Date.now() + PATIENCE_MS;
-    for (let count = -1; count !== requests.size; await page.waitForTimeout(700)) {
+    for (let count = -1; count !== requests.size; await pauseIn(page)) {
       if (Date.now() > deadline) throw new Error('The network never fell quiet');
       count = finished().length;
     }

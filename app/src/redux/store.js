@@ -7,6 +7,7 @@ import { forgetToken } from '../services/token';
 import { forgetWrites } from '../services/writeIds';
 import { api } from './api/api';
 import { keepOfflineCopies } from './offlineCopies';
+import { absentListingsSlice } from './slices/absentListingsSlice';
 import { connectionChanged, connectionSlice } from './slices/connectionSlice';
 import { offlineCopiesSlice } from './slices/offlineCopiesSlice';
 import { outboxSlice } from './slices/outboxSlice';
@@ -18,6 +19,7 @@ import { sessionSlice, signedOut } from './slices/sessionSlice';
 const PERSISTED_SLICES = [
   sessionSlice,
   offlineCopiesSlice,
+  absentListingsSlice,
   recentSearchesSlice,
   postingSlice,
   outboxSlice,

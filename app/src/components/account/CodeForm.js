@@ -8,14 +8,15 @@ import { serverNow } from '../../services/serverClock';
 import { withToast } from '../../services/toasts';
 import { Button, Text, TextField } from '../kit';
 
-function ResendButton({ phoneE164 }) {
+function ResendButton({ phoneE164, onSent }) {
   const [sendCode, { isLoading }] = useSendCodeMutation();
   const [sentAt, setSentAt] = useState(serverNow);
   const secondsLeft = Math.round((SIGN_IN.resendAfter - (useNow(SECOND) - sentAt)) / SECOND);
 
   async function resend() {
-    if (await withToast(sendCode({ phone: phoneE164 }), 'We sent a new code'))
-      setSentAt(serverNow());
+    if (!(await withToast(sendCode({ phone: phoneE164 }), 'We sent a new code'))) return;
+    setSentAt(serverNow());
+    onSent();
   }
 
   if (secondsLeft > 0) {
@@ -52,6 +53,11 @@ export function CodeForm({ phoneE164, submitTitle, onCode }) {
     if (isNew && code.length === SIGN_IN.codeLength) submit();
   }
 
+  function awaitNewCode() {
+    form.resetField('code');
+    form.setFocus('code');
+  }
+
   return (
     <>
       <TextField
@@ -66,7 +72,7 @@ export function CodeForm({ phoneE164, submitTitle, onCode }) {
         style={{ fontSize: 22, letterSpacing: 8, textAlign: 'center' }}
       />
       <Button title={submitTitle} writes isBusy={form.isSubmitting} onPress={submit} />
-      <ResendButton phoneE164={phoneE164} />
+      <ResendButton phoneE164={phoneE164} onSent={awaitNewCode} />
     </>
   );
 }

@@ -3,10 +3,12 @@ import { useMemo, useState } from 'react';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, colors } from '../../constants/theme';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useRetry } from '../../hooks/useRetry';
 import { itemsOf } from '../../redux/api/api';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { ListCell } from './ListCell';
 import { Pending, shownData } from './QueryView';
 import { StaleNote } from './StaleNote';
 
@@ -35,6 +37,7 @@ export function PagedList({ query, empty, skeleton, header, ...listProps }) {
   const data = shownData(query);
   const items = useMemo(() => itemsOf(data), [data]);
   const retry = useRetry(query);
+  useRefreshOnReturn(query);
 
   async function refresh() {
     setIsRefreshing(true);
@@ -48,6 +51,7 @@ export function PagedList({ query, empty, skeleton, header, ...listProps }) {
       <FlashList
         data={items}
         keyExtractor={idOf}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         // A list with no controls must still scroll from a keyboard.
         tabIndex={Platform.OS === 'web' ? 0 : undefined}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { itemsOf } from '../../redux/api/api';
 import { Button } from './Button';
 import { RetryButton } from './RetryButton';
@@ -6,6 +7,7 @@ import { Section } from './Section';
 
 /** A short `pagedList`, newest first, within a page. It draws nothing while there are no items. */
 export function PagedSection({ title, query, className = '', children: renderItem }) {
+  useRefreshOnReturn(query);
   const items = itemsOf(query.currentData);
   if (items.length === 0 && !query.isError) return null;
   return (

@@ -1,8 +1,9 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { withoutFilters } from '#domain/search/changes.js';
 import { SORTS } from '#domain/search/filters.js';
 import { totalText } from '#domain/search/wording.js';
-import { Chips, PagedList, Text } from '../kit';
+import { Chips, Notice, PagedList, Text } from '../kit';
 import { SaveSearchButton } from '../saved-searches/SaveSearchButton';
 import { SaveSearchCard } from '../saved-searches/SaveSearchCard';
 import { LargeCard, LargeCardsSkeleton } from '../shared/listings/LargeCard';
@@ -29,13 +30,22 @@ function Summary({ search, query, onChange }) {
         value={search.sort ?? 'newest'}
         onChange={(sort) => onChange({ ...search, sort })}
       />
+      {query.isInEarlierOrder && (
+        <View className="px-4 py-1">
+          <Notice>This order has not loaded yet, so the results are as they were.</Notice>
+        </View>
+      )}
     </View>
   );
 }
 
 export function ResultsList({ search, query, onChange }) {
+  const list = useRef(null);
+  // A search that is opened again, as from Saved searches, has its new matches at the top.
+  useEffect(() => void list.current?.scrollToTop(), [search]);
   return (
     <PagedList
+      ref={list}
       // Other filters start from the top. Another order is chosen there, and keeps its chip in view.
       key={JSON.stringify({ ...search, sort: undefined })}
       query={query}

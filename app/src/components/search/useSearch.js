@@ -1,25 +1,27 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { readSearch } from '#domain/search/changes.js';
 import { queryOf } from '#domain/search/filters.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
-import { useSearchInfiniteQuery } from '../../redux/api/searchApi';
-import { searched } from '../../redux/slices/recentSearchesSlice';
+import { searched, selectLastSearch } from '../../redux/slices/recentSearchesSlice';
+import { useResults } from './useResults';
 
-/** The search that a route's params hold, with its results and a way to replace it. */
+/** The search that a route's params hold, or else the last one, with its results and a way to replace it. */
 export function useSearch({ params }, navigation) {
   const dispatch = useDispatch();
   const { cityId } = useUser();
-  const search = useMemo(() => readSearch(params, cityId), [params, cityId]);
-  const query = useSearchInfiniteQuery(search);
-  // A refresh fetches every loaded page again, which someone deep in a list did not ask for.
-  useRefreshOnReturn(query, query.currentData?.pages.length === 1);
+  const asked = useSelector((state) => params ?? selectLastSearch(state, cityId));
+  const search = useMemo(() => readSearch(asked, cityId), [asked, cityId]);
+  const query = useResults(search);
+  // The list would see to this, but the map may be standing in for it.
+  useRefreshOnReturn(query);
 
-  const isWorthKeeping = Boolean(params && query.currentData?.pages[0].total);
+  const isWorthKeeping = Boolean(params && query.currentData && !query.isInEarlierOrder);
+  const hasResults = query.currentData?.pages[0].total > 0;
   useEffect(() => {
-    if (isWorthKeeping) dispatch(searched(search));
-  }, [dispatch, isWorthKeeping, search]);
+    if (isWorthKeeping) dispatch(searched({ search, cityId, hasResults }));
+  }, [cityId, dispatch, hasResults, isWorthKeeping, search]);
 
   const followedCity = useRef(cityId);
   useEffect(() => {

@@ -3,23 +3,32 @@ import { shallowEqual } from 'react-redux';
 
 export const MAX_RECENT_SEARCHES = 6;
 
-const isSameSearch = (one, other) => shallowEqual({ ...one, sort: '' }, { ...other, sort: '' });
+/** Whether two searches find the same listings, in whatever order. */
+export const isSameSearch = (one, other) =>
+  shallowEqual({ ...one, sort: '' }, { ...other, sort: '' });
 
-/** The latest searches, newest first, each as the strings of its query. */
+/**
+ * The latest searches that found something, newest first, each as the strings of its query. `last`
+ * is the one that the Search tab showed last, with the user's own city at the time.
+ */
 export const recentSearchesSlice = createSlice({
   name: 'recentSearches',
   initialState: { searches: [] },
   reducers: {
-    searched(state, { payload: search }) {
+    searched(state, { payload: { search, cityId, hasResults } }) {
+      state.last = { search, cityId };
+      if (!hasResults) return;
       const others = state.searches.filter((other) => !isSameSearch(search, other));
       state.searches = [search, ...others].slice(0, MAX_RECENT_SEARCHES);
     },
-    recentSearchesCleared(state) {
-      state.searches = [];
-    },
+    recentSearchesCleared: () => ({ searches: [] }),
   },
-  selectors: { selectRecentSearches: (state) => state.searches },
+  selectors: {
+    selectRecentSearches: (state) => state.searches,
+    selectLastSearch: ({ last }, cityId) =>
+      last && last.cityId === cityId ? last.search : undefined,
+  },
 });
 
 export const { recentSearchesCleared, searched } = recentSearchesSlice.actions;
-export const { selectRecentSearches } = recentSearchesSlice.selectors;
+export const { selectLastSearch, selectRecentSearches } = recentSearchesSlice.selectors;

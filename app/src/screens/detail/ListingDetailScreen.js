@@ -1,8 +1,10 @@
-import { ABSENCES } from '#domain/shortlist/rules.js';
+import { useSelector } from 'react-redux';
+import { ABSENCES, absenceOf } from '#domain/shortlist/rules.js';
 import { ListingPage } from '../../components/detail/ListingPage';
 import { Bone, EmptyState, Screen, Skeleton } from '../../components/kit';
 import { Pending } from '../../components/kit/QueryView';
 import { useListingQuery } from '../../redux/api/listingsApi';
+import { selectAbsence } from '../../redux/slices/absentListingsSlice';
 import { seenCard } from '../../services/seenCards';
 
 const SKELETON = (
@@ -14,11 +16,20 @@ const SKELETON = (
   </Skeleton>
 );
 
+const STATUS_OF_ABSENCE = { gone: 'closed', reverifying: 'pending_verification' };
+
+/** A stored page or a card may be older than the news that its listing is off the market. */
+function withAbsence(listing, absence) {
+  const isOutdated = listing && absence && (!listing.status || absenceOf(listing) !== absence);
+  return isOutdated ? { ...listing, status: STATUS_OF_ABSENCE[absence] } : listing;
+}
+
 export function ListingDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const query = useListingQuery(id);
   const isGone = query.error?.status === 404;
-  const listing = query.currentData ?? seenCard(id);
+  const absence = useSelector((state) => selectAbsence(state, id));
+  const listing = withAbsence(query.currentData ?? seenCard(id), absence);
   if (listing && !isGone) return <ListingPage key={id} listing={listing} query={query} />;
 
   return (

@@ -2,7 +2,6 @@ import { countOf } from '#domain/basics/words.js';
 import { ABSENCES } from '#domain/shortlist/rules.js';
 import { HeaderButton, PagedList, Screen, Text } from '../../components/kit';
 import { LargeCard, LargeCardsSkeleton } from '../../components/shared/listings/LargeCard';
-import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { itemsOf } from '../../redux/api/api';
 import { useShortlistInfiniteQuery, useShortlistedIdsQuery } from '../../redux/api/shortlistApi';
 
@@ -16,7 +15,6 @@ export function ShortlistScreen({ navigation }) {
   const query = useShortlistInfiniteQuery();
   const count = useShortlistedIdsQuery().data?.length;
   const canCompare = itemsOf(query.currentData).filter(({ available }) => available).length > 1;
-  useRefreshOnReturn(query);
 
   const compare = (
     <HeaderButton
