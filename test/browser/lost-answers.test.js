@@ -48,6 +48,8 @@ test('Submit finds out by itself that it worked', async () => {
 
 test('when the network went with the answer, the next Submit succeeds', async () => {
   const { person, draft } = await openLastStep();
+  // Once it could read the listing again, the form would no longer offer Submit.
+  await person.page.route(`**/listings/${draft.id}`, (route) => route.abort());
   await loseAnswerAndNetwork(person, '**/submit', 'Submit');
   await person.press('Submit');
   await person.sees('Sent for verification');

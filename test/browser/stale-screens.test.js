@@ -140,8 +140,8 @@ test('offline, a home that the shortlist knows to be gone opens as gone', async 
 });
 
 test('offline, a page that was withdrawn does not come back', async () => {
-  const [id] = await addFlats('kolkata', 1);
-  const person = await open(await server.signIn(), searchIn('kolkata'));
+  const [id] = await addFlats('noida', 1);
+  const person = await open(await server.signIn(), searchIn('noida'));
   await person.tap(person.text(titleOf(1)));
   await person.sees('The whole cost');
   await person.page.route('**/listings?*', (route) => route.abort());
