@@ -1,3 +1,5 @@
+import { CLOSING_CAUSES } from './causes.js';
+
 const UNDER_WAY = ['open', 'responded'];
 
 /** @type {import('../basics/lifecycle.js').Lifecycle} */
@@ -28,6 +30,14 @@ export const sideOf = (enquiry, userId) => (enquiry.ownerId === userId ? 'owner'
 export const otherPartyId = (enquiry, userId) =>
   enquiry.ownerId === userId ? enquiry.seekerId : enquiry.ownerId;
 
-/** Whether asking again reopens it. An owner's closing holds until the listing is relisted. */
-export const isReopenable = ({ status, closedBy }, listing) =>
-  status === 'closed' && [null, 'seeker'].includes(closedBy) && listing.status === 'live';
+/**
+ * Whether asking again reopens it. An owner's closing holds until the listing is relisted. Two whom
+ * a suspension parted may have a let home to talk about, so they need no live listing.
+ */
+export function isReopenable({ status, closedBy, closedFor }, listing) {
+  if (status !== 'closed' || ![null, 'seeker'].includes(closedBy)) return false;
+  if (closedFor && !CLOSING_CAUSES[closedFor]?.isOver) return false;
+  return closedFor === 'suspension_lifted'
+    ? listing.closedReason !== 'taken_down'
+    : listing.status === 'live';
+}

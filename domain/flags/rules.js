@@ -1,5 +1,8 @@
 /** What staff are warned of when they verify a listing. A flag decides nothing. */
 export const FLAGS = {
+  taken_down: 'Taken down before',
+  reported: 'Reported',
+  owner_taken_down: 'Owner had one taken down',
   reused_photo: 'Reused photo',
   low_price: 'Low price',
   many_listings: 'Many listings',

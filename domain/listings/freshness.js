@@ -14,5 +14,6 @@ export const awaitsAnswer = ({ status, askedAt }) => status === 'live' && Boolea
 /** Whether a stored listing may go live again without staff, because it is just as they left it. */
 export const canReopen = (listing) =>
   REOPENABLE_REASONS.includes(listing.closedReason) &&
+  !listing.withheldAs &&
   listing.listedAt !== null &&
   changedFields(listing.approved, listing).length === 0;

@@ -39,9 +39,16 @@ export const CLOSED_REASONS = {
   suspended: 'Closed by a suspension',
 };
 
+/** Why a listing is kept back until staff approve it again, whatever its owner does meanwhile. */
+export const WITHHOLDINGS = {
+  reported: 'Held back over a report',
+  taken_down: CLOSED_REASONS.taken_down,
+  scam: 'Taken down as a scam',
+};
+
 /** Such a listing may be a scam, so its page is kept from the public. */
-export const isClosedByStaff = ({ closedReason }) =>
-  ['taken_down', 'suspended'].includes(closedReason);
+export const isHiddenByStaff = ({ closedReason, withheldAs }) =>
+  closedReason === 'suspended' || Boolean(withheldAs);
 
 /** The reason for which an owner closes a listing. */
 export const dealFor = (purpose) => (purpose === 'sale' ? 'sold' : 'rented');

@@ -1,7 +1,7 @@
 // What each person may see of a stored listing. Its columns may hold an edit that staff have not
 // seen, so nothing reaches anyone but its owner except through here.
 import { ownFieldsOf } from './changes.js';
-import { isClosedByStaff } from './lifecycle.js';
+import { isHiddenByStaff } from './lifecycle.js';
 
 /**
  * How someone stands to a listing.
@@ -20,6 +20,14 @@ export const isUnderReview = ({ status }) => ['pending_verification', 'rejected'
 const seesEdits = (viewer, listing) =>
   viewer.id === listing.ownerId || Boolean(viewer.isStaff && isUnderReview(listing));
 
+/** A rejection is between the owner and staff. To others it is a pause, which nobody is working on. */
+function publicStateOf({ status, closedReason, withheldAs }) {
+  if (withheldAs) return { status: 'closed', closedReason: 'taken_down' };
+  return status === 'rejected'
+    ? { status: 'closed', closedReason: 'paused' }
+    : { status, closedReason };
+}
+
 /**
  * The listing as it stands, for its owner and for staff who review it. Everyone else gets only what
  * was approved, and nothing if it never was.
@@ -34,8 +42,7 @@ export function listingSeenBy(viewer, listing) {
     ...ownFieldsOf(approved),
     ...(!viewer.isStaff && !viewer.knowsOwner && { address: null }),
     typedText: viewer.isStaff && status === 'live' ? typedText : null,
-    // A rejection is between the owner and staff.
-    status: isUnderReview(listing) ? 'pending_verification' : status,
+    ...publicStateOf(listing),
     rejectReason: null,
     askedAt: null,
   };
@@ -47,6 +54,6 @@ export function listingSeenBy(viewer, listing) {
  */
 export function mayOpenPage(viewer, listing) {
   if (seesEdits(viewer, listing)) return true;
-  if (!listing.approved || (isClosedByStaff(listing) && !viewer.isStaff)) return false;
+  if (!listing.approved || (isHiddenByStaff(listing) && !viewer.isStaff)) return false;
   return !isUnderReview(listing) || Boolean(viewer.isFollowing);
 }

@@ -24,7 +24,10 @@ export const ENQUIRY_NOTICES = noticeKinds(
       variants: {
         listing_deleted: { body: '{listing}, which you asked about, was removed by its owner.' },
         account_deleted: { body: 'The other person has deleted their account.' },
-        suspended: { body: 'We have suspended the other person. Send them no money.' },
+        suspended: {
+          body: 'We have suspended the other person. Send them no money.',
+          sms: 'We have suspended someone you were talking to. Send them no money. See who in your inbox.',
+        },
       },
     },
     listing_unavailable: {

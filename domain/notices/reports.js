@@ -1,4 +1,4 @@
-import { noticeKinds } from './entries.js';
+import { noticeKinds, pageOf } from './entries.js';
 import { ownListingsIn } from './listings.js';
 import { LISTING } from './values.js';
 
@@ -11,6 +11,23 @@ export const REPORT_NOTICES = noticeKinds(
         dismissed: { body: 'We looked into it and took no action this time.' },
         taken_down: { body: 'We have taken the listing down.' },
         suspended: { body: 'We have suspended the account.' },
+        taken_down_and_suspended: {
+          body: 'We have taken the listing down and suspended the account.',
+        },
+      },
+    },
+    scam_warning: {
+      opens: (notice) =>
+        (notice.enquiryId ? pageOf('Thread', 'enquiryId') : pageOf('Receipt', 'paymentId'))(notice),
+      title: 'Scam warning: send no money',
+      body: 'We took down {listing} as a scam. Send its owner no money, and do not meet them. If you have paid, call your bank and the cybercrime helpline 1930 now.',
+      sms: 'We took down {listing} as a scam. Send its owner no money, and do not meet them. If you have paid, call your bank and 1930 now.',
+      variants: {
+        to_payer: {
+          title: 'Scam warning: send no more money',
+          body: 'We took down {listing}, which you paid for, as a scam. Send no more money. Call your bank and the cybercrime helpline 1930 now, with this receipt at hand.',
+          sms: 'We took down {listing}, which you paid for, as a scam. Send no more money. Call your bank and the cybercrime helpline 1930 now.',
+        },
       },
     },
     listing_taken_down: {
@@ -27,8 +44,8 @@ export const REPORT_NOTICES = noticeKinds(
     account_restored: {
       opens: ownListingsIn('closed'),
       title: 'Your account is restored',
-      body: 'You can sign in again, and reopen your listings from My listings.',
-      sms: 'Your account is restored. You can sign in again, and reopen your listings from My listings.',
+      body: 'You can sign in again, and bring your listings back from My listings.',
+      sms: 'Your account is restored. You can sign in again, and bring your listings back from My listings.',
     },
   },
 );

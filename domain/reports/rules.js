@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import * as field from '../input/fields.js';
+import { OUTCOMES } from './penalties.js';
 
 /** What a user can report. */
 export const REPORT_REASONS = {
@@ -16,8 +17,8 @@ export const REPORT_KINDS = { ...REPORT_REASONS, edited_text: 'Phone or brokerag
 export const REPORT_STATES = {
   open: { label: 'Open', tone: 'waiting' },
   dismissed: { label: 'Dismissed', tone: 'neutral' },
-  taken_down: { label: 'Listing taken down', tone: 'bad' },
-  suspended: { label: 'Account suspended', tone: 'bad' },
+  taken_down: { label: OUTCOMES.taken_down, tone: 'bad' },
+  suspended: { label: OUTCOMES.suspended, tone: 'bad' },
 };
 
 export const REPORT_TARGET_HOURS = 24;

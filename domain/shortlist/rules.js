@@ -4,11 +4,13 @@ export const MAX_COMPARED = 3;
 /** Why a seeker cannot have a listing that was once live. */
 export const ABSENCES = {
   reverifying: { label: 'Being re-verified', tone: 'waiting', icon: 'clock' },
+  paused: { label: 'Off the market for now', tone: 'neutral', icon: 'pause-circle' },
   gone: { label: 'No longer available', tone: 'neutral', icon: 'slash' },
 };
 
 /** @returns {keyof ABSENCES | null} */
-export function absenceOf({ status }) {
+export function absenceOf({ status, closedReason }) {
   if (status === 'live') return null;
+  if (status === 'rejected' || closedReason === 'paused') return 'paused';
   return status === 'closed' ? 'gone' : 'reverifying';
 }

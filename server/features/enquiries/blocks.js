@@ -1,23 +1,22 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { conflict } from '../../plumbing/errors.js';
+import { addBlock, removeBlock, selectBlocksBetween } from '../blocks/blocks.js';
 import { closeEnquiries } from './closing.js';
 import { withEnquiry } from './parties.js';
-import { blocks, enquiries, reveals } from './tables.js';
-
-export const blockOf = (blockerId, blockedId) =>
-  and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
+import { enquiries, reveals } from './tables.js';
 
 const sentBy = (seekerId, ownerId) =>
   and(eq(enquiries.seekerId, seekerId), eq(enquiries.ownerId, ownerId));
 
-/** A block stops contact both ways, and only its maker is told that it is one. */
-export async function refuseIfBlocked({ db }, seekerId, ownerId) {
-  const found = await db
-    .select()
-    .from(blocks)
-    .where(or(blockOf(seekerId, ownerId), blockOf(ownerId, seekerId)));
-  if (found.some(({ blockerId }) => blockerId === seekerId)) {
+/** Only the maker of a block is told that it is one. */
+export async function refuseIfBlocked(services, seekerId, ownerId) {
+  const found = await selectBlocksBetween(services, seekerId, ownerId);
+  const own = found.find(({ blockerId }) => blockerId === seekerId);
+  if (own?.isForScam) {
+    throw conflict('owner_unavailable', 'We took down a listing of this owner’s as a scam');
+  }
+  if (own) {
     throw conflict('blocked', 'You have blocked this owner. Unblock them under Enquiries first.');
   }
   if (found.length > 0) throw conflict('owner_unavailable', 'This owner cannot be contacted');
@@ -30,10 +29,7 @@ export async function refuseIfBlocked({ db }, seekerId, ownerId) {
 export const blockOtherParty = (services, user, enquiryId) =>
   withEnquiry(services, user, enquiryId, async (services, enquiry) => {
     const blockedId = otherPartyId(enquiry, user.id);
-    await services.db
-      .insert(blocks)
-      .values({ blockerId: user.id, blockedId })
-      .onConflictDoNothing();
+    await addBlock(services, user.id, blockedId);
     await closeEnquiries(services, sentBy(user.id, blockedId), 'seeker');
     await closeEnquiries(services, sentBy(blockedId, user.id), null);
     // A reveal also shows the street address of each of the owner's listings.
@@ -43,6 +39,6 @@ export const blockOtherParty = (services, user, enquiryId) =>
   });
 
 export const unblockOtherParty = (services, user, enquiryId) =>
-  withEnquiry(services, user, enquiryId, ({ db }, enquiry) =>
-    db.delete(blocks).where(blockOf(user.id, otherPartyId(enquiry, user.id))),
+  withEnquiry(services, user, enquiryId, (services, enquiry) =>
+    removeBlock(services, user.id, otherPartyId(enquiry, user.id)),
   );

@@ -49,6 +49,7 @@ const reopen = (services, enquiry) =>
   changeEnquiry(services, enquiry, {
     status: statusAfter(ENQUIRY_LIFECYCLE, enquiry.status, 'reopen', 'seeker'),
     closedBy: null,
+    closedFor: null,
     activeAt: services.clock.now(),
   });
 

@@ -3,9 +3,10 @@ import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { users } from '../accounts/tables.js';
 import { summaryOf } from '../listings/summary.js';
 import { notify } from '../notifications/notify.js';
-import { closeEnquiries, isUnderWay } from './closing.js';
+import { canGoOn, closeEnquiriesFor } from './causes.js';
+import { isUnderWay } from './closing.js';
 import { involves, noticeAbout } from './parties.js';
-import { blocks, enquiries, messages, proposals, reveals } from './tables.js';
+import { enquiries, messages, proposals, reveals } from './tables.js';
 
 const about = (listing) => eq(enquiries.listingId, listing.id);
 
@@ -33,7 +34,8 @@ export async function listingsClosed(services, { listings }) {
 }
 
 export async function listingDeleted(services, { listing }) {
-  await tellSeekers(services, await closeEnquiries(services, about(listing), 'system'), () => ({
+  const closed = await closeEnquiriesFor(services, and(about(listing), canGoOn), 'listing_deleted');
+  await tellSeekers(services, closed, () => ({
     kind: 'enquiry_closed',
     variant: 'listing_deleted',
     values: { listing: summaryOf(listing) },
@@ -66,21 +68,16 @@ async function emptyAbandonedThreads({ db }, userId) {
 }
 
 /**
- * Closes all of a person's threads, and tells the other parties why.
- * @param {'account_deleted' | 'suspended'} cause
+ * Tells the other parties of a person's threads why those have closed.
+ * @param {'account_deleted' | 'suspended'} variant
  */
-export async function closeEnquiriesOf(services, userId, cause) {
-  const closed = await closeEnquiries(services, involves(userId), 'system');
-  await notifyThoseStaying(
+export const tellOtherParties = (services, closed, userId, variant) =>
+  notifyThoseStaying(
     services,
     closed.map((enquiry) =>
-      noticeAbout(enquiry, otherPartyId(enquiry, userId), {
-        kind: 'enquiry_closed',
-        variant: cause,
-      }),
+      noticeAbout(enquiry, otherPartyId(enquiry, userId), { kind: 'enquiry_closed', variant }),
     ),
   );
-}
 
 export async function accountDeleted(services, { user: { id } }) {
   const { db } = services;
@@ -91,8 +88,8 @@ export async function accountDeleted(services, { user: { id } }) {
     .where(involves(id))
     .orderBy(enquiries.id)
     .for('no key update');
-  await closeEnquiriesOf(services, id, 'account_deleted');
+  const closed = await closeEnquiriesFor(services, and(involves(id), canGoOn), 'account_deleted');
+  await tellOtherParties(services, closed, id, 'account_deleted');
   await db.delete(reveals).where(or(eq(reveals.seekerId, id), eq(reveals.ownerId, id)));
-  await db.delete(blocks).where(or(eq(blocks.blockerId, id), eq(blocks.blockedId, id)));
   await emptyAbandonedThreads(services, id);
 }

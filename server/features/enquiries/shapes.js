@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { CLOSING_CAUSES } from '#domain/enquiries/causes.js';
 import { ENQUIRY_BOXES, ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
 import { PROPOSAL_KINDS } from '#domain/enquiries/proposals.js';
 
@@ -36,6 +37,7 @@ export const PROPOSAL_SHAPES = {
 const listingShape = z.object({
   id: z.string(),
   status: z.string(),
+  closedReason: z.string().nullish(),
   purpose: z.string().nullish(),
   type: z.string().nullish(),
   title: z.string().nullish(),
@@ -55,6 +57,7 @@ const commonShape = z.object({
   ownerId: z.string(),
   status: statusIn(ENQUIRY_LIFECYCLE),
   closedBy: z.string().nullable(),
+  closedFor: z.enum(Object.keys(CLOSING_CAUSES)).nullable(),
   listing: listingShape,
   otherParty: z.object({ id: z.string(), name: z.string().nullable(), isDeleted: z.boolean() }),
   messageCount: z.int(),

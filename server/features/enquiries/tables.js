@@ -29,6 +29,8 @@ export const enquiries = pgTable(
     status: text().notNull(),
     /** The `seeker`, `owner` or `system` whose closing still holds. */
     closedBy: text(),
+    /** One of `CLOSING_CAUSES`. */
+    closedFor: text(),
     /** Also the number of the latest message. */
     messageCount: integer().notNull().default(0),
     seekerReadUpTo: integer().notNull().default(0),
@@ -104,14 +106,5 @@ export const reveals = pgTable(
   (table) => [
     primaryKey({ name: 'reveals_pair', columns: [table.seekerId, table.ownerId] }),
     index('reveals_by_owner').on(table.ownerId),
-  ],
-);
-
-export const blocks = pgTable(
-  'blocks',
-  { blockerId: userRef().notNull(), blockedId: userRef().notNull() },
-  (table) => [
-    primaryKey({ name: 'blocks_pair', columns: [table.blockerId, table.blockedId] }),
-    index('blocks_by_blocked').on(table.blockedId),
   ],
 );

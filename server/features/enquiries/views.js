@@ -1,16 +1,16 @@
-import { and, eq, exists, max, sql } from 'drizzle-orm';
+import { and, eq, max, sql } from 'drizzle-orm';
 import { SIDE_OF_BOX, sideOf } from '#domain/enquiries/lifecycle.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
 import { users } from '../accounts/tables.js';
+import { hasOwnBlock } from '../blocks/blocks.js';
 import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
-import { blockOf } from './blocks.js';
 import { pageOfMessages } from './messages.js';
 import { involves } from './parties.js';
 import { hasRevealed } from './reveals.js';
 import { standingIn } from './standing.js';
-import { blocks, enquiries, hasUnread, messages } from './tables.js';
+import { enquiries, hasUnread, messages } from './tables.js';
 
 const MESSAGES_CARRIED = 50;
 
@@ -81,7 +81,7 @@ export async function summariseBoxes({ db }, user) {
 
 export async function viewEnquiry(services, user, enquiryId) {
   const { db } = services;
-  const hasBlocked = exists(db.select().from(blocks).where(blockOf(user.id, users.id)));
+  const hasBlocked = hasOwnBlock(services, user.id, users.id);
   const [row] = await selectAs(services, user, { hasBlocked }).where(
     and(eq(enquiries.id, enquiryId), involves(user.id)),
   );

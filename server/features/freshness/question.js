@@ -44,13 +44,14 @@ const isQuestionAbout = (listingId) =>
     sql`${notifications.about} ->> 'listingId' = ${listingId}`,
   );
 
+export const needsVerification = () =>
+  conflict('needs_verification', 'This listing must be verified again. Relist it.');
+
 /** The owner's word that it is still available, which also reopens one that closed for want of it. */
 export const confirmListing = (services, owner, id) =>
   withOwnListing(services, owner, id, async (services, before) => {
     const isClosed = before.status === 'closed';
-    if (isClosed && !canReopen(before)) {
-      throw conflict('needs_verification', 'This listing must be verified again. Relist it.');
-    }
+    if (isClosed && !canReopen(before)) throw needsVerification();
     const listing = await saveListing(services, before, {
       status: statusAfter(LISTING_LIFECYCLE, before.status, 'confirm', 'owner'),
       closedReason: null,

@@ -1,10 +1,20 @@
 import { eq } from 'drizzle-orm';
 import { ANYONE, listingSeenBy } from '#domain/listings/sight.js';
+import { absenceOf } from '#domain/shortlist/rules.js';
 import { conflict } from '../../plumbing/errors.js';
 import { listings } from './tables.js';
 
-const { id, ownerId, status, closedReason, approved, verifiedAt, confirmedAt, deletedAt } =
-  listings;
+const {
+  id,
+  ownerId,
+  status,
+  closedReason,
+  withheldAs,
+  approved,
+  verifiedAt,
+  confirmedAt,
+  deletedAt,
+} = listings;
 
 /** What `summaryOf` needs. */
 export const LISTING_COLUMNS = {
@@ -12,6 +22,7 @@ export const LISTING_COLUMNS = {
   ownerId,
   status,
   closedReason,
+  withheldAs,
   approved,
   verifiedAt,
   confirmedAt,
@@ -31,10 +42,11 @@ export const selectListing = ({ db }, listingId) =>
 export const listingOf = async (services, { listingId }) =>
   summaryOf((await selectListing(services, listingId))[0]);
 
+const UNAVAILABLE = {
+  reverifying: 'This listing is being re-verified. Try again once it is live.',
+  paused: 'This listing is off the market for now',
+  gone: 'This listing is no longer available',
+};
+
 export const listingUnavailable = (listing) =>
-  conflict(
-    'listing_unavailable',
-    listing.status === 'pending_verification'
-      ? 'This listing is being re-verified. Try again once it is live.'
-      : 'This listing is no longer available',
-  );
+  conflict('listing_unavailable', UNAVAILABLE[absenceOf(listing)]);

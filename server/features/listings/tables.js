@@ -33,6 +33,8 @@ export const listings = pgTable(
     localityFamilyKey: text(),
     rejectReason: text(),
     closedReason: text(),
+    /** One of `WITHHOLDINGS`, until staff approve it again. */
+    withheldAs: text(),
     /** The listing's own fields as the public last saw them. */
     approved: jsonb(),
     submittedAt: instant(),

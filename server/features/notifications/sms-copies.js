@@ -1,9 +1,10 @@
-import { eq, inArray, lte, sql } from 'drizzle-orm';
+import { eq, exists, inArray, lte, sql } from 'drizzle-orm';
 import { MINUTE, later } from '#domain/basics/time.js';
 import { noticeText } from '#domain/notices/catalogue.js';
 import { transaction } from '../../plumbing/services.js';
 import { sendSms } from '../../plumbing/sms.js';
 import { users } from '../accounts/tables.js';
+import { selectBlocksBetween } from '../blocks/blocks.js';
 import { selectNotices } from './stored.js';
 import { notifications } from './tables.js';
 
@@ -30,9 +31,15 @@ const among = (copies) =>
 /** Books each copy's next try before making this one, so that no other server takes it meanwhile. */
 const claimDueCopies = (services) =>
   transaction(services, async ({ db, clock }) => {
-    const { smsTries, smsDueAt } = notifications;
-    const copies = await selectNotices(db, { to: users.phoneE164, smsAlerts: users.smsAlerts })
-      .innerJoin(users, eq(users.id, notifications.userId))
+    const { userId, personId, smsTries, smsDueAt } = notifications;
+    // Two who share a rent book go on keeping it after a block, but cannot text each other through it.
+    const isAcrossBlock = exists(selectBlocksBetween({ db }, userId, personId));
+    const copies = await selectNotices(db, {
+      to: users.phoneE164,
+      smsAlerts: users.smsAlerts,
+      isAcrossBlock,
+    })
+      .innerJoin(users, eq(users.id, userId))
       .where(lte(smsDueAt, clock.now()))
       .orderBy(smsDueAt)
       .limit(BATCH)
@@ -47,7 +54,7 @@ const claimDueCopies = (services) =>
 
 /** @returns {Promise<boolean>} Whether the copy needs no further try. */
 async function trySending({ sms, log }, copy) {
-  if (!copy.to || !copy.smsAlerts) return true;
+  if (!copy.to || !copy.smsAlerts || copy.isAcrossBlock) return true;
   try {
     await sendSms(sms, { to: copy.to, text: smsText(copy) });
     return true;

@@ -1,7 +1,19 @@
 import { forgetReports, reportEditedText } from './filing.js';
+import { penaltyRoutes } from './penalty-routes.js';
 import { countReports } from './queue.js';
 import { reportQueueRoutes, reportingRoutes, suspensionRoutes } from './routes.js';
 import { forgetSuspendedAccount, keepOutOfSearch } from './suspensions.js';
+import { refuseWhileReported, releaseApproved } from './withholding.js';
+
+async function listingApproved(services, event) {
+  await keepOutOfSearch(services, event);
+  await releaseApproved(services, event);
+}
+
+async function listingReopened(services, event) {
+  await keepOutOfSearch(services, event);
+  await refuseWhileReported(services, event);
+}
 
 async function accountDeleted(services, { user }) {
   await forgetReports(services, user);
@@ -9,12 +21,12 @@ async function accountDeleted(services, { user }) {
 }
 
 export default {
-  routes: [reportingRoutes, reportQueueRoutes, suspensionRoutes],
+  routes: [reportingRoutes, reportQueueRoutes, penaltyRoutes, suspensionRoutes],
   queues: { reports: countReports },
   on: {
     listingEdited: reportEditedText,
-    listingApproved: keepOutOfSearch,
-    listingReopened: keepOutOfSearch,
+    listingApproved,
+    listingReopened,
     accountDeleted,
   },
 };

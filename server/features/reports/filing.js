@@ -7,6 +7,7 @@ import { conflict, notAllowed, notFound } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { holdAccount } from '../accounts/hold.js';
+import { areKeptApart } from '../blocks/blocks.js';
 import { lockParties, withEnquiry } from '../enquiries/parties.js';
 import { askOwners } from '../freshness/question.js';
 import { listingOf, selectListing } from '../listings/summary.js';
@@ -17,15 +18,16 @@ const DAILY_LIMIT = { name: 'report', max: 20, cause: 'You have sent too many re
 
 export const isOpen = isNotNull(reports.dueAt);
 
+export const accountIsDeleted = () =>
+  conflict('account_deleted', 'This person has deleted their account');
+
 function opening({ clock }) {
   const createdAt = clock.now();
   return { status: 'open', createdAt, dueAt: later(createdAt, REPORT_TARGET_HOURS * HOUR) };
 }
 
 async function fileReport(services, reporter, fields) {
-  if ((await holdAccount(services, fields.userId)).deletedAt) {
-    throw conflict('account_deleted', 'This person has deleted their account');
-  }
+  if ((await holdAccount(services, fields.userId)).deletedAt) throw accountIsDeleted();
   const [report] = await services.db
     .insert(reports)
     .values({ ...fields, ...opening(services), reporterId: reporter.id })
@@ -38,7 +40,8 @@ async function fileReport(services, reporter, fields) {
     );
   }
   await spendDailyAllowance(services, reporter, DAILY_LIMIT);
-  if (report.reason === 'already_let' && report.listingId) {
+  const asksOwner = report.reason === 'already_let' && report.listingId;
+  if (asksOwner && !(await areKeptApart(services, reporter.id, report.userId))) {
     await askOwners(services, [report.listingId]);
   }
   return report;

@@ -1,30 +1,19 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { REPORTED_MESSAGES } from '#domain/reports/rules.js';
+import { pageOf } from '../../plumbing/db/paging.js';
 import { users } from '../accounts/tables.js';
 import { pageOfMessages } from '../enquiries/messages.js';
-import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
-import { listings } from '../listings/tables.js';
-import { countQueue } from '../staff/queues.js';
 import { requestQueue } from '../staff/request-queue.js';
-import { isSuspended } from './suspensions.js';
+import { standingOf } from './standing.js';
 import { reports } from './tables.js';
 
 const queue = requestQueue(reports, 'report');
 
 export const countReports = queue.count;
 
-async function withReported({ db }, rows) {
+async function withReported(services, rows) {
   const ids = rows.flatMap(({ listingId }) => listingId ?? []);
-  const found = await db
-    .select({
-      ...LISTING_COLUMNS,
-      typedText: listings.typedText,
-    })
-    .from(listings)
-    .where(inArray(listings.id, ids));
-  const summaries = new Map(
-    found.map((listing) => [listing.id, { ...summaryOf(listing), ...listing.typedText }]),
-  );
+  const summaries = await reportedListings(services, ids);
   return rows.map(({ customerName, customerPhone, ...report }) => ({
     ...report,
     userName: customerName,
@@ -37,6 +26,20 @@ export async function listReports(services, query) {
   const { items, nextPage } = await queue.list(services, query);
   return { items: await withReported(services, items), nextPage };
 }
+
+/** Open and decided alike, the newest first. */
+export const listAllReports = ({ db }, { listingId, ...paging }) =>
+  pageOf(
+    db
+      .select({ ...getTableColumns(reports), userName: users.name })
+      .from(reports)
+      .innerJoin(users, eq(users.id, reports.userId)),
+    {
+      where: listingId && eq(reports.listingId, listingId),
+      by: { createdAt: reports.createdAt, id: reports.id },
+    },
+    paging,
+  );
 
 /** A thread is private again once its report is decided. */
 async function reportedMessages(services, { status, enquiryId, messageCount }) {
@@ -52,7 +55,6 @@ export async function findReport(services, id) {
     ...report,
     reporterName: reporter?.name ?? null,
     messages: await reportedMessages(services, report),
-    timesReported: await countQueue(services, reports, eq(reports.userId, report.userId)),
-    isSuspended: await isSuspended(services, report.userId),
+    ...(await standingOf(services, report)),
   };
 }

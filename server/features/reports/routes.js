@@ -1,12 +1,20 @@
+import * as field from '#domain/input/fields.js';
 import { reportSchema } from '#domain/reports/rules.js';
-import { reasonSchema } from '#domain/staff/desk.js';
 import { emptyShape, idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { queueQuery } from '../staff/queues.js';
-import { dismissReport, suspendReported, takeDownReported } from './decisions.js';
+import { dismissReport } from './decisions.js';
 import { reportListing, reportOtherParty } from './filing.js';
-import { findReport, listReports } from './queue.js';
-import { queuedReportShape, reportDetailShape, reportShape, suspensionShape } from './shapes.js';
+import { findReport, listAllReports, listReports } from './queue.js';
+import {
+  queuedReportShape,
+  reportDetailShape,
+  reportRowShape,
+  reportShape,
+  suspensionShape,
+} from './shapes.js';
 import { liftSuspension, listSuspensions } from './suspensions.js';
+
+const ONE_REPORT = { params: idParams, response: { 200: reportDetailShape } };
 
 export function reportingRoutes(app, services) {
   const reporting = (file, summary) => ({
@@ -20,15 +28,6 @@ export function reportingRoutes(app, services) {
 }
 
 export function reportQueueRoutes(app, services) {
-  const oneReport = { params: idParams, response: { 200: reportDetailShape } };
-  const deciding = (decide, schema) => ({
-    schema: { ...oneReport, ...schema },
-    async handler({ user, params, body }) {
-      await decide(services, user, params.id, body?.reason);
-      return findReport(services, params.id);
-    },
-  });
-
   app.get(
     '/staff/reports',
     {
@@ -41,18 +40,28 @@ export function reportQueueRoutes(app, services) {
     ({ query }) => listReports(services, query),
   );
   app.get(
+    '/staff/reports/all',
+    {
+      schema: {
+        summary: 'Open and decided reports, newest first',
+        querystring: pageQuery.extend({ listingId: field.id.optional() }),
+        response: { 200: listOf(reportRowShape) },
+      },
+    },
+    ({ query }) => listAllReports(services, query),
+  );
+  app.get(
     '/staff/reports/:id',
-    { schema: { ...oneReport, summary: 'A report, with what was reported' } },
+    { schema: { ...ONE_REPORT, summary: 'A report, with what was reported' } },
     ({ params }) => findReport(services, params.id),
   );
-  app.post('/staff/reports/:id/dismiss', deciding(dismissReport, { summary: 'Dismiss a report' }));
   app.post(
-    '/staff/reports/:id/take-down',
-    deciding(takeDownReported, { summary: 'Take the reported listing down', body: reasonSchema }),
-  );
-  app.post(
-    '/staff/reports/:id/suspend',
-    deciding(suspendReported, { summary: 'Suspend the reported account', body: reasonSchema }),
+    '/staff/reports/:id/dismiss',
+    { schema: { ...ONE_REPORT, summary: 'Dismiss a report' } },
+    async ({ user, params }) => {
+      await dismissReport(services, user, params.id);
+      return findReport(services, params.id);
+    },
   );
 }
 

@@ -5,13 +5,14 @@ import { transaction } from '../../plumbing/services.js';
 import { suspensions, users } from '../accounts/tables.js';
 import { phoneKey } from '../accounts/users.js';
 import { signOutEverywhere } from '../auth/sessions.js';
-import { closeEnquiriesOf } from '../enquiries/reactions.js';
 import { closeListings } from '../listings/closing.js';
 import { isUndeleted } from '../listings/store.js';
 import { listings } from '../listings/tables.js';
 import { notify } from '../notifications/notify.js';
 import { actAsStaff } from '../staff/actions.js';
+import { accountIsDeleted } from './filing.js';
 import { suspendedAccounts } from './tables.js';
+import { closeThreadsOfSuspended, releaseThreadsAfterLift } from './threads.js';
 
 const isOf = (userId) => eq(suspendedAccounts.userId, userId);
 
@@ -36,6 +37,7 @@ async function closeListingsOf(services, userId) {
 export async function suspendAccount(services, staff, account, reason) {
   const { db, clock, config } = services;
   const userId = account.id;
+  if (account.deletedAt) throw accountIsDeleted();
   if (account.isStaff) {
     throw conflict('is_staff', 'This person is staff. The operator must revoke that first.');
   }
@@ -50,7 +52,7 @@ export async function suspendAccount(services, staff, account, reason) {
   await db.insert(suspensions).values(suspension).onConflictDoNothing();
   await db.insert(suspendedAccounts).values({ ...suspension, userId, reason });
   await signOutEverywhere(services, userId);
-  await closeEnquiriesOf(services, userId, 'suspended');
+  await closeThreadsOfSuspended(services, userId);
   await closeListingsOf(services, userId);
   await notify(services, { userId, kind: 'account_suspended' });
 }
@@ -61,6 +63,7 @@ export const liftSuspension = (services, staff, userId) =>
     if (!lifted) throw notFound('suspension');
     await actOnAccount(services, staff, userId, { kind: 'account_restored' });
     await services.db.delete(suspensions).where(eq(suspensions.phoneKey, lifted.phoneKey));
+    await releaseThreadsAfterLift(services, userId);
     await notify(services, { userId, kind: 'account_restored' });
   });
 

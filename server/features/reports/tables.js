@@ -31,6 +31,8 @@ export const reports = pgTable(
     return [
       index('reports_to_handle').on(table.dueAt, table.id).where(isOpen),
       index('reports_to_handle_by_city').on(table.cityId, table.dueAt, table.id).where(isOpen),
+      index('reports_in_order').on(table.createdAt, table.id),
+      index('reports_by_listing').on(table.listingId, table.createdAt, table.id),
       index('reports_by_user').on(table.userId),
       index('reports_by_reporter').on(table.reporterId),
       uniqueIndex('reports_made_once')

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, notExists, sql } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
 import { countryOfPhone } from '#domain/input/phone.js';
 import { noticeText } from '#domain/notices/catalogue.js';
@@ -9,6 +9,7 @@ import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { withAccountHeld } from '../accounts/hold.js';
 import { users } from '../accounts/tables.js';
 import { phoneKey } from '../accounts/users.js';
+import { areKeptApart, selectBlocksBetween } from '../blocks/blocks.js';
 import { notify } from '../notifications/notify.js';
 import {
   changeTenancy,
@@ -34,10 +35,14 @@ export const closedInvitation = (invitationStatus = null) => ({
   invitationExpiresAt: null,
 });
 
-export const isInvited = ({ config, clock }, user) =>
+const inviterId = sql`coalesce(${tenancies.tenantId}, ${tenancies.landlordId})`;
+
+/** Across a block an invitation never arrives, and to its sender it looks merely unanswered. */
+export const isInvited = (services, user) =>
   and(
-    eq(tenancies.inviteeKey, phoneKey(config, user.phoneE164)),
-    gt(tenancies.invitationExpiresAt, clock.now()),
+    eq(tenancies.inviteeKey, phoneKey(services.config, user.phoneE164)),
+    gt(tenancies.invitationExpiresAt, services.clock.now()),
+    notExists(selectBlocksBetween(services, user.id, inviterId)),
   );
 
 /** It is addressed to a number, and the tenancy is the same whether or not that has an account. */
@@ -59,7 +64,7 @@ export async function openInvitation(services, user, tenancy, phone) {
     .from(users)
     .where(eq(users.phoneE164, phone))
     .for('key share');
-  if (!invitee) return;
+  if (!invitee || (await areKeptApart(services, user.id, invitee.id))) return;
   await notify(services, {
     userId: invitee.id,
     kind: 'tenancy_invitation',
@@ -123,7 +128,7 @@ export async function invitationsTo(services, user) {
   const rows = await services.db
     .select({ ...getTableColumns(tenancies), inviterName: users.name })
     .from(tenancies)
-    .innerJoin(users, eq(users.id, sql`coalesce(${tenancies.tenantId}, ${tenancies.landlordId})`))
+    .innerJoin(users, eq(users.id, inviterId))
     .where(isInvited(services, user))
     .orderBy(desc(tenancies.invitationExpiresAt))
     .limit(MOST_SHOWN);

@@ -14,6 +14,7 @@ const FOR_OWNER = {
 const FOR_SEEKER = {
   reverifying:
     'The owner has made a change that we are checking. This is the last verified version.',
+  paused: 'It may return if its owner updates it. This is the last verified version.',
   gone: 'This listing has been closed.',
 };
 

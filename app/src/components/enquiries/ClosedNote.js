@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { CLOSING_CAUSES } from '#domain/enquiries/causes.js';
 import { isReopenable, sideOf } from '#domain/enquiries/lifecycle.js';
 import { useUser } from '../../hooks/useUser';
 import { useOpenEnquiryMutation } from '../../redux/api/enquiriesApi';
@@ -7,22 +8,29 @@ import { withToast } from '../../services/toasts';
 import { Button, Notice, Text } from '../kit';
 import { partyName } from './threadText';
 
-function causeOf({ closedBy, otherParty, hasBlocked }, side) {
-  if (otherParty.isDeleted) return 'The other person has deleted their account.';
+function causeOf({ closedBy, closedFor, otherParty, hasBlocked }, side) {
+  const cause = CLOSING_CAUSES[closedFor];
+  if (cause?.warns === side) return cause[side];
+  if (otherParty.isDeleted) {
+    return hasBlocked
+      ? 'The other person has deleted their account. Their number stays blocked.'
+      : CLOSING_CAUSES.account_deleted[side];
+  }
   if (hasBlocked) return `You have blocked ${partyName(otherParty)}.`;
-  if (closedBy === 'system') return 'The listing was removed.';
-  return closedBy && `${closedBy === side ? 'You' : partyName(otherParty)} closed it.`;
+  if ([null, 'system'].includes(closedBy)) return cause?.[side];
+  return closedBy === side ? 'You closed it.' : `${partyName(otherParty)} closed it.`;
 }
 
 /** Stands in for the message box of a closed thread. */
 export function ClosedNote({ enquiry }) {
-  const { id, listing, hasBlocked } = enquiry;
+  const { id, listing, hasBlocked, closedFor } = enquiry;
   const side = sideOf(enquiry, useUser().id);
   const draft = useSelector((state) => selectDraft(state, id));
   const [openEnquiry, { isLoading }] = useOpenEnquiryMutation();
+  const look = CLOSING_CAUSES[closedFor]?.warns === side ? { tone: 'bad' } : { icon: 'lock' };
   return (
     <>
-      <Notice icon="lock" title="This enquiry is closed">
+      <Notice {...look} title="This enquiry is closed">
         {causeOf(enquiry, side)}
       </Notice>
       {Boolean(draft) && (

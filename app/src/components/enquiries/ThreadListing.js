@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
 import { priceText } from '#domain/listings/wording.js';
+import { ABSENCES, absenceOf } from '#domain/shortlist/rules.js';
 import { Photo, Pill, Text, Touchable, useIsTextLarge } from '../kit';
 
-function detailOf(listing) {
-  if (listing.status === 'live') return priceText(listing);
-  return listing.status === 'pending_verification' ? 'Being re-verified' : 'No longer available';
-}
+const detailOf = (listing) => ABSENCES[absenceOf(listing)]?.label ?? priceText(listing);
 
 /** What a thread is about and, if that leaves room for the messages, how the enquiry stands. */
 export function ThreadListing({ enquiry: { listing, status } }) {

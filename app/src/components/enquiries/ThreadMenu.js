@@ -47,7 +47,7 @@ export function ThreadMenu({ enquiry }) {
       actIfSure('block', {
         title: `Block ${name}?`,
         message:
-          'Every enquiry between you closes, and neither of you can start another. They are not told that you blocked them.',
+          'Every enquiry between you closes, and neither of you can start another or share a new rent book. They are not told that you blocked them.',
         confirmTitle: 'Yes, block',
       }),
   };
@@ -59,11 +59,16 @@ export function ThreadMenu({ enquiry }) {
   };
   const actions = [
     canMove(ENQUIRY_LIFECYCLE, status, 'close', side) && close,
-    { icon: 'flag', title: 'Report', writes: true, onPress: () => setIsReporting(true) },
+    !otherParty.isDeleted && {
+      icon: 'flag',
+      title: 'Report',
+      writes: true,
+      onPress: () => setIsReporting(true),
+    },
     hasBlocked ? unblock : block,
   ];
 
-  if (otherParty.isDeleted) return null;
+  if (otherParty.isDeleted && !hasBlocked) return null;
   return (
     <>
       <IconButton icon="more-vertical" label="More actions" onPress={() => setIsOpen(true)} />

@@ -1,14 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { formatDay } from '#domain/basics/time.js';
 import { similarOnes, standingOf } from '#domain/estimates/market.js';
 import { FLAGS, OWNER_LISTINGS } from '#domain/flags/rules.js';
 import { quotePhrases } from '#domain/flags/text.js';
 import { priceText } from '#domain/listings/wording.js';
+import { REPORT_KINDS } from '#domain/reports/rules.js';
 import { Notice, Photo, Section, Text, Touchable } from '../kit';
 
 const { countedUpTo } = OWNER_LISTINGS;
 
 const EXPLANATIONS = {
+  taken_down: ({ takeDown: { at, reason } }) =>
+    `It was taken down on ${formatDay(at)}: “${reason}”`,
+  reported: ({ reports }) =>
+    reports.map(({ reason, count }) => `${REPORT_KINDS[reason]} (${count})`).join(', '),
+  owner_taken_down: ({ otherTakeDown: { at, reason } }) =>
+    `Another of their listings was taken down on ${formatDay(at)}: “${reason}”`,
   reused_photo: ({ reusedPhotos }) =>
     `Another owner’s listing shows ${reusedPhotos.length} of these photos.`,
   low_price: ({ marketMid: mid }, { price, type, purpose }) =>
