@@ -3,10 +3,15 @@ import { ownListingsIn } from './listings.js';
 import { LISTING } from './values.js';
 
 export const REPORT_NOTICES = noticeKinds(
-  { opens: () => ['Inbox'], values: { listing: LISTING } },
+  { values: { listing: LISTING } },
   {
     report_decided: {
       title: 'Thank you for your report',
+      ownPage: {
+        text: 'They are not told who reported them. If they trouble you, block them from the menu of your thread.',
+        next: 'Search for a home',
+        opens: ['Tabs', { screen: 'Search' }],
+      },
       variants: {
         dismissed: { body: 'We looked into it and took no action this time.' },
         taken_down: { body: 'We have taken the listing down.' },
@@ -37,6 +42,11 @@ export const REPORT_NOTICES = noticeKinds(
       sms: 'Your listing was taken down. {listing} is out of search. See why in My listings.',
     },
     account_suspended: {
+      ownPage: {
+        text: 'A suspension closes your listings and enquiries. Once it is lifted, you can bring your listings back.',
+        next: 'Open My listings',
+        opens: ownListingsIn('closed')(),
+      },
       title: 'Your account is suspended',
       body: 'Our team found that it broke the terms of use.',
       sms: 'Your account is suspended. Our team found that it broke the terms of use.',

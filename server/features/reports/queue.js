@@ -4,7 +4,7 @@ import { pageOf } from '../../plumbing/db/paging.js';
 import { users } from '../accounts/tables.js';
 import { pageOfMessages } from '../enquiries/messages.js';
 import { requestQueue } from '../staff/request-queue.js';
-import { standingOf } from './standing.js';
+import { reportedListings, standingOf } from './standing.js';
 import { reports } from './tables.js';
 
 const queue = requestQueue(reports, 'report');
