@@ -1,5 +1,6 @@
 /** Every event that a feature can announce, and what it carries. */
 const EVENTS = {
+  signedIn: ['user'],
   /** `removeFile(key)` erases a stored file once the deletion has committed. */
   accountDeleted: ['user', 'removeFile'],
   inboxOpening: ['user'],

@@ -44,3 +44,19 @@ test('a blocked person’s "Already let" reaches staff, and not the owner', asyn
   assert.equal(report.status, 'open');
   assert.deepEqual(await noticesOf(owner, 'still_available'), []);
 });
+
+test('a block stays with the number through new accounts, until its maker lifts it', async () => {
+  const { owner, seeker, listingId, path } = await blockedByOwner();
+  let blocked = seeker;
+  for (let round = 0; round < 2; round += 1) {
+    await blocked.delete('/me');
+    blocked = await signInAgain(server, blocked);
+    await assertRefused(ask(blocked, listingId), 409, { code: 'owner_unavailable' });
+  }
+  await invite(blocked, owner);
+  assert.deepEqual(await textsTo(server, owner, /invited/), []);
+
+  assert.equal((await owner.get(path)).hasBlocked, true);
+  await owner.post(`${path}/unblock`);
+  assert.equal((await ask(await signInAgain(server, blocked), listingId)).status, 201);
+});

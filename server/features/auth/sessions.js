@@ -3,6 +3,7 @@ import { SIGN_IN } from '#domain/accounts/accounts.js';
 import { later } from '#domain/basics/time.js';
 import { batchCalls } from '../../plumbing/db/batch-calls.js';
 import { notAllowed } from '../../plumbing/errors.js';
+import { announce } from '../../plumbing/events.js';
 import { publish } from '../../plumbing/live/publish.js';
 import { transaction } from '../../plumbing/services.js';
 import { users } from '../accounts/tables.js';
@@ -18,6 +19,7 @@ export const startSession = (services, phoneE164) =>
     if (await isNumberSuspended(services, phoneE164)) {
       throw notAllowed('This account has been suspended', 'suspended');
     }
+    await announce(services, 'signedIn', { user });
     const [session] = await db
       .insert(sessions)
       .values({ userId: user.id, expiresAt: later(clock.now(), SIGN_IN.sessionLifetime) })

@@ -1,9 +1,9 @@
 import { forgetBlocksBy } from './blocks.js';
-import { leaveBlocksWithNumber } from './numbers.js';
+import { inheritBlocksOfNumber, leaveBlocksWithNumber } from './numbers.js';
 
 async function accountDeleted(services, { user }) {
   await forgetBlocksBy(services, user);
   await leaveBlocksWithNumber(services, user);
 }
 
-export default { on: { accountDeleted } };
+export default { on: { signedIn: inheritBlocksOfNumber, accountDeleted } };

@@ -1,5 +1,5 @@
 // Threads that neither party closed say why they are closed, for as long as that holds.
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, not, or, sql } from 'drizzle-orm';
 import { closeEnquiries, isUnderWay } from './closing.js';
 import { publishChange } from './parties.js';
 import { enquiries } from './tables.js';
@@ -20,13 +20,11 @@ async function changeAll(services, matching, changes) {
  * @param {Cause} closedFor
  */
 export async function closeEnquiriesFor(services, matching, closedFor) {
-  const threads = await changeAll(services, matching, {
+  const closedBefore = await changeAll(services, and(matching, not(isUnderWay)), {
     closedFor,
     closedBy: sql`coalesce(${enquiries.closedBy}, 'system')`,
   });
-  const ids = sql.param(threads.map(({ id }) => id));
-  await closeEnquiries(services, sql`${enquiries.id} = any(${ids})`, 'system');
-  return threads;
+  return [...closedBefore, ...(await closeEnquiries(services, matching, 'system', closedFor))];
 }
 
 /**

@@ -11,10 +11,10 @@ const { close } = ENQUIRY_LIFECYCLE.moves;
 export const isUnderWay = inArray(enquiries.status, close.from);
 
 /** Closes every enquiry under way that matches, and gives them. */
-export async function closeEnquiries(services, matching, closedBy) {
+export async function closeEnquiries(services, matching, closedBy, closedFor = null) {
   const closed = await services.db
     .update(enquiries)
-    .set({ status: close.to, closedBy })
+    .set({ status: close.to, closedBy, closedFor })
     .where(and(matching, isUnderWay))
     .returning();
   await cancelComingVisits(services, closed);

@@ -80,7 +80,6 @@ export async function summariseBoxes({ db }, user) {
 }
 
 export async function viewEnquiry(services, user, enquiryId) {
-  const { db } = services;
   const hasBlocked = hasOwnBlock(services, user.id, users.id);
   const [row] = await selectAs(services, user, { hasBlocked }).where(
     and(eq(enquiries.id, enquiryId), involves(user.id)),

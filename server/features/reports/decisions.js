@@ -7,7 +7,7 @@ import { users } from '../accounts/tables.js';
 import { notifyThoseStaying } from '../enquiries/reactions.js';
 import { selectListing } from '../listings/summary.js';
 import { actAsStaff } from '../staff/actions.js';
-import { isOpen } from './filing.js';
+import { accountIsDeleted, isOpen } from './filing.js';
 import { suspendAccount } from './suspensions.js';
 import { reports } from './tables.js';
 import { takeDownListing, withholdAsReported } from './withholding.js';
@@ -90,5 +90,6 @@ export const penaliseListing = (services, staff, listingId, penalty) =>
     const [listing] = await selectListing(services, listingId);
     if (!listing?.approved) throw notFound('listing');
     const account = await lockReported(services, listing.ownerId);
+    if (account.deletedAt) throw accountIsDeleted();
     await penalise(services, staff, { account, listingId }, penalty);
   });

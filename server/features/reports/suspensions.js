@@ -10,7 +10,6 @@ import { isUndeleted } from '../listings/store.js';
 import { listings } from '../listings/tables.js';
 import { notify } from '../notifications/notify.js';
 import { actAsStaff } from '../staff/actions.js';
-import { accountIsDeleted } from './filing.js';
 import { suspendedAccounts } from './tables.js';
 import { closeThreadsOfSuspended, releaseThreadsAfterLift } from './threads.js';
 
@@ -37,7 +36,6 @@ async function closeListingsOf(services, userId) {
 export async function suspendAccount(services, staff, account, reason) {
   const { db, clock, config } = services;
   const userId = account.id;
-  if (account.deletedAt) throw accountIsDeleted();
   if (account.isStaff) {
     throw conflict('is_staff', 'This person is staff. The operator must revoke that first.');
   }
