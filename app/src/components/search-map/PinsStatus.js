@@ -2,17 +2,18 @@ import { ActivityIndicator, View } from 'react-native';
 import { colors, shadows } from '../../constants/theme';
 import { RetryButton, Text } from '../kit';
 
-function describe({ error, currentData, data }, isEmpty, locality) {
+function describe({ error, currentData, data }, isEmpty, { locality, bbox }) {
   if (error) return error.code === 'offline' ? 'The map needs a connection' : 'Pins did not load';
   if (!currentData) return 'Searching this area';
   if (isEmpty && locality) return `Nothing here. The search is limited to ${locality}.`;
+  if (isEmpty && bbox) return 'Nothing here. The search is limited to one area.';
   if (isEmpty) return 'Nothing here. Move or zoom out.';
   return data.isPartial ? 'Zoom in to see every property' : null;
 }
 
 /** Floats over the map while its pins are not the whole story. */
-export function PinsStatus({ query, isEmpty, locality }) {
-  const message = describe(query, isEmpty, locality);
+export function PinsStatus({ query, isEmpty, filters }) {
+  const message = describe(query, isEmpty, filters);
   if (!message) return null;
   const canRetry = query.isError && query.error.code !== 'offline';
   return (

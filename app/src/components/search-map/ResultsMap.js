@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { cityById } from '#domain/basics/cities.js';
 import { formatRupeesShort } from '#domain/basics/rupees.js';
 import { countOf } from '#domain/basics/words.js';
-import { findLocality } from '#domain/localities.js';
 import { EmptyState } from '../kit';
 import { MapCanvas } from '../shared/map/MapCanvas';
 import { canShowMap } from '../shared/map/mapSupport';
@@ -16,16 +14,11 @@ import { NearMe } from './NearMe';
 import { PinsStatus } from './PinsStatus';
 import { SpotPreview } from './SpotPreview';
 import { usePinGroups } from './usePinGroups';
-
-function openingView({ cityId, locality = '' }) {
-  const listed = findLocality(cityId, locality);
-  const { lat, lng } = listed ?? cityById(cityId);
-  return { lat, lng, zoom: listed ? ZOOM.locality : ZOOM.city };
-}
+import { useResultsView } from './useResultsView';
 
 function PinnedResults({ filters, onPickLocality }) {
   const [size, onLayout] = useSize();
-  const [view, setView] = useState(() => openingView(filters));
+  const [view, setView] = useResultsView(filters, size);
   const [spot, setSpot] = useState(null);
   const [position, setPosition] = useState(null);
   const { query, index, groups } = usePinGroups(filters, view, size);
@@ -75,7 +68,7 @@ function PinnedResults({ filters, onPickLocality }) {
         onSettle={setView}
         onPress={() => setSpot(null)}
       />
-      <PinsStatus query={query} isEmpty={groups.length === 0} locality={filters.locality} />
+      <PinsStatus query={query} isEmpty={groups.length === 0} filters={filters} />
       <ZoomButtons zoom={view.zoom} onChange={(zoom) => setView({ ...view, zoom })} />
       {spot ? (
         <SpotPreview filters={filters} pins={spot.pins} onClose={() => setSpot(null)} />
@@ -96,6 +89,6 @@ export function ResultsMap(props) {
       <EmptyState icon="map" title="No map on this phone" message="The list has every result." />
     );
   }
-  const { cityId, locality } = props.filters;
-  return <PinnedResults key={`${cityId} ${locality}`} {...props} />;
+  const { cityId, locality, bbox } = props.filters;
+  return <PinnedResults key={`${cityId} ${locality} ${bbox}`} {...props} />;
 }

@@ -8,20 +8,12 @@ import { noteCard } from '../../services/seenCards';
 import { Bone, Button, RetryButton, Skeleton, Text } from '../kit';
 import { Heart } from '../shared/listings/Heart';
 import { ListingRow } from '../shared/listings/ListingRow';
+import { boxHolding } from '../shared/map/viewport/views';
 import { MapCard } from './MapCard';
+import { narrowedTo } from './searchedBox';
 
 // About ten metres, which covers any rounding of the pins.
 const SLACK_DEGREES = 0.0001;
-
-function boxAround(pins) {
-  const [lngs, lats] = ['lng', 'lat'].map((axis) => pins.map((pin) => pin[axis]));
-  return [
-    ...[lngs, lats].map((degrees) => Math.min(...degrees) - SLACK_DEGREES),
-    ...[lngs, lats].map((degrees) => Math.max(...degrees) + SLACK_DEGREES),
-  ]
-    .map((degrees) => degrees.toFixed(6))
-    .join();
-}
 
 function NoRows({ query }) {
   const { currentData, error, isFetching } = query;
@@ -45,7 +37,7 @@ function NoRows({ query }) {
 /** The listing under a pin, or all of those on one spot, fetched as one search. */
 export function SpotPreview({ filters, pins, onClose }) {
   const navigation = useNavigation();
-  const query = useSpotListingsInfiniteQuery({ ...filters, bbox: boxAround(pins) });
+  const query = useSpotListingsInfiniteQuery(narrowedTo(boxHolding(pins, SLACK_DEGREES), filters));
   const listings = itemsOf(query.currentData);
   const count = query.currentData?.pages[0].total ?? pins.length;
 

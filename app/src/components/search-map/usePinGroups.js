@@ -4,6 +4,7 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { usePinsQuery } from '../../redux/api/searchApi';
 import { boxOf } from '../shared/map/viewport/views';
 import { groupsIn, indexPins } from './clusters';
+import { narrowedTo } from './searchedBox';
 
 const PAUSE_BETWEEN_MOVES_MS = 200;
 // A marker whose centre is just off the map still shows in part.
@@ -12,7 +13,7 @@ const MARGIN = 40;
 /** The markers of a view. The previous pins stay until the answer for the latest box arrives. */
 export function usePinGroups(filters, view, { width, height }) {
   const box = boxOf(view, { width: width + 2 * MARGIN, height: height + 2 * MARGIN });
-  const edges = box.map((degrees) => degrees.toFixed(5)).join();
+  const edges = narrowedTo(box, filters).bbox;
   // The first box waits too, since it is drawn before the map has been measured.
   const bbox = useDebounced(edges, PAUSE_BETWEEN_MOVES_MS, null);
   const query = usePinsQuery({ ...filters, bbox }, { skip: !bbox });

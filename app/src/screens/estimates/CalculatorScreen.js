@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { estimateSchema } from '#domain/estimates/input.js';
 import { FURNISHINGS, TYPES, hasRooms } from '#domain/listings/kinds.js';
@@ -16,6 +17,7 @@ import {
 } from '../../components/kit';
 import { AreaField } from '../../components/posting/AreaField';
 import { LocalityField } from '../../components/shared/place/LocalityField';
+import { useFormCity } from '../../components/shared/place/useFormCity';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useCreateEstimateMutation } from '../../redux/api/estimatesApi';
@@ -23,17 +25,44 @@ import { useCreateEstimateMutation } from '../../redux/api/estimatesApi';
 const ROOMS = { 1: '1', 2: '2', 3: '3', 4: '4', 5: '5+' };
 const BLANK = { locality: '', type: 'apartment', areaSqft: '', rooms: '', furnishing: '' };
 
+const isFurnishable = (type) => type !== 'plot';
+
+const withoutHidden = (property) => ({
+  ...property,
+  rooms: hasRooms(property.type) ? property.rooms : null,
+  furnishing: isFurnishable(property.type) ? property.furnishing : null,
+});
+
+/** An estimate shows only while the form describes the property that it was made for. */
+function CurrentResult({ control, estimate, asked, onArrive }) {
+  const hasArrived = useRef(false);
+  const { data: property } = estimateSchema.safeParse(useWatch({ control }));
+  if (!property || !shallowEqual(withoutHidden(property), asked)) return null;
+
+  function announceOnce({ nativeEvent }) {
+    if (!hasArrived.current) onArrive(nativeEvent.layout.y);
+    hasArrived.current = true;
+  }
+
+  return (
+    <View aria-live="polite" onLayout={announceOnce}>
+      <EstimateResult estimate={estimate} />
+    </View>
+  );
+}
+
 export function CalculatorScreen() {
   const page = useRef(null);
-  const [createEstimate, { data: estimate }] = useCreateEstimateMutation();
+  const [createEstimate, { data: estimate, originalArgs: asked }] = useCreateEstimateMutation();
   const form = useSchemaForm(estimateSchema, { ...BLANK, cityId: useUser().cityId });
   const { control } = form;
-  const [cityId, type] = useWatch({ control, name: ['cityId', 'type'] });
+  const cityId = useFormCity(form);
+  const type = useWatch({ control, name: 'type' });
   useLeaveGuard(() => form.hasChanges() && !estimate);
 
   const calculate = form.submit((property) => {
     Keyboard.dismiss();
-    return createEstimate(property).unwrap();
+    return createEstimate(withoutHidden(property)).unwrap();
   });
 
   return (
@@ -58,7 +87,7 @@ export function CalculatorScreen() {
         {hasRooms(type) && (
           <ChipsField control={control} name="rooms" label="Rooms" options={ROOMS} />
         )}
-        {type !== 'plot' && (
+        {isFurnishable(type) && (
           <ChipsField
             control={control}
             name="furnishing"
@@ -67,13 +96,11 @@ export function CalculatorScreen() {
           />
         )}
         {estimate && (
-          <View
+          <CurrentResult
             key={estimate.id}
-            aria-live="polite"
-            onLayout={({ nativeEvent }) => page.current?.scrollTo({ y: nativeEvent.layout.y })}
-          >
-            <EstimateResult estimate={estimate} />
-          </View>
+            {...{ control, estimate, asked }}
+            onArrive={(y) => page.current?.scrollTo({ y })}
+          />
         )}
       </Body>
     </Screen>

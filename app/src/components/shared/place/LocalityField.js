@@ -32,12 +32,14 @@ const Suggestions = memo(function Suggestions({ localities, chosen, onPick }) {
  * @param {object} props Also takes Field's.
  * @param {(locality: import('#domain/localities.js').Locality) => void} [props.onPick] Called when
  *   a listed place is tapped or typed in full.
+ * @param {Function} [props.onUnpick] Called with that place when it is retyped as an unlisted one.
  */
 export function LocalityField({
   control,
   name,
   cityId,
   onPick,
+  onUnpick,
   label = 'Locality',
   ...fieldProps
 }) {
@@ -55,10 +57,9 @@ export function LocalityField({
 
   function type(text) {
     onChange(text);
-    const found = findLocality(cityId, text);
-    if (found && found.name !== findLocality(cityId, typed)?.name) {
-      startTransition(() => onPick?.(found));
-    }
+    const [was, found] = [typed, text].map((words) => findLocality(cityId, words));
+    if (found?.name === was?.name) return;
+    startTransition(() => (found ? onPick?.(found) : onUnpick?.(was)));
   }
 
   const pick = useLatestCallback((locality) => {

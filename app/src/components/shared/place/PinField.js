@@ -1,6 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { findLocality } from '#domain/localities.js';
+import { findLocality, nearestLocalities } from '#domain/localities.js';
 import { Button, Field, Notice } from '../../kit';
 import { canShowMap } from '../map/mapSupport';
 import { PinMap } from '../map/PinMap';
@@ -8,17 +8,22 @@ import { PinPicker } from '../map/PinPicker';
 import { LocalityField } from './LocalityField';
 import { useOwnPosition } from './useOwnPosition';
 
+const DRAG = 'Drag the map until the pin is on the property';
+
+/** Nothing can check a pin against an unlisted place, so the user is told where it is. */
+const whereabouts = (cityId, pin) =>
+  `The pin is near ${nearestLocalities(cityId, pin, 1)[0].name}. Move it if that is not right.`;
+
 /** With no map to drag, the pin of an unlisted place goes on a listed one beside it. */
-function NearestLocality({ control, cityId, onPick }) {
-  const locality = useWatch({ control, name: 'locality' });
+function NearestLocality({ cityId, onPick }) {
   const aside = useForm({ defaultValues: { nearest: '' } });
-  if (!locality || findLocality(cityId, locality)) return null;
   return (
     <LocalityField
       control={aside.control}
       name="nearest"
       label="Nearest listed locality"
       {...{ cityId, onPick }}
+      onUnpick={() => onPick(null)}
     />
   );
 }
@@ -26,13 +31,17 @@ function NearestLocality({ control, cityId, onPick }) {
 export function PinField({ control, cityId, pin, error, onChange, onLocated }) {
   const { locate, isLocating, problem } = useOwnPosition(cityId, onLocated);
   const hasMap = canShowMap();
+  const isUnlisted = useWatch({
+    control,
+    compute: (values) => Boolean(values.locality) && !findLocality(values.cityId, values.locality),
+  });
   return (
     <View className="gap-3">
-      {!hasMap && <NearestLocality {...{ control, cityId }} onPick={onChange} />}
+      {!hasMap && isUnlisted && <NearestLocality cityId={cityId} onPick={onChange} />}
       <Field
         isRequired
         label="Pin on the map"
-        hint={hasMap && 'Drag the map until the pin is on the property'}
+        hint={isUnlisted && pin ? whereabouts(cityId, pin) : hasMap && DRAG}
         error={error}
       >
         {hasMap && <PinPicker key={cityId} {...{ cityId, pin, onChange }} />}

@@ -1,28 +1,31 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { distanceKm } from '#domain/basics/geo.js';
 import { findLocality, nearestLocalities } from '#domain/localities.js';
 import { SelectField, TextField } from '../../kit';
 import { LocalityField } from './LocalityField';
 import { PinField } from './PinField';
+import { useFormCity } from './useFormCity';
 
 const LOCALITY_REACH_KM = 3;
 
 const toTenCentimetres = (degrees) => Number(degrees.toFixed(6));
 
+const isOn = (pin, centre) => Boolean(pin && centre) && distanceKm(pin, centre) === 0;
+
 /** The `cityId`, `locality`, `address`, `lat` and `lng` of a form. Start the last two as null. */
-export function PlaceFields({ form: { control, getValues, setValue, clearErrors, watch } }) {
-  const cityId = useWatch({ control, name: 'cityId' });
+export function PlaceFields({ form }) {
+  const { control, getValues, setValue, clearErrors } = form;
+  const cityId = useFormCity(form, () => placeOwnPin(null));
   const lat = useController({ control, name: 'lat' });
   const lng = useController({ control, name: 'lng' });
   const point = { lat: lat.field.value, lng: lng.field.value };
   const pin = Object.values(point).every(Number.isFinite) ? point : null;
   // A pin that the user placed outranks the centre of a locality around it.
-  const [ownPin, setOwnPin] = useState(() => {
-    const listed = findLocality(cityId, getValues('locality') ?? '');
-    return pin && listed && distanceKm(pin, listed) === 0 ? null : pin;
-  });
+  const [ownPin, setOwnPin] = useState(() =>
+    isOn(pin, findLocality(cityId, getValues('locality') ?? '')) ? null : pin,
+  );
 
   function setPin(place) {
     lng.field.onChange(place && toTenCentimetres(place.lng));
@@ -37,6 +40,11 @@ export function PlaceFields({ form: { control, getValues, setValue, clearErrors,
   const moveToLocality = (centre) =>
     setPin(ownPin && distanceKm(ownPin, centre) < LOCALITY_REACH_KM ? ownPin : centre);
 
+  // A pin that came with a locality goes with it.
+  function leaveLocality(centre) {
+    if (isOn(pin, centre)) setPin(null);
+  }
+
   function moveToPosition(position) {
     placeOwnPin(position);
     const [nearest] = nearestLocalities(cityId, position, 1);
@@ -45,17 +53,16 @@ export function PlaceFields({ form: { control, getValues, setValue, clearErrors,
     clearErrors('locality');
   }
 
-  const startAfreshInNewCity = useEffectEvent((values, { name, type }) => {
-    if (name !== 'cityId' || type !== 'change' || values.cityId === cityId) return;
-    setValue('locality', '');
-    placeOwnPin(null);
-  });
-  useEffect(() => watch((...change) => startAfreshInNewCity(...change)).unsubscribe, [watch]);
-
   return (
     <>
       <SelectField isRequired control={control} name="cityId" label="City" options={CITY_NAMES} />
-      <LocalityField control={control} name="locality" cityId={cityId} onPick={moveToLocality} />
+      <LocalityField
+        control={control}
+        name="locality"
+        cityId={cityId}
+        onPick={moveToLocality}
+        onUnpick={leaveLocality}
+      />
       <TextField
         isRequired
         control={control}

@@ -29,6 +29,25 @@ export function boxOf(view, { width, height }) {
   ].map((degrees) => Math.max(-180, Math.min(180, degrees)));
 }
 
+/** The smallest box that holds these places, and `slack` degrees around them. */
+export function boxHolding(places, slack = 0) {
+  const axes = ['lng', 'lat'].map((axis) => places.map((place) => place[axis]));
+  return [
+    ...axes.map((degrees) => Math.min(...degrees) - slack),
+    ...axes.map((degrees) => Math.max(...degrees) + slack),
+  ];
+}
+
+/** The closest view, at a whole zoom level, in which a map of this size shows all of a box. */
+export function viewShowing([west, south, east, north], { width, height }) {
+  const from = project({ lat: north, lng: west }, 0);
+  const to = project({ lat: south, lng: east }, 0);
+  const [lng, lat] = unproject((from.x + to.x) / 2, (from.y + to.y) / 2, 0);
+  const share = Math.max((to.x - from.x) / width, (to.y - from.y) / height);
+  const zoom = Math.floor(-Math.log2(share));
+  return { lat, lng, zoom: Math.max(ZOOM.widest, Math.min(ZOOM.closest, zoom)) };
+}
+
 export const degreesAcross = (width, zoom) => (360 * width) / worldSize(zoom);
 
 export const zoomShowing = (width, degrees) => Math.log2(degreesAcross(width, 0) / degrees);

@@ -1,0 +1,14 @@
+const WORLD = [-180, -90, 180, 90];
+
+/** The area that a search is limited to, as `[west, south, east, north]`. */
+export const searchedBox = ({ bbox }) => bbox?.split(',').map(Number) ?? WORLD;
+
+/** A search narrowed to a part of the map. It never reaches beyond the search's own area. */
+export function narrowedTo(box, filters) {
+  const limits = searchedBox(filters);
+  const edges = box.map((degrees, side) => {
+    const [least, most] = [limits[side % 2], limits[(side % 2) + 2]];
+    return Math.min(Math.max(Number(degrees.toFixed(6)), least), most);
+  });
+  return { ...filters, bbox: edges.join() };
+}
