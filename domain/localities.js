@@ -2,6 +2,7 @@ import { distanceKm } from './basics/geo.js';
 import { CITIES } from './localities/cities.js';
 import { cityIndex } from './localities/city-index.js';
 import { identify } from './localities/identify.js';
+import { familiesWithin } from './localities/scope.js';
 import { suggest } from './localities/suggest.js';
 import { tidy } from './localities/tidy.js';
 import { wordsOf } from './localities/words.js';
@@ -10,8 +11,8 @@ import { wordsOf } from './localities/words.js';
 
 /**
  * The place that the text means. A near miss finds nothing, since look-alike names are often
- * different places. An unlisted part of a listed place ("Saket Block J") keeps its own name and
- * borrows that place's centre.
+ * different places. An unlisted part or side of a listed place ("Saket Block J") keeps its own name
+ * and borrows that place's centre. An address ("Sample Towers, Kondapur") means the place in it.
  * @param {string} cityId
  * @param {string} typed
  * @returns {Locality | undefined}
@@ -22,7 +23,7 @@ export function findLocality(cityId, typed) {
 }
 
 /**
- * The name to store and show: the listed one, or else the typed text tidied.
+ * The name of the place meant: the listed one, or else the typed text tidied.
  * @param {string} cityId
  * @param {string} typed
  * @returns {string}
@@ -32,8 +33,27 @@ export function canonicalLocality(cityId, typed) {
 }
 
 /**
- * An opaque string shared by all spellings of one place, listed or not. Listings store it, so a
- * change to the matching rules or a new alias needs the stored keys recomputed.
+ * The text to store and show: the place's name, or all of an address that says more than that.
+ * @param {string} cityId
+ * @param {string} typed
+ * @returns {string}
+ */
+export function localityText(cityId, typed) {
+  return identify(cityId, typed).whole.name;
+}
+
+/**
+ * An opaque string shared by all spellings of one `localityText`. Two addresses in a place differ.
+ * @param {string} cityId
+ * @param {string} typed
+ * @returns {string}
+ */
+export function localityTextKey(cityId, typed) {
+  return identify(cityId, typed).whole.key;
+}
+
+/**
+ * An opaque string shared by all texts that mean one place, listed or not.
  * @param {string} cityId
  * @param {string} typed
  * @returns {string}
@@ -63,25 +83,20 @@ export function isWholeCity(cityId, typed) {
   return names.includes(wordsOf(tidy(typed, addressEndings)).join(' '));
 }
 
-const SIDES = ['East', 'West'];
-
 /**
  * What a search for the text covers. A numbered part is found alone, by its `key`. Any other place
- * brings its whole family and those of its sides: "Andheri" finds Andheri East and West, neither of
- * which finds the other.
+ * brings its whole family and those of the places within it: "Andheri" finds Andheri East and West,
+ * neither of which finds the other.
  * @param {string} cityId
  * @param {string} typed
  * @returns {{ familyKeys: string[], key?: string }}
  */
 export function localityScope(cityId, typed) {
-  const { name, key, familyKey } = identify(cityId, typed);
-  if (key !== familyKey) return { familyKeys: [familyKey], key };
-  const sides = SIDES.flatMap((side) => [`${name} ${side}`, `${side} ${name}`])
-    .filter((side) => wordsOf(side).length > 1)
-    .map((side) => identify(cityId, side))
-    // "Sector 3 East" reads as a part of "East", whose family holds other sectors too.
-    .filter((side) => side.key === side.familyKey);
-  return { familyKeys: [...new Set([familyKey, ...sides.map((side) => side.familyKey)])] };
+  const place = identify(cityId, typed);
+  const { key, familyKey } = place;
+  return key === familyKey
+    ? { familyKeys: familiesWithin(cityId, place) }
+    : { familyKeys: [familyKey], key };
 }
 
 /**

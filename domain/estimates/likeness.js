@@ -3,7 +3,7 @@
 import { cityById } from '../basics/cities.js';
 import { distanceKm } from '../basics/geo.js';
 import { hasRooms } from '../listings/kinds.js';
-import { identify } from '../localities/identify.js';
+import { findLocality, localityScope } from '../localities.js';
 
 /** How a price's logarithm follows those of area and bedrooms, and each step of furnishing. */
 const HOME_SLOPES = {
@@ -22,14 +22,15 @@ const fading = (gap, halvesAt) => 1 / (1 + (gap / halvesAt) ** 2);
 
 /**
  * Where a property is, as far as that is known. A pin left where it started, on the centre of its
- * locality or city, points at no building.
- * @returns {{ localityKey: string, pin?: { lat: number, lng: number }, isPinExact: boolean }}
+ * locality or city, points at no building. Its locality covers what a search for it would.
+ * @returns {{ scope: ReturnType<localityScope>, pin?: { lat: number, lng: number },
+ *   isPinExact: boolean }}
  */
 export function placeOf({ cityId, locality, lat, lng }) {
-  const { key, centre } = identify(cityId, locality);
+  const centre = findLocality(cityId, locality);
   const pin = { lat, lng };
   const isPinExact = typeof lat === 'number' && !isAt(pin, centre) && !isAt(pin, cityById(cityId));
-  return { localityKey: key, pin: isPinExact ? pin : centre, isPinExact };
+  return { scope: localityScope(cityId, locality), pin: isPinExact ? pin : centre, isPinExact };
 }
 
 function gapsBetween(property, comparable) {

@@ -4,7 +4,7 @@ import { CITIES } from '../basics/cities.js';
 import { formatDate, istDate } from '../basics/time.js';
 import * as field from '../input/fields.js';
 import { hidePhoneNumbers } from '../input/phones-in-text.js';
-import { localityKey } from '../localities.js';
+import { localityTextKey } from '../localities.js';
 import * as value from './fact-values.js';
 import * as kinds from './kinds.js';
 
@@ -87,7 +87,7 @@ export const FACT_TABLE = {
     ...value.words(field.locality),
     label: 'Locality',
     section: 'place',
-    meaning: (typed, { cityId }) => (cityId ? localityKey(cityId, typed) : typed),
+    meaning: (typed, { cityId }) => (cityId ? localityTextKey(cityId, typed) : typed),
     isOnCard: true,
     required: 'Enter the locality',
     reverify: onAnyChange,

@@ -14,6 +14,7 @@ import { foldTransliteration } from './transliteration.js';
  * @property {Map<string, Entry>} byKey Holds the keys of aliases too.
  * @property {(stem: string) => string} stemKeyOf
  * @property {string[]} addressEndings
+ * @property {string[]} unlistedEndings Those that are not also places, as Thane is.
  */
 
 /**
@@ -68,7 +69,10 @@ export function buildIndex({ rows, addressEndings }) {
   const nameKeys = entries.map((entry) => [keyOf(entry.stemKey, entry.parts), entry]);
   // Later keys win, so nothing can take over a listed name.
   const byKey = new Map([...bareNumberKeys(entries), ...aliasKeys, ...nameKeys]);
-  return { entries, byKey, stemKeyOf, addressEndings };
+  const unlistedEndings = addressEndings.filter(
+    (ending) => !byKey.has(stemKeyOf(parseName(ending).stem)),
+  );
+  return { entries, byKey, stemKeyOf, addressEndings, unlistedEndings };
 }
 
 const UNKNOWN_CITY = { rows: [], addressEndings: [] };

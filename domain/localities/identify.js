@@ -1,42 +1,29 @@
-import { cityIndex, keyOf } from './city-index.js';
-import { parseName } from './parse.js';
+import { placeInAddress } from './address.js';
+import { cityIndex } from './city-index.js';
+import { isListed, readName } from './read-name.js';
 import { tidy } from './tidy.js';
 
-/** The smallest listed place that holds the one named, and the parts that the list lacks. */
-function closestListed(byKey, stemKey, parts) {
-  for (let count = parts.length; count >= 0; count--) {
-    const entry = byKey.get(keyOf(stemKey, parts.slice(0, count)));
-    if (entry) return { entry, unlistedParts: parts.slice(count) };
-  }
-  return { entry: undefined, unlistedParts: parts };
-}
-
-function keysOf(stemKey, parts) {
-  return { key: keyOf(stemKey, parts), familyKey: stemKey || keyOf('', parts.slice(0, 1)) };
+function read(index, tidied) {
+  const whole = readName(index, tidied);
+  const held = !isListed(whole) && placeInAddress(index, tidied);
+  // "Saket, Block J" is one name, and says more than the Saket in it.
+  return { ...(held && held.key !== whole.familyKey ? held : whole), whole };
 }
 
 /**
- * Works out which place a text means.
+ * Works out which place a text means. `whole` is all of the text, read as one name.
  * @param {string} cityId
  * @param {string} typed
- * @returns {{ name: string, key: string, familyKey: string, centre?: { lat: number, lng: number } }}
+ * @returns {import('./read-name.js').Reading & { whole: import('./read-name.js').Reading }}
  */
 export function identify(cityId, typed) {
-  const { byKey, stemKeyOf, addressEndings } = cityIndex(cityId);
-  const tidied = tidy(typed, addressEndings);
-  const { stem, parts } = parseName(tidied);
-  if (!stem && parts.length === 0) return { name: tidied, ...keysOf(`?${tidied}`, []) };
+  const index = cityIndex(cityId);
+  const tidied = tidy(typed, index.addressEndings);
+  const place = read(index, tidied);
+  if (place.centre) return place;
 
-  // An alias stands for its place before a number too: "GK 1" is "Greater Kailash 1".
-  const typedStemKey = stemKeyOf(stem);
-  const whole = byKey.get(typedStemKey);
-  const stemKey = whole?.parts.length === 0 ? whole.stemKey : typedStemKey;
-
-  const { entry, unlistedParts } = closestListed(byKey, stemKey, parts);
-  if (!entry) return { name: tidied, ...keysOf(stemKey, parts) };
-  return {
-    name: unlistedParts.length === 0 ? entry.locality.name : tidied,
-    centre: entry.locality,
-    ...keysOf(entry.stemKey, [...entry.parts, ...unlistedParts]),
-  };
+  // Thane is a mere ending in "Naupada, Thane", and the only place known in "Sample Towers, Thane".
+  const withTown = tidy(typed, index.unlistedEndings);
+  const town = withTown === tidied ? place : read(index, withTown);
+  return town.centre ? town : place;
 }

@@ -64,7 +64,8 @@ export function parseName(name) {
     .replace(PART, '')
     .trim()
     .replace(/ e$/, 'east')
-    .replace(/ w$/, 'west')
+    // Only at the end, since it also starts the name of Paschim Vihar.
+    .replace(/ (?:w|पश्चिम)$/, 'west')
     .replace(/(\d) +(?=\d)/g, '$1-')
     .replace(/ /g, '');
   return { stem, parts };

@@ -5,7 +5,7 @@ const SHORTEST_FOLDED_NAME = 6;
 const INITIALS_OR_FIRST_LETTER = /^(?!chh|.h[rv])[b-df-hj-np-tv-xz]{3,}|^./;
 
 // A side makes a short name no longer: Vashi East is not Vasai East.
-const SIDE = /(^(?:east|west)|(?:east|west)$)/;
+export const SIDE = /(^(?:east|west)|(?:east|west)$)/;
 
 /**
  * Removes the differences that come from writing an Indian name in Latin letters: doubled letters,

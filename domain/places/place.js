@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { CITY_IDS } from '../basics/cities.js';
 import * as field from '../input/fields.js';
 import { pinProblem } from '../listings/input.js';
-import { canonicalLocality, nearestLocalities } from '../localities.js';
+import { localityText, nearestLocalities } from '../localities.js';
 
 const PLACE_FIELDS = {
   cityId: field.cityId,
@@ -40,7 +40,7 @@ export const placedSchema = (fields) =>
 export function withFullPlace(values) {
   const nearest = placeAt(values, values.cityId ? [values.cityId] : CITY_IDS);
   const { cityId } = nearest;
-  const locality = values.locality ? canonicalLocality(cityId, values.locality) : nearest.locality;
+  const locality = values.locality ? localityText(cityId, values.locality) : nearest.locality;
   return { ...values, cityId, locality };
 }
 

@@ -41,10 +41,15 @@ function scoreListings(rows) {
   const listings = rows.map((row) => ({ ...row, centre: findLocality(row.city, row.locality) }));
   const recognisedOf = (some) => some.filter(({ centre }) => centre);
   const recognised = recognisedOf(listings);
+  const recognisedShare = (some) => share(recognisedOf(some), some);
+  const addresses = listings.filter(({ locality }) => locality.includes(','));
   const coverage = {
     summary: `Listings recognised: ${share(recognised, listings)}`,
     met: percent(recognised, listings) >= LEAST_RECOGNISED_PERCENT,
-    details: perCity(listings, (some) => share(recognisedOf(some), some)),
+    details: [
+      ...perCity(listings, recognisedShare),
+      ...(addresses.length > 0 ? [`with a comma: ${recognisedShare(addresses)}`] : []),
+    ],
   };
 
   const pinned = recognised.filter(({ lat, lng }) => lat && lng);

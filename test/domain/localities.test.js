@@ -4,12 +4,16 @@ import fc from 'fast-check';
 import { distanceKm } from '#domain/basics/geo.js';
 import { CITIES } from '#domain/localities/cities.js';
 import { buildIndex } from '#domain/localities/city-index.js';
+import { PLACES_WITHIN } from '#domain/localities/within.js';
 import {
   canonicalLocality,
   findLocality,
   localitiesOf,
+  localityCovers,
   localityFamilyKey,
   localityKey,
+  localityText,
+  localityTextKey,
   nearestLocalities,
   suggestLocalities,
 } from '#domain/localities.js';
@@ -20,10 +24,12 @@ const PLACES = CITY_IDS.flatMap((city) => localitiesOf(city).map((place) => ({ c
 const anyCity = fc.constantFrom(...CITY_IDS);
 const anyPlace = fc.constantFrom(...PLACES);
 const ADDRESS_WORDS = 'sector Sec phase block II 2 7th c Nagar new Delhi Noida Dwarka GK , - ( )';
+const LONGER_ADDRESS_WORDS = `${ADDRESS_WORDS} , , near in Towers East Thane Andheri Saket बाणेर`;
 const anyText = fc.oneof(
   fc.string(),
   fc.string({ unit: 'grapheme' }),
   fc.array(fc.constantFrom(...ADDRESS_WORDS.split(' '))).map((words) => words.join(' ')),
+  fc.array(fc.constantFrom(...LONGER_ADDRESS_WORDS.split(' '))).map((words) => words.join(' ')),
 );
 
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 11, numRuns: 1000 });
@@ -85,6 +91,19 @@ describe('spellings of a listed place', () => {
     ['mumbai', 'Nerul, Navi Mumbai', 'Nerul'],
     ['noida', 'सेक्टर ६२', 'Sector 62'],
     ['pune', 'Bibvevadi', 'Bibwewadi'],
+    ['ghaziabad', 'इंदिरापुरम', 'Indirapuram'],
+    ['pune', 'बाणेर', 'Baner'],
+    ['bangalore', 'ಜಯನಗರ', 'Jayanagar'],
+    ['chennai', 'வேளச்சேரி', 'Velachery'],
+    ['hyderabad', 'కూకట్\u200cపల్లి', 'Kukatpally'],
+    ['mumbai', 'मालाड पूर्व', 'Malad East'],
+    ['bangalore', 'ಸರ್ಜಾಪುರ ರಸ್ತೆ', 'Sarjapur Road'],
+    ['bangalore', 'एच.एस.आर. लेआउट', 'HSR Layout'],
+    ['mumbai', 'गोरेगांव पश्चिम', 'Goregaon West'],
+    ['delhi', 'पश्चिम विहार', 'Paschim Vihar'],
+    ['delhi', 'मयूर विहार फेज़ १', 'Mayur Vihar Phase 1'],
+    ['mumbai', 'वाशी', 'Vashi'],
+    ['mumbai', 'वसई', 'Vasai'],
   ]) {
     it(`reads "${typed}" as ${name}`, () => {
       assert.equal(canonicalLocality(city, typed), name);
@@ -114,6 +133,8 @@ describe('different places', () => {
     ['noida', 'Sector 93', 'Sector 93A'],
     ['noida', 'Sector 1', 'Sector 1 Greater Noida'],
     ['pune', 'बाणेर', 'बोणेर'],
+    ['delhi', 'राज नगर', 'Arjun Nagar'],
+    ['chennai', 'பட்டூர்', 'Padur'],
     ['pune', '???', '...'],
     ['pune', '???', ''],
   ]) {
@@ -165,6 +186,97 @@ describe('an unlisted place', () => {
       assert.equal(localityFamilyKey(city, stored), localityFamilyKey(city, typed));
       assert.notEqual(localityKey(city, typed), '');
     });
+  });
+});
+
+describe('an address', () => {
+  for (const [city, typed, name] of [
+    ['hyderabad', 'Sample Towers, Kondapur', 'Kondapur'],
+    ['hyderabad', 'Kondapur, NH 65', 'Kondapur'],
+    ['hyderabad', 'Sample Towers Kondapur', 'Kondapur'],
+    ['bangalore', 'HSR Layout Sector 2, HSR Layout', 'HSR Layout Sector 2'],
+    ['bangalore', 'HSR Layout, HSR Layout Sector 2', 'HSR Layout Sector 2'],
+    ['bangalore', 'Flat 302, Sample Towers, 5th Phase, JP Nagar', 'JP Nagar Phase 5'],
+    ['bangalore', 'Sarjapur Road, Bellandur', 'Bellandur'],
+    ['bangalore', 'Off Sarjapur Road', 'Sarjapur Road'],
+    ['bangalore', 'Whitefield, Vijayanagar', 'Whitefield'],
+    ['gurgaon', 'Sample Garden, Sector-105', 'Sector 105'],
+    ['mumbai', 'Tilak Nagar, Goregaon West', 'Goregaon West'],
+    ['mumbai', 'Sample Towers, Malad (W)', 'Malad West'],
+    ['mumbai', 'Sample Towers, Chembur East', 'Chembur East'],
+    ['mumbai', 'Sample Towers, Thane', 'Thane'],
+    ['pune', 'Baner near Balewadi', 'Baner'],
+    ['pune', 'Opp. Balewadi, Baner', 'Baner'],
+  ]) {
+    it(`puts "${typed}" in ${name}, and keeps its words`, () => {
+      assert.deepEqual(findLocality(city, typed), { ...findLocality(city, name), name });
+      assert.equal(localityKey(city, typed), localityKey(city, name));
+      assert.equal(localityText(city, `${typed}, ${city}`), typed);
+      assert.notEqual(localityTextKey(city, typed), localityTextKey(city, name));
+    });
+  }
+
+  for (const [city, typed, other] of [
+    ['noida', 'Sector 1, Greater Noida', 'Sector 1'],
+    ['gurgaon', 'Sector 14, Sohna', 'Sector 14'],
+    ['delhi', 'Saket, Block J', 'Saket'],
+    ['delhi', 'Rajiv Gandhi Nagar', 'Gandhi Nagar'],
+  ]) {
+    it(`does not take "${typed}" for ${other}`, () => {
+      assert.notEqual(localityKey(city, typed), localityKey(city, other));
+    });
+  }
+
+  it('is found under any listed place that follows a building or precedes a landmark', () => {
+    for (const { city, place } of PLACES) {
+      for (const typed of [`Sample Towers, ${place.name}`, `${place.name} near the old temple`]) {
+        assert.deepEqual(findLocality(city, typed), place, typed);
+      }
+    }
+  });
+
+  it('has the same text and keys when it is stored and read again', () => {
+    holds(anyCity, anyText, (city, typed) => {
+      const stored = localityText(city, typed);
+      assert.equal(localityText(city, stored), stored);
+      assert.equal(localityKey(city, stored), localityKey(city, typed));
+      assert.equal(localityTextKey(city, stored), localityTextKey(city, typed));
+    });
+  });
+});
+
+describe('a wider place', () => {
+  for (const [city, outer, ...inner] of [
+    ['pune', 'Kondhwa', 'Kondhwa Budruk', 'Kondhwa Khurd', 'Kondhwa Bk'],
+    ['pune', 'Sangvi', 'Old Sangvi', 'New Sangvi'],
+    ['pune', 'PCMC', 'Pimpri', 'Chinchwad', 'Old Sangvi', 'Nigdi Pradhikaran'],
+    ['mumbai', 'Andheri', 'Marol', 'Versova'],
+    ['mumbai', 'Navi Mumbai', 'Vashi', 'Kharghar Sector 20'],
+    ['chennai', 'Anna Nagar', 'Anna Nagar West Extension'],
+    ['ghaziabad', 'Indirapuram', 'Niti Khand 2'],
+    ['greater_noida', 'Greater Noida West', 'Sector 16C', 'Gaur City 2'],
+  ]) {
+    it(`${outer} covers its parts, and they do not cover it`, () => {
+      for (const part of inner) {
+        assert.ok(localityCovers(city, outer, part) && !localityCovers(city, part, outer), part);
+      }
+    });
+  }
+
+  it('does not cover a place that only shares its name', () => {
+    assert.ok(!localityCovers('delhi', 'Ashok Nagar', 'New Ashok Nagar'));
+    assert.ok(!localityCovers('hyderabad', 'Bandlaguda', 'Bandlaguda Jagir'));
+    assert.ok(!localityCovers('gurgaon', 'Sohna', 'Sohna Road'));
+  });
+
+  it('lies close to each of its parts', () => {
+    for (const [city, places] of Object.entries(PLACES_WITHIN)) {
+      for (const [outer, inner] of Object.entries(places)) {
+        const known = [outer, ...inner].flatMap((name) => findLocality(city, name) ?? []);
+        assert.ok(known.length > 0, outer);
+        assert.deepEqual(namesOf(known.filter((part) => distanceKm(part, known[0]) > 20)), []);
+      }
+    }
   });
 });
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { CITY_IDS } from '#domain/basics/cities.js';
+import { PLACES_WITHIN } from '#domain/localities/within.js';
 import {
   findLocality,
   localitiesOf,
@@ -83,14 +84,19 @@ test('a place covers its East and West, written on either side', () => {
   assert.ok(!localityCovers('mumbai', 'Andheri East', 'Andheri'));
 });
 
-test('no listed place covers another family, unless that is named as its side', () => {
+test('no listed place covers another family, unless that is its side or is listed as within it', () => {
   for (const cityId of CITY_IDS) {
     const places = localitiesOf(cityId).map(({ name }) => ({
       name,
       family: localityFamilyKey(cityId, name),
     }));
+    const within = Object.values(PLACES_WITHIN[cityId] ?? {})
+      .flat()
+      .map((name) => localityFamilyKey(cityId, name));
     for (const { name, family } of places) {
-      const sides = localityScope(cityId, name).familyKeys.filter((key) => key !== family);
+      const sides = localityScope(cityId, name).familyKeys.filter(
+        (key) => key !== family && !within.includes(key),
+      );
       for (const side of places.filter((other) => sides.includes(other.family))) {
         assert.equal(side.name.replace(/^(East|West) | (East|West)$/, ''), name);
       }

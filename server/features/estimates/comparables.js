@@ -17,7 +17,9 @@ const constant = (number) => sql.raw(String(number));
 const counts = sql`is_counted and verified_at >= ${given('since')}`;
 const inMarket = sql`${counts} and city_id = ${given('cityId')} and type = ${given('type')}
   and purpose = asked.purpose`;
-const inLocality = sql`locality_key = ${given('localityKey')}`;
+const families = sql`${given('familyKeys')}::text[]`;
+const inNumberedPart = sql`(locality_key = ${given('partKey')}) is not false`;
+const inLocality = sql`locality_family_key = any(${families}) and ${inNumberedPart}`;
 
 const rateWhere = (place) => sql`
   select count(*)::int as comparables,
@@ -32,21 +34,29 @@ const rate = sql`coalesce(
   (select json_build_array(comparables, median_rate, false) from (${rateWhere(sql`true`)}) found))`;
 
 const candidatesWhere = (condition, order, limit) => sql`(
-  select listing_id, price, area_sqft, rooms, furnishing, lat, lng, locality_key from comparables
+  select listing_id, price, area_sqft, rooms, furnishing, lat, lng, verified_at,
+    ${inLocality} as is_local
+  from comparables
   where ${condition} and listing_id <> ${given('listingId')}
   order by ${order} limit ${constant(limit)})`;
 
-const nearestInArea = (condition, eachWay) => sql`
-  ${candidatesWhere(
-    sql`${inMarket} and ${condition}
-      and area_sqft between ${given('smallest')} and ${given('areaSqft')}`,
+// The index is in order only within a family, so each family gives its own best few.
+function candidatesInLocality(condition, order, limit) {
+  const inFamily = sql`${condition} and locality_family_key = family and ${inNumberedPart}`;
+  return sql`(
+    select best.* from unnest(${families}) family, lateral ${candidatesWhere(inFamily, order, limit)} best
+    order by ${order} limit ${constant(limit)})`;
+}
+
+const nearestInArea = (find, condition, eachWay) => sql`
+  ${find(
+    sql`${condition} and area_sqft between ${given('smallest')} and ${given('areaSqft')}`,
     sql`area_sqft desc, verified_at desc`,
     eachWay,
   )}
   union all
-  ${candidatesWhere(
-    sql`${inMarket} and ${condition}
-      and area_sqft > ${given('areaSqft')} and area_sqft <= ${given('largest')}`,
+  ${find(
+    sql`${condition} and area_sqft > ${given('areaSqft')} and area_sqft <= ${given('largest')}`,
     sql`area_sqft`,
     eachWay,
   )}`;
@@ -66,11 +76,17 @@ const nearestToPin = candidatesWhere(
   NEAREST.toPin,
 );
 
+const nearestInCity = nearestInArea(
+  candidatesWhere,
+  sql`${inMarket} and ${isLocalityThin}`,
+  NEAREST.inCity,
+);
+
 const candidates = sql`(
-  with in_locality as (${nearestInArea(inLocality, NEAREST.inLocality)})
-  select coalesce(json_agg(json_build_array(price, area_sqft, rooms, furnishing, lat, lng, ${inLocality})), '[]')
+  with in_locality as (${nearestInArea(candidatesInLocality, inMarket, NEAREST.inLocality)})
+  select coalesce(json_agg(json_build_array(price, area_sqft, rooms, furnishing, lat, lng, is_local)), '[]')
   from (
-    table in_locality union ${nearestToPin} union (${nearestInArea(isLocalityThin, NEAREST.inCity)})
+    table in_locality union ${nearestToPin} union (${nearestInCity})
   ) found)`;
 
 const readRate = ([count, medianRate, isLocal]) => ({ comparables: count, medianRate, isLocal });
@@ -99,6 +115,8 @@ function finder(name, fields, purposes) {
     statement(readerOf(services)).execute({
       ...property,
       ...comparableAreas(property.areaSqft),
+      familyKeys: property.scope.familyKeys,
+      partKey: property.scope.key ?? null,
       smallest: Math.ceil(property.areaSqft / AREA_REACH),
       largest: property.areaSqft * AREA_REACH,
       since: comparableSince(services.clock.now()).toISOString(),

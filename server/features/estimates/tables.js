@@ -38,7 +38,9 @@ export const comparables = pgTable(
     cityId: text().notNull(),
     type: text().notNull(),
     purpose: text().notNull(),
+    locality: text().notNull(),
     localityKey: text().notNull(),
+    localityFamilyKey: text().notNull(),
     furnishing: text(),
   },
   (table) => {
@@ -53,7 +55,7 @@ export const comparables = pgTable(
     const counted = sql`${table.isCounted}`;
     return [
       index('comparables_in_locality')
-        .on(table.localityKey, ...byArea)
+        .on(table.localityFamilyKey, ...byArea, table.localityKey)
         .where(counted),
       index('comparables_in_city')
         .on(...byArea)

@@ -1,11 +1,16 @@
-import { canonicalLocality, localityFamilyKey, localityKey } from '#domain/localities.js';
+import { localityFamilyKey, localityKey, localityText } from '#domain/localities.js';
 
-/** The columns that store a listing's locality: its proper name, and the keys that search uses. */
-export function localityColumns({ cityId, locality }) {
-  if (!cityId || !locality) return { locality, localityKey: null, localityFamilyKey: null };
+/** The keys by which search and estimates find a locality. */
+export function localityKeyColumns({ cityId, locality }) {
+  if (!cityId || !locality) return { localityKey: null, localityFamilyKey: null };
   return {
-    locality: canonicalLocality(cityId, locality),
     localityKey: localityKey(cityId, locality),
     localityFamilyKey: localityFamilyKey(cityId, locality),
   };
 }
+
+/** The columns that store a listing's locality: its text, and its keys. */
+export const localityColumns = ({ cityId, locality }) => ({
+  locality: cityId && locality ? localityText(cityId, locality) : locality,
+  ...localityKeyColumns({ cityId, locality }),
+});

@@ -1,6 +1,6 @@
 import { distanceKm } from '#domain/basics/geo.js';
 import { MOST_ROOMS } from '#domain/listings/kinds.js';
-import { nearestLocalities } from '#domain/localities.js';
+import { canonicalLocality, nearestLocalities } from '#domain/localities.js';
 import { boxAround } from '#domain/search/filters.js';
 import { runSearch } from './run.js';
 
@@ -45,9 +45,10 @@ export async function similarListings(services, listing) {
 
 export async function nearbyPlaces(services, listing) {
   if (!has(listing, 'cityId', 'purpose', 'lat', 'lng')) return { localities: [], listings: [] };
+  const ownLocality = canonicalLocality(listing.cityId, listing.locality);
   return {
     localities: nearestLocalities(listing.cityId, listing, SHOWN.localities + 1)
-      .filter(({ name }) => name !== listing.locality)
+      .filter(({ name }) => name !== ownLocality)
       .slice(0, SHOWN.localities),
     listings: await nearestCards(services, listing, {
       limit: SHOWN.nearby,

@@ -1,9 +1,16 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { marks } from './tables.js';
 
 const LOCAL = 'local';
 
-/** Whether the database may hold test logins, and so must never serve real users. */
-export const isMarkedLocal = async (db) => (await db.$count(marks, eq(marks.name, LOCAL))) > 0;
+export const hasMark = async (db, name) => (await db.$count(marks, eq(marks.name, name))) > 0;
 
-export const markLocal = (db) => db.insert(marks).values({ name: LOCAL }).onConflictDoNothing();
+export const addMark = (db, name) => db.insert(marks).values({ name }).onConflictDoNothing();
+
+export const removeMarksStarting = (db, prefix) =>
+  db.delete(marks).where(sql`starts_with(${marks.name}, ${prefix})`);
+
+/** Whether the database may hold test logins, and so must never serve real users. */
+export const isMarkedLocal = (db) => hasMark(db, LOCAL);
+
+export const markLocal = (db) => addMark(db, LOCAL);

@@ -1,6 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { inBatches } from './batches.js';
+
+/** The name of a table's primary key. */
+export const idNameOf = (table) =>
+  Object.keys(getTableColumns(table)).find((name) => table[name].primary);
 
 /**
  * Gives many locked rows changes of their own, with one statement for each batch.
@@ -17,7 +21,7 @@ export async function rewriteRows({ db }, table, locked, changesOf) {
     await db
       .insert(table)
       .values(batch)
-      .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(offered) });
+      .onConflictDoUpdate({ target: table[idNameOf(table)], set: Object.fromEntries(offered) });
   }
   return rows;
 }

@@ -1,0 +1,87 @@
+// Some columns hold what JavaScript worked out from others, so no SQL migration can update them.
+import { createHash } from 'node:crypto';
+import { readFileSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import { gt, inArray } from 'drizzle-orm';
+import { HOUR } from '#domain/basics/time.js';
+import { inBatches } from './batches.js';
+import { addMark, hasMark, removeMarksStarting } from './marks.js';
+import { idNameOf, rewriteRows } from './rewrite.js';
+
+const DOMAIN = path.join(import.meta.dirname, '../../../domain');
+const BATCH = 200;
+
+/**
+ * @typedef {object} Rework
+ * @property {string} name
+ * @property {string[]} rules The files of `domain/` that decide the columns. A folder ends in "/".
+ * @property {import('drizzle-orm/pg-core').PgTable} table
+ * @property {(row: object) => object} columnsOf What those columns should hold today.
+ * @property {(services: object) => AsyncIterable<string[]>} [findOutdated] Gives the ids of the rows
+ *   to change, where that can be told more cheaply than by reading every row.
+ */
+
+function fingerprintOf(rules) {
+  const filesOf = (rule) =>
+    rule.endsWith('/') ? readdirSync(path.join(DOMAIN, rule)).map((file) => rule + file) : rule;
+  const hash = createHash('sha256');
+  for (const file of rules.flatMap(filesOf).sort()) {
+    hash.update(readFileSync(path.join(DOMAIN, file)));
+  }
+  return hash.digest('hex');
+}
+
+export const differsFrom = (row, columns) =>
+  Object.entries(columns).some(([name, value]) => !isDeepStrictEqual(row[name], value));
+
+async function* readEveryRow({ db }, { table, columnsOf }) {
+  const id = idNameOf(table);
+  let rows = [];
+  do {
+    const onward = rows.length > 0 ? gt(table[id], rows.at(-1)[id]) : undefined;
+    rows = await db.select().from(table).where(onward).orderBy(table[id]).limit(BATCH);
+    yield rows.filter((row) => differsFrom(row, columnsOf(row))).map((row) => row[id]);
+  } while (rows.length === BATCH);
+}
+
+/** Works from the rows as they stand once locked, and gives the ids of those that it did not get. */
+const rewriteLocked = ({ db }, { table, columnsOf }, ids, locking) =>
+  db.transaction(async (db) => {
+    const id = idNameOf(table);
+    const wanted = db.select().from(table).where(inArray(table[id], ids));
+    const rows = await wanted.for('no key update', locking);
+    const outdated = rows.filter((row) => differsFrom(row, columnsOf(row)));
+    await rewriteRows({ db }, table, outdated, columnsOf);
+    const locked = new Set(rows.map((row) => row[id]));
+    return ids.filter((each) => !locked.has(each));
+  });
+
+async function reworkRows(services, rework) {
+  const { findOutdated = readEveryRow } = rework;
+  for await (const ids of findOutdated(services, rework)) {
+    for (const batch of inBatches(ids, BATCH)) {
+      // Waiting for one row while holding others could deadlock with a user's request.
+      const busy = await rewriteLocked(services, rework, batch, { skipLocked: true });
+      for (const id of busy) await rewriteLocked(services, rework, [id]);
+    }
+  }
+}
+
+/**
+ * A sweep that brings a table's rows up to date once after each change to the rules. It notes the
+ * rules only when every row is done, so a run that was cut short is taken up at the next start.
+ * @param {Rework} rework
+ * @returns {import('../sweeps.js').Sweep}
+ */
+export function reworkSweep(rework) {
+  const prefix = `${rework.name}: `;
+  const done = prefix + fingerprintOf(rework.rules);
+  async function run(services) {
+    if (await hasMark(services.db, done)) return;
+    await removeMarksStarting(services.db, prefix);
+    await reworkRows(services, rework);
+    await addMark(services.db, done);
+  }
+  return { name: rework.name, everyMs: HOUR, run };
+}
