@@ -2,10 +2,11 @@
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { cpus, tmpdir } from 'node:os';
 import path from 'node:path';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { createScratchDatabase, startPostgres } from '../../dev/drivers/postgres.js';
 import { spawnServer } from '../../dev/drivers/server-process.js';
 import { runCommand } from '../../server/commands/run-command.js';
-import { openDatabase } from '../../server/plumbing/db/open.js';
+import { NAMING } from '../../server/plumbing/db/migrate.js';
 import { SetupError } from '../../server/plumbing/errors.js';
 
 const SUFFIX = '.bench.js';
@@ -34,9 +35,10 @@ async function runBenchmark(name, postgres) {
       command,
     );
     defer(server.stop);
-    const database = await openDatabase({ databaseUrl });
-    defer(database.close);
-    return { ...server, db: database.db, databaseUrl, dataDir };
+    // Not `openDatabase`, which would apply this checkout's migrations to another's tables.
+    const db = drizzle(databaseUrl, NAMING);
+    defer(() => db.$client.end());
+    return { ...server, db, databaseUrl, dataDir };
   }
 
   console.log(`\n== ${name}`);

@@ -30,25 +30,27 @@ export function* listingBatches({ seed, count, now }) {
   if (rows.length > 0) yield rows;
 }
 
-export const columnsOf = (row) => sql.raw(Object.keys(row).map(toSnakeCase).join());
+export const columnsOf = (fields) => sql.raw(fields.map(toSnakeCase).join());
 
 /** @param {string} table `listings`, or a table with its columns. */
-export async function insertListings(db, table, rows) {
-  const names = Object.keys(rows[0]).map((name) => [name, toSnakeCase(name)]);
+export async function insertListings(db, table, rows, fields = Object.keys(rows[0])) {
+  const names = fields.map((name) => [name, toSnakeCase(name)]);
   const records = rows.map((row) =>
     Object.fromEntries(names.map(([name, column]) => [column, row[name]])),
   );
-  const [into, columns] = [sql.raw(table), columnsOf(rows[0])];
+  const [into, columns] = [sql.raw(table), columnsOf(fields)];
   await db.execute(sql`insert into ${into} (${columns}) select ${columns}
     from json_populate_recordset(null::${into}, ${JSON.stringify(records)})`);
 }
+
+export const ownedBy = (user, rows) =>
+  rows.map((row) => ({ ...row, ownerId: user.id, approved: row }));
 
 /** Fills a benchmark's server with such listings, then vacuums it. */
 export async function fillListings(server, count, seed) {
   const { user } = await server.signIn();
   for (const rows of listingBatches({ seed, count, now: await server.now() })) {
-    const owned = rows.map((row) => ({ ...row, ownerId: user.id, approved: row }));
-    await insertListings(server.db, 'listings', owned);
+    await insertListings(server.db, 'listings', ownedBy(user, rows));
   }
   await server.db.execute(sql`vacuum analyze`);
 }

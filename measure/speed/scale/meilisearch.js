@@ -3,12 +3,12 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { CARD_FIELDS } from '#domain/listings/cards.js';
-import { MOST_ROOMS } from '#domain/listings/kinds.js';
 import { MAX_EXACT_TOTAL } from '#domain/search/filters.js';
 import { createClient } from '../../../dev/drivers/client.js';
 import { SetupError } from '../../../server/plumbing/errors.js';
 import { buildOnce } from './kept-postgres.js';
 import { startProgram } from './programs.js';
+import { FACT_FIELDS } from './rival-filters.js';
 import { CARD_COLUMNS, slicesOf } from './source-rows.js';
 
 // No search has words in it, so it indexes next to none and ranks only by the sort.
@@ -16,18 +16,22 @@ const INDEX_SETTINGS = {
   displayedAttributes: CARD_FIELDS,
   searchableAttributes: ['purpose'],
   filterableAttributes: [
-    ...['cityId', 'purpose', 'familyKey', 'localityKey', 'type', 'roomChoice', 'furnishing'],
-    ...['amenities', 'price', 'areaSqft', 'availableFrom', 'lat', 'lng'],
+    ...['cityId', 'purpose', 'familyKey', 'localityKey', 'lat', 'lng'],
+    ...FACT_FIELDS.map(({ field }) => field),
   ],
   sortableAttributes: ['listedAt', 'price', 'areaSqft'],
   rankingRules: ['sort'],
   pagination: { maxTotalHits: MAX_EXACT_TOTAL + 1 },
 };
 
-const DOCUMENT = sql.raw(`${CARD_COLUMNS}, amenities,
+// A day goes in as seconds, which it compares as a number.
+const FACTS_BEYOND_CARD = FACT_FIELDS.filter(({ field }) => !CARD_FIELDS.includes(field)).map(
+  ({ field, value, test }) =>
+    `${test === 'onOrBefore' ? `coalesce(extract(epoch from ${value}), 0)::float8` : value} as "${field}"`,
+);
+
+const DOCUMENT = sql.raw(`${CARD_COLUMNS}, ${FACTS_BEYOND_CARD},
   locality_family_key as "familyKey", locality_key as "localityKey",
-  least(coalesce(rooms, 0), ${MOST_ROOMS}) as "roomChoice",
-  coalesce(extract(epoch from available_from), 0)::float8 as "availableFrom",
   extract(epoch from listed_at)::float8 as "listedAt"`);
 
 /** @throws {SetupError} When it is not installed. */

@@ -1,14 +1,13 @@
 // Search as it is usually first written: an index on each column, OFFSET and COUNT(*).
 import { and, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { MOST_ROOMS } from '#domain/listings/kinds.js';
 import { buildOnce } from './kept-postgres.js';
-import { conditionsOf, orderOf } from './rival-filters.js';
+import { FACT_FIELDS, conditionsOf, orderOf } from './rival-filters.js';
 import { CARD_COLUMNS } from './source-rows.js';
 
 const INDEXED = [
-  ...['city_id', 'purpose', 'locality_family_key', 'locality_key', 'type', 'rooms', 'furnishing'],
-  ...['price', 'area_sqft', 'available_from', 'lat', 'lng', 'listed_at'],
+  ...['city_id', 'purpose', 'locality_family_key', 'locality_key', 'lat', 'lng', 'listed_at'],
+  ...FACT_FIELDS.filter(({ test }) => test !== 'allOf').map(({ column }) => column),
 ];
 
 export const indexEachColumn = ({ db, madeAt }) =>
@@ -22,12 +21,12 @@ export const indexEachColumn = ({ db, madeAt }) =>
 
 const COLUMNS = {
   familyKey: 'locality_family_key',
-  roomChoice: `least(coalesce(rooms, 0), ${MOST_ROOMS})`,
+  ...Object.fromEntries(FACT_FIELDS.map(({ field, value }) => [field, value])),
 };
 const columnOf = (field) => sql.raw(COLUMNS[field] ?? toSnakeCase(field));
 
 function conditionSql([field, test, value]) {
-  if (field === 'availableFrom') return sql`(available_from is null or available_from <= ${value})`;
+  if (test === 'by') return sql`(${columnOf(field)} is null or ${columnOf(field)} <= ${value})`;
   if (test === 'in') return sql`${columnOf(field)} in ${value}`;
   if (test === 'has') return sql`${value} = any(${columnOf(field)})`;
   return sql`${columnOf(field)} ${sql.raw(test)} ${value}`;

@@ -1,9 +1,34 @@
 // A search in the terms of the contenders that Chaabi is compared with.
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { localityScope } from '#domain/localities.js';
+import { FACT_FILTERS } from '#domain/search/fact-filters.js';
+
+/** Each fact that is filtered, as a `field` of theirs and the SQL for its `value`. */
+export const FACT_FIELDS = FACT_FILTERS.map(({ fact, ceiling, test, names }) => {
+  const column = toSnakeCase(fact.name);
+  return {
+    ...{ column, test, names },
+    field: ceiling ? `${fact.name}Choice` : fact.name,
+    value: ceiling ? `least(coalesce(${column}, 0), ${ceiling})` : column,
+  };
+});
+
+const COMPARISONS = {
+  anyOf: (chosen) => [['in', chosen]],
+  allOf: (chosen) => (chosen ?? []).map((one) => ['has', one]),
+  between: (min, max) => Object.entries({ '>=': min, '<=': max }),
+  atLeast: (min) => [['>=', min]],
+  onOrBefore: (day) => [['by', day]],
+};
+
+function factConditions({ field, test, names }, filters) {
+  const comparisons = COMPARISONS[test](...names.map((name) => filters[name]));
+  return comparisons.map((comparison) => [field, ...comparison]);
+}
 
 /**
  * @param {import('#domain/search/filters.js').Filters} filters
- * @returns {[field: string, test: '=' | '<=' | '>=' | 'in' | 'has', value: unknown][]}
+ * @returns {[field: string, test: '=' | '<=' | '>=' | 'in' | 'has' | 'by', value: unknown][]}
  */
 export function conditionsOf(filters) {
   const [west, south, east, north] = filters.bbox ?? [];
@@ -13,19 +38,11 @@ export function conditionsOf(filters) {
     ['purpose', '=', filters.purpose],
     ['familyKey', 'in', scope.familyKeys],
     ['localityKey', '=', scope.key],
-    ['type', 'in', filters.type],
-    ['roomChoice', 'in', filters.rooms],
-    ['furnishing', 'in', filters.furnishing],
-    ['price', '>=', filters.priceMin],
-    ['price', '<=', filters.priceMax],
-    ['areaSqft', '>=', filters.areaMin],
-    ['areaSqft', '<=', filters.areaMax],
+    ...FACT_FIELDS.flatMap((fact) => factConditions(fact, filters)),
     ['lat', '>=', south],
     ['lat', '<=', north],
     ['lng', '>=', west],
     ['lng', '<=', east],
-    ['availableFrom', '<=', filters.availableFrom],
-    ...(filters.amenities ?? []).map((amenity) => ['amenities', 'has', amenity]),
   ].filter(([, , value]) => (value ?? null) !== null);
 }
 
@@ -36,12 +53,12 @@ export function orderOf({ sort }) {
   return { field: SORT_FIELDS[by], direction };
 }
 
-const MEILISEARCH_TESTS = { in: 'IN', has: '=' };
+const MEILISEARCH_TESTS = { in: 'IN', has: '=', by: '<=' };
 
 export function meilisearchQuery(filters) {
   const { field, direction } = orderOf(filters);
   const filter = conditionsOf(filters).map(([name, test, value]) => {
-    const operand = name === 'availableFrom' ? Date.parse(value) / 1000 : value;
+    const operand = test === 'by' ? Date.parse(value) / 1000 : value;
     return `${name} ${MEILISEARCH_TESTS[test] ?? test} ${JSON.stringify(operand)}`;
   });
   // One closed range costs it less than two open ones.

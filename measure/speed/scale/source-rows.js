@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { DAY } from '#domain/basics/time.js';
 import { CARD_FIELDS } from '#domain/listings/cards.js';
+import { OWN_FIELDS } from '#domain/listings/changes.js';
 import { openDatabase } from '../../../server/plumbing/db/open.js';
 import { columnsOf, insertListings, listingBatches } from '../../support/listings.js';
 import { buildOnce } from './kept-postgres.js';
@@ -32,13 +33,14 @@ export async function resetProductTables({ db, url }) {
 /** Opens the kept database for a number of listings, with those in `bench.listings`. */
 export async function openSourceRows(postgres, count, seed) {
   const { db, url } = await postgres.open(`listings_${count}`);
-  const recipe = { inputs: seed, keepMs: KEPT_FOR };
+  const now = new Date();
+  const [[example]] = listingBatches({ seed, count: 1, now });
+  const fields = [...new Set([...Object.keys(example), ...OWN_FIELDS])];
+  const recipe = { inputs: [seed, fields], keepMs: KEPT_FOR };
   const madeAt = await buildOnce(db, `${count} listings`, recipe, async () => {
     await resetProductTables({ db, url });
-    const now = new Date();
-    const [[example]] = listingBatches({ seed, count: 1, now });
     await db.execute(sql`drop table if exists bench.listings;
-      create table bench.listings as select ${columnsOf(example)} from listings;
+      create table bench.listings as select ${columnsOf(fields)} from listings;
       alter table bench.listings add serial serial primary key`);
     let inserting;
     for (const rows of listingBatches({ seed, count, now })) {
