@@ -91,6 +91,31 @@ test('a CSV reads the same as a spreadsheet saves it', () => {
   }
 });
 
+test('a CSV’s deposits and dates load as people write them', async () => {
+  const cells = [
+    'Nil,14/03/2027',
+    'No deposit,14-Mar-27',
+    'None,',
+    '2 months,04/03/2027',
+    'N/A,N/A',
+  ];
+  const lines = cells.map((cell) => `pune,Baner,rent,shop,24k,400,${cell}`);
+  const rows = readListingsCsv(csvFile([`${HEADER},deposit,available from`, ...lines].join('\n')));
+  const items = rows.map(({ listing }) => listing);
+  const { ids } = await server.nobody.post('/dev/listings', { items });
+  const loaded = await Promise.all(ids.map(view));
+  assert.deepEqual(
+    loaded.map(({ deposit, availableFrom }) => [deposit, availableFrom]),
+    [
+      [0, '2027-03-14'],
+      [0, '2027-03-14'],
+      [null, null],
+      [48_000, '2027-03-04'],
+      [null, null],
+    ],
+  );
+});
+
 test('a CSV that could be misread is refused with its cause', () => {
   for (const [content, cause] of [
     ['pune,Baner,sale,plot,8500000,2400', /needs a header row/],

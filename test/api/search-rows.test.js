@@ -10,6 +10,7 @@ import {
   liveListingRows,
   liveListings,
 } from '../../server/features/search/tables.js';
+import { TRIGGER_BODY } from '../../server/features/search/upkeep.js';
 import { REASON } from '../support/bookings.js';
 import { reportAsStranger } from '../support/reports.js';
 import { allPages, sortedStatuses, startServer } from '../support/server.js';
@@ -29,6 +30,13 @@ async function ownerOfTwo() {
   const owner = await server.signIn();
   return { owner, ids: [await server.addListing(owner), await server.addListing(owner)] };
 }
+
+test('the trigger names today’s columns; if not, run "npm run db:generate"', async () => {
+  const { rows } = await server.db.execute(
+    sql`select prosrc as body from pg_proc where proname = 'rewrite_live_listings'`,
+  );
+  assert.deepEqual(rows, [{ body: TRIGGER_BODY }]);
+});
 
 test('edits of different fields that race are all kept, on one card', async () => {
   const { owner, ids } = await ownerOfTwo();

@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import {
+  ALL_FACTS,
+  FACTS,
+  KEY_FACTS,
+  factLabel,
+  factText,
+  factsIn,
+} from '#domain/listings/facts.js';
+import { PURPOSES, TYPES } from '#domain/listings/kinds.js';
+import { kindText } from '#domain/listings/wording.js';
+import { activeFilters } from '#domain/search/wording.js';
+
+test('every fact has what its form and pages need to show it', () => {
+  const placed = factsIn('kind', 'place', 'property', 'terms', 'features', 'words', 'photos');
+  assert.deepEqual(placed, ALL_FACTS);
+  for (const fact of ALL_FACTS) {
+    const { name, types = [], purposes = [] } = fact;
+    assert.ok(factLabel(fact, {}), `${name} needs a label`);
+    assert.ok(
+      types.every((type) => type in TYPES),
+      `${name} names an unknown type`,
+    );
+    assert.ok(
+      purposes.every((purpose) => purpose in PURPOSES),
+      `${name} names an unknown purpose`,
+    );
+  }
+  for (const { name, icon, text } of KEY_FACTS) assert.ok(icon && text, `${name} needs an icon`);
+  for (const { kind } of factsIn('features')) assert.equal(kind, 'severalOf');
+});
+
+test('rooms read the same on a listing as in the search that finds it', () => {
+  const listings = fc.record({
+    type: fc.constantFrom(...FACTS.rooms.types),
+    rooms: fc.integer({ min: 1, max: 4 }),
+  });
+  fc.assert(
+    fc.property(listings, (listing) => {
+      const chips = activeFilters({ type: listing.type, rooms: String(listing.rooms) });
+      assert.equal(chips.at(-1).text, factText(FACTS.rooms, listing));
+    }),
+    { seed: 3 },
+  );
+  assert.equal(factText(FACTS.rooms, { type: 'apartment', rooms: 2 }), '2 BHK');
+  assert.equal(kindText({ type: 'apartment', rooms: 2 }), '2 BHK apartment');
+  assert.equal(factText(FACTS.rooms, { type: 'pg', rooms: 12 }), '12 rooms');
+});
+
+test('what is unstated says nothing, but no date or a past one reads as now', () => {
+  const now = new Date('2027-03-14T06:00:00Z');
+  const available = (availableFrom) => factText(FACTS.availableFrom, { availableFrom }, now);
+  assert.deepEqual([null, '2027-03-14', '2027-03-15'].map(available), [
+    'Now',
+    'Now',
+    'From 15 Mar 2027',
+  ]);
+  assert.equal(factText(FACTS.deposit, { deposit: 0 }), '₹0');
+  assert.equal(factText(FACTS.deposit, {}), undefined);
+  assert.equal(factText(FACTS.amenities, { amenities: [] }), undefined);
+});

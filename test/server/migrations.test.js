@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { readFileSync, readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { test } from 'node:test';
+import { sql } from 'drizzle-orm';
+import { searchSchema } from '#domain/search/filters.js';
+import { savedSearches } from '../../server/features/saved-searches/tables.js';
+import { criteriaOf } from '../../server/features/search/criteria.js';
+import * as search from '../../server/features/search/tables.js';
+import { readConfig } from '../../server/plumbing/config.js';
+import { MIGRATIONS, NAMING, rebuildSchemaAt } from '../../server/plumbing/db/migrate.js';
+import { openDatabase } from '../../server/plumbing/db/open.js';
+import { createStorage } from '../support/storage.js';
+
+// Its ES module cannot be loaded by Node.
+const { generateDrizzleJson } = createRequire(import.meta.url)('drizzle-kit/api');
+
+const SERVER = new URL('../../server/', import.meta.url);
+const META = path.join(MIGRATIONS.migrationsFolder, 'meta');
+const RELEASED_MIGRATIONS = 4;
+
+test('the migrations make the schema; if not, run "npm run db:generate"', async () => {
+  const files = readdirSync(SERVER, { recursive: true }).filter(
+    (file) => path.basename(file) === 'tables.js',
+  );
+  const modules = await Promise.all(files.map((file) => import(new URL(file, SERVER))));
+  const wanted = generateDrizzleJson(modules.flatMap(Object.values), '', undefined, NAMING.casing);
+  const latest = readdirSync(META)
+    .sort()
+    .findLast((name) => name.endsWith('_snapshot.json'));
+  const contentsOf = (json) => ({ ...JSON.parse(json), id: null, prevId: null, _meta: null });
+  assert.deepEqual(
+    contentsOf(readFileSync(path.join(META, latest))),
+    contentsOf(JSON.stringify(wanted)),
+  );
+});
+
+const ID = '00000000-0000-4000-8000-000000000001';
+const IN_PUNE = { cityId: 'pune', purpose: 'rent', priceMin: '1', areaMin: '1' };
+const NARROW = {
+  ...IN_PUNE,
+  type: 'house,pg',
+  rooms: '2,5',
+  furnishing: 'semi',
+  amenities: 'gym',
+  availableFrom: '2027-03-14',
+};
+
+const RELEASED_ROWS = [
+  `insert into users (id, created_at) values ('${ID}', now())`,
+  `insert into listings (id, owner_id, status, purpose, type, price, area_sqft, rooms, city_id, locality,
+      locality_key, locality_family_key, lat, lng, listed_at, verified_at, created_at, updated_at)
+    values ('${ID}', '${ID}', 'live', 'rent', 'house', 30000, 1000, 7, 'pune', 'Baner',
+      'baner', 'baner', 18.56, 73.78, now(), now(), now(), now())`,
+  `insert into saved_searches (id, user_id, created_at, market, price_min, price_max, area_min, area_max,
+      west, south, east, north, types, rooms, furnishings, amenities, available_by, filters)
+    select gen_random_uuid(), '${ID}', now(), 19, 1, 2147483647, 1, 2147483647, -180, -90, 180, 90, *
+    from (values
+      (511, 63, 15, 0, date 'infinity', jsonb '${JSON.stringify(IN_PUNE)}'),
+      (20, 36, 4, 4, '2027-03-14', '${JSON.stringify(NARROW)}')) criteria`,
+];
+
+test('migrations fill in the search rows and saved searches that were stored before them', async (t) => {
+  const storage = await createStorage({});
+  const config = readConfig(storage.environment);
+  const released = await openDatabase(config);
+  await released.db.transaction(async (tx) => {
+    await rebuildSchemaAt(tx, RELEASED_MIGRATIONS);
+    for (const statement of RELEASED_ROWS) await tx.execute(sql.raw(statement));
+  });
+  await released.close();
+
+  const { db, close } = await openDatabase(config);
+  t.after(() => close().then(storage.remove));
+  const rowsOf = (source) => db.select().from(source);
+  const saved = await rowsOf(savedSearches);
+  assert.equal(saved.length, 2);
+  for (const row of saved) {
+    assert.deepEqual(row, { ...row, ...criteriaOf(searchSchema.parse(row.filters)) });
+  }
+  const [row] = await rowsOf(search.liveListings);
+  assert.deepEqual([row.market, row.type, row.rooms, row.areaSqft], [19, 2, 5, 1000]);
+  assert.deepEqual([row], await rowsOf(search.liveListingRows));
+  assert.deepEqual(await rowsOf(search.liveCards), await rowsOf(search.liveCardRows));
+});
