@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { toIsoDate } from '#domain/input/dates.js';
+import { plainDigits } from '#domain/input/typed-numbers.js';
 import { OWN_FIELDS } from '#domain/listings/changes.js';
 import { FACTS } from '#domain/listings/facts.js';
 import { SetupError } from '../../server/plumbing/errors.js';
@@ -9,8 +10,14 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_TO_SEEK_HEADER_IN = 20;
 const NEEDED_FIELDS = ['cityId', 'locality', 'purpose', 'type', 'price', 'areaSqft'];
 const NO_VALUE = /^(|[-–—]|#?n\/?a|nan|none|null|\\N)$/i;
+// One such date shows that the file's others, such as 04/02/2027, would be misread.
+const MONTH_FIRST = /^(0?[1-9]|1[0-2])[./-](1[3-9]|2\d|3[01])[./-]\d+$/;
 
-const bare = (words) => words.toLowerCase().replace(/[^a-z0-9]/g, '');
+const bare = (words) =>
+  words
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
 
 const FIELD_OF_HEADING = new Map([
   ...[...OWN_FIELDS, 'ownerPhone'].map((name) => [bare(name), name]),
@@ -24,7 +31,7 @@ const oneOf = (cell, { options }) =>
   Object.keys(options).find((key) => [key, options[key]].map(bare).includes(bare(cell))) ?? cell;
 const wholeNumber = (cell) => (/^\d+$/.test(cell) ? Number(cell) : cell);
 const degrees = (cell) => {
-  const value = Number(cell.replace(',', '.'));
+  const value = Number(plainDigits(cell).replace(',', '.'));
   return Number.isFinite(value) ? value : cell;
 };
 const list = (cell) => cell.split(/\s*[,;|]\s*/);
@@ -85,6 +92,11 @@ function readRow(columns, { record, info: { lines: line } }) {
   columns.forEach(({ heading, field }, position) => {
     const cell = record[position]?.trim() ?? '';
     if (NO_VALUE.test(cell)) return;
+    if (FACTS[field]?.kind === 'date' && MONTH_FIRST.test(cell)) {
+      throw new Error(
+        `line ${line} has the month first in ${cell}; put the day first in every date`,
+      );
+    }
     if (field) row.listing[field] = readCell(cell, FACTS[field]);
     else row.others[heading] = cell;
   });

@@ -3,6 +3,7 @@ import { plainDigits } from './typed-numbers.js';
 
 const DAY_FIRST = /^(\d\d?)(?:st|nd|rd|th)?[ ./-]+(\d\d?|[a-z]{3,9})[ ,./-]+(\d{4}|\d\d)$/i;
 const MONTH_NAME_FIRST = /^([a-z]{3,9})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})$/i;
+const YEAR_FIRST = /^(\d{4})[./-](\d\d?)[./-](\d\d?)$/;
 
 const monthNumber = (month) =>
   Number(month) ||
@@ -16,7 +17,8 @@ const twoDigits = (number) => String(number).padStart(2, '0');
  */
 export function toIsoDate(typed) {
   const text = plainDigits(typed);
-  const [, day, month, year] = DAY_FIRST.exec(text.replace(MONTH_NAME_FIRST, '$2 $1 $3')) ?? [];
+  const dayFirst = text.replace(MONTH_NAME_FIRST, '$2 $1 $3').replace(YEAR_FIRST, '$3 $2 $1');
+  const [, day, month, year] = DAY_FIRST.exec(dayFirst) ?? [];
   return day
     ? `${year.padStart(4, '20')}-${twoDigits(monthNumber(month))}-${twoDigits(day)}`
     : text;

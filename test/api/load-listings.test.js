@@ -97,7 +97,7 @@ test('a CSV’s deposits and dates load as people write them', async () => {
     'No deposit,14-Mar-27',
     'None,',
     '2 months,04/03/2027',
-    'N/A,N/A',
+    'N/A,2027/3/14',
   ];
   const lines = cells.map((cell) => `pune,Baner,rent,shop,24k,400,${cell}`);
   const rows = readListingsCsv(csvFile([`${HEADER},deposit,available from`, ...lines].join('\n')));
@@ -111,7 +111,7 @@ test('a CSV’s deposits and dates load as people write them', async () => {
       [0, '2027-03-14'],
       [null, null],
       [48_000, '2027-03-04'],
-      [null, null],
+      [null, '2027-03-14'],
     ],
   );
 });
@@ -121,6 +121,10 @@ test('a CSV that could be misread is refused with its cause', () => {
     ['pune,Baner,sale,plot,8500000,2400', /needs a header row/],
     [`${HEADER},price\npune,Baner,sale,plot,8500000,2400,1`, /two columns give price/],
     [`${HEADER}\npune,Baner,sale,plot,85,00,000,2400`, /line 2 has more cells/],
+    [
+      `${HEADER},availableFrom\npune,Baner,sale,plot,85L,2400,03/14/2027`,
+      /line 2 has the month first/,
+    ],
     [
       Buffer.from(`${HEADER}\npune,Café Road,sale,plot,8500000,2400`, 'latin1'),
       /line 2 is not UTF-8/,
