@@ -145,6 +145,14 @@ export const FACT_TABLE = {
       wording: (figures, { type }) => roomsText(figures, type?.split(',')),
     },
   },
+  bathrooms: {
+    ...value.count('bathroom', { min: 1, max: 50 }),
+    label: 'Bathrooms',
+    section: 'property',
+    icon: 'shower',
+    types: kinds.RESIDENTIAL_TYPES,
+    filter: { test: 'atLeast' },
+  },
   areaSqft: {
     ...value.area(),
     label: 'Area',
