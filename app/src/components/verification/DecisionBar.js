@@ -6,7 +6,7 @@ import { useDecideOnListingMutation } from '../../redux/api/verificationApi';
 import { showSuccess, withToast } from '../../services/toasts';
 import { ReasonSheet, Button, ButtonRow, Notice } from '../kit';
 import { useNextInQueue } from '../shared/staff/useNextInQueue';
-import { changesBetween } from './facts';
+import { changesBetween } from './changesBetween';
 
 const USUAL_REASONS = [
   'The photos are unclear',
