@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { MINUTE } from '#domain/basics/time.js';
 import { DEBIT_CARD } from '../../dev/gateway/cards.js';
 import { startBrowser } from '../support/browser.js';
+import { agree, startThread, usualTerms } from '../support/enquiries.js';
 import { fillBank, fillCard, review } from '../support/pay-screen.js';
 import { addPayee, addPayoutAccount, pay, payAndSettle, paymentsOf } from '../support/payments.js';
 
@@ -169,6 +170,21 @@ test('an owner adds a payout account, changes it under a payer’s review, and r
   await owner.press('Test User');
   await owner.sees('Ten thousand rupees');
   await owner.seesNo('Total');
+});
+
+test('the accepted seeker pays the token on a home that its owner has marked rented', async () => {
+  const thread = await startThread(server);
+  await addPayoutAccount(thread.owner);
+  await agree(thread, 'offer', (await usualTerms(server)).offer);
+  await thread.owner.post(`/listings/${thread.listingId}/close`);
+  const person = await open(thread.seeker, `enquiries/${thread.id}`);
+  await person.press('Pay token');
+  for (const words of ['Not listed now', 'Agreed deposit']) await person.sees(words);
+  await person.look('payments-payee-token-rented');
+  await person.press('Continue');
+  await review(person);
+  await person.press('Pay ₹81,200');
+  await person.sees('Paid');
 });
 
 test('a shop’s details come before its rent, which can go to typed details after a warning', async () => {

@@ -1,13 +1,20 @@
+import { takesToken } from '#domain/enquiries/offers.js';
 import { takesRent } from '#domain/payments/categories.js';
 import { conflict, invalid, notAllowed, notFound } from '../../plumbing/errors.js';
+import { listAgreed } from '../enquiries/agreed.js';
 import { listingOf } from '../listings/summary.js';
 import { payableAccountOf } from '../payees/payout-accounts.js';
 import { getPayee } from '../payees/saved-payees.js';
 import { payableTenancy } from '../tenancies/card-rent.js';
 
+async function hasAcceptedOffer(services, user, listingId) {
+  const { items } = await listAgreed(services, user, 'offer', { listingId, limit: 1 });
+  return items.length > 0;
+}
+
 /**
  * A listing that this user may pay for, with the category that the payment falls under. It must be
- * live, except that a shop's rent outlasts its listing.
+ * live, except that a shop's rent and an accepted seeker's token outlast it.
  */
 export async function payableListing(services, user, { listingId, category: asked }) {
   const listing = await listingOf(services, { listingId });
@@ -16,7 +23,7 @@ export async function payableListing(services, user, { listingId, category: aske
 
   const category = asked ?? (takesRent(listing) ? 'rent' : 'token_deposit');
   const isShopRent = category === 'rent' && takesRent(listing);
-  if (listing.status !== 'live' && !isShopRent) {
+  if (!isShopRent && !takesToken(listing, await hasAcceptedOffer(services, user, listingId))) {
     throw conflict('listing_not_live', 'This listing is not live, so it cannot take a payment');
   }
   return { listing, category, isShopRent };
