@@ -141,13 +141,16 @@ test('the viewer explains a damaged or missing PDF, waits out being offline, and
   await person.visit(`document?url=${encodeURIComponent(`${server.url}/me`)}`);
   await person.sees('We could not find that file');
 
-  await uploadAgreement(staff, request, Buffer.from('%PDF-1.4 damaged %%EOF'));
+  await uploadAgreement(staff, request);
+  const damage = async (route) =>
+    route.fulfill({ response: await route.fetch(), body: '%PDF-1.4 damaged %%EOF' });
+  await person.page.route(`${server.url}/agreements/*/pdf*`, damage);
   await person.visit(`agreements/${request.id}`);
   await person.press('View agreement');
   await person.sees('This PDF cannot be shown here');
   await person.look('agreements-document-damaged');
 
-  await uploadAgreement(staff, request, pdfSaying('Mended agreement'));
+  await person.page.unrouteAll();
   await person.goOffline();
   await person.press('Retry');
   await person.sees('No connection');

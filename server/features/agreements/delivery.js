@@ -1,5 +1,6 @@
 import { canBeDrafted } from '#domain/agreements/rules.js';
 import { conflict, invalid, notFound } from '../../plumbing/errors.js';
+import { refuseUnreadablePdf } from '../../plumbing/pdf/check.js';
 import { renderPdf } from '../../plumbing/pdf/render.js';
 import { transaction } from '../../plumbing/services.js';
 import { eraseNotedFiles } from '../accounts/deletion.js';
@@ -43,6 +44,7 @@ export async function deliverUpload(services, staff, id, { bytes, version }) {
   if (!bytes.includes('%%EOF')) {
     throw invalid({ file: 'This PDF is incomplete. Save it again, then upload it.' });
   }
+  await refuseUnreadablePdf(bytes);
   return deliver(services, staff, id, { bytes, version });
 }
 

@@ -1,4 +1,5 @@
 // pdfkit cannot centre or measure text that changes font, so lines are broken here.
+import { inVisualOrder, isRightToLeft, stretchesOf } from './directions.js';
 import { runsOf } from './fonts.js';
 
 /**
@@ -14,24 +15,29 @@ const graphemes = new Intl.Segmenter();
 
 const widthOf = (pieces) => pieces.reduce((total, { width }) => total + width, 0);
 
-function measure(pdf, parts, style) {
-  const runs = parts
-    .flatMap(({ text, isBold }) => runsOf(text, isBold))
+function measure(pdf, word, style) {
+  const runs = word.parts
+    .flatMap(runsOf)
     .map((run) => ({ ...run, width: pdf.font(run.font, style.size).widthOfString(run.text) }));
-  return { parts, runs, width: widthOf(runs) };
+  return { ...word, runs, width: widthOf(runs) };
 }
 
-/** Each word as its parts, since one such as "**Owner**," changes weight on the way. */
+/**
+ * Each word as its parts, since one such as "**Owner**," changes weight or direction on the way, and
+ * with the embedding level of the space before it.
+ */
 function wordsIn(text, style) {
-  const words = [[]];
+  const words = [{ parts: [] }];
   for (const span of [text].flat()) {
     const [phrase, isBold] = typeof span === 'object' ? [span.bold, true] : [span, style.isBold];
-    for (const [index, part] of String(phrase).split(/\s+/).entries()) {
-      if (index > 0) words.push([]);
-      if (part) words.at(-1).push({ text: part, isBold });
+    for (const { text: stretch, level } of stretchesOf(String(phrase))) {
+      for (const [index, part] of stretch.split(' ').entries()) {
+        if (index > 0) words.push({ parts: [], spaceLevel: level });
+        if (part) words.at(-1).parts.push({ text: part, isBold, level });
+      }
     }
   }
-  return words.filter((parts) => parts.length > 0);
+  return words;
 }
 
 function fill(pieces, width, gap) {
@@ -48,29 +54,26 @@ function fill(pieces, width, gap) {
   return lines;
 }
 
-function breakWord(pdf, { parts }, style, width) {
-  const letters = parts.flatMap(({ text, isBold }) =>
-    [...graphemes.segment(text)].map(({ segment }) =>
-      measure(pdf, [{ text: segment, isBold }], style),
+function breakWord(pdf, { parts, spaceLevel }, style, width) {
+  const letters = parts.flatMap((part) =>
+    [...graphemes.segment(part.text)].map(({ segment }) =>
+      measure(pdf, { parts: [{ ...part, text: segment }] }, style),
     ),
   );
   return fill(letters, width, 0).map((line) => ({
     runs: line.flatMap(({ runs }) => runs),
     width: widthOf(line),
+    spaceLevel,
   }));
 }
 
-/** A line's runs and spaces from left to right, which reverses neighbouring words of Urdu. */
-function inVisualOrder(words, space) {
-  const ordered = [...words[0].runs];
-  for (const { runs } of words.slice(1)) {
-    if (runs[0].isRightToLeft && ordered.at(-1).isRightToLeft) {
-      const start = ordered.findLastIndex((run) => !run.isRightToLeft) + 1;
-      ordered.splice(start, 0, runs[0], { width: space, isRightToLeft: true });
-      ordered.push(...runs.slice(1));
-    } else ordered.push({ width: space }, ...runs);
-  }
-  return ordered;
+const withSpaces = (words, width) =>
+  words.flatMap(({ runs, spaceLevel }) => [{ width, level: spaceLevel }, ...runs]).slice(1);
+
+/** A single line stays beside its label, whichever way it reads. */
+function usualAlignment(lines) {
+  const levels = lines.flat().flatMap(({ runs }) => runs.map(({ level }) => level));
+  return lines.length > 1 && isRightToLeft(Math.min(...levels)) ? 'right' : 'left';
 }
 
 /**
@@ -79,19 +82,21 @@ function inVisualOrder(words, space) {
  * @param {{ x: number, width: number, align?: keyof SHARE_OF_SLACK }} column
  * @returns {Strip[]} One for each line.
  */
-export function setText(pdf, text, style, { x, width, align = 'left' }) {
+export function setText(pdf, text, style, { x, width, align }) {
   const space = style.size * SPACE_PER_POINT;
   const words = wordsIn(text, style)
-    .map((parts) => measure(pdf, parts, style))
+    .map((word) => measure(pdf, word, style))
     .filter(({ runs }) => runs.length > 0)
     .flatMap((word) => (word.width > width ? breakWord(pdf, word, style, width) : word));
 
-  return fill(words, width, space).map((line) => ({
+  const lines = fill(words, width, space);
+  const share = SHARE_OF_SLACK[align ?? usualAlignment(lines)];
+  return lines.map((line) => ({
     height: style.lineHeight,
     draw(y) {
       const baseline = y + style.lineHeight / 2 + style.size * 0.35;
-      const runs = inVisualOrder(line, space);
-      let left = x + (width - widthOf(runs)) * SHARE_OF_SLACK[align];
+      const runs = inVisualOrder(withSpaces(line, space));
+      let left = x + (width - widthOf(runs)) * share;
       pdf.fillColor(style.color);
       for (const run of runs) {
         if (run.text) pdf.font(run.font, style.size).text(run.text, left, baseline, AS_PLACED);

@@ -1,8 +1,4 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
-import pLimit from 'p-limit';
-import { SECOND } from '#domain/basics/time.js';
-import { unavailable } from '../errors.js';
+import { inPdfThread } from './thread.js';
 
 /**
  * A document is plain data, so that it can cross to the thread that draws it.
@@ -25,48 +21,12 @@ import { unavailable } from '../errors.js';
  *   | { type: 'pageBreak' }} Block A row with no value is left out.
  */
 
-const MAX_WAITING = 100;
-const SLOWEST_DOCUMENT = 60 * SECOND;
-const IDLE_LIFE = 30 * SECOND;
-
-const inTurn = pLimit(1);
-let worker;
-let idleTimer;
-
-function endWorker() {
-  worker.terminate();
-  worker = undefined;
-}
-
-async function renderInWorker(document) {
-  clearTimeout(idleTimer);
-  worker ??= new Worker(new URL('worker.js', import.meta.url));
-  try {
-    worker.postMessage(document);
-    const [bytes] = await once(worker, 'message', {
-      signal: AbortSignal.timeout(SLOWEST_DOCUMENT),
-    });
-    worker.unref();
-    idleTimer = setTimeout(endWorker, IDLE_LIFE).unref();
-    return Buffer.from(bytes);
-  } catch (error) {
-    endWorker();
-    throw unavailable('pdf_failed', 'We could not prepare that document. Try again.', error);
-  }
-}
-
 /**
- * Draws a document on A4. The work and the fonts stay in a thread that lives only while there are
- * documents to draw, so other requests never wait for it. Call it outside a transaction.
+ * Draws a document on A4. Call it outside a transaction.
  *
  * @param {PdfDocument} document
  * @returns {Promise<Buffer>}
  * @example
  * renderPdf({ title: 'Receipt', blocks: [{ type: 'rows', rows: [['Paid', [{ bold: '₹500' }]]] }] })
  */
-export async function renderPdf(document) {
-  if (inTurn.pendingCount >= MAX_WAITING) {
-    throw unavailable('pdf_busy', 'We are preparing many documents. Try again shortly.');
-  }
-  return inTurn(renderInWorker, document);
-}
+export const renderPdf = async (document) => Buffer.from(await inPdfThread('draw', document));

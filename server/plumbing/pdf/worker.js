@@ -1,4 +1,7 @@
 import { parentPort } from 'node:worker_threads';
+import { faultOf } from './faults.js';
 import { drawDocument } from './pages.js';
 
-parentPort.on('message', async (document) => parentPort.postMessage(await drawDocument(document)));
+const JOBS = { draw: drawDocument, findFault: faultOf };
+
+parentPort.on('message', async ({ job, input }) => parentPort.postMessage(await JOBS[job](input)));
