@@ -25,11 +25,25 @@ export const LISTING_NOTICES = noticeKinds(
     still_available: {
       title: 'Still available?',
       body: '{listing} closes on {closesOn} unless you confirm it.',
+      sms: 'Still available? {listing} closes on {closesOn} unless you confirm it in My listings.',
+      variants: {
+        several: {
+          sms: 'Still available? Several of your listings will close unless you confirm them in My listings.',
+        },
+        untexted: { sms: null },
+      },
     },
     listing_expired: {
       opens: ownListingsIn('closed'),
       title: 'Your listing has closed',
       body: '{listing} went {days} days without being confirmed.',
+      sms: 'Your listing has closed. {listing} was not confirmed in time. Reopen it in My listings.',
+      variants: {
+        several: {
+          sms: 'Several of your listings have closed. They were not confirmed in time. Reopen them in My listings.',
+        },
+        untexted: { sms: null },
+      },
     },
     saved_search_match: {
       title: 'New match for your saved search',

@@ -89,3 +89,36 @@ test('servers that sweep together ask and close each listing once, over several 
     assert.deepEqual(told.sort(), ids.toSorted());
   }
 });
+
+const textsTo = ({ user }) => server.smsTo(user.phoneE164);
+
+test('the question and the closing are also texted', async () => {
+  const owner = await server.signIn();
+  await server.addListing(owner);
+  await server.moveClockBy(14 * DAY);
+  await server.moveClockBy(31 * DAY);
+  const [closing, question, ...others] = await textsTo(owner);
+  assert.match(question, /^Chaabi: Still available\? .+ closes on .+ unless you confirm it/);
+  assert.match(closing, /^Chaabi: Your listing has closed\./);
+  assert.deepEqual(others, []);
+});
+
+test('an owner with many listings due gets one text a day, and a notice for each', async () => {
+  const owner = await server.signIn();
+  await server.addListings(Array(5).fill({ ownerId: owner.user.id }));
+  for (const hours of [2, 23]) {
+    await server.moveClockBy(hours * HOUR);
+    await server.addListing(owner);
+  }
+  await server.moveClockBy(13 * DAY - HOUR);
+  await server.moveClockBy(2 * HOUR);
+  assert.equal((await noticesOf(owner, 'still_available')).length, 6);
+  const [text, ...others] = await textsTo(owner);
+  assert.match(text, /Several of your listings/);
+  assert.deepEqual(others, []);
+
+  await server.moveClockBy(23 * HOUR);
+  assert.equal((await textsTo(owner)).length, 2);
+  await server.moveClockBy(31 * DAY);
+  assert.equal((await textsTo(owner)).length, 3);
+});

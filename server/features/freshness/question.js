@@ -9,22 +9,10 @@ import { withOwnListing } from '../listings/posting.js';
 import { saveListing } from '../listings/store.js';
 import { listings } from '../listings/tables.js';
 import { markRead } from '../notifications/inbox.js';
-import { notify } from '../notifications/notify.js';
 import { notifications } from '../notifications/tables.js';
+import { tellOwners } from './tell-owners.js';
 
 export const isLive = eq(listings.status, 'live');
-
-/** @param {(listing: object) => object} valuesOf Those that the notice needs besides the listing. */
-export const tellOwners = (services, owned, kind, valuesOf) =>
-  notify(
-    services,
-    owned.map((listing) => ({
-      kind,
-      userId: listing.ownerId,
-      values: { listing, ...valuesOf(listing) },
-      about: { listingId: listing.id },
-    })),
-  );
 
 /** Asks "Still available?" about each of these live listings, unless that question already stands. */
 export async function askOwners(services, listingIds) {

@@ -5,7 +5,8 @@ import { transaction } from '../../plumbing/services.js';
 import { users } from '../accounts/tables.js';
 import { closeListings } from '../listings/closing.js';
 import { listings } from '../listings/tables.js';
-import { askOwners, isLive, tellOwners } from './question.js';
+import { askOwners, isLive } from './question.js';
+import { tellOwners } from './tell-owners.js';
 
 const BATCH_SIZE = 200;
 
