@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { DAY, MINUTE, SECOND } from '../basics/time.js';
 import * as field from '../input/fields.js';
 import { plainDigits } from '../input/typed-numbers.js';
+import { accountName } from './names.js';
 
 export const SIGN_IN = {
   codeLength: 6,
@@ -31,7 +32,7 @@ export const typedPhoneSchema = z.strictObject({
 });
 
 export const onboardingSchema = z.strictObject({
-  name: field.personName('Enter your name'),
+  name: accountName,
   cityId: field.cityId,
 });
 

@@ -1,5 +1,6 @@
 // The kinds of value that sentences share: see `ValueKind` in sentences.js.
 import { DELETED_ACCOUNT } from '../accounts/accounts.js';
+import { UNNAMED } from '../accounts/names.js';
 import { formatRupees } from '../basics/rupees.js';
 import { formatDate, formatInstant, formatMonth } from '../basics/time.js';
 import { listingName } from '../listings/wording.js';
@@ -17,6 +18,5 @@ export const LISTING = {
 
 /** An account as it is when the sentence is read. No name is stored, so none outlives its account. */
 export const PERSON = {
-  say: (account) =>
-    !account || account.deletedAt ? DELETED_ACCOUNT : (account.name ?? 'Chaabi member'),
+  say: (account) => (!account || account.deletedAt ? DELETED_ACCOUNT : (account.name ?? UNNAMED)),
 };

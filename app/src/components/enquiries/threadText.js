@@ -1,8 +1,8 @@
 import { DELETED_ACCOUNT } from '#domain/accounts/accounts.js';
+import { UNNAMED } from '#domain/accounts/names.js';
 import { addDays, formatDate, istDate } from '#domain/basics/time.js';
 
-export const partyName = ({ name, isDeleted }) =>
-  isDeleted ? DELETED_ACCOUNT : (name ?? 'Chaabi member');
+export const partyName = ({ name, isDeleted }) => (isDeleted ? DELETED_ACCOUNT : (name ?? UNNAMED));
 
 /** An instant's day in India, as "Today", "Yesterday", "3 Feb" or, in another year, "3 Feb 2026". */
 export function dayLabel(instant, now) {
