@@ -82,6 +82,7 @@ function asLive(row, ownerId, now) {
     ownerId,
     status: 'live',
     approved: ownFieldsOf(row),
+    vouched: ownFieldsOf(row),
   };
 }
 

@@ -38,7 +38,10 @@ const raised = (price) => Math.ceil((price * 1.08) / 500) * 500;
 export async function playOwnersStories(services, { owner, staff }, [repriced, rented]) {
   const { price, deposit, description, ...unfinished } = freshFields('draft', 'bangalore');
   await createListing(hoursAgo(services, 2), owner, unfinished);
-  await changeListing(hoursAgo(services, 5), owner, repriced.id, { price: raised(repriced.price) });
+  await changeListing(hoursAgo(services, 5), owner, repriced.id, {
+    price: raised(repriced.price),
+    description: `${repriced.description} Ring 91234 // 56789.`,
+  });
   await closeListing(hoursAgo(services, 40), owner, rented.id);
 
   const { id, version } = await post(

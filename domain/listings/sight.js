@@ -43,6 +43,7 @@ export function listingSeenBy(viewer, listing) {
     ...(!viewer.isStaff && !viewer.knowsOwner && { address: null }),
     typedText: viewer.isStaff && status === 'live' ? typedText : null,
     ...publicStateOf(listing),
+    vouched: null,
     rejectReason: null,
     askedAt: null,
   };

@@ -153,8 +153,14 @@ test('a title or a name of invisible marks alone is missing', async () => {
 });
 
 test('simultaneous edits all count', async () => {
-  const { id } = await liveListing();
-  const changes = { title: 'Sunny flat', deposit: 1, maintenance: 2, rooms: 3, furnishing: 'full' };
+  const { id } = await liveListing({ deposit: 90_000, maintenance: 2000 });
+  const changes = {
+    title: 'Sunny flat',
+    deposit: 1,
+    maintenance: 2,
+    areaSqft: 1050,
+    furnishing: 'full',
+  };
   await Promise.all(Object.entries(changes).map(([name, value]) => edit(id, { [name]: value })));
   const seen = await view(seeker, id);
   assert.deepEqual(seen, { ...seen, ...changes, version: 6 });

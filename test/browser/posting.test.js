@@ -13,26 +13,17 @@ import {
   reject,
   uniquePhoto,
 } from '../support/listings.js';
+import { addPhotos, file, goToStep, hasUploaded } from '../support/posting.js';
 
 const { server, open } = await startBrowser();
 const staff = await server.staff();
 
-const file = (name, buffer, mimeType = 'image/jpeg') => ({ name, buffer, mimeType });
 const photosOf = (...scenes) =>
   Promise.all(scenes.map(async (scene) => file(`${scene}.jpg`, await drawPicture(scene, 1))));
 
-async function addPhotos(person, files) {
-  const choosing = person.page.waitForEvent('filechooser');
-  await person.press('Add photos');
-  await (await choosing).setFiles(await files);
-}
-
-const hasUploaded = (person, count) =>
-  person.control(new RegExp(`^Photo ${count}(, Cover)?$`)).waitFor();
-
 async function openAtStep(owner, { id }, step) {
   const person = await open(owner, `post?id=${id}`);
-  for (let passed = 1; passed < step; passed += 1) await person.press('Next');
+  await goToStep(person, step);
   return person;
 }
 

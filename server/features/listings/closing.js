@@ -50,6 +50,7 @@ function remainsOf({ approved, closedReason }) {
   return {
     ...ownColumns(kept ?? {}),
     approved: kept,
+    vouched: null,
     status: 'closed',
     closedReason: closedReason ?? 'withdrawn',
     rejectReason: null,

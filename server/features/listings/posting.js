@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { needsReverification, ownFieldsOf } from '#domain/listings/changes.js';
+import { ownFieldsOf } from '#domain/listings/changes.js';
 import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
+import { fieldsToReverify } from '#domain/listings/vouched.js';
 import { notAllowed } from '../../plumbing/errors.js';
 import { announce } from '../../plumbing/events.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
+import { refuseIfStale } from '../../plumbing/versions.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { withAccountHeld } from '../accounts/hold.js';
 import { keyReused } from '../idempotency/keys.js';
@@ -48,7 +50,7 @@ const joiningQueue = ({ clock }, { status }, move) => ({
 /** An edit reaches the public at once only on a live listing that need not be verified again. */
 function effectOfEdit(services, before, columns) {
   if (before.status !== 'live') return {};
-  return needsReverification(before, columns)
+  return fieldsToReverify(before, columns).length > 0
     ? joiningQueue(services, before, 'reverify')
     : { approved: ownFieldsOf(columns) };
 }
@@ -76,9 +78,10 @@ export const replaceDraft = (services, owner, { id, version }, fields) =>
   });
 
 /** Sends a draft, a rejected listing or a closed one to staff. */
-export const submitListing = (services, owner, id) =>
+export const submitListing = (services, owner, id, { version } = {}) =>
   withOwnListing(services, owner, id, async (services, before) => {
     const queued = joiningQueue(services, before, 'submit');
+    refuseIfStale(before, version, 'This listing has changed since you saw it. Check it again.');
     checkComplete(before);
     const listing = await saveListing(services, before, {
       ...queued,

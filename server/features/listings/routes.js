@@ -1,3 +1,5 @@
+import * as z from 'zod';
+import * as field from '#domain/input/fields.js';
 import { idParams } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
 import { closeListing, deleteListing } from './closing.js';
@@ -26,6 +28,11 @@ export function listingRoutes(app, services) {
   );
   app.patch('/listings/:id', onListing(changeListing, 'Edit a listing', { body: listingBody }));
   app.delete('/listings/:id', onListing(deleteListing, 'Delete a listing'));
-  app.post('/listings/:id/submit', onListing(submitListing, 'Send a listing for verification'));
+  app.post(
+    '/listings/:id/submit',
+    onListing(submitListing, 'Send a listing for verification', {
+      body: z.strictObject({ version: field.version.optional() }),
+    }),
+  );
   app.post('/listings/:id/close', onListing(closeListing, 'Mark a listing rented or sold'));
 }

@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { stateLabels } from '#domain/basics/lifecycle.js';
 import * as field from '#domain/input/fields.js';
+import { ownFieldsOf } from '#domain/listings/changes.js';
 import { byFact } from '#domain/listings/facts.js';
 import { canReopen } from '#domain/listings/freshness.js';
 import { listingDraftSchema } from '#domain/listings/input.js';
 import { isCommercial } from '#domain/listings/kinds.js';
 import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
+import { VOUCHED_FACTS } from '#domain/listings/vouched.js';
 import { inOwnersWords } from './typed-text.js';
 
 export const listingStatus = field.choice(
@@ -32,6 +34,10 @@ export const listingShape = z.object({
   version: z.int(),
   ...ownFieldsShape.shape,
   commercial: z.boolean(),
+  vouched: ownFieldsShape
+    .pick(byFact(() => true, VOUCHED_FACTS))
+    .nullable()
+    .describe('For its owner: what staff last approved, against which edits are judged'),
   rejectReason: text,
   closedReason: text,
   submittedAt: instant,
@@ -49,5 +55,6 @@ export const namedListingShape = listingShape.extend({ ownerName: text });
 export const presentListing = (row) => ({
   ...inOwnersWords(row),
   commercial: isCommercial(row.type),
+  vouched: row.vouched && ownFieldsOf(row.vouched),
   canReopen: canReopen(row),
 });

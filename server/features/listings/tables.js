@@ -37,6 +37,8 @@ export const listings = pgTable(
     withheldAs: text(),
     /** The listing's own fields as the public last saw them. */
     approved: jsonb(),
+    /** The same as staff last saw them. Edits to a live listing leave this copy alone. */
+    vouched: jsonb(),
     submittedAt: instant(),
     /** The first approval since it was posted or relisted. "Newest" sorts by this. */
     listedAt: instant(),

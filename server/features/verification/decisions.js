@@ -47,6 +47,7 @@ export const approveListing = (services, staff, id, { version }) =>
     const listing = await saveListing(services, before, {
       status,
       approved: ownFieldsOf(before),
+      vouched: ownFieldsOf(before),
       listedAt: before.listedAt ?? now,
       verifiedAt: now,
       confirmedAt: now,

@@ -1,6 +1,5 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { HOUR } from '#domain/basics/time.js';
-import { ownFieldsOf } from '#domain/listings/changes.js';
 import { VERIFICATION_TARGET_HOURS } from '#domain/listings/lifecycle.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { withFlags } from '../flags/flags.js';
@@ -22,9 +21,10 @@ const deadlines = queueDeadlines(listings, {
 
 function asReview(services, listing) {
   const { status, approved, listedAt } = listing;
+  const presented = presentListing(listing);
   return {
-    ...presentListing(listing),
-    approved: approved && ownFieldsOf(approved),
+    ...presented,
+    approved: presented.vouched,
     submission: approved ? (listedAt ? 'edit' : 'relisting') : 'new',
     ...deadlines.of(services, listing, status === 'pending_verification'),
   };

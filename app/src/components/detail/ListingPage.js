@@ -8,6 +8,7 @@ import { MarketNote } from '../estimates/MarketNote';
 import { Avatar, Row, Screen, StaleNote } from '../kit';
 import { Pending } from '../kit/QueryView';
 import { Heart } from '../shared/listings/Heart';
+import { HiddenNumbersNotice } from '../shared/listings/HiddenNumbersNotice';
 import { ListingStrip } from '../shared/listings/ListingStrip';
 import { ReportListingRow } from '../shared/reporting/ReportListingRow';
 import { Costs } from './Costs';
@@ -42,6 +43,7 @@ const Particulars = memo(function Particulars({ listing, isOwn }) {
         <MarketNote listing={listing} />
       </Costs>
       <Description text={listing.description} />
+      {isOwn && <HiddenNumbersNotice title={listing.title} description={listing.description} />}
       {ownerName && !isOwn && (
         <View className="rounded-[20px] bg-wash px-4">
           <Row

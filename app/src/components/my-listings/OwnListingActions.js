@@ -1,24 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
 import { canMove } from '#domain/basics/lifecycle.js';
 import { listingProblems } from '#domain/listings/input.js';
 import { LISTING_LIFECYCLE, closingMoveOf } from '#domain/listings/lifecycle.js';
 import { useDeleteListingMutation, useSubmitListingMutation } from '../../redux/api/listingsApi';
+import { workForgotten } from '../../redux/slices/postingSlice';
 import { withToast } from '../../services/toasts';
 import { useAvailability } from '../freshness/useAvailability';
 import { ActionSheet, useConfirm } from '../kit';
+import { SUBMIT_TITLES } from '../posting/submitTitles';
+import { useUnsavedWork } from '../posting/useUnsavedWork';
 
-const SUBMIT_TITLES = { draft: 'Submit', rejected: 'Resubmit', closed: 'Relist' };
+const GIVING_UP_REOPENING = {
+  title: 'Relist it as new?',
+  message:
+    'It stays out of search until we have verified it again. Reopen would put it back at once.',
+  confirmTitle: 'Yes, relist',
+};
 
 /** What an owner can do with a listing in its present status. Also takes Sheet's props. */
 export function OwnListingActions({ listing, ...sheetProps }) {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const confirm = useConfirm();
   const [submitListing] = useSubmitListingMutation();
   const [deleteListing] = useDeleteListingMutation();
-  const { id, status, title, enquiryCount } = listing;
+  const { id, version, status, title, enquiryCount, canReopen } = listing;
+  const { unsavedNote, openForm, unlessUnsaved } = useUnsavedWork(id);
   const { deal, keep, close } = useAvailability(listing);
   const can = (move) => canMove(LISTING_LIFECYCLE, status, move, 'owner');
   const isComplete = Object.keys(listingProblems(listing)).length === 0;
+
+  async function submit() {
+    if (canReopen && !(await confirm(GIVING_UP_REOPENING))) return;
+    await withToast(submitListing({ id, version }), 'Sent for verification');
+  }
 
   async function remove() {
     const isSure = await confirm({
@@ -27,16 +43,16 @@ export function OwnListingActions({ listing, ...sheetProps }) {
       confirmTitle: 'Yes, delete',
       isDestructive: true,
     });
-    if (isSure) await withToast(deleteListing(id), 'Deleted');
+    if (isSure && (await withToast(deleteListing(id), 'Deleted'))) dispatch(workForgotten(id));
   }
 
   const actions = [
-    { icon: 'edit-2', title: 'Edit', onPress: () => navigation.navigate('PostListing', { id }) },
+    { icon: 'edit-2', title: 'Edit', onPress: openForm },
     can('submit') &&
-      isComplete && {
+      (isComplete || unsavedNote) && {
         icon: 'send',
         title: SUBMIT_TITLES[status],
-        onPress: () => withToast(submitListing(id), 'Sent for verification'),
+        onPress: unlessUnsaved(submit),
       },
     status === 'live' && { icon: 'refresh-cw', title: 'Confirm it is available', onPress: keep },
     can(closingMoveOf(listing)) && { icon: 'check-circle', title: `Mark ${deal}`, onPress: close },

@@ -5,7 +5,8 @@ import { countOf } from '#domain/basics/words.js';
 import { CLOSED_REASONS } from '#domain/listings/lifecycle.js';
 import { useNow } from '../../hooks/useNow';
 import { AvailabilityPrompt } from '../freshness/AvailabilityPrompt';
-import { Icon, IconButton, Notice, Text } from '../kit';
+import { Button, Icon, IconButton, Notice, Text } from '../kit';
+import { useUnsavedWork } from '../posting/useUnsavedWork';
 import { ListingRow } from '../shared/listings/ListingRow';
 
 const LATEST_EVENT = {
@@ -36,6 +37,19 @@ function Progress({ listing }) {
   );
 }
 
+function UnsavedWork({ id }) {
+  const { unsavedNote, openForm } = useUnsavedWork(id);
+  if (!unsavedNote) return null;
+  return (
+    <View className="mt-1.5 flex-row items-center rounded-2xl bg-mint py-1 pl-4">
+      <Text color="label" className="flex-1">
+        {unsavedNote}
+      </Text>
+      <Button kind="quiet" isSmall title="Finish" onPress={openForm} />
+    </View>
+  );
+}
+
 export function OwnListingRow({ listing, onMenu }) {
   const navigation = useNavigation();
   const { id, status, title, rejectReason } = listing;
@@ -55,6 +69,7 @@ export function OwnListingRow({ listing, onMenu }) {
         }
       />
       <Progress listing={listing} />
+      <UnsavedWork id={id} />
       <AvailabilityPrompt listing={listing} />
       {rejectReason && (
         <View className="pt-1.5">

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { Button, IconButton } from '../kit';
 import { LAST_STEP } from './steps';
-
-const SUBMIT_TITLES = { draft: 'Submit', rejected: 'Resubmit', closed: 'Relist' };
+import { SUBMIT_TITLES } from './submitTitles';
 
 export function FormActions({ status, step, sending, onBack, onNext, onSend }) {
   const sends = (action, title) => ({

@@ -1,5 +1,8 @@
+import { useDeferredValue } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, Notice, Text, useConfirm } from '../kit';
+import { HiddenNumbersNotice } from '../shared/listings/HiddenNumbersNotice';
 
 /** What the listing's status means for this edit. A rejection's reason stays in sight throughout. */
 export function StatusNotice({ listing: { status, rejectReason }, isFirstStep }) {
@@ -13,7 +16,8 @@ export function StatusNotice({ listing: { status, rejectReason }, isFirstStep })
   if (status === 'live' && isFirstStep) {
     return (
       <Notice tone="info" title="This listing is live">
-        Changing its price, photos, address or type sends it back for verification.
+        A new price, address, type, number of bedrooms or set of photos sends it back for
+        verification. So does a higher deposit or maintenance, or an area that differs by over 10%.
       </Notice>
     );
   }
@@ -25,6 +29,12 @@ export function StatusNotice({ listing: { status, rejectReason }, isFirstStep })
     );
   }
   return null;
+}
+
+export function TypedNumbersNotice({ control }) {
+  const typed = useWatch({ control, name: ['title', 'description'] });
+  const [title, description] = useDeferredValue(typed);
+  return <HiddenNumbersNotice {...{ title, description }} />;
 }
 
 export function ResumedNotice({ isNew, onDiscard }) {

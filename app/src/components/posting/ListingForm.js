@@ -5,7 +5,7 @@ import { NEW_LISTING, workForgotten, workSaved } from '../../redux/slices/postin
 import { Body, StepContent, Steps } from '../kit';
 import { DetailsStep } from './DetailsStep';
 import { FormActions } from './FormActions';
-import { ResumedNotice, StatusNotice } from './FormNotices';
+import { ResumedNotice, StatusNotice, TypedNumbersNotice } from './FormNotices';
 import { useKeptOnLeaving, useStepBack } from './goingBack';
 import { LocationStep } from './LocationStep';
 import { PhotosStep } from './photos/PhotosStep';
@@ -30,7 +30,7 @@ function useRevealFault({ setFocus }, faulty) {
 
 function SteppedForm({ id, listing, onSaved, onDiscard }) {
   const { form, step, goTo, showProblems, faulty, resumedStep } = useListingForm(id, listing);
-  const photos = usePhotos(id, listing.photos);
+  const photos = usePhotos(id, listing);
   const scroller = useRevealFault(form, faulty);
   const { send, sending } = useSaveListing(listing, {
     onSaved,
@@ -79,6 +79,7 @@ function SteppedForm({ id, listing, onSaved, onDiscard }) {
           {step === 0 && <TypeStep form={form} isDraft={listing.status === 'draft'} />}
           {step === 1 && <LocationStep form={form} />}
           {step === 2 && <DetailsStep control={form.control} listingId={listing.id} />}
+          {step === 2 && <TypedNumbersNotice control={form.control} />}
           {step === 3 && <PhotosStep form={form} photos={photos} />}
         </StepContent>
       </Body>
@@ -97,7 +98,7 @@ export function ListingForm({ listing: loaded }) {
 
   function noteSaved(saved) {
     setLastSaved(saved);
-    dispatch(workSaved({ id, savedId: saved.id }));
+    dispatch(workSaved({ id, listing: saved }));
   }
 
   function discard() {

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { needsReverification } from '#domain/listings/changes.js';
+import { FACTS, factLabel } from '#domain/listings/facts.js';
 import { differences, formValuesOf, readListingForm } from '#domain/listings/form.js';
+import { VERIFICATION_TARGET_HOURS } from '#domain/listings/lifecycle.js';
+import { fieldsToReverify } from '#domain/listings/vouched.js';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { isKeyTaken } from '../../redux/api/keyedPost';
 import {
@@ -14,17 +16,20 @@ import { newListingKey, newListingKeyTaken } from '../../redux/slices/postingSli
 import { showFailure, showSuccess } from '../../services/toasts';
 import { useConfirm } from '../kit';
 
-const REVERIFICATION = {
-  title: 'This needs verifying again',
-  message:
-    'A new price, address, type or set of photos takes your listing out of search until we have checked it, usually within 48 hours.',
-  confirmTitle: 'Save and re-verify',
-  cancelTitle: 'Keep editing',
-};
+function reverificationQuestion(listing, names) {
+  const labels = new Set(names.map((name) => factLabel(FACTS[name], listing)));
+  return {
+    title: 'This needs verifying again',
+    message: `Your listing leaves search until we have checked it, usually within ${VERIFICATION_TARGET_HOURS} hours.\n\nTo be checked: ${[...labels].join(', ')}.`,
+    confirmTitle: 'Save and re-verify',
+    cancelTitle: 'Keep editing',
+  };
+}
 
 function outcomeOf(before, after) {
-  if (after.status !== before.status) return 'Sent for verification';
-  return after.status === 'draft' ? 'Draft saved' : 'Changes saved';
+  if (after.status === 'draft') return 'Draft saved';
+  const hasJoinedQueue = after.status === 'pending_verification' && before.status !== after.status;
+  return hasJoinedQueue ? 'Sent for verification' : 'Changes saved';
 }
 
 /**
@@ -43,22 +48,25 @@ export function useSaveListing(listing, { onSaved, onRefused }) {
   const oneAtATime = useOneAtATime();
 
   /** Sends only what the owner changed. Gives nothing if they decide against it. */
-  async function save(fields) {
+  async function save(action, fields) {
     if (!listing.id) return create({ ...fields, key: dispatch(newListingKey()) }).unwrap();
     const changes = differences(readListingForm(formValuesOf(listing)).listing, fields);
-    if (Object.keys(changes).length === 0) return listing;
-    const isUnlisting = listing.status === 'live' && needsReverification(listing, changes);
-    if (isUnlisting && !(await confirm(REVERIFICATION))) return undefined;
+    // A save with no changes is still sent, to learn the status that the listing has by now.
+    if (action === 'submit' && Object.keys(changes).length === 0) return listing;
+    const names = fieldsToReverify(listing, changes);
+    if (names.length > 0 && !(await confirm(reverificationQuestion(listing, names))))
+      return undefined;
     return change({ id: listing.id, ...changes }).unwrap();
   }
 
   async function send(action, fields) {
     setSending(action);
     try {
-      const saved = await save(fields);
+      const saved = await save(action, fields);
       if (!saved) return;
       onSaved(saved);
-      const result = action === 'submit' ? await submit(saved.id).unwrap() : saved;
+      const { id, version } = saved;
+      const result = action === 'submit' ? await submit({ id, version }).unwrap() : saved;
       showSuccess(outcomeOf(listing, result));
       if (navigation.isFocused()) navigation.popTo('MyListings', { status: result.status });
     } catch (failure) {

@@ -31,7 +31,11 @@ const listingsApi = addEndpoints([], (build) => {
     }),
     createListing: write((data) => keyedPost('/listings', data)),
     changeListing: write(({ id, ...data }) => ({ method: 'PATCH', url: `/listings/${id}`, data })),
-    submitListing: write((id) => ({ method: 'POST', url: `/listings/${id}/submit` })),
+    submitListing: write(({ id, ...data }) => ({
+      method: 'POST',
+      url: `/listings/${id}/submit`,
+      data,
+    })),
     closeListing: write((id) => ({ method: 'POST', url: `/listings/${id}/close` })),
     confirmListing: write((id) => ({ method: 'POST', url: `/listings/${id}/confirm` })),
     deleteListing: write((id) => ({ method: 'DELETE', url: `/listings/${id}` })),

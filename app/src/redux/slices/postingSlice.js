@@ -22,6 +22,12 @@ export const NEW_LISTING = 'new';
 const freshWork = () => ({ step: 0, edits: {}, photos: null, unreadable: [] });
 const NO_WORK = freshWork();
 
+const urlsOf = (photos) => JSON.stringify(photos.map(({ url }) => url));
+const unlessSame = (photos, saved) => (urlsOf(photos) === urlsOf(saved) ? null : photos);
+
+/** @returns {FormPhoto[]} */
+export const savedPhotosOf = ({ photos = [] }) => photos.map((url) => ({ key: url, url }));
+
 /** Work by listing id. It is stored on the phone, so that leaving or a killed app loses nothing. */
 export const postingSlice = createSlice({
   name: 'posting',
@@ -33,11 +39,20 @@ export const postingSlice = createSlice({
     workForgotten(works, { payload: id }) {
       delete works[id];
     },
-    /** Only photos that have yet to upload outlive a save. */
-    workSaved(works, { payload: { id, savedId } }) {
+    /** Only photos that had not uploaded in time outlive a save. */
+    workSaved(works, { payload: { id, listing } }) {
       const work = works[id];
       delete works[id];
-      if (work?.photos?.some(({ url }) => !url)) works[savedId] = { ...work, edits: {} };
+      if (work?.photos && unlessSame(work.photos, savedPhotosOf(listing))) {
+        works[listing.id] = { ...work, edits: {} };
+      }
+    },
+    /** Puts a photo at `index`, from elsewhere or anew. With no index, it is removed. */
+    photoPlaced(works, { payload: { id, saved, photo, index } }) {
+      const work = works[id] ?? freshWork();
+      const photos = (work.photos ?? saved).filter(({ key }) => key !== photo.key);
+      if (index !== undefined) photos.splice(index, 0, photo);
+      works[id] = { ...work, photos: unlessSame(photos, saved) };
     },
     photosPicked(works, { payload: { id, saved, picked } }) {
       const work = works[id] ?? freshWork();
@@ -59,6 +74,7 @@ export const postingSlice = createSlice({
 
 export const {
   photoChanged,
+  photoPlaced,
   photoWasUnreadable,
   photosPicked,
   workChanged,

@@ -6,12 +6,14 @@ import { PHOTO_COUNT } from '#domain/listings/input.js';
 import {
   isWaiting,
   photoChanged,
+  photoPlaced,
   photosPicked,
+  savedPhotosOf,
   selectWork,
   workChanged,
 } from '../../../redux/slices/postingSlice';
 import { pickPhotos, recoverPickedPhotos } from '../../../services/photoPicker';
-import { showFailure, showNews } from '../../../services/toasts';
+import { showFailure, showNews, showUndo } from '../../../services/toasts';
 import { usePhotoUploads } from './usePhotoUploads';
 
 function holdUpIn(items) {
@@ -20,9 +22,9 @@ function holdUpIn(items) {
 }
 
 /** A listing form's photos, and what can be done to them. `holdUp` is why they are not ready. */
-export function usePhotos(id, savedUrls = []) {
+export function usePhotos(id, listing) {
   const dispatch = useDispatch();
-  const saved = savedUrls.map((url) => ({ key: url, url }));
+  const saved = savedPhotosOf(listing);
   const items = useSelector((state) => selectWork(state, id).photos) ?? saved;
   const unreadable = useSelector((state) => selectWork(state, id).unreadable);
   const inHand = usePhotoUploads(id, items);
@@ -50,22 +52,26 @@ export function usePhotos(id, savedUrls = []) {
     recoverPickedPhotos().then((files) => takeRecovered(files), showFailure);
   }, []);
 
-  const arrange = (photos) => dispatch(workChanged({ id, photos }));
-  const without = ({ key }) => items.filter((other) => other.key !== key);
+  const moveTo = (photo, index) => dispatch(photoPlaced({ id, saved, photo, index }));
+
+  function remove(photo) {
+    dispatch(photoPlaced({ id, saved, photo }));
+    showUndo('Photo removed', () => moveTo(photo, items.indexOf(photo)));
+  }
+
+  /** The server sweeps uploads that no listing uses, which work resumed days later may hold. */
+  function uploadAgain() {
+    const photos = items.map(({ key, name, uri, url }) =>
+      uri ? { key, name, uri } : { key, url },
+    );
+    dispatch(workChanged({ id, photos }));
+  }
 
   return {
-    ...{ items, unreadable, inHand, isRefused },
+    ...{ items, unreadable, inHand, isRefused, moveTo, remove, uploadAgain },
     urls: items.flatMap(({ url }) => url ?? []),
     holdUp: holdUpIn(items),
     add: () => pickPhotos(room).then(take, showFailure),
-    remove: (photo) => arrange(without(photo)),
-    moveTo(photo, index) {
-      const others = without(photo);
-      arrange([...others.slice(0, index), photo, ...others.slice(index)]);
-    },
     retry: ({ key }) => dispatch(photoChanged({ id, key, problem: undefined })),
-    /** The server sweeps uploads that no listing uses, which work resumed days later may hold. */
-    uploadAgain: () =>
-      arrange(items.map(({ key, name, uri, url }) => (uri ? { key, name, uri } : { key, url }))),
   };
 }
