@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startThread } from '../support/enquiries.js';
+import { addPayoutAccount, tryToPay } from '../support/payments.js';
 import { noticesOf, signInAgain, textsTo } from '../support/reports.js';
 import { assertRefused, startServer } from '../support/server.js';
 import { addTenancy, shareTenancy } from '../support/tenancies.js';
@@ -43,6 +44,12 @@ test('a blocked person’s "Already let" reaches staff, and not the owner', asyn
   const report = await seeker.post(`/listings/${listingId}/reports`, { reason: 'already_let' });
   assert.equal(report.status, 'open');
   assert.deepEqual(await noticesOf(owner, 'still_available'), []);
+});
+
+test('a blocked person cannot put their name in the owner’s inbox with a token', async () => {
+  const { owner, seeker, listingId } = await blockedByOwner();
+  await addPayoutAccount(owner);
+  await assertRefused(tryToPay(seeker, { listingId }), 409, { code: 'owner_unavailable' });
 });
 
 test('a block stays with the number through new accounts, until its maker lifts it', async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startThread, usualTerms } from '../support/enquiries.js';
 import { approve } from '../support/listings.js';
-import { addPayoutAccount, payAndSettle } from '../support/payments.js';
+import { addPayoutAccount, payAndSettle, tryToPay } from '../support/payments.js';
 import { noticesOf, reportAsStranger, signInAgain, textsTo } from '../support/reports.js';
 import { assertRefused, startServer } from '../support/server.js';
 import { addTenancy } from '../support/tenancies.js';
@@ -31,7 +31,8 @@ test('a take-down for Scam warns all who dealt with the listing, once, also by S
     await server.signIn(),
     await server.signIn(),
   ];
-  await seeker.post(`${path}/visits`, (await usualTerms(server)).visit);
+  const visit = await seeker.post(`${path}/visits`, (await usualTerms(server)).visit);
+  await owner.post(`/visits/${visit.id}/confirm`);
   await closer.post(`/enquiries/${(await ask(closer, listingId)).body.id}/close`);
   await addPayoutAccount(owner);
   const payment = await payAndSettle(server, payer, { listingId });
@@ -48,6 +49,7 @@ test('a take-down for Scam warns all who dealt with the listing, once, also by S
   assert.equal((await warningsTo(payer))[0].paymentId, payment.id);
   assert.deepEqual(await noticesOf(seeker, 'listing_unavailable'), []);
   assert.deepEqual(await stateOf(seeker, path), ['closed', 'owner_scam']);
+  assert.equal((await seeker.get(path)).visit.status, 'cancelled');
 });
 
 test('nothing more from that owner reaches them, by any way, until staff clear the listing', async () => {
@@ -73,6 +75,16 @@ test('nothing more from that owner reaches them, by any way, until staff clear t
   assert.deepEqual(await stateOf(seeker, path), ['closed', 'scam_cleared']);
   await ask(seeker, listingId);
   assert.deepEqual(await stateOf(seeker, path), ['open', null]);
+});
+
+test('a shop that was a scam takes no more rent', async () => {
+  const owner = await server.signIn();
+  const listingId = await server.addListing(owner, { type: 'shop', rooms: null });
+  await addPayoutAccount(owner);
+  await callScam(listingId);
+  await assertRefused(tryToPay(await server.signIn(), { listingId }), 409, {
+    code: 'owner_unavailable',
+  });
 });
 
 test('an enquiry that races the take-down is refused or warned', async () => {

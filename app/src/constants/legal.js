@@ -30,7 +30,7 @@ export const LEGAL_PAGES = {
       'Location and photos':
         'Your location is used only if you allow it, to find homes near you or to place a pin. We strip location and camera tags from every photo.',
       'Deleting your account':
-        'You can do so from Profile, except while a payment is going through. Payment records stay for 8 years for tax purposes, with no link to your account. People you dealt with keep their copy of a conversation, of a rent book with the names and payments in it, and any agreement that you shared. A listing that was public stays as a closed one, without its address.',
+        'You can do so from Profile, except while a payment is going through. Payment records stay for 8 years for tax purposes, with no link to your account. People you dealt with keep their copy of a conversation, of a rent book with the names and payments in it, and any agreement that you shared. A listing that was public stays as a closed one, without its address. A suspension or a block stays with your number, as a code by which we can recognise it but not read it.',
     },
   },
 };

@@ -1,9 +1,10 @@
 import { takesToken } from '#domain/enquiries/offers.js';
 import { takesRent } from '#domain/payments/categories.js';
 import { conflict, invalid, notAllowed, notFound } from '../../plumbing/errors.js';
+import { areKeptApart } from '../blocks/blocks.js';
 import { listAgreed } from '../enquiries/agreed.js';
 import { listingOf } from '../listings/summary.js';
-import { payableAccountOf } from '../payees/payout-accounts.js';
+import { ownerCannotBePaid, payableAccountOf } from '../payees/payout-accounts.js';
 import { getPayee } from '../payees/saved-payees.js';
 import { payableTenancy } from '../tenancies/card-rent.js';
 
@@ -26,6 +27,8 @@ export async function payableListing(services, user, { listingId, category: aske
   if (!isShopRent && !takesToken(listing, await hasAcceptedOffer(services, user, listingId))) {
     throw conflict('listing_not_live', 'This listing is not live, so it cannot take a payment');
   }
+  const isShutOut = !isShopRent && (await areKeptApart(services, user.id, listing.ownerId));
+  if (isShutOut || listing.withheldAs === 'scam') throw ownerCannotBePaid();
   return { listing, category, isShopRent };
 }
 

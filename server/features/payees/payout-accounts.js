@@ -14,6 +14,9 @@ const currentOf = (userId) =>
 
 const codeNeeded = () => invalid({ code: 'Changing your payout account needs a fresh code' });
 
+export const ownerCannotBePaid = () =>
+  conflict('owner_unavailable', 'This owner cannot be paid through Chaabi right now');
+
 /** A user's payout account, or null. In a transaction, it cannot change before the end. */
 export async function payoutAccountOf({ db }, userId) {
   const [account] = await db.select().from(payees).where(currentOf(userId)).for('share');
@@ -24,9 +27,7 @@ export async function payoutAccountOf({ db }, userId) {
 export async function payableAccountOf(services, userId) {
   const recipient = await holdAccount(services, userId);
   if (!recipient?.phoneE164) return null;
-  if (await isNumberSuspended(services, recipient.phoneE164)) {
-    throw conflict('owner_unavailable', 'This owner cannot be paid through Chaabi right now');
-  }
+  if (await isNumberSuspended(services, recipient.phoneE164)) throw ownerCannotBePaid();
   return payoutAccountOf(services, userId);
 }
 

@@ -104,6 +104,8 @@ export const VIEWS = [
     queue('payments', '₹4,750', 'No payment is stuck'),
     { route: 'ReviewListing', of: 'queuedListing', filled: 'Approve' },
     { route: 'Report', of: 'report', filled: /watchman/ },
+    { route: 'AllReports', filled: /watchman/, empty: 'No reports yet' },
+    { route: 'ListingStanding', of: 'listing', filled: 'Take down' },
     { route: 'Suspensions', filled: 'Lift suspension', empty: 'Nobody is suspended' },
     { route: 'Agreement', tab: 'review', of: 'queuedAgreement', filled: /Sample Arcade/ },
     { route: 'CorrectAgreement', of: 'agreement', filled: 'Save details' },

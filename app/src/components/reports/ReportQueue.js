@@ -33,6 +33,11 @@ export function ReportQueue({ cityId }) {
       header={
         <View className="px-4">
           <Row
+            icon="archive"
+            title="All reports"
+            onPress={() => navigation.navigate('AllReports')}
+          />
+          <Row
             icon="user-x"
             title="Suspended accounts"
             onPress={() => navigation.navigate('Suspensions')}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatInstant } from '#domain/basics/time.js';
-import { CLOSED_REASONS } from '#domain/listings/lifecycle.js';
+import { CLOSED_REASONS, WITHHOLDINGS } from '#domain/listings/lifecycle.js';
 import { formatQueueCount } from '#domain/staff/desk.js';
 import { ContactRow, Card, Fact, Pill, Section, Text } from '../kit';
 import { ListingRow } from '../shared/listings/ListingRow';
 
-export function ReportedPerson({ report }) {
-  const { userName, userPhone, listing, timesReported, isSuspended } = report;
+export function ReportedPerson({ standing }) {
+  const { userName, userPhone, listing, timesReported, isSuspended } = standing;
   return (
     <Card isOutlined>
       <View className="-my-3">
@@ -21,12 +21,16 @@ export function ReportedPerson({ report }) {
 
 export function ReportedListing({ listing }) {
   const navigation = useNavigation();
-  const { id, description, closedReason, deletedAt } = listing;
+  const { id, description, closedReason, withheldAs, deletedAt } = listing;
   return (
     <Section title="Their listing">
       <ListingRow
         listing={listing}
-        detail={deletedAt ? 'Deleted by its owner' : CLOSED_REASONS[closedReason]}
+        detail={
+          deletedAt
+            ? 'Deleted by its owner'
+            : (WITHHOLDINGS[withheldAs] ?? CLOSED_REASONS[closedReason])
+        }
         onPress={deletedAt ? undefined : () => navigation.navigate('ListingDetail', { id })}
       />
       {description && (

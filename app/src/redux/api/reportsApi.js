@@ -4,8 +4,11 @@ import { LISTING_VIEWS } from './listingsApi';
 const providesTags = ['StaffQueue'];
 
 export const {
-  useDecideOnReportMutation,
+  useAllReportsInfiniteQuery,
+  useDismissReportMutation,
   useLiftSuspensionMutation,
+  useListingStandingQuery,
+  usePenaliseMutation,
   useReportQuery,
   useReportQueueInfiniteQuery,
   useSendReportMutation,
@@ -24,8 +27,21 @@ export const {
     providesTags,
   }),
   report: build.query({ query: (id) => `/staff/reports/${id}`, providesTags }),
-  decideOnReport: build.mutation({
-    query: ({ id, move, data }) => ({ method: 'POST', url: `/staff/reports/${id}/${move}`, data }),
+  allReports: pagedList(build, {
+    query: (params) => ({ url: '/staff/reports/all', params }),
+    providesTags,
+  }),
+  listingStanding: build.query({ query: (id) => `/staff/listings/${id}/standing`, providesTags }),
+  dismissReport: build.mutation({
+    query: (id) => ({ method: 'POST', url: `/staff/reports/${id}/dismiss` }),
+    invalidatesTags: ['StaffQueue'],
+  }),
+  penalise: build.mutation({
+    query: ({ kind, id, move, data }) => ({
+      method: 'POST',
+      url: `/staff/${kind}/${id}/${move}`,
+      data,
+    }),
     invalidatesTags: LISTING_VIEWS,
   }),
   suspensions: pagedList(build, { query: () => ({ url: '/staff/suspensions' }), providesTags }),

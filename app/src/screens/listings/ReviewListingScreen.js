@@ -1,4 +1,5 @@
 import { Body, Bone, QueryView, Screen, Skeleton } from '../../components/kit';
+import { StandingRow } from '../../components/shared/reporting/StandingRow';
 import { StaffHistory } from '../../components/shared/staff/StaffHistory';
 import { Changes } from '../../components/verification/Changes';
 import { DecisionBar } from '../../components/verification/DecisionBar';
@@ -27,6 +28,7 @@ export function ReviewListingScreen({ route }) {
             {listing.approved && listing.dueAt && <Changes listing={listing} />}
             <ReviewPhotos listing={listing} />
             <ReviewFacts listing={listing} />
+            {listing.approved && <StandingRow listingId={listing.id} />}
             <StaffHistory itemId={listing.id} />
           </Body>
         )}

@@ -12,7 +12,7 @@ export function ReportScreen({ route }) {
         {(report) => (
           <Body footer={<ReportDecisions report={report} />}>
             <ReportHeading report={report} />
-            <ReportedPerson report={report} />
+            <ReportedPerson standing={report} />
             {report.messages.length > 0 && <ReportedThread report={report} />}
             {report.listing && <ReportedListing listing={report.listing} />}
             <StaffHistory itemId={report.id} />

@@ -18,7 +18,7 @@ import { withToast } from '../../services/toasts';
 const EMPTY = {
   icon: 'user-check',
   title: 'Nobody is suspended',
-  message: 'An account that is suspended over a report stays here until the suspension is lifted.',
+  message: 'An account that is suspended stays here until the suspension is lifted.',
 };
 
 function Suspension({ suspension: { userId, userName, userPhone, reason, createdAt } }) {
@@ -28,7 +28,8 @@ function Suspension({ suspension: { userId, userName, userPhone, reason, created
   async function lift() {
     const isSure = await confirm({
       title: 'Lift this suspension?',
-      message: 'They can sign in again and reopen their listings.',
+      message:
+        'They can sign in again and reopen their listings. A reported one comes back to you for verification first.',
       confirmTitle: 'Yes, lift it',
     });
     if (isSure) await withToast(liftSuspension(userId), 'Suspension lifted');

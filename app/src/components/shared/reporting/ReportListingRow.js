@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { isStaff } from '#domain/accounts/accounts.js';
+import { useUser } from '../../../hooks/useUser';
 import { Row } from '../../kit';
 import { ReportSheet } from './ReportSheet';
+import { StandingRow } from './StandingRow';
 
 const TITLE = 'Report this listing';
 
@@ -16,6 +19,7 @@ export function ReportListingRow({ listing }) {
         writes
         onPress={() => setIsOpen(true)}
       />
+      {isStaff(useUser()) && <StandingRow listingId={listing.id} />}
       <ReportSheet
         title={TITLE}
         listing={listing}

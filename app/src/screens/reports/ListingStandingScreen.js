@@ -1,0 +1,37 @@
+import { Body, Notice, PagedSection, QueryView, Screen } from '../../components/kit';
+import { Penalties } from '../../components/reports/Penalties';
+import { ReportedListing, ReportedPerson } from '../../components/reports/Reported';
+import { ReportRow } from '../../components/reports/ReportRow';
+import { StaffHistory } from '../../components/shared/staff/StaffHistory';
+import { useUser } from '../../hooks/useUser';
+import { useAllReportsInfiniteQuery, useListingStandingQuery } from '../../redux/api/reportsApi';
+
+function Decisions({ standing }) {
+  const { userId, userPhone, listing } = standing;
+  if (useUser().id === userId) {
+    return <Notice tone="info">This listing is yours, so a colleague must handle it.</Notice>;
+  }
+  if (!userPhone) return <Notice>Its owner has deleted their account.</Notice>;
+  return <Penalties subject={{ kind: 'listings', id: listing.id }} standing={standing} />;
+}
+
+export function ListingStandingScreen({ route }) {
+  const { id } = route.params;
+  const reports = useAllReportsInfiniteQuery({ listingId: id });
+  return (
+    <Screen title="Reports and penalties">
+      <QueryView query={useListingStandingQuery(id)}>
+        {(standing) => (
+          <Body footer={<Decisions standing={standing} />}>
+            <ReportedPerson standing={standing} />
+            <ReportedListing listing={standing.listing} />
+            <PagedSection title="Its reports" query={reports}>
+              {(report) => <ReportRow key={report.id} report={report} />}
+            </PagedSection>
+            <StaffHistory itemId={id} />
+          </Body>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
