@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { ownFieldsOf } from '#domain/listings/changes.js';
 import { createListing, submitListing } from '../../server/features/listings/posting.js';
 import { listings } from '../../server/features/listings/tables.js';
+import { dismissReport } from '../../server/features/reports/decisions.js';
 import { reportListing } from '../../server/features/reports/filing.js';
 import { fileKeysOf } from '../../server/features/uploads/photo-files.js';
 import { storePhoto } from '../../server/features/uploads/uploads.js';
@@ -35,7 +36,7 @@ async function postFake(services, faker, { model, victim }) {
   await submitListing(services, faker, id);
 }
 
-async function add(services, { seeker, owner, owners, ownerListings }) {
+async function add(services, { seeker, owner, owners, ownerListings, staff }) {
   const [faker, neighbour] = owners.slice(-2);
   await postFake(services, faker, {
     model: ownerListings[0],
@@ -58,6 +59,11 @@ async function add(services, { seeker, owner, owners, ownerListings }) {
     reason: 'broker',
     note: 'I was asked for a fee before I could see it.',
   });
+  const mistaken = await reportListing(services, neighbour, ownerListings[0].id, {
+    reason: 'wrong_details',
+    note: 'The rooms look smaller than the area given.',
+  });
+  await dismissReport(services, staff, mistaken.id);
 }
 
 export default { label: 'flags and reports', add };
