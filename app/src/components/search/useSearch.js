@@ -4,7 +4,7 @@ import { readSearch } from '#domain/search/changes.js';
 import { queryOf } from '#domain/search/filters.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
-import { searched, selectLastSearch } from '../../redux/slices/recentSearchesSlice';
+import { searchShown, searched, selectLastSearch } from '../../redux/slices/recentSearchesSlice';
 import { useResults } from './useResults';
 
 /** The search that a route's params hold, or else the last one, with its results and a way to replace it. */
@@ -20,7 +20,9 @@ export function useSearch({ params }, navigation) {
   const isWorthKeeping = Boolean(params && query.currentData && !query.isInEarlierOrder);
   const hasResults = query.currentData?.pages[0].total > 0;
   useEffect(() => {
-    if (isWorthKeeping) dispatch(searched({ search, cityId, hasResults }));
+    if (!isWorthKeeping) return;
+    dispatch(searchShown({ search, cityId }));
+    if (hasResults) dispatch(searched(search));
   }, [cityId, dispatch, hasResults, isWorthKeeping, search]);
 
   const followedCity = useRef(cityId);

@@ -15,11 +15,12 @@ export const recentSearchesSlice = createSlice({
   name: 'recentSearches',
   initialState: { searches: [] },
   reducers: {
-    searched(state, { payload: { search, cityId, hasResults } }) {
-      state.last = { search, cityId };
-      if (!hasResults) return;
+    searched(state, { payload: search }) {
       const others = state.searches.filter((other) => !isSameSearch(search, other));
       state.searches = [search, ...others].slice(0, MAX_RECENT_SEARCHES);
+    },
+    searchShown(state, { payload: { search, cityId } }) {
+      state.last = { search, cityId };
     },
     recentSearchesCleared: () => ({ searches: [] }),
   },
@@ -30,5 +31,5 @@ export const recentSearchesSlice = createSlice({
   },
 });
 
-export const { recentSearchesCleared, searched } = recentSearchesSlice.actions;
+export const { recentSearchesCleared, searchShown, searched } = recentSearchesSlice.actions;
 export const { selectLastSearch, selectRecentSearches } = recentSearchesSlice.selectors;
