@@ -30,6 +30,12 @@ const LAYERS = [
   importsOnly('app/src/components', 'shared', 'kit'),
 ];
 
+const OTHER_PRESSABLES = {
+  regex: '^(react-native|@gorhom)',
+  importNamePattern: '^(Pressable|Touchable.+|Switch|.*Button)$',
+  message: "Use the kit's Touchable, which ignores a second tap.",
+};
+
 // Expo gives every file a browser's 1,200 globals. They hide slips such as an undeclared `name` or
 // `status`, and the import rules read the whole list again at every import.
 const withoutGlobals = ({ languageOptions, ...entry }) =>
@@ -91,6 +97,11 @@ export default [
   {
     ignores: ['app/**', 'test/screens/**'],
     rules: Object.fromEntries(rulesOfReact.map((rule) => [rule, 'off'])),
+  },
+  {
+    files: ['app/src/**'],
+    ignores: ['**/kit/{Touchable,SwitchRow}.js'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [OTHER_PRESSABLES] }] },
   },
   {
     files: ['domain/**'],

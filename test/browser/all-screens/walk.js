@@ -25,9 +25,10 @@ export function walkerOf(open, { people, samples = {} }) {
       await person.sees(/^(Profile|Send code|Welcome to Chaabi)$/);
       for (const view of onPage) {
         const look = (state) => person.look(`${state}/${nameOf(view)}`);
-        const arrive = () =>
-          person.follow(linkTo(view.route, { ...view.params, ...samples[view.of] }));
-        await check({ ...person, arrive, look }, view).catch(({ message }) =>
+        const link = linkTo(view.route, { ...view.params, ...samples[view.of] });
+        const arrive = () => person.follow(link);
+        const arriveAfresh = () => person.visit(link);
+        await check({ ...person, arrive, arriveAfresh, look }, view).catch(({ message }) =>
           faults.push(`${nameOf(view)}: ${message}`),
         );
       }

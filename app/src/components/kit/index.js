@@ -48,6 +48,7 @@ export { CardsSkeleton, DetailSkeleton, FormSkeleton } from './skeletons';
 export { StaleNote } from './StaleNote';
 export { StatusTabs } from './StatusTabs';
 export { StepCircle, StepContent, Steps } from './Steps';
+export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { Tiles } from './Tiles';

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startBrowser } from '../support/browser.js';
+import { clumsyFingerOn } from './all-screens/clumsy-finger.js';
+import { addSamples } from './all-screens/samples.js';
+import { VIEWS } from './all-screens/views.js';
+import { walkerOf } from './all-screens/walk.js';
+
+const { server, open } = await startBrowser();
+const walk = walkerOf(open, await addSamples(server));
+
+const GAPS_MS = [150, 400, 700];
+
+test('on every screen, each control tapped twice does what one tap does', async (t) => {
+  let finger;
+  let pressed = 0;
+
+  await walk(VIEWS, {
+    prepare: (page) => void (finger = clumsyFingerOn(page)),
+    async check({ page, arrive, arriveAfresh }) {
+      const hasSheet = async () => (await page.getByRole('dialog').count()) > 0;
+      async function reload() {
+        await arriveAfresh();
+        await page.getByRole('button').first().waitFor();
+        await finger.atRest();
+      }
+
+      await reload();
+      const start = page.url();
+      const done = [];
+      for (;;) {
+        const control = await finger.tapNextTwice(done, GAPS_MS[pressed % GAPS_MS.length]);
+        if (!control) break;
+        assert.equal(control.afterTwo, control.afterOne, control.name);
+        done.push(control.kind);
+        pressed += 1;
+        if (page.url() !== start) await arrive().then(finger.atRest);
+        if (await hasSheet()) await reload();
+      }
+      assert.notEqual(done.length, 0);
+    },
+  });
+  t.diagnostic(`${pressed} controls`);
+});
