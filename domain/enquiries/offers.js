@@ -68,6 +68,15 @@ export const OFFER = {
   },
 };
 
+/** Reads an offer's terms, and holds them to its listing's limits. */
+export const offerFormSchema = (listing, currentTime) =>
+  OFFER.schema.transform((terms, context) => {
+    const problems = OFFER.problems(terms, { listing, now: currentTime() });
+    for (const [name, message] of Object.entries(problems))
+      context.addIssue({ code: 'custom', path: [name], message });
+    return terms;
+  });
+
 /** Sentences about terms that are allowed, but look like a slip of the finger. */
 export function doubtsAbout({ price, deposit }, listing) {
   const listed = formatRupees(listing.price);

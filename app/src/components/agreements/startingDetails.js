@@ -20,6 +20,12 @@ function fromListing(listing, user, today) {
   };
 }
 
+function fromEnquiry({ ownerId, otherParty }, user) {
+  const names = [user.name, otherParty.name];
+  const [landlordName, tenantName] = ownerId === user.id ? names : names.reverse();
+  return { landlordName, tenantName };
+}
+
 /** Details as the text that the form's fields hold. */
 export const formValuesOf = (details) =>
   Object.fromEntries(
@@ -30,7 +36,7 @@ export const formValuesOf = (details) =>
   );
 
 /** What a new request starts with. Terms that the two sides have `agreed` outrank the listing's. */
-export function startingDetails({ user, listing, agreed, today }) {
+export function startingDetails({ user, listing, enquiry, agreed, today }) {
   const known = {
     landlordName: '',
     tenantName: '',
@@ -39,6 +45,7 @@ export function startingDetails({ user, listing, agreed, today }) {
     use: 'residential',
     ...USUAL_PERIODS,
     ...(listing && fromListing(listing, user, today)),
+    ...(enquiry && fromEnquiry(enquiry, user)),
   };
   const { rent = known.rent, deposit = known.deposit, startDate = known.startDate } = agreed;
   return formValuesOf({ ...known, rent, deposit, startDate });

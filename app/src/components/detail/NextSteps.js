@@ -1,29 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { OFFER, takesToken } from '#domain/enquiries/offers.js';
 import { isCommercial } from '#domain/listings/kinds.js';
+import { useAcceptedOffersQuery } from '../../redux/api/enquiriesApi';
+import { toPayToken, toRequestAgreement } from '../enquiries/stepsAfterOffer';
+import { partyName } from '../enquiries/threadText';
 import { Avatar, Row, Section } from '../kit';
 
-function stepsFor({ id: listingId, status, purpose, type, price, deposit }, isOwn) {
+const AGREEMENT = { icon: 'file-text', title: 'Request agreement' };
+const TOKEN = { icon: 'credit-card', title: 'Pay token' };
+
+/** An owner may have accepted several people's offers, and gets a step for each. */
+function agreementSteps(listing, offers) {
+  const listingId = listing.id;
+  if (offers.length === 0) {
+    return [
+      { ...AGREEMENT, detail: 'Prepared within one day', to: ['RequestAgreement', { listingId }] },
+    ];
+  }
+  return offers.map((offer) => ({
+    ...AGREEMENT,
+    detail: `With ${partyName(offer.otherParty)}: ${OFFER.describe(offer, listing)}`,
+    to: toRequestAgreement(listingId, offer),
+  }));
+}
+
+const tokenStep = (listingId, offer) =>
+  offer
+    ? { ...TOKEN, detail: 'On the terms that you both accepted', to: toPayToken(listingId, offer) }
+    : {
+        ...TOKEN,
+        detail: 'Only after you have visited',
+        to: ['Pay', { category: 'token_deposit', listingId }],
+      };
+
+function stepsFor(listing, isOwn, offers) {
+  const { id: listingId, status, purpose, type, price } = listing;
   const isLive = status === 'live';
   const isRental = purpose === 'rent';
   return [
-    isRental &&
-      status !== 'draft' && {
-        icon: 'file-text',
-        title: 'Request agreement',
-        detail: 'Prepared within one day',
-        to: [
-          'RequestAgreement',
-          { listingId, rent: String(price), deposit: String(deposit ?? '') },
-        ],
-      },
-    !isOwn &&
-      isLive && {
-        icon: 'credit-card',
-        title: 'Pay token',
-        detail: 'Only after you have visited',
-        to: ['Pay', { category: 'token_deposit', listingId }],
-      },
+    ...(isRental && status !== 'draft' ? agreementSteps(listing, offers) : []),
+    !isOwn && takesToken(listing, offers.length > 0) && tokenStep(listingId, offers[0]),
     !isOwn &&
       isRental &&
       isCommercial(type) && {
@@ -45,14 +62,15 @@ function stepsFor({ id: listingId, status, purpose, type, price, deposit }, isOw
 
 export function NextSteps({ listing, isOwn }) {
   const navigation = useNavigation();
-  const steps = stepsFor(listing, isOwn);
+  const { currentData: accepted } = useAcceptedOffersQuery(listing.id);
+  const steps = stepsFor(listing, isOwn, accepted?.items ?? []);
   if (steps.length === 0) return null;
   return (
     <Section title="Next steps">
       <View className="rounded-[20px] border border-line px-4 py-1">
         {steps.map(({ icon, to, ...step }) => (
           <Row
-            key={step.title}
+            key={JSON.stringify(to)}
             {...step}
             leading={<Avatar icon={icon} size={42} />}
             writes

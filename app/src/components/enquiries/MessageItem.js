@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { sideOf } from '#domain/enquiries/lifecycle.js';
 import { Avatar, Card, Text } from '../kit';
 import { Bubble, Stamp } from './Bubble';
-import { ProposalActions } from './ProposalActions';
 import { PROPOSAL_WORDING } from './proposalWording';
+import { Standing } from './Standing';
 
 /** Typed words as a bubble, or a step of a visit or offer as a card. The latest step has the buttons. */
 export function MessageItem({ message, enquiry, onRevise }) {
@@ -22,6 +22,8 @@ export function MessageItem({ message, enquiry, onRevise }) {
 
   const [step, terms] = text.split('\n');
   const isLatest = messages.findLast((other) => other.kind === kind) === message;
+  // A live message arrives ahead of the proposal that it tells of.
+  const isCaughtUp = number <= enquiry.messageCount;
   return (
     <Card isOutlined className={`w-[88%] max-w-[360px] ${isOwn ? 'self-end' : 'self-start'}`}>
       <View className="flex-row gap-3">
@@ -36,8 +38,13 @@ export function MessageItem({ message, enquiry, onRevise }) {
           <Text color={isLatest ? 'ink' : 'muted'}>{terms}</Text>
         </View>
       </View>
-      {isLatest && (
-        <ProposalActions enquiry={enquiry} kind={kind} onRevise={() => onRevise(kind)} />
+      {isLatest && isCaughtUp && (
+        <Standing
+          enquiry={enquiry}
+          kind={kind}
+          shownTerms={terms}
+          onRevise={() => onRevise(kind)}
+        />
       )}
     </Card>
   );

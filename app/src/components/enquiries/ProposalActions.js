@@ -1,67 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { canMove } from '#domain/basics/lifecycle.js';
-import { capitalise } from '#domain/basics/words.js';
-import { PROPOSAL_KINDS, isInPlay, roleIn } from '#domain/enquiries/proposals.js';
+import { takesToken } from '#domain/enquiries/offers.js';
+import { PROPOSAL_KINDS, roleIn } from '#domain/enquiries/proposals.js';
+import { absenceOf } from '#domain/shortlist/rules.js';
 import { useUser } from '../../hooks/useUser';
-import { useAnswerProposalMutation } from '../../redux/api/enquiriesApi';
-import { withToast } from '../../services/toasts';
 import { Button } from '../kit';
 import { PROPOSAL_WORDING } from './proposalWording';
-import { stepsAfterOffer } from './stepsAfterOffer';
+import { toPayToken, toRequestAgreement } from './stepsAfterOffer';
+import { useAnswering } from './useAnswering';
+import { addVisitToCalendar } from './visitInCalendar';
 
-/** What the user can do about a thread's visit or offer. `onLeave` runs before another screen opens. */
-export function ProposalActions({ enquiry, kind, onRevise, onLeave }) {
+/** What the user can do about a visit or offer in play. `onLeave` runs before another screen opens. */
+export function ProposalActions({ enquiry, proposal, onRevise, onLeave }) {
+  const { listing, seekerId } = enquiry;
+  const { id, kind, status } = proposal;
   const navigation = useNavigation();
   const user = useUser();
-  const [answerProposal, { isLoading }] = useAnswerProposalMutation();
-  const proposal = enquiry[kind];
-  if (enquiry.status === 'closed' || !isInPlay(proposal)) return null;
+  const answering = useAnswering(enquiry, proposal);
+  if (enquiry.status === 'closed') return null;
 
   const { lifecycle, agreeingMove } = PROPOSAL_KINDS[kind];
   const moves = Object.keys(lifecycle.moves).filter((move) =>
-    canMove(lifecycle, proposal.status, move, roleIn(proposal, user.id)),
+    canMove(lifecycle, status, move, roleIn(proposal, user.id)),
   );
   const isAsked = moves.includes(agreeingMove);
-  const isOnMarket = enquiry.listing.status !== 'closed';
-  const answering = (move) => ({
-    title: capitalise(move),
-    label: `${capitalise(move)} ${kind}`,
-    onPress: () => withToast(answerProposal({ kind, id: proposal.id, move })),
-  });
-  const opening = ({ title, screen, params }, index) => ({
-    title,
-    kind: index === 0 ? 'primary' : 'secondary',
-    onPress() {
-      onLeave?.();
-      navigation.navigate(screen, params);
-    },
-  });
+  const isAccepted = status === 'accepted';
+  const paysToken = isAccepted && user.id === seekerId && takesToken(listing, isAccepted);
+  const opening = (screenFor) => () => {
+    onLeave?.();
+    navigation.navigate(...screenFor(listing.id, proposal));
+  };
 
   const buttons = [
-    ...(proposal.status === 'accepted' ? stepsAfterOffer(enquiry, user).map(opening) : []),
-    isOnMarket && isAsked && answering(agreeingMove),
-    isOnMarket && {
-      kind: 'secondary',
-      title: PROPOSAL_WORDING[kind][isAsked ? 'counter' : 'change'],
-      onPress: onRevise,
+    paysToken && { title: 'Pay token', onPress: opening(toPayToken) },
+    isAccepted &&
+      listing.purpose === 'rent' && {
+        kind: paysToken ? 'secondary' : 'primary',
+        title: 'Request agreement',
+        onPress: opening(toRequestAgreement),
+      },
+    status === 'confirmed' && {
+      title: 'Add to calendar',
+      writes: false,
+      onPress: () => addVisitToCalendar(proposal, enquiry),
     },
+    ...(onRevise && absenceOf(listing) !== 'gone'
+      ? [
+          isAsked && answering(agreeingMove),
+          {
+            kind: 'secondary',
+            title: PROPOSAL_WORDING[kind][isAsked ? 'counter' : 'change'],
+            onPress: onRevise,
+          },
+        ]
+      : []),
     ...moves
       .filter((move) => move !== agreeingMove)
       .map((move) => ({ ...answering(move), kind: 'quietDanger' })),
   ].filter(Boolean);
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View key={id} className="flex-row flex-wrap gap-2">
       {buttons.map((button) => (
-        <Button
-          key={button.title}
-          isSmall
-          writes
-          disabled={isLoading}
-          className="grow"
-          {...button}
-        />
+        <Button key={button.title} isSmall writes className="grow" {...button} />
       ))}
     </View>
   );

@@ -1,12 +1,11 @@
-import { capitalise } from '#domain/basics/words.js';
-import { PROPOSAL_KINDS } from '#domain/enquiries/proposals.js';
+import { PROPOSAL_KINDS, isInPlay } from '#domain/enquiries/proposals.js';
 import { useKeyed } from '../../hooks/useKeyed';
 import { useProposeMutation } from '../../redux/api/enquiriesApi';
 import { haptics } from '../../services/haptics';
 import { Pill, Sheet, Text } from '../kit';
 import { OfferForm } from './OfferForm';
-import { ProposalActions } from './ProposalActions';
 import { PROPOSAL_WORDING } from './proposalWording';
+import { Standing } from './Standing';
 import { VisitForm } from './VisitForm';
 
 const FORMS = { visit: VisitForm, offer: OfferForm };
@@ -24,24 +23,28 @@ function NewProposal({ enquiry, kind, onSent }) {
   return <Form enquiry={enquiry} onSubmit={submit} />;
 }
 
+function Summary({ enquiry, kind, ...handlers }) {
+  const { lifecycle, describe } = PROPOSAL_KINDS[kind];
+  const proposal = enquiry[kind];
+  const terms = describe(proposal, enquiry.listing);
+  return (
+    <>
+      {isInPlay(proposal) && <Pill {...lifecycle.states[proposal.status]} />}
+      <Text variant="heading">{terms}</Text>
+      <Standing enquiry={enquiry} kind={kind} shownTerms={terms} {...handlers} />
+    </>
+  );
+}
+
 /** A thread's visit or offer with its actions or, when `isEditing`, the form for a new one. */
 export function ProposalSheet({ enquiry, kind, isEditing, isOpen, onEdit, onClose }) {
-  const { lifecycle, describe } = PROPOSAL_KINDS[kind];
-
+  const { start, title } = PROPOSAL_WORDING[kind];
   return (
-    <Sheet
-      title={isEditing ? PROPOSAL_WORDING[kind].start : capitalise(kind)}
-      isOpen={isOpen}
-      onClose={onClose}
-    >
+    <Sheet title={isEditing ? start : title} isOpen={isOpen} onClose={onClose}>
       {isEditing ? (
         <NewProposal enquiry={enquiry} kind={kind} onSent={onClose} />
       ) : (
-        <>
-          <Pill {...lifecycle.states[enquiry[kind].status]} />
-          <Text variant="heading">{describe(enquiry[kind], enquiry.listing)}</Text>
-          <ProposalActions enquiry={enquiry} kind={kind} onRevise={onEdit} onLeave={onClose} />
-        </>
+        <Summary enquiry={enquiry} kind={kind} onRevise={onEdit} onLeave={onClose} />
       )}
     </Sheet>
   );

@@ -1,21 +1,22 @@
 import { View } from 'react-native';
-import { capitalise } from '#domain/basics/words.js';
 import { isAgreed, isInPlay } from '#domain/enquiries/proposals.js';
+import { absenceOf } from '#domain/shortlist/rules.js';
 import { Chip, Sideways } from '../kit';
-import { PROPOSAL_WORDING } from './proposalWording';
+import { PROPOSAL_WORDING, wordingIn } from './proposalWording';
 
 /** How a thread's visit or offer stands, in a few words. */
 function headlineOf(enquiry, kind) {
   const proposal = enquiry[kind];
-  if (!isInPlay(proposal)) return PROPOSAL_WORDING[kind].start;
-  if (isAgreed(proposal)) return `${capitalise(kind)} ${proposal.status}`;
-  return `${capitalise(kind)} ${proposal.fromId === enquiry.otherParty.id ? 'to answer' : 'pending'}`;
+  const { start, agreed, toAnswer, pending } = wordingIn(enquiry, kind);
+  if (!isInPlay(proposal)) return start;
+  if (isAgreed(proposal)) return agreed;
+  return proposal.fromId === enquiry.otherParty.id ? toAnswer : pending;
 }
 
 /** Keeps the visit and the offer within reach, however far the talk has moved on. */
 export function ProposalShortcuts({ enquiry, onOpen }) {
   const kinds = Object.keys(PROPOSAL_WORDING).filter(
-    (kind) => enquiry.listing.status !== 'closed' || isInPlay(enquiry[kind]),
+    (kind) => absenceOf(enquiry.listing) !== 'gone' || isInPlay(enquiry[kind]),
   );
   return (
     <View className="-mx-4 -my-1">

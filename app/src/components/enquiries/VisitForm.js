@@ -1,4 +1,4 @@
-import { addDays, istDate } from '#domain/basics/time.js';
+import { addDays, fromIst, istDate, istTime } from '#domain/basics/time.js';
 import { VISIT_DAYS_AHEAD, VISIT_TIMES, visitFormSchema } from '#domain/enquiries/visits.js';
 import { serverNow } from '../../services/serverClock';
 import { useSheetForm, Button, DateField, SelectField } from '../kit';
@@ -6,11 +6,14 @@ import { useSheetForm, Button, DateField, SelectField } from '../kit';
 const schema = visitFormSchema(serverNow);
 const TIMES = Object.fromEntries(VISIT_TIMES.map((time) => [time, `${time} IST`]));
 
-export function VisitForm({ onSubmit }) {
+/** Starts from the thread's own visit if that is still ahead, or else from tomorrow morning. */
+export function VisitForm({ enquiry: { visit }, onSubmit }) {
   const today = istDate(serverNow());
+  const isAhead = visit && new Date(visit.startsAt) > serverNow();
+  const start = isAhead ? visit.startsAt : fromIst(addDays(today, 1), '11:00');
   const { control, submit, isSubmitting } = useSheetForm(schema, {
-    day: addDays(today, 1),
-    time: '11:00',
+    day: istDate(start),
+    time: istTime(start) in TIMES ? istTime(start) : '',
   });
   return (
     <>

@@ -1,3 +1,4 @@
+// The arguments of `navigate` for the screens that an accepted offer leads to, with its terms.
 import { AMOUNT_LIMITS } from '#domain/payments/pricing.js';
 
 const asParams = (values) =>
@@ -7,28 +8,13 @@ const asParams = (values) =>
       .map(([name, value]) => [name, String(value)]),
   );
 
-/** The screens that an accepted offer leads to, with its terms as their params. */
-export function stepsAfterOffer({ listing, seekerId, offer: { price, deposit, startDate } }, user) {
-  const listingId = listing.id;
+export function toPayToken(listingId, { price, deposit }) {
   const fitsOnePayment = deposit >= AMOUNT_LIMITS.min && deposit <= AMOUNT_LIMITS.max;
-  const payToken = {
-    title: 'Pay token',
-    screen: 'Pay',
-    params: asParams({
-      category: 'token_deposit',
-      listingId,
-      price,
-      deposit,
-      amount: fitsOnePayment ? deposit : null,
-    }),
-  };
-  const requestAgreement = {
-    title: 'Request agreement',
-    screen: 'RequestAgreement',
-    params: asParams({ listingId, rent: price, deposit: deposit ?? 0, startDate }),
-  };
-  return [
-    user.id === seekerId && listing.status === 'live' && payToken,
-    listing.purpose === 'rent' && requestAgreement,
-  ].filter(Boolean);
+  const amount = fitsOnePayment ? deposit : null;
+  return ['Pay', asParams({ category: 'token_deposit', listingId, price, deposit, amount })];
 }
+
+export const toRequestAgreement = (listingId, { enquiryId, price, deposit, startDate }) => [
+  'RequestAgreement',
+  asParams({ listingId, enquiryId, rent: price, deposit: deposit ?? 0, startDate }),
+];

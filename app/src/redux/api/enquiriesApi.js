@@ -4,6 +4,7 @@ import { addEndpoints, pagedList } from './api';
 import { keyedPost } from './keyedPost';
 
 const EARLIER_PAGE_SIZE = 50;
+const VISITS_ON_HOME = 3;
 
 const post = (url, data) => ({ method: 'POST', url, data });
 
@@ -33,6 +34,15 @@ export const enquiriesApi = addEndpoints(['EnquiryList'], (build) => ({
     merge: mergeThread,
     providesTags: ['Enquiry'],
     extraOptions: { keepOffline: 20 },
+  }),
+  comingVisits: build.query({
+    query: () => ({ url: '/visits', params: { limit: VISITS_ON_HOME } }),
+    providesTags: ['Enquiry'],
+    extraOptions: { keepOffline: 1 },
+  }),
+  acceptedOffers: build.query({
+    query: (listingId) => ({ url: '/offers', params: { listingId } }),
+    providesTags: ['Enquiry'],
   }),
   loadEarlierMessages: build.mutation({
     query: ({ id, before }) => ({
@@ -97,8 +107,10 @@ export const showReadMark = ({ enquiryId, side, upTo }) =>
   });
 
 export const {
+  useAcceptedOffersQuery,
   useActOnEnquiryMutation,
   useAnswerProposalMutation,
+  useComingVisitsQuery,
   useEnquiriesInfiniteQuery,
   useEnquiryQuery,
   useEnquirySummaryQuery,

@@ -6,18 +6,20 @@ import { FormSkeleton, Notice, Screen } from '../../components/kit';
 import { useKeyed } from '../../hooks/useKeyed';
 import { useUser } from '../../hooks/useUser';
 import { useRequestAgreementMutation } from '../../redux/api/agreementsApi';
+import { useEnquiryQuery } from '../../redux/api/enquiriesApi';
 import { useListingQuery } from '../../redux/api/listingsApi';
 import { isWithdrawn } from '../../redux/api/request';
 import { serverNow } from '../../services/serverClock';
 import { showSuccess } from '../../services/toasts';
 
 export function RequestAgreementScreen({ navigation, route }) {
-  const { listingId, ...agreed } = route.params ?? {};
+  const { listingId, enquiryId, ...agreed } = route.params ?? {};
   const user = useUser();
   const { data: listing, error } = useListingQuery(listingId ?? skipToken);
+  const { data: enquiry, error: enquiryError } = useEnquiryQuery(enquiryId ?? skipToken);
   const requestAgreement = useKeyed(useRequestAgreementMutation());
-  // The listing only saves typing, so the form works without one that has gone or will not load.
-  const isWaiting = Boolean(listingId) && !listing && !error;
+  // These only save typing, so the form works without one that has gone or will not load.
+  const isWaiting = (listingId && !listing && !error) || (enquiryId && !enquiry && !enquiryError);
   const link = isWithdrawn(error) ? {} : { listingId };
 
   function showRequest({ id }) {
@@ -31,7 +33,7 @@ export function RequestAgreementScreen({ navigation, route }) {
         <FormSkeleton />
       ) : (
         <AgreementForm
-          details={startingDetails({ user, listing, agreed, today: istDate(serverNow()) })}
+          details={startingDetails({ user, listing, enquiry, agreed, today: istDate(serverNow()) })}
           submitTitle="Submit request"
           save={(details) => requestAgreement({ ...details, ...link }).unwrap()}
           onSaved={showRequest}

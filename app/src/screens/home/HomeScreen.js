@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ComingVisits } from '../../components/enquiries/ComingVisits';
 import { ContinuePosting } from '../../components/home/ContinuePosting';
 import { Highlights } from '../../components/home/Highlights';
 import { HomeHeader } from '../../components/home/HomeHeader';
@@ -33,6 +34,7 @@ export function HomeScreen() {
       >
         <View className="gap-7 px-4 pb-8 pt-1.5">
           <View className="gap-3">
+            <ComingVisits />
             <NextRent />
             <ContinuePosting />
             <SearchTiles />
