@@ -70,7 +70,7 @@ test('accepted terms lead to the token and the agreement, during a change and on
   await tenant.sees('Still accepted');
   await tenant.sees(/more than twice the listed/);
   await tenant.look('enquiries-offer-change');
-  await owner.post(`/listings/${listingId}/close`, { reason: 'rented' });
+  await owner.post(`/listings/${listingId}/close`);
   const landlord = await open(owner, 'enquiries');
 
   for (const page of [`enquiries/${id}`, `listings/${listingId}`]) {
