@@ -76,7 +76,7 @@ function numberAt(text, row, position) {
   return meansSomethingElse(stretch, opening) ? undefined : stretch;
 }
 
-/** After "call", a number that lacks its area's code, or has a digit too few or many, is one still. */
+/** After "call", a number that lacks its area's code, or has a digit too few or many, is still one. */
 function invitedNumber(text, row) {
   const figures = row.slice(0, row[0].digits.length < DIGITS.inLocalNumber ? 2 : 1);
   const stretch = stretchOf(text, figures, '');

@@ -24,7 +24,7 @@ async function correctRentAndLeave(owner) {
   const person = await editFromMyListings(owner, 3);
   await person.fill('Monthly rent', '58000');
   await person.press('Back');
-  await person.sees('Changes on this phone are not saved yet');
+  await person.sees('Unsaved changes on this phone');
   return person;
 }
 
@@ -57,7 +57,7 @@ test('Resubmit opens the correction that the phone holds, and sends that', async
   await person.press('Next');
   await person.press('Resubmit');
   await person.sees('Sent for verification');
-  await person.seesNo('Changes on this phone are not saved yet');
+  await person.seesNo('Unsaved changes on this phone');
   await assertStored(owner, listing, { status: 'pending_verification', price: 58_000 });
 });
 

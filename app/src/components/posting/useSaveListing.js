@@ -67,8 +67,9 @@ export function useSaveListing(listing, { onSaved, onRefused }) {
       onSaved(saved);
       const { id, version } = saved;
       const result = action === 'submit' ? await submit({ id, version }).unwrap() : saved;
-      showSuccess(outcomeOf(listing, result));
       if (navigation.isFocused()) navigation.popTo('MyListings', { status: result.status });
+      // Leaving with photos still to upload raises a toast of its own, which this one replaces.
+      showSuccess(outcomeOf(listing, result));
     } catch (failure) {
       if (isKeyTaken(failure)) dispatch(newListingKeyTaken());
       if (!onRefused(failure.fields ?? {})) showFailure(failure);

@@ -7,7 +7,7 @@ function noteOn(work) {
   if (!holdsChanges(work)) return null;
   return work.photos?.some(({ url }) => !url)
     ? 'Some photos have not uploaded yet'
-    : 'Changes on this phone are not saved yet';
+    : 'Unsaved changes on this phone';
 }
 
 /**

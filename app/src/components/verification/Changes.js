@@ -26,7 +26,7 @@ function Change({ label, was, now }) {
   );
 }
 
-/** How a listing differs from what the public last saw. */
+/** How a listing differs from what staff last approved. */
 export function Changes({ listing }) {
   const changes = changesBetween(listing.approved, listing);
   return (
