@@ -34,10 +34,12 @@ function readAfterBuilding(index, text) {
   return end && readName(index, tidy(text.slice(end.index + end[0].length), index.unlistedEndings));
 }
 
+const isSide = ({ centre, key, familyKey }) => Boolean(centre) && key === familyKey;
+
 function readPiece(index, { text }, next) {
-  // A comma may also fall within a name: "5th Phase, JP Nagar".
+  // A comma may also fall within a name: "5th Phase, JP Nagar", "Chembur, East".
   const joined = next && !next.isLandmark && readName(index, `${text} ${next.text}`);
-  if (joined && isListed(joined)) return joined;
+  if (joined && (isListed(joined) || isSide(joined))) return joined;
   const alone = readName(index, text);
   return alone.centre ? alone : readAfterBuilding(index, text);
 }

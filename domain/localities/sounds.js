@@ -25,9 +25,12 @@ const SAID = {
 };
 const SPELT_OTHERWISE = new RegExp(Object.keys(SAID).join('|'), 'g');
 
+// The "a" keeps one letter's name from running into the next.
+const letterName = (capital) => `${LETTER_NAMES[capital.charCodeAt(0) - 'A'.charCodeAt(0)]}a`;
+
 const asSaid = (name) =>
   name
-    .replace(/[A-Z](?![a-z])/g, (initial) => LETTER_NAMES[parseInt(initial, 36) - 10] + 'a')
+    .replace(/[A-Z](?![a-z])/g, letterName)
     .toLowerCase()
     .replace(SPELT_OTHERWISE, (spelling) => SAID[spelling]);
 
@@ -76,10 +79,8 @@ const spokenByIndex = new WeakMap();
 function spokenNames(index) {
   if (!spokenByIndex.has(index)) {
     const byStem = new Map();
-    for (const name of index.entries.flatMap(({ locality, aliases }) => [
-      locality.name,
-      ...aliases,
-    ])) {
+    const names = index.entries.flatMap(({ locality, aliases }) => [locality.name, ...aliases]);
+    for (const name of names) {
       const { stem } = parseName(name);
       if (!stem || byStem.has(stem)) continue;
       const said = parseName(asSaid(name)).stem;

@@ -220,6 +220,7 @@ describe('an address', () => {
     ['noida', 'Sector 1, Greater Noida', 'Sector 1'],
     ['gurgaon', 'Sector 14, Sohna', 'Sector 14'],
     ['delhi', 'Saket, Block J', 'Saket'],
+    ['mumbai', 'Chembur, East', 'Chembur'],
     ['delhi', 'Rajiv Gandhi Nagar', 'Gandhi Nagar'],
   ]) {
     it(`does not take "${typed}" for ${other}`, () => {
