@@ -20,18 +20,29 @@ const inMarket = sql`${counts} and city_id = ${given('cityId')} and type = ${giv
 const families = sql`${given('familyKeys')}::text[]`;
 const inNumberedPart = sql`(locality_key = ${given('partKey')}) is not false`;
 const inLocality = sql`locality_family_key = any(${families}) and ${inNumberedPart}`;
+const inFamily = sql`locality_family_key = family and ${inNumberedPart}`;
 
-const rateWhere = (place) => sql`
-  select count(*)::int as comparables,
-    percentile_cont(0.5) within group (order by price::float8 / area_sqft) as median_rate
-  from comparables
+const fromEachFamily = (rows) =>
+  sql`select found.* from unnest(${families}) family, lateral (${rows}) found`;
+
+const ratesWhere = (place) => sql`
+  select price::float8 / area_sqft as rate from comparables
   where ${inMarket} and ${place} and area_sqft between ${given('areaMin')} and ${given('areaMax')}`;
+
+// The offset keeps the planner from making this a join, for which it would read the whole city.
+const localRates = fromEachFamily(sql`${ratesWhere(inFamily)} offset 0`);
+const cityRates = ratesWhere(sql`true`);
+
+const medianOf = (rates) => sql`
+  select count(*)::int as comparables,
+    percentile_cont(0.5) within group (order by rate) as median_rate
+  from (${rates}) rates`;
 
 // Coalesce stops at its first value, so the city is read only when the locality has too few.
 const rate = sql`coalesce(
-  (select json_build_array(comparables, median_rate, true) from (${rateWhere(inLocality)}) found
+  (select json_build_array(comparables, median_rate, true) from (${medianOf(localRates)}) found
     where comparables >= ${constant(ENOUGH_COMPARABLES)}),
-  (select json_build_array(comparables, median_rate, false) from (${rateWhere(sql`true`)}) found))`;
+  (select json_build_array(comparables, median_rate, false) from (${medianOf(cityRates)}) found))`;
 
 const candidatesWhere = (condition, order, limit) => sql`(
   select listing_id, price, area_sqft, rooms, furnishing, lat, lng, verified_at,
@@ -41,12 +52,9 @@ const candidatesWhere = (condition, order, limit) => sql`(
   order by ${order} limit ${constant(limit)})`;
 
 // The index is in order only within a family, so each family gives its own best few.
-function candidatesInLocality(condition, order, limit) {
-  const inFamily = sql`${condition} and locality_family_key = family and ${inNumberedPart}`;
-  return sql`(
-    select best.* from unnest(${families}) family, lateral ${candidatesWhere(inFamily, order, limit)} best
-    order by ${order} limit ${constant(limit)})`;
-}
+const candidatesInLocality = (condition, order, limit) => sql`(
+  ${fromEachFamily(candidatesWhere(sql`${condition} and ${inFamily}`, order, limit))}
+  order by ${order} limit ${constant(limit)})`;
 
 const nearestInArea = (find, condition, eachWay) => sql`
   ${find(
