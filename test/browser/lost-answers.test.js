@@ -61,11 +61,11 @@ test('Deliver says that it worked, and the customer hears once', async () => {
   const { id } = await requestAgreement(member);
   const desk = await open(await server.staff(), `agreements/${id}`);
   await desk.press('Take up and read draft');
-  await desk.control('Deliver this draft').waitFor();
+  await desk.press('Deliver this draft');
   const noticeCount = async () => (await member.get('/notifications')).items.length;
   const before = await noticeCount();
   await loseAnswer(desk, '**/deliver');
-  await desk.press('Deliver this draft');
+  await desk.press('Yes, deliver it');
   await desk.sees('Agreement delivered');
   assert.equal(await noticeCount(), before + 1);
 });
