@@ -25,7 +25,7 @@ test('staff act on a report that was dismissed, the seeker is warned, and the re
   await person.press('All reports');
   await person.sees('Dismissed');
   await person.look('scams-all-reports');
-  await person.press('Wants ₹5,000 first');
+  await person.press('Scam');
   await person.press('Take down');
   await person.press(REASON);
   await person.press('Also suspend its owner');
