@@ -34,3 +34,5 @@ export const CLOSING_CAUSES = {
     isOver: true,
   },
 };
+
+export const isWarned = ({ closedFor }, side) => CLOSING_CAUSES[closedFor]?.warns === side;

@@ -120,6 +120,8 @@ test('a suspension’s thread says so, and after the lift the two talk again, ev
   await ask(seeker, listingId);
   assert.deepEqual(await stateOf(seeker, path), ['closed', 'owner_suspended']);
   assert.equal((await textsTo(server, seeker, /suspended.*no money/)).length, 1);
+  await seeker.post(`${path}/read`, {});
+  assert.equal((await noticesOf(seeker, 'enquiry_closed'))[0].readAt, null);
 
   await lift(owner);
   assert.deepEqual(await stateOf(seeker, path), ['closed', 'suspension_lifted']);

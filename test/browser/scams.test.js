@@ -100,5 +100,6 @@ test('followers read a rejected edit as a pause, on its page, the shortlist and 
     await person.visit(page);
     await person.sees('Off the market for now');
   }
+  await person.seesNo(/^Verified \d/);
   await person.look('scams-paused');
 });

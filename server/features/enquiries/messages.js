@@ -1,4 +1,5 @@
 import { and, eq, lt } from 'drizzle-orm';
+import { isWarned } from '#domain/enquiries/causes.js';
 import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
@@ -87,8 +88,9 @@ export async function listMessages(services, user, enquiryId, query) {
 /** Moves the user's read mark forward, to the end unless `upTo` names a message's number. */
 export const markEnquiryRead = (services, user, enquiryId, { upTo = Infinity }) =>
   withEnquiry(services, user, enquiryId, async (services, enquiry) => {
-    await markReadAbout(services, user.id, { enquiryId: enquiry.id });
     const side = sideOf(enquiry, user.id);
+    // A warning stays unread until it is opened in the inbox.
+    if (!isWarned(enquiry, side)) await markReadAbout(services, user.id, { enquiryId: enquiry.id });
     const mark = `${side}ReadUpTo`;
     const number = Math.min(upTo, enquiry.messageCount);
     if (number <= (enquiry[mark] ?? -1)) return;

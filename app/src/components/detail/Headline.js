@@ -2,12 +2,13 @@ import { View } from 'react-native';
 import { formatDay } from '#domain/basics/time.js';
 import { TYPES } from '#domain/listings/kinds.js';
 import { placeText } from '#domain/listings/wording.js';
+import { absenceOf } from '#domain/shortlist/rules.js';
 import { Icon, Pill, Text } from '../kit';
 import { Freshness } from '../shared/listings/Freshness';
 
 export function Headline({ listing }) {
   const { title, type, purpose, verifiedAt, confirmedAt, status } = listing;
-  const isVerified = verifiedAt && !['pending_verification', 'rejected'].includes(status);
+  const isVerified = verifiedAt && !['reverifying', 'paused'].includes(absenceOf(listing));
   const place = placeText(listing);
   return (
     <View className="gap-2">

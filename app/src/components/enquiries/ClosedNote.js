@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { CLOSING_CAUSES } from '#domain/enquiries/causes.js';
+import { CLOSING_CAUSES, isWarned } from '#domain/enquiries/causes.js';
 import { isReopenable, sideOf } from '#domain/enquiries/lifecycle.js';
 import { useUser } from '../../hooks/useUser';
 import { useOpenEnquiryMutation } from '../../redux/api/enquiriesApi';
@@ -10,7 +10,7 @@ import { partyName } from './threadText';
 
 function causeOf({ closedBy, closedFor, otherParty, hasBlocked }, side) {
   const cause = CLOSING_CAUSES[closedFor];
-  if (cause?.warns === side) return cause[side];
+  if (isWarned({ closedFor }, side)) return cause[side];
   if (otherParty.isDeleted) {
     return hasBlocked
       ? 'The other person has deleted their account. Their number stays blocked.'
@@ -23,11 +23,11 @@ function causeOf({ closedBy, closedFor, otherParty, hasBlocked }, side) {
 
 /** Stands in for the message box of a closed thread. */
 export function ClosedNote({ enquiry }) {
-  const { id, listing, hasBlocked, closedFor } = enquiry;
+  const { id, listing, hasBlocked } = enquiry;
   const side = sideOf(enquiry, useUser().id);
   const draft = useSelector((state) => selectDraft(state, id));
   const [openEnquiry, { isLoading }] = useOpenEnquiryMutation();
-  const look = CLOSING_CAUSES[closedFor]?.warns === side ? { tone: 'bad' } : { icon: 'lock' };
+  const look = isWarned(enquiry, side) ? { tone: 'bad' } : { icon: 'lock' };
   return (
     <>
       <Notice {...look} title="This enquiry is closed">

@@ -5,13 +5,13 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMarkEnquiryReadMutation } from '../../redux/api/enquiriesApi';
 
 /** Marks a thread and its notifications read, for as long as the user can see it. */
-export function useMarkThreadRead({ id, status, closedFor, listing, messages, otherParty }) {
+export function useMarkThreadRead({ id, status, listing, messages, otherParty }) {
   const [markRead] = useMarkEnquiryReadMutation();
   const canMark = [useIsFocused(), useIsForeground(), useIsOnline()].every(Boolean);
   const upTo = messages.findLast(({ fromId }) => fromId === otherParty.id)?.number ?? 0;
 
-  // A change of either status, or of the cause, comes with a notification but no message.
+  // A change of either status comes with a notification but no message.
   useEffect(() => {
     if (canMark) markRead({ id, upTo });
-  }, [canMark, id, upTo, status, closedFor, listing.status, markRead]);
+  }, [canMark, id, upTo, status, listing.status, markRead]);
 }
