@@ -36,16 +36,16 @@ async function closeListingsOf(services, userId) {
 export async function suspendAccount(services, staff, account, reason) {
   const { db, clock, config } = services;
   const userId = account.id;
+  await actOnAccount(services, staff, userId, {
+    kind: 'account_suspended',
+    values: { note: reason },
+  });
   if (account.isStaff) {
     throw conflict('is_staff', 'This person is staff. The operator must revoke that first.');
   }
   if (await isSuspended(services, userId)) {
     throw conflict('already_suspended', 'This account is already suspended');
   }
-  await actOnAccount(services, staff, userId, {
-    kind: 'account_suspended',
-    values: { note: reason },
-  });
   const suspension = { phoneKey: phoneKey(config, account.phoneE164), createdAt: clock.now() };
   await db.insert(suspensions).values(suspension).onConflictDoNothing();
   await db.insert(suspendedAccounts).values({ ...suspension, userId, reason });
