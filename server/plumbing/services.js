@@ -11,6 +11,7 @@
  * @property {ReturnType<import('./config.js').readConfig>} config
  * @property {import('fastify').FastifyBaseLogger} log
  * @property {import('../assembly/features.js').Feature[]} features
+ * @property {AbortSignal} [stopping] In a sweep, says that the server is stopping.
  */
 
 /**
@@ -26,3 +27,9 @@ export const transaction = (services, work) =>
   services.db === services.database.db
     ? services.db.transaction((db) => work({ ...services, db }))
     : work(services);
+
+/** Services for work in many steps, which give way to requests. Call it outside any transaction. */
+export function inBackground(services) {
+  const db = services.database.backgroundDb;
+  return { ...services, db, database: { ...services.database, db } };
+}

@@ -1,8 +1,10 @@
 import pLimit from 'p-limit';
+import { inBackground } from './services.js';
 
 /**
  * Timed work. `run` handles every row that is due by the clock, and is safe to repeat and to run
- * on several servers at once.
+ * on several servers at once. No statement or transaction of it may grow with what is due: see
+ * `workThrough` and `purgeRows`.
  *
  * @typedef {object} Sweep
  * @property {string} name
@@ -22,13 +24,17 @@ export function scheduleSweeps(services, sweeps, upkeep) {
     .toSorted((a, b) => Number(a.last ?? false) - Number(b.last ?? false))
     .map(laneOf);
   const lanes = [...dueByClock, ...upkeep.map(laneOf)];
+  const stopper = new AbortController();
+  const stopping = stopper.signal;
   let timers = [];
+
+  const run = (sweep) => sweep.run({ ...inBackground(services), stopping });
 
   function tick({ sweep, inTurn }) {
     if (inTurn.activeCount + inTurn.pendingCount > 0) return;
-    inTurn(sweep.run, services).catch((err) =>
-      services.log.error({ err, sweep: sweep.name }, 'sweep failed'),
-    );
+    inTurn(run, sweep).catch((err) => {
+      if (err !== stopping.reason) services.log.error({ err, sweep: sweep.name }, 'sweep failed');
+    });
   }
 
   return {
@@ -38,9 +44,11 @@ export function scheduleSweeps(services, sweeps, upkeep) {
     },
     /** Finishes all work that is due now. */
     async runAll() {
-      for (const { sweep, inTurn } of dueByClock) await inTurn(sweep.run, services);
+      for (const { sweep, inTurn } of dueByClock) await inTurn(run, sweep);
     },
+    /** Waits only for the batches under way. The rest is still due at the next start. */
     async stop() {
+      stopper.abort();
       timers.forEach(clearInterval);
       await Promise.all(lanes.map(({ inTurn }) => inTurn(() => {})));
     },

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { setEnvironmentData } from 'node:worker_threads';
 import { sql } from 'drizzle-orm';
 import { createClient } from '../../dev/drivers/client.js';
 import { spawnServer } from '../../dev/drivers/server-process.js';
@@ -23,12 +24,58 @@ async function emptyInstallation(t) {
   return { environment, dataDir: environment.DATA_DIR, open };
 }
 
+/** Counts the syncs of the databases that this test opens from now on, and can fail their writes. */
+function watchDisk(t) {
+  const [syncs, isFull] = [0, 0].map(() => new Int32Array(new SharedArrayBuffer(4)));
+  setEnvironmentData('watched disk', { syncs, isFull });
+  const NODE_OPTIONS = process.env.NODE_OPTIONS ?? '';
+  const watcher = path.join(import.meta.dirname, '../support/watched-disk.cjs');
+  process.env.NODE_OPTIONS = `--require ${JSON.stringify(watcher)}`;
+  t.after(() => Object.assign(process.env, { NODE_OPTIONS }));
+  return {
+    syncs: () => Atomics.load(syncs, 0),
+    fill: () => Atomics.store(isFull, 0, 1),
+    makeRoom: () => Atomics.store(isFull, 0, 0),
+  };
+}
+
 test('every commit is synced to the disk', async (t) => {
+  const disk = watchDisk(t);
   const { db } = await (await emptyInstallation(t)).open();
-  const fsync = t.mock.method(fs, 'fsyncSync');
+  const before = disk.syncs();
   for (let commits = 0; commits < 50; commits += 1)
     await db.insert(marks).values({ name: `${commits}` });
-  assert.ok(fsync.mock.callCount() >= 50, `${fsync.mock.callCount()} syncs`);
+  assert.ok(disk.syncs() - before >= 50, `${disk.syncs() - before} syncs`);
+});
+
+test('the server’s own thread carries on while statements run', async (t) => {
+  const { db } = await (await emptyInstallation(t)).open();
+  const events = [];
+  setImmediate(() => events.push('other work'));
+  for (let count = 0; count < 3; count += 1) await db.execute(sql`select pg_sleep(0.01)`);
+  events.push('statements');
+  assert.deepEqual(events, ['other work', 'statements']);
+});
+
+test('a transaction is whole, keeps others out and says why it failed', async (t) => {
+  const { db } = await (await emptyInstallation(t)).open();
+  const add = (handle, name) => handle.insert(marks).values({ name }).execute();
+  let outsider;
+  let ended;
+  const refused = db.transaction(async (tx) => {
+    ended = tx;
+    await add(tx, 'twice');
+    outsider = add(db, 'outsider');
+    await add(tx, 'twice');
+  });
+  const { cause } = await refused.catch((error) => error);
+  assert.deepEqual([cause.code, cause.constraint], ['23505', 'marks_pkey']);
+  await outsider;
+  await assert.rejects(add(ended, 'late'));
+
+  const swallowed = db.transaction((tx) => add(tx, 'outsider').catch(() => {}));
+  await assert.rejects(swallowed, { code: '25P02' });
+  assert.deepEqual(await db.select().from(marks), [{ name: 'outsider' }]);
 });
 
 test('a second process is kept out, and a killed one leaves its data and no lock', async (t) => {
@@ -51,19 +98,15 @@ test('what a killed first start left behind does not break the next', async (t) 
 });
 
 test('a log that cannot be written refuses the commit, and the database starts again', async (t) => {
+  const disk = watchDisk(t);
   const { db, listen } = await (await emptyInstallation(t)).open();
   const [onPayload, onGap] = [t.mock.fn(), t.mock.fn()];
   await listen('news', onPayload, onGap);
   const save = (name) => db.transaction((tx) => tx.insert(marks).values({ name }));
   await save('before');
 
-  const write = t.mock.method(fs, 'writeSync', () => {
-    throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
-  });
-  await assert.rejects(
-    save('refused').finally(() => write.mock.restore()),
-    { code: '57P03' },
-  );
+  disk.fill();
+  await assert.rejects(save('refused').finally(disk.makeRoom), { code: '57P03' });
 
   await save('after');
   await db.execute(sql`notify news`);

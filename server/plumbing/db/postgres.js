@@ -85,8 +85,10 @@ export async function openPostgres(url) {
   });
   const closers = [() => pool.end(), () => searchPool.end()];
   await migrateAlone(pool);
+  const db = Object.assign(drizzle(pool, NAMING), { transaction: transactionsOn(pool) });
   return {
-    db: Object.assign(drizzle(pool, NAMING), { transaction: transactionsOn(pool) }),
+    db,
+    backgroundDb: db,
     searchDb: drizzle({ client: pipelined(searchPool), ...NAMING }),
     listen: async (...subscription) => closers.push(await followChannel(url, ...subscription)),
     sweeps: [],
