@@ -4,29 +4,17 @@ import { absenceOf } from '#domain/shortlist/rules.js';
 import { conflict } from '../../plumbing/errors.js';
 import { listings } from './tables.js';
 
-const {
-  id,
-  ownerId,
-  status,
-  closedReason,
-  withheldAs,
-  approved,
-  verifiedAt,
-  confirmedAt,
-  deletedAt,
-} = listings;
-
 /** What `summaryOf` needs. */
 export const LISTING_COLUMNS = {
-  id,
-  ownerId,
-  status,
-  closedReason,
-  withheldAs,
-  approved,
-  verifiedAt,
-  confirmedAt,
-  deletedAt,
+  id: listings.id,
+  ownerId: listings.ownerId,
+  status: listings.status,
+  closedReason: listings.closedReason,
+  withheldAs: listings.withheldAs,
+  approved: listings.approved,
+  verifiedAt: listings.verifiedAt,
+  confirmedAt: listings.confirmedAt,
+  deletedAt: listings.deletedAt,
 };
 
 /** A listing as threads, shortlists and payments name it, or nothing if it was never approved. */
@@ -36,7 +24,7 @@ export function summaryOf(listing) {
 }
 
 export const selectListing = ({ db }, listingId) =>
-  db.select(LISTING_COLUMNS).from(listings).where(eq(id, listingId));
+  db.select(LISTING_COLUMNS).from(listings).where(eq(listings.id, listingId));
 
 /** The summary of the listing that an enquiry or a request names. */
 export const listingOf = async (services, { listingId }) =>
