@@ -1,4 +1,4 @@
-import { AMENITIES } from '#domain/listings/kinds.js';
+import { AMENITIES, isSizedInBhk } from '#domain/listings/kinds.js';
 import { createRandom } from '../tools/random.js';
 import { placePicker } from './listing-places.js';
 import { askingTerms } from './listing-prices.js';
@@ -19,6 +19,7 @@ import { ownersWords } from './listing-wording.js';
  * @property {number | null} maintenance
  * @property {number} areaSqft
  * @property {number | null} rooms
+ * @property {number | null} bathrooms
  * @property {string | null} furnishing
  * @property {string[]} amenities
  * @property {string} address
@@ -32,11 +33,15 @@ const DAYS_UNTIL_VACANT = [0, 0, 0, 7, 15, 30, 45, 60];
 // About 450 m: pins stay apart on a map, and near their locality.
 const PIN_SCATTER_DEGREES = 0.004;
 const MUMBAI_AREA_SCALE = 0.72;
+const SQFT_PER_BATHROOM = 480;
 
 const pickType = weightedPicker(Object.keys(PROFILES), (type) => PROFILES[type].share);
 
 const near = (random, degrees) =>
   Math.round((degrees + (random.next() * 2 - 1) * PIN_SCATTER_DEGREES) * 1e5) / 1e5;
+
+const bathroomsIn = (rooms, area) =>
+  Math.min(rooms, Math.max(1, Math.floor(area / SQFT_PER_BATHROOM)));
 
 function sampleListing(random, place) {
   const { cityId, locality } = place;
@@ -52,6 +57,7 @@ function sampleListing(random, place) {
     type,
     areaSqft: Math.round(area / 10) * 10,
     rooms,
+    bathrooms: isSizedInBhk(type) ? bathroomsIn(rooms, area) : null,
     furnishing: profile.furnishings ? random.pick(profile.furnishings) : null,
     amenities: AMENITY_IDS.filter((id) => random.chance(profile.amenities[id] ?? 0)),
     lat: near(random, locality.lat),

@@ -19,6 +19,7 @@ const EDITS = {
   maintenance: [0, 1500, true],
   areaSqft: [1000, 1100, false],
   rooms: [2, 3, true],
+  bathrooms: [null, 2, false],
   furnishing: ['semi', 'full', false],
   availableFrom: [null, '2027-02-01', false],
   amenities: [['lift', 'gym'], ['lift'], false],

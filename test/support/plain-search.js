@@ -27,6 +27,7 @@ export function plainFilter(listings, search) {
       isAmong(listing.type, search.type) &&
       isAmong(Math.min(listing.rooms, 5), search.rooms) &&
       isAmong(listing.furnishing, search.furnishing) &&
+      (!search.bathroomsMin || (listing.bathrooms ?? -1) >= Number(search.bathroomsMin)) &&
       isWithin(listing.price, search.priceMin, search.priceMax) &&
       isWithin(listing.areaSqft, search.areaMin, search.areaMax) &&
       isWithin(listing.lat, south, north) &&

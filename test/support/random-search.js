@@ -44,6 +44,7 @@ export function randomSearchLike(random, listing) {
         0.45,
         [rooms, rooms + random.int(0, 1)].map((count) => Math.min(count, MOST_ROOMS)),
       ),
+    bathroomsMin: rooms && sometimes(0.1, random.int(1, 3)),
     furnishing: sometimes(0.2, few(FURNISHINGS, 2)),
     amenities: sometimes(0.25, few(AMENITIES, 3)),
     availableFrom: sometimes(0.15, addDays(istDate(Date.now()), random.int(0, 60))),
