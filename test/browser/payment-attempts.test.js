@@ -128,6 +128,18 @@ test('nothing starts until a lost request is called off, and then it cannot arri
   assert.deepEqual(await amountsPaidBy(payer), [4000]);
 });
 
+test('a refused first try is over at once, but a refused Retry leaves the first to be called off', async () => {
+  const payer = await server.signIn();
+  const { payeeId } = await payAndSettle(server, payer, { amount: 4000 });
+  const person = await open(payer, `pay?payeeId=${payeeId}&amount=4000`);
+  await review(person);
+  for (const control of ['Pay ₹4,060', 'Don’t pay']) await person.press(control);
+  await payAndLose(person, 'request');
+  for (const control of ['Retry', 'Don’t pay']) await person.press(control);
+  await person.sees('Nothing was charged');
+  assert.deepEqual(await amountsPaidBy(payer), [4000]);
+});
+
 test('after a restart, every way into Pay shows the unseen payment until it is acknowledged', async () => {
   const [payer, owner] = [await server.signIn(), await server.signIn()];
   await addPayoutAccount(owner);

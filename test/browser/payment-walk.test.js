@@ -11,7 +11,7 @@ import { chargesFor, paymentsOf, tryToPay } from '../support/payments.js';
 
 const { server, open } = await startBrowser();
 
-const SEEDS = process.env.WALK_SEEDS?.split(',').map(Number) ?? [1, 2];
+const SEEDS = process.env.WALK_SEEDS?.split(',').map(Number) ?? [1, 3];
 const STEPS = 70;
 const LOSSES = ['answer', 'answer', 'request', 'request', null];
 const AMOUNTS = ['4000', '4000', '4500', '4013'];
@@ -21,7 +21,10 @@ const SCHOOLS = ['Test School', 'Test High School'];
 const SCREENS = [
   { control: 'Yes, pay again', moves: ['send', 'send', 'decline'] },
   { control: 'Discard', moves: ['press'] },
-  { control: 'Start a new payment', moves: ['press', 'press', 'press', 'done', 'back', 'restart'] },
+  {
+    control: 'Start a new payment',
+    moves: ['press', 'press', 'press', 'done', 'ignore', 'restart'],
+  },
   { control: 'Retry', moves: ['send', 'send', 'back', 'back', 'leave', 'restart', 'wait'] },
   { control: /^Pay ₹/, moves: ['pay', 'pay', 'pay', 'pay', 'pay', 'tickCashback', 'back'] },
   { control: 'Review', moves: ['editAmount', 'editAmount', 'editAmount', 'back', 'wait'] },
@@ -118,6 +121,12 @@ function movesOf({ payer, person, line, pick, announced }, { control }) {
     press: pressing(control),
     back: pressing('Back'),
     done: pressing('Done'),
+    // The Pay screen beneath shows the same outcome, so only the address is sure to change.
+    async ignore() {
+      const address = person.page.url();
+      await person.press('Back');
+      await person.page.waitForURL(({ href }) => href !== address);
+    },
     payAgain: pressing(/^(Pay|Try) again$/),
     leave: leaving(() => person.page.goBack()),
     restart: () => person.page.reload(),
