@@ -3,6 +3,7 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import { SIGN_IN } from '#domain/accounts/accounts.js';
 import { HOUR, formatDuration, later } from '#domain/basics/time.js';
 import { lockName } from '../../plumbing/db/locks.js';
+import { purgeRows } from '../../plumbing/db/purge.js';
 import { invalid, tryLater, unavailable } from '../../plumbing/errors.js';
 import { addToCount, currentCount, keepCountUntil } from '../../plumbing/limits/counters.js';
 import { keyedHash } from '../../plumbing/secret.js';
@@ -102,5 +103,5 @@ export async function redeemCode(services, { phoneE164, code, address }) {
   if (!isRight) throw invalid({ code: 'That code is wrong or has expired' });
 }
 
-export const dropExpiredCodes = ({ db, clock }) =>
-  db.delete(codes).where(lte(codes.sentAt, oldestValid(clock)));
+export const dropExpiredCodes = (services) =>
+  purgeRows(services, codes.phoneKey, { where: lte(codes.sentAt, oldestValid(services.clock)) });

@@ -1,11 +1,9 @@
 import { and, eq, inArray, lte } from 'drizzle-orm';
-import { transaction } from '../../plumbing/services.js';
+import { workThrough } from '../../plumbing/db/batches.js';
 import { holdLivingAccounts } from '../accounts/hold.js';
 import { tellHandlers } from './notices.js';
 import { callOffBookings, moveBookings } from './store.js';
 import { bookings } from './tables.js';
-
-const BATCH_SIZE = 100;
 
 const ERASED = {
   address: '',
@@ -19,10 +17,10 @@ const ERASED = {
   keepReason: null,
 };
 
-async function expireBatch(services) {
+async function expireBatch(services, limit) {
   const isDue = lte(bookings.quoteExpiresAt, services.clock.now());
   const select = (where) => services.db.select().from(bookings).where(where);
-  const due = await select(isDue).orderBy(bookings.quoteExpiresAt).limit(BATCH_SIZE);
+  const due = await select(isDue).orderBy(bookings.quoteExpiresAt).limit(limit);
   if (due.length === 0) return 0;
   const every = (name) => due.map((booking) => booking[name]);
   await holdLivingAccounts(services, every('userId'));
@@ -34,9 +32,7 @@ async function expireBatch(services) {
   return due.length;
 }
 
-export async function expireQuotes(services) {
-  while ((await transaction(services, expireBatch)) === BATCH_SIZE);
-}
+export const expireQuotes = (services) => workThrough(services, expireBatch);
 
 /** Cancels a deleted account's open bookings, and erases where and what each one was. */
 export async function clearBookingsOfAccount(services, { user }) {

@@ -1,7 +1,7 @@
 // What happens to a visit without either side's answer: reminders, lapsing, and its thread closing.
 import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
 import { hasLapsed, isWorthReminding, nextDueAt } from '#domain/enquiries/visit-timetable.js';
-import { transaction } from '../../plumbing/services.js';
+import { workThrough } from '../../plumbing/db/batches.js';
 import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
 import { notify } from '../notifications/notify.js';
@@ -9,7 +9,6 @@ import { noticeAbout, publishChange } from './parties.js';
 import { storeProposal } from './standing.js';
 import { enquiries, proposals } from './tables.js';
 
-const BATCH = 50;
 const SIDES = ['seeker', 'owner'];
 
 const selectVisits = ({ db }, matching) =>
@@ -45,18 +44,14 @@ async function attendTo(services, row) {
   await tell(services, SIDES, row, { kind: 'visit_reminder', variant });
 }
 
-const attendToBatch = (services) =>
-  transaction(services, async (services) => {
+export const remindAndLapseVisits = (services) =>
+  workThrough(services, async (services, limit) => {
     const due = await selectVisits(services, lte(proposals.dueAt, services.clock.now()))
-      .limit(BATCH)
+      .limit(limit)
       .for('no key update', { of: [enquiries, proposals], skipLocked: true });
     for (const row of due) await attendTo(services, row);
     return due.length;
   });
-
-export async function remindAndLapseVisits(services) {
-  while ((await attendToBatch(services)) === BATCH);
-}
 
 /** For threads that have just closed. Whoever still expects a confirmed visit is told not to go. */
 export async function cancelComingVisits(services, closed) {

@@ -9,8 +9,6 @@ import { users } from '../accounts/tables.js';
 import { findCandidates, findComparables } from './comparables.js';
 import { comparables, estimates } from './tables.js';
 
-const SWEEP_BATCH = 1000;
-
 /**
  * What listings like this one ask. It works inside a transaction, and for a listing in any status.
  * @param {object} listing A stored row or a draft's fields. One with an `id` is left out of its own view.
@@ -71,7 +69,7 @@ export const forgetEstimates = ({ db }, { user }) =>
 
 function dropOlder(services, id, instant) {
   const where = lt(instant, comparableSince(services.clock.now()));
-  return purgeRows(services, id, { where, batchSize: SWEEP_BATCH });
+  return purgeRows(services, id, { where });
 }
 
 /** Keeps the indexes to the twelve months that count, so that reads stay short over the years. */

@@ -1,17 +1,15 @@
 import { and, eq, exists, inArray, isNull, lte } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
 import { FRESHNESS } from '#domain/listings/freshness.js';
-import { transaction } from '../../plumbing/services.js';
+import { workThrough } from '../../plumbing/db/batches.js';
 import { users } from '../accounts/tables.js';
 import { closeListings } from '../listings/closing.js';
 import { listings } from '../listings/tables.js';
 import { askOwners, isLive } from './question.js';
 import { tellOwners } from './tell-owners.js';
 
-const BATCH_SIZE = 200;
-
 /** Leaves an account that is being deleted alone, since its deletion waits for these listings. */
-async function lockUnconfirmed({ db, clock }, days, matching) {
+async function lockUnconfirmed({ db, clock }, { days, matching, limit }) {
   const ownerIsStaying = exists(
     db
       .select({ id: users.id })
@@ -25,13 +23,13 @@ async function lockUnconfirmed({ db, clock }, days, matching) {
     .from(listings)
     .where(and(isLive, isDue, matching, ownerIsStaying))
     .orderBy(listings.confirmedAt)
-    .limit(BATCH_SIZE)
+    .limit(limit)
     .for('no key update', { skipLocked: true });
   return due.map(({ id }) => id);
 }
 
-async function expireBatch(services) {
-  const ids = await lockUnconfirmed(services, FRESHNESS.closeAfterDays);
+async function expireBatch(services, limit) {
+  const ids = await lockUnconfirmed(services, { days: FRESHNESS.closeAfterDays, limit });
   const expired = await closeListings(services, inArray(listings.id, ids), 'expired');
   await tellOwners(services, expired, 'listing_expired', () => ({
     days: FRESHNESS.closeAfterDays,
@@ -39,15 +37,18 @@ async function expireBatch(services) {
   return ids.length;
 }
 
-async function askBatch(services) {
-  const ids = await lockUnconfirmed(services, FRESHNESS.askAfterDays, isNull(listings.askedAt));
+async function askBatch(services, limit) {
+  const ids = await lockUnconfirmed(services, {
+    days: FRESHNESS.askAfterDays,
+    matching: isNull(listings.askedAt),
+    limit,
+  });
   await askOwners(services, ids);
   return ids.length;
 }
 
 /** Closing comes first, so that after a long stop nobody is asked about a listing that then closes. */
 export async function keepListingsFresh(services) {
-  for (const batch of [expireBatch, askBatch]) {
-    while ((await transaction(services, batch)) === BATCH_SIZE);
-  }
+  await workThrough(services, expireBatch);
+  await workThrough(services, askBatch);
 }

@@ -75,7 +75,6 @@ export async function createOnce(services, request, { table, create, amend }) {
 export const dropOldKeys = (services) =>
   purgeRows(services, requestKeys.keyHash, {
     where: lte(requestKeys.expiresAt, services.clock.now()),
-    batchSize: 1000,
   });
 
 export const forgetKeysOfAccount = ({ db }, { user }) =>

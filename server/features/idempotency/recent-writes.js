@@ -58,7 +58,6 @@ export async function findFinishedWrite({ db, clock }, idHash) {
 export const dropOldWrites = (services) =>
   purgeRows(services, recentWrites.idHash, {
     where: lte(recentWrites.expiresAt, services.clock.now()),
-    batchSize: 1000,
   });
 
 /** Forgets a user's own writes, and every answer to someone else that names them. */

@@ -1,10 +1,8 @@
 import { and, eq, inArray, lte, notExists, sql } from 'drizzle-orm';
-import { transaction } from '../../plumbing/services.js';
+import { workThrough } from '../../plumbing/db/batches.js';
 import { fileKeysOf } from '../uploads/photo-files.js';
 import { uploads } from '../uploads/tables.js';
 import { listings } from './tables.js';
-
-const BATCH_SIZE = 200;
 
 export const listingShowsUpload = and(
   eq(listings.ownerId, uploads.ownerId),
@@ -21,13 +19,13 @@ async function deleteUnused({ db }, chosen) {
   return deleted.flatMap(({ url }) => fileKeysOf(url));
 }
 
-async function sweepBatch(services) {
+async function sweepBatch(services, limit) {
   const { db, clock, files } = services;
   const due = await db
     .select({ url: uploads.url })
     .from(uploads)
     .where(lte(uploads.sweepAt, clock.now()))
-    .limit(BATCH_SIZE)
+    .limit(limit)
     .for('update', { skipLocked: true });
   if (due.length === 0) return 0;
   const urls = due.map(({ url }) => url);
@@ -38,9 +36,7 @@ async function sweepBatch(services) {
   return due.length;
 }
 
-export async function sweepUnusedUploads(services) {
-  while ((await transaction(services, sweepBatch)) === BATCH_SIZE);
-}
+export const sweepUnusedUploads = (services) => workThrough(services, sweepBatch);
 
 /** Call it once the account's listings have been cleared. */
 export async function removeUnsharedUploads(services, { user, removeFile }) {

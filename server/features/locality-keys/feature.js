@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { comparables } from '../estimates/tables.js';
 import { localityKeyColumns } from '../listings/locality-columns.js';
 import { listings } from '../listings/tables.js';
@@ -8,7 +7,7 @@ import { rekeySweep } from './rekey.js';
 
 const ofListings = (table) => ({
   table,
-  place: { cityId: table.cityId, locality: table.locality },
+  placeNames: ['cityId', 'locality'],
   placeOf: (row) => row,
   keyNames: ['localityKey', 'localityFamilyKey'],
   keysOf: localityKeyColumns,
@@ -16,10 +15,7 @@ const ofListings = (table) => ({
 
 const ofSavedSearches = {
   table: savedSearches,
-  place: {
-    cityId: sql`${savedSearches.filters} ->> 'cityId'`,
-    locality: sql`${savedSearches.filters} ->> 'locality'`,
-  },
+  placeNames: ['filters'],
   placeOf: ({ filters }) => filters,
   keyNames: ['families', 'locality'],
   keysOf: criteriaOf,

@@ -9,7 +9,6 @@ import { selectNotices } from './stored.js';
 import { notifications } from './tables.js';
 
 const KEPT_FOR = 90 * DAY;
-const PURGE_BATCH = 5000;
 
 const worded = (notice) => ({
   ...notice.about,
@@ -75,5 +74,5 @@ export async function forgetNotices({ db }, { user }) {
 
 export function purgeOldNotifications(services) {
   const where = lte(notifications.createdAt, later(services.clock.now(), -KEPT_FOR));
-  return purgeRows(services, notifications.id, { where, batchSize: PURGE_BATCH });
+  return purgeRows(services, notifications.id, { where });
 }

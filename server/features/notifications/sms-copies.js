@@ -1,6 +1,7 @@
 import { eq, exists, inArray, lte, sql } from 'drizzle-orm';
 import { MINUTE, later } from '#domain/basics/time.js';
 import { noticeText } from '#domain/notices/catalogue.js';
+import { whileMore } from '../../plumbing/db/batches.js';
 import { transaction } from '../../plumbing/services.js';
 import { sendSms } from '../../plumbing/sms.js';
 import { users } from '../accounts/tables.js';
@@ -65,12 +66,12 @@ async function trySending({ sms, log }, copy) {
 }
 
 /** Texts what is due. It stops early when a whole batch fails, since the provider is then down. */
-export async function sendSmsCopies(services) {
-  for (;;) {
+export const sendSmsCopies = (services) =>
+  whileMore(services, async () => {
     const copies = await claimDueCopies(services);
     const outcomes = await Promise.all(copies.map((copy) => trySending(services, copy)));
     const finished = copies.filter((copy, index) => outcomes[index]);
-    if (finished.length === 0) return;
+    if (finished.length === 0) return false;
     await services.db.update(notifications).set({ smsDueAt: null }).where(among(finished));
-  }
-}
+    return true;
+  });

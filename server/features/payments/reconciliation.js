@@ -1,5 +1,7 @@
 import { gt, inArray, lte, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
+import { whileMore } from '../../plumbing/db/batches.js';
+import { changeRows } from '../../plumbing/db/purge.js';
 import { withDeadline } from '../../plumbing/deadline.js';
 import { GATEWAY_PATIENCE } from '../../plumbing/gateway.js';
 import { checkCharge } from './charges.js';
@@ -46,13 +48,18 @@ const followUp = (services, payment) =>
 export async function reconcilePayments(services) {
   if (!services.gateway) return;
   const dueBy = services.clock.now();
-  let batch;
-  do {
-    batch = await claimDue(services, dueBy);
+  await whileMore(services, async () => {
+    const batch = await claimDue(services, dueBy);
     await pLimit(QUESTIONS_AT_ONCE).map(batch, (payment) => followUp(services, payment));
-  } while (batch.length >= BATCH);
+    return batch.length >= BATCH;
+  });
 }
 
 /** Ends every pause, so that a server which has just started asks about all unresolved payments. */
-export const makeAllChecksDue = ({ db, clock }) =>
-  db.update(payments).set({ checkAt: clock.now() }).where(gt(payments.checkAt, clock.now()));
+export function makeAllChecksDue(services) {
+  const now = services.clock.now();
+  return changeRows(services, payments.id, {
+    where: gt(payments.checkAt, now),
+    set: { checkAt: now },
+  });
+}

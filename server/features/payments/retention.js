@@ -5,7 +5,6 @@ import { payees } from '../payees/tables.js';
 import { payments } from './tables.js';
 
 const YEARS_KEPT = 8;
-const PURGE_BATCH = 1000;
 
 /**
  * Cuts a deleted account out of its payments, and deletes its payees. The other party, if they
@@ -41,5 +40,5 @@ export function purgeAnonymousPayments(services) {
   const cutOff = new Date(services.clock.now());
   cutOff.setUTCFullYear(cutOff.getUTCFullYear() - YEARS_KEPT);
   const where = and(isNull(payments.userId), lte(payments.createdAt, cutOff));
-  return purgeRows(services, payments.id, { where, batchSize: PURGE_BATCH });
+  return purgeRows(services, payments.id, { where });
 }

@@ -1,6 +1,7 @@
 // A listing can match thousands of searches. Its approval alerts only the first few, so that staff
 // never wait for the rest, and a sweep takes over from there.
 import { eq, inArray, sql } from 'drizzle-orm';
+import { whileMore } from '../../plumbing/db/batches.js';
 import { transaction } from '../../plumbing/services.js';
 import { notify } from '../notifications/notify.js';
 import { claimMatches } from './matches.js';
@@ -53,9 +54,7 @@ const sendNextBatch = (services) =>
     return true;
   });
 
-export async function finishAlerts(services) {
-  while (await sendNextBatch(services));
-}
+export const finishAlerts = (services) => whileMore(services, () => sendNextBatch(services));
 
 /** Whoever opens their inbox does not wait for their turn in the sweep. */
 export async function finishAlertsTo(services, user) {

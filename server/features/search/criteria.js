@@ -1,4 +1,5 @@
 import { isWholeCity, localityScope } from '#domain/localities.js';
+import { remembering } from '../../plumbing/remember.js';
 import * as code from './codes.js';
 import { FACT_CRITERIA } from './stored-filters.js';
 
@@ -6,22 +7,13 @@ const WORLD = [-180, -90, 180, 90];
 const ANYWHERE = { families: null, locality: null };
 
 function readPlaces(cityId, typed) {
-  if (isWholeCity(cityId, typed)) return ANYWHERE;
+  if (!typed || isWholeCity(cityId, typed)) return ANYWHERE;
   const { familyKeys, key } = localityScope(cityId, typed);
   return { families: familyKeys.map(code.place.of), locality: key ? code.place.of(key) : null };
 }
 
 // Reading every name afresh would take nearly a tenth of the server's time.
-const placesRead = new Map();
-const MOST_NAMES_KEPT = 5000;
-
-function placesOf(cityId, typed) {
-  if (!typed) return ANYWHERE;
-  const name = `${cityId} ${typed}`;
-  if (placesRead.size > MOST_NAMES_KEPT) placesRead.clear();
-  if (!placesRead.has(name)) placesRead.set(name, readPlaces(cityId, typed));
-  return placesRead.get(name);
-}
+const placesOf = remembering(readPlaces);
 
 /**
  * A search in the terms of `live_listings`. An absent filter becomes a value that passes

@@ -2,13 +2,11 @@ import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { istDate } from '#domain/basics/time.js';
 import { statusOf } from '#domain/tenancies/ending.js';
 import { nextReminderAt, remindersDue } from '#domain/tenancies/reminders.js';
-import { transaction } from '../../plumbing/services.js';
+import { workThrough } from '../../plumbing/db/batches.js';
 import { notify } from '../notifications/notify.js';
 import { withMonths } from './books.js';
 import { holdParties } from './store.js';
 import { tenancies } from './tables.js';
-
-const BATCH = 100;
 
 /** A landlord hears of rent that is not yet late only if they keep the book alone. */
 function rentNotice({ months, tenantId, landlordId }, { kind, month }) {
@@ -50,10 +48,10 @@ function scheduleNext({ db }, rows, now) {
     .where(and(isAmong(rows), eq(tenancies.id, sql`coming.id`)));
 }
 
-async function remindBatch(services, now) {
+async function remindBatch(services, now, limit) {
   const isDue = lte(tenancies.remindAt, now);
   const select = (where) => services.db.select().from(tenancies).where(where);
-  const found = await select(isDue).orderBy(tenancies.remindAt).limit(BATCH);
+  const found = await select(isDue).orderBy(tenancies.remindAt).limit(limit);
   if (found.length === 0) return 0;
   await holdParties(services, found);
   // Asked again under the lock, which leaves out those that another server has just dealt with.
@@ -71,8 +69,5 @@ async function remindBatch(services, now) {
 
 export async function sendRentReminders(services) {
   const now = services.clock.now();
-  let count;
-  do {
-    count = await transaction(services, (services) => remindBatch(services, now));
-  } while (count >= BATCH);
+  await workThrough(services, (services, limit) => remindBatch(services, now, limit));
 }

@@ -1,6 +1,6 @@
 import { transaction } from '../services.js';
 
-const BATCH = { smallest: 10, largest: 500, aimMs: 60 };
+const BATCH = { smallest: 20, largest: 500, aimMs: 60 };
 
 /** Splits rows so that one insert stays within the number of parameters a statement can take. */
 export function* inBatches(rows, size = BATCH.largest) {

@@ -5,12 +5,12 @@ import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { gt, inArray } from 'drizzle-orm';
 import { HOUR } from '#domain/basics/time.js';
-import { inBatches } from './batches.js';
+import { transaction } from '../services.js';
+import { workThrough } from './batches.js';
 import { addMark, hasMark, removeMarksStarting } from './marks.js';
 import { idNameOf, rewriteRows } from './rewrite.js';
 
 const DOMAIN = path.join(import.meta.dirname, '../../../domain');
-const BATCH = 200;
 
 /**
  * @typedef {object} Rework
@@ -18,8 +18,7 @@ const BATCH = 200;
  * @property {string[]} rules The files of `domain/` that decide the columns. A folder ends in "/".
  * @property {import('drizzle-orm/pg-core').PgTable} table
  * @property {(row: object) => object} columnsOf What those columns should hold today.
- * @property {(services: object) => AsyncIterable<string[]>} [findOutdated] Gives the ids of the rows
- *   to change, where that can be told more cheaply than by reading every row.
+ * @property {string[]} [reads] The columns that it takes and gives, if those are few of the table's.
  */
 
 function fingerprintOf(rules) {
@@ -35,36 +34,39 @@ function fingerprintOf(rules) {
 export const differsFrom = (row, columns) =>
   Object.entries(columns).some(([name, value]) => !isDeepStrictEqual(row[name], value));
 
-async function* readEveryRow({ db }, { table, columnsOf }) {
+/** Works from the rows as they stand once locked, and gives the ids of those that it did not get. */
+async function rewriteLocked(services, { table, columnsOf }, ids, locking) {
+  if (ids.length === 0) return [];
   const id = idNameOf(table);
-  let rows = [];
-  do {
-    const onward = rows.length > 0 ? gt(table[id], rows.at(-1)[id]) : undefined;
-    rows = await db.select().from(table).where(onward).orderBy(table[id]).limit(BATCH);
-    yield rows.filter((row) => differsFrom(row, columnsOf(row))).map((row) => row[id]);
-  } while (rows.length === BATCH);
+  const wanted = services.db.select().from(table).where(inArray(table[id], ids));
+  const rows = await wanted.for('no key update', locking);
+  const outdated = rows.filter((row) => differsFrom(row, columnsOf(row)));
+  await rewriteRows(services, table, outdated, columnsOf);
+  const locked = new Set(rows.map((row) => row[id]));
+  return ids.filter((each) => !locked.has(each));
 }
 
-/** Works from the rows as they stand once locked, and gives the ids of those that it did not get. */
-const rewriteLocked = ({ db }, { table, columnsOf }, ids, locking) =>
-  db.transaction(async (db) => {
-    const id = idNameOf(table);
-    const wanted = db.select().from(table).where(inArray(table[id], ids));
-    const rows = await wanted.for('no key update', locking);
-    const outdated = rows.filter((row) => differsFrom(row, columnsOf(row)));
-    await rewriteRows({ db }, table, outdated, columnsOf);
-    const locked = new Set(rows.map((row) => row[id]));
-    return ids.filter((each) => !locked.has(each));
-  });
-
 async function reworkRows(services, rework) {
-  const { findOutdated = readEveryRow } = rework;
-  for await (const ids of findOutdated(services, rework)) {
-    for (const batch of inBatches(ids, BATCH)) {
-      // Waiting for one row while holding others could deadlock with a user's request.
-      const busy = await rewriteLocked(services, rework, batch, { skipLocked: true });
-      for (const id of busy) await rewriteLocked(services, rework, [id]);
-    }
+  const { table, columnsOf, reads } = rework;
+  const id = idNameOf(table);
+  const columns = reads && Object.fromEntries([id, ...reads].map((name) => [name, table[name]]));
+  const busy = [];
+  let lastId;
+  await workThrough(services, async (services, limit) => {
+    const rows = await services.db
+      .select(columns)
+      .from(table)
+      .where(lastId && gt(table[id], lastId))
+      .orderBy(table[id])
+      .limit(limit);
+    const ids = rows.filter((row) => differsFrom(row, columnsOf(row))).map((row) => row[id]);
+    // Waiting for one row while holding others could deadlock with a user's request.
+    busy.push(...(await rewriteLocked(services, rework, ids, { skipLocked: true })));
+    lastId = rows.at(-1)?.[id];
+    return rows.length;
+  });
+  for (const each of busy) {
+    await transaction(services, (services) => rewriteLocked(services, rework, [each]));
   }
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { MINUTE } from '#domain/basics/time.js';
 import { preparedOnce } from '../db/prepared.js';
+import { purgeRows } from '../db/purge.js';
 import { counters } from './tables.js';
 
 const given = sql.placeholder;
@@ -50,5 +51,6 @@ export const keepCountUntil = ({ db }, key, expiresAt) =>
 export const DROP_LAPSED_COUNTS = {
   name: 'drop lapsed counts',
   everyMs: 5 * MINUTE,
-  run: ({ db, clock }) => db.delete(counters).where(lte(counters.expiresAt, clock.now())),
+  run: (services) =>
+    purgeRows(services, counters.key, { where: lte(counters.expiresAt, services.clock.now()) }),
 };
