@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatRupeesShort } from '#domain/basics/rupees.js';
 import { countOf } from '#domain/basics/words.js';
+import { usePinsQuery } from '../../redux/api/searchApi';
 import { EmptyState } from '../kit';
 import { MapCanvas } from '../shared/map/MapCanvas';
 import { canShowMap } from '../shared/map/mapSupport';
@@ -12,16 +13,18 @@ import { partingZoom, pinsOf } from './clusters';
 import { MarkerFace, PositionFace } from './MarkerFace';
 import { NearMe } from './NearMe';
 import { PinsStatus } from './PinsStatus';
+import { searchedBox } from './searchedBox';
 import { SpotPreview } from './SpotPreview';
 import { usePinGroups } from './usePinGroups';
 import { useResultsView } from './useResultsView';
 
 function PinnedResults({ filters, onPickLocality }) {
   const [size, onLayout] = useSize();
-  const [view, setView] = useResultsView(filters, size);
+  const whole = usePinsQuery({ ...filters, bbox: searchedBox(filters).join() });
+  const [view, setView] = useResultsView(whole, filters, size);
   const [spot, setSpot] = useState(null);
   const [position, setPosition] = useState(null);
-  const { query, index, groups } = usePinGroups(filters, view, size);
+  const { query, index, groups } = usePinGroups(whole, filters, view, size);
   const isPartial = query.data?.isPartial;
 
   function showPosition(found) {

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { cityById } from '#domain/basics/cities.js';
 import { distanceKm } from '#domain/basics/geo.js';
 import { findLocality } from '#domain/localities.js';
-import { usePinsQuery } from '../../redux/api/searchApi';
 import { ZOOM, boxHolding, isSameView, viewShowing } from '../shared/map/viewport/views';
 import { searchedBox } from './searchedBox';
 
@@ -35,17 +34,13 @@ function openingView(filters, size) {
 }
 
 /** The map's view and its setter. It fits itself to each search's results until the user moves it. */
-export function useResultsView(filters, size) {
+export function useResultsView({ currentData }, filters, size) {
   const [view, setView] = useState(() => openingView(filters, size));
   const [fitted, setFitted] = useState({ view });
   const occasion = JSON.stringify([filters, size.width, size.height]);
   // A screen beneath another has no size in a browser.
   const hasRoom = size.width > MARGINS.width && size.height > MARGINS.height;
   const isToFit = hasRoom && fitted.occasion !== occasion && isSameView(view, fitted.view);
-  const { currentData } = usePinsQuery(
-    { ...filters, bbox: searchedBox(filters).join() },
-    { skip: !isToFit },
-  );
   if (isToFit && currentData) {
     const pins = currentData.isPartial ? withoutOutskirts(currentData.items) : currentData.items;
     const fitting = pins.length > 0 ? viewFitting(boxHolding(pins), size) : view;
