@@ -103,6 +103,12 @@ export function driveLocalServer(url) {
     smsTo,
     codeSentTo,
     signIn,
+    /** Gives a signed-in client's session a fresh code. */
+    async confirm(client) {
+      const phone = client.user.phoneE164;
+      await client.post('/auth/otp', { phone });
+      await client.post('/auth/confirm', { code: await codeSentTo(phone) });
+    },
     staff: (index = 0) =>
       (staffClients[index] ??= signIn({ phone: STAFF_ACCOUNTS[index].phoneE164 })),
     addListings,

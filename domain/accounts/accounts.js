@@ -13,7 +13,12 @@ export const SIGN_IN = {
   addressLock: 15 * MINUTE,
   wrongTriesPerHour: 20,
   sessionLifetime: 90 * DAY,
+  freshFor: 15 * MINUTE,
 };
+
+/** Whether a session has shown lately enough that it holds the phone, and not only a token. */
+export const hasFreshCode = ({ confirmedAt }, now) =>
+  confirmedAt !== null && now - confirmedAt <= SIGN_IN.freshFor;
 
 const CODE_HINT = `Enter the ${SIGN_IN.codeLength}-digit code`;
 

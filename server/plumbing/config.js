@@ -25,6 +25,13 @@ const settings = z.object({
     .regex(/^postgres(ql)?:\/\//, 'an address that starts with postgres://')
     .optional(),
   SECRET: z.string().min(32, 'at least 32 characters long').optional(),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'the address at which users reach the server, such as https://chaabi.example',
+    })
+    .transform((url) => new URL(url).origin)
+    .optional(),
   SMS_MODULE: z.string().optional(),
   GATEWAY_MODULE: z.string().optional(),
   PHONE_COUNTRIES: commaList(
@@ -58,6 +65,7 @@ export function readConfig(environment, defaults = {}) {
     dataDir: path.resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     secret: data.SECRET,
+    publicUrl: data.PUBLIC_URL,
     smsModule: data.SMS_MODULE,
     gatewayModule: data.GATEWAY_MODULE,
     phoneCountries: data.PHONE_COUNTRIES,

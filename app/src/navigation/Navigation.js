@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { QueryView, Screen, SheetProvider, TopBar } from '../components/kit';
+import { FreshCodeProvider } from '../components/shared/codes/FreshCode';
 import { colors } from '../constants/theme';
 import { useConnectionWatch } from '../hooks/useConnectionWatch';
 import { UserContext } from '../hooks/useUser';
@@ -46,7 +47,9 @@ export function Navigation() {
     <UserContext key={user?.id} value={user}>
       <NavigationContainer linking={linking} theme={THEME} documentTitle={DOCUMENT_TITLE}>
         <SheetProvider>
-          <AccountStack user={user} />
+          <FreshCodeProvider>
+            <AccountStack user={user} />
+          </FreshCodeProvider>
         </SheetProvider>
       </NavigationContainer>
     </UserContext>

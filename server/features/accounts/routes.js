@@ -1,6 +1,7 @@
 import { profileChangesSchema } from '#domain/accounts/accounts.js';
 import { emptyShape } from '../../plumbing/http/shapes.js';
 import { deleteAccount } from './deletion.js';
+import { requireFreshCode } from './fresh-code.js';
 import { updateUser, userShape } from './users.js';
 
 export function profileRoutes(app, services) {
@@ -16,8 +17,11 @@ export function profileRoutes(app, services) {
 
   app.delete(
     '/me',
-    { schema: { summary: 'Delete the account', response: { 200: emptyShape } } },
+    {
+      schema: { summary: 'Delete the account. Needs a fresh code.', response: { 200: emptyShape } },
+    },
     async ({ user }) => {
+      requireFreshCode(services, user);
       await deleteAccount(services, user);
       return {};
     },

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { SIGN_IN, codeField } from '#domain/accounts/accounts.js';
+import { SIGN_IN, codeField, codeSchema } from '#domain/accounts/accounts.js';
 import { countryOfPhone, phoneField } from '#domain/input/phone.js';
 import { invalid } from '../../plumbing/errors.js';
 import { emptyShape } from '../../plumbing/http/shapes.js';
@@ -7,7 +7,7 @@ import { addressKey } from '../../plumbing/limits/request-rates.js';
 import { userShape } from '../accounts/users.js';
 import { redeemCode, sendCode } from './codes.js';
 import { signToken } from './guard.js';
-import { signOut, startSession } from './sessions.js';
+import { confirmSession, signOut, startSession } from './sessions.js';
 
 /** @type {import('../idempotency/repeats.js').Repeat} */
 const WITHOUT_THE_NUMBER = {
@@ -65,6 +65,24 @@ export function authRoutes(app, services) {
       });
       const { user, session } = await startSession(services, phoneE164);
       return { token: signToken(app, { user, session }), user };
+    },
+  );
+
+  app.post(
+    '/auth/confirm',
+    {
+      schema: {
+        summary: 'Give a code from POST /auth/otp, for the calls that need a fresh one',
+        body: codeSchema,
+        response: { 200: emptyShape },
+      },
+    },
+    async (request) => {
+      const { user, body } = request;
+      const address = addressKey(services.config, request);
+      await redeemCode(services, { phoneE164: user.phoneE164, code: body.code, address });
+      await confirmSession(services, user);
+      return {};
     },
   );
 

@@ -22,7 +22,11 @@ export const startSession = (services, phoneE164) =>
     await announce(services, 'signedIn', { user });
     const [session] = await db
       .insert(sessions)
-      .values({ userId: user.id, expiresAt: later(clock.now(), SIGN_IN.sessionLifetime) })
+      .values({
+        userId: user.id,
+        confirmedAt: clock.now(),
+        expiresAt: later(clock.now(), SIGN_IN.sessionLifetime),
+      })
       .returning();
     return { user, session };
   });
@@ -32,7 +36,11 @@ export const startSession = (services, phoneE164) =>
  * Requests that arrive together share one query, and nothing is kept from one query to the next.
  */
 export function sessionUserFinder({ db, clock }) {
-  const columns = { ...getTableColumns(users), sessionEnd: sessions.expiresAt };
+  const columns = {
+    ...getTableColumns(users),
+    sessionEnd: sessions.expiresAt,
+    confirmedAt: sessions.confirmedAt,
+  };
   const found = db
     .select(columns)
     .from(sessions)
@@ -58,6 +66,9 @@ export function sessionUserFinder({ db, clock }) {
     return user?.sessionEnd > clock.now() && !user.deletedAt ? withRoles(user) : undefined;
   };
 }
+
+export const confirmSession = ({ db, clock }, user) =>
+  db.update(sessions).set({ confirmedAt: clock.now() }).where(eq(sessions.id, user.sessionId));
 
 const endSessions = (services, userId, where) =>
   transaction(services, async (services) => {

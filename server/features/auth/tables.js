@@ -11,7 +11,13 @@ export const codes = pgTable('codes', {
 
 export const sessions = pgTable(
   'sessions',
-  { id: primaryId(), userId: userRef().notNull(), expiresAt: instant().notNull() },
+  {
+    id: primaryId(),
+    userId: userRef().notNull(),
+    /** When it last gave a code, if that is known. */
+    confirmedAt: instant(),
+    expiresAt: instant().notNull(),
+  },
   (table) => [
     index('sessions_by_user').on(table.userId),
     index('sessions_by_expiry').on(table.expiresAt),

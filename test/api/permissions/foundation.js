@@ -24,6 +24,11 @@ export default [
       return { body: { phone, code: await server.codeSentTo(phone) } };
     },
   },
+  {
+    route: 'POST /auth/confirm',
+    expect: signedIn(400),
+    prepare: () => ({ body: { code: '000000' } }),
+  },
   { route: 'POST /auth/sign-out', expect: signedIn(), spendsCaller: true },
   { route: 'GET /me', expect: signedIn() },
   { route: 'DELETE /me', expect: signedIn(), spendsCaller: true },

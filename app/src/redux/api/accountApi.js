@@ -9,6 +9,9 @@ async function keepProfile(arg, { dispatch, queryFulfilled }) {
 export const accountApi = addEndpoints([], (build) => ({
   sendCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/otp', data }) }),
   verifyCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/verify', data }) }),
+  confirmCode: build.mutation({
+    query: (data) => ({ method: 'POST', url: '/auth/confirm', data }),
+  }),
   profile: build.query({ query: () => '/me', onQueryStarted: keepProfile }),
   changeProfile: build.mutation({
     query: (data) => ({ method: 'PATCH', url: '/me', data }),
@@ -19,6 +22,7 @@ export const accountApi = addEndpoints([], (build) => ({
 
 export const {
   useChangeProfileMutation,
+  useConfirmCodeMutation,
   useProfileQuery,
   useSendCodeMutation,
   useSettingsQuery,

@@ -11,6 +11,7 @@ import {
   Text,
   useConfirm,
 } from '../../components/kit';
+import { useWithFreshCode } from '../../components/shared/codes/FreshCode';
 import { deleteAccount } from '../../redux/session';
 import { withToast } from '../../services/toasts';
 
@@ -49,6 +50,7 @@ function Points({ title, icon, color, points }) {
 export function DeleteAccountScreen() {
   const dispatch = useDispatch();
   const confirm = useConfirm();
+  const withFreshCode = useWithFreshCode();
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function askAndDelete() {
@@ -61,7 +63,10 @@ export function DeleteAccountScreen() {
     });
     if (!isSure) return;
     setIsDeleting(true);
-    await withToast(dispatch(deleteAccount()), 'Your account is deleted');
+    await withToast(
+      withFreshCode(() => dispatch(deleteAccount())),
+      'Your account is deleted',
+    );
     setIsDeleting(false);
   }
 

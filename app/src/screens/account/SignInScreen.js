@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { CodeForm } from '../../components/account/CodeForm';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { PhoneForm } from '../../components/account/PhoneForm';
 import { Body, Button, Logo, Screen, StepContent, Text, TopBar } from '../../components/kit';
+import { CodeForm } from '../../components/shared/codes/CodeForm';
 import { useVerifyCodeMutation } from '../../redux/api/accountApi';
 import { beginSession } from '../../redux/session';
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { payoutAccountSchema, withRepeatedAccountNo } from '#domain/payments/payees.js';
-import { CodeForm } from '../../components/account/CodeForm';
 import {
   Body,
   Button,
@@ -11,6 +10,7 @@ import {
   useLeaveGuard,
 } from '../../components/kit';
 import { BankFields, EMPTY_BANK_FIELDS } from '../../components/payments/BankFields';
+import { CodeForm } from '../../components/shared/codes/CodeForm';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useSendCodeMutation } from '../../redux/api/accountApi';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { SIGN_IN, codeSchema, digitsOfCode, formatPhone } from '#domain/accounts/accounts.js';
 import { SECOND } from '#domain/basics/time.js';
-import { useNow } from '../../hooks/useNow';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSendCodeMutation } from '../../redux/api/accountApi';
-import { serverNow } from '../../services/serverClock';
-import { withToast } from '../../services/toasts';
-import { Button, Text, TextField } from '../kit';
+import { useNow } from '../../../hooks/useNow';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSendCodeMutation } from '../../../redux/api/accountApi';
+import { serverNow } from '../../../services/serverClock';
+import { withToast } from '../../../services/toasts';
+import { Button, Text, TextField } from '../../kit';
 
 function ResendButton({ phoneE164, onSent }) {
   const [sendCode, { isLoading }] = useSendCodeMutation();
