@@ -21,7 +21,7 @@ const ADDRESS = new RegExp(
   'i',
 );
 const PITCH =
-  /(?:\d[\d.]* ?)?(?:%|\bpercent\b)|₹|\b(?:whats ?app|brokerage|(?:call|contact|pay|dm|sms)[ :]+(?:(?:me|us|now|at|on|to|via|for|advance|token)\b|[+\d]))/i;
+  /\b\d\d?(?:\.\d+)? ?(?:%|percent\b)|\bpercent\b|₹|\b(?:whats ?app|brokerage|(?:call|contact|pay|dm|sms)[ :]+(?:(?:me|us|now|at|on|to|via|for|advance|token)\b|[+\d]))/i;
 
 function numberStart(name) {
   const figures = figuresIn(name);

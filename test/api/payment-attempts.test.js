@@ -30,6 +30,7 @@ test('a closed key never pays, binds only its own user, and goes with their acco
 
   assert.equal((await pay(other, {}, 'key')).status, 'authorized');
   assert.equal(await close(payer, 'key'), null);
+  await server.confirm(payer);
   await payer.delete('/me');
   assert.equal(await server.db.$count(closedAttempts, eq(closedAttempts.userId, payer.user.id)), 0);
 });

@@ -8,7 +8,7 @@ import { setStaff } from '../../server/features/accounts/users.js';
 import { signToken } from '../../server/features/auth/guard.js';
 import { startSession } from '../../server/features/auth/sessions.js';
 import { codes } from '../../server/features/auth/tables.js';
-import { suspendReported } from '../../server/features/reports/decisions.js';
+import { upholdReport } from '../../server/features/reports/decisions.js';
 import { transaction } from '../../server/plumbing/services.js';
 import { reportAsStranger } from '../support/reports.js';
 import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
@@ -155,7 +155,8 @@ test('a sign-in during a suspension is refused', { skip: !isOnPostgres }, async 
   const { phone, staff, reportId } = await reportedOwner();
   const { code } = await numberWithCode(phone);
   const { request } = await overlap(
-    (services) => suspendReported(services, staff.user, reportId, 'A broker'),
+    (services) =>
+      upholdReport(services, staff.user, reportId, { reason: 'A broker', suspend: true }),
     () => verify(phone, code),
   );
   await assertRefused(request, 403, { code: 'suspended' });
