@@ -2,7 +2,7 @@ import { noticeKinds } from './entries.js';
 import { TEXT } from './values.js';
 
 export const ACCOUNT_NOTICES = noticeKinds(
-  { values: { last4: TEXT } },
+  { topic: 'security', values: { last4: TEXT } },
   {
     payout_account_set: {
       opens: () => ['Payouts'],

@@ -1,7 +1,7 @@
 import { noticeKinds, pageOf } from './entries.js';
 
 export const AGREEMENT_NOTICES = noticeKinds(
-  { opens: pageOf('Agreement', 'agreementId') },
+  { topic: 'services', opens: pageOf('Agreement', 'agreementId') },
   {
     agreement_drafting: {
       title: 'We are drafting your agreement',

@@ -4,6 +4,7 @@ import { INSTANT, RUPEES } from './values.js';
 
 export const BOOKING_NOTICES = noticeKinds(
   {
+    topic: 'services',
     opens: pageOf('Booking', 'bookingId'),
     values: {
       service: { say: (category) => CATEGORIES[category].name },

@@ -45,6 +45,9 @@ function entryOf({ kind, variant }) {
   return { ...entry, ...otherWords, values: { ...entry.values, person: PERSON } };
 }
 
+export const topicOf = ({ kind, variant }) =>
+  NOTICES[kind].variants?.[variant]?.topic ?? NOTICES[kind].topic;
+
 export const isTexted = (notice) => Boolean(entryOf(notice).sms);
 
 /** Those of a new notice's `values` that its words need, as they are stored. */

@@ -2,7 +2,7 @@ import { noticeKinds, pageOf } from './entries.js';
 import { LISTING } from './values.js';
 
 export const ENQUIRY_NOTICES = noticeKinds(
-  { opens: pageOf('Thread', 'enquiryId'), values: { listing: LISTING } },
+  { topic: 'enquiries', opens: pageOf('Thread', 'enquiryId'), values: { listing: LISTING } },
   {
     enquiry_received: {
       title: 'New enquiry',
@@ -25,6 +25,7 @@ export const ENQUIRY_NOTICES = noticeKinds(
         listing_deleted: { body: '{listing}, which you asked about, was removed by its owner.' },
         account_deleted: { body: 'The other person has deleted their account.' },
         suspended: {
+          topic: 'scams',
           body: 'We have suspended the other person. Send them no money.',
           sms: 'We have suspended someone you were talking to. Send them no money. See who in your inbox.',
         },

@@ -6,6 +6,7 @@ export const ownListingsIn = (status) => () => ['MyListings', { status }];
 
 export const LISTING_NOTICES = noticeKinds(
   {
+    topic: 'listings',
     opens: pageOf('ListingDetail', 'listingId'),
     values: { listing: LISTING, locality: TEXT, closesOn: DATE, days: TEXT },
   },
@@ -23,6 +24,7 @@ export const LISTING_NOTICES = noticeKinds(
       sms: 'Your listing needs changes. We could not verify your property in {locality}. See why in My listings.',
     },
     still_available: {
+      topic: 'reminders',
       title: 'Still available?',
       body: '{listing} closes on {closesOn} unless you confirm it.',
       sms: 'Still available? {listing} closes on {closesOn} unless you confirm it in My listings.',

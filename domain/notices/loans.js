@@ -1,7 +1,7 @@
 import { noticeKinds } from './entries.js';
 
 export const LOAN_NOTICES = noticeKinds(
-  { opens: () => ['Loans'], body: 'Open Loans to read their note.' },
+  { topic: 'services', opens: () => ['Loans'], body: 'Open Loans to read their note.' },
   {
     loan_submitted: {
       title: 'Loan request sent',

@@ -4,6 +4,7 @@ import { RUPEES, TEXT } from './values.js';
 
 export const PAYMENT_NOTICES = noticeKinds(
   {
+    topic: 'tenancies',
     opens: pageOf('Receipt', 'paymentId'),
     values: { amount: RUPEES, total: RUPEES, cashback: RUPEES, reason: TEXT },
   },

@@ -10,7 +10,12 @@ const OFFER_TERMS = {
 };
 
 const VISIT_NOTICES = noticeKinds(
-  { opens, values: { listing: LISTING, startsAt: INSTANT }, body: '{listing}: {startsAt}' },
+  {
+    topic: 'enquiries',
+    opens,
+    values: { listing: LISTING, startsAt: INSTANT },
+    body: '{listing}: {startsAt}',
+  },
   {
     visit_proposed: {
       title: 'Visit proposed',
@@ -32,6 +37,7 @@ const VISIT_NOTICES = noticeKinds(
       },
     },
     visit_reminder: {
+      topic: 'reminders',
       title: 'Visit coming up',
       sms: 'Reminder of your visit on {startsAt}: {listing}.',
       variants: {
@@ -45,7 +51,12 @@ const VISIT_NOTICES = noticeKinds(
 );
 
 const OFFER_NOTICES = noticeKinds(
-  { opens, values: { listing: LISTING, terms: OFFER_TERMS }, body: '{listing}: {terms}' },
+  {
+    topic: 'enquiries',
+    opens,
+    values: { listing: LISTING, terms: OFFER_TERMS },
+    body: '{listing}: {terms}',
+  },
   {
     offer_proposed: {
       title: 'Offer made',

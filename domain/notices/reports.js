@@ -3,7 +3,7 @@ import { ownListingsIn } from './listings.js';
 import { LISTING } from './values.js';
 
 export const REPORT_NOTICES = noticeKinds(
-  { values: { listing: LISTING } },
+  { topic: 'listings', values: { listing: LISTING } },
   {
     report_decided: {
       title: 'Thank you for your report',
@@ -22,6 +22,7 @@ export const REPORT_NOTICES = noticeKinds(
       },
     },
     scam_warning: {
+      topic: 'scams',
       opens: (notice) =>
         (notice.enquiryId ? pageOf('Thread', 'enquiryId') : pageOf('Receipt', 'paymentId'))(notice),
       title: 'Scam warning: send no money',
@@ -42,6 +43,7 @@ export const REPORT_NOTICES = noticeKinds(
       sms: 'Your listing was taken down. {listing} is out of search. See why in My listings.',
     },
     account_suspended: {
+      topic: 'security',
       ownPage: {
         text: 'A suspension closes your listings and enquiries. Once it is lifted, you can bring your listings back.',
         next: 'Open My listings',
@@ -52,6 +54,7 @@ export const REPORT_NOTICES = noticeKinds(
       sms: 'Your account is suspended. Our team found that it broke the terms of use.',
     },
     account_restored: {
+      topic: 'security',
       opens: ownListingsIn('closed'),
       title: 'Your account is restored',
       body: 'You can sign in again, and bring your listings back from My listings.',

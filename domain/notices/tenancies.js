@@ -6,6 +6,7 @@ const TO_A_TYPED_ACCOUNT = 'This was a card payment to an account that your tena
 
 export const TENANCY_NOTICES = noticeKinds(
   {
+    topic: 'tenancies',
     opens: pageOf('Tenancy', 'tenancyId'),
     values: {
       role: { say: (role) => ROLES[role].toLowerCase() },
@@ -64,20 +65,24 @@ export const TENANCY_NOTICES = noticeKinds(
       sms: 'Your {role} has withdrawn their notice. The term runs until {lastDay}.',
     },
     tenancy_expiring: {
+      topic: 'reminders',
       title: 'Your tenancy ends on {lastDay}',
       body: 'You can renew it from the rent book.',
     },
     rent_due_soon: {
+      topic: 'reminders',
       title: 'Rent for {month} is due soon',
       body: '{amount} is due on {dueDate}.',
       sms: 'Rent for {month} is due soon. {amount} is due on {dueDate}.',
     },
     rent_due: {
+      topic: 'reminders',
       title: 'Rent for {month} is due',
       body: '{amount} is due on {dueDate}.',
       sms: 'Rent for {month} is due. {amount} is due on {dueDate}.',
     },
     rent_overdue: {
+      topic: 'reminders',
       title: 'Rent for {month} is overdue',
       body: '{amount} was due on {dueDate}.',
       sms: 'Rent for {month} is overdue. {amount} was due on {dueDate}.',

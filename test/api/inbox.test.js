@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { DAY } from '#domain/basics/time.js';
+import { MAX_SMS_LENGTH } from '#domain/notices/sms-text.js';
 import { createLocalSms } from '../../dev/stand-ins/sms.js';
 import { notify } from '../../server/features/notifications/notify.js';
 import { SMS_COPIES, sendSmsCopies } from '../../server/features/notifications/sms-copies.js';
@@ -81,7 +82,7 @@ test('sweeps that run together send each copy once, short and with nothing like 
   const copies = await copiesTo(member);
   assert.equal(copies.length, 60);
   assert.doesNotMatch(copies[0], /\d{6}/);
-  assert.equal(copies[0].length, SMS_COPIES.maxLength);
+  assert.equal(copies[0].length, MAX_SMS_LENGTH);
 });
 
 test('a failing provider fails no enquiry, and is tried only so many times', async () => {

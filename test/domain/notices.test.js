@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { NOTICES, noticeText, valuesToStore } from '#domain/notices/catalogue.js';
 import { placeholdersIn } from '#domain/notices/sentences.js';
+import { MAX_SMS_LENGTH, fitForSms } from '#domain/notices/sms-text.js';
 import { actionValuesToStore, describeAction } from '#domain/notices/staff-actions.js';
+import { TOPICS } from '#domain/notices/topics.js';
 
-test('every kind and variant has a title, a body, a screen and a kind for each value', () => {
+test('every kind and variant has a title, a body, a topic, a screen and a kind for each value', () => {
   for (const [kind, entry] of Object.entries(NOTICES)) {
     for (const otherWords of Object.values(entry.variants ?? [{}])) {
-      const { title, body, sms, values = {}, opens, ownPage } = { ...entry, ...otherWords };
-      assert.ok(title && body && (opens || ownPage), kind);
+      const { title, body, sms, values = {}, opens, ownPage, topic } = { ...entry, ...otherWords };
+      assert.ok(title && body && topic in TOPICS && (opens || ownPage), kind);
       const unknown = placeholdersIn(body, sms).filter((name) => !(name in values));
       assert.deepEqual(
         [
@@ -57,4 +60,16 @@ test('a staff action is worded from its values, and without them once they are e
     note: '₹1,500, Sample Pipes',
   });
   assert.deepEqual(describeAction({ kind, values: null, staffName }), { ...words, note: null });
+});
+
+test('a link stays whole in a text of any length, whatever digits it has', () => {
+  const words = fc.string({ maxLength: 400, size: 'max' });
+  const property = fc.property(words, fc.stringMatching(/^\w{0,20}\d{6,20}$/), (before, token) => {
+    const link = `https://chaabi.example/stop/${token}`;
+    const text = fitForSms(`${before} ${link} stops it.`, link);
+    assert.ok(text.endsWith(` ${link} stops it.`));
+    assert.ok(text.length <= MAX_SMS_LENGTH);
+    assert.doesNotMatch(text.replace(link, ''), /\d{6}/);
+  });
+  fc.assert(property, { seed: 1 });
 });

@@ -68,9 +68,10 @@ const wrongTryLimits = (key, address) => [
 /**
  * Uses up the number's code. Call it outside any transaction, so that wrong tries stay counted.
  * @param {{ phoneE164: string, code: string, address: string }} attempt `address` is an `addressKey`.
+ * @param {{ keep?: boolean }} [options] `keep` only checks it, so that it can be given again.
  * @throws A field error on `code`, or a 429 while the number is locked.
  */
-export async function redeemCode(services, { phoneE164, code, address }) {
+export async function redeemCode(services, { phoneE164, code, address }, { keep } = {}) {
   const key = phoneKey(services.config, phoneE164);
   const isRight = await transaction(services, async (services) => {
     const { db, clock, config } = services;
@@ -82,17 +83,18 @@ export async function redeemCode(services, { phoneE164, code, address }) {
         throw tryLater('too_many_tries', 'Too many wrong codes', expiresAt - clock.now());
       }
     }
-    const [used] = await db
-      .delete(codes)
+    const [right] = await db
+      .select()
+      .from(codes)
       .where(
         and(
           eq(codes.phoneKey, key),
           eq(codes.codeHash, hashOf(config, phoneE164, code)),
           gt(codes.sentAt, oldestValid(clock)),
         ),
-      )
-      .returning();
-    if (used) return true;
+      );
+    if (right && !keep) await db.delete(codes).where(eq(codes.phoneKey, key));
+    if (right) return true;
     for (const limit of limits) {
       const until = later(clock.now(), limit.lock);
       const { count } = await addToCount(services, limit.key, { until });

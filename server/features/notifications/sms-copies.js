@@ -1,6 +1,8 @@
 import { eq, exists, inArray, lte, sql } from 'drizzle-orm';
 import { MINUTE, later } from '#domain/basics/time.js';
-import { noticeText } from '#domain/notices/catalogue.js';
+import { topicOf } from '#domain/notices/catalogue.js';
+import { smsText } from '#domain/notices/sms-text.js';
+import { TOPICS } from '#domain/notices/topics.js';
 import { whileMore } from '../../plumbing/db/batches.js';
 import { transaction } from '../../plumbing/services.js';
 import { sendSms } from '../../plumbing/sms.js';
@@ -9,19 +11,9 @@ import { selectBlocksBetween } from '../blocks/blocks.js';
 import { selectNotices } from './stored.js';
 import { notifications } from './tables.js';
 
-export const SMS_COPIES = { tries: 4, retryAfter: 5 * MINUTE, maxLength: 300 };
+export const SMS_COPIES = { tries: 4, retryAfter: 5 * MINUTE };
 
 const BATCH = 25;
-
-/** Phones offer any six digits in an SMS as a sign-in code, so long numbers are spaced out. */
-function smsText(notice) {
-  const text = `Chaabi: ${noticeText(notice, 'sms')}`
-    .replace(/\s+/g, ' ')
-    .replace(/\d{6,}/g, (digits) => digits.match(/\d{1,3}/g).join(' '));
-  const letters = [...text];
-  const { maxLength } = SMS_COPIES;
-  return letters.length > maxLength ? `${letters.slice(0, maxLength - 1).join('')}…` : text;
-}
 
 const among = (copies) =>
   inArray(
@@ -55,7 +47,8 @@ const claimDueCopies = (services) =>
 
 /** @returns {Promise<boolean>} Whether the copy needs no further try. */
 async function trySending({ sms, log }, copy) {
-  if (!copy.to || !copy.smsAlerts || copy.isAcrossBlock) return true;
+  if (!copy.to || (TOPICS[topicOf(copy)].name && !copy.smsAlerts) || copy.isAcrossBlock)
+    return true;
   try {
     await sendSms(sms, { to: copy.to, text: smsText(copy) });
     return true;
