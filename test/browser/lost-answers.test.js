@@ -83,7 +83,7 @@ test('a heart that was undone since is no repeat of the one whose answer was los
 });
 
 test('deleting an account is reported as done', async () => {
-  const person = await open(await server.signIn(), 'profile');
+  const person = await open(await server.signIn(), 'settings');
   await person.press('Delete account');
   await person.press('Delete my account');
   await loseAnswer(person, '**/me');

@@ -71,6 +71,7 @@ test('a visitor reads the terms and the privacy notice, and keeps the number the
 test('a member thinks twice, then deletes their account', async () => {
   const member = await server.signIn();
   const person = await open(member, 'profile');
+  await person.press('Settings');
   await person.press('Delete account');
   await person.sees('What stays');
   await person.look('account-delete');

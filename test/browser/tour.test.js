@@ -64,6 +64,9 @@ test('every Profile row opens its screen', async () => {
     Loans: 'loans',
     City: 'city',
     'Saved addresses': 'addresses',
+    Settings: 'settings',
+  });
+  await followEach(await open(seeker, 'settings'), {
     'Terms of use': 'terms',
     'Privacy notice': 'privacy',
     'Delete account': 'delete-account',

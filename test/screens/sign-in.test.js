@@ -49,7 +49,7 @@ test('a session that the server has ended returns to sign-in', async () => {
 
 test('a member reads the legal pages, then deletes their account', async () => {
   const member = await server.signIn();
-  await launch(member, 'profile');
+  await launch(member, 'settings');
   await press('Terms of use');
   await sees('What Chaabi is');
   await press('Back');

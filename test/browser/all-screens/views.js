@@ -67,6 +67,7 @@ export const VIEWS = [
     { route: 'Addresses', filled: /Sample Residency/, empty: 'No saved addresses' },
     { route: 'Profile', filled: 'Sample Seeker', needsNoServer: true },
     { route: 'CityPicker', filled: 'Which city?', needsNoServer: true },
+    { route: 'Settings', filled: 'Delete account', needsNoServer: true },
     { route: 'Terms', filled: 'Terms of use', needsNoServer: true },
     { route: 'Privacy', filled: 'Privacy notice', needsNoServer: true },
     { route: 'DeleteAccount', filled: 'What stays', needsNoServer: true },

@@ -2,6 +2,7 @@ import { CityPickerScreen } from '../../screens/account/CityPickerScreen';
 import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen';
 import { LegalScreen } from '../../screens/account/LegalScreen';
 import { ProfileScreen } from '../../screens/account/ProfileScreen';
+import { SettingsScreen } from '../../screens/account/SettingsScreen';
 import { SignInScreen } from '../../screens/account/SignInScreen';
 
 export const accountRoutes = [
@@ -9,6 +10,7 @@ export const accountRoutes = [
   { name: 'Welcome', component: CityPickerScreen, path: 'welcome', audience: 'newcomer' },
   { name: 'Profile', component: ProfileScreen, path: 'profile', tab: { icon: 'user' } },
   { name: 'CityPicker', component: CityPickerScreen, path: 'city' },
+  { name: 'Settings', component: SettingsScreen, path: 'settings' },
   { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'delete-account' },
   { name: 'Terms', component: LegalScreen, path: 'terms', audience: 'anyone' },
   { name: 'Privacy', component: LegalScreen, path: 'privacy', audience: 'anyone' },

@@ -4,7 +4,6 @@ import { useDispatch } from 'react-redux';
 import { formatPhone, isStaff } from '#domain/accounts/accounts.js';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { MenuGroup, MenuLink } from '../../components/account/ProfileMenu';
-import { SmsAlertsRow } from '../../components/account/SmsAlertsRow';
 import { Avatar, Body, Row, Screen, Text, useConfirm } from '../../components/kit';
 import { shadows } from '../../constants/theme';
 import { useUser } from '../../hooks/useUser';
@@ -67,7 +66,7 @@ export function ProfileScreen() {
           />
           <MenuLink icon="percent" title="Loans" to="Loans" />
         </MenuGroup>
-        <MenuGroup title="Settings">
+        <MenuGroup title="Account">
           <Row
             icon="user"
             title="Name and email"
@@ -76,15 +75,15 @@ export function ProfileScreen() {
           />
           <MenuLink icon="map" title="City" detail={CITY_NAMES[user.cityId]} to="CityPicker" />
           <MenuLink icon="map-pin" title="Saved addresses" to="Addresses" />
-          <SmsAlertsRow />
-        </MenuGroup>
-        <MenuGroup title="About Chaabi">
-          <MenuLink icon="book-open" title="Terms of use" to="Terms" />
-          <MenuLink icon="lock" title="Privacy notice" to="Privacy" />
+          <MenuLink
+            icon="settings"
+            title="Settings"
+            detail="Alerts, security and privacy"
+            to="Settings"
+          />
         </MenuGroup>
         <View className="-mt-3 border-t border-line pt-3">
           <Row icon="log-out" title="Sign out" color="bad" trailing={null} onPress={signOut} />
-          <MenuLink icon="trash-2" title="Delete account" color="bad" to="DeleteAccount" />
         </View>
       </Body>
       <ProfileDetailsSheet user={user} isOpen={isEditing} onClose={() => setIsEditing(false)} />

@@ -1,0 +1,22 @@
+import { MenuGroup, MenuLink } from '../../components/account/ProfileMenu';
+import { SmsAlertsRow } from '../../components/account/SmsAlertsRow';
+import { Body, Screen } from '../../components/kit';
+
+export function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <Body>
+        <MenuGroup title="Alerts">
+          <SmsAlertsRow />
+        </MenuGroup>
+        <MenuGroup title="Privacy">
+          <MenuLink icon="lock" title="Privacy notice" to="Privacy" />
+          <MenuLink icon="book-open" title="Terms of use" to="Terms" />
+        </MenuGroup>
+        <MenuGroup title="Account">
+          <MenuLink icon="trash-2" title="Delete account" color="bad" to="DeleteAccount" />
+        </MenuGroup>
+      </Body>
+    </Screen>
+  );
+}
