@@ -1,6 +1,6 @@
 import { nextIstMidnight } from '#domain/basics/time.js';
 import { tryLater } from '../../plumbing/errors.js';
-import { addToCount, currentCount } from '../../plumbing/limits/counters.js';
+import { addToCount, copyCounts, currentCount } from '../../plumbing/limits/counters.js';
 import { phoneKey } from './users.js';
 
 /**
@@ -28,3 +28,11 @@ export async function spendDailyAllowance(services, user, limit) {
 /** @param {DailyLimit} limit */
 export const leftToday = async (services, user, { name, max }) =>
   max - (await currentCount(services, keyOf(services, user, name))).count;
+
+/** What one number has used today also counts against another. */
+export const carryDailyCounts = (services, fromPhone, toPhone) =>
+  copyCounts(services, {
+    from: phoneKey(services.config, fromPhone),
+    to: phoneKey(services.config, toPhone),
+    until: nextIstMidnight(services.clock.now()),
+  });

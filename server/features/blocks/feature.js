@@ -6,4 +6,9 @@ async function accountDeleted(services, { user }) {
   await leaveBlocksWithNumber(services, user);
 }
 
-export default { on: { signedIn: inheritBlocksOfNumber, accountDeleted } };
+async function numberChanged(services, { user, formerPhone }) {
+  await leaveBlocksWithNumber(services, { ...user, phoneE164: formerPhone });
+  await inheritBlocksOfNumber(services, { user });
+}
+
+export default { on: { signedIn: inheritBlocksOfNumber, accountDeleted, numberChanged } };

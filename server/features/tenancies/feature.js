@@ -3,6 +3,7 @@ import { actionRoutes } from './action-routes.js';
 import { markRent, releaseRent, reserveRent, unmarkRent } from './card-rent.js';
 import { leaveTenancies } from './departures.js';
 import { documentRoutes } from './document-routes.js';
+import { readdressInvitations } from './invitations.js';
 import { sendRentReminders } from './reminders.js';
 import { readingRoutes, startingRoutes } from './routes.js';
 
@@ -15,5 +16,6 @@ export default {
     paymentFailed: releaseRent,
     paymentRefunded: unmarkRent,
     accountDeleted: leaveTenancies,
+    numberChanged: readdressInvitations,
   },
 };

@@ -98,6 +98,15 @@ export const withdrawInvitation = (services, user, { id }) =>
     return changeTenancy(services, tenancy, closedInvitation());
   });
 
+/** Their senders still see the digits that they typed, and learn nothing of the new number. */
+export async function readdressInvitations({ db, config }, { user, formerPhone }) {
+  if (!formerPhone) return;
+  await db
+    .update(tenancies)
+    .set({ inviteeKey: phoneKey(config, user.phoneE164) })
+    .where(eq(tenancies.inviteeKey, phoneKey(config, formerPhone)));
+}
+
 const withInvitation = (services, user, id, answer) =>
   withAccountHeld(services, user, async (services) => {
     const isOpen = and(eq(tenancies.id, id), isInvited(services, user));

@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, ne, or, sql } from 'drizzle-orm';
 import { MINUTE } from '#domain/basics/time.js';
 import { preparedOnce } from '../db/prepared.js';
 import { purgeRows } from '../db/purge.js';
@@ -46,6 +46,23 @@ export async function currentCount({ db, clock }, key) {
 
 export const keepCountUntil = ({ db }, key, expiresAt) =>
   db.update(counters).set({ expiresAt }).where(eq(counters.key, key));
+
+/** Copies the counts that last `until` and name `from` to keys that name `to`. The higher stands. */
+export async function copyCounts({ db }, { from, to, until }) {
+  const counts = await db
+    .select()
+    .from(counters)
+    .where(and(eq(counters.expiresAt, until), sql`strpos(${counters.key}, ${from}) > 0`));
+  if (counts.length === 0) return;
+  await db
+    .insert(counters)
+    .values(counts.map((count) => ({ ...count, key: count.key.replace(from, to) })))
+    .onConflictDoUpdate({
+      target: counters.key,
+      set: { count: sql`excluded.count`, expiresAt: until },
+      setWhere: or(ne(counters.expiresAt, until), lt(counters.count, sql`excluded.count`)),
+    });
+}
 
 // Most counts lapse between two sweeps, so an index would save this nothing and slow each write.
 export const DROP_LAPSED_COUNTS = {
