@@ -124,7 +124,7 @@ test('upkeep vacuums, analyses and checkpoints', async (t) => {
     ).rows[0];
   await db.insert(marks).values([{ name: 'a' }, { name: 'b' }]);
   const before = await state();
-  await sweeps[0].run();
+  await sweeps[0].run({});
   const after = await state();
   assert.equal(after.reltuples, 2);
   assert.notEqual(after.checkpoint_lsn, before.checkpoint_lsn);
