@@ -9,11 +9,11 @@ import { reportTarget, runWithUsage } from '../../dev/tools/command-line.js';
 import { createRandom } from '../../dev/tools/random.js';
 import { findOrCreateUser } from '../../server/features/accounts/users.js';
 import { fingerprintOf } from '../../server/features/flags/fingerprint.js';
-import { findTwins } from '../../server/features/flags/photos.js';
+import { findReusedPhotos } from '../../server/features/flags/photos.js';
 import { encodePhoto } from '../../server/features/uploads/encode.js';
 import { SetupError } from '../../server/plumbing/errors.js';
+import { showInListings, storeFingerprints } from '../../test/support/store-fingerprints.js';
 import { withScratchServices } from '../support/scratch.js';
-import { storeFingerprints } from '../support/store-fingerprints.js';
 
 const USAGE = `Usage: node measure/scores/photo-flag.js [--stored <100 to 100000>] [--seed <text>]
 
@@ -49,16 +49,12 @@ async function originalAndCopy(seed, index) {
   };
 }
 
-/** For each fingerprint, those of the stored photos that the server takes it for. */
-async function lookUp(services, storedUrls, allBands) {
+/** For each fingerprint, the stored photo that the server takes it for, if any. */
+async function lookUp(services, allBands) {
   const asker = await findOrCreateUser(services, unusedPhone());
-  const urls = await storeFingerprints(services.db, asker.id, allBands);
-  const twins = (await findTwins(services, urls)).filter(({ otherUrl }) =>
-    storedUrls.includes(otherUrl),
-  );
-  return urls.map((url) =>
-    twins.filter((twin) => twin.url === url).map(({ otherUrl }) => otherUrl),
-  );
+  const photos = await storeFingerprints(services.db, asker.id, allBands);
+  const reused = await findReusedPhotos(services, [{ photos, ownerId: asker.id }]);
+  return photos.map((url) => reused.get(url)?.otherUrl);
 }
 
 function report(label, outcomes, target, isMet) {
@@ -77,27 +73,26 @@ async function score(services, { stored, seed }) {
     ...pairs.map(({ original }) => original),
     ...(await smallPictures(`${seed} stored`, stored - pairs.length)),
   ]);
+  await showInListings(services.db, owner, urls);
   const ofCopies = await lookUp(
     services,
-    urls,
     pairs.map(({ copy }) => copy),
   );
   const ofFresh = await lookUp(
     services,
-    urls,
     await smallPictures(`${seed} fresh`, stored * SHARES.fresh),
   );
 
   console.log(`Generated images, not photographs: ${groupDigits(stored)} stored, seed "${seed}"`);
   report(
     'Copies matched to their original',
-    ofCopies.map((matches, index) => matches.includes(urls[index])),
+    ofCopies.map((match, index) => match === urls[index]),
     `at least ${TARGETS.caught * 100}%`,
     (share) => share >= TARGETS.caught,
   );
   report(
     'New pictures flagged',
-    ofFresh.map((matches) => matches.length > 0),
+    ofFresh,
     `under ${TARGETS.falselyFlagged * 100}%`,
     (share) => share < TARGETS.falselyFlagged,
   );

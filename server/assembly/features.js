@@ -9,6 +9,8 @@ import { checkReactions } from '../plumbing/events.js';
  * @property {import('../plumbing/sweeps.js').Sweep[]} [sweeps]
  * @property {Record<string, (services: Services, event: object) => Promise<unknown>>} [on] Reactions
  *   to other features' events. They run in the event's transaction, so one that throws undoes it.
+ * @property {import('../features/accounts/belongings.js').Belongings[]} [belongings] What a deleted
+ *   account may have too many of to clear on `accountDeleted`.
  * @property {Record<string, (services: Services, filter: { cityId?: string }) =>
  *   Promise<{ waiting: number, overdue: number }>>} [queues] Counts for the staff desk.
  *

@@ -13,6 +13,8 @@ import { inBackground } from './services.js';
  * @property {boolean} [last] Carries out what other sweeps queue, so `runAll` leaves it to the end.
  */
 
+const STOPPING = new Error('The server is stopping');
+
 const laneOf = (sweep) => ({ sweep, inTurn: pLimit(1) });
 
 /**
@@ -24,16 +26,15 @@ export function scheduleSweeps(services, sweeps, upkeep) {
     .toSorted((a, b) => Number(a.last ?? false) - Number(b.last ?? false))
     .map(laneOf);
   const lanes = [...dueByClock, ...upkeep.map(laneOf)];
-  const stopper = new AbortController();
-  const stopping = stopper.signal;
+  let stopper = new AbortController();
   let timers = [];
 
-  const run = (sweep) => sweep.run({ ...inBackground(services), stopping });
+  const run = (sweep) => sweep.run({ ...inBackground(services), stopping: stopper.signal });
 
   function tick({ sweep, inTurn }) {
     if (inTurn.activeCount + inTurn.pendingCount > 0) return;
     inTurn(run, sweep).catch((err) => {
-      if (err !== stopping.reason) services.log.error({ err, sweep: sweep.name }, 'sweep failed');
+      if (err !== STOPPING) services.log.error({ err, sweep: sweep.name }, 'sweep failed');
     });
   }
 
@@ -48,9 +49,10 @@ export function scheduleSweeps(services, sweeps, upkeep) {
     },
     /** Waits only for the batches under way. The rest is still due at the next start. */
     async stop() {
-      stopper.abort();
+      stopper.abort(STOPPING);
       timers.forEach(clearInterval);
       await Promise.all(lanes.map(({ inTurn }) => inTurn(() => {})));
+      stopper = new AbortController();
     },
   };
 }

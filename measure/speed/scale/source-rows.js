@@ -5,7 +5,7 @@ import { DAY } from '#domain/basics/time.js';
 import { CARD_FIELDS } from '#domain/listings/cards.js';
 import { OWN_FIELDS } from '#domain/listings/changes.js';
 import { openDatabase } from '../../../server/plumbing/db/open.js';
-import { columnsOf, insertListings, listingBatches } from '../../support/listings.js';
+import { columnsOf, insertListings, listingBatches } from '../../../test/support/bulk-listings.js';
 import { buildOnce } from './kept-postgres.js';
 
 const ROWS_PER_SLICE = 25_000;

@@ -25,3 +25,6 @@ export const suspensions = pgTable('suspensions', {
 
 /** Files of deleted accounts, noted in the deletion's transaction so that a crash leaves none behind. */
 export const filesToErase = pgTable('files_to_erase', { key: text().primaryKey() });
+
+/** Deleted accounts that had too much to clear in one transaction. */
+export const accountsToClear = pgTable('accounts_to_clear', { userId: userRef().primaryKey() });

@@ -1,13 +1,15 @@
 import { MINUTE } from '#domain/basics/time.js';
+import { belongings, forgetReveals } from './belongings.js';
 import { remindAndLapseVisits } from './coming-visits.js';
 import { contactRoutes } from './contact-routes.js';
 import { messageRoutes } from './message-routes.js';
 import { proposalRoutes } from './proposal-routes.js';
-import { accountDeleted, listingApproved, listingsClosed, listingDeleted } from './reactions.js';
+import { listingApproved, listingsClosed, listingDeleted } from './reactions.js';
 import { enquiryRoutes } from './routes.js';
 
 export default {
   routes: [contactRoutes, enquiryRoutes, messageRoutes, proposalRoutes],
   sweeps: [{ name: 'remind of and lapse visits', everyMs: MINUTE, run: remindAndLapseVisits }],
-  on: { accountDeleted, listingApproved, listingsClosed, listingDeleted },
+  belongings,
+  on: { accountDeleted: forgetReveals, listingApproved, listingsClosed, listingDeleted },
 };

@@ -4,6 +4,7 @@ import { lockName } from '../../plumbing/db/locks.js';
 import { notFound, notSignedIn } from '../../plumbing/errors.js';
 import { publish } from '../../plumbing/live/publish.js';
 import { transaction } from '../../plumbing/services.js';
+import { refuseWhileClearing } from '../accounts/belongings.js';
 import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';
 import { enquiries } from './tables.js';
@@ -22,7 +23,9 @@ export async function lockParties(services, userId, otherId) {
     .where(inArray(users.id, [userId, otherId]))
     .orderBy(users.id)
     .for('share');
-  if (parties.find(({ id }) => id === userId).deletedAt) throw notSignedIn();
+  const party = (partyId) => parties.find(({ id }) => id === partyId);
+  if (party(userId).deletedAt) throw notSignedIn();
+  await refuseWhileClearing(services, party(otherId));
   await lockName(services, `parties:${parties.map(({ id }) => id)}`);
 }
 

@@ -1,12 +1,11 @@
-import { and, eq, exists, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { otherPartyId } from '#domain/enquiries/lifecycle.js';
-import { users } from '../accounts/tables.js';
 import { summaryOf } from '../listings/summary.js';
 import { notify } from '../notifications/notify.js';
 import { canGoOn, closeEnquiriesFor } from './causes.js';
 import { isUnderWay } from './closing.js';
-import { involves, noticeAbout } from './parties.js';
-import { enquiries, messages, proposals, reveals } from './tables.js';
+import { noticeAbout } from './parties.js';
+import { enquiries } from './tables.js';
 
 const about = (listing) => eq(enquiries.listingId, listing.id);
 
@@ -51,22 +50,6 @@ export async function listingApproved({ db }, { listing, isFirst }) {
     .where(and(about(listing), eq(enquiries.closedBy, 'owner')));
 }
 
-/** A thread is kept for the other party, so its contents go when they have left too. */
-async function emptyAbandonedThreads({ db }, userId) {
-  const otherPartyHasLeft = exists(
-    db
-      .select({ id: users.id })
-      .from(users)
-      .where(and(involves(users.id), ne(users.id, userId), isNotNull(users.deletedAt))),
-  );
-  const abandoned = db
-    .select({ id: enquiries.id })
-    .from(enquiries)
-    .where(and(involves(userId), otherPartyHasLeft));
-  await db.delete(messages).where(inArray(messages.enquiryId, abandoned));
-  await db.delete(proposals).where(inArray(proposals.enquiryId, abandoned));
-}
-
 /**
  * Tells the other parties of a person's threads why those have closed.
  * @param {'account_deleted' | 'suspended'} variant
@@ -78,18 +61,3 @@ export const tellOtherParties = (services, closed, userId, variant) =>
       noticeAbout(enquiry, otherPartyId(enquiry, userId), { kind: 'enquiry_closed', variant }),
     ),
   );
-
-export async function accountDeleted(services, { user: { id } }) {
-  const { db } = services;
-  // Of two parties who leave at once, the second must see that the first has gone.
-  await db
-    .select({ id: enquiries.id })
-    .from(enquiries)
-    .where(involves(id))
-    .orderBy(enquiries.id)
-    .for('no key update');
-  const closed = await closeEnquiriesFor(services, and(involves(id), canGoOn), 'account_deleted');
-  await tellOtherParties(services, closed, id, 'account_deleted');
-  await db.delete(reveals).where(or(eq(reveals.seekerId, id), eq(reveals.ownerId, id)));
-  await emptyAbandonedThreads(services, id);
-}

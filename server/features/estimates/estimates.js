@@ -64,8 +64,8 @@ export async function createEstimate(services, user, input) {
   return { ...estimate, rent, value: sale };
 }
 
-export const forgetEstimates = ({ db }, { user }) =>
-  db.delete(estimates).where(eq(estimates.userId, user.id));
+/** @type {import('../accounts/belongings.js').Belongings} */
+export const ownEstimates = { id: estimates.id, of: (userId) => eq(estimates.userId, userId) };
 
 function dropOlder(services, id, instant) {
   const where = lt(instant, comparableSince(services.clock.now()));

@@ -1,9 +1,9 @@
 import { HOUR } from '#domain/basics/time.js';
-import { dropOldPrices, forgetEstimates } from './estimates.js';
+import { dropOldPrices, ownEstimates } from './estimates.js';
 import { estimateRoutes } from './routes.js';
 
 export default {
   routes: [estimateRoutes],
   sweeps: [{ name: 'drop old prices', everyMs: HOUR, run: dropOldPrices }],
-  on: { accountDeleted: forgetEstimates },
+  belongings: [ownEstimates],
 };

@@ -1,17 +1,13 @@
-import { forgetFingerprints, keepFingerprint } from './photos.js';
+import { keepFingerprint, ownFingerprints } from './pictures.js';
 import { forgetLowPrice, forgetLowPrices, judgeEditedPrice, judgePrice } from './prices.js';
 
-async function accountDeleted(services, { user }) {
-  await forgetFingerprints(services, user);
-  await forgetLowPrices(services, user);
-}
-
 export default {
+  belongings: [ownFingerprints],
   on: {
     photoStored: keepFingerprint,
     listingSubmitted: judgePrice,
     listingEdited: judgeEditedPrice,
     listingDeleted: forgetLowPrice,
-    accountDeleted,
+    accountDeleted: (services, { user }) => forgetLowPrices(services, user),
   },
 };

@@ -14,7 +14,7 @@ async function lockUnconfirmed({ db, clock }, { days, matching, limit }) {
     db
       .select({ id: users.id })
       .from(users)
-      .where(eq(users.id, listings.ownerId))
+      .where(and(eq(users.id, listings.ownerId), isNull(users.deletedAt)))
       .for('key share', { skipLocked: true }),
   );
   const isDue = lte(listings.confirmedAt, later(clock.now(), -days * DAY));

@@ -66,11 +66,11 @@ export const deleteListing = (services, owner, id) =>
   });
 
 /** Closes the listings that the public has seen, and deletes the rest, which nobody follows. */
-export async function clearListingsOfAccount(services, { user }) {
+async function clearListings(services, { ids }) {
   const owned = await services.db
     .select()
     .from(listings)
-    .where(and(eq(listings.ownerId, user.id), isUndeleted))
+    .where(inArray(listings.id, ids))
     .for('no key update');
   const now = services.clock.now();
   await rewriteListings(services, owned, (listing) => ({
@@ -81,3 +81,10 @@ export async function clearListingsOfAccount(services, { user }) {
     listings: owned.filter(({ approved, status }) => approved && status !== 'closed'),
   });
 }
+
+/** @type {import('../accounts/belongings.js').Belongings} */
+export const ownListings = {
+  id: listings.id,
+  of: (userId) => and(eq(listings.ownerId, userId), isUndeleted),
+  clear: clearListings,
+};

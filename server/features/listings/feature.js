@@ -1,13 +1,8 @@
 import { HOUR } from '#domain/basics/time.js';
-import { clearListingsOfAccount } from './closing.js';
+import { ownListings } from './closing.js';
 import { listingRoutes } from './routes.js';
 import { storedTextSweep } from './stored-text.js';
-import { removeUnsharedUploads, sweepUnusedUploads } from './unused-photos.js';
-
-async function accountDeleted(services, deletion) {
-  await clearListingsOfAccount(services, deletion);
-  await removeUnsharedUploads(services, deletion);
-}
+import { ownUploads, sweepUnusedUploads } from './unused-photos.js';
 
 export default {
   routes: [listingRoutes],
@@ -15,5 +10,5 @@ export default {
     { name: 'remove unused uploads', everyMs: HOUR, run: sweepUnusedUploads },
     storedTextSweep,
   ],
-  on: { accountDeleted },
+  belongings: [ownListings, ownUploads],
 };

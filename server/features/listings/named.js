@@ -1,14 +1,15 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, not } from 'drizzle-orm';
 import { notFound } from '../../plumbing/errors.js';
+import { isBeingCleared } from '../accounts/belongings.js';
 import { users } from '../accounts/tables.js';
 import { isUndeleted } from './store.js';
 import { listings } from './tables.js';
 
-export const selectNamedListings = ({ db }) =>
-  db
+export const selectNamedListings = (services) =>
+  services.db
     .select({ ...getTableColumns(listings), ownerName: users.name })
     .from(listings)
-    .innerJoin(users, eq(users.id, listings.ownerId));
+    .innerJoin(users, and(eq(users.id, listings.ownerId), not(isBeingCleared(services, users.id))));
 
 /** @param {import('drizzle-orm').SQL} [isWithinReach] Any other listing is a 404. */
 export async function findNamedListing(services, id, isWithinReach) {

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import { placeholderFor, preparedOnce } from '../../plumbing/db/prepared.js';
 import { rewriteRows } from '../../plumbing/db/rewrite.js';
 import { notFound } from '../../plumbing/errors.js';
+import { refuseWhileClearing } from '../accounts/belongings.js';
 import { holdAccount } from '../accounts/hold.js';
 import { claimPhotos, releasePhotos } from '../uploads/uploads.js';
 import { listings } from './tables.js';
@@ -11,12 +12,12 @@ const given = sql.placeholder;
 export const isUndeleted = isNull(listings.deletedAt);
 
 /** Comes before `lockListing` when anyone but the owner is about to change it. */
-export function holdOwnerOf(services, id) {
-  const { db } = services;
-  return holdAccount(
-    services,
-    db.select({ id: listings.ownerId }).from(listings).where(eq(listings.id, id)),
-  );
+export async function holdOwnerOf(services, id) {
+  const ownerId = services.db
+    .select({ id: listings.ownerId })
+    .from(listings)
+    .where(eq(listings.id, id));
+  await refuseWhileClearing(services, await holdAccount(services, ownerId));
 }
 
 const selectLocked = (db, id, isWithinReach) =>

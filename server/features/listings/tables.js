@@ -1,8 +1,19 @@
 import { sql } from 'drizzle-orm';
-import { date, doublePrecision, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { byFact } from '#domain/listings/facts.js';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
+import { uploads } from '../uploads/tables.js';
 
 const textList = () => text().array().notNull().default([]);
 
@@ -66,5 +77,22 @@ export const listings = pgTable(
     index('listings_to_verify_by_city')
       .on(table.cityId, table.submittedAt, table.id)
       .where(sql`${table.status} = 'pending_verification'`),
+  ],
+);
+
+/** The uploads in each listing or its approved copy. Only a trigger on `listings` writes here. */
+export const photoUses = pgTable(
+  'photo_uses',
+  {
+    listingId: uuid()
+      .notNull()
+      .references(() => listings.id, { onDelete: 'cascade' }),
+    url: text()
+      .notNull()
+      .references(() => uploads.url, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.listingId, table.url] }),
+    index('photo_uses_by_url').on(table.url),
   ],
 );

@@ -1,17 +1,12 @@
-import { and, eq, inArray, lte, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, notExists } from 'drizzle-orm';
 import { workThrough } from '../../plumbing/db/batches.js';
 import { fileKeysOf } from '../uploads/photo-files.js';
 import { uploads } from '../uploads/tables.js';
-import { listings } from './tables.js';
-
-export const listingShowsUpload = and(
-  eq(listings.ownerId, uploads.ownerId),
-  sql`(${uploads.url} = any(${listings.photos}) or ${listings.approved} -> 'photos' ? ${uploads.url})`,
-);
+import { photoUses } from './tables.js';
 
 /** Deletes the chosen uploads that no listing shows, and gives the keys of their files. */
 async function deleteUnused({ db }, chosen) {
-  const listingsShowingIt = db.select({ id: listings.id }).from(listings).where(listingShowsUpload);
+  const listingsShowingIt = db.select().from(photoUses).where(eq(photoUses.url, uploads.url));
   const deleted = await db
     .delete(uploads)
     .where(and(chosen, notExists(listingsShowingIt)))
@@ -38,7 +33,14 @@ async function sweepBatch(services, limit) {
 
 export const sweepUnusedUploads = (services) => workThrough(services, sweepBatch);
 
-/** Call it once the account's listings have been cleared. */
-export async function removeUnsharedUploads(services, { user, removeFile }) {
-  for (const key of await deleteUnused(services, eq(uploads.ownerId, user.id))) removeFile(key);
-}
+/**
+ * Cleared after the listings, whose covers stay.
+ * @type {import('../accounts/belongings.js').Belongings}
+ */
+export const ownUploads = {
+  id: uploads.url,
+  of: (userId) => eq(uploads.ownerId, userId),
+  async clear(services, { ids, removeFile }) {
+    for (const key of await deleteUnused(services, inArray(uploads.url, ids))) removeFile(key);
+  },
+};

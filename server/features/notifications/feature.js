@@ -1,5 +1,5 @@
 import { HOUR, SECOND } from '#domain/basics/time.js';
-import { forgetNotices, purgeOldNotifications } from './inbox.js';
+import { belongings, purgeOldNotifications } from './inbox.js';
 import { notificationRoutes } from './routes.js';
 import { sendSmsCopies } from './sms-copies.js';
 
@@ -9,5 +9,5 @@ export default {
     { name: 'purge old notifications', everyMs: HOUR, run: purgeOldNotifications },
     { name: 'send SMS copies', everyMs: SECOND, run: sendSmsCopies, last: true },
   ],
-  on: { accountDeleted: forgetNotices },
+  belongings,
 };

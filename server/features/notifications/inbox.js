@@ -57,20 +57,24 @@ export async function readNotification(services, userId, id) {
   return findNotification(services, userId, id);
 }
 
-/** Empties a deleted account's inbox, and takes it out of other people's. */
-export async function forgetNotices({ db }, { user }) {
-  await db.delete(notifications).where(eq(notifications.userId, user.id));
-  // A locked row may be in the inbox of someone who is leaving too, and waiting for it could deadlock.
-  const aboutThem = db
+/** A locked row may be in the inbox of someone who is leaving too, and waiting for it could deadlock. */
+function forgetPerson({ db }, { ids }) {
+  const free = db
     .select({ id: notifications.id })
     .from(notifications)
-    .where(eq(notifications.personId, user.id))
+    .where(inArray(notifications.id, ids))
     .for('no key update', { skipLocked: true });
-  await db
-    .update(notifications)
-    .set({ personId: null })
-    .where(inArray(notifications.id, aboutThem));
+  return db.update(notifications).set({ personId: null }).where(inArray(notifications.id, free));
 }
+
+/**
+ * An account's own inbox, and its place in other people's.
+ * @type {import('../accounts/belongings.js').Belongings[]}
+ */
+export const belongings = [
+  { id: notifications.id, of: (userId) => eq(notifications.userId, userId) },
+  { id: notifications.id, of: (userId) => eq(notifications.personId, userId), clear: forgetPerson },
+];
 
 export function purgeOldNotifications(services) {
   const where = lte(notifications.createdAt, later(services.clock.now(), -KEPT_FOR));

@@ -30,6 +30,12 @@ export const notifications = pgTable(
     index('notifications_unread')
       .on(table.userId)
       .where(sql`${table.readAt} is null`),
+    // An owner of thousands of listings gets as many of these in a day, and one is texted.
+    index('notifications_texted_daily')
+      .on(table.userId, table.createdAt)
+      .where(
+        sql`${table.kind} in ('still_available', 'listing_expired') and ${table.variant} is distinct from 'untexted'`,
+      ),
     index('notifications_to_text')
       .on(table.smsDueAt)
       .where(sql`${table.smsDueAt} is not null`),

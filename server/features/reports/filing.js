@@ -5,6 +5,7 @@ import { quotePhrases, suspectPhrases } from '#domain/flags/text.js';
 import { REPORT_TARGET_HOURS } from '#domain/reports/rules.js';
 import { conflict, notAllowed, notFound } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
+import { accountIsDeleted } from '../accounts/belongings.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { holdAccount } from '../accounts/hold.js';
 import { areKeptApart } from '../blocks/blocks.js';
@@ -17,9 +18,6 @@ import { reports } from './tables.js';
 const DAILY_LIMIT = { name: 'report', max: 20, cause: 'You have sent too many reports today' };
 
 export const isOpen = isNotNull(reports.dueAt);
-
-export const accountIsDeleted = () =>
-  conflict('account_deleted', 'This person has deleted their account');
 
 function opening({ clock }) {
   const createdAt = clock.now();

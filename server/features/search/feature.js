@@ -1,3 +1,4 @@
+import { takeOutOfSearch } from './departures.js';
 import { searchRoutes } from './routes.js';
 
-export default { routes: [searchRoutes] };
+export default { routes: [searchRoutes], on: { accountDeleted: takeOutOfSearch } };

@@ -52,7 +52,7 @@ const INDEXES = {
 };
 
 /**
- * What search reads. Only a trigger on `listings` writes here, in the transaction of the change.
+ * What search reads. Only a trigger on `listings` adds rows, in the transaction of the change.
  * Any index can filter and sort by itself, so the table is visited just for pages changed of late.
  */
 export const liveListings = pgTable('live_listings', columns(), (table) =>

@@ -1,4 +1,4 @@
-import { eq, max } from 'drizzle-orm';
+import { eq, inArray, max } from 'drizzle-orm';
 import { STAFF_ACTIONS, actionValuesToStore } from '#domain/notices/staff-actions.js';
 import { notAllowed } from '../../plumbing/errors.js';
 import { staffActions } from './tables.js';
@@ -46,8 +46,12 @@ export async function concludeAction({ db }, itemId, kind) {
 }
 
 /** Notes are free text about a person, so they go with that person's account. Who did what stays. */
-export const eraseNotesAbout = ({ db }, { user }) =>
-  db
-    .update(staffActions)
-    .set({ ownerId: null, values: null })
-    .where(eq(staffActions.ownerId, user.id));
+export const notesAboutOwner = {
+  id: staffActions.id,
+  of: (userId) => eq(staffActions.ownerId, userId),
+  clear: ({ db }, { ids }) =>
+    db
+      .update(staffActions)
+      .set({ ownerId: null, values: null })
+      .where(inArray(staffActions.id, ids)),
+};

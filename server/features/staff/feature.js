@@ -1,4 +1,4 @@
-import { eraseNotesAbout } from './actions.js';
+import { notesAboutOwner } from './actions.js';
 import { queueRoutes } from './queues.js';
 
-export default { routes: [queueRoutes], on: { accountDeleted: eraseNotesAbout } };
+export default { routes: [queueRoutes], belongings: [notesAboutOwner] };
