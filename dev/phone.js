@@ -17,7 +17,7 @@ function addressOnLocalNetwork(port) {
 await runCommand(async () => {
   const config = readConfig(process.env, { ...LOCAL_DEFAULTS, HOST: '0.0.0.0' });
   const apiUrl = process.env.EXPO_PUBLIC_API_URL || addressOnLocalNetwork(config.port);
-  await runLocally(config, { withSamples: true });
+  await runLocally({ ...config, publicUrl: config.publicUrl ?? apiUrl }, { withSamples: true });
   console.log(`The phone will use ${apiUrl}. Scan Expo's code with it.\n`);
   await runExpo(['start', '--port', '8081'], { EXPO_PUBLIC_API_URL: apiUrl });
   process.kill(process.pid, 'SIGTERM');

@@ -49,6 +49,7 @@ export async function buildLocalServer(settings, standIns = {}) {
     gateway: createLocalGateway(settings.dataDir, clock),
     ...standIns,
   });
+  app.addHook('onListen', async () => void (app.services.config.publicUrl ??= app.listeningOrigin));
   await app.register(async (scope) => devRoutes(scope, app.services));
   for (const account of STAFF_ACCOUNTS) await ensureAccount(app.services, account);
   return app;

@@ -3,6 +3,8 @@ const EVENTS = {
   signedIn: ['user'],
   /** `removeFile(key)` erases a stored file once the deletion has committed. */
   accountDeleted: ['user', 'removeFile'],
+  /** `formerPhone` is null for an account that had no number. */
+  numberChanged: ['user', 'formerPhone'],
   inboxOpening: ['user'],
 
   photoStored: ['url', 'bytes'],
@@ -16,6 +18,9 @@ const EVENTS = {
   listingDeleted: ['listing'],
 
   providerEdited: ['provider'],
+
+  payoutAccountWaiting: ['change'],
+  payoutAccountChanged: ['change'],
 
   paymentStarting: ['payment'],
   paymentSettled: ['payment'],
