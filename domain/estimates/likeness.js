@@ -3,6 +3,7 @@
 import { cityById } from '../basics/cities.js';
 import { distanceKm } from '../basics/geo.js';
 import { hasRooms } from '../listings/kinds.js';
+import { publicPin } from '../listings/sight.js';
 import { findLocality, localityScope } from '../localities.js';
 
 /** How a price's logarithm follows those of area and bedrooms, and each step of furnishing. */
@@ -17,7 +18,11 @@ const WEIGHTS = { city: 0.008, neighbourhood: 0.2, locality: 1, building: 12, fl
 /** The gap at which a weight halves: in kilometres, logarithms or steps. */
 const HALVES_AT = { neighbourhood: 3, building: 0.1, area: 0.2, rooms: 0.2, furnishing: 0.6 };
 
-const isAt = (pin, place) => pin.lat === place?.lat && pin.lng === place?.lng;
+function isAt(pin, place) {
+  const centre = place && publicPin(place);
+  return pin.lat === centre?.lat && pin.lng === centre?.lng;
+}
+
 const fading = (gap, halvesAt) => 1 / (1 + (gap / halvesAt) ** 2);
 
 /**
@@ -28,7 +33,8 @@ const fading = (gap, halvesAt) => 1 / (1 + (gap / halvesAt) ** 2);
  */
 export function placeOf({ cityId, locality, lat, lng }) {
   const centre = findLocality(cityId, locality);
-  const pin = { lat, lng };
+  // Rounded as its comparables are, so that the flats of one building stay together.
+  const pin = publicPin({ lat, lng });
   const isPinExact = typeof lat === 'number' && !isAt(pin, centre) && !isAt(pin, cityById(cityId));
   return { scope: localityScope(cityId, locality), pin: isPinExact ? pin : centre, isPinExact };
 }

@@ -20,6 +20,18 @@ export const isUnderReview = ({ status }) => ['pending_verification', 'rejected'
 const seesEdits = (viewer, listing) =>
   viewer.id === listing.ownerId || Boolean(viewer.isStaff && isUnderReview(listing));
 
+/** Three decimals, which is about 110 metres. The database's `public_degrees` does the same sums. */
+export const publicDegrees = (degrees) => Math.floor(degrees * 1000 + 0.5) / 1000;
+
+/** The pin for whoever may not see the address. Search and estimates know no other. */
+export const publicPin = ({ lat, lng }) => ({ lat: publicDegrees(lat), lng: publicDegrees(lng) });
+
+/** The exact pin goes only with the address, which a listing loses when its owner deletes it. */
+function placeSeenBy(viewer, { address, lat, lng }) {
+  const seesAddress = address && (viewer.isStaff || viewer.knowsOwner);
+  return seesAddress ? { address, lat, lng } : { address: null, ...publicPin({ lat, lng }) };
+}
+
 /** A rejection is between the owner and staff. To others it is a pause, which nobody is working on. */
 function publicStateOf({ status, closedReason, withheldAs }) {
   if (withheldAs) return { status: 'closed', closedReason: 'taken_down' };
@@ -40,7 +52,7 @@ export function listingSeenBy(viewer, listing) {
   return {
     ...listing,
     ...ownFieldsOf(approved),
-    ...(!viewer.isStaff && !viewer.knowsOwner && { address: null }),
+    ...placeSeenBy(viewer, approved),
     typedText: viewer.isStaff && status === 'live' ? typedText : null,
     ...publicStateOf(listing),
     vouched: null,

@@ -259,14 +259,22 @@ test("pins are a search's results in the box, and a world-sized box gives the ne
 test('nearby and similar listings are the nearest that qualify, never the listing itself', async () => {
   for (const listing of generated.slice(0, 15)) {
     const { id, cityId, purpose, type, rooms, price } = listing;
-    const nearest = (search, reachKm, count) =>
-      plainFilter(generated, { cityId, purpose, ...search })
-        .filter((other) => other.id !== id && distanceKm(listing, other) <= reachKm)
-        .sort((a, b) => distanceKm(listing, a) - distanceKm(listing, b))
-        .slice(0, count);
+    const metresTo = (other) => Math.round(1000 * distanceKm(listing, other));
+    // Rounded pins are often equally far, and may then come in either order.
+    function assertNearest(cards, search, reachKm, count) {
+      const qualified = plainFilter(generated, { cityId, purpose, ...search }).filter(
+        (other) => other.id !== id && distanceKm(listing, other) <= reachKm,
+      );
+      const shortest = qualified.map(metresTo).sort((a, b) => a - b);
+      assert.deepEqual(cards.map(metresTo), shortest.slice(0, count));
+      assert.equal(
+        qualified.filter((other) => idsOf(cards).includes(other.id)).length,
+        cards.length,
+      );
+    }
 
     const nearby = await seeker.get(`/listings/${id}/nearby`);
-    assert.deepEqual(idsOf(nearby.listings), idsOf(nearest({}, 5, 5)));
+    assertNearest(nearby.listings, {}, 5, 5);
     assert.equal(nearby.localities.filter(({ name }) => name !== listing.locality).length, 5);
     for (const place of [...nearby.localities, ...nearby.listings]) {
       assert.equal(place.distanceKm, distanceKm(listing, place));
@@ -279,7 +287,7 @@ test('nearby and similar listings are the nearest that qualify, never the listin
       priceMax: (price * 13) / 10,
     };
     const similar = await seeker.get(`/listings/${id}/similar`);
-    assert.deepEqual(idsOf(similar.items), idsOf(nearest(alike, 25, 8)));
+    assertNearest(similar.items, alike, 25, 8);
   }
 });
 

@@ -7,12 +7,16 @@ import { MAX_EXACT_TOTAL } from '#domain/search/filters.js';
 
 const cleanFields = listingDraftSchema.strip();
 
-/** The rows that `POST /dev/listings` accepted, with the ids and the pins that it gave them. */
+const toThreeDecimals = (degrees) => Math.round(degrees * 1000) / 1000;
+
+/** The rows that `POST /dev/listings` accepted, with their ids, and their pins as a seeker gets them. */
 export const loadedListings = (rows, ids) =>
   rows.flatMap((row, index) => {
     if (!ids[index]) return [];
-    const { lat, lng } = findLocality(row.cityId, row.locality) ?? cityById(row.cityId);
-    return { lat, lng, ...cleanFields.parse(row), id: ids[index] };
+    const centre = findLocality(row.cityId, row.locality) ?? cityById(row.cityId);
+    const fields = cleanFields.parse(row);
+    const [lat, lng] = ['lat', 'lng'].map((axis) => toThreeDecimals(fields[axis] ?? centre[axis]));
+    return { ...fields, lat, lng, id: ids[index] };
   });
 
 export function plainFilter(listings, search) {

@@ -22,7 +22,7 @@ export const LEGAL_PAGES = {
       'What we keep':
         'Your number, name, city and any email, and what you create here: listings, messages, searches, addresses, requests, tenancies and payment records. Your phone keeps copies for use offline until you sign out.',
       'Who sees it':
-        'A seeker who contacts you about your listing sees your name, your number and the property’s address. An owner sees a seeker’s name, but never their number unless they send it. Someone about to pay you sees your payout account’s name, bank and last four digits. Our staff see what they need to verify a listing, fulfil a request or look into a report. They can read a conversation only if it is reported.',
+        'A seeker who contacts you about your listing sees your name, your number and the property’s address and exact pin. Everyone else sees the pin only to about 100 metres. An owner sees a seeker’s name, but never their number unless they send it. Someone about to pay you sees your payout account’s name, bank and last four digits. Our staff see what they need to verify a listing, fulfil a request or look into a report. They can read a conversation only if it is reported.',
       'Who else gets it':
         'Our SMS provider gets your number and the texts we send. The payment gateway gets card and bank details. A service provider gets the details of your booking. The lender gets your loan request, and only with your consent. The map provider sees which area you look at. There are no adverts or trackers.',
       'Cards and bank accounts':

@@ -4,7 +4,14 @@ import { listings } from '../listings/tables.js';
 import * as code from './codes.js';
 import { byFilteredFact } from './stored-filters.js';
 
+// Holding no exact pin, search cannot give one away by any box, distance or order.
+const pin = {
+  lat: sql`public_degrees(${listings.lat})`,
+  lng: sql`public_degrees(${listings.lng})`,
+};
+
 function cardValue(name) {
+  if (name in pin) return pin[name];
   if (name === 'photo') return sql`${listings.photos}[1]`;
   return listings[name].columnType === 'PgTimestamp'
     ? sql`to_char(${listings[name]} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
@@ -19,14 +26,13 @@ const facts = byFilteredFact(({ rowValue }, name) => rowValue(listings[name]));
 export const LIVE_ROW = {
   id: listings.id,
   listedAt: sql`(extract(epoch from ${listings.listedAt}) * 1000)::bigint`,
-  lat: listings.lat,
-  lng: listings.lng,
+  ...pin,
   family: code.place.sql(listings.localityFamilyKey),
   locality: code.place.sql(listings.localityKey),
   market,
   ...facts,
   byKind: code.withRooms.sql(code.withType.sql(market, facts.type), facts.rooms),
-  byBand: code.withBand.sql(market, code.band.sql(listings.lat)),
+  byBand: code.withBand.sql(market, code.band.sql(pin.lat)),
   byAmenities: code.withRareAmenities.sql(market, code.rareAmenities.sql(listings.amenities)),
   byNewest: market,
   byPrice: market,

@@ -7,7 +7,7 @@ import { PinMap } from '../shared/map/PinMap';
 
 const SHOWN = { localities: 4, listings: 3 };
 
-/** Pins are placed by hand, so nothing finer than 100 metres is claimed. */
+/** Pins are rounded, so nothing finer than 100 metres is claimed. */
 function distanceText(distanceKm) {
   const tenths = Math.round(distanceKm * 10);
   if (tenths === 0) return 'Under 100 m';
@@ -54,8 +54,12 @@ export function Location({ listing }) {
           {address}
         </Text>
       ) : (
-        status === 'live' && (
-          <Text color="muted">You see the street address once you contact the owner.</Text>
+        status !== 'draft' && (
+          <Text color="muted">
+            {status === 'live'
+              ? 'The pin is approximate. You see the exact spot and the street address once you contact the owner.'
+              : 'The pin is approximate.'}
+          </Text>
         )
       )}
       <PinMap lat={lat} lng={lng} cityId={cityId} />

@@ -2,18 +2,22 @@ import { ActivityIndicator, View } from 'react-native';
 import { colors, shadows } from '../../constants/theme';
 import { RetryButton, Text } from '../kit';
 
-function describe({ error, currentData, data }, isEmpty, { locality, bbox }) {
+function describe({ error, currentData, data }, { isEmpty, isClosest, filters }) {
+  const { locality, bbox } = filters;
   if (error) return error.code === 'offline' ? 'The map needs a connection' : 'Pins did not load';
   if (!currentData) return 'Searching this area';
   if (isEmpty && locality) return `Nothing here. The search is limited to ${locality}.`;
   if (isEmpty && bbox) return 'Nothing here. The search is limited to one area.';
   if (isEmpty) return 'Nothing here. Move or zoom out.';
-  return data.isPartial ? 'Zoom in to see every property' : null;
+  if (!data.isPartial) return null;
+  return isClosest
+    ? 'Too many to pin here. The list has them all.'
+    : 'Zoom in to see every property';
 }
 
 /** Floats over the map while its pins are not the whole story. */
-export function PinsStatus({ query, isEmpty, filters }) {
-  const message = describe(query, isEmpty, filters);
+export function PinsStatus({ query, ...map }) {
+  const message = describe(query, map);
   if (!message) return null;
   const canRetry = query.isError && query.error.code !== 'offline';
   return (

@@ -71,7 +71,12 @@ function PinnedResults({ filters, onPickLocality }) {
         onSettle={setView}
         onPress={() => setSpot(null)}
       />
-      <PinsStatus query={query} isEmpty={groups.length === 0} filters={filters} />
+      <PinsStatus
+        query={query}
+        isEmpty={groups.length === 0}
+        isClosest={Math.round(view.zoom) >= ZOOM.closest}
+        filters={filters}
+      />
       <ZoomButtons zoom={view.zoom} onChange={(zoom) => setView({ ...view, zoom })} />
       {spot ? (
         <SpotPreview filters={filters} pins={spot.pins} onClose={() => setSpot(null)} />
