@@ -21,6 +21,11 @@ const bySeeker = ({ warning, own }) => ({ seeker: own, owner: warning, warns: 'o
 export const CLOSING_CAUSES = {
   listing_deleted: { seeker: 'The owner removed the listing.', owner: 'You removed the listing.' },
   account_deleted: toBoth('The other person has deleted their account.'),
+  account_set_aside: toBoth('The other person’s number now belongs to someone else.'),
+  account_given_back: {
+    ...toBoth('It closed when a number changed hands. That account is back with its owner.'),
+    isOver: true,
+  },
   owner_suspended: byOwner(SUSPENDED),
   seeker_suspended: bySeeker(SUSPENDED),
   suspension_lifted: {

@@ -24,6 +24,9 @@ export const ENQUIRY_NOTICES = noticeKinds(
       variants: {
         listing_deleted: { body: '{listing}, which you asked about, was removed by its owner.' },
         account_deleted: { body: 'The other person has deleted their account.' },
+        account_set_aside: {
+          body: 'The other person’s number now belongs to someone else. Trust no request for money from it.',
+        },
         suspended: {
           topic: 'scams',
           body: 'We have suspended the other person. Send them no money.',

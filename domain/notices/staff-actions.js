@@ -17,6 +17,11 @@ const WORDING = {
   account: {
     suspended: ['Suspended by {staff}'],
     restored: ['Restored by {staff}'],
+    'number cleared': ['Number cleared for a new holder by {staff}'],
+  },
+  recovery: {
+    agreed: ['Agreed to by {staff}'],
+    refused: ['Refused by {staff}'],
   },
   agreement: {
     'taken up': ['Taken up by {staff}'],

@@ -25,6 +25,11 @@ export const STAFF_ITEMS = {
     screen: 'Report',
   },
   account: { name: 'The account of {owner}', gone: 'A deleted account' },
+  recovery: {
+    name: 'A request for the account of {owner}',
+    gone: 'A request for an account that has been deleted',
+    screen: 'Recovery',
+  },
   agreement: { name: 'Agreement {id}, for {owner}', screen: 'Agreement' },
   booking: { name: '{category}, booked by {owner}', screen: 'StaffBooking' },
   provider: {

@@ -3,6 +3,7 @@ import { emptyShape } from '../../plumbing/http/shapes.js';
 import { deleteAccount } from './deletion.js';
 import { requireFreshCode } from './fresh-code.js';
 import { updateUser, userShape } from './users.js';
+import { refuseSoonAfterWeakProof } from './weak-proof.js';
 
 export function profileRoutes(app, services) {
   const response = { 200: userShape };
@@ -21,6 +22,7 @@ export function profileRoutes(app, services) {
       schema: { summary: 'Delete the account. Needs a fresh code.', response: { 200: emptyShape } },
     },
     async ({ user }) => {
+      refuseSoonAfterWeakProof(services, user);
       requireFreshCode(services, user);
       await deleteAccount(services, user);
       return {};

@@ -4,6 +4,8 @@ import { inBatches } from '../../plumbing/db/batches.js';
 import { phoneKey } from '../accounts/users.js';
 import { blocks } from './tables.js';
 
+const areOfNumber = (config, phoneE164) => eq(blocks.blockedKey, phoneKey(config, phoneE164));
+
 /** Call it whenever an account gives up its number. Passing through a second frees no first. */
 export async function leaveBlocksWithNumber({ db, config }, user) {
   if (!user.phoneE164) return;
@@ -14,12 +16,25 @@ export async function leaveBlocksWithNumber({ db, config }, user) {
 }
 
 export async function inheritBlocksOfNumber({ db, config }, { user }) {
-  const left = await db
-    .select()
-    .from(blocks)
-    .where(eq(blocks.blockedKey, phoneKey(config, user.phoneE164)));
+  const left = await db.select().from(blocks).where(areOfNumber(config, user.phoneE164));
 
   for (const batch of inBatches(left.map((block) => ({ ...block, blockedId: user.id })))) {
     await db.insert(blocks).values(batch).onConflictDoNothing();
   }
+}
+
+export const countBlockersOfNumber = ({ db, config }, phoneE164) =>
+  db.$count(
+    db
+      .selectDistinct({ id: blocks.blockerId })
+      .from(blocks)
+      .where(areOfNumber(config, phoneE164))
+      .as('blockers'),
+  );
+
+/** Frees a number, and its new `holder` if they have an account. Earlier accounts stay blocked. */
+export async function liftBlocksOfNumber({ db, config }, phoneE164, holder) {
+  const left = areOfNumber(config, phoneE164);
+  if (holder) await db.delete(blocks).where(and(left, eq(blocks.blockedId, holder.id)));
+  await db.update(blocks).set({ blockedKey: null }).where(left);
 }

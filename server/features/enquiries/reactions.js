@@ -52,7 +52,7 @@ export async function listingApproved({ db }, { listing, isFirst }) {
 
 /**
  * Tells the other parties of a person's threads why those have closed.
- * @param {'account_deleted' | 'suspended'} variant
+ * @param {'account_deleted' | 'account_set_aside' | 'suspended'} variant
  */
 export const tellOtherParties = (services, closed, userId, variant) =>
   notifyThoseStaying(

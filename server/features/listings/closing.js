@@ -36,6 +36,17 @@ export async function closeListings(services, matching, closedReason) {
   return closed;
 }
 
+/** Locks the closed ones too, so that none can be reopened in this same moment. */
+export async function closeListingsOf(services, userId, closedReason) {
+  const areTheirs = and(eq(listings.ownerId, userId), isUndeleted);
+  await services.db
+    .select({ id: listings.id })
+    .from(listings)
+    .where(areTheirs)
+    .for('no key update');
+  await closeListings(services, areTheirs, closedReason);
+}
+
 /**
  * What stays of a listing that its owner has left for good, for the sake of others' threads and
  * shortlists: approved facts and the cover photo, with no address and nothing unapproved.

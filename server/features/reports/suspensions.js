@@ -1,13 +1,11 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { conflict, notFound } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
 import { suspensions, users } from '../accounts/tables.js';
 import { phoneKey } from '../accounts/users.js';
 import { signOutEverywhere } from '../auth/sessions.js';
-import { closeListings } from '../listings/closing.js';
-import { isUndeleted } from '../listings/store.js';
-import { listings } from '../listings/tables.js';
+import { closeListingsOf } from '../listings/closing.js';
 import { notify } from '../notifications/notify.js';
 import { actAsStaff } from '../staff/actions.js';
 import { suspendedAccounts } from './tables.js';
@@ -18,19 +16,11 @@ const isOf = (userId) => eq(suspendedAccounts.userId, userId);
 export const isSuspended = async ({ db }, userId) =>
   (await db.$count(suspendedAccounts, isOf(userId))) > 0;
 
+/** An account with no number is suspended alone, so that nothing falls on that number's new holder. */
+const keyOf = (config, { id, phoneE164 }) => phoneKey(config, phoneE164 ?? id);
+
 const actOnAccount = (services, staff, userId, entry) =>
   actAsStaff(services, staff, { ...entry, itemId: userId, ownerId: userId });
-
-/** Locks the closed ones too, so that none can be reopened in this same moment. */
-async function closeListingsOf(services, userId) {
-  const areTheirs = and(eq(listings.ownerId, userId), isUndeleted);
-  await services.db
-    .select({ id: listings.id })
-    .from(listings)
-    .where(areTheirs)
-    .for('no key update');
-  await closeListings(services, areTheirs, 'suspended');
-}
 
 /** @param {object} account A user's row, which the caller has locked. */
 export async function suspendAccount(services, staff, account, reason) {
@@ -46,12 +36,12 @@ export async function suspendAccount(services, staff, account, reason) {
   if (await isSuspended(services, userId)) {
     throw conflict('already_suspended', 'This account is already suspended');
   }
-  const suspension = { phoneKey: phoneKey(config, account.phoneE164), createdAt: clock.now() };
+  const suspension = { phoneKey: keyOf(config, account), createdAt: clock.now() };
   await db.insert(suspensions).values(suspension).onConflictDoNothing();
   await db.insert(suspendedAccounts).values({ ...suspension, userId, reason });
   await signOutEverywhere(services, userId);
   await closeThreadsOfSuspended(services, userId);
-  await closeListingsOf(services, userId);
+  await closeListingsOf(services, userId, 'suspended');
   await notify(services, { userId, kind: 'account_suspended' });
 }
 
@@ -64,6 +54,18 @@ export const liftSuspension = (services, staff, userId) =>
     await releaseThreadsAfterLift(services, userId);
     await notify(services, { userId, kind: 'account_restored' });
   });
+
+/** The account that earned it must have left the number, and stays suspended. */
+export async function liftSuspensionOfNumber({ db, config }, phoneE164) {
+  const key = phoneKey(config, phoneE164);
+  const held = await db.select().from(suspendedAccounts).where(eq(suspendedAccounts.phoneKey, key));
+  for (const { userId, createdAt } of held) {
+    const alone = { phoneKey: keyOf(config, { id: userId }), createdAt };
+    await db.insert(suspensions).values(alone);
+    await db.update(suspendedAccounts).set(alone).where(isOf(userId));
+  }
+  await db.delete(suspensions).where(eq(suspensions.phoneKey, key));
+}
 
 export const listSuspensions = ({ db }, query) =>
   pageOf(

@@ -41,7 +41,7 @@ function Suspension({ suspension: { userId, userName, userPhone, reason, created
         <Row
           leading={<Avatar name={userName} />}
           title={userName ?? 'Unnamed account'}
-          detail={formatPhone(userPhone)}
+          detail={userPhone ? formatPhone(userPhone) : 'Its number has a new holder'}
         />
       </View>
       <Fact label="Since" value={formatDay(createdAt)} />
