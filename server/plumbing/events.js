@@ -1,5 +1,7 @@
 /** Every event that a feature can announce, and what it carries. */
 const EVENTS = {
+  /** A right code has been given. Announced outside any transaction; a reaction may refuse. */
+  signingIn: ['phoneE164', 'answer'],
   signedIn: ['user'],
   /** `removeFile(key)` erases a stored file once the deletion has committed. */
   accountDeleted: ['user', 'removeFile'],
