@@ -1,6 +1,7 @@
 import jwt from '@fastify/jwt';
 import { notAllowed, notSignedIn } from '../../plumbing/errors.js';
 import { keyedHash } from '../../plumbing/secret.js';
+import { noteUse, storeUses } from './last-use.js';
 import { sessionUserFinder } from './sessions.js';
 
 const inSeconds = (instant) => Math.floor(instant / 1000);
@@ -39,8 +40,12 @@ export async function requireSignIn(app, services) {
   app.decorate('userOfToken', async (token) => {
     const user = await findSessionUser(sessionIdIn(token));
     if (!user) throw notSignedIn();
+    noteUse(services, user);
     return user;
   });
+  app.addHook('onClose', () =>
+    storeUses(services).catch((err) => app.log.error({ err }, 'last uses were not stored')),
+  );
 
   app.addHook('onRequest', async (request) => {
     const { url, config } = request.routeOptions;

@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { SIGN_IN, codeField, codeSchema } from '#domain/accounts/accounts.js';
+import { deviceNameField, deviceTokensField } from '#domain/accounts/devices.js';
 import { countryOfPhone, phoneField } from '#domain/input/phone.js';
 import { invalid } from '../../plumbing/errors.js';
 import { emptyShape } from '../../plumbing/http/shapes.js';
 import { addressKey } from '../../plumbing/limits/request-rates.js';
 import { userShape } from '../accounts/users.js';
 import { redeemCode, sendCode } from './codes.js';
+import { deviceOf, deviceTokenOf } from './devices.js';
 import { signToken } from './guard.js';
 import { confirmSession, signOut, startSession } from './sessions.js';
 
@@ -22,7 +24,8 @@ const withoutTheToken = (app) => ({
   keep: ({ token }) => app.jwt.decode(token),
   async answer(claims) {
     const token = app.jwt.sign(claims);
-    return { token, user: await app.userOfToken(token) };
+    const user = await app.userOfToken(token);
+    return { token, user, deviceToken: deviceTokenOf(app.services.config, user.deviceId) };
   },
 });
 
@@ -33,7 +36,7 @@ export function authRoutes(app, services) {
       config: { access: 'public', perMinute: 120, repeat: WITHOUT_THE_NUMBER },
       schema: {
         summary: 'Text a one-time code',
-        body: z.strictObject({ phone: phoneField }),
+        body: z.strictObject({ phone: phoneField, deviceTokens: deviceTokensField }),
         response: { 200: z.object({ phoneE164: z.string() }) },
       },
     },
@@ -52,8 +55,15 @@ export function authRoutes(app, services) {
       config: { access: 'public', perMinute: 300, repeat: withoutTheToken(app) },
       schema: {
         summary: 'Exchange a code for a token',
-        body: z.strictObject({ phone: phoneField, code: codeField }),
-        response: { 200: z.object({ token: z.string(), user: userShape }) },
+        body: z.strictObject({
+          phone: phoneField,
+          code: codeField,
+          deviceTokens: deviceTokensField,
+          deviceName: deviceNameField,
+        }),
+        response: {
+          200: z.object({ token: z.string(), user: userShape, deviceToken: z.string() }),
+        },
       },
     },
     async (request) => {
@@ -63,8 +73,12 @@ export function authRoutes(app, services) {
         code,
         address: addressKey(services.config, request),
       });
-      const { user, session } = await startSession(services, phoneE164);
-      return { token: signToken(app, { user, session }), user };
+      const { user, session } = await startSession(services, phoneE164, deviceOf(request));
+      return {
+        token: signToken(app, { user, session }),
+        user,
+        deviceToken: deviceTokenOf(services.config, session.deviceId),
+      };
     },
   );
 

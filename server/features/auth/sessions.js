@@ -1,34 +1,61 @@
-import { eq, getTableColumns, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import { SIGN_IN } from '#domain/accounts/accounts.js';
 import { later } from '#domain/basics/time.js';
 import { batchCalls } from '../../plumbing/db/batch-calls.js';
+import { purgeRows } from '../../plumbing/db/purge.js';
 import { notAllowed } from '../../plumbing/errors.js';
 import { announce } from '../../plumbing/events.js';
 import { publish } from '../../plumbing/live/publish.js';
 import { transaction } from '../../plumbing/services.js';
 import { users } from '../accounts/tables.js';
 import { findOrCreateUser, isNumberSuspended, withRoles } from '../accounts/users.js';
+import { notify } from '../notifications/notify.js';
+import { rememberDevice } from './devices.js';
 import { sessions } from './tables.js';
 
-/** Opens a session for a number that has proved itself, creating its account on first use. */
-export const startSession = (services, phoneE164) =>
+const tellOfNewDevice = (services, user, deviceName) =>
+  notify(services, {
+    userId: user.id,
+    kind: 'new_device',
+    ...(deviceName ? { values: { device: deviceName } } : { variant: 'unnamed' }),
+  });
+
+async function openSession(services, user, { deviceTokens, deviceName }) {
+  const { db, clock } = services;
+  const now = clock.now();
+  const device = await rememberDevice(services, user, deviceTokens);
+  // A device holds one token, so any earlier session is one whose sign-out never reached us.
+  if (!device.isNew) await endSessions(services, user.id, eq(sessions.deviceId, device.id));
+  else if (user.lastUsedAt) await tellOfNewDevice(services, user, deviceName);
+  await db.update(users).set({ lastUsedAt: now }).where(eq(users.id, user.id));
+  const [session] = await db
+    .insert(sessions)
+    .values({
+      userId: user.id,
+      deviceId: device.id,
+      deviceName,
+      signedInAt: now,
+      lastUsedAt: now,
+      confirmedAt: now,
+      expiresAt: later(now, SIGN_IN.sessionLifetime),
+    })
+    .returning();
+  return session;
+}
+
+/**
+ * Opens a session for a number that has proved itself, creating its account on first use.
+ * @param {{ deviceTokens?: string[], deviceName?: string }} [device]
+ */
+export const startSession = (services, phoneE164, device = {}) =>
   transaction(services, async (services) => {
-    const { db, clock } = services;
     // This locks the account, so a suspension either ends this session or is seen just below.
     const user = await findOrCreateUser(services, phoneE164);
     if (await isNumberSuspended(services, phoneE164)) {
       throw notAllowed('This account has been suspended', 'suspended');
     }
     await announce(services, 'signedIn', { user });
-    const [session] = await db
-      .insert(sessions)
-      .values({
-        userId: user.id,
-        confirmedAt: clock.now(),
-        expiresAt: later(clock.now(), SIGN_IN.sessionLifetime),
-      })
-      .returning();
-    return { user, session };
+    return { user, session: await openSession(services, user, device) };
   });
 
 /**
@@ -40,6 +67,7 @@ export function sessionUserFinder({ db, clock }) {
     ...getTableColumns(users),
     sessionEnd: sessions.expiresAt,
     confirmedAt: sessions.confirmedAt,
+    deviceId: sessions.deviceId,
   };
   const found = db
     .select(columns)
@@ -70,20 +98,24 @@ export function sessionUserFinder({ db, clock }) {
 export const confirmSession = ({ db, clock }, user) =>
   db.update(sessions).set({ confirmedAt: clock.now() }).where(eq(sessions.id, user.sessionId));
 
-const endSessions = (services, userId, where) =>
+/** Ends those of a user's sessions that match, closing their sockets, and gives them. */
+export const endSessions = (services, userId, where) =>
   transaction(services, async (services) => {
-    const ended = await services.db.delete(sessions).where(where).returning();
+    const ended = await services.db
+      .delete(sessions)
+      .where(and(eq(sessions.userId, userId), where))
+      .returning();
     await publish(
       services,
       ended.map(({ id }) => ({ userId, type: 'session_ended', sessionId: id })),
     );
+    return ended;
   });
 
 export const signOut = (services, user) =>
   endSessions(services, user.id, eq(sessions.id, user.sessionId));
 
-export const signOutEverywhere = (services, userId) =>
-  endSessions(services, userId, eq(sessions.userId, userId));
+export const signOutEverywhere = (services, userId) => endSessions(services, userId);
 
-export const dropExpiredSessions = ({ db, clock }) =>
-  db.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
+export const dropExpiredSessions = (services) =>
+  purgeRows(services, sessions.id, { where: lte(sessions.expiresAt, services.clock.now()) });

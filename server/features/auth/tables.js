@@ -1,4 +1,4 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
 
@@ -9,11 +9,34 @@ export const codes = pgTable('codes', {
   sentAt: instant().notNull(),
 });
 
+/** Devices that have signed in to an account. They outlive its sessions. */
+export const knownDevices = pgTable(
+  'known_devices',
+  {
+    id: primaryId(),
+    userId: userRef().notNull(),
+    /**
+     * It was signed out from elsewhere, so its next sign-in is news. It keeps its allowance of
+     * codes, or a thief could sign the owner out and then lock them out.
+     */
+    isDisowned: boolean().notNull().default(false),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [
+    index('known_devices_by_user').on(table.userId),
+    index('known_devices_by_expiry').on(table.expiresAt),
+  ],
+);
+
 export const sessions = pgTable(
   'sessions',
   {
     id: primaryId(),
     userId: userRef().notNull(),
+    deviceId: uuid(),
+    deviceName: text(),
+    signedInAt: instant().notNull(),
+    lastUsedAt: instant().notNull(),
     /** When it last gave a code, if that is known. */
     confirmedAt: instant(),
     expiresAt: instant().notNull(),
