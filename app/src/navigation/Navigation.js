@@ -6,6 +6,7 @@ import { QueryView, Screen, SheetProvider, TopBar } from '../components/kit';
 import { FreshCodeProvider } from '../components/shared/codes/FreshCode';
 import { colors } from '../constants/theme';
 import { useConnectionWatch } from '../hooks/useConnectionWatch';
+import { useSignOutDelivery } from '../hooks/useSignOutDelivery';
 import { UserContext } from '../hooks/useUser';
 import { useProfileQuery } from '../redux/api/accountApi';
 import { restoreSession } from '../redux/session';
@@ -27,6 +28,7 @@ export function Navigation() {
   const profile = useProfileQuery(undefined, { skip: !isRestored || !isSignedIn });
   const isReady = useAppFonts() && isRestored;
   useConnectionWatch();
+  useSignOutDelivery({ skip: !isRestored });
 
   useEffect(() => {
     dispatch(restoreSession()).then(() => setIsRestored(true));

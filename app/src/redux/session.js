@@ -1,6 +1,6 @@
 import { jwtDecode } from 'jwt-decode';
-import { http } from '../services/http';
-import { currentToken, keepToken, loadToken } from '../services/token';
+import { queueSignOut } from '../services/signOuts';
+import { currentToken, deviceTokens, keepToken, loadToken } from '../services/token';
 import { request } from './api/request';
 import { signedIn, signedOut } from './slices/sessionSlice';
 
@@ -22,17 +22,17 @@ export const restoreSession = () => async (dispatch, getState) => {
 };
 
 export const beginSession =
-  ({ token, user }) =>
+  ({ token, user, deviceToken }) =>
   async (dispatch) => {
-    await keepToken(token);
+    await Promise.all([keepToken(token), deviceTokens.add(deviceToken)]);
     dispatch(signedIn({ userId: user.id, user }));
   };
 
-/** Works offline too: the phone forgets at once, whether or not the server hears. */
-export const endSession = () => (dispatch) => {
-  const headers = { Authorization: `Bearer ${currentToken()}` };
+/** The phone forgets at once, even offline. `useSignOutDelivery` then tells the server. */
+export const endSession = () => async (dispatch) => {
+  const token = currentToken();
+  if (token) await queueSignOut(token);
   dispatch(signedOut());
-  return Promise.allSettled([http.post('/auth/sign-out', {}, { headers })]);
 };
 
 /** Not a mutation, since the sign-out that it causes would abort one before its answer came. */

@@ -1,3 +1,5 @@
+import { DEVICES } from '#domain/accounts/devices.js';
+import { secureList } from './secureList';
 import { deleteItemAsync, getItemAsync, setItemAsync } from './secureStorage';
 
 const KEY = 'chaabi.token';
@@ -22,3 +24,6 @@ export async function forgetToken() {
   token = null;
   await Promise.allSettled([deleteItemAsync(KEY)]);
 }
+
+/** One for each account that has signed in here. They name nobody, and sign nobody in. */
+export const deviceTokens = secureList('chaabi.devices', DEVICES.tokensKept);

@@ -68,6 +68,7 @@ export const VIEWS = [
     { route: 'Profile', filled: 'Sample Seeker', needsNoServer: true },
     { route: 'CityPicker', filled: 'Which city?', needsNoServer: true },
     { route: 'Settings', filled: 'Delete account', needsNoServer: true },
+    { route: 'Devices', filled: 'This device' },
     { route: 'Terms', filled: 'Terms of use', needsNoServer: true },
     { route: 'Privacy', filled: 'Privacy notice', needsNoServer: true },
     { route: 'DeleteAccount', filled: 'What stays', needsNoServer: true },

@@ -1,3 +1,5 @@
+import { DEVICE_NAME } from '../../services/deviceName';
+import { deviceTokens } from '../../services/token';
 import { profileLoaded } from '../slices/sessionSlice';
 import { addEndpoints } from './api';
 
@@ -6,9 +8,16 @@ async function keepProfile(arg, { dispatch, queryFulfilled }) {
   if (value) dispatch(profileLoaded(value.data));
 }
 
+const postAsThisDevice = (url, more) => ({
+  async queryFn(given, queryApi, extraOptions, request) {
+    const data = { ...given, ...more, deviceTokens: await deviceTokens.read() };
+    return request({ method: 'POST', url, data });
+  },
+});
+
 export const accountApi = addEndpoints([], (build) => ({
-  sendCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/otp', data }) }),
-  verifyCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/verify', data }) }),
+  sendCode: build.mutation(postAsThisDevice('/auth/otp')),
+  verifyCode: build.mutation(postAsThisDevice('/auth/verify', { deviceName: DEVICE_NAME })),
   confirmCode: build.mutation({
     query: (data) => ({ method: 'POST', url: '/auth/confirm', data }),
   }),

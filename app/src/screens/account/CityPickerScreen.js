@@ -1,10 +1,21 @@
 import { useController } from 'react-hook-form';
-import { isOnboarded, onboardingSchema } from '#domain/accounts/accounts.js';
+import { useDispatch } from 'react-redux';
+import { formatPhone, isOnboarded, onboardingSchema } from '#domain/accounts/accounts.js';
 import { CITIES } from '#domain/basics/cities.js';
-import { Body, Button, FieldError, Screen, Section, TextField, Tiles } from '../../components/kit';
+import {
+  Body,
+  Button,
+  FieldError,
+  Row,
+  Screen,
+  Section,
+  TextField,
+  Tiles,
+} from '../../components/kit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useChangeProfileMutation } from '../../redux/api/accountApi';
+import { endSession } from '../../redux/session';
 
 const CITY_ICONS = {
   bangalore: 'tree-outline',
@@ -23,6 +34,19 @@ const CITY_ICONS = {
 const TILES = CITIES.map(({ id, name }) => ({ key: id, title: name, icon: CITY_ICONS[id] }));
 
 const citySchema = onboardingSchema.pick({ cityId: true });
+
+function SignedInAs({ user }) {
+  const dispatch = useDispatch();
+  return (
+    <Row
+      title={formatPhone(user.phoneE164)}
+      detail="Not the right number?"
+      trailing={
+        <Button kind="quiet" isSmall title="Sign out" onPress={() => dispatch(endSession())} />
+      }
+    />
+  );
+}
 
 export function CityPickerScreen({ navigation }) {
   const user = useUser();
@@ -49,6 +73,7 @@ export function CityPickerScreen({ navigation }) {
           </>
         }
       >
+        {isFirstUse && <SignedInAs user={user} />}
         {isFirstUse && (
           <TextField
             control={form.control}

@@ -9,6 +9,9 @@ export function SettingsScreen() {
         <MenuGroup title="Alerts">
           <SmsAlertsRow />
         </MenuGroup>
+        <MenuGroup title="Security">
+          <MenuLink icon="smartphone" title="Signed-in devices" to="Devices" />
+        </MenuGroup>
         <MenuGroup title="Privacy">
           <MenuLink icon="lock" title="Privacy notice" to="Privacy" />
           <MenuLink icon="book-open" title="Terms of use" to="Terms" />
