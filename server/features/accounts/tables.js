@@ -11,6 +11,8 @@ export const users = pgTable('users', {
   isStaff: boolean().notNull().default(false),
   smsAlerts: boolean().notNull().default(true),
   createdAt: instant().notNull(),
+  /** Its latest sign-in or signed-in request, stored within a minute. Null until it signs in. */
+  lastUsedAt: instant(),
   deletedAt: instant(),
 });
 
