@@ -1,6 +1,7 @@
 import { ACCOUNT_NOTICES } from './accounts.js';
 import { AGREEMENT_NOTICES } from './agreements.js';
 import { BOOKING_NOTICES } from './bookings.js';
+import { DEVICE_NOTICES } from './devices.js';
 import { ENQUIRY_NOTICES } from './enquiries.js';
 import { LISTING_NOTICES } from './listings.js';
 import { LOAN_NOTICES } from './loans.js';
@@ -20,6 +21,7 @@ export const NOTICES = {
   ...ACCOUNT_NOTICES,
   ...AGREEMENT_NOTICES,
   ...BOOKING_NOTICES,
+  ...DEVICE_NOTICES,
   ...ENQUIRY_NOTICES,
   ...LISTING_NOTICES,
   ...LOAN_NOTICES,
