@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE, later } from '#domain/basics/time.js';
 import { paymentRequestSchema } from '#domain/payments/request.js';
 import { pay } from '../../server/features/checkout/attempts.js';
-import { setPayoutAccount } from '../../server/features/payees/payout-accounts.js';
+import { setPayoutAccount } from '../../server/features/payees/payout-changes.js';
 import { savePayee } from '../../server/features/payees/saved-payees.js';
 import { reconcilePayments } from '../../server/features/payments/reconciliation.js';
 import { refundPayment } from '../../server/features/payments/refunds.js';
@@ -77,6 +77,11 @@ async function add(present, { seeker, owner, owners, staff, ownerListings }) {
     payeeId: (await savePayee(services, payer, PAYEES[1])).id,
     amount: 4750,
   });
+
+  // The second account waits, and so is in the staff's view of changes.
+  const account = { name: payer.name, ifsc: 'SBIN0001234' };
+  await setPayoutAccount(services, payer, { ...account, accountNo: '30011112222' });
+  await setPayoutAccount(present, payer, { ...account, accountNo: '30033334444' });
 }
 
 export default { label: 'payments', add };

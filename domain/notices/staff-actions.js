@@ -17,6 +17,7 @@ const WORDING = {
   account: {
     suspended: ['Suspended by {staff}'],
     restored: ['Restored by {staff}'],
+    'change stopped': ['Change stopped by {staff}'],
     'number cleared': ['Number cleared for a new holder by {staff}'],
   },
   recovery: {

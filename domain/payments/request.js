@@ -12,7 +12,7 @@ export const paymentRequestSchema = z.strictObject({
   month: field.optional(field.month),
   /** What an owner is paid for. A saved payee has a category of its own. */
   category: categoryField.optional(),
-  /** The owner's account as the payer reviewed it. */
+  /** The owner's account as the payer reviewed it. The first payment to a changed one needs it. */
   payoutAccountId: field.id.optional(),
   amount: amountField,
   card: cardSchema,

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { suspensions } from '../../server/features/accounts/tables.js';
-import { phoneKey } from '../../server/features/accounts/users.js';
+import { HOUR, MINUTE } from '#domain/basics/time.js';
 import {
   addPayee,
   addPayoutAccount,
@@ -12,6 +11,7 @@ import {
 } from '../support/payments.js';
 import { textOfPdf } from '../support/pdf.js';
 import { assertRefused, startServer } from '../support/server.js';
+import { codeFor, suspendNumber, waitOutChanges } from '../support/waiting-changes.js';
 
 const server = await startServer();
 
@@ -20,11 +20,6 @@ async function ownerWithListing(fields) {
   const account = await addPayoutAccount(owner);
   const seeker = await server.signIn({ name: 'Test Seeker' });
   return { owner, account, seeker, listingId: await server.addListing(owner, fields) };
-}
-
-async function freshCode({ user }) {
-  await server.nobody.post('/auth/otp', { phone: user.phoneE164 });
-  return server.codeSentTo(user.phoneE164);
 }
 
 test('a token reaches the payout account, and the owner sees nothing of the card', async (t) => {
@@ -51,11 +46,13 @@ test('changing the payout account needs a fresh code, and voids an earlier revie
   const { owner, seeker, listingId } = await ownerWithListing();
   const { account: reviewed } = await seeker.get(`/listings/${listingId}/payee`);
   const change = (code) => owner.request('PUT', '/me/payout-account', bankDetails({ code }));
-  await assertRefused(change(), 400, { fields: { code: /fresh code/ } });
-  const code = await freshCode(owner);
-  const { account } = (await change(code)).body;
+  await server.moveClockBy(HOUR);
+  await assertRefused(change(), 409, { code: 'code_needed', fields: { code: /new code/ } });
+  const code = await codeFor(server, owner.user.phoneE164);
+  const { account } = (await change(code)).body.change;
   await assertRefused(change(code), 400, { fields: { code: /wrong/ } });
 
+  await waitOutChanges(server);
   const stale = tryToPay(seeker, { listingId, payoutAccountId: reviewed.id });
   await assertRefused(stale, 409, { code: 'payout_account_changed' });
   assert.equal((await pay(seeker, { listingId, payoutAccountId: account.id })).payeeId, account.id);
@@ -63,15 +60,19 @@ test('changing the payout account needs a fresh code, and voids an earlier revie
 
 test('paying an owner twice brings the warning, though their account changed in between', async () => {
   const { owner, seeker, listingId } = await ownerWithListing();
+  const { change } = await owner.put('/me/payout-account', bankDetails());
+  await server.moveClockTo(new Date(change.dueAt) - MINUTE);
   await payAndSettle(server, seeker, { listingId });
-  await addPayoutAccount(owner, { code: await freshCode(owner) });
-  await assertRefused(tryToPay(seeker, { listingId }), 409, { code: 'duplicate_payment' });
+  await server.moveClockBy(MINUTE);
+  const again = tryToPay(seeker, { listingId, payoutAccountId: change.account.id });
+  await assertRefused(again, 409, { code: 'duplicate_payment' });
 });
 
-test('of two first payout accounts added at once, only one gets in without a code', async () => {
+test('of two first payout accounts added at once, one starts and the other waits', async () => {
   const owner = await server.signIn();
-  const add = async () => (await owner.request('PUT', '/me/payout-account', bankDetails())).status;
-  assert.deepEqual((await Promise.all([add(), add()])).sort(), [200, 400]);
+  await Promise.all([addPayoutAccount(owner), addPayoutAccount(owner)]);
+  const { account, change } = await owner.get('/me/payout-account');
+  assert.notEqual(account.id, change.account.id);
 });
 
 test('without a payout account, the seeker can pay typed details against the listing', async () => {
@@ -97,10 +98,7 @@ test('a closed shop still shows its details and takes rent, but no token', async
 test('a suspended owner’s closed shop takes no rent', async () => {
   const { owner, seeker, listingId } = await ownerWithListing({ type: 'shop', rooms: null });
   await owner.post(`/listings/${listingId}/close`);
-  await server.db.insert(suspensions).values({
-    phoneKey: phoneKey(server.services.config, owner.user.phoneE164),
-    createdAt: await server.now(),
-  });
+  await suspendNumber(server, owner.user.phoneE164);
   const refusal = [409, { code: 'owner_unavailable' }];
   await assertRefused(seeker.request('GET', `/listings/${listingId}/payee`), ...refusal);
   await assertRefused(tryToPay(seeker, { listingId }), ...refusal);

@@ -6,6 +6,7 @@ import { startBrowser } from '../support/browser.js';
 import { agree, startThread, usualTerms } from '../support/enquiries.js';
 import { fillBank, fillCard, review } from '../support/pay-screen.js';
 import { addPayee, addPayoutAccount, pay, payAndSettle, paymentsOf } from '../support/payments.js';
+import { waitOutChanges } from '../support/waiting-changes.js';
 
 const { server, open } = await startBrowser();
 
@@ -152,6 +153,7 @@ test('an owner adds a payout account, changes it under a payer’s review, and r
   await seeker.press('Continue');
   await review(seeker, '10000');
 
+  await server.moveClockBy(20 * MINUTE);
   await owner.press('Change account');
   await fillBank(owner, '444455556666');
   await owner.press('Save account');
@@ -159,6 +161,8 @@ test('an owner adds a payout account, changes it under a payer’s review, and r
   await owner.look('payments-payout-account-code');
   await owner.fill('Code', await server.codeSentTo(ownerClient.user.phoneE164));
   await owner.sees('HDFC Bank ••6666');
+  await owner.sees('Stop this change');
+  await waitOutChanges(server);
 
   await seeker.press('Pay ₹10,150');
   await seeker.sees('HDFC Bank ••6666');

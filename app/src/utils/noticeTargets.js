@@ -1,4 +1,6 @@
+import { NOTICES } from '#domain/notices/catalogue.js';
 import { NOTICE_TARGET_IDS } from '#domain/notices/targets.js';
+import { CHANGE_TAGS } from '../redux/api/waitingChangesApi';
 
 const TARGETS = {
   enquiryId: { icon: 'message-circle', tags: ['Enquiry'] },
@@ -10,11 +12,16 @@ const TARGETS = {
   listingId: { icon: 'home', tags: ['Listing', 'MyListings', 'Shortlist'] },
 };
 
-const idsIn = (notice) => NOTICE_TARGET_IDS.filter((name) => notice[name]);
+const OWN_ACCOUNT = { icon: 'shield', tags: CHANGE_TAGS };
 
-export const ALL_NOTICE_TAGS = Object.values(TARGETS).flatMap(({ tags }) => tags);
+const targetsOf = (notice) => [
+  ...NOTICE_TARGET_IDS.filter((name) => notice[name]).map((name) => TARGETS[name]),
+  ...(NOTICES[notice.kind]?.topic === 'security' ? [OWN_ACCOUNT] : []),
+];
+
+export const ALL_NOTICE_TAGS = [...Object.values(TARGETS), OWN_ACCOUNT].flatMap(({ tags }) => tags);
 
 /** The cached data that a notification makes stale. */
-export const tagsOfNotice = (notice) => idsIn(notice).flatMap((name) => TARGETS[name].tags);
+export const tagsOfNotice = (notice) => targetsOf(notice).flatMap(({ tags }) => tags);
 
-export const iconOfNotice = (notice) => TARGETS[idsIn(notice)[0]]?.icon ?? 'bell';
+export const iconOfNotice = (notice) => targetsOf(notice)[0]?.icon ?? 'bell';

@@ -4,9 +4,10 @@ import { conflict, invalid, notAllowed, notFound } from '../../plumbing/errors.j
 import { areKeptApart } from '../blocks/blocks.js';
 import { listAgreed } from '../enquiries/agreed.js';
 import { listingOf } from '../listings/summary.js';
-import { ownerCannotBePaid, payableAccountOf } from '../payees/payout-accounts.js';
+import { ownerCannotBePaid } from '../payees/payout-accounts.js';
 import { getPayee } from '../payees/saved-payees.js';
 import { payableTenancy } from '../tenancies/card-rent.js';
+import { accountToPay } from '../tenancies/new-account.js';
 
 async function hasAcceptedOffer(services, user, listingId) {
   const { items } = await listAgreed(services, user, 'offer', { listingId, limit: 1 });
@@ -32,9 +33,10 @@ export async function payableListing(services, user, { listingId, category: aske
   return { listing, category, isShopRent };
 }
 
-async function payoutTo(services, recipientId, { payoutAccountId }) {
-  const payee = await payableAccountOf(services, recipientId);
-  if (payoutAccountId && payoutAccountId !== payee?.id) {
+/** Naming the account is how a payer confirms one that has changed. */
+async function payoutTo(services, user, recipientId, { payoutAccountId }) {
+  const payee = await accountToPay(services, user, recipientId);
+  if ((payoutAccountId || payee?.changedAt) && payoutAccountId !== payee?.id) {
     throw conflict(
       'payout_account_changed',
       'The owner has changed their account. Check it again.',
@@ -51,7 +53,7 @@ async function rentRecipient(services, user, request) {
   if (listingId) throw invalid({ listingId: 'Pay for a listing or a tenancy, not both' });
   if (category !== 'rent') throw invalid({ category: 'A tenancy takes only rent' });
   const purpose = { category, tenancyId, month };
-  if (!payeeId) return { ...(await payoutTo(services, landlordId, request)), ...purpose };
+  if (!payeeId) return { ...(await payoutTo(services, user, landlordId, request)), ...purpose };
 
   const payee = await getPayee(services, user, payeeId);
   if (payee.category !== category) throw invalid({ payeeId: 'Choose a payee saved for rent' });
@@ -78,5 +80,5 @@ export async function resolveRecipient(services, user, request) {
   if (category !== 'token_deposit' && !isShopRent) {
     throw invalid({ category: 'A listing takes a token, or rent if it is a shop or an office' });
   }
-  return { ...(await payoutTo(services, listing.ownerId, request)), category, listingId };
+  return { ...(await payoutTo(services, user, listing.ownerId, request)), category, listingId };
 }

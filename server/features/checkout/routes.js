@@ -3,9 +3,9 @@ import { categoryField } from '#domain/payments/payees.js';
 import { paymentRequestSchema } from '#domain/payments/request.js';
 import { idParams } from '../../plumbing/http/shapes.js';
 import { idempotencyKey } from '../idempotency/creating.js';
-import { payableAccountOf } from '../payees/payout-accounts.js';
 import { findPayment, getPayment } from '../payments/queries.js';
 import { listingPayeeShape, paymentShape } from '../payments/shapes.js';
+import { accountToPay } from '../tenancies/new-account.js';
 import { pay } from './attempts.js';
 import { closeAttempt, isAttempt } from './keys.js';
 import { payableListing } from './recipient.js';
@@ -68,7 +68,7 @@ export function payRoutes(app, services) {
         ...query,
         listingId: id,
       });
-      const account = await payableAccountOf(services, listing.ownerId);
+      const account = await accountToPay(services, user, listing.ownerId);
       return { category, account, listing };
     },
   );

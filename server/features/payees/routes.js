@@ -1,12 +1,10 @@
 import * as z from 'zod';
-import { categoryField, payeeSchema, payoutAccountSchema } from '#domain/payments/payees.js';
+import { categoryField, payeeSchema } from '#domain/payments/payees.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
-import { addressKey } from '../../plumbing/limits/request-rates.js';
 import { idempotencyKey } from '../idempotency/creating.js';
 import { bankNameOf } from './banks.js';
-import { payoutAccountOf, setPayoutAccount } from './payout-accounts.js';
 import { getPayee, listPayees, removePayee, savePayee } from './saved-payees.js';
-import { accountShape, payeeShape } from './shapes.js';
+import { payeeShape } from './shapes.js';
 
 export function payeeRoutes(app, services) {
   const onePayee = (summary) => ({
@@ -66,31 +64,5 @@ export function payeeRoutes(app, services) {
       },
     },
     ({ params }) => ({ name: bankNameOf(params.code) }),
-  );
-}
-
-export function payoutAccountRoutes(app, services) {
-  const response = { 200: z.object({ account: accountShape.nullable() }) };
-
-  app.get(
-    '/me/payout-account',
-    { schema: { summary: 'The account at which the user is paid', response } },
-    async ({ user }) => ({ account: await payoutAccountOf(services, user.id) }),
-  );
-
-  app.put(
-    '/me/payout-account',
-    {
-      config: { perMinute: 20 },
-      schema: {
-        summary: 'Add a payout account, or change it with a code from POST /auth/otp',
-        body: payoutAccountSchema,
-        response,
-      },
-    },
-    async (request) => {
-      const address = addressKey(services.config, request);
-      return { account: await setPayoutAccount(services, request.user, request.body, address) };
-    },
   );
 }

@@ -9,6 +9,13 @@ export const accountShape = z.object({
   reference: z.string().nullable(),
 });
 
+export const accountToPayShape = accountShape.extend({
+  changedAt: z
+    .date()
+    .nullish()
+    .describe('If set, the payer must confirm this account: send its id as `payoutAccountId`'),
+});
+
 export const payeeShape = accountShape.extend({
   userId: z.string(),
   category: z.string(),

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
 
@@ -22,6 +22,9 @@ export const payees = pgTable(
     detailsHash: text().notNull(),
     /** The `Idempotency-Key` that saved it, under which it can be corrected until it is paid. */
     correctionKey: text(),
+    /** A payout account that started only after a wait, and so one that payers must confirm. */
+    hasWaited: boolean().notNull().default(false),
+    isPaused: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     /** A removed or replaced payee keeps its row, for the receipts that name it. */
     removedAt: instant(),

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
-import { accountShape } from '../payees/shapes.js';
+import { accountShape, accountToPayShape } from '../payees/shapes.js';
 
 /** What an owner sees of a payment: nothing of the payer's card, fee or cashback. */
 export const receivedShape = z.object({
@@ -50,7 +50,7 @@ export const staffPaymentShape = paymentShape.extend({
 
 export const listingPayeeShape = z.object({
   category: z.string(),
-  account: accountShape.nullable(),
+  account: accountToPayShape.nullable(),
   listing: z.object({
     id: z.string(),
     status: z.string(),

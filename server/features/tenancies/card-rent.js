@@ -1,11 +1,11 @@
 import { and, desc, eq } from 'drizzle-orm';
 import { invalid, notAllowed } from '../../plumbing/errors.js';
 import { withBankName } from '../payees/banks.js';
-import { payableAccountOf } from '../payees/payout-accounts.js';
 import { payees } from '../payees/tables.js';
 import { payments } from '../payments/tables.js';
 import { openBook, refuseOverpayment } from './books.js';
 import { reversalOf } from './entries.js';
+import { accountToPay } from './new-account.js';
 import { findTenancy, tellOtherParty, today, withTenancy } from './store.js';
 import { rentEntries } from './tables.js';
 
@@ -34,7 +34,7 @@ export async function rentPayeeOf(services, user, id) {
     .where(and(eq(rentEntries.tenancyId, id), eq(payments.status, 'settled')))
     .orderBy(desc(rentEntries.position));
   const saved = paid.find(({ payee }) => payee.userId === user.id && !payee.removedAt);
-  const payout = await payableAccountOf(services, tenancy.landlordId);
+  const payout = await accountToPay(services, user, tenancy.landlordId);
   const account = payout ?? (saved ? withBankName(saved.payee) : null);
   return {
     account: account && { ...account, isPayoutAccount: Boolean(payout) },

@@ -4,6 +4,7 @@ import { markRent, releaseRent, reserveRent, unmarkRent } from './card-rent.js';
 import { leaveTenancies } from './departures.js';
 import { documentRoutes } from './document-routes.js';
 import { readdressInvitations } from './invitations.js';
+import { tellOfComingAccount, tellOfNewAccount } from './new-account.js';
 import { sendRentReminders } from './reminders.js';
 import { readingRoutes, startingRoutes } from './routes.js';
 
@@ -15,6 +16,8 @@ export default {
     paymentSettled: markRent,
     paymentFailed: releaseRent,
     paymentRefunded: unmarkRent,
+    payoutAccountWaiting: tellOfComingAccount,
+    payoutAccountChanged: tellOfNewAccount,
     accountDeleted: leaveTenancies,
     numberChanged: readdressInvitations,
   },

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { renewalSchema, roleField, tenancySchema } from '#domain/tenancies/input.js';
 import { emptyShape, idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
-import { accountShape } from '../payees/shapes.js';
+import { accountToPayShape } from '../payees/shapes.js';
 import { answersWithTenancy } from './action-routes.js';
 import { rentPayeeOf } from './card-rent.js';
 import { renewTenancy } from './ending.js';
@@ -93,7 +93,7 @@ export function readingRoutes(app, services) {
     ({ user, params }) => getTenancy(services, user, params.id),
   );
 
-  const account = accountShape.extend({ isPayoutAccount: z.boolean() }).nullable();
+  const account = accountToPayShape.extend({ isPayoutAccount: z.boolean() }).nullable();
   app.get(
     '/tenancies/:id/payee',
     {

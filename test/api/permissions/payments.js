@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { addPayee, bankDetails, pay, payAndSettle, paymentCall } from '../../support/payments.js';
+import {
+  addPayee,
+  addPayoutAccount,
+  bankDetails,
+  pay,
+  payAndSettle,
+  paymentCall,
+} from '../../support/payments.js';
 import { ownerOnly, signedIn, staffOnly } from '../../support/permission-rows.js';
 
 const ownPayee = async ({ owner }) => ({ path: `/payees/${(await addPayee(owner)).id}` });
+const withPayoutAccount = async ({ owner }) => void (await addPayoutAccount(owner));
 
 export default [
   {
@@ -20,6 +28,13 @@ export default [
     expect: signedIn(),
     spendsCaller: true,
     prepare: () => ({ body: bankDetails() }),
+  },
+  { route: 'POST /me/payout-account/pause', expect: ownerOnly(), prepare: withPayoutAccount },
+  {
+    route: 'POST /me/payout-account/resume',
+    expect: ownerOnly(),
+    spendsCaller: true,
+    prepare: withPayoutAccount,
   },
   { route: 'GET /me/received', expect: signedIn() },
   {

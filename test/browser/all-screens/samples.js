@@ -1,5 +1,6 @@
 import { SAMPLE_OWNER, SAMPLE_SEEKER } from '../../../dev/logins/people.js';
 import { addSampleContent } from '../../../dev/samples/index.js';
+import { waitingChanges } from '../../../server/features/waiting-changes/tables.js';
 
 const firstOf = async (client, path, isWanted = () => true) =>
   (await client.get(path)).items.find(isWanted);
@@ -19,6 +20,7 @@ export async function addSamples(server) {
 
   const agreement = await firstOf(seeker, '/agreements');
   const tenancy = await firstOf(seeker, '/tenancies?role=tenant');
+  const [{ linkKey }] = await server.db.select().from(waitingChanges);
   const idOf = async (...search) => ({ id: (await firstOf(...search)).id });
   return {
     people: { visitor: server.nobody, newcomer, seeker, owner, staff },
@@ -27,6 +29,7 @@ export async function addSamples(server) {
       document: { url: agreement.pdfUrl, title: 'Rental agreement' },
       tenancy: { id: tenancy.id },
       rentMonth: { id: tenancy.id, month: tenancy.startDate.slice(0, 7) },
+      stopLink: { linkKey },
       payee: { payeeId: (await firstOf(seeker, '/payees')).id },
       listing: await idOf(owner, '/me/listings?status=live', ({ type }) => type === 'house'),
       enquiry: await idOf(

@@ -1,10 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useListingPayeeQuery, usePayeeQuery } from '../../redux/api/payeesApi';
 import { shownData } from '../kit/QueryView';
-import { NothingToPay, PayPending } from './PayFrame';
+import { PayPending } from './PayFrame';
 import { PaymentSteps } from './PaymentSteps';
-
-const UNPAYABLE = ['own_listing', 'listing_not_live', 'owner_unavailable'];
 
 /**
  * Loads the saved payee and the listing that Pay was opened with, and then starts its steps.
@@ -14,9 +12,6 @@ export function NewPayment({ category: asked, listingId, payeeId, amount, price,
   const payeeQuery = usePayeeQuery(payeeId ?? skipToken);
   const listingQuery = useListingPayeeQuery(listingId ? { listingId, category: asked } : skipToken);
 
-  if (UNPAYABLE.includes(listingQuery.error?.code) && !shownData(listingQuery)) {
-    return <NothingToPay icon="slash" message={listingQuery.error.message} />;
-  }
   const awaited = [payeeId && payeeQuery, listingId && listingQuery].find(
     (query) => query && !shownData(query),
   );

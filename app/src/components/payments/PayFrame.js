@@ -25,8 +25,13 @@ export const NothingToPay = ({ icon, message }) => (
   </PayFrame>
 );
 
-export const PayPending = ({ query }) => (
-  <PayFrame>
-    <Pending query={query} skeleton={<FormSkeleton />} />
-  </PayFrame>
-);
+const UNPAYABLE = ['own_listing', 'listing_not_live', 'owner_unavailable'];
+
+export const PayPending = ({ query }) =>
+  UNPAYABLE.includes(query.error?.code) ? (
+    <NothingToPay icon="slash" message={query.error.message} />
+  ) : (
+    <PayFrame>
+      <Pending query={query} skeleton={<FormSkeleton />} />
+    </PayFrame>
+  );

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
 import { nameOrDeleted } from '#domain/payments/receipt.js';
 import { useStaffPaymentsInfiniteQuery } from '../../redux/api/paymentsApi';
-import { CardsSkeleton, IconButton, Input, PagedList, Pill } from '../kit';
+import { CardsSkeleton, PagedList, Pill } from '../kit';
 import { QueueCard } from '../shared/staff/QueueCard';
+import { QueueSearch } from '../shared/staff/QueueSearch';
 
 const NONE_WAITING = {
   icon: 'check-circle',
@@ -39,33 +39,17 @@ function QueuedPayment({ payment }) {
 
 /** Payments that have been pending too long, or those that a search finds. */
 export function PaymentQueue({ cityId }) {
-  const [typed, setTyped] = useState('');
   const [search, setSearch] = useState('');
   const query = useStaffPaymentsInfiniteQuery(search ? { search } : { cityId });
-  const find = () => setSearch(typed.trim());
-
-  function type(text) {
-    setTyped(text);
-    if (!text) setSearch('');
-  }
 
   return (
     <>
-      <View className="px-4 py-2">
-        <Input
-          label="Find a payment"
-          placeholder="Mobile, ID or reference"
-          value={typed}
-          onChangeText={type}
-          onSubmitEditing={find}
-          enterKeyHint="search"
-          autoCapitalize="none"
-          autoCorrect={false}
-          suffix={
-            <IconButton icon="search" label="Search payments" className="-mr-2" onPress={find} />
-          }
-        />
-      </View>
+      <QueueSearch
+        label="Find a payment"
+        buttonLabel="Search payments"
+        placeholder="Mobile, ID or reference"
+        onSearch={setSearch}
+      />
       <PagedList
         query={query}
         skeleton={<CardsSkeleton />}

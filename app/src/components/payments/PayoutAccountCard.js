@@ -1,32 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePayoutAccountQuery } from '../../redux/api/payeesApi';
-import { Button, Card, PendingPart, Text } from '../kit';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
+import { usePausePaymentsMutation, usePayoutAccountQuery } from '../../redux/api/payeesApi';
+import { withToast } from '../../services/toasts';
+import { Button, Card, PendingPart, SwitchRow, Text } from '../kit';
+import { useWithFreshCode } from '../shared/codes/FreshCode';
+import { WaitingChange } from '../waiting-changes/WaitingChange';
 import { AccountRow } from './AccountRow';
+
+function PauseRow({ isPaused }) {
+  const withFreshCode = useWithFreshCode();
+  const oneAtATime = useOneAtATime();
+  const [pause] = usePausePaymentsMutation();
+  return (
+    <SwitchRow
+      title="Pause payments"
+      detail={
+        isPaused
+          ? 'Nobody can pay this account through Chaabi'
+          : 'If this account is closed or no longer safe'
+      }
+      writes
+      isOn={isPaused}
+      onChange={(isOn) => oneAtATime(() => withToast(withFreshCode(() => pause(isOn))))}
+    />
+  );
+}
 
 export function PayoutAccountCard() {
   const navigation = useNavigation();
   const query = usePayoutAccountQuery();
+  useRefreshOnReturn(query);
   if (!query.data) return <PendingPart name="Your payout account" query={query} />;
 
-  const { account } = query.data;
+  const { account, isPaused, change } = query.data;
   const edit = () => navigation.navigate('PayoutAccount');
   return (
-    <Card>
-      <Text variant="heading">{account ? 'Your payout account' : 'Get paid through Chaabi'}</Text>
-      {account ? (
-        <>
+    <>
+      {change && (
+        <WaitingChange change={change}>
+          <AccountRow account={change.account} />
+        </WaitingChange>
+      )}
+      {account && (
+        <Card>
+          <Text variant="heading">Your payout account</Text>
           <AccountRow account={account} />
+          {(change || isPaused) && <PauseRow isPaused={isPaused} />}
           <Button kind="secondary" isSmall title="Change account" writes onPress={edit} />
-        </>
-      ) : (
-        <>
+        </Card>
+      )}
+      {!account && !change && (
+        <Card>
+          <Text variant="heading">Get paid through Chaabi</Text>
           <Text color="label">
             Add a bank account, and tokens and rent for your listings go straight to it. You receive
             the full amount.
           </Text>
           <Button title="Add payout account" writes onPress={edit} />
-        </>
+        </Card>
       )}
-    </Card>
+    </>
   );
 }

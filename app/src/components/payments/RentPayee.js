@@ -6,7 +6,7 @@ import { Button, Card, Fact, Field, Notice, Text } from '../kit';
 import { AccountRow } from './AccountRow';
 
 /** The rent that a payment is for, with a warning until this account has been paid once. */
-export function RentTerms({ rent: { address, month, left, isFirstPayment }, isNewAccount }) {
+export function RentTerms({ rent: { address, month, left }, isUntried }) {
   return (
     <>
       <Card isOutlined>
@@ -16,7 +16,7 @@ export function RentTerms({ rent: { address, month, left, isFirstPayment }, isNe
         <Fact label="Rent for" value={formatMonth(month)} />
         <Fact label="Left to pay" value={formatRupees(left)} />
       </Card>
-      {(isFirstPayment || isNewAccount) && (
+      {isUntried && (
         <Notice tone="waiting" title="We have not verified this landlord">
           Check the account’s name and number with them in person before you pay.
         </Notice>

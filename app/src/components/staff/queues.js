@@ -4,6 +4,7 @@ import { LoanQueue } from '../loans/LoanQueue';
 import { PaymentQueue } from '../payments/PaymentQueue';
 import { ReportQueue } from '../reports/ReportQueue';
 import { ListingQueue } from '../verification/ListingQueue';
+import { ChangeQueue } from '../waiting-changes/ChangeQueue';
 
 /** The desk's tabs in order, under the names that the server counts them by. */
 export const QUEUES = [
@@ -14,4 +15,5 @@ export const QUEUES = [
   { name: 'management', title: 'Management', Queue: ManagementQueue },
   { name: 'loans', title: 'Loans', Queue: LoanQueue },
   { name: 'payments', title: 'Payments', Queue: PaymentQueue },
+  { name: 'changes', title: 'Changes', Queue: ChangeQueue },
 ];

@@ -16,6 +16,7 @@ import { searchRoutes } from './search';
 import { shortlistRoutes } from './shortlist';
 import { staffRoutes } from './staff';
 import { tenanciesRoutes } from './tenancies';
+import { waitingChangesRoutes } from './waitingChanges';
 
 /**
  * @typedef {object} Route
@@ -33,6 +34,7 @@ const ROUTES = [
   ...shortlistRoutes,
   ...enquiriesRoutes,
   ...accountRoutes,
+  ...waitingChangesRoutes,
   ...inboxRoutes,
   ...detailRoutes,
   ...savedSearchesRoutes,

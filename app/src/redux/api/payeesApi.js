@@ -1,5 +1,6 @@
 import { addEndpoints, pagedList } from './api';
 import { keyedPost } from './keyedPost';
+import { CHANGE_TAGS } from './waitingChangesApi';
 
 const reads = { providesTags: ['Payee'] };
 const writes = { invalidatesTags: (result) => (result ? ['Payee'] : []) };
@@ -38,6 +39,13 @@ const payeesApi = addEndpoints(['Payee'], (build) => ({
   }),
   setPayoutAccount: build.mutation({
     query: (data) => ({ method: 'PUT', url: '/me/payout-account', data }),
+    invalidatesTags: (result) => (result ? CHANGE_TAGS : []),
+  }),
+  pausePayments: build.mutation({
+    query: (isPaused) => ({
+      method: 'POST',
+      url: `/me/payout-account/${isPaused ? 'pause' : 'resume'}`,
+    }),
     ...writes,
   }),
 }));
@@ -45,6 +53,7 @@ const payeesApi = addEndpoints(['Payee'], (build) => ({
 export const {
   useBankQuery,
   useListingPayeeQuery,
+  usePausePaymentsMutation,
   usePayeeQuery,
   usePayeesInfiniteQuery,
   usePayoutAccountQuery,

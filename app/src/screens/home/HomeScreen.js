@@ -12,6 +12,7 @@ import { SearchTiles } from '../../components/home/SearchTiles';
 import { ServiceTiles } from '../../components/home/ServiceTiles';
 import { Screen } from '../../components/kit';
 import { NextRent } from '../../components/tenancies/NextRent';
+import { WaitingChanges } from '../../components/waiting-changes/WaitingChange';
 
 // Until it is measured: large text and the offline banner make it taller.
 const USUAL_HEADER_HEIGHT = 126;
@@ -34,6 +35,7 @@ export function HomeScreen() {
       >
         <View className="gap-7 px-4 pb-8 pt-1.5">
           <View className="gap-3">
+            <WaitingChanges />
             <ComingVisits />
             <NextRent />
             <ContinuePosting />

@@ -1,54 +1,28 @@
-import { useState } from 'react';
+import { WAIT_HOURS } from '#domain/accounts/waiting-changes.js';
 import { payoutAccountSchema, withRepeatedAccountNo } from '#domain/payments/payees.js';
-import {
-  Body,
-  Button,
-  Notice,
-  Screen,
-  Sheet,
-  TextField,
-  useLeaveGuard,
-} from '../../components/kit';
+import { Body, Button, Notice, Screen, TextField, useLeaveGuard } from '../../components/kit';
 import { BankFields, EMPTY_BANK_FIELDS } from '../../components/payments/BankFields';
-import { CodeForm } from '../../components/shared/codes/CodeForm';
+import { useWithFreshCode } from '../../components/shared/codes/FreshCode';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
-import { useSendCodeMutation } from '../../redux/api/accountApi';
-import { useSetPayoutAccountMutation } from '../../redux/api/payeesApi';
+import { usePayoutAccountQuery, useSetPayoutAccountMutation } from '../../redux/api/payeesApi';
 import { showSuccess } from '../../services/toasts';
 
 const schema = withRepeatedAccountNo(payoutAccountSchema);
 
 export function PayoutAccountScreen({ navigation }) {
-  const { name, phoneE164 } = useUser();
-  const form = useSchemaForm(schema, { name, ...EMPTY_BANK_FIELDS });
+  const form = useSchemaForm(schema, { name: useUser().name, ...EMPTY_BANK_FIELDS });
   const allowLeaving = useLeaveGuard(form.hasChanges);
+  const withFreshCode = useWithFreshCode();
   const [setAccount] = useSetPayoutAccountMutation();
-  const [sendCode] = useSendCodeMutation();
-  const [awaitingCode, setAwaitingCode] = useState(null);
+  const isChange = Boolean(usePayoutAccountQuery().data?.account);
 
-  function finish() {
-    showSuccess('Payout account saved');
+  async function save({ repeatedAccountNo, ...details }) {
+    const { data, error } = await withFreshCode(() => setAccount(details));
+    if (error) throw error;
+    showSuccess(data.change ? 'Your new account is waiting to start' : 'Payout account saved');
     allowLeaving();
     navigation.goBack();
-  }
-
-  // The server says whether this is a change, and so needs a code.
-  async function save({ repeatedAccountNo, ...details }) {
-    const { error } = await setAccount(details);
-    if (!error) return finish();
-    if (!error.fields.code) throw error;
-    const { error: unsent } = await sendCode({ phone: phoneE164 });
-    if (unsent && unsent.code !== 'code_just_sent') throw unsent;
-    setAwaitingCode(details);
-  }
-
-  async function saveWithCode(code) {
-    const { error } = await setAccount({ ...awaitingCode, code });
-    if (error && !error.fields.accountNo) throw error;
-    setAwaitingCode(null);
-    if (error) form.setError('accountNo', { message: error.fields.accountNo });
-    else finish();
   }
 
   return (
@@ -63,6 +37,12 @@ export function PayoutAccountScreen({ navigation }) {
           />
         }
       >
+        {isChange && (
+          <Notice icon="clock" title={`A new account starts after ${WAIT_HOURS} hours`}>
+            Until then, money goes to your present one unless you pause payments. We tell your
+            tenants of the change.
+          </Notice>
+        )}
         <TextField
           control={form.control}
           name="name"
@@ -77,13 +57,6 @@ export function PayoutAccountScreen({ navigation }) {
           the account.
         </Notice>
       </Body>
-      <Sheet
-        title="Confirm that it is you"
-        isOpen={Boolean(awaitingCode)}
-        onClose={() => setAwaitingCode(null)}
-      >
-        <CodeForm phoneE164={phoneE164} submitTitle="Confirm change" onCode={saveWithCode} />
-      </Sheet>
     </Screen>
   );
 }

@@ -1,0 +1,7 @@
+import { ChangeNumberScreen } from '../../screens/account/ChangeNumberScreen';
+import { StopChangeScreen } from '../../screens/account/StopChangeScreen';
+
+export const waitingChangesRoutes = [
+  { name: 'ChangeNumber', component: ChangeNumberScreen, path: 'change-number' },
+  { name: 'StopChange', component: StopChangeScreen, path: 'stop/:linkKey', audience: 'anyone' },
+];

@@ -1,0 +1,67 @@
+import { announce } from '../../plumbing/events.js';
+import { transaction } from '../../plumbing/services.js';
+import { lockAccount } from '../accounts/hold.js';
+import { notify } from '../notifications/notify.js';
+import { callOff } from '../waiting-changes/stopping.js';
+import { findChange, isWaitingFor } from '../waiting-changes/store.js';
+import { startWaiting } from '../waiting-changes/waiting.js';
+import { withBankName } from './banks.js';
+import { isPayoutAccountOf, payoutAccountOf } from './payout-accounts.js';
+import { registerPayee } from './registration.js';
+import { payees } from './tables.js';
+
+const kind = 'payout_account';
+
+const waitingChangeOf = (services, user) =>
+  findChange(services, isWaitingFor({ userId: user.id, kind }));
+
+/** Where an owner's money goes now, and where it is about to go. */
+export async function payoutsOf(services, user) {
+  const account = await payoutAccountOf(services, user.id);
+  const change = await waitingChangeOf(services, user);
+  return {
+    account,
+    isPaused: account?.isPaused ?? false,
+    change: change ? { ...change, account: withBankName(change.details) } : null,
+  };
+}
+
+async function startPaying(services, account) {
+  const { db, clock } = services;
+  const [replaced] = await db
+    .update(payees)
+    .set({ removedAt: clock.now() })
+    .where(isPayoutAccountOf(account.userId))
+    .returning();
+  await db.insert(payees).values({ ...account, createdAt: clock.now() });
+  await notify(services, {
+    userId: account.userId,
+    kind: 'payout_account_set',
+    variant: replaced && 'changed',
+    values: { last4: account.accountNo.slice(-4) },
+  });
+}
+
+/** Only a first account, of an owner who has never been in doubt, starts at once. */
+export async function setPayoutAccount(services, user, details) {
+  const account = await registerPayee(services, user, { ...details, category: 'payout' });
+  const isSame = (other) => other?.detailsHash === account.detailsHash;
+
+  await transaction(services, async (services) => {
+    await lockAccount(services, user);
+    const current = await payoutAccountOf(services, user.id);
+    const waiting = await waitingChangeOf(services, user);
+    if (!current && !user.weaklyProvedAt) return startPaying(services, account);
+    if (isSame(current)) return waiting && callOff(services, waiting);
+    if (isSame(waiting?.details)) return undefined;
+
+    const last4 = account.accountNo.slice(-4);
+    const change = await startWaiting(services, user, { kind, details: account, last4 });
+    return announce(services, 'payoutAccountWaiting', { change });
+  });
+}
+
+export async function startPayingAfterWait(services, change) {
+  await startPaying(services, { ...change.details, hasWaited: true });
+  await announce(services, 'payoutAccountChanged', { change });
+}
