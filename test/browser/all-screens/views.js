@@ -28,6 +28,7 @@ const queue = (name, filled, empty) => ({
  */
 export const VIEWS = [
   { who: 'visitor', route: 'SignIn', filled: 'Send code', needsNoServer: true },
+  { who: 'visitor', route: 'StopChange', of: 'stopLink', filled: 'Stop this change' },
   { who: 'newcomer', route: 'Welcome', filled: 'Welcome to Chaabi', needsNoServer: true },
 
   ...seenBy('seeker', [
@@ -66,6 +67,7 @@ export const VIEWS = [
     { route: 'Booking', of: 'quotedBooking', filled: '₹3,400' },
     { route: 'Addresses', filled: /Sample Residency/, empty: 'No saved addresses' },
     { route: 'Profile', filled: 'Sample Seeker', needsNoServer: true },
+    { route: 'ChangeNumber', filled: 'I have lost this number', needsNoServer: true },
     { route: 'CityPicker', filled: 'Which city?', needsNoServer: true },
     { route: 'Settings', filled: 'Delete account', needsNoServer: true },
     { route: 'Devices', filled: 'This device' },
@@ -104,6 +106,7 @@ export const VIEWS = [
     queue('management', 'Property management', 'No management requests'),
     queue('loans', '₹12,00,000', 'No loan requests waiting'),
     queue('payments', '₹4,750', 'No payment is stuck'),
+    queue('changes', '••4444', 'No change is waiting'),
     { route: 'ReviewListing', of: 'queuedListing', filled: 'Approve' },
     { route: 'Report', of: 'report', filled: /watchman/ },
     { route: 'AllReports', filled: /watchman/, empty: 'No reports yet' },

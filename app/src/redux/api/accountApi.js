@@ -15,13 +15,17 @@ const postAsThisDevice = (url, more) => ({
   },
 });
 
-export const accountApi = addEndpoints([], (build) => ({
+export const accountApi = addEndpoints(['Profile'], (build) => ({
   sendCode: build.mutation(postAsThisDevice('/auth/otp')),
   verifyCode: build.mutation(postAsThisDevice('/auth/verify', { deviceName: DEVICE_NAME })),
   confirmCode: build.mutation({
     query: (data) => ({ method: 'POST', url: '/auth/confirm', data }),
   }),
-  profile: build.query({ query: () => '/me', onQueryStarted: keepProfile }),
+  profile: build.query({
+    query: () => '/me',
+    providesTags: ['Profile'],
+    onQueryStarted: keepProfile,
+  }),
   changeProfile: build.mutation({
     query: (data) => ({ method: 'PATCH', url: '/me', data }),
     onQueryStarted: keepProfile,

@@ -11,6 +11,7 @@ export function SettingsScreen() {
         </MenuGroup>
         <MenuGroup title="Security">
           <MenuLink icon="smartphone" title="Signed-in devices" to="Devices" />
+          <MenuLink icon="phone" title="Change number" to="ChangeNumber" />
         </MenuGroup>
         <MenuGroup title="Privacy">
           <MenuLink icon="lock" title="Privacy notice" to="Privacy" />
