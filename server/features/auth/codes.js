@@ -26,7 +26,10 @@ function storeCode(services, key, codeHash) {
     const now = clock.now();
     const [unused] = await db.select().from(codes).where(eq(codes.phoneKey, key));
     const wait = unused ? later(unused.sentAt, SIGN_IN.resendAfter) - now : 0;
-    if (wait > 0) throw tryLater('code_just_sent', 'We have just sent you a code', wait);
+    if (wait > 0)
+      throw Object.assign(tryLater('code_just_sent', 'We have just sent you a code', wait), {
+        fields: { code: 'Enter the code that we already sent' },
+      });
 
     const { count, expiresAt } = await countCodes(services, key, 1);
     if (count > SIGN_IN.codesPerHour) {

@@ -1,17 +1,16 @@
 import { typedPhoneSchema } from '#domain/accounts/accounts.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSendCodeMutation } from '../../redux/api/accountApi';
 import { Button, TextField } from '../kit';
+import { useAskForCode } from '../shared/codes/useAskForCode';
 
 export function PhoneForm({ typed, onSent }) {
-  const [sendCode] = useSendCodeMutation();
+  const askForCode = useAskForCode();
   const form = useSchemaForm(typedPhoneSchema, { phone: typed });
   const hasOwnCountryCode = form.watch('phone').trim().startsWith('+');
   const send = form.submit(async ({ phone }) => {
-    const { data, error } = await sendCode({ phone });
-    // After a restart or a lost answer, the code that is already on its way needs somewhere to go.
-    if (error && error.code !== 'code_just_sent') throw error;
-    onSent({ typed: phone, sentTo: data?.phoneE164 ?? phone });
+    const { sentTo, error } = await askForCode(phone);
+    if (error) throw error;
+    onSent({ typed: phone, sentTo });
   });
   return (
     <>

@@ -1,9 +1,10 @@
 import { createContext, use, useCallback, useState } from 'react';
 import { useUser } from '../../../hooks/useUser';
-import { useConfirmCodeMutation, useSendCodeMutation } from '../../../redux/api/accountApi';
+import { useConfirmCodeMutation } from '../../../redux/api/accountApi';
 import { abandoned } from '../../../redux/api/request';
 import { Sheet } from '../../kit';
 import { CodeForm } from './CodeForm';
+import { useAskForCode } from './useAskForCode';
 
 const WithFreshCode = createContext(null);
 
@@ -16,7 +17,7 @@ export const useWithFreshCode = () => use(WithFreshCode);
 
 export function FreshCodeProvider({ children }) {
   const phoneE164 = useUser()?.phoneE164;
-  const [sendCode] = useSendCodeMutation();
+  const askForCode = useAskForCode();
   const [confirmCode] = useConfirmCodeMutation();
   const [question, setQuestion] = useState(null);
 
@@ -24,13 +25,13 @@ export function FreshCodeProvider({ children }) {
     async (attempt) => {
       const result = await attempt();
       if (result.error?.code !== 'code_needed') return result;
-      const { error } = await sendCode({ phone: phoneE164 });
-      if (error && error.code !== 'code_just_sent') return { error };
+      const { error } = await askForCode(phoneE164);
+      if (error) return { error };
       const isConfirmed = await new Promise((answer) => setQuestion({ answer }));
       setQuestion(null);
       return isConfirmed ? attempt() : abandoned();
     },
-    [phoneE164, sendCode],
+    [phoneE164, askForCode],
   );
 
   async function confirm(code) {
