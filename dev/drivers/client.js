@@ -74,9 +74,13 @@ export function driveLocalServer(url) {
   const moveClockTo = (instant) =>
     nobody.post('/dev/clock', { now: new Date(instant).toISOString() });
 
-  /** A client for a number, by default a new one. Pass `name: null` to leave it before onboarding. */
+  /**
+   * A client for a number, by default a new one, whose account never counts as dormant. Pass
+   * `name: null` to leave it before onboarding.
+   */
   async function signIn({ phone = unusedPhone(), ...profile } = {}) {
     const { name, cityId } = { ...USUAL_PROFILE, ...profile };
+    await nobody.request('POST', '/dev/in-use', { phone });
     await nobody.post('/auth/otp', { phone });
     const { token, user } = await nobody.post('/auth/verify', {
       phone,

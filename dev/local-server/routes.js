@@ -4,7 +4,11 @@ import * as field from '#domain/input/fields.js';
 import { phoneField } from '#domain/input/phone.js';
 import { invalid, notAllowed } from '../../server/plumbing/errors.js';
 import { MAX_ROWS_PER_LOAD, loadListings } from '../loader/listings.js';
+import { keepInUse } from '../logins/in-use.js';
+import { STAFF_ACCOUNTS } from '../logins/people.js';
 import { isDirectCaller } from './direct-callers.js';
+
+const STAFF_PHONES = STAFF_ACCOUNTS.map(({ phoneE164 }) => phoneE164);
 
 const local = (schema) => ({ config: { access: 'public' }, schema: { ...schema, hide: true } });
 
@@ -30,8 +34,18 @@ export function devRoutes(app, services) {
         throw invalid({ now: 'The clock only moves forward' });
       }
       clock.moveTo(body.now);
+      await keepInUse(services, STAFF_PHONES);
       await app.sweeps.runAll();
       return { now: clock.now() };
+    },
+  );
+
+  app.post(
+    '/dev/in-use',
+    local({ body: z.strictObject({ phone: phoneField }) }),
+    async ({ body }) => {
+      await keepInUse(services, [body.phone]);
+      return {};
     },
   );
 

@@ -7,6 +7,7 @@ import { LISTING_NOTICES } from './listings.js';
 import { LOAN_NOTICES } from './loans.js';
 import { PAYMENT_NOTICES } from './payments.js';
 import { PROPOSAL_NOTICES } from './proposals.js';
+import { RECOVERY_NOTICES } from './recovery.js';
 import { REPORT_NOTICES } from './reports.js';
 import { fillSentence, placeholdersIn, storedValues } from './sentences.js';
 import { TENANCY_NOTICES } from './tenancies.js';
@@ -27,6 +28,7 @@ export const NOTICES = {
   ...LOAN_NOTICES,
   ...PAYMENT_NOTICES,
   ...PROPOSAL_NOTICES,
+  ...RECOVERY_NOTICES,
   ...REPORT_NOTICES,
   ...TENANCY_NOTICES,
 };

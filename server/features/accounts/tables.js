@@ -1,4 +1,4 @@
-import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 
 /** A deleted account keeps only its id, so that the other party's threads still hang together. */
@@ -13,6 +13,10 @@ export const users = pgTable('users', {
   createdAt: instant().notNull(),
   /** Its latest sign-in or signed-in request, stored within a minute. Null until it signs in. */
   lastUsedAt: instant(),
+  /** Wrong proofs since it became dormant. */
+  proofMisses: integer().notNull().default(0),
+  /** When it was last recovered by something less than a code to a number in use. */
+  weaklyProvedAt: instant(),
   deletedAt: instant(),
 });
 

@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { SIGN_IN, codeField, codeSchema } from '#domain/accounts/accounts.js';
 import { deviceNameField, deviceTokensField } from '#domain/accounts/devices.js';
+import { proofSchema } from '#domain/accounts/dormancy.js';
 import { countryOfPhone, phoneField } from '#domain/input/phone.js';
 import { invalid } from '../../plumbing/errors.js';
+import { announce } from '../../plumbing/events.js';
 import { emptyShape } from '../../plumbing/http/shapes.js';
 import { addressKey } from '../../plumbing/limits/request-rates.js';
 import { userShape } from '../accounts/users.js';
@@ -28,6 +30,20 @@ const withoutTheToken = (app) => ({
     return { token, user, deviceToken: deviceTokenOf(app.services.config, user.deviceId) };
   },
 });
+
+const signInSchema = z
+  .strictObject({
+    phone: phoneField,
+    code: codeField,
+    deviceTokens: deviceTokensField,
+    deviceName: deviceNameField,
+    proof: proofSchema.optional().describe('After a 409 `dormant_account`, to claim the account'),
+    startAfresh: z.boolean('Send true or false').optional().describe('Or else, to set it aside'),
+  })
+  .refine(({ proof, startAfresh }) => !(proof && startAfresh), {
+    path: ['startAfresh'],
+    error: 'Give a proof or start afresh, not both',
+  });
 
 export function authRoutes(app, services) {
   app.post(
@@ -55,24 +71,18 @@ export function authRoutes(app, services) {
       config: { access: 'public', perMinute: 300, repeat: withoutTheToken(app) },
       schema: {
         summary: 'Exchange a code for a token',
-        body: z.strictObject({
-          phone: phoneField,
-          code: codeField,
-          deviceTokens: deviceTokensField,
-          deviceName: deviceNameField,
-        }),
+        body: signInSchema,
         response: {
           200: z.object({ token: z.string(), user: userShape, deviceToken: z.string() }),
         },
       },
     },
     async (request) => {
-      const { phone: phoneE164, code } = request.body;
-      await redeemCode(services, {
-        phoneE164,
-        code,
-        address: addressKey(services.config, request),
-      });
+      const { phone: phoneE164, code, proof, startAfresh } = request.body;
+      const attempt = { phoneE164, code, address: addressKey(services.config, request) };
+      await redeemCode(services, attempt, { keep: true });
+      await announce(services, 'signingIn', { phoneE164, answer: { proof, startAfresh } });
+      await redeemCode(services, attempt);
       const { user, session } = await startSession(services, phoneE164, deviceOf(request));
       return {
         token: signToken(app, { user, session }),

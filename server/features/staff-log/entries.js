@@ -10,6 +10,7 @@ import { listings } from '../listings/tables.js';
 import { loans } from '../loans/tables.js';
 import { payments } from '../payments/tables.js';
 import { providers } from '../providers/tables.js';
+import { recoveries } from '../recovery/tables.js';
 import { reports } from '../reports/tables.js';
 import { staffActions } from '../staff/tables.js';
 
@@ -21,6 +22,7 @@ const ITEM_TABLES = {
   'loan request': loans,
   payment: payments,
   provider: providers,
+  recovery: recoveries,
   report: reports,
 };
 

@@ -1,21 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { CodeStep } from '../../components/account/CodeStep';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { PhoneForm } from '../../components/account/PhoneForm';
 import { Body, Button, Logo, Screen, StepContent, Text, TopBar } from '../../components/kit';
-import { CodeForm } from '../../components/shared/codes/CodeForm';
-import { useVerifyCodeMutation } from '../../redux/api/accountApi';
-import { beginSession } from '../../redux/session';
 
 export function SignInScreen() {
-  const dispatch = useDispatch();
-  const [verifyCode] = useVerifyCodeMutation();
   const [{ typed, sentTo }, setNumber] = useState({ typed: '' });
-
-  async function signIn(code) {
-    await dispatch(beginSession(await verifyCode({ phone: sentTo, code }).unwrap()));
-  }
 
   return (
     <Screen header={<TopBar />}>
@@ -28,7 +19,7 @@ export function SignInScreen() {
         </View>
         {sentTo ? (
           <StepContent>
-            <CodeForm phoneE164={sentTo} submitTitle="Sign in" onCode={signIn} />
+            <CodeStep phone={sentTo} />
             <Button
               kind="quiet"
               isSmall

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useSendCodeMutation, useVerifyCodeMutation } from '../../redux/api/accountApi';
+import { beginSession } from '../../redux/session';
+import { showNews } from '../../services/toasts';
+import { Notice } from '../kit';
+import { CodeForm } from '../shared/codes/CodeForm';
+import { DormantAccount, isAboutDormancy } from './DormantAccount';
+
+/** Signs in with the code just sent, asking whose the account is if it has lain unused. */
+export function CodeStep({ phone }) {
+  const dispatch = useDispatch();
+  const [sendCode] = useSendCodeMutation();
+  const [verifyCode] = useVerifyCodeMutation();
+  const [last, setLast] = useState({});
+
+  async function signIn(code, answer) {
+    const { data, error } = await verifyCode({ phone, code, ...answer });
+    if (data) return dispatch(beginSession(data));
+    if (!isAboutDormancy(error)) throw error;
+    if (error.message === last.refusal?.message) showNews('Nothing has changed yet');
+    return setLast({ code, answer, refusal: error });
+  }
+
+  // Finding a passbook can take longer than a code lasts. The answer then waits for the next one.
+  const answerWithLastCode = (answer) =>
+    signIn(last.code, answer).catch(async (error) => {
+      if (!error.fields?.code) throw error;
+      await sendCode({ phone }).unwrap();
+      setLast({ answer });
+    });
+
+  if (last.refusal) return <DormantAccount {...last} onAnswer={answerWithLastCode} />;
+  return (
+    <>
+      {last.answer && <Notice>Your code ran out, so we have sent another.</Notice>}
+      <CodeForm
+        phoneE164={phone}
+        submitTitle="Sign in"
+        onCode={(code) => signIn(code, last.answer)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+// What is kept under a number, whoever holds it.
+import { randomUUID } from 'node:crypto';
+import { desc, eq, inArray } from 'drizzle-orm';
+import { isDormant } from '#domain/accounts/dormancy.js';
+import { conflict } from '../../plumbing/errors.js';
+import { transaction } from '../../plumbing/services.js';
+import { users } from '../accounts/tables.js';
+import { isNumberSuspended, phoneKey } from '../accounts/users.js';
+import { countBlockersOfNumber, liftBlocksOfNumber } from '../blocks/numbers.js';
+import { liftSuspensionOfNumber } from '../reports/suspensions.js';
+import { actAsStaff } from '../staff/actions.js';
+import { setAside } from './setting-aside.js';
+import { lockAccountWhere } from './store.js';
+import { setAsideAccounts } from './tables.js';
+import { withStanding } from './views.js';
+
+export async function lookUpNumber(services, phoneE164) {
+  const { db, config } = services;
+  const formerIds = db
+    .select({ id: setAsideAccounts.userId })
+    .from(setAsideAccounts)
+    .where(eq(setAsideAccounts.phoneKey, phoneKey(config, phoneE164)));
+  const accountsWhere = (where) =>
+    db.select().from(users).where(where).orderBy(desc(users.createdAt));
+  const accounts = [
+    ...(await accountsWhere(eq(users.phoneE164, phoneE164))),
+    ...(await accountsWhere(inArray(users.id, formerIds))),
+  ];
+  return {
+    phoneE164,
+    accounts: accounts.map((account) => withStanding(services, account)),
+    isSuspended: await isNumberSuspended(services, phoneE164),
+    blockedBy: await countBlockersOfNumber(services, phoneE164),
+  };
+}
+
+/** Frees a number's new holder of what earlier ones earned. Their accounts keep all of it. */
+export const clearNumber = (services, staff, { phone, reason }) =>
+  transaction(services, async (services) => {
+    const current = await lockAccountWhere(services, eq(users.phoneE164, phone));
+    const { isSuspended, blockedBy } = await lookUpNumber(services, phone);
+    if (!isSuspended && blockedBy === 0) {
+      throw conflict('wrong_state', 'Nothing is held against this number');
+    }
+    const holder = current && !isDormant(current, services.clock.now()) ? current : undefined;
+    if (holder && isSuspended) {
+      throw conflict(
+        'account_in_use',
+        'The suspended account was used too recently for its number to have a new holder',
+      );
+    }
+    await actAsStaff(services, staff, {
+      kind: 'account_number_cleared',
+      // With no account left, the log says that it was a deleted one's.
+      itemId: current?.id ?? randomUUID(),
+      ownerId: current?.id ?? null,
+      values: { note: reason },
+    });
+    if (current && !holder) await setAside(services, current);
+    await liftSuspensionOfNumber(services, phone);
+    await liftBlocksOfNumber(services, phone, holder);
+  });
