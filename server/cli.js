@@ -1,11 +1,12 @@
 #!/usr/bin/env node
 import { backup, restore } from './commands/backup-and-restore.js';
+import { doctor } from './commands/doctor/doctor.js';
 import { runCommand } from './commands/run-command.js';
 import { serve } from './commands/serve.js';
 import { staff } from './commands/staff.js';
 import { SetupError } from './plumbing/errors.js';
 
-const COMMANDS = { serve, staff, backup, restore };
+const COMMANDS = { serve, staff, backup, restore, doctor };
 
 const HELP = `Usage: chaabi <command>
 

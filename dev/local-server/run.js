@@ -1,3 +1,4 @@
+import { placeOf } from '../../server/commands/installation.js';
 import { listen } from '../../server/commands/listen.js';
 import { addSampleContent } from '../samples/index.js';
 import { createLocalSms } from '../stand-ins/sms.js';
@@ -6,7 +7,7 @@ import { TOUR } from './tour.js';
 
 /** Starts the local server, telling the terminal of each step and each SMS. */
 export async function runLocally(config, { withSamples }) {
-  console.log('Opening the database…');
+  console.log(`Opening the data in ${placeOf(config)}…`);
   const sms = createLocalSms(({ to, text }) => console.log(`SMS to ${to}: ${text}`));
   const app = await buildLocalServer(config, { sms });
   if (withSamples) {

@@ -22,6 +22,8 @@ async function readAccount({ insist }, payer) {
   return { balance, payments: await everyItem('/payments'), entries: await everyItem('/rewards') };
 }
 
+const chargesIn = async ({ insist }) => (await insist({}, 'GET', '/dev/charges')).body.items;
+
 const sumOf = (entries) => entries.reduce((sum, { points }) => sum + points, 0);
 
 /** The points that a finished payment must have left in the ledger, by kind of entry. */
@@ -72,11 +74,28 @@ export async function auditBooks(cluster, paid) {
   for (const { payer, id } of paid) await finished(cluster, payer, id);
   const payers = [...new Set(paid.map(({ payer }) => payer))];
   const accounts = await Promise.all(payers.map((payer) => readAccount(cluster, payer)));
-  const charges = (await cluster.insist({}, 'GET', '/dev/charges')).body.items;
+  const charges = await chargesIn(cluster);
   compare(
     accounts,
     charges,
     paid.map(({ id }) => id),
   );
   return { accounts, charges };
+}
+
+/**
+ * The same for a restored backup, which must hold these payments, and lacks those made after it.
+ * @param {{ payer: { token: string }, id: string }[]} paid
+ */
+export async function auditRestoredBooks(cluster, paid) {
+  for (const { payer, id } of paid) assert.equal((await finished(cluster, payer, id)).id, id);
+  const accounts = [];
+  for (const payer of new Set(paid.map((each) => each.payer))) {
+    const { payments } = await readAccount(cluster, payer);
+    for (const { id } of payments) await finished(cluster, payer, id);
+    accounts.push(await readAccount(cluster, payer));
+  }
+  const ids = accounts.flatMap(({ payments }) => payments.map(({ id }) => id));
+  const charges = (await chargesIn(cluster)).filter(({ paymentId }) => ids.includes(paymentId));
+  compare(accounts, charges, ids);
 }

@@ -7,7 +7,7 @@ import { waitUntil } from '../../dev/drivers/waiting.js';
 import { STAFF_ACCOUNTS } from '../../dev/logins/people.js';
 import { createRandom } from '../../dev/tools/random.js';
 import { withDeadline } from '../../server/plumbing/deadline.js';
-import { auditBooks } from './audit.js';
+import { auditBooks, auditRestoredBooks } from './audit.js';
 import { ERRANDS, join, post, signIn } from './errands.js';
 
 // Errands fall to the latest arrivals, so that nobody meets a daily limit.
@@ -83,6 +83,12 @@ export async function gatherCrowd({ reach, sms, writers, seed, signal }) {
     await Promise.all(writing);
   }
 
+  const readBack = (cluster, expected) =>
+    pLimit(writers).map(expected, async ({ reader, path, holds }) => {
+      const { status, body } = await cluster.insist(reader, 'GET', path);
+      assert.ok(status === 200 && (await holds(body)), `${path} lacks an acknowledged write`);
+    });
+
   return {
     tally,
     until,
@@ -102,14 +108,22 @@ export async function gatherCrowd({ reach, sms, writers, seed, signal }) {
       );
     },
 
+    /** Notes what has been acknowledged so far, and gives a check that a restored server holds it. */
+    checkOfSoFar() {
+      const expected = [...expectations];
+      const paid = town.attempts.filter(({ id }) => id);
+      return async (restored) => {
+        await readBack(restored, expected);
+        await auditRestoredBooks(restored, paid);
+        return expected.length;
+      };
+    },
+
     /** Stops, reads back all that was acknowledged, repeats every payment, and audits the books. */
     async verify(cluster) {
       await stop();
       assert.ifError(failure);
-      await pLimit(writers).map(expectations, async ({ reader, path, holds }) => {
-        const { status, body } = await cluster.insist(reader, 'GET', path);
-        assert.ok(status === 200 && (await holds(body)), `${path} lacks an acknowledged write`);
-      });
+      await readBack(cluster, expectations);
       const paid = await pLimit(writers).map(town.attempts, async ({ payer, request, id }) => {
         const { body } = await cluster.insist(payer, ...request);
         assert.deepEqual([body.error, body.id], [undefined, id ?? body.id]);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { chmodSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -6,6 +7,7 @@ import { openSharedSms } from '../../dev/stand-ins/shared-sms.js';
 import { createRandom } from '../../dev/tools/random.js';
 import { REPLACEABLE_SERVER, startCluster } from './cluster.js';
 import { gatherCrowd } from './crowd.js';
+import { liveBackups } from './live-backups.js';
 import { checkMissedNotices, fillDisk, killServer, killSms, restartPostgres } from './mishaps.js';
 import { mountSmallDisk } from './small-disk.js';
 
@@ -28,6 +30,7 @@ async function setScene(database, { kills, writers, seed, signal }, atEnd) {
   const environment = {
     DATA_DIR: path.join(diskFolder, 'chaabi'),
     DATABASE_URL: postgres?.url ?? '',
+    SECRET: postgres ? randomUUID() : '',
     PROVIDERS_DIR: folder,
   };
   const cluster = await startCluster(REPLACEABLE_SERVER, environment, { servers: 1, seed });
@@ -35,7 +38,9 @@ async function setScene(database, { kills, writers, seed, signal }, atEnd) {
   const sms = openSharedSms(folder);
   const crowd = await gatherCrowd({ reach: cluster.any, sms, writers, seed, signal });
   atEnd(crowd.stop);
-  return { disk, postgres, cluster, sms, crowd, random: createRandom(`mishaps ${seed}`) };
+  const backups = liveBackups(folder, environment, crowd);
+  atEnd(backups.ended);
+  return { disk, postgres, cluster, sms, crowd, backups, random: createRandom(`mishaps ${seed}`) };
 }
 
 /** Recovery lasts from the end of a mishap until people have finished every kind of errand. */
@@ -69,7 +74,7 @@ export async function runOutages(database, size) {
     mishaps.deadSms = await endure(scene, killSms, 1);
     const verified = await scene.crowd.verify(scene.cluster);
     await checkMissedNotices(scene);
-    return { mishaps, ...verified };
+    return { mishaps, ...verified, backups: await scene.backups.verify() };
   } finally {
     for (const step of clearingUp) await step();
   }

@@ -28,10 +28,16 @@ await runCommand(async () => {
   const { signal } = interruption;
   for (const database of chosen ? [chosen] : DATABASES) {
     console.log(`Running on the ${database} database…`);
-    const { mishaps, readBack, payments } = await runOutages(database, { ...size, signal });
+    const { mishaps, readBack, payments, backups } = await runOutages(database, {
+      ...size,
+      signal,
+    });
     console.table(mishaps);
     console.log(
       `${readBack} reads found every acknowledged write, and ${payments} payments add up.`,
+    );
+    console.log(
+      `${backups.restored} of ${backups.taken} live backups were finished and restored, and passed ${backups.readBack} reads.`,
     );
     if (!mishaps.fullDisk) console.log(NO_SMALL_DISK);
   }

@@ -1,16 +1,20 @@
 import Fastify from 'fastify';
 import { requireSignIn } from '../features/auth/guard.js';
 import { answerRepeats } from '../features/idempotency/repeats.js';
+import { watchAdapter } from '../plumbing/adapter-calls.js';
+import { GATEWAY_METHODS } from '../plumbing/gateway.js';
 import { replyToBrokenHttp, replyWithError, shapeErrors } from '../plumbing/http/error-replies.js';
 import { setCommonHeaders } from '../plumbing/http/headers.js';
 import { healthRoutes } from '../plumbing/http/health.js';
 import { loggingOptions, logRequests } from '../plumbing/http/logging.js';
+import { watchProxy } from '../plumbing/http/proxy.js';
 import { enforceSchemas } from '../plumbing/http/schemas.js';
 import { settingsRoutes } from '../plumbing/http/settings.js';
 import { serveWebApp } from '../plumbing/http/web-app.js';
 import { DROP_LAPSED_COUNTS } from '../plumbing/limits/counters.js';
 import { limitRequestRates } from '../plumbing/limits/request-rates.js';
 import { liveRoutes } from '../plumbing/live/routes.js';
+import { SMS_SENDER_METHODS } from '../plumbing/sms.js';
 import { scheduleSweeps } from '../plumbing/sweeps.js';
 import { loadFeatures } from './features.js';
 
@@ -26,7 +30,7 @@ const PLUMBING_ROUTES = [serveWebApp, healthRoutes, settingsRoutes, liveRoutes];
  *   'database' | 'files' | 'sms' | 'gateway' | 'clock' | 'config'>} parts
  */
 export async function buildServer(parts) {
-  const { config, database } = parts;
+  const { config, database, sms, gateway } = parts;
   const app = Fastify({
     ...loggingOptions(config),
     bodyLimit: MAX_JSON_BYTES,
@@ -37,16 +41,26 @@ export async function buildServer(parts) {
     frameworkErrors: replyWithError,
     clientErrorHandler: replyToBrokenHttp,
   });
-  const features = await loadFeatures();
-  const services = { ...parts, db: database.db, log: app.log, features };
+  const metrics = config.metrics && (await import('./metrics.js')).createMetrics();
+  const features = (await loadFeatures()).concat(metrics?.feature ?? []);
+  const services = {
+    ...parts,
+    db: database.db,
+    sms: watchAdapter(sms, SMS_SENDER_METHODS, metrics?.timeText),
+    gateway: gateway && watchAdapter(gateway, GATEWAY_METHODS, metrics?.timeGatewayCall),
+    log: app.log,
+    features,
+  };
+  const measured = (sweep) => metrics?.timeSweep(sweep) ?? sweep;
   const sweeps = scheduleSweeps(
     services,
-    [DROP_LAPSED_COUNTS, ...features.flatMap((feature) => feature.sweeps ?? [])],
-    database.sweeps,
+    [DROP_LAPSED_COUNTS, ...features.flatMap((feature) => feature.sweeps ?? [])].map(measured),
+    database.sweeps.map(measured),
   );
 
   app.decorate('services', services);
   app.decorate('sweeps', sweeps);
+  app.decorate('metrics', metrics);
   app.addHook('onListen', async () => sweeps.start());
   app.addHook('onClose', async () => {
     await sweeps.stop();
@@ -54,6 +68,8 @@ export async function buildServer(parts) {
   });
 
   logRequests(app);
+  if (metrics) app.addHook('onResponse', metrics.onResponse);
+  watchProxy(app, services);
   shapeErrors(app);
   await setCommonHeaders(app, services);
   await requireSignIn(app, services);

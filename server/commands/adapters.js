@@ -2,6 +2,8 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { SetupError } from '../plumbing/errors.js';
+import { GATEWAY_METHODS } from '../plumbing/gateway.js';
+import { SMS_SENDER_METHODS } from '../plumbing/sms.js';
 
 /**
  * Loads the operator's adapter: the default export of a file or an installed package.
@@ -9,7 +11,7 @@ import { SetupError } from '../plumbing/errors.js';
  * @param {string} specifier `./sms.js`, an absolute path or a package name.
  * @param {string[]} methods What the interface requires.
  */
-export async function loadAdapter(setting, specifier, methods) {
+async function loadAdapter(setting, specifier, methods) {
   let adapter;
   try {
     const file = createRequire(process.cwd() + path.sep).resolve(specifier);
@@ -23,3 +25,11 @@ export async function loadAdapter(setting, specifier, methods) {
   }
   return adapter;
 }
+
+export async function loadSms({ smsModule }) {
+  if (!smsModule) throw new SetupError('Set SMS_MODULE to the module that sends sign-in codes.');
+  return loadAdapter('SMS_MODULE', smsModule, SMS_SENDER_METHODS);
+}
+
+export const loadGateway = async ({ gatewayModule }) =>
+  gatewayModule && loadAdapter('GATEWAY_MODULE', gatewayModule, GATEWAY_METHODS);

@@ -1,41 +1,39 @@
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { readConfig } from '../plumbing/config.js';
 import { openDatabase } from '../plumbing/db/open.js';
 import { SetupError } from '../plumbing/errors.js';
-import { openFiles } from '../plumbing/files.js';
+import { filesIn, openFiles } from '../plumbing/files.js';
 import { secretIn } from '../plumbing/secret.js';
-import { restoreBackup, writeBackup } from './backup/archive.js';
 import { holdsData } from './backup/catalogue.js';
-import { requireSecretWithPostgres } from './installation.js';
+import { describeLost } from './backup/named-files.js';
+import { openBackup, restoreBackup } from './backup/restoring.js';
+import { writeBackup } from './backup/writing.js';
+import { placeOf, requireInstalled, requireSecretWithPostgres } from './installation.js';
 
-/** Opens whatever the settings name. The local server's mark travels with its data. */
-async function withStorage(work) {
-  const config = readConfig(process.env);
-  requireSecretWithPostgres(config);
-  const { db, close } = await openDatabase(config);
-  await work({ db, files: openFiles(config.dataDir), config }).finally(close);
-}
-
-function readArguments({ usage }, args, options) {
+/** Neither command minds whose data it is: the local server's mark travels with it. */
+function readRequest({ usage }, args, options) {
   const { positionals, values } = parseArgs({ args, options, allowPositionals: true });
   if (positionals.length !== 1) throw new SetupError(`Use: chaabi ${usage}`);
-  return { folder: positionals[0], ...values };
+  const config = readConfig(process.env);
+  requireSecretWithPostgres(config);
+  return { config, folder: path.resolve(positionals[0]), ...values };
 }
 
 export const backup = {
   usage: 'backup <folder>',
   summary: 'Copy the data, files and generated secret',
   async run(args) {
-    const { folder } = readArguments(backup, args);
-    await withStorage(async ({ db, files, config }) => {
-      if (!(await holdsData(db))) {
-        throw new SetupError('There is nothing to back up; check DATA_DIR and DATABASE_URL.');
-      }
-      const secret = config.secret ?? (await secretIn(config.dataDir));
-      if (!secret) throw new SetupError('Set SECRET to the one that the server runs with.');
-      await writeBackup({ db, files, config: { ...config, secret } }, folder);
-    });
-    console.log(`Backed up to ${folder}. It holds personal data, so keep it private.`);
+    const { config, folder } = readRequest(backup, args);
+    await requireInstalled(config);
+    const secret = config.secret ?? (await secretIn(config.dataDir));
+    if (!secret) throw new SetupError('Set SECRET to the one that the server runs with.');
+    const files = filesIn(config.dataDir);
+    const { lost } = await writeBackup({ files, config: { ...config, secret } }, folder);
+    console.log(
+      `Backed up ${placeOf(config)} to ${folder}. It holds personal data, so keep it private.`,
+    );
+    if (lost.length > 0) console.error(describeLost(files, lost));
   },
 };
 
@@ -43,13 +41,20 @@ export const restore = {
   usage: 'restore <folder> [--replace]',
   summary: 'Load a backup; --replace discards what is there',
   async run(args) {
-    const { folder, replace } = readArguments(restore, args, { replace: { type: 'boolean' } });
-    await withStorage(async (storage) => {
-      if (!replace && (await holdsData(storage.db))) {
-        throw new SetupError('This installation holds data; add --replace to discard it.');
-      }
-      await restoreBackup(storage, folder, { removeOtherFiles: replace });
+    const { config, folder, replace } = readRequest(restore, args, {
+      replace: { type: 'boolean' },
     });
-    console.log(`Restored from ${folder}.`);
+    const source = await openBackup(config, folder);
+    const { db, close } = await openDatabase(config);
+    try {
+      if (!replace && (await holdsData(db))) {
+        throw new SetupError(`There is data in ${placeOf(config)}; add --replace to discard it.`);
+      }
+      const files = openFiles(config.dataDir);
+      await restoreBackup({ db, files, config }, source, { removeOtherFiles: replace });
+    } finally {
+      await close();
+    }
+    console.log(`Restored ${folder} into ${placeOf(config)}. Everyone must sign in again.`);
   },
 };

@@ -9,16 +9,14 @@ const commaList = (item) =>
     .pipe(z.array(item));
 
 const PORT_RULE = 'a whole number from 0 to 65535';
+const port = z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE);
 
 // Each message completes the sentence "<SETTING> must be ...".
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce
-    .number(PORT_RULE)
-    .int(PORT_RULE)
-    .min(0, PORT_RULE)
-    .max(65535, PORT_RULE)
-    .default(3000),
+  PORT: port.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   DATA_DIR: z.string().default('chaabi-data'),
   DATABASE_URL: z
     .string()
@@ -62,6 +60,7 @@ export function readConfig(environment, defaults = {}) {
   return {
     host: data.HOST,
     port: data.PORT,
+    metrics: data.METRICS_PORT ? { host: data.METRICS_HOST, port: data.METRICS_PORT } : undefined,
     dataDir: path.resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     secret: data.SECRET,

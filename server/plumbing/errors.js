@@ -17,6 +17,9 @@ export class ApiError extends Error {
 /** A fault that the operator can mend. Commands print its sentence and no stack. */
 export class SetupError extends Error {}
 
+/** Another process holds the embedded database. */
+export class FolderInUse extends SetupError {}
+
 export const invalid = (fields) =>
   new ApiError(400, 'invalid_input', Object.values(fields)[0], { fields });
 

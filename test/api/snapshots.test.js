@@ -3,15 +3,14 @@ import { readdirSync, rmSync } from 'node:fs';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { openDatabase } from '../../server/plumbing/db/open.js';
+import { withSnapshot } from '../../server/plumbing/db/snapshot.js';
 import { createStorage, temporaryFolder } from '../support/storage.js';
 
 test('a snapshot is of one moment, and writes and upkeep carry on beside it', async (t) => {
   const { environment, remove } = await createStorage();
   const scratch = temporaryFolder();
-  const { db, withSnapshot, sweeps, close } = await openDatabase({
-    dataDir: environment.DATA_DIR,
-    databaseUrl: environment.DATABASE_URL,
-  });
+  const config = { dataDir: environment.DATA_DIR, databaseUrl: environment.DATABASE_URL };
+  const { db, sweeps, close } = await openDatabase(config);
   t.after(async () => {
     await close();
     await remove();
@@ -28,7 +27,7 @@ test('a snapshot is of one moment, and writes and upkeep carry on beside it', as
 
   await write();
   let isReading = false;
-  const snapshot = withSnapshot(scratch, async (frozen) => {
+  const snapshot = withSnapshot(config, scratch, async (frozen) => {
     const first = await talliesIn(frozen);
     isReading = true;
     await write();

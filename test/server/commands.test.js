@@ -1,27 +1,15 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
+import { createClient } from '../../dev/drivers/client.js';
 import { spawnServer } from '../../dev/drivers/server-process.js';
 import { markLocal } from '../../server/plumbing/db/marks.js';
 import { openDatabase } from '../../server/plumbing/db/open.js';
-import { CHAABI, chaabi } from '../support/commands.js';
-import { createStorage } from '../support/storage.js';
-
-async function installation(t) {
-  const { environment, remove } = await createStorage({ embedded: true });
-  t.after(remove);
-  const SMS_MODULE = path.join(environment.DATA_DIR, 'sms.mjs');
-  const outbox = path.join(environment.DATA_DIR, 'last-sms');
-  writeFileSync(
-    SMS_MODULE,
-    `import { writeFile } from 'node:fs/promises';
-     export default { send: ({ text }) => writeFile(${JSON.stringify(outbox)}, text) };`,
-  );
-  return { settings: { ...environment, SMS_MODULE }, lastSms: () => readFileSync(outbox, 'utf8') };
-}
+import { chaabi, installation } from '../support/commands.js';
+import { temporaryFolder } from '../support/storage.js';
 
 async function assertOneSentence(running, sentence) {
   const { exitCode, output } = await running;
@@ -57,27 +45,60 @@ test('a busy port gets one sentence', async (t) => {
 });
 
 test('production signs in granted staff, has no /dev routes, and keeps test logins out', async (t) => {
-  const { settings, lastSms } = await installation(t);
+  const { settings, inFolder, serve } = await installation(t, { embedded: true });
   const phone = '9123456789';
   await chaabi(['staff', 'grant', '+91', '91234', '56789'], settings);
-  const server = await spawnServer(settings, [CHAABI, 'serve']);
-  try {
-    await server.nobody.post('/auth/otp', { phone });
-    const { user } = await server.nobody.post('/auth/verify', {
-      phone,
-      code: /\d{6}/.exec(lastSms())[0],
+  const server = await serve();
+  const member = await server.signIn(phone);
+  assert.deepEqual(member.user.roles, ['user', 'staff']);
+  assert.equal((await server.nobody.request('GET', `/dev/sms?phone=${phone}`)).status, 404);
+  assert.ok(server.output().includes(`using the data in ${settings.DATA_DIR}`));
+
+  await t.test('the running server takes no order without the key in its folder', async () => {
+    assert.equal(statSync(inFolder('control.json')).mode & 0o077, 0);
+    const { port } = JSON.parse(readFileSync(inFolder('control.json')));
+    const order = { order: 'setStaff', details: { phoneE164: `+91${phone}`, isStaff: false } };
+    for (const key of [undefined, member.token]) {
+      const { status } = await createClient(`http://127.0.0.1:${port}`, key).request(
+        'POST',
+        '/',
+        order,
+      );
+      assert.equal(status, 401);
+    }
+  });
+
+  await t.test('staff are revoked while it runs, and only once', async () => {
+    assert.deepEqual(await chaabi(['staff', 'revoke', phone], settings), {
+      exitCode: 0,
+      output: `+91${phone} is no longer staff in ${settings.DATA_DIR}.`,
     });
-    assert.deepEqual(user.roles, ['user', 'staff']);
-    assert.equal((await server.nobody.request('GET', `/dev/sms?phone=${phone}`)).status, 404);
-    await assertOneSentence(chaabi(['staff', 'revoke', phone], settings), /stop that server first/);
-  } finally {
-    assert.equal(await server.stop(), 0);
-  }
+    assert.deepEqual((await member.get('/me')).roles, ['user']);
+    await assertOneSentence(chaabi(['staff', 'revoke', phone], settings), /^Nothing was revoked/);
+  });
+
+  assert.equal(await server.stop(), 0);
   await assert.rejects(spawnServer(settings), /holds real data/);
 });
 
+test('in the wrong folder, a command names it and creates nothing', async (t) => {
+  const folder = temporaryFolder();
+  t.after(() => rmSync(folder, { recursive: true }));
+  const copy = path.join(folder, 'copy');
+  for (const command of [
+    ['staff', 'revoke', '9123456789'],
+    ['backup', copy],
+    ['restore', copy],
+    ['doctor'],
+  ]) {
+    const { exitCode, output } = await chaabi(command, { DATA_DIR: path.join(folder, 'data') });
+    assert.deepEqual([exitCode, readdirSync(folder)], [1, []], output);
+    assert.ok(output.includes(folder), output);
+  }
+});
+
 test("production refuses the local server's database", async (t) => {
-  const { settings } = await installation(t);
+  const { settings } = await installation(t, { embedded: true });
   const { db, close } = await openDatabase({ dataDir: settings.DATA_DIR });
   await markLocal(db).finally(close);
   await assertOneSentence(chaabi(['serve'], settings), /holds test logins/);

@@ -24,9 +24,12 @@ const original = await spawnServer(embedded, withSamples);
 const seeker = await original.signIn({ phone: SAMPLE_SEEKER.phoneE164 });
 await seeker.post('/listings', { description: 'Line one\nLine two\u2028"quoted" \\ ಅನಿತಾ 🏠' });
 const whileRunning = await chaabi(['backup', inRoot('early')], embedded);
+const granted = await chaabi(['staff', 'grant', SAMPLE_SEEKER.phoneE164], embedded);
+const { roles } = await seeker.get('/me');
 await original.stop();
 await chaabi(['backup', inRoot('backup')], embedded);
-const contents = await contentsOf(embedded);
+const { rows, files } = await contentsOf(embedded);
+const contents = { files, rows: { ...rows, sessions: [], codes: [] } };
 
 async function emptyPostgres(name) {
   const { url } = await createScratchDatabase(postgres.url);
@@ -37,8 +40,12 @@ async function emptyPostgres(name) {
   };
 }
 
-test('backing up an embedded installation needs its server stopped, and a new folder', async () => {
-  assert.match(whileRunning.output, /stop that server first/);
+test('backup and staff work beside the local server', () => {
+  assert.match(whileRunning.output, /^Backed up [^\n]+$/);
+  assert.deepEqual([granted.exitCode, roles], [0, ['user', 'staff']]);
+});
+
+test('a backup needs a new folder', async () => {
   assert.match((await chaabi(['backup', inRoot('backup')], embedded)).output, /is not empty/);
 });
 
@@ -48,17 +55,18 @@ test('a backup never makes up a secret that the server did not run with', async 
 });
 
 for (const engine of ['the embedded database', 'PostgreSQL']) {
-  test(`a backup restores whole onto ${engine}, where sessions and writes carry on`, async () => {
+  test(`a backup restores whole onto ${engine}, where sessions have ended and writes carry on`, async (t) => {
     const target =
       engine === 'PostgreSQL' ? await emptyPostgres('moved') : { DATA_DIR: inRoot('copy') };
     assert.match((await chaabi(['restore', inRoot('backup')], target)).output, /^Restored/);
     assert.deepEqual(await contentsOf(target), contents);
 
     const server = await spawnServer(target);
+    t.after(() => server.stop());
     const [listingId] = await server.addListings([{}]);
-    const enquiry = await createClient(server.url, seeker.token)
-      .post(`/listings/${listingId}/enquiries`, { text: 'Is it free?' })
-      .finally(server.stop);
+    assert.equal((await createClient(server.url, seeker.token).request('GET', '/me')).status, 401);
+    const again = await server.signIn({ phone: SAMPLE_SEEKER.phoneE164 });
+    const enquiry = await again.post(`/listings/${listingId}/enquiries`, { text: 'Is it free?' });
     assert.equal(enquiry.seekerId, seeker.user.id);
   });
 }

@@ -3,8 +3,11 @@ import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { DAY, later } from '#domain/basics/time.js';
 import { publicPin } from '#domain/listings/sight.js';
 import { LOCAL_DEFAULTS, buildLocalServer } from '../../dev/local-server/build.js';
+import { signToken } from '../../server/features/auth/guard.js';
+import { sessions } from '../../server/features/auth/tables.js';
 import { readConfig } from '../../server/plumbing/config.js';
 import { chaabi } from '../support/commands.js';
 import { storedReleases } from '../support/releases.js';
@@ -28,6 +31,23 @@ const withPublicPins = (recorded) =>
 // They also chose neighbours by it, so others may now be as near.
 const NEIGHBOURS = /\/(similar|nearby)$/;
 const sizesOf = (lists) => Object.values(lists).map((list) => list?.length);
+
+/** A restore ends every session, so each recorded token gives way to a new one for its user. */
+async function renewTokens(app, answers) {
+  const { db, clock } = app.services;
+  const renewed = new Map();
+  for (const token of new Set(answers.map((answer) => answer.token))) {
+    await assert.rejects(app.userOfToken(token), { status: 401 });
+    // Signing in by code would add notices that the recorded answers lack.
+    const user = { id: app.jwt.decode(token).sub };
+    const [session] = await db
+      .insert(sessions)
+      .values({ userId: user.id, expiresAt: later(clock.now(), DAY) })
+      .returning();
+    renewed.set(token, signToken(app, { user, session }));
+  }
+  return answers.map((answer) => ({ ...answer, token: renewed.get(answer.token) }));
+}
 
 const WAYS_IN = {
   'data folder': (release, dataDir) =>
@@ -55,7 +75,8 @@ for (const release of storedReleases()) {
         rmSync(dataDir, { recursive: true });
       });
 
-      for (const { path: url, token, body } of withPublicPins(answers)) {
+      const calls = name === 'backup' ? await renewTokens(app, answers) : answers;
+      for (const { path: url, token, body } of withPublicPins(calls)) {
         const response = await app.inject({ url, headers: { authorization: `Bearer ${token}` } });
         assert.equal(response.statusCode, 200, url);
         if (!body) continue;

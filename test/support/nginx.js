@@ -23,7 +23,7 @@ function siteFromGuide(port, serverUrls) {
 }
 
 /** Runs nginx in a folder of its own, in front of these servers. */
-export async function startNginx(serverUrls) {
+export async function startNginx(serverUrls, alter = (site) => site) {
   const port = await freePort();
   const prefix = temporaryFolder();
   // Under root, its workers run as another user.
@@ -34,7 +34,7 @@ export async function startNginx(serverUrls) {
      http {
        access_log off;
        ${TEMPORARY_FOLDERS.map((name) => `${name}_temp_path ${name};`).join(' ')}
-       ${siteFromGuide(port, serverUrls)}
+       ${alter(siteFromGuide(port, serverUrls))}
      }`,
   );
   const nginx = spawn('nginx', ['-p', prefix, '-c', 'nginx.conf', '-e', 'stderr'], {

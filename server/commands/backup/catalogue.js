@@ -32,6 +32,15 @@ export const sequencesIn = (db) =>
         where table_schema = 'public' and (is_identity = 'YES' or column_default like 'nextval%')`,
   );
 
+/** How many migrations have been applied, which is none in a database that Chaabi has never opened. */
+export async function migrationsIn(db) {
+  const [{ journal }] = await rowsOf(
+    db,
+    sql`select to_regclass('drizzle.__drizzle_migrations')::text as journal`,
+  );
+  return journal ? db.$count(sql`drizzle.__drizzle_migrations`) : 0;
+}
+
 export async function holdsData(db) {
   for (const { name } of await tablesIn(db)) {
     const [row] = await rowsOf(db, sql`select 1 from ${sql.identifier(name)} limit 1`);

@@ -7,6 +7,7 @@ import pLimit from 'p-limit';
 const AT_ONCE = 16;
 
 async function mapKeys({ root }, work) {
+  if (!existsSync(root)) return [];
   const entries = await readdir(root, { recursive: true, withFileTypes: true });
   return pLimit(AT_ONCE).map(
     entries.filter((entry) => entry.isFile()),

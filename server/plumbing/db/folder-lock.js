@@ -1,7 +1,7 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
 import locks from 'fs-native-extensions';
-import { SetupError } from '../errors.js';
+import { FolderInUse } from '../errors.js';
 
 /**
  * Keeps every other process out of the data folder: two on one embedded database lose commits.
@@ -13,5 +13,5 @@ export function lockFolder(dataDir) {
   const descriptor = openSync(path.join(dataDir, 'lock'), 'a+');
   if (locks.tryLock(descriptor)) return () => closeSync(descriptor);
   closeSync(descriptor);
-  throw new SetupError(`Another Chaabi process is using ${dataDir}; stop that server first.`);
+  throw new FolderInUse(`Another Chaabi process is using ${dataDir}; stop that server first.`);
 }

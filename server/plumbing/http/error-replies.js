@@ -1,10 +1,11 @@
 import { STATUS_CODES } from 'node:http';
 import { ApiError, notFound, tooLarge, unavailable } from '../errors.js';
+import { newRequestId } from './logging.js';
 
 // Socket and disk faults, and PostgreSQL's classes for a lost connection (08), exhausted
 // resources (53) and a shutdown (57P).
 const OUTAGE_CODE =
-  /^(ECONN(REFUSED|RESET)|E(HOST|NET)UNREACH|EPIPE|ETIMEDOUT|ENOSPC|EDQUOT|08...|53...|57P..)$/;
+  /^(ECONN(REFUSED|RESET)|E(HOST|NET)UNREACH|EPIPE|ETIMEDOUT|ENOSPC|EDQUOT|ENOENT|ENOTDIR|EACCES|EROFS|EIO|ESTALE|08...|53...|57P..)$/;
 // node-postgres gives these no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when|Client has encountered a conn)/;
@@ -33,19 +34,27 @@ export function replyWithError(error, request, reply) {
   const { status, code, message, fields, retryAfterMs } = asApiError(error);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
+  // An address that cannot be decoded is refused before any hook has run.
+  reply.header('x-request-id', request.id);
   reply.code(status).type('application/json').send({ error: { code, message, fields } });
 }
 
-/** Answers what Node could not parse as HTTP, and so never became a request. */
+/**
+ * Answers what Node could not parse as HTTP, and so never became a request.
+ * @this {import('fastify').FastifyInstance}
+ */
 export function replyToBrokenHttp(error, socket) {
   setTimeout(() => socket.destroy(), LINGER_MS).unref();
   if (!socket.writable) return;
   const statusCode = error.code === 'HPE_HEADER_OVERFLOW' ? 413 : 400;
   const { status, code, message, fields } = asApiError({ statusCode });
   const body = JSON.stringify({ error: { code, message, fields } });
+  const reqId = newRequestId();
+  this.log.info({ reqId, status, code: error.code }, 'unreadable request');
   const head = [
     `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
     'connection: close',
+    `x-request-id: ${reqId}`,
     'content-type: application/json',
     `content-length: ${Buffer.byteLength(body)}`,
   ];

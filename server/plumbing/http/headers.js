@@ -23,6 +23,7 @@ export async function setCommonHeaders(app, { config, clock }) {
   app.addHook('onRequest', (request, reply, done) => {
     // Answers are private unless a route says otherwise. The app sets its clock by this time.
     reply.header('cache-control', 'no-store').header('x-server-time', clock.now().toISOString());
+    reply.header('x-request-id', request.id);
     setSecurityHeaders(request.raw, reply.raw, done);
   });
 }

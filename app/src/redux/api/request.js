@@ -9,7 +9,8 @@ import { signedOut } from '../slices/sessionSlice';
 
 /**
  * Every failed request, in one storable shape. Branch on `code`; show `message`.
- * @typedef {{ status: number | null, code: string, message: string, fields: Record<string, string> }} Failure
+ * @typedef {{ status: number | null, code: string, message: string, fields: Record<string, string>,
+ *   requestId?: string }} Failure
  */
 
 const MESSAGES = {
@@ -28,6 +29,10 @@ export const abandoned = () => failure('abandoned');
 
 /** Whether a failure says that the thing is gone or not ours, so that no copy of it may be shown. */
 export const isWithdrawn = (error) => [403, 404].includes(error?.status);
+
+/** What to quote when reporting a fault on our side. A refusal explains itself, and has none. */
+export const referenceOf = ({ status, requestId }) =>
+  status >= 500 && requestId ? `Reference: ${requestId}` : undefined;
 
 /** The answer that a write would have brought, if the server can be asked and says that it worked. */
 async function recoverAnswer(writeId, { headers, signal, endsSession }) {
@@ -73,7 +78,7 @@ export async function request(args, { dispatch, signal }, extraOptions) {
 
   const {
     status,
-    headers: { 'x-server-time': serverTime },
+    headers: { 'x-server-time': serverTime, 'x-request-id': requestId },
   } = response;
   if (writeId && status < 400) confirmWrite(writeId);
   // The app may hear that a request has ended its session before that request's own answer comes.
@@ -84,5 +89,5 @@ export async function request(args, { dispatch, signal }, extraOptions) {
   if (serverTime) noteServerTime(serverTime);
   if (status < 400) return { data: response.data, meta: extraOptions };
   if (status === 401) dispatch(signedOut());
-  return failure('server_error', { status, ...response.data?.error });
+  return failure('server_error', { status, requestId, ...response.data?.error });
 }
