@@ -32,7 +32,7 @@ const LONGEST_NAME_IN_WORDS = 5;
 const wordsOf = (text) => text.match(WORD) ?? [];
 
 const textsIn = (value) =>
-  value instanceof Object ? Object.values(value).flatMap(textsIn) : [String(value ?? '')];
+  typeof value === 'object' ? Object.values(value ?? {}).flatMap(textsIn) : [String(value ?? '')];
 
 const pairAt = (words, index) => `${words[index]} ${words[index + 1]}`;
 
@@ -40,10 +40,10 @@ const pairAt = (words, index) => `${words[index]} ${words[index + 1]}`;
 function tracesOf(text) {
   const words = wordsOf(text);
   const isSentence = words.length > LONGEST_NAME_IN_WORDS;
-  return words.flatMap((word, index) => [
-    pairAt(words, index),
-    ...(isSentence && PLAIN_WORD.test(word) ? [] : [word]),
-  ]);
+  return [
+    ...words.filter((word) => !(isSentence && PLAIN_WORD.test(word))),
+    ...words.slice(1).map((word, index) => pairAt(words, index)),
+  ];
 }
 
 const unescaped = (text) =>

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
+import { WebSocket } from 'ws';
+import { LIVE_PROTOCOL } from '#domain/live/protocol.js';
 import { fileForm, unusedPhone } from '../../dev/drivers/client.js';
 import { createLocalSms } from '../../dev/stand-ins/sms.js';
 import { serveMetrics } from '../../server/commands/serving/metrics-port.js';
@@ -25,6 +28,11 @@ test('every answer has an id of its own', async () => {
   const ids = answers.map(({ headers }) => headers.get('x-request-id'));
   assert.equal(new Set(ids.filter(Boolean)).size, answers.length);
   assert.match(logOf(answers[1]), /"route":"\/me","status":401/);
+
+  const socket = new WebSocket(`${server.url}/live`, [LIVE_PROTOCOL, member.token]);
+  const [[upgraded]] = await Promise.all([once(socket, 'upgrade'), once(socket, 'message')]);
+  socket.terminate();
+  assert.match(upgraded.headers['x-request-id'], /^[\da-f]{8}$/);
 
   const broken = await text(connect(new URL(server.url).port, '127.0.0.1').end('Hello\r\n\r\n'));
   assert.match(linesOf(/x-request-id: (\w+)/.exec(broken)[1]), /unreadable request/);

@@ -3,6 +3,7 @@ import Toast from 'react-native-toast-message';
 import { haptics } from './haptics';
 
 const TIME_TO_UNDO_MS = 6000;
+const TIME_TO_NOTE_MS = 8000;
 
 function show(type, message, props, visibilityTime) {
   Toast.show({ type, text1: message, props, visibilityTime });
@@ -24,7 +25,8 @@ export function showFailure(failure) {
   // Whoever asked has left the screen or signed out.
   if (failure.code === 'abandoned') return;
   haptics.failure();
-  show('error', failure.message);
+  const footnote = failure.reference;
+  show('error', failure.message, { footnote }, footnote && TIME_TO_NOTE_MS);
 }
 
 /** Awaits a mutation, tells the user how it went, and gives its data or nothing. */

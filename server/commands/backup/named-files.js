@@ -1,21 +1,18 @@
 import { existsSync } from 'node:fs';
-import { exists, isNull, or } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { pdfKey } from '../../features/agreements/records.js';
 import { hasPdf } from '../../features/agreements/shape.js';
 import { agreements } from '../../features/agreements/tables.js';
 import { listings } from '../../features/listings/tables.js';
-import { listingShowsUpload } from '../../features/listings/unused-photos.js';
 import { fileKeysOf } from '../../features/uploads/photo-files.js';
-import { uploads } from '../../features/uploads/tables.js';
 
-/** An upload that nothing uses is left out, since its row is written before its files are. */
+/** An upload that no listing shows is left out, since its row is written before its files are. */
 async function photoKeys(db) {
-  const isShown = exists(db.select({ id: listings.id }).from(listings).where(listingShowsUpload));
-  const used = await db
-    .select({ url: uploads.url })
-    .from(uploads)
-    .where(or(isNull(uploads.sweepAt), isShown));
-  return used.flatMap(({ url }) => fileKeysOf(url));
+  const { rows } = await db.execute(
+    sql`select unnest(${listings.photos}) as url from ${listings}
+        union select jsonb_array_elements_text(${listings.approved} -> 'photos') from ${listings}`,
+  );
+  return rows.flatMap(({ url }) => fileKeysOf(url));
 }
 
 async function pdfKeys(db) {

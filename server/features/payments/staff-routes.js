@@ -32,8 +32,8 @@ export function staffPaymentRoutes(app, services) {
   app.post(
     '/staff/payments/:id/refund',
     { schema: { summary: 'Refund a payment with its fee', body: reasonSchema, ...onePayment } },
-    async ({ user, params, body }) => {
-      await refundPayment(services, user, params.id, body.reason);
+    async ({ user, params, body, log }) => {
+      await refundPayment({ ...services, log }, user, params.id, body.reason);
       return getPaymentForStaff(services, user, params.id);
     },
   );

@@ -31,6 +31,8 @@ export async function liveRoutes(app, { database, clock }) {
     },
   });
 
+  app.websocketServer.on('headers', (lines, { id }) => lines.push(`x-request-id: ${id}`));
+
   app.get(
     PATH,
     {
@@ -39,6 +41,7 @@ export async function liveRoutes(app, { database, clock }) {
       config: { access: 'public', perMinute: 3000 },
       schema: { summary: 'A WebSocket of messages, read marks and notifications' },
       async onRequest(request) {
+        request.raw.id = request.id;
         request.user = await app.userOfToken(tokenOf(request));
       },
       // The plugin misses a handshake that an earlier hook, such as the rate limit, has refused.

@@ -1,4 +1,4 @@
-import { isWithdrawn, referenceOf } from '../../redux/api/request';
+import { isWithdrawn } from '../../redux/api/request';
 import { EmptyState } from './EmptyState';
 
 function describe({ code, status, message }) {
@@ -21,7 +21,7 @@ export function Failure({ error, onRetry }) {
   return (
     <EmptyState
       {...describe(error)}
-      footnote={referenceOf(error)}
+      footnote={error.reference}
       action={canRetry && { title: 'Retry', onPress: () => onRetry() }}
     />
   );

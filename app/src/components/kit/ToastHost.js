@@ -13,20 +13,25 @@ const hidingFirst = (action) => () => {
   action?.();
 };
 
-function Capsule({ icon, color, text1, isVisible, props: { onPress, onUndo } }) {
+function Capsule({ icon, color, text1, isVisible, props: { onPress, onUndo, footnote } }) {
   if (!isVisible) return null;
   return (
     <View className="mx-2 self-stretch rounded-[32px] bg-white/80" style={shadows.photo}>
       <Frosted role="status" className="flex-row items-center overflow-hidden rounded-[32px]">
         <Touchable
-          label={text1}
+          label={footnote ? `${text1} ${footnote}` : text1}
           className="min-h-16 flex-1 flex-row items-center gap-3 px-5 py-3"
           onPress={hidingFirst(onPress)}
         >
           <Icon name={icon} size={22} color={color} />
-          <Text variant="label" className="flex-1">
-            {text1}
-          </Text>
+          <View className="flex-1">
+            <Text variant="label">{text1}</Text>
+            {footnote && (
+              <Text variant="caption" color="muted">
+                {footnote}
+              </Text>
+            )}
+          </View>
         </Touchable>
         {onUndo && (
           <Button kind="quiet" title="Undo" className="-ml-5" onPress={hidingFirst(onUndo)} />

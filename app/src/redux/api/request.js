@@ -10,7 +10,7 @@ import { signedOut } from '../slices/sessionSlice';
 /**
  * Every failed request, in one storable shape. Branch on `code`; show `message`.
  * @typedef {{ status: number | null, code: string, message: string, fields: Record<string, string>,
- *   requestId?: string }} Failure
+ *   reference?: string }} Failure `reference` is the line to quote when reporting a fault on our side.
  */
 
 const MESSAGES = {
@@ -29,10 +29,6 @@ export const abandoned = () => failure('abandoned');
 
 /** Whether a failure says that the thing is gone or not ours, so that no copy of it may be shown. */
 export const isWithdrawn = (error) => [403, 404].includes(error?.status);
-
-/** What to quote when reporting a fault on our side. A refusal explains itself, and has none. */
-export const referenceOf = ({ status, requestId }) =>
-  status >= 500 && requestId ? `Reference: ${requestId}` : undefined;
 
 /** The answer that a write would have brought, if the server can be asked and says that it worked. */
 async function recoverAnswer(writeId, { headers, signal, endsSession }) {
@@ -89,5 +85,6 @@ export async function request(args, { dispatch, signal }, extraOptions) {
   if (serverTime) noteServerTime(serverTime);
   if (status < 400) return { data: response.data, meta: extraOptions };
   if (status === 401) dispatch(signedOut());
-  return failure('server_error', { status, requestId, ...response.data?.error });
+  const reference = status >= 500 && requestId ? `Reference: ${requestId}` : undefined;
+  return failure('server_error', { status, reference, ...response.data?.error });
 }
