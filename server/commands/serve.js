@@ -18,7 +18,7 @@ export const serve = {
     const { database, config } = await openInstallation(settings);
     const files = openFiles(config.dataDir);
     const app = await buildServer({ database, files, sms, gateway, clock: systemClock, config });
-    app.log.info(`using the data in ${placeOf(config)}`);
     await listen(app, config);
+    app.log.info(`using the data in ${placeOf(config)}`);
   },
 };

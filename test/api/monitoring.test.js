@@ -62,7 +62,7 @@ test("a charge that gets no answer is logged under its request's id", async (t) 
 test('a failed query is logged with its cause, and without its values', async () => {
   await server.db
     .execute(sql`select ${"Priya D'Souza"}::text::uuid`)
-    .catch((err) => server.services.log.error({ err, reqId: 'query' }));
+    .catch((err) => server.services.log.error({ err, reqId: 'query' }, 'sweep failed'));
   assert.match(linesOf('query'), /invalid input syntax for type uuid/);
   assert.doesNotMatch(linesOf('query'), /Priya|Souza/);
 });

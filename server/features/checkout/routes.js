@@ -22,8 +22,8 @@ export function payRoutes(app, services) {
         response: { 200: paymentShape, 201: paymentShape },
       },
     },
-    async ({ user, headers, body }, reply) => {
-      const { id, isNew } = await pay(services, user, headers['idempotency-key'], body);
+    async ({ user, headers, body, log }, reply) => {
+      const { id, isNew } = await pay({ ...services, log }, user, headers['idempotency-key'], body);
       return reply.code(isNew ? 201 : 200).send(await getPayment(services, user, id));
     },
   );
