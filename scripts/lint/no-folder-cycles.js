@@ -3,7 +3,8 @@ import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 const ROOT = path.join(import.meta.dirname, '../..');
-const OWN_IMPORT = /^(?:import|export)\b[^;'=]*'((?:\.|#domain\/)[^']*)'/gm;
+// An `import()` with an asterisk before it names a type in a comment.
+const OWN_IMPORT = /^(?:(?:import|export)\b[^;'=]*|[^*\n]*\bimport\()'((?:\.|#domain\/)[^']*)'/gm;
 const NOT_SOURCE = /^(node_modules|generated|dist.*|android|ios|\..*)$/;
 
 function importedFolder(file, specifier) {
@@ -64,7 +65,7 @@ function chainBetween(start, end) {
 export const noFolderCycles = {
   meta: { type: 'problem', messages: { cycle: 'Folders import each other: {{chain}}.' } },
   create: (context) => ({
-    'Program > [source.value=/^[.#]/]'({ source }) {
+    '[source.value=/^[.#]/]'({ source }) {
       const [from, to] = neighboursOf(context.filename, source.value);
       const back = from !== to && chainBetween(to, from);
       if (!back) return;
