@@ -66,6 +66,18 @@ for (const [form, path, opening, send] of [
   });
 }
 
+test('a pin goes too when a slow phone has not drawn it before the next letter comes', async () => {
+  const person = await open(await server.signIn({ cityId: 'pune' }), 'addresses');
+  await person.press('Add address');
+  await person.field('Locality').focus();
+  await person.page.evaluate(() => {
+    for (const letters of ['Baner', 'jee Wadi']) document.execCommand('insertText', false, letters);
+  });
+  await person.fill('Address', '12 Temple Lane');
+  await person.press('Save address');
+  await person.sees(NO_PIN);
+});
+
 test('a pin that the user placed stays through retyping, and the form says where it is', async () => {
   const customer = await server.signIn({ cityId: 'pune' });
   const home = { lat: 18.592, lng: 73.739 };

@@ -12,6 +12,8 @@ const LOCALITY_REACH_KM = 3;
 
 const toTenCentimetres = (degrees) => Number(degrees.toFixed(6));
 
+const pinOf = ({ lat, lng }) => ([lat, lng].every(Number.isFinite) ? { lat, lng } : null);
+
 const isOn = (pin, centre) => Boolean(pin && centre) && distanceKm(pin, centre) === 0;
 
 /** The `cityId`, `locality`, `address`, `lat` and `lng` of a form. Start the last two as null. */
@@ -20,8 +22,7 @@ export function PlaceFields({ form }) {
   const cityId = useFormCity(form, () => placeOwnPin(null));
   const lat = useController({ control, name: 'lat' });
   const lng = useController({ control, name: 'lng' });
-  const point = { lat: lat.field.value, lng: lng.field.value };
-  const pin = Object.values(point).every(Number.isFinite) ? point : null;
+  const pin = pinOf({ lat: lat.field.value, lng: lng.field.value });
   // A pin that the user placed outranks the centre of a locality around it.
   const [ownPin, setOwnPin] = useState(() =>
     isOn(pin, findLocality(cityId, getValues('locality') ?? '')) ? null : pin,
@@ -40,9 +41,9 @@ export function PlaceFields({ form }) {
   const moveToLocality = (centre) =>
     setPin(ownPin && distanceKm(ownPin, centre) < LOCALITY_REACH_KM ? ownPin : centre);
 
-  // A pin that came with a locality goes with it.
+  // A pin that came with a locality goes with it. The next letter may come before it is drawn.
   function leaveLocality(centre) {
-    if (isOn(pin, centre)) setPin(null);
+    if (isOn(pinOf(getValues()), centre)) setPin(null);
   }
 
   function moveToPosition(position) {
