@@ -11,7 +11,7 @@ const ROWS_TO_SEEK_HEADER_IN = 20;
 const NEEDED_FIELDS = ['cityId', 'locality', 'purpose', 'type', 'price', 'areaSqft'];
 const NO_VALUE = /^(|[-–—]|#?n\/?a|nan|none|null|\\N)$/i;
 // One such date shows that the file's others, such as 04/02/2027, would be misread.
-const MONTH_FIRST = /^(0?[1-9]|1[0-2])[./-](1[3-9]|2\d|3[01])[./-]\d+$/;
+const MONTH_FIRST = /^(0?[1-9]|1[0-2])[./-](1[3-9]|2\d|3[01])[./-]\d/;
 
 const bare = (words) =>
   words

@@ -13,14 +13,14 @@ const MULTIPLIERS = [
 
 const CURRENCY = String.raw`₹|rs\.?|inr|rupees?|रुप(?:ये|ए|या)|रु\.?`;
 const A_MONTH = String.raw`(?:\/ ?|per |a )(?:months?|mon|mth|mo|m)\.?|p\.? ?\/?m\.?|monthly|(?:\/ ?|प्रति ?)?(?:माह|महीन[ाे])`;
-const BEFORE_AMOUNT = new RegExp(`^(?:${CURRENCY}) ?`);
+const BEFORE_AMOUNT = new RegExp(`^(?:${CURRENCY}):? ?`);
 const AFTER_AMOUNT = new RegExp(
   String.raw`(?: ?(?:\/[-=]|only|${A_MONTH}|(?<![a-z])(?:${CURRENCY})))+$`,
 );
 const NOTHING = /^(nil+|none|zero|(no|zero|nil) (deposit|advance|maintenance))\.?$/;
 
-// Where "1 cr 20 l" parts into "1 cr" and "20 l".
-const AFTER_EACH_UNIT = /(?<=\d ?[\p{L}\p{M}]+)\.?,? (?:and )?(?=\d)/u;
+// Where "1 cr 20 l" parts into "1 cr" and "20 l". The "e" of "1e5" is no unit.
+const AFTER_EACH_UNIT = /(?<=\d ?[\p{L}\p{M}]+)(?<!\de)\.?,? ?(?:and )?(?=\d)/u;
 
 function readPart(text) {
   const { problem, number, decimals, unit } = splitQuantity(text, '25,000 or 1.25 lakh');

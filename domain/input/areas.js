@@ -5,7 +5,7 @@ export const AREA_UNITS = { sqft: 'sq ft', sqyd: 'sq yd', sqm: 'sq m' };
 const SQFT_PER_SQM = 10.7639;
 
 const SQFT_PER_UNIT = [
-  [/^((sqr?|square)?(ft|feet|foot)|sft|sf|ft2|(वर्ग)?फ\u093c?[ुी]ट)$/, 1],
+  [/^((sqr?|square)?(fts?|feet|foot)|sft|sf|ft2|(वर्ग)?फ\u093c?[ुी]ट)$/, 1],
   [/^((sqr?|square)?(yr?ds?|yards?)|ga[jz]|yd2|(वर्ग)?गज\u093c?)$/, 9],
   [/^((sqr?|square)(m|mts?|mtrs?|met(er|re)s?)|m2|वर्गमीटर)$/, SQFT_PER_SQM],
   [/^cents?$/, 435.6],
@@ -20,7 +20,7 @@ const REGIONAL_UNIT =
 const DIFFERS_BY_REGION = 'That unit differs by region. Give the area in sq ft, sq yd or sq m.';
 
 const KIND_OF_AREA =
-  /\(?\b(carpet|(super[ -]?)?built[ -]?up|super|plot|land|approx\.?)( area)?\b[):.]*/g;
+  /\(?\b(carpet|(super[ -]?)?built[ -]?up|super|sbu?a|bua|plot|site|land|approx\.?)( area)?\b[):.]*/g;
 const TIMES = / ?(?:[x×*]|by) ?(?=\d)/;
 
 const SQFT_BY_UNIT_OF_SIDE = [...SQFT_PER_UNIT, [/^(m|mtrs?|met(er|re)s?)$/, SQFT_PER_SQM]];
@@ -44,7 +44,11 @@ function readSides(sides, chosenUnit) {
  * @returns {import('./typed-numbers.js').Reading}
  */
 export function readArea(typed, chosenUnit = 'sqft') {
-  const text = plainDigits(typed).toLowerCase().replace(KIND_OF_AREA, '').trim();
+  const text = plainDigits(typed)
+    .toLowerCase()
+    .replace(KIND_OF_AREA, '')
+    .replace('sq-', 'sq')
+    .trim();
   const sides = text.split(TIMES);
   if (sides.length === 2) return readSides(sides, chosenUnit);
   const { problem, number, decimals, unit } = splitQuantity(text, '1,200');

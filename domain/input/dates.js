@@ -4,6 +4,8 @@ import { plainDigits } from './typed-numbers.js';
 const DAY_FIRST = /^(\d\d?)(?:st|nd|rd|th)?[ ./-]+(\d\d?|[a-z]{3,9})[ ,./-]+(\d{4}|\d\d)$/i;
 const MONTH_NAME_FIRST = /^([a-z]{3,9})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})$/i;
 const YEAR_FIRST = /^(\d{4})[./-](\d\d?)[./-](\d\d?)$/;
+// A spreadsheet or a database saves a date with the time at which its day begins.
+const MIDNIGHT = /[ T]0?0:00(?::00)?$/;
 
 const monthNumber = (month) =>
   Number(month) ||
@@ -16,7 +18,7 @@ const twoDigits = (number) => String(number).padStart(2, '0');
  * The day comes first, as it does in India. Any other text stays as it is.
  */
 export function toIsoDate(typed) {
-  const text = plainDigits(typed);
+  const text = plainDigits(typed).replace(MIDNIGHT, '');
   const dayFirst = text.replace(MONTH_NAME_FIRST, '$2 $1 $3').replace(YEAR_FIRST, '$3 $2 $1');
   const [, day, month, year] = DAY_FIRST.exec(dayFirst) ?? [];
   return day

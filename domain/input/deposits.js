@@ -7,9 +7,15 @@ import { plainDigits } from './typed-numbers.js';
 
 const MAX_MONTHS = 36;
 const IN_MONTHS =
-  /^(\d\d?(?:\.\d)?) ?(?:months?|mths?|mo|mah(?:i|ee)n[ae]|महीन[ाे]|माह)(?:['’]s?)?(?: (?:of )?rent)?$/i;
+  /^(\d+(?:\.\d+)?|[a-z]+) ?(?:months?|mn?ths?|mo|mah(?:i|ee)n[ae]|महीन[ाे]|माह)(?:['’]s?)?(?: (?:of )?(?:rent|deposit|advance))?\.?$/;
+const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
+  ' ',
+);
 
-const monthsIn = (typed) => Number(IN_MONTHS.exec(plainDigits(typed))?.[1]);
+function monthsIn(typed) {
+  const [, count] = IN_MONTHS.exec(plainDigits(typed).toLowerCase()) ?? [];
+  return NUMBER_WORDS.includes(count) ? NUMBER_WORDS.indexOf(count) : Number(count);
+}
 
 const inRupees = field.rupees({ min: 0, max: 100 * CRORE });
 

@@ -6,7 +6,7 @@ import { formatRupees } from '#domain/basics/rupees.js';
 import { readAmount } from '#domain/input/amounts.js';
 import { readArea } from '#domain/input/areas.js';
 import { toIsoDate } from '#domain/input/dates.js';
-import { depositInRupees, typedDeposit } from '#domain/input/deposits.js';
+import { depositField, depositInRupees, typedDeposit } from '#domain/input/deposits.js';
 import { readPhone } from '#domain/input/phone.js';
 
 fc.configureGlobal({ seed: 1, numRuns: 2000 });
@@ -27,9 +27,18 @@ test('amounts are read as people write them', () => {
     ],
     [1_25_000, '1,25,000', '125,000', '1.25 lakh', '1.25 Lacs', 'INR 1,25,000 only'],
     [85_00_000, '85L', '0.85 crore'],
-    [1_20_00_000, '1.2 Cr', '1.2cr.', '1 Cr 20 L', '1 crore and 20 lakhs', '1.2 करोड़', '1.2 crs'],
+    [
+      1_20_00_000,
+      '1.2 Cr',
+      '1.2cr.',
+      '1 Cr 20 L',
+      '1Cr20L',
+      '1 crore and 20 lakhs',
+      '1.2 करोड़',
+      '1.2 crs',
+    ],
     [15_000, '15000/month', '15k pm', '15000pm', '15 K p.m.', '15 hazar', '15 हज़ार प्रति माह'],
-    [25_000, '25,000/- per month', 'Rs 25000 monthly', '25,000 रुपये'],
+    [25_000, '25,000/- per month', 'Rs 25000 monthly', 'Rs: 25000', '25,000 रुपये'],
     [45_00_000, '45 lacks', '45 laks'],
     [1_50_000, '1.5 लाख', '1 lakh 50 thousand', '1 lakh 50,000'],
     [0, 'Nil', 'No deposit', 'none'],
@@ -81,6 +90,7 @@ test('areas become whole square feet', () => {
 test('areas are read in the units and shapes of real ads', () => {
   const spellings = [
     [1200, '30x40', '30 X 40 ft', "30' * 40'", '30 by 40', '111.484 sq m', '1200 वर्ग फुट'],
+    [1200, '30x40 site', '1200 sq-ft', '1200 sqfts', '1200 SBA'],
     [1800, '200 gaz', '200 गज'],
     [950, '950 sqft carpet', '950 sq.ft. (super built-up area)', 'Carpet area: 950', '950 sqr ft'],
     [2400, '1 ground'],
@@ -114,6 +124,10 @@ test("a deposit may be given as months' rent", () => {
   for (const [typed, rupees] of Object.entries(deposits)) {
     assert.equal(typedDeposit(typed, '24k'), rupees);
   }
+  for (const typed of ['Two months', '2 months advance', '2 mnths deposit.']) {
+    assert.equal(typedDeposit(typed, '24k'), 48_000, typed);
+  }
+  assert.match(depositField.safeParse('100 months').error.message, /at most 36 months/);
   assert.match(depositInRupees({ months: 2 }, null).problem, /in rupees/);
 });
 
@@ -125,6 +139,8 @@ test('a written date has its day first', () => {
     '14th March 2027',
     'Mar 14, 2027',
     '2027-03-14',
+    '2027-03-14 00:00:00',
+    '14/03/2027 0:00',
   ]) {
     assert.equal(toIsoDate(typed), '2027-03-14');
   }
