@@ -4,7 +4,9 @@ import { Keyboard, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { estimateSchema } from '#domain/estimates/input.js';
-import { FURNISHINGS, TYPES, hasRooms } from '#domain/listings/kinds.js';
+import { appliesTo, byFact, factPrompt } from '#domain/listings/facts.js';
+import { TYPES } from '#domain/listings/kinds.js';
+import { filterOn } from '#domain/search/fact-filters.js';
 import { EstimateResult } from '../../components/estimates/EstimateResult';
 import {
   Body,
@@ -22,16 +24,13 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useCreateEstimateMutation } from '../../redux/api/estimatesApi';
 
-const ROOMS = { 1: '1', 2: '2', 3: '3', 4: '4', 5: '5+' };
+const CHOICES = ['rooms', 'furnishing'].map(filterOn);
 const BLANK = { locality: '', type: 'apartment', areaSqft: '', rooms: '', furnishing: '' };
 
-const isFurnishable = (type) => type !== 'plot';
-
-const withoutHidden = (property) => ({
-  ...property,
-  rooms: hasRooms(property.type) ? property.rooms : null,
-  furnishing: isFurnishable(property.type) ? property.furnishing : null,
-});
+function withoutHidden(property) {
+  const hidden = CHOICES.map(({ fact }) => fact).filter((fact) => !appliesTo(fact, property));
+  return { ...property, ...byFact(() => null, hidden) };
+}
 
 /** An estimate shows only while the form describes the property that it was made for. */
 function CurrentResult({ control, estimate, asked, onArrive }) {
@@ -84,17 +83,14 @@ export function CalculatorScreen() {
           isRequired
         />
         <AreaField control={control} name="areaSqft" />
-        {hasRooms(type) && (
-          <ChipsField control={control} name="rooms" label="Rooms" options={ROOMS} />
-        )}
-        {isFurnishable(type) && (
+        {CHOICES.filter(({ fact }) => appliesTo(fact, { type })).map(({ fact, options }) => (
           <ChipsField
-            control={control}
-            name="furnishing"
-            label="Furnishing"
-            options={FURNISHINGS}
+            key={fact.name}
+            {...{ control, options }}
+            name={fact.name}
+            label={factPrompt(fact, { type })}
           />
-        )}
+        ))}
         {estimate && (
           <CurrentResult
             key={estimate.id}
