@@ -3,7 +3,6 @@
 import { CITIES } from '../basics/cities.js';
 import { formatDate, istDate } from '../basics/time.js';
 import * as field from '../input/fields.js';
-import { hidePhoneNumbers } from '../input/phones-in-text.js';
 import { localityTextKey } from '../localities.js';
 import * as value from './fact-values.js';
 import * as kinds from './kinds.js';
@@ -84,7 +83,7 @@ export const FACT_TABLE = {
     reverify: onAnyChange,
   },
   locality: {
-    ...value.words(field.locality),
+    ...value.exactWords(field.locality),
     label: 'Locality',
     section: 'place',
     meaning: (typed, { cityId }) => (cityId ? localityTextKey(cityId, typed) : typed),
@@ -93,7 +92,7 @@ export const FACT_TABLE = {
     reverify: onAnyChange,
   },
   address: {
-    ...value.words(field.address),
+    ...value.exactWords(field.address),
     label: 'Address',
     section: 'place',
     required: 'Enter the address',
@@ -199,7 +198,6 @@ export const FACT_TABLE = {
     ...value.words(field.text({ missing: 'Give the listing a title', max: 120 })),
     label: 'Title',
     section: 'words',
-    meaning: (typed) => hidePhoneNumbers(typed),
     isOnCard: true,
     required: 'Give the listing a title',
   },
@@ -208,7 +206,6 @@ export const FACT_TABLE = {
     label: 'Description',
     section: 'words',
     input: { multiline: true, placeholder: 'Which way it faces, what is close by, who it suits' },
-    meaning: (typed) => hidePhoneNumbers(typed),
   },
   photos: {
     ...value.photos({ min: 3, max: 20 }),

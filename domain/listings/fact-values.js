@@ -6,6 +6,7 @@ import { formatDate } from '../basics/time.js';
 import { countOf, groupDigits } from '../basics/words.js';
 import { depositField } from '../input/deposits.js';
 import * as field from '../input/fields.js';
+import { hidePhoneNumbers } from '../input/phones-in-text.js';
 import { labelsOf } from './kinds.js';
 
 /**
@@ -18,12 +19,20 @@ import { labelsOf } from './kinds.js';
  * @property {import('./kinds.js').Choices} [choices]
  * @property {Record<string, string>} [options] The labels of those.
  * @property {boolean} [isAmount]
+ * @property {boolean} [isFreeText] The public reads it with its phone numbers hidden.
  * @property {boolean} [isList] Unstated, it is empty and not null.
  */
 
 const listOf = (item, problem) => z.array(item, problem).overwrite((list) => [...new Set(list)]);
 
-export const words = (schema) => ({ kind: 'words', schema, shape: z.string(), text: String });
+/** Text that is stored as typed, so some other rule must keep phone numbers from the public. */
+export const exactWords = (schema) => ({ kind: 'words', schema, shape: z.string(), text: String });
+
+export const words = (schema) => ({
+  ...exactWords(schema),
+  isFreeText: true,
+  meaning: (typed) => hidePhoneNumbers(typed),
+});
 
 export const degrees = (schema) => ({ kind: 'degrees', schema, shape: z.number() });
 

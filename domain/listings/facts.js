@@ -21,6 +21,11 @@ export const PARTICULARS = factsIn('property', 'terms', 'features');
 /** Those that describe a property at a glance. Amounts are shown apart, with their totals. */
 export const KEY_FACTS = factsIn('property', 'terms').filter(({ isAmount }) => !isAmount);
 
+export const FREE_TEXTS = ALL_FACTS.filter(({ isFreeText }) => isFreeText);
+
+/** What an owner has written in those, such as the title. */
+export const freeTextsOf = (listing) => FREE_TEXTS.map(({ name }) => listing[name]).filter(Boolean);
+
 export const appliesTo = ({ types, purposes }, { type, purpose }) =>
   (!types || types.includes(type)) && (!purposes || purposes.includes(purpose));
 

@@ -29,7 +29,35 @@ test('every fact has what its form and pages need to show it', () => {
     );
   }
   for (const { name, icon, text } of KEY_FACTS) assert.ok(icon && text, `${name} needs an icon`);
+  for (const { name, filter } of ALL_FACTS.filter(({ kind }) => kind === 'count')) {
+    const isBareFigure = filter && filter.test !== 'atLeast' && !filter.wording;
+    assert.ok(!isBareFigure, `the chip of ${name} needs a wording`);
+  }
   for (const { kind } of factsIn('features')) assert.equal(kind, 'severalOf');
+});
+
+const namesOf = (facts) => facts.map(({ name }) => name);
+
+test('no fact joins a part of a screen that is laid out by hand, and so goes unseen', () => {
+  const laidOutByHand = [
+    ['TypeStep', factsIn('kind'), ['purpose', 'type']],
+    ['PlaceFields', factsIn('place'), ['cityId', 'locality', 'address', 'lat', 'lng']],
+    ['ListingPage and ReviewFacts', factsIn('words'), ['title', 'description']],
+    ['PhotosStep', factsIn('photos'), ['photos']],
+    [
+      'Costs and comparisonRows',
+      ALL_FACTS.filter(({ isAmount }) => isAmount),
+      ['price', 'deposit', 'maintenance'],
+    ],
+  ];
+  for (const [parts, facts, shown] of laidOutByHand) {
+    assert.deepEqual(namesOf(facts), shown, `Add the new fact to ${parts}, and then here`);
+  }
+});
+
+test('only the locality, which refuses them, and the private address keep phone numbers', () => {
+  const kept = ALL_FACTS.filter(({ kind, isFreeText }) => kind === 'words' && !isFreeText);
+  assert.deepEqual(namesOf(kept), ['locality', 'address']);
 });
 
 test('rooms read the same on a listing as in the search that finds it', () => {

@@ -1,4 +1,5 @@
 import { hidePhoneNumbers } from '#domain/input/phones-in-text.js';
+import { FREE_TEXTS, byFact } from '#domain/listings/facts.js';
 import { reworkSweep } from '../../plumbing/db/rework.js';
 import { listings } from './tables.js';
 import { inOwnersWords, textColumns } from './typed-text.js';
@@ -10,7 +11,7 @@ function rehiddenColumns(listing) {
   const wordsOf = (copy, name) =>
     copy[name] === listing[name] ? columns[name] : copy[name] && hidePhoneNumbers(copy[name]);
   const rehidden = (copy) =>
-    copy && { ...copy, title: wordsOf(copy, 'title'), description: wordsOf(copy, 'description') };
+    copy && { ...copy, ...byFact(({ name }) => wordsOf(copy, name), FREE_TEXTS) };
   return { ...columns, approved: rehidden(listing.approved), vouched: rehidden(listing.vouched) };
 }
 

@@ -2,6 +2,7 @@ import { memo, useDeferredValue, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { capitalise } from '#domain/basics/words.js';
 import { similarOnes } from '#domain/estimates/market.js';
+import { freeTextsOf } from '#domain/listings/facts.js';
 import { useUser } from '../../hooks/useUser';
 import { useSimilarQuery } from '../../redux/api/searchApi';
 import { MarketNote } from '../estimates/MarketNote';
@@ -43,7 +44,7 @@ const Particulars = memo(function Particulars({ listing, isOwn }) {
         <MarketNote listing={listing} />
       </Costs>
       <Description text={listing.description} />
-      {isOwn && <HiddenNumbersNotice title={listing.title} description={listing.description} />}
+      {isOwn && <HiddenNumbersNotice texts={freeTextsOf(listing)} />}
       {ownerName && !isOwn && (
         <View className="rounded-[20px] bg-wash px-4">
           <Row

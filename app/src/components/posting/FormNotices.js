@@ -1,6 +1,7 @@
 import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { FREE_TEXTS } from '#domain/listings/facts.js';
 import { Button, Notice, Text, useConfirm } from '../kit';
 import { HiddenNumbersNotice } from '../shared/listings/HiddenNumbersNotice';
 
@@ -32,9 +33,8 @@ export function StatusNotice({ listing: { status, rejectReason }, isFirstStep })
 }
 
 export function TypedNumbersNotice({ control }) {
-  const typed = useWatch({ control, name: ['title', 'description'] });
-  const [title, description] = useDeferredValue(typed);
-  return <HiddenNumbersNotice {...{ title, description }} />;
+  const typed = useWatch({ control, name: FREE_TEXTS.map(({ name }) => name) });
+  return <HiddenNumbersNotice texts={useDeferredValue(typed)} />;
 }
 
 export function ResumedNotice({ isNew, onDiscard }) {

@@ -7,8 +7,8 @@ const numbersAsTyped = (text) =>
   phoneNumbersIn(text).map(({ start, end }) => text.slice(start, end).replace(/\s+/g, ' '));
 
 /** For an owner, who reads their own words whole and could not tell otherwise. */
-export const HiddenNumbersNotice = memo(function HiddenNumbersNotice({ title, description }) {
-  const numbers = new Set([title, description].filter(Boolean).flatMap(numbersAsTyped));
+export const HiddenNumbersNotice = memo(function HiddenNumbersNotice({ texts }) {
+  const numbers = new Set(texts.filter(Boolean).flatMap(numbersAsTyped));
   if (numbers.size === 0) return null;
   return (
     <Notice tone="waiting" icon="eye-off" title="Phone numbers are hidden">
