@@ -12,15 +12,17 @@ const differingIn = (one, other) =>
  * that are not edited here follow `stored`, and an edited one says when it has changed there too.
  *
  * @param {object} stored The latest that the server is known to hold, as the form's values.
- * @param {string[]} [together] Fields that count as edited as soon as one of them is.
+ * @param {string[]} [linkedFields] Fields that count as edited as soon as one of them is.
  * @returns {(values: object) => object} Picks the edited ones from the form's clean values.
  */
-export function useEdits(form, stored, together = []) {
+export function useEdits(form, stored, linkedFields = []) {
   const followed = useRef(stored);
 
   function editedSince(earlier) {
     const edited = differingIn(earlier, form.getValues());
-    return together.some((name) => edited.includes(name)) ? [...edited, ...together] : edited;
+    return linkedFields.some((name) => edited.includes(name))
+      ? [...edited, ...linkedFields]
+      : edited;
   }
 
   const follow = useEffectEvent(() => {

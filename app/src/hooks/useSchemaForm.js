@@ -50,8 +50,8 @@ export function useSchemaForm(schema, defaultValues) {
  * `useSchemaForm` for something that is already stored: see `useEdits`. Its `submitEdits` is like
  * `submit`, but gives the action only what was edited here.
  */
-export function useEditForm(schema, stored, together) {
+export function useEditForm(schema, stored, linkedFields) {
   const form = useSchemaForm(schema, stored);
-  const editsAmong = useEdits(form, stored, together);
+  const editsAmong = useEdits(form, stored, linkedFields);
   return { ...form, submitEdits: (action) => form.submit((values) => action(editsAmong(values))) };
 }

@@ -6,21 +6,22 @@ import { nanoid } from '@reduxjs/toolkit';
  */
 const unconfirmed = new Map();
 
-const subjectOf = ({ url }) => url.split('/')[1];
+const collectionOf = ({ url }) => url.split('/')[1];
 
 /** A request's `Write-Id`, which stays the same while it is being tried again. */
 export function writeIdOf(config) {
   // One file cannot be told from another.
   if (config.data instanceof FormData) return nanoid();
   const content = JSON.stringify(config);
-  const earlier = unconfirmed.get(subjectOf(config));
+  const earlier = unconfirmed.get(collectionOf(config));
   const id = earlier?.content === content ? earlier.id : nanoid();
-  unconfirmed.set(subjectOf(config), { id, content });
+  unconfirmed.set(collectionOf(config), { id, content });
   return id;
 }
 
 export function confirmWrite(id) {
-  for (const [subject, write] of unconfirmed) if (write.id === id) unconfirmed.delete(subject);
+  for (const [collection, write] of unconfirmed)
+    if (write.id === id) unconfirmed.delete(collection);
 }
 
 export const forgetWrites = () => unconfirmed.clear();

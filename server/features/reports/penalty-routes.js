@@ -12,7 +12,7 @@ const MOVES = {
 };
 
 /** What staff may be looking at when they make one of those moves. */
-const SUBJECTS = {
+const COLLECTIONS = {
   reports: {
     decide: upholdReport,
     find: findReport,
@@ -43,10 +43,10 @@ export function penaltyRoutes(app, services) {
     ({ params }) => findListingStanding(services, params.id),
   );
 
-  for (const [subject, { decide, find, shape, summaries }] of Object.entries(SUBJECTS)) {
+  for (const [collection, { decide, find, shape, summaries }] of Object.entries(COLLECTIONS)) {
     for (const [move, { body, penalty }] of Object.entries(MOVES)) {
       app.post(
-        `/staff/${subject}/:id/${move}`,
+        `/staff/${collection}/:id/${move}`,
         { schema: { summary: summaries[move], params: idParams, body, response: { 200: shape } } },
         async ({ user, params, body }) => {
           await decide(services, user, params.id, { ...body, ...penalty });

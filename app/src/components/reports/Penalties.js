@@ -49,11 +49,11 @@ const sheetsFor = ({ isSuspended, isReportedAsScam }) => ({
 /**
  * The penalties that are left to give a listing and its owner.
  * @param {object} props
- * @param {{ kind: 'reports' | 'listings', id: string }} props.subject What the page is about.
+ * @param {{ kind: 'reports' | 'listings', id: string }} props.item What the page is about.
  * @param {{ listing: ?object, isSuspended: boolean, isReportedAsScam: boolean }} props.standing
  * @param {import('react').ReactNode} [props.children] Another button, to go beside Suspend.
  */
-export function Penalties({ subject, standing, onDone, children }) {
+export function Penalties({ item, standing, onDone, children }) {
   const { listing, isSuspended } = standing;
   const [penalise, { isLoading }] = usePenaliseMutation();
   const [openSheet, setOpenSheet] = useState(null);
@@ -66,7 +66,7 @@ export function Penalties({ subject, standing, onDone, children }) {
   const canWarn = listing && !isUp && canTakeDown(listing, { isScam: true });
 
   async function submit(move, data) {
-    await penalise({ ...subject, move, data }).unwrap();
+    await penalise({ ...item, move, data }).unwrap();
     setOpenSheet(null);
     showSuccess(OUTCOMES[outcomeOf({ ...data, takeDown: move === 'take-down' })]);
     await onDone?.();

@@ -22,7 +22,7 @@ export function ReportDecisions({ report }) {
   }
   return (
     <Penalties
-      subject={{ kind: 'reports', id }}
+      item={{ kind: 'reports', id }}
       standing={{ ...report, isReportedAsScam: report.isReportedAsScam || reason === 'scam' }}
       onDone={isOpen ? openNext : undefined}
     >

@@ -12,7 +12,7 @@ function Decisions({ standing }) {
     return <Notice tone="info">This listing is yours, so a colleague must handle it.</Notice>;
   }
   if (!userPhone && !userName) return <Notice>Its owner has deleted their account.</Notice>;
-  return <Penalties subject={{ kind: 'listings', id: listing.id }} standing={standing} />;
+  return <Penalties item={{ kind: 'listings', id: listing.id }} standing={standing} />;
 }
 
 export function ListingStandingScreen({ route }) {
