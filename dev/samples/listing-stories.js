@@ -1,5 +1,6 @@
 // Takes a few sample listings through the product's own moves, so that every status has some.
 import { HOUR, later } from '#domain/basics/time.js';
+import { DRAFT_LIFE } from '#domain/listings/drafts.js';
 import { PHOTO_COUNT } from '#domain/listings/input.js';
 import { closeListing } from '../../server/features/listings/closing.js';
 import {
@@ -34,10 +35,15 @@ async function post(services, owner, fields) {
 
 const raised = (price) => Math.ceil((price * 1.08) / 500) * 500;
 
-/** Leaves the sample owner with a draft and a pending, a rejected and a closed listing. */
+/** Leaves the sample owner with a new and an abandoned draft, and a pending, a rejected and a closed listing. */
 export async function playOwnersStories(services, { owner, staff }, [repriced, rented]) {
   const { price, deposit, description, ...unfinished } = freshFields('draft', 'bangalore');
   await createListing(hoursAgo(services, 2), owner, unfinished);
+  await createListing(
+    hoursAgo(services, 24 * DRAFT_LIFE.idleDays),
+    owner,
+    freshFields('abandoned', 'bangalore'),
+  );
   await changeListing(hoursAgo(services, 5), owner, repriced.id, {
     price: raised(repriced.price),
     description: `${repriced.description} Ring 91234 // 56789.`,

@@ -3,6 +3,9 @@ export const PHOTO_LIMITS = {
   bytes: 500_000,
   cardBytes: 36_000,
   uploadMegabytes: 15,
+  accountMegabytes: 250,
+  // Long enough for a form left half filled on a phone to find its photos again.
+  unusedDays: 7,
 };
 
 /** The address of a stored photo's card-sized copy. */

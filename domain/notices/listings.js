@@ -4,6 +4,11 @@ import { DATE, LISTING, TEXT } from './values.js';
 
 export const ownListingsIn = (status) => () => ['MyListings', { status }];
 
+const DRAFT = {
+  ...LISTING,
+  say: (draft) => (draft.type && draft.locality ? LISTING.say(draft) : 'An unfinished listing'),
+};
+
 export const LISTING_NOTICES = noticeKinds(
   {
     topic: 'listings',
@@ -46,6 +51,26 @@ export const LISTING_NOTICES = noticeKinds(
         },
         untexted: { sms: null },
       },
+    },
+    draft_expiring: {
+      topic: 'reminders',
+      opens: ownListingsIn('draft'),
+      values: { listing: DRAFT, goesOn: DATE },
+      title: 'Keep this draft?',
+      body: '{listing} will be deleted on {goesOn}, with its photos, unless you keep it.',
+      sms: 'Your draft listing will be deleted on {goesOn} unless you keep it in My listings.',
+      variants: {
+        several: {
+          sms: 'Several of your draft listings will be deleted on {goesOn} unless you keep them in My listings.',
+        },
+        untexted: { sms: null },
+      },
+    },
+    draft_expired: {
+      opens: ownListingsIn('draft'),
+      values: { listing: DRAFT },
+      title: 'Your draft was deleted',
+      body: '{listing} was not kept in time. You can post it afresh.',
     },
     saved_search_match: {
       title: 'New match for your saved search',

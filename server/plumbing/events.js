@@ -10,6 +10,7 @@ const EVENTS = {
   inboxOpening: ['user'],
 
   photoStored: ['url', 'bytes'],
+  photoRoomNeeded: ['user'],
 
   listingSubmitted: ['listing'],
   /** `isFirst` is true once after it is posted, and once after each relisting. */

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { crc32, deflateSync } from 'node:zlib';
 import sharp from 'sharp';
 import { DAY, nextIstMidnight } from '#domain/basics/time.js';
 import { PHOTO_LIMITS, cardPhotoUrl } from '#domain/listings/photos.js';
@@ -139,6 +140,39 @@ test('too many bytes or pixels are refused', async () => {
   vast.writeUInt16BE(30_000, frame + 5);
   vast.writeUInt16BE(30_000, frame + 7);
   await assertRefused(send(vast), 413, { fields: { file: /65 megapixels/ } });
+});
+
+test('a PNG within the limit on pixels is refused, unread, for the memory that it needs', async () => {
+  for (const [width, height, progressive] of [
+    [6300, 6300, true],
+    [1_000_000, 12, false],
+  ]) {
+    const png = await plain(8, 8, 'red', 4).toColourspace('rgb16').png({ progressive }).toBuffer();
+    png.writeUInt32BE(width, 16);
+    png.writeUInt32BE(height, 20);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    await assertRefused(send(png), 413, { fields: { file: /smaller copy as a JPEG/ } });
+  }
+});
+
+test('a PNG may carry notes, but none that unpack to more than a photo needs', async () => {
+  const png = await plain(80, 60).png().toBuffer();
+  function withNotes(start, count, bytes) {
+    const body = Buffer.concat([Buffer.from(start), deflateSync(Buffer.alloc(bytes, 'a'))]);
+    const note = Buffer.concat([Buffer.alloc(4), body, Buffer.alloc(4)]);
+    note.writeUInt32BE(body.length - 4);
+    note.writeUInt32BE(crc32(body), body.length + 4);
+    return Buffer.concat([png.subarray(0, 33), ...Array(count).fill(note), png.subarray(33)]);
+  }
+  for (const start of ['zTXtNote\0\0', 'iTXtNote\0\x01\0en\0Note\0', 'iCCPProfile\0\0']) {
+    for (const [count, bytes] of [
+      [1, 5e6],
+      [5, 1e6],
+    ]) {
+      await assertRefused(send(withNotes(start, count, bytes)), 413, { fields: { file: /JPEG/ } });
+    }
+    assert.equal((await send(withNotes(start, 1, 500_000))).status, 201, start);
+  }
 });
 
 test('of twenty large photos sent at once, only the corrupt one is refused', async () => {

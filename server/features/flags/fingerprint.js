@@ -2,7 +2,7 @@
 // recompressing barely turn, and each bit says on which side of a fixed random plane it lies.
 // Taking the transform's own signs, as is usual, would make noise of a plain wall's faint terms.
 import { createHash } from 'node:crypto';
-import { loadSharp } from '../uploads/encode.js';
+import { withDecoder } from '../uploads/decoders.js';
 
 const EDGE = 64;
 // Brightness, and more coarsely two colour differences, which tell apart rooms of one layout.
@@ -54,12 +54,13 @@ export const bandOf = (position, bits) => (position << BITS_PER_BAND) | bits;
  * @returns {Promise<number[] | null>} Its bands, or null for a blank picture.
  */
 export async function fingerprintOf(photo) {
-  const sharp = await loadSharp();
-  const rgb = await sharp(photo)
-    .resize(EDGE, EDGE, { fit: 'fill', fastShrinkOnLoad: false })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer();
+  const rgb = await withDecoder((sharp) =>
+    sharp(photo)
+      .resize(EDGE, EDGE, { fit: 'fill', fastShrinkOnLoad: false })
+      .toColourspace('srgb')
+      .raw()
+      .toBuffer(),
+  );
   const terms = CHANNELS.flatMap((channel) => termsOf(rgb, channel));
   if (Math.hypot(...terms) < FAINTEST_DETAIL) return null;
   return times(BANDS, (position) => {

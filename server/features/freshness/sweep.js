@@ -1,32 +1,20 @@
-import { and, eq, exists, inArray, isNull, lte } from 'drizzle-orm';
+import { and, inArray, isNull } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
 import { FRESHNESS } from '#domain/listings/freshness.js';
 import { workThrough } from '../../plumbing/db/batches.js';
-import { users } from '../accounts/tables.js';
 import { closeListings } from '../listings/closing.js';
+import { lockDueListings } from '../listings/due.js';
 import { listings } from '../listings/tables.js';
 import { askOwners, isLive } from './question.js';
 import { tellOwners } from './tell-owners.js';
 
-/** Leaves an account that is being deleted alone, since its deletion waits for these listings. */
-async function lockUnconfirmed({ db, clock }, { days, matching, limit }) {
-  const ownerIsStaying = exists(
-    db
-      .select({ id: users.id })
-      .from(users)
-      .where(and(eq(users.id, listings.ownerId), isNull(users.deletedAt)))
-      .for('key share', { skipLocked: true }),
-  );
-  const isDue = lte(listings.confirmedAt, later(clock.now(), -days * DAY));
-  const due = await db
-    .select({ id: listings.id })
-    .from(listings)
-    .where(and(isLive, isDue, matching, ownerIsStaying))
-    .orderBy(listings.confirmedAt)
-    .limit(limit)
-    .for('no key update', { skipLocked: true });
-  return due.map(({ id }) => id);
-}
+const lockUnconfirmed = (services, { days, matching, limit }) =>
+  lockDueListings(services, {
+    by: listings.confirmedAt,
+    upTo: later(services.clock.now(), -days * DAY),
+    matching: and(isLive, matching),
+    limit,
+  });
 
 async function expireBatch(services, limit) {
   const ids = await lockUnconfirmed(services, { days: FRESHNESS.closeAfterDays, limit });

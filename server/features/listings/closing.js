@@ -68,13 +68,16 @@ function remainsOf({ approved, closedReason }) {
   };
 }
 
+/** Deletes a locked listing. */
+export async function discardListing(services, before) {
+  const deletedAt = services.clock.now();
+  const listing = await saveListing(services, before, { ...remainsOf(before), deletedAt });
+  await announce(services, 'listingDeleted', { listing });
+  return listing;
+}
+
 export const deleteListing = (services, owner, id) =>
-  withOwnListing(services, owner, id, async (services, before) => {
-    const deletedAt = services.clock.now();
-    const listing = await saveListing(services, before, { ...remainsOf(before), deletedAt });
-    await announce(services, 'listingDeleted', { listing });
-    return listing;
-  });
+  withOwnListing(services, owner, id, discardListing);
 
 /** Closes the listings that the public has seen, and deletes the rest, which nobody follows. */
 async function clearListings(services, { ids }) {

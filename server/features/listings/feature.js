@@ -2,7 +2,7 @@ import { HOUR } from '#domain/basics/time.js';
 import { ownListings } from './closing.js';
 import { listingRoutes } from './routes.js';
 import { storedTextSweep } from './stored-text.js';
-import { ownUploads, sweepUnusedUploads } from './unused-photos.js';
+import { ownUploads, sweepReleasedUploads, sweepUnusedUploads } from './unused-photos.js';
 
 export default {
   routes: [listingRoutes],
@@ -10,5 +10,6 @@ export default {
     { name: 'remove unused uploads', everyMs: HOUR, run: sweepUnusedUploads },
     storedTextSweep,
   ],
+  on: { photoRoomNeeded: sweepReleasedUploads },
   belongings: [ownListings, ownUploads],
 };

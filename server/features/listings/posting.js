@@ -59,7 +59,8 @@ export const changeListing = (services, owner, id, changes) =>
   withOwnListing(services, owner, id, async (services, before) => {
     const columns = editedColumns(before, changes);
     const [was, is] = [before, columns].map(inOwnersWords).map(ownFieldsOf);
-    if (isDeepStrictEqual(was, is)) return before;
+    // Any save keeps a draft that is about to go.
+    if (isDeepStrictEqual(was, is) && !before.discardAt) return before;
     if (before.status !== 'draft') checkComplete(columns);
     const listing = await saveListing(services, before, {
       ...columns,

@@ -44,6 +44,9 @@ export const listingShape = z.object({
   verifiedAt: instant,
   confirmedAt: instant,
   askedAt: instant,
+  discardAt: instant.describe(
+    'When an abandoned draft will be deleted. Any PATCH, even of {}, keeps it.',
+  ),
   canReopen: z.boolean(),
   createdAt: z.date(),
   updatedAt: z.date(),

@@ -77,7 +77,11 @@ const writeListing = preparedOnce('write_listing', (db) => {
     .where(eq(id, given('id')));
 });
 
-const versionAfter = ({ clock }, { version }) => ({ version: version + 1, updatedAt: clock.now() });
+const versionAfter = ({ clock }, { version }) => ({
+  version: version + 1,
+  updatedAt: clock.now(),
+  discardAt: null,
+});
 
 /** Writes the next version of a locked listing. */
 export async function saveListing(services, before, changes) {

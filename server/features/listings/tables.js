@@ -58,6 +58,8 @@ export const listings = pgTable(
     confirmedAt: instant(),
     /** When the owner was asked "Still available?", until the next approval or confirmation. */
     askedAt: instant(),
+    /** When an abandoned draft goes. Only its warning sets this, and any save clears it. */
+    discardAt: instant(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
     /** A deleted listing keeps its row, for the shortlists and threads that point at it. */
@@ -71,6 +73,12 @@ export const listings = pgTable(
     index('listings_to_ask_about')
       .on(table.confirmedAt)
       .where(sql`${table.status} = 'live' and ${table.askedAt} is null`),
+    index('drafts_to_warn_about')
+      .on(table.updatedAt)
+      .where(sql`${table.status} = 'draft' and ${table.discardAt} is null`),
+    index('drafts_to_discard')
+      .on(table.discardAt)
+      .where(sql`${table.discardAt} is not null`),
     index('listings_to_verify')
       .on(table.submittedAt, table.id)
       .where(sql`${table.status} = 'pending_verification'`),

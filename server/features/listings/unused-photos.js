@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, notExists } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, notExists } from 'drizzle-orm';
 import { workThrough } from '../../plumbing/db/batches.js';
 import { fileKeysOf } from '../uploads/photo-files.js';
 import { uploads } from '../uploads/tables.js';
@@ -14,12 +14,12 @@ async function deleteUnused({ db }, chosen) {
   return deleted.flatMap(({ url }) => fileKeysOf(url));
 }
 
-async function sweepBatch(services, limit) {
-  const { db, clock, files } = services;
+async function sweepBatch(services, isDue, limit) {
+  const { db, files } = services;
   const due = await db
     .select({ url: uploads.url })
     .from(uploads)
-    .where(lte(uploads.sweepAt, clock.now()))
+    .where(isDue)
     .limit(limit)
     .for('update', { skipLocked: true });
   if (due.length === 0) return 0;
@@ -31,7 +31,15 @@ async function sweepBatch(services, limit) {
   return due.length;
 }
 
-export const sweepUnusedUploads = (services) => workThrough(services, sweepBatch);
+const sweep = (services, isDue) =>
+  workThrough(services, (services, limit) => sweepBatch(services, isDue, limit));
+
+export const sweepUnusedUploads = (services) =>
+  sweep(services, lte(uploads.sweepAt, services.clock.now()));
+
+/** Sweeps ahead of time what a user's listings have let go of, so that deleting one makes room at once. */
+export const sweepReleasedUploads = (services, { user }) =>
+  sweep(services, and(eq(uploads.ownerId, user.id), uploads.wasSaved, isNotNull(uploads.sweepAt)));
 
 /**
  * Cleared after the listings, whose covers stay.

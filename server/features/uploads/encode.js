@@ -1,11 +1,8 @@
-import pLimit from 'p-limit';
+import { readFile } from 'node:fs/promises';
 import { PHOTO_LIMITS } from '#domain/listings/photos.js';
-import { invalid, tooLarge, unavailable } from '../../plumbing/errors.js';
-
-// An ordinary JPEG shrinks as it is read. Other kinds may have to be held in memory whole.
-const MAX_MEGAPIXELS = { ordinaryJpeg: 65, other: 40 };
-const AT_ONCE = 2;
-const MAX_WAITING = 500;
+import { invalid } from '../../plumbing/errors.js';
+import { withDecoder } from './decoders.js';
+import { checkHeaderFits, decodingBytes } from './memory.js';
 
 const { longestEdge } = PHOTO_LIMITS;
 
@@ -33,36 +30,23 @@ const CARD_COPY = {
   ],
 };
 
-const inTurn = pLimit(AT_ONCE);
-
-/** Loaded on first use, so that a process that never sees a photo stays small. */
-export async function loadSharp() {
-  const { default: sharp } = await import('sharp');
-  // No photo is read twice, so a cache would only hold on to memory and files.
-  sharp.cache(false);
-  return sharp;
-}
+// Many phones write JPEGs that raise harmless warnings. The limits on size are our own.
+const READING = { autoOrient: true, failOn: 'error', limitInputPixels: false };
 
 function refuseAsDamaged() {
   throw invalid({ file: 'This photo is damaged and cannot be read' });
 }
 
-function checkPixelCount({ format, isProgressive, width, height }) {
-  const limit = MAX_MEGAPIXELS[format === 'jpeg' && !isProgressive ? 'ordinaryJpeg' : 'other'];
-  if (width * height <= limit * 1e6) return;
-  const message = `Choose a photo of at most ${limit} megapixels`;
-  throw tooLarge(message, { file: message });
+async function headerOf(sharp, source) {
+  await checkHeaderFits(Buffer.isBuffer(source) ? source : await readFile(source));
+  return sharp(source, READING).metadata().catch(refuseAsDamaged);
 }
 
 const within = (edge) => ({ width: edge, height: edge, fit: 'inside', withoutEnlargement: true });
 
 /** The photo as bare, upright pixels, which carry none of its metadata. */
-async function pixelsOf(source) {
-  const sharp = await loadSharp();
-  // Many phones write JPEGs that raise harmless warnings. The pixel limit is ours, just below.
-  const photo = sharp(source, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  checkPixelCount(await photo.metadata().catch(refuseAsDamaged));
-  const { data, info } = await photo
+async function pixelsOf(sharp, source) {
+  const { data, info } = await sharp(source, READING)
     .resize(within(longestEdge))
     .flatten({ background: 'white' })
     .raw()
@@ -81,16 +65,14 @@ async function encodeCopy(pixels, { format, maxBytes, attempts }) {
 }
 
 /**
- * Makes the two copies of a photo that are stored, a few photos at a time.
+ * Makes the two copies of a photo that are stored.
  * @param {string | Buffer} source A file's path, or its bytes.
  * @returns {Promise<{ full: Buffer, card: Buffer }>}
  */
 export async function encodePhoto(source) {
-  if (inTurn.pendingCount >= MAX_WAITING) {
-    throw unavailable('uploads_busy', 'Many photos are arriving right now. Try again shortly.');
-  }
-  return inTurn(async () => {
-    const pixels = await pixelsOf(source);
+  const header = await withDecoder((sharp) => headerOf(sharp, source));
+  return withDecoder(async (sharp) => {
+    const pixels = await pixelsOf(sharp, source);
     return { full: await encodeCopy(pixels, FULL_COPY), card: await encodeCopy(pixels, CARD_COPY) };
-  });
+  }, decodingBytes(header));
 }

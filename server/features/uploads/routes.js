@@ -5,6 +5,7 @@ import { acceptFiles, withSpooledFile } from '../../plumbing/http/multipart.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { checkPhotoFormat } from './formats.js';
 import { PHOTO_FOLDER } from './photo-files.js';
+import { UPLOADS_A_MINUTE } from './turns.js';
 import { DAILY_UPLOADS, storePhoto } from './uploads.js';
 
 export async function uploadRoutes(app, services) {
@@ -13,7 +14,7 @@ export async function uploadRoutes(app, services) {
   app.post(
     '/uploads',
     {
-      config: { perMinute: 120 },
+      config: { perMinute: UPLOADS_A_MINUTE },
       schema: {
         summary: 'Store a JPEG, PNG or WebP photo, sent as the multipart field "file"',
         consumes: ['multipart/form-data'],

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
+import { PHOTO_LIMITS } from '#domain/listings/photos.js';
 import { invalid } from '../../plumbing/errors.js';
 import { announce } from '../../plumbing/events.js';
 import { withAccountHeld } from '../accounts/hold.js';
 import { encodePhoto } from './encode.js';
 import { photoUrlFor, writePhotoFiles } from './photo-files.js';
+import { addWithinQuota } from './quota.js';
 import { uploads } from './tables.js';
+import { inUsersTurn } from './turns.js';
 
 export const DAILY_UPLOADS = {
   name: 'upload',
@@ -14,22 +17,18 @@ export const DAILY_UPLOADS = {
   cause: 'You have uploaded too many photos today',
 };
 
-// Long enough for a form left half filled on a phone to find its photos again.
-const UNUSED_PHOTO_LIFE = 7 * DAY;
-
-const nextSweep = ({ clock }) => later(clock.now(), UNUSED_PHOTO_LIFE);
+const nextSweep = ({ clock }) => later(clock.now(), PHOTO_LIMITS.unusedDays * DAY);
 
 /**
  * Re-encodes and stores a photo, and gives its address.
  * @param {string | Buffer} source A file's path, or its bytes.
  */
 export async function storePhoto(services, owner, source) {
-  const copies = await encodePhoto(source);
+  const copies = await inUsersTurn(owner.id, () => encodePhoto(source));
+  const bytes = copies.full.length + copies.card.length;
   const url = photoUrlFor(randomUUID());
   // The row comes first, so that the sweep finds whatever a crash leaves half written.
-  await withAccountHeld(services, owner, ({ db }) =>
-    db.insert(uploads).values({ url, ownerId: owner.id, sweepAt: nextSweep(services) }),
-  );
+  await addWithinQuota(services, owner, { url, bytes, sweepAt: nextSweep(services) });
   await withAccountHeld(services, owner, () => writePhotoFiles(services, url, copies));
   await announce(services, 'photoStored', { url, bytes: copies.full });
   return url;
@@ -39,7 +38,7 @@ async function setSweep({ db }, ownerId, urls, sweepAt) {
   if (urls.length === 0) return [];
   return db
     .update(uploads)
-    .set({ sweepAt })
+    .set({ sweepAt, wasSaved: true })
     .where(and(inArray(uploads.url, urls), eq(uploads.ownerId, ownerId)))
     .returning({ url: uploads.url });
 }

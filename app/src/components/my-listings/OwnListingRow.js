@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatAge } from '#domain/basics/time.js';
+import { formatAge, formatDay } from '#domain/basics/time.js';
 import { countOf } from '#domain/basics/words.js';
 import { CLOSED_REASONS } from '#domain/listings/lifecycle.js';
 import { useNow } from '../../hooks/useNow';
 import { AvailabilityPrompt } from '../freshness/AvailabilityPrompt';
+import { KeepDraft } from '../freshness/KeepDraft';
 import { Button, Icon, IconButton, Notice, Text } from '../kit';
 import { useUnsavedWork } from '../posting/useUnsavedWork';
 import { ListingRow } from '../shared/listings/ListingRow';
@@ -50,6 +51,17 @@ function UnsavedWork({ id }) {
   );
 }
 
+function DraftWarning({ listing }) {
+  if (!listing.discardAt) return null;
+  return (
+    <KeepDraft listing={listing} className="mt-1.5 rounded-2xl bg-wash p-3.5">
+      <Text color="label">
+        {`This draft and its photos will be deleted on ${formatDay(listing.discardAt)} unless you keep it.`}
+      </Text>
+    </KeepDraft>
+  );
+}
+
 export function OwnListingRow({ listing, onMenu }) {
   const navigation = useNavigation();
   const { id, status, title, rejectReason } = listing;
@@ -70,6 +82,7 @@ export function OwnListingRow({ listing, onMenu }) {
       />
       <Progress listing={listing} />
       <UnsavedWork id={id} />
+      <DraftWarning listing={listing} />
       <AvailabilityPrompt listing={listing} />
       {rejectReason && (
         <View className="pt-1.5">
