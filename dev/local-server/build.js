@@ -16,6 +16,8 @@ import { devRoutes } from './routes.js';
 export const LOCAL_DEFAULTS = {
   DATA_DIR: '.chaabi-local',
   LOG_LEVEL: 'warn',
+  // Its texts cost nothing, and benchmarks sign in by the thousand.
+  SMS_DAILY_LIMIT: '1000000',
   LENDER_NAME: 'Sample Finance Ltd',
 };
 

@@ -3,12 +3,14 @@ import { DAY, MINUTE, SECOND } from '../basics/time.js';
 import * as field from '../input/fields.js';
 import { plainDigits } from '../input/typed-numbers.js';
 import { accountName } from './names.js';
+import { SWITCHED_TOPICS } from './topics.js';
 
 export const SIGN_IN = {
   codeLength: 6,
   codeLifetime: 5 * MINUTE,
   resendAfter: 30 * SECOND,
   codesPerHour: 5,
+  unusedCodesPerAddress: 40,
   wrongTriesPerAddress: 5,
   addressLock: 15 * MINUTE,
   wrongTriesPerHour: 20,
@@ -41,6 +43,15 @@ export const onboardingSchema = z.strictObject({
   cityId: field.cityId,
 });
 
+const onOrOff = z.boolean('Choose on or off');
+
+export const smsTopicsField = z
+  .strictObject(
+    Object.fromEntries(SWITCHED_TOPICS.map((topic) => [topic, onOrOff])),
+    'Give each topic as on or off',
+  )
+  .partial();
+
 export const profileChangesSchema = onboardingSchema
   .extend({
     email: field.optional(
@@ -48,7 +59,8 @@ export const profileChangesSchema = onboardingSchema
         .text({ missing: 'Enter an email address', max: 254 })
         .pipe(z.email('Enter an email address, such as name@example.com')),
     ),
-    smsAlerts: z.boolean('Choose on or off'),
+    smsAlerts: onOrOff,
+    smsTopics: smsTopicsField,
   })
   .partial();
 

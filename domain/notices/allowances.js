@@ -1,3 +1,5 @@
+import { DAY, fromIst, istDate, later } from '../basics/time.js';
+
 /**
  * How many texts a number gets in an Indian calendar day.
  *
@@ -17,3 +19,13 @@ export const TEXT_ALLOWANCES = {
   warning: { budgetShare: 0.9, perDay: 10, perCause: 3, isPerKind: true },
   returningCode: { budgetShare: 1 },
 };
+
+/** The shares of the budget at which staff are warned, by the variant of their notice. */
+export const BUDGET_WARNINGS = { low: 0.6, reserve: TEXT_ALLOWANCES.ordinary.budgetShare };
+
+const DIGEST_TIME = '09:00';
+
+export function nextDigestAfter(now) {
+  const today = fromIst(istDate(now), DIGEST_TIME);
+  return today > now ? today : later(today, DAY);
+}

@@ -5,6 +5,7 @@ import { DEVICE_NOTICES } from './devices.js';
 import { ENQUIRY_NOTICES } from './enquiries.js';
 import { LISTING_NOTICES } from './listings.js';
 import { LOAN_NOTICES } from './loans.js';
+import { OPERATING_NOTICES } from './operating.js';
 import { PAYMENT_NOTICES } from './payments.js';
 import { PROPOSAL_NOTICES } from './proposals.js';
 import { RECOVERY_NOTICES } from './recovery.js';
@@ -26,6 +27,7 @@ export const NOTICES = {
   ...ENQUIRY_NOTICES,
   ...LISTING_NOTICES,
   ...LOAN_NOTICES,
+  ...OPERATING_NOTICES,
   ...PAYMENT_NOTICES,
   ...PROPOSAL_NOTICES,
   ...RECOVERY_NOTICES,

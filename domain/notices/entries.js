@@ -5,7 +5,7 @@
  * @property {string | null} [sms] With one, the notice is also texted.
  *
  * @typedef {object} Handling
- * @property {keyof typeof import('./topics.js').TOPICS} topic A variant may have its own.
+ * @property {keyof typeof import('../accounts/topics.js').TOPICS} topic A variant may have its own.
  * @property {Record<string, import('./sentences.js').ValueKind>} values
  * @property {(notice: object) => [screen: string, params?: object]} [opens]
  * @property {{ text: string, next: string, opens: [screen: string, params?: object] }} [ownPage] For

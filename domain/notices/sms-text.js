@@ -1,4 +1,7 @@
-import { noticeText } from './catalogue.js';
+import { SIGN_IN } from '../accounts/accounts.js';
+import { TOPICS } from '../accounts/topics.js';
+import { formatDuration } from '../basics/time.js';
+import { noticeText, topicOf } from './catalogue.js';
 
 export const MAX_SMS_LENGTH = 300;
 
@@ -19,6 +22,19 @@ export function fitForSms(text, link) {
   return shortened(tidied(text.slice(0, start)).trimEnd(), MAX_SMS_LENGTH - ending.length) + ending;
 }
 
-/** A notice as it is texted. */
-export const smsText = (notice) =>
-  fitForSms(`Chaabi: ${noticeText(notice, 'sms')}`, notice.values.link);
+/** A notice as a text to a number, with what it is counted by. */
+export const textOfNotice = (notice, to) => ({
+  to,
+  text: fitForSms(`Chaabi: ${noticeText(notice, 'sms')}`, notice.values.link),
+  allowance: TOPICS[topicOf(notice)].allowance,
+  kind: notice.kind,
+  personId: notice.personId,
+});
+
+export const digestText = (unread) =>
+  fitForSms(
+    `Chaabi: There is more news than we texted you. Unread updates in your inbox: ${unread}.`,
+  );
+
+export const codeText = (code) =>
+  `${code} is your Chaabi code. It works for ${formatDuration(SIGN_IN.codeLifetime)}. Never share it.`;

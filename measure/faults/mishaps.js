@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { SMS_COPIES } from '../../server/features/notifications/sms-copies.js';
+import { SMS_TRIES } from '../../server/features/notifications/sms-tries.js';
 
 const KILLS_PER_BACKUP = 10;
 
@@ -43,7 +43,7 @@ export async function killSms({ sms, crowd }) {
 
 /** Throws unless each notice that the dead provider missed goes out when its next try is due. */
 export async function checkMissedNotices({ sms, cluster }) {
-  await (await cluster.any()).moveClockBy(2 * SMS_COPIES.retryAfter);
+  await (await cluster.any()).moveClockBy(2 * SMS_TRIES.apart);
   const notices = noticesIn(sms);
   const wasSent = ({ to, text }) =>
     notices.some((other) => other.isSent && other.to === to && other.text === text);

@@ -10,6 +10,7 @@ const commaList = (item) =>
 
 const PORT_RULE = 'a whole number from 0 to 65535';
 const port = z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE);
+const SMS_LIMIT_RULE = 'a whole number of texts, 10 or more';
 
 // Each message completes the sentence "<SETTING> must be ...".
 const settings = z.object({
@@ -31,6 +32,11 @@ const settings = z.object({
     .transform((url) => new URL(url).origin)
     .optional(),
   SMS_MODULE: z.string().optional(),
+  SMS_DAILY_LIMIT: z.coerce
+    .number(SMS_LIMIT_RULE)
+    .int(SMS_LIMIT_RULE)
+    .min(10, SMS_LIMIT_RULE)
+    .default(5000),
   GATEWAY_MODULE: z.string().optional(),
   PHONE_COUNTRIES: commaList(
     z.string().toUpperCase().length(2, 'two-letter country codes, such as IN,AE'),
@@ -66,6 +72,7 @@ export function readConfig(environment, defaults = {}) {
     secret: data.SECRET,
     publicUrl: data.PUBLIC_URL,
     smsModule: data.SMS_MODULE,
+    smsDailyLimit: data.SMS_DAILY_LIMIT,
     gatewayModule: data.GATEWAY_MODULE,
     phoneCountries: data.PHONE_COUNTRIES,
     trustProxy: data.TRUST_PROXY,

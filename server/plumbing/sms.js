@@ -1,6 +1,3 @@
-import { SECOND } from '#domain/basics/time.js';
-import { withDeadline } from './deadline.js';
-
 /**
  * What the module named by `SMS_MODULE` exports as its default.
  *
@@ -10,9 +7,3 @@ import { withDeadline } from './deadline.js';
  */
 
 export const SMS_SENDER_METHODS = ['send'];
-
-// Shorter than the app's patience, so that the user reads our reason and not a timeout.
-const HANDOVER_DEADLINE = 10 * SECOND;
-
-/** @param {SmsSender} sms */
-export const sendSms = (sms, message) => withDeadline(HANDOVER_DEADLINE, () => sms.send(message));

@@ -5,7 +5,8 @@ import { DAY } from '#domain/basics/time.js';
 import { MAX_SMS_LENGTH } from '#domain/notices/sms-text.js';
 import { createLocalSms } from '../../dev/stand-ins/sms.js';
 import { notify } from '../../server/features/notifications/notify.js';
-import { SMS_COPIES, sendSmsCopies } from '../../server/features/notifications/sms-copies.js';
+import { sendSmsCopies } from '../../server/features/notifications/sms-copies.js';
+import { SMS_TRIES } from '../../server/features/notifications/sms-tries.js';
 import { notifications } from '../../server/features/notifications/tables.js';
 import { startThread } from '../support/enquiries.js';
 import { allPages, startServer } from '../support/server.js';
@@ -75,11 +76,11 @@ test('a new enquiry is texted once, unless the owner has turned that off', async
 });
 
 test('sweeps that run together send each copy once, short and with nothing like a code', async () => {
-  const member = await server.signIn();
+  const members = await Promise.all(Array.from({ length: 10 }, () => server.signIn()));
   const locality = `Whitefield 560066, 9123456789 ${'and so on '.repeat(60)}`;
-  await tell(member, ...Array(60).fill(locality));
+  for (const member of members) await tell(member, ...Array(6).fill(locality));
   await Promise.all([1, 2, 3].map(() => sendSmsCopies(server.services)));
-  const copies = await copiesTo(member);
+  const copies = (await Promise.all(members.map(copiesTo))).flat();
   assert.equal(copies.length, 60);
   assert.doesNotMatch(copies[0], /\d{6}/);
   assert.equal(copies[0].length, MAX_SMS_LENGTH);
@@ -93,10 +94,10 @@ test('a failing provider fails no enquiry, and is tried only so many times', asy
   }
   assert.deepEqual(await copiesTo(lucky), []);
   refusalsTo.delete(lucky.user.phoneE164);
-  for (let wait = 0; wait < SMS_COPIES.tries + 2; wait += 1)
-    await server.moveClockBy(SMS_COPIES.retryAfter);
+  for (let wait = 0; wait < SMS_TRIES.most + 2; wait += 1)
+    await server.moveClockBy(SMS_TRIES.apart);
   assert.equal((await copiesTo(lucky)).length, 1);
-  assert.equal(refusalsTo.get(unlucky.user.phoneE164), SMS_COPIES.tries);
+  assert.equal(refusalsTo.get(unlucky.user.phoneE164), SMS_TRIES.most);
   assert.ok(!server.logLines.join('').includes(unlucky.user.phoneE164));
 });
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { TOPICS } from '#domain/accounts/topics.js';
 import { NOTICES, noticeText, valuesToStore } from '#domain/notices/catalogue.js';
 import { placeholdersIn } from '#domain/notices/sentences.js';
 import { MAX_SMS_LENGTH, fitForSms } from '#domain/notices/sms-text.js';
 import { actionValuesToStore, describeAction } from '#domain/notices/staff-actions.js';
-import { TOPICS } from '#domain/notices/topics.js';
 
 test('every kind and variant has a title, a body, a topic, a screen and a kind for each value', () => {
   for (const [kind, entry] of Object.entries(NOTICES)) {

@@ -12,6 +12,7 @@ const ERASED_PROFILE = {
   cityId: null,
   isStaff: false,
   smsAlerts: false,
+  smsTopics: {},
 };
 
 /**

@@ -1,4 +1,4 @@
-import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 
 /** A deleted account keeps only its id, so that the other party's threads still hang together. */
@@ -10,6 +10,8 @@ export const users = pgTable('users', {
   cityId: text(),
   isStaff: boolean().notNull().default(false),
   smsAlerts: boolean().notNull().default(true),
+  /** Each topic that was switched, and whether it is on. */
+  smsTopics: jsonb().notNull().default({}),
   createdAt: instant().notNull(),
   /** Its latest sign-in or signed-in request, stored within a minute. Null until it signs in. */
   lastUsedAt: instant(),

@@ -1,5 +1,6 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import * as z from 'zod';
+import { smsTopicsField } from '#domain/accounts/accounts.js';
 import { notSignedIn } from '../../plumbing/errors.js';
 import { keyedHash } from '../../plumbing/secret.js';
 import { suspensions, users } from './tables.js';
@@ -12,6 +13,7 @@ export const userShape = z.object({
   cityId: z.string().nullable(),
   roles: z.array(z.enum(['user', 'staff'])),
   smsAlerts: z.boolean(),
+  smsTopics: smsTopicsField,
   createdAt: z.date(),
 });
 
@@ -36,10 +38,13 @@ export async function findOrCreateUser({ db, clock }, phoneE164) {
   return withRoles(user);
 }
 
-export async function updateUser({ db }, userId, changes) {
+export async function updateUser({ db }, userId, { smsTopics = {}, ...changes }) {
   const [user] = await db
     .update(users)
-    .set({ ...changes, deletedAt: null })
+    .set({
+      ...changes,
+      smsTopics: sql`${users.smsTopics} || ${JSON.stringify(smsTopics)}::text::jsonb`,
+    })
     .where(and(eq(users.id, userId), isNull(users.deletedAt)))
     .returning();
   if (!user) throw notSignedIn();

@@ -6,6 +6,8 @@ import { sessionUserFinder } from './sessions.js';
 
 const inSeconds = (instant) => Math.floor(instant / 1000);
 
+export const tokenOf = ({ headers }) => /^Bearer (.+)$/i.exec(headers.authorization)?.[1];
+
 export const signToken = (app, { user, session }) =>
   app.jwt.sign({
     sub: user.id,
@@ -50,7 +52,7 @@ export async function requireSignIn(app, services) {
   app.addHook('onRequest', async (request) => {
     const { url, config } = request.routeOptions;
     if (request.is404 || config.access === 'public') return;
-    request.user = await app.userOfToken(/^Bearer (.+)$/i.exec(request.headers.authorization)?.[1]);
+    request.user = await app.userOfToken(tokenOf(request));
     if (url.startsWith('/staff/') && !request.user.isStaff) throw notAllowed();
   });
 }

@@ -6,8 +6,8 @@ import { countryOfPhone, phoneField } from '#domain/input/phone.js';
 import { invalid } from '../../plumbing/errors.js';
 import { announce } from '../../plumbing/events.js';
 import { emptyShape } from '../../plumbing/http/shapes.js';
-import { addressKey } from '../../plumbing/limits/request-rates.js';
 import { userShape } from '../accounts/users.js';
+import { callerOf } from './callers.js';
 import { redeemCode, sendCode } from './codes.js';
 import { deviceOf, deviceTokenOf } from './devices.js';
 import { signToken } from './guard.js';
@@ -49,18 +49,19 @@ export function authRoutes(app, services) {
   app.post(
     '/auth/otp',
     {
-      config: { access: 'public', perMinute: 120, repeat: WITHOUT_THE_NUMBER },
+      config: { access: 'public', perMinute: 600, repeat: WITHOUT_THE_NUMBER },
       schema: {
         summary: 'Text a one-time code',
         body: z.strictObject({ phone: phoneField, deviceTokens: deviceTokensField }),
         response: { 200: z.object({ phoneE164: z.string() }) },
       },
     },
-    async ({ body: { phone } }) => {
+    async (request) => {
+      const { phone } = request.body;
       if (!services.config.phoneCountries.includes(countryOfPhone(phone))) {
         throw invalid({ phone: 'We cannot send codes to that country' });
       }
-      await sendCode(services, phone);
+      await sendCode(services, { phoneE164: phone, caller: await callerOf(request) });
       return { phoneE164: phone };
     },
   );
@@ -68,7 +69,7 @@ export function authRoutes(app, services) {
   app.post(
     '/auth/verify',
     {
-      config: { access: 'public', perMinute: 300, repeat: withoutTheToken(app) },
+      config: { access: 'public', perMinute: 1200, repeat: withoutTheToken(app) },
       schema: {
         summary: 'Exchange a code for a token',
         body: signInSchema,
@@ -79,7 +80,7 @@ export function authRoutes(app, services) {
     },
     async (request) => {
       const { phone: phoneE164, code, proof, startAfresh } = request.body;
-      const attempt = { phoneE164, code, address: addressKey(services.config, request) };
+      const attempt = { phoneE164, code, caller: await callerOf(request) };
       await redeemCode(services, attempt, { keep: true });
       await announce(services, 'signingIn', { phoneE164, answer: { proof, startAfresh } });
       await redeemCode(services, attempt);
@@ -103,8 +104,8 @@ export function authRoutes(app, services) {
     },
     async (request) => {
       const { user, body } = request;
-      const address = addressKey(services.config, request);
-      await redeemCode(services, { phoneE164: user.phoneE164, code: body.code, address });
+      const caller = await callerOf(request);
+      await redeemCode(services, { phoneE164: user.phoneE164, code: body.code, caller });
       await confirmSession(services, user);
       return {};
     },

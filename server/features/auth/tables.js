@@ -1,12 +1,14 @@
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
 
 /** A number's one unused code. */
 export const codes = pgTable('codes', {
   phoneKey: text().primaryKey(),
-  codeHash: text().notNull(),
+  seed: text().notNull(),
   sentAt: instant().notNull(),
+  /** What its askers' addresses get back once it is used. */
+  countedAsUnused: jsonb().notNull(),
 });
 
 /** Devices that have signed in to an account. They outlive its sessions. */

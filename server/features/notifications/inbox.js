@@ -6,7 +6,7 @@ import { purgeRows } from '../../plumbing/db/purge.js';
 import { notFound } from '../../plumbing/errors.js';
 import { publish } from '../../plumbing/live/publish.js';
 import { selectNotices } from './stored.js';
-import { notifications } from './tables.js';
+import { notifications, smsDigests } from './tables.js';
 
 const KEPT_FOR = 90 * DAY;
 
@@ -74,6 +74,7 @@ function forgetPerson({ db }, { ids }) {
 export const belongings = [
   { id: notifications.id, of: (userId) => eq(notifications.userId, userId) },
   { id: notifications.id, of: (userId) => eq(notifications.personId, userId), clear: forgetPerson },
+  { id: smsDigests.userId, of: (userId) => eq(smsDigests.userId, userId) },
 ];
 
 export function purgeOldNotifications(services) {

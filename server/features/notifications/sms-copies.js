@@ -1,70 +1,77 @@
-import { eq, exists, inArray, lte, sql } from 'drizzle-orm';
-import { MINUTE, later } from '#domain/basics/time.js';
+import { eq, exists, inArray, lte } from 'drizzle-orm';
+import { isDormant } from '#domain/accounts/dormancy.js';
+import { isWarning, wantsTexts } from '#domain/accounts/topics.js';
+import { nextIstMidnight } from '#domain/basics/time.js';
 import { topicOf } from '#domain/notices/catalogue.js';
-import { smsText } from '#domain/notices/sms-text.js';
-import { TOPICS } from '#domain/notices/topics.js';
+import { textOfNotice } from '#domain/notices/sms-text.js';
 import { whileMore } from '../../plumbing/db/batches.js';
+import { sendTexts } from '../../plumbing/limits/texts.js';
 import { transaction } from '../../plumbing/services.js';
-import { sendSms } from '../../plumbing/sms.js';
 import { users } from '../accounts/tables.js';
 import { selectBlocksBetween } from '../blocks/blocks.js';
+import { oweDigests } from './sms-digests.js';
+import { SMS_TRIES, nextTry, willBeRetried } from './sms-tries.js';
 import { selectNotices } from './stored.js';
 import { notifications } from './tables.js';
 
-export const SMS_COPIES = { tries: 4, retryAfter: 5 * MINUTE };
+async function changeCopies({ db }, copies, changes) {
+  const ids = copies.map(({ id }) => id);
+  if (ids.length > 0)
+    await db.update(notifications).set(changes).where(inArray(notifications.id, ids));
+}
 
-const BATCH = 25;
-
-const among = (copies) =>
-  inArray(
-    notifications.id,
-    copies.map(({ id }) => id),
-  );
-
-/** Books each copy's next try before making this one, so that no other server takes it meanwhile. */
 const claimDueCopies = (services) =>
   transaction(services, async ({ db, clock }) => {
-    const { userId, personId, smsTries, smsDueAt } = notifications;
+    const { userId, personId, position, smsDueAt } = notifications;
     // Two who share a rent book go on keeping it after a block, but cannot text each other through it.
     const isAcrossBlock = exists(selectBlocksBetween({ db }, userId, personId));
-    const copies = await selectNotices(db, {
-      to: users.phoneE164,
-      smsAlerts: users.smsAlerts,
-      isAcrossBlock,
-    })
+    const copies = await selectNotices(db, { user: users, isAcrossBlock })
       .innerJoin(users, eq(users.id, userId))
       .where(lte(smsDueAt, clock.now()))
-      .orderBy(smsDueAt)
-      .limit(BATCH)
+      .orderBy(smsDueAt, position)
+      .limit(SMS_TRIES.batch)
       .for('update', { of: notifications, skipLocked: true });
-    if (copies.length === 0) return copies;
-    await db
-      .update(notifications)
-      .set({ smsTries: sql`${smsTries} + 1`, smsDueAt: later(clock.now(), SMS_COPIES.retryAfter) })
-      .where(among(copies));
+    await changeCopies({ db }, copies, nextTry(notifications, clock));
     return copies;
   });
 
-/** @returns {Promise<boolean>} Whether the copy needs no further try. */
-async function trySending({ sms, log }, copy) {
-  if (!copy.to || (TOPICS[topicOf(copy)].name && !copy.smsAlerts) || copy.isAcrossBlock)
-    return true;
-  try {
-    await sendSms(sms, { to: copy.to, text: smsText(copy) });
-    return true;
-  } catch (err) {
-    log.warn({ err }, 'an SMS copy was not sent');
-    return copy.smsTries + 1 >= SMS_COPIES.tries;
-  }
+/** @returns {'due' | 'unwanted' | 'dormant'} A dormant account's number may have a new holder. */
+function statusOf({ user, isAcrossBlock, ...notice }, now) {
+  const topic = topicOf(notice);
+  if (!user.phoneE164) return 'unwanted';
+  if (isWarning(topic)) return 'due';
+  if (isAcrossBlock || !wantsTexts(user, topic)) return 'unwanted';
+  return isDormant(user, now) ? 'dormant' : 'due';
+}
+
+/** Gives each copy with its `status`: why it was not tried, or else what came of sending it. */
+async function trySending(services, claimed) {
+  const copies = claimed.map((copy) => ({ ...copy, status: statusOf(copy, services.clock.now()) }));
+  const due = copies.filter(({ status }) => status === 'due');
+  const outcomes = await sendTexts(
+    services,
+    due.map((copy) => textOfNotice(copy, copy.user.phoneE164)),
+  );
+  return copies.map((copy) => ({ ...copy, ...outcomes[due.indexOf(copy)] }));
+}
+
+function nextStepOf(copy) {
+  if (willBeRetried(copy)) return 'retry';
+  if (copy.status === 'over_budget' && isWarning(topicOf(copy))) return 'tomorrow';
+  return ['over_budget', 'over_allowance', 'dormant'].includes(copy.status) ? 'digest' : 'none';
 }
 
 /** Texts what is due. It stops early when a whole batch fails, since the provider is then down. */
 export const sendSmsCopies = (services) =>
   whileMore(services, async () => {
-    const copies = await claimDueCopies(services);
-    const outcomes = await Promise.all(copies.map((copy) => trySending(services, copy)));
-    const finished = copies.filter((copy, index) => outcomes[index]);
-    if (finished.length === 0) return false;
-    await services.db.update(notifications).set({ smsDueAt: null }).where(among(finished));
-    return true;
+    const tomorrow = nextIstMidnight(services.clock.now());
+    const copies = await trySending(services, await claimDueCopies(services));
+    const needing = (...steps) => copies.filter((copy) => steps.includes(nextStepOf(copy)));
+    await oweDigests(
+      services,
+      needing('digest').map(({ userId }) => userId),
+    );
+    await changeCopies(services, needing('digest', 'none'), { smsDueAt: null });
+    await changeCopies(services, needing('tomorrow'), { smsDueAt: tomorrow, smsTries: 0 });
+    return needing('retry').length < copies.length;
   });

@@ -41,3 +41,14 @@ export const notifications = pgTable(
       .where(sql`${table.smsDueAt} is not null`),
   ],
 );
+
+/** Users who are owed one text in place of those that were held back. */
+export const smsDigests = pgTable(
+  'sms_digests',
+  {
+    userId: userRef().primaryKey(),
+    smsDueAt: instant().notNull(),
+    smsTries: integer().notNull().default(0),
+  },
+  (table) => [index('sms_digests_to_text').on(table.smsDueAt)],
+);

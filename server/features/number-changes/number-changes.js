@@ -1,8 +1,8 @@
 import { SAME_NUMBER } from '#domain/accounts/waiting-changes.js';
-import { noticeText } from '#domain/notices/catalogue.js';
+import { textOfNotice } from '#domain/notices/sms-text.js';
 import { conflict, invalid } from '../../plumbing/errors.js';
+import { sendText } from '../../plumbing/limits/texts.js';
 import { transaction } from '../../plumbing/services.js';
-import { sendSms } from '../../plumbing/sms.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { requireFreshCode } from '../accounts/fresh-code.js';
 import { lockAccount } from '../accounts/hold.js';
@@ -21,12 +21,8 @@ function refuseStaff({ isStaff }) {
   throw conflict('is_staff', 'The operator must revoke your staff role before your number changes');
 }
 
-function textFormerNumber({ sms, log }, to, values) {
-  const text = noticeText({ kind: 'number_changed', variant: 'to_former', values }, 'sms');
-  return sendSms(sms, { to, text }).catch((err) =>
-    log.warn({ err }, 'former number was not texted'),
-  );
-}
+const textFormerNumber = (services, to, values) =>
+  sendText(services, textOfNotice({ kind: 'number_changed', variant: 'to_former', values }, to));
 
 async function moveAtOnce(services, user, phoneE164) {
   const change = { userId: user.id, kind, last4: phoneE164.slice(-4) };
@@ -52,14 +48,14 @@ const moveLater = (services, user, phoneE164) =>
 /**
  * The session's fresh code proves the old number, and `code` the new. With the old SIM lost, the wait
  * takes the place of its proof. Whether the new number is free is said only after its code.
- * @param {string} address The caller's `addressKey`, against which wrong codes count.
+ * @param {import('../auth/callers.js').Caller} caller
  */
-export async function changeNumber(services, user, { phone, code, isOldNumberLost }, address) {
+export async function changeNumber(services, user, { phone, code, isOldNumberLost }, caller) {
   refuseStaff(user);
   refuseSoonAfterWeakProof(services, user);
   if (phone === user.phoneE164) throw invalid({ phone: SAME_NUMBER });
   if (!isOldNumberLost) requireFreshCode(services, user);
-  await redeemCode(services, { phoneE164: phone, code, address });
+  await redeemCode(services, { phoneE164: phone, code, caller });
   return (isOldNumberLost ? moveLater : moveAtOnce)(services, user, phone);
 }
 

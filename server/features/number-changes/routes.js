@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { codeField } from '#domain/accounts/accounts.js';
 import { WAIT_HOURS } from '#domain/accounts/waiting-changes.js';
 import { phoneField } from '#domain/input/phone.js';
-import { addressKey } from '../../plumbing/limits/request-rates.js';
 import { userShape } from '../accounts/users.js';
+import { callerOf } from '../auth/callers.js';
 import { changeShape } from '../waiting-changes/routes.js';
 import { changeNumber } from './number-changes.js';
 
@@ -25,7 +25,6 @@ export function numberRoutes(app, services) {
         response: { 200: z.object({ user: userShape, change: changeShape.nullable() }) },
       },
     },
-    (request) =>
-      changeNumber(services, request.user, request.body, addressKey(services.config, request)),
+    async (request) => changeNumber(services, request.user, request.body, await callerOf(request)),
   );
 }

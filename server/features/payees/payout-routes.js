@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { WAIT_HOURS } from '#domain/accounts/waiting-changes.js';
 import { payoutAccountSchema } from '#domain/payments/payees.js';
-import { addressKey } from '../../plumbing/limits/request-rates.js';
 import { requireFreshCode } from '../accounts/fresh-code.js';
+import { callerOf } from '../auth/callers.js';
 import { redeemCode } from '../auth/codes.js';
 import { changeShape } from '../waiting-changes/routes.js';
 import { setPaymentsPaused } from './payout-accounts.js';
@@ -42,8 +42,8 @@ export function payoutAccountRoutes(app, services) {
     async (request) => {
       const { user } = request;
       const { code, ...details } = request.body;
-      const address = addressKey(services.config, request);
-      if (code) await redeemCode(services, { phoneE164: user.phoneE164, code, address });
+      const caller = await callerOf(request);
+      if (code) await redeemCode(services, { phoneE164: user.phoneE164, code, caller });
       else requireFreshCode(services, user);
       await setPayoutAccount(services, user, details);
       return payoutsOf(services, user);

@@ -1,10 +1,10 @@
 import { and, desc, eq, getTableColumns, gt, notExists, sql } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
 import { countryOfPhone } from '#domain/input/phone.js';
-import { noticeText } from '#domain/notices/catalogue.js';
+import { textOfNotice } from '#domain/notices/sms-text.js';
 import { INVITATIONS_A_DAY, INVITATION_DAYS, otherRole } from '#domain/tenancies/parties.js';
 import { conflict, invalid, notFound } from '../../plumbing/errors.js';
-import { sendSms } from '../../plumbing/sms.js';
+import { sendText } from '../../plumbing/limits/texts.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { withAccountHeld } from '../accounts/hold.js';
 import { users } from '../accounts/tables.js';
@@ -45,6 +45,12 @@ export const isInvited = (services, user) =>
     notExists(selectBlocksBetween(services, user.id, inviterId)),
   );
 
+const invitationFrom = (user) => ({
+  kind: 'tenancy_invitation',
+  personId: user.id,
+  values: { days: INVITATION_DAYS },
+});
+
 /** It is addressed to a number, and the tenancy is the same whether or not that has an account. */
 export async function openInvitation(services, user, tenancy, phone) {
   const { db, config, clock } = services;
@@ -66,22 +72,20 @@ export async function openInvitation(services, user, tenancy, phone) {
     .for('key share');
   if (!invitee || (await areKeptApart(services, user.id, invitee.id))) return;
   await notify(services, {
+    ...invitationFrom(user),
     userId: invitee.id,
-    kind: 'tenancy_invitation',
     variant: tenancy.renewsId && 'renewal',
-    personId: user.id,
-    values: { days: INVITATION_DAYS },
     about: { tenancyId: tenancy.id },
   });
 }
 
 /** Texts a number that has no inbox. Nobody waits for it, since the wait would give that away. */
-export function textIfNewcomer({ db, sms, log }, phone) {
-  const values = { days: INVITATION_DAYS };
-  const text = noticeText({ kind: 'tenancy_invitation', variant: 'to_newcomer', values }, 'sms');
-  db.$count(users, eq(users.phoneE164, phone))
-    .then((accounts) => accounts === 0 && sendSms(sms, { to: phone, text }))
-    .catch((err) => log.warn({ err }, 'invitation was not texted'));
+export function textIfNewcomer(services, user, phone) {
+  const text = textOfNotice({ ...invitationFrom(user), variant: 'to_newcomer' }, phone);
+  services.db
+    .$count(users, eq(users.phoneE164, phone))
+    .then((accounts) => accounts === 0 && sendText(services, text))
+    .catch((err) => services.log.warn({ err }, 'invitation was not texted'));
 }
 
 export async function invite(services, user, { id, otherPhone }) {
@@ -89,7 +93,7 @@ export async function invite(services, user, { id, otherPhone }) {
     if (tenancy.isShared) throw conflict('wrong_state', 'This tenancy is already shared');
     return openInvitation(services, user, tenancy, otherPhone);
   });
-  textIfNewcomer(services, otherPhone);
+  textIfNewcomer(services, user, otherPhone);
 }
 
 export const withdrawInvitation = (services, user, { id }) =>

@@ -22,7 +22,8 @@ export function startingRoutes(app, services) {
       ...answersWithTenancy(services),
       schema: { summary: 'Enter a tenancy', body: tenancySchema },
       create: (services, { user, body }) => createTenancy(services, user, body),
-      onCreated: ({ body }) => body.otherPhone && textIfNewcomer(services, body.otherPhone),
+      onCreated: ({ user, body }) =>
+        body.otherPhone && textIfNewcomer(services, user, body.otherPhone),
     }),
   );
 

@@ -1,6 +1,6 @@
 import { MINUTE, later } from '#domain/basics/time.js';
 import { tryLater } from '../errors.js';
-import { keyedHash } from '../secret.js';
+import { addressKey } from './addresses.js';
 import { addToCount } from './counters.js';
 
 // Requests a minute on each route, unless its `config.perMinute` says otherwise. Open routes count
@@ -17,8 +17,6 @@ const isRead = (method) => method === 'GET' || method === 'HEAD';
 export const rateOf = ({ method, config }) =>
   config.perMinute ??
   USUAL_RATES[config.access === 'public' ? 'open' : isRead(method) ? 'read' : 'write'];
-
-export const addressKey = (config, request) => keyedHash(config, 'address', request.ip);
 
 /** Limits every route, per user when signed in and per network address otherwise. */
 export function limitRequestRates(app, services) {

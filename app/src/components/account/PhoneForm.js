@@ -3,7 +3,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Button, TextField } from '../kit';
 import { useAskForCode } from '../shared/codes/useAskForCode';
 
-export function PhoneForm({ typed, onSent }) {
+export function PhoneForm({ typed, label = 'Mobile number', onSent }) {
   const askForCode = useAskForCode();
   const form = useSchemaForm(typedPhoneSchema, { phone: typed });
   const hasOwnCountryCode = form.watch('phone').trim().startsWith('+');
@@ -17,7 +17,7 @@ export function PhoneForm({ typed, onSent }) {
       <TextField
         control={form.control}
         name="phone"
-        label="Mobile number"
+        label={label}
         prefix={hasOwnCountryCode ? undefined : '+91'}
         hint="We will text you a 6-digit code."
         inputMode="tel"

@@ -2,8 +2,8 @@
  * What a notice is about, which decides whether its text can be turned off and how it is counted.
  *
  * @typedef {object} Topic
- * @property {keyof typeof import('./allowances.js').TEXT_ALLOWANCES} allowance
- * @property {string} [name] With one, it has a switch. Without, it is texted whatever is turned off.
+ * @property {keyof typeof import('../notices/allowances.js').TEXT_ALLOWANCES} allowance
+ * @property {string} [name] Its switch's.
  * @property {string} [detail]
  */
 
@@ -33,3 +33,13 @@ export const TOPICS = {
   security: { allowance: 'warning' },
   scams: { allowance: 'warning' },
 };
+
+/** Warnings are texted whatever is turned off. */
+export const isWarning = (topic) => TOPICS[topic].allowance === 'warning';
+
+export const SWITCHED_TOPICS = Object.keys(TOPICS).filter((topic) => !isWarning(topic));
+
+/** A topic is on until it is turned off. A profile that a phone kept may have no `smsTopics`. */
+export const isTopicOn = ({ smsTopics }, topic) => smsTopics?.[topic] ?? true;
+
+export const wantsTexts = (user, topic) => user.smsAlerts && isTopicOn(user, topic);
