@@ -4,7 +4,13 @@ import { DAY, HOUR, later } from '../basics/time.js';
 import * as field from '../input/fields.js';
 import { digitsOfCode } from './accounts.js';
 
-export const DORMANCY = { afterDays: 90, misses: 5, cautionHours: 48, keptAsideDays: 365 };
+export const DORMANCY = {
+  afterDays: 90,
+  misses: 5,
+  cautionHours: 48,
+  contestableDays: 90,
+  keptAsideDays: 365,
+};
 
 export const isDormant = ({ lastUsedAt, createdAt }, now) =>
   now - (lastUsedAt ?? createdAt) >= DORMANCY.afterDays * DAY;
@@ -15,6 +21,10 @@ export const isSetAside = ({ phoneE164, deletedAt }) => !phoneE164 && !deletedAt
 /** How many milliseconds are left in which an account that was weakly proved is not fully trusted. */
 export const cautionLeft = ({ weaklyProvedAt }, now) =>
   weaklyProvedAt ? Math.max(0, later(weaklyProvedAt, DORMANCY.cautionHours * HOUR) - now) : 0;
+
+/** An owner may learn that someone else got in only when a month's rent fails to arrive. */
+export const isContestable = ({ weaklyProvedAt }, now) =>
+  weaklyProvedAt !== null && now - weaklyProvedAt < DORMANCY.contestableDays * DAY;
 
 const LAST_FOUR_HINT = 'Enter the last 4 digits';
 

@@ -6,7 +6,7 @@ export const RECOVERY_NOTICES = noticeKinds(
     account_given_back: {
       opens: () => ['Tabs', { screen: 'Profile' }],
       title: 'Your account is yours again',
-      body: 'Two of our team agreed to give it back. Check your details and listings.',
+      body: 'Two of our team agreed to give it back. Check your details, listings and payout account.',
       sms: 'We have given your account back. Sign in with this number.',
     },
     recovery_refused: {

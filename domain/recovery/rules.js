@@ -25,7 +25,7 @@ export const RECOVERY_LIFECYCLE = {
 /** How an account stands to the number that staff look up. All but one in use can be given back. */
 export const STANDINGS = {
   in_use: { label: 'In use', tone: 'good' },
-  just_recovered: { label: 'Just recovered', tone: 'info' },
+  recovered: { label: 'Recovered lately', tone: 'info' },
   dormant: { label: 'Unused', tone: 'waiting' },
   set_aside: { label: 'Set aside', tone: 'neutral' },
 };

@@ -7,6 +7,7 @@ import { addPayoutAccount, payAndSettle, tryToPay } from '../support/payments.js
 import { noticesOf, signInAgain, textsTo } from '../support/reports.js';
 import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
 import { rentFor, shareTenancy } from '../support/tenancies.js';
+import { ASK_FOR } from '../support/waiting-changes.js';
 
 const server = await startServer();
 
@@ -104,12 +105,17 @@ test('five misses are all there are, across codes and at once', async () => {
   assert.equal((await recoveriesOf(await server.newStaff(), member)).length, 1);
 });
 
-test('for 48 hours after a proof, the account cannot be deleted', async () => {
+test('for 48 hours after a proof, a first payout account waits, and nothing final can be done', async () => {
   const back = await (
     await holderOf(server, await dormantMember(server))
   ).signsIn({ proof: RIGHT });
+  assert.equal(await addPayoutAccount(back), null);
   await assertRefused(back.request('DELETE', '/me'), 409, { code: 'recently_recovered' });
+  await assertRefused(back.request('GET', '/me/export'), 409, { code: 'recently_recovered' });
+  await assert.rejects(ASK_FOR.number(server, back), /recently_recovered/);
+
   await server.moveClockBy(48 * HOUR);
+  assert.notEqual((await back.get('/me/payout-account')).account, null);
   await server.confirm(back);
   await back.delete('/me');
 });

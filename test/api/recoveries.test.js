@@ -8,6 +8,7 @@ import { addPayoutAccount } from '../support/payments.js';
 import { noticesOf, textsTo } from '../support/reports.js';
 import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
 import { payRent, shareTenancy } from '../support/tenancies.js';
+import { waitOutChanges } from '../support/waiting-changes.js';
 
 const server = await startServer();
 const [first, second] = [await server.staff(0), await server.staff(1)];
@@ -111,14 +112,18 @@ test('staff find an account that was set aside, and give it back whole on anothe
   assert.equal((await lookUp(owner)).accounts.length, 1);
 });
 
-test('an account whose name was guessed can be taken from the guesser', async () => {
+test('an account whose name was guessed can be taken from the guesser, whose payout account never starts', async () => {
   const member = await dormantMember(server);
   const guesser = await (await holderOf(server, member)).signsIn({ proof: { name: 'Test Owner' } });
+  await addPayoutAccount(guesser);
   const phone = unusedPhone();
   await second.post(`/staff/recoveries/${(await propose(member, phone)).body.id}/agree`, CHECKED);
 
   await assertRefused(guesser.request('GET', '/me'), 401);
-  assert.equal((await server.signIn({ phone })).user.id, member.user.id);
+  const back = await server.signIn({ phone });
+  assert.equal(back.user.id, member.user.id);
+  await waitOutChanges(server);
+  assert.equal((await back.get('/me/payout-account')).account, null);
 });
 
 test('a block stays with the number until staff clear it', async () => {

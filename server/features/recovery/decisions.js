@@ -10,6 +10,7 @@ import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';
 import { isSuspended } from '../reports/suspensions.js';
 import { actAsStaff } from '../staff/actions.js';
+import { endChange } from '../waiting-changes/store.js';
 import { tellOthersOfReturn } from './others.js';
 import {
   endRecovery,
@@ -41,6 +42,7 @@ const record = (services, staff, { id, userId }, kind, note) =>
 
 async function giveBack(services, account, phoneE164) {
   await shutOutEveryDevice(services, account);
+  await endChange(services, { userId: account.id }, 'stopped');
   await wakeAccount(services, account);
   if (phoneE164 !== account.phoneE164) await moveAccount(services, account.id, phoneE164);
   if (isSetAside(account)) {

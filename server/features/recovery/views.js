@@ -1,5 +1,5 @@
 import { and, desc, eq, getTableColumns, inArray, max, ne } from 'drizzle-orm';
-import { cautionLeft, isDormant, isSetAside } from '#domain/accounts/dormancy.js';
+import { isContestable, isDormant, isSetAside } from '#domain/accounts/dormancy.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
 import { users } from '../accounts/tables.js';
@@ -18,7 +18,7 @@ const deadlines = queueDeadlines(recoveries);
 export function standingOf({ clock }, account) {
   if (isSetAside(account)) return 'set_aside';
   if (isDormant(account, clock.now())) return 'dormant';
-  return cautionLeft(account, clock.now()) > 0 ? 'just_recovered' : 'in_use';
+  return isContestable(account, clock.now()) ? 'recovered' : 'in_use';
 }
 
 export const withStanding = (services, account) => ({

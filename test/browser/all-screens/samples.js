@@ -47,6 +47,7 @@ export async function addSamples(server) {
       queuedListing: await idOf(staff, '/staff/listings'),
       queuedAgreement: await idOf(staff, '/staff/agreements'),
       report: await idOf(staff, '/staff/reports'),
+      recovery: await idOf(staff, '/staff/recoveries'),
       loan: await idOf(staff, '/staff/loans'),
       provider: await idOf(staff, '/staff/providers'),
     },

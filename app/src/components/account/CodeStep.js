@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useSendCodeMutation, useVerifyCodeMutation } from '../../redux/api/accountApi';
+import { useVerifyCodeMutation } from '../../redux/api/accountApi';
 import { beginSession } from '../../redux/session';
 import { showNews } from '../../services/toasts';
 import { Notice } from '../kit';
 import { CodeForm } from '../shared/codes/CodeForm';
+import { useAskForCode } from '../shared/codes/useAskForCode';
 import { DormantAccount, isAboutDormancy } from './DormantAccount';
 
 /** Signs in with the code just sent, asking whose the account is if it has lain unused. */
 export function CodeStep({ phone }) {
   const dispatch = useDispatch();
-  const [sendCode] = useSendCodeMutation();
+  const askForCode = useAskForCode();
   const [verifyCode] = useVerifyCodeMutation();
   const [last, setLast] = useState({});
 
@@ -26,7 +27,8 @@ export function CodeStep({ phone }) {
   const answerWithLastCode = (answer) =>
     signIn(last.code, answer).catch(async (error) => {
       if (!error.fields?.code) throw error;
-      await sendCode({ phone }).unwrap();
+      const asked = await askForCode(phone);
+      if (asked.error) throw asked.error;
       setLast({ answer });
     });
 

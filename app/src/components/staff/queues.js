@@ -2,6 +2,7 @@ import { AgreementQueue } from '../agreements/AgreementQueue';
 import { BookingQueue, ManagementQueue } from '../bookings/BookingQueue';
 import { LoanQueue } from '../loans/LoanQueue';
 import { PaymentQueue } from '../payments/PaymentQueue';
+import { RecoveryQueue } from '../recovery/RecoveryQueue';
 import { ReportQueue } from '../reports/ReportQueue';
 import { ListingQueue } from '../verification/ListingQueue';
 import { ChangeQueue } from '../waiting-changes/ChangeQueue';
@@ -16,4 +17,5 @@ export const QUEUES = [
   { name: 'loans', title: 'Loans', Queue: LoanQueue },
   { name: 'payments', title: 'Payments', Queue: PaymentQueue },
   { name: 'changes', title: 'Changes', Queue: ChangeQueue },
+  { name: 'recoveries', title: 'Recovery', Queue: RecoveryQueue },
 ];

@@ -10,6 +10,7 @@ import { listingsRoutes } from './listings';
 import { loansRoutes } from './loans';
 import { paymentsRoutes } from './payments';
 import { postingRoutes } from './posting';
+import { recoveryRoutes } from './recovery';
 import { reportsRoutes } from './reports';
 import { savedSearchesRoutes } from './savedSearches';
 import { searchRoutes } from './search';
@@ -48,6 +49,7 @@ const ROUTES = [
   ...loansRoutes,
   ...staffRoutes,
   ...reportsRoutes,
+  ...recoveryRoutes,
 ];
 
 export const TABS = ROUTES.filter((route) => route.tab);
