@@ -6,6 +6,7 @@ import { setEnvironmentData } from 'node:worker_threads';
 import { sql } from 'drizzle-orm';
 import { createClient } from '../../dev/drivers/client.js';
 import { spawnServer } from '../../dev/drivers/server-process.js';
+import { ROWS_PER_VACUUM } from '../../server/plumbing/db/embedded/upkeep.js';
 import { openDatabase } from '../../server/plumbing/db/open.js';
 import { marks } from '../../server/plumbing/db/tables.js';
 import { createStorage } from '../support/storage.js';
@@ -128,6 +129,27 @@ test('upkeep vacuums, analyses and checkpoints', async (t) => {
   const after = await state();
   assert.equal(after.reltuples, 2);
   assert.notEqual(after.checkpoint_lsn, before.checkpoint_lsn);
+});
+
+test('between those, only a table that has changed much is vacuumed, and only a long log is cut', async (t) => {
+  const { db, sweeps } = await (await emptyInstallation(t)).open();
+  async function afterUpkeep(statement) {
+    await db.execute(statement);
+    await db.execute(sql`select pg_stat_force_next_flush()`);
+    await sweeps[1].run({});
+    const { rows } = await db.execute(sql`select checkpoint_lsn as checkpoint,
+      array(select relname from pg_stat_user_tables where vacuum_count > 0) as vacuumed
+      from pg_control_checkpoint()`);
+    return rows[0];
+  }
+  const addMarks = (count) =>
+    sql`insert into marks select random() from generate_series(1, ${count}::int)`;
+
+  const { checkpoint, vacuumed } = await afterUpkeep(addMarks(ROWS_PER_VACUUM - 1));
+  assert.deepEqual(vacuumed, []);
+  assert.deepEqual(await afterUpkeep(addMarks(1)), { checkpoint, vacuumed: ['marks'] });
+  const longLog = sql`select pg_logical_emit_message(true, 'filler', repeat('x', 40000000))`;
+  assert.notEqual((await afterUpkeep(longLog)).checkpoint, checkpoint);
 });
 
 test('a database from a newer release is refused', async (t) => {
