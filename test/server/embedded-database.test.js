@@ -136,7 +136,7 @@ test('between those, only a table that has changed much is vacuumed, and only a 
   async function afterUpkeep(statement) {
     await db.execute(statement);
     await db.execute(sql`select pg_stat_force_next_flush()`);
-    await sweeps[1].run({});
+    for (const { run } of sweeps.slice(1)) await run({});
     const { rows } = await db.execute(sql`select checkpoint_lsn as checkpoint,
       array(select relname from pg_stat_user_tables where vacuum_count > 0) as vacuumed
       from pg_control_checkpoint()`);
