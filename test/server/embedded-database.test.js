@@ -148,7 +148,8 @@ test('between those, only a table that has changed much is vacuumed, and only a 
   const { checkpoint, vacuumed } = await afterUpkeep(addMarks(ROWS_PER_VACUUM - 1));
   assert.deepEqual(vacuumed, []);
   assert.deepEqual(await afterUpkeep(addMarks(1)), { checkpoint, vacuumed: ['marks'] });
-  const longLog = sql`select pg_logical_emit_message(true, 'filler', repeat('x', 40000000))`;
+  const longLog = sql`select pg_logical_emit_message(true, 'filler', repeat('x', 1000000))
+    from generate_series(1, 270)`;
   assert.notEqual((await afterUpkeep(longLog)).checkpoint, checkpoint);
 });
 

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { DAY, addDays, istDate, later } from '#domain/basics/time.js';
+import { publicPin } from '#domain/listings/sight.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { createRandom } from '../../dev/tools/random.js';
 import { localityColumns } from '../../server/features/listings/locality-columns.js';
@@ -15,7 +16,8 @@ export function* listingBatches({ seed, count, now }) {
   for (const { availableInDays, ...sample } of sampleListingRows({ seed, count })) {
     const at = later(now, -random.int(0, OLDEST)).toISOString();
     rows.push(
-      Object.assign(sample, localityColumns(sample), {
+      // With pins already rounded, every contender finds the same listings in a box.
+      Object.assign(sample, localityColumns(sample), publicPin(sample), {
         id: crypto.randomUUID(),
         status: 'live',
         availableFrom: availableInDays ? addDays(istDate(now), availableInDays) : null,

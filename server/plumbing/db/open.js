@@ -7,9 +7,6 @@
  *   embedded database, which has one connection, it gives way to requests after each.
  * @property {(channel: string, onPayload: (payload: string) => void, onGap: () => void) =>
  *   Promise<unknown>} listen Follows a NOTIFY channel. `onGap` says that payloads may have been missed.
- * @property {<Result>(scratchFolder: string, work: (db: Database['db']) => Promise<Result>) =>
- *   Promise<Result>} withSnapshot Lets `work` read everything as of one moment, and holds up no request.
- *   The embedded database needs room for a copy of itself in the folder, which no other call may share.
  * @property {import('../sweeps.js').Sweep[]} sweeps Upkeep that the engine does not do itself.
  * @property {() => Promise<void>} close
  */

@@ -91,8 +91,6 @@ export async function openPostgres(url) {
     backgroundDb: db,
     searchDb: drizzle({ client: pipelined(searchPool), ...NAMING }),
     listen: async (...subscription) => closers.push(await followChannel(url, ...subscription)),
-    withSnapshot: (scratchFolder, work) =>
-      db.transaction(work, { isolationLevel: 'repeatable read', accessMode: 'read only' }),
     sweeps: [],
     close: async () => void (await Promise.all(closers.map((close) => close()))),
   };
