@@ -3,6 +3,7 @@ import { DAY, later } from '#domain/basics/time.js';
 import { notify } from '../notifications/notify.js';
 import { notifications } from '../notifications/tables.js';
 
+/** List the kind in the index `notifications_texted_daily`, or this reads whole inboxes. */
 async function textedWithinADay({ db, clock }, ownerIds, kind) {
   const texted = await db
     .selectDistinct({ userId: notifications.userId })

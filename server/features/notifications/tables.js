@@ -34,7 +34,7 @@ export const notifications = pgTable(
     index('notifications_texted_daily')
       .on(table.userId, table.createdAt)
       .where(
-        sql`${table.kind} in ('still_available', 'listing_expired') and ${table.variant} is distinct from 'untexted'`,
+        sql`${table.kind} in ('still_available', 'listing_expired', 'draft_expiring') and ${table.variant} is distinct from 'untexted'`,
       ),
     index('notifications_to_text')
       .on(table.smsDueAt)
