@@ -1,7 +1,7 @@
 import { test } from 'node:test';
 import { MINUTE } from '#domain/basics/time.js';
 import { startBrowser } from '../support/browser.js';
-import { dormantMember, leaveUnused } from '../support/dormancy.js';
+import { dormantMember, holderOf, leaveUnused } from '../support/dormancy.js';
 import { startThread } from '../support/enquiries.js';
 import { addPayoutAccount } from '../support/payments.js';
 import { shareTenancy } from '../support/tenancies.js';
@@ -112,4 +112,19 @@ test('a new holder starts afresh, and staff clear their number and return the ol
   await staff.press('Could not be reached');
   await staff.press('Yes, refuse it');
   await staff.sees('The account stays as it was.');
+});
+
+test('a tenant’s rent book says that the landlord’s number has changed hands', async () => {
+  const [landlord, tenant] = [await server.signIn(), await server.signIn()];
+  await addPayoutAccount(landlord);
+  await shareTenancy(server, landlord, tenant, { role: 'landlord' });
+  await leaveUnused(server, landlord);
+  await (await holderOf(server, landlord)).signsIn({ startAfresh: true });
+
+  const person = await open(tenant, 'inbox');
+  await person.press(/Your landlord’s number has a new holder/);
+  await person.sees(/^Their number now belongs to someone else/);
+  await person.press(/^Pay/);
+  await person.sees(/cannot be paid through Chaabi/);
+  await person.look('rent-to-set-aside-landlord');
 });

@@ -9,7 +9,7 @@ export function ProofForm({ typed, problem, onProof }) {
   return (
     <>
       <Notice tone="info" icon="shield" title="Have you used Chaabi before?">
-        This number has an account that has lain unused for months. Numbers change hands, so show us
+        This number has an account that nobody has used for months. Numbers change hands, so show us
         that it is yours.
       </Notice>
       <TextField

@@ -3,6 +3,7 @@ import { formatPhone } from '#domain/accounts/accounts.js';
 import { useUser } from '../../hooks/useUser';
 import { useDecideRecoveryMutation } from '../../redux/api/recoveryApi';
 import { showSuccess } from '../../services/toasts';
+import { unbroken } from '../../utils/unbroken';
 import { Button, ButtonRow, ReasonSheet, Sheet } from '../kit';
 import { VouchForm } from './VouchForm';
 
@@ -34,7 +35,7 @@ export function RecoveryDecisions({ recovery: { id, agreedBy, phoneE164 } }) {
       </ButtonRow>
       <Sheet title="Is the account theirs?" isOpen={opened === 'agree'} onClose={close}>
         <VouchForm
-          message={`Once two of you agree, whoever holds ${formatPhone(phoneE164)} gets this account and all that is in it.`}
+          message={`Once two of you agree, whoever holds ${unbroken(formatPhone(phoneE164))} gets this account and all that is in it.`}
           submitTitle="Yes, it is theirs"
           onSubmit={decide}
         />

@@ -31,7 +31,11 @@ function OtherParty({ tenancy: { id, role, isCreator, otherParty } }) {
   return (
     <Prompt
       title={`Shared with ${otherParty.name ?? `your ${otherRole(role)}`}`}
-      message={`Their number ends in ${otherParty.phoneLast4}.`}
+      message={
+        otherParty.phoneLast4
+          ? `Their number ends in ${otherParty.phoneLast4}.`
+          : 'Their number now belongs to someone else. Trust no request for money from it.'
+      }
     >
       {isCreator && (
         <ActionButton

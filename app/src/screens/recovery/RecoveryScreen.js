@@ -31,7 +31,7 @@ function Claim({ recovery }) {
   return (
     <Card isOutlined>
       <View className="-my-3">
-        <ContactRow name="Who is asking" part="Caller" phone={phoneE164} />
+        <ContactRow part="Claimant" phone={phoneE164} />
       </View>
       <Text color="label">{claimOf(recovery)}</Text>
       <Fact label="Decide by" value={formatInstant(dueAt)} color={overdue ? 'bad' : 'ink'} />
