@@ -6,6 +6,7 @@ import { invalid } from '../errors.js';
 const CURSOR_PARTS = {
   PgTimestamp: field.instant,
   PgUUID: field.id,
+  PgText: z.string(),
   PgDateString: field.date,
   PgInteger: z.int32(),
   PgBigInt53: z.int(),

@@ -1,0 +1,3 @@
+import { downloadRoutes } from './routes.js';
+
+export default { routes: [downloadRoutes] };

@@ -1,0 +1,41 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+import { estimates } from '../../estimates/tables.js';
+import { LISTING_COLUMNS } from '../../listings/summary.js';
+import { listings } from '../../listings/tables.js';
+import { savedSearches, sentAlerts } from '../../saved-searches/tables.js';
+import { shortlist } from '../../shortlist/tables.js';
+import { uploads } from '../../uploads/tables.js';
+import { titleOf } from '../naming.js';
+import { allBut, eachPageOf, only, ownRows } from '../reading.js';
+
+const othersListingsIn = (table) => ({
+  follows: [table.userId],
+  read: ({ db }, user) =>
+    eachPageOf(
+      () =>
+        db
+          .select({ ...getTableColumns(table), listing: LISTING_COLUMNS })
+          .from(table)
+          .innerJoin(listings, eq(listings.id, table.listingId)),
+      { where: eq(table.userId, user.id), by: { listingId: table.listingId } },
+      ({ listing, listingId, createdAt }) => ({ listing: titleOf(listing), listingId, createdAt }),
+    ),
+});
+
+const withoutWorkings = allBut('ownerId', 'version', 'localityKey', 'localityFamilyKey', 'vouched');
+
+const ownListing = ({ typedText, approved, ...listing }) => ({
+  ...withoutWorkings(listing),
+  ...typedText,
+  asLastPublished: listing.status === 'live' ? undefined : approved,
+});
+
+export const PROPERTY_PARTS = {
+  // Only the primary key can page through a very large owner's listings without sorting them all.
+  listings: ownRows(listings.ownerId, ownListing, { by: { id: listings.id } }),
+  photos: ownRows(uploads.ownerId, only('url'), { by: { url: uploads.url } }),
+  shortlist: othersListingsIn(shortlist),
+  savedSearches: ownRows(savedSearches.userId, only('id', 'filters', 'createdAt')),
+  searchAlerts: othersListingsIn(sentAlerts),
+  estimates: ownRows(estimates.userId, allBut('userId')),
+};
