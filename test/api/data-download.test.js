@@ -6,6 +6,7 @@ import { HOUR } from '#domain/basics/time.js';
 import { PARTS, contentsFor } from '../../server/features/data-download/contents.js';
 import { ROWS_AT_ONCE } from '../../server/features/data-download/reading.js';
 import { messages } from '../../server/features/enquiries/tables.js';
+import { recoveries } from '../../server/features/recovery/tables.js';
 import { requestAgreement } from '../support/agreements.js';
 import { LOAN, bookingIn, placeIn } from '../support/bookings.js';
 import { startThread, usualTerms } from '../support/enquiries.js';
@@ -60,6 +61,12 @@ async function dealWithEachOther() {
   await seeker.post('/loans', LOAN);
   await seeker.post(`/listings/${listingId}/reports`, { reason: 'broker', note: SEEKER.note });
   await seeker.post(`${path}/block`);
+  await server.db.insert(recoveries).values({
+    userId: owner.user.id,
+    status: 'refused',
+    agreedBy: staff.user.id,
+    createdAt: await server.now(),
+  });
   return { owner, seeker, staff };
 }
 
@@ -147,9 +154,11 @@ const LEFT_OUT = {
   'closed_attempts.user_id': 'Random keys that made no payment',
   'known_devices.user_id': 'Random ids; what is known of a device is with its session',
   'recent_writes.user_id': 'An hour’s copies of what other parts hold',
+  'recoveries.agreed_by': 'Someone else’s request; the staff member’s part is in yourWorkAsStaff',
   'reports.user_id': 'Would give away the reporter',
   'request_keys.user_id': 'Hashes of requests whose results other parts hold',
   'reveals.owner_id': 'The seeker’s own doing',
+  'set_aside_accounts.user_id': 'An account that is set aside cannot sign in',
   'suspended_accounts.user_id': 'A suspended account cannot sign in',
   fingerprints: 'Worked out from photos',
   listings_to_alert: 'A queue of work',

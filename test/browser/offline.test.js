@@ -132,12 +132,15 @@ test('after a sign-out offline with requests in flight, the next user meets noth
   await person.sees("You're offline");
   await person.press('Sign out');
   await person.press('Yes, sign out');
-  await person.page.waitForFunction(
-    (traces) => !traces.some((trace) => JSON.stringify(localStorage).includes(trace)),
-    [first.token, first.user.id, first.user.name, farAway.title],
-  );
+  const forgets = (...words) =>
+    person.page.waitForFunction(
+      (traces) => !traces.some((trace) => JSON.stringify(localStorage).includes(trace)),
+      words,
+    );
+  await forgets('chaabi.token', first.user.id, first.user.name, farAway.title);
 
   await person.goOnline();
+  await forgets(first.token);
   await person.fill('Mobile number', second.user.phoneE164);
   await person.press('Send code');
   await person.sees(/^Sent to/);

@@ -21,6 +21,8 @@ export const LEGAL_PAGES = {
     parts: {
       'What we keep':
         'Your number, name, city and any email, and what you create here: listings, messages, searches, addresses, requests, tenancies and payment records. Your phone keeps copies for use offline until you sign out.',
+      'Devices and safety':
+        'We keep when your account was last used, and the name, sign-in and last use of each signed-in device. After you sign out, the device and we keep a random code by which we know it for a year. So that nothing is done twice, we keep our answer to each change for an hour, and a random code for each payment attempt that came to nothing.',
       'Who sees it':
         'A seeker who contacts you about your listing sees your name, your number and the property’s address and exact pin. Everyone else sees the pin only to about 100 metres. An owner sees a seeker’s name, but never their number unless they send it. Someone about to pay you sees your payout account’s name, bank and last four digits. Our staff see what they need to verify a listing, fulfil a request or look into a report. They can read a conversation only if it is reported.',
       'Who else gets it':
@@ -29,8 +31,14 @@ export const LEGAL_PAGES = {
         'We never store a card number, expiry or CVV, only the card’s network and last four digits. Of a bank account we keep the name, IFSC and last four digits, and a code by which we can recognise it but not read it.',
       'Location and photos':
         'Your location is used only if you allow it, to find homes near you or to place a pin. We strip location and camera tags from every photo.',
+      'Changing your number or payout account':
+        'While a change waits, we keep the new number or account, and our staff see its last four digits. We keep those digits and the outcome for 90 days. Your tenants are told when your payout account changes.',
+      'If your number changes hands':
+        'After 90 days without use, signing in also needs your name and your payout account’s last four digits. If that fails, our staff see your email, your payout account’s bank and holder, and who shares a rent book with you, and may ring them. If the number’s new holder starts afresh, we tell the people you dealt with, keep your account for a year in case you ask for it, and then delete it.',
+      'Getting a copy':
+        'Download my data, in Settings, gives you a file of what we keep about you. It leaves out what is private to other people, such as who has reported or blocked you, and our staff’s notes to each other.',
       'Deleting your account':
-        'You can do so from Profile, except while a payment is going through. Payment records stay for 8 years for tax purposes, with no link to your account. People you dealt with keep their copy of a conversation, of a rent book with the names and payments in it, and any agreement that you shared. A listing that was public stays as a closed one, without its address. A suspension or a block stays with your number, as a code by which we can recognise it but not read it.',
+        'You can do so from Settings, except while a payment is going through. Payment records stay for 8 years for tax purposes, with no link to your account. People you dealt with keep their copy of a conversation, of a rent book with the names and payments in it, and any agreement that you shared. A listing that was public stays as a closed one, without its address. A suspension or a block stays with your number, as a code by which we can recognise it but not read it.',
     },
   },
 };

@@ -3,7 +3,8 @@ import * as z from 'zod';
 import * as field from '#domain/input/fields.js';
 import { inBackground } from '../../plumbing/services.js';
 import { requireFreshCode } from '../accounts/fresh-code.js';
-import { contentsFor } from './contents.js';
+import { refuseSoonAfterWeakProof } from '../accounts/weak-proof.js';
+import { PARTS, contentsFor } from './contents.js';
 import { asJson } from './json.js';
 import { asText } from './text.js';
 
@@ -12,6 +13,17 @@ const FORMATS = {
   text: { write: asText, type: 'text/plain', extension: 'txt' },
 };
 
+const plain = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+const value = z.union([plain, z.array(plain)]);
+const record = z.record(z.string(), z.union([value, z.record(z.string(), value)]));
+
+/** This only describes the file. A stream is not trimmed, so each part chooses its own fields. */
+const fileShape = z.object({
+  exportedAt: z.date(),
+  profile: record,
+  ...Object.fromEntries(Object.keys(PARTS).map((name) => [name, z.array(record)])),
+});
+
 const schema = {
   summary: 'All that is kept about the user, as a file. Needs a fresh code.',
   querystring: z.object({ format: field.choice(FORMATS, 'Choose json or text').default('json') }),
@@ -19,7 +31,7 @@ const schema = {
     200: {
       description: 'The profile, and a list for each kind of record',
       content: {
-        'application/json': { schema: z.looseObject({}) },
+        'application/json': { schema: fileShape },
         'text/plain': { schema: z.string() },
       },
     },
@@ -28,6 +40,7 @@ const schema = {
 
 export function downloadRoutes(app, services) {
   app.get('/me/export', { config: { perMinute: 10 }, schema }, ({ user, query }, reply) => {
+    refuseSoonAfterWeakProof(services, user);
     requireFreshCode(services, user);
     const { write, type, extension } = FORMATS[query.format];
     const chunks = write(contentsFor(inBackground(services), user));

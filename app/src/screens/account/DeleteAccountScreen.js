@@ -17,6 +17,7 @@ import { withToast } from '../../services/toasts';
 
 const WHAT_GOES = [
   'Your name, number, email and saved addresses',
+  'Your devices, and our notes of your recent changes and unfinished payment attempts',
   'Drafts, shortlist, saved searches, estimates and your inbox',
   'Saved payees, your payout account and any cashback that you have not spent',
   'Your agreements with their PDFs, and loan requests',
@@ -27,9 +28,9 @@ const WHAT_STAYS = [
   'The amount, fee, date, category and reference of each payment, for 8 years, with no link to your account',
   'The other person’s copy of a conversation, with whatever you wrote in it',
   'A rent book that you shared, with the names, address and rent payments in it',
-  'The title, facts, pin and cover photo of a listing that was public, without its address',
+  'The title, facts, rough pin and cover photo of a listing that was public, without its address',
   'Any report that you made, without your name or note',
-  'A suspension and today’s limits, should this number sign up again',
+  'A suspension, other people’s blocks and today’s limits, should this number sign up again',
 ];
 
 function Points({ title, icon, color, points }) {
@@ -84,7 +85,8 @@ export function DeleteAccountScreen() {
         }
       >
         <Notice tone="bad" title="This cannot be undone">
-          You will be signed out on every device. First save any agreement or receipt that you need.
+          You will be signed out on every device. First download your data, and save any agreement
+          or receipt that you need.
         </Notice>
         <Points title="What goes" icon="trash-2" color="bad" points={WHAT_GOES} />
         <Points title="What stays" icon="archive" color="muted" points={WHAT_STAYS} />

@@ -1,3 +1,4 @@
+import { DownloadDataRow } from '../../components/account/DownloadDataRow';
 import { MenuGroup, MenuLink } from '../../components/account/ProfileMenu';
 import { SmsAlertsRow } from '../../components/account/SmsAlertsRow';
 import { Body, Screen } from '../../components/kit';
@@ -14,6 +15,7 @@ export function SettingsScreen() {
           <MenuLink icon="phone" title="Change number" to="ChangeNumber" />
         </MenuGroup>
         <MenuGroup title="Privacy">
+          <DownloadDataRow />
           <MenuLink icon="lock" title="Privacy notice" to="Privacy" />
           <MenuLink icon="book-open" title="Terms of use" to="Terms" />
         </MenuGroup>
