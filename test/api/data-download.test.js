@@ -4,7 +4,7 @@ import { getTableName, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { HOUR } from '#domain/basics/time.js';
 import { PARTS, contentsFor } from '../../server/features/data-download/contents.js';
-import { ROWS_AT_ONCE } from '../../server/features/data-download/reading.js';
+import { ROWS_AT_ONCE } from '../../server/features/data-download/parts/reading.js';
 import { messages } from '../../server/features/enquiries/tables.js';
 import { recoveries } from '../../server/features/recovery/tables.js';
 import { requestAgreement } from '../support/agreements.js';
@@ -159,6 +159,7 @@ const LEFT_OUT = {
   'request_keys.user_id': 'Hashes of requests whose results other parts hold',
   'reveals.owner_id': 'The seeker’s own doing',
   'set_aside_accounts.user_id': 'An account that is set aside cannot sign in',
+  'sms_digests.user_id': 'A queue of work',
   'suspended_accounts.user_id': 'A suspended account cannot sign in',
   fingerprints: 'Worked out from photos',
   listings_to_alert: 'A queue of work',

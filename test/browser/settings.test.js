@@ -94,7 +94,7 @@ test('an offline sign-out reaches the server after a restart', async () => {
 test('someone who signed in with the wrong number leaves Welcome', async () => {
   const newcomer = await server.signIn({ phone: unusedPhone(), name: null });
   const person = await open(newcomer);
-  await person.sees('Not the right number?');
+  await person.sees(/^Signed in as \+91/);
   await person.look('welcome');
   await Promise.all([person.page.waitForResponse('**/auth/sign-out'), person.press('Sign out')]);
   await person.sees('Send code');

@@ -4,7 +4,10 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
+import { DAY } from '#domain/basics/time.js';
 import { searchSchema } from '#domain/search/filters.js';
+import { users } from '../../server/features/accounts/tables.js';
+import { sessions } from '../../server/features/auth/tables.js';
 import { savedSearches } from '../../server/features/saved-searches/tables.js';
 import { criteriaOf } from '../../server/features/search/criteria.js';
 import * as search from '../../server/features/search/tables.js';
@@ -61,18 +64,24 @@ const RELEASED_ROWS = [
       (20, 36, 4, 4, '2027-03-14', '${JSON.stringify(NARROW)}')) criteria`,
 ];
 
-test('migrations fill in the search rows and saved searches that were stored before them', async (t) => {
+/** A database that held these rows in the last release, brought up to date. */
+async function upgradedWith(statements, t) {
   const storage = await createStorage({});
   const config = readConfig(storage.environment);
   const released = await openDatabase(config);
   await released.db.transaction(async (tx) => {
     await rebuildSchemaAt(tx, RELEASED_MIGRATIONS);
-    for (const statement of RELEASED_ROWS) await tx.execute(sql.raw(statement));
+    for (const statement of statements) await tx.execute(sql.raw(statement));
   });
   await released.close();
 
   const { db, close } = await openDatabase(config);
   t.after(() => close().then(storage.remove));
+  return db;
+}
+
+test('migrations fill in the search rows and saved searches that were stored before them', async (t) => {
+  const db = await upgradedWith(RELEASED_ROWS, t);
   const rowsOf = (source) => db.select().from(source);
   const saved = await rowsOf(savedSearches);
   assert.equal(saved.length, 2);
@@ -83,4 +92,30 @@ test('migrations fill in the search rows and saved searches that were stored bef
   assert.deepEqual([row.market, row.type, row.rooms, row.areaSqft], [19, 2, 5, 1000]);
   assert.deepEqual([row], await rowsOf(search.liveListingRows));
   assert.deepEqual(await rowsOf(search.liveCards), await rowsOf(search.liveCardRows));
+});
+
+const OLD_ACCOUNTS = [
+  `insert into users (name, created_at)
+    select unnest(array['Reader', 'Signed out', 'Gone', null]), now() - interval '400 days'`,
+  `insert into sessions (user_id, expires_at)
+    select id, now() + interval '1 day' from users where name = 'Reader'`,
+  `insert into loans (user_id, status, income, amount, lender_name, created_at)
+    select id, 'contacted', 1, 1, 'A bank', now() - interval '100 days' from users where name = 'Signed out'`,
+];
+
+test('a stored account was last used when the session of its latest trace could have ended', async (t) => {
+  const db = await upgradedWith(OLD_ACCOUNTS, t);
+  const daysSince = (instant) => instant && Math.round(Math.abs(Date.now() - instant) / DAY);
+  const accounts = await db.select().from(users).orderBy(users.name);
+  assert.deepEqual(
+    accounts.map(({ name, lastUsedAt }) => [name, daysSince(lastUsedAt)]),
+    [
+      ['Gone', 310],
+      ['Reader', 0],
+      ['Signed out', 10],
+      [null, null],
+    ],
+  );
+  const [session] = await db.select().from(sessions);
+  assert.equal(daysSince(session.signedInAt), 89);
 });

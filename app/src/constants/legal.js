@@ -22,7 +22,7 @@ export const LEGAL_PAGES = {
       'What we keep':
         'Your number, name, city and any email, and what you create here: listings, messages, searches, addresses, requests, tenancies and payment records. Your phone keeps copies for use offline until you sign out.',
       'Devices and safety':
-        'We keep when your account was last used, and the name, sign-in and last use of each signed-in device. After you sign out, the device and we keep a random code by which we know it for a year. So that nothing is done twice, we keep our answer to each change for an hour, and a random code for each payment attempt that came to nothing.',
+        'We keep when your account was last used, and the name, sign-in and last use of each signed-in device. After you sign out, the device and we keep a random code by which we know it for a year. So that nothing is done twice, we keep our answer to each change for an hour, a code for each thing that you create for 30 days, and a random code for each payment attempt that came to nothing.',
       'Who sees it':
         'A seeker who contacts you about your listing sees your name, your number and the property’s address and exact pin. Everyone else sees the pin only to about 100 metres. An owner sees a seeker’s name, but never their number unless they send it. Someone about to pay you sees your payout account’s name, bank and last four digits. Our staff see what they need to verify a listing, fulfil a request or look into a report. They can read a conversation only if it is reported.',
       'Who else gets it':

@@ -5,7 +5,7 @@ import { PROPERTY_PARTS } from './parts/property.js';
 import { REQUEST_PARTS } from './parts/requests.js';
 import { TENANCY_PARTS } from './parts/tenancies.js';
 
-/** @type {Record<string, import('./reading.js').Part>} */
+/** @type {Record<string, import('./parts/reading.js').Part>} */
 export const PARTS = {
   ...ACCOUNT_PARTS,
   ...PROPERTY_PARTS,

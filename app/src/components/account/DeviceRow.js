@@ -3,7 +3,7 @@ import { formatAge, formatDay } from '#domain/basics/time.js';
 import { useNow } from '../../hooks/useNow';
 import { useSignOutDeviceMutation } from '../../redux/api/devicesApi';
 import { withToast } from '../../services/toasts';
-import { Avatar, Button, Pill, Row, useConfirm } from '../kit';
+import { Avatar, Button, Pill, Row, useConfirm, useIsTextLarge } from '../kit';
 
 function SignOutButton({ device: { id, name } }) {
   const confirm = useConfirm();
@@ -34,21 +34,26 @@ function SignOutButton({ device: { id, name } }) {
 
 export function DeviceRow({ device }) {
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   const { name, isCurrent, signedInAt, lastUsedAt } = device;
   const lines = [
     !isCurrent && `Last used ${formatAge(lastUsedAt, now)}`,
     `Signed in ${formatDay(signedInAt)}`,
   ];
+  const ending = isCurrent ? (
+    <Pill tone="good" label="This device" />
+  ) : (
+    <SignOutButton device={device} />
+  );
   return (
     <View className="px-4">
       <Row
         leading={<Avatar icon="smartphone" />}
         title={name}
         detail={lines.filter(Boolean).join('\n')}
-        trailing={
-          isCurrent ? <Pill tone="good" label="This device" /> : <SignOutButton device={device} />
-        }
+        trailing={!isTextLarge && ending}
       />
+      {isTextLarge && <View className="items-start pb-3">{ending}</View>}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { formatPhone, isOnboarded, onboardingSchema } from '#domain/accounts/accounts.js';
 import { CITIES } from '#domain/basics/cities.js';
@@ -6,9 +7,9 @@ import {
   Body,
   Button,
   FieldError,
-  Row,
   Screen,
   Section,
+  Text,
   TextField,
   Tiles,
 } from '../../components/kit';
@@ -38,13 +39,10 @@ const citySchema = onboardingSchema.pick({ cityId: true });
 function SignedInAs({ user }) {
   const dispatch = useDispatch();
   return (
-    <Row
-      title={formatPhone(user.phoneE164)}
-      detail="Not the right number?"
-      trailing={
-        <Button kind="quiet" isSmall title="Sign out" onPress={() => dispatch(endSession())} />
-      }
-    />
+    <View className="-my-3 flex-row flex-wrap items-center justify-between">
+      <Text color="muted" className="shrink">{`Signed in as ${formatPhone(user.phoneE164)}`}</Text>
+      <Button kind="quiet" isSmall title="Sign out" onPress={() => dispatch(endSession())} />
+    </View>
   );
 }
 

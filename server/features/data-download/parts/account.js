@@ -7,7 +7,7 @@ import { listNotifications } from '../../notifications/inbox.js';
 import { notifications } from '../../notifications/tables.js';
 import { recoveries } from '../../recovery/tables.js';
 import { waitingChanges } from '../../waiting-changes/tables.js';
-import { allBut, eachPage, only, ownRows } from '../reading.js';
+import { allBut, eachPage, only, ownRows } from './reading.js';
 
 export const profileOf = only(...Object.keys(getTableColumns(users)));
 

@@ -5,8 +5,8 @@ import { involves } from '../../enquiries/parties.js';
 import { enquiries, messages, proposals, reveals } from '../../enquiries/tables.js';
 import { selectAs } from '../../enquiries/views.js';
 import { reports } from '../../reports/tables.js';
-import { nameOf, titleOf } from '../naming.js';
-import { byAge, eachPageOf, only, ownRows } from '../reading.js';
+import { nameOf, titleOf } from './naming.js';
+import { byAge, eachPageOf, only, ownRows } from './reading.js';
 
 const readEnquiries = (services, user) =>
   eachPageOf(

@@ -4,7 +4,7 @@ import { listReceived, listSent } from '../../payments/queries.js';
 import { paymentShape } from '../../payments/shapes.js';
 import { payments } from '../../payments/tables.js';
 import { rewardBalances, rewardEntries } from '../../rewards/tables.js';
-import { eachPage, only, ownRows } from '../reading.js';
+import { eachPage, only, ownRows } from './reading.js';
 
 const BANK_ACCOUNT = ['id', 'name', 'accountNo', 'ifsc', 'createdAt', 'removedAt'];
 

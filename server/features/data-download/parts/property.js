@@ -5,8 +5,8 @@ import { listings } from '../../listings/tables.js';
 import { savedSearches, sentAlerts } from '../../saved-searches/tables.js';
 import { shortlist } from '../../shortlist/tables.js';
 import { uploads } from '../../uploads/tables.js';
-import { titleOf } from '../naming.js';
-import { allBut, eachPageOf, only, ownRows } from '../reading.js';
+import { titleOf } from './naming.js';
+import { allBut, eachPageOf, only, ownRows } from './reading.js';
 
 const othersListingsIn = (table) => ({
   follows: [table.userId],

@@ -5,7 +5,7 @@ import { bookingShape, forCustomer } from '../../bookings/shapes.js';
 import { bookings } from '../../bookings/tables.js';
 import { loans } from '../../loans/tables.js';
 import { staffActions } from '../../staff/tables.js';
-import { allBut, ownRows } from '../reading.js';
+import { allBut, ownRows } from './reading.js';
 
 // Even the time of a report can give away who made it.
 const KINDS_TOLD = Object.keys(STAFF_ACTIONS).filter(

@@ -1,7 +1,7 @@
 import { inArray } from 'drizzle-orm';
 import { isPartyTo } from '../../tenancies/store.js';
 import { rentEntries, tenancies } from '../../tenancies/tables.js';
-import { allBut, byAge, eachPageOf, only } from '../reading.js';
+import { allBut, byAge, eachPageOf, only } from './reading.js';
 
 const terms = only(
   'id',

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { pageOf } from '../../plumbing/db/paging.js';
+import { pageOf } from '../../../plumbing/db/paging.js';
 
 /**
  * One list in a user's download.
