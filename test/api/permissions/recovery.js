@@ -1,13 +1,16 @@
 import { unusedPhone } from '../../../dev/drivers/client.js';
-import { dormantMember, leaveUnused, lockOut } from '../../support/dormancy.js';
+import { updateUser } from '../../../server/features/accounts/users.js';
+import { addBlock } from '../../../server/features/blocks/blocks.js';
+import { leaveBlocksWithNumber } from '../../../server/features/blocks/numbers.js';
+import { startRecovery } from '../../../server/features/recovery/store.js';
 import { staffOnly } from '../../support/permission-rows.js';
 import { rowsAbout } from '../../support/rows-about.js';
 
 const CHECKED = { note: 'Their tenant knows the voice' };
 const WHY = { reason: 'Seen the carrier’s letter' };
 
-const onRecovery = rowsAbout(async ({ server, staff }) =>
-  lockOut(server, staff, await dormantMember(server)),
+const onRecovery = rowsAbout(({ server, owner: { user } }) =>
+  startRecovery(server.services, user, user.phoneE164),
 );
 
 export default [
@@ -15,9 +18,10 @@ export default [
   {
     route: 'POST /staff/recoveries',
     expect: staffOnly(201),
-    prepare: async ({ server }) => ({
-      body: { ...CHECKED, userId: (await dormantMember(server)).user.id, phone: unusedPhone() },
-    }),
+    async prepare({ server, owner: { user } }) {
+      await updateUser(server.services, user.id, { weaklyProvedAt: await server.now() });
+      return { body: { ...CHECKED, userId: user.id, phone: unusedPhone() } };
+    },
   },
   onRecovery('GET /staff/recoveries/:id', staffOnly()),
   onRecovery('POST /staff/recoveries/:id/agree', staffOnly(), CHECKED),
@@ -30,11 +34,10 @@ export default [
   {
     route: 'POST /staff/numbers/clear',
     expect: staffOnly(),
-    async prepare({ server, staff }) {
-      const broker = await server.signIn();
-      await staff.post(`/staff/listings/${await server.addListing(broker)}/suspend`, WHY);
-      await leaveUnused(server, broker);
-      return { body: { ...WHY, phone: broker.user.phoneE164 } };
+    async prepare({ server, owner: { user } }) {
+      await addBlock(server.services, (await server.signIn()).user.id, user.id);
+      await leaveBlocksWithNumber(server.services, user);
+      return { body: { ...WHY, phone: user.phoneE164 } };
     },
   },
 ];
