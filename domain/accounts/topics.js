@@ -28,7 +28,7 @@ export const TOPICS = {
   reminders: {
     allowance: 'reminder',
     name: 'Reminders',
-    detail: 'Rent due, coming visits and listings about to close',
+    detail: 'Rent due, coming visits, and listings or drafts about to expire',
   },
   security: { allowance: 'warning' },
   scams: { allowance: 'warning' },

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { DAY } from '#domain/basics/time.js';
 import { SMS_TRIES } from '../../server/features/notifications/sms-tries.js';
 
 const KILLS_PER_BACKUP = 10;
@@ -41,14 +42,20 @@ export async function killSms({ sms, crowd }) {
   sms.setDead(false);
 }
 
-/** Throws unless each notice that the dead provider missed goes out when its next try is due. */
+/**
+ * Throws unless each notice that the dead provider missed goes out when its next try is due, or in
+ * the next digest if its number's allowance has run out by then.
+ */
 export async function checkMissedNotices({ sms, cluster }) {
   await (await cluster.any()).moveClockBy(2 * SMS_TRIES.apart);
   const notices = noticesIn(sms);
   const wasSent = ({ to, text }) =>
     notices.some((other) => other.isSent && other.to === to && other.text === text);
+  await (await cluster.any()).moveClockBy(DAY);
+  const digests = noticesIn(sms).filter(({ text }) => text.includes('Unread updates'));
+  const isInDigest = ({ to }) => digests.some((digest) => digest.to === to);
   assert.deepEqual(
-    notices.filter((notice) => !notice.isSent && !wasSent(notice)),
+    notices.filter((notice) => !notice.isSent && !wasSent(notice) && !isInDigest(notice)),
     [],
   );
 }

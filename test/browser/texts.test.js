@@ -52,5 +52,5 @@ test('at the limit on requests, a code that is still good can be entered', async
   await person.sees('Enter the code that we already sent');
   await person.look('sign-in-at-limit');
   await person.fill('Code', await server.codeSentTo(phone));
-  await person.sees('Your name');
+  await person.field('Your name').waitFor();
 });
