@@ -1,6 +1,6 @@
 import { DownloadDataRow } from '../../components/account/DownloadDataRow';
 import { MenuGroup, MenuLink } from '../../components/account/ProfileMenu';
-import { SmsAlertsRow } from '../../components/account/SmsAlertsRow';
+import { SmsAlerts } from '../../components/account/SmsAlerts';
 import { Body, Screen } from '../../components/kit';
 
 export function SettingsScreen() {
@@ -8,7 +8,7 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <Body>
         <MenuGroup title="Alerts">
-          <SmsAlertsRow />
+          <SmsAlerts />
         </MenuGroup>
         <MenuGroup title="Security">
           <MenuLink icon="smartphone" title="Signed-in devices" to="Devices" />

@@ -17,7 +17,7 @@ function ProfileSwitch({ isOn, changesFor, ...rowProps }) {
   return <SwitchRow writes isOn={isLoading ? chosen : isOn} onChange={change} {...rowProps} />;
 }
 
-export function SmsAlertsRow() {
+export function SmsAlerts() {
   const user = useUser();
   const [isChoosing, setChoosing] = useState(false);
   const topicsOn = SWITCHED_TOPICS.filter((topic) => isTopicOn(user, topic));
