@@ -49,6 +49,11 @@ const PAYOUT_NOTICES = noticeKinds(
           body: 'From {dueAt}, rent for {person} is due to go to the account ending in {last4}. We will ask you to confirm it before you pay.',
           sms: "We have been asked to change your landlord's payout account from {dueAt}. Check that they know of it.",
         },
+        stopped: {
+          title: 'Your landlord’s account is not changing',
+          body: 'The change was stopped. Send no rent for {person} to the account ending in {last4}.',
+          sms: null,
+        },
       },
     },
     payouts_paused: {

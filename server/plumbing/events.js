@@ -22,8 +22,8 @@ const EVENTS = {
 
   providerEdited: ['provider'],
 
-  payoutAccountWaiting: ['change'],
-  payoutAccountChanged: ['change'],
+  /** A change has begun its wait or ended it, as its `status` says. */
+  changeUpdated: ['change'],
 
   paymentStarting: ['payment'],
   paymentSettled: ['payment'],

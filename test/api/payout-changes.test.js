@@ -67,6 +67,14 @@ test('rent goes to the old account during the wait, and to the new one only once
   assert.equal((await payRent(server, tenant, tenancy, 2)).payeeId, change.account.id);
 });
 
+test('a tenant hears that a change was stopped, and has nothing to confirm', async () => {
+  const { tenant, landlord, old, tenancy, change } = await letHome();
+  await landlord.post(`/me/changes/${change.id}/stop`);
+  await waitOutChanges(server);
+  assert.match((await noticesOf(tenant, 'rent_account_changed'))[0].title, /is not changing/);
+  assert.equal((await payRent(server, tenant, tenancy, 0)).payeeId, old.id);
+});
+
 test('a tenant who has never paid must confirm too, but not one who came later', async () => {
   const { tenant, landlord, tenancy, change } = await letHome();
   await waitOutChanges(server);

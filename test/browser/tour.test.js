@@ -20,7 +20,9 @@ const listingPath = (kind) =>
 async function arrives({ page, text }, path) {
   await page.waitForURL(new RegExp(`/app/${path}`));
   await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
-  const failures = text(/^(Not found|Not allowed|That did not load|Nothing to pay here)$/);
+  const failures = text(
+    /^(Not found|Not allowed|That did not load|Nothing to pay here|You cannot pay this here)$/,
+  );
   assert.deepEqual(await failures.allTextContents(), [], path);
 }
 

@@ -1,4 +1,3 @@
-import { announce } from '../../plumbing/events.js';
 import { transaction } from '../../plumbing/services.js';
 import { lockAccount } from '../accounts/hold.js';
 import { notify } from '../notifications/notify.js';
@@ -56,12 +55,9 @@ export async function setPayoutAccount(services, user, details) {
     if (isSame(waiting?.details)) return undefined;
 
     const last4 = account.accountNo.slice(-4);
-    const change = await startWaiting(services, user, { kind, details: account, last4 });
-    return announce(services, 'payoutAccountWaiting', { change });
+    return startWaiting(services, user, { kind, details: account, last4 });
   });
 }
 
-export async function startPayingAfterWait(services, change) {
-  await startPaying(services, { ...change.details, hasWaited: true });
-  await announce(services, 'payoutAccountChanged', { change });
-}
+export const startPayingAfterWait = (services, { details }) =>
+  startPaying(services, { ...details, hasWaited: true });

@@ -4,7 +4,7 @@ import { markRent, releaseRent, reserveRent, unmarkRent } from './card-rent.js';
 import { leaveTenancies } from './departures.js';
 import { documentRoutes } from './document-routes.js';
 import { readdressInvitations } from './invitations.js';
-import { tellOfComingAccount, tellOfNewAccount } from './new-account.js';
+import { tellTenantsOfChange } from './new-account.js';
 import { sendRentReminders } from './reminders.js';
 import { readingRoutes, startingRoutes } from './routes.js';
 
@@ -16,8 +16,7 @@ export default {
     paymentSettled: markRent,
     paymentFailed: releaseRent,
     paymentRefunded: unmarkRent,
-    payoutAccountWaiting: tellOfComingAccount,
-    payoutAccountChanged: tellOfNewAccount,
+    changeUpdated: tellTenantsOfChange,
     accountDeleted: leaveTenancies,
     numberChanged: readdressInvitations,
   },

@@ -32,21 +32,21 @@ async function tenantsOf({ db, clock }, ownerId) {
   return new Map(known.map(({ userId, ...about }) => [userId, about]));
 }
 
-const tellTenants = (variant) =>
-  async function (services, { change }) {
-    const notice = {
-      kind: 'rent_account_changed',
-      variant,
-      personId: change.userId,
-      values: change,
-    };
-    const tenants = [...(await tenantsOf(services, change.userId))];
-    const notices = tenants.map(([userId, about]) => ({ ...notice, userId, about }));
-    await notify(services, notices, { skipLocked: true });
-  };
+const NEWS = {
+  waiting: { variant: 'waiting' },
+  made: {},
+  stopped: { variant: 'stopped' },
+  failed: { variant: 'stopped' },
+};
 
-export const tellOfComingAccount = tellTenants('waiting');
-export const tellOfNewAccount = tellTenants();
+export async function tellTenantsOfChange(services, { change }) {
+  const news = change.kind === 'payout_account' && NEWS[change.status];
+  if (!news) return;
+  const notice = { ...news, kind: 'rent_account_changed', personId: change.userId, values: change };
+  const tenants = [...(await tenantsOf(services, change.userId))];
+  const notices = tenants.map(([userId, about]) => ({ ...notice, userId, about }));
+  await notify(services, notices, { skipLocked: true });
+}
 
 async function isNewTo({ db }, payer, account) {
   const ownerId = account.userId;

@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
 import { purgeRows } from '../../plumbing/db/purge.js';
+import { announce } from '../../plumbing/events.js';
 import { notify } from '../notifications/notify.js';
 import { waitingChanges } from './tables.js';
 
@@ -18,14 +19,15 @@ export async function findChange({ db }, condition) {
   return change;
 }
 
-/** Ends a user's waiting change of one kind, and gives it if there was one. */
-export async function endChange({ db }, { userId, kind }, status) {
-  const [ended] = await db
+/** Ends a user's waiting change of one kind, if there is one. */
+export async function endChange(services, { userId, kind }, status) {
+  const [change] = await services.db
     .update(waitingChanges)
     .set({ status, dueAt: null, details: null })
     .where(isWaitingFor({ userId, kind }))
     .returning();
-  return ended;
+  if (change) await announce(services, 'changeUpdated', { change });
+  return change;
 }
 
 export const tellOfChange = (services, change, { values, ...notice }) =>

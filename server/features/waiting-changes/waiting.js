@@ -3,6 +3,7 @@ import { CHANGES_A_DAY, CHANGE_WAIT } from '#domain/accounts/waiting-changes.js'
 import { later } from '#domain/basics/time.js';
 import { whileMore } from '../../plumbing/db/batches.js';
 import { ApiError } from '../../plumbing/errors.js';
+import { announce } from '../../plumbing/events.js';
 import { transaction } from '../../plumbing/services.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { refuseIfSuspended } from '../accounts/moving.js';
@@ -40,6 +41,7 @@ export async function startWaiting(services, user, request) {
     variant: link && 'with_link',
     values: { link },
   });
+  await announce(services, 'changeUpdated', { change });
   return change;
 }
 

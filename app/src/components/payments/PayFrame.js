@@ -19,9 +19,9 @@ export function PayFrame({ title = 'Pay', actions, onBack, ownKey, children }) {
   );
 }
 
-export const NothingToPay = ({ icon, message }) => (
+export const NothingToPay = ({ icon, title = 'Nothing to pay here', message }) => (
   <PayFrame>
-    <EmptyState icon={icon} title="Nothing to pay here" message={message} />
+    <EmptyState icon={icon} title={title} message={message} />
   </PayFrame>
 );
 
@@ -29,7 +29,7 @@ const UNPAYABLE = ['own_listing', 'listing_not_live', 'owner_unavailable'];
 
 export const PayPending = ({ query }) =>
   UNPAYABLE.includes(query.error?.code) ? (
-    <NothingToPay icon="slash" message={query.error.message} />
+    <NothingToPay icon="slash" title="You cannot pay this here" message={query.error.message} />
   ) : (
     <PayFrame>
       <Pending query={query} skeleton={<FormSkeleton />} />

@@ -1,5 +1,5 @@
 import { formatPhone } from '#domain/accounts/accounts.js';
-import { Body, Card, Fact, Screen } from '../../components/kit';
+import { Body, Card, Fact, Notice, Screen } from '../../components/kit';
 import { NewNumber } from '../../components/waiting-changes/NewNumber';
 import { WaitingChange } from '../../components/waiting-changes/WaitingChange';
 import { useUser } from '../../hooks/useUser';
@@ -14,7 +14,16 @@ export function ChangeNumberScreen() {
         <Card isOutlined>
           <Fact label="Your number now" value={formatPhone(phoneE164)} />
         </Card>
-        {waiting ? <WaitingChange change={waiting} /> : <NewNumber />}
+        {waiting ? (
+          <WaitingChange change={waiting}>
+            <Notice>
+              Stay signed in here until then. Signing in with the new number would give it an
+              account of its own, and call this change off.
+            </Notice>
+          </WaitingChange>
+        ) : (
+          <NewNumber />
+        )}
       </Body>
     </Screen>
   );
