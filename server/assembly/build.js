@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import { requireSignIn } from '../features/auth/guard.js';
-import { answerRepeats } from '../features/idempotency/repeats.js';
+import { acceptWriteIds } from '../features/idempotency/write-id-hooks.js';
 import { watchAdapter } from '../plumbing/adapter-calls.js';
 import { GATEWAY_METHODS } from '../plumbing/gateway.js';
 import { replyToBrokenHttp, replyWithError, shapeErrors } from '../plumbing/http/error-replies.js';
@@ -74,7 +74,7 @@ export async function buildServer(parts) {
   await setCommonHeaders(app, services);
   await requireSignIn(app, services);
   limitRequestRates(app, services);
-  answerRepeats(app, services);
+  acceptWriteIds(app, services);
   await enforceSchemas(app);
 
   for (const routes of [

@@ -13,18 +13,18 @@ import { deviceOf, deviceTokenOf } from './devices.js';
 import { signToken } from './guard.js';
 import { confirmSession, signOut, startSession } from './sessions.js';
 
-/** @type {import('../idempotency/repeats.js').Repeat} */
+/** @type {import('../idempotency/write-id-hooks.js').SecretAnswer} */
 const WITHOUT_THE_NUMBER = {
   lifetime: SIGN_IN.codeLifetime,
   keep: () => null,
-  answer: (kept, { body }) => ({ phoneE164: body.phone }),
+  rebuild: (kept, { body }) => ({ phoneE164: body.phone }),
 };
 
 /** Keeps what the token says but not its signature. A session that has since ended stays so. */
 const withoutTheToken = (app) => ({
   lifetime: SIGN_IN.codeLifetime,
   keep: ({ token }) => app.jwt.decode(token),
-  async answer(claims) {
+  async rebuild(claims) {
     const token = app.jwt.sign(claims);
     const user = await app.userOfToken(token);
     return { token, user, deviceToken: deviceTokenOf(app.services.config, user.deviceId) };
@@ -49,7 +49,7 @@ export function authRoutes(app, services) {
   app.post(
     '/auth/otp',
     {
-      config: { access: 'public', perMinute: 600, repeat: WITHOUT_THE_NUMBER },
+      config: { access: 'public', perMinute: 600, secretAnswer: WITHOUT_THE_NUMBER },
       schema: {
         summary: 'Text a one-time code',
         body: z.strictObject({ phone: phoneField, deviceTokens: deviceTokensField }),
@@ -69,7 +69,7 @@ export function authRoutes(app, services) {
   app.post(
     '/auth/verify',
     {
-      config: { access: 'public', perMinute: 1200, repeat: withoutTheToken(app) },
+      config: { access: 'public', perMinute: 1200, secretAnswer: withoutTheToken(app) },
       schema: {
         summary: 'Exchange a code for a token',
         body: signInSchema,

@@ -11,10 +11,10 @@ import {
 } from './recent-writes.js';
 
 /**
- * A route's `config.repeat`, for an answer that holds a secret and so may not be stored.
- * @typedef {object} Repeat
+ * A route's `config.secretAnswer`, for an answer that holds a secret and so may not be stored.
+ * @typedef {object} SecretAnswer
  * @property {(answer: object) => unknown} keep What to store in its place.
- * @property {(kept: any, request: object) => unknown} answer Makes the answer again from that.
+ * @property {(kept: any, request: object) => unknown} rebuild Makes the answer again from that.
  * @property {number} [lifetime]
  */
 
@@ -25,7 +25,7 @@ const HEADER = {
 };
 
 /** Lets every write be sent again under its `Write-Id`. Reads get none of these hooks. */
-export function answerRepeats(app, services) {
+export function acceptWriteIds(app, services) {
   async function answerIfRepeated(request, reply) {
     const { user, method, url, body, headers, routeOptions } = request;
     if (!headers['write-id']) return undefined;
@@ -39,9 +39,9 @@ export function answerRepeats(app, services) {
       if (earlier.requestHash !== requestHash) {
         throw conflict('write_id_reused', 'That Write-Id belongs to another request');
       }
-      const { repeat } = routeOptions.config;
-      const answer = repeat
-        ? await repeat.answer(JSON.parse(earlier.answer), request)
+      const { secretAnswer } = routeOptions.config;
+      const answer = secretAnswer
+        ? await secretAnswer.rebuild(JSON.parse(earlier.answer), request)
         : earlier.answer;
       return reply.code(earlier.status).type('application/json').send(answer);
     }
@@ -51,7 +51,7 @@ export function answerRepeats(app, services) {
 
   async function noteOutcome({ writeIdHash, routeOptions, log }, { statusCode: status }, json) {
     if (!writeIdHash) return;
-    const { keep, lifetime } = routeOptions.config.repeat ?? {};
+    const { keep, lifetime } = routeOptions.config.secretAnswer ?? {};
     try {
       if (status >= 400) return void (await abandonWrite(services, writeIdHash));
       const answer = keep ? JSON.stringify(keep(JSON.parse(json))) : json;
