@@ -35,6 +35,15 @@ function acceptEmptyJson(app) {
   );
 }
 
+/** The library calls every body required, but here a missing one is read as `{}`. */
+function markOptionalBodies({ openapiObject }) {
+  for (const { requestBody } of Object.values(openapiObject.paths).flatMap(Object.values)) {
+    const schema = requestBody?.content['application/json']?.schema;
+    if (schema?.type === 'object') requestBody.required = schema.required?.length > 0;
+  }
+  return openapiObject;
+}
+
 /** Checks requests and trims responses with each route's zod schemas, and publishes them. */
 export async function enforceSchemas(app) {
   acceptEmptyJson(app);
@@ -62,6 +71,7 @@ export async function enforceSchemas(app) {
           response: { ...document.schema?.response, default: errorShape },
         },
       }),
+    transformObject: markOptionalBodies,
   });
   app.get(
     '/openapi.json',
