@@ -161,6 +161,14 @@ test('a deleted account leaves nothing in its own answers or in those of others'
   assert.equal((await unrelated.ask()).status, 200);
 });
 
+test('an ended session can ask whether its account was deleted', async () => {
+  const [leaver, stayer] = [await server.signIn(), await server.signIn()];
+  await leaver.delete('/me');
+  await stayer.post('/auth/sign-out');
+  assert.deepEqual(await leaver.get('/me/deletion'), { isDeleted: true });
+  assert.deepEqual(await stayer.get('/me/deletion'), { isDeleted: false });
+});
+
 test('every answer is gone after an hour', async () => {
   const write = await submission();
   await write.send();

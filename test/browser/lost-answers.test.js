@@ -91,6 +91,18 @@ test('deleting an account is reported as done', async () => {
   await person.sees('Your account is deleted');
 });
 
+test('a deletion that never arrived is not reported as done when the session ends', async () => {
+  const member = await server.signIn();
+  const person = await open(member, 'settings');
+  for (const control of ['Delete account', 'Delete my account']) await person.press(control);
+  await person.page.route('**/me', async (route) => {
+    if (route.request().method() === 'DELETE') await member.post('/auth/sign-out');
+    await route.abort();
+  });
+  await person.press('Yes, delete it');
+  await person.sees('The connection dropped. Try again.');
+});
+
 test('Resend empties the box, and the new code signs in though its first answer is lost', async () => {
   const phone = unusedPhone();
   const person = await open(server.nobody);

@@ -1,4 +1,5 @@
 import { jwtDecode } from 'jwt-decode';
+import { http } from '../services/http';
 import { queueSignOut } from '../services/signOuts';
 import { currentToken, deviceTokens, keepToken, loadToken } from '../services/token';
 import { request } from './api/request';
@@ -35,13 +36,21 @@ export const endSession = () => async (dispatch) => {
   dispatch(signedOut());
 };
 
+const isAccountDeleted = (token) =>
+  http.get('/me/deletion', { headers: { Authorization: `Bearer ${token}` } }).then(
+    ({ data }) => data.isDeleted,
+    () => false,
+  );
+
 /** Not a mutation, since the sign-out that it causes would abort one before its answer came. */
 export const deleteAccount = () => async (dispatch) => {
-  const result = await request(
+  const token = currentToken();
+  const { error } = await request(
     { method: 'DELETE', url: '/me' },
     { dispatch, signal: new AbortController().signal },
-    { endsSession: true },
   );
-  if (result.data) dispatch(signedOut());
-  return result;
+  // The answer may have been lost, or overtaken by that sign-out.
+  if (error && !(await isAccountDeleted(token))) return { error };
+  dispatch(signedOut());
+  return { data: {} };
 };

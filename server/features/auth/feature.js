@@ -1,5 +1,6 @@
 import { HOUR, MINUTE } from '#domain/basics/time.js';
 import { dropExpiredCodes } from './codes.js';
+import { deletionRoutes } from './deletion-routes.js';
 import { dropExpiredDevices, forgetDevices } from './devices.js';
 import { storeUses } from './last-use.js';
 import { authRoutes } from './routes.js';
@@ -7,7 +8,7 @@ import { sessionRoutes } from './session-routes.js';
 import { dropExpiredSessions, signOutEverywhere } from './sessions.js';
 
 export default {
-  routes: [authRoutes, sessionRoutes],
+  routes: [authRoutes, sessionRoutes, deletionRoutes],
   sweeps: [
     { name: 'store last uses', everyMs: MINUTE, run: storeUses },
     { name: 'drop expired codes', everyMs: HOUR, run: dropExpiredCodes },

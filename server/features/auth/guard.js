@@ -18,6 +18,15 @@ export const signToken = (app, { user, session }) =>
     exp: inSeconds(session.expiresAt),
   });
 
+/** What a token of ours says, whether or not its session has ended. */
+export function claimsOf(app, token) {
+  try {
+    return app.jwt.verify(token);
+  } catch {
+    throw notSignedIn();
+  }
+}
+
 /**
  * Closes every route whose `config.access` is not `public`, and keeps /staff/ for staff. The role
  * is read from the database, not the token, so that a change acts at once.
@@ -31,16 +40,8 @@ export async function requireSignIn(app, services) {
   });
   const findSessionUser = sessionUserFinder(services);
 
-  function sessionIdIn(token) {
-    try {
-      return app.jwt.verify(token).sid;
-    } catch {
-      throw notSignedIn();
-    }
-  }
-
   app.decorate('userOfToken', async (token) => {
-    const user = await findSessionUser(sessionIdIn(token));
+    const user = await findSessionUser(claimsOf(app, token).sid);
     if (!user) throw notSignedIn();
     noteUse(services, user);
     return user;

@@ -36,6 +36,7 @@ export default [
   { route: 'POST /auth/sign-out', expect: signedIn(), spendsCaller: true },
   { route: 'GET /me', expect: signedIn() },
   { route: 'DELETE /me', expect: signedIn(), spendsCaller: true },
+  { route: 'GET /me/deletion', expect: signedIn() },
   { route: 'PATCH /me', expect: signedIn(), prepare: () => ({ body: { name: 'K. Priya' } }) },
   {
     route: 'GET /writes/:id',

@@ -31,13 +31,12 @@ export const abandoned = () => failure('abandoned');
 export const isWithdrawn = (error) => [403, 404].includes(error?.status);
 
 /** The answer that a write would have brought, if the server can be asked and says that it worked. */
-async function recoverAnswer(writeId, { headers, signal, endsSession }) {
+async function recoverAnswer(writeId, { headers, signal }) {
   const response = await http
     .get(`/writes/${writeId}`, { headers, signal, timeout: 5 * SECOND })
     .catch(() => undefined);
-  if (response?.status === 200) return { ...response, data: JSON.parse(response.data.answer) };
-  if (response?.status === 401 && endsSession) return { ...response, status: 200, data: {} };
-  return undefined;
+  if (response?.status !== 200) return undefined;
+  return { ...response, data: JSON.parse(response.data.answer) };
 }
 
 /**
@@ -47,7 +46,6 @@ async function recoverAnswer(writeId, { headers, signal, endsSession }) {
  */
 export async function request(args, { dispatch, signal }, extraOptions) {
   const config = typeof args === 'string' ? { url: args } : args;
-  const endsSession = extraOptions?.endsSession;
   const token = currentToken();
   const writeId = takesWriteId(config) ? writeIdOf(config) : undefined;
   const headers = {
@@ -67,7 +65,7 @@ export async function request(args, { dispatch, signal }, extraOptions) {
     // Android reports running out of time as just another network error.
     const isLate = error.code === 'ETIMEDOUT' || Date.now() >= deadline;
     const checking = dispatch(checkConnection());
-    if (writeId && token) response = await recoverAnswer(writeId, { headers, signal, endsSession });
+    if (writeId && token) response = await recoverAnswer(writeId, { headers, signal });
     if (!response && isLate) return failure('timeout');
     if (!response) return failure((await checking) ? 'interrupted' : 'offline');
   }
@@ -77,8 +75,6 @@ export async function request(args, { dispatch, signal }, extraOptions) {
     headers: { 'x-server-time': serverTime, 'x-request-id': requestId },
   } = response;
   if (writeId && status < 400) confirmWrite(writeId);
-  // The app may hear that a request has ended its session before that request's own answer comes.
-  if (endsSession && status < 400) return { data: response.data };
   // An answer meant for an earlier session must neither be shown to the next nor sign it out.
   if (token !== currentToken()) return abandoned();
   dispatch(noteConnection(true));
