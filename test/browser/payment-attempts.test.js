@@ -13,7 +13,7 @@ import {
   tryToPay,
 } from '../support/payments.js';
 import { assertRefused } from '../support/server.js';
-import { addTenancy } from '../support/tenancies.js';
+import { addTenancy, rentFor } from '../support/tenancies.js';
 
 const { server, open } = await startBrowser();
 
@@ -78,6 +78,41 @@ test('going back from a lost answer shows the payment, and another amount is a n
   await person.press('Pay ₹4,568');
   await person.sees('Cashback earned');
   assert.deepEqual(await amountsPaidBy(payer), [4500, 4000]);
+});
+
+test('a review that lay beneath a later payment calls its next one new', async () => {
+  const payer = await server.signIn();
+  const person = await atReview(payer);
+  await payAndLose(person, 'answer');
+  for (const control of ['You paid', 'Pay again', 'Start a new payment'])
+    await person.press(control);
+  await review(person, '4500');
+  await person.press('Pay ₹4,568');
+  await person.sees('Cashback earned');
+  await person.press('Back');
+  await person.sees('Pay ₹4,060');
+  await person.sees('This is a new payment');
+});
+
+test('rent that was paid unheard is no longer asked for', async () => {
+  const payer = await server.signIn();
+  const payee = await addPayee(payer);
+  const { id, months } = await addTenancy(server, payer);
+  const person = await open(payer, `pay?tenancyId=${id}&month=${months[0].month}`);
+  await person.press(payee.name);
+  await review(person, '5000');
+  await payAndLose(person, 'answer');
+  for (const control of ['Back', 'Start a new payment']) await person.press(control);
+  await person.sees('₹15,000');
+
+  await person.press(payee.name);
+  await review(person);
+  await person.sees('This is a new payment');
+  await payAndLose(person, 'answer');
+  for (const control of ['Back', 'Start a new payment']) await person.press(control);
+  await server.moveClockBy(MINUTE);
+  await person.sees('This rent is already paid.');
+  assert.deepEqual(await amountsPaidBy(payer), [15_000, 5000]);
 });
 
 test('a respelt school replaces one saved unheard, but not one that was paid unheard', async () => {
@@ -170,6 +205,15 @@ test('a payment left at Checking is shown before the next one', async (t) => {
   await person.press('Close');
   await person.press('Pay');
   for (const words of [REMINDER, 'Do not pay again']) await person.sees(words);
+});
+
+test('rent whose payment is at Checking is not called paid', async (t) => {
+  t.mock.method(server.services.gateway, 'charge', () => Promise.reject(new Error('No answer')));
+  const payer = await server.signIn();
+  const rent = rentFor(await addTenancy(server, payer), 0);
+  await pay(payer, rent);
+  const person = await open(payer, `pay?${new URLSearchParams(rent)}`);
+  await person.sees('A card payment for this rent is still under way.');
 });
 
 test('an attempt stored by version 0.1 is shown, whether or not it was sent', async () => {

@@ -1,20 +1,17 @@
 import { useWatch } from 'react-hook-form';
-import { useSelector } from 'react-redux';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { formatInstant } from '#domain/basics/time.js';
 import { networkOf } from '#domain/payments/card.js';
 import { priceOf, spendableCashback, totalOf } from '#domain/payments/pricing.js';
 import { describeCard, payeeLines } from '#domain/payments/receipt.js';
 import { useCashbackBalance } from '../../redux/api/paymentsApi';
-import { selectAttempt } from '../../redux/slices/paymentAttemptSlice';
 import { Body, Button, Card, CheckboxField, Fact, Notice, StepContent } from '../kit';
 import { BigAmount } from './BigAmount';
 import { Lines } from './Lines';
 import { PriceCard } from './PriceCard';
 import { TokenWarning } from './TokenWarning';
 
-function PayButton({ attempt: { isPaying, isUnanswered, retry }, total, onPay }) {
-  const { missed } = useSelector(selectAttempt);
+function PayButton({ attempt: { isPaying, isUnanswered, missed, retry }, total, onPay }) {
   const title = isUnanswered ? 'Retry' : `Pay ${formatRupees(total)}`;
   return (
     <>

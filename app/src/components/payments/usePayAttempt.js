@@ -34,8 +34,11 @@ export function usePayAttempt({ onAnswered, onRefused }) {
   const oneAtATime = useOneAtATime();
   const [post] = usePayMutation();
   const [latest, setLatest] = useState(null);
-  const [isPaying, setIsPaying] = useState(false);
-  const { key, paymentId } = useSelector(selectAttempt);
+  const [isSending, setIsSending] = useState(false);
+  const { key, paymentId, missed: lastMissed } = useSelector(selectAttempt);
+  // A payment on a screen above this one makes the store forget, while this review still stands.
+  const [missed, setMissed] = useState(lastMissed);
+  if (lastMissed && lastMissed !== missed) setMissed(lastMissed);
   const sent = key && latest?.key === key ? latest : null;
   const letGo = () => setLatest(null);
 
@@ -61,14 +64,16 @@ export function usePayAttempt({ onAnswered, onRefused }) {
 
   const start = (request, options) =>
     oneAtATime(() => {
-      setIsPaying(true);
-      return send(request, options).finally(() => setIsPaying(false));
+      setIsSending(true);
+      return send(request, options).finally(() => setIsSending(false));
     });
 
   return {
     sent,
-    isPaying,
-    isUnanswered: Boolean(sent) && !isPaying && !paymentId,
+    missed,
+    // Review stays under the finger while the receipt slides over it.
+    isPaying: isSending || Boolean(sent && paymentId),
+    isUnanswered: Boolean(sent) && !isSending && !paymentId,
     pay: (reviewed) => start({ ...reviewed, key: nanoid() }, { isRetry: false }),
     retry: () => start(sent, { isRetry: true }),
     letGo,

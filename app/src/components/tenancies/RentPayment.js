@@ -1,16 +1,24 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { AMOUNT_LIMITS } from '#domain/payments/pricing.js';
 import { useRentPayeeQuery, useTenancyQuery } from '../../redux/api/tenanciesApi';
+import { selectAttempt } from '../../redux/slices/paymentAttemptSlice';
 import { shownData } from '../kit/QueryView';
 import { NothingToPay, PayPending } from '../payments/PayFrame';
 import { PaymentSteps } from '../payments/PaymentSteps';
 
 function RentSteps({ tenancy, month, amount, payee: { account, isFirstPayment } }) {
-  // Held as it was when Pay opened, since the payment itself changes the book.
-  const [row] = useState(tenancy.months.find((row) => row.month === month) ?? tenancy.nextDue);
+  const inBook = tenancy.months.find((row) => row.month === month) ?? tenancy.nextDue;
+  const isSent = Boolean(useSelector(selectAttempt).key);
+  // A payment changes the book, so the row is held until the payer has seen its outcome.
+  const [row, setRow] = useState(inBook);
+  if (!isSent && row !== inBook) setRow(inBook);
+  if (row?.state === 'processing')
+    return <NothingToPay icon="clock" message="A card payment for this rent is still under way." />;
   if (!row?.left) return <NothingToPay icon="check" message="This rent is already paid." />;
   return (
     <PaymentSteps
+      key={`${row.month} ${row.left}`}
       category="rent"
       rent={{ ...row, tenancyId: tenancy.id, address: tenancy.address, isFirstPayment }}
       knownPayee={account}
