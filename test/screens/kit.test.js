@@ -1,8 +1,8 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { Provider } from 'react-redux';
 import { SECOND } from '#domain/basics/time.js';
-import { PagedList, Sheet, Text } from '../../app/src/components/kit/index.js';
+import { Button, PagedList, Sheet, Text } from '../../app/src/components/kit/index.js';
 import { Markers } from '../../app/src/components/shared/map/Markers.js';
 import { LEGAL_PAGES } from '../../app/src/constants/legal.js';
 import { request } from '../../app/src/redux/api/request.js';
@@ -12,6 +12,22 @@ import { launch, press, sees, server } from './support/phone.js';
 
 const { store } = createAppStore();
 const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
+
+test('a phone’s second touch is ignored, and a screen reader’s second press is not', () => {
+  const onPress = jest.fn();
+  render(<Button title="Next" onPress={onPress} />, { wrapper });
+  const button = screen.getByRole('button');
+  for (const timestamp of [1000, 1400])
+    fireEvent.press(button, { nativeEvent: { pageX: 90, pageY: 700, timestamp } });
+  expect(onPress).toHaveBeenCalledTimes(1);
+
+  const talkBack = () => button.props.onClick({ nativeEvent: { timeStamp: 1500 } });
+  const voiceOver = () => button.props.onAccessibilityTap({ nativeEvent: { timeStamp: 1500 } });
+  for (const activate of [voiceOver, voiceOver, talkBack, talkBack]) activate();
+  expect(onPress).toHaveBeenCalledTimes(5);
+  screen.rerender(<Button title="Next" onPress={onPress} disabled />);
+  expect(screen.getByRole('button').props.onAccessibilityTap).toBeUndefined();
+});
 
 test('markers only ever join at the end of those that stay', () => {
   const markers = (keys) => (

@@ -26,6 +26,8 @@ export function Touchable({
       aria-label={label}
       disabled={isDisabled}
       onPress={isRepeatable ? onPress : pressOnce}
+      // Without this VoiceOver sends a touch, which could be taken for a second tap.
+      onAccessibilityTap={isDisabled ? undefined : onPress}
       className={`min-h-11 min-w-11 active:opacity-70 ${isDisabled ? 'opacity-40' : ''} ${className}`}
       {...props}
     />
