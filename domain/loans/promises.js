@@ -7,7 +7,9 @@ const GRANTED = anyOf(
   'granted',
   'guaranteed',
   'disbursed',
-  '(?:approval|sanction)(?: letter)?(?: is| was| has been)? (?:received|given|issued|confirmed|done|ready)',
+  '(?:approval|sanction)(?: letter)?(?: is| was| has been)? (?:received|given|issued|confirmed|done|ready|successful|ho gaya)',
+  '(?:got|gave|given|received|in principle)(?: an| the| its)? (?:approval|sanction)',
+  'will (?:sanction|grant|disburse)',
   'loan(?: is| was| has been)? (?:pass|passed|cleared|confirmed)',
   'man[zj](?:oo|u)r',
   'मंज़?ूर',
@@ -20,6 +22,9 @@ const DENIAL = anyOf(
   'cannot',
   '\\S+n t',
   'unable',
+  '(?:refuse[ds]|decline[ds]|unwilling) to',
+  'un',
+  'non',
   'yet to',
   'nothing',
   'neither',
@@ -27,7 +32,8 @@ const DENIAL = anyOf(
   'no',
 );
 const HELPING_WORD = anyOf(
-  'yet',
+  '(?:as )?yet',
+  '(?!only)[a-z]+ly',
   'been',
   'be',
   'being',
@@ -42,11 +48,13 @@ const HELPING_WORD = anyOf(
   `${GRANTED} n?or`,
 );
 const CONDITION = anyOf('if', 'once', 'when', 'until', 'unless', 'whether');
+// These approve buildings, and their refusal is a usual reason to decline a loan.
+const AUTHORITY = anyOf('rera', 'bda', 'bbmp', 'dtcp', 'cmda', 'hmda', 'not bank');
 // Hindi denies after the verb, and an "approved builder" is not the loan.
 const HARMLESS_AFTER = anyOf('nahin?', 'नहीं', '(?:list|builder|project|plan|layout|valuer)s?');
 
 const PROMISE = new RegExp(
-  `(?<! ${DENIAL}(?: ${HELPING_WORD})*| ${CONDITION}(?: \\S+){0,4}) ${GRANTED} (?!${HARMLESS_AFTER} )`,
+  `(?<! ${DENIAL}(?: ${HELPING_WORD})*| ${CONDITION}(?: \\S+){0,4}| ${AUTHORITY}) ${GRANTED} (?!${HARMLESS_AFTER} )`,
 );
 
 const wordsOf = (clause) => ` ${clause.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim()} `;

@@ -76,6 +76,11 @@ const PROMISES = [
   'Not declined but approved',
   '40 lakh was not approved but 30 lakh is sanctioned',
   'Loan pass ho gaya',
+  'Loan sanction ho gaya',
+  'In-principle approval of 50 lakh',
+  'The loan got approval',
+  'The bank will sanction 50 lakh',
+  'It is not only approved but ready',
   'लोन मंज़ूर हो गया',
 ];
 const HONEST_NOTES = [
@@ -90,6 +95,12 @@ const HONEST_NOTES = [
   'If the loan is approved, we will call',
   'Approval takes a week',
   'The layout is unapproved',
+  'The colony is un-approved',
+  'The project is not RERA approved',
+  'The property is not bank approved',
+  'The lender refused to approve the loan',
+  'It is not currently approved',
+  'They have not as yet given approval',
   'The builder is not on our approved list',
   'लोन मंजूर नहीं हुआ',
 ];
