@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { HOUR } from '#domain/basics/time.js';
-import { choosePdf, pdfSaying, requestAgreement, uploadAgreement } from '../support/agreements.js';
+import { lastDayOfTerm } from '#domain/basics/months.js';
+import { HOUR, formatDate } from '#domain/basics/time.js';
+import {
+  AGREEMENT_DETAILS,
+  choosePdf,
+  pdfSaying,
+  requestAgreement,
+  uploadAgreement,
+} from '../support/agreements.js';
 import { startBrowser } from '../support/browser.js';
 
 const { server, open } = await startBrowser();
@@ -38,16 +45,17 @@ test('acceptance 9: staff upload a PDF, and the requester sees it delivered and 
   await person.look('agreements-form');
   await person.fill('Monthly rent', '25k');
   await person.fill('Deposit', '1.25 lakh');
-  await person.fill('Start date', '2027-02-01');
+  const { startDate } = AGREEMENT_DETAILS;
+  await person.fill('Start date', startDate);
   await person.fill('Lock-in (months)', '12');
   await person.press('Submit request');
   await person.sees('The lock-in cannot be longer than the term');
-  await person.sees('Ends on 31 Dec 2027');
+  await person.sees(`Ends on ${formatDate(lastDayOfTerm(startDate, 11))}`);
   await person.look('agreements-form-error');
   await person.fill('Lock-in (months)', '3');
   await person.press('Submit request');
   await person.sees(/^Due by .* IST$/);
-  await person.sees('1 Feb 2027');
+  await person.sees(formatDate(startDate));
   await person.look('agreements-submitted');
 
   const [{ id }] = (await member.get('/agreements')).items;

@@ -5,7 +5,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { pdfSaying, requestAgreement, uploadAgreement } from '../support/agreements.js';
+import {
+  AGREEMENT_DETAILS,
+  pdfSaying,
+  requestAgreement,
+  uploadAgreement,
+} from '../support/agreements.js';
 import { fill, launch, pickDate, press, relaunch, sees, server, staff } from './support/phone.js';
 import { postMessage } from './support/webview.js';
 
@@ -24,7 +29,7 @@ test('a request starts from its listing and the agreed rent, and can be cancelle
   const listingId = await server.addListing(owner, { type: 'shop', rooms: null, deposit: 90_000 });
   await launch(member, `agreements/new?listingId=${listingId}&rent=28000`);
   await fill('Address', 'Shop 7, Main Road');
-  await pickDate(/^Start date/, '2027-02-01');
+  await pickDate(/^Start date/, AGREEMENT_DETAILS.startDate);
   await press('Submit request');
   await sees(/^Due by/);
   expect((await member.get('/agreements')).items).toMatchObject([
@@ -35,7 +40,7 @@ test('a request starts from its listing and the agreed rent, and can be cancelle
       use: 'commercial',
       rent: 28_000,
       deposit: 90_000,
-      startDate: '2027-02-01',
+      startDate: AGREEMENT_DETAILS.startDate,
       termMonths: 11,
     },
   ]);

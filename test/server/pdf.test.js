@@ -11,7 +11,14 @@ import { readPdf, textOfPdf } from '../support/pdf.js';
 const paragraph = (text) => ({ type: 'paragraph', text });
 const render = (...blocks) => renderPdf({ title: 'Test', blocks });
 const draft = (details) =>
-  renderPdf(agreementDocument({ id: '3fa85f64', ...AGREEMENT_DETAILS, ...details }));
+  renderPdf(
+    agreementDocument({
+      id: '3fa85f64',
+      ...AGREEMENT_DETAILS,
+      startDate: '2027-02-01',
+      ...details,
+    }),
+  );
 
 async function assertDraftSays(details, phrases) {
   const text = await textOfPdf(await draft(details));

@@ -1,3 +1,5 @@
+import { addMonths } from '#domain/basics/months.js';
+import { istDate } from '#domain/basics/time.js';
 import { fileForm } from '../../dev/drivers/client.js';
 
 export const AGREEMENT_DETAILS = {
@@ -8,7 +10,7 @@ export const AGREEMENT_DETAILS = {
   use: 'residential',
   rent: 25_000,
   deposit: 125_000,
-  startDate: '2027-02-01',
+  startDate: addMonths(`${istDate(new Date()).slice(0, 7)}-01`, 1),
   termMonths: 11,
   lockInMonths: 3,
   noticeMonths: 1,
