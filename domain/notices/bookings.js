@@ -71,6 +71,10 @@ export const BOOKING_NOTICES = noticeKinds(
       body: '{appointment} on {slotStart}. Let the provider know.',
       variants: {
         accepted: { title: '{service}: the customer accepted your quote' },
+        accepted_after_meeting: {
+          title: '{service}: the customer accepted your quote',
+          body: 'Ask the provider to agree a starting day with them.',
+        },
         declined: { title: '{service}: the customer declined your quote' },
         cancelled: { title: '{service}: the customer cancelled' },
         asks_to_cancel: { title: '{service}: the customer asks to cancel' },

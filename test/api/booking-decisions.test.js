@@ -67,5 +67,6 @@ test('a quote that follows its call-back or consultation needs no second one', a
     assert.deepEqual([status, new Date(dueAt) - new Date(confirmedAt)], ['confirmed', 7 * DAY]);
     const [{ body }] = (await customer.get('/notifications')).items;
     assert.match(body, /^Agree a starting day/);
+    assert.match((await staff.get('/notifications')).items[0].body, /^Ask the provider/);
   }
 });

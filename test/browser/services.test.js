@@ -154,6 +154,7 @@ test('a customer accepts late with a new time, then asks to cancel', async () =>
   await person.sees('₹850');
   await person.look('services-booking-quoted');
   await person.press('Accept');
+  await person.sees(/The quote of ₹850 holds/);
   await person.press('18:00');
   await person.look('services-booking-new-time');
   await person.press('Accept with this time');

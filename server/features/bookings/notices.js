@@ -9,6 +9,7 @@ const FOR_CUSTOMER = {
   assign: { kind: 'booking_assigned' },
   quote: { kind: 'booking_quoted' },
   accept: { kind: 'booking_confirmed' },
+  acceptAfterMeeting: { kind: 'booking_confirmed', variant: 'after_meeting' },
   decline: { kind: 'booking_quote_declined' },
   expire: { kind: 'booking_quote_expired' },
   cancel: { kind: 'booking_cancelled' },
@@ -21,10 +22,14 @@ const FOR_CUSTOMER = {
 
 const VARIANTS_FOR_HANDLER = {
   accept: 'accepted',
+  acceptAfterMeeting: 'accepted_after_meeting',
   decline: 'declined',
   cancel: 'cancelled',
   requestCancellation: 'asks_to_cancel',
 };
+
+const newsOf = (booking, move) =>
+  move === 'accept' && wasAcceptedAfterMeeting(booking) ? 'acceptAfterMeeting' : move;
 
 export const noticeAbout = (booking) => ({
   values: { ...booking, service: booking.category, appointment: booking.category },
@@ -34,8 +39,7 @@ export const noticeAbout = (booking) => ({
 export function tellCustomers(services, moved, event) {
   const notices = moved.map((booking) => ({
     ...noticeAbout(booking),
-    ...FOR_CUSTOMER[event],
-    ...(event === 'accept' && wasAcceptedAfterMeeting(booking) && { variant: 'after_meeting' }),
+    ...FOR_CUSTOMER[newsOf(booking, event)],
     userId: booking.userId,
   }));
   return notify(services, notices);
@@ -43,9 +47,8 @@ export function tellCustomers(services, moved, event) {
 
 /** Providers have no account, so they hear through the staff member who arranged them. */
 export async function tellHandlers(services, moved, move) {
-  const variant = VARIANTS_FOR_HANDLER[move];
   const handlerIds = [...new Set(moved.flatMap(({ handlerId }) => handlerId ?? []))];
-  if (handlerIds.length === 0 || !variant) return;
+  if (handlerIds.length === 0 || !VARIANTS_FOR_HANDLER[move]) return;
   const stillStaff = await services.db
     .select({ id: users.id })
     .from(users)
@@ -56,7 +59,7 @@ export async function tellHandlers(services, moved, move) {
       ...noticeAbout(booking),
       userId: booking.handlerId,
       kind: 'customer_decided',
-      variant,
+      variant: VARIANTS_FOR_HANDLER[newsOf(booking, move)],
     }));
   await notify(services, notices);
 }

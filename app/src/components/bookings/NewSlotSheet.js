@@ -3,11 +3,11 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Button, Sheet, Text } from '../kit';
 import { SlotField } from './SlotField';
 
-function NewSlotForm({ onSubmit }) {
+function NewSlotForm({ price, onSubmit }) {
   const form = useSchemaForm(newSlotSchema, { slotStart: '' });
   return (
     <>
-      <Text color="label">The time you first chose has passed. The price stays the same.</Text>
+      <Text color="label">{`The time you first chose has passed. The quote of ${price} holds for a new one.`}</Text>
       <SlotField control={form.control} />
       <Button
         title="Accept with this time"
@@ -19,10 +19,10 @@ function NewSlotForm({ onSubmit }) {
   );
 }
 
-export function NewSlotSheet({ isOpen, onClose, onSubmit }) {
+export function NewSlotSheet({ isOpen, onClose, ...formProps }) {
   return (
     <Sheet title="Choose a new time" isOpen={isOpen} onClose={onClose}>
-      <NewSlotForm onSubmit={onSubmit} />
+      <NewSlotForm {...formProps} />
     </Sheet>
   );
 }

@@ -15,7 +15,7 @@ export function QuoteDecision({ booking }) {
   const price = formatRupees(booking.quote);
   const confirm = useConfirm();
   const [act, { isLoading, originalArgs }] = useActOnBookingMutation();
-  // The sheet hides the price, so it closes if the quote is replaced beneath it.
+  // The sheet hides the news that the quote was replaced, so it closes when that happens.
   const [versionInSheet, setVersionInSheet] = useState();
   const busyWith = (action) => ({
     disabled: isLoading,
@@ -52,6 +52,7 @@ export function QuoteDecision({ booking }) {
       <Button kind="secondary" title="Decline" writes {...busyWith('decline')} onPress={decline} />
       <Button title="Accept" className="grow" writes {...busyWith('accept')} onPress={accept} />
       <NewSlotSheet
+        price={price}
         isOpen={versionInSheet === version}
         onClose={() => setVersionInSheet(undefined)}
         onSubmit={acceptWith}
