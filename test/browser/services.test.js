@@ -140,6 +140,7 @@ test('staff quote with the nearest provider, and the next item of their city ope
   await desk.visit('staff/activity');
   await desk.sees('Quoted by Staff One');
   await desk.sees(/, booked by /);
+  await desk.sees(/^The provider Provider 7\s+\d/);
   await desk.look('desk-activity');
   const { quote, providerName } = await customer.get(`/bookings/${id}`);
   assert.deepEqual([quote, providerName], [1250, 'Provider 7']);
