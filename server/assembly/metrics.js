@@ -1,6 +1,7 @@
 import { Counter, Gauge, Histogram, Registry, collectDefaultMetrics } from 'prom-client';
 import { SECOND } from '#domain/basics/time.js';
 import { withDeadline } from '../plumbing/deadline.js';
+import { textsSentToday } from '../plumbing/limits/texts.js';
 import { inBackground } from '../plumbing/services.js';
 
 const QUICK_SECONDS = [0.005, 0.025, 0.1, 0.25, 1, 2.5, 10];
@@ -44,6 +45,7 @@ export function createMetrics() {
   const payments = add(Counter, 'payments_total', 'Payments that reached a status', ['status']);
   const waiting = add(Gauge, 'queue_waiting', 'Items that wait for staff', ['queue']);
   const overdue = add(Gauge, 'queue_overdue', 'Items past their deadline', ['queue']);
+  const budgetUsed = add(Gauge, 'text_budget_used_ratio', "Today's share of SMS_DAILY_LIMIT", []);
 
   function timeCall(adapter, histogram, labels, call) {
     openCalls.inc({ adapter });
@@ -55,7 +57,8 @@ export function createMetrics() {
     return () => payments.inc({ status });
   }
 
-  async function countQueues(services) {
+  async function readGauges(services) {
+    budgetUsed.set((await textsSentToday(services)) / services.config.smsDailyLimit);
     const queues = services.features.flatMap((feature) => Object.entries(feature.queues ?? {}));
     for (const [queue, count] of queues) {
       const counts = await count(services, {});
@@ -84,7 +87,7 @@ export function createMetrics() {
     },
     /** While the database is away, which is when the other figures matter most, queues are left out. */
     async read(services) {
-      await withDeadline(DATABASE_PATIENCE, () => countQueues(inBackground(services))).catch(
+      await withDeadline(DATABASE_PATIENCE, () => readGauges(inBackground(services))).catch(
         (err) => {
           services.log.warn({ err }, 'queues could not be counted');
           waiting.reset();

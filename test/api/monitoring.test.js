@@ -114,6 +114,7 @@ test('metrics cover requests, sweeps, queues, texts, payments and the process, o
     'chaabi_sweep_duration_seconds_count{sweep="reconcile payments",outcome="ok"} ',
     'chaabi_queue_waiting{queue="listings"} 1\n',
     'chaabi_text_duration_seconds_count{outcome="ok"} ',
+    '\nchaabi_text_budget_used_ratio 0.0',
     'chaabi_gateway_duration_seconds_count{method="charge",outcome="ok"} 1\n',
     'chaabi_payments_total{status="settled"} 1\n',
     '\nprocess_resident_memory_bytes ',

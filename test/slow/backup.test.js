@@ -8,6 +8,7 @@ import { spawnServer } from '../../dev/drivers/server-process.js';
 import { SAMPLE_SEEKER } from '../../dev/logins/people.js';
 import { chaabi } from '../support/commands.js';
 import { contentsOf } from '../support/contents.js';
+import { bankDetails } from '../support/payments.js';
 import { temporaryFolder } from '../support/storage.js';
 
 const root = temporaryFolder();
@@ -23,13 +24,15 @@ const withSamples = [path.join(import.meta.dirname, '../../dev/start.js'), '--ap
 const original = await spawnServer(embedded, withSamples);
 const seeker = await original.signIn({ phone: SAMPLE_SEEKER.phoneE164 });
 await seeker.post('/listings', { description: 'Line one\nLine two\u2028"quoted" \\ ಅನಿತಾ 🏠' });
+for (const account of [bankDetails(), bankDetails()])
+  await seeker.put('/me/payout-account', account);
 const whileRunning = await chaabi(['backup', inRoot('early')], embedded);
 const granted = await chaabi(['staff', 'grant', SAMPLE_SEEKER.phoneE164], embedded);
 const { roles } = await seeker.get('/me');
 await original.stop();
 await chaabi(['backup', inRoot('backup')], embedded);
 const { rows, files } = await contentsOf(embedded);
-const contents = { files, rows: { ...rows, sessions: [], codes: [] } };
+const contents = { files, rows: { ...rows, sessions: [], codes: [], waiting_changes: [] } };
 
 async function emptyPostgres(name) {
   const { url } = await createScratchDatabase(postgres.url);
@@ -59,6 +62,7 @@ for (const engine of ['the embedded database', 'PostgreSQL']) {
     const target =
       engine === 'PostgreSQL' ? await emptyPostgres('moved') : { DATA_DIR: inRoot('copy') };
     assert.match((await chaabi(['restore', inRoot('backup')], target)).output, /^Restored/);
+    assert.ok(rows.waiting_changes.length > 0);
     assert.deepEqual(await contentsOf(target), contents);
 
     const server = await spawnServer(target);

@@ -35,6 +35,7 @@ const sizesOf = (lists) => Object.values(lists).map((list) => list?.length);
 /** A restore ends every session, so each recorded token gives way to a new one for its user. */
 async function renewTokens(app, answers) {
   const { db, clock } = app.services;
+  const now = clock.now();
   const renewed = new Map();
   for (const token of new Set(answers.map((answer) => answer.token))) {
     await assert.rejects(app.userOfToken(token), { status: 401 });
@@ -42,7 +43,7 @@ async function renewTokens(app, answers) {
     const user = { id: app.jwt.decode(token).sub };
     const [session] = await db
       .insert(sessions)
-      .values({ userId: user.id, expiresAt: later(clock.now(), DAY) })
+      .values({ userId: user.id, signedInAt: now, lastUsedAt: now, expiresAt: later(now, DAY) })
       .returning();
     renewed.set(token, signToken(app, { user, session }));
   }
