@@ -7,6 +7,7 @@ import { insertListings, listingBatches, ownedBy } from '../../../test/support/b
 import { fillLargeAccount } from '../../../test/support/large-account.js';
 
 const LISTINGS_PER_OWNER = 5;
+const ONE_OUTDATED_IN = 10;
 const FIRST_NUMBER = 9_700_000_000;
 
 async function addUsers({ db, clock }, length) {
@@ -23,7 +24,9 @@ async function addSmallOwners(services, count) {
   for (const rows of listingBatches({ seed: 'embedded', count, now: services.clock.now() })) {
     const owners = await addUsers(services, Math.ceil(rows.length / LISTINGS_PER_OWNER));
     const owned = rows.flatMap((row, index) =>
-      ownedBy(owners[index % owners.length], [{ ...row, localityKey: 'outdated' }]),
+      ownedBy(owners[index % owners.length], [
+        index % ONE_OUTDATED_IN ? row : { ...row, localityKey: 'outdated' },
+      ]),
     );
     await insertListings(services.db, 'listings', owned);
   }

@@ -43,7 +43,7 @@ export async function reportStalls(server, leaver) {
   }
   const requests = [search, () => server.nobody.get('/health')];
   const stages = {
-    'Start: upkeep, and reworking every listing': () => server.moveClockBy(SECOND),
+    'Start: upkeep, and reworking stored listings': () => server.moveClockBy(SECOND),
     async 'Deleting a large account'() {
       await (await server.signIn({ phone: leaver.phoneE164 })).delete('/me');
       await server.moveClockBy(SECOND);

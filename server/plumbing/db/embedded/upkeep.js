@@ -3,7 +3,7 @@
 import { sql } from 'drizzle-orm';
 import { MINUTE, SECOND } from '#domain/basics/time.js';
 
-export const ROWS_PER_VACUUM = 1000;
+export const ROWS_PER_VACUUM = 500;
 const LOG_BYTES_PER_CHECKPOINT = 256 * 1024 * 1024;
 
 const changedRows = sql`pg_stat_get_dead_tuples(oid) + pg_stat_get_ins_since_vacuum(oid)`;
