@@ -123,7 +123,7 @@ test('a tenant’s rent book says that the landlord’s number has changed hands
 
   const person = await open(tenant, 'inbox');
   await person.press(/Your landlord’s number has a new holder/);
-  await person.sees(/^Their number now belongs to someone else/);
+  await person.sees(/^The other person’s number now belongs to someone else/);
   await person.press(/^Pay/);
   await person.sees(/cannot be paid through Chaabi/);
   await person.look('rent-to-set-aside-landlord');

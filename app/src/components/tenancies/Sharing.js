@@ -34,7 +34,7 @@ function OtherParty({ tenancy: { id, role, isCreator, otherParty } }) {
       message={
         otherParty.phoneLast4
           ? `Their number ends in ${otherParty.phoneLast4}.`
-          : 'Their number now belongs to someone else. Trust no request for money from it.'
+          : 'Their account has no number for now.'
       }
     >
       {isCreator && (

@@ -26,7 +26,7 @@ function MainAction({ tenancy }) {
 }
 
 export function TenancyPage({ tenancy }) {
-  const { role, status, totals, nextDue, noticeBy, endDate } = tenancy;
+  const { role, status, totals, nextDue, noticeBy, endDate, otherParty } = tenancy;
   const [tab, setTab] = useState('book');
   const Part = PARTS[tab];
   return (
@@ -37,6 +37,12 @@ export function TenancyPage({ tenancy }) {
         {status === 'on_notice' && (
           <Notice tone="waiting" icon="calendar">
             {`${noticeBy === role ? 'You' : `The ${noticeBy}`} gave notice. The last day is ${formatDate(endDate)}.`}
+          </Notice>
+        )}
+        {otherParty?.phoneLast4 === null && (
+          <Notice tone="waiting">
+            The other person’s number now belongs to someone else. Trust no request for money from
+            it.
           </Notice>
         )}
         <NextTerm tenancy={tenancy} />
