@@ -1,3 +1,4 @@
+import { DAY, later } from '#domain/basics/time.js';
 import { unusedPhone } from '../../../dev/drivers/client.js';
 import { updateUser } from '../../../server/features/accounts/users.js';
 import { addBlock } from '../../../server/features/blocks/blocks.js';
@@ -19,7 +20,9 @@ export default [
     route: 'POST /staff/recoveries',
     expect: staffOnly(201),
     async prepare({ server, owner: { user } }) {
-      await updateUser(server.services, user.id, { weaklyProvedAt: await server.now() });
+      await updateUser(server.services, user.id, {
+        weaklyProvedAt: later(await server.now(), -3 * DAY),
+      });
       return { body: { ...CHECKED, userId: user.id, phone: unusedPhone() } };
     },
   },
