@@ -1,6 +1,7 @@
 // A block stays with the blocked person's number, so that a new account does not shed it.
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, isNull, or } from 'drizzle-orm';
 import { inBatches } from '../../plumbing/db/batches.js';
+import { users } from '../accounts/tables.js';
 import { phoneKey } from '../accounts/users.js';
 import { blocks } from './tables.js';
 
@@ -35,6 +36,13 @@ export const countBlockersOfNumber = ({ db, config }, phoneE164) =>
 /** Frees a number, and its new `holder` if they have an account. Earlier accounts stay blocked. */
 export async function liftBlocksOfNumber({ db, config }, phoneE164, holder) {
   const left = areOfNumber(config, phoneE164);
-  if (holder) await db.delete(blocks).where(and(left, eq(blocks.blockedId, holder.id)));
+  const isOfDeleted = exists(
+    db
+      .select()
+      .from(users)
+      .where(and(eq(users.id, blocks.blockedId), isNotNull(users.deletedAt))),
+  );
+  const isOfHolder = holder && eq(blocks.blockedId, holder.id);
+  await db.delete(blocks).where(and(left, or(isOfDeleted, isOfHolder)));
   await db.update(blocks).set({ blockedKey: null }).where(left);
 }
