@@ -3,7 +3,6 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { test } from 'node:test';
-import { sql } from 'drizzle-orm';
 import { DAY } from '#domain/basics/time.js';
 import { searchSchema } from '#domain/search/filters.js';
 import { users } from '../../server/features/accounts/tables.js';
@@ -11,17 +10,14 @@ import { sessions } from '../../server/features/auth/tables.js';
 import { savedSearches } from '../../server/features/saved-searches/tables.js';
 import { criteriaOf } from '../../server/features/search/criteria.js';
 import * as search from '../../server/features/search/tables.js';
-import { readConfig } from '../../server/plumbing/config.js';
-import { MIGRATIONS, NAMING, rebuildSchemaAt } from '../../server/plumbing/db/migrate.js';
-import { openDatabase } from '../../server/plumbing/db/open.js';
-import { createStorage } from '../support/storage.js';
+import { MIGRATIONS, NAMING } from '../../server/plumbing/db/migrate.js';
+import { upgradedWith } from '../support/released-schema.js';
 
 // Its ES module cannot be loaded by Node.
 const { generateDrizzleJson } = createRequire(import.meta.url)('drizzle-kit/api');
 
 const SERVER = new URL('../../server/', import.meta.url);
 const META = path.join(MIGRATIONS.migrationsFolder, 'meta');
-const RELEASED_MIGRATIONS = 4;
 
 test('the migrations make the schema; if not, run "npm run db:generate"', async () => {
   const files = readdirSync(SERVER, { recursive: true }).filter(
@@ -63,22 +59,6 @@ const RELEASED_ROWS = [
       (511, 63, 15, 0, date 'infinity', jsonb '${JSON.stringify(IN_PUNE)}'),
       (20, 36, 4, 4, '2027-03-14', '${JSON.stringify(NARROW)}')) criteria`,
 ];
-
-/** A database that held these rows in the last release, brought up to date. */
-async function upgradedWith(statements, t) {
-  const storage = await createStorage({});
-  const config = readConfig(storage.environment);
-  const released = await openDatabase(config);
-  await released.db.transaction(async (tx) => {
-    await rebuildSchemaAt(tx, RELEASED_MIGRATIONS);
-    for (const statement of statements) await tx.execute(sql.raw(statement));
-  });
-  await released.close();
-
-  const { db, close } = await openDatabase(config);
-  t.after(() => close().then(storage.remove));
-  return db;
-}
 
 test('migrations fill in the search rows and saved searches that were stored before them', async (t) => {
   const db = await upgradedWith(RELEASED_ROWS, t);
