@@ -94,6 +94,15 @@ test('a reminder says so when the home has gone off the market', async () => {
   assert.match((await visitTexts(seeker)).join(), /off the market/);
 });
 
+test('relisting a home that was taken down does not take that out of the reminder', async () => {
+  const { owner, seeker, listingId, visit } = await threadWithVisit();
+  const staff = await server.staff();
+  await staff.post(`/staff/listings/${listingId}/take-down`, { reason: 'The details are false' });
+  await owner.post(`/listings/${listingId}/submit`);
+  await moveTo(visit, EVENING_BEFORE);
+  assert.match((await visitTexts(seeker)).join(), /off the market/);
+});
+
 test('a proposed visit lapses at its time, and a confirmed one an hour later', async () => {
   const confirmed = await threadWithVisit();
   const { visit, owner } = confirmed;

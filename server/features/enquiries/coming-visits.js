@@ -40,7 +40,7 @@ async function attendTo(services, row) {
     .set({ dueAt: nextDueAt(visit, now) })
     .where(eq(proposals.id, visit.id));
   if (!isWorthReminding(visit, now)) return;
-  const variant = listing.status === 'closed' ? 'off_market' : undefined;
+  const variant = summaryOf(listing).status === 'closed' ? 'off_market' : undefined;
   await tell(services, SIDES, row, { kind: 'visit_reminder', variant });
 }
 
