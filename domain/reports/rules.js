@@ -14,6 +14,9 @@ export const REPORT_REASONS = {
 /** Those, and what the server reports by itself. */
 export const REPORT_KINDS = { ...REPORT_REASONS, edited_text: 'Phone or brokerage edited in' };
 
+/** These accuse a person, so they still need deciding once that person has deleted their account. */
+export const ACCUSATIONS = ['broker', 'scam', 'abuse'];
+
 export const REPORT_STATES = {
   open: { label: 'Open', tone: 'waiting' },
   dismissed: { label: 'Dismissed', tone: 'neutral' },

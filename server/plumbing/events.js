@@ -3,6 +3,8 @@ const EVENTS = {
   /** A right code has been given. Announced outside any transaction; a reaction may refuse. */
   signingIn: ['phoneE164', 'answer'],
   signedIn: ['user'],
+  /** Comes first in a deletion, while all that the account has can still be read. */
+  accountDeleting: ['user'],
   /** `removeFile(key)` erases a stored file once the deletion has committed. */
   accountDeleted: ['user', 'removeFile'],
   /** `formerPhone` is null for an account that had no number. */

@@ -61,7 +61,8 @@ async function actAsOwner(member, other) {
   await other.put(`/shortlist/${live.id}`);
   await other.post(`/listings/${live.id}/enquiries`, { text: 'Is it free?' });
   await other.post(`/listings/${live.id}/reveal-phone`);
-  await other.post(`/listings/${live.id}/reports`, { reason: 'broker', note: `${name} is one` });
+  const complaint = { reason: 'broker', note: `${name} is one` };
+  const report = await other.post(`/listings/${live.id}/reports`, complaint);
   await payAndSettle(server, other, { listingId: live.id });
   await bookingIn(
     'requested',
@@ -70,7 +71,7 @@ async function actAsOwner(member, other) {
   );
   const [cover, ...unshared] = live.photos;
   unshared.push(...rejected.photos, ...draft.photos, ...(await uploadPhotos(member, 1)));
-  return { cover, unshared };
+  return { cover, unshared, report };
 }
 
 async function actAsSeeker(member, other) {
@@ -142,7 +143,7 @@ function paymentRecords() {
 test('a person who has used every feature leaves only what the other party keeps', async () => {
   const member = await server.signIn({ phone: `+91${PERSON.phone}`, name: PERSON.name });
   const other = await server.signIn();
-  const { cover, unshared } = await actAsOwner(member, other);
+  const { cover, unshared, report } = await actAsOwner(member, other);
   const thread = await actAsSeeker(member, other);
   const tenancy = await actAsTenant(member, other);
   const openRequests = await actAsCustomer(member);
@@ -150,6 +151,7 @@ test('a person who has used every feature leaves only what the other party keeps
   assert.ok((await placesHolding(PERSON.name)).some((place) => place.endsWith('.pdf')));
 
   await member.delete('/me');
+  await staff.post(`/staff/reports/${report.id}/dismiss`);
 
   const found = {};
   for (const [detail, words] of Object.entries(PERSON)) found[detail] = await placesHolding(words);
@@ -170,6 +172,8 @@ test('a person who has used every feature leaves only what the other party keeps
     'listings',
     'messages',
     'proposals',
+    'reports',
+    'staff_actions',
     'uploads',
     'users',
   ]);
@@ -236,13 +240,17 @@ test('writes and a staff decision sent together with the deletion leave nothing'
   assert.deepEqual(await placesHolding(address), []);
 });
 
+/** These are meant to reach a deleted account. */
+const DECISIONS = /staff\/(reports\/:id\/|listings\/:id\/take-down)/;
+
 // It reads every table twice for each route, which takes minutes on the embedded database.
 test(
   'no route stores anything about an account that was deleted after the request began',
   { skip: !isOnPostgres },
   async () => {
     const writes = rows.filter(
-      ({ route, expect }) => !route.startsWith('GET') && expect.nobody === 401,
+      ({ route, expect }) =>
+        !route.startsWith('GET') && !DECISIONS.test(route) && expect.nobody === 401,
     );
     const faults = {};
     for (const row of writes) {

@@ -155,6 +155,8 @@ const LEFT_OUT = {
   'known_devices.user_id': 'Random ids; what is known of a device is with its session',
   'recent_writes.user_id': 'An hour’s copies of what other parts hold',
   'recoveries.agreed_by': 'Someone else’s request; the staff member’s part is in yourWorkAsStaff',
+  'reported_leavers.successor_id': 'Would give away a report',
+  'reported_leavers.user_id': 'Only for deleted accounts',
   'reports.user_id': 'Would give away the reporter',
   'request_keys.user_id': 'Hashes of requests whose results other parts hold',
   'reveals.owner_id': 'The seeker’s own doing',

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq, inArray, like } from 'drizzle-orm';
+import { UNNAMED } from '#domain/accounts/names.js';
 import { storedNamesSweep } from '../../server/features/accounts/stored-names.js';
+import { users } from '../../server/features/accounts/tables.js';
 import { storedTextSweep } from '../../server/features/listings/stored-text.js';
 import { listings } from '../../server/features/listings/tables.js';
 import { marks } from '../../server/plumbing/db/tables.js';
+import { holderOf, leaveUnused } from '../support/dormancy.js';
 import { approve, postListing } from '../support/listings.js';
 import { assertRefused, startServer } from '../support/server.js';
 
@@ -39,13 +42,43 @@ test('a name that carries a number or a website is a field error', async () => {
   assert.equal((await owner.patch('/me', { name: 'K.S.Rao S/o Mohan' })).name, 'K.S.Rao S/o Mohan');
 });
 
-test('such a name that is already stored is cut short, and others are left alone', async () => {
+test('such a name that is already stored is cut short for everyone else, and others are left alone', async () => {
   const broker = await server.signIn({ name: PITCH });
   const firm = await server.signIn({ name: 'M/s. Sample & Co.' });
   const id = await server.addListing(broker);
   await runAsAfterAnUpgrade(storedNamesSweep);
   assert.equal((await seeker.get(`/listings/${id}`)).ownerName, 'Broker');
   assert.equal((await firm.get('/me')).name, 'M/s. Sample & Co.');
+});
+
+test('its owner keeps such a name whole, until they change it or leave', async () => {
+  const [broker, leaver] = [
+    await server.signIn({ name: PITCH }),
+    await server.signIn({ name: PITCH }),
+  ];
+  await runAsAfterAnUpgrade(storedNamesSweep);
+  await runAsAfterAnUpgrade(storedNamesSweep);
+  assert.equal((await broker.get('/me')).name, PITCH);
+  assert.equal((await broker.patch('/me', { email: 'broker@example.com' })).name, PITCH);
+  assert.equal((await broker.get('/me/export')).profile.name, PITCH);
+
+  assert.equal((await broker.patch('/me', { name: 'Ravi' })).name, 'Ravi');
+  await leaver.delete('/me');
+  for (const { user } of [broker, leaver]) {
+    const [{ typedName }] = await db.select().from(users).where(eq(users.id, user.id));
+    assert.equal(typedName, null);
+  }
+});
+
+test('a dormant account is proved by its name as typed, and not by the stand-in for it', async () => {
+  const name = 'www.sample-homes.example';
+  const owner = await server.signIn({ name });
+  await server.addListing(owner);
+  await runAsAfterAnUpgrade(storedNamesSweep);
+  await leaveUnused(server, owner);
+  const holder = await holderOf(server, owner);
+  await assertRefused(holder.tries({ proof: { name: UNNAMED } }), 400);
+  assert.equal((await holder.signsIn({ proof: { name } })).user.name, name);
 });
 
 test('stored listings lose the numbers that were missed, and regain what was wrongly hidden', async () => {

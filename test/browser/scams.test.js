@@ -67,6 +67,36 @@ test('staff take down a listing that nobody reported, and warn of it later', asy
   assert.equal((await noticesOf(seeker, 'scam_warning')).length, 1);
 });
 
+test('staff warn of a scammer who has deleted their account, and suspend the number', async () => {
+  const { owner, seeker, id, path } = await startThread(server);
+  await owner.post(`${path}/messages`, { text: 'Send 5000 to hold it' });
+  await seeker.post(`${path}/reports`, { reason: 'scam' });
+  await owner.delete('/me');
+
+  const person = await open(staff, 'staff?queue=reports');
+  await person.press(/Deleted account/);
+  await person.sees(/^They have deleted their account/);
+  await person.sees('Send 5000 to hold it');
+  await person.look('scams-leaver');
+  await person.press('Take down');
+  await person.press(REASON);
+  await person.press('Also suspend its owner');
+  await person.press('Take listing down');
+  await person.sees('Listing taken down and account suspended');
+
+  const victim = await open(seeker, `enquiries/${id}`);
+  await victim.sees(/listing as a scam\. Send them no money/);
+  await victim.look('scams-leaver-thread');
+  await assert.rejects(signInAgain(server, owner), /403.*suspended/);
+});
+
+test('a profile says how others see a name that is no longer allowed', async () => {
+  const owner = await server.signIn({ name: 'Ravi 91234 56789' });
+  const person = await open(owner, 'profile');
+  await person.sees('Others see you as “Ravi”');
+  await person.look('profile-hidden-name');
+});
+
 test('a thread tells of a suspension, and reopens once that is lifted', async () => {
   const { owner, seeker, id } = await startThread(server);
   await staff.post(`/staff/listings/${await server.addListing(owner)}/suspend`, { reason: REASON });

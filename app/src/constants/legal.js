@@ -38,7 +38,7 @@ export const LEGAL_PAGES = {
       'Getting a copy':
         'Download my data, in Settings, gives you a file of what we keep about you. It leaves out what is private to other people, such as who has reported or blocked you, and our staff’s notes to each other.',
       'Deleting your account':
-        'You can do so from Settings, except while a payment is going through. Payment records stay for 8 years for tax purposes, with no link to your account. People you dealt with keep their copy of a conversation, of a rent book with the names and payments in it, and any agreement that you shared. A listing that was public stays as a closed one, without its address. A suspension or a block stays with your number, as a code by which we can recognise it but not read it.',
+        'You can do so from Settings, except while a payment is going through. Payment records stay for 8 years for tax purposes, with no link to your account. People you dealt with keep their copy of a conversation, of a rent book with the names and payments in it, and any agreement that you shared. A listing that was public stays as a closed one, without its address. A suspension or a block stays with your number, as a code by which we can recognise it but not read it. If you have been reported for a scam, brokering or abuse, we keep the report, that code and which payments were for the reported listing until our staff have decided. After that we keep only its reason and outcome.',
     },
   },
 };

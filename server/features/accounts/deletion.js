@@ -8,6 +8,7 @@ import { users } from './tables.js';
 const ERASED_PROFILE = {
   phoneE164: null,
   name: null,
+  typedName: null,
   email: null,
   cityId: null,
   isStaff: false,
@@ -22,6 +23,7 @@ const ERASED_PROFILE = {
 export async function deleteAccount(services, user) {
   await transaction(services, async (services) => {
     if ((await lockForDeletion(services, user.id)).deletedAt) return;
+    await announce(services, 'accountDeleting', { user });
     await notingFiles(services, (removeFile) =>
       announce(services, 'accountDeleted', { user, removeFile }),
     );

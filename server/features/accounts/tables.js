@@ -6,6 +6,8 @@ export const users = pgTable('users', {
   id: primaryId(),
   phoneE164: text('phone_e164').unique('users_phone'),
   name: text(),
+  /** A stored name that today's rules would refuse. Others see only `name`, its allowed part. */
+  typedName: text(),
   email: text(),
   cityId: text(),
   isStaff: boolean().notNull().default(false),

@@ -20,6 +20,9 @@ export const userShape = z.object({
 /** Stands for a number in limits and suspensions, which outlive its account. */
 export const phoneKey = (config, phoneE164) => keyedHash(config, 'phone', phoneE164);
 
+/** An account with no number has a key of its own, so that nothing falls on that number's new holder. */
+export const numberKeyOf = (config, { id, phoneE164 }) => phoneKey(config, phoneE164 ?? id);
+
 export const isNumberSuspended = async ({ db, config }, phoneE164) =>
   (await db.$count(suspensions, eq(suspensions.phoneKey, phoneKey(config, phoneE164)))) > 0;
 
@@ -27,6 +30,9 @@ export const withRoles = (user) => ({
   ...user,
   roles: user.isStaff ? ['user', 'staff'] : ['user'],
 });
+
+/** For answers to the user themselves, and nobody else. */
+export const withTypedName = (user) => ({ ...user, name: user.typedName ?? user.name });
 
 export async function findOrCreateUser({ db, clock }, phoneE164) {
   const [user] = await db
@@ -43,6 +49,7 @@ export async function updateUser({ db }, userId, { smsTopics = {}, ...changes })
     .update(users)
     .set({
       ...changes,
+      ...(changes.name && { typedName: null }),
       smsTopics: sql`${users.smsTopics} || ${JSON.stringify(smsTopics)}::text::jsonb`,
     })
     .where(and(eq(users.id, userId), isNull(users.deletedAt)))

@@ -6,7 +6,7 @@ import { countryOfPhone, phoneField } from '#domain/input/phone.js';
 import { invalid } from '../../plumbing/errors.js';
 import { announce } from '../../plumbing/events.js';
 import { emptyShape } from '../../plumbing/http/shapes.js';
-import { userShape } from '../accounts/users.js';
+import { userShape, withTypedName } from '../accounts/users.js';
 import { callerOf } from './callers.js';
 import { redeemCode, sendCode } from './codes.js';
 import { deviceOf, deviceTokenOf } from './devices.js';
@@ -26,7 +26,7 @@ const withoutTheToken = (app) => ({
   keep: ({ token }) => app.jwt.decode(token),
   async rebuild(claims) {
     const token = app.jwt.sign(claims);
-    const user = await app.userOfToken(token);
+    const user = withTypedName(await app.userOfToken(token));
     return { token, user, deviceToken: deviceTokenOf(app.services.config, user.deviceId) };
   },
 });
@@ -87,7 +87,7 @@ export function authRoutes(app, services) {
       const { user, session } = await startSession(services, phoneE164, deviceOf(request));
       return {
         token: signToken(app, { user, session }),
-        user,
+        user: withTypedName(user),
         deviceToken: deviceTokenOf(services.config, session.deviceId),
       };
     },

@@ -49,12 +49,12 @@ async function openSession(services, user, { deviceTokens, deviceName }) {
  */
 export const startSession = (services, phoneE164, device = {}) =>
   transaction(services, async (services) => {
-    // This locks the account, so a suspension either ends this session or is seen just below.
+    // These take the locks that a suspension does, so it either ends this session or is seen below.
     const user = await findOrCreateUser(services, phoneE164);
+    await announce(services, 'signedIn', { user });
     if (await isNumberSuspended(services, phoneE164)) {
       throw notAllowed('This account has been suspended', 'suspended');
     }
-    await announce(services, 'signedIn', { user });
     return { user, session: await openSession(services, user, device) };
   });
 

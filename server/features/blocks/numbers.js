@@ -7,13 +7,16 @@ import { blocks } from './tables.js';
 
 const areOfNumber = (config, phoneE164) => eq(blocks.blockedKey, phoneKey(config, phoneE164));
 
-/** Call it whenever an account gives up its number. Passing through a second frees no first. */
-export async function leaveBlocksWithNumber({ db, config }, user) {
-  if (!user.phoneE164) return;
-  await db
+/** Passing through a second number frees no first. */
+export const leaveBlocksWithKey = ({ db }, userId, blockedKey) =>
+  db
     .update(blocks)
-    .set({ blockedKey: phoneKey(config, user.phoneE164) })
-    .where(and(eq(blocks.blockedId, user.id), isNull(blocks.blockedKey)));
+    .set({ blockedKey })
+    .where(and(eq(blocks.blockedId, userId), isNull(blocks.blockedKey)));
+
+/** Call it whenever an account gives up its number. */
+export async function leaveBlocksWithNumber(services, { id, phoneE164 }) {
+  if (phoneE164) await leaveBlocksWithKey(services, id, phoneKey(services.config, phoneE164));
 }
 
 export async function inheritBlocksOfNumber({ db, config }, { user }) {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { codeField } from '#domain/accounts/accounts.js';
 import { WAIT_HOURS } from '#domain/accounts/waiting-changes.js';
 import { phoneField } from '#domain/input/phone.js';
-import { userShape } from '../accounts/users.js';
+import { userShape, withTypedName } from '../accounts/users.js';
 import { callerOf } from '../auth/callers.js';
 import { changeShape } from '../waiting-changes/routes.js';
 import { changeNumber } from './number-changes.js';
@@ -25,6 +25,10 @@ export function numberRoutes(app, services) {
         response: { 200: z.object({ user: userShape, change: changeShape.nullable() }) },
       },
     },
-    async (request) => changeNumber(services, request.user, request.body, await callerOf(request)),
+    async (request) => {
+      const caller = await callerOf(request);
+      const { user, change } = await changeNumber(services, request.user, request.body, caller);
+      return { user: withTypedName(user), change };
+    },
   );
 }

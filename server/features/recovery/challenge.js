@@ -1,6 +1,7 @@
 // What the holder of a dormant account's number must say before they are signed in.
 import { eq } from 'drizzle-orm';
 import { DORMANCY, isDormant } from '#domain/accounts/dormancy.js';
+import { UNNAMED } from '#domain/accounts/names.js';
 import { formatInstant } from '#domain/basics/time.js';
 import { isOwnName } from '#domain/recovery/own-name.js';
 import { isPastDue } from '#domain/staff/desk.js';
@@ -33,9 +34,14 @@ function progressOf({ clock }, recovery, account) {
   return `Our team will ring this number by ${formatInstant(recovery.dueAt)} to check that the account is yours, and text you what they decide.`;
 }
 
+/** Anybody could guess the stand-in for a name that cannot be shown. */
+const provingNamesOf = ({ name, typedName }) =>
+  typedName && name === UNNAMED ? [typedName] : [name, typedName];
+
 async function isProved(services, account, { name, accountLast4 }) {
   const payout = await payoutAccountOf(services, account.id);
-  return isOwnName(name, account.name) && (!payout || payout.accountNo.slice(-4) === accountLast4);
+  const isNamed = provingNamesOf(account).some((stored) => isOwnName(name, stored));
+  return isNamed && (!payout || payout.accountNo.slice(-4) === accountLast4);
 }
 
 /** The refusal is the same whichever part was wrong, and whether or not there is a payout account. */

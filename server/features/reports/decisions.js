@@ -3,13 +3,13 @@ import { outcomeOf } from '#domain/reports/penalties.js';
 import { isPartyTo } from '#domain/reports/rules.js';
 import { conflict, notFound } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
-import { accountIsDeleted } from '../accounts/belongings.js';
 import { users } from '../accounts/tables.js';
 import { notifyThoseStaying } from '../enquiries/reactions.js';
 import { selectListing } from '../listings/summary.js';
 import { actAsStaff } from '../staff/actions.js';
 import { isOpen } from './filing.js';
-import { suspendAccount } from './suspensions.js';
+import { forgetLeaverIfDecided } from './leavers.js';
+import { suspendAccount, suspendLeaver } from './suspensions.js';
 import { reports } from './tables.js';
 import { takeDownListing, withholdAsReported } from './withholding.js';
 
@@ -19,8 +19,11 @@ async function lockReported({ db }, userId) {
   return account;
 }
 
+/** Staff's words about a person go with that person's account, so a deleted one gains none. */
+const noteAbout = ({ deletedAt }, reason) => (deletedAt ? null : reason);
+
 /** Logs a decision on a report, and gives that report with its locked account. */
-async function startDecision(services, staff, id, entry) {
+async function startDecision(services, staff, id, { kind, reason }) {
   const { db } = services;
   const isThisOne = eq(reports.id, id);
   const reportedId = db.select({ id: reports.userId }).from(reports).where(isThisOne);
@@ -28,7 +31,8 @@ async function startDecision(services, staff, id, entry) {
   const [report] = await db.select().from(reports).where(isThisOne);
   if (!report) throw notFound('report');
   const ownerId = isPartyTo(report, staff) ? staff.id : account.id;
-  await actAsStaff(services, staff, { ...entry, itemId: id, ownerId });
+  const values = { note: noteAbout(account, reason) };
+  await actAsStaff(services, staff, { kind, values, itemId: id, ownerId });
   return { report, account };
 }
 
@@ -46,37 +50,50 @@ async function settle(services, matching, { status, variant = status }) {
   return settled;
 }
 
+const isOpenAbout = (account) => and(isOpen, eq(reports.userId, account.id));
+
+async function suspendOver(services, staff, { account, listingId }, reason) {
+  await (account.deletedAt ? suspendLeaver : suspendAccount)(services, staff, account, reason);
+  const others = await settle(services, isOpenAbout(account), { status: 'suspended' });
+  await withholdAsReported(services, [listingId, ...others.map((other) => other.listingId)]);
+}
+
 /** @param {import('#domain/reports/penalties.js').Penalty} penalty */
 async function penalise(services, staff, { account, listingId, report }, penalty) {
-  const openAndTheirs = and(isOpen, eq(reports.userId, account.id));
   const answered = or(
     report && eq(reports.id, report.id),
-    and(openAndTheirs, eq(reports.listingId, listingId)),
+    and(isOpenAbout(account), eq(reports.listingId, listingId)),
   );
   await settle(services, answered, {
     status: penalty.suspend || report?.status === 'suspended' ? 'suspended' : 'taken_down',
     variant: outcomeOf(penalty),
   });
-  if (penalty.takeDown) await takeDownListing(services, staff, listingId, penalty);
-  if (!penalty.suspend) return;
-  await suspendAccount(services, staff, account, penalty.reason);
-  const others = await settle(services, openAndTheirs, { status: 'suspended' });
-  await withholdAsReported(services, [listingId, ...others.map((other) => other.listingId)]);
+  const { takeDown, isScam, suspend, reason } = penalty;
+  if (takeDown) {
+    await takeDownListing(services, staff, listingId, {
+      isScam,
+      reason: noteAbout(account, reason),
+    });
+  }
+  if (suspend) await suspendOver(services, staff, { account, listingId }, reason);
+  await forgetLeaverIfDecided(services, account);
 }
 
 export const dismissReport = (services, staff, id) =>
   transaction(services, async (services) => {
-    const { report } = await startDecision(services, staff, id, { kind: 'report_dismissed' });
+    const entry = { kind: 'report_dismissed' };
+    const { report, account } = await startDecision(services, staff, id, entry);
     if (report.status !== 'open') {
       throw conflict('wrong_state', 'This report has already been decided');
     }
     await settle(services, eq(reports.id, id), { status: 'dismissed' });
+    await forgetLeaverIfDecided(services, account);
   });
 
 /** Acts on a report, whether it is open or was decided long ago. */
 export const upholdReport = (services, staff, id, penalty) =>
   transaction(services, async (services) => {
-    const entry = { kind: 'report_upheld', values: { note: penalty.reason } };
+    const entry = { kind: 'report_upheld', reason: penalty.reason };
     const { report, account } = await startDecision(services, staff, id, entry);
     const { listingId } = report;
     if (penalty.takeDown && !listingId) {
@@ -91,6 +108,5 @@ export const penaliseListing = (services, staff, listingId, penalty) =>
     const [listing] = await selectListing(services, listingId);
     if (!listing?.approved) throw notFound('listing');
     const account = await lockReported(services, listing.ownerId);
-    if (account.deletedAt) throw accountIsDeleted();
     await penalise(services, staff, { account, listingId }, penalty);
   });

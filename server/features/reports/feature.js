@@ -1,4 +1,5 @@
-import { forgetReports, reportEditedText } from './filing.js';
+import { forgetReporter, reportEditedText } from './filing.js';
+import { keepOpenAccusations, noteSuccessor } from './leavers.js';
 import { penaltyRoutes } from './penalty-routes.js';
 import { countReports } from './queue.js';
 import { reportQueueRoutes, reportingRoutes, suspensionRoutes } from './routes.js';
@@ -16,7 +17,7 @@ async function listingReopened(services, event) {
 }
 
 async function accountDeleted(services, { user }) {
-  await forgetReports(services, user);
+  await forgetReporter(services, user);
   await forgetSuspendedAccount(services, user);
 }
 
@@ -27,6 +28,9 @@ export default {
     listingEdited: reportEditedText,
     listingApproved,
     listingReopened,
+    accountDeleting: keepOpenAccusations,
     accountDeleted,
+    signedIn: noteSuccessor,
+    numberChanged: noteSuccessor,
   },
 };

@@ -99,10 +99,8 @@ export async function reportEditedText(services, { listing, before }) {
 }
 
 /** What a leaver reported still matters to others, so it stays, without their name or words. */
-export async function forgetReports({ db }, user) {
-  await db.delete(reports).where(eq(reports.userId, user.id));
-  await db
+export const forgetReporter = ({ db }, user) =>
+  db
     .update(reports)
     .set({ reporterId: null, note: null, enquiryId: null, messageCount: null })
     .where(eq(reports.reporterId, user.id));
-}

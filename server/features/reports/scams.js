@@ -1,11 +1,13 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, or, sql } from 'drizzle-orm';
 import { holdLivingAccounts } from '../accounts/hold.js';
 import { addScamBlocks, removeScamBlocks } from '../blocks/blocks.js';
+import { inheritBlocksOfNumber, leaveBlocksWithKey } from '../blocks/numbers.js';
 import { enquiries } from '../enquiries/tables.js';
 import { summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
 import { notify } from '../notifications/notify.js';
 import { payments } from '../payments/tables.js';
+import { lockLeaver } from './leavers.js';
 import { reports } from './tables.js';
 import { closeThreadsOfScammer, releaseThreadsAfterClearing } from './threads.js';
 
@@ -17,9 +19,17 @@ export async function isReportedAsScam({ db }, listingId) {
 }
 
 /** The `variant` and `about` of one warning each, by the id of all who asked about it or tried to pay. */
-async function warningsAbout({ db }, listingId) {
+async function warningsAbout({ db }, listingId, unlinked = []) {
+  const unlinkedIds = unlinked
+    .filter((payment) => payment.listingId === listingId)
+    .map(({ id }) => id);
   const threads = await db.select().from(enquiries).where(eq(enquiries.listingId, listingId));
-  const attempts = await db.select().from(payments).where(eq(payments.listingId, listingId));
+  const attempts = await db
+    .select()
+    .from(payments)
+    .where(
+      or(eq(payments.listingId, listingId), sql`${payments.id} = any(${sql.param(unlinkedIds)})`),
+    );
   const paid = attempts.filter(({ status }) => !UNPAID.includes(status));
   const toPayer = ({ userId, id }, variant) => [
     userId,
@@ -32,12 +42,19 @@ async function warningsAbout({ db }, listingId) {
   ]);
 }
 
+async function blockNumberOf(services, { userId, phoneKey, successor }) {
+  await leaveBlocksWithKey(services, userId, phoneKey);
+  if (successor?.phoneE164) await inheritBlocksOfNumber(services, { user: successor });
+}
+
 /** Warns everybody who dealt with a listing, and puts them out of its owner's reach. */
 export async function warnOfScam(services, listing) {
-  const warnings = await warningsAbout(services, listing.id);
+  const leaver = await lockLeaver(services, listing.ownerId);
+  const warnings = await warningsAbout(services, listing.id, leaver?.payments);
   const staying = await holdLivingAccounts(services, [...warnings.keys()], { skipLocked: true });
   const userIds = [...staying];
   await addScamBlocks(services, userIds, listing.ownerId);
+  if (leaver) await blockNumberOf(services, leaver);
   await closeThreadsOfScammer(services, listing.ownerId, userIds);
   const values = { listing: summaryOf(listing) };
   await notify(

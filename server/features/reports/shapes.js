@@ -11,6 +11,7 @@ const PERSON_FIELDS = { userId: z.string(), userName: text, userPhone: text };
 const STANDING_FIELDS = {
   timesReported: z.int(),
   isSuspended: z.boolean(),
+  canSuspend: z.boolean().describe('Of a deleted account, only while a report about it is open'),
   isReportedAsScam: z.boolean(),
 };
 

@@ -5,6 +5,7 @@ import { users } from '../accounts/tables.js';
 import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
 import { countQueue } from '../staff/queues.js';
+import { isReportedLeaver } from './leavers.js';
 import { isReportedAsScam } from './scams.js';
 import { isSuspended } from './suspensions.js';
 import { reports } from './tables.js';
@@ -19,9 +20,15 @@ export async function reportedListings({ db }, ids) {
   return new Map(found.filter((row) => row.approved).map((row) => [row.id, shown(row)]));
 }
 
+async function canSuspend(services, userId) {
+  const [{ deletedAt }] = await services.db.select().from(users).where(eq(users.id, userId));
+  return deletedAt ? isReportedLeaver(services, userId) : !(await isSuspended(services, userId));
+}
+
 export const standingOf = async (services, { userId, listingId }) => ({
   timesReported: await countQueue(services, reports, eq(reports.userId, userId)),
   isSuspended: await isSuspended(services, userId),
+  canSuspend: await canSuspend(services, userId),
   isReportedAsScam: await isReportedAsScam(services, listingId),
 });
 

@@ -2,12 +2,14 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { conflict, notFound } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
+import { accountIsDeleted } from '../accounts/belongings.js';
 import { suspensions, users } from '../accounts/tables.js';
-import { phoneKey } from '../accounts/users.js';
+import { numberKeyOf, phoneKey } from '../accounts/users.js';
 import { signOutEverywhere } from '../auth/sessions.js';
 import { closeListingsOf } from '../listings/closing.js';
 import { notify } from '../notifications/notify.js';
 import { actAsStaff } from '../staff/actions.js';
+import { lockLeaver } from './leavers.js';
 import { suspendedAccounts } from './tables.js';
 import { closeThreadsOfSuspended, releaseThreadsAfterLift } from './threads.js';
 
@@ -15,9 +17,6 @@ const isOf = (userId) => eq(suspendedAccounts.userId, userId);
 
 export const isSuspended = async ({ db }, userId) =>
   (await db.$count(suspendedAccounts, isOf(userId))) > 0;
-
-/** An account with no number is suspended alone, so that nothing falls on that number's new holder. */
-const keyOf = (config, { id, phoneE164 }) => phoneKey(config, phoneE164 ?? id);
 
 const actOnAccount = (services, staff, userId, entry) =>
   actAsStaff(services, staff, { ...entry, itemId: userId, ownerId: userId });
@@ -36,13 +35,27 @@ export async function suspendAccount(services, staff, account, reason) {
   if (await isSuspended(services, userId)) {
     throw conflict('already_suspended', 'This account is already suspended');
   }
-  const suspension = { phoneKey: keyOf(config, account), createdAt: clock.now() };
+  const suspension = { phoneKey: numberKeyOf(config, account), createdAt: clock.now() };
   await db.insert(suspensions).values(suspension).onConflictDoNothing();
   await db.insert(suspendedAccounts).values({ ...suspension, userId, reason });
   await signOutEverywhere(services, userId);
   await closeThreadsOfSuspended(services, userId);
   await closeListingsOf(services, userId, 'suspended');
   await notify(services, { userId, kind: 'account_suspended' });
+}
+
+/** Suspends a deleted account's number, and the account that has been made with it since. */
+export async function suspendLeaver(services, staff, { id }, reason) {
+  const leaver = await lockLeaver(services, id);
+  if (!leaver) throw accountIsDeleted();
+  await actOnAccount(services, staff, id, { kind: 'account_suspended' });
+  await services.db
+    .insert(suspensions)
+    .values({ phoneKey: leaver.phoneKey, createdAt: services.clock.now() })
+    .onConflictDoNothing();
+  if (leaver.successor && !(await isSuspended(services, leaver.successor.id))) {
+    await suspendAccount(services, staff, leaver.successor, reason);
+  }
 }
 
 export const liftSuspension = (services, staff, userId) =>
@@ -60,7 +73,7 @@ export async function liftSuspensionOfNumber({ db, config }, phoneE164) {
   const key = phoneKey(config, phoneE164);
   const held = await db.select().from(suspendedAccounts).where(eq(suspendedAccounts.phoneKey, key));
   for (const { userId, createdAt } of held) {
-    const alone = { phoneKey: keyOf(config, { id: userId }), createdAt };
+    const alone = { phoneKey: numberKeyOf(config, { id: userId }), createdAt };
     await db.insert(suspensions).values(alone);
     await db.update(suspendedAccounts).set(alone).where(isOf(userId));
   }

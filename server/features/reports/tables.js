@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { suspensions, userRef } from '../accounts/tables.js';
 import { enquiries } from '../enquiries/tables.js';
@@ -55,3 +55,13 @@ export const suspendedAccounts = pgTable(
   },
   (table) => [index('suspended_accounts_in_order').on(table.createdAt, table.userId)],
 );
+
+/** What staff need of a deleted account, for as long as a report about it is open. */
+export const reportedLeavers = pgTable('reported_leavers', {
+  userId: userRef().primaryKey(),
+  phoneKey: text().notNull(),
+  /** The latest account to have had that number since. */
+  successorId: userRef(),
+  /** The `id` and `listingId` of each payment for a reported listing, a link that deletion cuts. */
+  payments: jsonb().notNull(),
+});

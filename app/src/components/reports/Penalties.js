@@ -11,7 +11,7 @@ const SUSPENSION = 'They are signed out, and their listings and enquiries close.
 const AS_SCAM = { name: 'isScam', label: 'It is a scam', hint: WARNING };
 const AND_SUSPEND = { name: 'suspend', label: 'Also suspend its owner', hint: SUSPENSION };
 
-const sheetsFor = ({ isSuspended, isReportedAsScam }) => ({
+const sheetsFor = ({ canSuspend, isReportedAsScam }) => ({
   takeDown: {
     move: 'take-down',
     title: 'Take this listing down',
@@ -24,7 +24,7 @@ const sheetsFor = ({ isSuspended, isReportedAsScam }) => ({
     ],
     schema: takeDownSchema,
     values: { isScam: isReportedAsScam, suspend: false },
-    checkboxes: isSuspended ? [AS_SCAM] : [AS_SCAM, AND_SUSPEND],
+    checkboxes: canSuspend ? [AS_SCAM, AND_SUSPEND] : [AS_SCAM],
     confirmTitle: 'Take listing down',
   },
   warn: {
@@ -34,7 +34,7 @@ const sheetsFor = ({ isSuspended, isReportedAsScam }) => ({
     suggestions: [ASKS_FOR_MONEY],
     schema: takeDownSchema,
     values: { isScam: true, suspend: false },
-    checkboxes: isSuspended ? [] : [AND_SUSPEND],
+    checkboxes: canSuspend ? [AND_SUSPEND] : [],
     confirmTitle: 'Send the warning',
   },
   suspend: {
@@ -50,11 +50,11 @@ const sheetsFor = ({ isSuspended, isReportedAsScam }) => ({
  * The penalties that are left to give a listing and its owner.
  * @param {object} props
  * @param {{ kind: 'reports' | 'listings', id: string }} props.item What the page is about.
- * @param {{ listing: ?object, isSuspended: boolean, isReportedAsScam: boolean }} props.standing
+ * @param {{ listing: ?object, canSuspend: boolean, isReportedAsScam: boolean }} props.standing
  * @param {import('react').ReactNode} [props.children] Another button, to go beside Suspend.
  */
 export function Penalties({ item, standing, onDone, children }) {
-  const { listing, isSuspended } = standing;
+  const { listing, canSuspend } = standing;
   const [penalise, { isLoading }] = usePenaliseMutation();
   const [openSheet, setOpenSheet] = useState(null);
   const opening = (name) => ({
@@ -74,12 +74,12 @@ export function Penalties({ item, standing, onDone, children }) {
 
   return (
     <>
-      {!isUp && !canWarn && isSuspended && <Notice>There is no further penalty to give.</Notice>}
+      {!isUp && !canWarn && !canSuspend && <Notice>There is no further penalty to give.</Notice>}
       {isUp && <Button {...opening('takeDown')} kind="danger" title="Take down" />}
       {canWarn && <Button {...opening('warn')} kind="danger" title="Warn of a scam" />}
-      {(!isSuspended || children) && (
+      {(canSuspend || children) && (
         <ButtonRow>
-          {!isSuspended && (
+          {canSuspend && (
             <Button {...opening('suspend')} kind="quietDanger" title="Suspend" className="grow" />
           )}
           {children}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { DELETED_ACCOUNT } from '#domain/accounts/accounts.js';
 import { placeText } from '#domain/listings/wording.js';
 import { REPORT_KINDS, isPartyTo } from '#domain/reports/rules.js';
 import { useUser } from '../../hooks/useUser';
@@ -13,12 +14,12 @@ const EMPTY = {
   message: 'Reports of listings and people arrive here, earliest deadline first.',
 };
 
-const faceOf = ({ enquiryId, listing, userName, note }) =>
+const faceOf = ({ enquiryId, listing, userName, userPhone, note }) =>
   listing && !enquiryId
     ? { photo: listing.photo, title: listing.title, detail: note ?? placeText(listing) }
     : {
         icon: 'user',
-        title: userName ?? 'Unnamed account',
+        title: userName ?? (userPhone ? 'Unnamed account' : DELETED_ACCOUNT),
         detail: note ?? 'Reported in a thread',
       };
 

@@ -25,7 +25,7 @@ export function ReportRow({ report: { id, reason, note, status, userName, create
           </Text>
         )}
         <Text variant="caption" color="muted">
-          {`About ${userName ?? 'an unnamed account'} · ${formatDay(createdAt)}`}
+          {`About ${userName ?? 'an unnamed or deleted account'} · ${formatDay(createdAt)}`}
         </Text>
       </View>
       <Icon name="chevron-right" color="outline" />

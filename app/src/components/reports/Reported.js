@@ -7,7 +7,8 @@ import { ContactRow, Card, Fact, Pill, Section, Text } from '../kit';
 import { ListingRow } from '../shared/listings/ListingRow';
 
 export function ReportedPerson({ standing }) {
-  const { userName, userPhone, listing, timesReported, isSuspended } = standing;
+  const { userName, userPhone, listing, timesReported, isSuspended, canSuspend } = standing;
+  const hasLeft = !userName && !userPhone;
   return (
     <Card isOutlined>
       <View className="-my-3">
@@ -15,6 +16,12 @@ export function ReportedPerson({ standing }) {
       </View>
       <Fact label="Reports about them" value={formatQueueCount(timesReported)} />
       {isSuspended && <Pill tone="bad" icon="user-x" label="Suspended" />}
+      {hasLeft && canSuspend && (
+        <Text color="label">
+          They have deleted their account. Their number can be suspended only while a report about
+          them is open.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -30,6 +30,7 @@ const WHAT_STAYS = [
   'A rent book that you shared, with the names, address and rent payments in it',
   'The title, facts, rough pin and cover photo of a listing that was public, without its address',
   'Any report that you made, without your name or note',
+  'A report that accuses you of a scam, brokering or abuse, which our team will still decide',
   'A suspension, other people’s blocks and today’s limits, should this number sign up again',
 ];
 

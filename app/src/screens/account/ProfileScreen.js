@@ -2,13 +2,25 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { formatPhone, isStaff } from '#domain/accounts/accounts.js';
+import { allowedPartOf } from '#domain/accounts/names.js';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { MenuGroup, MenuLink } from '../../components/account/ProfileMenu';
-import { Avatar, Body, Row, Screen, Text, useConfirm } from '../../components/kit';
+import { Avatar, Body, Notice, Row, Screen, Text, useConfirm } from '../../components/kit';
 import { shadows } from '../../constants/theme';
 import { useUser } from '../../hooks/useUser';
 import { ProfileDetailsSheet } from '../../modals/ProfileDetailsSheet';
 import { endSession } from '../../redux/session';
+
+function NameNotice({ name }) {
+  const shown = allowedPartOf(name);
+  if (shown === name) return null;
+  return (
+    <Notice tone="info" title={`Others see you as “${shown}”`}>
+      A name cannot hold a phone number, a website or a sales pitch. Change yours to have all of it
+      shown.
+    </Notice>
+  );
+}
 
 export function ProfileScreen() {
   const dispatch = useDispatch();
@@ -38,6 +50,7 @@ export function ProfileScreen() {
           </Text>
           <Text color="muted">{formatPhone(user.phoneE164)}</Text>
         </View>
+        <NameNotice name={user.name} />
         {isStaff(user) && (
           <MenuGroup title="Staff">
             <MenuLink icon="shield" title="Staff desk" to="StaffDesk" />

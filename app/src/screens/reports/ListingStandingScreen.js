@@ -7,11 +7,10 @@ import { useUser } from '../../hooks/useUser';
 import { useAllReportsInfiniteQuery, useListingStandingQuery } from '../../redux/api/reportsApi';
 
 function Decisions({ standing }) {
-  const { userId, userName, userPhone, listing } = standing;
+  const { userId, listing } = standing;
   if (useUser().id === userId) {
     return <Notice tone="info">This listing is yours, so a colleague must handle it.</Notice>;
   }
-  if (!userPhone && !userName) return <Notice>Its owner has deleted their account.</Notice>;
   return <Penalties item={{ kind: 'listings', id: listing.id }} standing={standing} />;
 }
 

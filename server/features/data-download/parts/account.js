@@ -1,5 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 import { users } from '../../accounts/tables.js';
+import { withTypedName } from '../../accounts/users.js';
 import { addresses } from '../../addresses/tables.js';
 import { listSessions } from '../../auth/signed-in.js';
 import { sessions } from '../../auth/tables.js';
@@ -9,7 +10,9 @@ import { recoveries } from '../../recovery/tables.js';
 import { waitingChanges } from '../../waiting-changes/tables.js';
 import { allBut, eachPage, only, ownRows } from './reading.js';
 
-export const profileOf = only(...Object.keys(getTableColumns(users)));
+const PROFILE = Object.keys(getTableColumns(users)).filter((name) => name !== 'typedName');
+
+export const profileOf = (user) => only(...PROFILE)(withTypedName(user));
 
 export const ACCOUNT_PARTS = {
   devices: {
