@@ -62,6 +62,7 @@ async function bargain(tenant, landlord, startDate) {
   await landlord.fill('Monthly rent', '28k');
   await landlord.press('Send offer');
   await tenant.press('Accept offer');
+  await tenant.press('Yes, accept it');
 }
 
 async function payToken(tenant) {

@@ -82,6 +82,7 @@ test('two open browsers talk, fix a visit and settle on terms', async () => {
   await landlord.fill('Monthly rent', '28500');
   await landlord.press('Send offer');
   await tenant.press('Accept offer');
+  await tenant.press('Yes, accept it');
   await tenant.sees('Pay token');
   await tenant.look('enquiries-thread-accepted');
   await landlord.press('Offer accepted');

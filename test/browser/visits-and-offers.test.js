@@ -93,6 +93,25 @@ test('accepted terms lead to the token and the agreement, during a change and on
   }
 });
 
+test('accepting an offer asks first, and never accepts its replacement', async () => {
+  const { owner, seeker, id, path } = await startThread(server);
+  const { offer } = await usualTerms(server);
+  await seeker.post(`${path}/offers`, offer);
+  const person = await open(owner, `enquiries/${id}`);
+  await person.press('Accept offer');
+  await person.sees('Accept this offer?');
+  await person.look('enquiries-offer-accept');
+  await seeker.post(`${path}/offers`, { ...offer, price: offer.price - 5000 });
+  await person.press('Yes, accept it');
+  await person.sees('This offer has been replaced by a newer one');
+  assert.equal((await owner.get(path)).agreedOffer, null);
+
+  await person.press('Accept offer');
+  await person.press('Yes, accept it');
+  await person.sees('Request agreement');
+  assert.equal((await owner.get(path)).agreedOffer.price, offer.price - 5000);
+});
+
 test('an offer refuses a token above its price, and asks about one that looks like a slip', async () => {
   const { seeker, id } = await startThread(server, {
     listing: { purpose: 'sale', price: 90_00_000 },

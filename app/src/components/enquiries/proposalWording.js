@@ -52,7 +52,10 @@ export const PROPOSAL_WORDING = {
     stillAgreed: 'Still accepted',
     toAnswer: 'Offer to answer',
     pending: 'Offer pending',
-    accept: { button: 'Accept offer' },
+    accept: {
+      button: 'Accept offer',
+      question: { title: 'Accept this offer?', confirmTitle: 'Yes, accept it' },
+    },
     decline: {
       button: 'Decline offer',
       question: { title: 'Decline this offer?', confirmTitle: 'Yes, decline it' },
