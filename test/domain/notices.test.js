@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { TOPICS } from '#domain/accounts/topics.js';
@@ -6,6 +7,7 @@ import { NOTICES, noticeText, valuesToStore } from '#domain/notices/catalogue.js
 import { placeholdersIn } from '#domain/notices/sentences.js';
 import { MAX_SMS_LENGTH, fitForSms } from '#domain/notices/sms-text.js';
 import { actionValuesToStore, describeAction } from '#domain/notices/staff-actions.js';
+import { STORED_KINDS, kindsInUse } from '../support/releases.js';
 
 test('every kind and variant has a title, a body, a topic, a screen and a kind for each value', () => {
   for (const [kind, entry] of Object.entries(NOTICES)) {
@@ -72,4 +74,13 @@ test('a link stays whole in a text of any length, whatever digits it has', () =>
     assert.doesNotMatch(text.replace(link, ''), /\d{6}/);
   });
   fc.assert(property, { seed: 1 });
+});
+
+test('whatever a release has stored can still be worded', () => {
+  const today = kindsInUse();
+  for (const [kind, stored] of Object.entries(JSON.parse(readFileSync(STORED_KINDS, 'utf8')))) {
+    assert.ok(today[kind], `${kind} has left the catalogue`);
+    const lacking = today[kind].filter((name) => ![...stored, 'person'].includes(name));
+    assert.deepEqual(lacking, [], kind);
+  }
 });

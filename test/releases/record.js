@@ -9,7 +9,13 @@ import { startBrowser } from '../support/browser.js';
 import { chaabi } from '../support/commands.js';
 import { approve, postListing } from '../support/listings.js';
 import { loadPermissionRows, prepareCall } from '../support/permission-rows.js';
-import { LEFT_ON_PHONE, RELEASES, storedReleases } from '../support/releases.js';
+import {
+  LEFT_ON_PHONE,
+  RELEASES,
+  STORED_KINDS,
+  kindsInUse,
+  storedReleases,
+} from '../support/releases.js';
 
 const version = `format-${storedReleases().length + 1}`;
 const output = (name) => path.join(RELEASES, version, name);
@@ -60,6 +66,7 @@ async function leaveThingsOnPhone() {
 test(`record what ${version} stores`, async () => {
   // Fails if the folder exists: a release's data is never rewritten.
   mkdirSync(output(''));
+  writeFileSync(STORED_KINDS, JSON.stringify(kindsInUse()));
   const reads = await callEveryRoute();
   writeFileSync(output('phone.json'), JSON.stringify(await leaveThingsOnPhone()));
 
