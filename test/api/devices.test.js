@@ -79,6 +79,28 @@ test('one device is signed out, and then all the others', async () => {
   await bystander.get('/me');
 });
 
+test('a stolen token cannot sign the owner out each time that they come back', async () => {
+  const phone = unusedPhone();
+  const thief = await signInOn(phone, { deviceName: 'Stolen' });
+  await server.moveClockBy(HOUR);
+  const [one, other] = [await signInOn(phone), await signInOn(phone)];
+  const idOf = async (client) => (await devicesOf(client)).find(({ isCurrent }) => isCurrent).id;
+  await thief.delete(`/me/sessions/${await idOf(one)}`);
+  await thief.post('/auth/sign-out-others');
+  await assertRefused(other.request('GET', '/me'), 401);
+
+  await server.moveClockBy(MINUTE);
+  const owner = await signInOn(phone);
+  for (const attempt of [
+    ['POST', '/auth/sign-out-others'],
+    ['DELETE', `/me/sessions/${await idOf(owner)}`],
+  ]) {
+    await assertRefused(thief.request(...attempt), 409, { code: 'code_needed' });
+  }
+  await owner.post('/auth/sign-out-others');
+  await assertRefused(thief.request('GET', '/me'), 401);
+});
+
 test('each new device but the first is announced, by text too though alerts are off', async () => {
   const phone = unusedPhone();
   await setStaff(server.services, phone, true);

@@ -54,6 +54,23 @@ test('a member hears of a new device, signs it out, and then all the others', as
   await other.sees('Send code');
 });
 
+test('signing out a device that has come back asks for a code', async () => {
+  const member = await server.signIn();
+  await member.post('/auth/sign-out-others');
+  await server.moveClockBy(HOUR);
+  const intruder = await signInOn('Galaxy A14', member);
+  const person = await open(member, 'profile');
+  await person.press('Settings');
+  await person.tap(person.text('Signed-in devices'));
+  await person.press('Sign out Galaxy A14');
+  await person.press('Yes, sign it out');
+  await person.sees(/^Sent to/);
+  await person.look('sign-out-code');
+  await person.fill('Code', await server.codeSentTo(member.user.phoneE164));
+  await person.sees('You are signed in on this device only.');
+  await assertRefused(intruder.request('GET', '/me'), 401);
+});
+
 test('a phone stays known to each number that has used it, without keeping the numbers', async () => {
   const [member, relative] = [await server.signIn(), await server.signIn()];
   const person = await open(server.nobody);

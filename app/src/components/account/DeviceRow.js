@@ -4,9 +4,11 @@ import { useNow } from '../../hooks/useNow';
 import { useSignOutDeviceMutation } from '../../redux/api/devicesApi';
 import { withToast } from '../../services/toasts';
 import { Avatar, Button, Pill, Row, useConfirm, useIsTextLarge } from '../kit';
+import { useWithFreshCode } from '../shared/codes/FreshCode';
 
 function SignOutButton({ device: { id, name } }) {
   const confirm = useConfirm();
+  const withFreshCode = useWithFreshCode();
   const [signOut, { isLoading }] = useSignOutDeviceMutation();
 
   async function askAndSignOut() {
@@ -16,7 +18,11 @@ function SignOutButton({ device: { id, name } }) {
       confirmTitle: 'Yes, sign it out',
       isDestructive: true,
     });
-    if (isSure) await withToast(signOut(id), 'That device is signed out');
+    if (!isSure) return;
+    await withToast(
+      withFreshCode(() => signOut(id)),
+      'That device is signed out',
+    );
   }
 
   return (

@@ -1,11 +1,13 @@
 import { DeviceRow } from '../../components/account/DeviceRow';
 import { BottomBar, Button, PagedList, Screen, Text, useConfirm } from '../../components/kit';
+import { useWithFreshCode } from '../../components/shared/codes/FreshCode';
 import { itemsOf } from '../../redux/api/api';
 import { useDevicesInfiniteQuery, useSignOutOthersMutation } from '../../redux/api/devicesApi';
 import { withToast } from '../../services/toasts';
 
 export function DevicesScreen() {
   const confirm = useConfirm();
+  const withFreshCode = useWithFreshCode();
   const devices = useDevicesInfiniteQuery();
   const [signOutOthers, { isLoading }] = useSignOutOthersMutation();
   const hasOthers = itemsOf(devices.currentData).some(({ isCurrent }) => !isCurrent);
@@ -17,7 +19,7 @@ export function DevicesScreen() {
       confirmTitle: 'Yes, sign them out',
       isDestructive: true,
     });
-    if (isSure) await withToast(signOutOthers(), 'All other devices are signed out');
+    if (isSure) await withToast(withFreshCode(signOutOthers), 'All other devices are signed out');
   }
 
   return (
