@@ -3,7 +3,7 @@ import { HOUR } from '../basics/time.js';
 export const WAIT_HOURS = 48;
 export const CHANGE_WAIT = WAIT_HOURS * HOUR;
 
-/** Each one sends texts that no budget holds back. */
+/** Fewer than a number's allowance of warnings, so that asking in a loop cannot silence one. */
 export const CHANGES_A_DAY = 5;
 
 /** What someone who has taken an account would change first, and so what must wait. */

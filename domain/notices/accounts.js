@@ -59,6 +59,7 @@ const PAYOUT_NOTICES = noticeKinds(
     payouts_paused: {
       title: 'Payments to you are paused',
       body: 'Nobody can pay the account ending in {last4} through Chaabi until you resume payments.',
+      sms: 'Payments to the account ending in {last4} are paused. Check that account under Get paid.',
     },
   },
 );

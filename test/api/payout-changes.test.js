@@ -104,6 +104,7 @@ test('any device can pause payments, and resuming needs a fresh code', async () 
     code: 'owner_unavailable',
   });
   assert.match(message, /paused/);
+  assert.equal((await textsTo(server, landlord, /are paused/)).length, 1);
 
   await assertRefused(landlord.request('POST', `${PATH}/resume`), 409, { code: 'code_needed' });
   await server.confirm(landlord);

@@ -90,6 +90,27 @@ test('texts and a digest that the provider refused use up no allowance', async (
   assert.equal(await afterAnOutage(DAY), 11);
 });
 
+test('a warning outlasts an outage, but is not tried for ever', async (t) => {
+  async function warningsAfterAnOutageOf(days) {
+    const member = await server.signIn();
+    const send = t.mock.method(server.services.sms, 'send', () =>
+      Promise.reject(new Error('Down')),
+    );
+    await tell(server, member, 'account_given_back');
+    for (let day = 0; day < days; day += 1) {
+      if (day > 0) await server.moveClockTo(await tomorrowAt('10:00'));
+      for (let tries = 0; tries < SMS_TRIES.most; tries += 1) {
+        await server.moveClockBy(SMS_TRIES.apart);
+      }
+    }
+    send.mock.restore();
+    await server.moveClockTo(await tomorrowAt('10:00'));
+    return countTo(member);
+  }
+  assert.equal(await warningsAfterAnOutageOf(1), 1);
+  assert.equal(await warningsAfterAnOutageOf(3), 0);
+});
+
 test('one customer texts a number with no account three times a day', async () => {
   const [pest, landlord, otherPhone] = [
     await server.signIn(),

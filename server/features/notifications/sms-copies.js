@@ -1,6 +1,7 @@
 import { eq, exists, inArray, lte } from 'drizzle-orm';
 import { isDormant } from '#domain/accounts/dormancy.js';
 import { isWarning, wantsTexts } from '#domain/accounts/topics.js';
+import { CHANGE_WAIT } from '#domain/accounts/waiting-changes.js';
 import { nextIstMidnight } from '#domain/basics/time.js';
 import { topicOf } from '#domain/notices/catalogue.js';
 import { textOfNotice } from '#domain/notices/sms-text.js';
@@ -55,9 +56,13 @@ async function trySending(services, claimed) {
   return copies.map((copy) => ({ ...copy, ...outcomes[due.indexOf(copy)] }));
 }
 
-function nextStepOf(copy) {
+/** A number that the provider always refuses is given up once the warning could stop nothing. */
+const isWorthAnotherDay = ({ status, createdAt }, tomorrow) =>
+  status === 'over_budget' || (status === 'failed' && tomorrow - createdAt < CHANGE_WAIT);
+
+function nextStepOf(copy, tomorrow) {
   if (willBeRetried(copy)) return 'retry';
-  if (copy.status === 'over_budget' && isWarning(topicOf(copy))) return 'tomorrow';
+  if (isWarning(topicOf(copy)) && isWorthAnotherDay(copy, tomorrow)) return 'tomorrow';
   return ['over_budget', 'over_allowance', 'dormant'].includes(copy.status) ? 'digest' : 'none';
 }
 
@@ -66,7 +71,8 @@ export const sendSmsCopies = (services) =>
   whileMore(services, async () => {
     const tomorrow = nextIstMidnight(services.clock.now());
     const copies = await trySending(services, await claimDueCopies(services));
-    const needing = (...steps) => copies.filter((copy) => steps.includes(nextStepOf(copy)));
+    const needing = (...steps) =>
+      copies.filter((copy) => steps.includes(nextStepOf(copy, tomorrow)));
     await oweDigests(
       services,
       needing('digest').map(({ userId }) => userId),
