@@ -113,7 +113,7 @@ test('Resend empties the box, and the new code signs in though its first answer 
   await person.fill('Code', await server.codeSentTo(phone));
   await person.sees('That code is wrong or has expired');
   await person.press(/^Resend code$/);
-  await person.sees('We sent a new code');
+  await person.sees('We sent the code again');
   await person.seesNo('That code is wrong or has expired');
 
   await loseAnswer(person, '**/auth/verify');

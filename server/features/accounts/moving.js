@@ -7,7 +7,10 @@ import { users } from './tables.js';
 import { isNumberSuspended, withRoles } from './users.js';
 
 const numberUnavailable = () =>
-  conflict('number_unavailable', 'That number already has an account, or cannot be used on Chaabi');
+  conflict(
+    'number_unavailable',
+    'That number already has an account, or cannot be used on Chaabi. Its holder can free it by signing in with it and deleting that account.',
+  );
 
 /** The refusal tells something of a number, so it is only for its proven holder and for staff. */
 export async function requireFreeNumber(services, phoneE164) {

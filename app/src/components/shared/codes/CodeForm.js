@@ -14,7 +14,7 @@ function ResendButton({ phoneE164, onSent }) {
   const secondsLeft = Math.round((SIGN_IN.resendAfter - (useNow(SECOND) - sentAt)) / SECOND);
 
   async function resend() {
-    if (!(await withToast(sendCode({ phone: phoneE164 }), 'We sent a new code'))) return;
+    if (!(await withToast(sendCode({ phone: phoneE164 }), 'We sent the code again'))) return;
     setSentAt(serverNow());
     onSent();
   }
