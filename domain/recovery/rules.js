@@ -26,11 +26,14 @@ export const RECOVERY_LIFECYCLE = {
 export const STANDINGS = {
   in_use: { label: 'In use', tone: 'good' },
   recovered: { label: 'Recovered lately', tone: 'info' },
+  moved: { label: 'Changed number lately', tone: 'info' },
   dormant: { label: 'Unused', tone: 'waiting' },
   set_aside: { label: 'Set aside', tone: 'neutral' },
 };
 
 export const canGiveBack = ({ standing }) => standing !== 'in_use';
+
+export const mayBeInWrongHands = ({ standing }) => ['recovered', 'moved'].includes(standing);
 
 export const vouchSchema = z.strictObject({
   note: field.text({ missing: 'Say how you checked', max: 500, multiline: true }),

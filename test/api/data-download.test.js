@@ -14,6 +14,7 @@ import { approve, postListing } from '../support/listings.js';
 import { addPayee, addPayoutAccount, payAndSettle } from '../support/payments.js';
 import { assertRefused, startServer } from '../support/server.js';
 import { payRent, shareTenancy } from '../support/tenancies.js';
+import { newNumber } from '../support/waiting-changes.js';
 
 const server = await startServer();
 
@@ -61,6 +62,7 @@ async function dealWithEachOther() {
   await seeker.post('/loans', LOAN);
   await seeker.post(`/listings/${listingId}/reports`, { reason: 'broker', note: SEEKER.note });
   await seeker.post(`${path}/block`);
+  seeker.user = (await seeker.post('/me/number', await newNumber(server))).user;
   await server.db.insert(recoveries).values({
     userId: owner.user.id,
     status: 'refused',

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE } from '#domain/basics/time.js';
+import { DAY, HOUR, MINUTE } from '#domain/basics/time.js';
 import { unusedPhone } from '../../dev/drivers/client.js';
 import { dormantMember, holderOf, leaveUnused, lockOut } from '../support/dormancy.js';
 import { startThread } from '../support/enquiries.js';
-import { addPayoutAccount } from '../support/payments.js';
+import { addPayoutAccount, tryToPay } from '../support/payments.js';
 import { noticesOf, textsTo } from '../support/reports.js';
 import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
-import { payRent, shareTenancy } from '../support/tenancies.js';
-import { waitOutChanges } from '../support/waiting-changes.js';
+import { payRent, rentFor, shareTenancy } from '../support/tenancies.js';
+import { newNumber, waitOutChanges } from '../support/waiting-changes.js';
 
 const server = await startServer();
 const [first, second] = [await server.staff(0), await server.staff(1)];
@@ -126,6 +126,29 @@ test('an account whose name was guessed can be taken from the guesser, whose pay
   assert.equal((await back.get('/me/payout-account')).account, null);
 });
 
+for (const isOldNumberLost of [true, false]) {
+  const means = isOldNumberLost ? 'a stolen token' : 'a code that was given away';
+  test(`an account moved with ${means} is found by its old number, and its rent is held`, async () => {
+    const [thief, tenant] = [await server.signIn(), await server.signIn()];
+    await addPayoutAccount(thief);
+    const tenancy = await shareTenancy(server, thief, tenant, { role: 'landlord' });
+    await thief.post('/me/number', await newNumber(server, { isOldNumberLost }));
+    await waitOutChanges(server);
+    await server.confirm({ ...thief, user: await thief.get('/me') });
+    await addPayoutAccount(thief);
+    await waitOutChanges(server);
+    const { account } = await thief.get('/me/payout-account');
+
+    const { id, phoneE164: phone } = thief.user;
+    assert.equal((await lookUp(thief)).accounts[0]?.id, id);
+    await second.post(`/staff/recoveries/${(await propose(thief, phone)).body.id}/agree`, CHECKED);
+    await assertRefused(thief.request('GET', '/me'), 401);
+    assert.equal((await server.signIn({ phone })).user.id, id);
+    const rent = { ...rentFor(tenancy, 0), payoutAccountId: account.id };
+    await assertRefused(tryToPay(tenant, rent), 409, { code: 'owner_unavailable' });
+  });
+}
+
 test('a block stays with the number until staff clear it', async () => {
   const { owner, seeker, listingId, path } = await startThread(server);
   await owner.post(`${path}/block`);
@@ -173,4 +196,19 @@ test('suspending an account that was set aside does not touch the number’s new
 
   await newcomer.get('/me');
   assert.equal((await lookUp(owner)).isSuspended, false);
+});
+
+test('the number that an account left is forgotten after 90 days, or with the account', async () => {
+  const [mover, leaver] = [await server.signIn(), await server.signIn()];
+  for (const member of [mover, leaver]) await member.post('/me/number', await newNumber(server));
+  await leaver.delete('/me');
+  async function accountsOn({ user }) {
+    const staff = await server.newStaff();
+    return (await staff.get(`/staff/numbers?phone=${user.phoneE164.slice(3)}`)).accounts.length;
+  }
+  assert.equal(await accountsOn(leaver), 0);
+  await server.moveClockBy(89 * DAY);
+  assert.equal(await accountsOn(mover), 1);
+  await server.moveClockBy(DAY);
+  assert.equal(await accountsOn(mover), 0);
 });

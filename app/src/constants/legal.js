@@ -32,7 +32,7 @@ export const LEGAL_PAGES = {
       'Location and photos':
         'Your location is used only if you allow it, to find homes near you or to place a pin. We strip location and camera tags from every photo.',
       'Changing your number or payout account':
-        'While a change waits, we keep the new number or account, and our staff see its last four digits. We keep those digits and the outcome for 90 days. Your tenants are told when your payout account changes.',
+        'While a change waits, we keep the new number or account, and our staff see its last four digits. We keep those digits and the outcome for 90 days. For as long, we can recognise a number that your account has left, so that staff can undo a move that was not yours. Your tenants are told when your payout account changes.',
       'If your number changes hands':
         'After 90 days without use, signing in also needs your name and your payout account’s last four digits. If that fails, our staff see your email, your payout account’s bank and holder, and who shares a rent book with you, and may ring them. If the number’s new holder starts afresh, we tell the people you dealt with, keep your account for a year in case you ask for it, and then delete it.',
       'Getting a copy':

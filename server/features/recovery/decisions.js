@@ -1,13 +1,14 @@
 import { eq, inArray } from 'drizzle-orm';
 import { isSetAside } from '#domain/accounts/dormancy.js';
 import { countryOfPhone } from '#domain/input/phone.js';
-import { RECOVERY_LIFECYCLE, canGiveBack } from '#domain/recovery/rules.js';
+import { RECOVERY_LIFECYCLE, canGiveBack, mayBeInWrongHands } from '#domain/recovery/rules.js';
 import { conflict, invalid, notAllowed, notFound } from '../../plumbing/errors.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { transaction } from '../../plumbing/services.js';
 import { moveAccount, requireFreeNumber } from '../accounts/moving.js';
 import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';
+import { payoutAccountOf, setPaymentsPaused } from '../payees/payout-accounts.js';
 import { isSuspended } from '../reports/suspensions.js';
 import { actAsStaff } from '../staff/actions.js';
 import { endChange } from '../waiting-changes/store.js';
@@ -23,7 +24,7 @@ import {
   wakeAccount,
 } from './store.js';
 import { recoveries } from './tables.js';
-import { standingOf } from './views.js';
+import { withStanding } from './views.js';
 
 /** A recovery changes only under its account's lock. */
 const withRecovery = (services, id, work) =>
@@ -41,6 +42,7 @@ const record = (services, staff, { id, userId }, kind, note) =>
   actAsStaff(services, staff, { kind, itemId: id, ownerId: userId, values: { note } });
 
 async function giveBack(services, account, phoneE164) {
+  const isTakenBack = mayBeInWrongHands(await withStanding(services, account));
   await shutOutEveryDevice(services, account);
   await endChange(services, { userId: account.id }, 'stopped');
   await wakeAccount(services, account);
@@ -50,6 +52,10 @@ async function giveBack(services, account, phoneE164) {
     await tellOthersOfReturn(services, account);
   }
   await notify(services, { userId: account.id, kind: 'account_given_back' });
+  // Whoever had the account may have pointed its rent at their own bank.
+  if (isTakenBack && (await payoutAccountOf(services, account.id))) {
+    await setPaymentsPaused(services, account, true);
+  }
 }
 
 export const agreeToRecovery = (services, staff, id, { note }) =>
@@ -91,7 +97,7 @@ export const proposeRecovery = (services, staff, { userId, phone, note }) =>
   transaction(services, async (services) => {
     const account = await lockAccountWhere(services, eq(users.id, userId));
     if (!account || account.deletedAt) throw notFound('account');
-    if (!canGiveBack({ standing: standingOf(services, account) })) {
+    if (!canGiveBack(await withStanding(services, account))) {
       throw conflict('account_in_use', 'This account is in use, so only its holder can move it');
     }
     if (await openRecoveryOf(services, account)) {

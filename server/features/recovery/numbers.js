@@ -11,24 +11,28 @@ import { liftSuspensionOfNumber } from '../reports/suspensions.js';
 import { actAsStaff } from '../staff/actions.js';
 import { setAside } from './setting-aside.js';
 import { lockAccountWhere } from './store.js';
-import { setAsideAccounts } from './tables.js';
+import { formerNumbers, setAsideAccounts } from './tables.js';
 import { withStanding } from './views.js';
 
 export async function lookUpNumber(services, phoneE164) {
   const { db, config } = services;
-  const formerIds = db
-    .select({ id: setAsideAccounts.userId })
-    .from(setAsideAccounts)
-    .where(eq(setAsideAccounts.phoneKey, phoneKey(config, phoneE164)));
+  const idsIn = (table) =>
+    db
+      .select({ id: table.userId })
+      .from(table)
+      .where(eq(table.phoneKey, phoneKey(config, phoneE164)));
   const accountsWhere = (where) =>
     db.select().from(users).where(where).orderBy(desc(users.createdAt));
+  const former = await accountsWhere(
+    inArray(users.id, idsIn(setAsideAccounts).union(idsIn(formerNumbers))),
+  );
   const accounts = [
     ...(await accountsWhere(eq(users.phoneE164, phoneE164))),
-    ...(await accountsWhere(inArray(users.id, formerIds))),
+    ...former.filter((account) => account.phoneE164 !== phoneE164),
   ];
   return {
     phoneE164,
-    accounts: accounts.map((account) => withStanding(services, account)),
+    accounts: await Promise.all(accounts.map((account) => withStanding(services, account))),
     isSuspended: await isNumberSuspended(services, phoneE164),
     blockedBy: await countBlockersOfNumber(services, phoneE164),
   };

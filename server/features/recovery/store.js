@@ -4,7 +4,7 @@ import { RECOVERY_LIFECYCLE, RECOVERY_TARGET_HOURS } from '#domain/recovery/rule
 import { users } from '../accounts/tables.js';
 import { forgetDevices } from '../auth/devices.js';
 import { signOutEverywhere } from '../auth/sessions.js';
-import { recoveries, setAsideAccounts } from './tables.js';
+import { formerNumbers, recoveries, setAsideAccounts } from './tables.js';
 
 export const isOpen = isNotNull(recoveries.dueAt);
 
@@ -61,5 +61,6 @@ export const stopKeepingAside = ({ db }, account) =>
 
 export async function forgetRecoveries(services, { user }) {
   await services.db.delete(recoveries).where(eq(recoveries.userId, user.id));
+  await services.db.delete(formerNumbers).where(eq(formerNumbers.userId, user.id));
   await stopKeepingAside(services, user);
 }

@@ -34,3 +34,19 @@ export const setAsideAccounts = pgTable(
     index('set_aside_accounts_by_age').on(table.createdAt),
   ],
 );
+
+/** Numbers that accounts have lately moved from, as keyed hashes. */
+export const formerNumbers = pgTable(
+  'former_numbers',
+  {
+    id: primaryId(),
+    userId: userRef().notNull(),
+    phoneKey: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('former_numbers_by_user').on(table.userId),
+    index('former_numbers_by_number').on(table.phoneKey),
+    index('former_numbers_by_age').on(table.createdAt),
+  ],
+);

@@ -7,6 +7,7 @@ import { payoutAccountOf } from '../payees/payout-accounts.js';
 import { queueDeadlines } from '../staff/deadlines.js';
 import { isPartyTo } from '../tenancies/store.js';
 import { tenancies } from '../tenancies/tables.js';
+import { hasMovedLately } from './former-numbers.js';
 import { isOpen } from './store.js';
 import { recoveries } from './tables.js';
 
@@ -14,16 +15,18 @@ const MOST_REFEREES = 3;
 
 const deadlines = queueDeadlines(recoveries);
 
-/** @returns {keyof import('#domain/recovery/rules.js').STANDINGS} */
-export function standingOf({ clock }, account) {
+/** @returns {Promise<keyof import('#domain/recovery/rules.js').STANDINGS>} */
+async function standingOf(services, account) {
+  const now = services.clock.now();
   if (isSetAside(account)) return 'set_aside';
-  if (isDormant(account, clock.now())) return 'dormant';
-  return isContestable(account, clock.now()) ? 'recovered' : 'in_use';
+  if (isDormant(account, now)) return 'dormant';
+  if (isContestable(account, now)) return 'recovered';
+  return (await hasMovedLately(services, account)) ? 'moved' : 'in_use';
 }
 
-export const withStanding = (services, account) => ({
+export const withStanding = async (services, account) => ({
   ...account,
-  standing: standingOf(services, account),
+  standing: await standingOf(services, account),
 });
 
 const select = ({ db }) =>
@@ -32,10 +35,10 @@ const select = ({ db }) =>
     .from(recoveries)
     .innerJoin(users, eq(users.id, recoveries.userId));
 
-const viewOf = (services, row) => ({
+const viewOf = async (services, row) => ({
   ...row,
   ...deadlines.of(services, row),
-  account: withStanding(services, row.account),
+  account: await withStanding(services, row.account),
 });
 
 const isWaitingIn = ({ db }, cityId) =>
@@ -54,7 +57,7 @@ export const countRecoveries = (services, { cityId }) =>
 export async function listRecoveries(services, { cityId, ...paging }) {
   const selection = { where: isWaitingIn(services, cityId), ...deadlines.earliestFirst };
   const { items, nextPage } = await pageOf(select(services), selection, paging);
-  return { items: items.map((row) => viewOf(services, row)), nextPage };
+  return { items: await Promise.all(items.map((row) => viewOf(services, row))), nextPage };
 }
 
 /** People who share a rent book with the account, and so can say who its owner is. */
@@ -82,5 +85,8 @@ async function checksOf(services, account) {
 export async function findRecovery(services, id) {
   const [row] = await select(services).where(eq(recoveries.id, id));
   if (!row) throw notFound('recovery');
-  return { ...viewOf(services, row), checks: row.dueAt && (await checksOf(services, row.account)) };
+  return {
+    ...(await viewOf(services, row)),
+    checks: row.dueAt && (await checksOf(services, row.account)),
+  };
 }

@@ -6,7 +6,7 @@ import { listSessions } from '../../auth/signed-in.js';
 import { sessions } from '../../auth/tables.js';
 import { listNotifications } from '../../notifications/inbox.js';
 import { notifications } from '../../notifications/tables.js';
-import { recoveries } from '../../recovery/tables.js';
+import { formerNumbers, recoveries } from '../../recovery/tables.js';
 import { waitingChanges } from '../../waiting-changes/tables.js';
 import { allBut, eachPage, only, ownRows } from './reading.js';
 
@@ -27,6 +27,7 @@ export const ACCOUNT_PARTS = {
     waitingChanges.userId,
     only('kind', 'status', 'last4', 'createdAt', 'dueAt'),
   ),
+  numberChanges: ownRows(formerNumbers.userId, only('createdAt')),
   recoveryRequests: ownRows(recoveries.userId, only('status', 'createdAt')),
   addresses: ownRows(addresses.userId, allBut('userId')),
   inbox: {
