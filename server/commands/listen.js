@@ -2,7 +2,7 @@ import { setFlagsFromString } from 'node:v8';
 import { SetupError } from '../plumbing/errors.js';
 import { takeOrders } from './serving/control.js';
 import { serveMetrics } from './serving/metrics-port.js';
-import { exitWhenAsked } from './serving/shutdown.js';
+import { exitWhenAsked, logAnyCrash } from './serving/shutdown.js';
 
 /** @param {string} prefix What the names of this address's two settings start with. */
 async function listenAt({ host, port }, prefix, start) {
@@ -32,6 +32,7 @@ export async function listen(app, config) {
       );
     }
     exitWhenAsked(app);
+    logAnyCrash(app);
     return await listenAt(config, '', (at) => app.listen(at));
   } catch (error) {
     await app.close();

@@ -16,8 +16,9 @@ function wordingOf(failure, depth = 0) {
 /** Why an adapter failed, in its own words but without what it was sent. It is safe to log. */
 export class AdapterError extends Error {
   constructor(failure, sent) {
-    super(maskRecognisable(maskEchoes(maskSecrets(wordingOf(failure), process.env), sent)));
-    this.code = failure?.code;
+    const mask = (text) => maskRecognisable(maskEchoes(maskSecrets(text, process.env), sent));
+    super(mask(wordingOf(failure)));
+    this.code = failure?.code && mask(String(failure.code));
   }
 }
 

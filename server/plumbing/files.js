@@ -45,9 +45,16 @@ export function filesIn(dataDir) {
   return {
     root,
     pathOf,
+    /** Counts a folder as gone if it is not there, instead of making it on first use. */
+    relyOn: (folder) => void folders.add(pathOf(folder)),
     check: () => Promise.all([...folders].map(checkWritable)),
     read: (key) => readFile(pathOf(key)),
-    remove: (key) => rm(pathOf(key), { force: true }),
+    async remove(key) {
+      const folder = path.dirname(pathOf(key));
+      // A folder that has gone may come back with the file still in it.
+      if (folders.has(folder)) await access(folder);
+      await rm(pathOf(key), { force: true });
+    },
     async write(key, bytes) {
       await makeOnce(path.dirname(pathOf(key)));
       await writeFileAtomic(pathOf(key), bytes);

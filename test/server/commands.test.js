@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { readFileSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { readFileSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -9,6 +9,7 @@ import { spawnServer } from '../../dev/drivers/server-process.js';
 import { markLocal } from '../../server/plumbing/db/marks.js';
 import { openDatabase } from '../../server/plumbing/db/open.js';
 import { chaabi, installation } from '../support/commands.js';
+import { draftListing } from '../support/listings.js';
 import { temporaryFolder } from '../support/storage.js';
 
 async function assertOneSentence(running, sentence) {
@@ -102,4 +103,37 @@ test("production refuses the local server's database", async (t) => {
   const { db, close } = await openDatabase({ dataDir: settings.DATA_DIR });
   await markLocal(db).finally(close);
   await assertOneSentence(chaabi(['serve'], settings), /holds test logins/);
+});
+
+test('a damaged embedded database is named, with the way to a restore', async (t) => {
+  const { settings, inFolder } = await installation(t, { embedded: true });
+  writeFileSync(inFolder('database/global/pg_control'), 'damaged');
+  for (const command of ['serve', 'doctor']) {
+    const { output } = await chaabi([command], settings);
+    assert.ok(output.includes(`${inFolder('database')} could not start`), output);
+    assert.match(output, /move that folder aside and restore a backup/);
+  }
+});
+
+test('a crash is logged with its cause, and without the number or the code', async (t) => {
+  const moreOfSms = `async send({ to, text }) {
+    Promise.reject(Object.assign(new Error('No credit for ' + to), { text }));
+  }`;
+  const server = await (await installation(t, { moreOfSms })).serve();
+  await server.nobody.request('POST', '/auth/otp', { phone: '9123456789' }).catch(() => {});
+  assert.equal(await server.stop(), 1);
+  assert.match(server.output(), /"No credit for •••".*"crashed"/);
+  assert.doesNotMatch(server.output(), /9123456789|text:/);
+});
+
+test('a server that starts without its photo folder is unhealthy until it is back', async (t) => {
+  const { inFolder, serve } = await installation(t);
+  const first = await serve();
+  await draftListing(await first.signIn('9123456789'));
+  await first.stop();
+  renameSync(inFolder('files/photos'), inFolder('away'));
+  const { nobody } = await serve();
+  assert.equal((await nobody.request('GET', '/health')).status, 503);
+  renameSync(inFolder('away'), inFolder('files/photos'));
+  await nobody.get('/health');
 });

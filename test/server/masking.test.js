@@ -19,6 +19,12 @@ test("a provider's reason survives, however it is thrown", () => {
   assert.equal(logged(new Error('fetch failed', { cause })), `fetch failed: ${cause.message}`);
 });
 
+test("an error's code is masked like its message", () => {
+  const codeOf = (code) => new AdapterError({ code }, [SMS]).code;
+  assert.equal(codeOf('ECONNREFUSED'), 'ECONNREFUSED');
+  assert.equal(codeOf(`REJECTED_${SMS.to}`), 'REJECTED_+•••');
+});
+
 test('what was sent is hidden when it comes back cut short, in capitals or escaped', () => {
   for (const echo of [
     SMS.text.slice(0, 31),

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { createClient } from '../../dev/drivers/client.js';
@@ -73,6 +73,32 @@ for (const [name, storage] of await bothDatabases()) {
         assert.match((await chaabi(command, settings)).output, /lacks 1 of the files/);
       }
       assert.ok(existsSync(inFolder('short/manifest.json')));
+    });
+
+    await t.test('a backup from the wrong folder fails', async () => {
+      const DATA_DIR = inFolder('elsewhere');
+      const ended = await chaabi(['backup', inFolder('astray')], { ...settings, DATA_DIR });
+      assert.deepEqual([ended.exitCode, existsSync(inFolder('astray/manifest.json'))], [1, false]);
+      assert.match(ended.output, /elsewhere.*the server's DATA_DIR/);
+    });
+
+    await server.stop();
+    const restore = (name) => chaabi(['restore', inFolder(name), '--replace'], settings);
+
+    await t.test('a restore keeps a file that its backup names and lacks', async () => {
+      const [named, stray] = [photos[0], '/photos/stray.jpg'].map((url) => inFolder(`files${url}`));
+      for (const file of [named, stray]) writeFileSync(file, 'found again');
+      assert.equal((await restore('short')).exitCode, 0);
+      assert.deepEqual([existsSync(named), existsSync(stray)], [true, false]);
+    });
+
+    await t.test('a backup that was cut short is refused without showing its rows', async () => {
+      const users = inFolder('copy/rows/users.jsonl');
+      truncateSync(users, readFileSync(users).length - 20);
+      assert.deepEqual(await restore('copy'), {
+        exitCode: 1,
+        output: `${users} has lost rows, so nothing was restored.`,
+      });
     });
   });
 }

@@ -35,5 +35,6 @@ export const copyNewFiles = (from, to) =>
     if (bytes) await to.write(key, bytes);
   });
 
-export const removeFilesNotIn = (files, kept) =>
-  mapKeys(files, (key) => has(kept, key) || files.remove(key));
+/** @param {Set<string>} spared Keys that stay although `kept` lacks them. */
+export const removeFilesNotIn = (files, kept, spared) =>
+  mapKeys(files, (key) => has(kept, key) || spared.has(key) || files.remove(key));

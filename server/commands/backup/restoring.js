@@ -8,6 +8,7 @@ import { filesIn } from '../../plumbing/files.js';
 import { keepSecret, secretIn } from '../../plumbing/secret.js';
 import { bytesIn, copyFiles, removeFilesNotIn } from './files.js';
 import { checkOf, partsOf } from './layout.js';
+import { missingFiles } from './named-files.js';
 import { loadRows } from './rows.js';
 
 // Since the backup, any session may have been ended, any code used and any change stopped.
@@ -50,6 +51,9 @@ export async function restoreBackup({ db, files, config }, backup, { removeOther
     await copyFiles(backup.copies, files);
   });
   if (!config.secret) await keepSecret(config.dataDir, backup.generatedSecret);
-  if (removeOtherFiles) await removeFilesNotIn(files, backup.copies);
+  if (removeOtherFiles) {
+    const namedButNotCopied = new Set(await missingFiles(db, backup.copies));
+    await removeFilesNotIn(files, backup.copies, namedButNotCopied);
+  }
   await db.execute(sql`vacuum analyze`);
 }

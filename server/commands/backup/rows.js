@@ -67,12 +67,18 @@ async function loadTable(tx, folder, { name, columns }) {
   return count;
 }
 
+/** PostgreSQL's class for values that it cannot read, such as a line that was cut short. */
+const isUnreadable = (error) => /^22/.test(error.cause?.code);
+
 /** Fills empty tables from `dumpRows`' files, checking them against its counts. */
 export async function loadRows(tx, folder, counts) {
   const foreignKeys = await foreignKeysIn(tx);
   for (const { drop } of foreignKeys) await tx.execute(sql.raw(drop));
   for (const table of await tablesIn(tx)) {
-    if ((await loadTable(tx, folder, table)) !== counts[table.name]) {
+    const count = await loadTable(tx, folder, table).catch((error) => {
+      if (!isUnreadable(error)) throw error;
+    });
+    if (count !== counts[table.name]) {
       throw new SetupError(`${fileOf(folder, table.name)} has lost rows, so nothing was restored.`);
     }
   }

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
 import { withSnapshot } from '../../plumbing/db/snapshot.js';
 import { SetupError } from '../../plumbing/errors.js';
 import { openFiles } from '../../plumbing/files.js';
@@ -10,6 +11,12 @@ import { bytesIn, copyNewFiles } from './files.js';
 import { checkOf, partsOf } from './layout.js';
 import { missingFiles } from './named-files.js';
 import { dumpRows } from './rows.js';
+
+/** PostgreSQL answers from any folder, so only the files show that this is the wrong one. */
+const noFilesIn = ({ dataDir }) =>
+  new SetupError(
+    `There are no photos or PDFs in ${dataDir}, so the backup is unfinished; run it with the server's DATA_DIR.`,
+  );
 
 /**
  * Copying files on both sides of the snapshot misses only one that came and went in between. Then
@@ -22,6 +29,7 @@ async function copyContents({ files, config }, folder, copies) {
       const migrations = await migrationsIn(db);
       await copyNewFiles(files, copies);
       const lost = await missingFiles(db, copies);
+      if (lost.length > 0 && !existsSync(files.root)) throw noFilesIn(config);
       if (lost.every((key) => missedBefore.has(key))) {
         return { migrations, lost, rowCounts: await dumpRows(db, partsOf(folder).rows) };
       }
@@ -57,6 +65,6 @@ export async function writeBackup({ files, config }, folder) {
     rowCounts,
     fileBytes: await bytesIn(copies),
   };
-  await writeFile(parts.manifest, `${JSON.stringify(manifest, null, 2)}\n`, { flush: true });
+  await writeFileAtomic(parts.manifest, `${JSON.stringify(manifest, null, 2)}\n`);
   return { lost };
 }

@@ -53,3 +53,11 @@ export function exitWhenAsked(app) {
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);
   whenNpmEnds(stop);
 }
+
+/** Node would print the error whole, with whatever it quotes. */
+export function logAnyCrash({ log }) {
+  process.on('uncaughtException', (err) => {
+    log.error({ err }, 'crashed');
+    process.exit(1);
+  });
+}

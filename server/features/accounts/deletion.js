@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { announce } from '../../plumbing/events.js';
 import { transaction } from '../../plumbing/services.js';
 import { lockForDeletion, startClearing } from './belongings.js';
-import { eraseNotedFiles, notingFiles } from './noted-files.js';
+import { notingFiles } from './noted-files.js';
 import { users } from './tables.js';
 
 const ERASED_PROFILE = {
@@ -19,9 +19,10 @@ const ERASED_PROFILE = {
 /**
  * Deletes an account, all or nothing. Each feature clears its own part on `accountDeleted`, and may
  * refuse by throwing. What there can be any amount of, it lists under `belongings` instead.
+ * Its files are only noted, to be erased after the commit.
  */
-export async function deleteAccount(services, user) {
-  await transaction(services, async (services) => {
+export const deleteAccount = (services, user) =>
+  transaction(services, async (services) => {
     if ((await lockForDeletion(services, user.id)).deletedAt) return;
     await announce(services, 'accountDeleting', { user });
     await notingFiles(services, (removeFile) =>
@@ -33,5 +34,3 @@ export async function deleteAccount(services, user) {
       .where(eq(users.id, user.id));
     await startClearing(services, user.id);
   });
-  await eraseNotedFiles(services);
-}

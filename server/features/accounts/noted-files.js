@@ -22,3 +22,7 @@ export const eraseNotedFiles = (services) =>
     await db.delete(filesToErase).where(inArray(filesToErase.key, keys));
     return true;
   });
+
+/** For just after a commit, which a disk fault must not pass off as failed. The sweep tries again. */
+export const tryErasingNotedFiles = (services) =>
+  eraseNotedFiles(services).catch((err) => services.log.warn({ err }, 'files are not erased yet'));

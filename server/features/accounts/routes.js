@@ -2,6 +2,7 @@ import { profileChangesSchema } from '#domain/accounts/accounts.js';
 import { emptyShape } from '../../plumbing/http/shapes.js';
 import { deleteAccount } from './deletion.js';
 import { requireFreshCode } from './fresh-code.js';
+import { tryErasingNotedFiles } from './noted-files.js';
 import { updateUser, userShape, withTypedName } from './users.js';
 import { refuseSoonAfterWeakProof } from './weak-proof.js';
 
@@ -27,6 +28,7 @@ export function profileRoutes(app, services) {
       refuseSoonAfterWeakProof(services, user);
       requireFreshCode(services, user);
       await deleteAccount(services, user);
+      await tryErasingNotedFiles(services);
       return {};
     },
   );

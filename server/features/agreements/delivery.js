@@ -3,7 +3,7 @@ import { conflict, invalid, notFound } from '../../plumbing/errors.js';
 import { refuseUnreadablePdf } from '../../plumbing/pdf/check.js';
 import { renderPdf } from '../../plumbing/pdf/render.js';
 import { transaction } from '../../plumbing/services.js';
-import { eraseNotedFiles } from '../accounts/noted-files.js';
+import { tryErasingNotedFiles } from '../accounts/noted-files.js';
 import { filesToErase } from '../accounts/tables.js';
 import { agreementDocument } from './draft/document.js';
 import { findAgreement, lockAgreement, pdfKey, refuseIfErased } from './records.js';
@@ -32,7 +32,7 @@ async function deliver(services, staff, id, { bytes, version }) {
     await services.files.write(pdfKey(agreement), bytes);
     return agreement;
   });
-  await eraseNotedFiles(services);
+  await tryErasingNotedFiles(services);
   return delivered;
 }
 

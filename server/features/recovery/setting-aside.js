@@ -4,6 +4,7 @@ import { DAY, later } from '#domain/basics/time.js';
 import { ApiError } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
 import { deleteAccount } from '../accounts/deletion.js';
+import { eraseNotedFiles } from '../accounts/noted-files.js';
 import { users } from '../accounts/tables.js';
 import { phoneKey } from '../accounts/users.js';
 import { leaveBlocksWithNumber } from '../blocks/numbers.js';
@@ -79,5 +80,6 @@ export async function deleteUnclaimedAccounts(services) {
     await deleteIfUnclaimed(services, userId).catch((error) => {
       if (!(error instanceof ApiError)) throw error;
     });
+    await eraseNotedFiles(services);
   }
 }

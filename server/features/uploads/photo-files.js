@@ -11,3 +11,6 @@ export async function writePhotoFiles({ files }, url, { full, card }) {
   const [fullKey, cardKey] = fileKeysOf(url);
   await Promise.all([files.write(fullKey, full), files.write(cardKey, card)]);
 }
+
+export const removePhotoFiles = ({ files }, url) =>
+  Promise.all(fileKeysOf(url).map((key) => files.remove(key)));

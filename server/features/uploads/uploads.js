@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, inArray } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
 import { PHOTO_LIMITS } from '#domain/listings/photos.js';
-import { invalid } from '../../plumbing/errors.js';
+import { invalid, notSignedIn } from '../../plumbing/errors.js';
 import { announce } from '../../plumbing/events.js';
-import { withAccountHeld } from '../accounts/hold.js';
+import { holdAccount } from '../accounts/hold.js';
 import { encodePhoto } from './encode.js';
-import { photoUrlFor, writePhotoFiles } from './photo-files.js';
+import { photoUrlFor, removePhotoFiles, writePhotoFiles } from './photo-files.js';
 import { addWithinQuota } from './quota.js';
 import { uploads } from './tables.js';
 import { inUsersTurn } from './turns.js';
@@ -29,7 +29,12 @@ export async function storePhoto(services, owner, source) {
   const url = photoUrlFor(randomUUID());
   // The row comes first, so that the sweep finds whatever a crash leaves half written.
   await addWithinQuota(services, owner, { url, bytes, sweepAt: nextSweep(services) });
-  await withAccountHeld(services, owner, () => writePhotoFiles(services, url, copies));
+  // In a transaction, this would keep the embedded database from everyone while the disk works.
+  await writePhotoFiles(services, url, copies);
+  if ((await holdAccount(services, owner.id)).deletedAt) {
+    await removePhotoFiles(services, url);
+    throw notSignedIn();
+  }
   await announce(services, 'photoStored', { url, bytes: copies.full });
   return url;
 }

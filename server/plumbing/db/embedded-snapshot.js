@@ -7,7 +7,7 @@ import { SECOND } from '#domain/basics/time.js';
 import { SetupError } from '../errors.js';
 import { clientOf } from './embedded/client.js';
 import { copyWhileRunning } from './embedded/live-copy.js';
-import { superviseEngine } from './embedded/supervisor.js';
+import { explainFailedStart, superviseEngine } from './embedded/supervisor.js';
 import { NAMING } from './migrate.js';
 
 const MOST_TRIES = 6;
@@ -30,10 +30,11 @@ async function copyBetweenCheckpoints(folder, copy) {
 
 /** The embedded database serves one process, so any other reads a copy, in an engine of its own. */
 export async function readCopy(dataDir, scratchFolder, work) {
+  const folder = path.join(dataDir, 'database');
   const copy = path.join(scratchFolder, 'database.copy');
   try {
-    await copyBetweenCheckpoints(path.join(dataDir, 'database'), copy);
-    const engine = await superviseEngine(copy);
+    await copyBetweenCheckpoints(folder, copy);
+    const engine = await superviseEngine(copy).catch(explainFailedStart(folder));
     return await drizzle({ client: clientOf(engine, pLimit(1)), ...NAMING })
       .transaction(work, { accessMode: 'read only' })
       .finally(engine.close);

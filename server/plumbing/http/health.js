@@ -21,10 +21,13 @@ export function healthRoutes(app, { db, files, clock }) {
       },
     },
     async () => {
-      await db.execute(sql`select 1`);
-      await withDeadline(DISK_PATIENCE, checkFiles).catch((error) => {
-        throw unavailable('unavailable', 'Chaabi cannot store photos right now.', error);
-      });
+      // Side by side, since a transaction may itself be waiting for a hung disk.
+      await Promise.all([
+        db.execute(sql`select 1`),
+        withDeadline(DISK_PATIENCE, checkFiles).catch((error) => {
+          throw unavailable('unavailable', 'Chaabi cannot store photos right now.', error);
+        }),
+      ]);
       return { status: 'ok', now: clock.now() };
     },
   );

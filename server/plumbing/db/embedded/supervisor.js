@@ -1,5 +1,6 @@
 import { statfs } from 'node:fs/promises';
 import { SECOND } from '#domain/basics/time.js';
+import { SetupError } from '../../errors.js';
 import { EngineThread } from './thread.js';
 
 const RESTART_PAUSE = 3 * SECOND;
@@ -64,3 +65,13 @@ export async function superviseEngine(folder) {
     },
   };
 }
+
+/** Tells the operator what to do when the database in `folder`, or a copy of it, does not start. */
+export const explainFailedStart =
+  (folder) =>
+  ({ cause }) => {
+    if (cause?.path) throw cause;
+    throw new SetupError(
+      `The database in ${folder} could not start; check that it can be written and that the disk has room. If it is damaged, move that folder aside and restore a backup.`,
+    );
+  };
