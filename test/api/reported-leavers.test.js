@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MINUTE } from '#domain/basics/time.js';
+import { createClient } from '../../dev/drivers/client.js';
 import { everyRow } from '../support/contents.js';
+import { holderOf } from '../support/dormancy.js';
 import { startThread } from '../support/enquiries.js';
 import { addPayoutAccount, payAndSettle } from '../support/payments.js';
 import { noticesOf, reportAsStranger, signInAgain, textsTo } from '../support/reports.js';
@@ -56,6 +59,19 @@ test('a suspension reaches the account that was made with the number meanwhile',
 
   await staff.delete(`/staff/suspensions/${again.user.id}`);
   assert.equal((await signInAgain(server, owner)).user.id, again.user.id);
+});
+
+test('a sign-up that races the suspension is refused or signed out', async () => {
+  for (let round = 0; round < 5; round += 1) {
+    const { owner, report } = await reportedLeaver();
+    await server.moveClockBy(MINUTE);
+    const holder = await holderOf(server, owner);
+    const [decision, signUp] = await Promise.all([decide(report, 'suspend', WHY), holder.tries()]);
+    assert.equal(decision.status, 200);
+    if (signUp.status === 403) continue;
+    assert.equal(signUp.status, 200);
+    await assertRefused(createClient(server.url, signUp.body.token).request('GET', '/me'), 401);
+  }
 });
 
 test('those who were warned are out of the number’s reach, whenever it signs up again', async () => {
