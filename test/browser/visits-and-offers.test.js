@@ -60,6 +60,18 @@ test('another time starts from the visit’s own, which stands when the change i
   await person.page.getByRole('dialog').getByText(formatInstant(startsAt)).waitFor();
 });
 
+test('a new time that outlives the cancelled visit is spelt out above its buttons', async () => {
+  const thread = await startThread(server);
+  const { owner, seeker, id, path } = thread;
+  const visit = await agree(thread, 'visit', (await usualTerms(server)).visit);
+  const startsAt = fromIst(await dayAfter(server, 8), '16:00');
+  await seeker.post(`${path}/visits`, { startsAt });
+  await seeker.post(`/visits/${visit.id}/cancel`);
+  const person = await open(owner, `enquiries/${id}`);
+  await person.sees(new RegExp(`Still proposed.*${formatInstant(startsAt)}.*Confirm visit`));
+  await person.look('enquiries-visit-still-proposed');
+});
+
 test('accepted terms lead to the token and the agreement, during a change and once the home is let', async () => {
   const thread = await startThread(server);
   const { owner, seeker, listingId, id, path } = thread;
