@@ -10,7 +10,7 @@ export function ProofForm({ typed, problem, onProof }) {
     <>
       <Notice tone="info" icon="shield" title="Have you used Chaabi before?">
         This number has an account that nobody has used for months. Numbers change hands, so show us
-        that it is yours.
+        that it is yours, or say below that you are new to the number.
       </Notice>
       <TextField
         control={form.control}

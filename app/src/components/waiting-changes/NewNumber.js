@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { formatPhone } from '#domain/accounts/accounts.js';
 import { SAME_NUMBER, WAIT_HOURS } from '#domain/accounts/waiting-changes.js';
 import { useUser } from '../../hooks/useUser';
@@ -20,7 +21,7 @@ export function NewNumber() {
   const { phoneE164 } = useUser();
   const withFreshCode = useWithFreshCode();
   const [changeNumber] = useChangeNumberMutation();
-  const [{ typed, sentTo }, setNumber] = useState({ typed: '' });
+  const [{ typed, sentTo, refusal }, setNumber] = useState({ typed: '' });
   const [isOldNumberLost, setIsOldNumberLost] = useState(false);
 
   function askForCode(number) {
@@ -32,9 +33,9 @@ export function NewNumber() {
     const request = { phone: sentTo, code, isOldNumberLost };
     const { data, error } = await withFreshCode(() => changeNumber(request));
     // A code that is wrong, or was never tried, can be given again. Any other is used up.
-    if (data || error.status === 409) setNumber({ typed: data ? '' : typed });
-    if (error) throw error;
-    if (data.change) return;
+    if (error && error.status !== 409) throw error;
+    setNumber(error ? { typed, refusal: error.message } : { typed: '' });
+    if (error || data.change) return;
     showSuccess(`Your number is now ${formatPhone(data.user.phoneE164)}`);
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -47,9 +48,15 @@ export function NewNumber() {
         isOn={isOldNumberLost}
         onChange={setIsOldNumberLost}
       />
-      <Notice icon={isOldNumberLost ? 'clock' : 'info'}>
-        {isOldNumberLost ? AFTER_A_WAIT : AT_ONCE}
-      </Notice>
+      {refusal ? (
+        <View role="alert">
+          <Notice tone="bad">{refusal}</Notice>
+        </View>
+      ) : (
+        <Notice icon={isOldNumberLost ? 'clock' : 'info'}>
+          {isOldNumberLost ? AFTER_A_WAIT : AT_ONCE}
+        </Notice>
+      )}
       {sentTo ? (
         <StepContent>
           <CodeForm phoneE164={sentTo} submitTitle="Change number" onCode={move} />
