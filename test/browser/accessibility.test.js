@@ -35,7 +35,15 @@ async function fillCard(person) {
 const STEPS_AND_SHEETS = [
   ['post-location', 'Next', ['Post Property', 'Apartment', 'Next']],
   ['post-details', 'Next', [filling({ Locality: 'Whitefield', Address: '14 Palm Grove' }), 'Next']],
-  ['post-area', 'Next', [/^2$/, filling({ 'Monthly rent': '25k', Area: '110' }), 'sq yd']],
+  [
+    'post-area',
+    'Next',
+    [
+      (person) => person.choose('Rooms', '2'),
+      filling({ 'Monthly rent': '25k', Area: '110' }),
+      'sq yd',
+    ],
+  ],
   ['post-photos', 'Submit', ['Next']],
   ['continue-posting', 'Continue posting', ['Back']],
   ['card', 'Review', [/^Pay$/, 'Pay again', fillCard]],

@@ -5,22 +5,15 @@ import { draftListing } from '../support/listings.js';
 
 const { server, open } = await startBrowser();
 
-const choose = (person, group, name) =>
-  person.tap(
-    person.page
-      .getByRole('radiogroup', { name: group, exact: true })
-      .getByRole('radio', { name, exact: true }),
-  );
-
 test('an owner gives bathrooms, an area by its sides and a deposit in months', async () => {
   const owner = await server.signIn();
   const { id } = await draftListing(owner);
   const person = await open(owner, `post?id=${id}`);
   await person.press('Next');
   await person.press('Next');
-  await choose(person, 'Bathrooms', '3');
+  await person.choose('Bathrooms', '3');
   await person.fill('Area', '10x12');
-  await choose(person, 'Unit', 'sq yd');
+  await person.choose('Unit', 'sq yd');
   await person.sees('That is 1,080 sq ft');
   await person.look('facts-form');
   await person.fill('Area', '200 गज');
@@ -44,7 +37,7 @@ test('a seeker filters by bathrooms, reads them and compares them', async () => 
   await server.addListings([{ title: 'A plot', type: 'plot', rooms: null }]);
   const person = await open(seeker, 'search?purpose=rent');
   await person.press('Filters');
-  await choose(person, 'Bathrooms', '2+');
+  await person.choose('Bathrooms', '2+');
   await person.look('facts-filters');
   await person.press('Apply');
   await person.sees('1 home for rent');

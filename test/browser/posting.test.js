@@ -57,7 +57,7 @@ test('acceptance 2: a posted apartment is pending, and once approved is in searc
   await person.sees('Choose the number of bedrooms');
   await person.sees('Enter whole rupees, without paise');
   await person.look('posting-details-errors');
-  await person.tap(person.field('Rooms').getByRole('radio', { name: '2' }));
+  await person.choose('Rooms', '2');
   await person.fill('Area', '1,200 sq ft');
   await person.fill('Monthly rent', 'Rs. 25,000/-');
   await person.press('Lift');

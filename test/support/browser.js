@@ -48,6 +48,14 @@ function personUsing(page, url, line) {
     },
     tap,
     press: (name) => tap(control(name)),
+    /** Picks from one group of choices, where another group has a choice of the same name. */
+    choose: (group, name) =>
+      tap(
+        visible(page.getByRole('radiogroup', { name: group, exact: true })).getByRole('radio', {
+          name,
+          exact: true,
+        }),
+      ),
     fill: (label, value) => field(label).fill(value),
     select: (label, option) => field(label).selectOption({ label: option }),
     sees: (words) => text(words).first().waitFor(),

@@ -5,7 +5,7 @@ import { useAvailability } from './useAvailability';
 
 /** Answers "Still available?" or reopens, beneath `children`. With neither to do, it draws nothing. */
 export function AvailabilityAnswers({ listing, className = '', children }) {
-  const { deal, keep, isKeeping, close } = useAvailability(listing);
+  const { closingWords, keep, isKeeping, close } = useAvailability(listing);
   const isAsked = awaitsAnswer(listing);
   if (!isAsked && !listing.canReopen) return null;
   return (
@@ -21,7 +21,9 @@ export function AvailabilityAnswers({ listing, className = '', children }) {
           isBusy={isKeeping}
           onPress={keep}
         />
-        {isAsked && <Button kind="quiet" isSmall title={`No, ${deal}`} writes onPress={close} />}
+        {isAsked && (
+          <Button kind="quiet" isSmall title={closingWords.answer} writes onPress={close} />
+        )}
       </View>
     </View>
   );

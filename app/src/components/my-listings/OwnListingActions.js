@@ -27,7 +27,7 @@ export function OwnListingActions({ listing, ...sheetProps }) {
   const [deleteListing] = useDeleteListingMutation();
   const { id, version, status, title, enquiryCount, canReopen } = listing;
   const { unsavedNote, openForm, unlessUnsaved } = useUnsavedWork(id);
-  const { deal, keep, close } = useAvailability(listing);
+  const { closingWords, keep, close } = useAvailability(listing);
   const can = (move) => canMove(LISTING_LIFECYCLE, status, move, 'owner');
   const isComplete = Object.keys(listingProblems(listing)).length === 0;
 
@@ -55,7 +55,11 @@ export function OwnListingActions({ listing, ...sheetProps }) {
         onPress: unlessUnsaved(submit),
       },
     status === 'live' && { icon: 'refresh-cw', title: 'Confirm it is available', onPress: keep },
-    can(closingMoveOf(listing)) && { icon: 'check-circle', title: `Mark ${deal}`, onPress: close },
+    can(closingMoveOf(listing)) && {
+      icon: 'check-circle',
+      title: closingWords.action,
+      onPress: close,
+    },
     status !== 'draft' && {
       icon: 'briefcase',
       title: 'Request management',
