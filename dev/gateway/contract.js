@@ -6,15 +6,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { MINUTE, SECOND, later } from '#domain/basics/time.js';
 import { priceOf, totalOf } from '#domain/payments/pricing.js';
-import { loadAdapter } from '../../server/commands/adapters.js';
+import { loadGateway } from '../../server/commands/adapters.js';
 import { runCommand } from '../../server/commands/run-command.js';
 import { SetupError } from '../../server/plumbing/errors.js';
-import {
-  GATEWAY_METHODS,
-  outcomeAnswer,
-  refundAnswer,
-  registrationAnswer,
-} from '../../server/plumbing/gateway.js';
+import { outcomeAnswer, refundAnswer, registrationAnswer } from '../../server/plumbing/gateway.js';
 import { CREDIT_CARD, DEBIT_CARD } from './cards.js';
 
 const text = (value) => ({ type: 'string', default: value });
@@ -114,7 +109,7 @@ function testContract(gateway, flags) {
 
 await runCommand(async () => {
   const { values: flags } = parseArgs({ options: OPTIONS });
-  const specifier = process.env.GATEWAY_MODULE;
-  if (!specifier) throw new SetupError('Set GATEWAY_MODULE to the adapter to test.');
-  testContract(await loadAdapter('GATEWAY_MODULE', specifier, GATEWAY_METHODS), flags);
+  const gateway = await loadGateway({ gatewayModule: process.env.GATEWAY_MODULE });
+  if (!gateway) throw new SetupError('Set GATEWAY_MODULE to the adapter to test.');
+  testContract(gateway, flags);
 });
