@@ -8,7 +8,7 @@
  * @property {keyof typeof import('../accounts/topics.js').TOPICS} topic A variant may have its own.
  * @property {Record<string, import('./sentences.js').ValueKind>} values
  * @property {(notice: object) => [screen: string, params?: object]} [opens]
- * @property {{ text: string, next: string, opens: [screen: string, params?: object] }} [ownPage] For
+ * @property {{ text?: string, next: string, opens: [screen: string, params?: object] }} [ownPage] For
  *   news with no screen to open: what it means, and the button for what to do about it.
  * @property {Record<string, Partial<Wording>>} [variants] Other words for the same kind of news.
  *

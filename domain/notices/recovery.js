@@ -4,13 +4,12 @@ export const RECOVERY_NOTICES = noticeKinds(
   { topic: 'security', values: {} },
   {
     account_given_back: {
-      opens: () => ['Tabs', { screen: 'Profile' }],
+      ownPage: { next: 'Open your profile', opens: ['Tabs', { screen: 'Profile' }] },
       title: 'Your account is yours again',
       body: 'Two of our team agreed to give it back. Check your details, listings and payout account.',
       sms: 'We have given your account back. Sign in with this number.',
     },
     recovery_refused: {
-      opens: () => ['Tabs', { screen: 'Profile' }],
       title: 'A request for your account was refused',
       body: 'Our team could not confirm that it came from you.',
       sms: 'We could not confirm that the account is yours. Sign in to start a new one.',
