@@ -17,7 +17,7 @@ test('on every screen, each control tapped twice does what one tap does', async 
 
   await walk(VIEWS, {
     prepare: (page) => void (finger = clumsyFingerOn(page)),
-    async check({ page, arrive, arriveAfresh }) {
+    async check({ page, arrive, arriveAfresh }, { signsOutBy = [] }) {
       const hasSheet = async () => (await page.getByRole('dialog').count()) > 0;
       async function reload() {
         await arriveAfresh();
@@ -29,7 +29,8 @@ test('on every screen, each control tapped twice does what one tap does', async 
       const start = page.url();
       const done = [];
       for (;;) {
-        const control = await finger.tapNextTwice(done, GAPS_MS[pressed % GAPS_MS.length]);
+        const gapMs = GAPS_MS[pressed % GAPS_MS.length];
+        const control = await finger.tapNextTwice([...signsOutBy, ...done], gapMs);
         if (!control) break;
         assert.equal(control.afterTwo, control.afterOne, control.name);
         done.push(control.kind);

@@ -9,6 +9,7 @@
  * @property {string | RegExp} [empty] Words that it shows on a new installation, if it can be empty.
  * @property {boolean} [needsNoServer] It shows its `filled` words without asking for anything.
  * @property {boolean} [needsOwnPage] The tabs beneath hold its reads, so any earlier Retry fills it.
+ * @property {string[]} [signsOutBy] Buttons that end its person's sign-in without asking.
  */
 
 const seenBy = (who, views) => views.map((view) => ({ who, ...view }));
@@ -29,7 +30,13 @@ const queue = (name, filled, empty) => ({
 export const VIEWS = [
   { who: 'visitor', route: 'SignIn', filled: 'Send code', needsNoServer: true },
   { who: 'visitor', route: 'StopChange', of: 'stopLink', filled: 'Stop this change' },
-  { who: 'newcomer', route: 'Welcome', filled: 'Welcome to Chaabi', needsNoServer: true },
+  {
+    who: 'newcomer',
+    route: 'Welcome',
+    filled: 'Welcome to Chaabi',
+    needsNoServer: true,
+    signsOutBy: ['Sign out'],
+  },
 
   ...seenBy('seeker', [
     { route: 'SavedSearches', filled: /HSR Layout/, empty: 'No saved searches' },

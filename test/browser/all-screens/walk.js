@@ -26,8 +26,9 @@ export function walkerOf(open, { people, samples = {} }) {
       for (const view of onPage) {
         const look = (state) => person.look(`${state}/${nameOf(view)}`);
         const link = linkTo(view.route, { ...view.params, ...samples[view.of] });
-        const arrive = () => person.follow(link);
         const arriveAfresh = () => person.visit(link);
+        // A running page follows links by way of the tabs, which a visitor lacks.
+        const arrive = view.who === 'visitor' ? arriveAfresh : () => person.follow(link);
         await check({ ...person, arrive, arriveAfresh, look }, view).catch(({ message }) =>
           faults.push(`${nameOf(view)}: ${message}`),
         );
