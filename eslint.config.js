@@ -27,7 +27,7 @@ const LAYERS = [
   importsOnly('.', 'dev', 'scripts', 'server', 'domain', 'node_modules'),
   importsOnly('server', 'plumbing'),
   importsOnly('app/src/components', 'kit'),
-  importsOnly('app/src/components', 'shared', 'kit'),
+  importsOnly('app/src/components', 'common', 'kit'),
 ];
 
 const OTHER_PRESSABLES = {
@@ -50,8 +50,8 @@ const ON_A_PHONE = { ...globals['react-native'], TextEncoder: 'readonly', TextDe
 
 const RUN_IN_A_BROWSER = [
   '**/*.web.js',
-  'app/src/components/shared/map/leaflet/**',
-  'app/src/components/shared/documents/viewerPage.js',
+  'app/src/components/common/map/leaflet/**',
+  'app/src/components/common/documents/viewerPage.js',
   'dev/drivers/chromium.js',
   'measure/speed/{app*,app/**}',
   'test/{browser,releases}/**',

@@ -12,7 +12,7 @@ const hashOf = (source) => `'sha256-${createHash('sha256').update(source).digest
 const scripts = [
   'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
   'pdfjs-dist/legacy/build/pdf.min.mjs',
-  './src/components/shared/documents/viewerPage.js',
+  './src/components/common/documents/viewerPage.js',
 ].map((name) => read(name).replace(/\r\n?/g, '\n'));
 
 // Scanners store pages as JPEG 2000 or JBIG2, which pdf.js decodes with these.

@@ -3,9 +3,9 @@ import { useDispatch } from 'react-redux';
 import { useVerifyCodeMutation } from '../../redux/api/accountApi';
 import { beginSession } from '../../redux/session';
 import { showNews } from '../../services/toasts';
+import { CodeForm } from '../common/codes/CodeForm';
+import { useAskForCode } from '../common/codes/useAskForCode';
 import { Notice } from '../kit';
-import { CodeForm } from '../shared/codes/CodeForm';
-import { useAskForCode } from '../shared/codes/useAskForCode';
 import { DormantAccount, isAboutDormancy } from './DormantAccount';
 
 /** Signs in with the code just sent, asking whose the account is if it has lain unused. */

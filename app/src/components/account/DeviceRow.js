@@ -3,8 +3,8 @@ import { formatAge, formatDay } from '#domain/basics/time.js';
 import { useNow } from '../../hooks/useNow';
 import { useSignOutDeviceMutation } from '../../redux/api/devicesApi';
 import { withToast } from '../../services/toasts';
+import { useWithFreshCode } from '../common/codes/FreshCode';
 import { Avatar, Button, Pill, Row, useConfirm, useIsTextLarge } from '../kit';
-import { useWithFreshCode } from '../shared/codes/FreshCode';
 
 function SignOutButton({ device: { id, name } }) {
   const confirm = useConfirm();

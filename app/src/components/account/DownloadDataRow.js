@@ -1,8 +1,8 @@
 import { ActivityIndicator } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useShareFile } from '../../hooks/useShareFile';
+import { useWithFreshCode } from '../common/codes/FreshCode';
 import { Row } from '../kit';
-import { useWithFreshCode } from '../shared/codes/FreshCode';
 
 const FILE = { url: '/me/export?format=text', name: 'chaabi-data.txt', type: 'text/plain' };
 

@@ -1,7 +1,7 @@
 import { typedPhoneSchema } from '#domain/accounts/accounts.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useAskForCode } from '../common/codes/useAskForCode';
 import { Button, TextField } from '../kit';
-import { useAskForCode } from '../shared/codes/useAskForCode';
 
 export function PhoneForm({ typed, label = 'Mobile number', onSent }) {
   const askForCode = useAskForCode();

@@ -7,8 +7,8 @@ import { DESK_SHELVES, canBeDrafted } from '#domain/agreements/rules.js';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { useUser } from '../../hooks/useUser';
 import { useAgreementQueueInfiniteQuery } from '../../redux/api/agreementsApi';
+import { QueueCard } from '../common/staff/QueueCard';
 import { CardsSkeleton, Chips, Field, Input, PagedList, Pill } from '../kit';
-import { QueueCard } from '../shared/staff/QueueCard';
 import { rentAndTerm } from './AgreementCard';
 
 const EMPTY = {

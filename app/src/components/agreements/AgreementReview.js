@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { DELETED_ACCOUNT } from '#domain/accounts/accounts.js';
 import { canBeDrafted } from '#domain/agreements/rules.js';
+import { PdfViewer } from '../common/documents/PdfViewer';
 import { Body, BottomBar, Button, EmptyState, Notice, StatusTabs } from '../kit';
-import { PdfViewer } from '../shared/documents/PdfViewer';
 import { ReviewDetails } from './ReviewDetails';
 import { useFulfilment } from './useFulfilment';
 

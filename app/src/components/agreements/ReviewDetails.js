@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { MAX_PDF_MEGABYTES } from '#domain/agreements/rules.js';
 import { formatInstant } from '#domain/basics/time.js';
+import { StaffHistory } from '../common/staff/StaffHistory';
+import { useDecisionSheets } from '../common/useDecisionSheets';
 import { ReasonSheet, Button, Notice, Pill, Row } from '../kit';
-import { StaffHistory } from '../shared/staff/StaffHistory';
-import { useDecisionSheets } from '../shared/useDecisionSheets';
 import { AgreementDetails, AgreementHeading } from './AgreementSummary';
 import { deliveredPdf } from './deliveredPdf';
 

@@ -10,8 +10,8 @@ import {
   useUploadAgreementMutation,
 } from '../../redux/api/agreementsApi';
 import { showFailure, showSuccess, withToast } from '../../services/toasts';
+import { useNextInQueue } from '../common/staff/useNextInQueue';
 import { useConfirm } from '../kit';
-import { useNextInQueue } from '../shared/staff/useNextInQueue';
 
 const PDF = 'application/pdf';
 

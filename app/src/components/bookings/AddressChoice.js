@@ -3,8 +3,8 @@ import { placeText } from '#domain/listings/wording.js';
 import { addressTitle } from '#domain/places/addresses.js';
 import { placeValues } from '#domain/places/place.js';
 import { useUser } from '../../hooks/useUser';
+import { PlaceFields } from '../common/place/PlaceFields';
 import { Chips, Field, Notice } from '../kit';
-import { PlaceFields } from '../shared/place/PlaceFields';
 
 export const NEW_ADDRESS = 'new';
 

@@ -5,8 +5,8 @@ import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
 import { placeText } from '#domain/listings/wording.js';
 import { useUser } from '../../hooks/useUser';
 import { useBookingQueueInfiniteQuery } from '../../redux/api/bookingsApi';
+import { QueueCard } from '../common/staff/QueueCard';
 import { CardsSkeleton, PagedList, Pill } from '../kit';
-import { QueueCard } from '../shared/staff/QueueCard';
 
 function QueuedBooking({ booking }) {
   const navigation = useNavigation();

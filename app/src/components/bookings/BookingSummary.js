@@ -4,8 +4,8 @@ import { formatInstant } from '#domain/basics/time.js';
 import { CATEGORIES, INTERIOR_ROOMS } from '#domain/bookings/categories.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
 import { placeText } from '#domain/listings/wording.js';
+import { PinMap } from '../common/map/PinMap';
 import { Avatar, Fact, Pill, Section, Text } from '../kit';
-import { PinMap } from '../shared/map/PinMap';
 
 export function BookingHeading({ booking: { category, slotStart, status, overdue } }) {
   const { icon, slotName } = CATEGORIES[category];

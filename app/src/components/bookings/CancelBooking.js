@@ -2,8 +2,8 @@ import { canMove } from '#domain/basics/lifecycle.js';
 import { BOOKING_LIFECYCLE } from '#domain/bookings/lifecycle.js';
 import { useActOnBookingMutation } from '../../redux/api/bookingsApi';
 import { showSuccess, withToast } from '../../services/toasts';
+import { useDecisionSheets } from '../common/useDecisionSheets';
 import { ReasonSheet, Button, useConfirm } from '../kit';
-import { useDecisionSheets } from '../shared/useDecisionSheets';
 import { changedQuestion } from './changedQuestion';
 
 /** Cancels freely until the booking is confirmed, and asks staff after that. */

@@ -2,8 +2,8 @@ import { canMove } from '#domain/basics/lifecycle.js';
 import { BOOKING_LIFECYCLE, awaitsCancellationAnswer } from '#domain/bookings/lifecycle.js';
 import { useHandleBookingMutation } from '../../redux/api/bookingsApi';
 import { showFailure, showSuccess } from '../../services/toasts';
+import { useDecisionSheets } from '../common/useDecisionSheets';
 import { ReasonSheet, ActionSheet, Button, ButtonRow, useConfirm } from '../kit';
-import { useDecisionSheets } from '../shared/useDecisionSheets';
 import { changedQuestion } from './changedQuestion';
 import { ProviderSheet } from './ProviderSheet';
 

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { pricePerSqft, rentingCosts } from '#domain/listings/costs.js';
 import { FACTS, appliesTo, factLabel } from '#domain/listings/facts.js';
+import { statedText, totalText } from '../common/listings/wording';
 import { Card, Fact, Section, Text } from '../kit';
-import { statedText, totalText } from '../shared/listings/wording';
 
 const Charge = ({ fact, listing, period = '' }) => (
   <Fact label={factLabel(fact, listing)} value={statedText(fact, listing) + period} />

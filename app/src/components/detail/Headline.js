@@ -3,8 +3,8 @@ import { formatDay } from '#domain/basics/time.js';
 import { TYPES } from '#domain/listings/kinds.js';
 import { placeText } from '#domain/listings/wording.js';
 import { absenceOf } from '#domain/shortlist/rules.js';
+import { Freshness } from '../common/listings/Freshness';
 import { Icon, Pill, Text } from '../kit';
-import { Freshness } from '../shared/listings/Freshness';
 
 export function Headline({ listing }) {
   const { title, type, purpose, verifiedAt, confirmedAt, status } = listing;

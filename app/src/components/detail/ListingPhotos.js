@@ -2,10 +2,10 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
+import { Gallery } from '../common/gallery/Gallery';
+import { PhotoPager, SWIPE_START } from '../common/gallery/PhotoPager';
+import { Thumbnails } from '../common/gallery/Thumbnails';
 import { Photo, Pill, Touchable } from '../kit';
-import { Gallery } from '../shared/gallery/Gallery';
-import { PhotoPager, SWIPE_START } from '../shared/gallery/PhotoPager';
-import { Thumbnails } from '../shared/gallery/Thumbnails';
 
 /** The carousel, its thumbnails and the gallery, all on the same photo. */
 export function ListingPhotos({ photos, height }) {

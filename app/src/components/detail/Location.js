@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useNearbyQuery } from '../../redux/api/searchApi';
+import { ListingRow } from '../common/listings/ListingRow';
+import { PinMap } from '../common/map/PinMap';
 import { Fact, Section, Text } from '../kit';
-import { ListingRow } from '../shared/listings/ListingRow';
-import { PinMap } from '../shared/map/PinMap';
 
 const SHOWN = { localities: 4, listings: 3 };
 

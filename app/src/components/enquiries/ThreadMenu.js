@@ -4,8 +4,8 @@ import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
 import { useUser } from '../../hooks/useUser';
 import { useActOnEnquiryMutation } from '../../redux/api/enquiriesApi';
 import { withToast } from '../../services/toasts';
+import { ReportSheet } from '../common/reporting/ReportSheet';
 import { ActionSheet, IconButton, useConfirm } from '../kit';
-import { ReportSheet } from '../shared/reporting/ReportSheet';
 import { partyName } from './threadText';
 
 const AFTER_CLOSING = {

@@ -6,8 +6,8 @@ import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
 import { useHighlightsQuery } from '../../redux/api/searchApi';
 import { positionIfAllowed } from '../../services/location';
+import { ListingStrip } from '../common/listings/ListingStrip';
 import { Button } from '../kit';
-import { ListingStrip } from '../shared/listings/ListingStrip';
 
 /** The area around the phone, if location has been allowed, which may happen on another screen. */
 function useNearbyBox() {

@@ -6,8 +6,8 @@ import { formatRupees } from '#domain/basics/rupees.js';
 import { LOAN_SHELVES } from '#domain/loans/lifecycle.js';
 import { useUser } from '../../hooks/useUser';
 import { useLoanQueueInfiniteQuery } from '../../redux/api/loansApi';
+import { QueueCard } from '../common/staff/QueueCard';
 import { CardsSkeleton, Chips, PagedList } from '../kit';
-import { QueueCard } from '../shared/staff/QueueCard';
 
 const EMPTY = {
   waiting: {

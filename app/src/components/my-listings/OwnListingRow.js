@@ -4,11 +4,11 @@ import { formatAge, formatDay } from '#domain/basics/time.js';
 import { countOf } from '#domain/basics/words.js';
 import { CLOSED_REASONS } from '#domain/listings/lifecycle.js';
 import { useNow } from '../../hooks/useNow';
+import { ListingRow } from '../common/listings/ListingRow';
 import { AvailabilityPrompt } from '../freshness/AvailabilityPrompt';
 import { KeepDraft } from '../freshness/KeepDraft';
 import { Button, Icon, IconButton, Notice, Text } from '../kit';
 import { useUnsavedWork } from '../posting/useUnsavedWork';
-import { ListingRow } from '../shared/listings/ListingRow';
 
 const LATEST_EVENT = {
   draft: ({ updatedAt }, now) => `Saved ${formatAge(updatedAt, now)}`,

@@ -4,9 +4,9 @@ import { formatRupees } from '#domain/basics/rupees.js';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
 import { nameOrDeleted } from '#domain/payments/receipt.js';
 import { useStaffPaymentsInfiniteQuery } from '../../redux/api/paymentsApi';
+import { QueueCard } from '../common/staff/QueueCard';
+import { QueueSearch } from '../common/staff/QueueSearch';
 import { CardsSkeleton, PagedList, Pill } from '../kit';
-import { QueueCard } from '../shared/staff/QueueCard';
-import { QueueSearch } from '../shared/staff/QueueSearch';
 
 const NONE_WAITING = {
   icon: 'check-circle',

@@ -3,8 +3,8 @@ import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { usePausePaymentsMutation, usePayoutAccountQuery } from '../../redux/api/payeesApi';
 import { withToast } from '../../services/toasts';
+import { useWithFreshCode } from '../common/codes/FreshCode';
 import { Button, Card, PendingPart, SwitchRow, Text } from '../kit';
-import { useWithFreshCode } from '../shared/codes/FreshCode';
 import { WaitingChange } from '../waiting-changes/WaitingChange';
 import { AccountRow } from './AccountRow';
 

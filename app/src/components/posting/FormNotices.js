@@ -2,8 +2,8 @@ import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FREE_TEXTS } from '#domain/listings/facts.js';
+import { HiddenNumbersNotice } from '../common/listings/HiddenNumbersNotice';
 import { Button, Notice, Text, useConfirm } from '../kit';
-import { HiddenNumbersNotice } from '../shared/listings/HiddenNumbersNotice';
 
 /** What the listing's status means for this edit. A rejection's reason stays in sight throughout. */
 export function StatusNotice({ listing: { status, rejectReason }, isFirstStep }) {

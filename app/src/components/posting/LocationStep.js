@@ -1,5 +1,5 @@
+import { PlaceFields } from '../common/place/PlaceFields';
 import { Section, Text } from '../kit';
-import { PlaceFields } from '../shared/place/PlaceFields';
 
 export function LocationStep({ form }) {
   return (

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { RECOVERY_LIFECYCLE } from '#domain/recovery/rules.js';
 import { useRecoveryQueueInfiniteQuery } from '../../redux/api/recoveryApi';
+import { QueueCard } from '../common/staff/QueueCard';
 import { CardsSkeleton, PagedList, Pill, Row } from '../kit';
-import { QueueCard } from '../shared/staff/QueueCard';
 import { accountTitle, claimOf } from './wording';
 
 const EMPTY = {

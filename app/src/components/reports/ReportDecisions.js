@@ -2,8 +2,8 @@ import { REPORT_STATES, isPartyTo } from '#domain/reports/rules.js';
 import { useUser } from '../../hooks/useUser';
 import { useDismissReportMutation } from '../../redux/api/reportsApi';
 import { withToast } from '../../services/toasts';
+import { useNextInQueue } from '../common/staff/useNextInQueue';
 import { Button, Notice } from '../kit';
-import { useNextInQueue } from '../shared/staff/useNextInQueue';
 import { Penalties } from './Penalties';
 
 export function ReportDecisions({ report }) {

@@ -5,8 +5,8 @@ import { placeText } from '#domain/listings/wording.js';
 import { REPORT_KINDS, isPartyTo } from '#domain/reports/rules.js';
 import { useUser } from '../../hooks/useUser';
 import { useReportQueueInfiniteQuery } from '../../redux/api/reportsApi';
+import { QueueCard } from '../common/staff/QueueCard';
 import { CardsSkeleton, PagedList, Pill, Row } from '../kit';
-import { QueueCard } from '../shared/staff/QueueCard';
 
 const EMPTY = {
   icon: 'flag',

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { formatInstant } from '#domain/basics/time.js';
 import { CLOSED_REASONS, WITHHOLDINGS } from '#domain/listings/lifecycle.js';
 import { formatQueueCount } from '#domain/staff/desk.js';
+import { ListingRow } from '../common/listings/ListingRow';
 import { ContactRow, Card, Fact, Pill, Section, Text } from '../kit';
-import { ListingRow } from '../shared/listings/ListingRow';
 
 export function ReportedPerson({ standing }) {
   const { userName, userPhone, listing, timesReported, isSuspended, canSuspend } = standing;

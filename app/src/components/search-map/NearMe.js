@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { shadows } from '../../constants/theme';
+import { useOwnPosition } from '../common/place/useOwnPosition';
 import { Button } from '../kit';
-import { useOwnPosition } from '../shared/place/useOwnPosition';
 import { MapCard } from './MapCard';
 
 export function NearMe({ cityId, onFound, onPickLocality }) {

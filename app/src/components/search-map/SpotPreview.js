@@ -5,10 +5,10 @@ import { areaText, kindText } from '#domain/listings/wording.js';
 import { itemsOf } from '../../redux/api/api';
 import { useSpotListingsInfiniteQuery } from '../../redux/api/mapApi';
 import { noteCard } from '../../services/seenCards';
+import { Heart } from '../common/listings/Heart';
+import { ListingRow } from '../common/listings/ListingRow';
+import { boxHolding } from '../common/map/viewport/views';
 import { Bone, Button, RetryButton, Skeleton, Text } from '../kit';
-import { Heart } from '../shared/listings/Heart';
-import { ListingRow } from '../shared/listings/ListingRow';
-import { boxHolding } from '../shared/map/viewport/views';
 import { MapCard } from './MapCard';
 import { narrowedTo } from './searchedBox';
 

@@ -1,5 +1,5 @@
 import Supercluster from 'supercluster';
-import { ZOOM } from '../shared/map/viewport/views';
+import { ZOOM } from '../common/map/viewport/views';
 
 const MAX_MARKERS = 150;
 

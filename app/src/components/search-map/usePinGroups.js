@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDebounced } from '../../hooks/useDebounced';
 import { usePinsQuery } from '../../redux/api/searchApi';
-import { boxOf } from '../shared/map/viewport/views';
+import { boxOf } from '../common/map/viewport/views';
 import { groupsIn, indexPins } from './clusters';
 import { narrowedTo } from './searchedBox';
 

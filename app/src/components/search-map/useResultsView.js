@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { cityById } from '#domain/basics/cities.js';
 import { distanceKm } from '#domain/basics/geo.js';
 import { findLocality } from '#domain/localities.js';
-import { ZOOM, boxHolding, isSameView, viewShowing } from '../shared/map/viewport/views';
+import { ZOOM, boxHolding, isSameView, viewShowing } from '../common/map/viewport/views';
 import { searchedBox } from './searchedBox';
 
 // Keeps a marker whole, and clear of the buttons at the map's top and foot.

@@ -1,8 +1,8 @@
 import { ActivityIndicator } from 'react-native';
 import { nearbyBox } from '#domain/search/changes.js';
 import { colors } from '../../constants/theme';
+import { useOwnPosition } from '../common/place/useOwnPosition';
 import { Avatar, FieldError, Row } from '../kit';
-import { useOwnPosition } from '../shared/place/useOwnPosition';
 
 export function NearMeRow({ cityId, onFound }) {
   const { locate, isLocating, problem } = useOwnPosition(cityId, (position) =>

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { withoutFilters } from '#domain/search/changes.js';
 import { SORTS } from '#domain/search/filters.js';
 import { totalText } from '#domain/search/wording.js';
+import { LargeCard, LargeCardsSkeleton } from '../common/listings/LargeCard';
 import { Chips, Notice, PagedList, Text } from '../kit';
 import { SaveSearchButton } from '../saved-searches/SaveSearchButton';
 import { SaveSearchCard } from '../saved-searches/SaveSearchCard';
-import { LargeCard, LargeCardsSkeleton } from '../shared/listings/LargeCard';
 
 const renderCard = ({ item }) => <LargeCard listing={item} />;
 

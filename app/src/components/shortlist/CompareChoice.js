@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { ListingRow } from '../common/listings/ListingRow';
 import { Icon, Touchable } from '../kit';
-import { ListingRow } from '../shared/listings/ListingRow';
 
 /** A shortlisted listing as a tick box. */
 export function CompareChoice({ listing, isChosen, onToggle }) {

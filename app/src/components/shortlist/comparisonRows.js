@@ -1,7 +1,7 @@
 import { formatRupees, formatRupeesShort } from '#domain/basics/rupees.js';
 import { pricePerSqft, rentingCosts } from '#domain/listings/costs.js';
 import { FACTS, KEY_FACTS, factLabel, factText, factsIn } from '#domain/listings/facts.js';
-import { statedText, totalText } from '../shared/listings/wording';
+import { statedText, totalText } from '../common/listings/wording';
 
 const isRental = ({ purpose }) => purpose === 'rent';
 

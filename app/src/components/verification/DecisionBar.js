@@ -4,8 +4,8 @@ import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
 import { useUser } from '../../hooks/useUser';
 import { useDecideOnListingMutation } from '../../redux/api/verificationApi';
 import { showSuccess, withToast } from '../../services/toasts';
+import { useNextInQueue } from '../common/staff/useNextInQueue';
 import { ReasonSheet, Button, ButtonRow, Notice } from '../kit';
-import { useNextInQueue } from '../shared/staff/useNextInQueue';
 import { changesBetween } from './changesBetween';
 
 const USUAL_REASONS = [

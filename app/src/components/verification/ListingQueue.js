@@ -4,8 +4,8 @@ import { SUBMISSIONS } from '#domain/listings/lifecycle.js';
 import { placeText, priceText } from '#domain/listings/wording.js';
 import { useUser } from '../../hooks/useUser';
 import { useListingQueueInfiniteQuery } from '../../redux/api/verificationApi';
+import { QueueCard } from '../common/staff/QueueCard';
 import { CardsSkeleton, PagedList, Pill } from '../kit';
-import { QueueCard } from '../shared/staff/QueueCard';
 
 const EMPTY = {
   icon: 'check-circle',

@@ -1,7 +1,7 @@
 import { PARTICULARS, factsIn } from '#domain/listings/facts.js';
+import { factProps } from '../common/listings/wording';
+import { PinMap } from '../common/map/PinMap';
 import { Card, Fact, Section, Text } from '../kit';
-import { factProps } from '../shared/listings/wording';
-import { PinMap } from '../shared/map/PinMap';
 
 const DETAILS = [...factsIn('kind'), ...PARTICULARS];
 // As an address is written, from the street to the city. The map shows the pin.

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { countOf } from '#domain/basics/words.js';
+import { Gallery } from '../common/gallery/Gallery';
 import { Photo, Pill, Section, Touchable } from '../kit';
-import { Gallery } from '../shared/gallery/Gallery';
 
 /** Every photo at once, with those that were never approved marked. */
 export function ReviewPhotos({ listing: { photos, approved } }) {

@@ -2,7 +2,7 @@ import { distanceKm } from '#domain/basics/geo.js';
 import { capitalise, groupDigits } from '#domain/basics/words.js';
 import { changedFields } from '#domain/listings/changes.js';
 import { ALL_FACTS, factLabel } from '#domain/listings/facts.js';
-import { statedText } from '../shared/listings/wording';
+import { statedText } from '../common/listings/wording';
 
 function photoChange({ photos: was }, { photos: now }) {
   const added = now.filter((url) => !was.includes(url)).length;

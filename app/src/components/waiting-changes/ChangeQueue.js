@@ -8,6 +8,7 @@ import {
   useStopChangeAsStaffMutation,
 } from '../../redux/api/waitingChangesApi';
 import { showSuccess } from '../../services/toasts';
+import { QueueSearch } from '../common/staff/QueueSearch';
 import {
   Button,
   Card,
@@ -18,7 +19,6 @@ import {
   PagedList,
   ReasonSheet,
 } from '../kit';
-import { QueueSearch } from '../shared/staff/QueueSearch';
 
 const NONE_WAITING = {
   icon: 'shield',

@@ -7,9 +7,9 @@ import { useUser } from '../../hooks/useUser';
 import { useChangeNumberMutation } from '../../redux/api/waitingChangesApi';
 import { showSuccess } from '../../services/toasts';
 import { PhoneForm } from '../account/PhoneForm';
+import { CodeForm } from '../common/codes/CodeForm';
+import { useWithFreshCode } from '../common/codes/FreshCode';
 import { Button, Notice, StepContent, SwitchRow } from '../kit';
-import { CodeForm } from '../shared/codes/CodeForm';
-import { useWithFreshCode } from '../shared/codes/FreshCode';
 
 const AT_ONCE =
   'We text a code to each number, and your account moves at once. Your listings, conversations and rent books come with it.';

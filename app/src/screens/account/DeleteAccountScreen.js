@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useWithFreshCode } from '../../components/common/codes/FreshCode';
 import {
   Body,
   Button,
@@ -11,7 +12,6 @@ import {
   Text,
   useConfirm,
 } from '../../components/kit';
-import { useWithFreshCode } from '../../components/shared/codes/FreshCode';
 import { deleteAccount } from '../../redux/session';
 import { withToast } from '../../services/toasts';
 

@@ -1,6 +1,6 @@
 import { DeviceRow } from '../../components/account/DeviceRow';
+import { useWithFreshCode } from '../../components/common/codes/FreshCode';
 import { BottomBar, Button, PagedList, Screen, Text, useConfirm } from '../../components/kit';
-import { useWithFreshCode } from '../../components/shared/codes/FreshCode';
 import { itemsOf } from '../../redux/api/api';
 import { useDevicesInfiniteQuery, useSignOutOthersMutation } from '../../redux/api/devicesApi';
 import { withToast } from '../../services/toasts';

@@ -1,8 +1,8 @@
 import { addressSchema } from '#domain/places/addresses.js';
 import { PLACE_PARTS } from '#domain/places/changes.js';
 import { placeValues } from '#domain/places/place.js';
+import { PlaceEditor } from '../../components/common/place/PlaceEditor';
 import { EmptyState, FormSkeleton, QueryView, Screen, TextField } from '../../components/kit';
-import { PlaceEditor } from '../../components/shared/place/PlaceEditor';
 import { useKeyed } from '../../hooks/useKeyed';
 import { useEditForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';

@@ -1,7 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PdfViewer } from '../../components/common/documents/PdfViewer';
+import { SharePdfButton } from '../../components/common/documents/SharePdfButton';
 import { Screen } from '../../components/kit';
-import { PdfViewer } from '../../components/shared/documents/PdfViewer';
-import { SharePdfButton } from '../../components/shared/documents/SharePdfButton';
 
 export function DocumentScreen({ route }) {
   const { url = '', title = 'Document', name = `${title}.pdf` } = route.params ?? {};

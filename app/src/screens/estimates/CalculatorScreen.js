@@ -7,6 +7,8 @@ import { estimateSchema } from '#domain/estimates/input.js';
 import { appliesTo, byFact, factPrompt } from '#domain/listings/facts.js';
 import { TYPES } from '#domain/listings/kinds.js';
 import { filterOn } from '#domain/search/fact-filters.js';
+import { LocalityField } from '../../components/common/place/LocalityField';
+import { useFormCity } from '../../components/common/place/useFormCity';
 import { EstimateResult } from '../../components/estimates/EstimateResult';
 import {
   Body,
@@ -18,8 +20,6 @@ import {
   useLeaveGuard,
 } from '../../components/kit';
 import { AreaField } from '../../components/posting/AreaField';
-import { LocalityField } from '../../components/shared/place/LocalityField';
-import { useFormCity } from '../../components/shared/place/useFormCity';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useCreateEstimateMutation } from '../../redux/api/estimatesApi';

@@ -1,6 +1,6 @@
+import { StandingRow } from '../../components/common/reporting/StandingRow';
+import { StaffHistory } from '../../components/common/staff/StaffHistory';
 import { Body, Bone, QueryView, Screen, Skeleton } from '../../components/kit';
-import { StandingRow } from '../../components/shared/reporting/StandingRow';
-import { StaffHistory } from '../../components/shared/staff/StaffHistory';
 import { Changes } from '../../components/verification/Changes';
 import { DecisionBar } from '../../components/verification/DecisionBar';
 import { ReviewFacts } from '../../components/verification/ReviewFacts';

@@ -1,8 +1,8 @@
 import { WAIT_HOURS } from '#domain/accounts/waiting-changes.js';
 import { payoutAccountSchema, withRepeatedAccountNo } from '#domain/payments/payees.js';
+import { useWithFreshCode } from '../../components/common/codes/FreshCode';
 import { Body, Button, Notice, Screen, TextField, useLeaveGuard } from '../../components/kit';
 import { BankFields, EMPTY_BANK_FIELDS } from '../../components/payments/BankFields';
-import { useWithFreshCode } from '../../components/shared/codes/FreshCode';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { usePayoutAccountQuery, useSetPayoutAccountMutation } from '../../redux/api/payeesApi';

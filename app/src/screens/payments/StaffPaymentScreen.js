@@ -3,10 +3,10 @@ import { formatPhone } from '#domain/accounts/accounts.js';
 import { canMove } from '#domain/basics/lifecycle.js';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
+import { StaffHistory } from '../../components/common/staff/StaffHistory';
 import { Body, Button, Fact, Notice, QueryView, Screen, ReasonSheet } from '../../components/kit';
 import { PaymentDetails } from '../../components/payments/PaymentDetails';
 import { useWatchedPayment } from '../../components/payments/useWatchedPayment';
-import { StaffHistory } from '../../components/shared/staff/StaffHistory';
 import { useRefundPaymentMutation } from '../../redux/api/paymentsApi';
 import { showSuccess } from '../../services/toasts';
 

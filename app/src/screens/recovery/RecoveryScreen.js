@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { formatInstant } from '#domain/basics/time.js';
 import { RECOVERY_LIFECYCLE } from '#domain/recovery/rules.js';
+import { StaffHistory } from '../../components/common/staff/StaffHistory';
 import {
   Body,
   Card,
@@ -15,7 +16,6 @@ import {
 import { AccountCard } from '../../components/recovery/AccountCard';
 import { RecoveryDecisions } from '../../components/recovery/RecoveryDecisions';
 import { claimOf } from '../../components/recovery/wording';
-import { StaffHistory } from '../../components/shared/staff/StaffHistory';
 import { useRecoveryQuery } from '../../redux/api/recoveryApi';
 
 const MEANINGS = {

@@ -1,8 +1,8 @@
+import { StaffHistory } from '../../components/common/staff/StaffHistory';
 import { Body, Notice, PagedSection, QueryView, Screen } from '../../components/kit';
 import { Penalties } from '../../components/reports/Penalties';
 import { ReportedListing, ReportedPerson } from '../../components/reports/Reported';
 import { ReportRow } from '../../components/reports/ReportRow';
-import { StaffHistory } from '../../components/shared/staff/StaffHistory';
 import { useUser } from '../../hooks/useUser';
 import { useAllReportsInfiniteQuery, useListingStandingQuery } from '../../redux/api/reportsApi';
 

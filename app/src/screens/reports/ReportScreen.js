@@ -1,8 +1,8 @@
+import { StaffHistory } from '../../components/common/staff/StaffHistory';
 import { Body, QueryView, Screen } from '../../components/kit';
 import { ReportDecisions } from '../../components/reports/ReportDecisions';
 import { ReportedListing, ReportedPerson, ReportedThread } from '../../components/reports/Reported';
 import { ReportHeading } from '../../components/reports/ReportHeading';
-import { StaffHistory } from '../../components/shared/staff/StaffHistory';
 import { useReportQuery } from '../../redux/api/reportsApi';
 
 export function ReportScreen({ route }) {

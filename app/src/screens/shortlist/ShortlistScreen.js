@@ -1,7 +1,7 @@
 import { countOf } from '#domain/basics/words.js';
 import { ABSENCES } from '#domain/shortlist/rules.js';
+import { LargeCard, LargeCardsSkeleton } from '../../components/common/listings/LargeCard';
 import { HeaderButton, PagedList, Screen, Text } from '../../components/kit';
-import { LargeCard, LargeCardsSkeleton } from '../../components/shared/listings/LargeCard';
 import { itemsOf } from '../../redux/api/api';
 import { useShortlistInfiniteQuery, useShortlistedIdsQuery } from '../../redux/api/shortlistApi';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { STAFF_ITEMS } from '#domain/notices/staff-items.js';
+import { ActivityRow } from '../../components/common/staff/ActivityRow';
 import { PagedList, Screen } from '../../components/kit';
-import { ActivityRow } from '../../components/shared/staff/ActivityRow';
 import { useStaffActivityInfiniteQuery } from '../../redux/api/staffApi';
 
 export function ActivityScreen({ navigation }) {

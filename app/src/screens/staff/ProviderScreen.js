@@ -4,6 +4,7 @@ import { CATEGORY_NAMES } from '#domain/bookings/categories.js';
 import { providerSchema } from '#domain/bookings/providers.js';
 import { PLACE_PARTS } from '#domain/places/changes.js';
 import { placeValues } from '#domain/places/place.js';
+import { PlaceEditor } from '../../components/common/place/PlaceEditor';
 import {
   ChipsField,
   FormSkeleton,
@@ -12,7 +13,6 @@ import {
   TextField,
   useConfirm,
 } from '../../components/kit';
-import { PlaceEditor } from '../../components/shared/place/PlaceEditor';
 import { useKeyed } from '../../hooks/useKeyed';
 import { useEditForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';

@@ -7,10 +7,10 @@ import { BookingDetails, BookingHeading } from '../../components/bookings/Bookin
 import { BookingTimeline } from '../../components/bookings/BookingTimeline';
 import { QuoteCard } from '../../components/bookings/QuoteCard';
 import { StaffBookingActions } from '../../components/bookings/StaffBookingActions';
+import { CustomerCard } from '../../components/common/staff/CustomerCard';
+import { StaffHistory } from '../../components/common/staff/StaffHistory';
+import { useNextInQueue } from '../../components/common/staff/useNextInQueue';
 import { Body, QueryView, Row, Screen } from '../../components/kit';
-import { CustomerCard } from '../../components/shared/staff/CustomerCard';
-import { StaffHistory } from '../../components/shared/staff/StaffHistory';
-import { useNextInQueue } from '../../components/shared/staff/useNextInQueue';
 import { useUser } from '../../hooks/useUser';
 import { useStaffBookingQuery } from '../../redux/api/bookingsApi';
 

@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { canMove } from '#domain/basics/lifecycle.js';
 import { lenderResponseSchema } from '#domain/loans/input.js';
 import { LOAN_LIFECYCLE } from '#domain/loans/lifecycle.js';
+import { CustomerCard } from '../../components/common/staff/CustomerCard';
+import { StaffHistory } from '../../components/common/staff/StaffHistory';
+import { useNextInQueue } from '../../components/common/staff/useNextInQueue';
 import {
   Body,
   Button,
@@ -14,9 +17,6 @@ import {
   useLeaveGuard,
 } from '../../components/kit';
 import { LoanCard } from '../../components/loans/LoanCard';
-import { CustomerCard } from '../../components/shared/staff/CustomerCard';
-import { StaffHistory } from '../../components/shared/staff/StaffHistory';
-import { useNextInQueue } from '../../components/shared/staff/useNextInQueue';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useRecordLenderResponseMutation, useStaffLoanQuery } from '../../redux/api/loansApi';
