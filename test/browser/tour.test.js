@@ -97,6 +97,7 @@ function destinationOf({ kind, ...about }) {
   if (kind === 'payout_account_set') return 'payouts';
   if (kind === 'listing_rejected') return 'my-listings.*rejected';
   if (kind === 'listing_expired') return 'my-listings.*closed';
+  if (kind === 'customer_decided') return `staff/bookings/${about.bookingId}`;
   if (about.loanId) return 'loans';
   const folders = {
     enquiryId: 'enquiries',
