@@ -8,6 +8,8 @@ import { switchboardOf } from './switchboard.js';
 
 const PATIENCE_MS = 20_000;
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'link', 'switch'];
+// It reports each refused or dropped request, and each call that a scripted tap starts.
+const FROM_CHROMIUM = /^(Failed to load resource|WebSocket connection|Not allowed to launch 'tel:)/;
 
 /** A control is named by its whole label, or by the words that its label starts with. */
 const startingWith = (name) =>
@@ -106,9 +108,7 @@ export async function startBrowser(serverOptions) {
     const page = await context.newPage();
     page.on('pageerror', (error) => faults.push(error.stack));
     page.on('console', (message) => {
-      // Chromium itself reports each refused or dropped request.
-      const isFromNetwork = /^(Failed to load resource|WebSocket connection)/.test(message.text());
-      if (['error', 'warning'].includes(message.type()) && !isFromNetwork)
+      if (['error', 'warning'].includes(message.type()) && !FROM_CHROMIUM.test(message.text()))
         faults.push(message.text());
     });
     page.on('request', (request) => {

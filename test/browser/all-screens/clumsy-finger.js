@@ -4,7 +4,7 @@ import { setTimeout } from 'node:timers/promises';
  * In the page: taps `spot`, or else a control whose kind is not among those `done`, and gives where.
  * The rows of a list are one kind.
  */
-function tapInPage({ spot, done, at }) {
+async function tapInPage({ spot, done, at }) {
   function nextControl() {
     const controls =
       'button, [role=tab], [role=radio], [role=checkbox], [role=link], [role=switch]';
@@ -22,6 +22,8 @@ function tapInPage({ spot, done, at }) {
     return null;
   }
 
+  // Until this call yields, the page is free of its content security policy.
+  await new Promise(requestAnimationFrame);
   const target = spot ?? nextControl();
   if (!target) return null;
   const click = new MouseEvent('click', { bubbles: true, clientX: target.x, clientY: target.y });
