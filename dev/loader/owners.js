@@ -13,6 +13,11 @@ const pooledOwner = (turn) => ({
   name: `Owner ${1 + (turn % POOL_SIZE)}`,
 });
 
+export const POOLED_PHONES = Array.from(
+  { length: POOL_SIZE },
+  (_, turn) => pooledOwner(turn).phoneE164,
+);
+
 /** Those of the ids that are accounts. */
 export async function existingOwnerIds({ db }, ids) {
   const found = await db
