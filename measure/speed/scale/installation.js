@@ -1,6 +1,6 @@
 import { searchRoute } from './contenders.js';
 import { fillProductTables } from './product-rows.js';
-import { signEveryoneIn, startChaabi } from './servers.js';
+import { finishDueWork, signEveryoneIn, startChaabi } from './servers.js';
 import { openSourceRows } from './source-rows.js';
 import { undoEdits } from './writes.js';
 
@@ -8,6 +8,7 @@ import { undoEdits } from './writes.js';
 export async function startInstallation(bench, postgres, { count, listingsSeed }) {
   const source = await openSourceRows(postgres, count, listingsSeed);
   await fillProductTables(source);
+  await finishDueWork(source);
   await undoEdits(source);
   const signIns = await signEveryoneIn(source);
   const { url, pid } = await startChaabi(bench, source);
