@@ -10,6 +10,7 @@ export const RECOVERY_NOTICES = noticeKinds(
       sms: 'We have given your account back. Sign in with this number.',
     },
     recovery_refused: {
+      ownPage: { next: 'See signed-in devices', opens: ['Devices'] },
       title: 'A request for your account was refused',
       body: 'Our team could not confirm that it came from you.',
       sms: 'We could not confirm that the account is yours. Sign in to start a new one.',
