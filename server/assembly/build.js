@@ -2,7 +2,7 @@ import Fastify from 'fastify';
 import { requireSignIn } from '../features/auth/guard.js';
 import { acceptWriteIds } from '../features/idempotency/write-id-hooks.js';
 import { watchAdapter } from '../plumbing/adapter-calls.js';
-import { GATEWAY_METHODS } from '../plumbing/gateway.js';
+import { methodsOf } from '../plumbing/gateway.js';
 import { replyToBrokenHttp, replyWithError, shapeErrors } from '../plumbing/http/error-replies.js';
 import { setCommonHeaders } from '../plumbing/http/headers.js';
 import { healthRoutes } from '../plumbing/http/health.js';
@@ -47,7 +47,7 @@ export async function buildServer(parts) {
     ...parts,
     db: database.db,
     sms: watchAdapter(sms, SMS_SENDER_METHODS, metrics?.timeText),
-    gateway: gateway && watchAdapter(gateway, GATEWAY_METHODS, metrics?.timeGatewayCall),
+    gateway: gateway && watchAdapter(gateway, methodsOf(gateway), metrics?.timeGatewayCall),
     log: app.log,
     features,
   };
