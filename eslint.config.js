@@ -5,6 +5,7 @@ import globals from 'globals';
 import { buildFonts } from './app/build-fonts.js';
 import './app/build-pdf-viewer.js';
 import { noFolderCycles } from './scripts/lint/no-folder-cycles.js';
+import { runsOnHermes } from './scripts/lint/runs-on-hermes.js';
 
 await buildFonts();
 
@@ -64,7 +65,9 @@ export default [
   ...expo.map(withoutGlobals),
   {
     languageOptions: { ecmaVersion: 'latest' },
-    plugins: { chaabi: { rules: { 'no-folder-cycles': noFolderCycles } } },
+    plugins: {
+      chaabi: { rules: { 'no-folder-cycles': noFolderCycles, 'runs-on-hermes': runsOnHermes } },
+    },
     settings: {
       'import/internal-regex': '^#domain/',
       'import/resolver': {
@@ -92,6 +95,10 @@ export default [
   },
   { ignores: ['app/src/**', 'domain/**'], languageOptions: { globals: globals.node } },
   { files: ['app/src/**', 'domain/**'], languageOptions: { globals: ON_A_PHONE } },
+  {
+    files: ['app/{App,index}.js', 'app/src/**', 'domain/**'],
+    rules: { 'chaabi/runs-on-hermes': 'error' },
+  },
   { files: RUN_IN_A_BROWSER, languageOptions: { globals: globals.browser } },
   { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
   {
