@@ -4,6 +4,7 @@ import { paymentRequestSchema } from '#domain/payments/request.js';
 import { pay } from '../../server/features/checkout/attempts.js';
 import { setPayoutAccount } from '../../server/features/payees/payout-changes.js';
 import { savePayee } from '../../server/features/payees/saved-payees.js';
+import { setUpiId } from '../../server/features/payees/upi-ids.js';
 import { reconcilePayments } from '../../server/features/payments/reconciliation.js';
 import { refundPayment } from '../../server/features/payments/refunds.js';
 import { CREDIT_CARD, DEBIT_CARD } from '../gateway/cards.js';
@@ -47,6 +48,8 @@ async function add(present, { seeker, owner, owners, staff, ownerListings }) {
     accountNo: '50100123456789',
     ifsc: 'HDFC0001234',
   });
+  // No bank has this handle, so nobody trying the samples can send real money to it.
+  await setUpiId(services, owner, 'sample.owner@samplebank');
 
   await payDaysAgo(64, { ...landlord, amount: 24_000 });
   await payDaysAgo(48, { ...school, amount: 38_500 });

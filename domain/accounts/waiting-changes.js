@@ -9,6 +9,7 @@ export const CHANGES_A_DAY = 5;
 /** What someone who has taken an account would change first, and so what must wait. */
 export const CHANGE_KINDS = {
   payout_account: 'New payout account',
+  upi_id: 'New UPI ID',
   number: 'New mobile number',
 };
 

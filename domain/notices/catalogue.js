@@ -12,6 +12,7 @@ import { RECOVERY_NOTICES } from './recovery.js';
 import { REPORT_NOTICES } from './reports.js';
 import { fillSentence, placeholdersIn, storedValues } from './sentences.js';
 import { TENANCY_NOTICES } from './tenancies.js';
+import { UPI_NOTICES } from './upi.js';
 import { PERSON, TEXT } from './values.js';
 
 /**
@@ -33,6 +34,7 @@ export const NOTICES = {
   ...RECOVERY_NOTICES,
   ...REPORT_NOTICES,
   ...TENANCY_NOTICES,
+  ...UPI_NOTICES,
 };
 
 /** The variant of a notice that was stored as finished words. */

@@ -8,7 +8,7 @@ import { LOAN, bookingIn, placeIn } from '../support/bookings.js';
 import { everyFile, everyRow } from '../support/contents.js';
 import { startThread, usualTerms } from '../support/enquiries.js';
 import { approve, draftListing, postListing, reject, uploadPhotos } from '../support/listings.js';
-import { addPayee, addPayoutAccount, payAndSettle } from '../support/payments.js';
+import { addPayee, addPayoutAccount, addUpiId, payAndSettle } from '../support/payments.js';
 import { loadPermissionRows, prepareCall } from '../support/permission-rows.js';
 import { startServerWithHook } from '../support/routes.js';
 import { assertRefused } from '../support/server.js';
@@ -58,6 +58,7 @@ async function actAsOwner(member, other) {
   );
   const draft = await draftListing(member, ownWords);
   await addPayoutAccount(member, { name, accountNo, ifsc });
+  await addUpiId(member, `${accountNo}@ybl`);
   await other.put(`/shortlist/${live.id}`);
   await other.post(`/listings/${live.id}/enquiries`, { text: 'Is it free?' });
   await other.post(`/listings/${live.id}/reveal-phone`);

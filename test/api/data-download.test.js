@@ -11,7 +11,7 @@ import { requestAgreement } from '../support/agreements.js';
 import { LOAN, bookingIn, placeIn } from '../support/bookings.js';
 import { startThread, usualTerms } from '../support/enquiries.js';
 import { approve, postListing } from '../support/listings.js';
-import { addPayee, addPayoutAccount, payAndSettle } from '../support/payments.js';
+import { addPayee, addPayoutAccount, addUpiId, payAndSettle } from '../support/payments.js';
 import { assertRefused, startServer } from '../support/server.js';
 import { payRent, shareTenancy } from '../support/tenancies.js';
 import { newNumber } from '../support/waiting-changes.js';
@@ -40,6 +40,7 @@ async function dealWithEachOther() {
   await seeker.post(`${path}/offers`, (await usualTerms(server)).offer);
 
   await addPayoutAccount(owner);
+  await addUpiId(owner);
   await addPayee(seeker, { accountNo: SEEKER.accountNo });
   await payAndSettle(server, seeker, { listingId });
   await payRent(

@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE } from '#domain/basics/time.js';
 import { unusedPhone } from '../../dev/drivers/client.js';
 import { dormantMember, holderOf, leaveUnused, lockOut } from '../support/dormancy.js';
 import { startThread } from '../support/enquiries.js';
-import { addPayoutAccount, tryToPay } from '../support/payments.js';
+import { addPayoutAccount, addUpiId, tryToPay } from '../support/payments.js';
 import { noticesOf, textsTo } from '../support/reports.js';
 import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
 import { payRent, rentFor, shareTenancy } from '../support/tenancies.js';
@@ -131,6 +131,7 @@ for (const isOldNumberLost of [true, false]) {
   test(`an account moved with ${means} is found by its old number, and its rent is held`, async () => {
     const [thief, tenant] = [await server.signIn(), await server.signIn()];
     await addPayoutAccount(thief);
+    await addUpiId(thief);
     const tenancy = await shareTenancy(server, thief, tenant, { role: 'landlord' });
     await thief.post('/me/number', await newNumber(server, { isOldNumberLost }));
     await waitOutChanges(server);
@@ -146,6 +147,7 @@ for (const isOldNumberLost of [true, false]) {
     assert.equal((await server.signIn({ phone })).user.id, id);
     const rent = { ...rentFor(tenancy, 0), payoutAccountId: account.id };
     await assertRefused(tryToPay(tenant, rent), 409, { code: 'owner_unavailable' });
+    assert.match((await noticesOf(tenant, 'rent_upi_id_changed'))[0].title, /was removed/);
   });
 }
 

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { CHANGES_A_DAY, CHANGE_KINDS, CHANGE_WAIT } from '#domain/accounts/waiting-changes.js';
 import { MINUTE } from '#domain/basics/time.js';
+import { endOfUpiId } from '#domain/payments/upi.js';
 import { waitingChanges } from '../../server/features/waiting-changes/tables.js';
 import { makeDueChanges } from '../../server/features/waiting-changes/waiting.js';
 import { bankDetails } from '../support/payments.js';
@@ -17,6 +18,7 @@ const staff = await server.staff();
 const LAST4_NOW = {
   payout_account: async (owner) =>
     (await owner.get('/me/payout-account')).account.accountNo.slice(-4),
+  upi_id: async (owner) => endOfUpiId((await owner.get('/me/upi-id')).upiId),
   number: async (owner) => (await owner.get('/me')).phoneE164.slice(-4),
 };
 

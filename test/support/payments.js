@@ -15,6 +15,9 @@ export const addPayee = (client, fields) =>
 export const addPayoutAccount = async (client, fields) =>
   (await client.put('/me/payout-account', bankDetails(fields))).account;
 
+export const addUpiId = (client, upiId = `owner${randomInt(1e5, 1e6)}@ybl`) =>
+  client.put('/me/upi-id', { upiId });
+
 /** The path, body and headers that pay ₹20,000 by credit card, unless `fields` say otherwise. */
 export const paymentCall = (fields, key = randomUUID()) => [
   '/payments',

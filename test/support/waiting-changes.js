@@ -2,7 +2,7 @@ import { CHANGE_WAIT } from '#domain/accounts/waiting-changes.js';
 import { unusedPhone } from '../../dev/drivers/client.js';
 import { suspensions } from '../../server/features/accounts/tables.js';
 import { phoneKey } from '../../server/features/accounts/users.js';
-import { addPayoutAccount, bankDetails } from './payments.js';
+import { addPayoutAccount, addUpiId, bankDetails } from './payments.js';
 
 export async function codeFor(server, phone) {
   await server.nobody.post('/auth/otp', { phone });
@@ -19,6 +19,10 @@ export const ASK_FOR = {
   async payout_account(server, client, fields) {
     if (!(await client.get('/me/payout-account')).account) await addPayoutAccount(client);
     return (await client.put('/me/payout-account', bankDetails(fields))).change;
+  },
+  async upi_id(server, client) {
+    if (!(await client.get('/me/upi-id')).upiId) await addUpiId(client);
+    return (await addUpiId(client)).change;
   },
   async number(server, client, fields) {
     const body = await newNumber(server, { isOldNumberLost: true, ...fields });

@@ -24,15 +24,15 @@ export const LEGAL_PAGES = {
       'Devices and safety':
         'We keep when your account was last used, and the name, sign-in and last use of each signed-in device. After you sign out, the device and we keep a random code by which we know it for a year. So that nothing is done twice, we keep our answer to each change for an hour, a code for each thing that you create for 30 days, and a random code for each payment attempt that came to nothing.',
       'Who sees it':
-        'A seeker who contacts you about your listing sees your name, your number and the property’s address and exact pin. Everyone else sees the pin only to about 100 metres. An owner sees a seeker’s name, but never their number unless they send it. Someone about to pay you sees your payout account’s name, bank and last four digits. Our staff see what they need to verify a listing, fulfil a request or look into a report. They can read a conversation only if it is reported.',
+        'A seeker who contacts you about your listing sees your name, your number and the property’s address and exact pin. Everyone else sees the pin only to about 100 metres. An owner sees a seeker’s name, but never their number unless they send it. Someone about to pay you sees your payout account’s name, bank and last four digits. Those who share a rent book with you as your tenants see your UPI ID. Our staff see what they need to verify a listing, fulfil a request or look into a report. They can read a conversation only if it is reported.',
       'Who else gets it':
         'Our SMS provider gets your number and the texts we send. The payment gateway gets card and bank details. A service provider gets the details of your booking. The lender gets your loan request, and only with your consent. The map provider sees which area you look at. There are no adverts or trackers.',
       'Cards and bank accounts':
-        'We never store a card number, expiry or CVV, only the card’s network and last four digits. Of a bank account we keep the name, IFSC and last four digits, and a code by which we can recognise it but not read it.',
+        'We never store a card number, expiry or CVV, only the card’s network and last four digits. Of a bank account we keep the name, IFSC and last four digits, and a code by which we can recognise it but not read it. We keep each UPI ID that you add, whole, until you delete your account.',
       'Location and photos':
         'Your location is used only if you allow it, to find homes near you or to place a pin. We strip location and camera tags from every photo.',
-      'Changing your number or payout account':
-        'While a change waits, we keep the new number or account, and our staff see its last four digits. We keep those digits and the outcome for 90 days. For as long, we can recognise a number that your account has left, so that staff can undo a move that was not yours. Your tenants are told when your payout account changes.',
+      'Changing your number, payout account or UPI ID':
+        'While a change waits, we keep the new number, account or UPI ID, and our staff see only how it ends. We keep that ending and the outcome for 90 days. For as long, we can recognise a number that your account has left, so that staff can undo a move that was not yours. Your tenants are told when your payout account or UPI ID changes.',
       'If your number changes hands':
         'After 90 days without use, signing in also needs your name and your payout account’s last four digits. If that fails, our staff see your email, your payout account’s bank and holder, and who shares a rent book with you, and may ring them. If the number’s new holder starts afresh, we tell the people you dealt with, keep your account for a year in case you ask for it, and then delete it.',
       'Getting a copy':

@@ -14,6 +14,9 @@ export const isPayoutAccountOf = (userId) =>
 export const ownerCannotBePaid = (message = 'This owner cannot be paid through Chaabi right now') =>
   conflict('owner_unavailable', message);
 
+export const isOutOfReach = async (services, owner) =>
+  isSetAside(owner) || isNumberSuspended(services, owner.phoneE164);
+
 /** A user's payout account, or null. In a transaction, it cannot change before the end. */
 export async function payoutAccountOf({ db }, userId) {
   const [account] = await db.select().from(payees).where(isPayoutAccountOf(userId)).for('share');
@@ -24,9 +27,7 @@ export async function payoutAccountOf({ db }, userId) {
 export async function payableAccountOf(services, userId) {
   const recipient = await holdAccount(services, userId);
   if (!recipient || recipient.deletedAt) return null;
-  if (isSetAside(recipient) || (await isNumberSuspended(services, recipient.phoneE164))) {
-    throw ownerCannotBePaid();
-  }
+  if (await isOutOfReach(services, recipient)) throw ownerCannotBePaid();
   const account = await payoutAccountOf(services, userId);
   if (account?.isPaused) throw ownerCannotBePaid('This owner has paused payments through Chaabi');
   return account;

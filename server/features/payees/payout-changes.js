@@ -5,6 +5,7 @@ import { callOff } from '../waiting-changes/stopping.js';
 import { findChange, isWaitingFor } from '../waiting-changes/store.js';
 import { startWaiting } from '../waiting-changes/waiting.js';
 import { withBankName } from './banks.js';
+import { mayStartAtOnce } from './first-account.js';
 import { isPayoutAccountOf, payoutAccountOf } from './payout-accounts.js';
 import { registerPayee } from './registration.js';
 import { payees } from './tables.js';
@@ -41,7 +42,6 @@ async function startPaying(services, account) {
   });
 }
 
-/** Only a first account, of an owner who has never been in doubt, starts at once. */
 export async function setPayoutAccount(services, user, details) {
   const account = await registerPayee(services, user, { ...details, category: 'payout' });
   const isSame = (other) => other?.detailsHash === account.detailsHash;
@@ -50,7 +50,9 @@ export async function setPayoutAccount(services, user, details) {
     await lockAccount(services, user);
     const current = await payoutAccountOf(services, user.id);
     const waiting = await waitingChangeOf(services, user);
-    if (!current && !user.weaklyProvedAt) return startPaying(services, account);
+    if (!waiting && (await mayStartAtOnce(services, user, kind))) {
+      return startPaying(services, account);
+    }
     if (isSame(current)) return waiting && callOff(services, waiting);
     if (isSame(waiting?.details)) return undefined;
 

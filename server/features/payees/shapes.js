@@ -21,3 +21,8 @@ export const payeeShape = accountShape.extend({
   category: z.string(),
   createdAt: z.date(),
 });
+
+export const upiIdToPayShape = z.object({
+  upiId: z.string(),
+  changedAt: z.date().nullable().describe('If set, the payer should check it with the landlord'),
+});

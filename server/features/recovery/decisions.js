@@ -9,6 +9,7 @@ import { moveAccount, requireFreeNumber } from '../accounts/moving.js';
 import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';
 import { payoutAccountOf, setPaymentsPaused } from '../payees/payout-accounts.js';
+import { removeUpiId } from '../payees/upi-ids.js';
 import { isSuspended } from '../reports/suspensions.js';
 import { actAsStaff } from '../staff/actions.js';
 import { endChange } from '../waiting-changes/store.js';
@@ -52,10 +53,10 @@ async function giveBack(services, account, phoneE164) {
     await tellOthersOfReturn(services, account);
   }
   await notify(services, { userId: account.id, kind: 'account_given_back' });
+  if (!isTakenBack) return;
   // Whoever had the account may have pointed its rent at their own bank.
-  if (isTakenBack && (await payoutAccountOf(services, account.id))) {
-    await setPaymentsPaused(services, account, true);
-  }
+  await removeUpiId(services, account);
+  if (await payoutAccountOf(services, account.id)) await setPaymentsPaused(services, account, true);
 }
 
 export const agreeToRecovery = (services, staff, id, { note }) =>

@@ -8,7 +8,7 @@ import { estimates } from '../estimates/tables.js';
 import { listings } from '../listings/tables.js';
 import { loans } from '../loans/tables.js';
 import { notifications } from '../notifications/tables.js';
-import { payees } from '../payees/tables.js';
+import { payees, upiIds } from '../payees/tables.js';
 import { payments } from '../payments/tables.js';
 import { reports } from '../reports/tables.js';
 import { savedSearches } from '../saved-searches/tables.js';
@@ -33,6 +33,7 @@ const HOLDINGS = [
   [shortlist.userId],
   [tenancies.landlordId],
   [tenancies.tenantId],
+  [upiIds.userId],
 ];
 
 /** Whether an account has more to it than a name and a city. */

@@ -4,7 +4,7 @@ import { markRent, releaseRent, reserveRent, unmarkRent } from './card-rent.js';
 import { leaveTenancies } from './departures.js';
 import { documentRoutes } from './document-routes.js';
 import { readdressInvitations } from './invitations.js';
-import { tellTenantsOfChange } from './new-account.js';
+import { tellTenantsOfChange, tellTenantsOfRemovedUpiId } from './new-account.js';
 import { sendRentReminders } from './reminders.js';
 import { readingRoutes, startingRoutes } from './routes.js';
 
@@ -17,6 +17,7 @@ export default {
     paymentFailed: releaseRent,
     paymentRefunded: unmarkRent,
     changeUpdated: tellTenantsOfChange,
+    upiIdRemoved: tellTenantsOfRemovedUpiId,
     accountDeleted: leaveTenancies,
     numberChanged: readdressInvitations,
   },

@@ -39,14 +39,27 @@ const NEWS = {
   failed: { variant: 'stopped' },
 };
 
-export async function tellTenantsOfChange(services, { change }) {
-  const news = change.kind === 'payout_account' && NEWS[change.status];
-  if (!news) return;
-  const notice = { ...news, kind: 'rent_account_changed', personId: change.userId, values: change };
-  const tenants = [...(await tenantsOf(services, change.userId))];
-  const notices = tenants.map(([userId, about]) => ({ ...notice, userId, about }));
+/** A UPI ID shows only in a rent book, so only those with one hear of it. */
+const AUDIENCES = {
+  payout_account: { kind: 'rent_account_changed', hears: () => true },
+  upi_id: { kind: 'rent_upi_id_changed', hears: ({ tenancyId }) => Boolean(tenancyId) },
+};
+
+async function tellTenants(services, ownerId, { kind, hears }, news) {
+  const notices = [...(await tenantsOf(services, ownerId))]
+    .filter(([, about]) => hears(about))
+    .map(([userId, about]) => ({ ...news, kind, personId: ownerId, userId, about }));
   await notify(services, notices, { skipLocked: true });
 }
+
+export async function tellTenantsOfChange(services, { change }) {
+  const [audience, news] = [AUDIENCES[change.kind], NEWS[change.status]];
+  if (!audience || !news) return;
+  await tellTenants(services, change.userId, audience, { ...news, values: change });
+}
+
+export const tellTenantsOfRemovedUpiId = (services, { userId, last4 }) =>
+  tellTenants(services, userId, AUDIENCES.upi_id, { variant: 'removed', values: { last4 } });
 
 async function isNewTo({ db }, payer, account) {
   const ownerId = account.userId;

@@ -31,7 +31,7 @@ export function staffChangeRoutes(app, services) {
     '/staff/changes',
     {
       schema: {
-        summary: 'Waiting changes of payout account or number, soonest first',
+        summary: 'Waiting changes of payout account, UPI ID or number, soonest first',
         querystring: queueQuery.extend({
           search: field.optional(field.text({ missing: 'Enter a mobile number', max: 100 })),
         }),

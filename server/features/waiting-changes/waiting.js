@@ -16,7 +16,7 @@ import { waitingChanges } from './tables.js';
 export const DAILY_CHANGES = {
   name: 'change',
   max: CHANGES_A_DAY,
-  cause: `You can change your number or payout account ${CHANGES_A_DAY} times a day`,
+  cause: `You can change your number, payout account or UPI ID ${CHANGES_A_DAY} times a day`,
 };
 
 /**

@@ -36,6 +36,14 @@ export default [
     spendsCaller: true,
     prepare: withPayoutAccount,
   },
+  { route: 'GET /me/upi-id', expect: signedIn() },
+  {
+    route: 'PUT /me/upi-id',
+    expect: signedIn(),
+    spendsCaller: true,
+    prepare: () => ({ body: { upiId: 'owner@ybl' } }),
+  },
+  { route: 'DELETE /me/upi-id', expect: signedIn() },
   { route: 'GET /me/received', expect: signedIn() },
   {
     route: 'GET /listings/:id/payee',

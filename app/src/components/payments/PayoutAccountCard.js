@@ -17,7 +17,7 @@ function PauseRow({ isPaused }) {
       title="Pause payments"
       detail={
         isPaused
-          ? 'Nobody can pay this account through Chaabi'
+          ? 'Nobody can pay this account through Chaabi, or see your UPI ID'
           : 'If this account is closed or no longer safe'
       }
       writes

@@ -23,7 +23,7 @@ import {
 const NONE_WAITING = {
   icon: 'shield',
   title: 'No change is waiting',
-  message: `A new payout account or number waits here for ${WAIT_HOURS} hours, in case it must be stopped.`,
+  message: `A new payout account, UPI ID or number waits here for ${WAIT_HOURS} hours, in case it must be stopped.`,
 };
 const NONE_FOUND = {
   icon: 'search',

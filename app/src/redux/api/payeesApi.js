@@ -4,8 +4,9 @@ import { CHANGE_TAGS } from './waitingChangesApi';
 
 const reads = { providesTags: ['Payee'] };
 const writes = { invalidatesTags: (result) => (result ? ['Payee'] : []) };
+const writesUpiId = { invalidatesTags: (result) => (result ? [...CHANGE_TAGS, 'Tenancy'] : []) };
 
-const payeesApi = addEndpoints(['Payee'], (build) => ({
+const payeesApi = addEndpoints(['Payee', 'Tenancy'], (build) => ({
   payees: pagedList(build, {
     query: () => ({ url: '/payees' }),
     ...reads,
@@ -41,6 +42,15 @@ const payeesApi = addEndpoints(['Payee'], (build) => ({
     query: (data) => ({ method: 'PUT', url: '/me/payout-account', data }),
     invalidatesTags: (result) => (result ? CHANGE_TAGS : []),
   }),
+  upiId: build.query({ query: () => '/me/upi-id', ...reads, extraOptions: { keepOffline: 1 } }),
+  setUpiId: build.mutation({
+    query: (data) => ({ method: 'PUT', url: '/me/upi-id', data }),
+    ...writesUpiId,
+  }),
+  removeUpiId: build.mutation({
+    query: () => ({ method: 'DELETE', url: '/me/upi-id' }),
+    ...writesUpiId,
+  }),
   pausePayments: build.mutation({
     query: (isPaused) => ({
       method: 'POST',
@@ -58,6 +68,9 @@ export const {
   usePayeesInfiniteQuery,
   usePayoutAccountQuery,
   useRemovePayeeMutation,
+  useRemoveUpiIdMutation,
   useSavePayeeMutation,
   useSetPayoutAccountMutation,
+  useSetUpiIdMutation,
+  useUpiIdQuery,
 } = payeesApi;

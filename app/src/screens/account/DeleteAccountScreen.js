@@ -19,7 +19,7 @@ const WHAT_GOES = [
   'Your name, number, email and saved addresses',
   'Your devices, and our notes of your recent changes and unfinished payment attempts',
   'Drafts, shortlist, saved searches, estimates and your inbox',
-  'Saved payees, your payout account and any cashback that you have not spent',
+  'Saved payees, your payout account, your UPI ID and any cashback that you have not spent',
   'Your agreements with their PDFs, and loan requests',
   'Your listings and enquiries close, and open bookings are cancelled',
 ];

@@ -74,7 +74,7 @@ export function ProfileScreen() {
           <MenuLink
             icon="download"
             title="Get paid"
-            detail="Payout account and money received"
+            detail="Payout account, UPI ID and money received"
             to="Payouts"
           />
           <MenuLink icon="percent" title="Loans" to="Loans" />

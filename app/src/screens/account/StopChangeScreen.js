@@ -8,6 +8,7 @@ import { withToast } from '../../services/toasts';
 
 const WAITING_TITLES = {
   payout_account: 'Payments to you are about to go to a new account',
+  upi_id: 'Your tenants are about to see a new UPI ID',
   number: 'Your account is about to move to a new number',
 };
 

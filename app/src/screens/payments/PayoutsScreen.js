@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Screen, Section } from '../../components/kit';
 import { PaymentList } from '../../components/payments/PaymentList';
 import { PayoutAccountCard } from '../../components/payments/PayoutAccountCard';
+import { UpiIdCard } from '../../components/payments/UpiIdCard';
 import { useReceivedInfiniteQuery } from '../../redux/api/paymentsApi';
 
 export function PayoutsScreen() {
@@ -12,6 +13,7 @@ export function PayoutsScreen() {
         header={
           <View className="gap-6 px-4 pb-1 pt-4">
             <PayoutAccountCard />
+            <UpiIdCard />
             <Section title="Received" />
           </View>
         }

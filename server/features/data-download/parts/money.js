@@ -1,5 +1,5 @@
 import { eq, ne } from 'drizzle-orm';
-import { payees } from '../../payees/tables.js';
+import { payees, upiIds } from '../../payees/tables.js';
 import { listReceived, listSent } from '../../payments/queries.js';
 import { paymentShape } from '../../payments/shapes.js';
 import { payments } from '../../payments/tables.js';
@@ -12,6 +12,7 @@ export const MONEY_PARTS = {
   payoutAccounts: ownRows(payees.userId, only(...BANK_ACCOUNT, 'isPaused'), {
     where: eq(payees.category, 'payout'),
   }),
+  upiIds: ownRows(upiIds.userId, only('upiId', 'createdAt', 'removedAt')),
   payees: ownRows(payees.userId, only(...BANK_ACCOUNT, 'category', 'reference'), {
     where: ne(payees.category, 'payout'),
   }),
