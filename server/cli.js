@@ -3,10 +3,11 @@ import { backup, restore } from './commands/backup-and-restore.js';
 import { doctor } from './commands/doctor/doctor.js';
 import { runCommand } from './commands/run-command.js';
 import { serve } from './commands/serve.js';
+import { smsTemplates } from './commands/sms-templates.js';
 import { staff } from './commands/staff.js';
 import { SetupError } from './plumbing/errors.js';
 
-const COMMANDS = { serve, staff, backup, restore, doctor };
+const COMMANDS = { serve, staff, backup, restore, doctor, 'sms-templates': smsTemplates };
 
 const HELP = `Usage: chaabi <command>
 

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { openJournal } from '../gateway/journal.js';
+import { requireDeliverable } from './carrier.js';
 
 /** An SMS provider that several processes share through a folder. It outlives them, and can die. */
 export function openSharedSms(folder) {
@@ -25,6 +26,7 @@ export function openSharedSms(folder) {
     setDead: (isDead) => journal.add({ isDead }),
 
     async send(message) {
+      requireDeliverable(message);
       journal.catchUp();
       journal.add({ message: { ...message, isSent: !isDead } });
       if (!isDead) return;

@@ -1,7 +1,7 @@
 import { noticeKinds } from './entries.js';
-import { INSTANT, TEXT } from './values.js';
+import { DIGITS, EXACT, INSTANT, TEXT } from './values.js';
 
-const values = { last4: TEXT, dueAt: INSTANT, link: TEXT, reason: TEXT };
+const values = { last4: DIGITS, dueAt: INSTANT, link: EXACT, reason: TEXT };
 
 const PAYOUT_NOTICES = noticeKinds(
   { topic: 'security', values, opens: () => ['Payouts'] },
@@ -21,6 +21,7 @@ const PAYOUT_NOTICES = noticeKinds(
       title: 'A new payout account is waiting',
       body: 'Payments to you will go to the account ending in {last4} from {dueAt}. If you did not ask for this, stop it now.',
       sms: 'Payments to you will go to the account ending in {last4} from {dueAt}. Not you? Open Chaabi and tap Stop this change on Home.',
+      linksTo: null,
       variants: {
         with_link: {
           sms: 'Payments to you will go to the account ending in {last4} from {dueAt}. Not you? Stop it: {link}',
@@ -42,12 +43,12 @@ const PAYOUT_NOTICES = noticeKinds(
         tenancyId ? ['Tenancy', { id: tenancyId }] : ['Pay', { listingId, category: 'rent' }],
       title: 'Your landlord’s account has changed',
       body: 'Rent for {person} now goes to the account ending in {last4}. Check it with them before you pay.',
-      sms: "Your landlord's payout account now ends in {last4}. Check it with them before you pay rent.",
+      sms: 'The payout account of your landlord, {person}, now ends in {last4}. Check it with them before you pay rent.',
       variants: {
         waiting: {
           title: 'Your landlord’s account may change',
           body: 'From {dueAt}, rent for {person} is due to go to the account ending in {last4}. We will ask you to confirm it before you pay.',
-          sms: "We have been asked to change your landlord's payout account from {dueAt}. Check that they know of it.",
+          sms: 'We have been asked to change the payout account of your landlord, {person}, from {dueAt}. Check that they know of it.',
         },
         stopped: {
           title: 'Your landlord’s account is not changing',
@@ -72,13 +73,17 @@ const NUMBER_NOTICES = noticeKinds(
       body: 'You now sign in with the number ending in {last4}.',
       sms: 'Your account has moved to this number. Sign in with it from now on.',
       variants: {
-        to_former: { sms: 'Your account has moved from this number to the one ending in {last4}.' },
+        to_former: {
+          sms: 'Your account has moved from this number to the one ending in {last4}.',
+          linksTo: null,
+        },
       },
     },
     number_waiting: {
       title: 'A new number is waiting',
       body: 'Your account will move to the number ending in {last4} on {dueAt}. If you did not ask for this, stop it now.',
       sms: 'Your account will move to the number ending in {last4} on {dueAt}. Not you? Open Chaabi and tap Stop this change on Home.',
+      linksTo: null,
       variants: {
         with_link: {
           sms: 'Your account will move to the number ending in {last4} on {dueAt}. Not you? Stop it: {link}',

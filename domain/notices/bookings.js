@@ -30,7 +30,7 @@ export const BOOKING_NOTICES = noticeKinds(
     booking_quoted: {
       title: '{service}: your quote is {quote}',
       body: 'Accept or decline it by {quoteExpiresAt}.',
-      sms: '{service}: your quote is {quote}. Accept or decline it by {quoteExpiresAt}.',
+      sms: 'Your quote for {service} is {quote}. Accept or decline it by {quoteExpiresAt}.',
     },
     booking_confirmed: {
       title: '{service}: confirmed',

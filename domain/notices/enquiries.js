@@ -7,11 +7,11 @@ export const ENQUIRY_NOTICES = noticeKinds(
     enquiry_received: {
       title: 'New enquiry',
       body: '{listing}: someone is waiting for your reply.',
-      sms: 'New enquiry. {listing}: someone is waiting for your reply.',
+      sms: 'New enquiry from {person} about your {listing}. They are waiting for your reply.',
       variants: {
         reopened: {
           title: 'Enquiry reopened',
-          sms: 'Enquiry reopened. {listing}: someone is waiting for your reply.',
+          sms: 'Enquiry reopened by {person} about your {listing}. They are waiting for your reply.',
         },
         // Closing and reopening must not be a way to text an owner over and over.
         reopened_by_closer: { title: 'Enquiry reopened', sms: null },
@@ -30,7 +30,7 @@ export const ENQUIRY_NOTICES = noticeKinds(
         suspended: {
           topic: 'scams',
           body: 'We have suspended the other person. Send them no money.',
-          sms: 'We have suspended someone you were talking to. Send them no money. See who in your inbox.',
+          sms: 'We have suspended someone you were talking to. Send them no money.',
         },
       },
     },

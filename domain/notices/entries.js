@@ -2,7 +2,11 @@
  * @typedef {object} Wording Sentences, as in sentences.js. All but the title may name `{person}`.
  * @property {string} title
  * @property {string} body Names no street address, since it outlives other people's accounts.
- * @property {string | null} [sms] With one, the notice is also texted.
+ * @property {string | null} [sms] With one, the notice is also texted, between "Chaabi:" and its
+ *   link. It names up to three values, with a word between each two. Operators must register it again
+ *   whenever it changes.
+ * @property {keyof typeof import('../sms/links.js').LINKED_PAGES | null} [linksTo] Where that link
+ *   leads, if not to the notice.
  *
  * @typedef {object} Handling
  * @property {keyof typeof import('../accounts/topics.js').TOPICS} topic A variant may have its own.

@@ -1,19 +1,22 @@
 import { areaText, kindText, placeText, priceText } from '../listings/wording.js';
 import { noticeKinds, pageOf } from './entries.js';
-import { DATE, LISTING, TEXT } from './values.js';
+import { COUNT, DATE, LISTING, LOCALITY } from './values.js';
 
 export const ownListingsIn = (status) => () => ['MyListings', { status }];
 
+const isNamed = (draft) => draft.type && draft.locality;
+
 const DRAFT = {
   ...LISTING,
-  say: (draft) => (draft.type && draft.locality ? LISTING.say(draft) : 'An unfinished listing'),
+  say: (draft) => (isNamed(draft) ? LISTING.say(draft) : 'An unfinished listing'),
+  inSms: (draft) => (isNamed(draft) ? LISTING.inSms(draft) : 'a property'),
 };
 
 export const LISTING_NOTICES = noticeKinds(
   {
     topic: 'listings',
     opens: pageOf('ListingDetail', 'listingId'),
-    values: { listing: LISTING, locality: TEXT, closesOn: DATE, days: TEXT },
+    values: { listing: LISTING, locality: LOCALITY, closesOn: DATE, days: COUNT },
   },
   {
     listing_approved: {
@@ -58,7 +61,7 @@ export const LISTING_NOTICES = noticeKinds(
       values: { listing: DRAFT, goesOn: DATE },
       title: 'Keep this draft?',
       body: '{listing} will be deleted on {goesOn}, with its photos, unless you keep it.',
-      sms: 'Your draft listing will be deleted on {goesOn} unless you keep it in My listings.',
+      sms: 'Your draft listing ({listing}) will be deleted on {goesOn} unless you keep it in My listings.',
       variants: {
         several: {
           sms: 'Several of your draft listings will be deleted on {goesOn} unless you keep them in My listings.',

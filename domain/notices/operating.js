@@ -1,9 +1,9 @@
 import { noticeKinds } from './entries.js';
-import { TEXT } from './values.js';
+import { DIGITS } from './values.js';
 
 /** For staff, about the installation itself. */
 export const OPERATING_NOTICES = noticeKinds(
-  { topic: 'security', values: { sent: TEXT, limit: TEXT } },
+  { topic: 'security', values: { sent: DIGITS, limit: DIGITS } },
   {
     sms_budget: {
       ownPage: {

@@ -23,7 +23,11 @@ const VISIT_NOTICES = noticeKinds(
     },
     visit_confirmed: {
       title: 'Visit confirmed',
-      variants: { short_notice: { sms: 'Your visit on {startsAt} is confirmed: {listing}.' } },
+      variants: {
+        short_notice: {
+          sms: 'Your visit with {person} on {startsAt} is confirmed. It is at the {listing}.',
+        },
+      },
     },
     visit_declined: {
       title: 'Visit declined',
@@ -33,17 +37,19 @@ const VISIT_NOTICES = noticeKinds(
       title: 'Visit cancelled',
       variants: {
         was_change: { title: 'New visit time withdrawn' },
-        was_agreed: { sms: 'Your visit on {startsAt} is cancelled: {listing}.' },
+        was_agreed: {
+          sms: 'Your visit with {person} on {startsAt} is cancelled. It was at the {listing}.',
+        },
       },
     },
     visit_reminder: {
       topic: 'reminders',
       title: 'Visit coming up',
-      sms: 'Reminder of your visit on {startsAt}: {listing}.',
+      sms: 'Reminder of your visit with {person} on {startsAt}. It is at the {listing}.',
       variants: {
         off_market: {
           body: '{listing}: {startsAt}. It is off the market, so check that the visit is still on.',
-          sms: 'Check that your visit on {startsAt} is still on: {listing} is off the market.',
+          sms: 'Check with {person} that your visit on {startsAt} is still on: {listing} is off the market.',
         },
       },
     },

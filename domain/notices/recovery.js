@@ -19,12 +19,12 @@ export const RECOVERY_NOTICES = noticeKinds(
       opens: pageOf('Tenancy', 'tenancyId'),
       title: 'Your landlord’s number has a new holder',
       body: 'The number that {person} used now belongs to someone else. Trust no request for money from it. Rent cannot go to their Chaabi account for now.',
-      sms: "Your landlord's number now belongs to someone else. Trust no request for money from it.",
+      sms: 'The number of your landlord, {person}, now belongs to someone else. Trust no request for money from it.',
       variants: {
         tenant: {
           title: 'Your tenant’s number has a new holder',
           body: 'The number that {person} used now belongs to someone else. They cannot see the rent book for now.',
-          sms: "Your tenant's number now belongs to someone else. Reach them another way.",
+          sms: 'The number of your tenant, {person}, now belongs to someone else. Reach them another way.',
         },
       },
     },
@@ -37,7 +37,7 @@ export const RECOVERY_NOTICES = noticeKinds(
       opens: () => ['Payments'],
       title: 'An owner’s number has a new holder',
       body: 'The number that {person} used now belongs to someone else. Trust no request for money from it.',
-      sms: 'The number of an owner you paid now belongs to someone else. Trust no request for money from it.',
+      sms: 'The number of {person}, an owner you paid, now belongs to someone else. Trust no request for money from it.',
     },
   },
 );

@@ -52,6 +52,7 @@ export const REPORT_NOTICES = noticeKinds(
       title: 'Your account is suspended',
       body: 'Our team found that it broke the terms of use.',
       sms: 'Your account is suspended. Our team found that it broke the terms of use.',
+      linksTo: 'terms',
     },
     account_restored: {
       topic: 'security',

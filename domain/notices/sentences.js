@@ -4,10 +4,13 @@
 /**
  * @typedef {object} ValueKind
  * @property {(stored: any) => string} say
+ * @property {(stored: any) => string | undefined} [inSms] What a text says in its place. A kind that
+ *   can hold what someone typed needs one, which passes that through `harmlessWords`.
+ * @property {boolean} [isExact] A text carries it unchanged, however long.
  * @property {(given: any) => unknown} [store] What is kept of it, when that is not all.
  */
 
-const PLACEHOLDER = /\{(\w+)\}/g;
+export const PLACEHOLDER = /\{(\w+)\}/g;
 
 export const placeholdersIn = (...sentences) => [
   ...new Set([...sentences.join(' ').matchAll(PLACEHOLDER)].map(([, name]) => name)),

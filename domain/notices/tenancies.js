@@ -1,6 +1,6 @@
 import { ROLES } from '../tenancies/parties.js';
 import { noticeKinds, pageOf } from './entries.js';
-import { DATE, MONTH, RUPEES, TEXT } from './values.js';
+import { COUNT, DATE, MONTH, RUPEES } from './values.js';
 
 const TO_A_TYPED_ACCOUNT = 'This was a card payment to an account that your tenant typed in.';
 
@@ -14,20 +14,22 @@ export const TENANCY_NOTICES = noticeKinds(
       month: MONTH,
       dueDate: DATE,
       lastDay: DATE,
-      days: TEXT,
+      days: COUNT,
     },
   },
   {
     tenancy_invitation: {
       title: 'You are invited to share a rent book',
       body: 'Accept or decline within {days} days.',
-      sms: 'You are invited to share a rent book. Accept or decline within {days} days.',
+      sms: 'You are invited to share a rent book with {person}. Accept or decline within {days} days.',
       variants: {
         renewal: {
           title: 'You are invited to renew a tenancy',
-          sms: 'You are invited to renew a tenancy. Accept or decline within {days} days.',
+          sms: 'You are invited to renew a tenancy with {person}. Accept or decline within {days} days.',
         },
+        // Anyone can have this sent to any number, so it carries nobody's words.
         to_newcomer: {
+          linksTo: 'tenancies',
           sms: 'You are invited to share a rent book on Chaabi. Sign in with this number within {days} days to see it.',
         },
       },
@@ -57,12 +59,12 @@ export const TENANCY_NOTICES = noticeKinds(
     tenancy_notice: {
       title: 'Your {role} has given notice',
       body: 'The last day is {lastDay}.',
-      sms: 'Your {role} has given notice. The last day is {lastDay}.',
+      sms: 'We have notice from {person} to end your tenancy. The last day is {lastDay}.',
     },
     tenancy_notice_withdrawn: {
       title: 'Your {role} has withdrawn their notice',
       body: 'The term runs until {lastDay}.',
-      sms: 'Your {role} has withdrawn their notice. The term runs until {lastDay}.',
+      sms: 'The notice to end your tenancy was withdrawn by {person}. The term runs until {lastDay}.',
     },
     tenancy_expiring: {
       topic: 'reminders',
@@ -73,19 +75,19 @@ export const TENANCY_NOTICES = noticeKinds(
       topic: 'reminders',
       title: 'Rent for {month} is due soon',
       body: '{amount} is due on {dueDate}.',
-      sms: 'Rent for {month} is due soon. {amount} is due on {dueDate}.',
+      sms: 'Rent for {month} is due soon. The rent book shows {amount} due on {dueDate}.',
     },
     rent_due: {
       topic: 'reminders',
       title: 'Rent for {month} is due',
       body: '{amount} is due on {dueDate}.',
-      sms: 'Rent for {month} is due. {amount} is due on {dueDate}.',
+      sms: 'Rent for {month} is due. The rent book shows {amount} due on {dueDate}.',
     },
     rent_overdue: {
       topic: 'reminders',
       title: 'Rent for {month} is overdue',
       body: '{amount} was due on {dueDate}.',
-      sms: 'Rent for {month} is overdue. {amount} was due on {dueDate}.',
+      sms: 'Rent for {month} is overdue. The rent book shows {amount} due on {dueDate}.',
     },
     rent_book_changed: {
       body: 'Open the rent book to check it.',

@@ -3,20 +3,44 @@ import { DELETED_ACCOUNT } from '../accounts/accounts.js';
 import { UNNAMED } from '../accounts/names.js';
 import { formatRupees } from '../basics/rupees.js';
 import { formatDate, formatInstant, formatMonth } from '../basics/time.js';
-import { listingName } from '../listings/wording.js';
+import { groupDigits } from '../basics/words.js';
+import { kindText, listingName } from '../listings/wording.js';
+import { SMS_LIMITS } from '../sms/limits.js';
+import { harmlessWords } from '../sms/variables.js';
 
-export const TEXT = { say: String };
+/** Words that someone may have typed. */
+export const TEXT = { say: String, inSms: (words) => harmlessWords(String(words)) };
+/** Digits of our own, such as the last four of an account. */
+export const DIGITS = { say: String };
+export const COUNT = { say: groupDigits };
+/** A code or a link of our own. */
+export const EXACT = { say: String, isExact: true };
 export const RUPEES = { say: formatRupees };
 export const DATE = { say: formatDate };
 export const MONTH = { say: formatMonth };
 export const INSTANT = { say: formatInstant };
 
+/** Where both do not fit, "3 BHK independent house" gives way to the locality as "3 BHK". */
+function briefListingName(listing) {
+  const kind = kindText(listing);
+  const locality = harmlessWords(listing.locality);
+  if (!locality) return kind;
+  const name = listingName({ ...listing, locality });
+  return name.length > SMS_LIMITS.valueLength
+    ? `${kind.replace(/BHK .+/, 'BHK')} in ${locality}`
+    : name;
+}
+
+export const LOCALITY = { say: String, inSms: (name) => harmlessWords(name) ?? 'your area' };
+
 export const LISTING = {
   say: listingName,
+  inSms: briefListingName,
   store: ({ type, rooms, locality }) => ({ type, rooms, locality }),
 };
 
 /** An account as it is when the sentence is read. No name is stored, so none outlives its account. */
 export const PERSON = {
   say: (account) => (!account || account.deletedAt ? DELETED_ACCOUNT : (account.name ?? UNNAMED)),
+  inSms: (account) => harmlessWords(account?.name ?? '') ?? 'a Chaabi member',
 };

@@ -33,7 +33,10 @@ test('giving and withdrawing notice in a loop sends three texts, and one digest 
   await server.moveClockTo(await tomorrowAt('08:55'));
   assert.equal(await countTo(landlord), 4);
   await server.moveClockBy(5 * MINUTE);
-  assert.match((await textsTo(server, landlord, DIGEST))[0], /Unread updates in your inbox: 31\.$/);
+  assert.match(
+    (await textsTo(server, landlord, DIGEST))[0],
+    /Unread updates in your inbox: 31\. Open \S+\/app\/inbox$/,
+  );
   await server.moveClockBy(DAY + HOUR);
   assert.equal(await countTo(landlord, DIGEST), 1);
   await tenant.post(`${path}/notice`);

@@ -35,7 +35,7 @@ export const waitOutChanges = (server) => server.moveClockBy(CHANGE_WAIT);
 /** The link in the latest text that has one, its key, and its path in the API. */
 export async function stopLinkTo(server, { user }) {
   await server.app.sweeps.runAll();
-  const [url, key] = /\S+\/stop\/(\w+)/.exec((await server.smsTo(user.phoneE164)).join(' '));
+  const [url, key] = /\S+\/stop\?k=(\w+)/.exec((await server.smsTo(user.phoneE164)).join(' '));
   return { url, key, path: `/stop-links/${key}` };
 }
 

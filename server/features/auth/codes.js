@@ -2,7 +2,7 @@ import { randomUUID, timingSafeEqual } from 'node:crypto';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { SIGN_IN } from '#domain/accounts/accounts.js';
 import { later, nextIstMidnight } from '#domain/basics/time.js';
-import { codeText } from '#domain/notices/sms-text.js';
+import { codeMessage } from '#domain/notices/sms-messages.js';
 import { lockName } from '../../plumbing/db/locks.js';
 import { purgeRows } from '../../plumbing/db/purge.js';
 import { invalid, tryLater, unavailable } from '../../plumbing/errors.js';
@@ -99,7 +99,7 @@ export async function sendCode(services, request) {
   const stored = await storeCode(services, request);
   const { status, error, isLate } = await sendText(services, {
     to,
-    text: codeText(codeOf(config, stored.row)),
+    ...codeMessage(codeOf(config, stored.row)),
     allowance: isReturning ? 'returningCode' : 'firstCode',
   });
   if (status === 'sent') return;

@@ -1,5 +1,6 @@
 // What happens to a visit without either side's answer: reminders, lapsing, and its thread closing.
 import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
+import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { hasLapsed, isWorthReminding, nextDueAt } from '#domain/enquiries/visit-timetable.js';
 import { workThrough } from '../../plumbing/db/batches.js';
 import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
@@ -41,7 +42,10 @@ async function attendTo(services, row) {
     .where(eq(proposals.id, visit.id));
   if (!isWorthReminding(visit, now)) return;
   const variant = summaryOf(listing).status === 'closed' ? 'off_market' : undefined;
-  await tell(services, SIDES, row, { kind: 'visit_reminder', variant });
+  for (const side of SIDES) {
+    const personId = otherPartyId(enquiry, enquiry[`${side}Id`]);
+    await tell(services, [side], row, { kind: 'visit_reminder', variant, personId });
+  }
 }
 
 export const remindAndLapseVisits = (services) =>

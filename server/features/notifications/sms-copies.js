@@ -4,7 +4,7 @@ import { isWarning, wantsTexts } from '#domain/accounts/topics.js';
 import { CHANGE_WAIT } from '#domain/accounts/waiting-changes.js';
 import { nextIstMidnight } from '#domain/basics/time.js';
 import { topicOf } from '#domain/notices/catalogue.js';
-import { textOfNotice } from '#domain/notices/sms-text.js';
+import { textOfNotice } from '#domain/notices/sms-messages.js';
 import { whileMore } from '../../plumbing/db/batches.js';
 import { sendTexts } from '../../plumbing/limits/texts.js';
 import { transaction } from '../../plumbing/services.js';
@@ -51,7 +51,7 @@ async function trySending(services, claimed) {
   const due = copies.filter(({ status }) => status === 'due');
   const outcomes = await sendTexts(
     services,
-    due.map((copy) => textOfNotice(copy, copy.user.phoneE164)),
+    due.map((copy) => textOfNotice(copy, copy.user.phoneE164, services.config)),
   );
   return copies.map((copy) => ({ ...copy, ...outcomes[due.indexOf(copy)] }));
 }

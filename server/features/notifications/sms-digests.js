@@ -1,6 +1,6 @@
 import { eq, inArray, lte } from 'drizzle-orm';
 import { nextDigestAfter } from '#domain/notices/allowances.js';
-import { digestText } from '#domain/notices/sms-text.js';
+import { digestMessage } from '#domain/notices/sms-messages.js';
 import { whileMore } from '../../plumbing/db/batches.js';
 import { sendText } from '../../plumbing/limits/texts.js';
 import { transaction } from '../../plumbing/services.js';
@@ -42,7 +42,8 @@ async function trySending(services, digest) {
   const { id, phoneE164: to, smsAlerts } = digest.user;
   const unread = to && smsAlerts ? await countUnread(services, id) : 0;
   if (unread === 0) return digest;
-  const outcome = await sendText(services, { to, text: digestText(unread), allowance: 'digest' });
+  const message = digestMessage(unread, services.config);
+  const outcome = await sendText(services, { to, ...message, allowance: 'digest' });
   return { ...digest, ...outcome };
 }
 

@@ -1,5 +1,5 @@
 import { SAME_NUMBER } from '#domain/accounts/waiting-changes.js';
-import { textOfNotice } from '#domain/notices/sms-text.js';
+import { textOfNotice } from '#domain/notices/sms-messages.js';
 import { conflict, invalid } from '../../plumbing/errors.js';
 import { sendText } from '../../plumbing/limits/texts.js';
 import { transaction } from '../../plumbing/services.js';
@@ -22,7 +22,10 @@ function refuseStaff({ isStaff }) {
 }
 
 const textFormerNumber = (services, to, values) =>
-  sendText(services, textOfNotice({ kind: 'number_changed', variant: 'to_former', values }, to));
+  sendText(
+    services,
+    textOfNotice({ kind: 'number_changed', variant: 'to_former', values }, to, services.config),
+  );
 
 async function moveAtOnce(services, user, phoneE164) {
   const change = { userId: user.id, kind, last4: phoneE164.slice(-4) };

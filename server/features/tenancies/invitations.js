@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, gt, notExists, sql } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
 import { countryOfPhone } from '#domain/input/phone.js';
-import { textOfNotice } from '#domain/notices/sms-text.js';
+import { textOfNotice } from '#domain/notices/sms-messages.js';
 import { INVITATIONS_A_DAY, INVITATION_DAYS, otherRole } from '#domain/tenancies/parties.js';
 import { conflict, invalid, notFound } from '../../plumbing/errors.js';
 import { sendText } from '../../plumbing/limits/texts.js';
@@ -81,7 +81,8 @@ export async function openInvitation(services, user, tenancy, phone) {
 
 /** Texts a number that has no inbox. Nobody waits for it, since the wait would give that away. */
 export function textIfNewcomer(services, user, phone) {
-  const text = textOfNotice({ ...invitationFrom(user), variant: 'to_newcomer' }, phone);
+  const notice = { ...invitationFrom(user), variant: 'to_newcomer' };
+  const text = textOfNotice(notice, phone, services.config);
   services.db
     .$count(users, eq(users.phoneE164, phone))
     .then((accounts) => accounts === 0 && sendText(services, text))

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { CHANGE_WAIT } from '#domain/accounts/waiting-changes.js';
 import { later } from '#domain/basics/time.js';
+import { linkToPage } from '#domain/sms/links.js';
 import { notFound } from '../../plumbing/errors.js';
 import { findChange, isWaitingFor } from './store.js';
 import { waitingChanges } from './tables.js';
@@ -15,7 +16,7 @@ export const newLinkKey = () =>
 
 /** It opens a page with a button, since messaging apps fetch every link to preview it. */
 export const linkTo = ({ publicUrl }, { linkKey }) =>
-  publicUrl && `${publicUrl}/app/stop/${linkKey}`;
+  publicUrl && linkToPage(publicUrl, 'stop', linkKey);
 
 /**
  * Until its own time is up, a link also reaches a later change of the same kind. Otherwise an

@@ -14,6 +14,8 @@ const BUDGET_KEY = 'texts';
  * @typedef {object} Text
  * @property {string} to
  * @property {string} text
+ * @property {string} template
+ * @property {string[]} values
  * @property {keyof typeof TEXT_ALLOWANCES} allowance
  * @property {string} [kind] Its notice's.
  * @property {string} [personId] The other customer who caused it.
@@ -42,15 +44,15 @@ function limitsOn({ clock, config }, { to, allowance, kind, personId }) {
     .map((limit) => ({ ...limit, until: nextIstMidnight(clock.now()) }));
 }
 
-async function handOver(services, { to, text }, { reached, spent }) {
+async function handOver(services, { to, text, template, values }, { reached, spent }) {
   if (reached) return { status: reached.key === BUDGET_KEY ? 'over_budget' : 'over_allowance' };
   try {
-    await withDeadline(HANDOVER_DEADLINE, () => services.sms.send({ to, text }));
+    await withDeadline(HANDOVER_DEADLINE, () => services.sms.send({ to, text, template, values }));
     return { status: 'sent' };
   } catch (err) {
     const isLate = err instanceof NoAnswerError;
     await giveBack(services, isLate ? spent.filter(({ key }) => key !== BUDGET_KEY) : spent);
-    services.log.warn({ err }, 'a text was not sent');
+    services.log.warn({ err, template }, 'a text was not sent');
     return { status: 'failed', error: err, isLate };
   }
 }

@@ -29,7 +29,7 @@ export async function addSamples(server) {
       document: { url: agreement.pdfUrl, title: 'Rental agreement' },
       tenancy: { id: tenancy.id },
       rentMonth: { id: tenancy.id, month: tenancy.startDate.slice(0, 7) },
-      stopLink: { linkKey },
+      stopLink: { k: linkKey },
       payee: { payeeId: (await firstOf(seeker, '/payees')).id },
       listing: await idOf(owner, '/me/listings?status=live', ({ type }) => type === 'house'),
       enquiry: await idOf(

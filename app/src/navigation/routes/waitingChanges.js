@@ -3,5 +3,5 @@ import { StopChangeScreen } from '../../screens/account/StopChangeScreen';
 
 export const waitingChangesRoutes = [
   { name: 'ChangeNumber', component: ChangeNumberScreen, path: 'change-number' },
-  { name: 'StopChange', component: StopChangeScreen, path: 'stop/:linkKey', audience: 'anyone' },
+  { name: 'StopChange', component: StopChangeScreen, path: 'stop', audience: 'anyone' },
 ];

@@ -43,7 +43,7 @@ const describe = ({ kind, status, dueAt }) =>
 
 /** Where the link in a security text leads. It needs no sign-in. */
 export function StopChangeScreen({ navigation, route }) {
-  const { linkKey } = route.params;
+  const linkKey = route.params?.k;
   const query = useLinkedChangeQuery(linkKey);
   const [stop, { isLoading }] = useStopLinkedChangeMutation();
   const openApp = () =>
