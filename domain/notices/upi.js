@@ -1,10 +1,10 @@
 import { noticeKinds } from './entries.js';
-import { INSTANT, TEXT } from './values.js';
+import { DIGITS, EXACT, INSTANT, TEXT } from './values.js';
 
 export const UPI_NOTICES = noticeKinds(
   {
     topic: 'security',
-    values: { last4: TEXT, dueAt: INSTANT, link: TEXT, reason: TEXT },
+    values: { last4: DIGITS, dueAt: INSTANT, link: EXACT, reason: TEXT },
     opens: () => ['Payouts'],
   },
   {
@@ -23,6 +23,7 @@ export const UPI_NOTICES = noticeKinds(
       title: 'A new UPI ID is waiting',
       body: 'Your tenants will see the UPI ID ending in {last4} from {dueAt}. If you did not ask for this, stop it now.',
       sms: 'Your tenants will see the UPI ID ending in {last4} from {dueAt}. Not you? Open Chaabi and tap Stop this change on Home.',
+      linksTo: null,
       variants: {
         with_link: {
           sms: 'Your tenants will see the UPI ID ending in {last4} from {dueAt}. Not you? Stop it: {link}',
