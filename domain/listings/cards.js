@@ -8,11 +8,16 @@ export const approvedFields = (facts) =>
     facts,
   );
 
+/** A card leaves these out when they are not stated, which keeps a page of results small. */
+export const OPTIONAL_CARD_FACTS = ALL_FACTS.filter(({ isOnCardIfStated }) => isOnCardIfStated);
+
 /** As much of a listing as a list shows. */
 export const cardShape = z.object({
   id: z.string(),
   ...approvedFields(ALL_FACTS.filter(({ isOnCard }) => isOnCard)),
+  ...byFact(({ shape }) => shape.nullish(), OPTIONAL_CARD_FACTS),
   photo: z.string().nullable(),
+  photoCount: z.int(),
   verifiedAt: z.coerce.date(),
   confirmedAt: z.coerce.date().nullable(),
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { eq, sql } from 'drizzle-orm';
 import { distanceKm } from '#domain/basics/geo.js';
 import { addDays, istDate } from '#domain/basics/time.js';
-import { CARD_FIELDS, cardShape } from '#domain/listings/cards.js';
+import { CARD_FIELDS, OPTIONAL_CARD_FACTS, cardShape } from '#domain/listings/cards.js';
 import { MAX_EXACT_TOTAL, MAX_PINS, SORTS, searchSchema } from '#domain/search/filters.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { createRandom } from '../../dev/tools/random.js';
@@ -95,8 +95,12 @@ test('a card has the documented fields, with the values of its listing', async (
   const [id] = await server.addListings([{ cityId: 'chennai', locality: 'Adyar', title }]);
   const [card] = (await seeker.get(pathOf({ cityId: 'chennai' }))).items;
   const listing = await seeker.get(`/listings/${id}`);
-  const expected = { ...listing, title, photo: listing.photos[0] };
-  assert.deepEqual(card, Object.fromEntries(CARD_FIELDS.map((name) => [name, expected[name]])));
+  const expected = { ...listing, title, photo: listing.photos[0], photoCount: 3 };
+  const leftOut = OPTIONAL_CARD_FACTS.map(({ name }) => name).filter(
+    (name) => listing[name] === null,
+  );
+  const carried = CARD_FIELDS.filter((name) => !leftOut.includes(name));
+  assert.deepEqual(card, Object.fromEntries(carried.map((name) => [name, expected[name]])));
   assert.ok(cardShape.safeParse(card).success);
 
   const { parameters, responses } = (await seeker.get('/openapi.json')).paths['/listings'].get;

@@ -4,7 +4,12 @@ import { cardShape } from '#domain/listings/cards.js';
 import { MAX_EXACT_TOTAL } from '#domain/search/filters.js';
 import { orderOf } from './rival-filters.js';
 
-const card = cardShape.strict();
+// A fact left out says the same as a null.
+const card = cardShape
+  .strict()
+  .transform((fields) =>
+    Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null)),
+  );
 
 async function answerOf(contender, visit) {
   const pages = [];

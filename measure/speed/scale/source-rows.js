@@ -12,8 +12,10 @@ const ROWS_PER_SLICE = 25_000;
 // Any older, and the server would start to remind their owners and expire them.
 const KEPT_FOR = 5 * DAY;
 
+const FROM_PHOTOS = { photo: 'photos[1]', photoCount: 'cardinality(photos)' };
+
 export const CARD_COLUMNS = CARD_FIELDS.map(
-  (name) => `${name === 'photo' ? 'photos[1]' : toSnakeCase(name)} as "${name}"`,
+  (name) => `${FROM_PHOTOS[name] ?? toSnakeCase(name)} as "${name}"`,
 ).join();
 
 /** Conditions that between them cover all `count` rows. */

@@ -20,7 +20,7 @@ export const LISTING_COLUMNS = {
 /** A listing as threads, shortlists and payments name it, or nothing if it was never approved. */
 export function summaryOf(listing) {
   const seen = listing && listingSeenBy(ANYONE, listing);
-  return seen && { ...seen, photo: seen.photos[0] };
+  return seen && { ...seen, photo: seen.photos[0], photoCount: seen.photos.length };
 }
 
 export const selectListing = ({ db }, listingId) =>

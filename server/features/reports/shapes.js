@@ -15,12 +15,14 @@ const STANDING_FIELDS = {
   isReportedAsScam: z.boolean(),
 };
 
-const listingShape = cardShape.omit({ verifiedAt: true, confirmedAt: true }).extend({
-  description: text,
-  closedReason: text,
-  withheldAs: z.enum(Object.keys(WITHHOLDINGS)).nullable(),
-  deletedAt: z.date().nullable(),
-});
+const listingShape = cardShape
+  .omit({ photoCount: true, verifiedAt: true, confirmedAt: true })
+  .extend({
+    description: text,
+    closedReason: text,
+    withheldAs: z.enum(Object.keys(WITHHOLDINGS)).nullable(),
+    deletedAt: z.date().nullable(),
+  });
 
 export const reportShape = z.object({
   id: z.string(),

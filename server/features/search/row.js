@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { CARD_FIELDS } from '#domain/listings/cards.js';
+import { CARD_FIELDS, OPTIONAL_CARD_FACTS } from '#domain/listings/cards.js';
 import { listings } from '../listings/tables.js';
 import * as code from './codes.js';
 import { byFilteredFact } from './stored-filters.js';
@@ -13,12 +13,19 @@ const pin = {
 function cardValue(name) {
   if (name in pin) return pin[name];
   if (name === 'photo') return sql`${listings.photos}[1]`;
+  if (name === 'photoCount') return sql`cardinality(${listings.photos})`;
   return listings[name].columnType === 'PgTimestamp'
     ? sql`to_char(${listings[name]} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
     : listings[name];
 }
 
-const cardValues = CARD_FIELDS.map((name) => sql`${cardValue(name)} as ${sql.identifier(name)}`);
+/** A name and its value as JSON text, or null for one that the card leaves out. */
+function cardMember(name) {
+  const json = sql`to_json(${cardValue(name)})::text`;
+  const isOptional = OPTIONAL_CARD_FACTS.some((fact) => fact.name === name);
+  return sql`${sql.raw(`'"${name}":'`)} || ${isOptional ? json : sql`coalesce(${json}, 'null')`}`;
+}
+
 const market = code.market.sql(code.city.sql(listings.cityId), code.purpose.sql(listings.purpose));
 const facts = byFilteredFact(({ rowValue }, name) => rowValue(listings[name]));
 
@@ -37,5 +44,5 @@ export const LIVE_ROW = {
   byNewest: market,
   byPrice: market,
   byArea: market,
-  card: sql`(select row_to_json(card)::text from (select ${sql.join(cardValues, sql`, `)}) card)`,
+  card: sql`'{' || concat_ws(',', ${sql.join(CARD_FIELDS.map(cardMember), sql`, `)}) || '}'`,
 };
