@@ -44,6 +44,7 @@ const READER_OF_KIND = {
   deposit: wholeNumber,
   area: wholeNumber,
   count: wholeNumber,
+  number: wholeNumber,
   degrees,
   date: toIsoDate,
 };

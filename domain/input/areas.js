@@ -1,3 +1,4 @@
+import { groupDigits } from '../basics/words.js';
 import { AMBIGUOUS_POINT, factorOf, plainDigits, splitQuantity } from './typed-numbers.js';
 
 export const AREA_UNITS = { sqft: 'sq ft', sqyd: 'sq yd', sqm: 'sq m' };
@@ -60,4 +61,20 @@ export function readArea(typed, chosenUnit = 'sqft') {
   const mayMeanThousands = sqftPerUnit === 1 || (number < 10 && sqftPerUnit <= SQFT_PER_SQM);
   if (decimals.length === 3 && mayMeanThousands) return AMBIGUOUS_POINT;
   return { value: Math.round(number * sqftPerUnit) };
+}
+
+const CITIES_BY_UNIT = {
+  sqyd: ['delhi', 'gurgaon', 'faridabad', 'ghaziabad', 'hyderabad'],
+  sqm: ['mumbai', 'noida', 'greater_noida'],
+  guntha: ['bangalore', 'pune'],
+  ground: ['chennai'],
+};
+
+/** A plot's area as its city speaks of land: "200 sq yd", "1.1 gunthas", "1 ground". */
+export function customaryArea(sqft, cityId) {
+  const unit = Object.keys(CITIES_BY_UNIT).find((key) => CITIES_BY_UNIT[key].includes(cityId));
+  const size = sqft / factorOf(unit, SQFT_PER_UNIT);
+  if (unit in AREA_UNITS) return `${groupDigits(Math.round(size))} ${AREA_UNITS[unit]}`;
+  const rounded = Number(size.toFixed(2));
+  return `${rounded} ${unit}${rounded > 1 ? 's' : ''}`;
 }

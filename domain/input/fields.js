@@ -57,10 +57,13 @@ export const rupees = ({ min, max, missing = 'Enter an amount' }) =>
     between(min, max, `Enter an amount from ${formatRupees(min)} to ${formatRupees(max)}`),
   );
 
-export const wholeNumber = ({ min, max, missing = 'Enter a number' }) =>
-  typedValue(readWholeNumber, missing).pipe(
-    between(min, max, `Enter a number from ${groupDigits(min)} to ${groupDigits(max)}`),
+/** A number that `read` finds in what was typed. `outside` is what one past the limits is told. */
+export const within = (read, { min, max, missing = 'Enter a number', outside }) =>
+  typedValue(read, missing).pipe(
+    between(min, max, outside ?? `Enter a number from ${groupDigits(min)} to ${groupDigits(max)}`),
   );
+
+export const wholeNumber = (rule) => within(readWholeNumber, rule);
 
 export const areaSqft = typedValue(readArea, 'Enter the area').pipe(
   between(

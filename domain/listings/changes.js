@@ -1,11 +1,10 @@
-import { ALL_FACTS, FACTS, byFact } from './facts.js';
+import { ALL_FACTS, FACTS, blankOf, byFact, suitedValue } from './facts.js';
 
 /** The fields that an owner fills in. */
 export const OWN_FIELDS = Object.keys(FACTS);
 
 /** All of a listing's own fields and nothing else, with blanks for those that it lacks. */
-export const ownFieldsOf = (listing) =>
-  byFact(({ name, isList }) => listing[name] ?? (isList ? [] : null));
+export const ownFieldsOf = (listing) => byFact((fact) => listing[fact.name] ?? blankOf(fact));
 
 /** The own fields after an edit. A field that is undefined in `changes` stays as it was. */
 export const withChanges = (listing, changes) =>
@@ -13,6 +12,18 @@ export const withChanges = (listing, changes) =>
     ...listing,
     ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
   });
+
+/**
+ * The same, less what does not apply to the listing as it has become. A tolerated fact stays if this
+ * edit sends it, or leaves the type and purpose alone.
+ */
+export function withSuitedChanges(listing, changes) {
+  const edited = withChanges(listing, changes);
+  const isSameKind = edited.type === listing.type && edited.purpose === listing.purpose;
+  const stays = ({ name, isTolerated }) =>
+    isTolerated && (isSameKind || changes[name] !== undefined);
+  return byFact((fact) => (stays(fact) ? edited[fact.name] : suitedValue(fact, edited)));
+}
 
 /** Another spelling of a locality, order of amenities or hidden number means the same to a seeker. */
 function meaningOf({ name, meaning }, listing) {

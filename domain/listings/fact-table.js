@@ -5,7 +5,9 @@ import { formatDate, istDate } from '../basics/time.js';
 import * as field from '../input/fields.js';
 import { localityTextKey } from '../localities.js';
 import * as value from './fact-values.js';
+import { roomsText, sharingText, sizeText, storeysText } from './fact-wording.js';
 import * as kinds from './kinds.js';
+import { societyKey } from './societies.js';
 
 /**
  * An entry is a value from fact-values.js, with these. Screens list entries in the table's order.
@@ -18,9 +20,13 @@ import * as kinds from './kinds.js';
  * @property {string} [icon]
  * @property {string} [unstated] How it reads when the owner has left it out.
  * @property {boolean} [isOnCard] Search results carry it.
+ * @property {boolean} [isOnCardIfStated] They carry it only when it has a value.
+ * @property {string} [partOf] The fact whose wording includes this one, when that is stated.
+ * @property {string[]} [inViewFor] The form folds it away for every other type.
  * @property {boolean} [isOnlyWhileLive] It would mislead on a listing that is off the market.
  * @property {string[]} [types] Those that it applies to, if not all.
  * @property {string[]} [purposes] Likewise.
+ * @property {boolean} [isTolerated] The API accepts it where it does not apply, and pages hide it.
  * @property {(type: string) => string[]} [suiting] The choices worth offering for a type.
  * @property {string} [required] What an owner is told who submits without it.
  * @property {(vouched: unknown, edited: unknown) => boolean} [reverify] Whether staff must see this
@@ -29,21 +35,23 @@ import * as kinds from './kinds.js';
  */
 
 const onAnyChange = () => true;
+const whenClaimed = (_, edited) => edited !== null;
+const whenCorrected = (vouched) => (vouched ?? null) !== null;
 const whenHigher = (vouched, edited) => (edited ?? 0) > (vouched ?? 0);
 const whenOverATenthAway = (vouched, edited) => Math.abs(edited - vouched) * 10 > vouched;
 
 const byPurpose = (rent, sale) => (listing) => (listing.purpose === 'rent' ? rent : sale);
 
-/** "2 BHK", or "2 rooms" where every type meant is let by the room. */
-function roomsText(figure, types) {
-  if (!types || types.some(kinds.isSizedInBhk)) return `${figure} BHK`;
-  return figure === '1' ? '1 room' : `${figure} rooms`;
-}
+const byType = (words, otherwise) => (listing) => words[listing.type] ?? otherwise;
 
 const CITY_CHOICES = Object.fromEntries(
   CITIES.map(({ id, code, name }) => [id, { code, label: name }]),
 );
 const BUILT_TYPES = [...kinds.RESIDENTIAL_TYPES, ...kinds.COMMERCIAL_TYPES];
+const HOMES = kinds.RESIDENTIAL_TYPES;
+const SHARED_HOMES = kinds.RENT_ONLY_TYPES;
+const FLOORS = { min: -5, max: 200 };
+const SIDES = { min: 1, max: 5000 };
 const RENTS = { min: 1_000, max: 10_000_000 };
 const SALE_PRICES = { min: 100_000, max: 1_000_000_000 };
 
@@ -104,7 +112,10 @@ export const FACT_TABLE = {
     ...value.rupees({ min: RENTS.min, max: SALE_PRICES.max }),
     limits: { rent: RENTS, sale: SALE_PRICES },
     label: byPurpose('Rent', 'Price'),
-    prompt: byPurpose('Monthly rent', 'Price'),
+    prompt: (listing) =>
+      kinds.isLetPerPerson(listing)
+        ? 'Monthly rent per person'
+        : byPurpose('Monthly rent', 'Price')(listing),
     section: 'terms',
     isOnCard: true,
     required: 'Enter the price',
@@ -115,7 +126,9 @@ export const FACT_TABLE = {
     ...value.deposit(),
     label: 'Deposit',
     section: 'terms',
+    isOnCardIfStated: true,
     purposes: ['rent'],
+    isTolerated: true,
     reverify: whenHigher,
   },
   maintenance: {
@@ -123,18 +136,58 @@ export const FACT_TABLE = {
     label: 'Maintenance',
     prompt: 'Maintenance a month',
     section: 'terms',
+    isOnCardIfStated: true,
     types: BUILT_TYPES,
+    isTolerated: true,
     reverify: whenHigher,
+  },
+  gender: {
+    ...value.oneOf(kinds.GENDER_CHOICES, 'Choose who it is for'),
+    label: 'For',
+    prompt: 'Who is it for?',
+    section: 'property',
+    icon: 'user',
+    isOnCardIfStated: true,
+    types: SHARED_HOMES,
+  },
+  sharing: {
+    ...value.count('person', { min: 1, max: 20 }, 'people'),
+    label: 'Sharing',
+    prompt: 'People in the room',
+    section: 'property',
+    icon: 'bunk-bed-outline',
+    text: sharingText,
+    isOnCardIfStated: true,
+    types: SHARED_HOMES,
+    reverify: whenCorrected,
+  },
+  bedsFree: {
+    ...value.count('bed', { min: 0, max: 500 }),
+    label: 'Beds free',
+    section: 'property',
+    icon: 'bed-empty',
+    inViewFor: ['pg'],
+    isOnlyWhileLive: true,
+    types: SHARED_HOMES,
+  },
+  hasOwnBathroom: {
+    ...value.yesOrNo(),
+    label: 'Attached bathroom',
+    section: 'property',
+    icon: 'shower-head',
+    inViewFor: ['room', 'shared_flat'],
+    types: SHARED_HOMES,
   },
   rooms: {
     ...value.count('room', { min: 1, max: 50 }),
-    label: 'Rooms',
+    label: byType({ pg: 'Rooms in the PG' }, 'Rooms'),
     section: 'property',
-    input: { hint: 'Count the bedrooms. A 1 RK counts as 1.' },
+    input: { hint: 'Count the bedrooms' },
     icon: 'bed-outline',
-    text: (rooms, { type }) => roomsText(String(rooms), [type]),
+    text: (rooms, { type, isStudio }) => (isStudio ? '1 RK' : roomsText(String(rooms), [type])),
     isOnCard: true,
-    types: kinds.RESIDENTIAL_TYPES,
+    types: HOMES,
+    isTolerated: true,
     required: 'Choose the number of bedrooms',
     reverify: onAnyChange,
     filter: {
@@ -144,23 +197,103 @@ export const FACT_TABLE = {
       wording: (figures, { type }) => roomsText(figures, type?.split(',')),
     },
   },
+  isStudio: {
+    ...value.yesOrNo(),
+    label: '1 RK',
+    section: 'property',
+    icon: 'bed-outline',
+    partOf: 'rooms',
+    isOnCardIfStated: true,
+    types: HOMES.filter((type) => type !== 'pg'),
+    reverify: whenCorrected,
+  },
   bathrooms: {
     ...value.count('bathroom', { min: 1, max: 50 }),
     label: 'Bathrooms',
     section: 'property',
     icon: 'shower',
-    types: kinds.RESIDENTIAL_TYPES,
+    inViewFor: [...kinds.WHOLE_HOME_TYPES, 'shared_flat'],
+    types: HOMES,
     filter: { test: 'atLeast' },
+  },
+  balconies: {
+    ...value.count('balcony', { min: 0, max: 20 }, 'balconies'),
+    label: 'Balconies',
+    section: 'property',
+    icon: 'balcony',
+    inViewFor: [],
+    types: HOMES,
+  },
+  lengthFt: {
+    ...value.feet(SIDES),
+    label: ({ widthFt }) => (widthFt ? 'Length × width' : 'Length'),
+    prompt: 'Length',
+    section: 'property',
+    icon: 'ruler-square',
+    text: (length, { widthFt }) => (widthFt ? `${length} × ${widthFt} ft` : `${length} ft`),
+    types: ['plot'],
+  },
+  widthFt: {
+    ...value.feet(SIDES),
+    label: 'Width',
+    section: 'property',
+    icon: 'ruler-square',
+    partOf: 'lengthFt',
+    types: ['plot'],
   },
   areaSqft: {
     ...value.area(),
-    label: 'Area',
+    label: ({ type }) => (kinds.isLetByTheRoom(type) ? 'Room size' : 'Area'),
     section: 'property',
     icon: 'vector-square',
+    text: sizeText,
     isOnCard: true,
     required: 'Enter the area',
     reverify: whenOverATenthAway,
     filter: { test: 'between', param: 'area', noun: 'area' },
+  },
+  areaKind: {
+    ...value.oneOf(kinds.AREA_KIND_CHOICES, 'Choose carpet, built-up or super built-up'),
+    label: 'Area measured as',
+    section: 'property',
+    icon: 'vector-square',
+    partOf: 'areaSqft',
+    inViewFor: [],
+    types: HOMES,
+    reverify: whenCorrected,
+  },
+  floor: {
+    ...value.floor(FLOORS),
+    label: 'Floor',
+    section: 'property',
+    input: { placeholder: '0 for ground' },
+    icon: 'stairs',
+    isOnCardIfStated: true,
+    inViewFor: ['apartment', ...kinds.COMMERCIAL_TYPES],
+    types: BUILT_TYPES,
+  },
+  totalFloors: {
+    ...value.number('floor', { ...FLOORS, min: 0 }),
+    label: 'Floors in building',
+    section: 'property',
+    input: { placeholder: 'Above ground' },
+    icon: 'office-building-outline',
+    text: storeysText,
+    partOf: 'floor',
+    inViewFor: ['apartment'],
+    types: HOMES,
+  },
+  society: {
+    ...value.name({ missing: 'Enter the name of the society', max: 80 }),
+    label: 'Society',
+    prompt: 'Society or building',
+    section: 'property',
+    icon: 'home-city-outline',
+    meaning: societyKey,
+    isOnCardIfStated: true,
+    inViewFor: ['apartment'],
+    types: HOMES,
+    reverify: whenClaimed,
   },
   furnishing: {
     ...value.oneOf(kinds.FURNISHING_CHOICES, 'Choose the furnishing'),
@@ -169,14 +302,152 @@ export const FACT_TABLE = {
     icon: 'sofa-outline',
     isOnCard: true,
     types: BUILT_TYPES,
+    isTolerated: true,
     filter: { test: 'anyOf' },
+  },
+  builtYear: {
+    ...value.year({ min: 1800, max: 2099 }),
+    label: ({ possession }) => (possession === 'under_construction' ? 'Due in' : 'Year built'),
+    section: 'property',
+    icon: 'hammer-wrench',
+    inViewFor: ['house'],
+    types: HOMES,
+  },
+  facing: {
+    ...value.oneOf(kinds.FACING_CHOICES, 'Choose the way that it faces'),
+    label: 'Facing',
+    section: 'property',
+    icon: 'compass',
+    inViewFor: [],
+    types: HOMES,
+  },
+  roadWidthFt: {
+    ...value.feet({ min: 1, max: 500 }),
+    label: 'Road width',
+    section: 'property',
+    icon: 'road-variant',
+    types: ['plot'],
+  },
+  isCorner: {
+    ...value.yesOrNo(),
+    label: 'Corner plot',
+    section: 'property',
+    icon: 'corner-up-right',
+    types: ['plot'],
+  },
+  approvedBy: {
+    ...value.name({ missing: 'Enter the authority', max: 60 }),
+    label: 'Approved by',
+    section: 'property',
+    input: { hint: 'The authority that approved the layout, such as BDA, HMDA or DTCP' },
+    icon: 'stamper',
+    inViewFor: [],
+    types: ['plot'],
+    reverify: whenClaimed,
+  },
+  frontageFt: {
+    ...value.feet({ min: 1, max: 1000 }),
+    label: 'Frontage',
+    section: 'property',
+    icon: 'storefront-outline',
+    inViewFor: ['shop'],
+    types: kinds.COMMERCIAL_TYPES,
+  },
+  seats: {
+    ...value.number('seat', { min: 1, max: 5000 }),
+    label: 'Seats',
+    section: 'property',
+    icon: 'chair-rolling',
+    inViewFor: ['office'],
+    types: kinds.COMMERCIAL_TYPES,
+  },
+  hasWashroom: {
+    ...value.yesOrNo(),
+    label: 'Own washroom',
+    section: 'property',
+    icon: 'toilet',
+    types: kinds.COMMERCIAL_TYPES,
+  },
+  powerKw: {
+    ...value.kilowatts({ min: 0.5, max: 10_000 }),
+    label: 'Power load',
+    section: 'property',
+    icon: 'zap',
+    inViewFor: [],
+    types: kinds.COMMERCIAL_TYPES,
   },
   amenities: {
     ...value.severalOf(kinds.AMENITY_CHOICES, 'Choose amenities from the list'),
     label: 'Amenities',
     section: 'features',
     suiting: kinds.amenitiesSuiting,
+    isTolerated: true,
     filter: { test: 'allOf' },
+  },
+  meals: {
+    ...value.severalOf(kinds.MEAL_CHOICES, 'Choose meals from the list'),
+    label: 'Meals included',
+    section: 'terms',
+    icon: 'silverware-fork-knife',
+    inViewFor: ['pg'],
+    types: SHARED_HOMES,
+  },
+  gateTime: {
+    ...value.nightTime(),
+    label: 'Gate closes',
+    section: 'terms',
+    input: { placeholder: '10:30 pm', hint: 'Leave it empty if people come and go at any hour' },
+    icon: 'clock',
+    inViewFor: [],
+    types: SHARED_HOMES,
+  },
+  welcomes: {
+    ...value.severalOf(kinds.HOUSEHOLD_CHOICES, 'Choose who is welcome from the list'),
+    label: 'Welcomes',
+    prompt: 'Who is welcome?',
+    section: 'terms',
+    icon: 'users',
+    inViewFor: kinds.WHOLE_HOME_TYPES,
+    types: HOMES,
+    purposes: ['rent'],
+  },
+  minMonths: {
+    ...value.number('month', { min: 1, max: 120 }),
+    label: ({ type }) => (kinds.hasRooms(type) ? 'Shortest stay' : 'Shortest lease'),
+    unit: 'months',
+    section: 'terms',
+    icon: 'calendar-range',
+    inViewFor: [],
+    purposes: ['rent'],
+  },
+  possession: {
+    ...value.oneOf(kinds.POSSESSION_CHOICES, 'Choose ready or under construction'),
+    label: 'Possession',
+    section: 'terms',
+    icon: 'key',
+    isOnCardIfStated: true,
+    inViewFor: BUILT_TYPES,
+    purposes: ['sale'],
+    reverify: whenCorrected,
+  },
+  ownership: {
+    ...value.oneOf(kinds.OWNERSHIP_CHOICES, 'Choose the kind of ownership'),
+    label: 'Ownership',
+    section: 'terms',
+    icon: 'file-text',
+    inViewFor: [],
+    purposes: ['sale'],
+    reverify: whenClaimed,
+  },
+  reraId: {
+    ...value.name({ missing: 'Enter the RERA number', max: 80, calledBy: 'RERA' }),
+    label: 'RERA number',
+    section: 'terms',
+    input: { autoCapitalize: 'characters', autoCorrect: false },
+    icon: 'certificate-outline',
+    inViewFor: [],
+    purposes: ['sale'],
+    reverify: whenClaimed,
   },
   availableFrom: {
     ...value.date(),
@@ -205,7 +476,7 @@ export const FACT_TABLE = {
     ...value.words(field.text({ missing: 'Describe the property', max: 4000, multiline: true })),
     label: 'Description',
     section: 'words',
-    input: { multiline: true, placeholder: 'Which way it faces, what is close by, who it suits' },
+    input: { multiline: true, placeholder: 'What is close by, and what you like about it' },
   },
   photos: {
     ...value.photos({ min: 3, max: 20 }),

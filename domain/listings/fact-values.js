@@ -6,7 +6,15 @@ import { formatDate } from '../basics/time.js';
 import { countOf, groupDigits } from '../basics/words.js';
 import { depositField } from '../input/deposits.js';
 import * as field from '../input/fields.js';
-import { hidePhoneNumbers } from '../input/phones-in-text.js';
+import {
+  readFeet,
+  readFloor,
+  readKilowatts,
+  readNightTime,
+  readYesOrNo,
+} from '../input/particulars.js';
+import { hidePhoneNumbers, phoneNumbersIn } from '../input/phones-in-text.js';
+import { clockText, floorText } from './fact-wording.js';
 import { labelsOf } from './kinds.js';
 
 /**
@@ -16,6 +24,7 @@ import { labelsOf } from './kinds.js';
  * @property {z.ZodType} shape Describes it in a response.
  * @property {(value: unknown, listing: object, now?: Date) => string} [text] How it reads.
  * @property {(value: unknown, listing: object) => unknown} [meaning] What counts as a change of it.
+ * @property {(value: unknown) => string} [asTyped] How a form holds it, if not as it is stored.
  * @property {import('./kinds.js').Choices} [choices]
  * @property {Record<string, string>} [options] The labels of those.
  * @property {boolean} [isAmount]
@@ -34,9 +43,31 @@ export const words = (schema) => ({
   meaning: (typed) => hidePhoneNumbers(typed),
 });
 
+/**
+ * A name or a reference, which is no use with a part hidden, so a phone number in it is refused.
+ * @param {{ missing: string, max: number, calledBy?: string }} rule `calledBy` is the word that
+ *   tells a reference from a phone number when it stands before it.
+ */
+export const name = ({ calledBy = '', ...rule }) => ({
+  ...exactWords(
+    field
+      .text(rule)
+      .refine(
+        (typed) => phoneNumbersIn(`${calledBy} ${typed}`).length === 0,
+        'Leave phone numbers out of this',
+      ),
+  ),
+  kind: 'name',
+});
+
 export const degrees = (schema) => ({ kind: 'degrees', schema, shape: z.number() });
 
-const AMOUNT = { isAmount: true, shape: z.int(), text: (amount) => formatRupees(amount) };
+const AMOUNT = {
+  isAmount: true,
+  shape: z.int(),
+  asTyped: groupDigits,
+  text: (amount) => formatRupees(amount),
+};
 
 export const rupees = (limits) => ({ ...AMOUNT, kind: 'rupees', schema: field.rupees(limits) });
 
@@ -46,16 +77,66 @@ export const area = () => ({
   kind: 'area',
   schema: field.areaSqft,
   shape: z.int(),
+  asTyped: groupDigits,
   text: (sqft) => `${groupDigits(sqft)} sq ft`,
 });
 
 /** A small number of things, each called a `noun`. */
-export const count = (noun, limits) => ({
+export const count = (noun, limits, plural) => ({
   kind: 'count',
   noun,
+  limits,
   schema: field.wholeNumber(limits),
   shape: z.int(),
-  text: (number) => countOf(number, noun),
+  asTyped: String,
+  text: (number) => countOf(number, noun, plural),
+});
+
+/** A whole number that is too large to pick from a few. */
+export const number = (...rule) => ({ ...count(...rule), kind: 'number' });
+
+export const year = (limits) => ({
+  ...number('year', limits),
+  schema: field.wholeNumber({ ...limits, outside: 'Enter a year in full, such as 2015' }),
+  text: String,
+});
+
+export const floor = (limits) => ({
+  ...number('floor', limits),
+  schema: field.within(readFloor, limits),
+  text: floorText,
+});
+
+const measure = (unit, read) => (limits) => ({
+  kind: 'measure',
+  unit,
+  schema: field.within(read, limits),
+  shape: z.number(),
+  asTyped: String,
+  text: (size) => `${size} ${unit}`,
+});
+
+export const feet = measure('ft', readFeet);
+export const kilowatts = measure('kW', readKilowatts);
+
+export const nightTime = () => ({
+  kind: 'time',
+  schema: field.typedValue(readNightTime, 'Enter a time'),
+  shape: z.string(),
+  asTyped: clockText,
+  text: clockText,
+});
+
+export const yesOrNo = () => ({
+  kind: 'yesOrNo',
+  options: { yes: 'Yes', no: 'No' },
+  schema: z.preprocess(
+    (typed) => (typeof typed === 'string' ? (readYesOrNo(typed).value ?? typed) : typed),
+    z.boolean('Choose yes or no'),
+  ),
+  shape: z.boolean(),
+  asTyped: (isSo) => (isSo ? 'yes' : 'no'),
+  text: (isSo) => (isSo ? 'Yes' : 'No'),
 });
 
 export const date = () => ({

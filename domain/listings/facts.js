@@ -29,6 +29,20 @@ export const freeTextsOf = (listing) => FREE_TEXTS.map(({ name }) => listing[nam
 export const appliesTo = ({ types, purposes }, { type, purpose }) =>
   (!types || types.includes(type)) && (!purposes || purposes.includes(purpose));
 
+/** Whether a type or purpose excludes it. One that a draft has yet to choose excludes nothing. */
+export const isRuledOut = ({ types, purposes }, { type, purpose }) =>
+  !appliesTo({ types: type && types, purposes: purpose && purposes }, { type, purpose });
+
+export const blankOf = ({ isList }) => (isList ? [] : null);
+
+/** As much of a listing's value as suits its type and purpose. Stored listings may hold more. */
+export function suitedValue(fact, listing) {
+  const value = listing[fact.name] ?? null;
+  if (value === null || isRuledOut(fact, listing)) return blankOf(fact);
+  if (!fact.suiting || !listing.type) return value;
+  return value.filter((key) => fact.suiting(listing.type).includes(key));
+}
+
 /** Whether every listing that staff have approved states it. */
 export const isAlwaysStated = ({ required, types, purposes }) =>
   Boolean(required) && !types && !purposes;
@@ -40,10 +54,16 @@ export const factLabel = ({ label }, listing) => worded(label, listing);
 export const factPrompt = ({ prompt, label }, listing) => worded(prompt ?? label, listing);
 
 /**
- * How a fact of a card, a listing or a draft reads, or nothing if there is nothing to say.
+ * How one fact of a card, a listing or a draft reads, or nothing if there is nothing to say.
  * @param {Date} [now] With it, a day that has passed reads as "Now".
  */
-export function factText({ name, text, unstated }, listing, now) {
-  const value = listing[name] ?? null;
-  return (value !== null && text(value, listing, now)) || unstated;
+export function valueText(fact, listing, now) {
+  const value = suitedValue(fact, listing);
+  return (value !== null && fact.text(value, listing, now)) || fact.unstated;
+}
+
+/** The same among its other facts, where "3rd floor of 7" leaves nothing to say of the building. */
+export function factText(fact, listing, now) {
+  const isTold = fact.partOf && (listing[fact.partOf] ?? null) !== null;
+  return isTold ? undefined : valueText(fact, listing, now);
 }

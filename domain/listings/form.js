@@ -1,26 +1,25 @@
 // A listing as its form holds it: text as typed, with a blank for whatever is missing.
-import { groupDigits } from '../basics/words.js';
 import { readAmount } from '../input/amounts.js';
 import { readWholeNumber } from '../input/typed-numbers.js';
 import { canonicalLocality } from '../localities.js';
-import { ALL_FACTS, appliesTo, byFact } from './facts.js';
-import { depositOf, listingDraftSchema, listingProblems } from './input.js';
+import { ALL_FACTS, byFact, suitedValue } from './facts.js';
+import { contradictions, depositOf, listingDraftSchema, listingProblems } from './input.js';
 import { hasRooms } from './kinds.js';
 import { kindText } from './wording.js';
 
 const FIELDS = listingDraftSchema.shape;
 
 /** A fact's options that suit a type, and any that are chosen already. */
-export function optionsFor({ options, suiting }, type, chosen) {
+export function optionsFor({ options, suiting }, type, chosen = []) {
   if (!suiting) return options;
   const offered = [...suiting(type), ...chosen];
   return Object.fromEntries(offered.map((key) => [key, options[key]]));
 }
 
-function formValueOf({ kind, isList }, value) {
+function formValueOf({ kind, isList, asTyped }, value = null) {
   if (isList) return value ?? [];
-  if (kind === 'degrees') return value ?? null;
-  return typeof value === 'number' ? groupDigits(value) : (value ?? '');
+  if (kind === 'degrees') return value;
+  return value === null ? '' : (asTyped?.(value) ?? value);
 }
 
 export const formValuesOf = (listing) => byFact((fact) => formValueOf(fact, listing[fact.name]));
@@ -34,10 +33,11 @@ export function readListingForm(values) {
   const unreadable = {};
   for (const fact of ALL_FACTS) {
     const { name } = fact;
-    const { data, error } = FIELDS[name].safeParse(appliesTo(fact, values) ? values[name] : null);
+    const { data, error } = FIELDS[name].safeParse(suitedValue(fact, values));
     if (error) unreadable[name] = error.issues[0].message;
     else listing[name] = data;
   }
+  Object.assign(unreadable, contradictions(listing));
   const deposit = depositOf(listing);
   listing.deposit = deposit.value;
   if (deposit.problem) unreadable.deposit = deposit.problem;

@@ -5,8 +5,8 @@ import { formatRupees } from '../basics/rupees.js';
 import { depositInRupees } from '../input/deposits.js';
 import * as field from '../input/fields.js';
 import { phoneNumbersIn } from '../input/phones-in-text.js';
-import { ALL_FACTS, FACTS, appliesTo, byFact } from './facts.js';
-import { TYPES, isOfferedFor } from './kinds.js';
+import { ALL_FACTS, FACTS, appliesTo, byFact, isRuledOut } from './facts.js';
+import { PURPOSES, TYPES, isOfferedFor } from './kinds.js';
 
 export const PRICE_LIMITS = FACTS.price.limits;
 export const PHOTO_COUNT = FACTS.photos.limits;
@@ -40,6 +40,35 @@ function priceProblem(purpose, price) {
   return `Enter ${what} from ${formatRupees(min)} to ${formatRupees(max)}`;
 }
 
+const atFault = (problems) => Object.entries(problems).filter(([, problem]) => problem);
+
+/** A sentence for each fact that another makes impossible. Not even a draft is saved with one. */
+export function contradictions({ floor, totalFloors, isStudio, rooms }) {
+  const problems = {
+    floor:
+      floor > (totalFloors ?? Infinity) &&
+      (totalFloors === 0
+        ? 'The building has only a ground floor'
+        : `The building has no floor above ${totalFloors}`),
+    isStudio: isStudio && rooms > 1 && 'A 1 RK has one room',
+  };
+  return Object.fromEntries(atFault(problems));
+}
+
+/**
+ * A sentence for each fact that was sent for a type or purpose that has no such thing. To say that
+ * it is absent, as a spreadsheet of many types does with "no", is no fault.
+ */
+export function misplacedFacts(sent, offer) {
+  const isClaimed = (value) => (Array.isArray(value) ? value.length > 0 : value || value === 0);
+  const misplaced = ALL_FACTS.filter(
+    (fact) => !fact.isTolerated && isClaimed(sent[fact.name]) && isRuledOut(fact, offer),
+  );
+  const kindOf = (fact) =>
+    isRuledOut(fact, { type: offer.type }) ? TYPES[offer.type] : PURPOSES[offer.purpose];
+  return byFact((fact) => `${kindOf(fact)} listings do not have this`, misplaced);
+}
+
 /**
  * The full checks, which run on submission and on every edit after it.
  * @param {object} listing Values that have passed `listingDraftSchema`.
@@ -66,6 +95,6 @@ export function listingProblems(listing) {
   );
   return Object.fromEntries([
     ...missing.map(({ name, required }) => [name, required]),
-    ...Object.entries(broken).filter(([, problem]) => problem),
+    ...atFault(broken),
   ]);
 }

@@ -28,6 +28,7 @@ export const TYPES = labelsOf(TYPE_CHOICES);
 export const RESIDENTIAL_TYPES = ['apartment', 'house', 'room', 'pg', 'shared_flat'];
 export const COMMERCIAL_TYPES = ['shop', 'office'];
 export const RENT_ONLY_TYPES = ['room', 'pg', 'shared_flat'];
+export const WHOLE_HOME_TYPES = ['apartment', 'house'];
 const SIZED_IN_BHK = ['apartment', 'house', 'shared_flat'];
 
 /** What a search can ask for. The last stands for that many rooms or more. */
@@ -66,6 +67,54 @@ export const AMENITY_CHOICES = {
 };
 export const AMENITIES = labelsOf(AMENITY_CHOICES);
 
+export const FACING_CHOICES = {
+  north: { code: 1, label: 'North' },
+  north_east: { code: 2, label: 'North-east' },
+  east: { code: 3, label: 'East' },
+  south_east: { code: 4, label: 'South-east' },
+  south: { code: 5, label: 'South' },
+  south_west: { code: 6, label: 'South-west' },
+  west: { code: 7, label: 'West' },
+  north_west: { code: 8, label: 'North-west' },
+};
+
+export const AREA_KIND_CHOICES = {
+  carpet: { code: 1, label: 'Carpet' },
+  built_up: { code: 2, label: 'Built-up' },
+  super: { code: 3, label: 'Super built-up' },
+};
+
+export const GENDER_CHOICES = {
+  women: { code: 1, label: 'Women' },
+  men: { code: 2, label: 'Men' },
+  anyone: { code: 3, label: 'Anyone' },
+};
+
+export const HOUSEHOLD_CHOICES = {
+  families: { code: 1, label: 'Families' },
+  bachelors: { code: 2, label: 'Bachelors' },
+  students: { code: 3, label: 'Students' },
+  couples: { code: 4, label: 'Couples' },
+};
+
+export const MEAL_CHOICES = {
+  breakfast: { code: 1, label: 'Breakfast' },
+  lunch: { code: 2, label: 'Lunch' },
+  dinner: { code: 3, label: 'Dinner' },
+};
+
+export const POSSESSION_CHOICES = {
+  ready: { code: 1, label: 'Ready' },
+  under_construction: { code: 2, label: 'Under construction' },
+};
+
+export const OWNERSHIP_CHOICES = {
+  freehold: { code: 1, label: 'Freehold' },
+  leasehold: { code: 2, label: 'Leasehold' },
+  cooperative: { code: 3, label: 'Co-operative society' },
+  power_of_attorney: { code: 4, label: 'Power of attorney' },
+};
+
 const PLOT_AMENITIES = ['security', 'water_supply', 'clubhouse', 'play_area', 'garden'];
 const COMMERCIAL_AMENITIES = [
   'lift',
@@ -85,6 +134,13 @@ export const isOfferedFor = (type, purpose) =>
   purpose === 'rent' || !RENT_ONLY_TYPES.includes(type);
 
 export const isSizedInBhk = (type) => SIZED_IN_BHK.includes(type);
+
+/** Whether its area is that of one room, and not of the whole home. */
+export const isLetByTheRoom = (type) => hasRooms(type) && !isSizedInBhk(type);
+
+/** Whether its rent is each person's. A room's is so only when the room is shared. */
+export const isLetPerPerson = ({ type, sharing }) =>
+  RENT_ONLY_TYPES.includes(type) && (type !== 'room' || sharing > 1);
 
 export function amenitiesSuiting(type) {
   if (hasRooms(type)) return Object.keys(AMENITIES);

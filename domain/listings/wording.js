@@ -3,16 +3,19 @@
 import { CITY_NAMES } from '../basics/cities.js';
 import { formatRupeesShort } from '../basics/rupees.js';
 import { FACTS, factText } from './facts.js';
-import { TYPES, isSizedInBhk } from './kinds.js';
+import { TYPES, isLetPerPerson, isSizedInBhk } from './kinds.js';
 
-/** "2 BHK apartment", "PG", "Plot". */
-export const kindText = ({ type, rooms }) =>
+/** "2 BHK apartment", "1 RK apartment", "PG", "Plot". */
+export const kindText = ({ type, rooms, isStudio }) =>
   rooms && isSizedInBhk(type)
-    ? `${factText(FACTS.rooms, { type, rooms })} ${TYPES[type].toLowerCase()}`
+    ? `${factText(FACTS.rooms, { type, rooms, isStudio })} ${TYPES[type].toLowerCase()}`
     : TYPES[type];
 
-/** What follows the figure of a price: " / month", or nothing for a sale. */
-export const periodText = ({ purpose }) => (purpose === 'rent' ? ' / month' : '');
+/** What follows the figure of a price: " / month", " / month per person", or nothing for a sale. */
+export function periodText(listing) {
+  if (listing.purpose !== 'rent') return '';
+  return isLetPerPerson(listing) ? ' / month per person' : ' / month';
+}
 
 /** "₹25,000 / month", "₹1.25 Cr". */
 export const priceText = (listing) =>

@@ -23,6 +23,34 @@ const EDITS = {
   furnishing: ['semi', 'full', false],
   availableFrom: [null, '2027-02-01', false],
   amenities: [['lift', 'gym'], ['lift'], false],
+  gender: ['women', 'anyone', false],
+  sharing: [2, 3, true],
+  bedsFree: [2, 0, false],
+  hasOwnBathroom: [null, true, false],
+  isStudio: [true, null, true],
+  balconies: [1, 2, false],
+  lengthFt: [40, 40.5, false],
+  widthFt: [null, 30, false],
+  areaKind: ['super', 'carpet', true],
+  floor: [0, 1, false],
+  totalFloors: [4, 5, false],
+  society: [null, 'Sample Greens', true],
+  builtYear: [2010, 2012, false],
+  facing: ['east', 'north', false],
+  roadWidthFt: [30, 40, false],
+  isCorner: [false, true, false],
+  approvedBy: [null, 'BDA', true],
+  frontageFt: [12, 14, false],
+  seats: [10, 12, false],
+  hasWashroom: [true, false, false],
+  powerKw: [5, 7.5, false],
+  meals: [['dinner'], [], false],
+  gateTime: ['22:00', '23:00', false],
+  welcomes: [[], ['families'], false],
+  minMonths: [6, 11, false],
+  possession: ['under_construction', 'ready', true],
+  ownership: ['leasehold', 'freehold', true],
+  reraId: [null, 'P52100012345', true],
   photos: [['a', 'b', 'c'], ['b', 'a', 'c'], true],
 };
 
@@ -65,4 +93,15 @@ test('a higher charge, other bedrooms or an area over a tenth away goes back to 
 
 test('a charge that staff never saw is a higher one', () => {
   assert.equal(needsReverification({ ...before, deposit: null }, { deposit: 50_000 }), true);
+});
+
+test('withdrawing a claim, respelling a society or first saying who shares needs no staff', () => {
+  const claims = { society: 'Sample Greens', reraId: 'P52100012345', ownership: 'freehold' };
+  const vouched = { ...before, ...claims, sharing: null, possession: null };
+  const edits = [
+    { society: null, reraId: null, ownership: null },
+    { society: 'The Sample Green CHS' },
+    { sharing: 2, possession: 'ready' },
+  ];
+  for (const edit of edits) assert.equal(needsReverification(vouched, edit), false);
 });

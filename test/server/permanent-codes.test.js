@@ -18,6 +18,22 @@ const PERMANENT = {
     ...{ swimming_pool: 6, clubhouse: 7, play_area: 8, garden: 9, gas_pipeline: 10 },
     ...{ air_conditioning: 11, wifi: 12, balcony: 13, pet_friendly: 14 },
   },
+  facing: {
+    north: 1,
+    north_east: 2,
+    east: 3,
+    south_east: 4,
+    south: 5,
+    south_west: 6,
+    west: 7,
+    north_west: 8,
+  },
+  areaKind: { carpet: 1, built_up: 2, super: 3 },
+  gender: { women: 1, men: 2, anyone: 3 },
+  welcomes: { families: 1, bachelors: 2, students: 3, couples: 4 },
+  meals: { breakfast: 1, lunch: 2, dinner: 3 },
+  possession: { ready: 1, under_construction: 2 },
+  ownership: { freehold: 1, leasehold: 2, cooperative: 3, power_of_attorney: 4 },
 };
 
 // A filter holds its choices as bits of a signed 32-bit integer.

@@ -1,19 +1,37 @@
-import { ownFieldsOf, withChanges } from '#domain/listings/changes.js';
-import { depositOf, listingProblems } from '#domain/listings/input.js';
+import { ownFieldsOf, withSuitedChanges } from '#domain/listings/changes.js';
+import {
+  contradictions,
+  depositOf,
+  listingProblems,
+  misplacedFacts,
+} from '#domain/listings/input.js';
 import { isCommercial } from '#domain/listings/kinds.js';
+import { societyKey } from '#domain/listings/societies.js';
 import { invalid } from '../../plumbing/errors.js';
 import { localityColumns } from './locality-columns.js';
 import { inOwnersWords, textColumns } from './typed-text.js';
 
+export const societyColumns = ({ society }) => ({ societyKey: societyKey(society) });
+
+function refuseAny(problems) {
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+}
+
 /** The columns that store a listing's own fields. */
 export function ownColumns(listing) {
   const fields = ownFieldsOf(listing);
-  return { ...fields, ...textColumns(fields), ...localityColumns(fields) };
+  return {
+    ...fields,
+    ...textColumns(fields),
+    ...localityColumns(fields),
+    ...societyColumns(fields),
+  };
 }
 
 /** `ownColumns` after an edit. `commercial` follows from the type, so it may only agree with it. */
 export function editedColumns(listing, { commercial, ...changes }) {
-  const edited = withChanges(inOwnersWords(listing), changes);
+  const edited = withSuitedChanges(inOwnersWords(listing), changes);
+  refuseAny({ ...contradictions(edited), ...misplacedFacts(changes, edited) });
   const { value: deposit, problem } = depositOf(edited);
   if (problem) throw invalid({ deposit: problem });
   const columns = ownColumns({ ...edited, deposit });
@@ -23,7 +41,4 @@ export function editedColumns(listing, { commercial, ...changes }) {
   return columns;
 }
 
-export function checkComplete(listing) {
-  const problems = listingProblems(listing);
-  if (Object.keys(problems).length > 0) throw invalid(problems);
-}
+export const checkComplete = (listing) => refuseAny(listingProblems(listing));

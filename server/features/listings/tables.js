@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -19,6 +20,9 @@ const textList = () => text().array().notNull().default([]);
 
 const COLUMN_OF_KIND = {
   words: text,
+  name: text,
+  time: text,
+  yesOrNo: boolean,
   oneOf: text,
   severalOf: textList,
   photos: textList,
@@ -26,6 +30,8 @@ const COLUMN_OF_KIND = {
   deposit: integer,
   area: integer,
   count: integer,
+  number: integer,
+  measure: doublePrecision,
   degrees: doublePrecision,
   date,
 };
@@ -42,6 +48,7 @@ export const listings = pgTable(
     typedText: jsonb(),
     localityKey: text(),
     localityFamilyKey: text(),
+    societyKey: text(),
     rejectReason: text(),
     closedReason: text(),
     /** One of `WITHHOLDINGS`, until staff approve it again. */
@@ -73,6 +80,9 @@ export const listings = pgTable(
     index('listings_to_ask_about')
       .on(table.confirmedAt)
       .where(sql`${table.status} = 'live' and ${table.askedAt} is null`),
+    index('live_societies')
+      .on(table.cityId, table.lat, table.lng)
+      .where(sql`${table.status} = 'live' and ${table.societyKey} is not null`),
     index('drafts_to_warn_about')
       .on(table.updatedAt)
       .where(sql`${table.status} = 'draft' and ${table.discardAt} is null`),

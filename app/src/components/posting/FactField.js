@@ -9,6 +9,10 @@ const Deposit = (props) => <DepositField rentName="price" {...props} />;
 
 const CONTROLS = {
   words: TextField,
+  name: TextField,
+  time: TextField,
+  number: TextField,
+  measure: TextField,
   rupees: AmountField,
   deposit: Deposit,
   area: AreaField,

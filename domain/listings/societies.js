@@ -1,0 +1,50 @@
+import { INDIAN_LETTER, romanise } from '../localities/romanise.js';
+import { spelledOut, wordsOf } from '../localities/words.js';
+
+// Words that one owner adds to a name and the next leaves out. "Towers" and "Residency" are not
+// among them: a builder's Towers and Residency are different places.
+const FILLER =
+  /^(the|and|phase|ap+art?ments?|apts?|society|soc|socy|chsl?|cghs|co|op|coop|operative|cooperative|group|housing|hsg|ltd|limited|rwa|अपार्टमेंट्?स?|सोसा(इ|य)टी)$/;
+
+const NUMERALS = new Map(
+  [
+    ['i', 'one'],
+    ['ii', 'two'],
+    ['iii', 'three'],
+    ['iv', 'four'],
+  ].flatMap((words, index) => words.map((word) => [word, String(index + 1)])),
+);
+
+const PLURAL = /(?<=.{3})[sz]$/;
+// Ashirwad is also Ashirwada, and Town is Towne.
+const LAST_VOWEL = /(?<=\D{4})[ae]$/;
+
+const inLatin = (word) =>
+  INDIAN_LETTER.test(word) ? romanise(word).replace(/M/g, 'n').toLowerCase() : word;
+
+/** Evens out what spellings of one sound differ in, so that Shree, Shri and Sri meet. */
+const evened = (letters) =>
+  letters
+    .replace(/ee|y/g, 'i')
+    .replace(/oo/g, 'u')
+    .replace(/w/g, 'v')
+    .replace(/z/g, 's')
+    .replace(/ph/g, 'f')
+    .replace(/(?<=[bdgkst])h/g, '')
+    .replace(/(\D)\1+/g, '$1');
+
+/**
+ * What every spelling of a society's name has in common: "The Sri Sai Apts." and "Shree Sai
+ * Apartment" share a key. Phases keep their numbers. It tells nothing apart across a city, so
+ * compare it among neighbours.
+ * @param {string | null} [name]
+ * @returns {string | null} Null for no name.
+ */
+export function societyKey(name) {
+  const words = wordsOf((name ?? '').replace(/['’]/g, '')).map(spelledOut);
+  const telling = words.filter((word) => !FILLER.test(word));
+  const spelt = (telling.length > 0 ? telling : words).map(
+    (word) => NUMERALS.get(word) ?? inLatin(word).replace(PLURAL, ''),
+  );
+  return evened(spelt.join('')).replace(LAST_VOWEL, '') || null;
+}
