@@ -9,6 +9,7 @@ import { reconcilePayments } from '../../server/features/payments/reconciliation
 import { refundPayment } from '../../server/features/payments/refunds.js';
 import { CREDIT_CARD, DEBIT_CARD } from '../gateway/cards.js';
 import { createLocalGateway } from '../gateway/local.js';
+import { SLOW_ACCOUNTS, localPayees } from '../gateway/payees.js';
 
 const PAYEES = [
   { category: 'education', name: 'Sample Public School', reference: 'SPS-2041' },
@@ -79,6 +80,15 @@ async function add(present, { seeker, owner, owners, staff, ownerListings }) {
     },
     payeeId: (await savePayee(services, payer, PAYEES[1])).id,
     amount: 4750,
+  });
+
+  // The bank gets to this payee tomorrow.
+  const slowBank = localPayees({ now: () => later(present.clock.now(), DAY) });
+  await savePayee({ ...present, gateway: slowBank }, seeker, {
+    category: 'maintenance',
+    name: 'Sample Owners’ Society',
+    accountNo: SLOW_ACCOUNTS.accepted,
+    ifsc: 'SBIN0001234',
   });
 
   // The second account waits, and so is in the staff's view of changes.

@@ -11,6 +11,10 @@ const PAYOUT_NOTICES = noticeKinds(
       body: 'Payments to you now go to the account ending in {last4}.',
       sms: 'Payout account added. Payments to you now go to the account ending in {last4}.',
       variants: {
+        pending: {
+          body: 'Payments to you will go to the account ending in {last4} once the bank has checked it.',
+          sms: 'Payout account added. Payments will go to the account ending in {last4} once the bank has checked it.',
+        },
         changed: {
           title: 'Payout account changed',
           sms: 'Payout account changed. Payments to you now go to the account ending in {last4}.',

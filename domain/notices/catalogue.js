@@ -6,6 +6,7 @@ import { ENQUIRY_NOTICES } from './enquiries.js';
 import { LISTING_NOTICES } from './listings.js';
 import { LOAN_NOTICES } from './loans.js';
 import { OPERATING_NOTICES } from './operating.js';
+import { PAYEE_NOTICES } from './payees.js';
 import { PAYMENT_NOTICES } from './payments.js';
 import { PROPOSAL_NOTICES } from './proposals.js';
 import { RECOVERY_NOTICES } from './recovery.js';
@@ -29,6 +30,7 @@ export const NOTICES = {
   ...LISTING_NOTICES,
   ...LOAN_NOTICES,
   ...OPERATING_NOTICES,
+  ...PAYEE_NOTICES,
   ...PAYMENT_NOTICES,
   ...PROPOSAL_NOTICES,
   ...RECOVERY_NOTICES,

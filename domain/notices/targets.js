@@ -7,4 +7,5 @@ export const NOTICE_TARGET_IDS = [
   'bookingId',
   'loanId',
   'listingId',
+  'payeeId',
 ];

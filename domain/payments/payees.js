@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import { codeField } from '../accounts/accounts.js';
 import * as field from '../input/fields.js';
+import { panField } from '../input/pan.js';
+import { phoneField } from '../input/phone.js';
 import { ungrouped } from './card.js';
 import { PAYMENT_CATEGORIES } from './categories.js';
+import { unmetNeeds } from './payee-checks.js';
 
 export const MAX_SAVED_PAYEES = 200;
 
@@ -55,6 +58,8 @@ export const payeeSchema = z
     accountNo: field.optional(accountNo),
     ifsc: field.optional(ifsc),
     reference: field.optional(field.text({ missing: 'Enter the reference', max: 60 })),
+    phone: field.optional(phoneField),
+    pan: field.optional(panField),
   })
   .superRefine(requireByCategory, ALWAYS);
 
@@ -62,8 +67,17 @@ export const payoutAccountSchema = z.strictObject({
   name: field.personName('Enter the name'),
   accountNo,
   ifsc,
+  pan: field.optional(panField),
   code: codeField.optional(),
 });
+
+/** A form's version of a schema, which insists on what the gateway needs. */
+export const withPayeeNeeds = (schema, needs) =>
+  schema.superRefine((details, context) => {
+    for (const [name, message] of Object.entries(unmetNeeds(details, needs))) {
+      context.addIssue({ code: 'custom', path: [name], message });
+    }
+  }, ALWAYS);
 
 /** A form's version of a schema with `accountNo`, which has the number typed twice. */
 export const withRepeatedAccountNo = (schema) =>

@@ -26,6 +26,7 @@ const EVENTS = {
 
   /** A change has begun its wait or ended it, as its `status` says. */
   changeUpdated: ['change'],
+  payoutAccountReady: ['userId', 'last4'],
   upiIdRemoved: ['userId', 'last4'],
 
   paymentStarting: ['payment'],

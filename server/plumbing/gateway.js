@@ -129,12 +129,13 @@ export const GATEWAY_PATIENCE = 10 * SECOND;
 
 export const recordDeadlineOf = (gateway) => gateway.recordDeadlineMs ?? 30 * MINUTE;
 
-// A provider's wording is stored and shown, and may quote the card or account that it refused.
+// A provider's wording is stored and shown, and may quote the card, account or PAN that it refused.
 const reason = z
   .string()
   .overwrite((text) =>
     text
       .replace(/\d(?:[ -]?\d){8,}/g, '••••')
+      .replace(/\b[a-z]{5}\d{4}[a-z]\b/gi, '••••')
       .replace(/\p{Cc}/gu, ' ')
       .slice(0, 300),
   )

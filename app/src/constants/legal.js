@@ -26,7 +26,7 @@ export const LEGAL_PAGES = {
       'Who sees it':
         'A seeker who contacts you about your listing sees your name, your number and the property’s address and exact pin. Everyone else sees the pin only to about 100 metres. An owner sees a seeker’s name, but never their number unless they send it. Someone about to pay you sees your payout account’s name, bank and last four digits. Those who share a rent book with you as your tenants see your UPI ID. Our staff see what they need to verify a listing, fulfil a request or look into a report. They can read a conversation only if it is reported.',
       'Who else gets it':
-        'Our SMS provider gets your number and the texts we send. The payment gateway gets card and bank details. A service provider gets the details of your booking. The lender gets your loan request, and only with your consent. The map provider sees which area you look at. There are no adverts or trackers.',
+        'Our SMS provider gets your number and the texts we send. The payment gateway gets card and bank details and, where it must check a payee, their mobile number and PAN, which we pass on and do not keep. A service provider gets the details of your booking. The lender gets your loan request, and only with your consent. The map provider sees which area you look at. There are no adverts or trackers.',
       'Cards and bank accounts':
         'We never store a card number, expiry or CVV, only the card’s network and last four digits. Of a bank account we keep the name, IFSC and last four digits, and a code by which we can recognise it but not read it. We keep each UPI ID that you add, whole, until you delete your account.',
       'Location and photos':

@@ -10,6 +10,7 @@ const TARGETS = {
   bookingId: { icon: 'tool', tags: ['Booking'] },
   loanId: { icon: 'percent', tags: ['Loan'] },
   listingId: { icon: 'home', tags: ['Listing', 'MyListings', 'Shortlist'] },
+  payeeId: { icon: 'credit-card', tags: ['Payee'] },
 };
 
 const OWN_ACCOUNT = { icon: 'shield', tags: CHANGE_TAGS };

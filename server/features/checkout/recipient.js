@@ -60,12 +60,7 @@ async function rentRecipient(services, user, request) {
   return { payee, ...purpose };
 }
 
-/**
- * Who a request pays, and for what: one of the payer's saved payees, a listing's owner or a
- * tenancy's landlord.
- * @returns The `payee`'s row, and the payment's `category`, `recipientId` and what it is for.
- */
-export async function resolveRecipient(services, user, request) {
+async function namedRecipient(services, user, request) {
   const { payeeId, listingId } = request;
   if (request.tenancyId || request.month) return rentRecipient(services, user, request);
   if (payeeId) {
@@ -81,4 +76,19 @@ export async function resolveRecipient(services, user, request) {
     throw invalid({ category: 'A listing takes a token, or rent if it is a shop or an office' });
   }
   return { ...(await payoutTo(services, user, listing.ownerId, request)), category, listingId };
+}
+
+/**
+ * Who a request pays, and for what: one of the payer's saved payees, a listing's owner or a
+ * tenancy's landlord.
+ * @returns The `payee`'s row, and the payment's `category`, `recipientId` and what it is for.
+ */
+export async function resolveRecipient(services, user, request) {
+  const recipient = await namedRecipient(services, user, request);
+  const { status, refusal } = recipient.payee;
+  if (status === 'pending') {
+    throw conflict('payee_pending', 'The bank is still checking this account. Pay once it has.');
+  }
+  if (status === 'refused') throw conflict('payee_refused', refusal);
+  return recipient;
 }

@@ -18,9 +18,13 @@ async function earliest({ db }, table, where) {
  * @param {'payout_account' | 'upi_id'} kind
  */
 export async function mayStartAtOnce(services, user, kind) {
-  const isPayoutAccount = and(eq(payees.userId, user.id), eq(payees.category, 'payout'));
+  const couldBePaid = and(
+    eq(payees.userId, user.id),
+    eq(payees.category, 'payout'),
+    eq(payees.status, 'registered'),
+  );
   const firstAdded = {
-    payout_account: await earliest(services, payees, isPayoutAccount),
+    payout_account: await earliest(services, payees, couldBePaid),
     upi_id: await earliest(services, upiIds, eq(upiIds.userId, user.id)),
   };
   const isEstablished = (addedAt) => addedAt && later(addedAt, CHANGE_WAIT) <= services.clock.now();

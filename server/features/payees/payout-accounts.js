@@ -23,14 +23,17 @@ export async function payoutAccountOf({ db }, userId) {
   return account ? withBankName(account) : null;
 }
 
-/** The payout account at which others may pay a user, whose deletion then waits for the payment. */
+/**
+ * The payout account at which others may pay a user, at once or when the bank has checked it. The
+ * user's deletion then waits for the payment.
+ */
 export async function payableAccountOf(services, userId) {
   const recipient = await holdAccount(services, userId);
   if (!recipient || recipient.deletedAt) return null;
   if (await isOutOfReach(services, recipient)) throw ownerCannotBePaid();
   const account = await payoutAccountOf(services, userId);
   if (account?.isPaused) throw ownerCannotBePaid('This owner has paused payments through Chaabi');
-  return account;
+  return account?.status === 'refused' ? null : account;
 }
 
 /** Pausing is always safe. Resuming may send money to an account that its owner has lost. */

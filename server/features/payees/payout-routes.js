@@ -7,12 +7,12 @@ import { redeemCode } from '../auth/codes.js';
 import { changeShape } from '../waiting-changes/routes.js';
 import { setPaymentsPaused } from './payout-accounts.js';
 import { payoutsOf, setPayoutAccount } from './payout-changes.js';
-import { accountShape } from './shapes.js';
+import { checkedAccountShape } from './shapes.js';
 
 const payoutsShape = z.object({
-  account: accountShape.nullable(),
+  account: checkedAccountShape.nullable(),
   isPaused: z.boolean(),
-  change: changeShape.extend({ account: accountShape }).nullable(),
+  change: changeShape.extend({ account: checkedAccountShape }).nullable(),
 });
 
 const SWITCHES = {

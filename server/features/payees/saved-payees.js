@@ -45,14 +45,23 @@ async function registerIfRoom(services, user, details) {
 }
 
 const removeSaved = ({ db, clock }, user, condition) =>
-  db.update(payees).set({ removedAt: clock.now() }).where(savedBy(user, condition)).returning();
+  db
+    .update(payees)
+    .set({ removedAt: clock.now(), nextCheckAt: null })
+    .where(savedBy(user, condition))
+    .returning();
 
 /**
  * Saving the same details again gives the payee that is already there. Other details under the same
- * key are a correction, so they replace the payee which that key saved.
+ * key are a correction, so they replace the payee which that key saved. One that was refused is
+ * replaced by any new try at its account.
  */
 export async function savePayee(services, user, details, correctionKey) {
-  const isSame = eq(payees.detailsHash, detailsHashOf(services.config, details));
+  const isRefused = eq(payees.status, 'refused');
+  const isSame = and(
+    eq(payees.detailsHash, detailsHashOf(services.config, details)),
+    not(isRefused),
+  );
   const saved = await findSaved(services, user, isSame);
   const payee = saved ?? (await registerIfRoom(services, user, details));
   return transaction(services, async (services) => {
@@ -62,6 +71,7 @@ export async function savePayee(services, user, details, correctionKey) {
     }
     const savedByNow = saved ?? (await findSaved(services, user, isSame));
     if (savedByNow) return savedByNow;
+    await removeSaved(services, user, and(isRefused, eq(payees.fingerprint, payee.fingerprint)));
     await services.db.insert(payees).values({ ...payee, correctionKey });
     return withBankName(payee);
   });

@@ -24,7 +24,7 @@ export const payees = pgTable(
     correctionKey: text(),
     /** The provider's own reference, where it gave one. */
     gatewayRef: text(),
-    /** A state of `PAYEE_LIFECYCLE`. */
+    /** One of `PAYEE_STATUSES`. */
     status: text().notNull().default('registered'),
     /** The gateway's reason for refusing it. */
     refusal: text(),

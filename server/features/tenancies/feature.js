@@ -4,7 +4,11 @@ import { markRent, releaseRent, reserveRent, unmarkRent } from './card-rent.js';
 import { leaveTenancies } from './departures.js';
 import { documentRoutes } from './document-routes.js';
 import { readdressInvitations } from './invitations.js';
-import { tellTenantsOfChange, tellTenantsOfRemovedUpiId } from './new-account.js';
+import {
+  tellTenantsOfChange,
+  tellTenantsOfReadyAccount,
+  tellTenantsOfRemovedUpiId,
+} from './new-account.js';
 import { sendRentReminders } from './reminders.js';
 import { readingRoutes, startingRoutes } from './routes.js';
 
@@ -17,6 +21,7 @@ export default {
     paymentFailed: releaseRent,
     paymentRefunded: unmarkRent,
     changeUpdated: tellTenantsOfChange,
+    payoutAccountReady: tellTenantsOfReadyAccount,
     upiIdRemoved: tellTenantsOfRemovedUpiId,
     accountDeleted: leaveTenancies,
     numberChanged: readdressInvitations,

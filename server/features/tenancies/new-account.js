@@ -58,6 +58,14 @@ export async function tellTenantsOfChange(services, { change }) {
   await tellTenants(services, change.userId, audience, { ...news, values: change });
 }
 
+export const tellTenantsOfReadyAccount = (services, { userId, last4 }) =>
+  tellTenants(
+    services,
+    userId,
+    { ...AUDIENCES.payout_account, kind: 'rent_account_ready' },
+    { values: { last4 } },
+  );
+
 export const tellTenantsOfRemovedUpiId = (services, { userId, last4 }) =>
   tellTenants(services, userId, AUDIENCES.upi_id, { variant: 'removed', values: { last4 } });
 

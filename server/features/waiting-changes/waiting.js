@@ -1,6 +1,6 @@
 import { and, eq, lte } from 'drizzle-orm';
 import { CHANGES_A_DAY, CHANGE_WAIT } from '#domain/accounts/waiting-changes.js';
-import { later } from '#domain/basics/time.js';
+import { HOUR, later } from '#domain/basics/time.js';
 import { whileMore } from '../../plumbing/db/batches.js';
 import { ApiError } from '../../plumbing/errors.js';
 import { announce } from '../../plumbing/events.js';
@@ -45,6 +45,15 @@ export async function startWaiting(services, user, request) {
   return change;
 }
 
+/** What an `afterWait` answers to have its change wait for another hour. */
+export const NOT_YET = Symbol('not yet');
+
+const putOff = ({ db, clock }, { id }) =>
+  db
+    .update(waitingChanges)
+    .set({ dueAt: later(clock.now(), HOUR) })
+    .where(eq(waitingChanges.id, id));
+
 const isDue = ({ clock }) => lte(waitingChanges.dueAt, clock.now());
 
 const makerOf = ({ features }, { kind }) =>
@@ -61,8 +70,8 @@ async function makeIfStillDue(services, { id, userId }) {
   try {
     // A suspended owner has been signed out, and so had no fair chance to stop it.
     await refuseIfSuspended(services, account);
-    await makerOf(services, change)(services, change, account);
-    await endChange(services, change, 'made');
+    const result = await makerOf(services, change)(services, change, account);
+    await (result === NOT_YET ? putOff(services, change) : endChange(services, change, 'made'));
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     await callOff(services, change, { status: 'failed', reason: error.message });

@@ -4,9 +4,26 @@ import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { usePausePaymentsMutation, usePayoutAccountQuery } from '../../redux/api/payeesApi';
 import { withToast } from '../../services/toasts';
 import { useWithFreshCode } from '../common/codes/FreshCode';
-import { Button, Card, PendingPart, SwitchRow, Text } from '../kit';
+import { Button, Card, Notice, PendingPart, SwitchRow, Text } from '../kit';
 import { WaitingChange } from '../waiting-changes/WaitingChange';
 import { AccountRow } from './AccountRow';
+
+function CheckNotice({ account: { status, refusal } }) {
+  if (status === 'refused') {
+    return (
+      <Notice tone="bad" title="The bank refused this account">
+        {refusal}
+      </Notice>
+    );
+  }
+  return (
+    status === 'pending' && (
+      <Notice tone="waiting" icon="clock" title="The bank is checking this account">
+        Nobody can pay it until then, which can take a few days. We will tell you when it is done.
+      </Notice>
+    )
+  );
+}
 
 function PauseRow({ isPaused }) {
   const withFreshCode = useWithFreshCode();
@@ -46,6 +63,7 @@ export function PayoutAccountCard() {
         <Card>
           <Text variant="heading">Your payout account</Text>
           <AccountRow account={account} />
+          <CheckNotice account={account} />
           {(change || isPaused) && <PauseRow isPaused={isPaused} />}
           <Button kind="secondary" isSmall title="Change account" writes onPress={edit} />
         </Card>

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
+import { canBePaid } from '#domain/payments/payee-checks.js';
 import { describeAccount } from '#domain/payments/payees.js';
 import { itemsOf } from '../../redux/api/api';
 import { usePayeesInfiniteQuery, useRemovePayeeMutation } from '../../redux/api/payeesApi';
 import { withToast } from '../../services/toasts';
 import { Button, IconButton, PendingPart, Section, Text, useConfirm, useIsTextLarge } from '../kit';
+import { PayeeStatus } from './PayeeCheck';
 
 function SavedPayee({ payee }) {
   const navigation = useNavigation();
@@ -36,15 +38,23 @@ function SavedPayee({ payee }) {
         <Text variant="caption" color="muted">
           {describeAccount(payee)}
         </Text>
+        <PayeeStatus payee={payee} />
+        {payee.refusal && (
+          <Text variant="caption" color="bad">
+            {payee.refusal}
+          </Text>
+        )}
       </View>
-      <Button
-        kind="secondary"
-        isSmall
-        writes
-        title="Pay again"
-        label={`Pay again, ${payee.name}`}
-        onPress={() => navigation.push('Pay', { payeeId: payee.id })}
-      />
+      {canBePaid(payee) && (
+        <Button
+          kind="secondary"
+          isSmall
+          writes
+          title="Pay again"
+          label={`Pay again, ${payee.name}`}
+          onPress={() => navigation.push('Pay', { payeeId: payee.id })}
+        />
+      )}
       <IconButton
         icon="x"
         color="muted"

@@ -1,8 +1,14 @@
 import { WAIT_HOURS } from '#domain/accounts/waiting-changes.js';
-import { payoutAccountSchema, withRepeatedAccountNo } from '#domain/payments/payees.js';
+import { needsOfOwner } from '#domain/payments/payee-checks.js';
+import {
+  payoutAccountSchema,
+  withPayeeNeeds,
+  withRepeatedAccountNo,
+} from '#domain/payments/payees.js';
 import { useWithFreshCode } from '../../components/common/codes/FreshCode';
 import { Body, Button, Notice, Screen, TextField, useLeaveGuard } from '../../components/kit';
 import { BankFields, EMPTY_BANK_FIELDS } from '../../components/payments/BankFields';
+import { IdentityFields, usePayeeNeeds } from '../../components/payments/IdentityFields';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { usePayoutAccountQuery, useSetPayoutAccountMutation } from '../../redux/api/payeesApi';
@@ -11,11 +17,16 @@ import { showSuccess } from '../../services/toasts';
 const schema = withRepeatedAccountNo(payoutAccountSchema);
 
 export function PayoutAccountScreen({ navigation }) {
-  const form = useSchemaForm(schema, { name: useUser().name, ...EMPTY_BANK_FIELDS });
+  const needs = needsOfOwner(usePayeeNeeds());
+  const form = useSchemaForm(withPayeeNeeds(schema, needs), {
+    name: useUser().name,
+    pan: '',
+    ...EMPTY_BANK_FIELDS,
+  });
   const allowLeaving = useLeaveGuard(form.hasChanges);
   const withFreshCode = useWithFreshCode();
   const [setAccount] = useSetPayoutAccountMutation();
-  const isChange = Boolean(usePayoutAccountQuery().data?.account);
+  const isChange = usePayoutAccountQuery().data?.account?.status === 'registered';
 
   async function save({ repeatedAccountNo, ...details }) {
     const { data, error } = await withFreshCode(() => setAccount(details));
@@ -52,6 +63,7 @@ export function PayoutAccountScreen({ navigation }) {
           autoCapitalize="words"
         />
         <BankFields control={form.control} isRequired />
+        <IdentityFields control={form.control} needs={needs} />
         <Notice icon="lock">
           People who pay you see this name, the bank and its IFSC, and only the last four digits of
           the account.

@@ -6,7 +6,16 @@ import { payments } from '../../payments/tables.js';
 import { rewardBalances, rewardEntries } from '../../rewards/tables.js';
 import { eachPage, only, ownRows } from './reading.js';
 
-const BANK_ACCOUNT = ['id', 'name', 'accountNo', 'ifsc', 'createdAt', 'removedAt'];
+const BANK_ACCOUNT = [
+  'id',
+  'name',
+  'accountNo',
+  'ifsc',
+  'status',
+  'refusal',
+  'createdAt',
+  'removedAt',
+];
 
 export const MONEY_PARTS = {
   payoutAccounts: ownRows(payees.userId, only(...BANK_ACCOUNT, 'isPaused'), {
