@@ -1,10 +1,10 @@
 import { noticeKinds } from './entries.js';
-import { TEXT } from './values.js';
+import { DIGITS, TEXT } from './values.js';
 
 export const PAYEE_NOTICES = noticeKinds(
   {
     topic: 'tenancies',
-    values: { name: TEXT, last4: TEXT, reason: TEXT },
+    values: { name: TEXT, last4: DIGITS, reason: TEXT },
     opens: ({ payeeId }) => ['Pay', { payeeId }],
   },
   {
