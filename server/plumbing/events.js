@@ -26,6 +26,9 @@ const EVENTS = {
 
   /** A change has begun its wait or ended it, as its `status` says. */
   changeUpdated: ['change'],
+
+  /** A webhook has named a payee, by either name. Announced outside any transaction. */
+  payeeQueried: ['payeeId', 'payeeRef'],
   payoutAccountReady: ['userId', 'last4'],
   upiIdRemoved: ['userId', 'last4'],
 

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import * as z from 'zod';
 import { groupDigits } from '#domain/basics/words.js';
 import { CARD_EXPIRED, cardSchema, hasExpired } from '#domain/payments/card.js';
+import { canBePaid } from '#domain/payments/payee-checks.js';
 import { amountField } from '#domain/payments/pricing.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
@@ -13,6 +14,7 @@ import { showFailure } from '../../services/toasts';
 import { useLeaveGuard, Steps } from '../kit';
 import { CardStep } from './CardStep';
 import { CATEGORY_LOOKS } from './categoryLooks';
+import { OncePayable } from './PayeeCheck';
 import { PayeeStep } from './PayeeStep';
 import { PayFrame } from './PayFrame';
 import { ReviewStep } from './ReviewStep';
@@ -49,7 +51,9 @@ export function PaymentSteps({ category, listing, agreed, rent, knownPayee, amou
   });
   // Once a payment has been sent, "Discard" would read as calling it off.
   const isSent = Boolean(useSelector(selectAttempt).key);
-  useLeaveGuard(() => !isSent && (payeeForm.hasChanges() || cardForm.hasChanges()));
+  // A payee whom the bank is checking has been saved, and leaving is the thing to do.
+  const isHeldUp = step === CARD && !canBePaid(payee);
+  useLeaveGuard(() => !isSent && ((payeeForm.hasChanges() && !isHeldUp) || cardForm.hasChanges()));
 
   const attempt = usePayAttempt({
     onAnswered: ({ id }) => navigation.replace('Receipt', { id }),
@@ -64,6 +68,9 @@ export function PaymentSteps({ category, listing, agreed, rent, knownPayee, amou
     setPayee(chosen);
     setStep(CARD);
   }
+
+  const correctPayee = () =>
+    firstStep === PAYEE ? setStep(PAYEE) : navigation.replace('Pay', { category });
 
   function review(values) {
     if (hasExpired(values.card.expiry, serverNow())) {
@@ -93,7 +100,11 @@ export function PaymentSteps({ category, listing, agreed, rent, knownPayee, amou
           onChosen={choosePayee}
         />
       )}
-      {step === CARD && <CardStep payee={payee} form={cardForm} onFilled={review} />}
+      {step === CARD && (
+        <OncePayable payee={payee} onCorrect={correctPayee}>
+          <CardStep payee={payee} form={cardForm} onFilled={review} />
+        </OncePayable>
+      )}
       {step === REVIEW && (
         <ReviewStep
           {...{ category, listing, payee, attempt }}
