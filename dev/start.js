@@ -6,12 +6,13 @@ import { readConfig } from '../server/plumbing/config.js';
 import { LOCAL_DEFAULTS } from './local-server/build.js';
 import { runLocally } from './local-server/run.js';
 
-const HELP = `Usage: chaabi-local [--empty] [--api-only]
+const HELP = `Usage: chaabi-local [--empty] [--api-only] [--card-page]
 
 Runs Chaabi on this machine with a pretend SMS sender and card gateway.
 
   --empty      Add no sample content
   --api-only   Do not build the web app
+  --card-page  Take cards on the gateway's own page, not in the app
 
 It reads PORT, HOST, DATA_DIR (${LOCAL_DEFAULTS.DATA_DIR}) and DATABASE_URL.`;
 
@@ -19,10 +20,10 @@ const flag = { type: 'boolean' };
 
 await runCommand(async () => {
   const { values: flags } = parseArgs({
-    options: { empty: flag, 'api-only': flag, help: { ...flag, short: 'h' } },
+    options: { empty: flag, 'api-only': flag, 'card-page': flag, help: { ...flag, short: 'h' } },
   });
   if (flags.help) return console.log(HELP);
   const config = readConfig(process.env, LOCAL_DEFAULTS);
   if (!flags['api-only']) await refreshWebExport();
-  await runLocally(config, { withSamples: !flags.empty });
+  await runLocally(config, { withSamples: !flags.empty, collectsCard: flags['card-page'] });
 });

@@ -5,3 +5,4 @@ export const CREDIT_CARD = {
   name: 'Test Card',
 };
 export const DEBIT_CARD = { ...CREDIT_CARD, number: '4000056655665556' };
+export const CARD_WITH_BANK_STEP = { ...CREDIT_CARD, number: '4000000000003220' };

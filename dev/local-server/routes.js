@@ -2,7 +2,9 @@ import * as z from 'zod';
 import { MINUTE } from '#domain/basics/time.js';
 import * as field from '#domain/input/fields.js';
 import { phoneField } from '#domain/input/phone.js';
-import { invalid, notAllowed } from '../../server/plumbing/errors.js';
+import { invalid, notAllowed, notFound } from '../../server/plumbing/errors.js';
+import { idParams } from '../../server/plumbing/http/shapes.js';
+import { sendWebhook } from '../gateway/pages.js';
 import { MAX_ROWS_PER_LOAD, loadListings } from '../loader/listings.js';
 import { keepInUse } from '../logins/in-use.js';
 import { STAFF_ACCOUNTS } from '../logins/people.js';
@@ -24,6 +26,13 @@ export function devRoutes(app, services) {
   }));
 
   app.get('/dev/charges', local({}), () => ({ items: gateway.charges() }));
+
+  app.post('/dev/charges/:id/reverse', local({ params: idParams }), async ({ params: { id } }) => {
+    if (!gateway.chargeBack(id)) throw notFound('charge');
+    await sendWebhook(app, { paymentId: id });
+    await app.sweeps.runAll();
+    return {};
+  });
 
   app.post(
     '/dev/clock',

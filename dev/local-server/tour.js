@@ -11,4 +11,6 @@ A five-minute tour (each sign-in code is printed here):
   3. Staff   ${numberOf(STAFF_ACCOUNTS[0])}  Open Profile > Staff desk and approve it.
   4. Seeker again: tap Pay. Use any account number with IFSC HDFC0001234, and the
      card 4111 1111 1111 1111 with any future expiry and CVV. Amounts ending in 13 fail.
+     The card 4000 0000 0000 3220 opens a pretend bank page. Start with --card-page to
+     type every card on the gateway's own page.
 `;

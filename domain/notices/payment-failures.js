@@ -9,5 +9,11 @@ export const PAYMENT_FAILURES = {
   not_charged: 'Not charged',
 };
 
+/** Why a settled payment went back without a refund from our staff. */
+export const PAYMENT_REVERSALS = {
+  chargeback: 'The card’s bank took this payment back after a dispute.',
+  by_provider: 'The payment provider returned this payment.',
+};
+
 export const failureText = ({ kind, ...values }) =>
   fillSentence(PAYMENT_FAILURES[kind], { reason: TEXT }, values);

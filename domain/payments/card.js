@@ -34,6 +34,8 @@ function readExpiry(typed) {
     : { problem: 'Enter the expiry as MM/YY' };
 }
 
+export const CARD_MISSING = 'Enter the card’s details';
+
 const CVV_HINT = 'Enter the 3 or 4 digits of the CVV';
 
 export const cardSchema = z.strictObject(
@@ -46,7 +48,7 @@ export const cardSchema = z.strictObject(
       .regex(/^\d{3,4}$/, CVV_HINT),
     name: field.personName('Enter the name on the card'),
   },
-  'Enter the card’s details',
+  CARD_MISSING,
 );
 
 export const CARD_EXPIRED = 'This card has expired';

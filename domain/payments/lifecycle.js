@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '../basics/time.js';
+import { DAY, MINUTE, later } from '../basics/time.js';
 
 export const DUPLICATE_WINDOW = 10 * MINUTE;
 
@@ -24,8 +24,33 @@ export const PAYMENT_LIFECYCLE = {
     authorize: { from: ['initiated'], to: 'authorized', by: ['gateway'] },
     settle: { from: PENDING_STATUSES, to: 'settled', by: ['gateway'] },
     fail: { from: PENDING_STATUSES, to: 'failed', by: ['gateway'] },
-    refund: { from: ['settled'], to: 'refunded', by: ['staff'] },
+    refund: { from: ['settled'], to: 'refunded', by: ['staff', 'gateway'] },
   },
 };
 
 export const isPending = ({ status }) => PENDING_STATUSES.includes(status);
+
+/** A payment's `label` and `tone`, which say more than its status can. */
+export function paymentStanding({ status, action, reversal }) {
+  const state = PAYMENT_LIFECYCLE.states[status];
+  if (action) return { ...state, label: 'Waiting for you' };
+  return reversal === 'chargeback' ? { ...state, label: 'Charged back' } : state;
+}
+
+// A card's holder has months in which to dispute a payment, and a bank days in which to approve late.
+const RECHECKS = {
+  settled: { shortestGap: DAY, lastsFor: 180 * DAY },
+  failed: { shortestGap: 15 * MINUTE, lastsFor: 7 * DAY },
+};
+const LONGEST_RECHECK_GAP = 7 * DAY;
+
+/** When next to ask whether an ended payment has stayed so, or null. The gaps grow with its age. */
+export function nextRecheck({ status, createdAt }, now) {
+  const rule = RECHECKS[status];
+  const age = now - createdAt;
+  if (!rule || age >= rule.lastsFor) return null;
+  return later(now, Math.min(Math.max(age, rule.shortestGap), LONGEST_RECHECK_GAP));
+}
+
+/** The web app leaves this in its tab's storage, so that the way back from a bank leads to it. */
+export const PAYING_ON_THE_WEB = 'chaabi.paying';

@@ -1,7 +1,7 @@
 // The lines of a payment as the review, the receipt screen and the PDF all show them.
 import { DELETED_ACCOUNT } from '../accounts/accounts.js';
 import { formatRupees } from '../basics/rupees.js';
-import { formatInstant, formatMonth, istDate } from '../basics/time.js';
+import { formatDay, formatInstant, formatMonth, istDate } from '../basics/time.js';
 import { PAYMENT_CATEGORIES } from './categories.js';
 import { FEE_PERCENT } from './pricing.js';
 
@@ -39,6 +39,8 @@ export const recordLines = (payment) =>
     From: nameOrDeleted(payment.payerName),
     Card: payment.cardLast4 && describeCard(payment.cardNetwork, payment.cardLast4),
     Date: formatInstant(payment.createdAt),
+    'Due at the payee’s bank':
+      payment.status !== 'refunded' && payment.arrivesAt && formatDay(payment.arrivesAt),
     'Refunded on': payment.refundedAt && formatInstant(payment.refundedAt),
     'Gateway reference': payment.gatewayRef,
     'Payment ID': payment.id,

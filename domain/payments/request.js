@@ -15,7 +15,8 @@ export const paymentRequestSchema = z.strictObject({
   /** The owner's account as the payer reviewed it. The first payment to a changed one needs it. */
   payoutAccountId: field.id.optional(),
   amount: amountField,
-  card: cardSchema,
+  /** Required, unless the gateway collects the card on its own page: then it is refused. */
+  card: cardSchema.optional(),
   cashbackUsed: field.rupees({ min: 0, max: feeFor(AMOUNT_LIMITS.max) }).default(0),
   confirmDuplicate: z.boolean('Send true or false').default(false),
 });

@@ -82,11 +82,13 @@ import { unavailable } from './errors.js';
  * @property {string | null} payeeRef
  * @property {number} amount
  * @property {number} total
+ * @property {Date | null} actionExpiresAt For a provider that has no record until its page is opened.
  *
  * @typedef {object} Outcome
  * @property {'initiated' | 'authorized' | 'settled' | 'failed' | 'refunded'} status It is
  *   `initiated` for as long as the payer can still complete the `action`, and `failed` once the
- *   provider says that they cannot. It is `refunded` once the whole total is back on the card.
+ *   provider says that they cannot. It is `refunded` once the whole total is back on the card,
+ *   and not while a dispute is still open.
  * @property {string} [gatewayRef] Only a failure may lack one.
  * @property {Action} [action] With `initiated`. If `status` leaves it out, the earlier one stands.
  * @property {string} [reason] Why it failed, as a sentence for the payer.

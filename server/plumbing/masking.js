@@ -32,7 +32,9 @@ const LONGEST_NAME_IN_WORDS = 5;
 const wordsOf = (text) => text.match(WORD) ?? [];
 
 const textsIn = (value) =>
-  typeof value === 'object' ? Object.values(value ?? {}).flatMap(textsIn) : [String(value ?? '')];
+  typeof value === 'object' && !Buffer.isBuffer(value)
+    ? Object.values(value ?? {}).flatMap(textsIn)
+    : [String(value ?? '')];
 
 const pairAt = (words, index) => `${words[index]} ${words[index + 1]}`;
 

@@ -24,7 +24,7 @@ const server = await startServerWithHook('onRoute', (route) => {
   };
 });
 const staff = await server.staff();
-const writes = (await loadPermissionRows()).filter(({ route }) => !route.startsWith('GET'));
+const writes = (await loadPermissionRows()).filter(({ route }) => !/^GET| \/gateway\//.test(route));
 const payment = writes.find(({ route }) => route === 'POST /payments');
 
 /** One write, to be sent any number of times under one id. */

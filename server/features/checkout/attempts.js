@@ -1,7 +1,8 @@
 import { and, desc, eq, gte, inArray, isNotNull, or } from 'drizzle-orm';
+import { UNNAMED } from '#domain/accounts/names.js';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { formatAge, later } from '#domain/basics/time.js';
-import { CARD_EXPIRED, hasExpired, networkOf } from '#domain/payments/card.js';
+import { CARD_EXPIRED, CARD_MISSING, hasExpired, networkOf } from '#domain/payments/card.js';
 import { DUPLICATE_WINDOW, PENDING_STATUSES } from '#domain/payments/lifecycle.js';
 import { priceOf } from '#domain/payments/pricing.js';
 import { conflict, invalid } from '../../plumbing/errors.js';
@@ -12,7 +13,7 @@ import { transaction } from '../../plumbing/services.js';
 import { lockAccount } from '../accounts/hold.js';
 import { payees } from '../payees/tables.js';
 import { chargeCard } from '../payments/charges.js';
-import { waitingFrom } from '../payments/outcomes.js';
+import { waitingFrom } from '../payments/rows.js';
 import { payments } from '../payments/tables.js';
 import { isAttempt, refuseIfClosed } from './keys.js';
 import { resolveRecipient } from './recipient.js';
@@ -60,7 +61,18 @@ async function refuseDuplicate({ db, clock }, user, { payee, recipientId }, amou
   throw conflict('duplicate_payment', `You sent ${formatRupees(amount)} to this payee ${age}.`);
 }
 
-async function recordAttempt(services, user, idempotencyKey, { card, ...request }) {
+/** The columns that say which card paid, of which there are none until a provider's page has taken it. */
+function checkedCard({ gateway, clock }, card) {
+  if (gateway.collectsCard) {
+    if (card) throw invalid({ card: 'Send no card: it is typed on the payment provider’s page' });
+    return {};
+  }
+  if (!card) throw invalid({ card: CARD_MISSING });
+  if (hasExpired(card.expiry, clock.now())) throw invalid({ 'card.expiry': CARD_EXPIRED });
+  return { cardNetwork: networkOf(card.number), cardLast4: card.number.slice(-4) };
+}
+
+async function recordAttempt(services, user, idempotencyKey, { card, ...request }, origin) {
   const { db, clock, config } = services;
   await lockAccount(services, user);
   const termsHash = termsHashOf(config, request);
@@ -71,7 +83,7 @@ async function recordAttempt(services, user, idempotencyKey, { card, ...request 
 
   const now = clock.now();
   const price = priceOf(request.amount, request.cashbackUsed);
-  if (hasExpired(card.expiry, now)) throw invalid({ 'card.expiry': CARD_EXPIRED });
+  const cardColumns = checkedCard(services, card);
   if (price.cashbackUsed > price.fee) throw invalid({ cashbackUsed: 'Cashback pays only the fee' });
   const recipient = await resolveRecipient(services, user, request);
   if (!request.confirmDuplicate) await refuseDuplicate(services, user, recipient, request.amount);
@@ -82,12 +94,12 @@ async function recordAttempt(services, user, idempotencyKey, { card, ...request 
     .values({
       ...purpose,
       ...price,
+      ...cardColumns,
       ...waitingFrom(now),
       userId: user.id,
       payeeId: payee.id,
       status: 'initiated',
-      cardNetwork: networkOf(card.number),
-      cardLast4: card.number.slice(-4),
+      origin,
       idempotencyKey,
       termsHash,
       createdAt: now,
@@ -100,13 +112,16 @@ async function recordAttempt(services, user, idempotencyKey, { card, ...request 
 /**
  * Pays once for each key. The row commits before the gateway hears of it, and only the call that
  * made the row charges, so neither a repeat nor a crash can charge twice.
+ * @param {{ origin: string, ip: string, userAgent: string }} caller `origin` is where they reach us.
  * @returns {Promise<{ id: string, isNew: boolean }>}
  */
-export async function pay(services, user, idempotencyKey, request) {
+export async function pay(services, user, idempotencyKey, request, caller) {
   requireGateway(services);
+  const { origin, ...device } = caller;
   const { payment, isNew } = await transaction(services, (services) =>
-    recordAttempt(services, user, idempotencyKey, request),
+    recordAttempt(services, user, idempotencyKey, request, origin),
   );
-  if (isNew) await chargeCard(services, payment, request.card);
+  const payer = { id: user.id, name: user.name ?? UNNAMED, phone: user.phoneE164, ...device };
+  if (isNew) await chargeCard(services, payment, { card: request.card, payer });
   return { id: payment.id, isNew };
 }

@@ -10,6 +10,13 @@ import { pay } from './attempts.js';
 import { closeAttempt, isAttempt } from './keys.js';
 import { payableListing } from './recipient.js';
 
+/** The web app's sign-in belongs to the address that it was opened at, so its payer goes back there. */
+function callerOf({ config }, { raw: { headers }, protocol, host, ip }) {
+  const isWebApp = ['http', 'https'].some((scheme) => headers.origin === `${scheme}://${host}`);
+  const origin = isWebApp ? headers.origin : (config.publicUrl ?? `${protocol}://${host}`);
+  return { origin, ip, userAgent: headers['user-agent'] ?? '' };
+}
+
 export function payRoutes(app, services) {
   app.post(
     '/payments',
@@ -22,8 +29,10 @@ export function payRoutes(app, services) {
         response: { 200: paymentShape, 201: paymentShape },
       },
     },
-    async ({ user, headers, body, log }, reply) => {
-      const { id, isNew } = await pay({ ...services, log }, user, headers['idempotency-key'], body);
+    async (request, reply) => {
+      const { user, headers, body, log } = request;
+      const [key, caller] = [headers['idempotency-key'], callerOf(services, request)];
+      const { id, isNew } = await pay({ ...services, log }, user, key, body, caller);
       return reply.code(isNew ? 201 : 200).send(await getPayment(services, user, id));
     },
   );

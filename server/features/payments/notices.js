@@ -1,3 +1,4 @@
+import { istDate } from '#domain/basics/time.js';
 import { totalOf } from '#domain/payments/pricing.js';
 import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';
@@ -24,7 +25,14 @@ export const tellOfSettlement = (services, { payment }) =>
       kind: 'payment_settled',
       variant: payment.cashback ? 'with_cashback' : undefined,
     },
-    { userId: payment.recipientId, kind: 'payment_received' },
+    {
+      userId: payment.recipientId,
+      kind: 'payment_received',
+      ...(payment.arrivesAt > payment.settledAt && {
+        variant: 'on_its_way',
+        values: { arrivesOn: istDate(payment.arrivesAt) },
+      }),
+    },
   ]);
 
 export const tellOfFailure = (services, { payment }) =>
@@ -32,10 +40,20 @@ export const tellOfFailure = (services, { payment }) =>
     { userId: payment.userId, kind: 'payment_failed', variant: payment.failure.kind },
   ]);
 
-export const tellOfRefund = (services, { payment }) =>
+export function tellOfRefund(services, { payment }) {
+  const [toPayer, toRecipient] =
+    payment.reversal === 'chargeback'
+      ? ['chargeback', 'chargeback_to_recipient']
+      : [undefined, 'to_recipient'];
+  return tell(services, payment, [
+    { userId: payment.userId, kind: 'payment_refunded', variant: toPayer },
+    { userId: payment.recipientId, kind: 'payment_refunded', variant: toRecipient },
+  ]);
+}
+
+export const tellOfReturnedCharge = (services, payment) =>
   tell(services, payment, [
-    { userId: payment.userId, kind: 'payment_refunded' },
-    { userId: payment.recipientId, kind: 'payment_refunded', variant: 'to_recipient' },
+    { userId: payment.userId, kind: 'payment_refunded', variant: 'late_charge' },
   ]);
 
 /** The staff member who started it must take it further or, if they have left, any colleague. */

@@ -1,43 +1,74 @@
-import { eq } from 'drizzle-orm';
 import { canMove } from '#domain/basics/lifecycle.js';
-import { SECOND, later } from '#domain/basics/time.js';
-import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
-import { announce } from '../../plumbing/events.js';
-import { transaction } from '../../plumbing/services.js';
-import { payments } from './tables.js';
+import { PAYMENT_LIFECYCLE, nextRecheck } from '#domain/payments/lifecycle.js';
+import { NOT_WAITING, changePayment, waitingFrom, withPayment } from './rows.js';
 
-export const waitingFrom = (now) => ({ waitingSince: now, checkAt: later(now, SECOND) });
+const canGatewayMove = ({ status }, move) => canMove(PAYMENT_LIFECYCLE, status, move, 'gateway');
 
-export const NOT_WAITING = { waitingSince: null, checkAt: null };
+const endedAs = (status, { createdAt }, now) => ({
+  ...NOT_WAITING,
+  status,
+  origin: null,
+  action: null,
+  recheckAt: nextRecheck({ status, createdAt }, now),
+});
 
-/** Runs `decide` on the payment's current row, in a transaction that holds it. */
-export const withPayment = (services, id, decide) =>
-  transaction(services, async (services) => {
-    const [payment] = await services.db
-      .select()
-      .from(payments)
-      .where(eq(payments.id, id))
-      .for('no key update');
-    return decide(services, payment);
-  });
-
-/** Changes a held payment. Reactions to `event`, cashback among them, commit with the change. */
-export async function changePayment(services, { id }, changes, event) {
-  const [payment] = await services.db
-    .update(payments)
-    .set(changes)
-    .where(eq(payments.id, id))
-    .returning();
-  if (event) await announce(services, event, { payment });
-}
-
-function fail(services, payment, failure, gatewayRef) {
-  const changes = { ...NOT_WAITING, status: 'failed', cashback: 0, gatewayRef, failure };
+function fail(services, payment, failure, learned) {
+  const ended = endedAs('failed', payment, services.clock.now());
+  const changes = { ...learned, ...ended, cashback: 0, arrivesAt: null, failure };
   return changePayment(services, payment, changes, 'paymentFailed');
 }
 
-// A charge that the provider returned before we saw it settle has paid nobody.
-const MOVES = { authorized: 'authorize', settled: 'settle', failed: 'fail', refunded: 'fail' };
+/** While the payer can still act, it is they and not the gateway who keep us waiting. */
+async function awaitPayer(services, payment, { action }, learned) {
+  if (payment.status !== 'initiated') return;
+  const step = action && { action, waitingSince: action.expiresAt };
+  await changePayment(services, payment, { ...learned, ...step });
+}
+
+/** A charge that the provider returned before we saw it settle has paid nobody either. */
+async function decline(services, payment, { reason }, learned) {
+  if (!canGatewayMove(payment, 'fail')) return;
+  const failure = reason ? { kind: 'declined', reason } : { kind: 'unexplained' };
+  await fail(services, payment, failure, learned);
+}
+
+/** Money that the provider has promised for later is not late until then. */
+async function authorize(services, payment, { arrivesAt }, learned) {
+  if (payment.status !== 'authorized' && !canGatewayMove(payment, 'authorize')) return;
+  await changePayment(services, payment, {
+    ...learned,
+    ...(payment.action && waitingFrom(services.clock.now())),
+    ...(arrivesAt && { arrivesAt, waitingSince: arrivesAt }),
+    status: 'authorized',
+    action: null,
+  });
+}
+
+async function settle(services, payment, { arrivesAt }, learned) {
+  const now = services.clock.now();
+  if (canGatewayMove(payment, 'settle')) {
+    const changes = { ...learned, ...endedAs('settled', payment, now), settledAt: now, arrivesAt };
+    await changePayment(services, payment, changes, 'paymentSettled');
+  } else if (payment.status === 'settled' && arrivesAt) {
+    await changePayment(services, payment, { arrivesAt });
+  }
+}
+
+/** The payer was told that nothing was taken and may have paid again, so this goes back. */
+async function takeUpLateCharge(services, payment, outcome, learned) {
+  if (payment.waitingSince || payment.refundedAt) return;
+  services.log.error({ paymentId: payment.id }, 'gateway charged after the payment had failed');
+  const changes = { ...learned, ...waitingFrom(services.clock.now()), recheckAt: null };
+  await changePayment(services, payment, changes);
+}
+
+const RECORDERS = {
+  initiated: awaitPayer,
+  authorized: authorize,
+  settled: settle,
+  failed: decline,
+  refunded: decline,
+};
 
 /**
  * Records what the gateway says of a charge. Answers may come twice, late or out of order, and one
@@ -46,28 +77,18 @@ const MOVES = { authorized: 'authorize', settled: 'settle', failed: 'fail', refu
  */
 export const recordOutcome = (services, id, outcome) =>
   withPayment(services, id, async (services, payment) => {
-    const { status, reason } = outcome;
-    const gatewayRef = outcome.gatewayRef ?? payment.gatewayRef;
-    const move = MOVES[status];
-    const now = services.clock.now();
-
-    if (payment.status === 'failed' && !payment.gatewayRef && move !== 'fail') {
-      // The payer was told that nothing was taken and may have paid again, so this goes back.
-      services.log.error({ paymentId: id }, 'gateway charged after the deadline');
-      return changePayment(services, payment, { ...waitingFrom(now), gatewayRef });
-    }
-    if (!canMove(PAYMENT_LIFECYCLE, payment.status, move, 'gateway')) return undefined;
-    if (move === 'fail') {
-      const failure = reason ? { kind: 'declined', reason } : { kind: 'unexplained' };
-      return fail(services, payment, failure, gatewayRef);
-    }
-    if (move === 'authorize') return changePayment(services, payment, { status, gatewayRef });
-    const changes = { ...NOT_WAITING, status, gatewayRef, settledAt: now };
-    return changePayment(services, payment, changes, 'paymentSettled');
+    const { status, gatewayRef, card } = outcome;
+    const learned = {
+      gatewayRef: gatewayRef ?? payment.gatewayRef,
+      ...(card && payment.userId && { cardNetwork: card.network, cardLast4: card.last4 }),
+    };
+    const isLate = payment.status === 'failed' && ['authorized', 'settled'].includes(status);
+    await (isLate ? takeUpLateCharge : RECORDERS[status])(services, payment, outcome, learned);
   });
 
-/** A payment that the gateway once authorised is never written off: staff see it instead. */
+/** A payment that the gateway has once owned to is never written off: staff see it instead. */
 export const recordNoCharge = (services, id) =>
   withPayment(services, id, async (services, payment) => {
-    if (payment.status === 'initiated') await fail(services, payment, { kind: 'not_charged' });
+    if (payment.status !== 'initiated' || payment.gatewayRef || payment.action) return;
+    await fail(services, payment, { kind: 'not_charged' });
   });

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, inArray, or } from 'drizzle-orm';
-import { failureText } from '#domain/notices/payment-failures.js';
-import { PAID_STATUSES } from '#domain/payments/lifecycle.js';
+import { PAYMENT_REVERSALS, failureText } from '#domain/notices/payment-failures.js';
+import { PAID_STATUSES, isPending } from '#domain/payments/lifecycle.js';
 import { totalOf } from '#domain/payments/pricing.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
@@ -9,6 +9,7 @@ import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
 import { withBankName } from '../payees/banks.js';
 import { payees } from '../payees/tables.js';
+import { actionToOpen } from './actions.js';
 import { receivedShape } from './shapes.js';
 import { payments } from './tables.js';
 
@@ -26,8 +27,10 @@ const selectPayments = (db) =>
     .leftJoin(users, eq(users.id, payments.userId))
     .leftJoin(listings, eq(listings.id, payments.listingId));
 
-const present = (payment) => ({
+const present = ({ clock }, payment) => ({
   ...payment,
+  action: actionToOpen(payment, clock.now()),
+  refundReason: payment.refundReason ?? PAYMENT_REVERSALS[payment.reversal] ?? null,
   direction: 'sent',
   listingTitle: summaryOf(payment.listing)?.title ?? null,
   total: totalOf(payment),
@@ -35,7 +38,7 @@ const present = (payment) => ({
   failureReason: payment.failure && failureText(payment.failure),
   payee: payment.payee && withBankName(payment.payee),
   isPayeeSaved: payment.payee?.removedAt === null && !payment.recipientId,
-  isRefunding: payment.status === 'settled' && payment.waitingSince !== null,
+  isRefunding: !isPending(payment) && payment.waitingSince !== null,
 });
 
 // Cut down here and not only by a route's schema, since receipts are drawn from it too.
@@ -44,17 +47,17 @@ const asReceived = (payment) => receivedShape.parse({ ...payment, direction: 're
 const receivedBy = (user) =>
   and(eq(payments.recipientId, user.id), inArray(payments.status, PAID_STATUSES));
 
-export async function findPayment({ db }, where) {
-  const [payment] = await selectPayments(db).where(where);
+export async function findPayment(services, where) {
+  const [payment] = await selectPayments(services.db).where(where);
   if (!payment) throw notFound('payment');
-  return present(payment);
+  return present(services, payment);
 }
 
 /** Newest first, unless `paging` says otherwise. */
-export async function pageOfPayments({ db }, paging, query) {
+export async function pageOfPayments(services, paging, query) {
   const by = { createdAt: payments.createdAt, id: payments.id };
-  const page = await pageOf(selectPayments(db), { by, ...paging }, query);
-  return { ...page, items: page.items.map(present) };
+  const page = await pageOf(selectPayments(services.db), { by, ...paging }, query);
+  return { ...page, items: page.items.map((payment) => present(services, payment)) };
 }
 
 /** A payment that the user made, or that reached their payout account. */

@@ -1,5 +1,5 @@
 import { formatRupees, rupeesInWords } from '#domain/basics/rupees.js';
-import { PAID_STATUSES, PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
+import { PAID_STATUSES, paymentStanding } from '#domain/payments/lifecycle.js';
 import { payeeLines, priceLines, receiptFileName, recordLines } from '#domain/payments/receipt.js';
 import { conflict } from '../../plumbing/errors.js';
 import { idParams } from '../../plumbing/http/shapes.js';
@@ -24,7 +24,7 @@ const receiptOf = (payment) => ({
   blocks: [
     {
       type: 'title',
-      text: `${PAYMENT_LIFECYCLE.states[payment.status].label}: ${formatRupees(payment.amount)}`,
+      text: `${paymentStanding(payment).label}: ${formatRupees(payment.amount)}`,
       subtitle: rupeesInWords(payment.amount),
     },
     ...section('Payee', payeeLines(payment)),

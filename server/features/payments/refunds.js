@@ -1,61 +1,95 @@
-import { eq } from 'drizzle-orm';
+import { canMove } from '#domain/basics/lifecycle.js';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
 import { withDeadline } from '../../plumbing/deadline.js';
 import { conflict } from '../../plumbing/errors.js';
 import { GATEWAY_PATIENCE, refundAnswer, requireGateway } from '../../plumbing/gateway.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { transaction } from '../../plumbing/services.js';
-import { holdAccount } from '../accounts/hold.js';
 import { actAsStaff, concludeAction } from '../staff/actions.js';
-import { tellOfRefusedRefund } from './notices.js';
-import { NOT_WAITING, changePayment, waitingFrom, withPayment } from './outcomes.js';
-import { findPayment } from './queries.js';
-import { payments } from './tables.js';
+import { tellOfRefusedRefund, tellOfReturnedCharge } from './notices.js';
+import {
+  NOT_WAITING,
+  changePayment,
+  knownOf,
+  waitingFrom,
+  withPartiesHeld,
+  withPayment,
+} from './rows.js';
 
-async function recordRefunded(services, payment) {
-  await concludeAction(services, payment.id, 'payment_refunded');
-  const changes = { ...NOT_WAITING, status: 'refunded', refundedAt: services.clock.now() };
+/** Money may go back at any time, so the parties' deletions take turns with it. */
+const withPaymentAndParties = (services, id, decide) =>
+  transaction(services, async (services) => {
+    await withPartiesHeld(services, id);
+    return withPayment(services, id, decide);
+  });
+
+const returnedAt = (now) => ({ ...NOT_WAITING, recheckAt: null, refundedAt: now });
+
+async function recordRefunded(services, payment, cause) {
+  if (payment.waitingSince) await concludeAction(services, payment.id, 'payment_refunded');
+  const changes = { ...returnedAt(services.clock.now()), ...cause, status: 'refunded' };
   await changePayment(services, payment, changes, 'paymentRefunded');
 }
+
+/** Undoes a settled payment that `status` says has gone back: by a chargeback, or from the dashboard. */
+export const recordReversal = (services, id, { isChargeback }) =>
+  withPaymentAndParties(services, id, async (services, payment) => {
+    if (!canMove(PAYMENT_LIFECYCLE, payment.status, 'refund', 'gateway')) return;
+    const isOurOwn = payment.waitingSince && !isChargeback;
+    const reversal = isChargeback ? 'chargeback' : 'by_provider';
+    await recordRefunded(services, payment, isOurOwn ? {} : { reversal, refundReason: null });
+  });
 
 async function recordRefusal(services, payment, { reason }) {
   services.log.warn({ paymentId: payment.id }, 'gateway refused a refund');
   const { staffId } = await concludeAction(services, payment.id, 'payment_refund_refused');
-  await changePayment(services, payment, { ...NOT_WAITING, refundReason: null });
+  await changePayment(services, payment, {
+    waitingSince: null,
+    refundReason: null,
+    refundRef: null,
+    // It may have refused because the money has already gone back.
+    checkAt: services.clock.now(),
+  });
   await tellOfRefusedRefund(services, payment, { staffId, reason });
 }
 
+const askForRefund = async (services, payment) =>
+  refundAnswer.parse(await services.gateway.refund(payment.id, await knownOf(services, payment)));
+
 /** Asks the gateway for a refund that is already on record, and gives its answer. */
-export async function pursueRefund(services, { id }) {
-  const answer = refundAnswer.parse(await services.gateway.refund(id));
-  await withPayment(services, id, async (services, payment) => {
+export async function pursueRefund(services, refunding) {
+  const answer = await askForRefund(services, refunding);
+  const { status, refundRef } = answer;
+  await withPaymentAndParties(services, refunding.id, async (services, payment) => {
     if (payment.status !== 'settled') return;
-    // Deleting the payer's account also writes to the staff log.
-    if (payment.userId) await holdAccount(services, payment.userId);
-    if (answer.status === 'refunded') await recordRefunded(services, payment);
+    if (status === 'refunded') await recordRefunded(services, payment);
     // The request and reconciliation may each hear of the same refusal.
-    if (answer.status === 'refused' && payment.waitingSince) {
-      await recordRefusal(services, payment, answer);
-    }
+    if (status === 'refunded' || !payment.waitingSince) return;
+    if (status === 'refused') await recordRefusal(services, payment, answer);
+    else if (refundRef) await changePayment(services, payment, { refundRef });
   });
   return answer;
 }
 
-/** Returns a charge that was made after its payment had failed as "Not charged". */
-export async function returnStrayCharge(services, { id }) {
-  const { gateway } = services;
-  const isOver =
-    (await gateway.refund(id)).status === 'refunded' ||
-    (await gateway.status(id))?.status === 'failed';
-  if (isOver) await changePayment(services, { id }, NOT_WAITING);
-}
-
-/** The payment once any deletion of a party's account has ended. Later ones wait, and are refused. */
-async function withPartiesHeld(services, id) {
-  const find = () => findPayment(services, eq(payments.id, id));
-  const { userId, recipientId } = await find();
-  for (const party of [userId, recipientId]) if (party) await holdAccount(services, party);
-  return find();
+/** Returns a charge that went through after its payment had failed. */
+export async function returnLateCharge(services, late) {
+  const refund = await askForRefund(services, late);
+  const { status } =
+    refund.status === 'refunded'
+      ? refund
+      : ((await services.gateway.status(late.id, await knownOf(services, late))) ?? {});
+  await withPayment(services, late.id, async (services, payment) => {
+    if (!payment.waitingSince) return;
+    if (status === 'refunded') {
+      await changePayment(services, payment, returnedAt(services.clock.now()));
+      await tellOfReturnedCharge(services, payment);
+    } else if (status === 'failed') {
+      await changePayment(services, payment, NOT_WAITING);
+    } else if (refund.status === 'refused' || refund.refundRef) {
+      const refundRef = refund.status === 'refused' ? null : refund.refundRef;
+      await changePayment(services, payment, { refundRef });
+    }
+  });
 }
 
 async function recordDecision(services, staff, id, reason) {
@@ -64,20 +98,22 @@ async function recordDecision(services, staff, id, reason) {
   const ownerId = recipientId === staff.id ? recipientId : userId;
   const entry = { kind: 'payment_refund_started', itemId: id, ownerId, values: { note: reason } };
   await actAsStaff(services, staff, entry);
-  await withPayment(services, id, async (services, payment) => {
+  return withPayment(services, id, async (services, payment) => {
     statusAfter(PAYMENT_LIFECYCLE, payment.status, 'refund', 'staff');
     if (payment.waitingSince)
       throw conflict('wrong_state', 'This payment is already being refunded');
     const changes = { ...waitingFrom(services.clock.now()), refundReason: reason };
-    await changePayment(services, payment, changes);
+    return changePayment(services, payment, changes);
   });
 }
 
 /** The decision commits before the gateway is asked, so reconciliation finishes it after a crash. */
 export async function refundPayment(services, staff, id, reason) {
   requireGateway(services);
-  await transaction(services, (services) => recordDecision(services, staff, id, reason));
-  const answer = await withDeadline(GATEWAY_PATIENCE, () => pursueRefund(services, { id })).catch(
+  const payment = await transaction(services, (services) =>
+    recordDecision(services, staff, id, reason),
+  );
+  const answer = await withDeadline(GATEWAY_PATIENCE, () => pursueRefund(services, payment)).catch(
     (err) => services.log.warn({ err, paymentId: id }, 'refund has no outcome yet'),
   );
   if (answer?.status === 'refused') {

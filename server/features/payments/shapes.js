@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { PAYMENT_REVERSALS } from '#domain/notices/payment-failures.js';
 import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
 import { accountShape, accountToPayShape } from '../payees/shapes.js';
@@ -12,6 +13,7 @@ export const receivedShape = z.object({
   status: z.enum(Object.keys(PAYMENT_LIFECYCLE.states)),
   isRefunding: z.boolean(),
   refundReason: z.string().nullable(),
+  reversal: z.enum(Object.keys(PAYMENT_REVERSALS)).nullable(),
   gatewayRef: z.string().nullable(),
   payerName: z.string().nullable(),
   payee: accountShape.nullable(),
@@ -21,11 +23,13 @@ export const receivedShape = z.object({
   month: z.string().nullable(),
   createdAt: z.date(),
   settledAt: z.date().nullable(),
+  arrivesAt: z.date().nullable(),
   refundedAt: z.date().nullable(),
 });
 
 export const paymentShape = receivedShape.extend({
   direction: z.literal('sent'),
+  action: z.object({ url: z.string(), expiresAt: z.date() }).nullable(),
   userId: z.string().nullable(),
   payeeId: z.string().nullable(),
   isPayeeSaved: z.boolean(),

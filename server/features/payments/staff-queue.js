@@ -35,6 +35,8 @@ const deadlines = queueDeadlines(payments, {
 const forStaff = (services, staff, payment) => ({
   ...payment,
   ...deadlines.of(services, payment),
+  // The page is for the payer alone.
+  action: null,
   isOwn: [payment.userId, payment.recipientId].includes(staff.id),
 });
 

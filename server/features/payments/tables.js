@@ -24,9 +24,16 @@ export const payments = pgTable(
     cashbackUsed: integer().notNull(),
     status: text().notNull(),
     gatewayRef: text(),
+    refundRef: text(),
+    /** The address at which the payer reaches us, kept until the charge ends. */
+    origin: text(),
+    /** The page that the payer must open, as the gateway gave it. */
+    action: jsonb(),
     /** One of `PAYMENT_FAILURES` as its `kind`, beside its values. */
     failure: jsonb(),
     refundReason: text(),
+    /** One of `PAYMENT_REVERSALS`, if the money went back without our asking. */
+    reversal: text(),
     cardNetwork: text(),
     cardLast4: text('card_last4'),
     idempotencyKey: text(),
@@ -34,11 +41,19 @@ export const payments = pgTable(
     termsHash: text(),
     createdAt: instant().notNull(),
     settledAt: instant(),
+    /** When the gateway expects the payee's bank to have the money. */
+    arrivesAt: instant(),
+    /** Also on a failed payment, once a charge that came too late has been returned. */
     refundedAt: instant(),
-    /** Set while the gateway still owes us the end of a charge or a refund. */
+    /**
+     * Set while the gateway still owes us the end of a charge or a refund. It lies ahead while that
+     * end is not yet due.
+     */
     waitingSince: instant(),
     /** When to ask it next. */
     checkAt: instant(),
+    /** When to ask whether a settled or failed payment has stayed so. */
+    recheckAt: instant(),
   },
   (table) => [
     uniqueIndex('payments_by_attempt').on(table.userId, table.idempotencyKey),
@@ -51,6 +66,7 @@ export const payments = pgTable(
     index('payments_by_listing').on(table.listingId).where(isNotNull(table.listingId)),
     index('payments_by_gateway_ref').on(table.gatewayRef),
     index('payments_to_check').on(table.checkAt).where(isNotNull(table.checkAt)),
+    index('payments_to_recheck').on(table.recheckAt).where(isNotNull(table.recheckAt)),
     index('payments_waiting').on(table.waitingSince, table.id).where(isNotNull(table.waitingSince)),
     index('payments_to_purge').on(table.createdAt).where(isNull(table.userId)),
   ],
