@@ -4,7 +4,7 @@ import * as field from '#domain/input/fields.js';
 import { phoneField } from '#domain/input/phone.js';
 import { invalid, notAllowed, notFound } from '../../server/plumbing/errors.js';
 import { idParams } from '../../server/plumbing/http/shapes.js';
-import { sendWebhook } from '../gateway/pages.js';
+import { gatewayPages, sendWebhook } from '../gateway/pages.js';
 import { MAX_ROWS_PER_LOAD, loadListings } from '../loader/listings.js';
 import { keepInUse } from '../logins/in-use.js';
 import { STAFF_ACCOUNTS } from '../logins/people.js';
@@ -14,7 +14,7 @@ const STAFF_PHONES = STAFF_ACCOUNTS.map(({ phoneE164 }) => phoneE164);
 
 const local = (schema) => ({ config: { access: 'public' }, schema: { ...schema, hide: true } });
 
-export function devRoutes(app, services) {
+function controlRoutes(app, services) {
   const { clock, gateway, sms } = services;
 
   app.addHook('onRequest', async (request) => {
@@ -68,4 +68,10 @@ export function devRoutes(app, services) {
     },
     ({ body }) => loadListings(services, body.items),
   );
+}
+
+export async function devRoutes(app, services) {
+  for (const routes of [controlRoutes, gatewayPages]) {
+    await app.register(async (scope) => routes(scope, services));
+  }
 }

@@ -1,12 +1,12 @@
 import { noticeKinds, pageOf } from './entries.js';
 import { PAYMENT_FAILURES } from './payment-failures.js';
-import { RUPEES, TEXT } from './values.js';
+import { DATE, RUPEES, TEXT } from './values.js';
 
 export const PAYMENT_NOTICES = noticeKinds(
   {
     topic: 'tenancies',
     opens: pageOf('Receipt', 'paymentId'),
-    values: { amount: RUPEES, total: RUPEES, cashback: RUPEES, reason: TEXT },
+    values: { amount: RUPEES, total: RUPEES, cashback: RUPEES, reason: TEXT, arrivesOn: DATE },
   },
   {
     payment_settled: {
@@ -19,6 +19,11 @@ export const PAYMENT_NOTICES = noticeKinds(
     payment_received: {
       title: 'You received {amount}',
       body: 'It was sent to your payout account.',
+      variants: {
+        on_its_way: {
+          body: 'It was sent to your payout account. Your bank should have it by {arrivesOn}.',
+        },
+      },
     },
     payment_failed: {
       title: 'Your payment of {amount} failed',
@@ -33,6 +38,17 @@ export const PAYMENT_NOTICES = noticeKinds(
         to_recipient: {
           title: 'A payment of {amount} to you was refunded',
           body: 'Open it to see why.',
+        },
+        chargeback: {
+          title: 'Your bank took back a payment of {total}',
+          body: 'It no longer counts as paid, and its cashback is reversed.',
+        },
+        chargeback_to_recipient: {
+          title: 'A payment of {amount} to you was charged back',
+          body: 'The payer’s bank took it back after a dispute, so it no longer counts as paid.',
+        },
+        late_charge: {
+          body: 'Your card was charged after this payment had failed, so the money goes back to it.',
         },
       },
     },

@@ -56,3 +56,7 @@ export const chargesFor = async (server, ...payments) =>
   (await server.nobody.get('/dev/charges')).items.filter(({ paymentId }) =>
     payments.some(({ id }) => id === paymentId),
   );
+
+/** Submits the local gateway's bank page or, with a card, its card page, and follows it back. */
+export const answerPage = ({ action }, outcome, card) =>
+  fetch(action.url, { method: 'POST', body: new URLSearchParams({ outcome, ...card }) });

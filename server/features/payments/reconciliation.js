@@ -59,11 +59,10 @@ async function followUp(services, payment) {
   const question = waitingSince && !isPending(payment) ? returning : checkCharge;
   if (!(await tryAsking(services, payment, question)) || waitingSince) return;
   // An ended payment is asked about once for each webhook, and another may have come meanwhile.
-  const isUnprompted = and(isNull(payments.waitingSince), gt(payments.checkAt, later(checkAt, -1)));
   await services.db
     .update(payments)
     .set({ checkAt: null })
-    .where(and(eq(payments.id, id), isUnprompted));
+    .where(and(eq(payments.id, id), isNull(payments.waitingSince), eq(payments.checkAt, checkAt)));
 }
 
 /** Asks the gateway about each unresolved charge or refund that is due. It never charges. */
