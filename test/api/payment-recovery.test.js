@@ -211,7 +211,7 @@ test('a deleted account’s payments point at nobody, and go after 8 years', asy
   const kept = Object.entries(await rowOf(payment)).filter(([, value]) => value !== null);
   assert.equal(
     kept.map(([name]) => name).join(' '),
-    'id category amount fee cashback cashbackUsed status gatewayRef createdAt settledAt refundedAt',
+    'id category amount fee cashback cashbackUsed status gatewayRef createdAt settledAt arrivesAt refundedAt',
   );
   assert.equal(await server.db.$count(staffActions, eq(staffActions.ownerId, leaver.user.id)), 0);
 
