@@ -3,6 +3,7 @@ import { addMonths } from '../basics/months.js';
 import { formatDate, istDate } from '../basics/time.js';
 import { DEPOSIT_FROM_RENT, depositField } from '../input/deposits.js';
 import * as field from '../input/fields.js';
+import { percentField } from '../input/percent.js';
 import { PRICE_LIMITS } from '../listings/input.js';
 import { USES } from './rules.js';
 
@@ -10,8 +11,10 @@ export const MAX_TERM_MONTHS = 36;
 const MAX_MONTHS_AHEAD = 12;
 export const USUAL_PERIODS = { termMonths: 11, lockInMonths: 0, noticeMonths: 1 };
 
-const months = (min) =>
-  field.wholeNumber({ min, max: MAX_TERM_MONTHS, missing: 'Enter the number of months' });
+export const monthsField = (min, max) =>
+  field.wholeNumber({ min, max, missing: 'Enter the number of months' });
+
+const months = (min) => monthsField(min, MAX_TERM_MONTHS);
 
 const DETAILS = {
   landlordName: field.personName("Enter the landlord's name"),
@@ -20,6 +23,7 @@ const DETAILS = {
   cityId: field.cityId,
   use: field.choice(USES, 'Choose residential or commercial'),
   rent: field.rupees({ ...PRICE_LIMITS.rent, missing: 'Enter the monthly rent' }),
+  yearlyRise: field.optional(percentField({ max: 50, missing: 'Enter the yearly rise' })),
   deposit: depositField,
   startDate: field.date,
   termMonths: months(1),
@@ -35,19 +39,20 @@ const onceValid =
   ({ issues }) =>
     issues.every(({ path }) => ![undefined, ...names].includes(path?.[0]));
 
-const withinTerm = (name, message) =>
+export const LONGER_THAN_TERM = {
+  lockInMonths: 'The lock-in cannot be longer than the term',
+  noticeMonths: 'The notice period cannot be longer than the term',
+};
+
+const withinTerm = (name) =>
   z.refine((details) => details[name] <= details.termMonths, {
-    message,
+    message: LONGER_THAN_TERM[name],
     path: [name],
     when: onceValid('termMonths', name),
   });
 
 /** For any schema that has these terms. */
-export const TERM_CHECKS = [
-  DEPOSIT_FROM_RENT,
-  withinTerm('lockInMonths', 'The lock-in cannot be longer than the term'),
-  withinTerm('noticeMonths', 'The notice period cannot be longer than the term'),
-];
+export const TERM_CHECKS = [DEPOSIT_FROM_RENT, ...Object.keys(LONGER_THAN_TERM).map(withinTerm)];
 
 const lettersOf = (name) =>
   name

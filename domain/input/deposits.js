@@ -5,6 +5,8 @@ import { readAmount } from './amounts.js';
 import * as field from './fields.js';
 import { plainDigits } from './typed-numbers.js';
 
+export const MAX_DEPOSIT = 100 * CRORE;
+
 const MAX_MONTHS = 36;
 const IN_MONTHS =
   /^(\d+(?:\.\d+)?|[a-z]+) ?(?:months?|mn?ths?|mo|mah(?:i|ee)n[ae]|महीन[ाे]|माह)(?:['’]s?)?(?: (?:of )?(?:rent|deposit|advance))?\.?$/;
@@ -17,7 +19,7 @@ function monthsIn(typed) {
   return NUMBER_WORDS.includes(count) ? NUMBER_WORDS.indexOf(count) : Number(count);
 }
 
-const inRupees = field.rupees({ min: 0, max: 100 * CRORE });
+const inRupees = field.rupees({ min: 0, max: MAX_DEPOSIT });
 
 function readDeposit(typed) {
   const months = monthsIn(typed);

@@ -1,3 +1,6 @@
+import { allocate, withoutLast } from './allocation.js';
+import { depositStatementOf, spentCreditOf } from './deposit.js';
+import { ENTRY_KINDS, countsOn, isDenied, isDisputed, ofKind, sumOf, totalOf } from './entries.js';
 import { daysBetween, scheduleOf } from './schedule.js';
 
 export const DUE_WITHIN_DAYS = 30;
@@ -8,49 +11,142 @@ export const MONTH_STATES = {
   part_paid: { label: 'Part paid', tone: 'waiting' },
   processing: { label: 'Processing', tone: 'info' },
   overdue: { label: 'Overdue', tone: 'bad' },
+  disputed: { label: 'Disputed', tone: 'bad' },
   paid: { label: 'Paid', tone: 'good' },
 };
 
-export const sumOf = (rows, name) => rows.reduce((total, row) => total + row[name], 0);
+/**
+ * @typedef {object} Month `due + charges = waived + paid + pending + left`
+ * @property {number} due Its rent.
+ * @property {number} charges Its `maintenance` and bills.
+ * @property {number} waived Comes off the rent first.
+ * @property {number} paid Never more than is owed, and goes to the rent first.
+ * @property {number} rentPaid The part of `paid` that a rent receipt can show.
+ * @property {number} pending Card payments on their way.
+ * @property {number} left
+ * @property {number} disputed The part of `left` that the two sides disagree on.
+ * @property {{ entryId: string, amount: number, rent: number }[]} payments What makes up `paid`.
+ */
 
 const isDueSoon = ({ dueDate }, today) =>
   dueDate >= today && daysBetween(today, dueDate) <= DUE_WITHIN_DAYS;
 
 function stateOf(row, today) {
-  if (row.paid >= row.due) return 'paid';
-  if (row.left === 0) return 'processing';
+  if (row.left === 0) return row.pending > 0 ? 'processing' : 'paid';
+  if (row.left === row.disputed) return 'disputed';
   if (row.dueDate < today) return 'overdue';
   if (row.paid > 0) return 'part_paid';
   return isDueSoon(row, today) ? 'due' : 'upcoming';
 }
 
-/**
- * The rent book, which is never stored: it is the schedule with the entries added up. A card
- * payment on its way is not `paid` yet, but is no longer `left` to pay.
- * @param {{ month: string | null, amount: number, status: string }[]} entries Or their sums.
- */
-export const bookOf = (tenancy, entries, today) =>
-  scheduleOf(tenancy).flatMap((period) => {
-    const own = entries.filter(({ month }) => month === period.month);
-    const onTheirWay = own.filter(({ status }) => status === 'pending');
-    const [total, pending] = [sumOf(own, 'amount'), sumOf(onTheirWay, 'amount')];
-    if (period.due === 0 && total === 0) return [];
-    const left = Math.max(0, period.due - total);
-    const row = { ...period, paid: total - pending, pending, left };
-    return { ...row, state: stateOf(row, today) };
+const inMonth = (month, rows) => rows.filter((row) => row.month === month);
+
+/** A bill outlasts a change of dates that removes its month, in the nearest one. */
+function billsOf(schedule, counted) {
+  const [first, last] = [schedule[0].month, schedule.at(-1).month];
+  return ofKind('charge', counted).map((bill) => ({
+    ...bill,
+    month: [first, bill.month, last].sort()[1],
+  }));
+}
+
+function debtsOf(schedule, counted) {
+  const [bills, waivers] = [billsOf(schedule, counted), ofKind('waiver', counted)];
+  return schedule.map((period) => {
+    const own = inMonth(period.month, bills);
+    const charges = period.maintenance + totalOf(own);
+    const waived = Math.min(period.due + charges, totalOf(inMonth(period.month, waivers)));
+    const owed = period.due + charges - waived;
+    const undisputed = Math.max(0, owed - totalOf(own.filter(isDisputed)));
+    return { ...period, charges, waived, owed, undisputed, billIds: own.map(({ id }) => id) };
   });
+}
+
+/** Tax is withheld from rent, so it is the first to pay it. */
+function splitByRent(parts, rent) {
+  const isTax = ({ entry }) => entry.kind === 'tax_withheld';
+  let rentLeft = rent;
+  return [...parts.filter(isTax), ...parts.filter((part) => !isTax(part))].map((part) => {
+    const toRent = Math.min(part.amount, rentLeft);
+    rentLeft -= toRent;
+    return { entryId: part.entry.id, amount: part.amount, rent: toRent };
+  });
+}
+
+function monthRowOf({ owed, undisputed, isCutShort, ...debt }, parts, today) {
+  const [settled, onTheirWay, contested] = parts.map((tier) => inMonth(debt.month, tier));
+  const payments = splitByRent(settled, Math.max(0, debt.due - debt.waived));
+  const [paid, pending] = [totalOf(settled), totalOf(onTheirWay)];
+  const left = owed - paid - pending;
+  const disputed = Math.min(left, owed - undisputed + totalOf(contested));
+  const row = {
+    ...debt,
+    paid,
+    rentPaid: sumOf(payments, 'rent'),
+    pending,
+    left,
+    disputed,
+    payments,
+  };
+  return { ...row, state: stateOf(row, today) };
+}
 
 export function totalsOf(months, today) {
   const leftWhere = (test) => sumOf(months.filter(test), 'left');
   return {
     paid: sumOf(months, 'paid'),
     due: leftWhere((row) => isDueSoon(row, today)),
-    overdue: leftWhere(({ state }) => state === 'overdue'),
+    overdue: leftWhere(({ dueDate }) => dueDate < today),
+    disputed: sumOf(months, 'disputed'),
   };
 }
 
-export const nextDueOf = (months) => months.find(({ left }) => left > 0) ?? null;
+/** A renewal that is only offered owes nothing, whatever the date. */
+const BEFORE_ANY_RENT = '1949-01-01';
+
+/**
+ * The rent book as it stands on a day. It follows from the terms and the entries alone.
+ * @param {object[]} entries Oldest first, from `withReversals`.
+ * @returns {{ months: Month[], totals: object, nextDue: Month | null, credit: number,
+ *   depositStatement: object }} `credit` is paid beyond what is owed, and still with the landlord.
+ */
+export function bookOf(tenancy, entries, day) {
+  const today = tenancy.isOffer ? BEFORE_ANY_RENT : day;
+  const counted = entries.filter((entry) => countsOn(today, entry));
+  const debts = debtsOf(scheduleOf(tenancy, today), counted);
+
+  const payments = counted.filter(({ kind }) => ENTRY_KINDS[kind].pays);
+  const settled = withoutLast(spentCreditOf(tenancy, entries, today), allocate(debts, payments));
+  const pending = entries.filter(({ status }) => status === 'pending');
+  const onTheirWay = allocate(debts, pending, settled);
+  const inDoubt = entries
+    .filter(({ kind }) => ENTRY_KINDS[kind].receiver === 'landlord')
+    .filter((entry) => isDenied(entry) || entry.isReversalDisputed);
+  const contested = allocate(debts, inDoubt, [...settled, ...onTheirWay]);
+
+  const named = new Set(entries.map(({ month }) => month));
+  const months = debts
+    .filter(({ month, due, charges }) => due + charges > 0 || named.has(month))
+    .map((debt) => monthRowOf(debt, [settled, onTheirWay, contested], today));
+  const totals = totalsOf(months, today);
+  return {
+    months,
+    totals,
+    nextDue: (!tenancy.isOffer && months.find(({ left, disputed }) => left > disputed)) || null,
+    credit: totalOf(inMonth(null, settled)),
+    depositStatement: depositStatementOf(tenancy, entries, today, totalOf(payments) - totals.paid),
+  };
+}
+
+/** The entries that a month's page lists: those that name it, and those that pay or add to it. */
+export function entriesOfMonth({ month, payments, billIds }, entries) {
+  const ids = new Set([...billIds, ...payments.map(({ entryId }) => entryId)]);
+  return entries.filter((entry) => entry.month === month || ids.has(entry.id));
+}
 
 /** Months with nothing against them that had already fallen due when the tenancy was entered. */
 export const backlogOf = (months, enteredOn) =>
-  months.filter(({ dueDate, due, left }) => dueDate < enteredOn && left > 0 && left === due);
+  months.filter(
+    ({ dueDate, left, paid, pending, disputed }) =>
+      dueDate < enteredOn && left > 0 && paid + pending + disputed === 0,
+  );

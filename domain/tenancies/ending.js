@@ -1,7 +1,6 @@
-import { lastDayOfTerm } from '../basics/months.js';
+import { addMonths, lastDayOfTerm } from '../basics/months.js';
 import { addDays } from '../basics/time.js';
-import { sumOf } from './book.js';
-import { termEndOf } from './schedule.js';
+import { earliestOf, latestOf, plannedEndOf, termEndOf } from './schedule.js';
 
 const RENEWAL_DAYS_AHEAD = 45;
 const PARTIES = ['tenant', 'landlord'];
@@ -26,28 +25,28 @@ export const TENANCY_LIFECYCLE = {
 
 export const renewalOpensOn = (tenancy) => addDays(termEndOf(tenancy), -RENEWAL_DAYS_AHEAD);
 
+export const isCalledOff = ({ endAgreedOn, startDate, endDate }) =>
+  Boolean(endAgreedOn) && endDate < startDate;
+
+/** A last day that both have agreed counts as notice. */
 export function statusOf(tenancy, today) {
-  if (today > tenancy.endDate) return 'ended';
-  if (tenancy.noticeOn) return 'on_notice';
+  if (tenancy.isOffer) return 'upcoming';
+  if (today > tenancy.endDate || isCalledOff(tenancy)) return 'ended';
+  if (tenancy.noticeOn || tenancy.endAgreedOn) return 'on_notice';
   if (today < tenancy.startDate) return 'upcoming';
-  return today >= renewalOpensOn(tenancy) ? 'expiring' : 'active';
+  return !tenancy.isMonthToMonth && today >= renewalOpensOn(tenancy) ? 'expiring' : 'active';
 }
 
 /** Notice given on `day` runs its period and outlasts the lock-in, but never the term. */
-export function earliestLastDay(tenancy, day) {
-  const { startDate, lockInMonths, noticeMonths } = tenancy;
+export function lastDaysByNotice(tenancy, day) {
+  const { startDate, lockInMonths, noticeMonths, isMonthToMonth } = tenancy;
   const bounds = [day, lastDayOfTerm(day, noticeMonths), lastDayOfTerm(startDate, lockInMonths)];
-  return [bounds.sort().at(-1), termEndOf(tenancy)].sort()[0];
+  const min = earliestOf(latestOf(...bounds), plannedEndOf(tenancy));
+  return { min, max: isMonthToMonth ? addMonths(min, 12) : termEndOf(tenancy) };
 }
 
-/** `advance` is rent paid for days that notice later took off the term. */
-export function depositStatementOf({ deposit }, months, entries) {
-  const totalOf = (wanted) =>
-    sumOf(
-      entries.filter(({ kind }) => kind === wanted),
-      'amount',
-    );
-  const advance = months.reduce((total, { paid, due }) => total + Math.max(0, paid - due), 0);
-  const [deducted, returned] = [totalOf('deduction'), totalOf('deposit_return')];
-  return { advance, deducted, returned, balance: deposit + advance - deducted - returned };
-}
+/** Both sides together can choose any day since moving in, up to a year beyond the term or today. */
+export const lastDaysByAgreement = (tenancy, today) => ({
+  min: tenancy.startDate,
+  max: addMonths(latestOf(termEndOf(tenancy), today), 12),
+});

@@ -1,36 +1,112 @@
+import { addMonths } from '../basics/months.js';
+import { formatDate, istDate } from '../basics/time.js';
 import { writesForLandlord } from './parties.js';
+import { earliestOf, latestOf } from './schedule.js';
 
-export const MAX_ENTRIES = 400;
+export const MAX_ENTRIES = 1000;
 
-export const RENT_KINDS = { outside: 'Paid outside the app', tax_withheld: 'Tax withheld (TDS)' };
-export const DEPOSIT_KINDS = { deduction: 'Deduction', deposit_return: 'Deposit returned' };
-const KINDS = { card: 'Credit card', ...RENT_KINDS, ...DEPOSIT_KINDS };
+const MOST_MONTHS_EARLY = 12;
+
+/**
+ * An entry is never changed or removed: it is confirmed, disputed, or cancelled by its opposite.
+ * `receiver` is the side whose word can stop it from counting, by disputing it.
+ */
+export const ENTRY_KINDS = {
+  card: { label: 'Credit card', pays: true, receiver: 'landlord' },
+  outside: { label: 'Paid outside the app', pays: true, receiver: 'landlord' },
+  tax_withheld: { label: 'Tax withheld (TDS)', pays: true, receiver: 'landlord' },
+  from_deposit: {
+    label: 'Taken from the deposit',
+    pays: true,
+    isOfDeposit: true,
+    receiver: 'landlord',
+  },
+  waiver: { label: 'Waived', isLandlords: true, receiver: 'landlord' },
+  charge: { label: 'Bill', isLandlords: true },
+  deduction: { label: 'Deduction', isLandlords: true, isOfDeposit: true },
+  deposit_return: {
+    label: 'Deposit returned',
+    isLandlords: true,
+    isOfDeposit: true,
+    receiver: 'tenant',
+  },
+};
+
+const labelsOf = (...kinds) =>
+  Object.fromEntries(kinds.map((kind) => [kind, ENTRY_KINDS[kind].label]));
+
+export const RENT_KINDS = labelsOf('outside', 'tax_withheld', 'from_deposit', 'waiver');
+export const DEPOSIT_KINDS = labelsOf('deduction', 'deposit_return');
 
 export const MODES = { upi: 'UPI', bank_transfer: 'Bank transfer', cash: 'Cash', cheque: 'Cheque' };
 
-export function describeEntry({ kind, mode, reversesId }) {
-  if (reversesId) return kind === 'card' ? 'Refund' : 'Correction';
-  return MODES[mode] ?? KINDS[kind];
+export const sumOf = (rows, name) => rows.reduce((total, row) => total + row[name], 0);
+
+export const totalOf = (rows) => sumOf(rows, 'amount');
+
+export const ofKind = (wanted, entries) => entries.filter(({ kind }) => kind === wanted);
+
+/** Marks each entry that a later one takes back, and whether that is disputed. */
+export function withReversals(entries) {
+  const reversals = new Map(entries.map((entry) => [entry.reversesId, entry]));
+  return entries.map((entry) => ({
+    ...entry,
+    isReversed: reversals.has(entry.id),
+    isReversalDisputed: reversals.get(entry.id)?.status === 'disputed',
+  }));
 }
 
-/** Who stands behind an entry, as the book, the ledger and the receipts all say it. */
-export function describeSource({ kind, status, recordedBy, reversesId }) {
-  if (status === 'pending') return 'On its way through Chaabi';
-  if (kind === 'card') return reversesId ? 'Returned to the card' : 'Paid through Chaabi';
-  if (!recordedBy) return 'Recorded by someone since removed';
-  const recorded = `Recorded by the ${recordedBy}`;
-  if (reversesId || recordedBy === 'landlord') return recorded;
-  return `${recorded}, ${status === 'confirmed' ? 'confirmed' : 'not confirmed'} by the landlord`;
-}
-
-/** Whether an entry still counts: it has gone through, and nothing has taken it back. */
+/** Whether an entry has gone through, and nothing has taken it back. */
 export const stands = (entry) =>
   entry.status !== 'pending' && !entry.reversesId && !entry.isReversed;
 
-export const canConfirm = ({ role }, entry) =>
-  role === 'landlord' && stands(entry) && entry.status === 'recorded';
+export const isDisputed = (entry) => stands(entry) && entry.status === 'disputed';
 
-export const canReverse = (tenancy, entry) =>
-  entry.kind !== 'card' &&
-  stands(entry) &&
-  (entry.recordedBy === tenancy.role || writesForLandlord(tenancy));
+/** Its receiver says that it never came. Chaabi gives no verdict, so any other dispute only marks. */
+export const isDenied = (entry) =>
+  isDisputed(entry) && entry.disputedBy === ENTRY_KINDS[entry.kind].receiver;
+
+/** A post-dated cheque counts from its date. */
+export const countsOn = (day, entry) => stands(entry) && !isDenied(entry) && entry.date <= day;
+
+/** The days that an entry can bear. A token may be paid long before moving in. */
+export function entryDateRange({ startDate, endDate, createdAt }, today, mode) {
+  return {
+    min: addMonths(earliestOf(startDate, istDate(createdAt)), -MOST_MONTHS_EARLY),
+    max: mode === 'cheque' ? latestOf(endDate, addMonths(today, 12)) : today,
+  };
+}
+
+export function entryDateProblem(tenancy, today, { date, mode }) {
+  const { min, max } = entryDateRange(tenancy, today, mode);
+  if (date < min) return `That is long before this tenancy. Choose a day from ${formatDate(min)}.`;
+  if (date <= max) return undefined;
+  return max === today ? 'Choose today or an earlier day' : `Choose a day up to ${formatDate(max)}`;
+}
+
+/** Electricity between two readings, to the nearest rupee. */
+export const meteredAmount = ({ from, to, rate }) =>
+  Math.round((Math.round((to - from) * 100) * Math.round(rate * 100)) / 10_000);
+
+export const canRecord = (tenancy, kind) =>
+  !tenancy.isOffer && (!ENTRY_KINDS[kind].isLandlords || writesForLandlord(tenancy));
+
+/** Confirming also ends one's own dispute. */
+export const canConfirm = ({ role }, entry) =>
+  !entry.isReversed &&
+  (entry.status === 'disputed'
+    ? entry.disputedBy === role
+    : role === 'landlord' && stands(entry) && entry.status === 'recorded');
+
+/** What the gateway did is beyond dispute, except whose account a tenant typed in. */
+export function canDispute({ role }, entry) {
+  if (entry.recordedBy === role || entry.disputedBy || entry.isReversed) return false;
+  return entry.status === 'recorded' || (role === 'tenant' && entry.kind !== 'card');
+}
+
+/** A card payment is undone by its refund. Its payer can withdraw one that the landlord denies. */
+export function canReverse(tenancy, entry) {
+  if (!stands(entry) || (entry.kind === 'card' && !isDenied(entry))) return false;
+  if (entry.recordedBy === tenancy.role) return true;
+  return entry.kind !== 'card' && !tenancy.isParted && writesForLandlord(tenancy);
+}

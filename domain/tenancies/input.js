@@ -1,13 +1,30 @@
 import * as z from 'zod';
-import { TERM_CHECKS, USUAL_PERIODS, agreementDetailsSchema } from '../agreements/input.js';
+import {
+  TERM_CHECKS,
+  USUAL_PERIODS,
+  agreementDetailsSchema,
+  monthsField,
+} from '../agreements/input.js';
 import * as field from '../input/fields.js';
 import { phoneField } from '../input/phone.js';
+import { plainDigits } from '../input/typed-numbers.js';
 import { PRICE_LIMITS } from '../listings/input.js';
 import { ungrouped } from '../payments/card.js';
-import { DEPOSIT_KINDS, MODES, RENT_KINDS } from './entries.js';
+import { DEPOSIT_KINDS, MODES, RENT_KINDS, meteredAmount } from './entries.js';
 import { ROLES } from './parties.js';
 
-const { cityId, use, ...TERMS } = agreementDetailsSchema.shape;
+/** Nine years, as shops are let. */
+export const MAX_TERM_MONTHS = 108;
+
+const months = (min) => monthsField(min, MAX_TERM_MONTHS);
+const { cityId, use, ...AGREED } = agreementDetailsSchema.shape;
+
+export const TERMS = {
+  ...AGREED,
+  termMonths: months(1),
+  lockInMonths: months(0),
+  noticeMonths: months(0),
+};
 
 /** What a tenancy takes over from an agreement, or from the term that it renews. */
 export const termsOf = (source) =>
@@ -23,6 +40,8 @@ function readPan(typed) {
 const landlordPan = field.optional(field.typedValue(readPan, 'Enter the PAN'));
 const mode = field.choice(MODES, 'Choose how it was paid');
 const amount = field.rupees({ min: 1, max: PRICE_LIMITS.sale.max });
+export const maintenance = field.rupees({ min: 0, max: PRICE_LIMITS.rent.max });
+export const dueDay = field.wholeNumber({ min: 1, max: 31 });
 const note = field.optional(field.text({ missing: 'Enter a note', max: 100 }));
 
 export const roleField = field.choice(ROLES, 'Say whether you are the tenant or the landlord');
@@ -33,7 +52,9 @@ export const tenancySchema = z
     ...TERMS,
     lockInMonths: TERMS.lockInMonths.default(USUAL_PERIODS.lockInMonths),
     noticeMonths: TERMS.noticeMonths.default(USUAL_PERIODS.noticeMonths),
-    dueDay: field.optional(field.wholeNumber({ min: 1, max: 31 })),
+    dueDay: field.optional(dueDay),
+    maintenance: field.optional(maintenance),
+    isFirstMonthByDay: z.boolean('Send true or false').optional(),
     landlordPan,
     otherPhone: field.optional(phoneField),
   })
@@ -54,7 +75,8 @@ export const invitationFormSchema = invitationSchema
 export const rentEntrySchema = z
   .strictObject({
     kind: field.choice(RENT_KINDS, 'Choose what to record'),
-    month: field.month,
+    /** Without one, it goes to the oldest debts. */
+    month: field.optional(field.month),
     amount,
     date: field.date,
     mode: field.optional(mode),
@@ -64,6 +86,51 @@ export const rentEntrySchema = z
     path: ['mode'],
     message: 'Choose how it was paid',
   });
+
+const meterFigure = (missing, max) =>
+  field.typedValue((typed) => {
+    const text = plainDigits(typed).replace(/^(₹|rs\.?) ?/i, '');
+    const isFigure = /^\d+(,\d{2,3})*(\.\d{1,2})?$/.test(text) && !/,\d\d(\.|$)/.test(text);
+    const value = Number(text.replace(/,/g, ''));
+    if (!isFigure) return { problem: 'Enter a number with at most two decimals, such as 8.5' };
+    return value <= max ? { value } : { problem: 'This is too large' };
+  }, missing);
+
+const meter = z
+  .strictObject({
+    from: meterFigure('Enter the earlier reading', 99_999_999),
+    to: meterFigure('Enter the new reading', 99_999_999),
+    rate: meterFigure('Enter the price of a unit', 1000),
+  })
+  .refine(({ from, to }) => to > from, {
+    path: ['to'],
+    message: 'The new reading must be above the earlier one',
+  })
+  .refine(
+    (readings) => amount.safeParse(meteredAmount(readings)).success || readings.to <= readings.from,
+    {
+      path: ['rate'],
+      message: 'Check the readings and the price of a unit',
+    },
+  );
+
+/** A bill has an `amount` and a `note`, or electricity has its `meter`. */
+export const chargeSchema = z
+  .strictObject({
+    month: field.month,
+    amount: field.optional(amount),
+    meter: field.optional(meter),
+    note,
+  })
+  .refine((bill) => Boolean(bill.amount) !== Boolean(bill.meter), {
+    path: ['amount'],
+    message: 'Enter either an amount or meter readings',
+  })
+  .refine((bill) => bill.meter || bill.note, { path: ['note'], message: 'Say what it is for' });
+
+export const disputeSchema = z.strictObject({
+  note: field.text({ missing: 'Say what is wrong with it', max: 500, multiline: true }),
+});
 
 export const backlogSchema = z.strictObject({ mode });
 

@@ -22,6 +22,8 @@ const EVENTS = {
   listingReopened: ['listing'],
   listingDeleted: ['listing'],
 
+  agreementCorrected: ['agreement', 'before'],
+
   providerEdited: ['provider'],
 
   /** A change has begun its wait or ended it, as its `status` says. */

@@ -54,8 +54,9 @@ const FIXED = {
     return [`${(await oldTenancy(client)).path}/backlog`, { mode: 'cash' }, { mode: 'upi' }];
   },
   async deduction(client) {
-    const entry = { kind: 'deduction', amount: 900, date: '2020-01-01', note: 'Paint' };
-    return [`${(await oldTenancy(client)).path}/deposit-entries`, entry, { amount: 950 }];
+    const { path, startDate } = await oldTenancy(client);
+    const entry = { kind: 'deduction', amount: 900, date: startDate, note: 'Paint' };
+    return [`${path}/deposit-entries`, entry, { amount: 950 }];
   },
   async renewal(client) {
     const { path } = await oldTenancy(client);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
-import { sumOf } from '#domain/tenancies/book.js';
+import { sumOf } from '#domain/tenancies/entries.js';
 import { addPayee, addPayoutAccount, tryToPay } from '../support/payments.js';
 import { readPdf } from '../support/pdf.js';
 import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, addDays, fromIst } from '#domain/basics/time.js';
+import { DAY, addDays, fromIst, istDate } from '#domain/basics/time.js';
 import { sendRentReminders } from '../../server/features/tenancies/reminders.js';
 import { tenancies } from '../../server/features/tenancies/tables.js';
 import { requestAgreement, uploadAgreement } from '../support/agreements.js';
@@ -166,7 +166,12 @@ test('notice shortens the book, and both sides see one statement of the deposit'
   const [tenant, landlord] = await twoPeople();
   const tenancy = await shareTenancy(server, tenant, landlord, { lockInMonths: 3 });
   const { path, months } = tenancy;
-  const deduction = { kind: 'deduction', amount: 8000, note: 'Painting', date: '2020-01-01' };
+  const deduction = {
+    kind: 'deduction',
+    amount: 8000,
+    note: 'Painting',
+    date: istDate(await server.now()),
+  };
   const record = (client, fields) =>
     client.request('POST', `${path}/deposit-entries`, { ...deduction, ...fields });
   await tenant.post(`${path}/entries`, cashFor(tenancy, 5));
@@ -188,6 +193,9 @@ test('notice shortens the book, and both sides see one statement of the deposit'
     advance: 5000,
     deducted: 8000,
     returned: 97_000,
+    usedForRent: 0,
+    carried: 0,
+    disputed: 0,
     balance: 0,
   });
 });
@@ -216,7 +224,7 @@ test('a renewal takes over what is left of the deposit, which is never returned 
     role: 'landlord',
     startDate: await firstOfMonth(server, -10),
   });
-  const refund = { kind: 'deposit_return', amount: 30_000, date: '2020-01-01' };
+  const refund = { kind: 'deposit_return', amount: 30_000, date: istDate(await server.now()) };
   const { entries } = await landlord.post(`${path}/deposit-entries`, refund);
   const renewal = await landlord.post(`${path}/renewal`, { rent: 21_000, termMonths: 11 });
   assert.equal(renewal.deposit, 70_000);

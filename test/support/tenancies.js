@@ -47,11 +47,11 @@ export async function payRent(server, tenant, ...rent) {
   return payment;
 }
 
-export const cashFor = ({ months }, index, fields) => ({
+export const cashFor = ({ months, createdAt }, index, fields) => ({
   kind: 'outside',
   mode: 'cash',
   month: months[index].month,
   amount: 5000,
-  date: '2020-01-01',
+  date: istDate(createdAt),
   ...fields,
 });

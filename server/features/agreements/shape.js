@@ -14,6 +14,7 @@ export const agreementShape = z.object({
   cityId: z.string().nullable(),
   use: z.enum(Object.keys(USES)).nullable(),
   rent: z.int(),
+  yearlyRise: z.number().nullable(),
   deposit: z.int(),
   startDate: z.string(),
   termMonths: z.int(),

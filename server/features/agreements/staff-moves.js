@@ -1,5 +1,6 @@
 import { DETAIL_FIELDS } from '#domain/agreements/input.js';
 import { conflict } from '../../plumbing/errors.js';
+import { announce } from '../../plumbing/events.js';
 import { transaction } from '../../plumbing/services.js';
 import { notify } from '../notifications/notify.js';
 import { actAsStaff } from '../staff/actions.js';
@@ -62,5 +63,6 @@ export const correctDetails = (services, staff, id, { version, ...details }) =>
     if (DETAIL_FIELDS.every((name) => moved[name] === agreement[name])) {
       throw conflict('nothing_changed', 'None of the details has been changed');
     }
+    await announce(services, 'agreementCorrected', { agreement: moved, before: agreement });
     return moved;
   });

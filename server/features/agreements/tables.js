@@ -1,5 +1,14 @@
 import { inArray, or } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { OPEN_STATUSES } from '#domain/agreements/lifecycle.js';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
@@ -24,6 +33,8 @@ export const agreements = pgTable(
     cityId: text(),
     use: text(),
     rent: integer().notNull(),
+    /** Per cent. */
+    yearlyRise: doublePrecision(),
     deposit: integer().notNull(),
     startDate: date().notNull(),
     termMonths: integer().notNull(),

@@ -18,6 +18,7 @@ const notificationShape = z.object({
   createdAt: z.date(),
   readAt: z.date().nullable(),
   ...Object.fromEntries(NOTICE_TARGET_IDS.map((name) => [name, z.string().nullish()])),
+  entryId: z.string().nullish().describe('The entry of a rent book that it tells of'),
 });
 
 export function notificationRoutes(app, services) {

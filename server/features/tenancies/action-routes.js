@@ -1,7 +1,10 @@
 import * as field from '#domain/input/fields.js';
+import { changeSchema } from '#domain/tenancies/change-input.js';
 import {
   backlogSchema,
+  chargeSchema,
   depositEntrySchema,
+  disputeSchema,
   invitationSchema,
   noticeSchema,
   panSchema,
@@ -9,22 +12,25 @@ import {
 } from '#domain/tenancies/input.js';
 import { idParams } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
-import { removeOtherParty } from './departures.js';
-import { giveNotice, withdrawNotice } from './ending.js';
-import {
-  confirmEntry,
-  recordBacklog,
-  recordDepositEntry,
-  recordRent,
-  reverseEntry,
-} from './entries.js';
+import { confirmEntry, disputeEntry, reverseEntry } from './answers.js';
+import { answerChange, proposeChange } from './changes.js';
+import { recordBacklog, recordCharge, recordDepositEntry, recordRent } from './entries.js';
 import { acceptInvitation, invite, withdrawInvitation } from './invitations.js';
+import { giveNotice, withdrawNotice } from './notice.js';
+import { removeOtherParty } from './removal.js';
 import { tenancyShape } from './shapes.js';
 import { setPan } from './starting.js';
 import { tenancies } from './tables.js';
 import { getTenancy } from './views.js';
 
 const entryParams = idParams.extend({ entryId: field.id });
+const changeParams = idParams.extend({ changeId: field.id });
+
+const ANSWERS_TO_CHANGES = {
+  accept: 'Accept the other party’s proposal',
+  decline: 'Decline the other party’s proposal',
+  withdraw: 'Withdraw one’s own proposal',
+};
 
 /** For `creating`, on a route that makes a tenancy or adds to one. */
 export const answersWithTenancy = (services) => ({
@@ -37,9 +43,10 @@ export const answersWithTenancy = (services) => ({
 export function actionRoutes(app, services) {
   const answer = answersWithTenancy(services);
 
+  /** An act that deletes its tenancy gives the one to answer with instead. */
   async function perform(services, act, { user, params, body }) {
-    await act(services, user, { ...body, ...params });
-    return { id: params.id };
+    const instead = await act(services, user, { ...body, ...params });
+    return { id: instead?.id ?? params.id };
   }
 
   const action = (method, path, act, schema) =>
@@ -69,8 +76,13 @@ export function actionRoutes(app, services) {
   action('DELETE', 'other-party', removeOtherParty, { summary: 'Remove whoever accepted' });
   action('PUT', 'pan', setPan, { summary: 'Give or clear the landlord’s PAN', body: panSchema });
   recording('entries', recordRent, {
-    summary: 'Record rent paid outside the app, or tax withheld',
+    summary:
+      'Record a payment outside the app, tax withheld, rent taken from the deposit or a waiver',
     body: rentEntrySchema,
+  });
+  recording('charges', recordCharge, {
+    summary: 'Add a bill to a month',
+    body: chargeSchema,
   });
   recording('backlog', recordBacklog, {
     summary: 'Record the months before the tenancy was entered as paid',
@@ -81,13 +93,28 @@ export function actionRoutes(app, services) {
     body: depositEntrySchema,
   });
   action('POST', 'entries/:entryId/confirm', confirmEntry, {
-    summary: 'As the landlord, confirm what the tenant recorded',
+    summary: 'Confirm what the tenant recorded, or end one’s own dispute',
     params: entryParams,
+  });
+  action('POST', 'entries/:entryId/dispute', disputeEntry, {
+    summary: 'Dispute what the other party recorded',
+    params: entryParams,
+    body: disputeSchema,
   });
   action('POST', 'entries/:entryId/reverse', reverseEntry, {
     summary: 'Take an entry back, by adding its opposite',
     params: entryParams,
   });
+  recording('changes', proposeChange, {
+    summary: 'Propose a change to the terms. In a book kept alone it applies at once.',
+    body: changeSchema,
+  });
+  for (const [move, summary] of Object.entries(ANSWERS_TO_CHANGES)) {
+    action('POST', `changes/:changeId/${move}`, answerChange(move), {
+      summary,
+      params: changeParams,
+    });
+  }
   action('POST', 'notice', giveNotice, { summary: 'Give notice', body: noticeSchema });
   action('DELETE', 'notice', withdrawNotice, { summary: 'Withdraw one’s own notice' });
 }

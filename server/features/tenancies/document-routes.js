@@ -4,7 +4,7 @@ import { financialYearOf } from '#domain/tenancies/schedule.js';
 import { idParams } from '../../plumbing/http/shapes.js';
 import { renderPdf } from '../../plumbing/pdf/render.js';
 import { pdfResponse, sendPdf } from '../../plumbing/pdf/send.js';
-import { openBook, withEntries } from './books.js';
+import { openBook, openBooks } from './books.js';
 import { ledgerOf } from './ledger.js';
 import { receiptsOf } from './receipts.js';
 import { findTenancy, today } from './store.js';
@@ -27,7 +27,7 @@ export function documentRoutes(app, services) {
   const config = { perMinute: 60 };
 
   async function sendLedger(reply, rows, { year }) {
-    const csv = ledgerOf(await withEntries(services, rows), year);
+    const csv = ledgerOf(await openBooks(services, rows), year);
     return reply
       .type('text/csv; charset=utf-8')
       .header('content-disposition', 'attachment; filename="rent-ledger.csv"')

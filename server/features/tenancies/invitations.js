@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gt, notExists, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
 import { countryOfPhone } from '#domain/input/phone.js';
 import { textOfNotice } from '#domain/notices/sms-messages.js';
@@ -9,11 +9,15 @@ import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { withAccountHeld } from '../accounts/hold.js';
 import { users } from '../accounts/tables.js';
 import { phoneKey } from '../accounts/users.js';
-import { areKeptApart, selectBlocksBetween } from '../blocks/blocks.js';
+import { areKeptApart } from '../blocks/blocks.js';
 import { notify } from '../notifications/notify.js';
+import { isInvited } from './invitees.js';
+import { carryDeposit, dropOffersFor, holdRenewed } from './renewals.js';
 import {
   changeTenancy,
+  changeTerms,
   holdParties,
+  refuseIfOffer,
   requireRoomForTenancy,
   seatOf,
   tellOtherParty,
@@ -21,7 +25,6 @@ import {
 } from './store.js';
 import { tenancies } from './tables.js';
 
-const MOST_SHOWN = 20;
 const DAILY_LIMIT = {
   name: 'invitation',
   max: INVITATIONS_A_DAY,
@@ -34,16 +37,6 @@ export const closedInvitation = (invitationStatus = null) => ({
   inviteeLast4: null,
   invitationExpiresAt: null,
 });
-
-const inviterId = sql`coalesce(${tenancies.tenantId}, ${tenancies.landlordId})`;
-
-/** Across a block an invitation never arrives, and to its sender it looks merely unanswered. */
-export const isInvited = (services, user) =>
-  and(
-    eq(tenancies.inviteeKey, phoneKey(services.config, user.phoneE164)),
-    gt(tenancies.invitationExpiresAt, services.clock.now()),
-    notExists(selectBlocksBetween(services, user.id, inviterId)),
-  );
 
 const invitationFrom = (user) => ({
   kind: 'tenancy_invitation',
@@ -74,7 +67,7 @@ export async function openInvitation(services, user, tenancy, phone) {
   await notify(services, {
     ...invitationFrom(user),
     userId: invitee.id,
-    variant: tenancy.renewsId && 'renewal',
+    variant: tenancy.isOffer ? 'renewal' : null,
     about: { tenancyId: tenancy.id },
   });
 }
@@ -92,63 +85,64 @@ export function textIfNewcomer(services, user, phone) {
 export async function invite(services, user, { id, otherPhone }) {
   await withTenancy(services, user, id, (services, tenancy) => {
     if (tenancy.isShared) throw conflict('wrong_state', 'This tenancy is already shared');
+    refuseIfOffer(tenancy);
     return openInvitation(services, user, tenancy, otherPhone);
   });
   textIfNewcomer(services, user, otherPhone);
 }
 
+/** A renewal goes with its invitation, which leaves the term that it would have renewed. */
 export const withdrawInvitation = (services, user, { id }) =>
-  withTenancy(services, user, id, (services, tenancy) => {
+  withTenancy(services, user, id, async (services, tenancy) => {
     if (tenancy.isShared) throw conflict('wrong_state', 'The invitation has been accepted');
-    return changeTenancy(services, tenancy, closedInvitation());
+    const left = { id: tenancy.isOffer ? tenancy.renewsId : id };
+    if (tenancy.isOffer) await dropOffersFor(services, left);
+    else await changeTenancy(services, tenancy, closedInvitation());
+    return left;
   });
-
-/** Their senders still see the digits that they typed, and learn nothing of the new number. */
-export async function readdressInvitations({ db, config }, { user, formerPhone }) {
-  if (!formerPhone) return;
-  await db
-    .update(tenancies)
-    .set({ inviteeKey: phoneKey(config, user.phoneE164) })
-    .where(eq(tenancies.inviteeKey, phoneKey(config, formerPhone)));
-}
 
 const withInvitation = (services, user, id, answer) =>
   withAccountHeld(services, user, async (services) => {
     const isOpen = and(eq(tenancies.id, id), isInvited(services, user));
     const select = () => services.db.select().from(tenancies).where(isOpen);
-    await holdParties(services, await select());
+    const found = await select();
+    await holdParties(services, found);
+    const renewed = found[0]?.isOffer && (await holdRenewed(services, found[0]));
     const [row] = await select().for('no key update');
     if (!row) throw notFound('invitation');
-    await answer(services, { ...row, role: otherRole(row.creatorRole) });
+    await answer(services, { ...row, role: otherRole(row.creatorRole) }, renewed);
   });
 
 export const acceptInvitation = (services, user, { id }) =>
-  withInvitation(services, user, id, async (services, tenancy) => {
-    await requireRoomForTenancy(services, user);
+  withInvitation(services, user, id, async (services, tenancy, renewed) => {
+    const seat = { [seatOf(tenancy.role)]: user.id };
+    await requireRoomForTenancy(services, user, tenancy);
     await changeTenancy(services, tenancy, {
       ...closedInvitation(),
-      [seatOf(tenancy.role)]: user.id,
+      ...seat,
+      // The two have shared a book since the term that a renewal follows.
+      sharedAt: renewed ? renewed.sharedAt : services.clock.now(),
     });
-    await tellOtherParty(services, tenancy, { kind: 'tenancy_accepted' });
+    if (renewed) {
+      const deposit = await carryDeposit(services, renewed);
+      await changeTerms(services, tenancy, { isOffer: false, deposit });
+    }
+    await tellOtherParty(
+      services,
+      { ...tenancy, ...seat },
+      {
+        kind: 'tenancy_accepted',
+        variant: renewed ? 'renewal' : null,
+      },
+    );
   });
 
 export const declineInvitation = (services, user, id) =>
-  withInvitation(services, user, id, async (services, tenancy) => {
-    await changeTenancy(services, tenancy, closedInvitation('declined'));
-    await tellOtherParty(services, tenancy, { kind: 'tenancy_declined' });
+  withInvitation(services, user, id, async (services, tenancy, renewed) => {
+    if (renewed) await dropOffersFor(services, renewed);
+    else await changeTenancy(services, tenancy, closedInvitation('declined'));
+    await tellOtherParty(services, tenancy, {
+      kind: 'tenancy_declined',
+      ...(renewed && { variant: 'renewal', about: { tenancyId: renewed.id } }),
+    });
   });
-
-export async function invitationsTo(services, user) {
-  const rows = await services.db
-    .select({ ...getTableColumns(tenancies), inviterName: users.name })
-    .from(tenancies)
-    .innerJoin(users, eq(users.id, inviterId))
-    .where(isInvited(services, user))
-    .orderBy(desc(tenancies.invitationExpiresAt))
-    .limit(MOST_SHOWN);
-  return rows.map((row) => ({
-    ...row,
-    role: otherRole(row.creatorRole),
-    expiresAt: row.invitationExpiresAt,
-  }));
-}

@@ -1,5 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
-import { describeEntry, describeSource } from '#domain/tenancies/entries.js';
+import { describeEntry, describeSource } from '#domain/tenancies/entry-wording.js';
 import { financialYearOf } from '#domain/tenancies/schedule.js';
 
 const COLUMNS = {

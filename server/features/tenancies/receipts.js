@@ -1,12 +1,10 @@
 import { formatRupees, rupeesInWords } from '#domain/basics/rupees.js';
 import { formatDate, formatMonth } from '#domain/basics/time.js';
-import { sumOf } from '#domain/tenancies/book.js';
-import { describeEntry, describeSource, stands } from '#domain/tenancies/entries.js';
+import { totalOf } from '#domain/tenancies/entries.js';
+import { describeEntry, describeSource } from '#domain/tenancies/entry-wording.js';
 import { financialYearOf, formatFinancialYear } from '#domain/tenancies/schedule.js';
 import { conflict } from '../../plumbing/errors.js';
 import { requireMonth } from './books.js';
-
-const totalOf = (entries) => sumOf(entries, 'amount');
 
 const unconfirmedIn = (entries) => totalOf(entries.filter(({ status }) => status === 'recorded'));
 
@@ -47,7 +45,10 @@ const monthPage = (book, row) => [
   {
     type: 'title',
     text: `Rent receipt for ${formatMonth(row.month)}`,
-    subtitle: row.paid < row.due ? `Part of the month’s rent of ${formatRupees(row.due)}` : '',
+    subtitle:
+      row.rentPaid < row.due - row.waived
+        ? `Part of the month’s rent of ${formatRupees(row.due - row.waived)}`
+        : '',
   },
   particulars(book, row, row.entries),
   { type: 'heading', text: 'How it was paid' },
@@ -57,10 +58,10 @@ const monthPage = (book, row) => [
 
 function summaryPage(book, year, rows) {
   const period = { from: rows[0].from, to: rows.at(-1).to };
-  const line = ({ month, paid, entries }) => {
+  const line = ({ month, rentPaid, entries }) => {
     const unconfirmed = unconfirmedIn(entries);
     const mark = unconfirmed ? ` (${formatRupees(unconfirmed)} unconfirmed)` : '';
-    return [formatMonth(month), formatRupees(paid) + mark];
+    return [formatMonth(month), formatRupees(rentPaid) + mark];
   };
   return [
     { type: 'title', text: 'Rent receipts', subtitle: formatFinancialYear(year) },
@@ -74,6 +75,13 @@ function summaryPage(book, year, rows) {
   ];
 }
 
+/** The entries that paid a month's rent, each with only that much as its amount. */
+const rentPaymentsOf = ({ entries }, { payments }) =>
+  payments
+    .filter(({ rent }) => rent > 0)
+    .map(({ entryId, rent }) => ({ ...entries.find(({ id }) => id === entryId), amount: rent }))
+    .sort((a, b) => a.date.localeCompare(b.date));
+
 /**
  * A page for each month with rent paid. A year's pages follow a summary.
  * @returns {import('../../plumbing/pdf/render.js').PdfDocument}
@@ -82,10 +90,9 @@ export function receiptsOf(book, { month, year }) {
   const asked = month
     ? [requireMonth(book, month)]
     : book.months.filter((row) => financialYearOf(row.month) === year);
-  const standing = book.entries.filter(stands).sort((a, b) => a.date.localeCompare(b.date));
   const rows = asked
-    .filter(({ paid }) => paid > 0)
-    .map((row) => ({ ...row, entries: standing.filter((entry) => entry.month === row.month) }));
+    .filter(({ rentPaid }) => rentPaid > 0)
+    .map((row) => ({ ...row, entries: rentPaymentsOf(book, row) }));
   if (rows.length === 0) {
     const period = month ? formatMonth(month) : formatFinancialYear(year);
     throw conflict('nothing_paid', `No rent has been paid for ${period}`);

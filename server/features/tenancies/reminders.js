@@ -1,20 +1,28 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { istDate } from '#domain/basics/time.js';
+import { bookOf } from '#domain/tenancies/book.js';
 import { statusOf } from '#domain/tenancies/ending.js';
 import { nextReminderAt, remindersDue } from '#domain/tenancies/reminders.js';
+import { latestOf } from '#domain/tenancies/schedule.js';
 import { workThrough } from '../../plumbing/db/batches.js';
 import { notify } from '../notifications/notify.js';
-import { withMonths } from './books.js';
+import { openBooks } from './books.js';
 import { holdParties } from './store.js';
 import { tenancies } from './tables.js';
 
-/** A landlord hears of rent that is not yet late only if they keep the book alone. */
-function rentNotice({ months, tenantId, landlordId }, { kind, month }) {
+/**
+ * A landlord hears of rent that is not yet late only if they keep the book alone. Nobody is reminded
+ * of what is disputed, or of what a post-dated cheque will pay in time.
+ */
+function rentNotice(book, { kind, month, dueDate }, now) {
+  const { tenantId, landlordId } = book;
+  const { months } = bookOf(book, book.entries, latestOf(dueDate, istDate(now)));
   const row = months.find((candidate) => candidate.month === month);
-  if (!row?.left) return null;
+  const amount = row && row.left - row.disputed;
+  if (!amount) return null;
   return {
     to: kind === 'rent_overdue' ? [tenantId, landlordId] : [tenantId ?? landlordId],
-    values: { month, amount: row.left, dueDate: row.dueDate },
+    values: { month, amount, dueDate },
   };
 }
 
@@ -26,11 +34,16 @@ const renewalNotice = (book, now) =>
 
 const noticesOf = (book, now) =>
   remindersDue(book, now).flatMap((reminder) => {
-    const notice = reminder.month ? rentNotice(book, reminder) : renewalNotice(book, now);
+    const notice = reminder.month ? rentNotice(book, reminder, now) : renewalNotice(book, now);
     if (!notice) return [];
     const { to, values } = notice;
     const about = { tenancyId: book.id };
-    return to.filter(Boolean).map((userId) => ({ userId, kind: reminder.kind, values, about }));
+    const partyFor = (userId) => (userId === book.tenantId ? book.landlordName : book.tenantName);
+    return to.filter(Boolean).map((userId) => ({
+      ...{ userId, about },
+      kind: reminder.kind,
+      values: { ...values, party: partyFor(userId) },
+    }));
   });
 
 const isAmong = (rows) =>
@@ -58,7 +71,7 @@ async function remindBatch(services, now, limit) {
   const held = await select(and(isAmong(found), isDue))
     .orderBy(tenancies.id)
     .for('no key update');
-  const books = await withMonths(services, held);
+  const books = await openBooks(services, held);
   await notify(
     services,
     books.flatMap((book) => noticesOf(book, now)),

@@ -2,14 +2,14 @@ import * as z from 'zod';
 import { renewalSchema, roleField, tenancySchema } from '#domain/tenancies/input.js';
 import { emptyShape, idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
-import { accountToPayShape } from '../payees/shapes.js';
+import { accountToPayShape, upiIdToPayShape } from '../payees/shapes.js';
 import { answersWithTenancy } from './action-routes.js';
 import { rentPayeeOf } from './card-rent.js';
-import { renewTenancy } from './ending.js';
 import { declineInvitation, textIfNewcomer } from './invitations.js';
+import { rentRollOf } from './roll.js';
 import { rentAgendaShape, rentRollShape, tenancyShape, tenancySummaryShape } from './shapes.js';
-import { createTenancy, deleteTenancy, startFromAgreement } from './starting.js';
-import { getTenancy, listTenancies, rentAgendaOf, rentRollOf } from './views.js';
+import { createTenancy, deleteTenancy, renewTenancy, startFromAgreement } from './starting.js';
+import { SHORT_LISTS, getTenancy, listTenancies, rentAgendaOf } from './views.js';
 
 const byRole = { role: roleField.optional() };
 
@@ -75,7 +75,10 @@ export function readingRoutes(app, services) {
     {
       schema: {
         summary: 'The user’s tenancies, the last to end first',
-        querystring: pageQuery.extend(byRole),
+        querystring: pageQuery.extend({
+          ...byRole,
+          only: z.enum(Object.keys(SHORT_LISTS)).optional(),
+        }),
         response: { 200: listOf(tenancySummaryShape) },
       },
     },
@@ -99,9 +102,11 @@ export function readingRoutes(app, services) {
     '/tenancies/:id/payee',
     {
       schema: {
-        summary: 'The account that the tenant would pay',
+        summary: 'The account and the UPI ID that the tenant would pay',
         params: idParams,
-        response: { 200: z.object({ account, isFirstPayment: z.boolean() }) },
+        response: {
+          200: z.object({ account, isFirstPayment: z.boolean(), upi: upiIdToPayShape.nullable() }),
+        },
       },
     },
     ({ user, params }) => rentPayeeOf(services, user, params.id),
@@ -111,7 +116,7 @@ export function readingRoutes(app, services) {
     '/me/rent-agenda',
     {
       schema: {
-        summary: 'The next rent to pay, and open invitations',
+        summary: 'The next rent to pay, and what waits for an answer',
         response: { 200: rentAgendaShape },
       },
     },

@@ -1,22 +1,34 @@
 import * as z from 'zod';
 import { MONTH_STATES } from '#domain/tenancies/book.js';
+import { CHANGE_KINDS, CHANGE_LIFECYCLE } from '#domain/tenancies/changes.js';
 import { TENANCY_LIFECYCLE } from '#domain/tenancies/ending.js';
 import { roleField } from '#domain/tenancies/input.js';
 
 const maybeText = z.string().nullable();
 
-const totalsShape = z.object({ paid: z.int(), due: z.int(), overdue: z.int() });
+const totalsShape = z.object({ paid: z.int(), due: z.int(), overdue: z.int(), disputed: z.int() });
 
 const monthShape = z.object({
   month: z.string(),
   from: z.string(),
   to: z.string(),
   dueDate: z.string(),
-  due: z.int(),
+  due: z.int().describe('Its rent'),
+  charges: z.int().describe('Its maintenance and bills'),
+  maintenance: z.int(),
+  waived: z.int(),
   paid: z.int(),
+  rentPaid: z.int().describe('The part of `paid` that a rent receipt shows'),
   pending: z.int(),
   left: z.int(),
+  disputed: z.int().describe('The part of `left` that the two sides disagree on'),
+  isPartMonth: z.boolean(),
   state: z.enum(Object.keys(MONTH_STATES)),
+});
+
+const monthInBookShape = monthShape.extend({
+  payments: z.array(z.object({ entryId: z.string(), amount: z.int(), rent: z.int() })),
+  billIds: z.array(z.string()),
 });
 
 const entryShape = z.object({
@@ -27,41 +39,82 @@ const entryShape = z.object({
   date: z.string(),
   mode: maybeText,
   note: maybeText,
-  status: z.enum(['pending', 'recorded', 'confirmed']),
+  meter: z.object({ from: z.number(), to: z.number(), rate: z.number() }).nullable(),
+  paidTo: maybeText.describe('The account that the tenant typed in for a card payment'),
+  status: z.enum(['pending', 'recorded', 'confirmed', 'disputed']),
+  disputedBy: roleField.nullable(),
+  disputeNote: maybeText,
   recordedBy: roleField.nullable(),
   reversesId: maybeText,
   isReversed: z.boolean(),
 });
 
+const changeKind = z.enum(Object.keys(CHANGE_KINDS));
+const termValues = z.record(z.string(), z.union([z.string(), z.number(), z.null()]));
+
+const changeShape = z.object({
+  id: z.string(),
+  kind: changeKind,
+  terms: termValues,
+  before: termValues,
+  note: maybeText,
+  status: z.enum(Object.keys(CHANGE_LIFECYCLE.states)),
+  proposedBy: roleField,
+  isFromAgreement: z.boolean(),
+  wasMadeAlone: z.boolean(),
+  createdAt: z.date(),
+  answeredAt: z.date().nullable(),
+});
+
+const monthlyTerms = { rent: z.int(), maintenance: z.int(), dueDay: z.int() };
+
 const offerShape = z.object({
   id: z.string(),
   role: roleField,
-  rent: z.int(),
+  ...monthlyTerms,
+  current: z
+    .object(monthlyTerms)
+    .describe('These three today. Beside it, they are the first month’s.'),
+  steps: z.array(z.object(monthlyTerms).partial().extend({ from: z.string() })),
+  yearlyRise: z.number().nullable(),
   deposit: z.int(),
   startDate: z.string(),
   termMonths: z.int(),
+  isMonthToMonth: z.boolean(),
 });
 
-export const tenancySummaryShape = offerShape.extend({
+const inListShape = offerShape.extend({
   status: z.enum(Object.keys(TENANCY_LIFECYCLE.states)),
   landlordName: z.string(),
   tenantName: z.string(),
   address: z.string(),
-  endDate: z.string(),
-  dueDay: z.int(),
+  isOffer: z.boolean().describe('A renewal that the other party has yet to accept'),
+  endDate: z
+    .string()
+    .describe('Until notice is given from month to month, the end of the last month listed'),
+  endAgreedOn: maybeText,
+  noticeOn: maybeText,
   totals: totalsShape,
   nextDue: monthShape.nullable(),
   createdAt: z.date(),
 });
 
-export const tenancyShape = tenancySummaryShape.extend({
+const waitingShape = { toConfirm: z.int(), toAnswer: z.int() };
+
+export const tenancySummaryShape = inListShape.extend(waitingShape);
+
+export const tenancyShape = inListShape.extend({
+  version: z.int(),
   isCreator: z.boolean(),
   isShared: z.boolean(),
+  isParted: z.boolean(),
+  sharedAt: z.date().nullable(),
+  isFirstMonthByDay: z.boolean(),
   landlordPan: maybeText,
   lockInMonths: z.int(),
   noticeMonths: z.int(),
   noticeBy: roleField.nullable(),
-  noticeOn: maybeText,
+  renewsId: maybeText,
   renewalId: maybeText,
   ownListingId: maybeText,
   otherParty: z.object({ name: maybeText, phoneLast4: maybeText }).nullable(),
@@ -72,12 +125,17 @@ export const tenancyShape = tenancySummaryShape.extend({
       expiresAt: z.date().nullable(),
     })
     .nullable(),
-  months: z.array(monthShape),
+  months: z.array(monthInBookShape),
   entries: z.array(entryShape),
+  changes: z.array(changeShape),
+  credit: z.int(),
   depositStatement: z.object({
     advance: z.int(),
     deducted: z.int(),
     returned: z.int(),
+    usedForRent: z.int(),
+    carried: z.int(),
+    disputed: z.int(),
     balance: z.int(),
   }),
 });
@@ -88,10 +146,20 @@ export const rentAgendaShape = z.object({
   invitations: z.array(
     offerShape.extend({ inviterName: maybeText, renewsId: maybeText, expiresAt: z.date() }),
   ),
+  proposals: z.array(
+    z.object({
+      id: z.string(),
+      kind: changeKind,
+      proposedBy: roleField,
+      tenancyId: z.string(),
+      address: z.string(),
+    }),
+  ),
+  lettings: z.object({ overdue: z.int(), overdueCount: z.int(), ...waitingShape }),
   counts: z.object({ tenant: z.int(), landlord: z.int() }),
 });
 
 export const rentRollShape = z.object({
   totals: totalsShape,
-  months: z.array(totalsShape.extend({ month: z.string(), rent: z.int() })),
+  months: z.array(totalsShape.extend({ month: z.string(), rent: z.int(), owed: z.int() })),
 });

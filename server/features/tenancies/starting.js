@@ -1,16 +1,28 @@
 import { eq } from 'drizzle-orm';
+import { addDays } from '#domain/basics/time.js';
+import { isCalledOff } from '#domain/tenancies/ending.js';
 import { termsOf } from '#domain/tenancies/input.js';
 import { ROLES, canDelete } from '#domain/tenancies/parties.js';
 import { nextReminderAt } from '#domain/tenancies/reminders.js';
-import { dayOfMonth, termEndOf } from '#domain/tenancies/schedule.js';
+import { dayOfMonth, periodOn, termEndOf } from '#domain/tenancies/schedule.js';
 import { conflict, invalid } from '../../plumbing/errors.js';
-import { withAccountHeld } from '../accounts/hold.js';
+import { holdAccount, withAccountHeld } from '../accounts/hold.js';
 import { findAgreement } from '../agreements/records.js';
 import { listings } from '../listings/tables.js';
 import { openBook } from './books.js';
 import { openInvitation } from './invitations.js';
 import {
+  carryDeposit,
+  depositLeftIn,
+  holdRenewed,
+  refuseIfRenewed,
+  returnDeposit,
+} from './renewals.js';
+import {
   changeTenancy,
+  findTenancy,
+  otherPartyId,
+  requireMove,
   requireRoomForTenancy,
   seatOf,
   tellOtherParty,
@@ -20,15 +32,17 @@ import { tenancies } from './tables.js';
 
 export const createTenancy = (services, user, { role, otherPhone, ...terms }) =>
   withAccountHeld(services, user, async (services) => {
-    await requireRoomForTenancy(services, user);
     const values = {
       ...terms,
       [seatOf(role)]: user.id,
       creatorRole: role,
-      dueDay: terms.dueDay ?? dayOfMonth(terms.startDate),
+      dueDay: terms.dueDay ?? (terms.isFirstMonthByDay ? 1 : dayOfMonth(terms.startDate)),
+      maintenance: terms.maintenance ?? 0,
+      steps: [],
       endDate: termEndOf(terms),
       createdAt: services.clock.now(),
     };
+    await requireRoomForTenancy(services, user, values);
     const [tenancy] = await services.db
       .insert(tenancies)
       .values({ ...values, remindAt: nextReminderAt(values, values.createdAt) })
@@ -72,6 +86,30 @@ export const startFromAgreement = (services, user, agreementId, { role }) =>
     return { id, isNew: true };
   });
 
+/** It goes on from the last month's terms. */
+export const renewTenancy = (services, user, id, { rent, termMonths }) =>
+  withTenancy(services, user, id, async (services, tenancy) => {
+    requireMove(tenancy, 'renew');
+    await refuseIfRenewed(services, user, tenancy, 'This tenancy already has a renewal');
+    const { role, isShared, endDate, landlordPan, listingId, isFirstMonthByDay } = tenancy;
+    const other = isShared ? await holdAccount(services, otherPartyId(tenancy)) : null;
+    if (isCalledOff(tenancy) || (other && !other.phoneE164)) {
+      throw conflict('wrong_state', 'This tenancy cannot be renewed');
+    }
+    const { dueDay, maintenance } = periodOn(tenancy, endDate);
+    return createTenancy(services, user, {
+      ...termsOf(tenancy),
+      ...{ role, dueDay, maintenance, landlordPan, listingId, isFirstMonthByDay, rent, termMonths },
+      renewsId: id,
+      isOffer: isShared,
+      deposit: await (isShared ? depositLeftIn : carryDeposit)(services, tenancy),
+      startDate: addDays(endDate, 1),
+      lockInMonths: 0,
+      noticeMonths: Math.min(tenancy.noticeMonths, termMonths),
+      otherPhone: other?.phoneE164,
+    });
+  });
+
 export const setPan = (services, user, { id, landlordPan }) =>
   withTenancy(services, user, id, async (services, tenancy) => {
     if (landlordPan === tenancy.landlordPan) return;
@@ -79,11 +117,16 @@ export const setPan = (services, user, { id, landlordPan }) =>
     await tellOtherParty(services, tenancy, { kind: 'tenancy_pan_changed' });
   });
 
-/** For a tenancy entered by mistake. */
+/** For a tenancy entered by mistake. A renewal's deposit goes back to the term before. */
 export const deleteTenancy = (services, user, id) =>
-  withTenancy(services, user, id, async (services, tenancy) => {
-    if (!canDelete(await openBook(services, tenancy))) {
-      throw conflict('wrong_state', 'A tenancy that is shared or has card payments is kept');
-    }
-    await services.db.delete(tenancies).where(eq(tenancies.id, id));
+  withAccountHeld(services, user, async (services) => {
+    const renewed = await holdRenewed(services, await findTenancy(services, user, id));
+    await withTenancy(services, user, id, async (services, tenancy) => {
+      if (!canDelete(await openBook(services, tenancy))) {
+        throw conflict('wrong_state', 'A tenancy that is shared or has card payments is kept');
+      }
+      // A removed party's copy of the renewal still has the deposit.
+      if (renewed && !tenancy.isOffer && !tenancy.isParted) await returnDeposit(services, renewed);
+      await services.db.delete(tenancies).where(eq(tenancies.id, id));
+    });
   });

@@ -1,8 +1,10 @@
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, gte, inArray, or } from 'drizzle-orm';
 import { istDate } from '#domain/basics/time.js';
+import { groupDigits } from '#domain/basics/words.js';
 import { TENANCY_LIFECYCLE, statusOf } from '#domain/tenancies/ending.js';
 import { MAX_TENANCIES, otherRole } from '#domain/tenancies/parties.js';
-import { limitReached, notFound } from '../../plumbing/errors.js';
+import { nextReminderAt } from '#domain/tenancies/reminders.js';
+import { conflict, limitReached, notFound } from '../../plumbing/errors.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { transaction } from '../../plumbing/services.js';
 import { users } from '../accounts/tables.js';
@@ -18,6 +20,8 @@ export const otherPartyId = (tenancy) => tenancy[seatOf(otherRole(tenancy.role))
 
 export const isPartyTo = (user) =>
   or(eq(tenancies.tenantId, user.id), eq(tenancies.landlordId, user.id));
+
+export const hasRole = (user, role) => eq(tenancies[seatOf(role)], user.id);
 
 /** A row as one of its parties stands to it. */
 export function seenBy(services, user, row) {
@@ -54,15 +58,45 @@ export const withTenancy = (services, user, id, work) =>
     return work(services, await findTenancy(services, user, id, 'no key update'));
   });
 
+/** Every write to a tenancy or its entries passes through here, so that no summary outlives one. */
 export const changeTenancy = ({ db }, { id }, changes) =>
-  db.update(tenancies).set(changes).where(eq(tenancies.id, id));
+  db
+    .update(tenancies)
+    .set({ ...changes, summaryStaleOn: null })
+    .where(eq(tenancies.id, id));
 
-export const requireMove = ({ status, role }, move) =>
-  statusAfter(TENANCY_LIFECYCLE, status, move, role);
+/** Changes what is owed or when. A reminder that is due but not yet sent still goes. */
+export function changeTerms(services, tenancy, terms) {
+  const now = services.clock.now();
+  const isReminderDue = tenancy.remindAt && tenancy.remindAt <= now;
+  return changeTenancy(services, tenancy, {
+    ...terms,
+    version: tenancy.version + 1,
+    remindAt: isReminderDue ? tenancy.remindAt : nextReminderAt({ ...tenancy, ...terms }, now),
+  });
+}
 
-export async function requireRoomForTenancy({ db }, user) {
-  if ((await db.$count(tenancies, isPartyTo(user))) >= MAX_TENANCIES) {
-    throw limitReached('too_many_tenancies', `An account can have ${MAX_TENANCIES} tenancies`);
+export function refuseIfOffer({ isOffer }) {
+  if (isOffer) throw conflict('not_accepted', 'This renewal has not been accepted yet');
+}
+
+export function requireMove(tenancy, move) {
+  refuseIfOffer(tenancy);
+  return statusAfter(TENANCY_LIFECYCLE, tenancy.status, move, tenancy.role);
+}
+
+export async function requireRoomForTenancy(services, user, { endDate }) {
+  const { running, kept } = MAX_TENANCIES;
+  const count = (where) => services.db.$count(tenancies, and(isPartyTo(user), where));
+  const isRunning = and(
+    gte(tenancies.endDate, today(services)),
+    gte(tenancies.endDate, tenancies.startDate),
+  );
+  if (endDate >= today(services) && (await count(isRunning)) >= running) {
+    throw limitReached('too_many_tenancies', `An account can have ${running} tenancies at a time`);
+  }
+  if ((await count()) >= kept) {
+    throw limitReached('too_many_tenancies', `An account can keep ${groupDigits(kept)} rent books`);
   }
 }
 
@@ -75,6 +109,6 @@ export async function tellOtherParty(services, tenancy, notice) {
     userId,
     personId: tenancy[seatOf(tenancy.role)],
     values: { ...notice.values, role: tenancy.role },
-    about: { tenancyId: tenancy.id },
+    about: { tenancyId: tenancy.id, ...notice.about },
   });
 }

@@ -1,29 +1,32 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import { addMonths } from '#domain/basics/months.js';
-import { nextDueOf, sumOf, totalsOf } from '#domain/tenancies/book.js';
-import { depositStatementOf } from '#domain/tenancies/ending.js';
-import { monthOf } from '#domain/tenancies/schedule.js';
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
+import { isOpenEnded, periodOn, periodsOf } from '#domain/tenancies/schedule.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { users } from '../accounts/tables.js';
 import { listings } from '../listings/tables.js';
-import { openBook, withMonths } from './books.js';
-import { renewalIdOf } from './ending.js';
-import { invitationsTo } from './invitations.js';
-import { findTenancy, isPartyTo, otherPartyId, seatOf, seenBy, today } from './store.js';
+import { openBook } from './books.js';
+import { invitationsTo } from './invitees.js';
+import { changesOf, proposalsTo } from './proposals.js';
+import { renewalIdOf } from './renewals.js';
+import { figureOf, lettingsOf } from './roll.js';
+import { findTenancy, hasRole, isPartyTo, otherPartyId, seenBy, today } from './store.js';
+import { isStale, withSummaries } from './summaries.js';
 import { tenancies } from './tables.js';
 
-const CHART_MONTHS = 6;
-
-const hasRole = (user, role) => eq(tenancies[seatOf(role)], user.id);
+/** The figures of a summary that put a tenancy on each shorter list. */
+export const SHORT_LISTS = { overdue: ['overdue'], waiting: ['toConfirm', 'toAnswer'] };
 
 export const tenanciesAs = ({ db }, user, role) =>
   db.select().from(tenancies).where(hasRole(user, role)).orderBy(tenancies.endDate, tenancies.id);
 
-const summarise = (services, book) => ({
-  ...book,
-  totals: totalsOf(book.months, today(services)),
-  nextDue: nextDueOf(book.months),
-});
+/** Adds the terms in force. Without a last day, `endDate` is the end of the last month listed. */
+function asOfToday(services, tenancy) {
+  const day = today(services);
+  return {
+    ...tenancy,
+    current: periodOn(tenancy, day),
+    endDate: isOpenEnded(tenancy) ? periodsOf(tenancy, day).at(-1).to : tenancy.endDate,
+  };
+}
 
 function invitationOf({ clock }, { invitationStatus, inviteeLast4, invitationExpiresAt }) {
   if (!invitationStatus) return null;
@@ -56,8 +59,8 @@ async function ownListingIdOf({ db }, user, { listingId }) {
 export async function getTenancy(services, user, id) {
   const book = await openBook(services, await findTenancy(services, user, id));
   return {
-    ...summarise(services, book),
-    depositStatement: depositStatementOf(book, book.months, book.entries),
+    ...asOfToday(services, book),
+    changes: await changesOf(services, book),
     invitation: invitationOf(services, book),
     otherParty: await otherPartyOf(services, book),
     renewalId: await renewalIdOf(services, user, book),
@@ -65,42 +68,40 @@ export async function getTenancy(services, user, id) {
   };
 }
 
-export async function listTenancies(services, user, { role, ...query }) {
+export async function listTenancies(services, user, { role, only, ...query }) {
+  const figures = SHORT_LISTS[only];
+  const mayBeListed =
+    figures && or(isStale(services), ...figures.map((name) => gt(figureOf(name), 0)));
   const paging = {
-    where: role ? hasRole(user, role) : isPartyTo(user),
+    where: and(role ? hasRole(user, role) : isPartyTo(user), mayBeListed),
     by: { endDate: tenancies.endDate, id: tenancies.id },
   };
   const page = await pageOf(services.db.select().from(tenancies), paging, query);
-  const books = await withMonths(services, page.items);
-  return { ...page, items: books.map((book) => summarise(services, seenBy(services, user, book))) };
+  const items = (await withSummaries(services, page.items))
+    .filter(({ summary }) => !figures || figures.some((name) => summary[name] > 0))
+    .map(({ summary, ...row }) => ({
+      ...asOfToday(services, seenBy(services, user, row)),
+      ...summary,
+      totals: summary,
+    }));
+  return { ...page, items };
 }
 
-/** What waits on a user: the earliest rent that they owe, and their invitations. */
+/** What waits on a user: the earliest rent that they owe, invitations, proposals and their lettings. */
 export async function rentAgendaOf(services, user) {
-  const rented = await withMonths(services, await tenanciesAs(services, user, 'tenant'));
+  const rented = await withSummaries(services, await tenanciesAs(services, user, 'tenant'));
   const [nextDue = null] = rented
-    .flatMap(({ id, address, months }) => {
-      const row = nextDueOf(months);
-      return row ? { ...row, tenancyId: id, address } : [];
-    })
+    .flatMap(({ id, address, summary }) =>
+      summary.nextDue ? { ...summary.nextDue, tenancyId: id, address } : [],
+    )
     .sort((a, b) => a.dueDate.localeCompare(b.dueDate));
-  const landlord = await services.db.$count(tenancies, hasRole(user, 'landlord'));
+  const { count, ...lettings } = await lettingsOf(services, user);
+  const invitations = await invitationsTo(services, user);
   return {
     nextDue,
-    invitations: await invitationsTo(services, user),
-    counts: { tenant: rented.length, landlord },
+    lettings,
+    invitations: invitations.map((invitation) => asOfToday(services, invitation)),
+    proposals: await proposalsTo(services, user),
+    counts: { tenant: rented.length, landlord: count },
   };
-}
-
-/** All of a landlord's tenancies, added up. */
-export async function rentRollOf(services, user) {
-  const books = await withMonths(services, await tenanciesAs(services, user, 'landlord'));
-  const rows = books.flatMap(({ months }) => months);
-  const day = today(services);
-  const months = Array.from({ length: CHART_MONTHS }, (_, index) => {
-    const month = monthOf(addMonths(day, index + 1 - CHART_MONTHS));
-    const own = rows.filter((row) => row.month === month);
-    return { month, ...totalsOf(own, day), rent: sumOf(own, 'due') };
-  });
-  return { totals: totalsOf(rows, day), months };
 }

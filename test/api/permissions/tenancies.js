@@ -26,6 +26,13 @@ async function withTenantsEntry({ server, owner }) {
   return tenant.post(`${tenancy.path}/entries`, cashFor(tenancy, 10));
 }
 
+const withProposalBy = (role) =>
+  async function ({ server, owner }) {
+    const tenant = await server.signIn();
+    const { path } = await shareTenancy(server, owner, tenant, { role: 'landlord' });
+    return (role === 'tenant' ? tenant : owner).post(`${path}/changes`, { kind: 'stay_on' });
+  };
+
 const onNotice = async (cast) => cast.owner.post(`${(await alone(cast)).path}/notice`);
 
 const row = (route, { status, make = alone, body = () => undefined } = {}) => ({
@@ -36,7 +43,8 @@ const row = (route, { status, make = alone, body = () => undefined } = {}) => ({
     const path = route
       .split(' ')[1]
       .replace(':id', tenancy.id)
-      .replace(':entryId', tenancy.entries[0]?.id);
+      .replace(':entryId', tenancy.entries[0]?.id)
+      .replace(':changeId', tenancy.changes[0]?.id);
     return { path, body: body(tenancy) };
   },
 });
@@ -74,9 +82,24 @@ export default [
   row('POST /tenancies/:id/backlog', { status: 201, body: () => ({ mode: 'upi' }) }),
   row('POST /tenancies/:id/entries/:entryId/confirm', { make: withTenantsEntry }),
   row('POST /tenancies/:id/entries/:entryId/reverse', { make: withTenantsEntry }),
+  row('POST /tenancies/:id/entries/:entryId/dispute', {
+    make: withTenantsEntry,
+    body: () => ({ note: 'It never came' }),
+  }),
+  row('POST /tenancies/:id/charges', {
+    status: 201,
+    body: ({ months }) => ({ month: months[0].month, amount: 900, note: 'Water' }),
+  }),
+  row('POST /tenancies/:id/changes', {
+    status: 201,
+    body: ({ months }) => ({ kind: 'rent', from: months[1].month, rent: 21_000 }),
+  }),
+  row('POST /tenancies/:id/changes/:changeId/accept', { make: withProposalBy('tenant') }),
+  row('POST /tenancies/:id/changes/:changeId/decline', { make: withProposalBy('tenant') }),
+  row('POST /tenancies/:id/changes/:changeId/withdraw', { make: withProposalBy('landlord') }),
   row('POST /tenancies/:id/deposit-entries', {
     status: 201,
-    body: () => ({ kind: 'deposit_return', amount: 1000, date: '2020-01-01' }),
+    body: ({ startDate }) => ({ kind: 'deposit_return', amount: 1000, date: startDate }),
   }),
   row('POST /tenancies/:id/notice'),
   row('DELETE /tenancies/:id/notice', { make: onNotice }),

@@ -1,7 +1,7 @@
 import { canMove } from '#domain/basics/lifecycle.js';
 import { lastDayOfTerm } from '#domain/basics/months.js';
 import { formatDate, istDate } from '#domain/basics/time.js';
-import { TENANCY_LIFECYCLE, earliestLastDay } from '#domain/tenancies/ending.js';
+import { TENANCY_LIFECYCLE, lastDaysByNotice } from '#domain/tenancies/ending.js';
 import { noticeSchema } from '#domain/tenancies/input.js';
 import { otherRole } from '#domain/tenancies/parties.js';
 import { useNow } from '../../hooks/useNow';
@@ -31,8 +31,8 @@ function milestonesOf({ startDate, lockInMonths, noticeOn, noticeBy, endDate }, 
 }
 
 function GiveNotice({ tenancy, today }) {
-  const { id, role, isShared, endDate } = tenancy;
-  const earliest = earliestLastDay(tenancy, today);
+  const { id, role, isShared } = tenancy;
+  const { min: earliest, max } = lastDaysByNotice(tenancy, today);
   const telling = isShared
     ? `We tell your ${otherRole(role)} at once.`
     : `Your ${otherRole(role)} does not share this book, so tell them in writing yourself.`;
@@ -55,7 +55,7 @@ function GiveNotice({ tenancy, today }) {
           label="Last day"
           isRequired
           min={earliest}
-          max={endDate}
+          max={max}
         />
       )}
     </FormButton>

@@ -1,12 +1,8 @@
 import { View } from 'react-native';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { formatDate } from '#domain/basics/time.js';
-import {
-  canConfirm,
-  canReverse,
-  describeEntry,
-  describeSource,
-} from '#domain/tenancies/entries.js';
+import { canConfirm, canReverse } from '#domain/tenancies/entries.js';
+import { describeEntry, describeSource } from '#domain/tenancies/entry-wording.js';
 import { Text } from '../kit';
 import { ActionButton } from './ActionButtons';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { countOf } from '#domain/basics/words.js';
-import { sumOf } from '#domain/tenancies/book.js';
+import { sumOf } from '#domain/tenancies/entries.js';
 import { panSchema } from '#domain/tenancies/input.js';
 import { financialYearOf, formatFinancialYear } from '#domain/tenancies/schedule.js';
 import { Avatar, Row, Section, Text } from '../kit';

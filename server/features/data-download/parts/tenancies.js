@@ -1,6 +1,7 @@
 import { inArray } from 'drizzle-orm';
+import { isOpenEnded } from '#domain/tenancies/schedule.js';
 import { isPartyTo } from '../../tenancies/store.js';
-import { rentEntries, tenancies } from '../../tenancies/tables.js';
+import { rentEntries, tenancies, tenancyChanges } from '../../tenancies/tables.js';
 import { allBut, byAge, eachPageOf, only } from './reading.js';
 
 const terms = only(
@@ -9,10 +10,16 @@ const terms = only(
   'landlordName',
   'tenantName',
   'rent',
+  'maintenance',
+  'yearlyRise',
+  'steps',
+  'isFirstMonthByDay',
   'deposit',
+  'depositCarried',
   'dueDay',
   'startDate',
-  'endDate',
+  'endAgreedOn',
+  'isMonthToMonth',
   'termMonths',
   'lockInMonths',
   'noticeMonths',
@@ -27,6 +34,7 @@ function seenBy(user, tenancy) {
   return {
     yourRole: isLandlord ? 'landlord' : 'tenant',
     ...terms(tenancy),
+    endDate: isOpenEnded(tenancy) ? null : tenancy.endDate,
     landlordPan: isLandlord ? tenancy.landlordPan : undefined,
   };
 }
@@ -38,19 +46,21 @@ const readTenancies = ({ db }, user) =>
     (tenancy) => seenBy(user, tenancy),
   );
 
-async function* readEntries(services, user) {
-  const { tenancyId, position } = rentEntries;
-  for await (const page of readTenancies(services, user)) {
-    const ids = page.map(({ id }) => id);
-    yield* eachPageOf(
-      () => services.db.select().from(rentEntries),
-      { where: inArray(tenancyId, ids), by: { tenancyId, position } },
-      allBut('position', 'paymentId'),
-    );
-  }
-}
+const readRowsOf = (table) =>
+  async function* (services, user) {
+    const { tenancyId, position } = table;
+    for await (const page of readTenancies(services, user)) {
+      const ids = page.map(({ id }) => id);
+      yield* eachPageOf(
+        () => services.db.select().from(table),
+        { where: inArray(tenancyId, ids), by: { tenancyId, position } },
+        allBut('position', 'paymentId'),
+      );
+    }
+  };
 
 export const TENANCY_PARTS = {
   tenancies: { follows: [tenancies.tenantId, tenancies.landlordId], read: readTenancies },
-  rentBookEntries: { follows: [rentEntries.tenancyId], read: readEntries },
+  rentBookEntries: { follows: [rentEntries.tenancyId], read: readRowsOf(rentEntries) },
+  tenancyChanges: { follows: [tenancyChanges.tenancyId], read: readRowsOf(tenancyChanges) },
 };
