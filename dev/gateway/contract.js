@@ -1,16 +1,14 @@
 // Tests a PaymentGateway against its interface. It makes charges, so point it at a sandbox.
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
-import { MINUTE, SECOND, later } from '#domain/basics/time.js';
-import { priceOf, totalOf } from '#domain/payments/pricing.js';
-import { loadGateway } from '../../server/commands/adapters.js';
+import { SECOND } from '#domain/basics/time.js';
+import { loadAdapter, loadGateway } from '../../server/commands/adapters.js';
 import { runCommand } from '../../server/commands/run-command.js';
 import { SetupError } from '../../server/plumbing/errors.js';
-import { outcomeAnswer, refundAnswer, registrationAnswer } from '../../server/plumbing/gateway.js';
+import { webhookAnswer } from '../../server/plumbing/gateway.js';
 import { CREDIT_CARD, DEBIT_CARD } from './cards.js';
+import { PERSON, driveGateway, newPayment } from './sandbox.js';
 
 const text = (value) => ({ type: 'string', default: value });
 
@@ -21,89 +19,100 @@ const OPTIONS = {
   cvv: text(CREDIT_CARD.cvv),
   account: text('001234567890'),
   ifsc: text('HDFC0001234'),
+  phone: text('+919999999999'),
+  pan: text('ABCPE1234F'),
+  'return-url': text('https://chaabi.example/gateway/return'),
   'wait-seconds': text('120'),
+  sandbox: { type: 'string' },
 };
 
-const PRICE = priceOf(1000);
+const NO_PAGE = 'This card needs no page';
 
-function driveGateway(gateway, flags) {
-  async function register() {
-    const id = randomUUID();
-    const bank = { accountNo: flags.account, ifsc: flags.ifsc };
-    const payee = { id, category: 'rent', name: 'Test Payee', ...bank, reference: null };
-    return { id, ...registrationAnswer.parse(await gateway.registerPayee(payee)) };
+function testContract(gateway, sandbox, flags) {
+  const { register, charge, status, statusOnce, finish, refund } = driveGateway(gateway, sandbox, flags);
+  const needs = (name) => ({ skip: !sandbox[name] && `--sandbox gives no ${name}()` });
+  const pay = async () => finish(await charge());
+
+  async function assertTakesNothing(payment) {
+    assert.equal(payment.status, 'failed');
+    assert.ok(payment.reason, 'A failure gives its reason');
+    assert.equal((await status(payment))?.status ?? 'failed', 'failed');
+    assert.equal((await refund(payment)).status, 'refused');
   }
 
-  async function charge({ number = flags['credit-card'], expiresIn = MINUTE } = {}) {
-    const payee = await register();
-    const paymentId = randomUUID();
-    const answer = await gateway.charge(payee.id, PRICE.amount, {
-      paymentId,
-      total: totalOf(PRICE),
-      card: { ...CREDIT_CARD, number, expiry: flags.expiry, cvv: flags.cvv },
-      expiresAt: later(Date.now(), expiresIn),
-    });
-    assert.ok(!JSON.stringify(answer).includes(number), 'The answer quotes the card number');
-    return { paymentId, ...outcomeAnswer.parse(answer) };
-  }
+  const failsAfter = (move) => async (t) => {
+    const payment = await charge();
+    if (payment.status !== 'initiated') return t.skip(NO_PAGE);
+    return assertTakesNothing(await finish(payment, move));
+  };
 
-  /** Asks until the answer's status is no longer the passing one. */
-  async function askWhile(passingStatus, ask) {
-    const giveUpAt = Date.now() + flags['wait-seconds'] * SECOND;
-    let answer = await ask();
-    while (answer.status === passingStatus && Date.now() < giveUpAt) {
-      await sleep(SECOND / 4);
-      answer = await ask();
-    }
-    return answer;
-  }
-
-  const outcomeOf = (id) =>
-    askWhile('authorized', async () => outcomeAnswer.parse(await gateway.status(id)));
-  const refund = (id) =>
-    askWhile('pending', async () => refundAnswer.parse(await gateway.refund(id)));
-  return { register, charge, outcomeOf, refund };
-}
-
-function testContract(gateway, flags) {
-  const { register, charge, outcomeOf, refund } = driveGateway(gateway, flags);
-
-  async function assertTakesNothing({ paymentId, status, reason }) {
-    assert.equal(status, 'failed');
-    assert.ok(reason, 'A failure gives its reason');
-    assert.equal((await gateway.status(paymentId))?.status ?? 'failed', 'failed');
-    assert.equal((await refund(paymentId)).status, 'refused');
-  }
-
-  test('the same account can be registered twice', async () => {
+  test('the same account can be registered twice, at once or after a check', async () => {
     assert.equal((await register()).status, 'registered');
     assert.equal((await register()).status, 'registered');
   });
 
-  test('a credit card settles, and is found by our payment’s id', async () => {
-    const { paymentId, gatewayRef } = await charge();
-    assert.ok(gatewayRef, 'A charge gives its gatewayRef');
-    const outcome = await outcomeOf(paymentId);
-    assert.deepEqual([outcome.status, outcome.gatewayRef], ['settled', gatewayRef]);
+  test('a credit card pays, and is found by our payment’s id alone', async () => {
+    const payment = await pay();
+    assert.match(payment.status, /^(settled|authorized)$/);
+    assert.ok(payment.status === 'settled' || payment.arrivesAt, 'It never settled');
+    assert.ok(payment.gatewayRef, 'A charge gives its gatewayRef');
+    const found = await status({ ...payment, gatewayRef: null });
+    assert.deepEqual([found?.status, found?.gatewayRef], [payment.status, payment.gatewayRef]);
   });
 
-  test('a debit card fails with a reason', async () =>
-    assertTakesNothing(await charge({ number: flags['debit-card'] })));
+  test('a charge stays initiated while its page is open', async (t) => {
+    const payment = await charge();
+    if (payment.status !== 'initiated' && !gateway.collectsCard) return t.skip(NO_PAGE);
+    assert.ok(payment.action?.expiresAt > new Date(), 'It gives a page that has not expired');
+    return assert.equal((await status(payment))?.status, 'initiated');
+  });
+
+  test('a charge that the payer declines fails', failsAfter('decline'));
+
+  test('a charge whose page has expired fails', needs('expire'), failsAfter('expire'));
+
+  const onItsPage = { skip: gateway.collectsCard && 'Try one on the provider’s page yourself' };
+  test('a debit card fails with a reason', onItsPage, async () =>
+    assertTakesNothing(await finish(await charge({ number: flags['debit-card'] }))));
 
   test('a charge that arrives after expiresAt fails', async () =>
-    assertTakesNothing(await charge({ expiresIn: -SECOND })));
+    assertTakesNothing(await charge({ expiresIn: -2 * SECOND })));
 
   test('a payment that was never charged has a null status and no refund', async () => {
-    assert.equal(await gateway.status(randomUUID()), null);
-    assert.equal((await refund(randomUUID())).status, 'refused');
+    assert.equal(await status(newPayment()), null);
+    assert.equal((await refund(newPayment())).status, 'refused');
   });
 
   test('a refund can be repeated, and shows in the status', async () => {
-    const { paymentId } = await charge();
-    await outcomeOf(paymentId);
-    const together = await Promise.all([refund(paymentId), refund(paymentId)]);
-    const afterwards = [await refund(paymentId), await gateway.status(paymentId)];
-    for (const { status } of [...together, ...afterwards]) assert.equal(status, 'refunded');
+    const payment = await pay();
+    const together = await Promise.all([refund(payment), refund(payment)]);
+    const afterwards = [await refund(payment), await status(payment)];
+    for (const answer of [...together, ...afterwards]) assert.equal(answer.status, 'refunded');
+    assert.ok(!afterwards[1].isChargeback, 'A refund is no chargeback');
+  });
+
+  test('a chargeback shows in the status', needs('chargeBack'), async () => {
+    const payment = await pay();
+    await sandbox.chargeBack(payment);
+    const after = await statusOnce(payment, (outcome) => outcome.status === 'refunded');
+    assert.deepEqual([after.status, after.isChargeback], ['refunded', true]);
+  });
+
+  const read = async (body, headers) =>
+    webhookAnswer.parse(await gateway.readWebhook({ body: Buffer.from(body), headers }));
+  const deaf = !gateway.readWebhook && { skip: 'The adapter has no readWebhook()' };
+
+  test('an unsigned webhook is refused', deaf || {}, async () =>
+    assert.equal(await read('{}', {}), null));
+
+  test('a webhook names its payment, unless it was altered', deaf || needs('webhook'), async () => {
+    const payment = await pay();
+    const { body, headers } = await sandbox.webhook(payment);
+    const subject = await read(body, headers);
+    const isNamedBy = (name) => subject?.[name] === payment[name];
+    assert.ok(['paymentId', 'gatewayRef'].some(isNamedBy), 'It names another payment, or none');
+    const otherDigits = String(body).replace(/\d/g, (digit) => (Number(digit) + 1) % 10);
+    assert.equal(await read(otherDigits, headers), null);
   });
 }
 
@@ -111,5 +120,6 @@ await runCommand(async () => {
   const { values: flags } = parseArgs({ options: OPTIONS });
   const gateway = await loadGateway({ gatewayModule: process.env.GATEWAY_MODULE });
   if (!gateway) throw new SetupError('Set GATEWAY_MODULE to the adapter to test.');
-  testContract(gateway, flags);
+  const sandbox = flags.sandbox && (await loadAdapter('--sandbox', flags.sandbox, []));
+  testContract(gateway, { ...PERSON, ...sandbox }, flags);
 });
