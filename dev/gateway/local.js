@@ -31,7 +31,11 @@ function verdictOn(card, amount) {
  * holds no card or account number. It does not merge repeated charges, so that one would show.
  * @returns {import('../../server/plumbing/gateway.js').PaymentGateway} With more members, for pages.js.
  */
-export function createLocalGateway(dataDir, clock, { collectsCard = false } = {}) {
+export function createLocalGateway(
+  dataDir,
+  clock,
+  { collectsCard = false, pageLifetime = PAGE_LIFETIME } = {},
+) {
   const charges = [];
   const byPayment = new Map();
   const journal = openJournal(path.join(dataDir, 'gateway.jsonl'), (entry) => {
@@ -60,9 +64,9 @@ export function createLocalGateway(dataDir, clock, { collectsCard = false } = {}
         ? { status: 'authorized' }
         : { status: 'settled', arrivesAt: new Date(clockTime + ARRIVES_AFTER) };
     }
-    if (ageOf(charge) >= PAGE_LIFETIME) return { status: 'failed', reason: EXPIRED };
+    if (ageOf(charge) >= pageLifetime) return { status: 'failed', reason: EXPIRED };
     const url = new URL(pagePath(paymentId), returnUrl).href;
-    return { status: 'initiated', action: { url, expiresAt: new Date(clockTime + PAGE_LIFETIME) } };
+    return { status: 'initiated', action: { url, expiresAt: new Date(clockTime + pageLifetime) } };
   }
 
   const outcomeOf = (charge) => ({

@@ -6,9 +6,9 @@ export const CHECK_TAKES = MINUTE;
 export const SLOW_ACCOUNTS = { accepted: '111111111111', refused: '222222222222' };
 
 /** The local gateway's payees. It keeps no record: a pending payee's reference holds its fate. */
-export function localPayees(clock) {
+export function localPayees(clock, checkTakes = CHECK_TAKES) {
   function pending(verdict) {
-    const payeeRef = `local_payee_${verdict}_${clock.now().getTime() + CHECK_TAKES}`;
+    const payeeRef = `local_payee_${verdict}_${clock.now().getTime() + checkTakes}`;
     return { status: 'pending', payeeRef };
   }
 

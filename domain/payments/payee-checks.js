@@ -14,6 +14,8 @@ export const canBePaid = ({ status = 'registered' }) => status === 'registered';
 
 const MISSING = { phone: 'Enter their mobile number', pan: NO_PAN };
 
+export const PAYEE_NEEDS = Object.keys(MISSING);
+
 /** Those of a gateway's `payeeNeeds` to ask an owner for: we know their own number. */
 export const needsOfOwner = (needs) => needs.filter((name) => name !== 'phone');
 

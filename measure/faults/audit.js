@@ -3,15 +3,20 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '#domain/basics/time.js';
 import { isPending } from '#domain/payments/lifecycle.js';
 
-export async function finished({ insist }, payer, id) {
+export async function readUntil({ insist }, payer, path, isThere) {
   const giveUpAt = Date.now() + 5 * MINUTE;
   for (;;) {
-    const { body: payment } = await insist(payer, 'GET', `/payments/${id}`);
-    if (!isPending(payment) && !payment.isRefunding) return payment;
-    assert.ok(Date.now() < giveUpAt, `Payment ${id} was never resolved`);
+    const { body } = await insist(payer, 'GET', path);
+    if (isThere(body)) return body;
+    assert.ok(Date.now() < giveUpAt, `${path} stayed ${body.status}`);
     await sleep(400);
   }
 }
+
+const hasEnded = (payment) => !isPending(payment) && !payment.isRefunding;
+
+export const finished = (cluster, payer, id) =>
+  readUntil(cluster, payer, `/payments/${id}`, hasEnded);
 
 async function readAccount({ insist }, payer) {
   async function everyItem(path, page = '') {

@@ -9,5 +9,7 @@ test('the books add up after lost and late answers and kills of the server', asy
   const size = { payments: 100, kills: 3, servers: isOnPostgres ? 2 : 1, seed: 'short' };
   const figures = await runPaymentFaults(storage.environment, size);
   assert.deepEqual([figures.payments, figures.kills], [100, 3]);
-  assert.ok(figures.settled > 0 && figures.refunded > 0 && figures.declined > 0);
+  for (const name of ['settled', 'refunded', 'chargedBack', 'declined', 'bankSteps']) {
+    assert.ok(figures[name] > 0, name);
+  }
 });

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { PAYEE_NEEDS } from '#domain/payments/payee-checks.js';
 import { SetupError } from '../plumbing/errors.js';
 import { GATEWAY_METHODS } from '../plumbing/gateway.js';
 import { SMS_SENDER_METHODS } from '../plumbing/sms.js';
@@ -11,7 +12,7 @@ import { SMS_SENDER_METHODS } from '../plumbing/sms.js';
  * @param {string} specifier `./sms.js`, an absolute path or a package name.
  * @param {string[]} methods What the interface requires.
  */
-async function loadAdapter(setting, specifier, methods) {
+export async function loadAdapter(setting, specifier, methods) {
   let adapter;
   try {
     const file = createRequire(process.cwd() + path.sep).resolve(specifier);
@@ -31,5 +32,14 @@ export async function loadSms({ smsModule }) {
   return loadAdapter('SMS_MODULE', smsModule, SMS_SENDER_METHODS);
 }
 
-export const loadGateway = async ({ gatewayModule }) =>
-  gatewayModule && loadAdapter('GATEWAY_MODULE', gatewayModule, GATEWAY_METHODS);
+export async function loadGateway({ gatewayModule }) {
+  if (!gatewayModule) return undefined;
+  const gateway = await loadAdapter('GATEWAY_MODULE', gatewayModule, GATEWAY_METHODS);
+  const { payeeNeeds = [] } = gateway;
+  if (!Array.isArray(payeeNeeds) || !payeeNeeds.every((name) => PAYEE_NEEDS.includes(name))) {
+    throw new SetupError(
+      `GATEWAY_MODULE's payeeNeeds must be a list of ${PAYEE_NEEDS.join(' or ')}.`,
+    );
+  }
+  return gateway;
+}
