@@ -26,7 +26,7 @@ export const LANDMARKS = [
 ];
 export const DIRECTIONS = ['east', 'east', 'north', 'north-east', 'west', 'south'];
 
-/** For each type: words of praise for a title, and remarks of which any few can stand together. */
+/** For each type, and for a flat still being built: words of praise for a title, and remarks of which any few can stand together. */
 export const PHRASES = {
   apartment: {
     praise: ['Bright', 'Airy', 'Well-kept', 'Park-facing', 'Renovated', 'Corner', 'Sunny', 'Quiet'],
@@ -38,6 +38,18 @@ export const PHRASES = {
       'The society is peaceful and well run.',
       'Only four flats on each floor, with no common walls.',
       'Milk, vegetables and a chemist are right outside the gate.',
+    ],
+  },
+  unbuilt: {
+    praise: ['New', 'Brand-new', 'Park-facing', 'Corner', 'Well-planned'],
+    remarks: [
+      'The structure is up, and finishing has begun.',
+      'We booked it at the launch and have paid every instalment on time.',
+      'You can still choose the tiles and the kitchen.',
+      'The builder has agreed to the transfer in writing.',
+      'Several banks have approved the project.',
+      'A show flat of the same layout is open at the site.',
+      'Only four flats on each floor, with no common walls.',
     ],
   },
   house: {
@@ -55,7 +67,7 @@ export const PHRASES = {
     praise: ['Cosy', 'Bright', 'Neat', 'Quiet', 'Airy', 'Sunny'],
     remarks: [
       'It has its own entrance, so you can come and go freely.',
-      'Attached bathroom with a geyser.',
+      'There is a geyser for hot water.',
       'Suits a student or one working person.',
       'Electricity is on a separate meter.',
       'There is a small counter for light cooking.',
@@ -63,14 +75,14 @@ export const PHRASES = {
     ],
   },
   pg: {
-    praise: ['Homely', 'Clean', 'Newly opened', 'Comfortable', 'Well-run', 'Quiet'],
+    praise: ['Homely', 'Clean', 'Friendly', 'Comfortable', 'Well-run', 'Quiet'],
     remarks: [
-      'Home-style breakfast and dinner are included.',
+      'A warden lives on the premises.',
       'Rooms are cleaned daily and linen is changed weekly.',
       'Everyone gets a study table and a cupboard with a lock.',
       'RO drinking water and a washing machine on every floor.',
       'Most residents are students and young professionals.',
-      'Late entry is fine for those on shifts.',
+      'There is a common room with a TV.',
     ],
   },
   shared_flat: {
@@ -79,15 +91,15 @@ export const PHRASES = {
       'You would share with easy-going working people.',
       'A cook comes every morning and bills are split equally.',
       'The kitchen is set up, with a fridge and a washing machine.',
-      'The room has an attached bathroom.',
+      'The room has a large wardrobe.',
       'Quiet in the daytime, so good for working from home.',
       'Friends and family are welcome to visit.',
     ],
   },
   plot: {
-    praise: ['Corner', 'Level', 'Park-facing', 'Fenced', 'Road-facing', 'Ready-to-build'],
+    praise: ['Well-shaped', 'Level', 'Park-facing', 'Fenced', 'Road-facing', 'Ready-to-build'],
     remarks: [
-      'The approach is a 30-foot tar road.',
+      'The approach road is tarred and lit.',
       'Electricity and drainage lines reach the boundary.',
       'Houses have already come up on both sides.',
       'Surveyed last year, with all corner stones in place.',
@@ -101,14 +113,14 @@ export const PHRASES = {
       'Suits a pharmacy, boutique, salon or grocery.',
       'Rolling shutter, glass front and room for a large signboard.',
       'Three-phase power on its own meter.',
-      'There is a loft for stock and a washroom at the back.',
+      'There is a loft for stock at the back.',
     ],
   },
   office: {
     praise: ['Modern', 'Bright', 'Open-plan', 'Corner', 'Well-planned', 'Renovated'],
     remarks: [
       'Laid out as a reception, a meeting room and an open work area.',
-      'It has its own pantry and washrooms.',
+      'It has its own pantry.',
       'The building is open round the clock.',
       'Suits a start-up, a clinic or a CA firm.',
       'Large windows on two sides bring in plenty of daylight.',
@@ -133,7 +145,7 @@ export const CLOSINGS = {
     'Message me to fix a visit.',
     'I can show it on weekends or after 6 pm.',
     'Rent is slightly negotiable for a longer term.',
-    'Looking for someone who will take it for at least a year.',
+    'Looking for someone who will look after it.',
   ],
   sale: [
     'The title is clear and all papers are ready to see.',

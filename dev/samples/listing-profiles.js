@@ -61,7 +61,7 @@ export const PROFILES = {
   pg: {
     share: 8,
     forSale: 0,
-    rooms: [1],
+    rooms: [6, 8, 10, 12, 18],
     furnishings: ['full'],
     sqft: () => [130, 240],
     rate: { rent: 1.7 },

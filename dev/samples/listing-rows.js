@@ -1,5 +1,6 @@
 import { AMENITIES, isSizedInBhk } from '#domain/listings/kinds.js';
 import { createRandom } from '../tools/random.js';
+import { withParticulars } from './listing-particulars.js';
 import { placePicker } from './listing-places.js';
 import { askingTerms } from './listing-prices.js';
 import { PROFILES } from './listing-profiles.js';
@@ -7,25 +8,9 @@ import { weightedPicker } from './listing-weights.js';
 import { ownersWords } from './listing-wording.js';
 
 /**
+ * A listing's own fields but its photos. In place of a date it has `availableInDays`, which is 0 for
+ * now and null for a sale.
  * @typedef {object} SampleListing
- * @property {string} cityId
- * @property {string} locality
- * @property {'rent' | 'sale'} purpose
- * @property {string} type
- * @property {string} title
- * @property {string} description
- * @property {number} price Rupees; per month for rent.
- * @property {number | null} deposit
- * @property {number | null} maintenance
- * @property {number} areaSqft
- * @property {number | null} rooms
- * @property {number | null} bathrooms
- * @property {string | null} furnishing
- * @property {string[]} amenities
- * @property {string} address
- * @property {number} lat
- * @property {number} lng
- * @property {number | null} availableInDays 0 for now; null for a sale.
  */
 
 const AMENITY_IDS = Object.keys(AMENITIES);
@@ -43,14 +28,14 @@ const near = (random, degrees) =>
 const bathroomsIn = (rooms, area) =>
   Math.min(rooms, Math.max(1, Math.floor(area / SQFT_PER_BATHROOM)));
 
-function sampleListing(random, place) {
+function sampleListing(random, forParticulars, place) {
   const { cityId, locality } = place;
   const type = pickType(random);
   const profile = PROFILES[type];
   const purpose = random.chance(profile.forSale) ? 'sale' : 'rent';
   const rooms = profile.rooms ? random.pick(profile.rooms) : null;
   const area = random.int(...profile.sqft(rooms)) * (cityId === 'mumbai' ? MUMBAI_AREA_SCALE : 1);
-  const listing = {
+  const outline = {
     cityId,
     locality: locality.name,
     purpose,
@@ -64,6 +49,7 @@ function sampleListing(random, place) {
     lng: near(random, locality.lng),
     availableInDays: purpose === 'rent' ? random.pick(DAYS_UNTIL_VACANT) : null,
   };
+  const listing = withParticulars(forParticulars, outline);
   return Object.assign(listing, askingTerms(random, place, listing), ownersWords(random, listing));
 }
 
@@ -75,6 +61,10 @@ function sampleListing(random, place) {
  */
 export function* sampleListingRows({ seed, count, cityId }) {
   const random = createRandom(seed);
+  // With a source of their own, a new particular leaves every place and price as it was.
+  const forParticulars = createRandom(`particulars ${seed}`);
   const pickPlace = placePicker(cityId);
-  for (let made = 0; made < count; made += 1) yield sampleListing(random, pickPlace(random));
+  for (let made = 0; made < count; made += 1) {
+    yield sampleListing(random, forParticulars, pickPlace(random));
+  }
 }

@@ -7,6 +7,7 @@ export const FLAGS = {
   low_price: 'Low price',
   many_listings: 'Many listings',
   suspect_text: 'Phone or brokerage',
+  unfair_condition: 'Religion, caste or diet',
 };
 
 /** Live and pending listings of one owner. The count is exact up to `countedUpTo`. */

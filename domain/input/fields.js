@@ -102,6 +102,10 @@ const NO_PIN = 'Place the pin on the map';
 export const latitude = z.number(NO_PIN).min(-90, NO_PIN).max(90, NO_PIN);
 export const longitude = z.number(NO_PIN).min(-180, NO_PIN).max(180, NO_PIN);
 
+/** A number, which a query string can only give as text. */
+export const fromQueryString = (number) =>
+  z.preprocess((value) => (value && typeof value === 'string' ? Number(value) : value), number);
+
 /** Zod's issues as `{ 'path.to.field': sentence }`, keeping the first for each field. */
 export function problemsByField(issues) {
   const entries = issues.flatMap(({ code, path, keys, message }) =>

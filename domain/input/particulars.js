@@ -59,7 +59,8 @@ const NIGHT = { from: 17, until: 5 };
 
 /** When a gate closes, as `HH:mm`. Gates close at night, so "10:30" is 22:30. */
 export function readNightTime(typed) {
-  const [, figure, minutes = '00', half] = CLOCK.exec(plain(typed).replace('midnight', '12')) ?? [];
+  const [, figure, minutes = '00', half] =
+    CLOCK.exec(plain(typed).replace(/(12 ?)?midnight/, '12')) ?? [];
   if (!figure || figure > 24) return { problem: 'Enter a time, such as 10:30 pm' };
   const isAfterNoon = half ? half === 'p' : figure % 12 >= NIGHT.until;
   const hour = figure > 12 ? figure % 24 : (figure % 12) + (isAfterNoon ? 12 : 0);

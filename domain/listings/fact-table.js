@@ -16,7 +16,7 @@ import { societyKey } from './societies.js';
  * @property {'kind' | 'place' | 'property' | 'terms' | 'features' | 'words' | 'photos'} section
  *   Where the form asks for it, and where pages show it.
  * @property {string | ((listing: object) => string)} [prompt] Its label above a box to fill in.
- * @property {object} [input] The `hint`, `placeholder` or `multiline` of that box.
+ * @property {object | ((listing: object) => object)} [input] That box's `hint` and other props.
  * @property {string} [icon]
  * @property {string} [unstated] How it reads when the owner has left it out.
  * @property {boolean} [isOnCard] Search results carry it.
@@ -182,7 +182,7 @@ export const FACT_TABLE = {
     ...value.count('room', { min: 1, max: 50 }),
     label: byType({ pg: 'Rooms in the PG' }, 'Rooms'),
     section: 'property',
-    input: { hint: 'Count the bedrooms' },
+    input: byType({ pg: {}, room: {} }, { hint: 'Count the bedrooms' }),
     icon: 'bed-outline',
     text: (rooms, { type, isStudio }) => (isStudio ? '1 RK' : roomsText(String(rooms), [type])),
     isOnCard: true,
@@ -226,11 +226,11 @@ export const FACT_TABLE = {
   },
   lengthFt: {
     ...value.feet(SIDES),
-    label: ({ widthFt }) => (widthFt ? 'Length × width' : 'Length'),
+    label: 'Dimensions',
     prompt: 'Length',
     section: 'property',
     icon: 'ruler-square',
-    text: (length, { widthFt }) => (widthFt ? `${length} × ${widthFt} ft` : `${length} ft`),
+    text: (length, { widthFt }) => (widthFt ? `${length} × ${widthFt} ft` : `${length} ft long`),
     types: ['plot'],
   },
   widthFt: {
@@ -245,6 +245,7 @@ export const FACT_TABLE = {
     ...value.area(),
     label: ({ type }) => (kinds.isLetByTheRoom(type) ? 'Room size' : 'Area'),
     section: 'property',
+    input: byType({ pg: { hint: 'The room on offer, not the whole PG' } }, {}),
     icon: 'vector-square',
     text: sizeText,
     isOnCard: true,
@@ -266,7 +267,10 @@ export const FACT_TABLE = {
     ...value.floor(FLOORS),
     label: 'Floor',
     section: 'property',
-    input: { placeholder: '0 for ground' },
+    input: ({ type }) =>
+      kinds.isCommercial(type)
+        ? { placeholder: '0 for ground, B for basement', inputMode: 'text' }
+        : { placeholder: '0 for ground' },
     icon: 'stairs',
     isOnCardIfStated: true,
     inViewFor: ['apartment', ...kinds.COMMERCIAL_TYPES],
@@ -413,7 +417,7 @@ export const FACT_TABLE = {
   },
   minMonths: {
     ...value.number('month', { min: 1, max: 120 }),
-    label: ({ type }) => (kinds.hasRooms(type) ? 'Shortest stay' : 'Shortest lease'),
+    label: ({ type }) => (type && !kinds.hasRooms(type) ? 'Shortest lease' : 'Shortest stay'),
     unit: 'months',
     section: 'terms',
     icon: 'calendar-range',

@@ -26,12 +26,19 @@ export const FREE_TEXTS = ALL_FACTS.filter(({ isFreeText }) => isFreeText);
 /** What an owner has written in those, such as the title. */
 export const freeTextsOf = (listing) => FREE_TEXTS.map(({ name }) => listing[name]).filter(Boolean);
 
+const NAMES = ALL_FACTS.filter(({ kind }) => kind === 'name');
+
+/** The names and references that an owner has typed, such as the society. */
+export const namesOf = (listing) => NAMES.map(({ name }) => listing[name]).filter(Boolean);
+
 export const appliesTo = ({ types, purposes }, { type, purpose }) =>
   (!types || types.includes(type)) && (!purposes || purposes.includes(purpose));
 
 /** Whether a type or purpose excludes it. One that a draft has yet to choose excludes nothing. */
 export const isRuledOut = ({ types, purposes }, { type, purpose }) =>
   !appliesTo({ types: type && types, purposes: purpose && purposes }, { type, purpose });
+
+export const isFoldedFor = ({ inViewFor }, type) => Boolean(inViewFor && !inViewFor.includes(type));
 
 export const blankOf = ({ isList }) => (isList ? [] : null);
 
@@ -50,6 +57,8 @@ export const isAlwaysStated = ({ required, types, purposes }) =>
 const worded = (words, listing) => (typeof words === 'function' ? words(listing) : words);
 
 export const factLabel = ({ label }, listing) => worded(label, listing);
+
+export const factInput = ({ input }, listing) => worded(input, listing);
 
 export const factPrompt = ({ prompt, label }, listing) => worded(prompt ?? label, listing);
 

@@ -2,18 +2,18 @@
 import { readAmount } from '../input/amounts.js';
 import { readWholeNumber } from '../input/typed-numbers.js';
 import { canonicalLocality } from '../localities.js';
-import { ALL_FACTS, byFact, suitedValue } from './facts.js';
+import { ALL_FACTS, FACTS, byFact, suitedValue } from './facts.js';
 import { contradictions, depositOf, listingDraftSchema, listingProblems } from './input.js';
 import { hasRooms } from './kinds.js';
 import { kindText } from './wording.js';
 
 const FIELDS = listingDraftSchema.shape;
 
-/** A fact's options that suit a type, and any that are chosen already. */
-export function optionsFor({ options, suiting }, type, chosen = []) {
+/** A fact's options that suit any of these types. */
+export function optionsFor({ options, suiting }, types) {
   if (!suiting) return options;
-  const offered = [...suiting(type), ...chosen];
-  return Object.fromEntries(offered.map((key) => [key, options[key]]));
+  const offered = types.flatMap((type) => suiting(type));
+  return Object.fromEntries(Object.entries(options).filter(([key]) => offered.includes(key)));
 }
 
 function formValueOf({ kind, isList, asTyped }, value = null) {
@@ -63,4 +63,18 @@ export function suggestTitle({ type, rooms, cityId, locality }) {
   if (!type || !place) return '';
   const kind = kindText({ type, rooms: hasRooms(type) ? readWholeNumber(rooms).value : null });
   return `${kind} in ${canonicalLocality(cityId, place)}`;
+}
+
+/** The answers with which a form starts, given some of a listing's own fields. */
+export function startingValuesOf(fields) {
+  const values = formValuesOf(fields);
+  return differences(formValuesOf({}), { ...values, title: values.title || suggestTitle(values) });
+}
+
+/** A plot's length times its width, or a blank until the form has both. */
+export function areaOfSides(values) {
+  const [length, width] = ['lengthFt', 'widthFt'].map(
+    (name) => FIELDS[name].safeParse(values[name]).data,
+  );
+  return length && width ? FACTS.areaSqft.asTyped(Math.round(length * width)) : '';
 }

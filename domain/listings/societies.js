@@ -48,3 +48,14 @@ export function societyKey(name) {
   );
   return evened(spelt.join('')).replace(LAST_VOWEL, '') || null;
 }
+
+const MOST_SUGGESTIONS = 8;
+
+/** Those of `names` that hold what has been typed so far, however it is spelt, in their order. */
+export function suggestSocieties(names, typed) {
+  const [key, letters] = [societyKey(typed) ?? '', wordsOf(typed).join('')];
+  // A word that is half typed, such as "Apartm", is not yet known for a filler.
+  const matches = (name) =>
+    societyKey(name)?.includes(key) || wordsOf(name).join('').includes(letters);
+  return names.filter(matches).slice(0, MOST_SUGGESTIONS);
+}

@@ -12,7 +12,7 @@ export const REPORT_REASONS = {
 };
 
 /** Those, and what the server reports by itself. */
-export const REPORT_KINDS = { ...REPORT_REASONS, edited_text: 'Phone or brokerage edited in' };
+export const REPORT_KINDS = { ...REPORT_REASONS, edited_text: 'Flagged text edited in' };
 
 /** These accuse a person, so they still need deciding once that person has deleted their account. */
 export const ACCUSATIONS = ['broker', 'scam', 'abuse'];

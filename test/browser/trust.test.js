@@ -41,7 +41,7 @@ test('a seeker reports a listing and a person, and staff take down, suspend, dis
   });
 
   const person = await open(staff, 'staff?queue=reports');
-  await person.sees('Phone or brokerage edited in');
+  await person.sees('Flagged text edited in');
   await person.look('trust-reports-queue');
   await person.press('Corner 2 BHK with a balcony');
   await person.sees('Their listing');

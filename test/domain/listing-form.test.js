@@ -68,10 +68,11 @@ test('answers that no longer apply are dropped, even unreadable ones', () => {
   assert.deepEqual(problems, {});
 });
 
-test('an amenity that is chosen stays on offer, so that it can be unchosen', () => {
-  const offered = (amenities) => optionsFor(FACTS.amenities, 'plot', amenities);
-  assert.equal(offered([]).lift, undefined);
-  assert.equal(offered(['lift']).lift, 'Lift');
+test('a type is offered only its own amenities, and keeps only those', () => {
+  assert.equal(optionsFor(FACTS.amenities, ['plot']).lift, undefined);
+  assert.equal(optionsFor(FACTS.amenities, ['plot', 'shop']).lift, 'Lift');
+  const { listing } = read({ type: 'plot', amenities: ['lift', 'garden'] });
+  assert.deepEqual(listing.amenities, ['garden']);
 });
 
 test('a deposit may be none, or so many months of a rent', () => {

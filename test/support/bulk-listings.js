@@ -5,6 +5,7 @@ import { publicPin } from '#domain/listings/sight.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { createRandom } from '../../dev/tools/random.js';
 import { localityColumns } from '../../server/features/listings/locality-columns.js';
+import { societyColumns } from '../../server/features/listings/societies.js';
 
 const ROWS_PER_INSERT = 5000;
 const OLDEST = 10 * DAY;
@@ -17,7 +18,7 @@ export function* listingBatches({ seed, count, now }) {
     const at = later(now, -random.int(0, OLDEST)).toISOString();
     rows.push(
       // With pins already rounded, every contender finds the same listings in a box.
-      Object.assign(sample, localityColumns(sample), publicPin(sample), {
+      Object.assign(sample, localityColumns(sample), societyColumns(sample), publicPin(sample), {
         id: crypto.randomUUID(),
         status: 'live',
         availableFrom: availableInDays ? addDays(istDate(now), availableInDays) : null,

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { groupDigits } from '#domain/basics/words.js';
 import { appliesTo, factPrompt } from '#domain/listings/facts.js';
+import { optionsFor } from '#domain/listings/form.js';
 import { RESIDENTIAL_TYPES, TYPES, isOfferedFor } from '#domain/listings/kinds.js';
 import { CATEGORIES, typesOfferedFor, withoutFilters } from '#domain/search/changes.js';
 import { choicesIn } from '#domain/search/comma-lists.js';
@@ -39,6 +40,10 @@ const formValuesOf = (search) => ({
 const typeOptionsFor = (purpose) =>
   Object.fromEntries(Object.entries(TYPES).filter(([type]) => isOfferedFor(type, purpose)));
 
+/** A filter with only the choices that suit these types: a plot has no lift. */
+const suitedTo = (types) => (filter) =>
+  filter.fact.suiting ? { ...filter, options: optionsFor(filter.fact, types) } : filter;
+
 function FiltersForm({ search, onApply }) {
   const form = useSchemaForm(searchSchema, formValuesOf(search));
   const { control } = form;
@@ -57,8 +62,12 @@ function FiltersForm({ search, onApply }) {
 
   const { locality, bbox } = search;
   const reset = () => form.reset(formValuesOf({ ...withoutFilters(search), locality, bbox }));
-  const unasked = BENEATH_TYPE.filter((filter) => !isAsked(filter));
-  const apply = form.submit((filters) => onApply({ ...filters, ...byParam(unasked, () => null) }));
+  const asked = BENEATH_TYPE.filter(isAsked).map(suitedTo(typesMeant));
+  const apply = form.submit((filters) => {
+    const offered = (name, { fact, options }) =>
+      fact.suiting ? filters[name]?.filter((key) => key in options) : filters[name];
+    onApply({ ...filters, ...byParam(BENEATH_TYPE, () => null), ...byParam(asked, offered) });
+  });
   const footer = (
     <View className="flex-row gap-2">
       <Button kind="quiet" title="Reset" onPress={reset} />
@@ -76,7 +85,7 @@ function FiltersForm({ search, onApply }) {
         label={types.length > 0 ? 'Type' : 'Type: any home'}
         options={typeOptionsFor(purpose)}
       />
-      {BENEATH_TYPE.filter(isAsked).map((filter) => (
+      {asked.map((filter) => (
         <FilterField
           key={filter.param}
           {...{ form, filter }}

@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { FLAGS, OWNER_LISTINGS } from '#domain/flags/rules.js';
-import { suspectPhrases } from '#domain/flags/text.js';
+import { suspectPhrases, unfairConditions } from '#domain/flags/text.js';
 import { REPORT_KINDS } from '#domain/reports/rules.js';
 import { users } from '../accounts/tables.js';
 import { listings } from '../listings/tables.js';
@@ -27,6 +27,7 @@ export const FLAG_FIELDS = {
     marketMid: z.number().nullable().describe('What similar listings ask, if the price is low'),
     ownerListingCount: z.int(),
     phrases: z.array(z.string()),
+    conditions: z.array(z.string()).describe('Words that set one of religion, caste or diet'),
   }),
 };
 
@@ -38,6 +39,7 @@ const IS_RAISED = {
   low_price: ({ marketMid }) => marketMid !== null,
   many_listings: ({ ownerListingCount }) => ownerListingCount > OWNER_LISTINGS.usualAtMost,
   suspect_text: ({ phrases }) => phrases.length > 0,
+  unfair_condition: ({ conditions }) => conditions.length > 0,
 };
 
 function countListingsOf({ db }, ownerIds) {
@@ -78,6 +80,7 @@ export async function withFlags(services, submitted) {
       marketMid: lowPrices.find(isAboutIt)?.marketMid ?? null,
       ownerListingCount: owners.find(({ id }) => id === listing.ownerId).count,
       phrases: suspectPhrases(listing),
+      conditions: unfairConditions(listing),
     };
     const flags = Object.keys(FLAGS).filter((flag) => IS_RAISED[flag](evidence));
     return { ...listing, flags, evidence };

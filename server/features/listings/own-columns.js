@@ -6,12 +6,10 @@ import {
   misplacedFacts,
 } from '#domain/listings/input.js';
 import { isCommercial } from '#domain/listings/kinds.js';
-import { societyKey } from '#domain/listings/societies.js';
 import { invalid } from '../../plumbing/errors.js';
 import { localityColumns } from './locality-columns.js';
+import { societyColumns } from './societies.js';
 import { inOwnersWords, textColumns } from './typed-text.js';
-
-export const societyColumns = ({ society }) => ({ societyKey: societyKey(society) });
 
 function refuseAny(problems) {
   if (Object.keys(problems).length > 0) throw invalid(problems);

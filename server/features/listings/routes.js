@@ -5,6 +5,7 @@ import { creating } from '../idempotency/creating.js';
 import { closeListing, deleteListing } from './closing.js';
 import { changeListing, createListing, replaceDraft, submitListing } from './posting.js';
 import { listingBody, listingShape, presentListing } from './shapes.js';
+import { listSocietiesNear } from './societies.js';
 import { listings } from './tables.js';
 
 export function listingRoutes(app, services) {
@@ -35,4 +36,20 @@ export function listingRoutes(app, services) {
     }),
   );
   app.post('/listings/:id/close', onListing(closeListing, 'Mark a listing rented or sold'));
+
+  app.get(
+    '/societies',
+    {
+      schema: {
+        summary: 'The societies of live listings near a place, nearest first',
+        querystring: z.strictObject({
+          cityId: field.cityId,
+          lat: field.fromQueryString(field.latitude),
+          lng: field.fromQueryString(field.longitude),
+        }),
+        response: { 200: z.object({ items: z.array(z.object({ name: z.string() })) }) },
+      },
+    },
+    async ({ query }) => ({ items: await listSocietiesNear(services, query) }),
+  );
 }

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { HOUR, later } from '#domain/basics/time.js';
 import { otherPartyId } from '#domain/enquiries/lifecycle.js';
-import { quotePhrases, suspectPhrases } from '#domain/flags/text.js';
+import { flaggedPhrases, quotePhrases } from '#domain/flags/text.js';
 import { REPORT_TARGET_HOURS } from '#domain/reports/rules.js';
 import { conflict, notAllowed, notFound } from '../../plumbing/errors.js';
 import { transaction } from '../../plumbing/services.js';
@@ -76,7 +76,7 @@ export const reportOtherParty = (services, reporter, enquiryId, complaint) =>
 /** Edited text goes live unverified, so staff hear of it. A listing has one such report open. */
 export async function reportEditedText(services, { listing, before }) {
   if (listing.status !== 'live') return;
-  const [known, phrases] = [before, listing].map(inOwnersWords).map(suspectPhrases);
+  const [known, phrases] = [before, listing].map(inOwnersWords).map(flaggedPhrases);
   if (phrases.every((phrase) => known.includes(phrase))) return;
   const { id: listingId, ownerId: userId, cityId } = listing;
   const [reason, note] = ['edited_text', `The edited text had ${quotePhrases(phrases)}.`];

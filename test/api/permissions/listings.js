@@ -52,6 +52,11 @@ export default [
     prepare: async ({ owner }) => ({ path: `/listings/${(await draftListing(owner)).id}/submit` }),
   },
   { route: 'POST /listings/:id/close', expect: publicButOwned(), prepare: onLiveListing('/close') },
+  {
+    route: 'GET /societies',
+    expect: signedIn(),
+    prepare: () => ({ path: '/societies?cityId=pune&lat=18.56&lng=73.78' }),
+  },
   { route: 'GET /me/listings', expect: signedIn() },
   { route: 'GET /me/listings/counts', expect: signedIn() },
   { route: 'GET /staff/listings', expect: staffOnly() },

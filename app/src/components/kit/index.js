@@ -18,6 +18,7 @@ export { Failure } from './Failure';
 export { Field, FieldError } from './Field';
 export { FieldPair, FieldSection } from './FieldGroups';
 export { Figure } from './Figure';
+export { Fold } from './Fold';
 export { Frosted } from './Frosted';
 export { BackButton, Header, TopBar } from './Header';
 export { HeaderButton } from './HeaderButton';

@@ -3,12 +3,14 @@ import { useDispatch } from 'react-redux';
 import { canMove } from '#domain/basics/lifecycle.js';
 import { listingProblems } from '#domain/listings/input.js';
 import { LISTING_LIFECYCLE, closingMoveOf } from '#domain/listings/lifecycle.js';
+import { similarTo } from '#domain/listings/similar.js';
 import { useDeleteListingMutation, useSubmitListingMutation } from '../../redux/api/listingsApi';
 import { workForgotten } from '../../redux/slices/postingSlice';
 import { withToast } from '../../services/toasts';
 import { useAvailability } from '../freshness/useAvailability';
 import { ActionSheet, useConfirm } from '../kit';
 import { SUBMIT_TITLES } from '../posting/submitTitles';
+import { useStartListing } from '../posting/useStartListing';
 import { useUnsavedWork } from '../posting/useUnsavedWork';
 
 const GIVING_UP_REOPENING = {
@@ -27,6 +29,7 @@ export function OwnListingActions({ listing, ...sheetProps }) {
   const [deleteListing] = useDeleteListingMutation();
   const { id, version, status, title, enquiryCount, canReopen } = listing;
   const { unsavedNote, openForm, unlessUnsaved } = useUnsavedWork(id);
+  const startListing = useStartListing();
   const { closingWords, keep, close } = useAvailability(listing);
   const can = (move) => canMove(LISTING_LIFECYCLE, status, move, 'owner');
   const isComplete = Object.keys(listingProblems(listing)).length === 0;
@@ -34,6 +37,11 @@ export function OwnListingActions({ listing, ...sheetProps }) {
   async function submit() {
     if (canReopen && !(await confirm(GIVING_UP_REOPENING))) return;
     await withToast(submitListing({ id, version }), 'Sent for verification');
+  }
+
+  function postSimilar() {
+    const { fields, firstAsked } = similarTo(listing);
+    return startListing(fields, firstAsked);
   }
 
   async function remove() {
@@ -60,6 +68,7 @@ export function OwnListingActions({ listing, ...sheetProps }) {
       title: closingWords.action,
       onPress: close,
     },
+    status !== 'draft' && { icon: 'copy', title: 'Post a similar one', onPress: postSimilar },
     status !== 'draft' && {
       icon: 'briefcase',
       title: 'Request management',

@@ -1,32 +1,66 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Chips, Field, Input } from '../kit';
+import { View } from 'react-native';
+import { Chip, Field, Input } from '../kit';
 
-const MOST_ON_A_CHIP = 5;
-const CHOICES = { 1: '1', 2: '2', 3: '3', 4: '4', 5: '5', more: 'More' };
+const FIGURES = ['0', '1', '2', '3', '4', '5'];
 
-/** A small number as chips. Unless it is required, pressing the chosen chip clears it. */
-export function CountField({ control, name, ...fieldProps }) {
+const Option = ({ isChosen, ...chipProps }) => (
+  <Chip role="radio" aria-checked={isChosen} isSelected={isChosen} {...chipProps} />
+);
+
+/**
+ * A small number as chips. Unless it is required, pressing the chosen chip clears it.
+ * @param {object} props Also takes Field's.
+ * @param {number} [props.least] The first chip's figure.
+ * @param {{ title: string, value: string, isChosen: boolean, onChange: (isChosen: boolean) => void }}
+ *   [props.special] A chip before the figures, which gives the count a value and says something more.
+ */
+export function CountField({ control, name, least = 1, special, ...fieldProps }) {
   const { label, isRequired } = fieldProps;
   const { field, fieldState } = useController({ control, name });
-  const [isTyped, setIsTyped] = useState(Boolean(field.value) && !(field.value in CHOICES));
-  const chosen = isTyped ? 'more' : field.value;
+  const figures = FIGURES.slice(least);
+  // Deleting the 2 of "12" must not take the box away.
+  const [lastTyped, setLastTyped] = useState(null);
+  const isTyped = field.value === lastTyped || !['', ...figures].includes(field.value ?? '');
+  const isSpecial = Boolean(special?.isChosen) && field.value === special.value;
+  const isChosen = (figure) => figure === field.value && !isTyped && !isSpecial;
 
-  function press(chip) {
-    const choice = chip === chosen && !isRequired ? '' : chip;
-    setIsTyped(choice === 'more');
-    field.onChange(choice === 'more' ? String(MOST_ON_A_CHIP + 1) : choice);
+  function set(value, { asTyped = false, asSpecial = false } = {}) {
+    setLastTyped(asTyped ? value : null);
+    if (special && special.isChosen !== asSpecial) special.onChange(asSpecial);
+    field.onChange(value);
   }
+
+  const pressMore = () =>
+    isTyped && !isRequired ? set('') : set(String(FIGURES.length), { asTyped: true });
 
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
-      <Chips label={label} options={CHOICES} value={chosen} onChange={press} />
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+        {special && (
+          <Option
+            title={special.title}
+            isChosen={isSpecial}
+            onPress={() => set(special.value, { asSpecial: true })}
+          />
+        )}
+        {figures.map((figure) => (
+          <Option
+            key={figure}
+            title={figure}
+            isChosen={isChosen(figure)}
+            onPress={() => set(isChosen(figure) && !isRequired ? '' : figure)}
+          />
+        ))}
+        <Option title="More" isChosen={isTyped} onPress={pressMore} />
+      </View>
       {isTyped && (
         <Input
           label={`Number of ${label.toLowerCase()}`}
           inputMode="numeric"
           value={field.value}
-          onChangeText={field.onChange}
+          onChangeText={(typed) => set(typed, { asTyped: true })}
           isInvalid={fieldState.invalid}
         />
       )}

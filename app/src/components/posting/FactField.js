@@ -1,41 +1,73 @@
-import { useWatch } from 'react-hook-form';
-import { factPrompt } from '#domain/listings/facts.js';
+import { memo } from 'react';
+import { useController } from 'react-hook-form';
+import { FACTS, appliesTo, factInput, factPrompt } from '#domain/listings/facts.js';
 import { optionsFor } from '#domain/listings/form.js';
-import { AmountField, ChipsField, DateField, DepositField, TextField } from '../kit';
+import { AmountField, Chips, DateField, DepositField, Field, Text, TextField } from '../kit';
 import { AreaField } from './AreaField';
 import { CountField } from './CountField';
+import { SocietyField } from './SocietyField';
 
-const Deposit = (props) => <DepositField rentName="price" {...props} />;
+/** Pressing the chosen chip takes the answer back. */
+const Choices = memo(function Choices({ control, name, fact, type, ...fieldProps }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field {...fieldProps} error={fieldState.error?.message}>
+      <Chips
+        label={fieldProps.label}
+        options={optionsFor(fact, [type])}
+        value={field.value}
+        onChange={(chosen) => field.onChange(chosen === field.value ? '' : chosen)}
+      />
+    </Field>
+  );
+});
 
-const CONTROLS = {
-  words: TextField,
-  name: TextField,
-  time: TextField,
-  number: TextField,
-  measure: TextField,
-  rupees: AmountField,
-  deposit: Deposit,
-  area: AreaField,
-  count: CountField,
-  date: DateField,
-};
-
-function Choices({ fact, type, ...fieldProps }) {
-  const { control, name } = fieldProps;
-  const chosen = useWatch({ control, name });
-  return <ChipsField {...fieldProps} options={optionsFor(fact, type, chosen)} />;
+function RoomsOrStudio(props) {
+  const { field } = useController({ control: props.control, name: 'isStudio' });
+  const studio = {
+    title: FACTS.isStudio.label,
+    value: '1',
+    isChosen: field.value === 'yes',
+    onChange: (isChosen) => field.onChange(isChosen ? 'yes' : ''),
+  };
+  return <CountField special={studio} {...props} />;
 }
 
-/** Asks an owner for one fact, of a listing whose `offer` is this type and purpose. */
-export function FactField({ control, fact, offer }) {
-  const fieldProps = {
+function Figure({ unit, ...props }) {
+  return <TextField suffix={unit && <Text color="muted">{unit}</Text>} {...props} />;
+}
+
+const text = (props) => <TextField {...props} />;
+
+const CONTROL_OF_KIND = {
+  words: text,
+  name: text,
+  time: text,
+  number: (props, { unit }) => <Figure inputMode="numeric" unit={unit} {...props} />,
+  measure: (props, { unit }) => <Figure inputMode="decimal" unit={unit} {...props} />,
+  rupees: (props) => <AmountField {...props} />,
+  deposit: (props) => <DepositField rentName="price" {...props} />,
+  area: (props) => <AreaField {...props} />,
+  count: (props, { limits }) => <CountField least={limits.min} {...props} />,
+  date: (props) => <DateField {...props} />,
+};
+
+/**
+ * Asks an owner for one fact, of a listing whose `offer` is this type and purpose.
+ * @param {boolean} [props.offersStudio] Whether the form has `isStudio`, for rooms to set.
+ */
+export function FactField({ control, fact, offer, offersStudio }) {
+  const props = {
     control,
     name: fact.name,
     label: factPrompt(fact, offer),
     isRequired: Boolean(fact.required),
-    ...fact.input,
+    ...factInput(fact, offer),
   };
-  if (fact.options) return <Choices fact={fact} type={offer.type} {...fieldProps} />;
-  const Control = CONTROLS[fact.kind];
-  return <Control {...fieldProps} />;
+  if (fact.options) return <Choices fact={fact} type={offer.type} {...props} />;
+  if (fact.name === 'society') return <SocietyField {...props} />;
+  if (fact.name === 'rooms' && offersStudio && appliesTo(FACTS.isStudio, offer)) {
+    return <RoomsOrStudio {...props} />;
+  }
+  return CONTROL_OF_KIND[fact.kind](props, fact);
 }

@@ -1,7 +1,9 @@
 import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { FREE_TEXTS } from '#domain/listings/facts.js';
+import { NEW_LISTING, selectWork } from '../../redux/slices/postingSlice';
 import { HiddenNumbersNotice } from '../common/listings/HiddenNumbersNotice';
 import { Button, Notice, Text, useConfirm } from '../kit';
 
@@ -17,8 +19,8 @@ export function StatusNotice({ listing: { status, rejectReason }, isFirstStep })
   if (status === 'live' && isFirstStep) {
     return (
       <Notice tone="info" title="This listing is live">
-        A new price, address, type, number of bedrooms or set of photos sends it back for
-        verification. So does a higher deposit or maintenance, or an area that differs by over 10%.
+        A new price, address, society, type, number of bedrooms or set of photos sends it back for
+        verification, as do higher charges and some other changes. We ask you before that happens.
       </Notice>
     );
   }
@@ -37,8 +39,13 @@ export function TypedNumbersNotice({ control }) {
   return <HiddenNumbersNotice texts={useDeferredValue(typed)} />;
 }
 
-export function ResumedNotice({ isNew, onDiscard }) {
+export function ResumedNotice({ id, onDiscard }) {
   const confirm = useConfirm();
+  const isNew = id === NEW_LISTING;
+  const isFilledIn = useSelector((state) => selectWork(state, id).isFilledIn);
+  const ofNewListing = isFilledIn
+    ? 'We filled in what we know. Change what differs.'
+    : 'Carry on where you left off';
 
   async function askToDiscard() {
     const isConfirmed = await confirm({
@@ -54,7 +61,7 @@ export function ResumedNotice({ isNew, onDiscard }) {
   return (
     <View className="flex-row items-center rounded-2xl bg-mint py-1 pl-4">
       <Text color="label" className="flex-1">
-        {isNew ? 'Carry on where you left off' : 'You have unsaved changes'}
+        {isNew ? ofNewListing : 'You have unsaved changes'}
       </Text>
       <Button
         kind="quiet"

@@ -74,11 +74,11 @@ function SteppedForm({ id, listing, onSaved, onDiscard }) {
         }
       >
         <StepContent>
-          {step === resumedStep && <ResumedNotice isNew={!listing.id} onDiscard={onDiscard} />}
+          {step === resumedStep && <ResumedNotice id={id} onDiscard={onDiscard} />}
           <StatusNotice listing={listing} isFirstStep={step === 0} />
           {step === 0 && <TypeStep form={form} isDraft={listing.status === 'draft'} />}
           {step === 1 && <LocationStep form={form} />}
-          {step === 2 && <DetailsStep control={form.control} listingId={listing.id} />}
+          {step === 2 && <DetailsStep form={form} listingId={listing.id} />}
           {step === 2 && <TypedNumbersNotice control={form.control} />}
           {step === 3 && <PhotosStep form={form} photos={photos} />}
         </StepContent>

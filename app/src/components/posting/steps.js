@@ -1,8 +1,8 @@
 import { factsIn } from '#domain/listings/facts.js';
 
 export const DETAILS = [
-  { title: 'The property', facts: factsIn('property') },
-  { title: 'Your terms', facts: factsIn('terms') },
+  { title: 'The property', more: 'More about the property', facts: factsIn('property') },
+  { title: 'Your terms', more: 'More terms', facts: factsIn('terms') },
   { title: 'What stands out', facts: factsIn('features', 'words') },
 ];
 

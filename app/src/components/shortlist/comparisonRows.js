@@ -1,6 +1,15 @@
 import { formatRupees, formatRupeesShort } from '#domain/basics/rupees.js';
 import { pricePerSqft, rentingCosts } from '#domain/listings/costs.js';
-import { FACTS, KEY_FACTS, factLabel, factText, factsIn } from '#domain/listings/facts.js';
+import {
+  FACTS,
+  KEY_FACTS,
+  appliesTo,
+  factLabel,
+  factText,
+  factsIn,
+  suitedValue,
+} from '#domain/listings/facts.js';
+import { isLetPerPerson } from '#domain/listings/kinds.js';
 import { statedText, totalText } from '../common/listings/wording';
 
 const isRental = ({ purpose }) => purpose === 'rent';
@@ -24,29 +33,39 @@ const rentalCharge = (fact) => ({
   text: (listing) => isRental(listing) && statedText(fact, listing),
 });
 
-const eachChoiceOf = ({ name, options }) =>
-  Object.entries(options).map(([key, label]) => ({
+const eachChoiceOf = (fact) =>
+  Object.entries(fact.options).map(([key, label]) => ({
     label,
-    text: (listing) => listing[name]?.includes(key) && 'Yes',
+    text: (listing) => suitedValue(fact, listing).includes(key) && 'Yes',
   }));
 
 /** `text` gives nothing where an aspect does not apply. The lowest `rank` is the best. */
 const ASPECTS = [
-  rentalCharge(FACTS.price),
+  {
+    ...aspectOf(FACTS.price),
+    text: (listing) =>
+      isRental(listing) &&
+      formatRupees(listing.price) + (isLetPerPerson(listing) ? ' per person' : ''),
+  },
   {
     ...aspectOf(FACTS.price, 'sale'),
     text: (listing) => !isRental(listing) && formatRupeesShort(listing.price),
     rank: ({ price }) => price,
   },
-  { ...aspectOf(FACTS.maintenance), text: (listing) => statedText(FACTS.maintenance, listing) },
+  {
+    ...aspectOf(FACTS.maintenance),
+    text: (listing) =>
+      appliesTo(FACTS.maintenance, listing) && statedText(FACTS.maintenance, listing),
+  },
   rentingTotal('monthly', 'Monthly total'),
   rentalCharge(FACTS.deposit),
   rentingTotal('moveIn', 'Cash to move in'),
   { ...aspectOf(FACTS.areaSqft), rank: ({ areaSqft }) => -areaSqft },
   {
     label: 'Per sq ft',
-    text: (listing) => formatRupees(pricePerSqft(listing)),
-    rank: pricePerSqft,
+    // One person's rent says nothing of an area that several share.
+    text: (listing) => !isLetPerPerson(listing) && formatRupees(pricePerSqft(listing)),
+    rank: (listing) => (isLetPerPerson(listing) ? NaN : pricePerSqft(listing)),
   },
   aspectOf(FACTS.type),
   ...KEY_FACTS.filter((fact) => fact !== FACTS.areaSqft).map((fact) => aspectOf(fact)),

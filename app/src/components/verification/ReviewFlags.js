@@ -24,6 +24,8 @@ const EXPLANATIONS = {
   many_listings: ({ ownerListingCount: count }) =>
     `This owner has ${count > countedUpTo ? `over ${countedUpTo}` : count} listings live or pending.`,
   suspect_text: ({ phrases }) => `The text has ${quotePhrases(phrases)}.`,
+  unfair_condition: ({ conditions }) =>
+    `The text has ${quotePhrases(conditions)}. A listing may not choose people by religion, caste or diet.`,
 };
 
 function PhotoPair({ pair: { url, otherUrl, otherListingId }, number }) {

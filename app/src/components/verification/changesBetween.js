@@ -1,8 +1,7 @@
 import { distanceKm } from '#domain/basics/geo.js';
 import { capitalise, groupDigits } from '#domain/basics/words.js';
 import { changedFields } from '#domain/listings/changes.js';
-import { ALL_FACTS, factLabel } from '#domain/listings/facts.js';
-import { statedText } from '../common/listings/wording';
+import { ALL_FACTS, factLabel, valueText } from '#domain/listings/facts.js';
 
 function photoChange({ photos: was }, { photos: now }) {
   const added = now.filter((url) => !was.includes(url)).length;
@@ -23,8 +22,8 @@ export function changesBetween(before, after) {
   const changed = new Set(changedFields(before, after));
   const valueChange = (fact) => ({
     label: factLabel(fact, after),
-    was: statedText(fact, before),
-    now: statedText(fact, after),
+    was: valueText(fact, before) ?? 'Not stated',
+    now: valueText(fact, after) ?? 'Not stated',
   });
   return [
     ...ALL_FACTS.filter(({ name, text }) => text && changed.has(name)).map(valueChange),

@@ -29,6 +29,7 @@ const listingsApi = addEndpoints([], (build) => {
       providesTags: ['MyListings'],
       extraOptions: { keepOffline: 1 },
     }),
+    nearbySocieties: build.query({ query: (params) => ({ url: '/societies', params }) }),
     createListing: write((data) => keyedPost('/listings', data)),
     changeListing: write(({ id, ...data }) => ({ method: 'PATCH', url: `/listings/${id}`, data })),
     submitListing: write(({ id, ...data }) => ({
@@ -51,5 +52,6 @@ export const {
   useListingQuery,
   useMyListingCountsQuery,
   useMyListingsInfiniteQuery,
+  useNearbySocietiesQuery,
   useSubmitListingMutation,
 } = listingsApi;

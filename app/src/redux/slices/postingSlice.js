@@ -14,6 +14,7 @@ import { createSlice, nanoid } from '@reduxjs/toolkit';
  * @property {object} edits The fields that differ from the saved listing, as typed.
  * @property {FormPhoto[] | null} photos Null while they are the saved ones.
  * @property {string[]} unreadable Names of picked files that were not photos.
+ * @property {boolean} [isFilledIn] It began with answers from elsewhere, such as another listing.
  * @property {string | null} [key] The idempotency key of a new listing, from its first try at saving.
  */
 
@@ -35,6 +36,11 @@ export const postingSlice = createSlice({
   reducers: {
     workChanged(works, { payload: { id, ...changes } }) {
       works[id] = { ...(works[id] ?? freshWork()), ...changes };
+    },
+    /** @param {{ payload: { step: number, edits: object, photos?: string[] } }} action */
+    newListingStarted(works, { payload: { photos, ...start } }) {
+      const copied = unlessSame(savedPhotosOf({ photos }), []);
+      works[NEW_LISTING] = { ...freshWork(), ...start, photos: copied, isFilledIn: true };
     },
     workForgotten(works, { payload: id }) {
       delete works[id];
@@ -73,6 +79,7 @@ export const postingSlice = createSlice({
 });
 
 export const {
+  newListingStarted,
   photoChanged,
   photoPlaced,
   photoWasUnreadable,

@@ -22,7 +22,14 @@ const othersListingsIn = (table) => ({
     ),
 });
 
-const withoutWorkings = allBut('ownerId', 'version', 'localityKey', 'localityFamilyKey', 'vouched');
+const withoutWorkings = allBut(
+  'ownerId',
+  'version',
+  'localityKey',
+  'localityFamilyKey',
+  'societyKey',
+  'vouched',
+);
 
 const ownListing = ({ typedText, approved, ...listing }) => ({
   ...withoutWorkings(listing),
