@@ -1,10 +1,10 @@
 import { noticeKinds } from './entries.js';
-import { DIGITS, EXACT, INSTANT, TEXT } from './values.js';
+import { EXACT, INSTANT, TEXT, UPI_ENDING } from './values.js';
 
 export const UPI_NOTICES = noticeKinds(
   {
     topic: 'security',
-    values: { last4: DIGITS, dueAt: INSTANT, link: EXACT, reason: TEXT },
+    values: { last4: UPI_ENDING, dueAt: INSTANT, link: EXACT, reason: TEXT },
     opens: () => ['Payouts'],
   },
   {
@@ -49,12 +49,12 @@ export const UPI_NOTICES = noticeKinds(
       opens: ({ tenancyId }) => ['Tenancy', { id: tenancyId }],
       title: 'Your landlord has a new UPI ID',
       body: 'The UPI ID of {person} now ends in {last4}. Check it with them before you pay.',
-      sms: "Your landlord's UPI ID now ends in {last4}. Check it with them before you pay rent.",
+      sms: 'The UPI ID of your landlord, {person}, now ends in {last4}. Check it with them before you pay rent.',
       variants: {
         waiting: {
           title: 'Your landlord’s UPI ID may change',
           body: 'From {dueAt}, rent for {person} is due to go to the UPI ID ending in {last4}. Check that they know of it.',
-          sms: "We have been asked to change your landlord's UPI ID from {dueAt}. Check that they know of it.",
+          sms: 'We have been asked to change the UPI ID of your landlord, {person}, from {dueAt}. Check that they know of it.',
         },
         stopped: {
           title: 'Your landlord’s UPI ID is not changing',
@@ -64,7 +64,7 @@ export const UPI_NOTICES = noticeKinds(
         removed: {
           title: 'Your landlord’s UPI ID was removed',
           body: 'Send no more rent for {person} to the UPI ID ending in {last4}.',
-          sms: 'Send no more rent to the UPI ID ending in {last4}. Ask your landlord how to pay.',
+          sms: 'Send no more rent to the UPI ID ending in {last4}. Ask your landlord, {person}, how to pay.',
         },
       },
     },

@@ -12,6 +12,8 @@ import { harmlessWords } from '../sms/variables.js';
 export const TEXT = { say: String, inSms: (words) => harmlessWords(String(words)) };
 /** Digits of our own, such as the last four of an account. */
 export const DIGITS = { say: String };
+/** Its owner typed it, so a text leaves out what could be taken for a link or a number to call. */
+export const UPI_ENDING = { say: String, inSms: (end) => /[\w-]{0,4}@[a-z]+$/.exec(end)?.[0] };
 export const COUNT = { say: groupDigits };
 /** A code or a link of our own. */
 export const EXACT = { say: String, isExact: true };

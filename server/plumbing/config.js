@@ -1,5 +1,6 @@
 import path from 'node:path';
 import * as z from 'zod';
+import { MAX_PUBLIC_URL_LENGTH } from '#domain/sms/links.js';
 import { SetupError } from './errors.js';
 
 const commaList = (item) =>
@@ -30,6 +31,10 @@ const settings = z.object({
       error: 'the address at which users reach the server, such as https://chaabi.example',
     })
     .transform((url) => new URL(url).origin)
+    .refine(
+      (origin) => origin.length <= MAX_PUBLIC_URL_LENGTH,
+      `at most ${MAX_PUBLIC_URL_LENGTH} characters long, to fit in a text`,
+    )
     .optional(),
   SMS_MODULE: z.string().optional(),
   SMS_DAILY_LIMIT: z.coerce

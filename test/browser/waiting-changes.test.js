@@ -38,7 +38,7 @@ test('a change appears on another device’s Home, which stops it', async () => 
 test('the text’s link stops a change without signing in, but only at a tap', async () => {
   const client = await server.signIn();
   await ASK_FOR.number(server, client);
-  const person = await open(server.nobody, `stop/${(await stopLinkTo(server, client)).key}`);
+  const person = await open(server.nobody, `stop?k=${(await stopLinkTo(server, client)).key}`);
   await person.sees('Your account is about to move to a new number');
   await person.look('changes-link');
   assert.equal((await client.get('/me/changes')).changes.length, 1);

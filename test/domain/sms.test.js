@@ -11,7 +11,7 @@ import {
   templateNameOf,
   templateNamed,
 } from '#domain/notices/sms-templates.js';
-import { LISTING, LOCALITY, PERSON, RUPEES, TEXT } from '#domain/notices/values.js';
+import { LISTING, LOCALITY, PERSON, RUPEES, TEXT, UPI_ENDING } from '#domain/notices/values.js';
 import { SMS_LIMITS, VARIABLE, isPlain } from '#domain/sms/limits.js';
 import {
   MAX_PUBLIC_URL_LENGTH,
@@ -121,6 +121,9 @@ test('values read well in a text', () => {
   const house = (locality) => ({ type: 'house', rooms: 3, locality });
   for (const [kind, value, expected] of [
     [RUPEES, 125000, 'Rs 1,25,000'],
+    [UPI_ENDING, '3210@ybl', '3210@ybl'],
+    [UPI_ENDING, 't.co@ybl', 'co@ybl'],
+    [UPI_ENDING, 'me@call9123456789', '(see the app)'],
     [PERSON, { name: 'K.S. Rao' }, 'K S Rao'],
     [PERSON, { name: 'Zoë D’Souza' }, "Zoe D'Souza"],
     [PERSON, { name: 'Lakshminarayanan Venkatasubramanian Iyer' }, 'Lakshminarayanan'],

@@ -12,8 +12,8 @@ import { useProfileQuery } from '../redux/api/accountApi';
 import { restoreSession } from '../redux/session';
 import { selectIsSignedIn, selectUser } from '../redux/slices/sessionSlice';
 import { AccountStack } from './AccountStack';
-import { linking } from './linking';
 import { useAppFonts } from './useAppFonts';
+import { useLinks } from './useLinks';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -27,6 +27,7 @@ export function Navigation() {
   const user = useSelector(selectUser);
   const profile = useProfileQuery(undefined, { skip: !isRestored || !isSignedIn });
   const isReady = useAppFonts() && isRestored;
+  const links = useLinks(user);
   useConnectionWatch();
   useSignOutDelivery({ skip: !isRestored });
 
@@ -47,7 +48,7 @@ export function Navigation() {
   }
   return (
     <UserContext key={user?.id} value={user}>
-      <NavigationContainer linking={linking} theme={THEME} documentTitle={DOCUMENT_TITLE}>
+      <NavigationContainer {...links} theme={THEME} documentTitle={DOCUMENT_TITLE}>
         <SheetProvider>
           <FreshCodeProvider>
             <AccountStack user={user} />

@@ -5,7 +5,8 @@ import { PAGES, TABS } from './routes';
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 export const linking = {
-  prefixes: [createURL('/')],
+  // The system hands over web links only for the host that the build names.
+  prefixes: [createURL('/'), 'https://*/app'],
   config: {
     // On the web the API has the root, and the app lives beneath it.
     ...(Platform.OS === 'web' && { path: 'app' }),

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { isIP } from 'node:net';
 import { SECOND } from '#domain/basics/time.js';
+import { SMS_TEMPLATES } from '#domain/notices/sms-templates.js';
 import { AdapterError } from '../../plumbing/adapter-calls.js';
 import { withDeadline } from '../../plumbing/deadline.js';
 import { SetupError } from '../../plumbing/errors.js';
@@ -16,13 +18,34 @@ const ask = (adapter, method, ...question) =>
     );
   });
 
-export async function checkSms(config) {
-  const sms = await loadSms(config);
+async function trySmsKey(sms, { smsModule }) {
   if (!sms.check) {
-    return [note(`${config.smsModule} loads. Give it a check() to have its key tried as well.`)];
+    return note(`${smsModule} loads. Give it a check() to have its key tried as well.`);
   }
   await ask(sms, 'check');
-  return [fine(`${config.smsModule} loads, and its check() passes.`)];
+  return fine(`${smsModule} loads, and its check() passes.`);
+}
+
+function checkTemplates({ templates }) {
+  if (!templates) {
+    return note('Give the adapter a list of its registered templates to have that checked.');
+  }
+  const missing = SMS_TEMPLATES.map(({ name }) => name).filter((name) => !templates.includes(name));
+  return missing.length > 0
+    ? fault(`Register these from chaabi sms-templates, and add them: ${missing.join(', ')}.`)
+    : fine(`It has all ${SMS_TEMPLATES.length} templates.`);
+}
+
+function checkLinks({ publicUrl }) {
+  if (!publicUrl) return note('Set PUBLIC_URL, or texts will have no links.');
+  return isIP(new URL(publicUrl).hostname.replace(/[[\]]/g, ''))
+    ? note('Carriers drop a text that links to an IP address; give PUBLIC_URL a domain name.')
+    : fine(`Texts link to ${publicUrl}, which your carrier must have whitelisted.`);
+}
+
+export async function checkSms(config) {
+  const sms = await loadSms(config);
+  return [await trySmsKey(sms, config), checkTemplates(sms), checkLinks(config)];
 }
 
 /** Asks after a payment that was never made, which tries the key and moves no money. */

@@ -1,6 +1,7 @@
-import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
 import { DAY, later } from '#domain/basics/time.js';
 import { noticeText } from '#domain/notices/catalogue.js';
+import { NOTICE_KEY, idsWithKey } from '#domain/sms/links.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { purgeRows } from '../../plumbing/db/purge.js';
 import { notFound } from '../../plumbing/errors.js';
@@ -19,10 +20,15 @@ const worded = (notice) => ({
 
 const unreadBy = (userId) => and(eq(notifications.userId, userId), isNull(notifications.readAt));
 
-export async function listNotifications({ db }, userId, query) {
+/** A link that was cut short, or typed in wrongly, finds nothing. */
+const hasKey = (key) =>
+  NOTICE_KEY.test(key) ? between(notifications.id, ...idsWithKey(key)) : sql`false`;
+
+export async function listNotifications({ db }, userId, { key, ...query }) {
+  const where = and(eq(notifications.userId, userId), key === undefined ? undefined : hasKey(key));
   const { items, nextPage } = await pageOf(
     selectNotices(db),
-    { where: eq(notifications.userId, userId), by: { position: notifications.position } },
+    { where, by: { position: notifications.position } },
     query,
   );
   return { items: items.map(worded), nextPage };

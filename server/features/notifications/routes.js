@@ -27,7 +27,13 @@ export function notificationRoutes(app, services) {
     {
       schema: {
         summary: 'The inbox, newest first',
-        querystring: pageQuery,
+        querystring: pageQuery.extend({
+          key: z
+            .string()
+            .max(100)
+            .optional()
+            .describe("Only the one with this `k` in its text's link"),
+        }),
         response: { 200: listOf(notificationShape) },
       },
     },

@@ -50,6 +50,11 @@ export const VIEWS = [
     { route: 'Thread', of: 'enquiry', filled: 'It is. Who would be staying?' },
     { route: 'Inbox', filled: /quote/i, empty: 'Nothing new' },
     { route: 'Notice', of: 'notice', filled: 'Loan request sent' },
+    {
+      route: 'LinkedNotice',
+      params: { k: 'bbbbbbbb' },
+      filled: 'This update is not in your inbox',
+    },
     { route: 'Calculator', filled: 'Calculate', needsNoServer: true },
     { route: 'Rewards', filled: 'Cashback earned', empty: 'No cashback yet' },
     { route: 'Pay', filled: 'Sample Landlord', empty: /^Whoever you pay is saved/ },

@@ -15,9 +15,10 @@ export const server = driveLocalServer(process.env.EXPO_PUBLIC_API_URL);
 
 export const staff = createClient(server.url, process.env.STAFF_TOKEN);
 
-/** Starts the app with whatever the phone has stored, at a screen's link. */
+/** Starts the app with whatever the phone has stored, at a screen's path or a web link. */
 export function relaunch(screenPath = '') {
-  Linking.getInitialURL.mockResolvedValue(`chaabi://${screenPath}`);
+  const link = screenPath.startsWith('https:') ? screenPath : `chaabi://${screenPath}`;
+  Linking.getInitialURL.mockResolvedValue(link);
   return render(<App />, { wrapper: CountingCommits });
 }
 

@@ -1,6 +1,7 @@
 import { addEndpoints, pagedList } from './api';
 
 export const {
+  useLinkedNotificationsQuery,
   useNotificationQuery,
   useNotificationsInfiniteQuery,
   useReadAllNotificationsMutation,
@@ -15,6 +16,9 @@ export const {
   notification: build.query({
     query: (id) => `/notifications/${id}`,
     extraOptions: { keepOffline: 5 },
+  }),
+  linkedNotifications: build.query({
+    query: (key) => ({ url: '/notifications', params: { key } }),
   }),
   unreadNotifications: build.query({
     query: () => '/notifications/unread',
