@@ -40,11 +40,11 @@ export const NOTICES = {
 };
 
 /** The variant of a notice that was stored as finished words. */
-const VERBATIM = {
+export const VERBATIM = {
   values: { title: TEXT, body: TEXT },
   title: '{title}',
   body: '{body}',
-  sms: '{title}. {body}',
+  sms: 'There is news for you in your inbox: {title}.',
 };
 
 function entryOf({ kind, variant }) {
@@ -68,9 +68,9 @@ export function valuesToStore(notice) {
 }
 
 /**
- * A stored notice's title, body or SMS.
+ * A stored notice's title or body.
  * @param {{ kind: string, variant?: string | null, values: object, person?: object }} notice
- * @param {'title' | 'body' | 'sms'} part
+ * @param {'title' | 'body'} part
  */
 export function noticeText(notice, part) {
   const entry = entryOf(notice);

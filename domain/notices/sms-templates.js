@@ -1,9 +1,9 @@
 import { SIGN_IN } from '../accounts/accounts.js';
 import { formatDuration } from '../basics/time.js';
 import { VARIABLE } from '../sms/limits.js';
-import { NOTICES } from './catalogue.js';
+import { NOTICES, VERBATIM } from './catalogue.js';
 import { PLACEHOLDER } from './sentences.js';
-import { COUNT, EXACT, PERSON, TEXT } from './values.js';
+import { COUNT, EXACT, PERSON } from './values.js';
 
 /**
  * @typedef {object} SmsTemplate
@@ -48,10 +48,7 @@ export const SMS_TEMPLATES = [
     linksTo: 'inbox',
   }),
   // For a notice that was stored as finished words, and was still to be texted at an upgrade.
-  alert('earlier_notice', {
-    sms: 'There is news for you in your inbox: {title}.',
-    values: { title: TEXT },
-  }),
+  alert('earlier_notice', VERBATIM),
   ...Object.entries(NOTICES).flatMap(templatesOfKind),
 ];
 

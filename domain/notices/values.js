@@ -29,7 +29,7 @@ function briefListingName(listing) {
   if (!locality) return kind;
   const name = listingName({ ...listing, locality });
   return name.length > SMS_LIMITS.valueLength
-    ? `${kind.replace(/BHK .+/, 'BHK')} in ${locality}`
+    ? `${kind.replace(/(BHK|RK) .+/, '$1')} in ${locality}`
     : name;
 }
 

@@ -1,3 +1,4 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { PAGES, TABS } from './routes';
@@ -6,7 +7,9 @@ const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [n
 
 export const linking = {
   // The system hands over web links only for the host that the build names.
-  prefixes: [createURL('/'), 'https://*/app'],
+  prefixes: [createURL('/'), 'https://*'],
+  getStateFromPath: (path, config) =>
+    getStateFromPath(Platform.OS === 'web' ? path : path.replace(/^\/app\//, '/'), config),
   config: {
     // On the web the API has the root, and the app lives beneath it.
     ...(Platform.OS === 'web' && { path: 'app' }),

@@ -1,4 +1,4 @@
-import { getStateFromPath, useNavigationContainerRef } from '@react-navigation/native';
+import { useNavigationContainerRef } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { isOnboarded } from '#domain/accounts/accounts.js';
 import { linking } from './linking';
@@ -14,7 +14,7 @@ export function useLinks(user) {
 
   return useMemo(() => {
     function readLink(path, config) {
-      const state = getStateFromPath(path, config);
+      const state = linking.getStateFromPath(path, config);
       const route = state?.routes.at(-1);
       if (!isMember && KEPT_THROUGH_SIGN_IN.includes(route?.name)) waiting.current = route;
       return state;
