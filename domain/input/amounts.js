@@ -11,6 +11,9 @@ const MULTIPLIERS = [
   [/^(crs?|crores?|karo[dr]e?|करोड\u093c?)$/, CRORE],
 ];
 
+/** 1,00,000 for "lakh". Nothing for a word that is no unit. */
+export const rupeesPerUnit = (unit) => factorOf(unit, MULTIPLIERS);
+
 const CURRENCY = String.raw`₹|rs\.?|inr|rupees?|रुप(?:ये|ए|या)|रु\.?`;
 const A_MONTH = String.raw`(?:\/ ?|per |a )(?:months?|mon|mth|mo|m)\.?|p\.? ?\/?m\.?|monthly|(?:\/ ?|प्रति ?)?(?:माह|महीन[ाे])`;
 const BEFORE_AMOUNT = new RegExp(`^(?:${CURRENCY}):? ?`);
@@ -26,7 +29,7 @@ function readPart(text) {
   const { problem, number, decimals, unit } = splitQuantity(text, '25,000 or 1.25 lakh');
   if (problem) return { problem };
   if (!unit && decimals.length === 3) return AMBIGUOUS_POINT;
-  const multiplier = factorOf(unit, MULTIPLIERS);
+  const multiplier = rupeesPerUnit(unit);
   if (!multiplier) return { problem: 'Write the amount in rupees, k, lakh or crore' };
   return { rupees: number * multiplier, multiplier };
 }

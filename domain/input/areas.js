@@ -7,7 +7,7 @@ const SQFT_PER_SQM = 10.7639;
 
 const SQFT_PER_UNIT = [
   [/^((sqr?|square)?(fts?|feet|foot)|sft|sf|ft2|(वर्ग)?फ\u093c?[ुी]ट)$/, 1],
-  [/^((sqr?|square)?(yr?ds?|yards?)|ga[jz]|yd2|(वर्ग)?गज\u093c?)$/, 9],
+  [/^((sqr?|square)?(yr?ds?|yards?)|syds?|ga[jz]|yd2|(वर्ग)?गज\u093c?)$/, 9],
   [/^((sqr?|square)(m|mts?|mtrs?|met(er|re)s?)|m2|वर्गमीटर)$/, SQFT_PER_SQM],
   [/^cents?$/, 435.6],
   [/^gunth?(as?|e)$/, 1089],
@@ -15,6 +15,9 @@ const SQFT_PER_UNIT = [
   [/^(acres?|एकड\u093c?)$/, 43_560],
   [/^hectares?$/, 10_000 * SQFT_PER_SQM],
 ];
+
+/** 9 for "sqyd" or "gaj". Nothing for a word that is no unit. */
+export const sqftPerUnit = (unit) => factorOf(unit, SQFT_PER_UNIT);
 
 const REGIONAL_UNIT =
   /^(bigh[ae]|biswa|marl[ae]|kanal|kat+ha|cottah|dhur|ankanam|बीघा|मरला|कनाल)s?$/;
@@ -33,7 +36,7 @@ function readSides(sides, chosenUnit) {
   if (unreadable) return unreadable;
   const units = [one.unit, other.unit].filter(Boolean);
   const factors = new Set(units.map((unit) => factorOf(unit, SQFT_BY_UNIT_OF_SIDE)));
-  const [factor] = units.length > 0 ? factors : [factorOf(chosenUnit, SQFT_PER_UNIT)];
+  const [factor] = units.length > 0 ? factors : [sqftPerUnit(chosenUnit)];
   if (!factor || factors.size > 1) return { problem: 'Give both sides in feet, as in 30x40' };
   return { value: Math.round(one.number * other.number * factor) };
 }
@@ -55,12 +58,12 @@ export function readArea(typed, chosenUnit = 'sqft') {
   const { problem, number, decimals, unit } = splitQuantity(text, '1,200');
   if (problem) return { problem };
   if (REGIONAL_UNIT.test(unit)) return { problem: DIFFERS_BY_REGION };
-  const sqftPerUnit = factorOf(unit || chosenUnit, SQFT_PER_UNIT);
-  if (!sqftPerUnit) return { problem: 'Give the area in sq ft, sq yd or sq m' };
+  const factor = sqftPerUnit(unit || chosenUnit);
+  if (!factor) return { problem: 'Give the area in sq ft, sq yd or sq m' };
   // Deeds give metres to three decimals. Nobody does so for feet, nor sells 1.200 sq m.
-  const mayMeanThousands = sqftPerUnit === 1 || (number < 10 && sqftPerUnit <= SQFT_PER_SQM);
+  const mayMeanThousands = factor === 1 || (number < 10 && factor <= SQFT_PER_SQM);
   if (decimals.length === 3 && mayMeanThousands) return AMBIGUOUS_POINT;
-  return { value: Math.round(number * sqftPerUnit) };
+  return { value: Math.round(number * factor) };
 }
 
 const CITIES_BY_UNIT = {

@@ -1,0 +1,82 @@
+import { LAKH } from '../../basics/rupees.js';
+import { depositInRupees } from '../../input/deposits.js';
+import { agreed, find } from '../../vocabulary/patterns.js';
+
+/** @typedef {import('./amounts.js').Amount} Amount */
+
+// With nothing to say what it is, an amount over this is a price, and one under it a rent.
+const DEAREST_UNLABELLED_RENT = 5 * LAKH;
+// A smaller number may be an area that has lost its unit.
+const SMALLEST_UNMARKED_PRICE = 3000;
+
+const isSum = ({ months, perSqft, period }) =>
+  months === undefined && !perSqft && period !== 'other';
+const rupeesOf = (amounts) => amounts.map(({ rupees }) => rupees);
+const charged = (amounts, ...charges) => amounts.filter(({ charge }) => charges.includes(charge));
+
+/** PIN codes, years and door numbers are seldom round. */
+const looksLikePrice = ({ rupees, isMoney, period }) =>
+  isMoney || period || (rupees >= SMALLEST_UNMARKED_PRICE && rupees % 100 === 0);
+
+/** @param {Amount[]} amounts */
+export function readPurpose(terms, amounts) {
+  const sums = amounts.filter(isSum);
+  const asked = charged(sums, 'price', undefined).filter(
+    (sum) => sum.rupees && looksLikePrice(sum),
+  );
+  const hintOf = ({ rupees, period }) =>
+    period || rupees <= DEAREST_UNLABELLED_RENT ? 'rent' : 'sale';
+  const hints = [...charged(sums, 'rent').map(() => 'rent'), ...asked.map(hintOf)];
+  const said = find(terms, '[purpose]');
+  const weakHints = [
+    ...charged(amounts, 'deposit').map(() => 'rent'),
+    ...find(terms, '[ownership]').map(() => 'sale'),
+  ];
+  return agreed(said) ?? agreed(hints, said, weakHints);
+}
+
+function priceOf(amounts, { purpose, limits, offersSeveral, exactSqft }) {
+  const { min, max } = limits[purpose];
+  const isRent = purpose === 'rent';
+  const sums = amounts.filter(
+    (amount) =>
+      isSum(amount) &&
+      (isRent || !amount.period) &&
+      (amount.rupees === null || (amount.rupees >= min && amount.rupees <= max)),
+  );
+  const unlabelled = charged(sums, undefined).filter(looksLikePrice);
+  const surestFirst = [
+    charged(sums, isRent ? 'rent' : 'price'),
+    [...charged(sums, 'price'), ...unlabelled.filter(({ period }) => period)],
+    unlabelled.filter(({ rupees }) => !isRent || rupees <= DEAREST_UNLABELLED_RENT),
+  ].map(rupeesOf);
+  if (surestFirst.flat().length > 0) {
+    return offersSeveral ? agreed(surestFirst.flat()) : agreed(...surestFirst);
+  }
+  const rates = charged(amounts, 'price', isRent ? 'rent' : 'price', undefined).filter(
+    ({ perSqft }) => perSqft,
+  );
+  const rate = agreed(rates.map(({ rupees, perSqft }) => rupees && rupees / perSqft));
+  return rate && exactSqft && Math.round(rate * exactSqft);
+}
+
+/**
+ * @param {Amount[]} amounts
+ * @param {{ purpose?: string, limits: object, offersSeveral: boolean, exactSqft?: number }} ad
+ *   `limits` are those of a price, by purpose.
+ */
+export function readMoney(amounts, ad) {
+  const price = ad.purpose && priceOf(amounts, ad);
+  const inRupees = ({ rupees, months }) =>
+    months ? depositInRupees({ months }, price).value : rupees;
+  return {
+    price,
+    deposit: agreed(
+      charged(amounts, 'deposit')
+        .filter(({ perSqft }) => !perSqft)
+        .map(inRupees),
+    ),
+    maintenance: agreed(rupeesOf(charged(amounts, 'maintenance').filter(isSum))),
+    minMonths: agreed(charged(amounts, 'stay').map(({ months }) => months)),
+  };
+}

@@ -1,0 +1,71 @@
+// The words that people use of property, in English, Hinglish and Hindi. To teach the app another,
+// add it to a list in words/.
+import { GRAMMAR } from './words/grammar.js';
+import { MONEY } from './words/money.js';
+import { PLACES } from './words/places.js';
+import { PROPERTY } from './words/property.js';
+
+/**
+ * Each sense has a list of spellings, divided by commas, or a list for each of its values. Capitals,
+ * spaces, hyphens, a plural's "s" and a nukta make no difference. A spelling may have several
+ * senses, and the longest one wins: "club house" is no house.
+ * @typedef {Record<string, string | Record<string, string>>} Words
+ *
+ * @typedef {Record<string, string | number | true>} Senses Such as `{ type: 'house' }`.
+ */
+
+const SHORTEST_PLURAL = 4;
+const SHORTEST_RESPACED = 5;
+
+/** What the spellings of one phrase have in common. A short one keeps its spaces: "in C" is not "inc". */
+export function keyOf(written) {
+  const plain = written
+    .toLowerCase()
+    .replace(/\u093c/g, '')
+    .replace(/\u0901/g, '\u0902');
+  const unspaced = plain.replace(/ /g, '');
+  return unspaced.length < SHORTEST_RESPACED && /^[a-z ]+$/.test(plain) ? plain : unspaced;
+}
+
+// A line break is a spelling too, when it stands alone.
+const spellingsIn = (list) =>
+  list.split(',').map((spelling) => keyOf(spelling.normalize('NFKC').trim() || '\n'));
+
+function gather(words) {
+  const byKey = new Map([[',', { comma: true }]]);
+  const add = (list, senses) =>
+    spellingsIn(list).forEach((key) => byKey.set(key, { ...byKey.get(key), ...senses }));
+  for (const [sense, lists] of Object.entries(words)) {
+    if (typeof lists === 'string') add(lists, { [sense]: true });
+    else {
+      for (const [value, list] of Object.entries(lists)) {
+        add(list, { [sense]: /^\d/.test(value) ? Number(value) : value });
+      }
+    }
+  }
+  return byKey;
+}
+
+const openingsOf = (key) => Array.from(key, (_, length) => key.slice(0, length));
+
+let index;
+
+/** Built on first use, since most visits read no ad. */
+function vocabulary() {
+  if (!index) {
+    const byKey = gather({ ...GRAMMAR, ...MONEY, ...PLACES, ...PROPERTY });
+    const unspaced = [...byKey.keys()].map((key) => key.replace(/ /g, ''));
+    index = { byKey, openings: new Set(unspaced.flatMap(openingsOf)) };
+  }
+  return index;
+}
+
+/** Whether a longer spelling starts with this key. */
+export const opensPhrase = (key) => vocabulary().openings.has(key.replace(/ /g, ''));
+
+/** @returns {Senses | undefined} */
+export function sensesOf(key) {
+  const { byKey } = vocabulary();
+  const mayBePlural = key.length >= SHORTEST_PLURAL && key.endsWith('s');
+  return byKey.get(key) ?? (mayBePlural ? byKey.get(key.slice(0, -1)) : undefined);
+}

@@ -1,0 +1,86 @@
+import { plainDigits, splitQuantity } from '../input/typed-numbers.js';
+import { withQuantities } from './quantities.js';
+import { keyOf, opensPhrase, sensesOf } from './senses.js';
+
+/**
+ * A word, a phrase of the vocabulary, a quantity or a mark.
+ * @typedef {object} Term
+ * @property {string} written
+ * @property {import('./senses.js').Senses} is A word that the vocabulary lacks is `unknown`.
+ * @property {boolean} isJoined No space parts it from the term before.
+ */
+
+const NUMBER = String.raw`(?:\d{1,3}(?:,\d{2,3}){0,3},\d{3}(?!\d)|\d+)(?:\.\d+)?`;
+const WORD = String.raw`\p{L}[\p{L}\p{M}]*`;
+// A star counts only between figures: elsewhere it is WhatsApp's mark for bold.
+const MARK = String.raw`\/[-=]|[\n.,;:!?|।()+&@₹/=×–—-]|(?<=\d ?)\*(?= ?\d)|(?<=\d)['’]`;
+const PIECE = new RegExp(`${NUMBER}|${WORD}|${MARK}`, 'gu');
+
+const PICTURE = /[\u2022\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]/g;
+const HYPHEN_IN_WORD = /(?<=[\p{L}\p{M}])[-_](?=\p{L})|(?<=\d)-(?=\p{L}{2})/gu;
+const INITIAL = /^[a-z]$/i;
+
+// Emoji and bullets head the lines of an ad, even when it comes as one line.
+const tidied = (text) =>
+  text
+    .replace(PICTURE, '\n')
+    .split('\n')
+    .map(plainDigits)
+    .filter(Boolean)
+    .join('\n')
+    .replace(/\(s\)/g, 's')
+    .replace(HYPHEN_IN_WORD, ' ');
+
+function piecesOf(text) {
+  const pieces = [];
+  let end = -1;
+  for (const { 0: written, index } of text.matchAll(PIECE)) {
+    const last = pieces.at(-1);
+    const isShortened =
+      written === '.' &&
+      index === end &&
+      (sensesOf(last.key)?.abbreviation || (INITIAL.test(last.key) && !last.followsFigure));
+    const followsFigure = /^\d/.test(last?.key ?? '');
+    if (!isShortened) {
+      pieces.push({ written, key: keyOf(written), isJoined: index === end, followsFigure });
+    }
+    end = isShortened ? -1 : index + written.length;
+  }
+  return pieces;
+}
+
+function sensesOfUnlisted(written) {
+  if (!/^\d/.test(written)) return { unknown: true };
+  const { number } = splitQuantity(written);
+  return number === undefined ? { unknown: true } : { number };
+}
+
+/** The longest phrase of the vocabulary that starts at a piece, or else that piece alone. */
+function termAt(pieces, start) {
+  const { written, key, isJoined } = pieces[start];
+  let longest = { size: 1, written, is: sensesOf(key) ?? sensesOfUnlisted(written) };
+  let [phrase, phraseKey] = [written, key];
+  for (let next = start + 1; next < pieces.length && opensPhrase(phraseKey); next += 1) {
+    phrase += ` ${pieces[next].written}`;
+    phraseKey = keyOf(phrase);
+    const is = sensesOf(phraseKey);
+    if (is) longest = { size: next + 1 - start, written: phrase, is };
+  }
+  return { size: longest.size, term: { written: longest.written, is: longest.is, isJoined } };
+}
+
+/**
+ * Splits a text into terms, in time that follows its length.
+ * @param {string} text
+ * @returns {Term[]}
+ */
+export function termsOf(text) {
+  const pieces = piecesOf(tidied(text));
+  const terms = [];
+  for (let start = 0; start < pieces.length;) {
+    const { size, term } = termAt(pieces, start);
+    terms.push(term);
+    start += size;
+  }
+  return withQuantities(terms);
+}
