@@ -47,7 +47,7 @@ async function runMainJob(server, { owner, staff, seeker }) {
 
 /** The manual's own SMS module, talking to a provider on loopback. */
 async function smsFromTheManual(t, folder) {
-  const manual = readFileSync(path.join(REPOSITORY, 'docs/operating.md'), 'utf8');
+  const manual = readFileSync(path.join(REPOSITORY, 'docs/sms.md'), 'utf8');
   const SMS_MODULE = path.join(folder, 'sms.mjs');
   writeFileSync(SMS_MODULE, /\/\/ sms\.mjs\n(.*?)```/s.exec(manual)[1]);
   const texts = [];
