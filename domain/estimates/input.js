@@ -1,9 +1,38 @@
 import * as z from 'zod';
 import * as field from '../input/fields.js';
-import { listingDraftSchema, pinProblem } from '../listings/input.js';
+import { FACTS, appliesTo, byFact } from '../listings/facts.js';
+import {
+  contradictions,
+  listingDraftSchema,
+  misplacedFacts,
+  pinProblem,
+} from '../listings/input.js';
 import { PURPOSES, TYPES } from '../listings/kinds.js';
+import { commaList } from '../search/comma-lists.js';
+import { FACILITIES, slopesFor } from './traits.js';
 
-const { rooms, furnishing, lat, lng } = listingDraftSchema.shape;
+const { rooms, furnishing, amenities, lat, lng } = listingDraftSchema.shape;
+
+/** What sharpens a market view, and leaves the range as it is. */
+export const FINER_FACTS = [
+  'society',
+  'sharing',
+  'bathrooms',
+  'floor',
+  'totalFloors',
+  'builtYear',
+  'amenities',
+].map((name) => FACTS[name]);
+
+/** Those of them that are worth asking of a type, and of amenities only the ones that count. */
+export function finerFactsFor(type) {
+  const slopes = slopesFor({ type, purpose: 'rent' });
+  const counts = ({ name }) =>
+    name === 'society' || (name === 'amenities' ? 'facilities' : name) in slopes;
+  return FINER_FACTS.filter((fact) => appliesTo(fact, { type }) && counts(fact)).map((fact) =>
+    fact.name === 'amenities' ? { ...fact, suiting: () => FACILITIES } : fact,
+  );
+}
 
 const PROPERTY = {
   cityId: field.cityId,
@@ -12,6 +41,7 @@ const PROPERTY = {
   areaSqft: field.areaSqft,
   rooms,
   furnishing,
+  ...byFact(({ name }) => listingDraftSchema.shape[name], FINER_FACTS),
 };
 
 function checkPin(property, context) {
@@ -21,18 +51,30 @@ function checkPin(property, context) {
   if (message) context.addIssue({ code: 'custom', path: [missing[0] ?? 'lat'], message });
 }
 
+function checkFacts(property, context) {
+  const problems = { ...contradictions(property), ...misplacedFacts(property, property) };
+  for (const [name, message] of Object.entries(problems)) {
+    context.addIssue({ code: 'custom', path: [name], message });
+  }
+}
+
 const fromQueryString = (number) =>
   z.preprocess((value) => (value && typeof value === 'string' ? Number(value) : value), number);
 
-export const estimateSchema = z.strictObject({ ...PROPERTY, lat, lng }).superRefine(checkPin);
+export const estimateSchema = z
+  .strictObject({ ...PROPERTY, lat, lng })
+  .superRefine(checkPin)
+  .superRefine(checkFacts);
 
 /** `listingId` names the property's own listing, which is never its own comparable. */
 export const marketQuerySchema = z
   .object({
     ...PROPERTY,
     purpose: field.choice(PURPOSES, 'Choose rent or sale'),
+    amenities: commaList('Choose amenities from the list').pipe(amenities.unwrap()).optional(),
     lat: fromQueryString(lat).optional(),
     lng: fromQueryString(lng).optional(),
     listingId: field.optional(field.id),
   })
-  .superRefine(checkPin);
+  .superRefine(checkPin)
+  .superRefine(checkFacts);

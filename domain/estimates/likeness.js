@@ -1,22 +1,16 @@
-// How much one listing says about another's price. The constants are fitted to real asking prices
-// of flats and houses: run measure/scores/estimates.js after changing one.
+// How much one listing says about another's price. The constants are fitted as those of traits.js are.
 import { cityById } from '../basics/cities.js';
 import { distanceKm } from '../basics/geo.js';
-import { hasRooms } from '../listings/kinds.js';
 import { publicPin } from '../listings/sight.js';
 import { findLocality, localityScope } from '../localities.js';
-
-/** How a price's logarithm follows those of area and bedrooms, and each step of furnishing. */
-const HOME_SLOPES = {
-  rent: { area: 0.55, rooms: 0.3, furnishing: 0.1 },
-  sale: { area: 0.92, rooms: 0.05, furnishing: 0.04 },
-};
-const FURNISHING_STEPS = { unfurnished: 0, semi: 1, full: 2 };
+import { TRAITS, slopesFor } from './traits.js';
 
 /** What each kind of closeness adds to a comparable's weight. */
-const WEIGHTS = { city: 0.008, neighbourhood: 0.2, locality: 1, building: 12, floorPlan: 2 };
-/** The gap at which a weight halves: in kilometres, logarithms or steps. */
-const HALVES_AT = { neighbourhood: 3, building: 0.1, area: 0.2, rooms: 0.2, furnishing: 0.6 };
+const WEIGHTS = { city: 0.012, neighbourhood: 0.4, locality: 1, building: 16, society: 90 };
+/** The distance at which two of those halve. */
+const HALVES_AT_KM = { neighbourhood: 3, building: 0.14 };
+/** Exactly the same area in one locality is often the same floor plan, which multiplies a weight. */
+const SAME_FLOOR_PLAN = 2.5;
 
 function isAt(pin, place) {
   const centre = place && publicPin(place);
@@ -39,48 +33,61 @@ export function placeOf({ cityId, locality, lat, lng }) {
   return { scope: localityScope(cityId, locality), pin: isPinExact ? pin : centre, isPinExact };
 }
 
-function gapsBetween(property, comparable) {
-  const bothHave = (name) => property[name] && comparable[name];
-  return {
-    area: Math.log(property.areaSqft / comparable.areaSqft),
-    rooms: bothHave('rooms') ? Math.log(property.rooms / comparable.rooms) : undefined,
-    furnishing: bothHave('furnishing')
-      ? FURNISHING_STEPS[property.furnishing] - FURNISHING_STEPS[comparable.furnishing]
-      : 0,
-  };
-}
-
-function priceShift({ type, purpose }, { area, rooms = area, furnishing }) {
-  if (!hasRooms(type)) return area;
-  const slopes = HOME_SLOPES[purpose];
-  return slopes.area * area + slopes.rooms * rooms + slopes.furnishing * furnishing;
-}
-
 function closeness({ cityId, pin, isPinExact }, comparable) {
   const km = pin && !isAt(comparable, cityById(cityId)) ? distanceKm(pin, comparable) : Infinity;
   return (
     WEIGHTS.city +
-    WEIGHTS.neighbourhood * fading(km, HALVES_AT.neighbourhood) +
+    WEIGHTS.neighbourhood * fading(km, HALVES_AT_KM.neighbourhood) +
     (comparable.isLocal ? WEIGHTS.locality : 0) +
-    (isPinExact ? WEIGHTS.building * fading(km, HALVES_AT.building) : 0)
+    (isPinExact ? WEIGHTS.building * fading(km, HALVES_AT_KM.building) : 0) +
+    (comparable.isInSociety ? WEIGHTS.society : 0)
   );
 }
 
+const states = (listing, name) => (listing[name] ?? null) !== null;
+
+/** The traits that count for a property, each with its `slope` and the property's `own` value. */
+const traitsOf = (property) =>
+  Object.entries(slopesFor(property)).map(([name, slope]) => {
+    const { scale, halvesAt, growsWithArea = false } = TRAITS[name];
+    const own = states(property, name) ? scale(property[name], property) : null;
+    return { name, slope, own, scale, halvesAt, growsWithArea };
+  });
+
+function weigh(comparable, property, traits) {
+  const areaGap = Math.log(property.areaSqft / comparable.areaSqft);
+  let logPrice = Math.log(comparable.price);
+  let weight = closeness(property, comparable);
+  for (const { name, slope, own, scale, halvesAt, growsWithArea } of traits) {
+    if (own !== null && states(comparable, name)) {
+      const gap = own - scale(comparable[name], property);
+      logPrice += slope * gap;
+      weight *= fading(gap, halvesAt);
+      if (name === 'areaSqft' && gap === 0 && comparable.isLocal) weight *= SAME_FLOOR_PLAN;
+    } else if (growsWithArea) {
+      logPrice += slope * areaGap;
+    }
+  }
+  return { logPrice, weight };
+}
+
 /**
- * What a comparable would ask if it had the property's area, bedrooms and furnishing, and how much
- * that counts.
- * @param {object} property With the fields of `placeOf`.
- * @returns {{ logPrice: number, weight: number }}
+ * What each comparable would ask if it had the property's traits, and how much that counts.
+ * @param {object} property With `thisYear`, and the fields of `placeOf` and `derivedTraits`.
+ * @returns {{ logPrice: number, weight: number }[]}
  */
-export function evidenceFrom(comparable, property) {
-  const gaps = gapsBetween(property, comparable);
-  const sharesFloorPlan = comparable.isLocal && gaps.area === 0;
-  return {
-    logPrice: Math.log(comparable.price) + priceShift(property, gaps),
-    weight:
-      closeness(property, comparable) *
-      (fading(gaps.area, HALVES_AT.area) + (sharesFloorPlan ? WEIGHTS.floorPlan : 0)) *
-      fading(gaps.rooms ?? 0, HALVES_AT.rooms) *
-      fading(gaps.furnishing, HALVES_AT.furnishing),
-  };
+export function evidenceFrom(comparables, property) {
+  const traits = traitsOf(property);
+  return comparables.map((comparable) => weigh(comparable, property, traits));
+}
+
+/**
+ * What a market view took into account besides the place: the traits that the property and at
+ * least one comparable both state, and `society` if one of them is in it.
+ */
+export function comparedBy(property, comparables) {
+  const shared = Object.keys(slopesFor(property)).filter(
+    (name) => states(property, name) && comparables.some((other) => states(other, name)),
+  );
+  return comparables.some(({ isInSociety }) => isInSociety) ? ['society', ...shared] : shared;
 }

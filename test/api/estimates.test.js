@@ -129,6 +129,54 @@ test('the market view follows furnishing and the pin', async () => {
   assert.ok((await thousands(tower)) > 55);
 });
 
+test('the market view finds the society among many closer in area, however it is spelt', async () => {
+  const flat = flatIn('hyderabad', 'Uppal');
+  await addCopies(30, { ...flat, price: 20_000 });
+  await addCopies(3, { ...flat, areaSqft: 1100, society: 'Sri Sai Apartments', price: 40_000 });
+  await addCopies(9, { ...flat, locality: 'Miyapur', society: 'Lake View', price: 60_000 });
+  const { rent, rentLow } = await estimate({ ...flat, society: 'shree sai apts' });
+  assert.ok(rent.market.mid > 33_000);
+  assert.deepEqual(rent.comparedBy, ['society', 'areaSqft']);
+  assert.equal(rentLow, 18_000);
+
+  const namesake = await estimate({ ...flat, society: 'Lake View' });
+  assert.ok(namesake.rent.market.mid < 21_000);
+  assert.deepEqual(namesake.rent.comparedBy, ['areaSqft']);
+});
+
+test('both routes follow age, floor, bathrooms and amenities, and say so', async () => {
+  const flat = { ...flatIn('hyderabad', 'Begumpet'), type: 'house' };
+  const plain = { builtYear: 1990, floor: 0, bathrooms: 1, amenities: ['wifi'] };
+  const grand = { builtYear: 2025, floor: 9, bathrooms: 3, amenities: ['lift', 'gym', 'parking'] };
+  await addCopies(5, { ...flat, ...plain, price: 20_000 });
+  assert.equal((await marketView({ ...flat, ...plain })).mid, 20_000);
+  for (const [name, value] of Object.entries(grand)) {
+    assert.ok((await marketView({ ...flat, ...plain, [name]: value })).mid > 20_000, name);
+  }
+  const { rent, input } = await estimate({ ...flat, ...grand });
+  assert.deepEqual(input, { ...flat, ...grand });
+  assert.deepEqual(rent.market, await marketView({ ...flat, ...grand }));
+  assert.deepEqual(rent.comparedBy, ['areaSqft', 'bathrooms', 'builtYear', 'floor', 'facilities']);
+});
+
+test('a PG is compared by how many share, whatever its area', async () => {
+  const pg = { ...flatIn('hyderabad', 'Ameerpet'), type: 'pg', areaSqft: 150 };
+  await addCopies(30, { ...pg, sharing: 3, price: 6000 });
+  await addCopies(5, { ...pg, areaSqft: 400, sharing: 1, price: 15_000 });
+  const thousands = async (details) =>
+    Math.round((await marketView({ ...pg, ...details })).mid / 1000);
+  assert.equal(await thousands({ sharing: 1 }), 15);
+  assert.equal(await thousands({ sharing: 3 }), 6);
+  assert.equal(await thousands({ sharing: 3, areaSqft: 2000 }), 6);
+});
+
+test('a shared room is not expected to ask the rent of a whole one', async () => {
+  const room = { ...flatIn('hyderabad', 'Ameerpet'), type: 'room', areaSqft: 150 };
+  await addCopies(5, { ...room, price: 10_000 });
+  assert.equal((await marketView(room)).mid, 10_000);
+  assert.equal((await marketView({ ...room, sharing: 2 })).mid, 7070);
+});
+
 test('bad input is refused by field', async () => {
   const flat = flatIn('mumbai', 'Powai');
   for (const [change, fields] of [
@@ -138,6 +186,9 @@ test('bad input is refused by field', async () => {
     [{ cityId: 'goa', lat: 15.5, lng: 73.8 }, { cityId: 'Choose a city' }],
     [{ lat: 19.1 }, { lng: 'Give both lat and lng' }],
     [{ lat: 28.6, lng: 77.2 }, { lat: /100 km from Mumbai/ }],
+    [{ floor: 9, totalFloors: 4 }, { floor: /no floor above 4/ }],
+    [{ sharing: 2 }, { sharing: /do not have this/ }],
+    [{ amenities: ['moat'] }, { 'amenities.0': /from the list/ }],
     [{ price: 5000 }, { price: 'This field is not accepted' }],
   ]) {
     await assertRefused(member.request('POST', '/estimates', { ...flat, ...change }), 400, {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { placeOf } from '#domain/estimates/likeness.js';
-import { marketView, standingOf } from '#domain/estimates/market.js';
+import { comparisonText, marketView, standingOf } from '#domain/estimates/market.js';
 import { estimatedRange } from '#domain/estimates/range.js';
 import { rentingCosts } from '#domain/listings/costs.js';
 
@@ -16,7 +16,7 @@ const FLAT = {
   areaSqft: 1000,
   rooms: 2,
 };
-const property = { ...FLAT, ...placeOf(FLAT) };
+const property = { ...FLAT, ...placeOf(FLAT), thisYear: 2027 };
 const twinAsking = (price) => ({ ...FLAT, ...property.pin, price, isLocal: true });
 
 const anyPrice = fc.integer({ min: 1000, max: 1_000_000_000 });
@@ -28,6 +28,12 @@ const anyComparable = fc.record({
   lat: fc.double({ min: 18, max: 19, noNaN: true }),
   lng: fc.double({ min: 73, max: 74, noNaN: true }),
   isLocal: fc.boolean(),
+  isInSociety: fc.boolean(),
+  bathrooms: fc.option(fc.integer({ min: 1, max: 50 })),
+  builtYear: fc.option(fc.integer({ min: 1800, max: 2099 })),
+  floor: fc.option(fc.integer({ min: -5, max: 200 })),
+  totalFloors: fc.option(fc.integer({ min: 0, max: 200 })),
+  facilities: fc.option(fc.integer({ min: 0, max: 4 })),
 });
 
 test('the ends of a range are exact to the nearest rupee, halves included', () => {
@@ -47,10 +53,16 @@ test('the ends of a range are exact to the nearest rupee, halves included', () =
 
 test('a market view is three rising whole figures, whatever the comparables', () => {
   fc.assert(
-    fc.property(fc.array(anyComparable, { minLength: 5, maxLength: 56 }), (comparables) => {
-      const { low, mid, high } = marketView(property, comparables);
-      assert.ok([low, mid, high].every(Number.isSafeInteger) && low > 0 && low < mid && mid < high);
-    }),
+    fc.property(
+      fc.array(anyComparable, { minLength: 5, maxLength: 68 }),
+      anyComparable,
+      (comparables, traits) => {
+        const { low, mid, high } = marketView({ ...property, ...traits }, comparables);
+        assert.ok(
+          [low, mid, high].every(Number.isSafeInteger) && low > 0 && low < mid && mid < high,
+        );
+      },
+    ),
   );
 });
 
@@ -86,4 +98,34 @@ test('a charge of nothing is known, and one that is not stated is not', () => {
     monthly: { amount: 25_000, isExact: true },
     moveIn: { amount: 25_000, isExact: false },
   });
+});
+
+test('each trait moves the middle figure its own way, and an unstated one leaves it', () => {
+  const stated = { bathrooms: 2, builtYear: 2017, floor: 2, totalFloors: 4, facilities: 2 };
+  const twins = Array(5).fill({ ...twinAsking(1_00_000), ...stated });
+  const midWith = (traits) => marketView({ ...property, ...traits }, twins).mid;
+  assert.equal(midWith({}), 1_00_000);
+  assert.equal(midWith(stated), 1_00_000);
+  for (const dearer of [
+    { bathrooms: 3 },
+    { builtYear: 2027 },
+    { floor: 30 },
+    { totalFloors: 20 },
+    { facilities: 4 },
+  ]) {
+    assert.ok(midWith(dearer) > 1_00_000, JSON.stringify(dearer));
+  }
+  assert.ok(midWith({ facilities: 0 }) < 1_00_000);
+});
+
+test('what a market view took into account reads as one sentence', () => {
+  assert.equal(comparisonText([], FLAT), 'Compared by location.');
+  assert.equal(
+    comparisonText(['society', 'areaSqft', 'builtYear'], FLAT),
+    'Compared by location, society, area and age.',
+  );
+  assert.equal(
+    comparisonText(['sharing'], { type: 'pg' }),
+    'Rents are for one person, compared by location and how many share.',
+  );
 });

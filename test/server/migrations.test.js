@@ -7,6 +7,7 @@ import { DAY } from '#domain/basics/time.js';
 import { searchSchema } from '#domain/search/filters.js';
 import { users } from '../../server/features/accounts/tables.js';
 import { sessions } from '../../server/features/auth/tables.js';
+import { comparables } from '../../server/features/estimates/tables.js';
 import { savedSearches } from '../../server/features/saved-searches/tables.js';
 import { criteriaOf } from '../../server/features/search/criteria.js';
 import * as search from '../../server/features/search/tables.js';
@@ -72,6 +73,14 @@ test('migrations fill in the search rows and saved searches that were stored bef
   assert.deepEqual([row.market, row.type, row.rooms, row.areaSqft], [19, 2, 5, 1000]);
   assert.deepEqual([row], await rowsOf(search.liveListingRows));
   assert.deepEqual(await rowsOf(search.liveCards), await rowsOf(search.liveCardRows));
+});
+
+test('a stored comparable gains the amenities that were approved, not those edited since', async (t) => {
+  const edit = `update listings set status = 'closed', amenities = '{gym}',
+    approved = '{"amenities": ["lift", "wifi", "parking"]}'`;
+  const db = await upgradedWith([...RELEASED_ROWS, edit], t);
+  const [{ amenities }] = await db.select().from(comparables);
+  assert.deepEqual(amenities, ['lift', 'wifi', 'parking']);
 });
 
 const OLD_ACCOUNTS = [

@@ -1,23 +1,54 @@
 import { sql } from 'drizzle-orm';
 import { ENOUGH_COMPARABLES, comparableAreas, comparableSince } from '#domain/estimates/range.js';
+import { isLetPerPerson } from '#domain/listings/kinds.js';
 import { preparedOnce } from '../../plumbing/db/prepared.js';
 import { comparables, marketOf, spotOf } from './tables.js';
 
 // The market view reads a few dozen rows however many listings there are. Three times as many made
-// it no more accurate.
-const NEAREST = { inLocality: 12, toPin: 16, inCity: 8 };
+// it no more accurate. Those chosen by area are this many larger and this many smaller.
+const NEAREST = { inLocality: 8, inSociety: 4, inCity: 8, toPin: 16, sharedAlike: 12 };
+const THIN_LOCALITY = 12;
 const NEARBY_DEGREES = 0.06;
 const AREA_REACH = 2;
+const ANY_AREA = { smallest: 0, largest: 2 ** 31 - 1 };
 const NO_LISTING = '00000000-0000-0000-0000-000000000000';
 
-const given = sql.placeholder;
+const TYPE_OF_GIVEN = {
+  cityId: 'text',
+  type: 'text',
+  listingId: 'uuid',
+  since: 'timestamptz',
+  familyKeys: 'text[]',
+  partKey: 'text',
+  societyKey: 'text',
+  areaSqft: 'int',
+  areaMin: 'int',
+  areaMax: 'int',
+  smallest: 'int',
+  largest: 'int',
+  sharing: 'int',
+  lat: 'float8',
+  lng: 'float8',
+  hasPin: 'boolean',
+  isPinExact: 'boolean',
+};
+
+// Each use of a placeholder is a parameter of its own, to be sent and parsed. So the values go once,
+// in a single row, which the planner folds back into every place that names it.
+const givenRow = sql`(select ${sql.join(
+  Object.entries(TYPE_OF_GIVEN).map(
+    ([name, type]) => sql`${sql.placeholder(name)}::${sql.raw(type)} as ${sql.identifier(name)}`,
+  ),
+  sql`, `,
+)}) given`;
+const given = (name) => sql`given.${sql.identifier(name)}`;
 // Written into the statement, so that the planner can keep one plan for it.
 const constant = (number) => sql.raw(String(number));
 
 const counts = sql`is_counted and verified_at >= ${given('since')}`;
 const inMarket = sql`${counts} and city_id = ${given('cityId')} and type = ${given('type')}
   and purpose = asked.purpose`;
-const families = sql`${given('familyKeys')}::text[]`;
+const families = given('familyKeys');
 const inNumberedPart = sql`(locality_key = ${given('partKey')}) is not false`;
 const inLocality = sql`locality_family_key = any(${families}) and ${inNumberedPart}`;
 const inFamily = sql`locality_family_key = family and ${inNumberedPart}`;
@@ -45,8 +76,7 @@ const rate = sql`coalesce(
   (select json_build_array(comparables, median_rate, false) from (${medianOf(cityRates)}) found))`;
 
 const candidatesWhere = (condition, order, limit) => sql`(
-  select listing_id, price, area_sqft, rooms, furnishing, lat, lng, verified_at,
-    ${inLocality} as is_local
+  select listing_id, figures, area_sqft, verified_at, locality_family_key, locality_key, society_key
   from comparables
   where ${condition} and listing_id <> ${given('listingId')}
   order by ${order} limit ${constant(limit)})`;
@@ -71,7 +101,7 @@ const nearestInArea = (find, condition, eachWay) => sql`
 
 const market = { cityId: given('cityId'), type: given('type'), purpose: sql`asked.purpose` };
 const pin = spotOf({ ...market, lat: given('lat'), lng: given('lng') });
-const isLocalityThin = sql`(select count(*) from in_locality) < ${constant(NEAREST.inLocality)}`;
+const isLocalityThin = sql`(select count(*) from in_locality) < ${constant(THIN_LOCALITY)}`;
 
 // Naming the market's columns one by one would tempt the planner to read the whole city. It
 // cannot see into coalesce; if it expected few matches, it would read the whole circle and sort it.
@@ -90,43 +120,97 @@ const nearestInCity = nearestInArea(
   NEAREST.inCity,
 );
 
-const candidates = sql`(
+// A society is known within its locality, since a city has many a "Sai Residency".
+const inSociety = sql`society_key = ${given('societyKey')} and ${inLocality}`;
+const nearestInSociety = nearestInArea(
+  candidatesWhere,
+  sql`${given('societyKey')} is not null and ${inMarket} and ${inSociety}`,
+  NEAREST.inSociety,
+);
+
+const sharedAlike = candidatesInLocality(
+  sql`${inMarket} and sharing = ${given('sharing')}`,
+  sql`verified_at desc`,
+  NEAREST.sharedAlike,
+);
+
+const USUAL_LOOKUPS = [nearestToPin, nearestInCity, nearestInSociety];
+
+const candidatesAmong = (lookups) => sql`(
   with in_locality as (${nearestInArea(candidatesInLocality, inMarket, NEAREST.inLocality)})
-  select coalesce(json_agg(json_build_array(price, area_sqft, rooms, furnishing, lat, lng, is_local)), '[]')
+  select concat('[', string_agg('[' || figures || ',' || (${inLocality})::text
+    || ',' || ((${inSociety}) is true)::text || ']', ','), ']')
   from (
-    table in_locality union ${nearestToPin} union (${nearestInCity})
+    select distinct on (listing_id) *
+    from (table in_locality union all ${sql.join(lookups, sql` union all `)}) repeated
   ) found)`;
 
 const readRate = ([count, medianRate, isLocal]) => ({ comparables: count, medianRate, isLocal });
 
-const readCandidates = (rows) =>
-  rows.map(([price, areaSqft, rooms, furnishing, lat, lng, isLocal]) => ({
-    price,
-    areaSqft,
-    rooms,
-    furnishing,
-    lat,
-    lng,
-    isLocal,
-  }));
+/** In the order of the table's `figures`. */
+const readCandidate = ([
+  price,
+  areaSqft,
+  rooms,
+  furnishing,
+  lat,
+  lng,
+  bathrooms,
+  floor,
+  totalFloors,
+  builtYear,
+  sharing,
+  facilities,
+  isLocal,
+  isInSociety,
+]) => ({
+  price,
+  areaSqft,
+  rooms,
+  furnishing,
+  lat,
+  lng,
+  bathrooms,
+  floor,
+  totalFloors,
+  builtYear,
+  sharing,
+  facilities,
+  isLocal,
+  isInSociety,
+});
+
+const readCandidates = (json) => JSON.parse(json).map(readCandidate);
+
+const areasWithinReach = ({ type, sharing, areaSqft }) =>
+  isLetPerPerson({ type, sharing })
+    ? ANY_AREA
+    : { smallest: Math.ceil(areaSqft / AREA_REACH), largest: areaSqft * AREA_REACH };
 
 /** The caller's transaction if there is one, and otherwise the connections that plan only once. */
 const readerOf = ({ db, database }) => (db === database.db ? database.searchDb : db);
 
 function finder(name, fields, purposes) {
-  const statement = preparedOnce(name, (db) =>
-    db
-      .select({ purpose: sql`asked.purpose`, ...fields })
-      .from(sql`(values ${purposes}) asked (purpose)`),
-  );
+  const statementWith = (suffix, lookups) =>
+    preparedOnce(name + suffix, (db) =>
+      db
+        .select({
+          purpose: sql`asked.purpose`,
+          ...fields,
+          candidates: candidatesAmong(lookups).mapWith(readCandidates),
+        })
+        .from(sql`(values ${purposes}) asked (purpose), ${givenRow}`),
+    );
+  // A lookup costs time to set up even when it finds nothing, and few properties are shared.
+  const usual = statementWith('', USUAL_LOOKUPS);
+  const ofShared = statementWith('_shared', [...USUAL_LOOKUPS, sharedAlike]);
   return (services, property) =>
-    statement(readerOf(services)).execute({
+    (property.sharing ? ofShared : usual)(readerOf(services)).execute({
       ...property,
       ...comparableAreas(property.areaSqft),
       familyKeys: property.scope.familyKeys,
       partKey: property.scope.key ?? null,
-      smallest: Math.ceil(property.areaSqft / AREA_REACH),
-      largest: property.areaSqft * AREA_REACH,
+      ...areasWithinReach(property),
       since: comparableSince(services.clock.now()).toISOString(),
       listingId: property.listingId ?? NO_LISTING,
       hasPin: Boolean(property.pin),
@@ -135,16 +219,16 @@ function finder(name, fields, purposes) {
     });
 }
 
-/** For a property with the fields of `placeOf`: one row of `{ candidates }` for its market view. */
+/** For a property that `asCompared` has read: one row of `{ candidates }` for its market view. */
 export const findCandidates = finder(
   'market_candidates',
-  { candidates: candidates.mapWith(readCandidates) },
-  sql`(${given('purpose')}::text)`,
+  {},
+  sql`(${sql.placeholder('purpose')}::text)`,
 );
 
 /** The same for rent and for sale in one trip, each row with its `purpose` and median `rate`. */
 export const findComparables = finder(
   'estimate_comparables',
-  { rate: rate.mapWith(readRate), candidates: candidates.mapWith(readCandidates) },
+  { rate: rate.mapWith(readRate) },
   sql`('rent'), ('sale')`,
 );

@@ -1,33 +1,60 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, getTableColumns, isNull, lt, sql } from 'drizzle-orm';
-import { placeOf } from '#domain/estimates/likeness.js';
+import { istDate } from '#domain/basics/time.js';
+import { comparedBy, placeOf } from '#domain/estimates/likeness.js';
 import { marketView } from '#domain/estimates/market.js';
 import { comparableSince, estimatedRange } from '#domain/estimates/range.js';
+import { derivedTraits } from '#domain/estimates/traits.js';
+import { isLetPerPerson } from '#domain/listings/kinds.js';
+import { societyKey } from '#domain/listings/societies.js';
 import { preparedOnce } from '../../plumbing/db/prepared.js';
 import { purgeRows } from '../../plumbing/db/purge.js';
 import { users } from '../accounts/tables.js';
 import { findCandidates, findComparables } from './comparables.js';
 import { comparables, estimates } from './tables.js';
 
-/**
- * What listings like this one ask. It works inside a transaction, and for a listing in any status.
- * @param {object} listing A stored row or a draft's fields. One with an `id` is left out of its own view.
- * @returns {Promise<import('#domain/estimates/market.js').Market | null>}
- */
-export async function marketFor(services, listing) {
-  const property = { ...listing, ...placeOf(listing), listingId: listing.id };
-  const [{ candidates }] = await findCandidates(services, property);
-  return marketView(property, candidates);
+/** A listing or a form's fields, with all that a comparison works out from them. */
+function asCompared({ clock }, listing) {
+  return {
+    ...listing,
+    ...placeOf(listing),
+    ...derivedTraits(listing),
+    thisYear: Number(istDate(clock.now()).slice(0, 4)),
+    societyKey: societyKey(listing.society),
+  };
 }
+
+const NO_VIEW = { market: null };
+
+function viewOf(property, candidates) {
+  const market = marketView(property, candidates);
+  return market ? { market, comparedBy: comparedBy(property, candidates) } : NO_VIEW;
+}
+
+/**
+ * What listings like this one ask, and what they were compared by. It works inside a transaction,
+ * and for a listing in any status.
+ * @param {object} listing A stored row or a draft's fields. One with an `id` is left out of its own view.
+ * @returns {Promise<{ market: import('#domain/estimates/market.js').Market | null, comparedBy?: string[] }>}
+ */
+export async function marketViewOf(services, listing) {
+  const property = { ...asCompared(services, listing), listingId: listing.id };
+  const [{ candidates }] = await findCandidates(services, property);
+  return viewOf(property, candidates);
+}
+
+export const marketFor = async (services, listing) =>
+  (await marketViewOf(services, listing)).market;
 
 /** A property's range and market view, under `rent` and under `sale`. */
 export async function appraise(services, input) {
-  const property = { ...input, ...placeOf(input) };
+  const property = asCompared(services, input);
   const rows = await findComparables(services, property);
   return Object.fromEntries(
     rows.map(({ purpose, rate, candidates }) => {
-      const market = rate.comparables > 0 ? marketView({ ...property, purpose }, candidates) : null;
-      return [purpose, { ...estimatedRange(input.areaSqft, rate), market }];
+      const hasPeers = rate.comparables > 0 || isLetPerPerson(input);
+      const view = hasPeers ? viewOf({ ...property, purpose }, candidates) : NO_VIEW;
+      return [purpose, { ...estimatedRange(input.areaSqft, rate), ...view }];
     }),
   );
 }

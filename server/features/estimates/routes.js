@@ -1,13 +1,16 @@
 import * as z from 'zod';
-import { estimateSchema, marketQuerySchema } from '#domain/estimates/input.js';
-import { createEstimate, marketFor } from './estimates.js';
+import { FINER_FACTS, estimateSchema, marketQuerySchema } from '#domain/estimates/input.js';
+import { byFact } from '#domain/listings/facts.js';
+import { createEstimate, marketViewOf } from './estimates.js';
 
-const marketShape = z.object({ low: z.int(), mid: z.int(), high: z.int() }).nullable();
+const viewShape = z.object({
+  market: z.object({ low: z.int(), mid: z.int(), high: z.int() }).nullable(),
+  comparedBy: z.array(z.string()).optional(),
+});
 
-const basisShape = z.object({
+const basisShape = viewShape.extend({
   comparables: z.int(),
   confidence: z.enum(['normal', 'low', 'none']),
-  market: marketShape,
 });
 
 const estimateShape = z.object({
@@ -20,6 +23,7 @@ const estimateShape = z.object({
     areaSqft: z.int(),
     rooms: z.int().nullish(),
     furnishing: z.string().nullish(),
+    ...byFact(({ shape }) => shape.nullish(), FINER_FACTS),
     lat: z.number().nullish(),
     lng: z.number().nullish(),
   }),
@@ -56,9 +60,9 @@ export function estimateRoutes(app, services) {
       schema: {
         summary: 'What properties like this one ask',
         querystring: marketQuerySchema,
-        response: { 200: z.object({ market: marketShape }) },
+        response: { 200: viewShape },
       },
     },
-    async ({ query }) => ({ market: await marketFor(services, { ...query, id: query.listingId }) }),
+    ({ query }) => marketViewOf(services, { ...query, id: query.listingId }),
   );
 }

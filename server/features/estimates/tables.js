@@ -9,6 +9,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { FACILITIES } from '#domain/estimates/traits.js';
 import { instant, primaryId } from '../../plumbing/db/columns.js';
 import { userRef } from '../accounts/tables.js';
 
@@ -21,6 +22,19 @@ export const marketOf = ({ cityId, type, purpose }) =>
  */
 export const spotOf = ({ lat, lng, ...market }) =>
   sql`point(${lng}::float8 + 1000 * (hashtext(${marketOf(market)}) % 100000), ${lat})`;
+
+const eachFacility = FACILITIES.map((name) => `('${name}' = any(amenities))::int`);
+
+// The last two are as `derivedTraits` works them out.
+const FIGURES = [
+  ...['price', 'area_sqft', 'rooms', `'"' || furnishing || '"'`, 'lat', 'lng'],
+  ...['bathrooms', 'floor', 'total_floors', 'built_year'],
+  `coalesce(sharing, case when type = 'room' then 1 end)`,
+  `case when cardinality(amenities) > 0 then ${eachFacility.join(' + ')} end`,
+];
+const figuresAsJson = sql.raw(
+  FIGURES.map((figure) => `coalesce((${figure})::text, 'null')`).join(` || ',' || `),
+);
 
 /** Each listing as it stood when last live. A trigger on `listings` writes these rows. */
 export const comparables = pgTable(
@@ -42,16 +56,20 @@ export const comparables = pgTable(
     localityKey: text().notNull(),
     localityFamilyKey: text().notNull(),
     furnishing: text(),
+    society: text(),
+    societyKey: text(),
+    bathrooms: integer(),
+    sharing: integer(),
+    builtYear: integer(),
+    floor: integer(),
+    totalFloors: integer(),
+    amenities: text().array(),
+    /** The items of a JSON array, kept ready: writing JSON at each read was the dearer part of it. */
+    figures: text().generatedAlwaysAs(figuresAsJson),
   },
   (table) => {
-    const byArea = [
-      table.cityId,
-      table.type,
-      table.purpose,
-      table.areaSqft,
-      table.verifiedAt,
-      table.price,
-    ];
+    const market = [table.cityId, table.type, table.purpose];
+    const byArea = [...market, table.areaSqft, table.verifiedAt, table.price];
     const counted = sql`${table.isCounted}`;
     return [
       index('comparables_in_locality')
@@ -60,6 +78,12 @@ export const comparables = pgTable(
       index('comparables_in_city')
         .on(...byArea)
         .where(counted),
+      index('comparables_in_society')
+        .on(table.societyKey, ...byArea)
+        .where(sql`${counted} and ${table.societyKey} is not null`),
+      index('comparables_by_sharing')
+        .on(table.localityFamilyKey, ...market, table.sharing, table.verifiedAt)
+        .where(sql`${counted} and ${table.sharing} is not null`),
       index('comparables_near').using('gist', spotOf(table)).where(counted),
       index('comparables_by_age').on(table.verifiedAt),
     ];

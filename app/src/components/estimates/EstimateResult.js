@@ -52,7 +52,7 @@ function RangeCard({ title, purpose, low, high, basis, input }) {
       <Text color="label">{basisOf(basis, purpose, input)}</Text>
       {basis.market && (
         <View className="border-t border-line pt-3">
-          <MarketSummary market={basis.market} type={input.type} />
+          <MarketSummary view={basis} property={input} />
         </View>
       )}
     </Card>

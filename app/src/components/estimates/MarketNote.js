@@ -1,11 +1,12 @@
 import { View } from 'react-native';
-import { similarOnes, standingOf } from '#domain/estimates/market.js';
+import { comparisonText, similarOnes, standingOf } from '#domain/estimates/market.js';
 import { listingDraftSchema } from '#domain/listings/input.js';
 import { Card, Text } from '../kit';
 import { MarketChart } from './MarketChart';
 import { useMarket } from './useMarket';
 
-export function MarketSummary({ market, type, price }) {
+export function MarketSummary({ view: { market, comparedBy = [] }, property, price }) {
+  const { type } = property;
   return (
     <View className="gap-3">
       <View className="gap-0.5">
@@ -19,18 +20,21 @@ export function MarketSummary({ market, type, price }) {
         </Text>
       </View>
       <MarketChart market={market} price={price} />
+      <Text variant="caption" color="muted">
+        {comparisonText(comparedBy, property)}
+      </Text>
     </View>
   );
 }
 
 /** How a stored listing's or a draft's price stands in its market. With too little data, nothing. */
 export function MarketNote({ listing }) {
-  const market = useMarket(listing);
-  if (!market) return null;
+  const view = useMarket(listing);
+  if (!view?.market) return null;
   const { data: price } = listingDraftSchema.shape.price.safeParse(listing.price);
   return (
     <Card isOutlined>
-      <MarketSummary market={market} type={listing.type} price={price} />
+      <MarketSummary view={view} property={listing} price={price} />
     </Card>
   );
 }

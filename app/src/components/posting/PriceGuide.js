@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { readListingForm } from '#domain/listings/form.js';
 import { useDebounced } from '../../hooks/useDebounced';
@@ -8,12 +8,11 @@ const TYPING_PAUSE_MS = 400;
 
 const Guide = memo(function Guide({ values, listingId }) {
   const { listing } = readListingForm(values);
-  const areaSqft = useDebounced(listing.areaSqft, TYPING_PAUSE_MS);
-  const price = useDebounced(listing.price, TYPING_PAUSE_MS);
-  return <MarketNote listing={{ ...listing, id: listingId, areaSqft, price }} />;
+  return <MarketNote listing={{ ...listing, id: listingId }} />;
 });
 
 /** What similar properties ask, following the form as it is filled in. */
 export function PriceGuide({ control, listingId }) {
-  return <Guide values={useDeferredValue(useWatch({ control }))} listingId={listingId} />;
+  const values = useDebounced(useWatch({ control }), TYPING_PAUSE_MS);
+  return <Guide values={values} listingId={listingId} />;
 }

@@ -5,7 +5,10 @@ export const estimatesApi = addEndpoints([], (build) => ({
     query: (data) => ({ method: 'POST', url: '/estimates', data }),
   }),
   marketView: build.query({
-    query: (params) => ({ url: '/market-view', params }),
+    query: ({ amenities, ...params }) => ({
+      url: '/market-view',
+      params: { ...params, amenities: amenities?.join(',') || undefined },
+    }),
     extraOptions: { keepOffline: 30 },
   }),
 }));

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
+import * as z from 'zod';
 import { CITY_NAMES } from '#domain/basics/cities.js';
-import { estimateSchema } from '#domain/estimates/input.js';
+import { FINER_FACTS, estimateSchema, finerFactsFor } from '#domain/estimates/input.js';
 import { appliesTo, byFact, factPrompt } from '#domain/listings/facts.js';
 import { TYPES } from '#domain/listings/kinds.js';
 import { filterOn } from '#domain/search/fact-filters.js';
@@ -20,23 +20,50 @@ import {
   useLeaveGuard,
 } from '../../components/kit';
 import { AreaField } from '../../components/posting/AreaField';
+import { FactField } from '../../components/posting/FactField';
+import { FoldedFacts } from '../../components/posting/FoldedFacts';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useCreateEstimateMutation } from '../../redux/api/estimatesApi';
 
 const CHOICES = ['rooms', 'furnishing'].map(filterOn);
-const BLANK = { locality: '', type: 'apartment', areaSqft: '', rooms: '', furnishing: '' };
+const BLANK = {
+  locality: '',
+  type: 'apartment',
+  areaSqft: '',
+  rooms: '',
+  furnishing: '',
+  ...byFact(({ isList }) => (isList ? [] : ''), FINER_FACTS),
+};
 
-function withoutHidden(property) {
-  const hidden = CHOICES.map(({ fact }) => fact).filter((fact) => !appliesTo(fact, property));
-  return { ...property, ...byFact(() => null, hidden) };
+const choicesFor = (type) => CHOICES.filter(({ fact }) => appliesTo(fact, { type }));
+
+/** An answer given for another type stays in the form, and is neither checked nor sent. */
+function withoutHidden(values) {
+  const { cityId, locality, type, areaSqft } = values;
+  const shown = [...choicesFor(type).map(({ fact }) => fact), ...finerFactsFor(type)];
+  return { cityId, locality, type, areaSqft, ...byFact(({ name }) => values[name], shown) };
+}
+
+const formSchema = z.preprocess(withoutHidden, estimateSchema);
+
+function FinerFacts({ control, type }) {
+  const [facts, offer] = [finerFactsFor(type), { type }];
+  if (facts.length === 0) return null;
+  return (
+    <FoldedFacts title="More details, for a closer figure" {...{ control, facts, offer }}>
+      {facts.map((fact) => (
+        <FactField key={fact.name} {...{ control, fact, offer }} />
+      ))}
+    </FoldedFacts>
+  );
 }
 
 /** An estimate shows only while the form describes the property that it was made for. */
 function CurrentResult({ control, estimate, asked, onArrive }) {
   const hasArrived = useRef(false);
-  const { data: property } = estimateSchema.safeParse(useWatch({ control }));
-  if (!property || !shallowEqual(withoutHidden(property), asked)) return null;
+  const { data: property } = formSchema.safeParse(useWatch({ control }));
+  if (JSON.stringify(property) !== JSON.stringify(asked)) return null;
 
   function announceOnce({ nativeEvent }) {
     if (!hasArrived.current) onArrive(nativeEvent.layout.y);
@@ -53,7 +80,7 @@ function CurrentResult({ control, estimate, asked, onArrive }) {
 export function CalculatorScreen() {
   const page = useRef(null);
   const [createEstimate, { data: estimate, originalArgs: asked }] = useCreateEstimateMutation();
-  const form = useSchemaForm(estimateSchema, { ...BLANK, cityId: useUser().cityId });
+  const form = useSchemaForm(formSchema, { ...BLANK, cityId: useUser().cityId });
   const { control } = form;
   const cityId = useFormCity(form);
   const type = useWatch({ control, name: 'type' });
@@ -61,7 +88,7 @@ export function CalculatorScreen() {
 
   const calculate = form.submit((property) => {
     Keyboard.dismiss();
-    return createEstimate(withoutHidden(property)).unwrap();
+    return createEstimate(property).unwrap();
   });
 
   return (
@@ -83,7 +110,7 @@ export function CalculatorScreen() {
           isRequired
         />
         <AreaField control={control} name="areaSqft" />
-        {CHOICES.filter(({ fact }) => appliesTo(fact, { type })).map(({ fact, options }) => (
+        {choicesFor(type).map(({ fact, options }) => (
           <ChipsField
             key={fact.name}
             {...{ control, options }}
@@ -91,6 +118,7 @@ export function CalculatorScreen() {
             label={factPrompt(fact, { type })}
           />
         ))}
+        <FinerFacts {...{ control, type }} />
         {estimate && (
           <CurrentResult
             key={estimate.id}
