@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE, later } from '#domain/basics/time.js';
+import { DAY, HOUR, MINUTE, later } from '#domain/basics/time.js';
 import { paymentRequestSchema } from '#domain/payments/request.js';
 import { pay } from '../../server/features/checkout/attempts.js';
 import { setPayoutAccount } from '../../server/features/payees/payout-changes.js';
 import { savePayee } from '../../server/features/payees/saved-payees.js';
 import { setUpiId } from '../../server/features/payees/upi-ids.js';
-import { reconcilePayments } from '../../server/features/payments/reconciliation.js';
+import {
+  recheckPayments,
+  reconcilePayments,
+} from '../../server/features/payments/reconciliation.js';
 import { refundPayment } from '../../server/features/payments/refunds.js';
-import { CREDIT_CARD, DEBIT_CARD } from '../gateway/cards.js';
+import { CARD_WITH_BANK_STEP, CREDIT_CARD, DEBIT_CARD } from '../gateway/cards.js';
 import { createLocalGateway } from '../gateway/local.js';
 import { SLOW_ACCOUNTS, localPayees } from '../gateway/payees.js';
+
+const CALLER = { origin: 'http://127.0.0.1', ip: '127.0.0.1', userAgent: 'Samples' };
 
 const PAYEES = [
   { category: 'education', name: 'Sample Public School', reference: 'SPS-2041' },
@@ -35,7 +40,7 @@ async function add(present, { seeker, owner, owners, staff, ownerListings }) {
   async function payDaysAgo(days, { payer = seeker, gateway = services.gateway, ...fields }) {
     now = later(present.clock.now(), -days * DAY);
     const request = paymentRequestSchema.parse({ card: CREDIT_CARD, ...fields });
-    const { id } = await pay({ ...services, gateway }, payer, randomUUID(), request);
+    const { id } = await pay({ ...services, gateway }, payer, randomUUID(), request, CALLER);
     now = later(now, MINUTE);
     await reconcilePayments(services);
     return id;
@@ -63,6 +68,14 @@ async function add(present, { seeker, owner, owners, staff, ownerListings }) {
     await payDaysAgo(19, { ...society, amount: 3200 }),
     'Paid twice',
   );
+
+  // One is charged back, and another is left at the bank's page.
+  services.gateway.chargeBack(await payDaysAgo(12, { ...school, amount: 6400 }));
+  await payDaysAgo(4, { ...landlord, amount: 24_000, card: CARD_WITH_BANK_STEP });
+  now = later(now, HOUR);
+  await reconcilePayments(services);
+  await recheckPayments(services);
+
   await payDaysAgo(3, { ...landlord, amount: 24_000 });
   await payDaysAgo(1, {
     listingId: ownerListings[0].id,

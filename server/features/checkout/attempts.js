@@ -115,7 +115,7 @@ async function recordAttempt(services, user, idempotencyKey, { card, ...request 
  * @param {{ origin: string, ip: string, userAgent: string }} caller `origin` is where they reach us.
  * @returns {Promise<{ id: string, isNew: boolean }>}
  */
-export async function pay(services, user, idempotencyKey, request, caller = {}) {
+export async function pay(services, user, idempotencyKey, request, caller) {
   requireGateway(services);
   const { origin, ...device } = caller;
   const { payment, isNew } = await transaction(services, (services) =>

@@ -52,6 +52,7 @@ jest.mock('react-native-maps', () => require('./maps.js'));
 jest.mock('@react-native-community/datetimepicker', () => require('./date-picker.js'));
 jest.mock('react-native-webview', () => require('./webview.js'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({
   createURL: (path) => `chaabi:/${path}`,
   openURL: jest.fn(async () => true),

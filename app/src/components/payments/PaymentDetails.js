@@ -1,7 +1,9 @@
 import { ActivityIndicator, View } from 'react-native';
-import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
+import { formatDay, istTime } from '#domain/basics/time.js';
+import { paymentStanding } from '#domain/payments/lifecycle.js';
 import { payeeLines, recordLines } from '#domain/payments/receipt.js';
 import { colors } from '../../constants/theme';
+import { useNow } from '../../hooks/useNow';
 import { Card, Icon, Notice, Text } from '../kit';
 import { BigAmount } from './BigAmount';
 import { Lines } from './Lines';
@@ -9,16 +11,19 @@ import { PriceCard } from './PriceCard';
 
 const ICONS = { settled: 'check', failed: 'x', refunded: 'corner-up-left' };
 
-function Outcome({ payment: { status, direction } }) {
-  const { label, tone } = PAYMENT_LIFECYCLE.states[status];
+function Outcome({ payment }) {
+  const { status, direction, action, arrivesAt } = payment;
+  const { label, tone } = paymentStanding(payment);
+  // A spinner would promise an end within moments.
+  const icon = ICONS[status] ?? ((action || arrivesAt) && 'clock');
   return (
     <View className="items-center gap-2">
       <View
         className="h-16 w-16 items-center justify-center rounded-full"
         style={{ backgroundColor: colors[`${tone}Tint`] }}
       >
-        {ICONS[status] ? (
-          <Icon name={ICONS[status]} size={32} color={tone} />
+        {icon ? (
+          <Icon name={icon} size={32} color={tone} />
         ) : (
           <ActivityIndicator aria-hidden color={colors[tone]} />
         )}
@@ -30,7 +35,24 @@ function Outcome({ payment: { status, direction } }) {
   );
 }
 
-function Explanation({ payment: { status, failureReason, refundReason, isRefunding } }) {
+function moneyOfFailed({ isRefunding, refundedAt }) {
+  if (isRefunding)
+    return 'Your card was charged after it had failed, and we are returning the money.';
+  return refundedAt
+    ? 'Your card was charged after it had failed, and the money has been returned in full.'
+    : 'No money was taken, and nothing is retried by itself.';
+}
+
+function Explanation({ payment }) {
+  const { status, action, arrivesAt, failureReason, refundReason, isRefunding } = payment;
+  const now = useNow();
+  if (action) {
+    return (
+      <Notice tone="waiting" icon="lock" title="One step is left">
+        {`Finish it on the bank’s or provider’s page by ${istTime(action.expiresAt)} IST. If you do not, the payment lapses and nothing is taken.`}
+      </Notice>
+    );
+  }
   if (status === 'initiated') {
     return (
       <Notice tone="waiting" icon="clock" title="Do not pay again">
@@ -41,14 +63,23 @@ function Explanation({ payment: { status, failureReason, refundReason, isRefundi
   if (status === 'failed') {
     return (
       <Notice tone="bad" title={failureReason}>
-        No money was taken, and nothing is retried by itself.
+        {moneyOfFailed(payment)}
       </Notice>
     );
   }
-  if (status !== 'refunded' && !isRefunding) return null;
+  if (status === 'refunded' || isRefunding) {
+    return (
+      <Notice title={isRefunding ? 'A refund is on its way' : 'Returned to the card in full'}>
+        {refundReason}
+      </Notice>
+    );
+  }
+  if (!arrivesAt || new Date(arrivesAt) <= now) return null;
   return (
-    <Notice title={isRefunding ? 'A refund is on its way' : 'Returned to the card in full'}>
-      {refundReason}
+    <Notice tone="info" icon="calendar">
+      {payment.direction === 'received'
+        ? `Your bank should have the money by ${formatDay(arrivesAt)}.`
+        : `The payee’s bank should have the money by ${formatDay(arrivesAt)}.`}
     </Notice>
   );
 }

@@ -2,14 +2,14 @@ import { View } from 'react-native';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { formatDay } from '#domain/basics/time.js';
 import { PAYMENT_CATEGORIES } from '#domain/payments/categories.js';
-import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
+import { paymentStanding } from '#domain/payments/lifecycle.js';
 import { nameOrDeleted } from '#domain/payments/receipt.js';
 import { unbroken } from '../../utils/unbroken';
 import { Avatar, Text, Touchable, useIsTextLarge } from '../kit';
 import { CATEGORY_LOOKS } from './categoryLooks';
 
 export function PaymentRow({ payment, onPress, className = '' }) {
-  const { label, tone } = PAYMENT_LIFECYCLE.states[payment.status];
+  const { label, tone } = paymentStanding(payment);
   const otherParty = payment.direction === 'sent' ? payment.payee?.name : payment.payerName;
   const isTextLarge = useIsTextLarge();
   return (

@@ -3,6 +3,7 @@ import { PAID_STATUSES } from '#domain/payments/lifecycle.js';
 import { receiptFileName } from '#domain/payments/receipt.js';
 import { useShareFile } from '../../hooks/useShareFile';
 import { Button } from '../kit';
+import { ContinueButton } from './ContinueButton';
 
 /** Pay's params for a fresh payment like this one, if its payee can still be paid. */
 function paramsToRepeat({ direction, status, tenancyId, month, ...payment }) {
@@ -25,6 +26,7 @@ export function ReceiptActions({ payment }) {
   const params = paramsToRepeat(payment);
   const repeat = () => navigation.replace('Pay', params);
 
+  if (payment.action) return <ContinueButton payment={payment} />;
   if (payment.status === 'failed' && params)
     return <Button title="Try again" writes onPress={repeat} />;
   if (!PAID_STATUSES.includes(payment.status)) {

@@ -52,7 +52,14 @@ export function ReviewStep({ category, payee, listing, request, control, attempt
         <BigAmount amount={amount} />
         <Card isOutlined>
           <Lines lines={payeeLines({ category, payee, month, listingTitle: listing?.title })} />
-          <Fact label="Card" value={describeCard(networkOf(card.number), card.number.slice(-4))} />
+          <Fact
+            label="Card"
+            value={
+              card
+                ? describeCard(networkOf(card.number), card.number.slice(-4))
+                : 'Typed on the next page'
+            }
+          />
         </Card>
         {spendable > 0 && !attempt.sent && (
           <CheckboxField

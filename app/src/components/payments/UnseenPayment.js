@@ -4,6 +4,7 @@ import { formatRupees } from '#domain/basics/rupees.js';
 import { formatInstant } from '#domain/basics/time.js';
 import { useClosedAttemptQuery } from '../../redux/api/paymentsApi';
 import {
+  attemptAnswered,
   attemptTookNothing,
   missedPaymentSeen,
   selectAttempt,
@@ -11,6 +12,7 @@ import {
 } from '../../redux/slices/paymentAttemptSlice';
 import { Body, Button, EmptyState, Notice } from '../kit';
 import { Pending } from '../kit/QueryView';
+import { goToPayment } from './ContinueButton';
 import { PaymentDetails } from './PaymentDetails';
 import { useWatchedPayment } from './useWatchedPayment';
 
@@ -32,7 +34,14 @@ function WaysOn({ charged }) {
     goOn();
   }
 
-  const done = { title: 'Done', onPress: leave };
+  function carryOn() {
+    dispatch(attemptAnswered({ key, paymentId: charged.id }));
+    goToPayment(navigation, charged);
+  }
+
+  const done = charged?.action
+    ? { title: 'Continue payment', icon: 'lock', writes: true, onPress: carryOn }
+    : { title: 'Done', onPress: leave };
   const startAnew = { title: 'Start a new payment', onPress: goOn };
   const [likelier, other] = charged ? [done, startAnew] : [startAnew, done];
   return (

@@ -50,7 +50,7 @@ export function usePayAttempt({ onAnswered, onRefused }) {
     if (!navigation.isFocused() || (error && mayHavePaid(error))) return undefined;
     if (payment) {
       dispatch(attemptAnswered({ key: request.key, paymentId: payment.id }));
-      haptics[payment.status === 'failed' ? 'failure' : 'success']();
+      if (!payment.action) haptics[payment.status === 'failed' ? 'failure' : 'success']();
       return onAnswered(payment);
     }
     if (error.code !== 'duplicate_payment') onRefused(error);

@@ -35,6 +35,7 @@ export const paymentsApi = addEndpoints(['Payee'], (build) => ({
 export const {
   useClosedAttemptQuery,
   usePayMutation,
+  usePaymentQuery,
   usePaymentsInfiniteQuery,
   useReceivedInfiniteQuery,
   useRefundPaymentMutation,

@@ -32,10 +32,15 @@ export const { attemptAnswered, attemptTookNothing, missedPaymentSeen, outcomeSe
 export const { selectAttempt, selectAttemptAmount } = paymentAttemptSlice.selectors;
 
 /** Resolves once the attempt is in the phone's storage, so that no restart can forget a sent one. */
+export const storeAttempt =
+  () =>
+  (dispatch, getState, { flushStorage }) =>
+    flushStorage();
+
 export const openAttempt =
   ({ key, amount }) =>
-  (dispatch, getState, { flushStorage }) => {
+  (dispatch) => {
     const openedAt = serverNow().getTime();
     dispatch(paymentAttemptSlice.actions.attemptOpened({ key, amount, openedAt }));
-    return flushStorage();
+    return dispatch(storeAttempt());
   };

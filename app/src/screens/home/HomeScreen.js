@@ -11,6 +11,7 @@ import { RecentSearches } from '../../components/home/RecentSearches';
 import { SearchTiles } from '../../components/home/SearchTiles';
 import { ServiceTiles } from '../../components/home/ServiceTiles';
 import { Screen } from '../../components/kit';
+import { UnfinishedPayment } from '../../components/payments/UnfinishedPayment';
 import { NextRent } from '../../components/tenancies/NextRent';
 import { WaitingChanges } from '../../components/waiting-changes/WaitingChange';
 
@@ -36,6 +37,7 @@ export function HomeScreen() {
         <View className="gap-7 px-4 pb-8 pt-1.5">
           <View className="gap-3">
             <WaitingChanges />
+            <UnfinishedPayment />
             <ComingVisits />
             <NextRent />
             <ContinuePosting />
