@@ -19,9 +19,9 @@ export function PayFrame({ title = 'Pay', actions, onBack, ownKey, children }) {
   );
 }
 
-export const NothingToPay = ({ icon, title = 'Nothing to pay here', message }) => (
+export const NothingToPay = ({ icon, title = 'Nothing to pay here', message, action }) => (
   <PayFrame>
-    <EmptyState icon={icon} title={title} message={message} />
+    <EmptyState icon={icon} title={title} message={message} action={action} />
   </PayFrame>
 );
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { AMOUNT_LIMITS } from '#domain/payments/pricing.js';
@@ -8,13 +9,20 @@ import { NothingToPay, PayPending } from '../payments/PayFrame';
 import { PaymentSteps } from '../payments/PaymentSteps';
 
 function RentSteps({ tenancy, month, amount, payee: { account, isFirstPayment } }) {
+  const navigation = useNavigation();
   const inBook = tenancy.months.find((row) => row.month === month) ?? tenancy.nextDue;
   const isSent = Boolean(useSelector(selectAttempt).key);
   // A payment changes the book, so the row is held until the payer has seen its outcome.
   const [row, setRow] = useState(inBook);
   if (!isSent && row !== inBook) setRow(inBook);
   if (row?.state === 'processing')
-    return <NothingToPay icon="clock" message="A card payment for this rent is still under way." />;
+    return (
+      <NothingToPay
+        icon="clock"
+        message="A card payment for this rent is still under way."
+        action={{ title: 'Payment history', onPress: () => navigation.navigate('Payments') }}
+      />
+    );
   if (!row?.left) return <NothingToPay icon="check" message="This rent is already paid." />;
   return (
     <PaymentSteps
