@@ -23,11 +23,11 @@ export const priceLines = ({ amount, fee, cashbackUsed }) =>
     'Cashback used': cashbackUsed && formatRupees(-cashbackUsed),
   });
 
-export const payeeLines = ({ category, payee, listingTitle, month }) =>
+export const payeeLines = ({ category, payee, listingTitle, address, month }) =>
   lines({
     To: nameOrDeleted(payee?.name),
     For: month ? `Rent for ${formatMonth(month)}` : PAYMENT_CATEGORIES[category],
-    Property: listingTitle,
+    Property: address ?? listingTitle,
     Account: payee?.accountNo,
     Bank: payee?.bankName,
     IFSC: payee?.ifsc,

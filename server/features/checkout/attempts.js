@@ -1,8 +1,8 @@
 import { and, desc, eq, gte, inArray, isNotNull, or } from 'drizzle-orm';
 import { UNNAMED } from '#domain/accounts/names.js';
-import { formatRupees } from '#domain/basics/rupees.js';
-import { formatAge, later } from '#domain/basics/time.js';
+import { later } from '#domain/basics/time.js';
 import { CARD_EXPIRED, CARD_MISSING, hasExpired, networkOf } from '#domain/payments/card.js';
+import { duplicateWarning } from '#domain/payments/duplicates.js';
 import { DUPLICATE_WINDOW, PENDING_STATUSES } from '#domain/payments/lifecycle.js';
 import { priceOf } from '#domain/payments/pricing.js';
 import { conflict, invalid } from '../../plumbing/errors.js';
@@ -15,6 +15,7 @@ import { payees } from '../payees/tables.js';
 import { chargeCard } from '../payments/charges.js';
 import { waitingFrom } from '../payments/rows.js';
 import { payments } from '../payments/tables.js';
+import { tenancies } from '../tenancies/tables.js';
 import { isAttempt, refuseIfClosed } from './keys.js';
 import { resolveRecipient } from './recipient.js';
 
@@ -30,7 +31,7 @@ const termsHashOf = (config, { cashbackUsed, confirmDuplicate, payoutAccountId, 
  * A payment that is still unresolved counts however old it is, and an owner is the same payee after
  * changing their account: both are moments at which people pay a second time.
  */
-async function refuseDuplicate({ db, clock }, user, { payee, recipientId }, amount) {
+async function refuseDuplicate({ db, clock }, user, { payee, recipientId }, request) {
   const isUnresolved = and(
     isNotNull(payments.waitingSince),
     inArray(payments.status, PENDING_STATUSES),
@@ -40,13 +41,13 @@ async function refuseDuplicate({ db, clock }, user, { payee, recipientId }, amou
     eq(payments.status, 'settled'),
   );
   const [earlier] = await db
-    .select({ createdAt: payments.createdAt })
+    .select({ createdAt: payments.createdAt, month: payments.month })
     .from(payments)
     .innerJoin(payees, eq(payees.id, payments.payeeId))
     .where(
       and(
         eq(payments.userId, user.id),
-        eq(payments.amount, amount),
+        eq(payments.amount, request.amount),
         or(isUnresolved, isJustPaid),
         or(
           eq(payees.fingerprint, payee.fingerprint),
@@ -56,9 +57,13 @@ async function refuseDuplicate({ db, clock }, user, { payee, recipientId }, amou
     )
     .orderBy(desc(payments.createdAt))
     .limit(1);
-  if (!earlier) return;
-  const age = formatAge(earlier.createdAt, clock.now());
-  throw conflict('duplicate_payment', `You sent ${formatRupees(amount)} to this payee ${age}.`);
+  if (earlier) throw conflict('duplicate_payment', duplicateWarning(earlier, request, clock.now()));
+}
+
+async function addressOf({ db }, { tenancyId }) {
+  if (!tenancyId) return null;
+  const [{ address }] = await db.select().from(tenancies).where(eq(tenancies.id, tenancyId));
+  return address;
 }
 
 /** The columns that say which card paid, of which there are none until a provider's page has taken it. */
@@ -86,7 +91,7 @@ async function recordAttempt(services, user, idempotencyKey, { card, ...request 
   const cardColumns = checkedCard(services, card);
   if (price.cashbackUsed > price.fee) throw invalid({ cashbackUsed: 'Cashback pays only the fee' });
   const recipient = await resolveRecipient(services, user, request);
-  if (!request.confirmDuplicate) await refuseDuplicate(services, user, recipient, request.amount);
+  if (!request.confirmDuplicate) await refuseDuplicate(services, user, recipient, request);
 
   const { payee, ...purpose } = recipient;
   const [payment] = await db
@@ -99,6 +104,7 @@ async function recordAttempt(services, user, idempotencyKey, { card, ...request 
       userId: user.id,
       payeeId: payee.id,
       status: 'initiated',
+      address: await addressOf(services, purpose),
       origin,
       idempotencyKey,
       termsHash,

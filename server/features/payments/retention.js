@@ -24,6 +24,7 @@ export async function anonymisePayments({ db }, { user }) {
       userId: null,
       listingId: sql`case when ${isNotNull(payments.recipientId)} then ${payments.listingId} end`,
       tenancyId: null,
+      address: null,
       cardNetwork: null,
       cardLast4: null,
       idempotencyKey: null,

@@ -21,6 +21,7 @@ export const receivedShape = z.object({
   listingTitle: z.string().nullable(),
   tenancyId: z.string().nullable(),
   month: z.string().nullable(),
+  address: z.string().nullable(),
   createdAt: z.date(),
   settledAt: z.date().nullable(),
   arrivesAt: z.date().nullable(),

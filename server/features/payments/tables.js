@@ -17,6 +17,8 @@ export const payments = pgTable(
     listingId: uuid().references(() => listings.id, { onDelete: 'set null' }),
     tenancyId: uuid(),
     month: text(),
+    /** The tenancy's, as it was when this was paid. */
+    address: text(),
     category: text().notNull(),
     amount: integer().notNull(),
     fee: integer().notNull(),

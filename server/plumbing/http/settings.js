@@ -9,6 +9,8 @@ export function settingsRoutes(app, { config, gateway }) {
         response: {
           200: z.object({
             paymentsAvailable: z.boolean(),
+            collectsCard: z.boolean(),
+            payeeNeeds: z.array(z.string()),
             lenderName: z.string().nullable(),
             mapTileUrl: z.string().nullable(),
             mapTileCredit: z.string().nullable(),
@@ -18,6 +20,8 @@ export function settingsRoutes(app, { config, gateway }) {
     },
     () => ({
       paymentsAvailable: Boolean(gateway),
+      collectsCard: Boolean(gateway?.collectsCard),
+      payeeNeeds: gateway?.payeeNeeds ?? [],
       lenderName: config.lenderName ?? null,
       mapTileUrl: config.mapTileUrl ?? null,
       mapTileCredit: config.mapTileCredit ?? null,

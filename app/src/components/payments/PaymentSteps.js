@@ -122,7 +122,7 @@ export function PaymentSteps({ category, listing, agreed, rent, knownPayee, amou
       )}
       {step === REVIEW && (
         <ReviewStep
-          {...{ category, listing, payee, attempt }}
+          {...{ category, listing, rent, payee, attempt }}
           request={reviewed}
           control={cardForm.control}
         />

@@ -36,7 +36,7 @@ function PayButton({ attempt: { isPaying, isUnanswered, missed, retry }, total, 
   );
 }
 
-export function ReviewStep({ category, payee, listing, request, control, attempt }) {
+export function ReviewStep({ category, payee, listing, rent, request, control, attempt }) {
   const { amount, card, month } = request;
   const balance = useCashbackBalance() ?? 0;
   const spendable = spendableCashback(amount, balance);
@@ -51,7 +51,15 @@ export function ReviewStep({ category, payee, listing, request, control, attempt
       <StepContent>
         <BigAmount amount={amount} />
         <Card isOutlined>
-          <Lines lines={payeeLines({ category, payee, month, listingTitle: listing?.title })} />
+          <Lines
+            lines={payeeLines({
+              category,
+              payee,
+              month,
+              listingTitle: listing?.title,
+              address: rent?.address,
+            })}
+          />
           <Fact
             label="Card"
             value={
