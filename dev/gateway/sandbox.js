@@ -8,7 +8,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import { MINUTE, SECOND, later } from '#domain/basics/time.js';
 import { priceOf, totalOf } from '#domain/payments/pricing.js';
-import { outcomeAnswer, refundAnswer, registrationAnswer } from '../../server/plumbing/gateway.js';
+import {
+  NO_REFERENCES,
+  outcomeAnswer,
+  refundAnswer,
+  registrationAnswer,
+} from '../../server/plumbing/gateway.js';
 import { html } from '../../server/plumbing/http/pages.js';
 import { CREDIT_CARD } from './cards.js';
 
@@ -19,10 +24,8 @@ const SUMS = { amount: PRICE.amount, total: totalOf(PRICE) };
 export const newPayment = (payeeRef = null) => ({
   paymentId: randomUUID(),
   ...SUMS,
+  ...NO_REFERENCES,
   payeeRef,
-  gatewayRef: null,
-  refundRef: null,
-  actionExpiresAt: null,
 });
 
 function addressOf({ url, fields, html: page }) {
@@ -61,7 +64,12 @@ export function driveGateway(gateway, sandbox, flags) {
     const ifNeeded = (name) => (gateway.payeeNeeds?.includes(name) ? flags[name] : null);
     const answer = await gateway.registerPayee({
       ...{ id, category: 'rent', name: 'Test Payee', reference: null },
-      ...{ accountNo: flags.account, ifsc: flags.ifsc, phone: ifNeeded('phone'), pan: ifNeeded('pan') },
+      ...{
+        accountNo: flags.account,
+        ifsc: flags.ifsc,
+        phone: ifNeeded('phone'),
+        pan: ifNeeded('pan'),
+      },
     });
     const { payeeRef = null, ...first } = registrationAnswer.parse(answer);
     if (isDecided(first)) return { id, payeeRef, ...first };
@@ -78,7 +86,13 @@ export function driveGateway(gateway, sandbox, flags) {
     const { id, payeeRef } = await (payeeToPay ??= register());
     const payment = newPayment(payeeRef);
     const card = { ...CREDIT_CARD, number, expiry: flags.expiry, cvv: flags.cvv };
-    const payer = { id, name: 'Test Payer', phone: flags.phone, ip: '192.0.2.1', userAgent: 'Chaabi' };
+    const payer = {
+      id,
+      name: 'Test Payer',
+      phone: flags.phone,
+      ip: '192.0.2.1',
+      userAgent: 'Chaabi',
+    };
     const answer = await gateway.charge(id, payment.amount, {
       ...{ paymentId: payment.paymentId, total: payment.total, payeeRef, payer },
       card: gateway.collectsCard ? null : card,
@@ -91,8 +105,10 @@ export function driveGateway(gateway, sandbox, flags) {
   }
 
   function tell(method, payment) {
-    const { paymentId, ...blank } = newPayment();
-    const known = Object.keys(blank).map((name) => [name, payment[name] ?? null]);
+    const known = Object.keys({ ...SUMS, ...NO_REFERENCES }).map((name) => [
+      name,
+      payment[name] ?? null,
+    ]);
     return gateway[method](payment.paymentId, Object.fromEntries(known));
   }
 

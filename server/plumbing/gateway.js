@@ -126,6 +126,14 @@ export const methodsOf = (gateway) => [
   ...['payeeStatus', 'readWebhook'].filter((method) => gateway[method]),
 ];
 
+/** The part of a `KnownPayment` that comes from the provider, before it has said anything. */
+export const NO_REFERENCES = {
+  gatewayRef: null,
+  refundRef: null,
+  payeeRef: null,
+  actionExpiresAt: null,
+};
+
 /** Shorter than the app's patience, so that the user reads our answer and not a timeout. */
 export const GATEWAY_PATIENCE = 10 * SECOND;
 

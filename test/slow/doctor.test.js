@@ -15,6 +15,10 @@ test('doctor', async (t) => {
   });
   writeFileSync(inFolder('good.mjs'), gatewayWhose('status: async () => null'));
   writeFileSync(
+    inFolder('trusting.mjs'),
+    gatewayWhose('status: async () => null, readWebhook: async () => ({})'),
+  );
+  writeFileSync(
     inFolder('bad.mjs'),
     gatewayWhose(`status: () => Promise.reject('Account closed')`),
   );
@@ -48,7 +52,10 @@ test('doctor', async (t) => {
       await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text(),
       /route="\/live"/,
     );
-    await assertFaults({ PUBLIC_URL, SECRET: 'x'.repeat(32) }, [/not from this installation/]);
+    await assertFaults(
+      { PUBLIC_URL, SECRET: 'x'.repeat(32), GATEWAY_MODULE: inFolder('trusting.mjs') },
+      [/webhook with no signature/, /not from this installation/],
+    );
     await server.stop();
     assert.doesNotMatch(server.output(), /TRUST_PROXY/);
     await assertFaults({ PUBLIC_URL }, [/answered 503.*start the server/]);

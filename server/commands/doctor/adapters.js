@@ -5,6 +5,7 @@ import { SMS_TEMPLATES } from '#domain/notices/sms-templates.js';
 import { AdapterError } from '../../plumbing/adapter-calls.js';
 import { withDeadline } from '../../plumbing/deadline.js';
 import { SetupError } from '../../plumbing/errors.js';
+import { NO_REFERENCES } from '../../plumbing/gateway.js';
 import { loadGateway, loadSms } from '../adapters.js';
 import { fault, fine, note } from './findings.js';
 
@@ -49,10 +50,34 @@ export async function checkSms(config) {
 }
 
 /** Asks after a payment that was never made, which tries the key and moves no money. */
+async function tryGatewayKey(gateway, { gatewayModule }) {
+  const known = { ...NO_REFERENCES, amount: 1, total: 1 };
+  return (await ask(gateway, 'status', randomUUID(), known)) === null
+    ? fine(`${gatewayModule} loads, and its provider answers.`)
+    : fault('status() must give null for a payment that was never made; correct the adapter.');
+}
+
+async function checkWebhooks(gateway, { publicUrl = '' }) {
+  if (!gateway.readWebhook) {
+    return note('The adapter has no readWebhook(), so a chargeback can take a week to show.');
+  }
+  const unsigned = { body: Buffer.from('{}'), headers: {} };
+  return (await ask(gateway, 'readWebhook', unsigned)) === null
+    ? fine(`It refuses an unsigned webhook. Have them sent to ${publicUrl}/gateway/webhook.`)
+    : fault('readWebhook() must give null for a webhook with no signature; correct the adapter.');
+}
+
+const checkCards = ({ collectsCard }) =>
+  collectsCard
+    ? fine('Cards are typed on the provider’s page, so no number reaches this server.')
+    : note('Card numbers pass through this server, which therefore falls under PCI DSS.');
+
 export async function checkGateway(config) {
   const gateway = await loadGateway(config);
-  if (!gateway) return [note('GATEWAY_MODULE is not set, so nobody can pay.')];
-  return (await ask(gateway, 'status', randomUUID())) === null
-    ? [fine(`${config.gatewayModule} loads, and its provider answers.`)]
-    : [fault('status() must give null for a payment that was never made; correct the adapter.')];
+  if (!gateway) return [note('GATEWAY_MODULE is not set, so nobody can pay by card.')];
+  return [
+    await tryGatewayKey(gateway, config),
+    await checkWebhooks(gateway, config),
+    checkCards(gateway),
+  ];
 }
