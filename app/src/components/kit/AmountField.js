@@ -1,7 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { CRORE, rupeesInWords } from '#domain/basics/rupees.js';
 import { groupDigits } from '#domain/basics/words.js';
+import { amountUnitsFor } from '#domain/input/amount-units.js';
 import { readAmount } from '#domain/input/amounts.js';
+import { AmountUnits } from './AmountUnits';
 import { TextField } from './TextField';
 
 /**
@@ -16,15 +18,24 @@ function rupeeMask(typed) {
 export const amountHint = (rupees) =>
   rupees > 0 && rupees < 1000 * CRORE ? rupeesInWords(rupees) : undefined;
 
-/** Rupees as people type them, with the amount in words beneath unless there is a `hint`. */
-export function AmountField(props) {
-  const { value } = readAmount(useWatch({ control: props.control, name: props.name }) ?? '');
+/**
+ * Rupees as people type them, with the amount in words beneath unless there is a `hint`. A small
+ * number such as 25 or 1.2 is offered thousand, lakh and crore, unless other `units` are given.
+ */
+export function AmountField({ units, ...props }) {
+  const typed = useWatch({ control: props.control, name: props.name }) ?? '';
   return (
     <TextField
       prefix="₹"
       inputMode="decimal"
       mask={rupeeMask}
-      hint={amountHint(value)}
+      hint={amountHint(readAmount(typed).value)}
+      renderShortcuts={(setText) => (
+        <AmountUnits
+          choices={units ?? amountUnitsFor(typed)}
+          onPick={(rupees) => setText(groupDigits(rupees))}
+        />
+      )}
       {...props}
     />
   );

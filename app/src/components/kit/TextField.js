@@ -8,6 +8,8 @@ import { Input } from './Input';
  * @param {object} props Also takes Input's.
  * @param {(typed: string) => Array<string | RegExp> | undefined} [props.mask] The mask for this
  *   text, or nothing to leave it as typed.
+ * @param {(setText: (text: string) => void) => import('react').ReactNode} [props.renderShortcuts]
+ *   Other ways to fill it, drawn just beneath the box.
  */
 export function TextField({
   control,
@@ -17,6 +19,7 @@ export function TextField({
   hint,
   className,
   mask,
+  renderShortcuts,
   ...inputProps
 }) {
   const {
@@ -34,6 +37,7 @@ export function TextField({
         onBlur={onBlur}
         {...inputProps}
       />
+      {renderShortcuts?.(onChange)}
     </Field>
   );
 }
