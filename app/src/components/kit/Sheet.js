@@ -9,6 +9,7 @@ import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DISCARD_QUESTION, useConfirm } from './confirm';
 import { IconButton } from './IconButton';
+import { SheetLayer, outOfReach } from './Layers';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -47,7 +48,7 @@ function Backdrop(props) {
   const { close } = useBottomSheet();
   return (
     <FixedBackdrop {...props}>
-      <Touchable label="Dismiss" className="flex-1" onPress={() => close()} />
+      <Touchable label="Dismiss" className="flex-1" onPress={() => close()} {...outOfReach()} />
     </FixedBackdrop>
   );
 }
@@ -120,7 +121,12 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
   }
   const [modal, onDismiss] = useModal(isOpen, onClose, askToClose);
   const dialog = (
-    <View role="dialog" aria-modal aria-label={title} className={isTall ? 'flex-1' : ''}>
+    <SheetLayer
+      isOpen={isOpen}
+      aria-label={title}
+      className={isTall ? 'flex-1' : ''}
+      onAccessibilityEscape={askToClose}
+    >
       <View className="flex-row items-center gap-2 pl-4 pr-2">
         <Text variant="section" role="heading" aria-level={2} className="flex-1">
           {title}
@@ -138,7 +144,7 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
           )}
         </ReportTyping>
       </InSheet>
-    </View>
+    </SheetLayer>
   );
   return (
     <BottomSheetModal

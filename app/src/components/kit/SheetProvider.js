@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from './Button';
 import { Confirm } from './confirm';
+import { Layers, PageLayer } from './Layers';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -25,31 +26,33 @@ export function SheetProvider({ children }) {
 
   return (
     <Confirm value={confirm}>
-      <BottomSheetModalProvider>
-        {children}
-        <Sheet
-          key={question.serial}
-          isOpen={question.isOpen}
-          onClose={() => answer(false)}
-          title={question.title}
-        >
-          <Text variant="input" color="label">
-            {question.message}
-          </Text>
-          <View className="gap-1">
-            <Button
-              kind={question.isDestructive ? 'danger' : 'primary'}
-              title={question.confirmTitle}
-              onPress={() => answer(true)}
-            />
-            <Button
-              kind="quiet"
-              title={question.cancelTitle ?? 'Not now'}
-              onPress={() => answer(false)}
-            />
-          </View>
-        </Sheet>
-      </BottomSheetModalProvider>
+      <Layers>
+        <BottomSheetModalProvider>
+          <PageLayer>{children}</PageLayer>
+          <Sheet
+            key={question.serial}
+            isOpen={question.isOpen}
+            onClose={() => answer(false)}
+            title={question.title}
+          >
+            <Text variant="input" color="label">
+              {question.message}
+            </Text>
+            <View className="gap-1">
+              <Button
+                kind={question.isDestructive ? 'danger' : 'primary'}
+                title={question.confirmTitle}
+                onPress={() => answer(true)}
+              />
+              <Button
+                kind="quiet"
+                title={question.cancelTitle ?? 'Not now'}
+                onPress={() => answer(false)}
+              />
+            </View>
+          </Sheet>
+        </BottomSheetModalProvider>
+      </Layers>
     </Confirm>
   );
 }
