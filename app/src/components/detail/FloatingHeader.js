@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/theme';
 import { BackButton, OfflineBanner, Text } from '../kit';
@@ -8,14 +8,15 @@ import { BackButton, OfflineBanner, Text } from '../kit';
 // Keeps the status bar legible over a dark photo.
 const HAZE = [`${colors.white}CC`, `${colors.white}00`];
 
+const FADE = { transitionProperty: 'opacity', transitionDuration: 300 };
+
 /** Buttons that float over the photos, and gain a bar with the title once those scroll away. */
 export function FloatingHeader({ title, isOverPhotos, action }) {
   const { top } = useSafeAreaInsets();
-  const fading = useAnimatedStyle(() => ({ opacity: withTiming(isOverPhotos ? 0 : 1) }));
   return (
     <View className="absolute inset-x-0 top-0 z-10">
       <LinearGradient colors={HAZE} style={{ height: top }} />
-      <Animated.View style={[StyleSheet.absoluteFill, fading]}>
+      <Animated.View style={[StyleSheet.absoluteFill, FADE, { opacity: isOverPhotos ? 0 : 1 }]}>
         <View className="flex-1 border-b border-line bg-white" />
       </Animated.View>
       <View className="flex-row items-center gap-3 px-4 py-2">

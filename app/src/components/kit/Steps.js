@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useIsTextLarge } from './useIsTextLarge';
@@ -58,13 +57,18 @@ export function Steps({ titles, current }) {
   );
 }
 
+// Reanimated can stall an animation or put it back to its start, so every frame must be usable.
+const SLIDE_IN = {
+  animationName: {
+    from: { transform: [{ translateX: 16 }] },
+    to: { transform: [{ translateX: 0 }] },
+  },
+  animationDuration: 200,
+  animationTimingFunction: 'ease-out',
+};
+
 /** One step's fields, sliding in when mounted. Key it by the step. */
 export function StepContent({ children }) {
-  const remaining = useSharedValue(1);
-  useEffect(() => remaining.set(withTiming(0, { duration: 300 })), [remaining]);
-  const entrance = useAnimatedStyle(() => ({
-    opacity: 1 - remaining.get(),
-    transform: [{ translateX: 50 * remaining.get() }, { scale: 1 - 0.05 * remaining.get() }],
-  }));
-  return <Animated.View style={[{ gap: 24 }, entrance]}>{children}</Animated.View>;
+  const isStill = useReducedMotion();
+  return <Animated.View style={[{ gap: 24 }, !isStill && SLIDE_IN]}>{children}</Animated.View>;
 }
