@@ -1,12 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 /** Builds the app with a Google Maps key or without one, which only Android minds. */
-export function setMapKey(hasAndroidMapKey) {
+export function setMapKey(hasAndroidMapKey, { isInExpoGo = false } = {}) {
   Constants.expoConfig.extra = { hasAndroidMapKey };
+  Constants.executionEnvironment = isInExpoGo ? 'storeClient' : 'bare';
 }
+
+/** Drags the sketch that stands in for a map, by so many points. */
+export const dragSketch = (translationX, translationY) =>
+  act(() => fireGestureHandler(getByGestureTestId('sketch'), [{ translationX, translationY }]));
 
 /** Drags the map to a new centre. */
 export async function moveMap({ lat, lng }) {

@@ -4,11 +4,9 @@ import { formatRupeesShort } from '#domain/basics/rupees.js';
 import { countOf } from '#domain/basics/words.js';
 import { usePinsQuery } from '../../redux/api/searchApi';
 import { MapCanvas } from '../common/map/MapCanvas';
-import { canShowMap } from '../common/map/mapSupport';
 import { useSize } from '../common/map/viewport/useSize';
 import { ZOOM } from '../common/map/viewport/views';
 import { ZoomButtons } from '../common/map/ZoomButtons';
-import { EmptyState } from '../kit';
 import { partingZoom, pinsOf } from './clusters';
 import { MarkerFace, PositionFace } from './MarkerFace';
 import { NearMe } from './NearMe';
@@ -92,11 +90,6 @@ function PinnedResults({ filters, onPickLocality }) {
  * @param {{ filters: Record<string, string>, onPickLocality: () => void }} props
  */
 export function ResultsMap(props) {
-  if (!canShowMap()) {
-    return (
-      <EmptyState icon="map" title="No map on this phone" message="The list has every result." />
-    );
-  }
   const { cityId, locality, bbox } = props.filters;
   return <PinnedResults key={`${cityId} ${locality} ${bbox}`} {...props} />;
 }

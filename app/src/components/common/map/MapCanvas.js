@@ -3,7 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import NativeMap from 'react-native-maps';
 import { useIsForeground } from '../../../hooks/useIsForeground';
+import { hasNativeMap } from './mapSupport';
 import { Markers } from './Markers';
+import { SketchMap } from './sketch/SketchMap';
 import { degreesAcross, isSameView, zoomShowing } from './viewport/views';
 
 const GLIDE_MS = 300;
@@ -66,16 +68,17 @@ function MapWhileInSight(props) {
 }
 
 /**
- * The one map, filling its parent. Mount it only if `canShowMap()`.
+ * The one map, filling its parent.
  * @param {object} props
  * @param {import('./viewport/views').MapView} props.view The map moves when this changes.
  * @param {(view: import('./viewport/views').MapView) => void} [props.onSettle] After every move, ours too.
  * @param {'still' | 'field' | 'page'} props.mode A picture, a form's control, or a screen of its own.
  * @param {{ key: string, lat: number, lng: number, label: string, face: import('react').ReactNode,
  *   onPress: () => void, isBeneath?: boolean }[]} [props.markers] A new face needs a new key.
- * @param {string} props.cityId Whose localities the web twin sketches when it has no tiles.
+ * @param {string} props.cityId Whose localities are sketched where there are no streets.
  */
 export function MapCanvas(props) {
+  if (!hasNativeMap()) return <SketchMap {...props} />;
   const Canvas = Platform.OS === 'android' && props.markers ? MapWhileInSight : SteeredMap;
   return <Canvas {...props} />;
 }

@@ -1,11 +1,8 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { findLocality, nearestLocalities } from '#domain/localities.js';
 import { Button, Field, Notice } from '../../kit';
-import { canShowMap } from '../map/mapSupport';
-import { PinMap } from '../map/PinMap';
 import { PinPicker } from '../map/PinPicker';
-import { LocalityField } from './LocalityField';
 import { useOwnPosition } from './useOwnPosition';
 
 const DRAG = 'Drag the map until the pin is on the property';
@@ -14,38 +11,21 @@ const DRAG = 'Drag the map until the pin is on the property';
 const whereabouts = (cityId, pin) =>
   `The pin is near ${nearestLocalities(cityId, pin, 1)[0].name}. Move it if that is not right.`;
 
-/** With no map to drag, the pin of an unlisted place goes on a listed one beside it. */
-function NearestLocality({ cityId, onPick }) {
-  const aside = useForm({ defaultValues: { nearest: '' } });
-  return (
-    <LocalityField
-      control={aside.control}
-      name="nearest"
-      label="Nearest listed locality"
-      {...{ cityId, onPick }}
-      onUnpick={() => onPick(null)}
-    />
-  );
-}
-
 export function PinField({ control, cityId, pin, error, onChange, onLocated }) {
   const { locate, isLocating, problem } = useOwnPosition(cityId, onLocated);
-  const hasMap = canShowMap();
   const isUnlisted = useWatch({
     control,
     compute: (values) => Boolean(values.locality) && !findLocality(values.cityId, values.locality),
   });
   return (
     <View className="gap-3">
-      {!hasMap && isUnlisted && <NearestLocality cityId={cityId} onPick={onChange} />}
       <Field
         isRequired
         label="Pin on the map"
-        hint={isUnlisted && pin ? whereabouts(cityId, pin) : hasMap && DRAG}
+        hint={isUnlisted && pin ? whereabouts(cityId, pin) : DRAG}
         error={error}
       >
-        {hasMap && <PinPicker key={cityId} {...{ cityId, pin, onChange }} />}
-        {!hasMap && pin && <PinMap cityId={cityId} {...pin} />}
+        <PinPicker key={cityId} {...{ cityId, pin, onChange }} />
       </Field>
       <Button
         kind="secondary"

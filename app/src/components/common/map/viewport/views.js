@@ -20,6 +20,13 @@ function unproject(x, y, zoom) {
   return [(x / worldSize(zoom) - 0.5) * 360, (Math.atan(Math.sinh(northward)) * 180) / Math.PI];
 }
 
+/** The view after its map has been dragged right and down by so many points. */
+export function draggedBy(view, right, down) {
+  const { x, y } = project(view, view.zoom);
+  const [lng, lat] = unproject(x - right, y - down, view.zoom);
+  return { lat, lng, zoom: view.zoom };
+}
+
 /** What a map of this size shows, as `[west, south, east, north]`. */
 export function boxOf(view, { width, height }) {
   const { x, y } = project(view, view.zoom);
