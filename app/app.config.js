@@ -1,8 +1,12 @@
 const { version } = require('./package.json');
 const { colors } = require('./src/constants/theme');
 
-const BUNDLE_ID = 'com.chaabi.app';
+const APP_ID = process.env.STORE_APP_ID || 'com.chaabi.app';
 const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+
+// Phones verify links only over https. The server's side is server/plumbing/http/app-links.js.
+const publicUrl = process.env.PUBLIC_URL || process.env.EXPO_PUBLIC_API_URL;
+const linkHost = publicUrl?.startsWith('https://') ? new URL(publicUrl).hostname : undefined;
 
 module.exports = {
   name: 'Chaabi',
@@ -12,13 +16,27 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: BUNDLE_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: linkHost && [`applinks:${linkHost}`],
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
-    package: BUNDLE_ID,
+    package: APP_ID,
+    intentFilters: linkHost && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host: linkHost, pathPrefix: '/app/' }],
+      },
+    ],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.brand },
   },
@@ -26,6 +44,8 @@ module.exports = {
   experiments: { baseUrl: '/app' },
   extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
+    // Built with Xcode 27, an app without scenes crashes at launch. SDK 58 has them by default.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],

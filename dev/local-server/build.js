@@ -19,6 +19,11 @@ export const LOCAL_DEFAULTS = {
   // Its texts cost nothing, and benchmarks sign in by the thousand.
   SMS_DAILY_LIMIT: '1000000',
   LENDER_NAME: 'Sample Finance Ltd',
+  OPERATOR_NAME: 'Sample Homes Pvt Ltd',
+  OPERATOR_ADDRESS: '1 Sample Road, Bangalore 560001',
+  OPERATOR_CONTACT: 'help@chaabi.example',
+  GRIEVANCE_OFFICER: 'Sample Officer',
+  GRIEVANCE_CONTACT: 'grievances@chaabi.example',
 };
 
 async function claimDatabase(database) {

@@ -3,10 +3,12 @@ import { requireSignIn } from '../features/auth/guard.js';
 import { acceptWriteIds } from '../features/idempotency/write-id-hooks.js';
 import { watchAdapter } from '../plumbing/adapter-calls.js';
 import { methodsOf } from '../plumbing/gateway.js';
+import { appLinkRoutes } from '../plumbing/http/app-links.js';
 import { replyToBrokenHttp, replyWithError, shapeErrors } from '../plumbing/http/error-replies.js';
 import { setCommonHeaders } from '../plumbing/http/headers.js';
 import { healthRoutes } from '../plumbing/http/health.js';
 import { loggingOptions, logRequests } from '../plumbing/http/logging.js';
+import { operatorRoutes } from '../plumbing/http/operator.js';
 import { watchProxy } from '../plumbing/http/proxy.js';
 import { enforceSchemas } from '../plumbing/http/schemas.js';
 import { settingsRoutes } from '../plumbing/http/settings.js';
@@ -20,7 +22,14 @@ import { loadFeatures } from './features.js';
 
 const MAX_JSON_BYTES = 64 * 1024;
 const SLOWEST_UPLOAD_MS = 5 * 60 * 1000;
-const PLUMBING_ROUTES = [serveWebApp, healthRoutes, settingsRoutes, liveRoutes];
+const PLUMBING_ROUTES = [
+  serveWebApp,
+  healthRoutes,
+  settingsRoutes,
+  operatorRoutes,
+  appLinkRoutes,
+  liveRoutes,
+];
 
 /**
  * Assembles the server without starting it. Production, the local server and the tests all do so

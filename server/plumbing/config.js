@@ -13,6 +13,13 @@ const PORT_RULE = 'a whole number from 0 to 65535';
 const port = z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE);
 const SMS_LIMIT_RULE = 'a whole number of texts, 10 or more';
 
+// keytool and the Play Console print it with colons, and apksigner in lower case without.
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^([A-F\d]{2}:?){32}$/, 'SHA-256 fingerprints, each of 32 pairs such as 14:6D:E9')
+  .transform((text) => text.match(/\w\w/g).join(':'));
+
 // Each message completes the sentence "<SETTING> must be ...".
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -58,6 +65,22 @@ const settings = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
     .default('info'),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_ADDRESS: z.string().optional(),
+  OPERATOR_CONTACT: z.string().optional(),
+  GRIEVANCE_OFFICER: z.string().optional(),
+  GRIEVANCE_CONTACT: z.string().optional(),
+  STORE_APP_ID: z
+    .string()
+    .regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'an identifier such as com.chaabi.app')
+    .default('com.chaabi.app'),
+  APPLE_TEAM_ID: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z\d]{10}$/, "the team's ten letters and digits")
+    .optional(),
+  ANDROID_CERT_SHA256: commaList(fingerprint).optional(),
 });
 
 /**
@@ -85,5 +108,17 @@ export function readConfig(environment, defaults = {}) {
     mapTileUrl: data.MAP_TILE_URL,
     mapTileCredit: data.MAP_TILE_CREDIT,
     logLevel: data.LOG_LEVEL,
+    operator: {
+      name: data.OPERATOR_NAME ?? null,
+      address: data.OPERATOR_ADDRESS ?? null,
+      contact: data.OPERATOR_CONTACT ?? null,
+      grievanceOfficer: data.GRIEVANCE_OFFICER ?? null,
+      grievanceContact: data.GRIEVANCE_CONTACT ?? null,
+    },
+    storeApps: {
+      appId: data.STORE_APP_ID,
+      appleTeamId: data.APPLE_TEAM_ID,
+      androidCertificates: data.ANDROID_CERT_SHA256,
+    },
   };
 }

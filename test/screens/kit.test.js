@@ -3,7 +3,14 @@ import { BackHandler, Platform } from 'react-native';
 import { Provider } from 'react-redux';
 import { SECOND } from '#domain/basics/time.js';
 import { Markers } from '../../app/src/components/common/map/Markers.js';
-import { Button, PagedList, Sheet, Text } from '../../app/src/components/kit/index.js';
+import {
+  Button,
+  PagedList,
+  Sheet,
+  SheetProvider,
+  StepContent,
+  Text,
+} from '../../app/src/components/kit/index.js';
 import { LEGAL_PAGES } from '../../app/src/constants/legal.js';
 import { request } from '../../app/src/redux/api/request.js';
 import { createAppStore } from '../../app/src/redux/store.js';
@@ -11,7 +18,11 @@ import { http } from '../../app/src/services/http.js';
 import { launch, press, sees, server } from './support/phone.js';
 
 const { store } = createAppStore();
-const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
+const wrapper = ({ children }) => (
+  <Provider store={store}>
+    <SheetProvider>{children}</SheetProvider>
+  </Provider>
+);
 
 test('a phone’s second touch is ignored, and a screen reader’s second press is not', () => {
   const onPress = jest.fn();
@@ -76,6 +87,39 @@ test('a screen that throws leaves the app running, and can be tried again', asyn
   await press('Retry');
   await sees('What Chaabi is');
   complaints.mockRestore();
+});
+
+test('a screen reader reaches only the sheet on top, and the page again once all have closed', () => {
+  const layers = (open) => (
+    <>
+      <Text>Page</Text>
+      <Sheet isOpen={open >= 1} title="Form" />
+      <Sheet isOpen={open >= 2} title="Question" />
+    </>
+  );
+  render(layers(0), { wrapper });
+  for (const open of [1, 2, 1, 0]) {
+    screen.rerender(layers(open));
+    const reached = screen.getAllByText(/Page|Form|Question/).map(({ props }) => props.children);
+    expect(reached).toEqual([['Page', 'Form', 'Question'][open]]);
+  }
+});
+
+test('a step is visible even if its animation never runs', () => {
+  render(
+    <StepContent>
+      <Text>Code</Text>
+    </StepContent>,
+  );
+  expect(screen.getByText('Code')).toBeVisible();
+});
+
+test('before sign-in, the legal pages name the operator and the grievance officer', async () => {
+  const { name, grievanceContact } = await server.nobody.get('/operator');
+  await launch(server.nobody);
+  await press('Privacy notice');
+  await sees(new RegExp(`^${name}`));
+  await sees(new RegExp(`${grievanceContact}$`));
 });
 
 if (Platform.OS === 'android') {

@@ -9,6 +9,10 @@ export default [
   { route: 'GET /app/*', expect: everyone(404), prepare: () => ({ path: '/app/assets/none.png' }) },
   { route: 'GET /health', expect: everyone() },
   { route: 'GET /openapi.json', expect: everyone() },
+  { route: 'GET /operator', expect: everyone() },
+  // No store app is set up here, so these rows too show only that no sign-in is asked for.
+  { route: 'GET /.well-known/apple-app-site-association', expect: everyone(404) },
+  { route: 'GET /.well-known/assetlinks.json', expect: everyone(404) },
   { route: 'GET /settings', expect: signedIn() },
   {
     route: 'POST /auth/otp',

@@ -30,6 +30,7 @@ export const accountApi = addEndpoints(['Profile'], (build) => ({
     query: (data) => ({ method: 'PATCH', url: '/me', data }),
     onQueryStarted: keepProfile,
   }),
+  operator: build.query({ query: () => '/operator' }),
   settings: build.query({ query: () => '/settings', extraOptions: { keepOffline: 1 } }),
 }));
 
@@ -38,6 +39,7 @@ export const {
   useConfirmCodeMutation,
   useProfileQuery,
   useSendCodeMutation,
+  useOperatorQuery,
   useSettingsQuery,
   useVerifyCodeMutation,
 } = accountApi;

@@ -1,3 +1,4 @@
+import { OperatorDetails } from '../../components/account/OperatorDetails';
 import { Body, Screen, Section, Text } from '../../components/kit';
 import { LEGAL_PAGES } from '../../constants/legal';
 
@@ -13,6 +14,7 @@ export function LegalScreen({ route }) {
             </Text>
           </Section>
         ))}
+        <OperatorDetails />
       </Body>
     </Screen>
   );
