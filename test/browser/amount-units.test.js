@@ -15,7 +15,7 @@ test('a number pad is enough for a rent in thousands and a deposit in months', a
   await person.press('Thousand');
   await person.seesNo('Crore');
   await person.fill('Deposit', '2');
-  await person.control('Months').scrollIntoViewIfNeeded();
+  await person.control('Months').evaluate((key) => key.scrollIntoView({ block: 'center' }));
   await person.look('amount-units');
   await person.press('Months');
   await person.press('Save draft');

@@ -11,15 +11,15 @@ const TITLES = { months: 'Months', thousand: 'Thousand', lakh: 'Lakh', crore: 'C
 export function AmountUnits({ choices, onPick }) {
   if (choices.length === 0) return null;
   return (
-    <View role="group" aria-label="Units" className="-my-1.5 flex-row flex-wrap gap-x-1">
+    <View role="group" aria-label="Units" className="-my-1.5 flex-row flex-wrap gap-x-0.5">
       {choices.map(({ unit, rupees }) => (
         <Touchable
           key={unit}
           label={TITLES[unit]}
-          className="justify-center"
+          className="max-w-28 grow justify-center"
           onPress={() => onPick(rupees)}
         >
-          <View className="items-center rounded-full bg-mint px-2 py-2">
+          <View className="items-center rounded-lg bg-mint px-1 py-2">
             <Text variant="caption" weight="medium" color="forest">
               {TITLES[unit]}
             </Text>
