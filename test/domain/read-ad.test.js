@@ -222,6 +222,11 @@ readsEach('reads the kind and the rooms', [
   ['1RK for rent', { type: 'apartment', rooms: 1, isStudio: true }],
   ['3 bhk to let. The house is airy', { type: 'apartment' }],
   ['Bungalow with a gym room', { type: 'house' }],
+  [
+    'Very spacious, with a lovely park and club, and a daily needs shop in the society',
+    { type: EMPTY },
+  ],
+  ['Plot on 12 mtr road', { roadWidthFt: 39.4 }],
   ['Room for rent', { type: 'room' }],
   ['2.5 BHK', { rooms: 2 }],
   ['Sector 45, 3 bhk', { rooms: 3, locality: 'Sector 45' }, 'gurgaon'],
@@ -263,7 +268,7 @@ readsEach('does not credit a home with what it lacks, or what is only nearby', [
 readsEach('finds the place', [
   ['2bhk Baner near Balewadi', { locality: 'Baner' }],
   ['4bhk in dlf new town heights sector 91', { locality: 'Sector 91' }, 'gurgaon'],
-  ['2bhk sector 82a', { locality: 'Sector 82a' }, 'gurgaon'],
+  ['2bhk sector 82a', { locality: 'Sector 82A' }, 'gurgaon'],
   ['2bhk near Wakad', { locality: EMPTY }],
   ['वाकड के पास 2 BHK', { locality: EMPTY }],
   ['Hinjewadi 2 bhk', { locality: 'Hinjewadi', rooms: 2 }],

@@ -1,5 +1,6 @@
 import { agreed, find } from '../../vocabulary/patterns.js';
 
+const HEADLINE_TERMS = 10;
 const BY_THE_BHK = ['apartment', 'house', 'pg'];
 
 /** The counts of bedrooms, from the surest words for them. "1 sofa and 1 bed" counts none. */
@@ -23,10 +24,23 @@ const offersRoom = (terms) =>
     'furnishing [type]',
   ).includes('room');
 
+/** Shops and offices are often mentioned as conveniences, so one on offer heads the ad or says so. */
+function typesNamed(terms) {
+  const offered = [
+    ...find(terms.slice(0, HEADLINE_TERMS), '[type]'),
+    ...find(terms, '[type] filler? filler? purpose', 'sqft [type]'),
+  ];
+  const isMeant = {
+    room: offersRoom(terms),
+    shop: offered.includes('shop'),
+    office: offered.includes('office'),
+  };
+  return find(terms, '[type]').filter((type) => isMeant[type] ?? true);
+}
+
 /** An ad names its own kind first, and others in passing. */
 function typeOf(terms) {
-  const isRoom = offersRoom(terms);
-  const named = find(terms, '[type]').filter((type) => type !== 'room' || isRoom);
+  const named = typesNamed(terms);
   const isInBhk = find(terms, '[bhk]', '[rk]', '[bedrooms]', '[studio]').length > 0;
   const isForSale = find(terms, '[purpose]').includes('sale');
   if (named.includes('pg') && !isForSale && !(isInBhk && named[0] !== 'pg')) return 'pg';

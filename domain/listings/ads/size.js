@@ -1,4 +1,5 @@
-import { agreed, stated } from '../../vocabulary/patterns.js';
+import { readFeet } from '../../input/particulars.js';
+import { agreed, find, stated } from '../../vocabulary/patterns.js';
 
 const SQFT_PER_ACRE = 43_560;
 const LARGEST_PLOT = 2.5 * SQFT_PER_ACRE;
@@ -63,6 +64,14 @@ function sidesIn(terms) {
   return Math.min(lengthFt, widthFt) >= 8 ? { lengthFt, widthFt } : {};
 }
 
+function roadWidthIn(terms) {
+  const widths = (unit) => find(terms, `[${unit}] road`, `road colon [${unit}]`);
+  return agreed(
+    widths('feet'),
+    widths('metres').map((metres) => readFeet(`${metres} m`).value),
+  );
+}
+
 /**
  * `exactSqft` is not rounded, so that a rate per square metre gives a round price.
  * @param {import('../../vocabulary/terms.js').Term[]} terms
@@ -79,7 +88,7 @@ export function readSize(terms, type) {
       areaSqft: exactSqft && Math.round(exactSqft),
       areaKind: area.sqft && area.kind,
       ...(sidesFit && sides),
-      roadWidthFt: stated(terms, '[feet] road', 'road colon [feet]'),
+      roadWidthFt: roadWidthIn(terms),
       frontageFt: stated(terms, '[feet] frontage', 'frontage colon|of? [feet]'),
     },
   };

@@ -55,7 +55,7 @@ export const PROPERTY = {
   furnishing: {
     unfurnished: 'unfurnished, non furnished, not furnished, bare shell, अनफर्निश्ड',
     semi: `semi furnished, semi furnish, semi furn, partly furnished, partially furnished,
-      सेमी फर्निश्ड`,
+      demi furnished, sami furnished, semmi furnished, half furnished, सेमी फर्निश्ड`,
     full: 'furnished, fully furnished, full furnished, fully furnish, full furnish, फर्निश्ड',
   },
   amenity: {
@@ -162,5 +162,6 @@ export const PROPERTY = {
     family room, family lounge, family members, couple of, every corner, double bed, single bed,
     car pool, pool table, floor plan, on site, two wheeler, four wheeler, 2 wheeler, 4 wheeler,
     price list, price trend, price appreciation, one of, one time, the house,
-    this house, the site, on rent currently, currently on rent, for rental purpose, for rental income`,
+    this house, the site, on rent currently, currently on rent, for rental purpose, for rental income,
+    running on rent, given on rent`,
 };
