@@ -4,6 +4,11 @@ import { plainDigits } from '../input/typed-numbers.js';
 
 const MAX_RATE = 40;
 
+/** The terms that a guide starts from. */
+export const USUAL_TERMS = { rate: 9, years: 20 };
+
+export const DOWN_PAYMENT_PERCENT = 20;
+
 function readRate(typed) {
   const [, digits] = /^(\d+\.?\d*|\.\d+) ?%? ?(p\.? ?a\.?)?$/i.exec(plainDigits(typed)) ?? [];
   if (!digits) return { problem: 'Enter a rate, such as 9.5' };
@@ -28,4 +33,11 @@ export function repaymentOf({ amount, rate, years }) {
     : amount / months;
   const total = Math.round(instalment * months);
   return { emi: Math.round(instalment), interest: total - amount, total };
+}
+
+/** A price as a down payment and the `amount` borrowed, with that loan's EMI on the usual terms. */
+export function purchaseOnLoan(price) {
+  const downPayment = Math.round((price * DOWN_PAYMENT_PERCENT) / 100);
+  const amount = price - downPayment;
+  return { downPayment, amount, emi: repaymentOf({ amount, ...USUAL_TERMS }).emi };
 }

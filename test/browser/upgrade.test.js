@@ -16,6 +16,9 @@ for (const release of storedReleases()) {
     await person.visit('');
     await person.press(/^Search again/);
     await person.sees(LEFT_ON_PHONE.shortlisted);
+    await person.press('Show compact cards');
+    await person.press(/^₹.*sq ft.*Verified/);
+    await person.sees('Area');
     await person.visit('shortlist');
     await person.sees(LEFT_ON_PHONE.shortlisted);
     await person.visit('post');

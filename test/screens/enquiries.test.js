@@ -24,7 +24,7 @@ test('Contact owner offers a call and leads to the thread', async () => {
   const owner = await server.signIn();
   await launch(await server.signIn(), `listings/${await server.addListing(owner)}`);
   await press('Contact owner');
-  await press('Call owner');
+  await press('Call');
   expect(openURL).toHaveBeenLastCalledWith(`tel:${owner.user.phoneE164}`);
   await press('Send a message');
   await sees('Make an offer');
@@ -37,8 +37,9 @@ test('a seeker opens a thread from the inbox, calls, and proposes a visit', asyn
   await press('The owner has replied');
   await sees(/^Never pay to visit/);
 
-  // The first press finishes only once its question is answered.
-  await Promise.all([press('Call owner'), press('Call')]);
+  await press('Call owner');
+  await press('Call');
+  await press('Close');
   await press('Propose a visit');
   await press('Propose this time');
   await sees('Visit pending');

@@ -35,12 +35,15 @@ export function useLiveEvents() {
 
   const reactions = {
     ready() {
-      refresh('Notification', ...(hasConnected.current ? ALL_NOTICE_TAGS : ['Enquiry']));
+      refresh(
+        'Notification',
+        ...(hasConnected.current ? [...ALL_NOTICE_TAGS, 'Contacted'] : ['Enquiry']),
+      );
       hasConnected.current = true;
     },
     // This polls where sockets are blocked, and lets requests notice an ended session or no network.
     dropped: () => refresh('Notification', 'Enquiry'),
-    enquiry: () => refresh('Enquiry'),
+    enquiry: () => refresh('Enquiry', 'Contacted'),
     inbox_read: () => refresh('Notification'),
     read: (mark) =>
       mark.readerId === user.id ? refresh('EnquiryList') : dispatch(showReadMark(mark)),

@@ -2,16 +2,20 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { OutboxSender } from '../components/enquiries/OutboxSender';
 import { ShortlistKeeper } from '../components/shortlist/ShortlistKeeper';
 import { useLiveEvents } from '../hooks/useLiveEvents';
+import { useContactedQuery } from '../redux/api/enquiriesApi';
 import { useSavedSearchesQuery } from '../redux/api/savedSearchesApi';
 import { guardScreen } from './guardScreen';
 import { TABS } from './routes';
 import { TabBar } from './TabBar';
 
+const WITHOUT_REDRAWING = { selectFromResult: () => ({}) };
+
 const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
   useLiveEvents();
-  useSavedSearchesQuery(undefined, { selectFromResult: () => ({}) });
+  useSavedSearchesQuery(undefined, WITHOUT_REDRAWING);
+  useContactedQuery(undefined, WITHOUT_REDRAWING);
   return (
     <>
       <ShortlistKeeper />

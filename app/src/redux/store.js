@@ -8,6 +8,7 @@ import { forgetWrites } from '../services/writeIds';
 import { api } from './api/api';
 import { keepOfflineCopies } from './offlineCopies';
 import { absentListingsSlice } from './slices/absentListingsSlice';
+import { browsingSlice } from './slices/browsingSlice';
 import { connectionChanged, connectionSlice } from './slices/connectionSlice';
 import { offlineCopiesSlice } from './slices/offlineCopiesSlice';
 import { outboxSlice } from './slices/outboxSlice';
@@ -21,6 +22,7 @@ const PERSISTED_SLICES = [
   offlineCopiesSlice,
   absentListingsSlice,
   recentSearchesSlice,
+  browsingSlice,
   postingSlice,
   outboxSlice,
   paymentAttemptSlice,

@@ -6,7 +6,13 @@ import { blockOtherParty, unblockOtherParty } from './blocks.js';
 import { closeEnquiry } from './closing.js';
 import { markEnquiryRead } from './messages.js';
 import { boxSummaryShape, enquiryRowShape, enquiryShape } from './shapes.js';
-import { listEnquiries, summariseBoxes, viewEnquiry } from './views.js';
+import {
+  MOST_CONTACTED,
+  contactedBy,
+  listEnquiries,
+  summariseBoxes,
+  viewEnquiry,
+} from './views.js';
 
 const ACTIONS = {
   read: {
@@ -45,6 +51,17 @@ export function enquiryRoutes(app, services) {
       },
     },
     ({ user }) => summariseBoxes(services, user),
+  );
+
+  app.get(
+    '/enquiries/contacted',
+    {
+      schema: {
+        summary: `The listings that the user has asked about: the ${MOST_CONTACTED} most recently active`,
+        response: { 200: listOf(z.object({ listingId: z.string(), enquiryId: z.string() })) },
+      },
+    },
+    async ({ user }) => ({ items: await contactedBy(services, user), nextPage: null }),
   );
 
   app.get(

@@ -1,4 +1,4 @@
-import { and, eq, max, sql } from 'drizzle-orm';
+import { and, desc, eq, max, sql } from 'drizzle-orm';
 import { SIDE_OF_BOX, sideOf } from '#domain/enquiries/lifecycle.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
@@ -13,6 +13,8 @@ import { standingIn } from './standing.js';
 import { enquiries, hasUnread, messages } from './tables.js';
 
 const MESSAGES_CARRIED = 50;
+
+export const MOST_CONTACTED = 500;
 
 export function selectAs({ db }, user, columns) {
   const { id, activeAt, ownerId, seekerId } = enquiries;
@@ -60,6 +62,15 @@ export async function listEnquiries(services, user, { box, ...query }) {
   );
   return { items: items.map((row) => seenBy(user, row)), nextPage };
 }
+
+/** The listings that a user has asked about, each with its enquiry. */
+export const contactedBy = ({ db }, user) =>
+  db
+    .select({ listingId: enquiries.listingId, enquiryId: enquiries.id })
+    .from(enquiries)
+    .where(inBox('sent', user))
+    .orderBy(desc(enquiries.activeAt), desc(enquiries.id))
+    .limit(MOST_CONTACTED);
 
 /** How many threads in each box have something unread, and which box was active last. */
 export async function summariseBoxes({ db }, user) {

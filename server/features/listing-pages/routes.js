@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { approvedFields, cardShape } from '#domain/listings/cards.js';
+import { FACTS } from '#domain/listings/facts.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import {
   listingShape,
@@ -7,13 +9,50 @@ import {
   presentListing,
 } from '../listings/shapes.js';
 import { countOwnListings, listOwnListings } from './my-listings.js';
+import { otherRoomTypes } from './room-types.js';
 import { viewListing } from './viewing.js';
+
+const pageShape = namedListingShape.extend({
+  priceHistory: z
+    .array(z.object({ price: z.int(), since: z.coerce.date() }))
+    .nullable()
+    .describe('Its approved prices since it was listed, oldest first. Null until one changes.'),
+});
+
+const roomTypeShape = cardShape.extend(approvedFields([FACTS.bedsFree, FACTS.hasOwnBathroom]));
 
 export function listingPageRoutes(app, services) {
   app.get(
     '/listings/:id',
-    { schema: { summary: 'One listing', params: idParams, response: { 200: namedListingShape } } },
+    { schema: { summary: 'One listing', params: idParams, response: { 200: pageShape } } },
     async ({ user, params }) => presentListing(await viewListing(services, user, params.id)),
+  );
+
+  app.get(
+    '/listings/:id/photos',
+    {
+      schema: {
+        summary: 'All the photos of a listing, whose card carries only the first',
+        params: idParams,
+        response: { 200: listingShape.pick({ photos: true }) },
+      },
+    },
+    ({ user, params }) => viewListing(services, user, params.id),
+  );
+
+  app.get(
+    '/listings/:id/room-types',
+    {
+      schema: {
+        summary: "A PG's other live listings, cheapest first",
+        params: idParams,
+        response: { 200: listOf(roomTypeShape) },
+      },
+    },
+    async ({ user, params }) => ({
+      items: await otherRoomTypes(services, await viewListing(services, user, params.id)),
+      nextPage: null,
+    }),
   );
 }
 

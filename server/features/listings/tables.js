@@ -57,6 +57,8 @@ export const listings = pgTable(
     approved: jsonb(),
     /** The same as staff last saw them. Edits to a live listing leave this copy alone. */
     vouched: jsonb(),
+    /** Each approved `price` since it was listed, with its `since`, once there has been a change. */
+    priceHistory: jsonb(),
     submittedAt: instant(),
     /** The first approval since it was posted or relisted. "Newest" sorts by this. */
     listedAt: instant(),

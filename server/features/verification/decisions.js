@@ -1,5 +1,6 @@
 import { ownFieldsOf } from '#domain/listings/changes.js';
 import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
+import { priceHistoryOnApproval } from '#domain/listings/price-history.js';
 import { conflict } from '../../plumbing/errors.js';
 import { announce } from '../../plumbing/events.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
@@ -48,6 +49,7 @@ export const approveListing = (services, staff, id, { version }) =>
       status,
       approved: ownFieldsOf(before),
       vouched: ownFieldsOf(before),
+      priceHistory: priceHistoryOnApproval(before, now),
       listedAt: before.listedAt ?? now,
       verifiedAt: now,
       confirmedAt: now,

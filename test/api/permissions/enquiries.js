@@ -48,6 +48,7 @@ export default [
   },
   { route: 'GET /enquiries', expect: signedIn() },
   { route: 'GET /enquiries/summary', expect: signedIn() },
+  { route: 'GET /enquiries/contacted', expect: signedIn() },
   { route: 'GET /visits', expect: signedIn() },
   { route: 'GET /offers', expect: signedIn() },
   inThread('GET /enquiries/:id', ownerOnly()),

@@ -9,7 +9,7 @@ export default [
     expect: signedIn(),
     prepare: () => ({ path: `/listings/pins?${IN_PUNE}&bbox=73.7,18.4,74,18.7` }),
   },
-  ...['similar', 'nearby'].map((part) => ({
+  ...['similar', 'nearby', 'photos', 'room-types'].map((part) => ({
     route: `GET /listings/:id/${part}`,
     expect: signedIn(),
     prepare: async ({ server, owner }) => ({

@@ -1,38 +1,35 @@
-import { View } from 'react-native';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { pricePerSqft, rentingCosts } from '#domain/listings/costs.js';
-import { FACTS, appliesTo, factLabel } from '#domain/listings/facts.js';
-import { statedText, totalText } from '../common/listings/wording';
+import { FACTS, factLabel, isRuledOut } from '#domain/listings/facts.js';
+import { isLetPerPerson } from '#domain/listings/kinds.js';
+import { totalText } from '../common/listings/wording';
 import { Card, Fact, Section, Text } from '../kit';
+import { Instalments } from './Instalments';
+import { PriceDrop } from './PriceDrop';
+import { Totals } from './Totals';
 
-const Charge = ({ fact, listing, period = '' }) => (
-  <Fact label={factLabel(fact, listing)} value={statedText(fact, listing) + period} />
-);
-
-function Total({ label, total }) {
-  return (
-    <View accessible className="grow gap-0.5 rounded-2xl bg-mint px-3 py-3">
-      <Text variant="caption" weight="medium" color="forest">
-        {label}
-      </Text>
-      <Text variant="cardTitle" color="pine">
-        {totalText(total)}
-      </Text>
-    </View>
-  );
+/** One that does not suit the listing still shows if the owner asks for it. */
+function Charge({ fact, listing, period = '' }) {
+  const amount = listing[fact.name] ?? null;
+  if (!amount && isRuledOut(fact, listing)) return null;
+  const value = amount === null ? 'Not stated' : formatRupees(amount) + (amount ? period : '');
+  return <Fact label={factLabel(fact, listing)} value={value} />;
 }
 
 function RentingCosts({ listing }) {
   const { monthly, moveIn } = rentingCosts(listing);
   return (
     <Card isOutlined>
-      <Charge fact={FACTS.price} listing={listing} />
+      <Charge
+        fact={FACTS.price}
+        listing={listing}
+        period={isLetPerPerson(listing) ? ' per person' : ''}
+      />
       <Charge fact={FACTS.maintenance} listing={listing} />
       <Charge fact={FACTS.deposit} listing={listing} />
-      <View className="flex-row flex-wrap gap-2">
-        <Total label="Monthly total" total={monthly} />
-        <Total label="Cash to move in" total={moveIn} />
-      </View>
+      <Totals
+        figures={{ 'Monthly total': totalText(monthly), 'Cash to move in': totalText(moveIn) }}
+      />
       <Text variant="caption" color="muted">
         Moving in takes the deposit and the first month’s total.
         {!moveIn.isExact && ' Ask the owner about what is not stated.'}
@@ -42,18 +39,13 @@ function RentingCosts({ listing }) {
 }
 
 function BuyingCosts({ listing }) {
-  const { areaSqft, deposit, maintenance } = listing;
   return (
     <Card isOutlined>
       <Charge fact={FACTS.price} listing={listing} />
-      <Fact label="Per sq ft" value={areaSqft && formatRupees(pricePerSqft(listing))} />
-      {deposit > 0 && <Charge fact={FACTS.deposit} listing={listing} />}
-      {(maintenance > 0 || appliesTo(FACTS.maintenance, listing)) && (
-        <Charge fact={FACTS.maintenance} listing={listing} period={maintenance ? ' / month' : ''} />
-      )}
-      <Text variant="caption" color="muted">
-        Stamp duty and registration are extra.
-      </Text>
+      <Fact label="Per sq ft" value={listing.areaSqft && formatRupees(pricePerSqft(listing))} />
+      <Charge fact={FACTS.deposit} listing={listing} />
+      <Charge fact={FACTS.maintenance} listing={listing} period=" / month" />
+      <Instalments price={listing.price} />
     </Card>
   );
 }
@@ -67,6 +59,7 @@ export function Costs({ listing, children }) {
       ) : (
         <BuyingCosts listing={listing} />
       )}
+      <PriceDrop listing={listing} />
       {children}
     </Section>
   );

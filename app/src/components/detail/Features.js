@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { factLabel, factsIn } from '#domain/listings/facts.js';
+import { factLabel, factsIn, suitedValue } from '#domain/listings/facts.js';
 import { Icon, Section, Text, useIsTextLarge } from '../kit';
 
 const ICONS = {
@@ -23,11 +23,11 @@ const ICONS = {
 /** A section for each list of features that the owner has chosen from, such as amenities. */
 export function Features({ listing }) {
   const width = useIsTextLarge() ? 'w-full' : 'w-1/2';
-  const stated = factsIn('features').filter(({ name }) => listing[name]?.length > 0);
+  const stated = factsIn('features').filter((fact) => suitedValue(fact, listing).length > 0);
   return stated.map((fact) => (
     <Section key={fact.name} title={factLabel(fact, listing)}>
       <View className="flex-row flex-wrap gap-y-4 pt-1">
-        {listing[fact.name].map((feature) => (
+        {suitedValue(fact, listing).map((feature) => (
           <View key={feature} className={`flex-row items-center gap-3 pr-3 ${width}`}>
             <Icon name={ICONS[feature] ?? 'check'} size={22} color="label" />
             <Text color="label" weight="medium" className="flex-1">

@@ -5,11 +5,12 @@ import { placeText } from '#domain/listings/wording.js';
 import { absenceOf } from '#domain/shortlist/rules.js';
 import { Freshness } from '../common/listings/Freshness';
 import { Icon, Pill, Text } from '../kit';
+import { PriceDropPill } from './PriceDrop';
 
 export function Headline({ listing }) {
   const { title, type, purpose, verifiedAt, confirmedAt, status } = listing;
   const isVerified = verifiedAt && !['reverifying', 'paused'].includes(absenceOf(listing));
-  const place = placeText(listing);
+  const place = [listing.society, placeText(listing)].filter(Boolean).join(', ');
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center gap-2">
@@ -17,12 +18,13 @@ export function Headline({ listing }) {
         {isVerified && (
           <Pill tone="good" icon="check-decagram" label={`Verified ${formatDay(verifiedAt)}`} />
         )}
+        <PriceDropPill listing={listing} />
         {isVerified && status !== 'closed' && <Freshness confirmedAt={confirmedAt} />}
       </View>
       <Text variant="title" role="heading" aria-level={1} selectable>
         {title ?? 'Untitled draft'}
       </Text>
-      {place && (
+      {place !== '' && (
         <View className="flex-row items-center gap-1.5">
           <Icon name="map-pin" size={16} color="muted" />
           <Text variant="input" color="muted" className="shrink">

@@ -1,18 +1,11 @@
 import { View } from 'react-native';
-import { KEY_FACTS, factLabel, factText } from '#domain/listings/facts.js';
+import { statedFacts } from '#domain/listings/leading-facts.js';
 import { useNow } from '../../hooks/useNow';
 import { Avatar, Text, useIsTextLarge } from '../kit';
 
 export function KeyFacts({ listing }) {
-  const now = useNow();
   const width = useIsTextLarge() ? 'w-full' : 'w-1/2';
-  const facts = KEY_FACTS.filter((fact) => listing.status === 'live' || !fact.isOnlyWhileLive)
-    .map((fact) => ({
-      icon: fact.icon,
-      label: factLabel(fact, listing),
-      value: factText(fact, listing, now),
-    }))
-    .filter(({ value }) => value);
+  const facts = statedFacts(listing, useNow()).leading;
   if (facts.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-y-4 border-y border-line py-5">

@@ -1,10 +1,12 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { capitalise } from '#domain/basics/words.js';
 import { similarOnes } from '#domain/estimates/market.js';
 import { freeTextsOf } from '#domain/listings/facts.js';
 import { useUser } from '../../hooks/useUser';
 import { useSimilarQuery } from '../../redux/api/searchApi';
+import { listingSeen } from '../../redux/slices/browsingSlice';
 import { Heart } from '../common/listings/Heart';
 import { HiddenNumbersNotice } from '../common/listings/HiddenNumbersNotice';
 import { ListingStrip } from '../common/listings/ListingStrip';
@@ -21,7 +23,9 @@ import { KeyFacts } from './KeyFacts';
 import { ListingPhotos } from './ListingPhotos';
 import { Location } from './Location';
 import { NextSteps } from './NextSteps';
+import { OtherFacts } from './OtherFacts';
 import { PriceBar } from './PriceBar';
+import { RoomTypes } from './RoomTypes';
 import { StatusNotice } from './StatusNotice';
 
 const PHOTOS_SHARE_OF_SCREEN = 0.44;
@@ -43,6 +47,8 @@ const Particulars = memo(function Particulars({ listing, isOwn }) {
       <Costs listing={listing}>
         <MarketNote listing={listing} />
       </Costs>
+      {listing.type === 'pg' && <RoomTypes listing={listing} />}
+      <OtherFacts listing={listing} />
       <Description text={listing.description} />
       {isOwn && <HiddenNumbersNotice texts={freeTextsOf(listing)} />}
       {ownerName && !isOwn && (
@@ -55,7 +61,7 @@ const Particulars = memo(function Particulars({ listing, isOwn }) {
         </View>
       )}
       <Features listing={listing} />
-      <Location listing={listing} />
+      <Location listing={listing} isOwn={isOwn} />
       <NextSteps listing={listing} isOwn={isOwn} />
       {listing.verifiedAt && !isOwn && <ReportListingRow listing={listing} />}
       {listing.verifiedAt && !isOwn && <Similar listing={listing} />}
@@ -71,6 +77,11 @@ export function ListingPage({ listing, query }) {
   const beneath = useDeferredValue(query.currentData, null);
   const photosHeight = Math.round(useWindowDimensions().height * PHOTOS_SHARE_OF_SCREEN);
   const [isOverPhotos, setIsOverPhotos] = useState(true);
+  const dispatch = useDispatch();
+  const isSeen = Boolean(beneath) && !isOwn;
+  useEffect(() => {
+    if (isSeen) dispatch(listingSeen(listing.id));
+  }, [dispatch, isSeen, listing.id]);
   const heart = (!isOwn || listing.status === 'live') && (
     <Heart listingId={listing.id} isAvailable={!isWhole || listing.status === 'live'} />
   );

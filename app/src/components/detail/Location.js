@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useNearbyQuery } from '../../redux/api/searchApi';
+import { showDirections } from '../../services/otherApps';
 import { ListingRow } from '../common/listings/ListingRow';
 import { PinMap } from '../common/map/PinMap';
-import { Fact, Section, Text } from '../kit';
+import { Button, Fact, Section, Text } from '../kit';
 
 const SHOWN = { localities: 4, listings: 3 };
 
@@ -44,11 +45,20 @@ function Nearby({ listing }) {
   );
 }
 
-export function Location({ listing }) {
+export function Location({ listing, isOwn }) {
   const { lat, lng, cityId, address, status, verifiedAt } = listing;
   if (!lat || !lng || !cityId) return null;
+  const directions = address && !isOwn && (
+    <Button
+      kind="secondary"
+      isSmall
+      icon="navigation"
+      title="Directions"
+      onPress={() => showDirections(listing)}
+    />
+  );
   return (
-    <Section title="Location">
+    <Section title="Location" action={directions}>
       {address ? (
         <Text color="label" selectable>
           {address}

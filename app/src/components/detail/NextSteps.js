@@ -6,6 +6,7 @@ import { useAcceptedOffersQuery } from '../../redux/api/enquiriesApi';
 import { toPayToken, toRequestAgreement } from '../enquiries/stepsAfterOffer';
 import { partyName } from '../enquiries/threadText';
 import { Avatar, Row, Section } from '../kit';
+import { toLoans } from './Instalments';
 
 const AGREEMENT = { icon: 'file-text', title: 'Request agreement' };
 const TOKEN = { icon: 'credit-card', title: 'Pay token' };
@@ -55,7 +56,7 @@ function stepsFor(listing, isOwn, offers) {
         icon: 'bank-outline',
         title: 'Check loan eligibility',
         detail: 'With our partner lender',
-        to: ['Loans', { amount: String(price) }],
+        to: toLoans(price),
       },
   ].filter(Boolean);
 }

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { formatRupeesShort } from '#domain/basics/rupees.js';
+import { isLetPerPerson } from '#domain/listings/kinds.js';
+import { selectEnquiryId } from '../../redux/api/enquiriesApi';
 import { ContactOwnerButton } from '../enquiries/ContactOwnerButton';
 import { BottomBar, Button, Text } from '../kit';
 
 function MainAction({ listing, isOwn }) {
   const navigation = useNavigation();
   const { id, status, cityId, purpose, type, locality } = listing;
+  const hasEnquiry = useSelector((state) => Boolean(selectEnquiryId(state, id)));
   if (isOwn) {
     return (
       <Button
@@ -17,12 +21,17 @@ function MainAction({ listing, isOwn }) {
       />
     );
   }
-  if (status === 'live') return <ContactOwnerButton listing={listing} />;
+  if (status === 'live' || hasEnquiry) return <ContactOwnerButton listing={listing} />;
   if (!status) return <Button title="Contact owner" disabled />;
   const search = { screen: 'Search', params: { cityId, purpose, type, locality } };
   return (
     <Button title="Find similar" icon="search" onPress={() => navigation.popTo('Tabs', search)} />
   );
+}
+
+function captionOf(listing) {
+  if (listing.purpose !== 'rent') return 'asking price';
+  return isLetPerPerson(listing) ? 'per person a month' : 'per month';
 }
 
 /** The price and the page's main action, pinned to its foot. A card, having no status, has to wait. */
@@ -36,7 +45,7 @@ export function PriceBar({ listing, isOwn }) {
               {formatRupeesShort(listing.price)}
             </Text>
             <Text variant="caption" color="muted">
-              {listing.purpose === 'rent' ? 'per month' : 'asking price'}
+              {captionOf(listing)}
             </Text>
           </View>
         )}

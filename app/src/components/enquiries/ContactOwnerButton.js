@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useOpenEnquiryMutation, useRevealPhoneMutation } from '../../redux/api/enquiriesApi';
+import { useSelector } from 'react-redux';
+import {
+  selectEnquiryId,
+  useOpenEnquiryMutation,
+  useRevealPhoneMutation,
+} from '../../redux/api/enquiriesApi';
 import { withToast } from '../../services/toasts';
 import { Button } from '../kit';
 import { ContactSheet } from './ContactSheet';
 
-/** Opens the enquiry, reveals the owner's number and offers to call. Also takes Button's props. */
-export function ContactOwnerButton({ listing, ...buttonProps }) {
+/** Opens the enquiry, reveals the owner's number and offers to call. After that it leads to the thread. */
+export function ContactOwnerButton({ listing }) {
   const navigation = useNavigation();
+  const enquiryId = useSelector((state) => selectEnquiryId(state, listing.id));
   const [openEnquiry, opening] = useOpenEnquiryMutation();
   const [revealPhone, revealing] = useRevealPhoneMutation();
   const [contact, setContact] = useState({ isOpen: false });
@@ -26,15 +32,14 @@ export function ContactOwnerButton({ listing, ...buttonProps }) {
     else setContact({ isOpen: true, enquiry, reveal: await revealPhone(listing.id) });
   }
 
+  const isBusy = opening.isLoading || revealing.isLoading;
   return (
     <>
-      <Button
-        title="Contact owner"
-        writes
-        isBusy={opening.isLoading || revealing.isLoading}
-        onPress={contactOwner}
-        {...buttonProps}
-      />
+      {enquiryId && !isBusy ? (
+        <Button title="Open conversation" onPress={() => showThread({ id: enquiryId })} />
+      ) : (
+        <Button title="Contact owner" writes isBusy={isBusy} onPress={contactOwner} />
+      )}
       <ContactSheet {...contact} onClose={close} onMessage={() => showThread(contact.enquiry)} />
     </>
   );

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { formatPhone } from '#domain/accounts/accounts.js';
 import { DAILY_LIMITS } from '#domain/enquiries/lifecycle.js';
-import { call } from '../../services/calls';
 import { Avatar, Button, Notice, Sheet, Text } from '../kit';
+import { ReachButtons } from './ReachButtons';
 import { SafetyLine } from './SafetyLine';
 import { partyName } from './threadText';
 
@@ -40,7 +40,7 @@ export function ContactSheet({
         </Notice>
       )}
       <SafetyLine />
-      {data && <Button icon="phone" title="Call owner" onPress={() => call(data.phoneE164)} />}
+      {data && <ReachButtons phoneE164={data.phoneE164} listing={enquiry.listing} />}
       <Button
         kind={data ? 'secondary' : 'primary'}
         icon="message-circle"

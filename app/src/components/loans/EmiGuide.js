@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { formatRupees } from '#domain/basics/rupees.js';
-import { emiTermsSchema, repaymentOf } from '#domain/loans/emi.js';
+import { USUAL_TERMS, emiTermsSchema, repaymentOf } from '#domain/loans/emi.js';
 import { loanSchema } from '#domain/loans/input.js';
 import { Card, Fact, FieldPair, Section, Text, TextField } from '../kit';
 
@@ -32,7 +32,7 @@ export function EmiGuide({ loanControl }) {
   const { control } = useForm({
     resolver: zodResolver(emiTermsSchema),
     mode: 'onChange',
-    defaultValues: { rate: '9', years: '20' },
+    defaultValues: { rate: String(USUAL_TERMS.rate), years: String(USUAL_TERMS.years) },
   });
   const terms = emiTermsSchema.safeParse(useWatch({ control })).data;
   const typed = useWatch({ control: loanControl });

@@ -1,14 +1,36 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { withoutFilters } from '#domain/search/changes.js';
 import { SORTS } from '#domain/search/filters.js';
 import { totalText } from '#domain/search/wording.js';
+import { compactViewChosen, selectIsCompact } from '../../redux/slices/browsingSlice';
+import { CompactCard, CompactCardsSkeleton } from '../common/listings/CompactCard';
 import { LargeCard, LargeCardsSkeleton } from '../common/listings/LargeCard';
-import { Chips, Notice, PagedList, Text } from '../kit';
+import { Chips, IconButton, Notice, PagedList, Text } from '../kit';
 import { SaveSearchButton } from '../saved-searches/SaveSearchButton';
 import { SaveSearchCard } from '../saved-searches/SaveSearchCard';
 
-const renderCard = ({ item }) => <LargeCard listing={item} />;
+const LARGE = {
+  renderItem: ({ item }) => <LargeCard listing={item} />,
+  skeleton: <LargeCardsSkeleton />,
+};
+const COMPACT = {
+  renderItem: ({ item }) => <CompactCard listing={item} />,
+  skeleton: <CompactCardsSkeleton />,
+};
+
+function ViewSwitch() {
+  const dispatch = useDispatch();
+  const isCompact = useSelector(selectIsCompact);
+  return (
+    <IconButton
+      icon={isCompact ? 'view-agenda-outline' : 'view-list-outline'}
+      label={isCompact ? 'Show large cards' : 'Show compact cards'}
+      onPress={() => dispatch(compactViewChosen(!isCompact))}
+    />
+  );
+}
 
 const totalOf = (query) => query.currentData?.pages[0].total;
 
@@ -23,13 +45,18 @@ function Summary({ search, query, onChange }) {
         </Text>
         <SaveSearchButton search={search} />
       </View>
-      <Chips
-        scrolls
-        label="Sort by"
-        options={SORTS}
-        value={search.sort ?? 'newest'}
-        onChange={(sort) => onChange({ ...search, sort })}
-      />
+      <View className="flex-row items-center pr-2">
+        <View className="flex-1">
+          <Chips
+            scrolls
+            label="Sort by"
+            options={SORTS}
+            value={search.sort ?? 'newest'}
+            onChange={(sort) => onChange({ ...search, sort })}
+          />
+        </View>
+        <ViewSwitch />
+      </View>
       {query.isInEarlierOrder && (
         <View className="px-4 py-1">
           <Notice>This order has not loaded yet, so the results are as they were.</Notice>
@@ -41,6 +68,7 @@ function Summary({ search, query, onChange }) {
 
 export function ResultsList({ search, query, onChange }) {
   const list = useRef(null);
+  const cards = useSelector(selectIsCompact) ? COMPACT : LARGE;
   // A search that is opened again, as from Saved searches, has its new matches at the top.
   useEffect(() => void list.current?.scrollToTop(), [search]);
   return (
@@ -49,9 +77,8 @@ export function ResultsList({ search, query, onChange }) {
       // Other filters start from the top. Another order is chosen there, and keeps its chip in view.
       key={JSON.stringify({ ...search, sort: undefined })}
       query={query}
-      renderItem={renderCard}
+      {...cards}
       header={<Summary {...{ search, query, onChange }} />}
-      skeleton={<LargeCardsSkeleton />}
       empty={{
         icon: 'home-search-outline',
         title: 'No properties match; widen budget or area',

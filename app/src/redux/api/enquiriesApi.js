@@ -18,7 +18,7 @@ function mergeThread(known, fresh) {
 }
 
 // `EnquiryList` lets a read mark refresh rows and badges without fetching its thread again.
-export const enquiriesApi = addEndpoints(['EnquiryList'], (build) => ({
+export const enquiriesApi = addEndpoints(['EnquiryList', 'Contacted'], (build) => ({
   enquiries: pagedList(build, {
     query: (box) => ({ url: '/enquiries', params: { box } }),
     providesTags: ['Enquiry', 'EnquiryList'],
@@ -27,6 +27,14 @@ export const enquiriesApi = addEndpoints(['EnquiryList'], (build) => ({
   enquirySummary: build.query({
     query: () => '/enquiries/summary',
     providesTags: ['Enquiry', 'EnquiryList'],
+    extraOptions: { keepOffline: 1 },
+  }),
+  /** The user's own enquiries by their listings. MainTabs keeps it loaded, so no card asks. */
+  contacted: build.query({
+    query: () => '/enquiries/contacted',
+    transformResponse: ({ items }) =>
+      Object.fromEntries(items.map(({ listingId, enquiryId }) => [listingId, enquiryId])),
+    providesTags: ['Contacted'],
     extraOptions: { keepOffline: 1 },
   }),
   enquiry: build.query({
@@ -56,7 +64,7 @@ export const enquiriesApi = addEndpoints(['EnquiryList'], (build) => ({
   }),
   openEnquiry: build.mutation({
     query: ({ listingId, text }) => post(`/listings/${listingId}/enquiries`, { text }),
-    invalidatesTags: ['Enquiry'],
+    invalidatesTags: ['Enquiry', 'Contacted'],
   }),
   revealPhone: build.mutation({
     query: (listingId) => post(`/listings/${listingId}/reveal-phone`),
@@ -87,6 +95,11 @@ export const enquiriesApi = addEndpoints(['EnquiryList'], (build) => ({
   }),
 }));
 
+const selectContacted = enquiriesApi.endpoints.contacted.select();
+
+/** The id of the user's enquiry about a listing, if they have made one. */
+export const selectEnquiryId = (state, listingId) => selectContacted(state).data?.[listingId];
+
 const addToThread = (enquiryId, messages) =>
   enquiriesApi.util.updateQueryData('enquiry', enquiryId, (thread) => {
     thread.messages = joinMessages(messages, thread.messages);
@@ -111,6 +124,7 @@ export const {
   useActOnEnquiryMutation,
   useAnswerProposalMutation,
   useComingVisitsQuery,
+  useContactedQuery,
   useEnquiriesInfiniteQuery,
   useEnquiryQuery,
   useEnquirySummaryQuery,

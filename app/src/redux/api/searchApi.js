@@ -23,6 +23,8 @@ export const searchApi = addEndpoints([], (build) => ({
     // A map seldom returns to exactly the same area.
     keepUnusedDataFor: 10,
   }),
+  cardPhotos: build.query({ query: (id) => `/listings/${id}/photos`, providesTags }),
+  roomTypes: build.query({ query: (id) => `/listings/${id}/room-types`, providesTags }),
   similar: build.query({ query: (id) => `/listings/${id}/similar`, providesTags }),
   nearby: build.query({
     query: (id) => `/listings/${id}/nearby`,
@@ -32,9 +34,11 @@ export const searchApi = addEndpoints([], (build) => ({
 }));
 
 export const {
+  useCardPhotosQuery,
   useHighlightsQuery,
   useNearbyQuery,
   usePinsQuery,
+  useRoomTypesQuery,
   useSearchInfiniteQuery,
   useSimilarQuery,
 } = searchApi;

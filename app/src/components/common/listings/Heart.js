@@ -14,7 +14,7 @@ const REMOVE_FOR_GOOD = {
 };
 
 /** Shows a press at once, and falls back to what the server holds if the change fails. */
-export function Heart({ listingId, isAvailable = true }) {
+export function Heart({ listingId, isAvailable = true, isRaised = true }) {
   const confirm = useConfirm();
   const { isSaved } = useShortlistedIdsQuery(undefined, {
     refetchOnMountOrArgChange: REFRESH_AFTER_SECONDS,
@@ -36,7 +36,7 @@ export function Heart({ listingId, isAvailable = true }) {
 
   return (
     <IconButton
-      isRaised
+      isRaised={isRaised}
       writes
       icon={isOn ? 'cards-heart' : 'heart'}
       color={isOn ? 'bad' : 'ink'}

@@ -1,52 +1,65 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { KEY_FACTS, factText } from '#domain/listings/facts.js';
+import { cardCosts, cardFacts, dotted } from '#domain/listings/card-wording.js';
+import { FACTS } from '#domain/listings/facts.js';
 import { TYPES } from '#domain/listings/kinds.js';
-import { Icon, Skeleton, Text } from '../../kit';
-import { CardBones, CardFrame } from './CardFrame';
+import { Icon, Skeleton, Text, Touchable } from '../../kit';
+import { CardBadges } from './CardBadges';
+import { CardBones } from './CardBones';
+import { CardPhotos } from './CardPhotos';
 import { Freshness } from './Freshness';
 import { Price } from './Price';
+import { useOpenListing } from './useOpenListing';
 
-const SIZE = { photoClassName: 'aspect-[4/3] web:max-h-[350px]' };
-const FACTS_SHOWN = KEY_FACTS.filter(({ isOnCard }) => isOnCard);
+const PHOTO = 'aspect-[4/3] web:max-h-[350px]';
 
-function IconFact({ icon, text }) {
-  if (!text) return null;
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <Icon name={icon} size={17} color="forest" />
-      <Text color="label">{text}</Text>
-    </View>
-  );
-}
+const IconFact = ({ icon, text }) => (
+  <View className="max-w-full flex-row items-center gap-1.5">
+    <Icon name={icon} size={17} color="forest" />
+    <Text color="label" className="shrink">
+      {text}
+    </Text>
+  </View>
+);
 
 /**
  * A listing at the width of a list, with its own side padding.
- * @param {{ listing: object, badge?: string | object }} props `badge` is a label, or a Pill's props,
- *   to show in place of "Verified".
+ * @param {{ listing: object, badge?: object }} props `badge` is a Pill's props, for a listing that is
+ *   off the market.
  */
 export const LargeCard = memo(function LargeCard({ listing, badge }) {
+  const openListing = useOpenListing();
+  const open = () => openListing(listing);
+  const costs = dotted(...cardCosts(listing));
+  // A card that a phone stored earlier has no count.
+  const photoCount = badge ? 1 : (listing.photoCount ?? 1);
   return (
-    <View className="px-4 pb-5 pt-2">
-      <CardFrame listing={listing} badge={badge} {...SIZE}>
-        <View className="gap-0.5 px-1 pt-3">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Price listing={listing} variant="section" />
-            {!badge && listing.confirmedAt && <Freshness confirmedAt={listing.confirmedAt} />}
-          </View>
-          <Text variant="row" numberOfLines={1}>
-            {listing.title}
-          </Text>
-          <Text color="muted" numberOfLines={1}>
-            {TYPES[listing.type]} · {listing.locality}
-          </Text>
-          <View className="flex-row flex-wrap gap-x-4 gap-y-1 pt-1.5">
-            {FACTS_SHOWN.map((fact) => (
-              <IconFact key={fact.name} icon={fact.icon} text={factText(fact, listing)} />
-            ))}
-          </View>
+    <View className="mx-4 mb-5 mt-2">
+      <CardPhotos
+        listing={listing}
+        count={photoCount}
+        className={`w-full ${PHOTO}`}
+        onPress={open}
+      />
+      <CardBadges listingId={listing.id} badge={badge} />
+      <Touchable className="gap-0.5 px-1 pt-3" onPress={open}>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Price listing={listing} variant="section" />
+          {!badge && listing.confirmedAt && <Freshness confirmedAt={listing.confirmedAt} />}
         </View>
-      </CardFrame>
+        {costs !== '' && <Text color="label">{costs}</Text>}
+        <Text variant="row" numberOfLines={1} className="pt-1">
+          {listing.title}
+        </Text>
+        <Text color="muted" numberOfLines={1}>
+          {dotted(TYPES[listing.type], listing.locality, listing.society)}
+        </Text>
+        <View className="flex-row flex-wrap gap-x-4 gap-y-1 pt-1.5">
+          {Object.entries(cardFacts(listing)).map(([name, text]) => (
+            <IconFact key={name} icon={FACTS[name].icon} text={text} />
+          ))}
+        </View>
+      </Touchable>
     </View>
   );
 });
@@ -54,7 +67,7 @@ export const LargeCard = memo(function LargeCard({ listing, badge }) {
 export function LargeCardsSkeleton() {
   return (
     <Skeleton>
-      <CardBones {...SIZE} />
+      <CardBones photoClassName={PHOTO} />
     </Skeleton>
   );
 }

@@ -1,25 +1,32 @@
 import { memo, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import { areaText, kindText } from '#domain/listings/wording.js';
-import { PendingPart, Section, Text } from '../../kit';
-import { CardBones, CardFrame } from './CardFrame';
+import { PendingPart, Photo, Section, Text, Touchable } from '../../kit';
+import { CardBadges } from './CardBadges';
+import { CardBones } from './CardBones';
 import { Price } from './Price';
+import { useOpenListing } from './useOpenListing';
 
 const SIZE = { className: 'w-60', photoClassName: 'h-44' };
 
 const SmallCard = memo(function SmallCard({ listing }) {
+  const open = useOpenListing();
   return (
-    <CardFrame listing={listing} {...SIZE}>
-      <View className="px-1 pt-2.5">
-        <Price listing={listing} variant="heading" />
-        <Text weight="medium" numberOfLines={1}>
-          {kindText(listing)}
-        </Text>
-        <Text color="muted" numberOfLines={1}>
-          {areaText(listing)} · {listing.locality}
-        </Text>
-      </View>
-    </CardFrame>
+    <View className={SIZE.className}>
+      <Touchable onPress={() => open(listing)}>
+        <Photo url={listing.photo} className={`w-full rounded-[25px] ${SIZE.photoClassName}`} />
+        <View className="px-1 pt-2.5">
+          <Price listing={listing} variant="heading" />
+          <Text weight="medium" numberOfLines={1}>
+            {kindText(listing)}
+          </Text>
+          <Text color="muted" numberOfLines={1}>
+            {areaText(listing)} · {listing.locality}
+          </Text>
+        </View>
+      </Touchable>
+      <CardBadges listingId={listing.id} />
+    </View>
   );
 });
 

@@ -1,0 +1,33 @@
+import { FACTS, KEY_FACTS, factLabel, factText } from './facts.js';
+
+const MOST_LEADING = 6;
+
+/** What seekers ask first. A kind states only its own, so one order serves them all. */
+const ASKED_FIRST = [
+  ...['gender', 'sharing', 'meals', 'bedsFree', 'hasOwnBathroom'],
+  ...['rooms', 'areaSqft', 'lengthFt', 'roadWidthFt', 'isCorner', 'approvedBy'],
+  ...['bathrooms', 'floor', 'frontageFt', 'seats', 'hasWashroom'],
+  ...['furnishing', 'possession', 'availableFrom', 'welcomes'],
+].map((name) => FACTS[name]);
+
+/**
+ * The facts that a page states: the few that lead it, and the rest in the table's order.
+ * @returns {Record<'leading' | 'others', { icon: string, label: string, value: string }[]>}
+ */
+export function statedFacts(listing, now) {
+  const stated = KEY_FACTS.filter(
+    (fact) => (listing.status === 'live' || !fact.isOnlyWhileLive) && factText(fact, listing, now),
+  );
+  // A lodger takes one bed, however many rooms the PG has.
+  const leads = (fact) => stated.includes(fact) && !(fact === FACTS.rooms && listing.type === 'pg');
+  const leading = ASKED_FIRST.filter(leads).slice(0, MOST_LEADING);
+  const worded = (fact) => ({
+    icon: fact.icon,
+    label: factLabel(fact, listing),
+    value: factText(fact, listing, now),
+  });
+  return {
+    leading: leading.map(worded),
+    others: stated.filter((fact) => !leading.includes(fact)).map(worded),
+  };
+}

@@ -1,0 +1,32 @@
+// The prices that staff have approved for a listing, oldest first. One that was only typed, or was
+// rejected, never counts, so an owner cannot make up a drop.
+
+const MOST_KEPT = 12;
+
+/** With any of these changed, the old price was for something else. */
+const WHAT_IS_OFFERED = ['purpose', 'type', 'cityId', 'rooms', 'isStudio', 'sharing'];
+
+/**
+ * The history of a stored listing once the edit that it holds is approved. There is none until the
+ * price first changes, and a relisting starts afresh.
+ * @returns {{ price: number, since: string }[] | null}
+ */
+export function priceHistoryOnApproval(listing, now) {
+  const { approved, listedAt, price, priceHistory } = listing;
+  const isUnchanged = (name) => (approved[name] || null) === (listing[name] || null);
+  if (!listedAt) return null;
+  const latest = { price, since: now.toISOString() };
+  if (!WHAT_IS_OFFERED.every(isUnchanged)) return [latest];
+  if (isUnchanged('price')) return priceHistory;
+  const [first, ...later] = priceHistory ?? [
+    { price: approved.price, since: listedAt.toISOString() },
+  ];
+  return [first, ...[...later, latest].slice(1 - MOST_KEPT)];
+}
+
+/** How far below its first price a listing is, or nothing. An owner's waiting edit has no drop yet. */
+export function priceDropOf({ price, priceHistory }) {
+  if (!priceHistory || priceHistory.at(-1).price !== price) return undefined;
+  const drop = priceHistory[0].price - price;
+  return drop > 0 ? drop : undefined;
+}
