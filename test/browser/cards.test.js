@@ -71,9 +71,8 @@ test('a mouse turns the photos by arrows, and a failure says so', async () => {
   await person.page.route('**/listings/*/photos', (route) => route.abort(), { times: 1 });
   await person.page.mouse.move(200, 330);
   await person.press('Next photo');
-  await person.sees('This photo did not load.');
+  await person.sees('This photo did not load. Tap to open the listing.');
   await person.look('cards-photo-failed');
-  await person.seesNo('This photo did not load.');
   await person.page.mouse.click(200, 400);
   await person.sees('The whole cost');
 });

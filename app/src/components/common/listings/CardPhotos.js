@@ -36,7 +36,7 @@ function LaterPhotos({ listingId, count, index }) {
       <Photo key={position} url={currentData?.photos[position]} className={PAGE}>
         {isError && !currentData && (
           <Text color="muted" className="absolute inset-x-4 bottom-10 text-center">
-            This photo did not load.
+            This photo did not load. Tap to open the listing.
           </Text>
         )}
       </Photo>
