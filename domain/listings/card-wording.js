@@ -30,11 +30,12 @@ export function cardFacts({ areaKind, ...card }) {
 }
 
 /** What it costs besides its price: a rental's total and deposit as far as stated, or a sale's rate. */
-export function cardCosts(card) {
+export function cardCosts(card, { isBrief } = {}) {
   const { purpose, maintenance, deposit } = card;
   if (purpose === 'sale') return [`${formatRupees(pricePerSqft(card))} per sq ft`];
+  const total = formatRupeesShort(rentingCosts(card).monthly.amount);
   return [
-    maintenance > 0 && `${formatRupeesShort(rentingCosts(card).monthly.amount)} monthly total`,
+    maintenance > 0 && (isBrief ? `${total} total` : `${total} monthly total`),
     maintenance === 0 && 'No maintenance',
     deposit > 0 && `${formatRupeesShort(deposit)} deposit`,
     deposit === 0 && 'No deposit',

@@ -45,6 +45,8 @@ const listingShape = z.object({
   deposit: z.int().nullish(),
   areaSqft: z.int().nullish(),
   rooms: z.int().nullish(),
+  isStudio: z.boolean().nullish(),
+  sharing: z.int().nullish(),
   cityId: z.string().nullish(),
   locality: z.string().nullish(),
   photo: z.string().nullish(),

@@ -4,27 +4,30 @@ import { countOf } from '#domain/basics/words.js';
 import { cardFacts, dotted } from '#domain/listings/card-wording.js';
 import { useRoomTypesQuery } from '../../redux/api/searchApi';
 import { useOpenListing } from '../common/listings/useOpenListing';
-import { PendingPart, Row, Section, Text } from '../kit';
+import { Icon, PendingPart, Row, Section, Text } from '../kit';
 
 const bedsText = (beds) => (beds === 0 ? 'No bed free' : countOf(beds, 'bed free', 'beds free'));
 
-function RoomType({ card }) {
+function RoomType({ card, listing }) {
   const open = useOpenListing();
   const { gender, sharing, areaSqft } = cardFacts(card);
   return (
     <Row
       title={sharing ?? card.title}
       detail={dotted(
-        gender,
+        card.gender !== listing.gender && gender,
         card.bedsFree !== null && bedsText(card.bedsFree),
         card.hasOwnBathroom ? 'Attached bathroom' : areaSqft,
       )}
       trailing={
-        <View className="items-end">
-          <Text variant="heading">{formatRupeesShort(card.price)}</Text>
-          <Text variant="caption" color="muted">
-            per person
-          </Text>
+        <View className="flex-row items-center gap-2">
+          <View className="items-end">
+            <Text variant="heading">{formatRupeesShort(card.price)}</Text>
+            <Text variant="caption" color="muted">
+              per person
+            </Text>
+          </View>
+          <Icon name="chevron-right" color="outline" />
         </View>
       }
       onPress={() => open(card)}
@@ -42,7 +45,7 @@ export function RoomTypes({ listing }) {
     <Section title="Other rooms in this PG">
       <View className="rounded-[20px] border border-line px-4 py-1">
         {cards.map((card) => (
-          <RoomType key={card.id} card={card} />
+          <RoomType key={card.id} {...{ card, listing }} />
         ))}
       </View>
     </Section>

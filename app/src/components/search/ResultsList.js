@@ -25,7 +25,8 @@ function ViewSwitch() {
   const isCompact = useSelector(selectIsCompact);
   return (
     <IconButton
-      icon={isCompact ? 'view-agenda-outline' : 'view-list-outline'}
+      isRaised
+      icon={isCompact ? 'view-agenda-outline' : 'list'}
       label={isCompact ? 'Show large cards' : 'Show compact cards'}
       onPress={() => dispatch(compactViewChosen(!isCompact))}
     />
@@ -45,7 +46,7 @@ function Summary({ search, query, onChange }) {
         </Text>
         <SaveSearchButton search={search} />
       </View>
-      <View className="flex-row items-center pr-2">
+      <View className="flex-row items-center gap-1 pr-4">
         <View className="flex-1">
           <Chips
             scrolls

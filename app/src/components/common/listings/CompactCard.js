@@ -26,7 +26,7 @@ export const CompactCard = memo(function CompactCard({ listing }) {
   const mark = useMark(listing.id);
   const isTextLarge = useIsTextLarge();
   const { gender, sharing, rooms, areaSqft, floor, possession } = cardFacts(listing);
-  const costs = dotted(...cardCosts(listing), possession);
+  const costs = dotted(...cardCosts(listing, { isBrief: true }), possession);
   const line = { numberOfLines: isTextLarge ? undefined : 1 };
   return (
     <View className="px-4 py-1.5">
