@@ -36,3 +36,6 @@ export function numberInWords(number) {
 /** "Twenty thousand three hundred rupees". */
 export const rupeesInWords = (amount) =>
   `${capitalise(numberInWords(amount))} ${amount === 1 ? 'rupee' : 'rupees'}`;
+
+/** An amount after a rise in per cent, to the nearest rupee. */
+export const risen = (rupees, percent) => Math.round((rupees * (100 + percent)) / 100);

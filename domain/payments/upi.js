@@ -58,3 +58,7 @@ export const upiIdSchema = z.strictObject({
 
 /** "3210@ybl": enough to tell two apart, and not the name or number that an ID is made of. */
 export const endOfUpiId = (upiId) => upiId.slice(Math.max(0, upiId.indexOf('@') - 4));
+
+/** What a QR code holds. Never open it as a link: UPI apps refuse those that pay a person. */
+export const upiQrText = (upiId, name) =>
+  `upi://pay?pa=${upiId}&pn=${encodeURIComponent(name)}&cu=INR`;

@@ -1,7 +1,8 @@
+import { AMOUNT_LIMITS } from '../payments/pricing.js';
 import { allocate, withoutLast } from './allocation.js';
 import { depositStatementOf, spentCreditOf } from './deposit.js';
 import { ENTRY_KINDS, countsOn, isDenied, isDisputed, ofKind, sumOf, totalOf } from './entries.js';
-import { daysBetween, scheduleOf } from './schedule.js';
+import { daysBetween, latestOf, scheduleOf } from './schedule.js';
 
 export const DUE_WITHIN_DAYS = 30;
 
@@ -27,6 +28,8 @@ export const MONTH_STATES = {
  * @property {number} disputed The part of `left` that the two sides disagree on.
  * @property {{ entryId: string, amount: number, rent: number }[]} payments What makes up `paid`.
  */
+
+export const owedFor = ({ due, charges, waived }) => due + charges - waived;
 
 const isDueSoon = ({ dueDate }, today) =>
   dueDate >= today && daysBetween(today, dueDate) <= DUE_WITHIN_DAYS;
@@ -56,7 +59,7 @@ function debtsOf(schedule, counted) {
     const own = inMonth(period.month, bills);
     const charges = period.maintenance + totalOf(own);
     const waived = Math.min(period.due + charges, totalOf(inMonth(period.month, waivers)));
-    const owed = period.due + charges - waived;
+    const owed = owedFor({ ...period, charges, waived });
     const undisputed = Math.max(0, owed - totalOf(own.filter(isDisputed)));
     return { ...period, charges, waived, owed, undisputed, billIds: own.map(({ id }) => id) };
   });
@@ -101,6 +104,15 @@ export function totalsOf(months, today) {
   };
 }
 
+const toPay = (months) => sumOf(months, 'left') - sumOf(months, 'disputed');
+
+/** The earliest month that is owed. Its `toPay` takes in any later ones that have fallen due too. */
+function nextDueOf(months, today) {
+  const next = months.find((row) => toPay([row]) > 0);
+  if (!next) return null;
+  return { ...next, toPay: toPay(months.filter((row) => row === next || row.dueDate <= today)) };
+}
+
 /** A renewal that is only offered owes nothing, whatever the date. */
 const BEFORE_ANY_RENT = '1949-01-01';
 
@@ -132,7 +144,7 @@ export function bookOf(tenancy, entries, day) {
   return {
     months,
     totals,
-    nextDue: (!tenancy.isOffer && months.find(({ left, disputed }) => left > disputed)) || null,
+    nextDue: tenancy.isOffer ? null : nextDueOf(months, today),
     credit: totalOf(inMonth(null, settled)),
     depositStatement: depositStatementOf(tenancy, entries, today, totalOf(payments) - totals.paid),
   };
@@ -143,6 +155,21 @@ export function entriesOfMonth({ month, payments, billIds }, entries) {
   const ids = new Set([...billIds, ...payments.map(({ entryId }) => entryId)]);
   return entries.filter((entry) => entry.month === month || ids.has(entry.id));
 }
+
+/** The months that an entry names or pays. */
+export const monthsOfEntry = (entry, months) =>
+  months.filter((row) => entriesOfMonth(row, [entry]).length > 0).map(({ month }) => month);
+
+/**
+ * The month to name for a payment meant for this one. If it is larger, or dated later, it names none
+ * and goes to the oldest debts. Naming it lets the server refuse rent that both sides record.
+ */
+export const monthToName = (row, { amount, date }, today) =>
+  row && amount <= row.left && date <= latestOf(today, row.to) ? row.month : null;
+
+/** What Pay fills in. Below its smallest payment, the rest goes towards the months that follow. */
+export const cardAmountFor = ({ left, disputed }) =>
+  Math.min(Math.max(left - disputed || left, AMOUNT_LIMITS.min), AMOUNT_LIMITS.max);
 
 /** Months with nothing against them that had already fallen due when the tenancy was entered. */
 export const backlogOf = (months, enteredOn) =>

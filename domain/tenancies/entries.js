@@ -98,6 +98,12 @@ export const canConfirm = ({ role }, entry) =>
     ? entry.disputedBy === role
     : role === 'landlord' && stands(entry) && entry.status === 'recorded');
 
+/** Whether the other side has said something of an entry that this side has yet to answer. */
+export const awaitsAnswerFrom = (role, entry, today) =>
+  entry.status === 'disputed'
+    ? entry.disputedBy !== role && !entry.isReversed
+    : role === 'landlord' && entry.status === 'recorded' && stands(entry) && entry.date <= today;
+
 /** What the gateway did is beyond dispute, except whose account a tenant typed in. */
 export function canDispute({ role }, entry) {
   if (entry.recordedBy === role || entry.disputedBy || entry.isReversed) return false;

@@ -44,6 +44,8 @@ export const maintenance = field.rupees({ min: 0, max: PRICE_LIMITS.rent.max });
 export const dueDay = field.wholeNumber({ min: 1, max: 31 });
 const note = field.optional(field.text({ missing: 'Enter a note', max: 100 }));
 
+const purpose = field.text({ missing: 'Say what it is for', max: 100 });
+
 export const roleField = field.choice(ROLES, 'Say whether you are the tenant or the landlord');
 
 export const tenancySchema = z
@@ -127,6 +129,12 @@ export const chargeSchema = z
     message: 'Enter either an amount or meter readings',
   })
   .refine((bill) => bill.meter || bill.note, { path: ['note'], message: 'Say what it is for' });
+
+export const upiPaymentSchema = z.strictObject({ amount, note });
+
+export const billSchema = z.strictObject({ month: field.month, amount, note: purpose });
+
+export const electricitySchema = z.strictObject({ month: field.month, meter });
 
 export const disputeSchema = z.strictObject({
   note: field.text({ missing: 'Say what is wrong with it', max: 500, multiline: true }),

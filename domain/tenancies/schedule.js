@@ -1,4 +1,5 @@
 import { addMonths, lastDayOfTerm } from '../basics/months.js';
+import { risen } from '../basics/rupees.js';
 import { DAY, addDays, fromIst } from '../basics/time.js';
 
 /**
@@ -85,7 +86,7 @@ export function periodsOf(tenancy, today) {
   let [years, lastMonth] = [1, ''];
   return spansOf(tenancy, today).map((span) => {
     if (yearlyRise && span.from >= addMonths(startDate, 12 * years)) {
-      terms.rent = Math.round((terms.rent * (100 + yearlyRise)) / 100);
+      terms.rent = risen(terms.rent, yearlyRise);
       years += 1;
     }
     for (const { from, ...agreed } of steps) {
@@ -102,6 +103,10 @@ export function periodOn(tenancy, day) {
   const within = earliestOf(day, tenancy.endDate);
   return periods.find(({ to }) => to >= within) ?? periods.at(-1);
 }
+
+/** The rent to suggest for the next term. People who agree a yearly rise apply it to 11 months too. */
+export const renewalRentOf = (tenancy) =>
+  risen(periodOn(tenancy, tenancy.endDate).rent, tenancy.yearlyRise ?? 0);
 
 /**
  * Each period with its rent as `due`. A part month is charged by the day, and one after the last

@@ -1,8 +1,8 @@
 // The few figures of a book that lists, Home and the rent roll need.
 import { addMonths } from '../basics/months.js';
 import { addDays } from '../basics/time.js';
-import { totalsOf } from './book.js';
-import { stands, sumOf } from './entries.js';
+import { owedFor, totalsOf } from './book.js';
+import { awaitsAnswerFrom, sumOf } from './entries.js';
 import { NO_END, monthOf } from './schedule.js';
 
 const CHART_MONTHS = 6;
@@ -18,7 +18,7 @@ function chartOf(months, today) {
   return chartMonthsOn(today).flatMap((month) => {
     const own = months.filter((row) => row.month === month);
     const rent = sumOf(own, 'due');
-    const owed = rent + sumOf(own, 'charges') - sumOf(own, 'waived');
+    const owed = own.reduce((total, row) => total + owedFor(row), 0);
     const figures = { owed, rent, ...totalsOf(own, today) };
     return CHART_FIGURES.map((name) => figures[name]);
   });
@@ -30,24 +30,20 @@ const isAtRest = ({ endDate, months, entries }, today) =>
   months.every(({ dueDate }) => monthOf(dueDate) < chartMonthsOn(today)[0]) &&
   entries.every(({ date }) => date <= today);
 
-const awaitsConfirming = (entry, today) =>
-  entry.status === 'recorded' && stands(entry) && entry.date <= today;
-
-const awaitsAnswer = ({ status, disputedBy, isReversed }) =>
-  status === 'disputed' && disputedBy === 'tenant' && !isReversed;
-
 /**
  * `toConfirm` and `toAnswer` count the entries and the disputes that wait for the landlord.
  * @param book A tenancy with its `entries` and all that `bookOf` gives.
  */
 export function summaryOf(book, today) {
   const { totals, nextDue, months, entries, isOffer } = book;
+  const waiting = entries.filter((entry) => awaitsAnswerFrom('landlord', entry, today));
+  const toConfirm = waiting.filter(({ status }) => status === 'recorded').length;
   return {
     summary: {
       ...totals,
       nextDue,
-      toConfirm: entries.filter((entry) => awaitsConfirming(entry, today)).length,
-      toAnswer: entries.filter(awaitsAnswer).length,
+      toConfirm,
+      toAnswer: waiting.length - toConfirm,
     },
     chart: chartOf(isOffer ? [] : months, today),
     summaryStaleOn: isAtRest(book, today) ? NO_END : addDays(today, 1),

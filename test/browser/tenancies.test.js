@@ -131,11 +131,12 @@ test('a tenant and a landlord keep one book for eleven months, and see the same 
   await tenant.press('Cash');
   await tenant.look('tenancies-record');
   await tenant.press('Save entry');
-  await landlord.press(/Waiting for you to confirm/);
-  await landlord.look('tenancies-month');
+  await landlord.sees('Waiting for you');
+  await landlord.look('tenancies-waiting');
   await landlord.press('Confirm ₹11,000');
   await tenant.sees('Recorded by the tenant, confirmed by the landlord');
-  await Promise.all([tenant.press('Back'), landlord.press('Back')]);
+  await tenant.look('tenancies-month');
+  await tenant.press('Back');
 
   await reach('04-03', path);
   await payFor('04');

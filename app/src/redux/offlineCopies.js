@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isFulfilled, isPending, isRejectedWithValue } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import { isWithdrawn } from './api/request';
+import { upToDate } from './earlierCopies';
 import {
   copyKey,
   copyOutdated,
@@ -50,10 +51,10 @@ async function saveAgain({ payload: query }, store) {
 const isAnswer = (data) => typeof data === 'object' && data !== null;
 
 /** Nothing, for a copy that is damaged or holds a Wi-Fi portal's page, as the first release's can. */
-function readCopy(json) {
+function readCopy({ endpointName }, json) {
   try {
     const data = JSON.parse(json);
-    return (data.pages ?? [data]).every(isAnswer) ? data : undefined;
+    return (data.pages ?? [data]).every(isAnswer) ? upToDate(endpointName, data) : undefined;
   } catch {
     return undefined;
   }
@@ -65,7 +66,7 @@ async function restore({ meta: { arg: query } }, { dispatch, getState }) {
   if (!isWanted()) return;
   const json = await AsyncStorage.getItem(storageKey(getState(), key));
   if (!json || !isWanted()) return;
-  const data = readCopy(json);
+  const data = readCopy(query, json);
   dispatch(data ? replaceCachedData(query, data) : copyWithdrawn(key));
 }
 

@@ -16,6 +16,7 @@ import { paymentAttemptSlice } from './slices/paymentAttemptSlice';
 import { postingSlice } from './slices/postingSlice';
 import { recentSearchesSlice } from './slices/recentSearchesSlice';
 import { sessionSlice, signedOut } from './slices/sessionSlice';
+import { upiPaymentSlice } from './slices/upiPaymentSlice';
 
 const PERSISTED_SLICES = [
   sessionSlice,
@@ -26,6 +27,7 @@ const PERSISTED_SLICES = [
   postingSlice,
   outboxSlice,
   paymentAttemptSlice,
+  upiPaymentSlice,
 ];
 
 const slices = combineSlices(api, connectionSlice, ...PERSISTED_SLICES);

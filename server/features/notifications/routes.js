@@ -18,7 +18,7 @@ const notificationShape = z.object({
   createdAt: z.date(),
   readAt: z.date().nullable(),
   ...Object.fromEntries(NOTICE_TARGET_IDS.map((name) => [name, z.string().nullish()])),
-  entryId: z.string().nullish().describe('The entry of a rent book that it tells of'),
+  entryId: z.string().nullish().describe('An entry in a rent book that asks to be confirmed'),
 });
 
 export function notificationRoutes(app, services) {

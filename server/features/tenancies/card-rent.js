@@ -4,7 +4,6 @@ import { stands, withReversals } from '#domain/tenancies/entries.js';
 import { invalid, notAllowed } from '../../plumbing/errors.js';
 import { withBankName } from '../payees/banks.js';
 import { payees } from '../payees/tables.js';
-import { payableUpiIdOf } from '../payees/upi-ids.js';
 import { payments } from '../payments/tables.js';
 import { reversalOf } from './answers.js';
 import { refuseOverpayment, withBook } from './books.js';
@@ -49,7 +48,6 @@ export async function rentPayeeOf(services, user, id) {
   return {
     account: account && { ...account, isPayoutAccount: Boolean(payout) },
     isFirstPayment: !paid.some(({ payee }) => payee.id === account?.id),
-    upi: await payableUpiIdOf(services, tenancy.landlordId),
   };
 }
 

@@ -1,8 +1,9 @@
 import { formatRupees } from '#domain/basics/rupees.js';
 import { formatMonth, istDate } from '#domain/basics/time.js';
 import { groupDigits } from '#domain/basics/words.js';
-import { backlogOf, bookOf } from '#domain/tenancies/book.js';
+import { backlogOf, bookOf, owedFor } from '#domain/tenancies/book.js';
 import {
+  ENTRY_KINDS,
   MAX_ENTRIES,
   canRecord,
   entryDateProblem,
@@ -19,12 +20,13 @@ import { rentEntries } from './tables.js';
 
 export const DEPOSIT_HAS_MOVED = 'The renewal carries this deposit over. Settle it there.';
 
-export const tellOfEntry = (services, book, variant, { id, amount }) =>
+export const tellOfEntry = (services, book, variant, { id, amount, status }) =>
   tellOtherParty(services, book, {
     kind: 'rent_book_changed',
     variant,
     values: { amount: Math.abs(amount) },
-    about: id && { entryId: id },
+    // The landlord can confirm it from the inbox.
+    about: status === 'recorded' && variant in ENTRY_KINDS && { entryId: id },
   });
 
 export async function writeEntries(services, book, entries) {
@@ -78,8 +80,7 @@ function refuseAboveDebt({ months }, amount) {
 /** A waiver stays with its month, so one that names none is shared out now, oldest first. */
 function waiversOf(book, waiver) {
   if (waiver.month) {
-    const { due, charges, waived } = requireMonth(book, waiver.month);
-    const owed = due + charges - waived;
+    const owed = owedFor(requireMonth(book, waiver.month));
     if (waiver.amount <= owed) return [waiver];
     throw invalid({
       amount: `Only ${formatRupees(owed)} is charged for ${formatMonth(waiver.month)}`,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { renewalSchema, roleField, tenancySchema } from '#domain/tenancies/input.js';
 import { emptyShape, idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
-import { accountToPayShape, upiIdToPayShape } from '../payees/shapes.js';
+import { accountToPayShape } from '../payees/shapes.js';
 import { answersWithTenancy } from './action-routes.js';
 import { rentPayeeOf } from './card-rent.js';
 import { declineInvitation, textIfNewcomer } from './invitations.js';
@@ -102,10 +102,10 @@ export function readingRoutes(app, services) {
     '/tenancies/:id/payee',
     {
       schema: {
-        summary: 'The account and the UPI ID that the tenant would pay',
+        summary: 'The account that the tenant would pay',
         params: idParams,
         response: {
-          200: z.object({ account, isFirstPayment: z.boolean(), upi: upiIdToPayShape.nullable() }),
+          200: z.object({ account, isFirstPayment: z.boolean() }),
         },
       },
     },

@@ -3,6 +3,7 @@ import { MONTH_STATES } from '#domain/tenancies/book.js';
 import { CHANGE_KINDS, CHANGE_LIFECYCLE } from '#domain/tenancies/changes.js';
 import { TENANCY_LIFECYCLE } from '#domain/tenancies/ending.js';
 import { roleField } from '#domain/tenancies/input.js';
+import { upiIdToPayShape } from '../payees/shapes.js';
 
 const maybeText = z.string().nullable();
 
@@ -24,6 +25,12 @@ const monthShape = z.object({
   disputed: z.int().describe('The part of `left` that the two sides disagree on'),
   isPartMonth: z.boolean(),
   state: z.enum(Object.keys(MONTH_STATES)),
+});
+
+const nextDueShape = monthShape.extend({
+  toPay: z
+    .int()
+    .describe('What is undisputed of this month, and of any later one that has fallen due'),
 });
 
 const monthInBookShape = monthShape.extend({
@@ -95,7 +102,7 @@ const inListShape = offerShape.extend({
   endAgreedOn: maybeText,
   noticeOn: maybeText,
   totals: totalsShape,
-  nextDue: monthShape.nullable(),
+  nextDue: nextDueShape.nullable(),
   createdAt: z.date(),
 });
 
@@ -117,6 +124,7 @@ export const tenancyShape = inListShape.extend({
   renewsId: maybeText,
   renewalId: maybeText,
   ownListingId: maybeText,
+  upi: upiIdToPayShape.nullable(),
   otherParty: z.object({ name: maybeText, phoneLast4: maybeText }).nullable(),
   invitation: z
     .object({
@@ -140,8 +148,15 @@ export const tenancyShape = inListShape.extend({
   }),
 });
 
+const rentDueShape = nextDueShape.extend({
+  tenancyId: z.string(),
+  address: z.string(),
+  landlordName: z.string(),
+});
+
 export const rentAgendaShape = z.object({
-  nextDue: monthShape.extend({ tenancyId: z.string(), address: z.string() }).nullable(),
+  nextDue: rentDueShape.extend({ upi: upiIdToPayShape.nullable() }).nullable(),
+  rentsDue: z.array(rentDueShape),
   // An invitation may have reached a wrong number, so it holds no address and nothing of the book.
   invitations: z.array(
     offerShape.extend({ inviterName: maybeText, renewsId: maybeText, expiresAt: z.date() }),

@@ -3,6 +3,7 @@ import { isOpenEnded, periodOn, periodsOf } from '#domain/tenancies/schedule.js'
 import { pageOf } from '../../plumbing/db/paging.js';
 import { users } from '../accounts/tables.js';
 import { listings } from '../listings/tables.js';
+import { payableUpiIdOf } from '../payees/upi-ids.js';
 import { openBook } from './books.js';
 import { invitationsTo } from './invitees.js';
 import { changesOf, proposalsTo } from './proposals.js';
@@ -11,6 +12,8 @@ import { figureOf, lettingsOf } from './roll.js';
 import { findTenancy, hasRole, isPartyTo, otherPartyId, seenBy, today } from './store.js';
 import { isStale, withSummaries } from './summaries.js';
 import { tenancies } from './tables.js';
+
+const MOST_RENTS_LISTED = 20;
 
 /** The figures of a summary that put a tenancy on each shorter list. */
 export const SHORT_LISTS = { overdue: ['overdue'], waiting: ['toConfirm', 'toAnswer'] };
@@ -61,6 +64,7 @@ export async function getTenancy(services, user, id) {
   return {
     ...asOfToday(services, book),
     changes: await changesOf(services, book),
+    upi: await payableUpiIdOf(services, book.landlordId),
     invitation: invitationOf(services, book),
     otherParty: await otherPartyOf(services, book),
     renewalId: await renewalIdOf(services, user, book),
@@ -90,15 +94,20 @@ export async function listTenancies(services, user, { role, only, ...query }) {
 /** What waits on a user: the earliest rent that they owe, invitations, proposals and their lettings. */
 export async function rentAgendaOf(services, user) {
   const rented = await withSummaries(services, await tenanciesAs(services, user, 'tenant'));
-  const [nextDue = null] = rented
-    .flatMap(({ id, address, summary }) =>
-      summary.nextDue ? { ...summary.nextDue, tenancyId: id, address } : [],
+  const rentsDue = rented
+    .flatMap(({ id, address, landlordId, landlordName, summary }) =>
+      summary.nextDue
+        ? { ...summary.nextDue, tenancyId: id, address, landlordId, landlordName }
+        : [],
     )
-    .sort((a, b) => a.dueDate.localeCompare(b.dueDate));
+    .sort((a, b) => a.dueDate.localeCompare(b.dueDate))
+    .slice(0, MOST_RENTS_LISTED);
+  const [next] = rentsDue;
   const { count, ...lettings } = await lettingsOf(services, user);
   const invitations = await invitationsTo(services, user);
   return {
-    nextDue,
+    nextDue: next ? { ...next, upi: await payableUpiIdOf(services, next.landlordId) } : null,
+    rentsDue,
     lettings,
     invitations: invitations.map((invitation) => asOfToday(services, invitation)),
     proposals: await proposalsTo(services, user),

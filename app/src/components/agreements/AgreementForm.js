@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { agreementDetailsSchema, startDateRange } from '#domain/agreements/input.js';
 import { USES, registrationNote } from '#domain/agreements/rules.js';
 import { CITY_NAMES } from '#domain/basics/cities.js';
@@ -14,7 +15,20 @@ import {
   SelectField,
   TextField,
 } from '../kit';
-import { MoneySection, PartyFields, PeriodFields, useCleanValue } from './TermFields';
+import {
+  MoneySection,
+  PartyFields,
+  PeriodFields,
+  YearlyRiseField,
+  useCleanValue,
+} from './TermFields';
+
+/** A term of a year or less has no anniversary to rise on. */
+function YearlyRise({ control }) {
+  const termMonths = useCleanValue(control, 'termMonths');
+  const isStated = Boolean(useWatch({ control, name: 'yearlyRise' }));
+  return (termMonths > 12 || isStated) && <YearlyRiseField control={control} />;
+}
 
 function RegistrationNote({ control }) {
   const cityId = useCleanValue(control, 'cityId');
@@ -65,6 +79,7 @@ export function AgreementForm({ details, submitTitle, save, onSaved, children })
       <MoneySection control={control} />
       <FieldSection title="Terms">
         <PeriodFields control={control} startRange={startDateRange(serverNow())} />
+        <YearlyRise control={control} />
         <RegistrationNote control={control} />
       </FieldSection>
     </Body>

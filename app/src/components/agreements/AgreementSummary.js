@@ -38,6 +38,7 @@ export function AgreementDetails({ agreement, action }) {
         <Fact label="City" value={CITY_NAMES[agreement.cityId] ?? NOT_CHOSEN} />
         <Fact label="Use" value={USES[agreement.use] ?? NOT_CHOSEN} />
         <Fact label="Monthly rent" value={formatRupees(agreement.rent)} />
+        <Fact label="Yearly rise" value={agreement.yearlyRise > 0 && `${agreement.yearlyRise}%`} />
         <Fact label="Deposit" value={formatRupees(agreement.deposit)} />
         <Fact label="Term" value={period(termMonths)} />
         <Fact label="Starts" value={formatDate(startDate)} />

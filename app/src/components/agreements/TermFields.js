@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { MAX_TERM_MONTHS, agreementDetailsSchema } from '#domain/agreements/input.js';
+import { MAX_TERM_MONTHS, agreementDetailsSchema, monthsField } from '#domain/agreements/input.js';
 import { lastDayOfTerm } from '#domain/basics/months.js';
 import { formatDate } from '#domain/basics/time.js';
 import { AmountField, DateField, DepositField, FieldPair, FieldSection, TextField } from '../kit';
@@ -29,6 +29,16 @@ export function PartyFields({ control }) {
   );
 }
 
+export const YearlyRiseField = ({ control }) => (
+  <TextField
+    control={control}
+    name="yearlyRise"
+    label="Yearly rise (%)"
+    inputMode="decimal"
+    hint="The rent goes up by this much after every 12 months"
+  />
+);
+
 export function MoneySection({ control }) {
   return (
     <FieldSection title="Money">
@@ -38,13 +48,15 @@ export function MoneySection({ control }) {
   );
 }
 
-export function PeriodFields({ control, startRange }) {
+export function PeriodFields({ control, startRange, maxMonths = MAX_TERM_MONTHS }) {
   const startDate = useCleanValue(control, 'startDate');
-  const termMonths = useCleanValue(control, 'termMonths');
+  const termMonths = monthsField(1, maxMonths).safeParse(
+    useWatch({ control, name: 'termMonths' }),
+  ).data;
   const hint =
     startDate && termMonths
       ? `Ends on ${formatDate(lastDayOfTerm(startDate, termMonths))}`
-      : `From 1 to ${MAX_TERM_MONTHS}`;
+      : `From 1 to ${maxMonths}`;
   return (
     <>
       <DateField control={control} name="startDate" label="Start date" isRequired {...startRange} />

@@ -43,6 +43,7 @@ export function startingDetails({ user, listing, enquiry, agreed, today }) {
     address: '',
     cityId: user.cityId,
     use: 'residential',
+    yearlyRise: '',
     ...USUAL_PERIODS,
     ...(listing && fromListing(listing, user, today)),
     ...(enquiry && fromEnquiry(enquiry, user)),

@@ -35,6 +35,7 @@ export { PendingPart } from './PendingPart';
 export { Photo } from './Photo';
 export { Pill } from './Pill';
 export { Prompt } from './Prompt';
+export { QrCode } from './QrCode';
 export { QueryView } from './QueryView';
 export { ReasonSheet } from './ReasonSheet';
 export { RetryButton } from './RetryButton';

@@ -6,9 +6,18 @@ import { PaymentSteps } from './PaymentSteps';
 
 /**
  * Loads the saved payee and the listing that Pay was opened with, and then starts its steps.
- * `price` and `deposit` are those of an accepted offer.
+ * `price` and `deposit` are those of an accepted offer. `BeforeRent` wraps the steps of a rent that
+ * is for no listing.
  */
-export function NewPayment({ category: asked, listingId, payeeId, amount, price, deposit }) {
+export function NewPayment({
+  category: asked,
+  listingId,
+  payeeId,
+  amount,
+  price,
+  deposit,
+  BeforeRent,
+}) {
   const payeeQuery = usePayeeQuery(payeeId ?? skipToken);
   const listingQuery = useListingPayeeQuery(listingId ? { listingId, category: asked } : skipToken);
 
@@ -20,7 +29,7 @@ export function NewPayment({ category: asked, listingId, payeeId, amount, price,
   const { currentData: saved } = payeeQuery;
   const { listing, account, category: usual } = listingQuery.currentData ?? {};
   const category = saved?.category ?? usual ?? asked;
-  return (
+  const steps = (
     <PaymentSteps
       category={category}
       listing={listing}
@@ -29,4 +38,5 @@ export function NewPayment({ category: asked, listingId, payeeId, amount, price,
       amount={amount ?? (category === 'rent' ? listing?.price : undefined)}
     />
   );
+  return category === 'rent' && !listing ? <BeforeRent>{steps}</BeforeRent> : steps;
 }

@@ -1,5 +1,6 @@
 import { formatRupees } from '#domain/basics/rupees.js';
 import { formatMonth } from '#domain/basics/time.js';
+import { AMOUNT_LIMITS } from '#domain/payments/pricing.js';
 import { itemsOf } from '../../redux/api/api';
 import { usePayeesInfiniteQuery } from '../../redux/api/payeesApi';
 import { Button, Card, Fact, Field, Notice, Text } from '../kit';
@@ -16,6 +17,9 @@ export function RentTerms({ rent: { address, month, left }, isUntried }) {
         <Fact label="Rent for" value={formatMonth(month)} />
         <Fact label="Left to pay" value={formatRupees(left)} />
       </Card>
+      {left < AMOUNT_LIMITS.min && (
+        <Notice>{`The smallest card payment is ${formatRupees(AMOUNT_LIMITS.min)}. What is over stays as your credit.`}</Notice>
+      )}
       {isUntried && (
         <Notice tone="waiting" title="We have not verified this landlord">
           Check the account’s name and number with them in person before you pay.

@@ -1,79 +1,53 @@
 import { formatRupees } from '#domain/basics/rupees.js';
-import { groupDigits } from '#domain/basics/words.js';
-import { depositEntrySchema } from '#domain/tenancies/input.js';
-import { writesForLandlord } from '#domain/tenancies/parties.js';
-import { Card, Fact, Notice, Section, TextField } from '../kit';
+import { ENTRY_KINDS, canRecord } from '#domain/tenancies/entries.js';
+import { Card, Fact, Notice, Section } from '../kit';
 import { FormButton } from './ActionButtons';
 import { Entries } from './Entries';
-import { AmountAndDate } from './RecordRent';
+import { deductionForm, depositReturnForm } from './forms/deposit';
+import { canTakeFromDeposit, fromDepositForm } from './forms/payments';
+import { ifAny } from './Totals';
 
-const ifAny = (amount) => amount !== 0 && formatRupees(amount);
-
-function AddEntry({ id, title, noteLabel, ...defaults }) {
-  const form = {
-    schema: depositEntrySchema,
-    defaults: { amount: '', note: '', ...defaults },
-    submitTitle: 'Save entry',
-  };
-  return (
-    <FormButton
-      title={title}
-      form={form}
-      action={{ id, path: 'deposit-entries', done: 'Recorded' }}
-    >
-      {(control) => (
-        <>
-          <AmountAndDate control={control} />
-          <TextField
-            control={control}
-            name="note"
-            label={noteLabel}
-            isRequired={defaults.kind === 'deduction'}
-          />
-        </>
-      )}
-    </FormButton>
+export function DepositStatement({ tenancy, isSettling }) {
+  const { deposit, totals, renewalId, entries } = tenancy;
+  const { advance, deducted, returned, usedForRent, carried, disputed, balance } =
+    tenancy.depositStatement;
+  const isOnOffer = renewalId && !carried;
+  const button = (title, form) => (
+    <FormButton title={title} form={(today) => form(tenancy, today)} />
   );
-}
-
-export function DepositStatement({ tenancy, isSettling, today }) {
-  const { id, deposit, totals, renewalId } = tenancy;
-  const { advance, deducted, returned, balance } = tenancy.depositStatement;
   return (
     <Section title="Deposit">
       <Card isOutlined>
         <Fact label="Deposit paid" value={formatRupees(deposit)} />
-        <Fact label="Rent paid past the last day" value={ifAny(advance)} />
+        <Fact label="Paid beyond what is owed" value={ifAny(advance)} />
+        <Fact label="Taken for rent and bills" value={ifAny(-usedForRent)} />
         <Fact label="Deductions" value={ifAny(-deducted)} />
         <Fact label="Returned" value={ifAny(-returned)} />
+        <Fact label="Carried to the renewal" value={ifAny(-carried)} />
         <Fact
           label={balance < 0 ? 'Owed by the tenant' : 'Left to return'}
           value={formatRupees(Math.abs(balance))}
           isTotal
         />
+        <Fact label="Disputed" value={ifAny(disputed)} color="bad" />
       </Card>
-      {renewalId && <Notice>The renewal carries this deposit over.</Notice>}
-      {isSettling && totals.overdue > 0 && (
-        <Notice tone="waiting">{`${formatRupees(totals.overdue)} of rent is overdue, and is not counted here.`}</Notice>
+      {isOnOffer && balance > 0 && (
+        <Notice>The deposit moves to the renewal once that is accepted.</Notice>
       )}
-      <Entries tenancy={tenancy} entries={tenancy.entries.filter(({ month }) => !month)} />
-      {isSettling && !renewalId && balance > 0 && writesForLandlord(tenancy) && (
+      {isSettling && totals.overdue > 0 && (
+        <Notice tone="waiting">{`${formatRupees(totals.overdue)} is overdue, and is not counted here.`}</Notice>
+      )}
+      <Entries
+        tenancy={tenancy}
+        entries={entries.filter(({ kind }) => ENTRY_KINDS[kind].isOfDeposit)}
+      />
+      {isSettling &&
+        canTakeFromDeposit(tenancy) &&
+        button('Take rent from the deposit', fromDepositForm)}
+      {isSettling && !isOnOffer && balance > 0 && canRecord(tenancy, 'deduction') && (
         <>
-          <AddEntry
-            id={id}
-            title="Add a deduction"
-            noteLabel="What it is for"
-            kind="deduction"
-            date={today}
-          />
-          <AddEntry
-            id={id}
-            title="Record its return"
-            noteLabel="Reference"
-            kind="deposit_return"
-            date={today}
-            amount={groupDigits(balance)}
-          />
+          {button('Add a deduction', deductionForm)}
+          {button('Record its return', depositReturnForm)}
         </>
       )}
     </Section>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatRupees } from '#domain/basics/rupees.js';
-import { formatDate, formatDay } from '#domain/basics/time.js';
-import { countOf } from '#domain/basics/words.js';
+import { formatDay } from '#domain/basics/time.js';
 import { otherRole } from '#domain/tenancies/parties.js';
-import { Avatar, Body, ButtonRow, Card, Fact, Notice, Row, Text } from '../kit';
+import { Avatar, Body, ButtonRow, Card, Fact, Notice, Text } from '../kit';
 import { ActionButton } from './ActionButtons';
+import { LinkCard } from './LinkCard';
+import { MoneyTerms } from './MoneyTerms';
 
 const DECLINE_QUESTION = {
   title: 'Decline this invitation?',
@@ -16,23 +16,18 @@ const DECLINE_QUESTION = {
 const headlineOf = ({ inviterName, role, renewsId }) =>
   `${inviterName ?? 'Someone'} invites you ${renewsId ? 'to renew' : `as their ${role}`}`;
 
-export function InvitationLink({ invitation }) {
-  const navigation = useNavigation();
-  return (
-    <View className="rounded-[20px] border border-line px-4">
-      <Row
-        leading={<Avatar icon="mail" size={44} />}
-        title={headlineOf(invitation)}
-        detail={`Answer by ${formatDay(invitation.expiresAt)}`}
-        onPress={() => navigation.navigate('Tenancy', { id: invitation.id })}
-      />
-    </View>
-  );
-}
+export const InvitationLink = ({ invitation }) => (
+  <LinkCard
+    icon="mail"
+    title={headlineOf(invitation)}
+    detail={`Answer by ${formatDay(invitation.expiresAt)}`}
+    opens={['Tenancy', { id: invitation.id }]}
+  />
+);
 
 export function Invitation({ invitation }) {
   const navigation = useNavigation();
-  const { id, role, rent, deposit, startDate, termMonths, expiresAt } = invitation;
+  const { id, role, expiresAt } = invitation;
   return (
     <Body
       footer={
@@ -62,12 +57,7 @@ export function Invitation({ invitation }) {
         </Text>
       </View>
       <Card isOutlined>
-        <Fact label="Monthly rent" value={formatRupees(rent)} />
-        <Fact label="Deposit" value={formatRupees(deposit)} />
-        <Fact
-          label="Term"
-          value={`${countOf(termMonths, 'month')} from ${formatDate(startDate)}`}
-        />
+        <MoneyTerms tenancy={invitation} />
         <Fact label="Answer by" value={formatDay(expiresAt)} />
       </Card>
       <Notice tone="waiting">{`Accept only if you know that this is your ${otherRole(role)}. We have not verified them.`}</Notice>

@@ -1,53 +1,62 @@
 import { formatRupees } from '#domain/basics/rupees.js';
 import { formatDate } from '#domain/basics/time.js';
-import { MONTH_STATES } from '#domain/tenancies/book.js';
+import { MONTH_STATES, entriesOfMonth, owedFor } from '#domain/tenancies/book.js';
 import { Body, Button, Card, Fact, Pill, Section, Text } from '../kit';
+import { FormButton } from './ActionButtons';
 import { Entries } from './Entries';
-import { PayRentButton } from './PayRentButton';
+import { paymentForm } from './forms/payments';
+import { PayRentButton, rentOf } from './PayRentButton';
 import { useOpenReceipts } from './Receipts';
-import { RecordRent } from './RecordRent';
+import { ifAny } from './Totals';
+
+function Figures({ row }) {
+  const { from, to, dueDate, due, charges, maintenance, waived, paid, pending, left } = row;
+  return (
+    <Card isOutlined>
+      {owedFor(row) > 0 && <Pill {...MONTH_STATES[row.state]} />}
+      <Fact label="Period" value={`${formatDate(from)} to ${formatDate(to)}`} />
+      <Fact label="Due on" value={formatDate(dueDate)} />
+      <Fact label={row.isPartMonth ? 'Rent, by the day' : 'Rent'} value={formatRupees(due)} />
+      <Fact label="Maintenance" value={ifAny(maintenance)} />
+      <Fact label="Bills" value={ifAny(charges - maintenance)} />
+      <Fact label="Waived" value={ifAny(-waived)} />
+      <Fact label="Paid so far" value={formatRupees(paid)} />
+      <Fact label="On its way" value={ifAny(pending)} />
+      <Fact label="Left to pay" value={formatRupees(left)} isTotal />
+      <Fact label="Of that, disputed" value={ifAny(row.disputed)} color="bad" />
+    </Card>
+  );
+}
 
 export function MonthPage({ tenancy, row }) {
-  const { month, from, to, dueDate, due, paid, pending, left, state } = row;
   const openReceipts = useOpenReceipts(tenancy);
-  const entries = tenancy.entries.filter((entry) => entry.month === month);
+  const entries = entriesOfMonth(row, tenancy.entries);
   const isTenant = tenancy.role === 'tenant';
   const actions = (
     <>
-      {isTenant && <PayRentButton tenancyId={tenancy.id} month={month} />}
-      <RecordRent
-        tenancy={tenancy}
-        row={row}
+      {isTenant && <PayRentButton rent={rentOf(tenancy, row)} title="Pay rent" />}
+      <FormButton
+        title="Record a payment"
+        form={(today) => paymentForm(tenancy, today, row)}
         kind={isTenant ? 'quiet' : 'primary'}
         isSmall={isTenant}
       />
     </>
   );
   return (
-    <Body footer={left > 0 && actions}>
-      <Card isOutlined>
-        <Pill {...MONTH_STATES[state]} />
-        <Fact label="Period" value={`${formatDate(from)} to ${formatDate(to)}`} />
-        <Fact label="Due on" value={formatDate(dueDate)} />
-        <Fact
-          label={due < tenancy.rent ? 'Rent until the last day' : 'Rent'}
-          value={formatRupees(due)}
-        />
-        <Fact label="Paid so far" value={formatRupees(paid)} />
-        <Fact label="On its way" value={pending > 0 && formatRupees(pending)} />
-        <Fact label="Left to pay" value={formatRupees(left)} isTotal />
-      </Card>
-      {paid > 0 && (
+    <Body footer={row.left > 0 && !tenancy.isOffer && actions}>
+      <Figures row={row} />
+      {row.rentPaid > 0 && (
         <Button
           kind="secondary"
           title="View rent receipt"
           icon="file-text"
-          onPress={() => openReceipts('month', month)}
+          onPress={() => openReceipts('month', row.month)}
         />
       )}
       <Section title="Entries">
         {entries.length > 0 ? (
-          <Entries tenancy={tenancy} entries={entries} />
+          <Entries {...{ tenancy, entries, row }} />
         ) : (
           <Text color="muted">
             Card payments appear here by themselves. Record rent paid any other way, and tax

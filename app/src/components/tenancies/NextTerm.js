@@ -3,60 +3,101 @@ import { canMove } from '#domain/basics/lifecycle.js';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { addDays, formatDate } from '#domain/basics/time.js';
 import { groupDigits } from '#domain/basics/words.js';
-import { TENANCY_LIFECYCLE } from '#domain/tenancies/ending.js';
+import { CHANGE_KINDS } from '#domain/tenancies/changes.js';
+import { TENANCY_LIFECYCLE, isCalledOff } from '#domain/tenancies/ending.js';
 import { renewalSchema } from '#domain/tenancies/input.js';
-import { otherRole } from '#domain/tenancies/parties.js';
+import { renewalRentOf } from '#domain/tenancies/schedule.js';
 import { AmountField, Button, TextField, Prompt } from '../kit';
+import { useStartListing } from '../posting/useStartListing';
 import { FormButton } from './ActionButtons';
+import { changeForm } from './forms/changes';
 
-function Renew({ tenancy, onRenewed }) {
-  const { id, role, isShared, rent, termMonths, endDate, depositStatement } = tenancy;
-  const deposit = formatRupees(Math.max(0, depositStatement.balance));
-  const asking = isShared ? ` Your ${otherRole(role)} is invited to accept it.` : '';
-  const form = {
-    message: `The new term starts on ${formatDate(addDays(endDate, 1))}, and takes over the deposit of ${deposit}.${asking}`,
+function renewalForm(tenancy, onDone) {
+  const { id, isShared, termMonths, endDate, depositStatement } = tenancy;
+  const [start, deposit] = [
+    formatDate(addDays(endDate, 1)),
+    formatRupees(Math.max(0, depositStatement.balance)),
+  ];
+  return {
+    message: isShared
+      ? `If the other party accepts, the new term starts on ${start} and takes over the deposit of ${deposit}.`
+      : `The new term starts on ${start}, and takes over the deposit of ${deposit}.`,
     schema: renewalSchema,
-    defaults: { rent: groupDigits(rent), termMonths },
-    submitTitle: 'Start new term',
+    defaults: { rent: groupDigits(renewalRentOf(tenancy)), termMonths },
+    fields: (control) => (
+      <>
+        <AmountField control={control} name="rent" label="Monthly rent" isRequired />
+        <TextField
+          control={control}
+          name="termMonths"
+          label="Term (months)"
+          isRequired
+          inputMode="numeric"
+        />
+      </>
+    ),
+    submitTitle: isShared ? 'Offer new term' : 'Start new term',
+    action: {
+      id,
+      path: 'renewal',
+      done: isShared ? 'Renewal offered' : 'The new term has its own book',
+    },
+    onDone,
   };
-  return (
-    <FormButton
-      isSmall
-      title="Renew"
-      form={form}
-      action={{ id, path: 'renewal', done: 'The new term has its own book' }}
-      onDone={onRenewed}
-    >
-      {(control) => (
-        <>
-          <AmountField control={control} name="rent" label="Monthly rent" isRequired />
-          <TextField
-            control={control}
-            name="termMonths"
-            label="Term (months)"
-            isRequired
-            inputMode="numeric"
-          />
-        </>
-      )}
-    </FormButton>
-  );
 }
 
-/** Offers a renewal as the term runs out, and relisting to a landlord once it has. */
+/** Opens the listing that the tenancy came from, or else a new one with what the book knows. */
+function Relist({ tenancy: { ownListingId, address, current, deposit } }) {
+  const navigation = useNavigation();
+  const startListing = useStartListing();
+  const relist = () =>
+    ownListingId
+      ? navigation.navigate('PostListing', { id: ownListingId })
+      : startListing({
+          purpose: 'rent',
+          address,
+          price: current.rent,
+          maintenance: current.maintenance || null,
+          deposit,
+        });
+  return <Button kind="secondary" isSmall writes title="Relist the property" onPress={relist} />;
+}
+
+/** Offers a renewal or staying on as the term runs out, and relisting to a landlord once it has. */
 export function NextTerm({ tenancy }) {
   const navigation = useNavigation();
-  const { role, status, endDate, noticeOn, renewalId, ownListingId } = tenancy;
+  const { role, status, endDate, noticeOn, endAgreedOn, renewalId, changes } = tenancy;
   const open = ({ id }) => navigation.push('Tenancy', { id });
-  const canRenew = !renewalId && !noticeOn && canMove(TENANCY_LIFECYCLE, status, 'renew', role);
+  const isBeingAgreed = changes.some(
+    ({ kind, status }) => status === 'proposed' && CHANGE_KINDS[kind].subject === 'ending',
+  );
+  const canGoOn =
+    !renewalId &&
+    !noticeOn &&
+    !endAgreedOn &&
+    !isBeingAgreed &&
+    canMove(TENANCY_LIFECYCLE, status, 'renew', role);
   const canRelist = !renewalId && role === 'landlord' && status === 'ended';
-  if (!canRenew && !canRelist && !renewalId) return null;
+  if (!canGoOn && !canRelist && !renewalId) return null;
+  const ending =
+    status === 'ended'
+      ? `This tenancy ended on ${formatDate(endDate)}.`
+      : `This tenancy ends on ${formatDate(endDate)}.`;
   return (
     <Prompt
       title="What comes next?"
-      message={`This tenancy ${status === 'ended' ? 'ended' : 'ends'} on ${formatDate(endDate)}.`}
+      message={isCalledOff(tenancy) ? 'This tenancy was called off.' : ending}
     >
-      {canRenew && <Renew tenancy={tenancy} onRenewed={open} />}
+      {canGoOn && (
+        <>
+          <FormButton isSmall title="Renew" form={() => renewalForm(tenancy, open)} />
+          <FormButton
+            isSmall
+            title="Stay on month to month"
+            form={(today) => changeForm('stay_on', tenancy, today)}
+          />
+        </>
+      )}
       {renewalId && (
         <Button
           kind="secondary"
@@ -65,17 +106,7 @@ export function NextTerm({ tenancy }) {
           onPress={() => open({ id: renewalId })}
         />
       )}
-      {canRelist && (
-        <Button
-          kind="secondary"
-          isSmall
-          writes
-          title="Relist the property"
-          onPress={() =>
-            navigation.navigate('PostListing', ownListingId ? { id: ownListingId } : {})
-          }
-        />
-      )}
+      {canRelist && <Relist tenancy={tenancy} />}
     </Prompt>
   );
 }

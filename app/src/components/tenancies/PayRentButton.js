@@ -1,14 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../kit';
+import { formatMonth } from '#domain/basics/time.js';
+import { Button, ButtonRow } from '../kit';
+import { PayByUpi } from './upi/PayByUpi';
 
-export function PayRentButton({ tenancyId, month, ...buttonProps }) {
+/** One of a tenancy's months, as Home's next rent comes from the server. */
+export const rentOf = ({ id, landlordName, upi }, row) => ({
+  toPay: row.left,
+  ...row,
+  ...{ tenancyId: id, landlordName, upi },
+});
+
+/** Pays by card or, when the landlord has a UPI ID, offers both. Also takes Button's props. */
+export function PayRentButton({ rent, title, ...buttonProps }) {
   const navigation = useNavigation();
+  const { tenancyId, month, upi } = rent;
+  const label = `Pay rent for ${formatMonth(month)}`;
+  const byCard = { writes: true, onPress: () => navigation.push('Pay', { tenancyId, month }) };
+  if (!upi) return <Button title={title ?? label} label={label} {...byCard} {...buttonProps} />;
   return (
-    <Button
-      title="Pay rent"
-      writes
-      onPress={() => navigation.push('Pay', { tenancyId, month })}
-      {...buttonProps}
-    />
+    <ButtonRow>
+      <Button
+        kind="secondary"
+        title="By card"
+        label={`${label} by card`}
+        {...byCard}
+        {...buttonProps}
+      />
+      <PayByUpi rent={rent} className="grow" {...buttonProps} />
+    </ButtonRow>
   );
 }

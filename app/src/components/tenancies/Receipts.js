@@ -25,7 +25,9 @@ function Pan({ tenancy: { id, landlordPan } }) {
   const form = {
     schema: panSchema,
     defaults: { landlordPan: landlordPan ?? '' },
+    fields: (control) => <PanField control={control} />,
     submitTitle: 'Save PAN',
+    action: { id, method: 'PUT', path: 'pan', done: 'Saved' },
   };
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-3 py-3">
@@ -33,21 +35,14 @@ function Pan({ tenancy: { id, landlordPan } }) {
         <Text variant="row">PAN on receipts</Text>
         <Text color="muted">{landlordPan ?? 'Not given'}</Text>
       </View>
-      <FormButton
-        isSmall
-        title={landlordPan ? 'Change PAN' : 'Add PAN'}
-        form={form}
-        action={{ id, method: 'PUT', path: 'pan', done: 'Saved' }}
-      >
-        {(control) => <PanField control={control} />}
-      </FormButton>
+      <FormButton isSmall title={landlordPan ? 'Change PAN' : 'Add PAN'} form={() => form} />
     </View>
   );
 }
 
 export function Receipts({ tenancy }) {
   const openReceipts = useOpenReceipts(tenancy);
-  const paid = tenancy.months.filter((row) => row.paid > 0);
+  const paid = tenancy.months.filter((row) => row.rentPaid > 0);
   const years = [...new Set(paid.map(({ month }) => financialYearOf(month)))].reverse();
   return (
     <Section title="Receipts for HRA">
@@ -64,7 +59,7 @@ export function Receipts({ tenancy }) {
               key={year}
               leading={<Avatar icon="file-text" size={44} />}
               title={formatFinancialYear(year)}
-              detail={`${formatRupees(sumOf(months, 'paid'))} · ${countOf(months.length, 'month')}`}
+              detail={`${formatRupees(sumOf(months, 'rentPaid'))} · ${countOf(months.length, 'month')}`}
               onPress={() => openReceipts('year', year)}
             />
           );

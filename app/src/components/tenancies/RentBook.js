@@ -1,57 +1,104 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { formatRupees } from '#domain/basics/rupees.js';
-import { formatDate, formatMonth } from '#domain/basics/time.js';
-import { MONTH_STATES } from '#domain/tenancies/book.js';
-import { canConfirm } from '#domain/tenancies/entries.js';
-import { Icon, Pill, Text, Touchable } from '../kit';
+import { formatDate, formatMonth, istDate } from '#domain/basics/time.js';
+import { MONTH_STATES, owedFor } from '#domain/tenancies/book.js';
+import { awaitsAnswerFrom } from '#domain/tenancies/entries.js';
+import { useNow } from '../../hooks/useNow';
+import { Button, Icon, Pill, Section, Text, Touchable } from '../kit';
+import { Entries } from './Entries';
 import { Suggestion } from './Suggestion';
 
-function MonthRow({ tenancy, row: { month, dueDate, due, paid, state } }) {
+const MONTHS_AT_A_TIME = 12;
+const PAID_MONTHS_SHOWN = 3;
+const MOST_WAITING_SHOWN = 5;
+
+function MonthRow({ id, row }) {
+  const { month, dueDate, paid, charges, state } = row;
   const navigation = useNavigation();
-  const needsConfirming = tenancy.entries.some(
-    (entry) => entry.month === month && canConfirm(tenancy, entry),
-  );
+  const due = formatDate(dueDate);
   return (
     <Touchable
       className="flex-row items-center gap-2 border-b border-line py-3"
-      onPress={() => navigation.navigate('RentMonth', { id: tenancy.id, month })}
+      onPress={() => navigation.navigate('RentMonth', { id, month })}
     >
       <View className="flex-1 gap-1">
         <View className="flex-row items-center justify-between gap-2">
           <Text variant="row">{formatMonth(month)}</Text>
-          <Pill {...MONTH_STATES[state]} />
+          {owedFor(row) > 0 ? (
+            <Pill {...MONTH_STATES[state]} />
+          ) : (
+            <Pill label="Nothing owed" tone="neutral" />
+          )}
         </View>
         <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="caption" color="muted">{`Due ${formatDate(dueDate)}`}</Text>
-          <Text
-            variant="caption"
-            weight="medium"
-            color="label"
-          >{`${formatRupees(paid)} of ${formatRupees(due)}`}</Text>
-        </View>
-        {needsConfirming && (
-          <Text variant="caption" weight="semibold" color="waiting">
-            Waiting for you to confirm
+          <Text variant="caption" color="muted">
+            {charges > 0 ? `Due ${due}, with ${formatRupees(charges)} in charges` : `Due ${due}`}
           </Text>
-        )}
+          <Text variant="caption" weight="medium" color="label">
+            {`${formatRupees(paid)} of ${formatRupees(owedFor(row))}`}
+          </Text>
+        </View>
       </View>
       <Icon name="chevron-right" color="outline" />
     </Touchable>
   );
 }
 
+/** A long tenancy opens at the months around the next one to pay. */
+function firstShownOf({ months, nextDue }, today) {
+  const at = months.findIndex(({ month, to }) => month === nextDue?.month || to >= today);
+  const wanted = at < 0 ? months.length : at - PAID_MONTHS_SHOWN;
+  return Math.max(0, Math.min(wanted, months.length - MONTHS_AT_A_TIME));
+}
+
+function Months({ tenancy, today }) {
+  const { id, months } = tenancy;
+  const [more, setMore] = useState({ earlier: 0, later: 0 });
+  const first = firstShownOf(tenancy, today);
+  const [start, end] = [Math.max(0, first - more.earlier), first + MONTHS_AT_A_TIME + more.later];
+  const show = (which) => () => setMore({ ...more, [which]: more[which] + MONTHS_AT_A_TIME });
+  return (
+    <View>
+      {start > 0 && (
+        <Button kind="quiet" isSmall title="Show earlier months" onPress={show('earlier')} />
+      )}
+      {months.slice(start, end).map((row) => (
+        <MonthRow key={row.month} id={id} row={row} />
+      ))}
+      {end < months.length && (
+        <Button kind="quiet" isSmall title="Show later months" onPress={show('later')} />
+      )}
+      {months.length === 0 && (
+        <Text color="muted">This tenancy ends before any rent falls due.</Text>
+      )}
+    </View>
+  );
+}
+
 export function RentBook({ tenancy }) {
+  const { id, role, entries } = tenancy;
+  const navigation = useNavigation();
+  const today = istDate(useNow());
+  const waiting = entries.filter((entry) => awaitsAnswerFrom(role, entry, today));
   return (
     <View className="gap-3">
-      <Suggestion tenancy={tenancy} />
-      <View>
-        {tenancy.months.map((row) => (
-          <MonthRow key={row.month} tenancy={tenancy} row={row} />
-        ))}
-      </View>
-      {tenancy.months.length === 0 && (
-        <Text color="muted">Notice ends this tenancy before any rent falls due.</Text>
+      {waiting.length > 0 ? (
+        <Section title="Waiting for you">
+          <Entries tenancy={tenancy} entries={waiting.slice(-MOST_WAITING_SHOWN).reverse()} />
+        </Section>
+      ) : (
+        <Suggestion tenancy={tenancy} />
+      )}
+      <Months tenancy={tenancy} today={today} />
+      {entries.length > 0 && (
+        <Button
+          kind="quiet"
+          isSmall
+          title="See every entry"
+          onPress={() => navigation.navigate('RentEntries', { id })}
+        />
       )}
     </View>
   );

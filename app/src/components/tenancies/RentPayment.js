@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { AMOUNT_LIMITS } from '#domain/payments/pricing.js';
+import { cardAmountFor } from '#domain/tenancies/book.js';
 import { useRentPayeeQuery, useTenancyQuery } from '../../redux/api/tenanciesApi';
 import { selectAttempt } from '../../redux/slices/paymentAttemptSlice';
 import { shownData } from '../kit/QueryView';
@@ -30,7 +30,7 @@ function RentSteps({ tenancy, month, amount, payee: { account, isFirstPayment } 
       category="rent"
       rent={{ ...row, tenancyId: tenancy.id, address: tenancy.address, isFirstPayment }}
       knownPayee={account}
-      amount={amount ?? Math.min(row.left, AMOUNT_LIMITS.max)}
+      amount={amount ?? cardAmountFor(row)}
     />
   );
 }

@@ -13,8 +13,8 @@ const FILLS = {
   'To come': 'bg-line',
 };
 
-function Bar({ row: { month, rent, paid, overdue }, tallest }) {
-  const parts = { Collected: paid, Overdue: overdue, 'To come': rent - paid - overdue };
+function Bar({ row: { month, owed, paid, overdue }, tallest }) {
+  const parts = { Collected: paid, Overdue: overdue, 'To come': owed - paid - overdue };
   const spoken = `${formatMonth(month)}: ${formatRupees(paid)} collected, ${formatRupees(overdue)} overdue`;
   return (
     <View accessible role="img" aria-label={spoken} className="flex-1 items-center gap-1.5">
@@ -37,7 +37,7 @@ function Bar({ row: { month, rent, paid, overdue }, tallest }) {
 }
 
 function MonthlyChart({ months }) {
-  const tallest = Math.max(...months.flatMap(({ rent, paid }) => [rent, paid]));
+  const tallest = Math.max(...months.map(({ owed }) => owed));
   if (tallest === 0) return null;
   return (
     <Card isOutlined>

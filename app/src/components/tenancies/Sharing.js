@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { formatDay } from '#domain/basics/time.js';
 import { invitationFormSchema } from '#domain/tenancies/input.js';
 import { INVITATION_DAYS, otherRole } from '#domain/tenancies/parties.js';
@@ -10,22 +11,30 @@ const SETBACKS = {
   account_deleted: 'They have deleted their account',
 };
 
-const INVITATION_FORM = {
-  message: `Whoever has this number can accept within ${INVITATION_DAYS} days, and then sees the whole book.`,
-  schema: invitationFormSchema,
-  defaults: { otherPhone: '', repeatedPhone: '' },
-  submitTitle: 'Send invitation',
-};
-
 const REMOVAL_QUESTION = {
   title: 'Remove this person?',
-  message: 'They lose sight of the book, and anything that they confirmed is unconfirmed again.',
+  message:
+    'If you have kept this book together, they keep a copy and their entries stand. Its terms can then change only with whoever joins next.',
   confirmTitle: 'Yes, remove',
 };
 
 const PhoneField = (props) => (
   <TextField isRequired inputMode="tel" autoComplete="off" {...props} />
 );
+
+const invitationForm = (id) => ({
+  message: `Whoever has this number can accept within ${INVITATION_DAYS} days, and then sees the whole book.`,
+  schema: invitationFormSchema,
+  defaults: { otherPhone: '', repeatedPhone: '' },
+  fields: (control) => (
+    <>
+      <PhoneField control={control} name="otherPhone" label="Their mobile number" />
+      <PhoneField control={control} name="repeatedPhone" label="Repeat the number" />
+    </>
+  ),
+  submitTitle: 'Send invitation',
+  action: { id, method: 'PUT', path: 'invitation', done: 'Invitation sent' },
+});
 
 function OtherParty({ tenancy: { id, role, isCreator, otherParty } }) {
   return (
@@ -52,7 +61,8 @@ function OtherParty({ tenancy: { id, role, isCreator, otherParty } }) {
 
 /** Who else has this book, or the way to invite them. */
 export function Sharing({ tenancy }) {
-  const { id, role, isShared, invitation } = tenancy;
+  const navigation = useNavigation();
+  const { id, role, isShared, isOffer, invitation } = tenancy;
   if (isShared) return <OtherParty tenancy={tenancy} />;
   if (invitation?.status === 'pending') {
     return (
@@ -63,12 +73,14 @@ export function Sharing({ tenancy }) {
         <ActionButton
           kind="secondary"
           isSmall
-          title="Withdraw invitation"
+          title={isOffer ? 'Withdraw renewal' : 'Withdraw invitation'}
+          onDone={isOffer ? () => navigation.goBack() : undefined}
           action={{ id, method: 'DELETE', path: 'invitation', done: 'Invitation withdrawn' }}
         />
       </Prompt>
     );
   }
+  if (isOffer) return null;
   return (
     <Prompt
       title={SETBACKS[invitation?.status] ?? 'Share this rent book'}
@@ -77,16 +89,8 @@ export function Sharing({ tenancy }) {
       <FormButton
         isSmall
         title={`Invite your ${otherRole(role)}`}
-        form={INVITATION_FORM}
-        action={{ id, method: 'PUT', path: 'invitation', done: 'Invitation sent' }}
-      >
-        {(control) => (
-          <>
-            <PhoneField control={control} name="otherPhone" label="Their mobile number" />
-            <PhoneField control={control} name="repeatedPhone" label="Repeat the number" />
-          </>
-        )}
-      </FormButton>
+        form={() => invitationForm(id)}
+      />
     </Prompt>
   );
 }

@@ -14,23 +14,18 @@ function Backlog({ id, backlog }) {
     message: `Each is recorded as paid in full on its due date: ${backlog.map(({ month }) => formatMonth(month)).join(', ')}.`,
     schema: backlogSchema,
     defaults: { mode: '' },
+    fields: (control) => (
+      <ChipsField control={control} name="mode" label="Paid by" isRequired options={MODES} />
+    ),
     submitTitle: `Record ${countOf(backlog.length, 'month')}`,
+    action: { id, path: 'backlog', done: 'Recorded' },
   };
   return (
     <Prompt
       title="Already paid?"
       message={`${countOf(backlog.length, 'month')} fell due before this book was opened.`}
     >
-      <FormButton
-        isSmall
-        title="Record earlier months"
-        form={form}
-        action={{ id, path: 'backlog', done: 'Recorded' }}
-      >
-        {(control) => (
-          <ChipsField control={control} name="mode" label="Paid by" isRequired options={MODES} />
-        )}
-      </FormButton>
+      <FormButton isSmall title="Record earlier months" form={() => form} />
     </Prompt>
   );
 }
@@ -39,11 +34,11 @@ function MissingPayoutAccount() {
   const navigation = useNavigation();
   if (usePayoutAccountQuery().data?.account !== null) return null;
   return (
-    <Prompt title="Get paid by card" message="Your tenant then pays straight to your bank.">
+    <Prompt title="Get paid by UPI or card" message="Your tenant then pays straight to your bank.">
       <Button
         kind="secondary"
         isSmall
-        title="Add payout account"
+        title="Add UPI ID or account"
         writes
         onPress={() => navigation.navigate('PayoutAccount')}
       />
@@ -54,10 +49,11 @@ function MissingPayoutAccount() {
 /** The one thing that would most help this book, if there is any. */
 export function Suggestion({ tenancy }) {
   const { id, role, status, isShared, invitation, months, entries, createdAt } = tenancy;
+  if (tenancy.isOffer) return <Sharing tenancy={tenancy} />;
   const backlog = backlogOf(months, istDate(createdAt));
   if (backlog.length > 0) return <Backlog id={id} backlog={backlog} />;
   if (status === 'ended') return null;
-  if (isShared) return role === 'landlord' && <MissingPayoutAccount />;
+  if (isShared) return role === 'landlord' && !tenancy.upi && <MissingPayoutAccount />;
   const isNew = entries.every(({ date }) => date < istDate(createdAt));
   return (invitation || isNew) && <Sharing tenancy={tenancy} />;
 }

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { formatRupees } from '#domain/basics/rupees.js';
 import { formatDate, formatMonth } from '#domain/basics/time.js';
 import { Body, Notice, StatusTabs } from '../kit';
+import { FormButton } from './ActionButtons';
+import { OpenProposals } from './Changes';
 import { Ending } from './Ending';
+import { paymentForm } from './forms/payments';
 import { NextTerm } from './NextTerm';
-import { PayRentButton } from './PayRentButton';
+import { PayRentButton, rentOf } from './PayRentButton';
 import { Receipts } from './Receipts';
-import { RecordRent } from './RecordRent';
 import { RentBook } from './RentBook';
 import { TenancyHeading } from './TenancyCard';
 import { Terms } from './Terms';
@@ -16,17 +19,29 @@ const TABS = { book: 'Book', receipts: 'Receipts', terms: 'Terms', ending: 'Endi
 const PARTS = { book: RentBook, receipts: Receipts, terms: Terms, ending: Ending };
 
 function MainAction({ tenancy }) {
-  const { id, role, nextDue } = tenancy;
-  const month = formatMonth(nextDue.month);
+  const { role, nextDue } = tenancy;
   return role === 'tenant' ? (
-    <PayRentButton tenancyId={id} month={nextDue.month} title={`Pay rent for ${month}`} />
+    <PayRentButton rent={rentOf(tenancy, nextDue)} />
   ) : (
-    <RecordRent tenancy={tenancy} row={nextDue} kind="primary" title={`Record rent for ${month}`} />
+    <FormButton
+      kind="primary"
+      title={`Record rent for ${formatMonth(nextDue.month)}`}
+      form={(today) => paymentForm(tenancy, today)}
+    />
   );
 }
 
+function endingOf({ role, noticeBy, endDate }) {
+  const lastDay = formatDate(endDate);
+  if (!noticeBy) return `The last day is agreed as ${lastDay}.`;
+  if (noticeBy === role) return `You gave notice. The last day is ${lastDay}.`;
+  return noticeBy === 'tenant'
+    ? `The tenant gave notice. The last day is ${lastDay}.`
+    : `The landlord gave notice. The last day is ${lastDay}.`;
+}
+
 export function TenancyPage({ tenancy }) {
-  const { role, status, totals, nextDue, noticeBy, endDate, otherParty } = tenancy;
+  const { role, status, totals, nextDue, credit, otherParty } = tenancy;
   const [tab, setTab] = useState('book');
   const Part = PARTS[tab];
   return (
@@ -36,7 +51,7 @@ export function TenancyPage({ tenancy }) {
         <Totals totals={totals} role={role} />
         {status === 'on_notice' && (
           <Notice tone="waiting" icon="calendar">
-            {`${noticeBy === role ? 'You' : `The ${noticeBy}`} gave notice. The last day is ${formatDate(endDate)}.`}
+            {endingOf(tenancy)}
           </Notice>
         )}
         {otherParty?.phoneLast4 === null && (
@@ -45,6 +60,10 @@ export function TenancyPage({ tenancy }) {
             it.
           </Notice>
         )}
+        {credit > 0 && (
+          <Notice tone="good">{`${formatRupees(credit)} has been paid beyond what is owed, and is held as credit.`}</Notice>
+        )}
+        <OpenProposals tenancy={tenancy} />
         <NextTerm tenancy={tenancy} />
         <View className="-mx-4 -mb-2">
           <StatusTabs tabs={TABS} value={tab} onChange={setTab} />

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatRupees } from '#domain/basics/rupees.js';
-import { formatDate } from '#domain/basics/time.js';
 import { countOf } from '#domain/basics/words.js';
 import { canDelete } from '#domain/tenancies/parties.js';
 import { useDeleteTenancyMutation } from '../../redux/api/tenanciesApi';
 import { withToast } from '../../services/toasts';
 import { Button, Card, Fact, useConfirm } from '../kit';
+import { ChangeHistory } from './Changes';
+import { MoneyTerms } from './MoneyTerms';
 import { Sharing } from './Sharing';
 
 const DELETE_QUESTION = {
   title: 'Delete this tenancy?',
   message:
-    'Its book and receipts go for good. If a term is wrong, add the tenancy again afterwards.',
+    'Its book and receipts go for good. If only a term is wrong, change it from the menu instead.',
   confirmTitle: 'Yes, delete it',
   isDestructive: true,
 };
@@ -46,15 +46,11 @@ export function Terms({ tenancy }) {
         <Fact label="Landlord" value={tenancy.landlordName} />
         <Fact label="Tenant" value={tenancy.tenantName} />
         <Fact label="Address" value={tenancy.address} />
-        <Fact label="Rent" value={`${formatRupees(tenancy.rent)}, due on day ${tenancy.dueDay}`} />
-        <Fact label="Deposit" value={formatRupees(tenancy.deposit)} />
-        <Fact
-          label="Term"
-          value={`${inMonths(tenancy.termMonths)} from ${formatDate(tenancy.startDate)}`}
-        />
+        <MoneyTerms tenancy={tenancy} />
         <Fact label="Lock-in" value={inMonths(tenancy.lockInMonths)} />
         <Fact label="Notice" value={inMonths(tenancy.noticeMonths)} />
       </Card>
+      <ChangeHistory tenancy={tenancy} />
       {canDelete(tenancy) && <DeleteButton id={tenancy.id} />}
     </View>
   );

@@ -3,6 +3,9 @@ import { formatRupees } from '#domain/basics/rupees.js';
 import { DUE_WITHIN_DAYS } from '#domain/tenancies/book.js';
 import { Text } from '../kit';
 
+/** For a Fact that is drawn only when there is an amount. */
+export const ifAny = (amount) => Boolean(amount) && formatRupees(amount);
+
 const Total = ({ label, amount, color }) => (
   <View
     accessible
@@ -25,6 +28,7 @@ export function Totals({ totals, role }) {
       <Total label={role === 'tenant' ? 'Paid' : 'Collected'} amount={totals.paid} color="forest" />
       <Total label={`Due in ${DUE_WITHIN_DAYS} days`} amount={totals.due} />
       <Total label="Overdue" amount={totals.overdue} color="bad" />
+      {totals.disputed > 0 && <Total label="Disputed" amount={totals.disputed} color="bad" />}
     </View>
   );
 }

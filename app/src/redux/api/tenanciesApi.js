@@ -12,6 +12,10 @@ const tenanciesApi = addEndpoints([], (build) => {
       query: (role) => ({ url: '/tenancies', params: { role } }),
       ...keptOffline(2),
     }),
+    lettings: pagedList(build, {
+      query: (only) => ({ url: '/tenancies', params: { role: 'landlord', only } }),
+      providesTags,
+    }),
     tenancy: build.query({ query: (id) => `/tenancies/${id}`, ...keptOffline(5) }),
     rentAgenda: build.query({ query: () => '/me/rent-agenda', ...keptOffline(1) }),
     rentRoll: build.query({ query: () => '/me/rent-roll', ...keptOffline(1) }),
@@ -34,6 +38,7 @@ export const {
   useActOnTenancyMutation,
   useCreateTenancyMutation,
   useDeleteTenancyMutation,
+  useLettingsInfiniteQuery,
   useRentAgendaQuery,
   useRentPayeeQuery,
   useRentRollQuery,

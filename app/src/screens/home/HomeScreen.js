@@ -12,7 +12,7 @@ import { SearchTiles } from '../../components/home/SearchTiles';
 import { ServiceTiles } from '../../components/home/ServiceTiles';
 import { Screen } from '../../components/kit';
 import { UnfinishedPayment } from '../../components/payments/UnfinishedPayment';
-import { NextRent } from '../../components/tenancies/NextRent';
+import { RentAgenda } from '../../components/tenancies/RentAgenda';
 import { WaitingChanges } from '../../components/waiting-changes/WaitingChange';
 
 // Until it is measured: large text and the offline banner make it taller.
@@ -39,7 +39,7 @@ export function HomeScreen() {
             <WaitingChanges />
             <UnfinishedPayment />
             <ComingVisits />
-            <NextRent />
+            <RentAgenda />
             <ContinuePosting />
             <SearchTiles />
             <ServiceTiles />

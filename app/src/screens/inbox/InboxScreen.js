@@ -2,6 +2,7 @@ import { screenOfNotice } from '#domain/notices/catalogue.js';
 import { InboxAnswers } from '../../components/freshness/InboxAnswers';
 import { NotificationRow } from '../../components/inbox/NotificationRow';
 import { HeaderButton, PagedList, Screen } from '../../components/kit';
+import { InboxEntry } from '../../components/tenancies/InboxEntry';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import {
@@ -52,6 +53,7 @@ export function InboxScreen({ navigation }) {
           <>
             <NotificationRow notification={item} now={now} onPress={() => open(item)} />
             <InboxAnswers notification={item} />
+            <InboxEntry notification={item} />
           </>
         )}
       />

@@ -4,6 +4,7 @@ import { NewPayment } from '../../components/payments/NewPayment';
 import { PayFrame } from '../../components/payments/PayFrame';
 import { PayMenu } from '../../components/payments/PayMenu';
 import { RentPayment } from '../../components/tenancies/RentPayment';
+import { TenancyFirst } from '../../components/tenancies/TenancyFirst';
 import { useSettingsQuery } from '../../redux/api/accountApi';
 
 /** The choice of what to pay or, once the params say so, the steps of paying it. */
@@ -24,5 +25,9 @@ export function PayScreen({ navigation, route: { params = {} } }) {
   if (params.tenancyId) return <RentPayment key={JSON.stringify(params)} {...params} />;
   const isChosen =
     params.listingId || params.payeeId || Object.hasOwn(PAYMENT_CATEGORIES, params.category);
-  return isChosen ? <NewPayment key={JSON.stringify(params)} {...params} /> : <PayMenu />;
+  return isChosen ? (
+    <NewPayment key={JSON.stringify(params)} {...params} BeforeRent={TenancyFirst} />
+  ) : (
+    <PayMenu />
+  );
 }

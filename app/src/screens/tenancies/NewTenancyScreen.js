@@ -10,7 +10,12 @@ const BLANK = Object.fromEntries(Object.keys(tenancySchema.shape).map((name) => 
 
 export function NewTenancyScreen({ navigation, route }) {
   const role = route.params?.role ?? 'tenant';
-  const form = useSchemaForm(tenancySchema, { ...BLANK, ...USUAL_PERIODS, role });
+  const form = useSchemaForm(tenancySchema, {
+    ...BLANK,
+    ...USUAL_PERIODS,
+    role,
+    isFirstMonthByDay: false,
+  });
   const createTenancy = useKeyed(useCreateTenancyMutation());
   const allowLeaving = useLeaveGuard(form.hasChanges);
   const submit = form.submit(async (terms) => {

@@ -8,6 +8,7 @@ import {
   StatusTabs,
 } from '../../components/kit';
 import { InvitationLink } from '../../components/tenancies/Invitation';
+import { ProposalLink } from '../../components/tenancies/RentAgenda';
 import { RentRoll } from '../../components/tenancies/RentRoll';
 import { TenancyCard } from '../../components/tenancies/TenancyCard';
 import { useRentAgendaQuery, useTenanciesInfiniteQuery } from '../../redux/api/tenanciesApi';
@@ -21,7 +22,7 @@ const PITCHES = {
 };
 
 export function TenanciesScreen({ navigation, route }) {
-  const { invitations = [], counts = {} } = useRentAgendaQuery().data ?? {};
+  const { invitations = [], proposals = [], counts = {} } = useRentAgendaQuery().data ?? {};
   const usualRole = counts.landlord > counts.tenant ? 'landlord' : 'tenant';
   const role = Object.hasOwn(TABS, route.params?.role) ? route.params.role : usualRole;
   return (
@@ -35,6 +36,9 @@ export function TenanciesScreen({ navigation, route }) {
           <View className="gap-4 px-4 pt-2">
             {invitations.map((invitation) => (
               <InvitationLink key={invitation.id} invitation={invitation} />
+            ))}
+            {proposals.map((proposal) => (
+              <ProposalLink key={proposal.id} proposal={proposal} />
             ))}
             {role === 'landlord' && counts.landlord > 0 && <RentRoll />}
           </View>

@@ -1,4 +1,6 @@
 import { DetailSkeleton, EmptyState, QueryView, Screen } from '../../components/kit';
+import { shownData } from '../../components/kit/QueryView';
+import { BookMenu } from '../../components/tenancies/BookMenu';
 import { Invitation } from '../../components/tenancies/Invitation';
 import { TenancyPage } from '../../components/tenancies/TenancyPage';
 import { useRentAgendaQuery, useTenancyQuery } from '../../redux/api/tenanciesApi';
@@ -33,8 +35,9 @@ export function TenancyScreen({ navigation, route }) {
       </Screen>
     );
   }
+  const shown = shownData(query);
   return (
-    <Screen title="Tenancy">
+    <Screen title="Tenancy" actions={shown && !shown.isOffer && <BookMenu tenancy={shown} />}>
       {agenda.isFetching ? (
         <DetailSkeleton />
       ) : (

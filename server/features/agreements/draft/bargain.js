@@ -1,4 +1,7 @@
 // The clauses that carry what the parties agreed: the term, the money and how either can leave.
+import { addMonths } from '#domain/basics/months.js';
+import { risen } from '#domain/basics/rupees.js';
+import { formatDate } from '#domain/basics/time.js';
 import { bold, money, months, rich } from './terms.js';
 
 export const grant = ({ owner, occupant, isLicence, termMonths, firstDay, lastDay }) => [
@@ -12,9 +15,32 @@ export const grant = ({ owner, occupant, isLicence, termMonths, firstDay, lastDa
     `This agreement is a licence only. It creates no tenancy, lease or other interest in the Premises, and legal possession stays with the ${owner}.`,
 ];
 
-export const payment = ({ owner, occupant, rentWord, rent, isCommercial }) => [
+function yearlyRiseOf({ rentWord, rent, yearlyRise, startDate, termMonths }) {
+  const steps = [];
+  for (let count = 12, amount = rent; count < termMonths; count += 12) {
+    amount = risen(amount, yearlyRise);
+    steps.push(
+      rich`From ${bold(formatDate(addMonths(startDate, count)))} it is ${money(amount)} a month.`,
+    );
+  }
+  return steps.length > 0
+    ? [
+        rich`The ${rentWord} rises by ${bold(`${yearlyRise}%`)} after every twelve months of the term.`,
+        ...steps,
+      ]
+    : [rich`If this agreement is renewed, the ${rentWord} rises by ${bold(`${yearlyRise}%`)}.`];
+}
+
+export const payment = ({ owner, occupant, rentWord, rent, yearlyRise, isCommercial, ...term }) => [
   `Monthly ${rentWord}`,
-  rich`The ${occupant} will pay the ${owner} a ${rentWord} of ${money(rent)} a month. It stays the same throughout the term.`,
+  ...(yearlyRise
+    ? [
+        rich`The ${occupant} will pay the ${owner} a ${rentWord} of ${money(rent)} a month.`,
+        ...yearlyRiseOf({ rentWord, rent, yearlyRise, ...term }),
+      ]
+    : [
+        rich`The ${occupant} will pay the ${owner} a ${rentWord} of ${money(rent)} a month. It stays the same throughout the term.`,
+      ]),
   `The ${rentWord} is paid in advance, by the first day of each month of the term. The ${owner} will give a receipt when asked.`,
   isCommercial &&
     `The ${occupant} bears any goods and services tax that is due on the ${rentWord}. Where the law requires tax to be deducted at source, the ${occupant} will deduct and deposit it, and give the ${owner} the certificate.`,
