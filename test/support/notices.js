@@ -6,6 +6,7 @@ const VALUES = {
   amount: 20_000,
   month: '2027-02',
   dueDate: '2027-02-05',
+  party: 'Test Landlord',
 };
 
 /** Puts notices of one kind in a member's inbox. */
