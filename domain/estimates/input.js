@@ -58,9 +58,6 @@ function checkFacts(property, context) {
   }
 }
 
-const fromQueryString = (number) =>
-  z.preprocess((value) => (value && typeof value === 'string' ? Number(value) : value), number);
-
 export const estimateSchema = z
   .strictObject({ ...PROPERTY, lat, lng })
   .superRefine(checkPin)
@@ -72,8 +69,8 @@ export const marketQuerySchema = z
     ...PROPERTY,
     purpose: field.choice(PURPOSES, 'Choose rent or sale'),
     amenities: commaList('Choose amenities from the list').pipe(amenities.unwrap()).optional(),
-    lat: fromQueryString(lat).optional(),
-    lng: fromQueryString(lng).optional(),
+    lat: field.fromQueryString(lat).optional(),
+    lng: field.fromQueryString(lng).optional(),
     listingId: field.optional(field.id),
   })
   .superRefine(checkPin)

@@ -73,6 +73,16 @@ test('a price far below the market view is flagged, until it is mended', async (
   assert.deepEqual(await flagsOf(listing), []);
 });
 
+test('a price that suits the locality is flagged when it is far below its own society', async () => {
+  const owner = await server.signIn();
+  const house = { type: 'house', price: 30_000 };
+  const inSociety = { ...house, society: 'Palm Meadows' };
+  await server.addListings(Array(8).fill(house));
+  await server.addListings(Array(3).fill({ ...inSociety, price: 80_000, areaSqft: 1100 }));
+  assert.deepEqual(await flagsOf(await postListing(owner, inSociety)), ['low_price']);
+  assert.deepEqual(await flagsOf(await postListing(owner, house)), []);
+});
+
 test('an owner is flagged from their sixth live or pending listing', async () => {
   const owner = await server.signIn();
   const [first] = await server.addListings(Array(5).fill({ ownerId: owner.user.id }));

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** A string or number, once it has stopped changing for a moment. Until then it is `first`. */
+/** A value, once it has stopped changing for a moment. Until then it is `first`. */
 export function useDebounced(value, quietMs, first = value) {
   const [debounced, setDebounced] = useState(first);
   useEffect(() => {

@@ -4,9 +4,10 @@ import { isLetPerPerson } from '#domain/listings/kinds.js';
 import { preparedOnce } from '../../plumbing/db/prepared.js';
 import { comparables, marketOf, spotOf } from './tables.js';
 
-// The market view reads a few dozen rows however many listings there are. Three times as many made
-// it no more accurate. Those chosen by area are this many larger and this many smaller.
+// The market view reads a few dozen rows however many listings there are, since more made it no more
+// accurate. Those chosen by area are this many larger and this many smaller.
 const NEAREST = { inLocality: 8, inSociety: 4, inCity: 8, toPin: 16, sharedAlike: 12 };
+/** With fewer than this from the locality, the city and the neighbourhood are read too. */
 const THIN_LOCALITY = 12;
 const NEARBY_DEGREES = 0.06;
 const AREA_REACH = 2;

@@ -1,8 +1,9 @@
 import { HOUR } from '#domain/basics/time.js';
 import { ownListings } from './closing.js';
 import { listingRoutes } from './routes.js';
-import { societyKeysSweep } from './societies.js';
+import { societyKeysSweepOf } from './societies.js';
 import { storedTextSweep } from './stored-text.js';
+import { listings } from './tables.js';
 import { ownUploads, sweepReleasedUploads, sweepUnusedUploads } from './unused-photos.js';
 
 export default {
@@ -10,7 +11,7 @@ export default {
   sweeps: [
     { name: 'remove unused uploads', everyMs: HOUR, run: sweepUnusedUploads },
     storedTextSweep,
-    societyKeysSweep,
+    societyKeysSweepOf(listings),
   ],
   on: { photoRoomNeeded: sweepReleasedUploads },
   belongings: [ownListings, ownUploads],

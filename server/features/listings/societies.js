@@ -1,4 +1,4 @@
-import { and, between, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, between, eq, getTableName, isNotNull, isNull, sql } from 'drizzle-orm';
 import { publicDegrees } from '#domain/listings/sight.js';
 import { societyKey } from '#domain/listings/societies.js';
 import { reworkSweep } from '../../plumbing/db/rework.js';
@@ -11,13 +11,15 @@ const MOST_SOCIETIES = 200;
 
 export const societyColumns = ({ society }) => ({ societyKey: societyKey(society) });
 
-export const societyKeysSweep = reworkSweep({
-  name: 'renew the keys of societies',
-  rules: ['listings/societies.js', 'localities/words.js', 'localities/romanise.js'],
-  table: listings,
-  reads: ['society', 'societyKey'],
-  columnsOf: societyColumns,
-});
+/** Renews the `societyKey` of a table that has a `society`, after the rules have changed. */
+export const societyKeysSweepOf = (table) =>
+  reworkSweep({
+    name: `renew society keys of ${getTableName(table)}`,
+    rules: ['listings/societies.js', 'localities/words.js', 'localities/romanise.js'],
+    table,
+    reads: ['society', 'societyKey'],
+    columnsOf: societyColumns,
+  });
 
 /** The societies of live listings around a place, nearest first, each in its commonest spelling. */
 export function listSocietiesNear({ db }, { cityId, ...place }) {

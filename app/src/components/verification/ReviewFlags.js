@@ -19,8 +19,8 @@ const EXPLANATIONS = {
     `Another of their listings was taken down on ${formatDay(at)}: “${reason}”`,
   reused_photo: ({ reusedPhotos }) =>
     `Another owner’s listing shows ${reusedPhotos.length} of these photos.`,
-  low_price: ({ marketMid: mid }, { price, type, purpose }) =>
-    `${standingOf(price, { mid })} ${similarOnes(type)}, which ask about ${priceText({ price: mid, purpose })}.`,
+  low_price: ({ marketMid: mid }, listing) =>
+    `${standingOf(listing.price, { mid })} ${similarOnes(listing.type)}, which ask about ${priceText({ ...listing, price: mid })}.`,
   many_listings: ({ ownerListingCount: count }) =>
     `This owner has ${count > countedUpTo ? `over ${countedUpTo}` : count} listings live or pending.`,
   suspect_text: ({ phrases }) => `The text has ${quotePhrases(phrases)}.`,
