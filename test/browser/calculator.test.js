@@ -43,7 +43,7 @@ test('folded details sharpen the market view, and those of another type are left
   await person.fill('Locality', 'hebbal');
   await person.fill('Area', '1000');
   await person.look('calculator-folded');
-  await person.press('More details, for a closer figure');
+  await person.press(/^More details/);
   await person.fill('Society or building', 'lakeview apts');
   await person.fill('Floor', '9');
   await person.fill('Floors in building', '4');

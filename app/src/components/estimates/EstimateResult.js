@@ -8,10 +8,12 @@ import { unbroken } from '../../utils/unbroken';
 import { Card, Pill, Section, Text } from '../kit';
 import { MarketSummary } from './MarketNote';
 
-function basisOf({ comparables, confidence }, purpose, { cityId, locality, type }) {
+function basisOf({ comparables, confidence, market }, purpose, { cityId, locality, type }) {
   const [place, city] = [canonicalLocality(cityId, locality), CITY_NAMES[cityId]];
   const basedOn = `Based on ${countOf(comparables, 'comparable listing')}`;
   if (!isOfferedFor(type, purpose)) return `${TYPES[type]} listings are for rent only`;
+  if (confidence === 'none' && market)
+    return `No listings of this size in ${city} in the last 12 months`;
   if (confidence === 'none') return `No comparable listings in ${city} in the last 12 months`;
   if (confidence === 'low') return `${basedOn} across ${city}, as ${place} has too few`;
   return `${basedOn} in ${place}`;
