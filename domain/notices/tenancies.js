@@ -107,6 +107,7 @@ export const TENANCY_NOTICES = noticeKinds(
     tenancy_pan_changed: {
       title: 'Your {role} changed the PAN on the rent receipts',
       body: 'Open the tenancy to check it.',
+      variants: { names: { title: 'Your {role} changed the names on the rent receipts' } },
     },
     tenancy_notice: {
       title: 'Your {role} has given notice',

@@ -6,10 +6,10 @@ import {
   monthsField,
 } from '../agreements/input.js';
 import * as field from '../input/fields.js';
+import { panField } from '../input/pan.js';
 import { phoneField } from '../input/phone.js';
 import { plainDigits } from '../input/typed-numbers.js';
 import { PRICE_LIMITS } from '../listings/input.js';
-import { ungrouped } from '../payments/card.js';
 import { DEPOSIT_KINDS, MODES, RENT_KINDS, meteredAmount } from './entries.js';
 import { ROLES } from './parties.js';
 
@@ -30,14 +30,7 @@ export const TERMS = {
 export const termsOf = (source) =>
   Object.fromEntries(Object.keys(TERMS).map((name) => [name, source[name]]));
 
-function readPan(typed) {
-  const value = ungrouped(typed).toUpperCase();
-  return /^[A-Z]{5}\d{4}[A-Z]$/.test(value)
-    ? { value }
-    : { problem: 'A PAN has five letters, four digits and a letter, such as ABCPE1234F' };
-}
-
-const landlordPan = field.optional(field.typedValue(readPan, 'Enter the PAN'));
+const landlordPan = field.optional(panField);
 const mode = field.choice(MODES, 'Choose how it was paid');
 const amount = field.rupees({ min: 1, max: PRICE_LIMITS.sale.max });
 export const maintenance = field.rupees({ min: 0, max: PRICE_LIMITS.rent.max });

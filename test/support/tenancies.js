@@ -1,6 +1,6 @@
 import { addMonths } from '#domain/basics/months.js';
 import { istDate } from '#domain/basics/time.js';
-import { paymentCall } from './payments.js';
+import { addPayoutAccount, paymentCall } from './payments.js';
 
 export const TENANCY_TERMS = {
   role: 'tenant',
@@ -32,6 +32,21 @@ export async function shareTenancy(server, creator, other, fields) {
   return tenancy;
 }
 
+/** A tenancy that its tenant entered and shares with a landlord who can be paid by card. */
+export async function letHome(server, fields) {
+  const [tenant, landlord] = await Promise.all([server.signIn(), server.signIn()]);
+  await addPayoutAccount(landlord);
+  const tenancy = await shareTenancy(server, tenant, landlord, fields);
+  const { path } = tenancy;
+  const record = (client, ...entry) =>
+    client.request('POST', `${path}/entries`, cashFor(tenancy, ...entry));
+  async function agree(change) {
+    const { changes } = await landlord.post(`${path}/changes`, change);
+    return tenant.post(`${path}/changes/${changes.at(-1).id}/accept`);
+  }
+  return { tenant, landlord, tenancy, path, record, agree };
+}
+
 /** The fields of a payment for one of a tenancy's months. */
 export const rentFor = ({ id, months }, index, fields) => ({
   tenancyId: id,
@@ -47,10 +62,11 @@ export async function payRent(server, tenant, ...rent) {
   return payment;
 }
 
+/** Without a month's `index`, it goes to the oldest debts. */
 export const cashFor = ({ months, createdAt }, index, fields) => ({
   kind: 'outside',
   mode: 'cash',
-  month: months[index].month,
+  month: months[index]?.month,
   amount: 5000,
   date: istDate(createdAt),
   ...fields,

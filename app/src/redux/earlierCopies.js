@@ -27,7 +27,7 @@ const UPGRADES = {
     pages: pages.map((page) => ({ ...page, items: page.items.map(listed) })),
   }),
   tenancy: (stored) => ({
-    ...{ changes: [], credit: 0 },
+    ...{ changes: [], credit: 0, coTenants: [], coOwners: [] },
     ...listed(stored),
     months: stored.months.map(month),
   }),

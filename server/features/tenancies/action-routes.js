@@ -10,6 +10,7 @@ import {
   panSchema,
   rentEntrySchema,
 } from '#domain/tenancies/input.js';
+import { sharersSchema } from '#domain/tenancies/shares.js';
 import { idParams } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
 import { confirmEntry, disputeEntry, reverseEntry } from './answers.js';
@@ -17,9 +18,9 @@ import { answerChange, proposeChange } from './changes.js';
 import { recordBacklog, recordCharge, recordDepositEntry, recordRent } from './entries.js';
 import { acceptInvitation, invite, withdrawInvitation } from './invitations.js';
 import { giveNotice, withdrawNotice } from './notice.js';
+import { setPan, setSharers } from './receipt-names.js';
 import { removeOtherParty } from './removal.js';
 import { tenancyShape } from './shapes.js';
-import { setPan } from './starting.js';
 import { tenancies } from './tables.js';
 import { getTenancy } from './views.js';
 
@@ -75,6 +76,10 @@ export function actionRoutes(app, services) {
   action('POST', 'accept', acceptInvitation, { summary: 'Accept an invitation' });
   action('DELETE', 'other-party', removeOtherParty, { summary: 'Remove whoever accepted' });
   action('PUT', 'pan', setPan, { summary: 'Give or clear the landlord’s PAN', body: panSchema });
+  action('PUT', 'sharers', setSharers, {
+    summary: 'Name the co-tenants or joint owners for receipts',
+    body: sharersSchema,
+  });
   recording('entries', recordRent, {
     summary:
       'Record a payment outside the app, tax withheld, rent taken from the deposit or a waiver',

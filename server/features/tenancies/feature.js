@@ -3,7 +3,7 @@ import { actionRoutes } from './action-routes.js';
 import { followAgreement } from './agreement-terms.js';
 import { markRent, releaseRent, reserveRent, unmarkRent } from './card-rent.js';
 import { leaveTenancies } from './departures.js';
-import { documentRoutes } from './document-routes.js';
+import { ledgerRoutes, receiptRoutes, statementRoutes } from './document-routes.js';
 import { readdressInvitations } from './invitees.js';
 import {
   tellTenantsOfChange,
@@ -16,7 +16,14 @@ import { readingRoutes, startingRoutes } from './routes.js';
 import { renewSummaries } from './summaries.js';
 
 export default {
-  routes: [startingRoutes, readingRoutes, actionRoutes, documentRoutes],
+  routes: [
+    startingRoutes,
+    readingRoutes,
+    actionRoutes,
+    receiptRoutes,
+    ledgerRoutes,
+    statementRoutes,
+  ],
   sweeps: [
     { name: 'send rent reminders', everyMs: MINUTE, run: sendRentReminders },
     { name: 'drop lapsed renewals', everyMs: MINUTE, run: dropLapsedOffers },

@@ -1,8 +1,10 @@
-import { stringify } from 'csv-stringify/sync';
-import { describeEntry, describeSource } from '#domain/tenancies/entry-wording.js';
+// For any month, Paid less Taken back is what the book shows as paid, and Due less Waived as owed.
+import { ENTRY_KINDS, totalOf } from '#domain/tenancies/entries.js';
+import { describeEntry, describeMeter, describeSource } from '#domain/tenancies/entry-wording.js';
 import { financialYearOf } from '#domain/tenancies/schedule.js';
+import { asText, partiesOf } from './spreadsheets.js';
 
-const COLUMNS = {
+export const LEDGER_COLUMNS = {
   month: 'Month',
   date: 'Date',
   what: 'Entry',
@@ -14,52 +16,57 @@ const COLUMNS = {
   tenant: 'Tenant',
   landlord: 'Landlord',
   property: 'Property',
+  waived: 'Waived',
+  uncounted: 'Not counted',
 };
 
-const WORDS_IN_VALUES = /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|[ap]m|rs|inr/gi;
-const VALUE = /^(?=.*\d)[\d\s.,:/()%₹$et+-]+$|^(true|false)$/i;
+const lineOf = (entry, figures) => ({
+  month: entry.month,
+  date: entry.date,
+  what: describeEntry(entry),
+  reference: asText(entry.note ?? (entry.meter && describeMeter(entry.meter))),
+  source: describeSource(entry),
+  ...figures,
+});
 
-/** A spreadsheet would drop the zeros of cheque 000123, and read flat 12/3 or "Jan 27" as a date. */
-const asText = (typed) =>
-  typed && VALUE.test(typed.replace(WORDS_IN_VALUES, '')) ? `'${typed}` : typed;
-
-function linesOf({ months, entries, tenantName, landlordName, address }) {
-  const charges = months.map(({ month, dueDate, due }) => ({
-    month,
-    date: dueDate,
-    what: 'Rent due',
-    due,
-  }));
-  const receipts = entries
-    .filter(({ month, status }) => month && status !== 'pending')
-    .map((entry) => ({
-      month: entry.month,
-      date: entry.date,
-      what: describeEntry(entry),
-      [entry.reversesId ? 'reversed' : 'paid']: Math.abs(entry.amount),
-      reference: asText(entry.note),
-      source: describeSource(entry),
-    }));
-  const parties = {
-    tenant: asText(tenantName),
-    landlord: asText(landlordName),
-    property: asText(address),
-  };
-  return [...charges, ...receipts]
-    .sort((a, b) => a.month.localeCompare(b.month))
-    .map((line) => ({ ...line, ...parties }));
+function monthLines({ month, dueDate: date, due, maintenance, waived, billIds, payments }, byId) {
+  return [
+    { date, what: 'Rent due', due },
+    maintenance > 0 && { date, what: 'Maintenance', due: maintenance },
+    ...billIds.map((id) => lineOf(byId.get(id), { due: byId.get(id).amount })),
+    waived > 0 && { date, what: ENTRY_KINDS.waiver.label, waived },
+    ...payments.map(({ entryId, amount }) => lineOf(byId.get(entryId), { paid: amount })),
+  ]
+    .filter(Boolean)
+    .map((line) => ({ ...line, month }));
 }
 
-/** Each month's rent and what was set against it: for one financial year, or for all. */
-export function ledgerOf(books, year) {
-  const lines = books
-    .flatMap(linesOf)
-    .filter(({ month }) => !year || financialYearOf(month) === year);
-  return stringify(lines, {
-    columns: COLUMNS,
-    header: true,
-    bom: true,
-    escape_formulas: true,
-    quoted_match: ';',
-  });
+/** What the months' lines leave out of a payment: it is credit, disputed, post-dated or taken back. */
+function restOf(entry, parts) {
+  if (entry.reversesId) return lineOf(entry, { reversed: -entry.amount });
+  if (entry.isReversed) return lineOf(entry, { paid: entry.amount });
+  const uncounted = entry.amount - totalOf(parts.filter(({ entryId }) => entryId === entry.id));
+  return uncounted > 0 ? lineOf(entry, { uncounted }) : [];
+}
+
+/** Each month's rent and charges, and what was set against them: for one financial year, or for all. */
+export function ledgerLinesOf(book, year) {
+  const { months, entries } = book;
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  const parts = months.flatMap(({ payments }) => payments);
+  const payments = entries.filter(
+    ({ kind, status }) => ENTRY_KINDS[kind].pays && status !== 'pending',
+  );
+  // A correction goes in the year of what it corrects, so that the two cancel there.
+  const placeOf = (entry) => entry.month ?? (byId.get(entry.reversesId) ?? entry).date;
+  const lines = [
+    ...months.flatMap((row) => monthLines(row, byId).map((line) => [row.month, line])),
+    ...payments.flatMap((entry) =>
+      [restOf(entry, parts)].flat().map((line) => [placeOf(entry), line]),
+    ),
+  ];
+  return lines
+    .filter(([place]) => !year || financialYearOf(place) === year)
+    .sort(([a], [b]) => a.localeCompare(b))
+    .map(([, line]) => ({ ...line, ...partiesOf(book) }));
 }

@@ -15,6 +15,24 @@ export const changesOf = ({ db }, { id }, where) =>
     .where(and(eq(tenancyChanges.tenancyId, id), where))
     .orderBy(tenancyChanges.position);
 
+/** The books, each with its `changes`. */
+export async function withChanges({ db }, books) {
+  const changes = await db
+    .select()
+    .from(tenancyChanges)
+    .where(
+      inArray(
+        tenancyChanges.tenancyId,
+        books.map(({ id }) => id),
+      ),
+    )
+    .orderBy(tenancyChanges.position);
+  return books.map((book) => ({
+    ...book,
+    changes: changes.filter(({ tenancyId }) => tenancyId === book.id),
+  }));
+}
+
 /** Ends those of a held tenancy's open proposals that pass `isMeant`. */
 export async function closeProposals(services, tenancy, status, isMeant) {
   const ids = (await changesOf(services, tenancy, isOpen)).filter(isMeant).map(({ id }) => id);

@@ -23,6 +23,27 @@ export async function refuseIfRenewed(services, user, tenancy, message) {
   if (await renewalIdOf(services, user, tenancy)) throw conflict('already_renewed', message);
 }
 
+const MOST_TERMS_EACH_WAY = 24;
+
+/** A tenancy among the user's terms that it renews or is renewed by, in order. */
+export async function termsAround({ db }, user, tenancy) {
+  async function follow(linkFrom) {
+    const found = [tenancy];
+    while (found.length <= MOST_TERMS_EACH_WAY) {
+      const [next] = await db
+        .select()
+        .from(tenancies)
+        .where(and(isPartyTo(user), linkFrom(found.at(-1))));
+      if (!next) break;
+      found.push(next);
+    }
+    return found.slice(1);
+  }
+  const earlier = await follow(({ renewsId }) => eq(tenancies.id, renewsId));
+  const later = await follow(({ id }) => eq(tenancies.renewsId, id));
+  return [...earlier.reverse(), tenancy, ...later];
+}
+
 /** The term that a tenancy renews, if any. Hold it before the renewal, as starting one does. */
 export async function holdRenewed({ db }, { renewsId }) {
   if (!renewsId) return undefined;

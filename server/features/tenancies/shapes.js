@@ -106,6 +106,8 @@ const inListShape = offerShape.extend({
   createdAt: z.date(),
 });
 
+const sharerShape = z.object({ name: z.string(), share: z.number().nullish() });
+
 const waitingShape = { toConfirm: z.int(), toAnswer: z.int() };
 
 export const tenancySummaryShape = inListShape.extend(waitingShape);
@@ -118,6 +120,8 @@ export const tenancyShape = inListShape.extend({
   sharedAt: z.date().nullable(),
   isFirstMonthByDay: z.boolean(),
   landlordPan: maybeText,
+  coTenants: z.array(sharerShape),
+  coOwners: z.array(sharerShape.extend({ pan: z.string().nullish() })),
   lockInMonths: z.int(),
   noticeMonths: z.int(),
   noticeBy: roleField.nullable(),

@@ -19,13 +19,11 @@ import {
   returnDeposit,
 } from './renewals.js';
 import {
-  changeTenancy,
   findTenancy,
   otherPartyId,
   requireMove,
   requireRoomForTenancy,
   seatOf,
-  tellOtherParty,
   withTenancy,
 } from './store.js';
 import { tenancies } from './tables.js';
@@ -100,6 +98,8 @@ export const renewTenancy = (services, user, id, { rent, termMonths }) =>
     return createTenancy(services, user, {
       ...termsOf(tenancy),
       ...{ role, dueDay, maintenance, landlordPan, listingId, isFirstMonthByDay, rent, termMonths },
+      coTenants: tenancy.coTenants,
+      coOwners: tenancy.coOwners,
       renewsId: id,
       isOffer: isShared,
       deposit: await (isShared ? depositLeftIn : carryDeposit)(services, tenancy),
@@ -108,13 +108,6 @@ export const renewTenancy = (services, user, id, { rent, termMonths }) =>
       noticeMonths: Math.min(tenancy.noticeMonths, termMonths),
       otherPhone: other?.phoneE164,
     });
-  });
-
-export const setPan = (services, user, { id, landlordPan }) =>
-  withTenancy(services, user, id, async (services, tenancy) => {
-    if (landlordPan === tenancy.landlordPan) return;
-    await changeTenancy(services, tenancy, { landlordPan });
-    await tellOtherParty(services, tenancy, { kind: 'tenancy_pan_changed' });
   });
 
 /** For a tenancy entered by mistake. A renewal's deposit goes back to the term before. */

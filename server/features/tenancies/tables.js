@@ -37,6 +37,9 @@ export const tenancies = pgTable(
     landlordName: text().notNull(),
     tenantName: text().notNull(),
     landlordPan: text(),
+    /** Whom receipts name instead, each with a `name` and a `share`, and an owner with a `pan`. */
+    coTenants: jsonb().notNull().default([]),
+    coOwners: jsonb().notNull().default([]),
     address: text().notNull(),
     /** With `maintenance` and `dueDay`, as in the first month. */
     rent: integer().notNull(),

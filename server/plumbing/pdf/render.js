@@ -15,10 +15,11 @@ import { inPdfThread } from './thread.js';
  *   | { type: 'heading', text: Text, number?: string }
  *   | { type: 'paragraph', text: Text, number?: string, keepsWithNext?: boolean }
  *   | { type: 'note', text: Text }
- *   | { type: 'rows', rows: Array<[label: string, value: Text | null | undefined | false]> }
+ *   | { type: 'rows', rows: Array<[label: string, value: Text | null | undefined | false]>,
+ *       isWide?: boolean }
  *   | { type: 'signatures', signers: Array<{ role: string, name?: string, blanks?: string[] }>,
  *       keepsWithNext?: boolean }
- *   | { type: 'pageBreak' }} Block A row with no value is left out.
+ *   | { type: 'pageBreak' }} Block A row with no value is left out. `isWide` makes room for long labels.
  */
 
 /**

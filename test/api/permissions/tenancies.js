@@ -59,6 +59,8 @@ export default [
   { route: 'GET /me/rent-agenda', expect: signedIn() },
   { route: 'GET /me/rent-roll', expect: signedIn() },
   { route: 'GET /me/rent-roll/ledger.csv', expect: signedIn() },
+  { route: 'GET /me/rent-roll/statement', expect: signedIn() },
+  { route: 'GET /me/rent-roll/statement.csv', expect: signedIn() },
   {
     route: 'POST /agreements/:id/tenancy',
     expect: ownerOnly(201),
@@ -72,6 +74,10 @@ export default [
   row('GET /tenancies/:id/payee'),
   row('GET /tenancies/:id/ledger.csv'),
   row('GET /tenancies/:id/receipts', { make: withTenantsEntry }),
+  row('GET /tenancies/:id/receipt-years'),
+  row('PUT /tenancies/:id/sharers', {
+    body: () => ({ coTenants: [{ name: 'Seeker 7', share: 60 }, { name: 'Seeker 8' }] }),
+  }),
   row('PUT /tenancies/:id/pan', { body: () => ({ landlordPan: 'ABCPE1234F' }) }),
   row('PUT /tenancies/:id/invitation', { body: () => ({ otherPhone: unusedPhone() }) }),
   row('DELETE /tenancies/:id/invitation'),

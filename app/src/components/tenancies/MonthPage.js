@@ -29,7 +29,7 @@ function Figures({ row }) {
 }
 
 export function MonthPage({ tenancy, row }) {
-  const openReceipts = useOpenReceipts(tenancy);
+  const [openReceipts, receiptSheet] = useOpenReceipts(tenancy);
   const entries = entriesOfMonth(row, tenancy.entries);
   const isTenant = tenancy.role === 'tenant';
   const actions = (
@@ -54,6 +54,7 @@ export function MonthPage({ tenancy, row }) {
           onPress={() => openReceipts('month', row.month)}
         />
       )}
+      {receiptSheet}
       <Section title="Entries">
         {entries.length > 0 ? (
           <Entries {...{ tenancy, entries, row }} />

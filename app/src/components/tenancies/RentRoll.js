@@ -3,7 +3,7 @@ import { formatRupees } from '#domain/basics/rupees.js';
 import { formatMonth } from '#domain/basics/time.js';
 import { useRentRollQuery } from '../../redux/api/tenanciesApi';
 import { Card, PendingPart, Text } from '../kit';
-import { LedgerButton } from './LedgerButton';
+import { StatementsButton } from './Statements';
 import { Totals } from './Totals';
 
 const CHART_HEIGHT = 96;
@@ -76,7 +76,7 @@ export function RentRoll() {
     <View className="gap-3">
       <Totals totals={query.data.totals} role="landlord" />
       <MonthlyChart months={query.data.months} />
-      <LedgerButton of="/me/rent-roll" isSmall />
+      <StatementsButton />
     </View>
   );
 }

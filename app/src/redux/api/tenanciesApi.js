@@ -19,6 +19,7 @@ const tenanciesApi = addEndpoints([], (build) => {
     tenancy: build.query({ query: (id) => `/tenancies/${id}`, ...keptOffline(5) }),
     rentAgenda: build.query({ query: () => '/me/rent-agenda', ...keptOffline(1) }),
     rentRoll: build.query({ query: () => '/me/rent-roll', ...keptOffline(1) }),
+    receiptYears: build.query({ query: (id) => `/tenancies/${id}/receipt-years`, providesTags }),
     rentPayee: build.query({ query: (id) => `/tenancies/${id}/payee`, providesTags }),
     createTenancy: write((data) => keyedPost('/tenancies', data)),
     startTenancy: write(({ id, ...data }) => ({
@@ -39,6 +40,7 @@ export const {
   useCreateTenancyMutation,
   useDeleteTenancyMutation,
   useLettingsInfiniteQuery,
+  useReceiptYearsQuery,
   useRentAgendaQuery,
   useRentPayeeQuery,
   useRentRollQuery,

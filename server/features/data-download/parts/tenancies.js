@@ -9,6 +9,7 @@ const terms = only(
   'address',
   'landlordName',
   'tenantName',
+  'coTenants',
   'rent',
   'maintenance',
   'yearlyRise',
@@ -35,6 +36,7 @@ function seenBy(user, tenancy) {
     yourRole: isLandlord ? 'landlord' : 'tenant',
     ...terms(tenancy),
     endDate: isOpenEnded(tenancy) ? null : tenancy.endDate,
+    coOwners: isLandlord ? tenancy.coOwners : undefined,
     landlordPan: isLandlord ? tenancy.landlordPan : undefined,
   };
 }

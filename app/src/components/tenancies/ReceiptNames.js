@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { panSchema } from '#domain/tenancies/input.js';
+import { Text } from '../kit';
+import { FormButton } from './ActionButtons';
+import { sharersForm } from './forms/sharers';
+import { PanField } from './TenancyFields';
+
+const panForm = ({ id, landlordPan }) => ({
+  schema: panSchema,
+  defaults: { landlordPan: landlordPan ?? '' },
+  fields: (control) => <PanField control={control} />,
+  submitTitle: 'Save PAN',
+  action: { id, method: 'PUT', path: 'pan', done: 'Saved' },
+});
+
+const Setting = ({ name, value, ...buttonProps }) => (
+  <View className="flex-row items-center justify-between gap-3 py-3">
+    <View className="flex-1">
+      <Text variant="row">{name}</Text>
+      <Text color="muted">{value || 'Not given'}</Text>
+    </View>
+    <FormButton isSmall {...buttonProps} />
+  </View>
+);
+
+const namesOf = (people) => people.map(({ name }) => name).join(', ');
+
+/** Whom the receipts are made out to. */
+export function ReceiptNames({ tenancy }) {
+  const { landlordPan, coTenants, coOwners } = tenancy;
+  return (
+    <>
+      {coOwners.length === 0 && (
+        <Setting
+          name="PAN on receipts"
+          value={landlordPan}
+          title={landlordPan ? 'Change PAN' : 'Add PAN'}
+          form={() => panForm(tenancy)}
+        />
+      )}
+      <Setting
+        name="Co-tenants"
+        value={namesOf(coTenants)}
+        title={coTenants.length > 0 ? 'Change' : 'Add'}
+        label="Name the co-tenants"
+        form={() => sharersForm(tenancy, 'coTenants')}
+      />
+      <Setting
+        name="Joint owners"
+        value={namesOf(coOwners)}
+        title={coOwners.length > 0 ? 'Change' : 'Add'}
+        label="Name the joint owners"
+        form={() => sharersForm(tenancy, 'coOwners')}
+      />
+    </>
+  );
+}
