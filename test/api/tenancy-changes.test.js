@@ -180,7 +180,8 @@ test('a corrected agreement proposes its new terms, a yearly rise among them', a
   let corrected = agreement;
   for (const details of [{ rent: 26_000 }, { yearlyRise: 10 }]) {
     const body = { ...detailsOf(corrected), ...details, version: corrected.version };
-    corrected = (await staff.request('PUT', `/staff/agreements/${agreement.id}`, body)).body;
+    corrected = (await staff.request('PUT', `/staff/agreements/${agreement.id}/details`, body))
+      .body;
   }
   const proposed = await tenant.get(path);
   assert.deepEqual([statuses(proposed), proposed.rent], [['replaced', 'proposed'], 25_000]);
