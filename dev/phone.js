@@ -1,4 +1,4 @@
-import { lanNetwork } from 'lan-network';
+import { createRequire } from 'node:module';
 import { runExpo } from '../scripts/expo/run.js';
 import { runCommand } from '../server/commands/run-command.js';
 import { readConfig } from '../server/plumbing/config.js';
@@ -6,6 +6,9 @@ import { SetupError } from '../server/plumbing/errors.js';
 import { howToGetExpoGo } from './expo-go.js';
 import { LOCAL_DEFAULTS } from './local-server/build.js';
 import { runLocally } from './local-server/run.js';
+
+// The package exports nothing to `import`.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 /** The address in Expo's own code. The first interface listed may be Docker's or a VPN's. */
 async function addressOnLocalNetwork(port) {
