@@ -7,8 +7,9 @@ export function duplicateWarning(earlier, { amount, month }, now) {
   const sent = earlier.month
     ? `You sent ${sum} to this payee ${age}, as rent for ${formatMonth(earlier.month)}.`
     : `You sent ${sum} to this payee ${age}.`;
-  if (!month) return sent;
-  return month === earlier.month
-    ? `${sent} This one is for the same month.`
-    : `${sent} This one is rent for ${formatMonth(month)}.`;
+  const sentences = [sent];
+  if (earlier.action) sentences.push('It is not finished: you can continue it from History.');
+  if (month && month === earlier.month) sentences.push('This one is for the same month.');
+  else if (month) sentences.push(`This one is rent for ${formatMonth(month)}.`);
+  return sentences.join(' ');
 }

@@ -78,7 +78,8 @@ test('an abandoned step is not stuck, warns of a repeat, and fails when it expir
   const payment = await startStep(payer);
   assert.deepEqual((await after(14 * MINUTE, payer, payment)).action, payment.action);
   assert.equal(await isStuck(payment), false);
-  await assertRefused(tryToPay(payer, { payeeId: payment.payeeId }), 409);
+  const { message } = await assertRefused(tryToPay(payer, { payeeId: payment.payeeId }), 409);
+  assert.match(message, /It is not finished/);
 
   assert.match((await after(MINUTE, payer, payment)).failureReason, /time to finish/);
   await answerPage(payment, 'approve');

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { createRequire } from 'node:module';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { DAY } from '#domain/basics/time.js';
 import { problemsByField } from '#domain/input/fields.js';
 import { cardSchema, hasExpired, networkOf } from '#domain/payments/card.js';
+import { nextRecheck } from '#domain/payments/lifecycle.js';
 import {
   maskAccountNo,
   payeeSchema,
@@ -105,4 +107,28 @@ test('any JSON in any field is accepted or refused, and never throws', () => {
     const isJudged = (input) => typeof schema.safeParse(input).success === 'boolean';
     fc.assert(fc.property(fc.oneof(fields, fc.jsonValue()), isJudged), { seed: 4, numRuns: 300 });
   }
+});
+
+test('an ended payment is rechecked for its whole window, at most weekly and a bounded number of times', () => {
+  const createdAt = new Date(0);
+  fc.assert(
+    fc.property(fc.nat(2 * DAY), (endedAfter) => {
+      for (const [status, days] of [
+        ['settled', 180],
+        ['failed', 7],
+      ]) {
+        const times = [new Date(endedAfter)];
+        for (
+          let next;
+          (next = nextRecheck({ status, createdAt }, times.at(-1)));
+          times.push(next)
+        ) {
+          assert.ok(next > times.at(-1) && next - times.at(-1) <= 7 * DAY);
+        }
+        assert.ok(times.at(-1) >= days * DAY && times.length <= 32);
+      }
+    }),
+    { seed: 1 },
+  );
+  assert.equal(nextRecheck({ status: 'refunded', createdAt }, createdAt), null);
 });

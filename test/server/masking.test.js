@@ -19,6 +19,11 @@ test("a provider's reason survives, however it is thrown", () => {
   assert.equal(logged(new Error('fetch failed', { cause })), `fetch failed: ${cause.message}`);
 });
 
+test('a webhook’s bytes are hidden as the text that they hold', () => {
+  const webhook = { body: Buffer.from('{"name":"Anita Rao"}') };
+  assert.equal(logged('65: no payer Anita', webhook), '65: no payer •••');
+});
+
 test("an error's code is masked like its message", () => {
   const codeOf = (code) => new AdapterError({ code }, [SMS]).code;
   assert.equal(codeOf('ECONNREFUSED'), 'ECONNREFUSED');

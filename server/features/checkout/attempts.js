@@ -41,7 +41,7 @@ async function refuseDuplicate({ db, clock }, user, { payee, recipientId }, requ
     eq(payments.status, 'settled'),
   );
   const [earlier] = await db
-    .select({ createdAt: payments.createdAt, month: payments.month })
+    .select({ createdAt: payments.createdAt, month: payments.month, action: payments.action })
     .from(payments)
     .innerJoin(payees, eq(payees.id, payments.payeeId))
     .where(

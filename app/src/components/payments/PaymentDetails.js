@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { formatDay, istTime } from '#domain/basics/time.js';
+import { formatDay, formatInstant } from '#domain/basics/time.js';
 import { paymentStanding } from '#domain/payments/lifecycle.js';
 import { payeeLines, recordLines } from '#domain/payments/receipt.js';
 import { colors } from '../../constants/theme';
@@ -49,7 +49,7 @@ function Explanation({ payment }) {
   if (action) {
     return (
       <Notice tone="waiting" icon="lock" title="One step is left">
-        {`Finish it on the bank’s or provider’s page by ${istTime(action.expiresAt)} IST. If you do not, the payment lapses and nothing is taken.`}
+        {`Finish it on the bank’s or provider’s page by ${formatInstant(action.expiresAt)}. If you do not, the payment lapses and nothing is taken.`}
       </Notice>
     );
   }

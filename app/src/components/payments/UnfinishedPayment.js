@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatRupees } from '#domain/basics/rupees.js';
-import { istTime } from '#domain/basics/time.js';
+import { formatInstant } from '#domain/basics/time.js';
 import { useNow } from '../../hooks/useNow';
 import { usePaymentQuery } from '../../redux/api/paymentsApi';
 import { selectAttempt } from '../../redux/slices/paymentAttemptSlice';
@@ -18,7 +18,7 @@ function Reminder({ id }) {
       <Row
         leading={<Avatar icon="credit-card" size={44} />}
         title={`Finish paying ${formatRupees(amount)}`}
-        detail={`You have until ${istTime(action.expiresAt)} IST.`}
+        detail={`You have until ${formatInstant(action.expiresAt)}.`}
         onPress={() => navigation.navigate('Receipt', { id })}
       />
     </View>
