@@ -144,11 +144,15 @@ for (const [how, prompt] of Object.entries({
 }
 
 test('a chargeback during its payer’s deletion goes through, and so does the deletion', async () => {
-  for (let headStart = 0; headStart < 24; headStart += 6) {
+  for (let headStart = 0; headStart < 24; headStart += 3) {
     const payer = await server.signIn();
     const payment = await payAndSettle(server, payer);
     await Promise.all([chargeBack(payment), sleep(headStart).then(() => payer.delete('/me'))]);
+    // A sweep passes over a row that the deletion holds, and takes it next time.
+    await server.moveClockBy(0);
     assert.equal((await staff.get(`/staff/payments/${payment.id}`)).status, 'refunded');
+    const logged = server.logLines.filter((line) => line.includes(payment.id));
+    assert.doesNotMatch(logged.join(), /payment check failed/);
   }
 });
 
