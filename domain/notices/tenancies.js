@@ -19,6 +19,7 @@ export const TENANCY_NOTICES = noticeKinds(
       lastDay: DATE,
       days: COUNT,
       change: { say: (kind) => CHANGE_KINDS[kind].label },
+      // The name as the book has it, which outlives its account there too.
       party: { ...TEXT, inSms: (name) => TEXT.inSms(name) ?? 'the other party' },
     },
   },
