@@ -6,6 +6,10 @@ import { spelledOut, wordsOf } from '../localities/words.js';
 const FILLER =
   /^(the|and|phase|ap+art?ments?|apts?|society|soc|socy|chsl?|cghs|co|op|coop|operative|cooperative|group|housing|hsg|ltd|limited|rwa|अपार्टमेंट्?स?|सोसा(इ|य)टी)$/;
 
+// What owners type when there is no society.
+const NO_NAME =
+  /^(na|no|nil|none|notapplicable|onrequest|(standalone|independent)(house|building)?)$/;
+
 const NUMERALS = new Map(
   [
     ['i', 'one'],
@@ -42,6 +46,7 @@ const evened = (letters) =>
  */
 export function societyKey(name) {
   const words = wordsOf((name ?? '').replace(/['’]/g, '')).map(spelledOut);
+  if (NO_NAME.test(words.join(''))) return null;
   const telling = words.filter((word) => !FILLER.test(word));
   const spelt = (telling.length > 0 ? telling : words).map(
     (word) => NUMERALS.get(word) ?? inLatin(word).replace(PLURAL, ''),
@@ -53,9 +58,9 @@ const MOST_SUGGESTIONS = 8;
 
 /** Those of `names` that hold what has been typed so far, however it is spelt, in their order. */
 export function suggestSocieties(names, typed) {
-  const [key, letters] = [societyKey(typed) ?? '', wordsOf(typed).join('')];
+  const [key, letters] = [societyKey(typed), wordsOf(typed).join('')];
   // A word that is half typed, such as "Apartm", is not yet known for a filler.
   const matches = (name) =>
-    societyKey(name)?.includes(key) || wordsOf(name).join('').includes(letters);
+    (key && societyKey(name)?.includes(key)) || wordsOf(name).join('').includes(letters);
   return names.filter(matches).slice(0, MOST_SUGGESTIONS);
 }

@@ -137,6 +137,15 @@ test('a similar listing shares its photos unflagged, and outlives its original',
   assert.deepEqual(stored.map(({ url }) => url).sort(), [...fields.photos].sort());
 });
 
+test('a deleted listing keeps nothing that amounts to its address', async () => {
+  const id = await server.addListing(owner, { society: 'Sample Court', floor: 3, facing: 'east' });
+  await seeker.put(`/shortlist/${id}`);
+  await owner.delete(`/listings/${id}`);
+  const [{ listing }] = (await seeker.get('/shortlist')).items;
+  const kept = { id, society: null, floor: null, facing: 'east' };
+  assert.deepEqual(picked(listing, kept), kept);
+});
+
 test('a condition of diet is flagged in the queue, and one of religion reported when edited in', async () => {
   const { id } = await postListing(owner, {
     description: 'Hindu temple nearby. Vegetarians only.',

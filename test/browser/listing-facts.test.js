@@ -99,11 +99,11 @@ test('a flat’s form suggests societies, checks the floor and folds the rest aw
   await person.seesNo('Sample Towers');
   await person.press('Shree Sample Greens');
   await person.seesNo('North-east');
-  await person.press('More about the property');
+  await person.press(/^More about the property/);
   await person.choose('Facing', 'North-east');
   await person.fill('Year built', '15');
   await person.look('facts-flat-unfolded');
-  await person.press('More about the property');
+  await person.press(/^More about the property/);
   await person.press('Next');
   await person.sees('The building has no floor above 7');
   await person.sees('Enter a year in full, such as 2015');

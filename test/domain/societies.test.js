@@ -25,7 +25,9 @@ test('spellings of one society meet, and different societies do not', () => {
     [],
   );
   assert.equal(new Set(keys.flat()).size, SPELLINGS.length);
-  assert.deepEqual([undefined, null, '', ' . '].map(societyKey), [null, null, null, null]);
+  for (const none of [undefined, null, ' . ', 'N/A', 'Independent house']) {
+    assert.equal(societyKey(none), null);
+  }
 });
 
 test('a society is suggested at every letter of its name', () => {

@@ -5,7 +5,7 @@ export const LEGAL_PAGES = {
       'What Chaabi is':
         'A place where owners and seekers deal directly. We are not a broker or a party to your deal, and we never charge brokerage. You must be 18 or older.',
       Listings:
-        'Post only property that you own or may let or sell, with true details and your own photos. Our staff review the details and photos before a listing goes live. They do not visit it or check its title, so see it and its papers before you pay.',
+        'Post only property that you own or may let or sell, with true details and your own photos. Set no condition of religion, caste or diet. Our staff review the details and photos before a listing goes live. They do not visit it or check its title, so see it and its papers before you pay.',
       Payments:
         'A payment goes by credit card to the account that you name, with a fee that you see before confirming. We do not hold money in escrow. Never pay to visit a property.',
       'Agreements and estimates':
@@ -24,7 +24,7 @@ export const LEGAL_PAGES = {
       'Devices and safety':
         'We keep when your account was last used, and the name, sign-in and last use of each signed-in device. After you sign out, the device and we keep a random code by which we know it for a year. So that nothing is done twice, we keep our answer to each change for an hour, a code for each thing that you create for 30 days, and a random code for each payment attempt that came to nothing.',
       'Who sees it':
-        'A seeker who contacts you about your listing sees your name, your number and the property’s address and exact pin. Everyone else sees the pin only to about 100 metres. An owner sees a seeker’s name, but never their number unless they send it. Someone about to pay you sees your payout account’s name, bank and last four digits. Those who share a rent book with you as your tenants see your UPI ID. Our staff see what they need to verify a listing, fulfil a request or look into a report. They can read a conversation only if it is reported.',
+        'A seeker who contacts you about your listing sees your name, your number and the property’s address and exact pin. Everyone else sees the pin only to about 100 metres, and the society and floor if you give them. An owner sees a seeker’s name, but never their number unless they send it. Someone about to pay you sees your payout account’s name, bank and last four digits. Those who share a rent book with you as your tenants see your UPI ID. Our staff see what they need to verify a listing, fulfil a request or look into a report. They can read a conversation only if it is reported.',
       'Who else gets it':
         'Our SMS provider gets your number and the texts we send. The payment gateway gets card and bank details, and the payer’s name, number, network address and kind of device. Where it must check a payee, it also gets their mobile number and PAN, which we pass on and do not keep. A service provider gets the details of your booking. The lender gets your loan request, and only with your consent. The map provider sees which area you look at. There are no adverts or trackers.',
       'Cards and bank accounts':

@@ -49,12 +49,16 @@ export async function closeListingsOf(services, userId, closedReason) {
 
 /**
  * What stays of a listing that its owner has left for good, for the sake of others' threads and
- * shortlists: approved facts and the cover photo, with no address and nothing unapproved.
+ * shortlists: approved facts and the cover photo, with nothing unapproved, and no address or
+ * what would amount to one.
  */
 function remainsOf({ approved, closedReason }) {
   const kept = approved && {
     ...approved,
     address: null,
+    society: null,
+    floor: null,
+    reraId: null,
     description: null,
     photos: approved.photos.slice(0, 1),
   };

@@ -21,7 +21,6 @@ export function Fold({ title, detail, isNeeded = false, isHeldOpen, children }) 
     <>
       <View className="rounded-xl bg-wash px-3.5">
         <Row
-          label={title}
           title={title}
           detail={!isOpen && detail}
           aria-expanded={isOpen}

@@ -3,7 +3,8 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip, Field, Input } from '../kit';
 
-const FIGURES = ['0', '1', '2', '3', '4', '5'];
+// With More, they fill one line of a phone.
+const CHIPS = 5;
 
 const Option = ({ isChosen, ...chipProps }) => (
   <Chip role="radio" aria-checked={isChosen} isSelected={isChosen} {...chipProps} />
@@ -19,7 +20,9 @@ const Option = ({ isChosen, ...chipProps }) => (
 export function CountField({ control, name, least = 1, special, ...fieldProps }) {
   const { label, isRequired } = fieldProps;
   const { field, fieldState } = useController({ control, name });
-  const figures = FIGURES.slice(least);
+  const figures = Array.from({ length: special ? CHIPS - 1 : CHIPS }, (_, step) =>
+    String(least + step),
+  );
   // Deleting the 2 of "12" must not take the box away.
   const [lastTyped, setLastTyped] = useState(null);
   const isTyped = field.value === lastTyped || !['', ...figures].includes(field.value ?? '');
@@ -33,7 +36,7 @@ export function CountField({ control, name, least = 1, special, ...fieldProps })
   }
 
   const pressMore = () =>
-    isTyped && !isRequired ? set('') : set(String(FIGURES.length), { asTyped: true });
+    isTyped && !isRequired ? set('') : set(String(least + figures.length), { asTyped: true });
 
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>

@@ -14,7 +14,10 @@ export function FoldedFacts({ control, title, facts, offer, children }) {
   return (
     <Fold
       title={title}
-      detail={facts.map((fact) => factLabel(fact, offer)).join(' · ')}
+      detail={facts
+        .filter(({ partOf }) => !names.includes(partOf))
+        .map((fact) => factLabel(fact, offer))
+        .join(', ')}
       isNeeded={hasAnswer}
       isHeldOpen={names.some((name) => errors[name])}
     >
