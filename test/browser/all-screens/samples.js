@@ -1,3 +1,4 @@
+import { canBePaid } from '#domain/payments/payee-checks.js';
 import { SAMPLE_OWNER, SAMPLE_SEEKER } from '../../../dev/logins/people.js';
 import { addSampleContent } from '../../../dev/samples/index.js';
 import { waitingChanges } from '../../../server/features/waiting-changes/tables.js';
@@ -30,7 +31,7 @@ export async function addSamples(server) {
       tenancy: { id: tenancy.id },
       rentMonth: { id: tenancy.id, month: tenancy.startDate.slice(0, 7) },
       stopLink: { k: linkKey },
-      payee: { payeeId: (await firstOf(seeker, '/payees')).id },
+      payee: { payeeId: (await firstOf(seeker, '/payees', canBePaid)).id },
       listing: await idOf(owner, '/me/listings?status=live', ({ type }) => type === 'house'),
       enquiry: await idOf(
         seeker,

@@ -10,14 +10,12 @@ export const PayeeStatus = ({ payee }) =>
   !canBePaid(payee) && <Pill {...PAYEE_STATUSES[payee.status]} />;
 
 /** A saved payee as it now stands, read again and again while the bank is checking it. */
-function useWatchedPayee(payee) {
-  const id = canBePaid(payee) || payee.isPayoutAccount ? skipToken : payee.id;
+export function useWatchedPayee(payee) {
+  const id = !payee || canBePaid(payee) || payee.isPayoutAccount ? skipToken : payee.id;
   const { currentData: latest = payee } = payeesApi.endpoints.payee.useQueryState(id);
-  usePayeeQuery(id, { pollingInterval: latest.status === 'pending' ? 5 * SECOND : 0 });
+  usePayeeQuery(id, { pollingInterval: latest?.status === 'pending' ? 5 * SECOND : 0 });
   return latest;
 }
-
-const BEING_CHECKED = { icon: 'clock', title: 'The bank is checking this account' };
 
 function newsOf({ status, refusal, isPayoutAccount }) {
   if (status === 'refused') {
@@ -26,21 +24,19 @@ function newsOf({ status, refusal, isPayoutAccount }) {
   const message = isPayoutAccount
     ? 'The owner added it lately, and it cannot be paid yet. This can take a few days.'
     : 'This can take from a minute to a few days. The payee is saved, and we will tell you when you can pay.';
-  return { ...BEING_CHECKED, message };
+  return { icon: 'clock', title: 'The bank is checking this account', message };
 }
 
-/** Holds back its children, the next step of paying, until the payee can be paid. */
-export function OncePayable({ payee, onCorrect, children }) {
+/** Takes the place of the next step of paying, for a payee who cannot be paid. */
+export function PayeeHeldUp({ payee, onCorrect }) {
   const navigation = useNavigation();
-  const latest = useWatchedPayee(payee);
-  if (canBePaid(latest)) return children;
   const button =
-    latest.status === 'refused'
+    payee.status === 'refused'
       ? { title: 'Enter other details', onPress: onCorrect }
       : { title: 'Close', kind: 'secondary', onPress: () => navigation.goBack() };
   return (
     <Body footer={<Button {...button} />}>
-      <EmptyState {...newsOf(latest)} />
+      <EmptyState {...newsOf(payee)} />
     </Body>
   );
 }

@@ -17,7 +17,7 @@ import { Pending } from '../kit/QueryView';
 import { CardStep } from './CardStep';
 import { CATEGORY_LOOKS } from './categoryLooks';
 import { goToPayment } from './ContinueButton';
-import { OncePayable } from './PayeeCheck';
+import { PayeeHeldUp, useWatchedPayee } from './PayeeCheck';
 import { PayeeStep } from './PayeeStep';
 import { PayFrame } from './PayFrame';
 import { ReviewStep } from './ReviewStep';
@@ -45,6 +45,7 @@ export function PaymentSteps({ category, listing, agreed, rent, knownPayee, amou
   // Held as the payer saw it, so that a refresh cannot swap the account behind their review.
   const [payee, setPayee] = useState(knownPayee);
   const [reviewed, setReviewed] = useState(null);
+  const checked = useWatchedPayee(payee);
 
   const settings = useSettingsQuery();
   const asksForCard = !settings.data?.collectsCard;
@@ -58,7 +59,7 @@ export function PaymentSteps({ category, listing, agreed, rent, knownPayee, amou
   // Once a payment has been sent, "Discard" would read as calling it off.
   const isSent = Boolean(useSelector(selectAttempt).key);
   // A payee whom the bank is checking has been saved, and leaving is the thing to do.
-  const isHeldUp = step === CARD && !canBePaid(payee);
+  const isHeldUp = step === CARD && !canBePaid(checked);
   useLeaveGuard(() => !isSent && ((payeeForm.hasChanges() && !isHeldUp) || cardForm.hasChanges()));
 
   const attempt = usePayAttempt({
@@ -102,7 +103,7 @@ export function PaymentSteps({ category, listing, agreed, rent, knownPayee, amou
     >
       <Steps
         titles={['Payee', asksForCard ? 'Amount and card' : 'Amount', 'Review']}
-        current={step}
+        current={isHeldUp ? PAYEE : step}
       />
       {step === PAYEE && (
         <PayeeStep
@@ -111,15 +112,14 @@ export function PaymentSteps({ category, listing, agreed, rent, knownPayee, amou
           onChosen={choosePayee}
         />
       )}
-      {step === CARD && (
-        <OncePayable payee={payee} onCorrect={correctPayee}>
-          {settings.data ? (
-            <CardStep {...{ payee, asksForCard }} form={cardForm} onFilled={review} />
-          ) : (
-            <Pending query={settings} skeleton={<FormSkeleton />} />
-          )}
-        </OncePayable>
-      )}
+      {isHeldUp && <PayeeHeldUp payee={checked} onCorrect={correctPayee} />}
+      {step === CARD &&
+        !isHeldUp &&
+        (settings.data ? (
+          <CardStep {...{ payee, asksForCard }} form={cardForm} onFilled={review} />
+        ) : (
+          <Pending query={settings} skeleton={<FormSkeleton />} />
+        ))}
       {step === REVIEW && (
         <ReviewStep
           {...{ category, listing, rent, payee, attempt }}

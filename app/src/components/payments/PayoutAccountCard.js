@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
+import { useSettingsQuery } from '../../redux/api/accountApi';
 import { usePausePaymentsMutation, usePayoutAccountQuery } from '../../redux/api/payeesApi';
 import { withToast } from '../../services/toasts';
 import { useWithFreshCode } from '../common/codes/FreshCode';
@@ -47,6 +48,7 @@ function PauseRow({ isPaused }) {
 export function PayoutAccountCard() {
   const navigation = useNavigation();
   const query = usePayoutAccountQuery();
+  const takesCards = useSettingsQuery().data?.paymentsAvailable !== false;
   useRefreshOnReturn(query);
   if (!query.data) return <PendingPart name="Your payout account" query={query} />;
 
@@ -68,7 +70,7 @@ export function PayoutAccountCard() {
           <Button kind="secondary" isSmall title="Change account" writes onPress={edit} />
         </Card>
       )}
-      {!account && !change && (
+      {!account && !change && takesCards && (
         <Card>
           <Text variant="heading">Get paid through Chaabi</Text>
           <Text color="label">
