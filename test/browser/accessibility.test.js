@@ -17,6 +17,7 @@ async function busySeeker() {
   });
   await owner.post(`${path}/offers`, (await usualTerms(server)).offer);
   await server.addListings(Array(6).fill({ purpose: 'sale', price: 1_20_00_000 }));
+  await server.addListings([{ title: 'The flat next door' }]);
   await payAndSettle(server, seeker);
   await addTenancy(server, seeker);
   return seeker;
@@ -62,16 +63,19 @@ const STEPS_AND_SHEETS = [
       (person) => person.sees('Estimated rent'),
     ],
   ],
-  ['filters', 'Apply', ['Back', /^Rent Flats/, 'Filters']],
+  ['compact', 'Show large cards', ['Back', /^Rent Flats/, 'Show compact cards']],
+  ['filters', 'Apply', ['Filters']],
   ['map', 'Near me', ['Apply', 'Show map']],
   ['offer', 'Accept', ['Enquiries', /Test Owner/, 'Offer to answer']],
   ['visit', 'Propose this time', ['Close', 'Propose a visit']],
-  ['contact', 'Send a message', ['Close', /Apartment in Whitefield/, 'Contact owner']],
+  ['number', 'WhatsApp', ['Close', 'Call owner']],
+  ['contacted', 'Open conversation', ['Close', /Apartment in Whitefield/]],
+  ['contact', 'Send a message', ['The flat next door', 'Contact owner']],
   ['report', 'Send report', ['Close', 'Report this listing']],
   [
     'invitation',
     'Send invitation',
-    ['Close', 'Back', 'Back', 'Home', /^Next rent due/, 'Invite your landlord'],
+    ['Close', 'Back', 'Back', 'Back', 'Home', /^Next rent due/, 'Invite your landlord'],
   ],
   ['tenancy-terms', 'Invite your landlord', ['Close', 'Terms']],
   ['tenancy-receipts', 'Add PAN', ['Receipts']],

@@ -49,7 +49,7 @@ export function PriceBar({ listing, isOwn }) {
             </Text>
           </View>
         )}
-        <View className="grow">
+        <View className="max-w-full grow">
           <MainAction listing={listing} isOwn={isOwn} />
         </View>
       </View>
