@@ -68,7 +68,7 @@ export const factPrompt = ({ prompt, label }, listing) => worded(prompt ?? label
  */
 export function valueText(fact, listing, now) {
   const value = suitedValue(fact, listing);
-  return (value !== null && fact.text(value, listing, now)) || fact.unstated;
+  return (value !== null && fact.text(value, listing, now)) || worded(fact.unstated, listing);
 }
 
 /** The same among its other facts, where "3rd floor of 7" leaves nothing to say of the building. */

@@ -1,4 +1,5 @@
 import { FACTS, KEY_FACTS, factLabel, factText } from './facts.js';
+import { isLetByTheRoom } from './kinds.js';
 
 const MOST_LEADING = 6;
 
@@ -7,7 +8,7 @@ const ASKED_FIRST = [
   ...['gender', 'sharing', 'meals', 'bedsFree', 'hasOwnBathroom'],
   ...['rooms', 'areaSqft', 'lengthFt', 'roadWidthFt', 'isCorner', 'approvedBy'],
   ...['bathrooms', 'floor', 'frontageFt', 'seats', 'hasWashroom'],
-  ...['furnishing', 'possession', 'availableFrom', 'welcomes'],
+  ...['furnishing', 'possession', 'availableFrom'],
 ].map((name) => FACTS[name]);
 
 /**
@@ -18,8 +19,9 @@ export function statedFacts(listing, now) {
   const stated = KEY_FACTS.filter(
     (fact) => (listing.status === 'live' || !fact.isOnlyWhileLive) && factText(fact, listing, now),
   );
-  // A lodger takes one bed, however many rooms the PG has.
-  const leads = (fact) => stated.includes(fact) && !(fact === FACTS.rooms && listing.type === 'pg');
+  // A lodger takes one room or one bed, however many the house has.
+  const leads = (fact) =>
+    stated.includes(fact) && !(fact === FACTS.rooms && isLetByTheRoom(listing.type));
   const leading = ASKED_FIRST.filter(leads).slice(0, MOST_LEADING);
   const worded = (fact) => ({
     icon: fact.icon,

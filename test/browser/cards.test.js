@@ -92,7 +92,7 @@ test('compact cards come five to a screen, and they and their marks outlast a re
 
   await person.page.reload();
   for (const words of ['Seen', 'Contacted']) await person.sees(words);
-  const cards = person.page.getByRole('button', { name: /^₹.*2 BHK.*sq ft Whitefield.*Verified/ });
+  const cards = person.page.getByRole('button', { name: /^₹.*2 BHK.*sq ft.*Whitefield.*Verified/ });
   const [fifth, tabs] = [
     await cards.nth(4).boundingBox(),
     await person.control('Home').boundingBox(),

@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { cardCosts, cardFacts, dotted } from '#domain/listings/card-wording.js';
-import { isSizedInBhk } from '#domain/listings/kinds.js';
-import { kindText } from '#domain/listings/wording.js';
+import { TYPES } from '#domain/listings/kinds.js';
 import { Bone, Icon, Photo, Skeleton, Text, Touchable, useIsTextLarge } from '../../kit';
 import { Heart } from './Heart';
 import { VERIFIED, useMark } from './marks';
@@ -26,7 +25,7 @@ export const CompactCard = memo(function CompactCard({ listing }) {
   const mark = useMark(listing.id);
   const isTextLarge = useIsTextLarge();
   const { gender, sharing, rooms, areaSqft, floor, possession } = cardFacts(listing);
-  const costs = dotted(...cardCosts(listing, { isBrief: true }), possession);
+  const terms = dotted(sharing, ...cardCosts(listing, { isBrief: true }), possession);
   const line = { numberOfLines: isTextLarge ? undefined : 1 };
   return (
     <View className="px-4 py-1.5">
@@ -37,17 +36,17 @@ export const CompactCard = memo(function CompactCard({ listing }) {
         <Photo url={listing.photo} className={PHOTO} />
         <View className={isTextLarge ? '' : 'flex-1'}>
           <View className="pr-8">
-            <Price listing={listing} variant="heading" />
+            <Price listing={listing} variant="heading" periodVariant="caption" />
           </View>
           <Text weight="medium" {...line}>
-            {dotted(kindText(listing), !isSizedInBhk(listing.type) && rooms, areaSqft)}
+            {dotted(rooms, areaSqft, TYPES[listing.type])}
           </Text>
           <Text variant="caption" color="muted" {...line}>
-            {dotted(listing.locality, gender, sharing, floor, listing.society)}
+            {dotted(listing.locality, gender, floor, listing.society)}
           </Text>
-          {costs !== '' && (
+          {terms !== '' && (
             <Text variant="caption" color="muted" {...line}>
-              {costs}
+              {terms}
             </Text>
           )}
           <View className="flex-row flex-wrap gap-x-3">

@@ -51,9 +51,7 @@ export const LargeCard = memo(function LargeCard({ listing, badge }) {
         <Text variant="row" numberOfLines={1} className="pt-1">
           {listing.title}
         </Text>
-        <Text color="muted" numberOfLines={1}>
-          {dotted(TYPES[listing.type], listing.locality, listing.society)}
-        </Text>
+        <Text color="muted">{dotted(TYPES[listing.type], listing.locality, listing.society)}</Text>
         <View className="flex-row flex-wrap gap-x-4 gap-y-1 pt-1.5">
           {Object.entries(cardFacts(listing)).map(([name, text]) => (
             <IconFact key={name} icon={FACTS[name].icon} text={text} />

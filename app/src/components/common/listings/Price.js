@@ -3,11 +3,13 @@ import { periodText } from '#domain/listings/wording.js';
 import { Text } from '../../kit';
 
 /** A card's price, with a quieter "/ month" after a rent. */
-export function Price({ listing, variant }) {
+export function Price({ listing, variant, periodVariant }) {
   return (
     <Text variant={variant} weight="bold">
       {formatRupeesShort(listing.price)}
-      <Text color="muted">{periodText(listing)}</Text>
+      <Text variant={periodVariant} color="muted">
+        {periodText(listing)}
+      </Text>
     </Text>
   );
 }
