@@ -29,6 +29,7 @@ import { labelsOf } from './kinds.js';
  * @property {Record<string, string>} [options] The labels of those.
  * @property {boolean} [isAmount]
  * @property {boolean} [isFreeText] The public reads it with its phone numbers hidden.
+ * @property {number} [maxLength] Of free text.
  * @property {boolean} [isList] Unstated, it is empty and not null.
  */
 
@@ -40,6 +41,7 @@ export const exactWords = (schema) => ({ kind: 'words', schema, shape: z.string(
 export const words = (schema) => ({
   ...exactWords(schema),
   isFreeText: true,
+  maxLength: schema.maxLength,
   meaning: (typed) => hidePhoneNumbers(typed),
 });
 

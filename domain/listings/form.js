@@ -1,11 +1,8 @@
 // A listing as its form holds it: text as typed, with a blank for whatever is missing.
 import { readAmount } from '../input/amounts.js';
-import { readWholeNumber } from '../input/typed-numbers.js';
-import { canonicalLocality } from '../localities.js';
 import { ALL_FACTS, FACTS, byFact, suitedValue } from './facts.js';
 import { contradictions, depositOf, listingDraftSchema, listingProblems } from './input.js';
-import { hasRooms } from './kinds.js';
-import { kindText } from './wording.js';
+import { suggestTitle } from './title.js';
 
 const FIELDS = listingDraftSchema.shape;
 
@@ -56,14 +53,6 @@ export const differences = (before, after) =>
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
     ),
   );
-
-/** "2 BHK apartment in Whitefield", or a blank until the form says enough. */
-export function suggestTitle({ type, rooms, cityId, locality }) {
-  const { data: place } = FIELDS.locality.safeParse(locality);
-  if (!type || !place) return '';
-  const kind = kindText({ type, rooms: hasRooms(type) ? readWholeNumber(rooms).value : null });
-  return `${kind} in ${canonicalLocality(cityId, place)}`;
-}
 
 /** The answers with which a form starts, given some of a listing's own fields. */
 export function startingValuesOf(fields) {

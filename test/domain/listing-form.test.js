@@ -3,9 +3,10 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { ownFieldsOf } from '#domain/listings/changes.js';
 import { FACTS } from '#domain/listings/facts.js';
-import { formValuesOf, optionsFor, readListingForm, suggestTitle } from '#domain/listings/form.js';
+import { formValuesOf, optionsFor, readListingForm } from '#domain/listings/form.js';
 import { PRICE_LIMITS } from '#domain/listings/input.js';
 import { TYPES, hasRooms } from '#domain/listings/kinds.js';
+import { suggestTitle } from '#domain/listings/title.js';
 import { FLAT } from '../support/listings.js';
 
 const COMPLETE = { ...FLAT, photos: ['/a.jpg', '/b.jpg', '/c.jpg'] };
@@ -81,4 +82,23 @@ test('a deposit may be none, or so many months of a rent', () => {
   assert.deepEqual(read({ price: '', deposit: '2 months' }).unreadable, {
     deposit: 'Without a monthly rent, give the deposit in rupees',
   });
+});
+
+test('the title says who it is for and the society, while they apply and fit', () => {
+  const titleOf = (fields) =>
+    suggestTitle(
+      formValuesOf({ cityId: 'pune', locality: 'wakad', type: 'apartment', rooms: 2, ...fields }),
+    );
+  assert.equal(titleOf({ society: 'Sample Greens' }), '2 BHK apartment in Sample Greens, Wakad');
+  assert.equal(titleOf({ rooms: 1, isStudio: true, gender: 'men' }), '1 RK apartment in Wakad');
+  assert.equal(titleOf({ type: 'pg', gender: 'women' }), 'PG for women in Wakad');
+  assert.equal(
+    titleOf({ type: 'plot', isCorner: true, society: 'Sample' }),
+    'Corner plot in Wakad',
+  );
+  assert.equal(
+    titleOf({ society: 'S'.repeat(80), locality: 'L'.repeat(40) }),
+    `2 BHK apartment in ${'L'.repeat(40)}`,
+  );
+  assert.equal(titleOf({ locality: '' }), '');
 });

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useWatch } from 'react-hook-form';
 import { appliesTo, isFoldedFor } from '#domain/listings/facts.js';
 import { FieldPair, FieldSection } from '../kit';
+import { FromAd } from './ad/FromAd';
 import { FactField } from './FactField';
 import { FoldedFacts } from './FoldedFacts';
 import { PriceGuide } from './PriceGuide';
@@ -14,7 +15,11 @@ const BESIDE = { floor: 'totalFloors', lengthFt: 'widthFt' };
 const WITHOUT_OWN_LINE = [...Object.values(BESIDE), 'isStudio'];
 
 function Fields({ control, facts, offer, listingId }) {
-  const fieldOf = (fact) => <FactField offersStudio {...{ control, fact, offer }} />;
+  const fieldOf = (fact) => (
+    <FromAd control={control} name={fact.name}>
+      <FactField offersStudio {...{ control, fact, offer }} />
+    </FromAd>
+  );
   return facts
     .filter(({ name }) => !WITHOUT_OWN_LINE.includes(name))
     .map((fact) => {

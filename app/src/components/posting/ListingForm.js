@@ -3,6 +3,8 @@ import { useDispatch } from 'react-redux';
 import { readListingForm } from '#domain/listings/form.js';
 import { NEW_LISTING, workForgotten, workSaved } from '../../redux/slices/postingSlice';
 import { Body, StepContent, Steps } from '../kit';
+import { AdBox } from './ad/AdBox';
+import { WorkId } from './ad/FromAd';
 import { DetailsStep } from './DetailsStep';
 import { FormActions } from './FormActions';
 import { ResumedNotice, StatusNotice, TypedNumbersNotice } from './FormNotices';
@@ -42,6 +44,7 @@ function SteppedForm({ id, listing, onSaved, onDiscard }) {
   useStepBack(step, goTo);
   useKeptOnLeaving(id);
 
+  const isDraft = listing.status === 'draft';
   const read = () => readListingForm({ ...form.getValues(), photos: photos.urls });
 
   function next() {
@@ -50,7 +53,7 @@ function SteppedForm({ id, listing, onSaved, onDiscard }) {
 
   function checkAndSend(action) {
     const { listing: fields, unreadable, problems } = read();
-    const isPartial = action === 'save' && listing.status === 'draft';
+    const isPartial = action === 'save' && isDraft;
     const faults = isPartial
       ? unreadable
       : { ...problems, photos: photos.holdUp ?? problems.photos };
@@ -58,7 +61,7 @@ function SteppedForm({ id, listing, onSaved, onDiscard }) {
   }
 
   return (
-    <>
+    <WorkId value={id}>
       <Steps titles={TITLES} current={step} />
       <Body
         key={step}
@@ -76,14 +79,15 @@ function SteppedForm({ id, listing, onSaved, onDiscard }) {
         <StepContent>
           {step === resumedStep && <ResumedNotice id={id} onDiscard={onDiscard} />}
           <StatusNotice listing={listing} isFirstStep={step === 0} />
-          {step === 0 && <TypeStep form={form} isDraft={listing.status === 'draft'} />}
+          {step === 0 && isDraft && <AdBox id={id} form={form} />}
+          {step === 0 && <TypeStep form={form} isDraft={isDraft} />}
           {step === 1 && <LocationStep form={form} />}
           {step === 2 && <DetailsStep form={form} listingId={listing.id} />}
           {step === 2 && <TypedNumbersNotice control={form.control} />}
           {step === 3 && <PhotosStep form={form} photos={photos} />}
         </StepContent>
       </Body>
-    </>
+    </WorkId>
   );
 }
 

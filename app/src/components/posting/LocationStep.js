@@ -1,5 +1,6 @@
 import { PlaceFields } from '../common/place/PlaceFields';
 import { Section, Text } from '../kit';
+import { FromAd } from './ad/FromAd';
 
 export function LocationStep({ form }) {
   return (
@@ -9,7 +10,7 @@ export function LocationStep({ form }) {
           Everyone sees the locality and pin. The address goes only to people who contact you.
         </Text>
       </Section>
-      <PlaceFields form={form} />
+      <PlaceFields form={form} Around={FromAd} />
     </>
   );
 }

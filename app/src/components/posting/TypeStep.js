@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { PURPOSES, TYPES, isOfferedFor } from '#domain/listings/kinds.js';
 import { Avatar, Chip, Chips, Field, Row, Section } from '../kit';
+import { FromAd } from './ad/FromAd';
 
 const TYPE_ICONS = {
   apartment: 'office-building-outline',
@@ -39,36 +40,40 @@ export function TypeStep({ form: { control, clearErrors }, isDraft }) {
   return (
     <>
       <Section title="What are you posting?">
-        <Field isRequired label="It is for" error={purpose.fieldState.error?.message}>
-          <Chips
-            label="Purpose"
-            options={PURPOSES}
-            value={purpose.field.value}
-            onChange={choosePurpose}
-          />
-        </Field>
-      </Section>
-      <Field
-        isRequired
-        label="Property type"
-        hint={purpose.field.value === 'sale' && 'Rooms, PGs and shared flats are for rent only'}
-        error={type.fieldState.error?.message}
-      >
-        <View role="radiogroup" aria-label="Property type" className="flex-row flex-wrap gap-x-2">
-          {Object.entries(TYPES).map(([key, title]) => (
-            <Chip
-              key={key}
-              role="radio"
-              title={title}
-              icon={TYPE_ICONS[key]}
-              aria-checked={key === type.field.value}
-              isSelected={key === type.field.value}
-              isMuted={!isOffered(key)}
-              onPress={() => chooseType(key)}
+        <FromAd control={control} name="purpose">
+          <Field isRequired label="It is for" error={purpose.fieldState.error?.message}>
+            <Chips
+              label="Purpose"
+              options={PURPOSES}
+              value={purpose.field.value}
+              onChange={choosePurpose}
             />
-          ))}
-        </View>
-      </Field>
+          </Field>
+        </FromAd>
+      </Section>
+      <FromAd control={control} name="type">
+        <Field
+          isRequired
+          label="Property type"
+          hint={purpose.field.value === 'sale' && 'Rooms, PGs and shared flats are for rent only'}
+          error={type.fieldState.error?.message}
+        >
+          <View role="radiogroup" aria-label="Property type" className="flex-row flex-wrap gap-x-2">
+            {Object.entries(TYPES).map(([key, title]) => (
+              <Chip
+                key={key}
+                role="radio"
+                title={title}
+                icon={TYPE_ICONS[key]}
+                aria-checked={key === type.field.value}
+                isSelected={key === type.field.value}
+                isMuted={!isOffered(key)}
+                onPress={() => chooseType(key)}
+              />
+            ))}
+          </View>
+        </Field>
+      </FromAd>
       {isDraft && (
         <View className="rounded-[20px] bg-wash px-4 py-1">
           {PROMISES.map(([icon, title, detail]) => (

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useStore } from 'react-redux';
-import { differences, formValuesOf, suggestTitle } from '#domain/listings/form.js';
+import { differences, formValuesOf } from '#domain/listings/form.js';
+import { suggestTitle } from '#domain/listings/title.js';
 import { holdsChanges, selectWork, workChanged } from '../../redux/slices/postingSlice';
 import { haptics } from '../../services/haptics';
 import { STEPS } from './steps';

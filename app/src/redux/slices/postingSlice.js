@@ -14,6 +14,7 @@ import { createSlice, nanoid } from '@reduxjs/toolkit';
  * @property {object} edits The fields that differ from the saved listing, as typed.
  * @property {FormPhoto[] | null} photos Null while they are the saved ones.
  * @property {string[]} unreadable Names of picked files that were not photos.
+ * @property {object} [ad] A pasted ad's `text`, and what it filled.
  * @property {boolean} [isFilledIn] It began with answers from elsewhere, such as another listing.
  * @property {string | null} [key] The idempotency key of a new listing, from its first try at saving.
  */

@@ -7,12 +7,16 @@ import { useHasStreets } from './mapSupport';
 import { ZOOM, isCentredOn, isSameView } from './viewport/views';
 import { ZoomButtons } from './ZoomButtons';
 
-/** A map that is dragged beneath a fixed pin. Until there is a `pin`, it shows the whole city. */
-export function PinPicker({ cityId, pin, onChange }) {
+/**
+ * A map that is dragged beneath a fixed pin. Until there is a `pin`, it shows the place that the pin
+ * will be `around`, or else the whole city.
+ */
+export function PinPicker({ cityId, pin, around, onChange }) {
   const closeZoom = useHasStreets() ? ZOOM.street : ZOOM.locality;
   const [chosenZoom, setChosenZoom] = useState(null);
-  const { lat, lng } = pin ?? cityById(cityId);
-  const view = { lat, lng, zoom: chosenZoom ?? (pin ? closeZoom : ZOOM.city) };
+  const spot = pin ?? around;
+  const { lat, lng } = spot ?? cityById(cityId);
+  const view = { lat, lng, zoom: chosenZoom ?? (spot ? closeZoom : ZOOM.city) };
 
   // A map also settles by itself, a hair off. Moving the pin for that would unlist a live listing.
   function follow(settled) {

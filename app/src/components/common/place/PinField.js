@@ -13,9 +13,12 @@ const whereabouts = (cityId, pin) =>
 
 export function PinField({ control, cityId, pin, error, onChange, onLocated }) {
   const { locate, isLocating, problem } = useOwnPosition(cityId, onLocated);
-  const isUnlisted = useWatch({
+  const { centre, isUnlisted } = useWatch({
     control,
-    compute: (values) => Boolean(values.locality) && !findLocality(values.cityId, values.locality),
+    compute(values) {
+      const found = values.locality ? findLocality(values.cityId, values.locality) : undefined;
+      return { centre: found, isUnlisted: Boolean(values.locality) && !found };
+    },
   });
   return (
     <View className="gap-3">
@@ -25,7 +28,7 @@ export function PinField({ control, cityId, pin, error, onChange, onLocated }) {
         hint={isUnlisted && pin ? whereabouts(cityId, pin) : DRAG}
         error={error}
       >
-        <PinPicker key={cityId} {...{ cityId, pin, onChange }} />
+        <PinPicker key={cityId} around={centre} {...{ cityId, pin, onChange }} />
       </Field>
       <Button
         kind="secondary"

@@ -16,8 +16,13 @@ const pinOf = ({ lat, lng }) => ([lat, lng].every(Number.isFinite) ? { lat, lng 
 
 const isOn = (pin, centre) => Boolean(pin && centre) && distanceKm(pin, centre) === 0;
 
-/** The `cityId`, `locality`, `address`, `lat` and `lng` of a form. Start the last two as null. */
-export function PlaceFields({ form }) {
+const Plain = ({ children }) => children;
+
+/**
+ * The `cityId`, `locality`, `address`, `lat` and `lng` of a form. Start the last two as null.
+ * @param {Function} [props.Around] Wraps the city and the locality, given `control` and `name`.
+ */
+export function PlaceFields({ form, Around = Plain }) {
   const { control, getValues, setValue, clearErrors } = form;
   const cityId = useFormCity(form, () => placeOwnPin(null));
   const lat = useController({ control, name: 'lat' });
@@ -56,14 +61,18 @@ export function PlaceFields({ form }) {
 
   return (
     <>
-      <SelectField isRequired control={control} name="cityId" label="City" options={CITY_NAMES} />
-      <LocalityField
-        control={control}
-        name="locality"
-        cityId={cityId}
-        onPick={moveToLocality}
-        onUnpick={leaveLocality}
-      />
+      <Around control={control} name="cityId">
+        <SelectField isRequired control={control} name="cityId" label="City" options={CITY_NAMES} />
+      </Around>
+      <Around control={control} name="locality">
+        <LocalityField
+          control={control}
+          name="locality"
+          cityId={cityId}
+          onPick={moveToLocality}
+          onUnpick={leaveLocality}
+        />
+      </Around>
       <TextField
         isRequired
         control={control}
