@@ -13,8 +13,8 @@ import { isOfferedFor } from './kinds.js';
 
 /** What is left once each fact has faced the listing's own rules. */
 function accepted(found) {
-  // An ad that names no type is most likely a flat's.
-  const offer = { ...found, type: found.type ?? 'apartment' };
+  // An ad that does not say is most likely of a flat to let.
+  const offer = { ...found, type: found.type ?? 'apartment', purpose: found.purpose ?? 'rent' };
   const listing = {};
   for (const fact of ALL_FACTS.filter(({ name }) => found[name] !== undefined)) {
     const { success, data } = fact.schema.safeParse(suitedValue(fact, offer));

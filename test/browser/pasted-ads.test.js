@@ -23,7 +23,7 @@ test('a pasted ad and three photos are submitted in 12 taps or fewer, with the o
     prepare: countingTaps,
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  await person.press('Post property');
+  await person.press('Post Property');
   await person.look('ad-empty');
   await person.page.evaluate((text) => navigator.clipboard.writeText(text), AD);
   await person.press('Paste');

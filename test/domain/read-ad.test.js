@@ -176,6 +176,7 @@ readsEach('tells rent from deposit and maintenance, whichever side the label is 
   ['Flat to let, deposit 2 months', { price: EMPTY, deposit: EMPTY }],
   ['Flat to let, deposit 80000', { price: EMPTY, deposit: 80_000 }],
   ['15k pm, no deposit, no brokerage', { price: 15_000, deposit: 0 }],
+  ['2bhk, 247 security, ready to move', { purpose: EMPTY, deposit: EMPTY, possession: EMPTY }],
   ['rent 15k deposit nil', { price: 15_000, deposit: 0 }],
   ['rent 15k, maintenance 12000 per year', { maintenance: EMPTY }],
   ['rent 15k, maintenance 3 per sft, 900 sft', { price: 15_000, maintenance: EMPTY }],

@@ -1,4 +1,4 @@
-import { LAKH } from '../../basics/rupees.js';
+import { LAKH, THOUSAND } from '../../basics/rupees.js';
 import { depositInRupees } from '../../input/deposits.js';
 import { agreed, find } from '../../vocabulary/patterns.js';
 
@@ -13,6 +13,12 @@ const isSum = ({ months, perSqft, period }) =>
   months === undefined && !perSqft && period !== 'other';
 const rupeesOf = (amounts) => amounts.map(({ rupees }) => rupees);
 const charged = (amounts, ...charges) => amounts.filter(({ charge }) => charges.includes(charge));
+
+/** "247 security" is a guard. */
+const depositsIn = (amounts) =>
+  charged(amounts, 'deposit').filter(
+    ({ rupees, perSqft }) => !perSqft && !(rupees > 0 && rupees < THOUSAND),
+  );
 
 /** PIN codes, years and door numbers are seldom round. */
 const looksLikePrice = ({ rupees, isMoney, period }) =>
@@ -29,7 +35,7 @@ export function readPurpose(terms, amounts) {
   const hints = [...charged(sums, 'rent').map(() => 'rent'), ...asked.map(hintOf)];
   const said = find(terms, '[purpose]');
   const weakHints = [
-    ...charged(amounts, 'deposit').map(() => 'rent'),
+    ...depositsIn(amounts).map(() => 'rent'),
     ...find(terms, '[ownership]').map(() => 'sale'),
   ];
   return agreed(said) ?? agreed(hints, said, weakHints);
@@ -71,11 +77,7 @@ export function readMoney(amounts, ad) {
     months ? depositInRupees({ months }, price).value : rupees;
   return {
     price,
-    deposit: agreed(
-      charged(amounts, 'deposit')
-        .filter(({ perSqft }) => !perSqft)
-        .map(inRupees),
-    ),
+    deposit: agreed(depositsIn(amounts).map(inRupees)),
     maintenance: agreed(rupeesOf(charged(amounts, 'maintenance').filter(isSum))),
     minMonths: agreed(charged(amounts, 'stay').map(({ months }) => months)),
   };

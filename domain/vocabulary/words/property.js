@@ -163,5 +163,5 @@ export const PROPERTY = {
     car pool, pool table, floor plan, on site, two wheeler, four wheeler, 2 wheeler, 4 wheeler,
     price list, price trend, price appreciation, one of, one time, the house,
     this house, the site, on rent currently, currently on rent, for rental purpose, for rental income,
-    running on rent, given on rent`,
+    running on rent, given on rent, lawn tennis`,
 };

@@ -23,7 +23,7 @@ const TITLES = STEPS.map(({ title }) => title);
 function useRevealFault({ setFocus }, faulty) {
   const scroller = useRef(null);
   useEffect(() => {
-    if (faulty?.name === 'lat') scroller.current.scrollToEnd();
+    if (['type', 'lat'].includes(faulty?.name)) scroller.current.scrollToEnd();
     else if (['rooms', 'photos'].includes(faulty?.name)) scroller.current.scrollTo({ y: 0 });
     else if (faulty) setFocus(faulty.name);
   }, [faulty, setFocus]);

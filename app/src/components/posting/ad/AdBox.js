@@ -9,7 +9,7 @@ import { usePastedAd } from './usePastedAd';
 
 const LABEL = 'Paste your ad';
 
-const styles = StyleSheet.create({ box: { minHeight: 72, maxHeight: 160 } });
+const styles = StyleSheet.create({ empty: { minHeight: 72 }, filled: { height: 132 } });
 
 function outcomeOf({ text, fills, spared }) {
   if (!text.trim()) return 'It fills in the form for you. English, Hinglish and Hindi all work.';
@@ -81,9 +81,9 @@ export function AdBox({ id, form }) {
           value={ad.text}
           onChangeText={ad.change}
           isInvalid={Boolean(ad.problem)}
-          placeholder="2 BHK, semi furnished, 980 sq ft, rent 24k, deposit 2 months…"
+          placeholder="2 BHK, semi furnished, rent 24k, deposit 2 months…"
           autoCorrect={false}
-          style={styles.box}
+          style={ad.text ? styles.filled : styles.empty}
         />
       </Field>
       {Boolean(outcome) && (
