@@ -14,7 +14,8 @@ const AD =
 const countingTaps = (page) =>
   page.addInitScript(() => {
     window.taps = 0;
-    addEventListener('pointerdown', () => (window.taps += 1), true);
+    // The trial that comes before each of the finger's taps gets no further than the window.
+    document.addEventListener('pointerdown', () => (window.taps += 1), true);
   });
 
 test('a pasted ad and three photos are submitted in 12 taps or fewer, with the owner placing the pin', async () => {
