@@ -34,6 +34,8 @@ export function readListingForm(values) {
     if (error) unreadable[name] = error.issues[0].message;
     else listing[name] = data;
   }
+  // The chips for rooms say whether it is a 1 RK, so an older answer gives way to them.
+  if (listing.rooms > 1) listing.isStudio = null;
   Object.assign(unreadable, contradictions(listing));
   const deposit = depositOf(listing);
   listing.deposit = deposit.value;

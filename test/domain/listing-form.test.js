@@ -102,3 +102,8 @@ test('the title says who it is for and the society, while they apply and fit', (
   );
   assert.equal(titleOf({ locality: '' }), '');
 });
+
+test('an earlier answer of 1 RK gives way to more rooms', () => {
+  const { listing, problems } = read({ rooms: '12', isStudio: 'yes' });
+  assert.deepEqual([listing.isStudio, problems], [null, {}]);
+});
