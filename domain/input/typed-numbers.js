@@ -39,7 +39,8 @@ export const AMBIGUOUS_POINT = { problem: 'Use a comma, not a full stop, to sepa
 
 /** @returns {Reading} */
 export function readWholeNumber(typed) {
-  const text = plainDigits(typed);
+  const grouped = plainDigits(typed);
+  const text = INDIAN_OR_WESTERN_GROUPS.test(grouped) ? grouped.replace(/[, ]/g, '') : grouped;
   return /^-?\d+(\.0{1,2})?$/.test(text)
     ? { value: Number(text) }
     : { problem: 'Enter a whole number' };

@@ -183,7 +183,8 @@ export const FACT_TABLE = {
     section: 'property',
     input: byType({ pg: {}, room: {} }, { hint: 'Count the bedrooms' }),
     icon: 'bed-outline',
-    text: (rooms, { type, isStudio }) => (isStudio ? '1 RK' : roomsText(String(rooms), [type])),
+    text: (rooms, { type, isStudio }) =>
+      isStudio && rooms === 1 ? '1 RK' : roomsText(String(rooms), [type]),
     isOnCard: true,
     types: HOMES,
     isTolerated: true,
