@@ -18,7 +18,7 @@ import { societyKey } from './societies.js';
  * @property {string | ((listing: object) => string)} [prompt] Its label above a box to fill in.
  * @property {object | ((listing: object) => object)} [input] That box's `hint` and other props.
  * @property {string} [icon]
- * @property {string} [unstated] How it reads when the owner has left it out.
+ * @property {string | ((listing: object) => string | undefined)} [unstated] How it reads if left out.
  * @property {boolean} [isOnCard] Search results carry it.
  * @property {boolean} [isOnCardIfStated] They carry it only when it has a value.
  * @property {string} [partOf] The fact whose wording includes this one, when that is stated.
@@ -461,7 +461,7 @@ export const FACT_TABLE = {
     input: { hint: 'Leave it empty if it is available now' },
     icon: 'calendar',
     text: (day, _, now) => (now && day <= istDate(now) ? 'Now' : `From ${formatDate(day)}`),
-    unstated: 'Now',
+    unstated: ({ possession }) => (possession === 'under_construction' ? undefined : 'Now'),
     isOnlyWhileLive: true,
     filter: {
       test: 'onOrBefore',

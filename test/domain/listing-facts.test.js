@@ -85,6 +85,7 @@ test('what is unstated says nothing, but no date or a past one reads as now', ()
     'Now',
     'From 15 Mar 2027',
   ]);
+  assert.equal(factText(FACTS.availableFrom, { possession: 'under_construction' }), undefined);
   assert.equal(factText(FACTS.deposit, { deposit: 0 }), '₹0');
   assert.equal(factText(FACTS.deposit, {}), undefined);
   assert.equal(factText(FACTS.amenities, { amenities: [] }), undefined);
