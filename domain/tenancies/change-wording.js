@@ -28,10 +28,14 @@ const SENTENCES = {
   deposit: ({ amount }, before) =>
     `The tenant has added ${formatRupees(amount)} to the deposit, which makes it ${formatRupees(before.deposit + amount)}.`,
   last_day: ({ lastDay }) => `The last day is ${formatDate(lastDay)}, and rent stops with it.`,
-  stay_on: ({ rent }) =>
-    rent
-      ? `After its term the tenancy runs from month to month at ${formatRupees(rent)}, until either side gives notice.`
-      : 'After its term the tenancy runs from month to month, until either side gives notice.',
+  stay_on({ rent }, { nextMonth }) {
+    const stays =
+      'After its term the tenancy runs from month to month, until either side gives notice.';
+    if (!rent) return stays;
+    return nextMonth
+      ? [stays, `From ${formatMonth(nextMonth)}, the rent is ${formatRupees(rent)}.`]
+      : `After its term the tenancy runs from month to month at ${formatRupees(rent)}, until either side gives notice.`;
+  },
   call_off: () => 'The tenancy is called off, and no rent is owed.',
   correction: (terms, before) =>
     Object.keys(CORRECTIONS)

@@ -4,7 +4,7 @@ import { addMonths } from '../basics/months.js';
 import { formatRupees } from '../basics/rupees.js';
 import { addDays, formatDate, formatMonth } from '../basics/time.js';
 import { MAX_DEPOSIT } from '../input/deposits.js';
-import { isCalledOff, lastDaysByAgreement } from './ending.js';
+import { NO_NOTICE, isCalledOff, lastDaysByAgreement } from './ending.js';
 import {
   NO_END,
   dayOfMonth,
@@ -69,12 +69,13 @@ const monthly = (name, label) => ({
 
 const lastDayOf = (tenancy) => ({ lastDay: isOpenEnded(tenancy) ? null : tenancy.endDate });
 
+const outlastsTerm = (tenancy) => !isOpenEnded(tenancy) && tenancy.endDate > termEndOf(tenancy);
+
 const endingOn = (endDate, today) => ({
   endDate,
   endAgreedOn: today,
   isMonthToMonth: false,
-  noticeBy: null,
-  noticeOn: null,
+  ...NO_NOTICE,
 });
 
 const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
@@ -149,7 +150,10 @@ export const CHANGE_KINDS = {
     label: 'Stay on month to month',
     subject: 'ending',
     isPossible: (tenancy) => !isOpenEnded(tenancy),
-    before: lastDayOf,
+    before: (tenancy) => ({
+      ...lastDayOf(tenancy),
+      ...(outlastsTerm(tenancy) && { nextMonth: firstMonthAfterTerm(tenancy) }),
+    }),
     apply: (tenancy, { rent }) => ({
       ...endingOn(NO_END, null),
       isMonthToMonth: true,
@@ -175,9 +179,13 @@ export const CHANGE_KINDS = {
   },
 };
 
-/** Where the rent for staying on starts. */
+/** Where the rent for staying on starts. Months already agreed beyond the term keep theirs. */
 export function firstMonthAfterTerm(tenancy) {
-  const { startDate, termMonths, isFirstMonthByDay } = tenancy;
+  const { startDate, endDate, termMonths, isFirstMonthByDay } = tenancy;
+  if (outlastsTerm(tenancy)) {
+    const periods = periodsOf({ ...tenancy, ...NO_NOTICE, isMonthToMonth: true }, endDate);
+    return periods.find(({ from }) => from > endDate).month;
+  }
   const endsWithinMonth = isFirstMonthByDay && dayOfMonth(addDays(termEndOf(tenancy), 1)) > 1;
   return monthOf(addMonths(startDate, termMonths + Number(endsWithinMonth)));
 }

@@ -1,6 +1,8 @@
+import { canMove } from '../basics/lifecycle.js';
 import { addMonths, lastDayOfTerm } from '../basics/months.js';
 import { addDays } from '../basics/time.js';
-import { earliestOf, latestOf, plannedEndOf, termEndOf } from './schedule.js';
+import { otherRole } from './parties.js';
+import { NO_END, earliestOf, latestOf, plannedEndOf, termEndOf } from './schedule.js';
 
 const RENEWAL_DAYS_AHEAD = 45;
 const PARTIES = ['tenant', 'landlord'];
@@ -42,8 +44,25 @@ export function lastDaysByNotice(tenancy, day) {
   const { startDate, lockInMonths, noticeMonths, isMonthToMonth } = tenancy;
   const bounds = [day, lastDayOfTerm(day, noticeMonths), lastDayOfTerm(startDate, lockInMonths)];
   const min = earliestOf(latestOf(...bounds), plannedEndOf(tenancy));
+  if (tenancy.noticeOn) return { min, max: addDays(tenancy.endDate, -1) };
   return { min, max: isMonthToMonth ? addMonths(min, 12) : termEndOf(tenancy) };
 }
+
+/** A notice for a far-off day does not hold the other side to it: theirs can name an earlier one. */
+export function canGiveNotice(tenancy, today) {
+  const { status, role, noticeBy, endDate } = tenancy;
+  if (canMove(TENANCY_LIFECYCLE, status, 'giveNotice', role)) return !tenancy.isOffer;
+  return noticeBy === otherRole(role) && lastDaysByNotice(tenancy, today).min < endDate;
+}
+
+export const NO_NOTICE = { noticeBy: null, noticeOn: null, earlierNotice: null };
+
+/** The ending once its latest notice is undone, which brings back one that it had overtaken. */
+export const withoutNotice = (tenancy) => ({
+  ...NO_NOTICE,
+  ...tenancy.earlierNotice,
+  endDate: earliestOf(plannedEndOf(tenancy), tenancy.earlierNotice?.endDate ?? NO_END),
+});
 
 /** Both sides together can choose any day since moving in, up to a year beyond the term or today. */
 export const lastDaysByAgreement = (tenancy, today) => ({

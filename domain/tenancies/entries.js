@@ -1,9 +1,12 @@
 import { addMonths } from '../basics/months.js';
 import { formatDate, istDate } from '../basics/time.js';
-import { writesForLandlord } from './parties.js';
+import { isKeptAlone, otherRole, writesForLandlord } from './parties.js';
 import { earliestOf, latestOf } from './schedule.js';
 
 export const MAX_ENTRIES = 1000;
+
+/** What each side can write even in a full book, so that neither can silence the other. */
+const KEPT_FOR_EACH_SIDE = 200;
 
 const MOST_MONTHS_EARLY = 12;
 
@@ -91,6 +94,11 @@ export const meteredAmount = ({ from, to, rate }) =>
 export const canRecord = (tenancy, kind) =>
   !tenancy.isOffer && (!ENTRY_KINDS[kind].isLandlords || writesForLandlord(tenancy));
 
+export function hasRoomFor({ entries, role }, count) {
+  const own = entries.filter(({ recordedBy }) => recordedBy !== otherRole(role));
+  return entries.length + count <= MAX_ENTRIES || own.length + count <= KEPT_FOR_EACH_SIDE;
+}
+
 /** Confirming also ends one's own dispute. */
 export const canConfirm = ({ role }, entry) =>
   !entry.isReversed &&
@@ -104,15 +112,23 @@ export const awaitsAnswerFrom = (role, entry, today) =>
     ? entry.disputedBy !== role && !entry.isReversed
     : role === 'landlord' && entry.status === 'recorded' && stands(entry) && entry.date <= today;
 
-/** What the gateway did is beyond dispute, except whose account a tenant typed in. */
-export function canDispute({ role }, entry) {
-  if (entry.recordedBy === role || entry.disputedBy || entry.isReversed) return false;
-  return entry.status === 'recorded' || (role === 'tenant' && entry.kind !== 'card');
+/**
+ * What the gateway did is beyond dispute, except whose account a tenant typed in. Whoever joins a
+ * book is not bound by what someone before them confirmed, or was paid.
+ */
+export function canDispute({ role, isCreator, sharedAt }, entry) {
+  const { kind, status, recordedBy } = entry;
+  const isRefund = kind === 'card' && !recordedBy;
+  if (recordedBy === role || entry.isReversed || isRefund) return false;
+  if (status === 'pending' || status === 'disputed') return false;
+  if (!isCreator && (entry.answeredAt ?? entry.createdAt) < sharedAt) return true;
+  return !entry.disputedBy && (status === 'recorded' || (role === 'tenant' && kind !== 'card'));
 }
 
 /** A card payment is undone by its refund. Its payer can withdraw one that the landlord denies. */
 export function canReverse(tenancy, entry) {
   if (!stands(entry) || (entry.kind === 'card' && !isDenied(entry))) return false;
   if (entry.recordedBy === tenancy.role) return true;
-  return entry.kind !== 'card' && !tenancy.isParted && writesForLandlord(tenancy);
+  if (entry.kind === 'card') return false;
+  return tenancy.isShared ? tenancy.role === 'landlord' : isKeptAlone(tenancy);
 }

@@ -17,6 +17,7 @@ const RECORDED = { landlord: 'Recorded by the landlord', tenant: 'Recorded by th
 
 function describeCardSource({ status, paidTo, reversesId, recordedBy }) {
   if (reversesId) return recordedBy ? RECORDED[recordedBy] : 'Returned to the card';
+  if (!paidTo && status === 'disputed') return 'Paid through Chaabi, disputed by the landlord';
   if (!paidTo) return 'Paid through Chaabi';
   return {
     confirmed: `Paid through Chaabi to ${paidTo}, confirmed by the landlord`,

@@ -59,6 +59,9 @@ export const panSchema = z.strictObject({ landlordPan: landlordPan.unwrap() });
 
 export const invitationSchema = z.strictObject({ otherPhone: phoneField });
 
+/** `version` is that of the terms which the invitation showed. */
+export const acceptanceSchema = z.strictObject({ version: field.version.optional() });
+
 export const invitationFormSchema = invitationSchema
   .extend({ repeatedPhone: phoneField })
   .refine(({ otherPhone, repeatedPhone }) => otherPhone === repeatedPhone, {

@@ -16,5 +16,6 @@ export const writesForLandlord = (tenancy) => tenancy.role === 'landlord' || isK
 /** Whoever is removed this soon after joining was let in by mistake. */
 export const MISTAKE_DAYS = 7;
 
-export const canDelete = ({ isShared, entries }) =>
-  !isShared && !entries.some(({ kind }) => kind === 'card');
+/** A payment's record needs its book. Those in a removed landlord's copy belong to the original. */
+export const canDelete = ({ isShared, isCopy, role, entries }) =>
+  !isShared && ((isCopy && role === 'landlord') || !entries.some(({ kind }) => kind === 'card'));

@@ -1,6 +1,7 @@
 import { addMonths, lastDayOfTerm } from '../basics/months.js';
 import { risen } from '../basics/rupees.js';
 import { DAY, addDays, fromIst } from '../basics/time.js';
+import { PRICE_LIMITS } from '../listings/input.js';
 
 /**
  * @typedef {{ rent: number, maintenance: number, dueDay: number }} MonthlyTerms
@@ -36,6 +37,9 @@ export const isOpenEnded = ({ isMonthToMonth, noticeOn }) => isMonthToMonth && !
 export const financialYearOf = (month) => Number(addMonths(`${monthOf(month)}-01`, -3).slice(0, 4));
 
 export const formatFinancialYear = (year) => `April ${year} to March ${year + 1}`;
+
+/** Compounded over decades, a steep rise would outgrow what a number can hold. */
+const afterRise = (rent, percent) => Math.min(risen(rent, percent), PRICE_LIMITS.rent.max);
 
 function dayInMonthOf(date, day) {
   const first = `${monthOf(date)}-01`;
@@ -86,7 +90,7 @@ export function periodsOf(tenancy, today) {
   let [years, lastMonth] = [1, ''];
   return spansOf(tenancy, today).map((span) => {
     if (yearlyRise && span.from >= addMonths(startDate, 12 * years)) {
-      terms.rent = risen(terms.rent, yearlyRise);
+      terms.rent = afterRise(terms.rent, yearlyRise);
       years += 1;
     }
     for (const { from, ...agreed } of steps) {
@@ -106,7 +110,7 @@ export function periodOn(tenancy, day) {
 
 /** The rent to suggest for the next term. People who agree a yearly rise apply it to 11 months too. */
 export const renewalRentOf = (tenancy) =>
-  risen(periodOn(tenancy, tenancy.endDate).rent, tenancy.yearlyRise ?? 0);
+  afterRise(periodOn(tenancy, tenancy.endDate).rent, tenancy.yearlyRise ?? 0);
 
 /**
  * Each period with its rent as `due`. A part month is charged by the day, and one after the last

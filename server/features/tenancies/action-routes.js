@@ -1,6 +1,7 @@
 import * as field from '#domain/input/fields.js';
 import { changeSchema } from '#domain/tenancies/change-input.js';
 import {
+  acceptanceSchema,
   backlogSchema,
   chargeSchema,
   depositEntrySchema,
@@ -73,7 +74,10 @@ export function actionRoutes(app, services) {
     body: invitationSchema,
   });
   action('DELETE', 'invitation', withdrawInvitation, { summary: 'Withdraw the invitation' });
-  action('POST', 'accept', acceptInvitation, { summary: 'Accept an invitation' });
+  action('POST', 'accept', acceptInvitation, {
+    summary: 'Accept an invitation',
+    body: acceptanceSchema,
+  });
   action('DELETE', 'other-party', removeOtherParty, { summary: 'Remove whoever accepted' });
   action('PUT', 'pan', setPan, { summary: 'Give or clear the landlord’s PAN', body: panSchema });
   action('PUT', 'sharers', setSharers, {

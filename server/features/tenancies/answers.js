@@ -1,6 +1,13 @@
 // What either side can say of an entry that is already in the book.
 import { eq } from 'drizzle-orm';
-import { ENTRY_KINDS, canConfirm, canDispute, canReverse } from '#domain/tenancies/entries.js';
+import { formatRupees } from '#domain/basics/rupees.js';
+import {
+  ENTRY_KINDS,
+  canConfirm,
+  canDispute,
+  canReverse,
+  isDenied,
+} from '#domain/tenancies/entries.js';
 import { conflict, notAllowed, notFound } from '../../plumbing/errors.js';
 import { withBook } from './books.js';
 import { DEPOSIT_HAS_MOVED, tellOfEntry, writeEntries } from './entries.js';
@@ -23,12 +30,23 @@ async function answer(services, book, { id }, changes) {
     .where(eq(rentEntries.id, id));
 }
 
+/** While a denied entry did not count, its money may have been returned or carried again. */
+function refuseIfOverdrawn({ depositStatement: { balance } }, entry) {
+  if (!ENTRY_KINDS[entry.kind].isOfDeposit || !isDenied(entry) || entry.amount <= balance) return;
+  const left = formatRupees(Math.max(0, balance));
+  throw conflict(
+    'wrong_state',
+    `Only ${left} of the deposit is left, which is less than this entry`,
+  );
+}
+
 export const confirmEntry = (services, user, which) =>
   withEntry(services, user, which, async (services, book, entry) => {
     if (book.role !== 'landlord' && entry.disputedBy !== book.role) {
       throw notAllowed('Only the landlord can confirm an entry');
     }
     if (!canConfirm(book, entry)) throw conflict('wrong_state', 'This entry needs no confirming');
+    refuseIfOverdrawn(book, entry);
     // A tenant's word cannot stand for the landlord's on what someone since removed wrote.
     const isVouchedFor = [book.role, entry.recordedBy].includes('landlord');
     await answer(services, book, entry, { status: isVouchedFor ? 'confirmed' : 'recorded' });
@@ -59,7 +77,7 @@ export const reversalOf = (services, { id, tenancyId, kind, month, amount, payme
 export const reverseEntry = (services, user, which) =>
   withEntry(services, user, which, async (services, book, entry) => {
     if (!canReverse(book, entry)) throw conflict('wrong_state', 'You cannot take this entry back');
-    if (ENTRY_KINDS[entry.kind].isOfDeposit) {
+    if (ENTRY_KINDS[entry.kind].isOfDeposit && !isDenied(entry)) {
       await refuseIfRenewed(services, user, book, DEPOSIT_HAS_MOVED);
     }
     const [reversal] = await writeEntries(services, book, [reversalOf(services, entry)]);

@@ -13,7 +13,7 @@ import { conflict, invalid, limitReached, notAllowed, notFound } from '../../plu
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { changesOf, closeProposals, reviseTerms } from './proposals.js';
 import { refuseIfRenewed } from './renewals.js';
-import { refuseIfOffer, tellOtherParty, today, withTenancy } from './store.js';
+import { refuseIfOffer, refuseIfStale, tellOtherParty, today, withTenancy } from './store.js';
 import { tenancyChanges } from './tables.js';
 
 async function check(services, user, tenancy, change) {
@@ -71,12 +71,7 @@ export async function propose(services, user, tenancy, change) {
 
 export const proposeChange = (services, user, { id, kind, note, version, ...asked }) =>
   withTenancy(services, user, id, (services, tenancy) => {
-    if (version !== undefined && version !== tenancy.version) {
-      throw conflict(
-        'stale_terms',
-        'The terms have changed since you opened them. Check them again.',
-      );
-    }
+    refuseIfStale(tenancy, version);
     const terms = kind === 'correction' ? differingFrom(tenancy, asked) : asked;
     if (kind === 'correction' && Object.keys(terms).length === 0) {
       throw conflict('nothing_changed', 'None of the details has been changed');

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { ROLES, otherRole } from '#domain/tenancies/parties.js';
 import { phoneKey } from '../accounts/users.js';
 import { closedInvitation } from './invitations.js';
-import { isPartyTo, seatOf } from './store.js';
+import { LOCK_ORDER, isPartyTo, seatOf } from './store.js';
 import { tenancies, tenancyChanges } from './tables.js';
 
 /** The other party keeps the book, and one that nobody else has goes with the account. */
@@ -11,7 +11,7 @@ export async function leaveTenancies({ db, config, clock }, { user }) {
     .select({ id: tenancies.id })
     .from(tenancies)
     .where(isPartyTo(user))
-    .orderBy(tenancies.id)
+    .orderBy(...LOCK_ORDER)
     .for('no key update');
   const ids = held.map(({ id }) => id);
   await db

@@ -7,6 +7,7 @@ import {
   MAX_ENTRIES,
   canRecord,
   entryDateProblem,
+  hasRoomFor,
   meteredAmount,
   sumOf,
   totalOf,
@@ -46,7 +47,7 @@ export async function writeEntries(services, book, entries) {
 }
 
 async function record(services, book, entries) {
-  if (book.entries.length + entries.length > MAX_ENTRIES) {
+  if (!hasRoomFor(book, entries.length)) {
     throw limitReached('too_many_entries', `A rent book takes ${groupDigits(MAX_ENTRIES)} entries`);
   }
   const written = await writeEntries(services, book, entries);

@@ -11,6 +11,7 @@ import { users } from '../accounts/tables.js';
 import { phoneKey } from '../accounts/users.js';
 import { areKeptApart } from '../blocks/blocks.js';
 import { notify } from '../notifications/notify.js';
+import { rejoin } from './copies.js';
 import { isInvited } from './invitees.js';
 import { carryDeposit, dropOffersFor, holdRenewed } from './renewals.js';
 import {
@@ -18,6 +19,7 @@ import {
   changeTerms,
   holdParties,
   refuseIfOffer,
+  refuseIfStale,
   requireRoomForTenancy,
   seatOf,
   tellOtherParty,
@@ -113,19 +115,23 @@ const withInvitation = (services, user, id, answer) =>
     await answer(services, { ...row, role: otherRole(row.creatorRole) }, renewed);
   });
 
-export const acceptInvitation = (services, user, { id }) =>
+export const acceptInvitation = (services, user, { id, version }) =>
   withInvitation(services, user, id, async (services, tenancy, renewed) => {
+    refuseIfStale(tenancy, version);
     const seat = { [seatOf(tenancy.role)]: user.id };
+    // The two have shared a book since the term that a renewal follows.
+    const sharedSince = renewed ? renewed.sharedAt : await rejoin(services, user, tenancy);
     await requireRoomForTenancy(services, user, tenancy);
     await changeTenancy(services, tenancy, {
       ...closedInvitation(),
       ...seat,
-      // The two have shared a book since the term that a renewal follows.
-      sharedAt: renewed ? renewed.sharedAt : services.clock.now(),
+      sharedAt: sharedSince ?? services.clock.now(),
     });
     if (renewed) {
       const deposit = await carryDeposit(services, renewed);
       await changeTerms(services, tenancy, { isOffer: false, deposit });
+      // Across a block each side may have made an offer, unseen by the other.
+      await dropOffersFor(services, renewed);
     }
     await tellOtherParty(
       services,

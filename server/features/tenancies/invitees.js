@@ -1,5 +1,5 @@
 // An invitation is addressed to a number, whether or not that has an account.
-import { and, desc, eq, getTableColumns, gt, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, ne, notExists, sql } from 'drizzle-orm';
 import { otherRole } from '#domain/tenancies/parties.js';
 import { users } from '../accounts/tables.js';
 import { phoneKey } from '../accounts/users.js';
@@ -15,6 +15,7 @@ export const isInvited = (services, user) =>
   and(
     eq(tenancies.inviteeKey, phoneKey(services.config, user.phoneE164)),
     gt(tenancies.invitationExpiresAt, services.clock.now()),
+    ne(inviterId, user.id),
     notExists(selectBlocksBetween(services, user.id, inviterId)),
   );
 

@@ -7,7 +7,7 @@ import { latestOf } from '#domain/tenancies/schedule.js';
 import { workThrough } from '../../plumbing/db/batches.js';
 import { notify } from '../notifications/notify.js';
 import { openBooks } from './books.js';
-import { holdParties } from './store.js';
+import { LOCK_ORDER, holdParties } from './store.js';
 import { tenancies } from './tables.js';
 
 /**
@@ -69,7 +69,7 @@ async function remindBatch(services, now, limit) {
   await holdParties(services, found);
   // Asked again under the lock, which leaves out those that another server has just dealt with.
   const held = await select(and(isAmong(found), isDue))
-    .orderBy(tenancies.id)
+    .orderBy(...LOCK_ORDER)
     .for('no key update');
   const books = await openBooks(services, held);
   await notify(

@@ -1,17 +1,16 @@
 // "Wrong person?" must free a book from a stranger, and never take one from a real party.
-import { randomUUID } from 'node:crypto';
-import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
-import { DAY, later } from '#domain/basics/time.js';
+import { and, eq, gte, isNotNull, ne, or } from 'drizzle-orm';
+import { DAY, istDate, later } from '#domain/basics/time.js';
 import { MISTAKE_DAYS, otherRole } from '#domain/tenancies/parties.js';
-import { inBatches } from '../../plumbing/db/batches.js';
 import { conflict, notAllowed } from '../../plumbing/errors.js';
 import { payments } from '../payments/tables.js';
 import { openBook } from './books.js';
+import { copyBook } from './copies.js';
 import { undoNotice } from './notice.js';
 import { changesOf, closeProposals } from './proposals.js';
-import { dropOffersFor } from './renewals.js';
+import { dropOffersFor, renewalIdOf } from './renewals.js';
 import { changeTenancy, otherPartyId, seatOf, tellOtherParty, withTenancy } from './store.js';
-import { rentEntries, tenancies, tenancyChanges } from './tables.js';
+import { rentEntries } from './tables.js';
 
 async function refuseIfPaidByCard({ db }, tenancy) {
   const paidByThem = and(
@@ -24,53 +23,33 @@ async function refuseIfPaidByCard({ db }, tenancy) {
   }
 }
 
-async function copyRows({ db }, table, rows, tenancyId) {
-  const ids = new Map(rows.map(({ id }) => [id, randomUUID()]));
-  const copies = rows.map(({ position, ...row }) => ({
-    ...row,
-    tenancyId,
-    id: ids.get(row.id),
-    reversesId: ids.get(row.reversesId),
-  }));
-  for (const batch of inBatches(copies)) await db.insert(table).values(batch);
-}
-
-/** The whole book as it stands, with the removed party alone in it. */
-async function copyBook(services, book, changes) {
-  const [copy] = await services.db
-    .insert(tenancies)
-    .values({
-      ...book,
-      id: undefined,
-      [seatOf(book.role)]: null,
-      creatorRole: otherRole(book.role),
-      isParted: true,
-      agreementId: null,
-      renewsId: null,
-      summaryStaleOn: null,
-    })
-    .returning();
-  await copyRows(services, rentEntries, book.entries, copy.id);
-  await copyRows(services, tenancyChanges, changes, copy.id);
-  return copy;
-}
-
-/** What a wrong person recorded stays in the book, but nothing is their side's word any longer. */
-async function disown(services, tenancy, role) {
-  const update = (changes, where) =>
+/**
+ * What a wrong person recorded stays in the book, but nothing is their side's word any longer. What
+ * anyone before them said stands.
+ */
+async function disown(services, { sharedAt, ...tenancy }, role) {
+  const update = (changes, ...where) =>
     services.db
       .update(rentEntries)
       .set(changes)
-      .where(and(eq(rentEntries.tenancyId, tenancy.id), where));
-  const { kind, status, recordedBy, disputedBy, paidTo } = rentEntries;
-  const undisputed = role === 'tenant' ? 'confirmed' : 'recorded';
-  await update({ status: undisputed, disputedBy: null, disputeNote: null }, eq(disputedBy, role));
-  await update({ recordedBy: null }, and(ne(kind, 'card'), eq(recordedBy, role)));
+      .where(and(eq(rentEntries.tenancyId, tenancy.id), ...where));
+  const { kind, status, recordedBy, disputedBy, paidTo, createdAt, answeredAt } = rentEntries;
+  const isWrittenSince = gte(createdAt, sharedAt);
+  const isAnsweredSince = gte(answeredAt, sharedAt);
+  const undisputed = { status: 'confirmed', disputedBy: null, disputeNote: null };
+  await update(undisputed, eq(disputedBy, role), isAnsweredSince);
+  await update({ recordedBy: null }, ne(kind, 'card'), eq(recordedBy, role), isWrittenSince);
   if (role === 'landlord') {
-    const isOnTheirWord = or(ne(kind, 'card'), isNotNull(paidTo));
-    await update({ status: 'recorded' }, and(isOnTheirWord, eq(status, 'confirmed')));
+    await update(
+      { status: 'recorded' },
+      eq(status, 'confirmed'),
+      or(ne(kind, 'card'), isNotNull(paidTo)),
+      or(isWrittenSince, isAnsweredSince),
+    );
   }
-  if (tenancy.noticeBy === role) await undoNotice(services, tenancy);
+  if (tenancy.noticeBy === role && tenancy.noticeOn >= istDate(sharedAt)) {
+    await undoNotice(services, tenancy);
+  }
 }
 
 export const removeOtherParty = (services, user, { id }) =>
@@ -89,7 +68,9 @@ export const removeOtherParty = (services, user, { id }) =>
       ...book.entries,
       ...changes.filter(({ status }) => status === 'accepted'),
     ].some(({ createdAt, answeredAt }) => (answeredAt ?? createdAt) >= sharedAt);
-    const copy = hasHistory || !isMistake ? await copyBook(services, book, changes) : null;
+    const isRenewal = Boolean(tenancy.renewsId || (await renewalIdOf(services, user, tenancy)));
+    const copy =
+      hasHistory || isRenewal || !isMistake ? await copyBook(services, book, changes) : null;
     if (isMistake) await disown(services, tenancy, role);
     await changeTenancy(services, tenancy, {
       [seatOf(role)]: null,

@@ -1,6 +1,7 @@
 // A renewal is a new tenancy from the day after the last. In a shared book it starts as an offer,
 // which holds nothing: the deposit moves when it is accepted, and otherwise the offer is deleted.
 import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
+import { MAX_DEPOSIT } from '#domain/input/deposits.js';
 import { workThrough } from '../../plumbing/db/batches.js';
 import { conflict } from '../../plumbing/errors.js';
 import { notify } from '../notifications/notify.js';
@@ -10,12 +11,17 @@ import { reviseTerms } from './proposals.js';
 import { changeTenancy, holdParties, isPartyTo } from './store.js';
 import { tenancies } from './tables.js';
 
+// A removed party's copy takes the place of its original among their terms.
+const renews = ({ id, copiedFromId }) => inArray(tenancies.renewsId, [id, copiedFromId ?? id]);
+const isRenewedBy = ({ renewsId }) =>
+  or(eq(tenancies.id, renewsId), eq(tenancies.copiedFromId, renewsId));
+
 /** The id of the term that follows, if this user has it or is invited to it. */
-export async function renewalIdOf(services, user, { id }) {
+export async function renewalIdOf(services, user, tenancy) {
   const [renewal] = await services.db
     .select({ id: tenancies.id })
     .from(tenancies)
-    .where(and(eq(tenancies.renewsId, id), or(isPartyTo(user), isInvited(services, user))));
+    .where(and(renews(tenancy), or(isPartyTo(user), isInvited(services, user))));
   return renewal?.id ?? null;
 }
 
@@ -39,8 +45,8 @@ export async function termsAround({ db }, user, tenancy) {
     }
     return found.slice(1);
   }
-  const earlier = await follow(({ renewsId }) => eq(tenancies.id, renewsId));
-  const later = await follow(({ id }) => eq(tenancies.renewsId, id));
+  const earlier = await follow(isRenewedBy);
+  const later = await follow(renews);
   return [...earlier.reverse(), tenancy, ...later];
 }
 
@@ -55,8 +61,11 @@ export async function holdRenewed({ db }, { renewsId }) {
   return row;
 }
 
-export const depositLeftIn = async (services, tenancy) =>
-  Math.max(0, (await openBook(services, tenancy)).depositStatement.balance);
+/** Credit can take a balance past what any deposit may be. That part stays where it is. */
+export async function depositLeftIn(services, tenancy) {
+  const { balance } = (await openBook(services, tenancy)).depositStatement;
+  return Math.min(Math.max(0, balance), MAX_DEPOSIT);
+}
 
 /** Takes what is left of a held tenancy's deposit out of it, and gives the amount. */
 export async function carryDeposit(services, renewed) {

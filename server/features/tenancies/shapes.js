@@ -54,6 +54,8 @@ const entryShape = z.object({
   recordedBy: roleField.nullable(),
   reversesId: maybeText,
   isReversed: z.boolean(),
+  createdAt: z.date(),
+  answeredAt: z.date().nullable().describe('When it was last confirmed or disputed'),
 });
 
 const changeKind = z.enum(Object.keys(CHANGE_KINDS));
@@ -88,6 +90,15 @@ const offerShape = z.object({
   startDate: z.string(),
   termMonths: z.int(),
   isMonthToMonth: z.boolean(),
+  endDate: z
+    .string()
+    .describe('Until notice is given from month to month, the end of the last month listed'),
+  endAgreedOn: maybeText,
+  noticeOn: maybeText,
+  isFirstMonthByDay: z.boolean(),
+  lockInMonths: z.int(),
+  noticeMonths: z.int(),
+  version: z.int(),
 });
 
 const inListShape = offerShape.extend({
@@ -96,11 +107,6 @@ const inListShape = offerShape.extend({
   tenantName: z.string(),
   address: z.string(),
   isOffer: z.boolean().describe('A renewal that the other party has yet to accept'),
-  endDate: z
-    .string()
-    .describe('Until notice is given from month to month, the end of the last month listed'),
-  endAgreedOn: maybeText,
-  noticeOn: maybeText,
   totals: totalsShape,
   nextDue: nextDueShape.nullable(),
   createdAt: z.date(),
@@ -113,17 +119,14 @@ const waitingShape = { toConfirm: z.int(), toAnswer: z.int() };
 export const tenancySummaryShape = inListShape.extend(waitingShape);
 
 export const tenancyShape = inListShape.extend({
-  version: z.int(),
   isCreator: z.boolean(),
   isShared: z.boolean(),
   isParted: z.boolean(),
+  isCopy: z.boolean().describe('What its party kept on being removed from another book'),
   sharedAt: z.date().nullable(),
-  isFirstMonthByDay: z.boolean(),
   landlordPan: maybeText,
   coTenants: z.array(sharerShape),
   coOwners: z.array(sharerShape.extend({ pan: z.string().nullish() })),
-  lockInMonths: z.int(),
-  noticeMonths: z.int(),
   noticeBy: roleField.nullable(),
   renewsId: maybeText,
   renewalId: maybeText,

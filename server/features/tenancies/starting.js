@@ -110,7 +110,7 @@ export const renewTenancy = (services, user, id, { rent, termMonths }) =>
     });
   });
 
-/** For a tenancy entered by mistake. A renewal's deposit goes back to the term before. */
+/** For a tenancy entered by mistake. A renewal's deposit goes back, unless another book has it. */
 export const deleteTenancy = (services, user, id) =>
   withAccountHeld(services, user, async (services) => {
     const renewed = await holdRenewed(services, await findTenancy(services, user, id));
@@ -118,8 +118,9 @@ export const deleteTenancy = (services, user, id) =>
       if (!canDelete(await openBook(services, tenancy))) {
         throw conflict('wrong_state', 'A tenancy that is shared or has card payments is kept');
       }
-      // A removed party's copy of the renewal still has the deposit.
-      if (renewed && !tenancy.isOffer && !tenancy.isParted) await returnDeposit(services, renewed);
+      const { isOffer, isParted, isCopy, depositCarried } = tenancy;
+      const isHeldElsewhere = isOffer || isParted || isCopy || depositCarried > 0;
+      if (renewed && !isHeldElsewhere) await returnDeposit(services, renewed);
       await services.db.delete(tenancies).where(eq(tenancies.id, id));
     });
   });

@@ -30,6 +30,7 @@ export function seenBy(services, user, row) {
     ...row,
     role,
     isCreator: role === row.creatorRole,
+    isCopy: Boolean(row.copiedFromId),
     isShared: Boolean(row.tenantId && row.landlordId),
     status: statusOf(row, today(services)),
   };
@@ -44,6 +45,9 @@ export async function findTenancy(services, user, id, lock) {
   if (!row) throw notFound('tenancy');
   return seenBy(services, user, row);
 }
+
+/** The order in which to lock several tenancies. It puts a term before its renewal. */
+export const LOCK_ORDER = [tenancies.createdAt, tenancies.id];
 
 /** Accounts are held before their tenancies, in the order that deleting an account takes them. */
 export function holdParties({ db }, rows) {
@@ -80,19 +84,26 @@ export function refuseIfOffer({ isOffer }) {
   if (isOffer) throw conflict('not_accepted', 'This renewal has not been accepted yet');
 }
 
+/** @param {number} [seen] The version of the terms that the caller had before them. */
+export function refuseIfStale({ version }, seen = version) {
+  if (seen === version) return;
+  throw conflict('stale_terms', 'The terms have changed since you opened them. Check them again.');
+}
+
 export function requireMove(tenancy, move) {
   refuseIfOffer(tenancy);
   return statusAfter(TENANCY_LIFECYCLE, tenancy.status, move, tenancy.role);
 }
 
-export async function requireRoomForTenancy(services, user, { endDate }) {
+/** A renewal takes the place of the term before it, so a full account can still renew. */
+export async function requireRoomForTenancy(services, user, { endDate, renewsId }) {
   const { running, kept } = MAX_TENANCIES;
   const count = (where) => services.db.$count(tenancies, and(isPartyTo(user), where));
   const isRunning = and(
     gte(tenancies.endDate, today(services)),
     gte(tenancies.endDate, tenancies.startDate),
   );
-  if (endDate >= today(services) && (await count(isRunning)) >= running) {
+  if (!renewsId && endDate >= today(services) && (await count(isRunning)) >= running) {
     throw limitReached('too_many_tenancies', `An account can have ${running} tenancies at a time`);
   }
   if ((await count()) >= kept) {

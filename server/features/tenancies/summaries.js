@@ -14,8 +14,10 @@ export const isStale = (services) =>
   or(isNull(tenancies.summaryStaleOn), lte(tenancies.summaryStaleOn, today(services)));
 
 async function summarise(services, rows) {
+  // Taken first, so that a book opened as midnight passes is stale at once, and not for a day.
+  const day = today(services);
   const books = await openBooks(services, rows);
-  return new Map(books.map((book) => [book.id, summaryOf(book, today(services))]));
+  return new Map(books.map((book) => [book.id, summaryOf(book, day)]));
 }
 
 /** The rows, each with a `summary` and `chart` that are true today. */

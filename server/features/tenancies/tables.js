@@ -28,6 +28,8 @@ export const tenancies = pgTable(
     agreementId: uuid(),
     listingId: uuid(),
     renewsId: uuid(),
+    /** The book that this one's party was removed from. */
+    copiedFromId: uuid(),
     /** A renewal that the other party has yet to accept. Nothing is owed under it. */
     isOffer: boolean().notNull().default(false),
     /** Someone was removed and has a copy, so what they wrote or agreed cannot be undone alone. */
@@ -63,6 +65,8 @@ export const tenancies = pgTable(
     isMonthToMonth: boolean().notNull().default(false),
     noticeBy: text(),
     noticeOn: date(),
+    /** The other side's `noticeBy`, `noticeOn` and `endDate`, if this notice overtook theirs. */
+    earlierNotice: jsonb(),
     invitationStatus: text(),
     /** The invited number's keyed hash, until it answers. */
     inviteeKey: text(),

@@ -26,6 +26,7 @@ const terms = only(
   'noticeMonths',
   'noticeBy',
   'noticeOn',
+  'earlierNotice',
   'inviteeLast4',
   'createdAt',
 );
