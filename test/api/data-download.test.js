@@ -43,12 +43,9 @@ async function dealWithEachOther() {
   await addUpiId(owner);
   await addPayee(seeker, { accountNo: SEEKER.accountNo });
   await payAndSettle(server, seeker, { listingId });
-  await payRent(
-    server,
-    seeker,
-    await shareTenancy(server, seeker, owner, { landlordPan: OWNER.pan }),
-    0,
-  );
+  const tenancy = await shareTenancy(server, seeker, owner, { landlordPan: OWNER.pan });
+  await payRent(server, seeker, tenancy, 0);
+  await owner.post(`${tenancy.path}/changes`, { kind: 'stay_on' });
   await addPayoutAccount(owner, { accountNo: '998877665544' });
 
   await seeker.post('/me/addresses', placeIn());
