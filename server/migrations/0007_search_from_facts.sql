@@ -84,12 +84,6 @@ BEGIN
 END
 $$;
 --> statement-breakpoint
-INSERT INTO live_listings ("id", "listed_at", "lat", "lng", "family", "locality", "market", "type", "price", "rooms", "area_sqft", "furnishing", "amenities", "available_from", "by_kind", "by_band", "by_amenities", "by_newest", "by_price", "by_area")
-  SELECT "id", "listed_at", "lat", "lng", "family", "locality", "market", "type", "price", "rooms", "area_sqft", "furnishing", "amenities", "available_from", "by_kind", "by_band", "by_amenities", "by_newest", "by_price", "by_area" FROM live_listing_rows;
---> statement-breakpoint
-INSERT INTO live_cards ("id", "card")
-  SELECT "id", "card" FROM live_card_rows;
---> statement-breakpoint
 -- The renamed criteria, read again from each search's query. With no choice, every bit is set.
 UPDATE saved_searches SET
 	type = coalesce((

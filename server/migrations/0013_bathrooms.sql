@@ -67,6 +67,3 @@ BEGIN
   RETURN NULL;
 END
 $$;
---> statement-breakpoint
-INSERT INTO live_listings ("id", "listed_at", "lat", "lng", "family", "locality", "market", "type", "price", "rooms", "bathrooms", "area_sqft", "furnishing", "amenities", "available_from", "by_kind", "by_band", "by_amenities", "by_newest", "by_price", "by_area")
-  SELECT "id", "listed_at", "lat", "lng", "family", "locality", "market", "type", "price", "rooms", "bathrooms", "area_sqft", "furnishing", "amenities", "available_from", "by_kind", "by_band", "by_amenities", "by_newest", "by_price", "by_area" FROM live_listing_rows;

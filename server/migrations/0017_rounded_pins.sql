@@ -62,9 +62,6 @@ $$;
 INSERT INTO live_listings ("id", "listed_at", "lat", "lng", "family", "locality", "market", "type", "price", "rooms", "bathrooms", "area_sqft", "furnishing", "amenities", "available_from", "by_kind", "by_band", "by_amenities", "by_newest", "by_price", "by_area")
   SELECT "id", "listed_at", "lat", "lng", "family", "locality", "market", "type", "price", "rooms", "bathrooms", "area_sqft", "furnishing", "amenities", "available_from", "by_kind", "by_band", "by_amenities", "by_newest", "by_price", "by_area" FROM live_listing_rows;
 --> statement-breakpoint
-INSERT INTO live_cards ("id", "card")
-  SELECT "id", "card" FROM live_card_rows;
---> statement-breakpoint
 UPDATE comparables SET lat = public_degrees(lat), lng = public_degrees(lng);
 --> statement-breakpoint
 -- A listing's figures are copied only while it is live, so an edit that staff never approved
