@@ -182,12 +182,11 @@ export const CHANGE_KINDS = {
 /** Where the rent for staying on starts. Months already agreed beyond the term keep theirs. */
 export function firstMonthAfterTerm(tenancy) {
   const { startDate, endDate, termMonths, isFirstMonthByDay } = tenancy;
-  if (outlastsTerm(tenancy)) {
-    const periods = periodsOf({ ...tenancy, ...NO_NOTICE, isMonthToMonth: true }, endDate);
-    return periods.find(({ from }) => from > endDate).month;
-  }
-  const endsWithinMonth = isFirstMonthByDay && dayOfMonth(addDays(termEndOf(tenancy), 1)) > 1;
-  return monthOf(addMonths(startDate, termMonths + Number(endsWithinMonth)));
+  const isBeyond = outlastsTerm(tenancy);
+  if (!isBeyond && !isFirstMonthByDay) return monthOf(addMonths(startDate, termMonths));
+  const lastDay = isBeyond ? endDate : termEndOf(tenancy);
+  const periods = periodsOf({ ...tenancy, ...NO_NOTICE, isMonthToMonth: true }, lastDay);
+  return periods.find(({ from }) => from > lastDay).month;
 }
 
 export const canPropose = (tenancy, kind, today) =>
