@@ -13,4 +13,6 @@ A five-minute tour (each sign-in code is printed here):
      card 4111 1111 1111 1111 with any future expiry and CVV. Amounts ending in 13 fail.
      The card 4000 0000 0000 3220 opens a pretend bank page. Start with --card-page to
      type every card on the gateway's own page.
+  5. Both: open Profile > My tenancies. The seeker answers a proposal and pays by UPI,
+     and the owner confirms it from the inbox.
 `;

@@ -167,9 +167,12 @@ export const monthsOfEntry = (entry, months) =>
 export const monthToName = (row, { amount, date }, today) =>
   row && amount <= row.left && date <= latestOf(today, row.to) ? row.month : null;
 
+/** What a form fills in for a month: what is disputed only once nothing else is left. */
+export const usualAmountFor = ({ left, disputed }) => left - disputed || left;
+
 /** What Pay fills in. Below its smallest payment, the rest goes towards the months that follow. */
-export const cardAmountFor = ({ left, disputed }) =>
-  Math.min(Math.max(left - disputed || left, AMOUNT_LIMITS.min), AMOUNT_LIMITS.max);
+export const cardAmountFor = (row) =>
+  Math.min(Math.max(usualAmountFor(row), AMOUNT_LIMITS.min), AMOUNT_LIMITS.max);
 
 /** Months with nothing against them that had already fallen due when the tenancy was entered. */
 export const backlogOf = (months, enteredOn) =>

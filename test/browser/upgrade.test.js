@@ -5,13 +5,36 @@ import { LEFT_ON_PHONE, storedReleases } from '../support/releases.js';
 
 const { server, open } = await startBrowser();
 
+/** A phone of that release, offline, on a page of the app's origin where the app is not running. */
+async function phoneHolding(storage) {
+  const person = await open(server.nobody, 'favicon.ico');
+  await person.page.evaluate((items) => void Object.assign(localStorage, items), storage);
+  await person.goOffline();
+  return person;
+}
+
+/** Adds answers to what was stored, as the app would have had it opened their screens. */
+function withCopies(storage, answers) {
+  const slices = JSON.parse(storage['persist:chaabi']);
+  const { userId } = JSON.parse(slices.session);
+  const copies = Object.entries(answers).map(([key, body]) => [key, JSON.stringify(body)]);
+  const listed = copies.map(([key, json]) => ({
+    key,
+    endpointName: key.split('(')[0],
+    bytes: json.length,
+    savedAt: Date.now(),
+  }));
+  return {
+    ...storage,
+    ...Object.fromEntries(copies.map(([key, json]) => [`chaabi.copy:${userId}:${key}`, json])),
+    'persist:chaabi': JSON.stringify({ ...slices, offlineCopies: JSON.stringify(listed) }),
+  };
+}
+
 for (const release of storedReleases()) {
   test(`what the ${release.version} app stored on a phone still opens, with no network`, async () => {
     const { thread, storage } = release.read('phone.json');
-    // A page of the app's origin on which the app itself is not running.
-    const person = await open(server.nobody, 'favicon.ico');
-    await person.page.evaluate((items) => void Object.assign(localStorage, items), storage);
-    await person.goOffline();
+    const person = await phoneHolding(storage);
 
     await person.visit('');
     await person.press(/^Search again/);
@@ -27,3 +50,38 @@ for (const release of storedReleases()) {
     assert.equal(await person.field('Message').inputValue(), LEFT_ON_PHONE.draft);
   });
 }
+
+test('a rent book stored before it became a ledger still opens, with no network', async () => {
+  const release = storedReleases().find(({ version }) => version === 'format-2');
+  const answerTo = (path) =>
+    release.read('answers.json').answers.find((answer) => path.test(answer.path)).body;
+  const book = answerTo(/^\/tenancies\/[^/]+$/);
+  const { id, address, nextDue } = book;
+  const person = await phoneHolding(
+    withCopies(release.read('phone.json').storage, {
+      'rentAgenda(undefined)': {
+        ...answerTo(/rent-agenda$/),
+        nextDue: { ...nextDue, tenancyId: id, address },
+      },
+      'tenancies("tenant")': { pages: [{ items: [book], nextPage: null }], pageParams: [null] },
+      [`tenancy("${id}")`]: book,
+    }),
+  );
+
+  await person.visit('');
+  await person.sees('₹20,000');
+  await person.follow('tenancies');
+  await person.press(/₹2,20,000 overdue$/);
+  await person.field('Overdue: ₹2,20,000').waitFor();
+  for (const [tab, words] of Object.entries({
+    Terms: 'Monthly rent',
+    Receipts: 'Co-tenants',
+    Ending: 'Left to return',
+    Book: 'Mar 2026',
+  })) {
+    await person.press(tab);
+    await person.sees(words);
+  }
+  await person.press('Mar 2026');
+  await person.sees('Left to pay');
+});

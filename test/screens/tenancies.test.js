@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { formatMonth } from '#domain/basics/time.js';
 import { CREDIT_CARD } from '../../dev/gateway/cards.js';
 import { requestAgreement, uploadAgreement } from '../support/agreements.js';
 import { addPayee, addPayoutAccount } from '../support/payments.js';
-import { addTenancy, firstOfMonth, shareTenancy } from '../support/tenancies.js';
+import { addTenancy, firstOfMonth, letHome, shareTenancy } from '../support/tenancies.js';
 import {
   control,
   fill,
@@ -161,4 +162,62 @@ test('Relist opens the listing that an ended tenancy came from, or else a new on
   await relaunch(`tenancies/${typed.id}`);
   await press('Relist the property');
   await sees('Post property');
+});
+
+test('a proposal made on terms that have since changed is refused, and one from the other side declined', async () => {
+  const { tenant, landlord, tenancy, path, agree } = await letHome(server);
+  const from = tenancy.months[2].month;
+  await landlord.post(`${path}/changes`, { kind: 'deposit', amount: 5000 });
+  await launch(tenant, `tenancies/${tenancy.id}`);
+  await press('More');
+  await press('Change the terms');
+  await press('New due day');
+  await fill('Rent due on day', '5');
+  await agree({ kind: 'rent', from, rent: 22_000 });
+  await press('Send proposal');
+  await sees(/^The terms have changed since/);
+
+  await press('Decline');
+  await press('Terms');
+  await sees(`Rent from ${formatMonth(from)}`);
+  await sees('Declined');
+  expect((await tenant.get(path)).changes.map(({ status }) => status)).toEqual([
+    'declined',
+    'accepted',
+  ]);
+});
+
+test('the inbox offers answers only for the entries that still wait', async () => {
+  const { tenant, landlord, path, record } = await letHome(server);
+  for (const amount of [100, 200, 300]) await record(tenant, 0, { amount });
+  const [confirmed, takenBack] = (await tenant.get(path)).entries;
+  await landlord.post(`${path}/entries/${confirmed.id}/confirm`);
+  await tenant.post(`${path}/entries/${takenBack.id}/reverse`);
+  await launch(landlord, 'inbox');
+  await control('Confirm ₹300');
+  expect(screen.getAllByText('Confirm')).toHaveLength(1);
+
+  await press('Dispute ₹300');
+  await fill('What is wrong', 'It never came');
+  await press('Send dispute');
+  await sees('Disputed');
+  expect((await tenant.get(path)).totals).toMatchObject({ paid: 100, disputed: 300 });
+});
+
+test('co-tenants are named, and asked whose receipt is wanted', async () => {
+  const { tenant, tenancy, path, record } = await letHome(server);
+  await record(tenant, 0);
+  await launch(tenant, `tenancies/${tenancy.id}`);
+  await press('Receipts');
+  await press('Add co-tenants');
+  await fill('Name 2', 'Seeker 8');
+  await fill('Share 2 (%)', '100');
+  await press('Save names');
+  await sees(/^The shares must add up to 100%/);
+  await fill('Share 2 (%)', '40');
+  await press('Save names');
+  await sees('Seeker 7, Seeker 8');
+  await press(/^April/);
+  await sees('Seeker 8’s share');
+  expect((await tenant.get(path)).coTenants[1]).toEqual({ name: 'Seeker 8', share: 40 });
 });

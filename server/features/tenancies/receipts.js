@@ -12,8 +12,10 @@ const unconfirmedIn = (entries) => totalOf(entries.filter(({ status }) => status
 /** Who a receipt is between, and `partOf`, which gives the payer's part of an amount. */
 function partiesOf({ tenantName, landlordName, landlordPan, address, coTenants, coOwners }, index) {
   const owners = coOwners.length > 0 ? coOwners : [{ name: landlordName, pan: landlordPan }];
-  if (index === undefined)
-    return { payer: tenantName, owners, address, partOf: (amount) => amount };
+  if (index === undefined) {
+    const payer = coTenants.map(({ name }) => name).join(', ') || tenantName;
+    return { payer, owners, address, partOf: (amount) => amount };
+  }
   if (!coTenants[index]) throw invalid({ tenant: 'This tenancy names no such co-tenant' });
   const partOf = (amount) => shareOut(amount, coTenants)[index];
   return { payer: coTenants[index].name, owners, address, partOf, isShare: true };

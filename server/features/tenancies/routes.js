@@ -7,8 +7,15 @@ import { answersWithTenancy } from './action-routes.js';
 import { rentPayeeOf } from './card-rent.js';
 import { declineInvitation, textIfNewcomer } from './invitations.js';
 import { rentRollOf } from './roll.js';
-import { rentAgendaShape, rentRollShape, tenancyShape, tenancySummaryShape } from './shapes.js';
+import {
+  rentAgendaShape,
+  rentRollShape,
+  tenancyShape,
+  tenancySummaryShape,
+  unconfirmedEntryShape,
+} from './shapes.js';
 import { createTenancy, deleteTenancy, renewTenancy, startFromAgreement } from './starting.js';
+import { unconfirmedEntriesOf } from './unconfirmed.js';
 import { SHORT_LISTS, getTenancy, listTenancies, rentAgendaOf } from './views.js';
 
 const byRole = { role: roleField.optional() };
@@ -121,6 +128,17 @@ export function readingRoutes(app, services) {
       },
     },
     ({ user }) => rentAgendaOf(services, user),
+  );
+
+  app.get(
+    '/me/unconfirmed-entries',
+    {
+      schema: {
+        summary: 'The latest entries that a landlord has yet to confirm or dispute',
+        response: { 200: z.object({ entries: z.array(unconfirmedEntryShape) }) },
+      },
+    },
+    async ({ user }) => ({ entries: await unconfirmedEntriesOf(services, user) }),
   );
 
   app.get(

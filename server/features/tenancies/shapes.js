@@ -58,6 +58,10 @@ const entryShape = z.object({
   answeredAt: z.date().nullable().describe('When it was last confirmed or disputed'),
 });
 
+export const unconfirmedEntryShape = entryShape
+  .pick({ id: true, kind: true, amount: true, date: true, mode: true, note: true, paidTo: true })
+  .extend({ tenantName: z.string() });
+
 const changeKind = z.enum(Object.keys(CHANGE_KINDS));
 const termValues = z.record(z.string(), z.union([z.string(), z.number(), z.null()]));
 

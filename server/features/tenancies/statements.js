@@ -30,7 +30,8 @@ export const statementCsv = (lines) =>
 
 const figureRows = (figures) => ({
   type: 'rows',
-  isWide: true,
+  isOfAmounts: true,
+  keepsWithNext: true,
   rows: Object.entries(FIGURES)
     .filter(([name]) => figures[name] !== 0 || ALWAYS_SHOWN.includes(name))
     .map(([name, label]) => {

@@ -43,13 +43,14 @@ function paragraph(pdf, block) {
 const note = (pdf, { text }) => [gap(6), ...setText(pdf, text, STYLES.note, COLUMN), gap(6)];
 
 function rows(pdf, block) {
-  const labelWidth = block.isWide ? 2 * LABEL_WIDTH : LABEL_WIDTH;
+  const labelWidth = block.isOfAmounts ? 2 * LABEL_WIDTH : LABEL_WIDTH;
+  const values = { ...indented(COLUMN, labelWidth), align: block.isOfAmounts ? 'right' : 'left' };
   const padded = (lines) => [gap(5), ...lines, gap(5)];
   const row = ([label, value]) => [
     ...keptWithNext([
       sideBySide(
         padded(setText(pdf, label, STYLES.label, { ...COLUMN, width: labelWidth - 12 })),
-        padded(setText(pdf, value, STYLES.body, indented(COLUMN, labelWidth))),
+        padded(setText(pdf, value, STYLES.body, values)),
       ),
     ]),
     rule(pdf, COLUMN),

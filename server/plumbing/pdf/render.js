@@ -16,10 +16,10 @@ import { inPdfThread } from './thread.js';
  *   | { type: 'paragraph', text: Text, number?: string, keepsWithNext?: boolean }
  *   | { type: 'note', text: Text }
  *   | { type: 'rows', rows: Array<[label: string, value: Text | null | undefined | false]>,
- *       isWide?: boolean }
+ *       isOfAmounts?: boolean, keepsWithNext?: boolean }
  *   | { type: 'signatures', signers: Array<{ role: string, name?: string, blanks?: string[] }>,
  *       keepsWithNext?: boolean }
- *   | { type: 'pageBreak' }} Block A row with no value is left out. `isWide` makes room for long labels.
+ *   | { type: 'pageBreak' }} Block A row with no value is left out. Amounts line up on the right.
  */
 
 /**

@@ -57,6 +57,7 @@ export default [
   },
   { route: 'GET /tenancies', expect: signedIn() },
   { route: 'GET /me/rent-agenda', expect: signedIn() },
+  { route: 'GET /me/unconfirmed-entries', expect: signedIn() },
   { route: 'GET /me/rent-roll', expect: signedIn() },
   { route: 'GET /me/rent-roll/ledger.csv', expect: signedIn() },
   { route: 'GET /me/rent-roll/statement', expect: signedIn() },

@@ -57,7 +57,7 @@ export function BookMenu({ tenancy }) {
   const opening = ([icon, title, form]) => ({
     ...{ icon, title },
     writes: true,
-    onPress: () => openForm(form(tenancy, today)),
+    onPress: () => openForm({ title, ...form(tenancy, today) }),
   });
   const changes = changeRowsOf(tenancy, today).map(opening);
   const actions = [

@@ -1,6 +1,7 @@
 import { formatRupees } from '#domain/basics/rupees.js';
 import { ENTRY_KINDS, canConfirm, canDispute, canReverse } from '#domain/tenancies/entries.js';
 import { disputeSchema } from '#domain/tenancies/input.js';
+import { isKeptAlone } from '#domain/tenancies/parties.js';
 import { TextField } from '../kit';
 import { ActionButton, FormButton } from './ActionButtons';
 
@@ -11,10 +12,14 @@ const REVERSAL_QUESTION = {
   confirmTitle: 'Yes, take it back',
 };
 
-const disputeForm = ({ role }, { kind, amount, reversesId }, action) => ({
-  title: `Dispute ${formatRupees(Math.abs(amount))}`,
+const amountOf = ({ amount }) => formatRupees(Math.abs(amount));
+
+const actionOn = ({ id }, entry, name, done) => ({ id, path: `entries/${entry.id}/${name}`, done });
+
+const disputeForm = (tenancy, entry) => ({
+  title: `Dispute ${amountOf(entry)}`,
   message:
-    ENTRY_KINDS[kind].receiver === role && !reversesId
+    ENTRY_KINDS[entry.kind].receiver === tenancy.role && !entry.reversesId
       ? 'It stops counting until you confirm it. The other party reads your reason.'
       : 'It stays in the book, marked as disputed, until one of you gives way. The other party reads your reason.',
   schema: disputeSchema,
@@ -23,14 +28,33 @@ const disputeForm = ({ role }, { kind, amount, reversesId }, action) => ({
     <TextField control={control} name="note" label="What is wrong" isRequired multiline />
   ),
   submitTitle: 'Send dispute',
-  action,
+  action: actionOn(tenancy, entry, 'dispute', 'Disputed'),
 });
+
+export const DisputeButton = ({ tenancy, entry }) => (
+  <FormButton
+    kind="quiet"
+    isSmall
+    title="Dispute"
+    label={`Dispute ${amountOf(entry)}`}
+    form={() => disputeForm(tenancy, entry)}
+  />
+);
+
+export const ConfirmButton = ({ tenancy, entry }) => (
+  <ActionButton
+    kind="secondary"
+    isSmall
+    {...(entry.status === 'disputed'
+      ? { title: 'Confirm after all', label: `Confirm after all: ${amountOf(entry)}` }
+      : { title: 'Confirm', label: `Confirm ${amountOf(entry)}` })}
+    action={actionOn(tenancy, entry, 'confirm', 'Confirmed')}
+  />
+);
 
 /** The buttons for what this party can say of an entry. */
 export function EntryActions({ tenancy, entry }) {
-  const amount = formatRupees(Math.abs(entry.amount));
-  const action = (name, done) => ({ id: tenancy.id, path: `entries/${entry.id}/${name}`, done });
-  const mayDispute = canDispute(tenancy, entry) && (tenancy.isShared || tenancy.isParted);
+  const mayDispute = canDispute(tenancy, entry) && !isKeptAlone(tenancy);
   return (
     <>
       {canReverse(tenancy, entry) && !mayDispute && (
@@ -38,29 +62,13 @@ export function EntryActions({ tenancy, entry }) {
           kind="quietDanger"
           isSmall
           title="Take back"
-          label={`Take back ${amount}`}
+          label={`Take back ${amountOf(entry)}`}
           question={REVERSAL_QUESTION}
-          action={action('reverse', 'Entry taken back')}
+          action={actionOn(tenancy, entry, 'reverse', 'Entry taken back')}
         />
       )}
-      {mayDispute && (
-        <FormButton
-          kind="quiet"
-          isSmall
-          title="Dispute"
-          label={`Dispute ${amount}`}
-          form={() => disputeForm(tenancy, entry, action('dispute', 'Disputed'))}
-        />
-      )}
-      {canConfirm(tenancy, entry) && (
-        <ActionButton
-          kind="secondary"
-          isSmall
-          title={entry.status === 'disputed' ? 'Confirm after all' : 'Confirm'}
-          label={`Confirm ${amount}`}
-          action={action('confirm', 'Confirmed')}
-        />
-      )}
+      {mayDispute && <DisputeButton tenancy={tenancy} entry={entry} />}
+      {canConfirm(tenancy, entry) && <ConfirmButton tenancy={tenancy} entry={entry} />}
     </>
   );
 }

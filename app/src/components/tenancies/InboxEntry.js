@@ -1,17 +1,26 @@
 import { View } from 'react-native';
-import { canConfirm } from '#domain/tenancies/entries.js';
-import { useTenancyQuery } from '../../redux/api/tenanciesApi';
-import { shownData } from '../kit/QueryView';
-import { EntryActions } from './EntryActions';
+import { formatDate } from '#domain/basics/time.js';
+import { describeEntry } from '#domain/tenancies/entry-wording.js';
+import { useUnconfirmedEntriesQuery } from '../../redux/api/tenanciesApi';
+import { Text, useIsTextLarge } from '../kit';
+import { ConfirmButton, DisputeButton } from './EntryActions';
 
-/** Goes beneath a notification. It reads the book, since the landlord may have answered elsewhere. */
+/** Goes beneath a notification, while its entry waits for the landlord. All share one read. */
 export function InboxEntry({ notification: { tenancyId, entryId } }) {
-  const tenancy = shownData(useTenancyQuery(tenancyId, { skip: !entryId }));
-  const entry = entryId && tenancy?.entries.find(({ id }) => id === entryId);
-  if (entry?.status !== 'recorded' || !canConfirm(tenancy, entry)) return null;
+  const { currentData } = useUnconfirmedEntriesQuery(undefined, { skip: !entryId });
+  const entry = currentData?.entries.find(({ id }) => id === entryId);
+  const indent = useIsTextLarge() ? 'pl-4' : 'pl-[72px]';
+  if (!entry) return null;
+  const { tenantName, date, paidTo, note } = entry;
+  const details = [tenantName, describeEntry(entry), formatDate(date), paidTo ?? note];
+  const tenancy = { id: tenancyId, role: 'landlord' };
   return (
-    <View className="flex-row flex-wrap justify-end gap-2 px-4 pb-3">
-      <EntryActions tenancy={tenancy} entry={entry} />
+    <View className={`gap-2 pb-3 pr-4 ${indent}`}>
+      <Text variant="label">{details.filter(Boolean).join(' · ')}</Text>
+      <View className="flex-row flex-wrap justify-end gap-2">
+        <DisputeButton tenancy={tenancy} entry={entry} />
+        <ConfirmButton tenancy={tenancy} entry={entry} />
+      </View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { formatRupees } from '#domain/basics/rupees.js';
-import { formatDate } from '#domain/basics/time.js';
+import { formatDate, formatMonth } from '#domain/basics/time.js';
 import { MONTH_STATES, entriesOfMonth, owedFor } from '#domain/tenancies/book.js';
 import { Body, Button, Card, Fact, Pill, Section, Text } from '../kit';
 import { FormButton } from './ActionButtons';
@@ -37,7 +37,10 @@ export function MonthPage({ tenancy, row }) {
       {isTenant && <PayRentButton rent={rentOf(tenancy, row)} title="Pay rent" />}
       <FormButton
         title="Record a payment"
-        form={(today) => paymentForm(tenancy, today, row)}
+        form={(today) => ({
+          title: `Record rent for ${formatMonth(row.month)}`,
+          ...paymentForm(tenancy, today, row),
+        })}
         kind={isTenant ? 'quiet' : 'primary'}
         isSmall={isTenant}
       />

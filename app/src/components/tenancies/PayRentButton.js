@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMonth } from '#domain/basics/time.js';
+import { usualAmountFor } from '#domain/tenancies/book.js';
 import { Button, ButtonRow } from '../kit';
 import { PayByUpi } from './upi/PayByUpi';
 
 /** One of a tenancy's months, as Home's next rent comes from the server. */
 export const rentOf = ({ id, landlordName, upi }, row) => ({
-  toPay: row.left,
+  toPay: usualAmountFor(row),
   ...row,
   ...{ tenancyId: id, landlordName, upi },
 });

@@ -42,14 +42,14 @@ export function ReceiptNames({ tenancy }) {
         name="Co-tenants"
         value={namesOf(coTenants)}
         title={coTenants.length > 0 ? 'Change' : 'Add'}
-        label="Name the co-tenants"
+        label={coTenants.length > 0 ? 'Change co-tenants' : 'Add co-tenants'}
         form={() => sharersForm(tenancy, 'coTenants')}
       />
       <Setting
         name="Joint owners"
         value={namesOf(coOwners)}
         title={coOwners.length > 0 ? 'Change' : 'Add'}
-        label="Name the joint owners"
+        label={coOwners.length > 0 ? 'Change joint owners' : 'Add joint owners'}
         form={() => sharersForm(tenancy, 'coOwners')}
       />
     </>

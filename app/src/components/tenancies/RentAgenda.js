@@ -5,7 +5,7 @@ import { formatDate } from '#domain/basics/time.js';
 import { CHANGE_KINDS } from '#domain/tenancies/changes.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useRentAgendaQuery } from '../../redux/api/tenanciesApi';
-import { selectUpiPayment } from '../../redux/slices/upiPaymentSlice';
+import { isAsBegun, selectUpiPayment } from '../../redux/slices/upiPaymentSlice';
 import { Card, Text, Touchable, useIsTextLarge } from '../kit';
 import { PROPOSED_BY } from './Changes';
 import { InvitationLink } from './Invitation';
@@ -89,8 +89,9 @@ export function RentAgenda() {
   const { nextDue, rentsDue, lettings, invitations, proposals } = query.data;
   // Once that month has moved on, the landlord has recorded the payment or it was made another way.
   const isUnanswered = rentsDue.some(
-    ({ tenancyId, month, left }) =>
-      tenancyId === begun.tenancyId && month === begun.row.month && left === begun.row.left,
+    (rent) =>
+      isAsBegun(begun, rent) ||
+      (rent.tenancyId === begun.tenancyId && rent.month < begun.row.month),
   );
   return (
     <>

@@ -15,7 +15,7 @@ const PAID_MONTHS_SHOWN = 3;
 const MOST_WAITING_SHOWN = 5;
 
 function MonthRow({ id, row }) {
-  const { month, dueDate, paid, charges, state } = row;
+  const { month, dueDate, paid, charges, maintenance, state } = row;
   const navigation = useNavigation();
   const due = formatDate(dueDate);
   return (
@@ -34,7 +34,7 @@ function MonthRow({ id, row }) {
         </View>
         <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text variant="caption" color="muted">
-            {charges > 0 ? `Due ${due}, with ${formatRupees(charges)} in charges` : `Due ${due}`}
+            {charges > maintenance ? `Due ${due}, with bills` : `Due ${due}`}
           </Text>
           <Text variant="caption" weight="medium" color="label">
             {`${formatRupees(paid)} of ${formatRupees(owedFor(row))}`}

@@ -6,7 +6,7 @@ import { useSheetForm, Button, Sheet, Text } from '../kit';
 
 /**
  * @typedef {object} Form
- * @property {string} title
+ * @property {string} [title] If not that of the button which opens it.
  * @property {string} [message]
  * @property {import('zod').ZodType} schema
  * @property {object} defaults
@@ -17,14 +17,16 @@ import { useSheetForm, Button, Sheet, Text } from '../kit';
  * @property {(tenancy: object) => void} [onDone]
  */
 
-function SheetForm({ form, onSent }) {
+function SheetForm({ form, onClose }) {
   const { message, schema, defaults, fields, toBody = (values) => values, submitTitle } = form;
   const { done, ...call } = form.action;
   const act = useKeyed(useActOnTenancyMutation());
   const { control, submit, isSubmitting } = useSheetForm(schema, defaults);
   const send = submit(async (values) => {
-    const tenancy = await act({ ...call, data: toBody(values) }).unwrap();
-    onSent();
+    const { data: tenancy, error } = await act({ ...call, data: toBody(values) });
+    // A form made on terms that have since changed could never be sent.
+    if (!error || error.code === 'stale_terms') onClose();
+    if (error) throw error;
     showSuccess(done);
     form.onDone?.(tenancy);
   });
@@ -49,7 +51,7 @@ export function useFormSheet() {
   return [
     open,
     <Sheet key="sheet" title={form?.title} isOpen={isOpen} onClose={close}>
-      {form && <SheetForm key={count} form={form} onSent={close} />}
+      {form && <SheetForm key={count} form={form} onClose={close} />}
     </Sheet>,
   ];
 }

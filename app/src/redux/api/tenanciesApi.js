@@ -19,6 +19,7 @@ const tenanciesApi = addEndpoints([], (build) => {
     tenancy: build.query({ query: (id) => `/tenancies/${id}`, ...keptOffline(5) }),
     rentAgenda: build.query({ query: () => '/me/rent-agenda', ...keptOffline(1) }),
     rentRoll: build.query({ query: () => '/me/rent-roll', ...keptOffline(1) }),
+    unconfirmedEntries: build.query({ query: () => '/me/unconfirmed-entries', providesTags }),
     receiptYears: build.query({ query: (id) => `/tenancies/${id}/receipt-years`, providesTags }),
     rentPayee: build.query({ query: (id) => `/tenancies/${id}/payee`, providesTags }),
     createTenancy: write((data) => keyedPost('/tenancies', data)),
@@ -47,4 +48,5 @@ export const {
   useStartTenancyMutation,
   useTenanciesInfiniteQuery,
   useTenancyQuery,
+  useUnconfirmedEntriesQuery,
 } = tenanciesApi;

@@ -16,3 +16,7 @@ export const upiPaymentSlice = createSlice({
 
 export const { upiPaymentBegun, upiPaymentEnded } = upiPaymentSlice.actions;
 export const { selectUpiPayment } = upiPaymentSlice.selectors;
+
+/** Whether nothing has been recorded against this rent since the payment for it was begun. */
+export const isAsBegun = (payment, { tenancyId, month, left }) =>
+  tenancyId === payment.tenancyId && month === payment.row.month && left === payment.row.left;

@@ -22,7 +22,6 @@ function chargeForm({ id, months }, today, defaults, fields) {
 }
 
 export const billForm = (tenancy, today) => ({
-  title: 'Add a bill',
   schema: billSchema,
   ...chargeForm(tenancy, today, { amount: '', note: '' }, (control) => (
     <>
@@ -43,7 +42,6 @@ export function electricityForm(tenancy, today) {
   const meter = { from: String(last?.to ?? ''), to: '', rate: String(last?.rate ?? '') };
   const figure = { isRequired: true, inputMode: 'decimal' };
   return {
-    title: 'Add electricity',
     schema: electricitySchema,
     ...chargeForm(tenancy, today, { meter }, (control) => (
       <>

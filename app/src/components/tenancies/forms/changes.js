@@ -1,10 +1,7 @@
+import { formatRupees } from '#domain/basics/rupees.js';
 import { formatMonth } from '#domain/basics/time.js';
 import { CHANGE_SCHEMAS } from '#domain/tenancies/change-input.js';
-import {
-  CHANGE_KINDS,
-  changeablePeriodsOf,
-  firstMonthAfterTerm,
-} from '#domain/tenancies/changes.js';
+import { changeablePeriodsOf, firstMonthAfterTerm } from '#domain/tenancies/changes.js';
 import { lastDaysByAgreement } from '#domain/tenancies/ending.js';
 import { MAX_TERM_MONTHS, termsOf } from '#domain/tenancies/input.js';
 import { isKeptAlone } from '#domain/tenancies/parties.js';
@@ -13,10 +10,11 @@ import { PartyFields, PeriodFields, YearlyRiseField } from '../../agreements/Ter
 import { AmountField, DateField, TextField } from '../../kit';
 import { MonthField } from './fields';
 
-const monthly = (name, Value) => (tenancy, today) => {
+const monthly = (name, Value, describeNow) => (tenancy, today) => {
   const months = changeablePeriodsOf(tenancy, today);
   const { month } = months.find(({ from }) => from > today) ?? months.at(-1);
   return {
+    message: describeNow(tenancy.current[name]),
     defaults: { from: month, [name]: '' },
     fields: (control) => (
       <>
@@ -28,13 +26,26 @@ const monthly = (name, Value) => (tenancy, today) => {
 };
 
 const DETAILS = {
-  rent: monthly('rent', (props) => <AmountField label="Monthly rent" {...props} />),
-  maintenance: monthly('maintenance', (props) => (
-    <AmountField label="Maintenance a month" {...props} />
-  )),
-  due_day: monthly('dueDay', (props) => (
-    <TextField label="Rent due on day" inputMode="numeric" hint="From 1 to 31" {...props} />
-  )),
+  rent: monthly(
+    'rent',
+    (props) => <AmountField label="Monthly rent" {...props} />,
+    (rent) => `The rent is ${formatRupees(rent)} now.`,
+  ),
+  maintenance: monthly(
+    'maintenance',
+    (props) => <AmountField label="Maintenance a month" {...props} />,
+    (amount) =>
+      amount > 0
+        ? `It is ${formatRupees(amount)} now.`
+        : 'It falls due with each month’s rent, and goes on no HRA receipt.',
+  ),
+  due_day: monthly(
+    'dueDay',
+    (props) => (
+      <TextField label="Rent due on day" inputMode="numeric" hint="From 1 to 31" {...props} />
+    ),
+    (day) => `Rent is due on day ${day} now.`,
+  ),
   deposit: () => ({
     message: 'The book counts it as held by the landlord, so agree to it once it has been paid.',
     defaults: { amount: '' },
@@ -92,7 +103,6 @@ export function changeForm(kind, tenancy, today) {
   const { message, defaults, fields } = DETAILS[kind](tenancy, today);
   const isAlone = isKeptAlone(tenancy);
   return {
-    title: CHANGE_KINDS[kind].label,
     message,
     schema: CHANGE_SCHEMAS[kind],
     defaults: { kind, version, note: '', ...defaults },

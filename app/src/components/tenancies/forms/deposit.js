@@ -24,17 +24,10 @@ const depositForm = (tenancy, today, { kind, amount = '', noteLabel }) => ({
 const returnForm = (tenancy, today, amount) =>
   depositForm(tenancy, today, { kind: 'deposit_return', amount, noteLabel: 'Reference' });
 
-export const deductionForm = (tenancy, today) => ({
-  title: 'Add a deduction',
-  ...depositForm(tenancy, today, { kind: 'deduction', noteLabel: 'What it is for' }),
-});
+export const deductionForm = (tenancy, today) =>
+  depositForm(tenancy, today, { kind: 'deduction', noteLabel: 'What it is for' });
 
-export const depositReturnForm = (tenancy, today) => ({
-  title: 'Record its return',
-  ...returnForm(tenancy, today, tenancy.depositStatement.balance),
-});
+export const depositReturnForm = (tenancy, today) =>
+  returnForm(tenancy, today, tenancy.depositStatement.balance);
 
-export const creditReturnForm = (tenancy, today) => ({
-  title: 'Record credit returned',
-  ...returnForm(tenancy, today, tenancy.credit),
-});
+export const creditReturnForm = (tenancy, today) => returnForm(tenancy, today, tenancy.credit);

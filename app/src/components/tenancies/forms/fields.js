@@ -3,11 +3,11 @@ import { formatMonth } from '#domain/basics/time.js';
 import { entryDateRange } from '#domain/tenancies/entries.js';
 import { AmountField, DateField, SelectField } from '../../kit';
 
-/** @param {{ months: { month: string }[] }} props Also takes SelectField's. */
-export const MonthField = ({ months, ...props }) => (
+/** @param {{ months: { month: string }[], describe?: (row: object) => string }} props Also takes SelectField's. */
+export const MonthField = ({ months, describe = ({ month }) => formatMonth(month), ...props }) => (
   <SelectField
     isRequired
-    options={Object.fromEntries(months.map(({ month }) => [month, formatMonth(month)]))}
+    options={Object.fromEntries(months.map((row) => [row.month, describe(row)]))}
     {...props}
   />
 );

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { formatMonth } from '#domain/basics/time.js';
 import { groupDigits } from '#domain/basics/words.js';
-import { monthToName } from '#domain/tenancies/book.js';
+import { monthToName, usualAmountFor } from '#domain/tenancies/book.js';
 import { MODES, RENT_KINDS } from '#domain/tenancies/entries.js';
 import { rentEntrySchema } from '#domain/tenancies/input.js';
 import { AmountField, ChipsField, TextField } from '../../kit';
@@ -33,8 +33,12 @@ const entryForm = ({ id }, defaults) => ({
 });
 
 export const paymentForm = (tenancy, today, row = tenancy.nextDue) => ({
-  ...entryForm(tenancy, { kind: 'outside', amount: row?.left, date: today, mode: '' }),
-  title: row ? `Record rent for ${formatMonth(row.month)}` : 'Record a payment',
+  ...entryForm(tenancy, {
+    kind: 'outside',
+    amount: row && usualAmountFor(row),
+    date: today,
+    mode: '',
+  }),
   message:
     'A larger amount pays the oldest months and bills first, and any excess stays as credit.',
   fields: (control) => <PaymentFields {...{ control, tenancy, today }} />,
@@ -44,18 +48,25 @@ export const paymentForm = (tenancy, today, row = tenancy.nextDue) => ({
 export const canTakeFromDeposit = ({ renewalId, months, depositStatement }) =>
   !renewalId && depositStatement.balance > 0 && months.some(({ left }) => left > 0);
 
+const withLeft = ({ month, left }) => `${formatMonth(month)}: ${formatRupees(left)} left`;
+
 export function fromDepositForm(tenancy, today) {
   const { months, depositStatement } = tenancy;
   const unpaid = months.filter(({ left }) => left > 0);
   const [row] = unpaid;
-  const amount = Math.min(row.left, depositStatement.balance);
+  const amount = Math.min(usualAmountFor(row), depositStatement.balance);
   return {
     ...entryForm(tenancy, { kind: 'from_deposit', month: row.month, amount, date: today }),
-    title: 'Take rent from the deposit',
     message: `${formatRupees(depositStatement.balance)} of the deposit is left. What is taken counts as paid, and gets a receipt.`,
     fields: (control) => (
       <>
-        <MonthField control={control} name="month" label="For" months={unpaid} />
+        <MonthField
+          control={control}
+          name="month"
+          label="For"
+          months={unpaid}
+          describe={withLeft}
+        />
         <AmountField control={control} name="amount" label="Amount" isRequired />
       </>
     ),
@@ -67,7 +78,6 @@ export function waiverForm(tenancy, today) {
   const { month } = nextDue ?? months.at(-1);
   return {
     ...entryForm(tenancy, { kind: 'waiver', month, date: today }),
-    title: 'Waive an amount',
     message: 'It is no longer owed, and goes on no receipt.',
     fields: (control) => (
       <>

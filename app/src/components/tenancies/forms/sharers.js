@@ -1,7 +1,7 @@
 import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
 import { MAX_SHARERS, sharersSchema } from '#domain/tenancies/shares.js';
-import { Button, FieldPair, TextField } from '../../kit';
+import { Button, FieldPair, IconButton, TextField } from '../../kit';
 
 const LISTS = {
   coTenants: {
@@ -19,41 +19,49 @@ const LISTS = {
   },
 };
 
+function Sharer({ control, list, index, onRemove }) {
+  const input = (name, label) => ({ control, name: `${list}.${index}.${name}`, label });
+  const number = index + 1;
+  const share = (
+    <TextField {...input('share', `Share ${number} (%)`)} inputMode="decimal" placeholder="Equal" />
+  );
+  return (
+    <View className="gap-3 border-b border-line pb-4">
+      <View className="flex-row gap-1">
+        <View className="flex-1">
+          <TextField {...input('name', `Name ${number}`)} isRequired autoCapitalize="words" />
+        </View>
+        <IconButton
+          icon="trash-2"
+          color="muted"
+          className="mt-8"
+          label={`Remove person ${number}`}
+          onPress={onRemove}
+        />
+      </View>
+      {'pan' in LISTS[list].blank ? (
+        <FieldPair>
+          <TextField
+            {...input('pan', `PAN ${number}`)}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          {share}
+        </FieldPair>
+      ) : (
+        share
+      )}
+    </View>
+  );
+}
+
 function Sharers({ control, list }) {
   const { fields, append, remove } = useFieldArray({ control, name: list });
   const { blank } = LISTS[list];
-  const input = (index, name, label) => ({ control, name: `${list}.${index}.${name}`, label });
   return (
     <>
       {fields.map(({ id }, index) => (
-        <View key={id} className="gap-3 border-b border-line pb-2">
-          <FieldPair>
-            <TextField
-              {...input(index, 'name', `Name ${index + 1}`)}
-              isRequired
-              autoCapitalize="words"
-            />
-            <TextField
-              {...input(index, 'share', `Share ${index + 1} (%)`)}
-              inputMode="decimal"
-              placeholder="Equal"
-            />
-          </FieldPair>
-          {'pan' in blank && (
-            <TextField
-              {...input(index, 'pan', `PAN ${index + 1}`)}
-              autoCapitalize="characters"
-              autoCorrect={false}
-            />
-          )}
-          <Button
-            kind="quietDanger"
-            isSmall
-            title="Remove"
-            label={`Remove person ${index + 1}`}
-            onPress={() => remove(index)}
-          />
-        </View>
+        <Sharer key={id} {...{ control, list, index }} onRemove={() => remove(index)} />
       ))}
       {fields.length < MAX_SHARERS[list] && (
         <Button

@@ -3,10 +3,14 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
-import { formatDay, istDate } from '#domain/basics/time.js';
+import { formatDay, formatMonth, istDate } from '#domain/basics/time.js';
 import { groupDigits } from '#domain/basics/words.js';
 import { upiPaymentSchema } from '#domain/tenancies/input.js';
-import { selectUpiPayment, upiPaymentBegun } from '../../../redux/slices/upiPaymentSlice';
+import {
+  isAsBegun,
+  selectUpiPayment,
+  upiPaymentBegun,
+} from '../../../redux/slices/upiPaymentSlice';
 import { serverNow } from '../../../services/serverClock';
 import { showFailure, showSuccess } from '../../../services/toasts';
 import { useSheetForm, AmountField, Button, Notice, Sheet, Text, TextField } from '../../kit';
@@ -17,16 +21,14 @@ async function copy(text, done) {
   else showFailure({ message: 'We could not copy it. Select the text and copy it yourself.' });
 }
 
-function UpiSteps({ rent, onRecorded }) {
+function UpiSteps({ rent, isOutdated, onRecorded }) {
   const { tenancyId, landlordName, upi, month, left, to, toPay } = rent;
   const dispatch = useDispatch();
   const begun = selectUpiPayment(useStore().getState());
   const record = useRecordUpi();
   const form = useSheetForm(upiPaymentSchema, { amount: groupDigits(toPay), note: '' });
   // The same key as Home's question, so that answering both records one payment.
-  const [key] = useState(
-    begun.tenancyId === tenancyId && begun.row.month === month ? begun.key : nanoid,
-  );
+  const [key] = useState(isAsBegun(begun, rent) ? begun.key : nanoid);
   const paymentOf = (values) => ({
     key,
     tenancyId,
@@ -61,7 +63,14 @@ function UpiSteps({ rent, onRecorded }) {
           onPress={copying(() => upi.upiId, 'UPI ID copied')}
         />
       </View>
-      <AmountField control={form.control} name="amount" label="Amount" isRequired />
+      <AmountField
+        control={form.control}
+        name="amount"
+        label={
+          toPay > left ? `Due since ${formatMonth(month)}` : `Amount for ${formatMonth(month)}`
+        }
+        isRequired
+      />
       <Button
         kind="secondary"
         isSmall
@@ -75,6 +84,11 @@ function UpiSteps({ rent, onRecorded }) {
         label="UPI reference, if you like"
         autoCorrect={false}
       />
+      {isOutdated && !form.isSubmitting && (
+        <Notice tone="waiting" title="The rent book has just changed">
+          This payment may be in it already. Close this and check.
+        </Notice>
+      )}
       <Button
         title="I paid"
         writes
@@ -92,6 +106,9 @@ function UpiSteps({ rent, onRecorded }) {
 export function PayByUpi({ rent, ...buttonProps }) {
   const [opened, setOpened] = useState({ isOpen: false });
   const close = () => setOpened((state) => ({ ...state, isOpen: false }));
+  const isOutdated =
+    opened.isOpen &&
+    ['tenancyId', 'month', 'toPay'].some((name) => rent[name] !== opened.rent[name]);
   return (
     <>
       <Button
@@ -100,7 +117,7 @@ export function PayByUpi({ rent, ...buttonProps }) {
         {...buttonProps}
       />
       <Sheet title="Pay by UPI" isOpen={opened.isOpen} onClose={close}>
-        <UpiSteps rent={opened.rent} onRecorded={close} />
+        <UpiSteps rent={opened.rent} isOutdated={isOutdated} onRecorded={close} />
       </Sheet>
     </>
   );
