@@ -14,19 +14,19 @@ const wordsOf = (change) => describeChange(change).join(' ');
 
 const Message = ({ note }) => Boolean(note) && <Text color="label">{`“${note}”`}</Text>;
 
+function waitingTitleOf({ isShared }, { isFromAgreement }) {
+  if (!isShared) return 'Your proposal waits for whoever joins this book';
+  return isFromAgreement
+    ? 'Your corrected agreement waits for an answer'
+    : 'Your proposal waits for an answer';
+}
+
 function Proposal({ tenancy, change }) {
-  const { id, isShared } = tenancy;
+  const { id } = tenancy;
   const action = (move, done) => ({ id, path: `changes/${change.id}/${move}`, done });
   if (sideOf(tenancy, change) === 'proposer') {
     return (
-      <Prompt
-        title={
-          isShared
-            ? 'Your proposal waits for an answer'
-            : 'Your proposal waits for whoever joins this book'
-        }
-        message={wordsOf(change)}
-      >
+      <Prompt title={waitingTitleOf(tenancy, change)} message={wordsOf(change)}>
         <ActionButton
           kind="secondary"
           isSmall

@@ -48,9 +48,9 @@ function MonthRow({ id, row }) {
 
 /** A long tenancy opens at the months around the next one to pay. */
 function firstShownOf({ months, nextDue }, today) {
+  if (months.length <= MONTHS_AT_A_TIME) return 0;
   const at = months.findIndex(({ month, to }) => month === nextDue?.month || to >= today);
-  const wanted = at < 0 ? months.length : at - PAID_MONTHS_SHOWN;
-  return Math.max(0, Math.min(wanted, months.length - MONTHS_AT_A_TIME));
+  return Math.max(0, (at < 0 ? months.length : at) - PAID_MONTHS_SHOWN);
 }
 
 function Months({ tenancy, today }) {

@@ -41,7 +41,7 @@ function Choices({ onView }) {
           share({ url: `${url}.csv?year=${year}`, name: `${name}.csv`, type: 'text/csv' })
         }
       />
-      <LedgerButton of="/me/rent-roll" kind="quiet" />
+      <LedgerButton of="/me/rent-roll" kind="quiet" title="Export ledger, all years (CSV)" />
     </>
   );
 }
