@@ -47,7 +47,7 @@ const STEPS_AND_SHEETS = [
   ],
   ['post-photos', 'Submit', ['Next']],
   ['continue-posting', 'Continue posting', ['Back']],
-  ['card', 'Review', [/^Pay$/, 'Pay again', fillCard]],
+  ['card', 'Review', [/^Pay$/, 'Pay again', 'Pay a different rent', fillCard]],
   ['review', 'Pay ₹20,300', ['Review']],
   ['confirmation', 'Yes, pay again', ['Pay ₹20,300']],
   ['paid', 'Share receipt', ['Yes, pay again']],

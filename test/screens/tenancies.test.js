@@ -177,9 +177,9 @@ test('a proposal made on terms that have since changed is refused, and one from 
   await press('Send proposal');
   await sees(/^The terms have changed since/);
 
-  await press('Decline');
   await press('Terms');
   await sees(`Rent from ${formatMonth(from)}`);
+  await press('Decline');
   await sees('Declined');
   expect((await tenant.get(path)).changes.map(({ status }) => status)).toEqual([
     'declined',

@@ -3,6 +3,9 @@ import { SAMPLE_OWNER, SAMPLE_SEEKER } from '../../../dev/logins/people.js';
 import { addSampleContent } from '../../../dev/samples/index.js';
 import { waitingChanges } from '../../../server/features/waiting-changes/tables.js';
 
+/** Rent would first offer the seeker's tenancy. */
+const opensAtCard = (payee) => canBePaid(payee) && payee.category !== 'rent';
+
 const firstOf = async (client, path, isWanted = () => true) =>
   (await client.get(path)).items.find(isWanted);
 
@@ -29,9 +32,10 @@ export async function addSamples(server) {
       agreement: { id: agreement.id },
       document: { url: agreement.pdfUrl, title: 'Rental agreement' },
       tenancy: { id: tenancy.id },
+      shop: await idOf(owner, '/tenancies?role=landlord', ({ id }) => id !== tenancy.id),
       rentMonth: { id: tenancy.id, month: tenancy.startDate.slice(0, 7) },
       stopLink: { k: linkKey },
-      payee: { payeeId: (await firstOf(seeker, '/payees', canBePaid)).id },
+      payee: { payeeId: (await firstOf(seeker, '/payees', opensAtCard)).id },
       listing: await idOf(owner, '/me/listings?status=live', ({ type }) => type === 'house'),
       enquiry: await idOf(
         seeker,

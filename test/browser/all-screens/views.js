@@ -66,7 +66,6 @@ export const VIEWS = [
     { route: 'Agreement', of: 'agreement', filled: /Sample Residency/ },
     { route: 'Document', of: 'document', filled: '100%' },
     { route: 'Tenancies', filled: /Sample Court/, empty: 'No tenancies yet' },
-    { route: 'RentEntries', of: 'tenancy', filled: /^Recorded by the landlord/ },
     { route: 'NewTenancy', filled: 'Open rent book', needsNoServer: true },
     { route: 'Tenancy', of: 'tenancy', filled: /Sample Court/ },
     { route: 'Services', filled: 'Painting', needsNoServer: true },
@@ -104,6 +103,7 @@ export const VIEWS = [
       empty: /^Add a home or shop that you let/,
     },
     { route: 'Lettings', filled: /Sample Market/, empty: 'Nothing is overdue' },
+    { route: 'RentEntries', of: 'shop', filled: 'Recorded by the landlord' },
     { route: 'RentMonth', of: 'rentMonth', filled: '₹28,000' },
     {
       route: 'BookService',

@@ -10,6 +10,7 @@ import { useFormSheet } from './useFormSheet';
  * @property {string} id The tenancy's.
  * @property {string} path
  * @property {string} [method] POST, unless given.
+ * @property {object} [data]
  * @property {string} done What the toast says afterwards.
  */
 

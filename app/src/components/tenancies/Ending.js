@@ -1,7 +1,12 @@
 import { canMove } from '#domain/basics/lifecycle.js';
 import { lastDayOfTerm } from '#domain/basics/months.js';
 import { addDays, formatDate, istDate } from '#domain/basics/time.js';
-import { TENANCY_LIFECYCLE, isCalledOff, lastDaysByNotice } from '#domain/tenancies/ending.js';
+import {
+  TENANCY_LIFECYCLE,
+  canGiveNotice,
+  isCalledOff,
+  lastDaysByNotice,
+} from '#domain/tenancies/ending.js';
 import { noticeSchema } from '#domain/tenancies/input.js';
 import { isOpenEnded, termEndOf } from '#domain/tenancies/schedule.js';
 import { useNow } from '../../hooks/useNow';
@@ -62,7 +67,7 @@ export function Ending({ tenancy }) {
   return (
     <>
       <Timeline steps={milestonesOf(tenancy, today)} />
-      {can('giveNotice') && !tenancy.renewalId && (
+      {canGiveNotice(tenancy, today) && !tenancy.renewalId && (
         <FormButton title="Give notice" form={(today) => noticeForm(tenancy, today)} />
       )}
       {can('withdrawNotice') && noticeBy === role && (

@@ -27,7 +27,7 @@ export const InvitationLink = ({ invitation }) => (
 
 export function Invitation({ invitation }) {
   const navigation = useNavigation();
-  const { id, role, expiresAt } = invitation;
+  const { id, role, version, expiresAt } = invitation;
   return (
     <Body
       footer={
@@ -42,7 +42,7 @@ export function Invitation({ invitation }) {
           <ActionButton
             title="Accept"
             className="grow"
-            action={{ id, path: 'accept', done: 'You now share this rent book' }}
+            action={{ id, path: 'accept', data: { version }, done: 'You now share this rent book' }}
           />
         </ButtonRow>
       }

@@ -5,6 +5,8 @@ import { monthOf } from '#domain/tenancies/schedule.js';
 import { useNow } from '../../hooks/useNow';
 import { Fact } from '../kit';
 
+const inMonths = (count) => (count === 0 ? 'None' : count && countOf(count, 'month'));
+
 const STEP_FACTS = {
   rent: (rent, month) => ({ label: `Rent from ${month}`, value: formatRupees(rent) }),
   maintenance: (amount, month) => ({
@@ -33,6 +35,7 @@ function StepsAhead({ tenancy: { steps, current } }) {
 /** What a tenancy costs today and how long it runs, for its parties and for whoever is invited. */
 export function MoneyTerms({ tenancy }) {
   const { current, yearlyRise, deposit, startDate, termMonths, isMonthToMonth } = tenancy;
+  const isEnding = Boolean(tenancy.noticeOn ?? tenancy.endAgreedOn);
   const [term, start] = [countOf(termMonths, 'month'), formatDate(startDate)];
   return (
     <>
@@ -51,6 +54,9 @@ export function MoneyTerms({ tenancy }) {
           isMonthToMonth ? `${term} from ${start}, then month to month` : `${term} from ${start}`
         }
       />
+      <Fact label="Last day" value={isEnding && formatDate(tenancy.endDate)} />
+      <Fact label="Lock-in" value={inMonths(tenancy.lockInMonths)} />
+      <Fact label="Notice" value={inMonths(tenancy.noticeMonths)} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { countOf } from '#domain/basics/words.js';
 import { canDelete } from '#domain/tenancies/parties.js';
 import { useDeleteTenancyMutation } from '../../redux/api/tenanciesApi';
 import { withToast } from '../../services/toasts';
@@ -16,8 +15,6 @@ const DELETE_QUESTION = {
   confirmTitle: 'Yes, delete it',
   isDestructive: true,
 };
-
-const inMonths = (count) => (count > 0 ? countOf(count, 'month') : 'None');
 
 function DeleteButton({ id }) {
   const navigation = useNavigation();
@@ -47,8 +44,6 @@ export function Terms({ tenancy }) {
         <Fact label="Tenant" value={tenancy.tenantName} />
         <Fact label="Address" value={tenancy.address} />
         <MoneyTerms tenancy={tenancy} />
-        <Fact label="Lock-in" value={inMonths(tenancy.lockInMonths)} />
-        <Fact label="Notice" value={inMonths(tenancy.noticeMonths)} />
       </Card>
       <ChangeHistory tenancy={tenancy} />
       {canDelete(tenancy) && <DeleteButton id={tenancy.id} />}
