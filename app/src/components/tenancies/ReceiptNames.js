@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { panSchema } from '#domain/tenancies/input.js';
-import { Text } from '../kit';
+import { Text, useIsTextLarge } from '../kit';
 import { FormButton } from './ActionButtons';
 import { sharersForm } from './forms/sharers';
 import { PanField } from './TenancyFields';
@@ -13,15 +13,18 @@ const panForm = ({ id, landlordPan }) => ({
   action: { id, method: 'PUT', path: 'pan', done: 'Saved' },
 });
 
-const Setting = ({ name, value, ...buttonProps }) => (
-  <View className="flex-row items-center justify-between gap-3 py-3">
-    <View className="flex-1">
-      <Text variant="row">{name}</Text>
-      <Text color="muted">{value || 'Not given'}</Text>
+function Setting({ name, value, ...buttonProps }) {
+  const [layout, words] = useIsTextLarge() ? ['', ''] : ['flex-row items-center', 'flex-1'];
+  return (
+    <View className={`gap-3 py-3 ${layout}`}>
+      <View className={words}>
+        <Text variant="row">{name}</Text>
+        <Text color="muted">{value || 'Not given'}</Text>
+      </View>
+      <FormButton isSmall {...buttonProps} />
     </View>
-    <FormButton isSmall {...buttonProps} />
-  </View>
-);
+  );
+}
 
 const namesOf = (people) => people.map(({ name }) => name).join(', ');
 
