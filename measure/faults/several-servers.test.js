@@ -155,7 +155,7 @@ test('with every server sweeping, each quote is texted once and expires once', a
   const notices = await allPages(customer, '/notifications');
   assert.equal(notices.filter(({ kind }) => kind.includes('expired')).length, 5);
   const texts = await backstage.smsTo(customer.user.phoneE164);
-  assert.equal(texts.filter((text) => text.includes('₹850')).length, 5);
+  assert.equal(texts.filter((text) => text.includes('Rs 850')).length, 5);
 });
 
 test('servers stop in good order, and nginx then refuses in the API’s own shape', async () => {

@@ -13,6 +13,6 @@ test('the first sweeps over the samples do not bury the tour under texts', async
   await server.moveClockBy(MINUTE);
 
   const texts = server.output().match(/^SMS to .*/gm);
-  assert.match(texts.join(), /Your draft listing will be deleted/);
+  assert.match(texts.join(), /Your draft listing \(.+\) will be deleted/);
   assert.ok(texts.length <= 3, texts.slice(0, 10).join('\n'));
 });
