@@ -60,6 +60,8 @@ export const topicOf = ({ kind, variant }) =>
 
 export const isTexted = (notice) => Boolean(entryOf(notice).sms);
 
+export const crossesBlocks = (notice) => Boolean(entryOf(notice).crossesBlocks);
+
 /** Those of a new notice's `values` that its words need, as they are stored. */
 export function valuesToStore(notice) {
   const { title, body, sms, values } = entryOf(notice);

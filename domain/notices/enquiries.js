@@ -30,7 +30,7 @@ export const ENQUIRY_NOTICES = noticeKinds(
         suspended: {
           topic: 'scams',
           body: 'We have suspended the other person. Send them no money.',
-          sms: 'We have suspended someone you were talking to. Send them no money.',
+          sms: 'We have suspended {person}, whom you were talking to. Send them no money.',
         },
       },
     },

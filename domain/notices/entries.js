@@ -7,6 +7,7 @@
  *   whenever it changes.
  * @property {keyof typeof import('../sms/links.js').LINKED_PAGES | null} [linksTo] Where that link
  *   leads, if not to the notice.
+ * @property {true} [crossesBlocks] It is texted although its reader and `{person}` have a block.
  *
  * @typedef {object} Handling
  * @property {keyof typeof import('../accounts/topics.js').TOPICS} topic A variant may have its own.

@@ -38,6 +38,8 @@ const VISIT_NOTICES = noticeKinds(
       variants: {
         was_change: { title: 'New visit time withdrawn' },
         was_agreed: {
+          // A block cancels the visit, and its other side would otherwise turn up.
+          crossesBlocks: true,
           sms: 'Your visit with {person} on {startsAt} is cancelled. It was at the {listing}.',
         },
       },

@@ -14,6 +14,8 @@ export const RECOVERY_NOTICES = noticeKinds(
       title: 'A request for your account was refused',
       body: 'Our team could not confirm that it came from you.',
       sms: 'We could not confirm that the account is yours. Sign in to start a new one.',
+      // Its reader cannot reach the account that holds this notice.
+      linksTo: 'inbox',
     },
     party_set_aside: {
       opens: pageOf('Tenancy', 'tenancyId'),

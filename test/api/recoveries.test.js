@@ -58,7 +58,7 @@ test('a refusal gives no more tries, and leaves starting afresh', async () => {
   const { path, holder } = await lockOut(server, first, member);
   await first.post(`${path}/refuse`, WHY);
 
-  assert.equal((await textsTo(server, member, /could not confirm/)).length, 1);
+  assert.equal((await textsTo(server, member, /could not confirm.*\/app\/inbox$/)).length, 1);
   await assertRefused(holder.tries({ proof: { name: 'Test Owner' } }), 409, {
     code: 'recovery_refused',
   });

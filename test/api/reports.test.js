@@ -5,7 +5,7 @@ import { deleteAccount } from '../../server/features/accounts/deletion.js';
 import { confirmListing } from '../../server/features/freshness/question.js';
 import { startThread } from '../support/enquiries.js';
 import { postListing, reject } from '../support/listings.js';
-import { noticesOf, reportAsStranger } from '../support/reports.js';
+import { noticesOf, reportAsStranger, textsTo } from '../support/reports.js';
 import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
@@ -143,6 +143,7 @@ test('a suspension acts at once, and after a lift only unreported listings reope
   });
   assert.equal(await isInSearch(listingId), false);
   assert.equal((await seeker.get(path)).status, 'closed');
+  assert.equal((await textsTo(server, seeker, /We have suspended Test Owner,/)).length, 1);
   assert.equal(await statusOf(other), 'suspended');
   assert.equal((await staff.get('/staff/suspensions')).items[0].userId, userId);
 

@@ -127,14 +127,16 @@ const CLOSINGS = {
   'deletes the listing': ({ owner, listingId }) => owner.delete(`/listings/${listingId}`),
   async 'deletes the account'({ owner }) {
     await owner.delete('/me');
-    assert.equal(await server.db.$count(notifications, eq(notifications.userId, owner.user.id)), 0);
+    for (const column of [notifications.userId, notifications.personId]) {
+      assert.equal(await server.db.$count(notifications, eq(column, owner.user.id)), 0);
+    }
   },
 };
 
 for (const [cause, close] of Object.entries(CLOSINGS)) {
   test(`a thread's coming visits are cancelled when its owner ${cause}`, async () => {
     const thread = await threadWithVisit();
-    const { seeker, path, visit } = thread;
+    const { owner, seeker, path, visit } = thread;
     await seeker.post(`${path}/visits`, { startsAt: later(visit.startsAt, DAY) });
     await close(thread);
     const enquiry = await seeker.get(path);
@@ -142,6 +144,10 @@ for (const [cause, close] of Object.entries(CLOSINGS)) {
     await moveTo(visit, -HOUR);
     const texts = await visitTexts(seeker);
     assert.equal(texts.length, 1);
-    assert.ok(texts[0].includes(`${formatInstant(visit.startsAt)} is cancelled`));
+    const name = cause === 'deletes the account' ? 'a Chaabi member' : owner.user.name;
+    assert.ok(
+      texts[0].includes(`${name} on ${formatInstant(visit.startsAt)} is cancelled`),
+      texts[0],
+    );
   });
 }

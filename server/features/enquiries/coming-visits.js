@@ -24,8 +24,12 @@ const selectVisits = ({ db }, matching) =>
 /** Skips an account that is being deleted, which may be waiting for the thread that we hold. */
 function tell(services, sides, { visit: { startsAt }, enquiry, listing }, notice) {
   const values = { listing: summaryOf(listing), startsAt };
-  const to = (side) => noticeAbout(enquiry, enquiry[`${side}Id`], { ...notice, values });
-  return notify(services, sides.map(to), { skipLocked: true });
+  const notices = sides
+    .map((side) => enquiry[`${side}Id`])
+    .map((userId) =>
+      noticeAbout(enquiry, userId, { ...notice, values, personId: otherPartyId(enquiry, userId) }),
+    );
+  return notify(services, notices, { skipLocked: true });
 }
 
 async function attendTo(services, row) {
@@ -42,10 +46,7 @@ async function attendTo(services, row) {
     .where(eq(proposals.id, visit.id));
   if (!isWorthReminding(visit, now)) return;
   const variant = summaryOf(listing).status === 'closed' ? 'off_market' : undefined;
-  for (const side of SIDES) {
-    const personId = otherPartyId(enquiry, enquiry[`${side}Id`]);
-    await tell(services, [side], row, { kind: 'visit_reminder', variant, personId });
-  }
+  await tell(services, SIDES, row, { kind: 'visit_reminder', variant });
 }
 
 export const remindAndLapseVisits = (services) =>

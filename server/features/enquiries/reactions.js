@@ -58,6 +58,10 @@ export const tellOtherParties = (services, closed, userId, variant) =>
   notifyThoseStaying(
     services,
     closed.map((enquiry) =>
-      noticeAbout(enquiry, otherPartyId(enquiry, userId), { kind: 'enquiry_closed', variant }),
+      noticeAbout(enquiry, otherPartyId(enquiry, userId), {
+        kind: 'enquiry_closed',
+        variant,
+        personId: variant === 'suspended' ? userId : null,
+      }),
     ),
   );

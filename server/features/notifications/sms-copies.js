@@ -3,7 +3,7 @@ import { isDormant } from '#domain/accounts/dormancy.js';
 import { isWarning, wantsTexts } from '#domain/accounts/topics.js';
 import { CHANGE_WAIT } from '#domain/accounts/waiting-changes.js';
 import { nextIstMidnight } from '#domain/basics/time.js';
-import { topicOf } from '#domain/notices/catalogue.js';
+import { crossesBlocks, topicOf } from '#domain/notices/catalogue.js';
 import { textOfNotice } from '#domain/notices/sms-messages.js';
 import { whileMore } from '../../plumbing/db/batches.js';
 import { sendTexts } from '../../plumbing/limits/texts.js';
@@ -41,7 +41,7 @@ function statusOf({ user, isAcrossBlock, ...notice }, now) {
   const topic = topicOf(notice);
   if (!user.phoneE164) return 'unwanted';
   if (isWarning(topic)) return 'due';
-  if (isAcrossBlock || !wantsTexts(user, topic)) return 'unwanted';
+  if ((isAcrossBlock && !crossesBlocks(notice)) || !wantsTexts(user, topic)) return 'unwanted';
   return isDormant(user, now) ? 'dormant' : 'due';
 }
 
