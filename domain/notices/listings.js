@@ -1,6 +1,6 @@
 import { areaText, kindText, placeText, priceText } from '../listings/wording.js';
 import { noticeKinds, pageOf } from './entries.js';
-import { COUNT, DATE, LISTING, LOCALITY } from './values.js';
+import { COUNT, DATE, LISTING, LOCALITY, kindOf } from './values.js';
 
 export const ownListingsIn = (status) => () => ['MyListings', { status }];
 
@@ -9,7 +9,7 @@ const isNamed = (draft) => draft.type && draft.locality;
 const DRAFT = {
   ...LISTING,
   say: (draft) => (isNamed(draft) ? LISTING.say(draft) : 'An unfinished listing'),
-  inSms: (draft) => (isNamed(draft) ? LISTING.inSms(draft) : 'a property'),
+  inSms: (draft) => (isNamed(draft) ? LISTING.inSms(draft) : 'unfinished'),
 };
 
 export const LISTING_NOTICES = noticeKinds(
@@ -79,7 +79,7 @@ export const LISTING_NOTICES = noticeKinds(
       title: 'New match for your saved search',
       body: '{kind} in {place}\n{price} · {area}',
       values: {
-        kind: { say: kindText, store: ({ type, rooms }) => ({ type, rooms }) },
+        kind: { say: kindText, store: kindOf },
         place: { say: placeText, store: ({ cityId, locality }) => ({ cityId, locality }) },
         price: { say: priceText, store: ({ purpose, price }) => ({ purpose, price }) },
         area: { say: areaText, store: ({ areaSqft }) => ({ areaSqft }) },

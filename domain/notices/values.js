@@ -35,10 +35,17 @@ function briefListingName(listing) {
 
 export const LOCALITY = { say: String, inSms: (name) => harmlessWords(name) ?? 'your area' };
 
+/** What `kindText` needs of a listing. */
+export const kindOf = ({ type, rooms, isStudio }) => ({
+  type,
+  rooms,
+  ...(isStudio && { isStudio }),
+});
+
 export const LISTING = {
   say: listingName,
   inSms: briefListingName,
-  store: ({ type, rooms, locality }) => ({ type, rooms, locality }),
+  store: (listing) => ({ ...kindOf(listing), locality: listing.locality }),
 };
 
 /** An account as it is when the sentence is read. No name is stored, so none outlives its account. */

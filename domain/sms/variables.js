@@ -18,7 +18,7 @@ const inPlainLetters = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
-const withoutLooseEnd = (text) => text.replace(/[ ,&('-]+$/, '');
+const withoutLooseEnd = (text) => text.replace(/( in|[ ,&('-])+$/, '');
 
 /** Cuts between words, unless that would lose more than half of the room. */
 function shortened(text) {

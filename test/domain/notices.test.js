@@ -36,6 +36,18 @@ test('a notice stores only the values that it names, and of a listing no title o
   );
 });
 
+test('a 1 RK is not called a 1 BHK once its notice is stored', () => {
+  const listing = {
+    ...{ type: 'apartment', rooms: 1, isStudio: true, cityId: 'pune', locality: 'Baner' },
+    ...{ purpose: 'rent', price: 9000, areaSqft: 300 },
+  };
+  const given = { listing, kind: listing, place: listing, price: listing, area: listing };
+  for (const kind of ['enquiry_received', 'saved_search_match']) {
+    const values = valuesToStore({ kind, values: given });
+    assert.match(noticeText({ kind, values }, 'body'), /^1 RK apartment in Baner/);
+  }
+});
+
 test('a misspelt kind or variant, or a missing value, is refused before anything is stored', () => {
   assert.throws(() => valuesToStore({ kind: 'listing_aproved' }), /no listing_aproved/);
   assert.throws(

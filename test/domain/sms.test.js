@@ -137,6 +137,7 @@ test('values read well in a text', () => {
     [LOCALITY, 'Baner, see evil.example/pay', 'Baner, see'],
     [LISTING, house('Aundh'), '3 BHK in Aundh'],
     [LISTING, { ...house('Aundh'), type: 'apartment' }, '3 BHK apartment in Aundh'],
+    [LISTING, { ...house('Whitefield'), rooms: null }, 'Independent house'],
     [LISTING, house('बाणेर'), '3 BHK independent house'],
   ]) {
     assert.equal(variableOf(kind, value), expected);
