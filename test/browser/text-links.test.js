@@ -57,3 +57,13 @@ test("a newcomer's link leads to the invitation once they have an account", asyn
   await person.sees(/invit/i);
   assert.equal(person.page.url(), `${server.url}/app/tenancies`);
 });
+
+test("a suspended person's link opens the terms, which say whom to complain to", async () => {
+  const { owner, seeker, path } = await startThread(server);
+  const report = await seeker.post(`${path}/reports`, { reason: 'broker' });
+  const staff = await server.staff();
+  await staff.post(`/staff/reports/${report.id}/suspend`, { reason: 'Asks for brokerage' });
+  const person = await open(server.nobody, await linkTextedTo(owner.user.phoneE164));
+  await person.text(/^Sample Officer/).scrollIntoViewIfNeeded();
+  await person.look('text-link-terms');
+});
