@@ -91,7 +91,7 @@ test('a landlord pauses payments during the wait, and the tenant confirms the ne
   await ASK_FOR.payout_account(server, landlordClient, { accountNo: '444455556666' });
   const landlord = await open(landlordClient, 'payouts');
   await landlord.press('Pause payments');
-  await landlord.sees('Nobody can pay this account through Chaabi');
+  await landlord.sees(/^Nobody can pay this account through Chaabi/);
   await landlord.look('changes-payouts-paused');
   const tenant = await open(tenantClient, `pay?tenancyId=${id}`);
   await tenant.sees('This owner has paused payments through Chaabi');
