@@ -187,6 +187,10 @@ function actsOf(run, move) {
     async wait() {
       const morning = fromIst(life.today, '10:00');
       server.services.clock.moveTo(morning);
+      // A life outlasts a session.
+      for (const [side, { user }] of Object.entries(people)) {
+        people[side] = await server.signIn({ phone: user.phoneE164 });
+      }
       await assertSummariesAgree(run);
       await server.moveClockTo(morning);
       const due = life.books.flatMap((book) => remindersOf(book, move.before, life.today));

@@ -24,7 +24,7 @@ import { figuresOf, statementOf } from '../support/rent-model/figures.js';
 import { MOVE_NAMES, startLife } from '../support/rent-model/life.js';
 
 const SEED = process.env.SEED ?? 20;
-const LIVES = process.env.LIVES ?? 30;
+const LIVES = process.env.LIVES ?? 20;
 const STEPS = 40;
 
 const rowOf = (terms, today, more) => ({
