@@ -55,8 +55,10 @@ function findSpoiltWords() {
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
       const pieces = [...range.getClientRects()];
-      // An account number or an ID can be wider than the screen.
-      const isCode = /^(?=.*\d)\w{12,}$/.test(word);
+      // An account number, an ID or an email address can be wider than the screen.
+      const unspaced =
+        /\S*$/.exec(text.data.slice(0, index))[0] + /^\S*/.exec(text.data.slice(index))[0];
+      const isCode = /^(?=.*\d)\w{12,}$/.test(word) || unspaced.includes('@');
       if (new Set(pieces.map(({ top }) => top)).size > 1 && !isCode)
         spoilt.push(`"${word}" is split`);
       const isOutside = pieces.some(({ left, right }) => left < start - 1 || right > end + 1);
