@@ -90,6 +90,7 @@ export function driveGateway(gateway, sandbox, flags) {
       id,
       name: 'Test Payer',
       phone: flags.phone,
+      email: null,
       ip: '192.0.2.1',
       userAgent: 'Chaabi',
     };

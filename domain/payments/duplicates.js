@@ -8,7 +8,7 @@ export function duplicateWarning(earlier, { amount, month }, now) {
     ? `You sent ${sum} to this payee ${age}, as rent for ${formatMonth(earlier.month)}.`
     : `You sent ${sum} to this payee ${age}.`;
   const sentences = [sent];
-  if (earlier.action) sentences.push('It is not finished: you can continue it from History.');
+  if (earlier.canContinue) sentences.push('It is not finished: you can continue it from History.');
   if (month && month === earlier.month) sentences.push('This one is for the same month.');
   else if (month) sentences.push(`This one is rent for ${formatMonth(month)}.`);
   return sentences.join(' ');

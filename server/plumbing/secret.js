@@ -1,4 +1,4 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -22,3 +22,9 @@ export const storedSecret = async (dataDir) =>
 /** A fingerprint that only this installation can compute. `purpose` keeps uses apart. */
 export const keyedHash = ({ secret }, purpose, value) =>
   createHmac('sha256', secret).update(`${purpose}:${value}`).digest('base64url');
+
+/** Compares in a time that does not show how much of a guess was right. */
+export function isSameSecret(guess, secret) {
+  const [given, right] = [guess, secret].map((text) => Buffer.from(text));
+  return given.length === right.length && timingSafeEqual(given, right);
+}

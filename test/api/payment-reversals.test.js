@@ -57,6 +57,16 @@ test('a chargeback undoes the payment and its cashback once, and both sides are 
   assert.equal(await balanceOf(payer), 0);
 });
 
+test('a chargeback is one even if its settlement was never seen', async (t) => {
+  const payer = await server.signIn();
+  const { mock } = t.mock.method(gateway, 'status', () => Promise.reject(new Error('No answer')));
+  const payment = await pay(payer);
+  await chargeBack(payment);
+  mock.restore();
+  const { status, reversal } = await after(MINUTE, payer, payment);
+  assert.deepEqual([status, reversal, await balanceOf(payer)], ['refunded', 'chargeback', 0]);
+});
+
 test('a webhook is read as it was sent, and only ever prompts a question', async (t) => {
   const payer = await server.signIn();
   const payment = await payAndSettle(server, payer);
@@ -142,6 +152,23 @@ for (const [how, prompt] of Object.entries({
     );
   });
 }
+
+test('a success that proves stale does not end the watch for a real one', async (t) => {
+  const payer = await server.signIn();
+  const payment = await pay(payer, { card: CARD_WITH_BANK_STEP });
+  let status = 'failed';
+  t.mock.method(gateway, 'status', async (id) => (id === payment.id ? { status } : null));
+  await server.moveClockBy(2 * SECOND);
+  status = 'authorized';
+  await webhook({ paymentId: payment.id });
+  status = 'failed';
+  assert.equal((await after(2 * SECOND, payer, payment)).isRefunding, false);
+
+  gateway.answerPage(payment.id, { approves: true });
+  status = 'settled';
+  await server.moveClockBy(16 * MINUTE);
+  assert.ok((await after(2 * SECOND, payer, payment)).refundedAt);
+});
 
 test('a chargeback during its payer’s deletion goes through, and so does the deletion', async () => {
   for (let headStart = 0; headStart < 24; headStart += 3) {

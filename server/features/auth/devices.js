@@ -1,11 +1,10 @@
 // OWASP's device cookies: https://owasp.org/www-community/Slow_Down_Online_Guessing_Attacks_with_Device_Cookies
-import { timingSafeEqual } from 'node:crypto';
 import Bowser from 'bowser';
 import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 import { DEVICES, deviceNameField } from '#domain/accounts/devices.js';
 import { later } from '#domain/basics/time.js';
 import { purgeRows } from '../../plumbing/db/purge.js';
-import { keyedHash } from '../../plumbing/secret.js';
+import { isSameSecret, keyedHash } from '../../plumbing/secret.js';
 import { users } from '../accounts/tables.js';
 import { knownDevices } from './tables.js';
 
@@ -14,12 +13,7 @@ export const deviceTokenOf = (config, id) => `${id}.${keyedHash(config, 'device'
 
 const idIn = (token) => token.split('.')[0];
 
-function isSigned(config, token) {
-  const [given, right] = [token, deviceTokenOf(config, idIn(token))].map((text) =>
-    Buffer.from(text),
-  );
-  return given.length === right.length && timingSafeEqual(given, right);
-}
+const isSigned = (config, token) => isSameSecret(token, deviceTokenOf(config, idIn(token)));
 
 /**
  * The id of the caller's device, if it has signed in to the account that now has this number.

@@ -12,6 +12,7 @@ import { keyedHash } from '../../plumbing/secret.js';
 import { transaction } from '../../plumbing/services.js';
 import { lockAccount } from '../accounts/hold.js';
 import { payees } from '../payees/tables.js';
+import { isOpen } from '../payments/actions.js';
 import { chargeCard } from '../payments/charges.js';
 import { waitingFrom } from '../payments/rows.js';
 import { payments } from '../payments/tables.js';
@@ -28,16 +29,19 @@ const termsHashOf = (config, { cashbackUsed, confirmDuplicate, payoutAccountId, 
   );
 
 /**
- * A payment that is still unresolved counts however old it is, and an owner is the same payee after
- * changing their account: both are moments at which people pay a second time.
+ * A payment that is still unresolved counts however old it is, one that waited at the bank's page
+ * counts from when it left it, and an owner is the same payee after changing their account: all are
+ * moments at which people pay a second time.
  */
 async function refuseDuplicate({ db, clock }, user, { payee, recipientId }, request) {
   const isUnresolved = and(
     isNotNull(payments.waitingSince),
     inArray(payments.status, PENDING_STATUSES),
   );
+  const now = clock.now();
+  const since = later(now, -DUPLICATE_WINDOW);
   const isJustPaid = and(
-    gte(payments.createdAt, later(clock.now(), -DUPLICATE_WINDOW)),
+    or(gte(payments.createdAt, since), gte(payments.actedAt, since)),
     eq(payments.status, 'settled'),
   );
   const [earlier] = await db
@@ -57,7 +61,9 @@ async function refuseDuplicate({ db, clock }, user, { payee, recipientId }, requ
     )
     .orderBy(desc(payments.createdAt))
     .limit(1);
-  if (earlier) throw conflict('duplicate_payment', duplicateWarning(earlier, request, clock.now()));
+  if (!earlier) return;
+  const canContinue = isOpen(earlier.action, now);
+  throw conflict('duplicate_payment', duplicateWarning({ ...earlier, canContinue }, request, now));
 }
 
 async function addressOf({ db }, { tenancyId }) {
@@ -127,7 +133,8 @@ export async function pay(services, user, idempotencyKey, request, caller) {
   const { payment, isNew } = await transaction(services, (services) =>
     recordAttempt(services, user, idempotencyKey, request, origin),
   );
-  const payer = { id: user.id, name: user.name ?? UNNAMED, phone: user.phoneE164, ...device };
+  const { id, name, phoneE164: phone, email } = user;
+  const payer = { id, name: name ?? UNNAMED, phone, email, ...device };
   if (isNew) await chargeCard(services, payment, { card: request.card, payer });
   return { id: payment.id, isNew };
 }

@@ -10,12 +10,21 @@ import { pay } from './attempts.js';
 import { closeAttempt, isAttempt } from './keys.js';
 import { payableListing } from './recipient.js';
 
-/** The web app's sign-in belongs to the address that it was opened at, so its payer goes back there. */
-function callerOf({ config }, { raw: { headers }, protocol, host, ip }) {
+/**
+ * Where the payer comes back to. A caller writes its own headers, so a live site goes by its setting.
+ * On a local network a server has several names, and the web app is signed in under only one.
+ */
+function originOf({ publicUrl }, { raw: { headers }, protocol, host }) {
+  if (publicUrl?.startsWith('https:')) return publicUrl;
   const isWebApp = ['http', 'https'].some((scheme) => headers.origin === `${scheme}://${host}`);
-  const origin = isWebApp ? headers.origin : (config.publicUrl ?? `${protocol}://${host}`);
-  return { origin, ip, userAgent: headers['user-agent'] ?? '' };
+  return isWebApp ? headers.origin : (publicUrl ?? `${protocol}://${host}`);
 }
+
+const callerOf = ({ config }, request) => ({
+  origin: originOf(config, request),
+  ip: request.ip,
+  userAgent: request.raw.headers['user-agent'] ?? '',
+});
 
 export function payRoutes(app, services) {
   app.post(

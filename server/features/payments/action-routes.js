@@ -1,9 +1,11 @@
 import { eq } from 'drizzle-orm';
+import * as z from 'zod';
 import { PAYING_ON_THE_WEB } from '#domain/payments/lifecycle.js';
 import { html, sendForeignPage, sendPage } from '../../plumbing/http/pages.js';
 import { keepRawBodies } from '../../plumbing/http/raw-bodies.js';
 import { idParams } from '../../plumbing/http/shapes.js';
-import { actionToOpen, handOverPath, returnPath } from './actions.js';
+import { isSameSecret } from '../../plumbing/secret.js';
+import { handOverKey, handOverPath, isOpen, returnPath } from './actions.js';
 import { checkCharge } from './charges.js';
 import { tryAsking } from './reconciliation.js';
 import { payments } from './tables.js';
@@ -31,26 +33,25 @@ const returnPage = (id) => ({
 });
 
 export function actionRoutes(app, services) {
-  const page = {
+  const page = (schema) => ({
     config: { access: 'public', perMinute: 600 },
-    schema: { hide: true, params: idParams },
-  };
+    schema: { hide: true, params: idParams, ...schema },
+  });
+  const withKey = { querystring: z.object({ key: z.string().default('') }) };
   const rowOf = async (id) =>
     (await services.db.select().from(payments).where(eq(payments.id, id)))[0];
   keepRawBodies(app);
 
-  app.get(handOverPath(':id'), page, async ({ params: { id } }, reply) => {
-    const payment = await rowOf(id);
-    if (!payment || !actionToOpen(payment, services.clock.now())) {
-      return reply.redirect(returnPath(id), 303);
-    }
-    const { action } = payment;
+  app.get(handOverPath(':id'), page(withKey), async ({ params: { id }, query }, reply) => {
+    const isPayer = isSameSecret(query.key, handOverKey(services.config, id));
+    const action = isPayer && (await rowOf(id))?.action;
+    if (!isOpen(action, services.clock.now())) return reply.redirect(returnPath(id), 303);
     if (action.html) return sendForeignPage(reply, action.html);
     return action.fields ? sendPage(reply, handOverPage(action)) : reply.redirect(action.url, 303);
   });
 
   // Asked before the page is sent, so that the payer does not come back to the step they just finished.
-  app.get(returnPath(':id'), page, async ({ params: { id }, log }, reply) => {
+  app.get(returnPath(':id'), page(), async ({ params: { id }, log }, reply) => {
     const payment = await rowOf(id);
     if (services.gateway && payment?.action) {
       await tryAsking({ ...services, log }, payment, checkCharge);
@@ -59,7 +60,7 @@ export function actionRoutes(app, services) {
   });
 
   // What a provider posts here has been through the payer's browser, so none of it is read.
-  app.post(returnPath(':id'), page, ({ params }, reply) =>
+  app.post(returnPath(':id'), page(), ({ params }, reply) =>
     reply.redirect(returnPath(params.id), 303),
   );
 }

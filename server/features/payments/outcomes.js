@@ -32,12 +32,16 @@ async function decline(services, payment, { reason }, learned) {
   await fail(services, payment, failure, learned);
 }
 
+const actedOn = ({ action }, now) => action && { actedAt: now };
+
 /** Money that the provider has promised for later is not late until then. */
 async function authorize(services, payment, { arrivesAt }, learned) {
   if (payment.status !== 'authorized' && !canGatewayMove(payment, 'authorize')) return;
+  const now = services.clock.now();
   await changePayment(services, payment, {
     ...learned,
-    ...(payment.action && waitingFrom(services.clock.now())),
+    ...actedOn(payment, now),
+    ...(payment.action && waitingFrom(now)),
     ...(arrivesAt && { arrivesAt, waitingSince: arrivesAt }),
     status: 'authorized',
     action: null,
@@ -47,7 +51,8 @@ async function authorize(services, payment, { arrivesAt }, learned) {
 async function settle(services, payment, { arrivesAt }, learned) {
   const now = services.clock.now();
   if (canGatewayMove(payment, 'settle')) {
-    const changes = { ...learned, ...endedAs('settled', payment, now), settledAt: now, arrivesAt };
+    const ended = { ...endedAs('settled', payment, now), ...actedOn(payment, now) };
+    const changes = { ...learned, ...ended, settledAt: now, arrivesAt };
     await changePayment(services, payment, changes, 'paymentSettled');
   } else if (payment.status === 'settled' && arrivesAt) {
     await changePayment(services, payment, { arrivesAt });
@@ -62,12 +67,16 @@ async function takeUpLateCharge(services, payment, outcome, learned) {
   await changePayment(services, payment, changes);
 }
 
+/** A bank takes back only what was paid, so a chargeback is also news of a settlement. */
+const catchUpOnReturn = (services, payment, outcome, learned) =>
+  (outcome.isChargeback ? settle : decline)(services, payment, outcome, learned);
+
 const RECORDERS = {
   initiated: awaitPayer,
   authorized: authorize,
   settled: settle,
   failed: decline,
-  refunded: decline,
+  refunded: catchUpOnReturn,
 };
 
 /**
@@ -80,7 +89,11 @@ export const recordOutcome = (services, id, outcome) =>
     const { status, gatewayRef, card } = outcome;
     const learned = {
       gatewayRef: gatewayRef ?? payment.gatewayRef,
-      ...(card && payment.userId && { cardNetwork: card.network, cardLast4: card.last4 }),
+      ...(card &&
+        payment.userId && {
+          cardNetwork: card.network ?? payment.cardNetwork,
+          cardLast4: card.last4,
+        }),
     };
     const isLate = payment.status === 'failed' && ['authorized', 'settled'].includes(status);
     await (isLate ? takeUpLateCharge : RECORDERS[status])(services, payment, outcome, learned);

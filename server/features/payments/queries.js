@@ -27,9 +27,9 @@ const selectPayments = (db) =>
     .leftJoin(users, eq(users.id, payments.userId))
     .leftJoin(listings, eq(listings.id, payments.listingId));
 
-const present = ({ clock }, payment) => ({
+const present = (services, payment) => ({
   ...payment,
-  action: actionToOpen(payment, clock.now()),
+  action: actionToOpen(services, payment),
   refundReason: payment.refundReason ?? PAYMENT_REVERSALS[payment.reversal] ?? null,
   direction: 'sent',
   listingTitle: summaryOf(payment.listing)?.title ?? null,

@@ -1,5 +1,5 @@
 import { canMove } from '#domain/basics/lifecycle.js';
-import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
+import { PAYMENT_LIFECYCLE, nextRecheck } from '#domain/payments/lifecycle.js';
 import { withDeadline } from '../../plumbing/deadline.js';
 import { conflict } from '../../plumbing/errors.js';
 import { GATEWAY_PATIENCE, refundAnswer, requireGateway } from '../../plumbing/gateway.js';
@@ -84,7 +84,9 @@ export async function returnLateCharge(services, late) {
       await changePayment(services, payment, returnedAt(services.clock.now()));
       await tellOfReturnedCharge(services, payment);
     } else if (status === 'failed') {
-      await changePayment(services, payment, NOT_WAITING);
+      // The success was an old answer. A real one may yet come.
+      const recheckAt = nextRecheck(payment, services.clock.now());
+      await changePayment(services, payment, { ...NOT_WAITING, recheckAt });
     } else if (refund.status === 'refused' || refund.refundRef) {
       const refundRef = refund.status === 'refused' ? null : refund.refundRef;
       await changePayment(services, payment, { refundRef });

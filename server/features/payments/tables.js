@@ -31,6 +31,8 @@ export const payments = pgTable(
     origin: text(),
     /** The page that the payer must open, as the gateway gave it. */
     action: jsonb(),
+    /** When the charge went through, if the payer had such a page to finish first. */
+    actedAt: instant(),
     /** One of `PAYMENT_FAILURES` as its `kind`, beside its values. */
     failure: jsonb(),
     refundReason: text(),
