@@ -104,8 +104,15 @@ test('with motion on, a stepped form and its sheet come to rest and can be used'
   await person.press('Pay again');
   await fillCard(person);
   await person.press('Review');
-  const stepAtRest = '[style*="opacity: 1;"][style*="translateX(0px) scale(1)"]';
-  await person.page.locator(stepAtRest, { hasText: 'Twenty thousand rupees' }).waitFor();
+  const step = person.page.locator('[style*="animation-name"]', {
+    hasText: 'Twenty thousand rupees',
+  });
+  const atRest = await step.evaluate(async (element) => {
+    await Promise.all(element.getAnimations().map(({ finished }) => finished));
+    const { opacity, transform } = getComputedStyle(element);
+    return { opacity, transform };
+  });
+  assert.deepEqual(atRest, { opacity: '1', transform: 'none' });
 
   await person.press('Pay ₹20,300');
   await person.press('Yes, pay again');
