@@ -1,10 +1,17 @@
 // The prices that staff have approved for a listing, oldest first. One that was only typed, or was
 // rejected, never counts, so an owner cannot make up a drop.
+import { isSameBuilding } from './buildings.js';
+import { FACTS } from './facts.js';
 
 const MOST_KEPT = 12;
 
-/** With any of these changed, the old price was for something else. */
-const WHAT_IS_OFFERED = ['purpose', 'type', 'cityId', 'rooms', 'isStudio', 'sharing'];
+const WHAT_IS_OFFERED = ['purpose', 'type', 'rooms', 'isStudio', 'sharing'];
+
+/** If not, the old price was for something else. */
+const isSameOffer = (vouched, listing) =>
+  WHAT_IS_OFFERED.every((name) => (vouched[name] || null) === (listing[name] || null)) &&
+  !FACTS.areaSqft.reverify(vouched.areaSqft, listing.areaSqft) &&
+  isSameBuilding(vouched, listing);
 
 /**
  * The history of a stored listing once the edit that it holds is approved. There is none until the
@@ -12,14 +19,13 @@ const WHAT_IS_OFFERED = ['purpose', 'type', 'cityId', 'rooms', 'isStudio', 'shar
  * @returns {{ price: number, since: string }[] | null}
  */
 export function priceHistoryOnApproval(listing, now) {
-  const { approved, listedAt, price, priceHistory } = listing;
-  const isUnchanged = (name) => (approved[name] || null) === (listing[name] || null);
+  const { vouched, listedAt, price, priceHistory } = listing;
   if (!listedAt) return null;
   const latest = { price, since: now.toISOString() };
-  if (!WHAT_IS_OFFERED.every(isUnchanged)) return [latest];
-  if (isUnchanged('price')) return priceHistory;
+  if (!isSameOffer(vouched, listing)) return [latest];
+  if (price === vouched.price) return priceHistory;
   const [first, ...later] = priceHistory ?? [
-    { price: approved.price, since: listedAt.toISOString() },
+    { price: vouched.price, since: listedAt.toISOString() },
   ];
   return [first, ...[...later, latest].slice(1 - MOST_KEPT)];
 }

@@ -21,6 +21,8 @@ const EVENTS = {
   listingsClosed: ['listings'],
   listingReopened: ['listing'],
   listingDeleted: ['listing'],
+  /** Their owner's account has gone, and with it whatever would amount to an address. */
+  listingsCleared: ['ids'],
 
   agreementCorrected: ['agreement', 'before'],
 

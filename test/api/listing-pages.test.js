@@ -65,6 +65,19 @@ test('a smaller home, or a relisting, is not a drop', async () => {
   assert.equal(await pricesOf(id), undefined);
 });
 
+test('nor is half the area, another building, or a room whose rent is now for one of two', async () => {
+  for (const change of [
+    { areaSqft: 500 },
+    { address: '9 Hill Road', lat: 12.99 },
+    { sharing: 2 },
+  ]) {
+    const id = await server.addListing(owner, { type: 'room', areaSqft: 1000, price: 30_000 });
+    await owner.patch(`/listings/${id}`, change);
+    await approveEdit(id, { price: 18_000 });
+    assert.deepEqual(await pricesOf(id), [18_000], JSON.stringify(change));
+  }
+});
+
 test('the photos to swipe are the approved ones', async () => {
   const id = await server.addListing(owner);
   const { photos } = await pageOf(id);

@@ -56,9 +56,9 @@ test('₹1.25 crore takes ₹25 lakh down and ₹89,973 a month', () => {
 
 test('a long price history keeps its first price and its latest', () => {
   const now = new Date();
-  let listing = { ...FLAT, listedAt: now, priceHistory: null };
+  let listing = { ...FLAT, lat: 12.97, lng: 77.75, listedAt: now, priceHistory: null };
   for (let price = 23_900; price >= 20_000; price -= 100) {
-    const edited = { ...listing, approved: listing, price };
+    const edited = { ...listing, vouched: listing, price };
     listing = { ...edited, priceHistory: priceHistoryOnApproval(edited, now) };
   }
   const prices = listing.priceHistory.map(({ price }) => price);

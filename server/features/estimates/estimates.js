@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, getTableColumns, isNull, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, lt, sql } from 'drizzle-orm';
 import { istDate } from '#domain/basics/time.js';
 import { comparedBy, placeOf } from '#domain/estimates/likeness.js';
 import { marketView } from '#domain/estimates/market.js';
@@ -93,6 +93,13 @@ export async function createEstimate(services, user, input) {
 
 /** @type {import('../accounts/belongings.js').Belongings} */
 export const ownEstimates = { id: estimates.id, of: (userId) => eq(estimates.userId, userId) };
+
+/** The prices of a deleted account's listings still count, but no longer tell where its owner lived. */
+export const forgetWhereabouts = ({ db }, { ids }) =>
+  db
+    .update(comparables)
+    .set({ society: null, societyKey: null, floor: null })
+    .where(inArray(comparables.listingId, ids));
 
 function dropOlder(services, id, instant) {
   const where = lt(instant, comparableSince(services.clock.now()));

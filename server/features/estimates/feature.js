@@ -1,6 +1,6 @@
 import { HOUR } from '#domain/basics/time.js';
 import { societyKeysSweepOf } from '../listings/societies.js';
-import { dropOldPrices, ownEstimates } from './estimates.js';
+import { dropOldPrices, forgetWhereabouts, ownEstimates } from './estimates.js';
 import { estimateRoutes } from './routes.js';
 import { comparables } from './tables.js';
 
@@ -10,5 +10,6 @@ export default {
     { name: 'drop old prices', everyMs: HOUR, run: dropOldPrices },
     societyKeysSweepOf(comparables),
   ],
+  on: { listingsCleared: forgetWhereabouts },
   belongings: [ownEstimates],
 };

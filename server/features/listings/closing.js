@@ -98,6 +98,7 @@ async function clearListings(services, { ids }) {
   await announce(services, 'listingsClosed', {
     listings: owned.filter(({ approved, status }) => approved && status !== 'closed'),
   });
+  await announce(services, 'listingsCleared', { ids });
 }
 
 /** @type {import('../accounts/belongings.js').Belongings} */
