@@ -2,7 +2,7 @@
 import { formatRupees, formatRupeesShort } from '../basics/rupees.js';
 import { pricePerSqft, rentingCosts } from './costs.js';
 import { FACTS, factText } from './facts.js';
-import { isLetByTheRoom } from './kinds.js';
+import { TYPES, isLetByTheRoom, isSizedInBhk } from './kinds.js';
 
 const FOR_WHOM = { women: 'For women', men: 'For men', anyone: 'For anyone' };
 
@@ -44,3 +44,10 @@ export function cardCosts(card, { isBrief } = {}) {
 
 /** Whichever of the parts there are, as one line. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** A compact card's first line. Its end may be cut off, so the type leads unless "BHK" implies it. */
+export function kindAndSize(card) {
+  const { rooms, areaSqft } = cardFacts(card);
+  const type = TYPES[card.type];
+  return isSizedInBhk(card.type) ? dotted(rooms, areaSqft, type) : dotted(type, rooms, areaSqft);
+}

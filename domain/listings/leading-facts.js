@@ -1,5 +1,5 @@
 import { FACTS, KEY_FACTS, factLabel, factText } from './facts.js';
-import { isLetByTheRoom } from './kinds.js';
+import { AREA_KIND_CHOICES, isLetByTheRoom, isSizedInBhk } from './kinds.js';
 
 const MOST_LEADING = 6;
 
@@ -10,6 +10,12 @@ const ASKED_FIRST = [
   ...['bathrooms', 'floor', 'frontageFt', 'seats', 'hasWashroom'],
   ...['furnishing', 'possession', 'availableFrom'],
 ].map((name) => FACTS[name]);
+
+/** "Built-up area" above "1,600 sq ft", since half a page is too narrow for both in one line. */
+const measuredArea = ({ areaKind, ...listing }) => ({
+  label: `${AREA_KIND_CHOICES[areaKind].label} area`,
+  value: factText(FACTS.areaSqft, listing),
+});
 
 /**
  * The facts that a page states: the few that lead it, and the rest in the table's order.
@@ -27,6 +33,10 @@ export function statedFacts(listing, now) {
     icon: fact.icon,
     label: factLabel(fact, listing),
     value: factText(fact, listing, now),
+    ...(fact === FACTS.areaSqft &&
+      listing.areaKind &&
+      isSizedInBhk(listing.type) &&
+      measuredArea(listing)),
   });
   return {
     leading: leading.map(worded),

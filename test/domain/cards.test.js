@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cardCosts, cardFacts } from '#domain/listings/card-wording.js';
+import { cardCosts, cardFacts, kindAndSize } from '#domain/listings/card-wording.js';
 import { rentingCosts } from '#domain/listings/costs.js';
 import { statedFacts } from '#domain/listings/leading-facts.js';
 import { priceHistoryOnApproval } from '#domain/listings/price-history.js';
@@ -44,6 +44,16 @@ test("a plot's rent is its whole monthly total", () => {
     amount: 24_000,
     isExact: true,
   });
+});
+
+test('a compact card says what it is before a narrow screen cuts it off', () => {
+  assert.equal(kindAndSize(PG), 'PG · 12 rooms · 150 sq ft room');
+  assert.equal(kindAndSize(FLAT), '2 BHK · 1,000 sq ft · Apartment');
+});
+
+test('a page names the kind of area above its figure', () => {
+  const [, { label, value }] = statedFacts({ ...FLAT, areaKind: 'built_up' }).leading;
+  assert.deepEqual([label, value], ['Built-up area', '1,000 sq ft']);
 });
 
 test('₹1.25 crore takes ₹25 lakh down and ₹89,973 a month', () => {

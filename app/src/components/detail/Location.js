@@ -67,7 +67,7 @@ export function Location({ listing, isOwn }) {
         status !== 'draft' && (
           <Text color="muted">
             {status === 'live'
-              ? 'The pin is approximate. You see the exact spot and the street address once you contact the owner.'
+              ? 'The pin is approximate. You see the exact spot and the street address once you have the owner’s number.'
               : 'The pin is approximate.'}
           </Text>
         )

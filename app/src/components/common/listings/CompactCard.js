@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { cardCosts, cardFacts, dotted } from '#domain/listings/card-wording.js';
-import { TYPES } from '#domain/listings/kinds.js';
+import { cardCosts, cardFacts, dotted, kindAndSize } from '#domain/listings/card-wording.js';
 import { Bone, Icon, Photo, Skeleton, Text, Touchable, useIsTextLarge } from '../../kit';
 import { Heart } from './Heart';
 import { VERIFIED, useMark } from './marks';
@@ -24,7 +23,7 @@ export const CompactCard = memo(function CompactCard({ listing }) {
   const open = useOpenListing();
   const mark = useMark(listing.id);
   const isTextLarge = useIsTextLarge();
-  const { gender, sharing, rooms, areaSqft, floor, possession } = cardFacts(listing);
+  const { gender, sharing, floor, possession } = cardFacts(listing);
   const terms = dotted(sharing, ...cardCosts(listing, { isBrief: true }), possession);
   const line = { numberOfLines: isTextLarge ? undefined : 1 };
   return (
@@ -39,7 +38,7 @@ export const CompactCard = memo(function CompactCard({ listing }) {
             <Price listing={listing} variant="heading" periodVariant="caption" />
           </View>
           <Text weight="medium" {...line}>
-            {dotted(rooms, areaSqft, TYPES[listing.type])}
+            {kindAndSize(listing)}
           </Text>
           <Text variant="caption" color="muted" {...line}>
             {dotted(listing.locality, gender, floor, listing.society)}
