@@ -1,5 +1,5 @@
 import { addMonths } from '../basics/months.js';
-import { formatDate, istDate } from '../basics/time.js';
+import { addDays, formatDate, istDate } from '../basics/time.js';
 import { isKeptAlone, otherRole, writesForLandlord } from './parties.js';
 import { earliestOf, latestOf } from './schedule.js';
 
@@ -106,10 +106,16 @@ export const canConfirm = ({ role }, entry) =>
     ? entry.disputedBy === role
     : role === 'landlord' && stands(entry) && entry.status === 'recorded');
 
+/** Whoever leaves a dispute this long stands by their entry. It stays marked. */
+const DAYS_TO_ANSWER = 14;
+
+export const isFreshlyDisputed = ({ status, answeredAt, isReversed }, today) =>
+  status === 'disputed' && !isReversed && today < addDays(istDate(answeredAt), DAYS_TO_ANSWER);
+
 /** Whether the other side has said something of an entry that this side has yet to answer. */
 export const awaitsAnswerFrom = (role, entry, today) =>
   entry.status === 'disputed'
-    ? entry.disputedBy !== role && !entry.isReversed
+    ? entry.disputedBy !== role && isFreshlyDisputed(entry, today)
     : role === 'landlord' && entry.status === 'recorded' && stands(entry) && entry.date <= today;
 
 /**

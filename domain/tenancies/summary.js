@@ -2,7 +2,7 @@
 import { addMonths } from '../basics/months.js';
 import { addDays } from '../basics/time.js';
 import { owedFor, totalsOf } from './book.js';
-import { awaitsAnswerFrom, sumOf } from './entries.js';
+import { awaitsAnswerFrom, isFreshlyDisputed, sumOf } from './entries.js';
 import { NO_END, monthOf } from './schedule.js';
 
 const CHART_MONTHS = 6;
@@ -28,7 +28,7 @@ function chartOf(months, today) {
 const isAtRest = ({ endDate, months, entries }, today) =>
   endDate < today &&
   months.every(({ dueDate }) => monthOf(dueDate) < chartMonthsOn(today)[0]) &&
-  entries.every(({ date }) => date <= today);
+  entries.every((entry) => entry.date <= today && !isFreshlyDisputed(entry, today));
 
 /**
  * `toConfirm` and `toAnswer` count the entries and the disputes that wait for the landlord.

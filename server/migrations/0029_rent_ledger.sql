@@ -45,18 +45,21 @@ CREATE INDEX "tenancies_on_offer" ON "tenancies" USING btree ("invitation_expire
 -- When the second party joined was not kept, so they count as having been there from the start.
 UPDATE tenancies SET shared_at = created_at WHERE tenant_id IS NOT NULL AND landlord_id IS NOT NULL;
 --> statement-breakpoint
--- A renewal of a shared book that only one side has is an offer. If it has lapsed, a sweep drops it.
+-- A renewal of a shared book that was never accepted is an offer. If it has lapsed, a sweep drops it.
 UPDATE tenancies renewal SET is_offer = true, remind_at = NULL
 FROM tenancies renewed
 WHERE renewed.id = renewal.renews_id AND renewed.shared_at IS NOT NULL AND renewal.shared_at IS NULL
+  AND renewal.invitation_status IN ('pending', 'declined')
   AND NOT EXISTS (SELECT FROM rent_entries WHERE tenancy_id = renewal.id)
   AND NOT EXISTS (SELECT FROM tenancies later WHERE later.renews_id = renewal.id);
 --> statement-breakpoint
--- One that has been written in is kept as a book of its own, and the deposit stays in the shared one.
+-- Any other that only one side has is kept as a book of its own. The deposit stays in the shared one,
+-- unless it has been settled in the renewal.
 UPDATE tenancies renewal SET renews_id = NULL, deposit = 0
 FROM tenancies renewed
 WHERE renewed.id = renewal.renews_id AND renewed.shared_at IS NOT NULL AND renewal.shared_at IS NULL
-  AND NOT renewal.is_offer;
+  AND NOT renewal.is_offer
+  AND NOT EXISTS (SELECT FROM rent_entries WHERE tenancy_id = renewal.id AND month IS NULL);
 --> statement-breakpoint
 UPDATE tenancies renewed SET deposit_carried = renewal.deposit
 FROM tenancies renewal WHERE renewed.id = renewal.renews_id AND NOT renewal.is_offer;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays, fromIst, istDate } from '#domain/basics/time.js';
+import { DAY, addDays, fromIst, istDate } from '#domain/basics/time.js';
 import { addPayee, addUpiId, tryToPay } from '../support/payments.js';
 import { assertRefused, sortedStatuses, startServer } from '../support/server.js';
 import { addTenancy, firstOfMonth, letHome, payRent, rentFor } from '../support/tenancies.js';
@@ -206,6 +206,8 @@ test('a disputed bill, deduction or correction stays marked, and takes none of t
     toConfirm: 1,
     toAnswer: 1,
   });
+  await server.moveClockBy(14 * DAY);
+  assert.equal((await landlord.get('/me/rent-agenda')).lettings.toAnswer, 0);
   assert.equal((await tenant.post(`${lastEntryPath(billed)}/confirm`)).totals.disputed, 0);
 
   const corrected = await dispute(await landlord.post(`${lastEntryPath(body)}/reverse`));

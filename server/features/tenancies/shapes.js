@@ -51,6 +51,7 @@ const entryShape = z.object({
   status: z.enum(['pending', 'recorded', 'confirmed', 'disputed']),
   disputedBy: roleField.nullable(),
   disputeNote: maybeText,
+  answeredAt: z.date().nullable().describe('When it was last confirmed or disputed'),
   recordedBy: roleField.nullable(),
   reversesId: maybeText,
   isReversed: z.boolean(),

@@ -96,7 +96,7 @@ export function RentAgenda() {
   return (
     <>
       {isUnanswered && <UpiQuestion payment={begun} />}
-      {nextDue && <RentDue rent={nextDue} />}
+      {nextDue && !(isUnanswered && isAsBegun(begun, nextDue)) && <RentDue rent={nextDue} />}
       <Lettings lettings={lettings} />
       {proposals[0] && <ProposalLink proposal={proposals[0]} />}
       {invitations[0] && <InvitationLink invitation={invitations[0]} />}
