@@ -56,7 +56,6 @@ const entryShape = z.object({
   reversesId: maybeText,
   isReversed: z.boolean(),
   createdAt: z.date(),
-  answeredAt: z.date().nullable().describe('When it was last confirmed or disputed'),
 });
 
 export const unconfirmedEntryShape = entryShape
