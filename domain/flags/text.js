@@ -1,3 +1,4 @@
+import { withCrossesInWords } from '../input/crosses.js';
 import { phoneNumbersIn } from '../input/phones-in-text.js';
 import { plainDigits } from '../input/typed-numbers.js';
 import { freeTextsOf, namesOf } from '../listings/facts.js';
@@ -17,7 +18,7 @@ export function suspectPhrases(listing) {
 /** The words in which an owner asks for, or bars, people of a religion, a caste or a diet. */
 export function unfairConditions(listing) {
   const lines = [...freeTextsOf(listing), ...namesOf(listing)].flatMap((text) => text.split('\n'));
-  return [...new Set(lines.map(plain).flatMap(conditionsIn))];
+  return [...new Set(lines.map(withCrossesInWords).map(plain).flatMap(conditionsIn))];
 }
 
 export const flaggedPhrases = (listing) => [

@@ -6,7 +6,7 @@ export const AREA_UNITS = { sqft: 'sq ft', sqyd: 'sq yd', sqm: 'sq m' };
 const SQFT_PER_SQM = 10.7639;
 
 const SQFT_PER_UNIT = [
-  [/^((sqr?|square)?(fts?|feet|foot)|sft|sf|ft2|(वर्ग)?फ\u093c?[ुी]ट)$/, 1],
+  [/^((sqr?|square)?(fts?|feet|foot)|sft|sf|ft2|(वर्ग|स्क्वायर)?फ\u093c?[ुी]ट)$/, 1],
   [/^((sqr?|square)?(yr?ds?|yards?)|syds?|ga[jz]|yd2|(वर्ग)?गज\u093c?)$/, 9],
   [/^((sqr?|square)(m|mts?|mtrs?|met(er|re)s?)|m2|वर्गमीटर)$/, SQFT_PER_SQM],
   [/^cents?$/, 435.6],

@@ -13,6 +13,9 @@ export const LONGEST_AD = 10_000;
 
 const WHATSAPP_BOLD = /(?<![\w*])\*(?=[^\s*])([^*\n]+)\*(?![\w*])/g;
 
+// A locality means nothing in another city, and a price for sale is no rent.
+const DEPENDS_ON = { locality: 'cityId', price: 'purpose' };
+
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 const isBlank = (value) => (value ?? '').length === 0;
 
@@ -65,11 +68,10 @@ export function fillFromAd(text, values, { fills: earlier = {}, overruled = [] }
   const own = withoutFills(values, earlier);
   const answers = answersIn(text, own.cityId);
   const isSpared = (name) => isAnswered(name, own) && !overruled.includes(name);
-  // A locality means nothing in another city.
-  const staysInOwnCity = answers.cityId && isSpared('cityId');
+  const keepsAnother = (name) => answers[name] && answers[name] !== own[name] && isSpared(name);
   const [filled, fills, spared] = [{ ...own }, {}, {}];
   for (const [name, value] of Object.entries(answers)) {
-    if (!isSpared(name) && !(name === 'locality' && staysInOwnCity)) {
+    if (!isSpared(name) && !keepsAnother(DEPENDS_ON[name])) {
       fills[name] = { value, was: own[name] };
       filled[name] = value;
     } else if (!isSame(value, own[name])) spared[name] = value;

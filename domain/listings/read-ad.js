@@ -3,13 +3,14 @@ import { amountsIn } from './ads/amounts.js';
 import { withoutAsides } from './ads/asides.js';
 import { readFeatures } from './ads/features.js';
 import { readKind } from './ads/kind.js';
-import { readMoney, readPurpose } from './ads/money.js';
+import { asPricedBy, readMoney, readPurpose, withoutLeaseSums } from './ads/money.js';
 import { readPlace } from './ads/place.js';
 import { readRecords } from './ads/records.js';
 import { readSize } from './ads/size.js';
+import { isWantedAd } from './ads/wanted.js';
 import { ALL_FACTS, suitedValue } from './facts.js';
 import { PRICE_LIMITS, contradictions, listingProblems } from './input.js';
-import { isOfferedFor } from './kinds.js';
+import { hasRooms, isOfferedFor } from './kinds.js';
 
 /** What is left once each fact has faced the listing's own rules. */
 function accepted(found) {
@@ -28,7 +29,8 @@ function accepted(found) {
 
 /**
  * The listing fields that an ad states, in English, Hinglish or Hindi. A field is left out when the
- * ad is unclear about it, or when it does not suit the type. Time follows the text's length.
+ * ad is unclear about it, or when it does not suit the type. An ad from someone who wants a place
+ * states none. Time follows the text's length.
  * @param {string} text
  * @param {string} cityId Where to look for the locality. If the ad names a place in another city,
  *   the answer has that `cityId`.
@@ -36,18 +38,28 @@ function accepted(found) {
  */
 export function readAd(text, cityId) {
   const records = readRecords(text);
-  const place = readPlace(withoutAsides(termsOf(records.rest)), cityId);
+  const words = termsOf(records.rest);
+  if (isWantedAd(words)) return {};
+  const place = readPlace(withoutAsides(words), cityId);
   const { terms } = place;
   const { facts: kind, offersSeveral } = readKind(terms);
   const { facts: size, exactSqft } = readSize(terms, kind.type);
-  const amounts = amountsIn(terms);
-  const purpose = isOfferedFor(kind.type, 'sale') ? readPurpose(terms, amounts) : 'rent';
+  const amounts = hasRooms(kind.type)
+    ? withoutLeaseSums(terms, amountsIn(terms))
+    : amountsIn(terms);
+  const isShared = !isOfferedFor(kind.type, 'sale');
+  const purpose = isShared ? 'rent' : readPurpose(terms, amounts, kind.type);
   return accepted({
     purpose,
     ...kind,
     ...place.facts,
     ...size,
-    ...readMoney(amounts, { purpose, limits: PRICE_LIMITS, offersSeveral, exactSqft }),
+    ...readMoney(asPricedBy(isShared || !kind.type, amounts), {
+      purpose,
+      limits: PRICE_LIMITS,
+      offersSeveral,
+      exactSqft,
+    }),
     ...readFeatures(terms),
     ...records.facts,
   });

@@ -19,6 +19,8 @@ const NUMERALS = new Map(
   ].flatMap((words, index) => words.map((word) => [word, String(index + 1)])),
 );
 
+// An apostrophe, or a stop between initials: "C.H.S." is one word.
+const UNSPOKEN = /['’]|(?<=\b[a-z])\.(?=[a-z]\b)/gi;
 const PLURAL = /(?<=.{3})[sz]$/;
 // Ashirwad is also Ashirwada, and Town is Towne.
 const LAST_VOWEL = /(?<=\D{4})[ae]$/;
@@ -32,7 +34,8 @@ const evened = (letters) =>
     .replace(/ee|y/g, 'i')
     .replace(/oo/g, 'u')
     .replace(/w/g, 'v')
-    .replace(/z/g, 's')
+    .replace(/z|c(?=[ei])/g, 's')
+    .replace(/x/g, 'ks')
     .replace(/ph/g, 'f')
     .replace(/(?<=[bdgkst])h/g, '')
     .replace(/(\D)\1+/g, '$1');
@@ -45,7 +48,7 @@ const evened = (letters) =>
  * @returns {string | null} Null for no name.
  */
 export function societyKey(name) {
-  const words = wordsOf((name ?? '').replace(/['’]/g, '')).map(spelledOut);
+  const words = wordsOf((name ?? '').replace(UNSPOKEN, '')).map(spelledOut);
   if (NO_NAME.test(words.join(''))) return null;
   const telling = words.filter((word) => !FILLER.test(word));
   const spelt = (telling.length > 0 ? telling : words).map(

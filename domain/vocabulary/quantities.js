@@ -9,6 +9,8 @@ import { readArea, sqftPerUnit } from '../input/areas.js';
 const NO_TERM = { written: '', is: {} };
 const MOST_WORDS_IN_A_UNIT = 2;
 const LARGEST_IN_A_LIST = 12;
+const MOST_MONTHS = 120;
+const SMALLEST_RENT = 3000;
 
 /** Whether two figures could be the ends of a range. */
 export const isRange = (low, high) => low < high && high <= 4 * low;
@@ -35,14 +37,19 @@ function areaUnit(term, first) {
 
 function rate(term) {
   if (term(0).is.perSquareFoot) return [{ perSqft: 1 }, 1];
-  const unit = term(0).is.per && areaUnit(term, 1);
+  // "25000/- gaj" and "25000 रुपये गज" leave the "per" unsaid.
+  const endsAmount = term(0).is.currency && term(1).is.ordinal === undefined;
+  const unit = (term(0).is.per || endsAmount) && areaUnit(term, 1);
   return unit && [{ perSqft: unit.factor }, 1 + unit.size];
 }
 
-/** "Sector 37C", "Phase - 2". */
+/** "Sector 37C", "Phase - 2", but not "U block 13500". */
 function partOfName(term) {
   const step = term(1).is.colon ? 2 : 1;
-  const isNamed = term(0).is.numbered && /^\d/.test(term(step).written);
+  const isNamed =
+    term(0).is.numbered &&
+    /^\d/.test(term(step).written) &&
+    !(term(step).is.number >= SMALLEST_RENT);
   const hasLetter = term(step + 1).isJoined && /^[a-d]$/i.test(term(step + 1).written);
   return isNamed && [{ unknown: true, part: true }, step + (hasLetter ? 2 : 1)];
 }
@@ -89,17 +96,20 @@ function quantity(term) {
   if (term(0).is.ordinal > 0) return [term(0).is, 1];
   if (number === undefined) return undefined;
   if (ordinalEnding) return [{ ordinal: number }, 2];
+  // "6500 महीना" is by the month.
+  if (counted === 'months' && number > MOST_MONTHS) return undefined;
   if (counted) return [{ [counted]: number, amenity: number > 0 ? amenity : undefined }, 2];
   return area(term) ?? amount(term);
 }
 
 /** "More than 3", "ground and first", "1, 2 & 3 bhk", "2/3 sharing", "180-206 sq yd". */
-function isOneOfSeveral(before, { ordinal, bhk, bedrooms }, figure) {
+function isOneOfSeveral(before, { ordinal, bhk, bedrooms, sharing }, figure) {
   const [earlier, link] = [before.at(-2)?.is ?? {}, before.at(-1)?.is ?? {}];
   if (link.inexact || (link.currency && earlier.inexact)) return true;
   const isListed = link.or || link.and || link.comma || link.plus;
   if (ordinal !== undefined) return isListed && earlier.ordinal !== undefined;
-  if (earlier.number <= LARGEST_IN_A_LIST && ((bhk ?? bedrooms) ? isListed : link.or)) return true;
+  if (earlier.number <= LARGEST_IN_A_LIST && ((bhk ?? bedrooms ?? sharing) ? isListed : link.or))
+    return true;
   return (link.to || link.or) && isRange(earlier.number, figure);
 }
 

@@ -1,5 +1,6 @@
 // The words that people use of property, in English, Hinglish and Hindi. To teach the app another,
 // add it to a list in words/.
+import { slipsFromPrefix } from '../localities/edit-distance.js';
 import { GRAMMAR } from './words/grammar.js';
 import { MONEY } from './words/money.js';
 import { PLACES } from './words/places.js';
@@ -68,4 +69,25 @@ export function sensesOf(key) {
   const { byKey } = vocabulary();
   const mayBePlural = key.length >= SHORTEST_PLURAL && key.endsWith('s');
   return byKey.get(key) ?? (mayBePlural ? byKey.get(key.slice(0, -1)) : undefined);
+}
+
+// Unread, one of these would let a deposit pass for the rent. No other word is one slip from them.
+const OFTEN_MISTYPED = [
+  'deposit',
+  'security',
+  'maintenance',
+  'furnished',
+  'unfurnished',
+  'apartment',
+];
+
+/** The word that was meant by one with a slip in it, such as "secuirty", or else the word itself. */
+export function respelt(written) {
+  const typed = written.toLowerCase();
+  const isMeant = (word) =>
+    word[0] === typed[0] &&
+    Math.abs(word.length - typed.length) <= 1 &&
+    Math.max(slipsFromPrefix(typed, word, 1), slipsFromPrefix(word, typed, 1)) <= 1;
+  const meant = OFTEN_MISTYPED.find(isMeant);
+  return meant && !sensesOf(typed) ? meant : written;
 }

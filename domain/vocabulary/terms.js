@@ -1,6 +1,7 @@
+import { withCrossesInWords } from '../input/crosses.js';
 import { plainDigits, splitQuantity } from '../input/typed-numbers.js';
 import { withQuantities } from './quantities.js';
-import { keyOf, opensPhrase, sensesOf } from './senses.js';
+import { keyOf, opensPhrase, respelt, sensesOf } from './senses.js';
 
 /**
  * A word, a phrase of the vocabulary, a quantity or a mark.
@@ -19,16 +20,20 @@ const PIECE = new RegExp(`${NUMBER}|${WORD}|${MARK}`, 'gu');
 const PICTURE = /[\u2022\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]/g;
 const HYPHEN_IN_WORD = /(?<=[\p{L}\p{M}])[-_](?=\p{L})|(?<=\d)-(?=\p{L}{2})/gu;
 const INITIAL = /^[a-z]$/i;
+const SIDE_OF_TOWN = /\((e|w|east|west)\)/gi;
+const WHOLE_WORD = /^\p{L}[\p{L}\p{M}]/u;
 
 // Emoji and bullets head the lines of an ad, even when it comes as one line.
 const tidied = (text) =>
   text
+    .replace(/.+/g, withCrossesInWords)
     .replace(PICTURE, '\n')
     .split('\n')
     .map(plainDigits)
     .filter(Boolean)
     .join('\n')
     .replace(/\(s\)/g, 's')
+    .replace(SIDE_OF_TOWN, ' $1 ')
     .replace(HYPHEN_IN_WORD, ' ');
 
 function piecesOf(text) {
@@ -42,7 +47,8 @@ function piecesOf(text) {
       (sensesOf(last.key)?.abbreviation || (INITIAL.test(last.key) && !last.followsFigure));
     const followsFigure = /^\d/.test(last?.key ?? '');
     if (!isShortened) {
-      pieces.push({ written, key: keyOf(written), isJoined: index === end, followsFigure });
+      const word = respelt(written);
+      pieces.push({ written: word, key: keyOf(word), isJoined: index === end, followsFigure });
     }
     end = isShortened ? -1 : index + written.length;
   }
@@ -63,7 +69,9 @@ function termAt(pieces, start) {
   for (let next = start + 1; next < pieces.length && opensPhrase(phraseKey); next += 1) {
     phrase += ` ${pieces[next].written}`;
     phraseKey = keyOf(phrase);
-    const is = sensesOf(phraseKey);
+    // The "no" of "floor no 4" is a number, and that of "4th floor no lift" a denial.
+    const denies = pieces[next].key === 'no' && WHOLE_WORD.test(pieces[next + 1]?.written ?? '');
+    const is = !denies && sensesOf(phraseKey);
     if (is) longest = { size: next + 1 - start, written: phrase, is };
   }
   return { size: longest.size, term: { written: longest.written, is: longest.is, isJoined } };

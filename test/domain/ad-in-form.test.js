@@ -51,6 +51,11 @@ test('another ad replaces the first one’s answers, but not the owner’s corre
   });
 });
 
+test('a price for sale does not become the rent of what the owner is letting', () => {
+  const { values, spared } = fillFromAd('Flat for sale, 60 lakh', formWith({ type: 'apartment' }));
+  assert.deepEqual([values.price, Object.keys(spared)], ['', ['purpose', 'price']]);
+});
+
 test('a pin is never left on a place that an ad has replaced', () => {
   const first = fillFromAd(AD, NEW);
   const pinned = { ...first.values, lat: 18.6, lng: 73.76 };

@@ -40,6 +40,18 @@ const CONDITIONS = linesOf(`
   Veg meals included, Hindu girls only
   Meals served. Non veg food not allowed in rooms
   Non veg khana mana hai
+  Non veg ❌
+  🚫 Muslims
+  Non-veg allowed: No
+  Religion: Hindu
+  only vegetrians
+  Brahmins preffered
+  no nonveg no alcohol
+  No smoking, drinking or non veg
+  Muslim ko nahi denge
+  only for muslim community
+  Non veg khane wale na aaye
+  Vegetarian female flatmate needed
 `);
 
 const HONEST = linesOf(`
@@ -63,6 +75,10 @@ const HONEST = linesOf(`
   Jain food available on request
   Veg restaurants close by
   Non-veg allowed
+  Non veg ✅ Smoking ❌
+  Non-veg: no problem
+  No smoking, non veg allowed
+  Jain community hall nearby
   No restriction on non-veg
   No restrictions for non vegetarians
   Veg or non-veg families welcome

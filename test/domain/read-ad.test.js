@@ -229,6 +229,9 @@ readsEach('reads the kind and the rooms', [
   ],
   ['Plot on 12 mtr road', { roadWidthFt: 39.4 }],
   ['Room for rent', { type: 'room' }],
+  ['kamra khali hai', { type: 'room' }],
+  ['Replacement needed in 4bhk flat', { type: 'shared_flat' }],
+  ['3 bhk independent building', { type: 'house' }],
   ['2.5 BHK', { rooms: 2 }],
   ['Sector 45, 3 bhk', { rooms: 3, locality: 'Sector 45' }, 'gurgaon'],
   ['3 bed 2 bath villa', { type: 'house', rooms: 3, bathrooms: 2 }],
@@ -266,7 +269,71 @@ readsEach('does not credit a home with what it lacks, or what is only nearby', [
   ['PG for ladies, boys not allowed, no lunch', { gender: 'women', meals: EMPTY }],
 ]);
 
+readsEach('takes a cross, and a "no" after any word, for a denial', [
+  ['1bhk\n• Lift ❌\n• Parking ✅\n• Bachelors ❌', { amenities: ['parking'], welcomes: EMPTY }],
+  ['1bhk\n❌ Lift ✅ Parking', { amenities: ['parking'] }],
+  ['1bhk Lift ❌ Parking ✅', { amenities: ['parking'] }],
+  ['1bhk ✅ Gym ✅ Lift ❌ Parking, call me', { amenities: ['gym'] }],
+  ['1bhk 4th floor no lift', { floor: 4, amenities: EMPTY }],
+  ['Flat no parking, floor no 4', { type: 'apartment', floor: 4, amenities: EMPTY }],
+  ['2bhk, bachelor allowed nahi hai', { welcomes: EMPTY }],
+  ['2bhk. Bachelors allowed: No', { welcomes: EMPTY }],
+  ['2bhk, not suitable for bachelors', { welcomes: EMPTY }],
+  [
+    '2bhk for sale, not fully furnished, not ready to move',
+    { furnishing: EMPTY, possession: EMPTY },
+  ],
+  ['Site for sale, BBMP approval pending', { approvedBy: EMPTY }],
+]);
+
+readsEach('picks the offer’s own figure from among several', [
+  ['Flatmate needed. Total rent 60k, your share 20k', { price: 20_000 }],
+  ['Flatmate needed. Total rent 60k', { price: EMPTY }],
+  ['Roommate for 2bhk, rent 30k, 15k each, deposit 20k', { price: 15_000, deposit: 20_000 }],
+  ['2bhk, total rent 30k', { price: 30_000 }],
+  ['3bhk for bachelors, 15000 per head', { price: EMPTY }],
+  ['Office, 40 workstations, 4500 per seat', { price: EMPTY }],
+  ['Flat for sale, 1000 sft, 6200 per sft + amenities 5 lakhs', { price: 6_200_000 }],
+  ['House for lease, 2bhk, 4.5 lakhs', { purpose: 'rent', price: EMPTY }],
+  ['Office for lease, 1.5 lakhs', { price: 150_000 }],
+  ['2bhk for rent, secuirty 52k', { price: EMPTY, deposit: 52_000 }],
+  ['100 गज प्लॉट, रेट 25000 रुपये गज', { purpose: 'sale', price: 2_500_000 }],
+  ['पीजी ₹6,500 महीना', { price: 6500 }],
+  ['1RK U block 13500/-', { price: 13_500 }],
+  ['3bhk floor 75-80 lakh', { floor: EMPTY, price: EMPTY }],
+  ['2bhk, owner stays in ground floor', { floor: EMPTY }],
+  ['2bhk flat, UDS 420 sqft', { areaSqft: EMPTY }],
+  ['Hostel, 1,2,3 sharing', { sharing: EMPTY }],
+  ['Flatmate needed, cook comes for lunch and dinner', { meals: EMPTY }],
+]);
+
+test('reads nothing from someone who wants a place, and all from an owner who wants a tenant', () => {
+  const isRead = (ad) => Object.keys(readAd(ad, 'pune')).length > 0;
+  const wanted = [
+    'Looking for 2bhk in Baner, budget 35k',
+    'Hi all, I am looking for a room in a shared flat',
+    'I want to buy 100-150 gaj plot, 40 lakh',
+    'Requirement: 2/3 BHK',
+    '1 bhk required urgently 15k',
+    'मुझे 1 BHK किराये पर चाहिए',
+    'makan kharidna hai 20 lakh tak',
+    'Anyone know a good PG?',
+  ];
+  const offered = [
+    'Looking for a 2bhk in Baner? This one is 30k',
+    'Ideal for those looking for a 2bhk',
+    'Looking for tenants for my 2bhk',
+    'Looking for a flatmate',
+    'Looking for a house in Baner. Look no further',
+    'Tenant required for 2bhk',
+    '2bhk, needed family',
+    'kisi ko 2bhk chahiye to call kare',
+  ];
+  assert.deepEqual([...wanted, ...offered].filter(isRead), offered);
+});
+
 readsEach('finds the place', [
+  ['2bhk Borivali (W)', { locality: 'Borivali West' }, 'mumbai'],
   ['2bhk Baner near Balewadi', { locality: 'Baner' }],
   ['4bhk in dlf new town heights sector 91', { locality: 'Sector 91' }, 'gurgaon'],
   ['2bhk sector 82a', { locality: 'Sector 82A' }, 'gurgaon'],

@@ -9,6 +9,7 @@ import { isRange } from '../../vocabulary/quantities.js';
  * @property {number | null} [months] In place of rupees: "2 months' deposit".
  * @property {string} [charge] A value of the vocabulary's `charge`, or `stay`.
  * @property {'month' | 'other'} [period]
+ * @property {'each' | 'all'} [payer]
  * @property {number} [perSqft] It is a rate for this many square feet.
  * @property {boolean} isMoney It has a currency or a unit, so it is no mere number.
  */
@@ -28,7 +29,7 @@ function skipping(terms, start, isPassed) {
 }
 
 const endOfAmount = (terms, at) =>
-  skipping(terms, at + 1, (is) => is.currency || is.only || is.period || is.perSqft);
+  skipping(terms, at + 1, (is) => is.currency || is.only || is.period || is.payer || is.perSqft);
 
 function isAmountAt(terms, at) {
   const { rupees, months, number, nothing } = sensesAt(terms, at);
@@ -113,13 +114,27 @@ function isInRange(terms, at) {
   );
 }
 
-function amountAt(terms, at, charge) {
+/** "6200 per sft + amenities 5 lakh": whatever is added to an amount is not the price. */
+function isAddedOn(terms, at) {
+  const lead = terms.slice(Math.max(0, at - LONGEST_TAIL), at);
+  const plus = lead.findLastIndex(({ is }) => is.plus || is.comma || is.stop);
+  const { rupees, number, currency, period, perSqft } = sensesAt(
+    terms,
+    at - lead.length + plus - 1,
+  );
+  const followsAmount = rupees || currency || period || perSqft || number >= SMALLEST_BARE_AMOUNT;
+  return Boolean(lead[plus]?.is.plus && followsAmount);
+}
+
+function amountAt(terms, at, label) {
+  const unlabelled = isAddedOn(terms, at) ? 'other' : undefined;
   const { rupees, number = 0, months, unsure } = terms[at].is;
   const tail = terms.slice(at + 1, endOfAmount(terms, at)).map(({ is }) => is);
   const sure = (value) => (unsure || isInRange(terms, at) ? null : value);
   return {
     ...(months === undefined ? { rupees: sure(rupees ?? number) } : { months: sure(months) }),
-    charge,
+    charge: label === undefined ? unlabelled : chargeAt(terms, label),
+    payer: terms[label]?.is.payer ?? tail.find(({ payer }) => payer)?.payer,
     period: tail.find(({ period }) => period)?.period,
     perSqft: tail.find(({ perSqft }) => perSqft)?.perSqft,
     isMoney: Boolean(
@@ -141,6 +156,6 @@ export function amountsIn(terms) {
     if (!isAmountAt(terms, at)) return [];
     const label = labelOf(terms, at, taken);
     taken.add(label);
-    return amountAt(terms, at, label === undefined ? undefined : chargeAt(terms, label));
+    return amountAt(terms, at, label);
   });
 }

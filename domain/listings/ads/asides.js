@@ -20,7 +20,17 @@ const ENDS_ASIDE = [
   'no',
 ];
 const ENDS_NAME = [...ENDS_ASIDE, 'inAfter', 'colon'];
-const DENIABLE = ['amenity', 'household', 'gender', 'meal', 'corner', 'ownBathroom', 'approved'];
+const DENIABLE = [
+  'amenity',
+  'household',
+  'gender',
+  'meal',
+  'corner',
+  'ownBathroom',
+  'approved',
+  'furnishing',
+  'possession',
+];
 
 /** The positions from `start`, in a direction, for as long as their terms pass a test. */
 function stretch(terms, start, step, most, goesOn) {
@@ -51,7 +61,8 @@ function deniedAround(terms, at) {
   const { is } = terms[at];
   if (!is.no && !is.absent) return [];
   const joinsList = (term, position) =>
-    has(term, ['or', 'and']) || (Math.abs(position - at) === 1 && has(term, ['filler', 'colon']));
+    has(term, ['or', 'and', 'allowed']) ||
+    (Math.abs(position - at) === 1 && has(term, ['filler', 'colon']));
   const next = terms[at + 1];
   const isAnswer = !next || has(next, ['stop', 'comma', 'colon']);
   const isLabelled =

@@ -26,9 +26,12 @@ const TOTAL_FLOORS = [
 
 function floorsIn(terms) {
   const labelled = find(terms, 'floor colon? [number] !floor|unknown');
+  const startsRange = find(terms, 'floor [number] to rupees').length > 0;
+  const owners = find(terms, 'ownerLives in|from? filler? [floorNumber|ordinal]');
+  const named = find(terms, ...FLOOR).filter((floor) => !owners.includes(floor));
   const aboveGround = find(terms, 'groundPlus [number|floors]');
   return {
-    floor: agreed(find(terms, ...FLOOR), labelled),
+    floor: agreed(named, startsRange ? [] : labelled),
     totalFloors: agreed(aboveGround, find(terms, ...TOTAL_FLOORS)),
   };
 }
@@ -39,6 +42,7 @@ function genderIn(terms) {
 }
 
 function mealsIn(terms) {
+  if (stated(terms, '[mealsApart]')) return [];
   const meals = affirmed(terms, 'meal');
   return meals.includes('all') ? ALL_MEALS : meals;
 }

@@ -19,7 +19,7 @@ const offersRoom = (terms) =>
   find(terms, '[oneRoom]').length > 0 ||
   find(
     terms,
-    '[type] filler? purpose|gender|household|charge',
+    '[type] filler? purpose|gender|household|charge|vacant',
     '[type] in',
     'furnishing [type]',
   ).includes('room');

@@ -24,8 +24,29 @@ const depositsIn = (amounts) =>
 const looksLikePrice = ({ rupees, isMoney, period }) =>
   isMoney || period || (rupees >= SMALLEST_UNMARKED_PRICE && rupees % 100 === 0);
 
+/** In the south a home "for lease" takes a few lakh, returned at the end, in place of any rent. */
+export function withoutLeaseSums(terms, amounts) {
+  const isLease =
+    find(terms, '[lease]').length > 0 && terms.every(({ is }) => !is.purpose || is.lease);
+  const isLump = ({ rupees, charge, period }) => rupees >= LAKH && !charge && !period;
+  return isLease ? amounts.filter((amount) => !isLump(amount)) : amounts;
+}
+
+/**
+ * Those that the offer is priced by. A bed's rent is each person's, and a whole flat's is not.
+ * @param {Amount[]} amounts
+ */
+export function asPricedBy(isShared, amounts) {
+  if (!isShared) return amounts.filter(({ payer }) => payer !== 'each');
+  const purposeOf = ({ charge }) => charge ?? 'rent';
+  const split = new Set(amounts.filter(({ payer }) => payer === 'each').map(purposeOf));
+  return amounts.filter(({ payer, ...amount }) =>
+    payer ? payer === 'each' : !split.has(purposeOf(amount)),
+  );
+}
+
 /** @param {Amount[]} amounts */
-export function readPurpose(terms, amounts) {
+export function readPurpose(terms, amounts, type) {
   const sums = amounts.filter(isSum);
   const asked = charged(sums, 'price', undefined).filter(
     (sum) => sum.rupees && looksLikePrice(sum),
@@ -37,6 +58,9 @@ export function readPurpose(terms, amounts) {
   const weakHints = [
     ...depositsIn(amounts).map(() => 'rent'),
     ...find(terms, '[ownership]').map(() => 'sale'),
+    ...amounts
+      .filter(({ perSqft, charge }) => perSqft && (charge === 'rent' || type === 'plot'))
+      .map(({ charge, period }) => (charge === 'rent' || period ? 'rent' : 'sale')),
   ];
   return agreed(said) ?? agreed(hints, said, weakHints);
 }

@@ -28,7 +28,7 @@ function areasIn(terms) {
     if (!labelsNext) taken.add(kind);
     // A clubhouse's feet are not the property's.
     const isOfSomethingElse = !kind && noun?.is.amenity && !noun.is.balconies;
-    if (isOfSomethingElse) return [];
+    if (isOfSomethingElse || (label?.is.otherArea && !lead.at(-1).is.comma)) return [];
     const isPlot = noun?.is.type === 'plot';
     return {
       sqft: is.unsure ? null : sqft,

@@ -44,7 +44,7 @@ export const GRAMMAR = {
   },
   ordinalEnding: 'st, nd, rd, th, वीं, वी, वें, वां',
   // The number after one of these is not the whole figure.
-  inexact: `more than, less than, upto, above, starting, starting from, starts from, starting at,
+  inexact: `more than, less than, under, below, upto, above, starting, starting from, starts from, starting at,
     ranges from, ranging from, sadhe, saade, sawa, paune, साढ़े, सवा, पौने`,
   // A full stop after one of these ends no sentence.
   abbreviation: `rs, sq, sqr, ft, yd, yds, approx, appx, adv, dep, maint, incl, excl, sec, sector, ph,
@@ -64,10 +64,21 @@ export const GRAMMAR = {
   with: 'with, having, has',
   from: 'from, frm, wef, by, on',
   only: 'only, strictly, sirf, keval, केवल, सिर्फ',
-  no: 'no, non, not, not for, without, zero, bina, बिना',
+  no: 'no, non, not, not for, not suitable for, except, without, zero, bina, बिना',
   // These follow what they deny.
   absent: `not available, not allowed, not provided, not included, not there, not permitted,
-    not preferred, na, n/a, excuse, please excuse, nahi, nahin, nhi, नहीं, नही, mana, मना`,
+    not preferred, not working, pending, awaited, na, n/a, excuse, please excuse, nahi, nahin, nhi, नहीं, नही, mana, मना`,
+  allowed: 'allowed, allow, permitted, अलाउड',
+  // What someone is after follows one of `wants`, and comes before one of `wanted`.
+  wants: `looking for, searching for, in search of, need, needed, want, wanted, require, required,
+    requirement, requirement of, want to buy, looking to buy`,
+  wanted: `needed, wanted, required, chahiye, chaiye, chahie, kharidna hai, lena hai, ho to batao,
+    ho to bataye, चाहिए, चाहिये, खरीदना है, लेना है`,
+  pitch: 'look no further, search ends',
+  asksAround: 'anyone know, anybody know, can anyone suggest, please suggest',
+  // "चाहिए तो call करें" is an owner's.
+  then: 'to, toh, ho, तो, हो',
+  speaker: 'i, we, am, are, i am, i m, we are, hi, hello, urgent, urgently',
   filler: `is, are, was, be, will, would, it, its, this, that, the, a, an, as, for, just, we, i, my,
     our, your, you, all, also, very, around, about, approx, appx, approximately, towards, total,
     available, avl, @, hai, h, ka, ki, ke, ke liye, है, हैं, का, की, के, के लिए, उपलब्ध`,

@@ -9,9 +9,11 @@ export const MONEY = {
     sale: `for sale, on sale, for resale, resale, sale, sell, selling, for sell, bikau, bikaau,
       bechna, बिकाऊ, बेचना, बिक्री`,
   },
+  lease: 'lease, for lease, on lease',
   // What an amount beside the word is for.
   charge: {
-    rent: 'rent, rental, kiraya, kiraaya, bhada, किराया, भाड़ा, रेंट',
+    rent: `rent, rental, rnt, total rent, your share, rent per head, rent per person, per head rent,
+      kiraya, kiraaya, bhada, किराया, भाड़ा, रेंट`,
     price: `price, priced, cost, rate, demand, demanding, asking, expected, expecting, keemat, kimat,
       daam, कीमत, दाम, मूल्य, रेट, डिमांड`,
     deposit: `deposit, deposite, dep, depo, security, security deposit, security amount, sd, advance,
@@ -23,14 +25,21 @@ export const MONEY = {
       water charge, parking charge, food charge, dues, loan, emi, down payment, installment,
       discount, saving, worth, spent, rental income, income, current rent, current rental,
       rent coming, rental value, rented, circle rate, market rate, market price, registration,
-      stamp duty, painting, setup cost, pin, pincode, onwards, bijli, बिजली`,
+      stamp duty, book with, book at, bought, purchased, amenities charge, maid, painting, setup cost, pin, pincode, onwards, bijli, बिजली, डाउन पेमेंट, बुकिंग, लोन`,
   },
   currency: '₹, rs, inr, rupee, rupay, rupaye, /-, /=, रु, रुपये, रुपए, रुपया',
   period: {
     month: `per month, / month, a month, monthly, pm, p m, / m, / mo, per mth, per mnth, per head,
-      per person, per bed, / head, / person, / bed, प्रति माह, प्रति महीना, मासिक, / माह`,
+      per person, per bed, / head, / person, / bed, mahina, महीना, प्रति माह, प्रति महीना, मासिक,
+      / माह`,
     other: `per year, / year, yearly, annual, annually, per annum, pa, quarterly, per quarter,
-      per day, / day, per night, per unit, / unit, सालाना`,
+      per day, / day, per night, per unit, / unit, per seat, / seat, per desk, सालाना`,
+  },
+  // Who pays an amount, where several share a home.
+  payer: {
+    each: `per head, per person, per bed, per cot, / head, / person, / bed, each, your share,
+      rent per head, rent per person, per head rent`,
+    all: 'total rent',
   },
   perSquareFoot: 'psf, psft',
   nothing: 'nil, nill, none, zero',

@@ -1,17 +1,20 @@
 // The values here are those of the table of facts.
 
+const FLATMATE = `flatmate, roommate, roomie, room partner, replacement needed, replacement required,
+  need replacement, looking for replacement, looking for a replacement, रूममेट, रूम पार्टनर`;
+
 /** @type {import('../senses.js').Words} */
 export const PROPERTY = {
   type: {
     apartment: `flat, apartment, appartment, apt, penthouse, builder floor, independent floor,
       फ्लैट, फ्लेट, अपार्टमेंट`,
-    house: `house, independent house, villa, bungalow, kothi, row house, makan, makaan, मकान, कोठी,
+    house: `house, independent house, independent building, villa, bungalow, kothi, row house, makan, makaan, मकान, कोठी,
       बंगला, विला`,
     room: 'room, single room, private room, kamra, कमरा, रूम',
-    pg: 'pg, p g, paying guest, hostel, co living, पीजी, हॉस्टल',
-    shared_flat: 'shared flat, sharing flat, flat share, flat sharing, flatmate, roommate',
+    pg: 'pg, p g, paying guest, hostel, co living, cot basis, पीजी, हॉस्टल',
+    shared_flat: `shared flat, sharing flat, flat share, flat sharing, ${FLATMATE}`,
     plot: 'plot, site, land, zameen, jameen, प्लॉट, प्लाट, ज़मीन',
-    shop: 'shop, showroom, retail space, dukan, dukaan, दुकान, शोरूम',
+    shop: 'shop, showroom, retail space, shutter, dukan, dukaan, दुकान, शोरूम',
     office: 'office, office space, daftar, ऑफिस, आफिस, दफ्तर, कार्यालय',
   },
   // A number before one of these counts it, as does one after a colon.
@@ -39,21 +42,25 @@ export const PROPERTY = {
     2: 'double sharing, twin sharing, double occupancy, double seater, डबल शेयरिंग',
     3: 'triple sharing, triple occupancy, triple seater, ट्रिपल शेयरिंग',
   },
+  flatmate: FLATMATE,
+  vacant: 'vacant, khali, खाली',
   oneRoom: 'single room, private room',
   studio: 'studio, स्टूडियो',
   floor:
     'floor, flor, flr, level, floor no, manzil, manjil, mala, maala, मंज़िल, फ्लोर, तल, माला, माले',
   floorNumber: { 0: 'ground floor, gr floor, gf, bhutal, भूतल, ग्राउंड फ्लोर' },
+  ownerLives: 'owner stays, owner staying, owner lives, owner living, owner resides',
   groundPlus: 'g +, ground +',
   areaKind: {
-    carpet: 'carpet, carpet area, carpet usable area, कारपेट, कारपेट एरिया',
+    carpet: 'carpet, carpet area, carpet usable area, rera carpet, कारपेट, कारपेट एरिया',
     built_up: 'built up, built up area, build up area, bua, covered area',
     super: 'super area, super built up, super built up area, sba, sbua, सुपर एरिया',
     plot: 'plot area, plot size, land area, site area',
   },
+  otherArea: 'uds, undivided share, terrace area',
   areaLabel: 'area, size, एरिया, क्षेत्रफल, साइज़',
   furnishing: {
-    unfurnished: 'unfurnished, non furnished, not furnished, bare shell, अनफर्निश्ड',
+    unfurnished: 'unfurnished, unfurnish, non furnished, not furnished, bare shell, अनफर्निश्ड',
     semi: `semi furnished, semi furnish, semi furn, partly furnished, partially furnished,
       demi furnished, sami furnished, semmi furnished, half furnished, सेमी फर्निश्ड`,
     full: 'furnished, fully furnished, full furnished, fully furnish, full furnish, फर्निश्ड',
@@ -110,16 +117,18 @@ export const PROPERTY = {
     all: `3 meals, three meals, all meals, 3 times food, 3 time food, three times food, 3 time khana,
       तीनों समय खाना, तीन टाइम खाना`,
   },
+  // These meals are not in the rent.
+  mealsApart: 'cook, tiffin, food extra, meals extra, lunch extra, dinner extra, food optional',
   gate: {
     any: 'gate, गेट',
     closing:
-      'gate time, gate timing, gate close, gate closing, gate closing time, curfew, gate band',
+      'gate time, gate timing, gate close, gate closing, gate closing time, curfew, gate band, entry till',
   },
   clock: { am: 'am, a m', pm: 'pm, p m', hour: 'baje, बजे' },
   ownBathroom: `attached bathroom, attached bath, attached washroom, attached toilet, attach bathroom,
     private bathroom, अटैच बाथरूम`,
-  sharedBathroom:
-    'common bathroom, common washroom, common toilet, shared bathroom, shared washroom',
+  sharedBathroom: `common bathroom, common washroom, common toilet, shared bathroom, shared washroom,
+    bathroom common, washroom common, toilet common`,
 
   possession: {
     ready: 'ready to move, ready possession, immediate possession, rtm, रेडी टू मूव',

@@ -26,6 +26,7 @@ const REPEATED = [
   'gate 1:',
   '24 x ',
   '🏠',
+  'lift ❌ ',
 ];
 
 const random = createRandom('ads');
