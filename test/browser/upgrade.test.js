@@ -85,3 +85,21 @@ test('a rent book stored before it became a ledger still opens, with no network'
   await person.press('Mar 2026');
   await person.sees('Left to pay');
 });
+
+test('a listing’s page opens from a copy that has only the first release’s fields', async () => {
+  const fields = `id ownerId status purpose type title description price deposit maintenance areaSqft
+    rooms furnishing amenities availableFrom cityId locality address lat lng photos verifiedAt`;
+  const [id] = await server.addListings([{ type: 'pg', gender: 'women', sharing: 2 }]);
+  const person = await open(await server.signIn(), `listings/${id}`);
+  await person.sees('Double sharing');
+  await person.page.waitForFunction(() => localStorage['persist:chaabi'].includes('listing('));
+  await person.goOffline();
+  await person.page.evaluate((kept) => {
+    const key = Object.keys(localStorage).find((name) => name.includes(':listing('));
+    localStorage[key] = JSON.stringify(JSON.parse(localStorage[key]), kept);
+  }, fields.split(/\s+/));
+  await person.page.reload();
+  await person.sees('The whole cost');
+  await person.sees('Location');
+  await person.seesNo('Double sharing');
+});
