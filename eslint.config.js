@@ -105,6 +105,8 @@ export default [
     ignores: ['app/**', 'test/screens/**'],
     rules: Object.fromEntries(rulesOfReact.map((rule) => [rule, 'off'])),
   },
+  // Only the bundler needs each variable spelt out.
+  { ignores: ['app/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   {
     files: ['app/src/**'],
     ignores: ['**/kit/{Touchable,SwitchRow}.js'],

@@ -5,13 +5,14 @@ const anyOf = (words) => `(?:${words.trim().split(/\s+/).join('|').replaceAll('_
 const COMMUNITY = anyOf(`
   (?:non_)?(?:hind(?:u|oo)|mus[ai]?l[ia]m(?:aa?n)?|moslem|moh[ae]m+[ae]d[ae]n|christian|catholic|sikh|jain|parsi|buddhist)
   brah?m[ia]n bhramin iyer iyengar rajput jaa?t bani[ay]a? mar[wv]a[rd]i maratha lingayat kayasth dalit
+  reddy kamma gowda nair yadav gujjar vaishnav
   sc/?_st obc general_(?:caste|category) (?:upper|high|lower|low|forward|same|our)_(?:caste?|religion)
   हिंदू हिन्दू हिंदु मुस्लिम मुसलमान ईसाई सिख जैन ब्राह्मण राजपूत दलित सवर्ण`);
 const EATER = anyOf(
   '(?:pure_|strict_|non_)?(?:veg[ei]?t[ae]?rian|vegan|veggie|shakahari) शाकाहारी मांसाहारी',
 );
 const DIET = anyOf('(?:pure_|strict_)?veg non_veg');
-const MEAT = anyOf('non_veg(?:etarian)? meat beef pork eggs? मांस नॉन_वेज मांसाहार');
+const MEAT = anyOf('non_veg(?:etarian)? nv meat beef pork eggs? मांस नॉन_वेज मांसाहार');
 const VICE = anyOf('smoking drinking alcohol liquor part(?:y|ies) pets?');
 const GROUP = `(?:${COMMUNITY}|${EATER}|${DIET})`;
 
@@ -58,7 +59,7 @@ const HARMLESS_AFTER = new RegExp(
 const MENU =
   /\b(?:meals?|food|mess|menu|served?|provided?|breakfast|lunch|dinner|tiffin|khana)\b|खाना|भोजन/;
 const OF_CONDUCT = new RegExp(
-  `${COMMUNITY} |${PEOPLE}|ans\\b|allowed|permitted|cook|eat(?:ing)? |${BARRED}`,
+  `${COMMUNITY} |${PEOPLE}|^preference|ans\\b|allowed|permitted|cook|eat(?:ing)? |${BARRED}`,
 );
 const CONTEXT_LENGTH = 40;
 

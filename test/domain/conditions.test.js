@@ -51,6 +51,9 @@ const CONDITIONS = linesOf(`
   Muslim ko nahi denge
   only for muslim community
   Non veg khane wale na aaye
+  Food preference: Veg
+  No NV
+  Reddy families only
   Vegetarian female flatmate needed
 `);
 
