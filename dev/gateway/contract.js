@@ -29,7 +29,11 @@ const OPTIONS = {
 const NO_PAGE = 'This card needs no page';
 
 function testContract(gateway, sandbox, flags) {
-  const { register, charge, status, statusOnce, finish, refund } = driveGateway(gateway, sandbox, flags);
+  const { register, charge, status, statusOnce, finish, refund } = driveGateway(
+    gateway,
+    sandbox,
+    flags,
+  );
   const needs = (name) => ({ skip: !sandbox[name] && `--sandbox gives no ${name}()` });
   const pay = async () => finish(await charge());
 
@@ -73,7 +77,8 @@ function testContract(gateway, sandbox, flags) {
 
   const onItsPage = { skip: gateway.collectsCard && 'Try one on the provider’s page yourself' };
   test('a debit card fails with a reason', onItsPage, async () =>
-    assertTakesNothing(await finish(await charge({ number: flags['debit-card'] }))));
+    assertTakesNothing(await finish(await charge({ number: flags['debit-card'] }))),
+  );
 
   test('a charge that arrives after expiresAt fails', async () =>
     assertTakesNothing(await charge({ expiresIn: -2 * SECOND })));
@@ -103,7 +108,8 @@ function testContract(gateway, sandbox, flags) {
   const deaf = !gateway.readWebhook && { skip: 'The adapter has no readWebhook()' };
 
   test('an unsigned webhook is refused', deaf || {}, async () =>
-    assert.equal(await read('{}', {}), null));
+    assert.equal(await read('{}', {}), null),
+  );
 
   test('a webhook names its payment, unless it was altered', deaf || needs('webhook'), async () => {
     const payment = await pay();

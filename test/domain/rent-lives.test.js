@@ -89,7 +89,7 @@ function perform(rows, { books, today }, move) {
     refund: () => reverse({ status: 'confirmed', recordedBy: null }),
     dispute() {
       assert.ok(canDispute(book, target));
-      mark({ status: 'disputed', disputedBy: by });
+      mark({ status: 'disputed', disputedBy: by, answeredAt: new Date(today) });
     },
     confirm() {
       assert.ok(canConfirm(book, target));

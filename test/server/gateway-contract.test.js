@@ -23,7 +23,11 @@ after(async () => {
 function testAdapter(source, flags = [], settings = {}) {
   const GATEWAY_MODULE = path.join(folder, `${randomUUID()}.mjs`);
   writeFileSync(GATEWAY_MODULE, source);
-  const args = ['--test-reporter=tap', fileURLToPath(new URL('contract.js', GATEWAY_FOLDER)), ...flags];
+  const args = [
+    '--test-reporter=tap',
+    fileURLToPath(new URL('contract.js', GATEWAY_FOLDER)),
+    ...flags,
+  ];
   const options = { cwd: folder, env: { ...provider.settings, ...settings, GATEWAY_MODULE } };
   return new Promise((resolve) => {
     execFile(process.execPath, args, options, (error, output) => {

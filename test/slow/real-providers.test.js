@@ -34,12 +34,17 @@ test('chaabi serve with a card provider and a carrier', async (t) => {
   let server = await install.serve(settings);
 
   const lastText = (phone, name) =>
-    until(() => carrier.delivered.findLast(({ to, template }) => to === phone && template === name));
+    until(() =>
+      carrier.delivered.findLast(({ to, template }) => to === phone && template === name),
+    );
 
   async function signIn(phone = unusedPhone()) {
     await server.nobody.post('/auth/otp', { phone });
     const [code] = /\d{6}/.exec((await lastText(phone, 'code')).text);
-    const client = createClient(server.url, (await server.nobody.post('/auth/verify', { phone, code })).token);
+    const client = createClient(
+      server.url,
+      (await server.nobody.post('/auth/verify', { phone, code })).token,
+    );
     return { ...client, user: await client.patch('/me', { name: 'Test User', cityId: 'pune' }) };
   }
 
