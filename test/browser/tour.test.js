@@ -2,12 +2,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SAMPLE_OWNER, SAMPLE_SEEKER } from '../../dev/logins/people.js';
-import { addSampleContent } from '../../dev/samples/index.js';
 import { startBrowser } from '../support/browser.js';
+import { fillWithSamples } from '../support/samples.js';
 import { allPages } from '../support/server.js';
 
 const { server, open } = await startBrowser();
-await addSampleContent(server.services);
+await fillWithSamples(server);
 const seeker = await server.signIn({ phone: SAMPLE_SEEKER.phoneE164 });
 const owner = await server.signIn({ phone: SAMPLE_OWNER.phoneE164 });
 const staff = await server.staff(1);

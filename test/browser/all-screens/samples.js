@@ -1,7 +1,7 @@
 import { canBePaid } from '#domain/payments/payee-checks.js';
 import { SAMPLE_OWNER, SAMPLE_SEEKER } from '../../../dev/logins/people.js';
-import { addSampleContent } from '../../../dev/samples/index.js';
 import { waitingChanges } from '../../../server/features/waiting-changes/tables.js';
+import { fillWithSamples } from '../../support/samples.js';
 
 /** Rent would first offer the seeker's tenancy. */
 const opensAtCard = (payee) => canBePaid(payee) && payee.category !== 'rent';
@@ -11,7 +11,7 @@ const firstOf = async (client, path, isWanted = () => true) =>
 
 /** Fills a server, and gives its people and the params of each sample that a view can be `of`. */
 export async function addSamples(server) {
-  await addSampleContent(server.services);
+  await fillWithSamples(server);
   const seeker = await server.signIn({ phone: SAMPLE_SEEKER.phoneE164 });
   const owner = await server.signIn({ phone: SAMPLE_OWNER.phoneE164 });
   const staff = await server.staff(1);
