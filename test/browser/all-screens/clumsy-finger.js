@@ -38,6 +38,12 @@ function stateOfPage() {
   return [location.href, ...names];
 }
 
+/** In the page. A sheet shows only a few frames after its tap, and a busy machine draws them slowly. */
+async function drawFrames() {
+  for (let frame = 0; frame < 6; frame += 1) await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
+}
+
 /**
  * Taps twice. The second tap carries a time just after the first, but lands once the page has come
  * to rest, so that it meets whatever the first one brought, however busy the machine is.
@@ -62,9 +68,7 @@ export function clumsyFingerOn(page) {
       if (now && now === before) return now;
       before = now;
       await setTimeout(100);
-      await page.evaluate(
-        () => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 500 })),
-      );
+      await page.evaluate(drawFrames);
     }
   }
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startBrowser } from '../support/browser.js';
-import { clumsyFingerOn } from './all-screens/clumsy-finger.js';
-import { addSamples } from './all-screens/samples.js';
-import { VIEWS } from './all-screens/views.js';
-import { walkerOf } from './all-screens/walk.js';
+import { startBrowser } from '../../support/browser.js';
+import { clumsyFingerOn } from './clumsy-finger.js';
+import { addSamples } from './samples.js';
+import { VIEWS } from './views.js';
+import { walkerOf } from './walk.js';
 
 const { server, open } = await startBrowser();
 const walk = walkerOf(open, await addSamples(server));
