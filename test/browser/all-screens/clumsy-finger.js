@@ -1,5 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
+const PATIENCE_MS = 30_000;
+
 /**
  * In the page: taps `spot`, or else a control whose kind is not among those `done`, and gives where.
  * The rows of a list are one kind.
@@ -63,13 +65,17 @@ export function clumsyFingerOn(page) {
   const state = async () => [...(await page.evaluate(stateOfPage)), writes.length].join(' | ');
 
   async function atRest() {
-    for (let before; ;) {
+    const deadline = Date.now() + PATIENCE_MS;
+    for (let before; Date.now() < deadline;) {
       const now = underWay.size === 0 && (await state());
       if (now && now === before) return now;
       before = now;
       await setTimeout(100);
       await page.evaluate(drawFrames);
     }
+    const awaited = [...underWay].map((request) => request.url());
+    underWay.clear();
+    throw new Error(`The page never came to rest. Still under way: ${awaited}`);
   }
 
   return {
