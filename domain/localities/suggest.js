@@ -57,21 +57,21 @@ function matchTiers(query, meant) {
 }
 
 /**
- * Ranks a city's places against half-typed text. Within a tier the better-known place comes first.
- * @param {string} cityId
+ * Ranks an index's places against half-typed text. Within a tier the better-known place comes first.
+ * @param {import('./city-index.js').CityIndex} index
  * @param {string} typed
  * @param {number} limit
+ * @param {import('../localities.js').Locality} [meant] The place to put first.
  * @returns {import('./city-index.js').Entry[]}
  */
-export function suggest(cityId, typed, limit) {
-  const index = cityIndex(cityId);
+export function rankEntries(index, typed, limit, meant) {
   // Prepared while a field is still empty, so that its first keystroke does not pay for it.
   const candidates = candidatesOf(index);
   const query = searchable(tidy(typed, index.addressEndings));
   if (!query.unspaced) return index.entries.slice(0, limit);
 
   const found = new Set();
-  for (const matches of matchTiers(query, identify(cityId, typed).centre)) {
+  for (const matches of matchTiers(query, meant)) {
     for (const candidate of candidates) {
       if (found.size >= limit) return [...found];
       if (matches(candidate)) found.add(candidate.entry);
@@ -79,3 +79,12 @@ export function suggest(cityId, typed, limit) {
   }
   return [...found];
 }
+
+/**
+ * A city's places for half-typed text, starting with the one that it means.
+ * @param {string} cityId
+ * @param {string} typed
+ * @param {number} limit
+ */
+export const suggest = (cityId, typed, limit) =>
+  rankEntries(cityIndex(cityId), typed, limit, identify(cityId, typed).centre);
