@@ -18,3 +18,9 @@ export const CITY_IDS = CITIES.map((city) => city.id);
 export const CITY_NAMES = Object.fromEntries(CITIES.map((city) => [city.id, city.name]));
 
 export const cityById = (cityId) => CITIES.find((city) => city.id === cityId);
+
+// People live in one of these and work in another.
+const AROUND_DELHI = ['delhi', 'gurgaon', 'noida', 'greater_noida', 'faridabad', 'ghaziabad'];
+
+export const neighboursOf = (cityId) =>
+  AROUND_DELHI.includes(cityId) ? AROUND_DELHI.filter((id) => id !== cityId) : [];

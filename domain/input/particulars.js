@@ -19,11 +19,12 @@ export function readFloor(typed) {
   return value === undefined ? { problem: 'Enter a number, or 0 for the ground floor' } : { value };
 }
 
-function readMeasure(text, { units, example, otherUnit }) {
+/** `steps` is how many parts of one unit it tells apart. */
+function readMeasure(text, { units, example, otherUnit, steps = 10 }) {
   const { problem, number, unit } = splitQuantity(text, example);
   if (problem) return { problem };
   const factor = factorOf(unit, units);
-  return factor ? { value: Math.round(number * factor * 10) / 10 } : { problem: otherUnit };
+  return factor ? { value: Math.round(number * factor * steps) / steps } : { problem: otherUnit };
 }
 
 const FEET = {
@@ -52,6 +53,18 @@ export const readKilowatts = (typed) =>
     units: [[/^(|kws?|kilowatts?)$/, 1]],
     example: '7.5',
     otherUnit: 'Give this in kW, as the electricity bill does',
+  });
+
+/** "5", "2.5 km" or "800 m", in kilometres to the nearest metre. @returns {Reading} */
+export const readKilometres = (typed) =>
+  readMeasure(plain(typed), {
+    units: [
+      [/^(|kms?)$/, 1],
+      [/^m$/, 0.001],
+    ],
+    example: '5',
+    otherUnit: 'Give the distance in km',
+    steps: 1000,
   });
 
 const CLOCK = /^(\d\d?)(?:[:.]?([0-5]\d))?(?::00)? ?(?:([ap])\.? ?m\.?)?$/;

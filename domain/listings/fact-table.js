@@ -6,6 +6,7 @@ import * as field from '../input/fields.js';
 import { localityTextKey } from '../localities.js';
 import * as value from './fact-values.js';
 import { roomsText, sharingText, sizeText, storeysText } from './fact-wording.js';
+import { depositLimitText, floorsText, mealsText } from './filter-wording.js';
 import * as kinds from './kinds.js';
 import { societyKey } from './societies.js';
 
@@ -51,6 +52,13 @@ const BUILT_TYPES = [...kinds.RESIDENTIAL_TYPES, ...kinds.COMMERCIAL_TYPES];
 const HOMES = kinds.RESIDENTIAL_TYPES;
 const SHARED_HOMES = kinds.RENT_ONLY_TYPES;
 const FLOORS = { min: -5, max: 200 };
+const SHARING = { min: 1, max: 20 };
+const SHARING_CHOICES = Object.fromEntries(
+  Array.from({ length: SHARING.max }, (_, below) => below + 1).map((code) => [
+    code,
+    { code, label: sharingText(code) },
+  ]),
+);
 const SIDES = { min: 1, max: 5000 };
 const RENTS = { min: 1_000, max: 10_000_000 };
 const SALE_PRICES = { min: 100_000, max: 1_000_000_000 };
@@ -130,6 +138,7 @@ export const FACT_TABLE = {
     purposes: ['rent'],
     isTolerated: true,
     reverify: whenHigher,
+    filter: { test: 'atMost', wording: depositLimitText },
   },
   maintenance: {
     ...value.rupees({ min: 0, max: RENTS.max }),
@@ -149,9 +158,10 @@ export const FACT_TABLE = {
     icon: 'user',
     isOnCardIfStated: true,
     types: SHARED_HOMES,
+    filter: { test: 'anyOf', suitsAll: 'anyone', wording: (who) => `For ${who.toLowerCase()}` },
   },
   sharing: {
-    ...value.count('person', { min: 1, max: 20 }, 'people'),
+    ...value.count('person', SHARING, 'people'),
     label: 'Sharing',
     prompt: 'People in the room',
     section: 'property',
@@ -160,6 +170,7 @@ export const FACT_TABLE = {
     isOnCardIfStated: true,
     types: SHARED_HOMES,
     reverify: whenCorrected,
+    filter: { test: 'anyOf', choices: SHARING_CHOICES },
   },
   bedsFree: {
     ...value.count('bed', { min: 0, max: 500 }),
@@ -275,6 +286,7 @@ export const FACT_TABLE = {
     isOnCardIfStated: true,
     inViewFor: ['apartment', ...kinds.COMMERCIAL_TYPES],
     types: BUILT_TYPES,
+    filter: { test: 'between', noun: 'floor', wording: floorsText },
   },
   totalFloors: {
     ...value.number('floor', { ...FLOORS, min: 0 }),
@@ -317,6 +329,10 @@ export const FACT_TABLE = {
     icon: 'hammer-wrench',
     inViewFor: ['house'],
     types: HOMES,
+    filter: {
+      test: 'atLeast',
+      wording: (_, { builtYearMin }) => `Built in ${builtYearMin} or later`,
+    },
   },
   facing: {
     ...value.oneOf(kinds.FACING_CHOICES, 'Choose the way that it faces'),
@@ -325,6 +341,7 @@ export const FACT_TABLE = {
     icon: 'compass',
     inViewFor: [],
     types: HOMES,
+    filter: { test: 'anyOf', wording: (ways) => `Facing ${ways.toLowerCase()}` },
   },
   roadWidthFt: {
     ...value.feet({ min: 1, max: 500 }),
@@ -395,6 +412,7 @@ export const FACT_TABLE = {
     icon: 'silverware-fork-knife',
     inViewFor: ['pg'],
     types: SHARED_HOMES,
+    filter: { test: 'anyOf', wording: mealsText },
   },
   gateTime: {
     ...value.nightTime(),
@@ -414,6 +432,7 @@ export const FACT_TABLE = {
     inViewFor: kinds.WHOLE_HOME_TYPES,
     types: HOMES,
     purposes: ['rent'],
+    filter: { test: 'anyOf', wording: (who) => `Welcomes ${who.toLowerCase()}` },
   },
   minMonths: {
     ...value.number('month', { min: 1, max: 120 }),
@@ -433,6 +452,7 @@ export const FACT_TABLE = {
     inViewFor: BUILT_TYPES,
     purposes: ['sale'],
     reverify: whenCorrected,
+    filter: { test: 'anyOf' },
   },
   ownership: {
     ...value.oneOf(kinds.OWNERSHIP_CHOICES, 'Choose the kind of ownership'),

@@ -1,7 +1,10 @@
 // What the app does to a search, which it holds as the strings of its query.
+import { isRuledOut } from '../listings/facts.js';
 import { COMMERCIAL_TYPES, RESIDENTIAL_TYPES, isOfferedFor } from '../listings/kinds.js';
 import { choicesIn } from './comma-lists.js';
+import { FACT_FILTERS } from './fact-filters.js';
 import { boxAround, queryOf, searchSchema } from './filters.js';
+import { usualReachKm } from './near.js';
 
 const NEARBY_KM = 3;
 
@@ -13,27 +16,52 @@ export const CATEGORIES = {
 };
 
 /** A link's params as a search: of homes to rent unless they say otherwise, less any that are wrong. */
-export function readSearch(params, cityId) {
+export function searchFromLink(params, cityId) {
   const usual = { cityId, purpose: 'rent', type: CATEGORIES.homes };
   const asked = { ...usual, ...queryOf(params ?? {}) };
   const { data, error } = searchSchema.safeParse(asked);
   if (data) return { ...usual, ...queryOf(data) };
   const wrong = error.issues.map(({ path: [name] }) => [name, undefined]);
-  return readSearch({ ...asked, ...Object.fromEntries(wrong) }, cityId);
+  return searchFromLink({ ...asked, ...Object.fromEntries(wrong) }, cityId);
 }
 
 export const typesOfferedFor = (types, purpose) =>
   types.filter((type) => isOfferedFor(type, purpose));
 
+const paramsThatNeedOtherThan = (purpose) =>
+  FACT_FILTERS.filter(({ fact }) => isRuledOut(fact, { purpose })).flatMap(({ names }) => names);
+
+/** A search without these parameters. */
+export const without = (search, names) =>
+  queryOf({ ...search, ...Object.fromEntries(names.map((name) => [name, null])) });
+
 /** A monthly budget means nothing for a sale, nor a price for a rental. */
 export const withPurpose = (search, purpose) =>
   queryOf({
-    ...search,
+    ...without(search, ['priceMin', 'priceMax', ...paramsThatNeedOtherThan(purpose)]),
     purpose,
     type: typesOfferedFor(choicesIn(search.type), purpose),
-    priceMin: null,
-    priceMax: null,
   });
+
+/** Spread over a search, it makes that one of the whole city. */
+export const ANYWHERE = { locality: null, society: null, near: null, bbox: null };
+
+export const withLocalities = (search, locality) => queryOf({ ...search, bbox: null, locality });
+
+/**
+ * Within a distance of each of these places, nearest first. With none, at any distance.
+ * @param {import('./near.js').Point[]} places
+ */
+export const withPlaces = (search, places, withinKm) =>
+  places.length === 0
+    ? without(search, ['near'])
+    : queryOf({
+        ...search,
+        bbox: null,
+        near: places,
+        withinKm: withinKm ?? usualReachKm(places),
+        sort: search.near ? search.sort : 'nearest',
+      });
 
 /** The whole city again, within the same category. */
 export function withoutFilters({ cityId, purpose, type, sort }) {

@@ -8,6 +8,8 @@ import * as field from '../input/fields.js';
 import { ALL_FACTS } from '../listings/facts.js';
 import { labelsOf } from '../listings/kinds.js';
 import { choicesIn, someOf } from './comma-lists.js';
+import { reachField, reachText } from './near.js';
+import { WORKED_OUT_FACTS } from './worked-out-facts.js';
 
 /**
  * How a fact filters. Any filter but `onOrBefore` leaves out the listings that do not state it.
@@ -17,6 +19,7 @@ import { choicesIn, someOf } from './comma-lists.js';
  * @property {string} [noun] What a range is called.
  * @property {import('../listings/kinds.js').Choices} [choices] If not the fact's own.
  * @property {number} [ceiling] The choice that also stands for any higher number.
+ * @property {string} [suitsAll] The choice that is also found by a search for any other.
  * @property {string} [hint]
  * @property {(chosen: string, search: object) => string} [wording] Its chip, around what was chosen.
  */
@@ -36,6 +39,9 @@ const BOUNDS = {
   },
   count: { schema: field.wholeNumber({ min: 0, max: LARGEST.count }), figure: groupDigits },
 };
+
+const boundOf = (fact) =>
+  BOUNDS[fact.isAmount ? 'rupees' : fact.kind] ?? { schema: fact.schema, figure: String };
 
 function rangeText(min, max) {
   if (min && max) return `${min} – ${max}`;
@@ -59,7 +65,7 @@ const TESTS = {
   allOf: among,
 
   between({ param, noun, fact }) {
-    const { schema, figure, unit } = BOUNDS[fact.kind];
+    const { schema, figure, unit } = boundOf(fact);
     return {
       unit,
       params: { [`${param}Min`]: field.optional(schema), [`${param}Max`]: field.optional(schema) },
@@ -72,8 +78,18 @@ const TESTS = {
   },
 
   atLeast: ({ param, fact }) => ({
-    params: { [`${param}Min`]: field.optional(BOUNDS[fact.kind].schema) },
+    params: { [`${param}Min`]: field.optional(boundOf(fact).schema) },
     chosenText: (least) => `${least}+ ${fact.noun}s`,
+  }),
+
+  atMost: ({ param, fact }) => ({
+    params: { [`${param}Max`]: field.optional(boundOf(fact).schema) },
+    chosenText: (most) => boundOf(fact).figure(Number(most)),
+  }),
+
+  within: ({ param }) => ({
+    params: { [`${param}Km`]: field.optional(reachField) },
+    chosenText: (km) => reachText(Number(km)),
   }),
 
   onOrBefore: ({ param }) => ({
@@ -81,6 +97,9 @@ const TESTS = {
     chosenText: formatDate,
   }),
 };
+
+// No amenities is an answer, and no date means now.
+const IGNORING_UNSTATED = ['allOf', 'onOrBefore'];
 
 function filterOf(fact) {
   const rule = { fact, param: fact.name, choices: fact.choices, ...fact.filter };
@@ -90,6 +109,11 @@ function filterOf(fact) {
     ...rule,
     ...parts,
     names,
+    leavesOutUnstated: !(
+      fact.required ||
+      fact.isWorkedOut ||
+      IGNORING_UNSTATED.includes(rule.test)
+    ),
     /** Its chip, from the strings of a search that uses it. */
     text(search) {
       const chosen = chosenText(...names.map((name) => search[name]));
@@ -100,6 +124,8 @@ function filterOf(fact) {
 
 /** @typedef {ReturnType<typeof filterOf>} FactFilter */
 
-export const FACT_FILTERS = ALL_FACTS.filter(({ filter }) => filter).map(filterOf);
+export const FACT_FILTERS = [...ALL_FACTS, ...WORKED_OUT_FACTS]
+  .filter(({ filter }) => filter)
+  .map(filterOf);
 
 export const filterOn = (name) => FACT_FILTERS.find(({ fact }) => fact.name === name);

@@ -1,17 +1,27 @@
 // A saved search holds the strings of its query, as a search in the app does.
+import { societyKey } from '../listings/societies.js';
 import { placeText } from '../listings/wording.js';
-import { canonicalLocality } from '../localities.js';
+import { localityKey } from '../localities.js';
+import { ANYWHERE } from './changes.js';
+import { valuesOf } from './comma-lists.js';
 import { queryOf } from './filters.js';
+import { reachOf } from './near.js';
 import { whereText } from './wording.js';
 
 export const MAX_SAVED_SEARCHES = 100;
 
 function identityOf(search) {
-  const locality = search.locality && canonicalLocality(search.cityId, search.locality);
-  return JSON.stringify(queryOf({ ...search, locality, sort: null }));
+  const keys = valuesOf(search.locality).map((typed) => localityKey(search.cityId, typed));
+  const place = {
+    locality: [...new Set(keys)].sort(),
+    society: societyKey(search.society),
+    near: valuesOf(search.near).sort(),
+    withinKm: search.near && reachOf(search),
+  };
+  return JSON.stringify(queryOf({ ...search, ...place, sort: null }));
 }
 
-/** The saved search that has these filters, whatever its order or spelling of the locality. */
+/** The saved search that has these filters, whatever its order or spelling of places. */
 export function findSaved(savedSearches, search) {
   const identity = identityOf(search);
   return savedSearches.find(({ filters }) => identityOf(filters) === identity);
@@ -19,7 +29,7 @@ export function findSaved(savedSearches, search) {
 
 /** "Baner, Pune", "Near Baner, Pune". It stays true after the user has moved or changed city. */
 export function savedPlaceText(search) {
-  const { cityId, locality, bbox } = search;
   const where = whereText(search);
-  return locality || bbox ? placeText({ cityId, locality: where }) : where;
+  const hasPlace = Object.keys(ANYWHERE).some((name) => search[name]);
+  return hasPlace ? placeText({ cityId: search.cityId, locality: where }) : where;
 }

@@ -1,10 +1,13 @@
 // How a search reads. Each function takes the strings of its query.
-import { CITY_NAMES } from '../basics/cities.js';
+import { CITY_NAMES, neighboursOf } from '../basics/cities.js';
 import { capitalise, countOf, groupDigits } from '../basics/words.js';
 import { nearestLocalities } from '../localities.js';
+import { landmarkAt } from '../places/landmarks.js';
 import { CATEGORIES } from './changes.js';
+import { valuesOf } from './comma-lists.js';
 import { FACT_FILTERS, filterOn } from './fact-filters.js';
 import { MAX_EXACT_TOTAL } from './filters.js';
+import { placesOf, reachOf, reachText } from './near.js';
 
 const NOUNS = {
   [CATEGORIES.homes]: ['home', 'homes'],
@@ -17,17 +20,41 @@ const nounsOf = ({ type }) => NOUNS[type] ?? ['property', 'properties'];
 /** "Homes for rent". */
 export const whatText = (search) => `${capitalise(nounsOf(search)[1])} for ${search.purpose}`;
 
-/** The listed locality that is closest to the middle of a search's box. */
-function localityAtCentre({ cityId, bbox }) {
+const localityAt = (cityId, point) => nearestLocalities(cityId, point, 1)[0].name;
+
+function centreOf(bbox) {
   const [west, south, east, north] = bbox.split(',').map(Number);
-  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  return nearestLocalities(cityId, centre, 1)[0].name;
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
-/** "Baner", "Near Baner", "All of Pune". It stays true after the user has moved. */
-export function whereText(search) {
-  const { cityId, locality, bbox } = search;
-  return locality ?? (bbox ? `Near ${localityAtCentre(search)}` : `All of ${CITY_NAMES[cityId]}`);
+/** What one of a search's places is called: the landmark there, or else the locality around it. */
+export function placeName(cityId, point) {
+  const [closest] = [cityId, ...neighboursOf(cityId)]
+    .map((id) => nearestLocalities(id, point, 1)[0])
+    .sort((one, other) => one.distanceKm - other.distanceKm);
+  const isCentre = closest.lat === point.lat && closest.lng === point.lng;
+  return landmarkAt(point)?.name ?? (isCentre ? closest.name : `a pin near ${closest.name}`);
+}
+
+/**
+ * "Within 3 km of Manyata Tech Park".
+ * @param {string[]} [names] Those of its places, if the caller knows better ones.
+ */
+export function nearText(search, names = placeNamesOf(search)) {
+  const reach = reachText(reachOf(search));
+  const [first, second] = names;
+  return second ? `Within ${reach} of ${first} and ${second}` : `Within ${reach} of ${first}`;
+}
+
+const placeNamesOf = (search) => placesOf(search).map((point) => placeName(search.cityId, point));
+
+/** "Baner, Aundh", "Near Baner", "All of Pune". It stays true after the user has moved. */
+export function whereText(search, placeNames) {
+  const { cityId, locality, society, near, bbox } = search;
+  const named = [society, ...valuesOf(locality)].filter(Boolean).join(', ');
+  if (near) return [named, nearText(search, placeNames)].filter(Boolean).join(' · ');
+  if (named) return named;
+  return bbox ? `Near ${localityAt(cityId, centreOf(bbox))}` : `All of ${CITY_NAMES[cityId]}`;
 }
 
 /** "1 plot for sale", "1,000+ homes for rent". */

@@ -8,7 +8,7 @@ import { createRandom } from '../../dev/tools/random.js';
 import { inBatches } from '../../server/plumbing/db/batches.js';
 import { SetupError } from '../../server/plumbing/errors.js';
 import { assertSameResults, loadedListings } from '../../test/support/plain-search.js';
-import { randomSearchLike } from '../../test/support/random-search.js';
+import { mixedSearchLike } from '../../test/support/random-search.js';
 import { withScratchInstallation } from '../support/scratch.js';
 
 const SEARCHES = 300;
@@ -32,7 +32,7 @@ async function load(server, rows) {
 async function check(server, listings, random) {
   if (listings.length === 0) throw new SetupError('No row of this file could be loaded.');
   const searches = Array.from({ length: SEARCHES }, () =>
-    randomSearchLike(random, random.pick(listings)),
+    mixedSearchLike(random, random.pick(listings)),
   );
   let results = 0;
   for (const batch of inBatches(searches, SEARCHES_PER_USER)) {

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { queryString } from '#domain/search/filters.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { insertListings, listingBatches, ownedBy } from '../../test/support/bulk-listings.js';
 import { randomSearchLike } from '../../test/support/random-search.js';
@@ -16,8 +17,11 @@ export async function fillListings(server, count, seed) {
 
 /**
  * A search over such listings, with a random mix of filters and sorts.
- * @returns {URLSearchParams} Ready to follow `/listings?`.
+ * @param {string} [kind] One of `SEARCH_KINDS`.
+ * @returns {Record<string, string | string[]>} The strings of its query.
  */
-export function randomSearch(random) {
-  return new URLSearchParams(randomSearchLike(random, random.pick(WISHES)));
-}
+export const randomQuery = (random, kind) =>
+  randomSearchLike(random, random.pick(WISHES), kind && [kind]);
+
+/** The same, ready to follow `/listings?`. */
+export const randomSearch = (random) => queryString(randomQuery(random));

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
+import { queryString } from '#domain/search/filters.js';
 import { MAX_SAVED_SEARCHES } from '#domain/search/saved.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { createRandom } from '../../dev/tools/random.js';
@@ -12,7 +13,7 @@ import {
   sentAlerts,
 } from '../../server/features/saved-searches/tables.js';
 import { approve, postListing } from '../support/listings.js';
-import { randomSearchLike } from '../support/random-search.js';
+import { mixedSearchLike } from '../support/random-search.js';
 import { allPages, assertRefused, sortedStatuses, startServer } from '../support/server.js';
 
 const server = await startServer();
@@ -135,7 +136,7 @@ test('each saved search is told of exactly the loaded listings that the search f
   );
   const searches = [
     ...['rent', 'sale'].map((purpose) => ({ cityId: 'pune', purpose })),
-    ...Array.from({ length: 40 }, () => randomSearchLike(random, random.pick(rows))),
+    ...Array.from({ length: 40 }, () => mixedSearchLike(random, random.pick(rows))),
   ];
   const seekers = await Promise.all(searches.map(seekerOf));
   await server.addListings(rows);
@@ -143,7 +144,7 @@ test('each saved search is told of exactly the loaded listings that the search f
 
   let matches = 0;
   for (const [index, search] of searches.entries()) {
-    const path = `/listings?limit=100&${new URLSearchParams(search)}`;
+    const path = `/listings?limit=100&${queryString(search)}`;
     const found = (await allPages(seekers[index], path)).map(({ id }) => id);
     assert.deepEqual((await alertsTo(seekers[index])).sort(), found.sort(), path);
     matches += found.length;

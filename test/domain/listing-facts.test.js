@@ -30,7 +30,8 @@ test('every fact has what its form and pages need to show it', () => {
   }
   for (const { name, icon, text } of KEY_FACTS) assert.ok(icon && text, `${name} needs an icon`);
   for (const { name, filter } of ALL_FACTS.filter(({ kind }) => kind === 'count')) {
-    const isBareFigure = filter && filter.test !== 'atLeast' && !filter.wording;
+    const isInWords = filter?.test === 'atLeast' || filter?.choices?.[1].label.length > 1;
+    const isBareFigure = filter && !isInWords && !filter.wording;
     assert.ok(!isBareFigure, `the chip of ${name} needs a wording`);
   }
   for (const { kind } of factsIn('features')) assert.equal(kind, 'severalOf');

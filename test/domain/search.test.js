@@ -13,7 +13,7 @@ import {
 import {
   CATEGORIES,
   nearbyBox,
-  readSearch,
+  searchFromLink,
   withPurpose,
   withoutFilters,
 } from '#domain/search/changes.js';
@@ -43,9 +43,9 @@ test('any link reads as a valid search, which reads as itself', () => {
   );
   fc.assert(
     fc.property(params, (link) => {
-      const search = readSearch(link, 'pune');
+      const search = searchFromLink(link, 'pune');
       assert.ok(searchSchema.safeParse(search).success);
-      assert.deepEqual(readSearch(search, 'delhi'), search);
+      assert.deepEqual(searchFromLink(search, 'delhi'), search);
     }),
     { seed: 1, numRuns: 300 },
   );

@@ -40,12 +40,15 @@ const ID = '00000000-0000-4000-8000-000000000001';
 const IN_PUNE = { cityId: 'pune', purpose: 'rent', priceMin: '1', areaMin: '1' };
 const NARROW = {
   ...IN_PUNE,
+  locality: 'Hinjewadi Phase 1',
   type: 'house,pg',
   rooms: '2,5',
   furnishing: 'semi',
   amenities: 'gym',
   availableFrom: '2027-03-14',
 };
+
+const { families, localities } = criteriaOf(searchSchema.parse(NARROW));
 
 const RELEASED_ROWS = [
   `insert into users (id, created_at) values ('${ID}', now())`,
@@ -54,11 +57,12 @@ const RELEASED_ROWS = [
     values ('${ID}', '${ID}', 'live', 'rent', 'house', 30000, 1000, 7, 'pune', 'Baner',
       'baner', 'baner', 18.56, 73.78, now(), now(), now(), now())`,
   `insert into saved_searches (id, user_id, created_at, market, price_min, price_max, area_min, area_max,
-      west, south, east, north, types, rooms, furnishings, amenities, available_by, filters)
+      west, south, east, north, types, rooms, furnishings, amenities, available_by,
+      families, locality, filters)
     select gen_random_uuid(), '${ID}', now(), 19, 1, 2147483647, 1, 2147483647, -180, -90, 180, 90, *
     from (values
-      (511, 63, 15, 0, date 'infinity', jsonb '${JSON.stringify(IN_PUNE)}'),
-      (20, 36, 4, 4, '2027-03-14', '${JSON.stringify(NARROW)}')) criteria`,
+      (511, 63, 15, 0, date 'infinity', null::bigint[], null::bigint, jsonb '${JSON.stringify(IN_PUNE)}'),
+      (20, 36, 4, 4, '2027-03-14', '{${families}}', ${localities}, '${JSON.stringify(NARROW)}')) criteria`,
 ];
 
 test('migrations fill in the search rows and saved searches that were stored before them', async (t) => {

@@ -11,6 +11,7 @@ const PERMANENT = {
     ...{ bangalore: 1, mumbai: 2, delhi: 3, chennai: 4, hyderabad: 5, pune: 6, gurgaon: 7 },
     ...{ noida: 8, greater_noida: 9, faridabad: 10, ghaziabad: 11 },
   },
+  sharing: Object.fromEntries(Array.from({ length: 20 }, (_, below) => [below + 1, below + 1])),
   rooms: { 1: 1, 2: 2, 3: 3, 4: 4, 5: 5 },
   furnishing: { unfurnished: 1, semi: 2, full: 3 },
   amenities: {

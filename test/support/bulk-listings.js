@@ -6,6 +6,7 @@ import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { createRandom } from '../../dev/tools/random.js';
 import { localityColumns } from '../../server/features/listings/locality-columns.js';
 import { societyColumns } from '../../server/features/listings/societies.js';
+import { stationColumn } from '../../server/features/listings/station-column.js';
 
 const ROWS_PER_INSERT = 5000;
 const OLDEST = 10 * DAY;
@@ -19,6 +20,7 @@ export function* listingBatches({ seed, count, now }) {
     rows.push(
       // With pins already rounded, every contender finds the same listings in a box.
       Object.assign(sample, localityColumns(sample), societyColumns(sample), publicPin(sample), {
+        ...stationColumn(sample),
         id: crypto.randomUUID(),
         status: 'live',
         availableFrom: availableInDays ? addDays(istDate(now), availableInDays) : null,

@@ -1,9 +1,14 @@
 // Search done the slow and obvious way, to check the server's answers against.
 import assert from 'node:assert/strict';
-import { cityById } from '#domain/basics/cities.js';
+import { CITY_IDS, cityById } from '#domain/basics/cities.js';
+import { distanceKm } from '#domain/basics/geo.js';
 import { listingDraftSchema } from '#domain/listings/input.js';
+import { societyKey } from '#domain/listings/societies.js';
 import { findLocality, localityCovers } from '#domain/localities.js';
-import { MAX_EXACT_TOTAL } from '#domain/search/filters.js';
+import { stationsOf } from '#domain/places/landmarks.js';
+import { valuesOf } from '#domain/search/comma-lists.js';
+import { MAX_EXACT_TOTAL, queryString } from '#domain/search/filters.js';
+import { placesOf, reachOf } from '#domain/search/near.js';
 
 const cleanFields = listingDraftSchema.strip();
 
@@ -19,29 +24,69 @@ export const loadedListings = (rows, ids) =>
     return { ...fields, lat, lng, id: ids[index] };
   });
 
-export function plainFilter(listings, search) {
-  const isWithin = (value, min = -Infinity, max = Infinity) =>
-    value >= Number(min) && value <= Number(max);
-  const isAmong = (value, list) => !list || list.split(',').includes(String(value));
+const STATIONS = [...new Set(CITY_IDS.flatMap(stationsOf))];
+
+const isWithin = (value, min = -Infinity, max = Infinity) =>
+  value >= Number(min) && value <= Number(max);
+
+const isAmong = (value, list) => !list || list.split(',').includes(String(value));
+
+const hasAny = (values, list) => values.some((value) => isAmong(value, list));
+
+/** For each fact that an owner may leave out: its parameters, and whether a stated value passes. */
+const OPTIONAL_FACTS = {
+  furnishing: [['furnishing'], isAmong],
+  facing: [['facing'], isAmong],
+  sharing: [['sharing'], isAmong],
+  possession: [['possession'], isAmong],
+  gender: [['gender'], (gender, list) => gender === 'anyone' || isAmong(gender, list)],
+  welcomes: [['welcomes'], hasAny],
+  meals: [['meals'], hasAny],
+  bathrooms: [['bathroomsMin'], isWithin],
+  builtYear: [['builtYearMin'], isWithin],
+  floor: [['floorMin', 'floorMax'], isWithin],
+  deposit: [['depositMax'], (deposit, max) => isWithin(deposit, 0, max)],
+};
+
+const passesOptionalFacts = (listing, search, unstatedPasses) =>
+  Object.entries(OPTIONAL_FACTS).every(([name, [params, passes]]) => {
+    const asked = params.map((param) => search[param]);
+    if (asked.every((value) => value === undefined)) return true;
+    return valuesOf(listing[name]).length > 0 ? passes(listing[name], ...asked) : unstatedPasses;
+  });
+
+function isInPlace(listing, search) {
   const [west, south, east, north] = search.bbox?.split(',') ?? [];
+  const isNear = (km) => (point) => distanceKm(listing, point) <= km;
+  return (
+    isWithin(listing.lat, south, north) &&
+    isWithin(listing.lng, west, east) &&
+    (!search.near || placesOf(search).every(isNear(reachOf(search)))) &&
+    (!search.society || societyKey(listing.society) === societyKey(search.society)) &&
+    (!search.stationKm || STATIONS.some(isNear(Number(search.stationKm))))
+  );
+}
+
+export function plainFilter(listings, search, { unstatedPasses = false } = {}) {
   const matches = listings.filter(
     (listing) =>
       listing.cityId === search.cityId &&
       listing.purpose === search.purpose &&
       isAmong(listing.type, search.type) &&
       isAmong(Math.min(listing.rooms, 5), search.rooms) &&
-      isAmong(listing.furnishing, search.furnishing) &&
-      (!search.bathroomsMin || (listing.bathrooms ?? -1) >= Number(search.bathroomsMin)) &&
       isWithin(listing.price, search.priceMin, search.priceMax) &&
+      isWithin(listing.price + (listing.maintenance ?? 0), 0, search.totalMax) &&
       isWithin(listing.areaSqft, search.areaMin, search.areaMax) &&
-      isWithin(listing.lat, south, north) &&
-      isWithin(listing.lng, west, east) &&
       (search.amenities?.split(',') ?? []).every((one) => listing.amenities?.includes(one)) &&
-      (!search.availableFrom || (listing.availableFrom ?? '') <= search.availableFrom),
+      (!search.availableFrom || (listing.availableFrom ?? '') <= search.availableFrom) &&
+      passesOptionalFacts(listing, search, unstatedPasses) &&
+      isInPlace(listing, search),
   );
   if (!search.locality) return matches;
   const names = [...new Set(matches.map(({ locality }) => locality))];
-  const covered = names.filter((name) => localityCovers(search.cityId, search.locality, name));
+  const covered = names.filter((name) =>
+    valuesOf(search.locality).some((searched) => localityCovers(search.cityId, searched, name)),
+  );
   return matches.filter(({ locality }) => covered.includes(locality));
 }
 
@@ -60,9 +105,28 @@ function inOrder(cards, sort = 'newest') {
 
 const idsOf = (listings) => listings.map(({ id }) => id);
 
-/** Throws unless all pages of a search hold just the plain filter's results. Gives their number. */
+// The server's sums take the ground as flat.
+const SAME_KM = 0.002;
+
+function assertInOrder(cards, search, problem) {
+  if (search.sort !== 'nearest') {
+    return assert.deepEqual(idsOf(cards), idsOf(inOrder(cards, search.sort)), problem);
+  }
+  const sums = cards.map((card) =>
+    placesOf(search).reduce((sum, place) => sum + distanceKm(card, place), 0),
+  );
+  assert.ok(
+    sums.every((sum, index) => sum >= (sums[index - 1] ?? 0) - SAME_KM),
+    problem,
+  );
+}
+
+const capped = (count) => Math.min(count, MAX_EXACT_TOTAL + 1);
+
+/** Throws unless all pages and counts of a search are the plain filter's. Gives its total. */
 export async function assertSameResults(client, listings, search) {
-  const path = `/listings?${new URLSearchParams(search)}`;
+  const query = queryString(search);
+  const path = `/listings?${query}`;
   const pages = [await client.get(path)];
   while (pages.at(-1).nextPage)
     pages.push(await client.get(`${path}&page=${pages.at(-1).nextPage}`));
@@ -70,10 +134,13 @@ export async function assertSameResults(client, listings, search) {
   const cards = pages.flatMap(({ items }) => items);
   const expected = plainFilter(listings, search);
   assert.deepEqual(idsOf(cards).sort(), idsOf(expected).sort(), `${path} has other results`);
-  assert.deepEqual(idsOf(cards), idsOf(inOrder(cards, search.sort)), `${path} is out of order`);
-  assert.equal(
-    pages[0].total,
-    Math.min(cards.length, MAX_EXACT_TOTAL + 1),
+  assertInOrder(cards, search, `${path} is out of order`);
+
+  const total = capped(cards.length);
+  const possible = plainFilter(listings, search, { unstatedPasses: true });
+  assert.deepEqual(
+    [pages[0].total, await client.get(`/listings/count?${query}`)],
+    [total, { total, unstated: capped(possible.length - cards.length) }],
     `${path} is miscounted`,
   );
   return cards.length;

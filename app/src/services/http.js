@@ -9,6 +9,8 @@ const PROXY_REFUSALS = [413, 429, 500, 503];
 export const http = axios.create({
   baseURL: API_URL,
   timeout: 15 * SECOND,
+  // A list repeats its parameter, with no brackets after the name.
+  paramsSerializer: { indexes: null },
   validateStatus: () => true,
   transitional: { clarifyTimeoutError: true },
 });

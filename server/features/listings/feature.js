@@ -2,6 +2,7 @@ import { HOUR } from '#domain/basics/time.js';
 import { ownListings } from './closing.js';
 import { listingRoutes } from './routes.js';
 import { societyKeysSweepOf } from './societies.js';
+import { stationsSweep } from './station-column.js';
 import { storedTextSweep } from './stored-text.js';
 import { listings } from './tables.js';
 import { ownUploads, sweepReleasedUploads, sweepUnusedUploads } from './unused-photos.js';
@@ -12,6 +13,7 @@ export default {
     { name: 'remove unused uploads', everyMs: HOUR, run: sweepUnusedUploads },
     storedTextSweep,
     societyKeysSweepOf(listings),
+    stationsSweep,
   ],
   on: { photoRoomNeeded: sweepReleasedUploads },
   belongings: [ownListings, ownUploads],

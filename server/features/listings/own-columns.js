@@ -9,6 +9,7 @@ import { isCommercial } from '#domain/listings/kinds.js';
 import { invalid } from '../../plumbing/errors.js';
 import { localityColumns } from './locality-columns.js';
 import { societyColumns } from './societies.js';
+import { stationColumn } from './station-column.js';
 import { inOwnersWords, textColumns } from './typed-text.js';
 
 function refuseAny(problems) {
@@ -23,6 +24,7 @@ export function ownColumns(listing) {
     ...textColumns(fields),
     ...localityColumns(fields),
     ...societyColumns(fields),
+    ...stationColumn(fields),
   };
 }
 

@@ -49,6 +49,7 @@ export const listings = pgTable(
     localityKey: text(),
     localityFamilyKey: text(),
     societyKey: text(),
+    stationMetres: integer(),
     rejectReason: text(),
     closedReason: text(),
     /** One of `WITHHOLDINGS`, until staff approve it again. */
@@ -84,6 +85,9 @@ export const listings = pgTable(
       .where(sql`${table.status} = 'live' and ${table.askedAt} is null`),
     index('live_societies')
       .on(table.cityId, table.lat, table.lng)
+      .where(sql`${table.status} = 'live' and ${table.societyKey} is not null`),
+    index('live_societies_by_name')
+      .on(table.cityId, table.societyKey)
       .where(sql`${table.status} = 'live' and ${table.societyKey} is not null`),
     index('drafts_to_warn_about')
       .on(table.updatedAt)

@@ -9,7 +9,7 @@ const filtersField = z
 
 const savedSearchShape = z.object({
   id: z.string(),
-  filters: z.record(z.string(), z.string()),
+  filters: z.record(z.string(), z.union([z.string(), z.array(z.string())])),
   createdAt: z.date(),
 });
 

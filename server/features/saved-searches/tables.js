@@ -27,11 +27,17 @@ const criteriaColumns = () => ({
   north: doublePrecision().notNull(),
   west: doublePrecision().notNull(),
   east: doublePrecision().notNull(),
-  locality: bigint({ mode: 'number' }),
+  firstLat: doublePrecision(),
+  firstLng: doublePrecision(),
+  secondLat: doublePrecision(),
+  secondLng: doublePrecision(),
+  withinKm: doublePrecision(),
+  society: bigint({ mode: 'number' }),
+  localities: bigint({ mode: 'number' }).array(),
   families: bigint({ mode: 'number' }).array(),
 });
 
-// An index tests its columns in their order, and these rule out the most.
+// These rule out the most, so the index holds them. It has no room for all.
 const TESTED_FIRST = [
   'priceMax',
   'priceMin',
@@ -41,6 +47,7 @@ const TESTED_FIRST = [
   'north',
   'west',
   'east',
+  'availableFrom',
 ];
 
 export const savedSearches = pgTable(
@@ -56,14 +63,10 @@ export const savedSearches = pgTable(
   },
   (table) => [
     index('saved_searches_by_user').on(table.userId, table.createdAt, table.id),
-    // Matching reads nothing but this index.
     index('saved_searches_to_match').on(
       table.market,
       table.createdAt,
-      ...[...new Set([...TESTED_FIRST, ...Object.keys(criteriaColumns())])].map(
-        (name) => table[name],
-      ),
-      table.userId,
+      ...TESTED_FIRST.map((name) => table[name]),
     ),
   ],
 );

@@ -59,7 +59,7 @@ export const band = {
   sql: (lat) => sql`floor(${lat} * ${BANDS_PER_DEGREE})::int`,
 };
 
-/** A locality's key, as the 52 bits of its hash that a JavaScript number can hold. */
+/** A locality's or a society's key, as the 52 bits of its hash that a JavaScript number can hold. */
 export const place = {
   of: (key) => parseInt(createHash('sha256').update(key).digest('hex').slice(0, 13), 16),
   sql: (key) =>

@@ -1,5 +1,7 @@
-import { and, sql } from 'drizzle-orm';
+import { and, not, or, sql } from 'drizzle-orm';
+import { filterOn } from '#domain/search/fact-filters.js';
 import { NO_FILTERS } from './criteria.js';
+import { kmToFirst, kmToSecond } from './distances.js';
 import { FILTERED_FACTS, STORED_FILTERS } from './stored-filters.js';
 import { liveListings as live } from './tables.js';
 
@@ -22,8 +24,13 @@ const CONDITIONS = {
     sql: ({ families }) => sql`(${live.family} = any(${families})) is not false`,
   },
   locality: {
-    criteria: ['locality'],
-    sql: ({ locality }) => sql`(${live.locality} = ${locality}) is not false`,
+    criteria: ['localities'],
+    sql: ({ localities }) =>
+      sql`(${live.locality} = any(${localities}) or ${live.family} = any(${localities})) is not false`,
+  },
+  society: {
+    criteria: ['society'],
+    sql: ({ society }) => sql`(${live.society} = ${society}) is not false`,
   },
   box: {
     criteria: ['west', 'south', 'east', 'north'],
@@ -33,9 +40,15 @@ const CONDITIONS = {
   details: onFacts(DETAILS),
   otherFacts: onFacts(OTHER_FACTS),
   kind: onFacts(KIND),
+  circles: {
+    criteria: ['withinKm'],
+    sql: (wanted) =>
+      sql`(${kmToFirst(wanted)} <= ${wanted.withinKm}
+        and ${kmToSecond(wanted)} <= ${wanted.withinKm}) is not false`,
+  },
 };
 
-const OFTEN_UNUSED = ['family', 'locality', 'box', 'details', 'otherFacts'];
+const OFTEN_UNUSED = ['family', 'locality', 'society', 'box', 'circles', 'details', 'otherFacts'];
 
 /** Names conditions that every listing meets, because the search does not use their filters. */
 export const unusedConditions = (criteria) =>
@@ -54,4 +67,19 @@ export const unusedConditions = (criteria) =>
 export function meets(wanted, alreadyMet = []) {
   const tested = Object.keys(CONDITIONS).filter((name) => !alreadyMet.includes(name));
   return and(...tested.map((name) => CONDITIONS[name].sql(wanted)));
+}
+
+/** The conditions that test the facts which an owner may leave out. */
+export const ON_OPTIONAL_FACTS = ['details', 'otherFacts'];
+
+/** Whether a row fails those conditions, and only by facts that its listing does not state. */
+export function failsOnlyByOmission(wanted) {
+  const couldPass = [...DETAILS, ...OTHER_FACTS].map((name) => {
+    const { passes, isUnstated } = STORED_FILTERS[name];
+    return filterOn(name).leavesOutUnstated
+      ? or(passes(live[name], wanted), isUnstated(live[name]))
+      : passes(live[name], wanted);
+  });
+  const passesAll = and(...ON_OPTIONAL_FACTS.map((name) => CONDITIONS[name].sql(wanted)));
+  return and(...couldPass, not(passesAll));
 }

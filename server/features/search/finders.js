@@ -17,14 +17,20 @@ import { kindCodesOf } from './kinds.js';
 
 const range = (first, last) => Array.from({ length: last - first + 1 }, (_, step) => first + step);
 
-/** A key for each place that the typed locality stands for. */
+const BY_SOCIETY = {
+  column: 'society',
+  guarantees: ['society'],
+  keysFor: (_, { society }) => [society],
+};
+
+/** A key for each place that the typed localities stand for. */
 const BY_LOCALITY = {
   column: 'family',
   guarantees: ['family'],
   keysFor: (_, { families }) => families,
 };
 
-/** A key for each east-west strip of the city that the map area touches. */
+/** A key for each east-west strip of the city that the map area or the circles touch. */
 const BY_MAP_AREA = {
   column: 'byBand',
   guarantees: ['market'],
@@ -81,12 +87,13 @@ const BY_PRICE = wholeMarket('byPrice');
  * @returns {Finder}
  */
 export function finderFor(filters, criteria) {
+  if (filters.society) return BY_SOCIETY;
   if (criteria.families) return BY_LOCALITY;
-  if (filters.bbox) return BY_MAP_AREA;
+  if (filters.bbox || filters.near) return BY_MAP_AREA;
   if (rareAmenitiesOf(filters)) return BY_RARE_AMENITIES;
   if (filters.type || filters.rooms) return BY_KIND;
 
   const limitsArea = filters.areaMin || filters.areaMax;
-  const limitsPriceAtBothEnds = filters.priceMin && filters.priceMax;
+  const limitsPriceAtBothEnds = filters.priceMin && (filters.priceMax || filters.totalMax);
   return limitsArea && !limitsPriceAtBothEnds ? BY_AREA : BY_PRICE;
 }

@@ -1,6 +1,6 @@
 // The `where` clauses that pick a search's matches out of `live_listings`.
 import { and, sql } from 'drizzle-orm';
-import { meets } from './conditions.js';
+import { ON_OPTIONAL_FACTS, failsOnlyByOmission, meets } from './conditions.js';
 import { NO_FILTERS } from './criteria.js';
 import { liveListings as live } from './tables.js';
 
@@ -14,7 +14,9 @@ import { liveListings as live } from './tables.js';
 
 export const given = sql.placeholder;
 
-const wanted = Object.fromEntries(Object.keys(NO_FILTERS).map((name) => [name, given(name)]));
+export const wanted = Object.fromEntries(
+  Object.keys(NO_FILTERS).map((name) => [name, given(name)]),
+);
 
 const isWithinKindRanges = sql`${live.type} between ${given('firstType')} and ${given('lastType')}
   and ${live.rooms} between ${given('fewestRooms')} and ${given('mostRooms')}`;
@@ -35,7 +37,16 @@ export function matchesThroughFinder(shape) {
 }
 
 /**
- * Reaches them through the index that holds their market in an order.
+ * Reaches in the same way the listings that would match, but for facts that they do not state.
+ * @param {Shape} shape
+ */
+export function omittersThroughFinder(shape) {
+  const unused = [...shape.unused, ...ON_OPTIONAL_FACTS];
+  return and(matchesThroughFinder({ ...shape, unused }), failsOnlyByOmission(wanted));
+}
+
+/**
+ * Reaches the matches through the index that holds their market in an order.
  * @param {Shape} shape
  * @param {import('./orders.js').Order} order
  */

@@ -43,13 +43,16 @@ const walkInOrder = (shape, order, columns) => sql`
 
 /**
  * A `with` clause. Its table `collected` has the `total`, and `page` has up to `limit` rows, each
- * with its sorting `key` and these columns.
+ * with its sorting `key` and these columns. In an order that no index holds, the page is empty
+ * when matches are common.
  * @param {import('./matching.js').Shape} shape
  * @param {string[]} columns `id` among them.
  */
 export function withPage(shape, columns) {
   const order = ORDERS[shape.sort];
+  const sorted = sql`(${sortCollected(order, columns)})`;
+  const walked = order.marketColumn && sql`union all (${walkInOrder(shape, order, columns)})`;
   return sql`with
     collected as materialized (${collectMatches(shape, order, columns)}),
-    page as ((${sortCollected(order, columns)}) union all (${walkInOrder(shape, order, columns)}))`;
+    page as (${sorted} ${walked})`;
 }

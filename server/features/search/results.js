@@ -2,12 +2,13 @@ import * as z from 'zod';
 import * as field from '#domain/input/fields.js';
 import { MAX_EXACT_TOTAL, MAX_PINS } from '#domain/search/filters.js';
 import { readCursor, writeCursor } from '../../plumbing/db/paging.js';
+import { nearestFirst } from './nearest-first.js';
 import { ORDERS } from './orders.js';
 import { runSearch } from './run.js';
 
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 
-const fromStart = (sort, filters) => ({
+export const fromStart = (sort, filters) => ({
   sort,
   afterKey: ORDERS[sort].keyBeforeFirst(filters),
   afterId: NO_ID,
@@ -27,13 +28,16 @@ function fromCursor(start, page) {
   return { ...start, afterKey, afterId, ...(isCommon && { enough: 0 }) };
 }
 
+const inIndexOrder = async (services, filters, values) =>
+  (await runSearch(services, 'cards', filters, values))[0];
+
 /** One page of a search, as JSON text made from the stored cards without parsing them. */
 export async function resultsJson(services, { page, limit, ...filters }) {
   const sort = filters.sort ?? 'newest';
   const start = fromStart(sort, filters);
   const position = page ? fromCursor(start, page) : start;
   const values = { ...position, shown: limit, limit: limit + 1 };
-  const [found] = await runSearch(services, 'cards', filters, values);
+  const found = await (sort === 'nearest' ? nearestFirst : inIndexOrder)(services, filters, values);
 
   const { total, cards, hasMore, lastKey, lastId } = found;
   const nextPage = hasMore ? writeCursor([sort, lastKey, lastId, total === position.enough]) : null;

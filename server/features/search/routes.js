@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { cardShape } from '#domain/listings/cards.js';
 import { MAX_EXACT_TOTAL, MAX_PINS, boxField, searchSchema } from '#domain/search/filters.js';
+import { PRICES_SAMPLED } from '#domain/search/price-bars.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { viewListing } from '../listing-pages/viewing.js';
+import { countsOf, priceBars } from './counts.js';
 import { nearbyPlaces, similarListings } from './neighbours.js';
 import { pinsJson, resultsJson } from './results.js';
 
@@ -18,6 +20,21 @@ const resultsShape = listOf(cardShape).extend({
 const pinsShape = z.object({
   items: z.array(cardShape.pick({ id: true, lat: true, lng: true, price: true })),
   isPartial: z.boolean().describe(`The area holds more than these, its newest ${MAX_PINS}.`),
+});
+
+const searchQuery = z.compile(searchSchema);
+
+const countsShape = z.object({
+  total: z.int().describe(`Exact up to ${MAX_EXACT_TOTAL}; a larger number means more.`),
+  unstated: z.int().describe('How many more would match, but do not state a filtered fact.'),
+});
+
+const barsShape = z.object({
+  bars: z
+    .array(z.object({ from: z.int(), to: z.int().nullable(), count: z.int() }))
+    .describe(
+      `Of the newest ${PRICES_SAMPLED} matches. A bar holds its \`to\`, and not its \`from\`.`,
+    ),
 });
 
 const distanceKm = z.number();
@@ -45,6 +62,30 @@ export function searchRoutes(app, services) {
       },
     },
     sendJsonOf(resultsJson),
+  );
+
+  app.get(
+    '/listings/count',
+    {
+      schema: {
+        summary: 'How many listings a search finds',
+        querystring: searchQuery,
+        response: { 200: countsShape },
+      },
+    },
+    ({ query }) => countsOf(services, query),
+  );
+
+  app.get(
+    '/listings/prices',
+    {
+      schema: {
+        summary: 'A histogram of the prices that a search finds, without its budget',
+        querystring: searchQuery,
+        response: { 200: barsShape },
+      },
+    },
+    ({ query }) => priceBars(services, query),
   );
 
   app.get(

@@ -27,7 +27,8 @@ function cardMember(name) {
 }
 
 const market = code.market.sql(code.city.sql(listings.cityId), code.purpose.sql(listings.purpose));
-const facts = byFilteredFact(({ rowValue }, name) => rowValue(listings[name]));
+const total = sql`${listings.price} + coalesce(${listings.maintenance}, 0)`;
+const facts = byFilteredFact(({ rowValue }, name) => rowValue({ ...listings, total }[name]));
 
 /** How each column of `live_listings` and `live_cards` follows from a listing. */
 export const LIVE_ROW = {
@@ -36,6 +37,7 @@ export const LIVE_ROW = {
   ...pin,
   family: code.place.sql(listings.localityFamilyKey),
   locality: code.place.sql(listings.localityKey),
+  society: sql`coalesce(${code.place.sql(listings.societyKey)}, 0)`,
   market,
   ...facts,
   byKind: code.withRooms.sql(code.withType.sql(market, facts.type), facts.rooms),

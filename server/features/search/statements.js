@@ -1,7 +1,8 @@
-// The three questions that search asks of the database. Each function takes a search's shape, and
+// The questions that search asks of the database. Each function takes a search's shape, and
 // gives a `query` and the `fields` to select from it.
 import { sql } from 'drizzle-orm';
-import { given, matchesThroughFinder } from './matching.js';
+import { kmTo } from './distances.js';
+import { given, matchesThroughFinder, omittersThroughFinder } from './matching.js';
 import { ORDERS } from './orders.js';
 import { orderBy, withPage } from './page.js';
 import { liveCards, liveListings as live } from './tables.js';
@@ -44,17 +45,35 @@ const pins = (shape) => ({
 
 /** A row for each of the `limit` matches nearest to a point, other than `exceptId`, with its card. */
 function nearest(shape) {
-  // Within a city the ground is as good as flat.
-  const northward = sql`(lat - ${given('lat')})`;
-  const eastward = sql`((lng - ${given('lng')}) * cosd(lat))`;
   const nearestIds = sql`
-    select id, ${northward} ^ 2 + ${eastward} ^ 2 as distance_squared
+    select id, ${kmTo(given('lat'), given('lng'))} as km
     from ${live} where ${matchesThroughFinder(shape)} and id <> ${given('exceptId')}
-    order by distance_squared, id limit ${given('limit')}`;
+    order by km, id limit ${given('limit')}`;
   return {
-    query: sql`select ${cardOf(sql`near.id`)} from (${nearestIds}) near order by distance_squared, id`,
+    query: sql`select ${cardOf(sql`near.id`)} from (${nearestIds}) near order by km, id`,
     fields: { card: sql`card`.mapWith(JSON.parse) },
   };
 }
 
-export const STATEMENTS = { cards, pins, nearest };
+/** One row: how many listings a `where` clause picks, up to `enough`. */
+const counting = (whereOf) => (shape) => ({
+  query: sql`select count(*)::int as total
+    from (select from ${live} where ${whereOf(shape)} limit ${given('enough')}) match`,
+  fields: { total: sql`total` },
+});
+
+/** One row: the prices of a page. */
+const prices = (shape) => ({
+  query: sql`${withPage(shape, ['id', 'price'])}
+    select coalesce(json_agg(price)::text, '[]') as prices from page`,
+  fields: { prices: sql`prices`.mapWith(JSON.parse) },
+});
+
+export const STATEMENTS = {
+  cards,
+  pins,
+  nearest,
+  prices,
+  count: counting(matchesThroughFinder),
+  omitters: counting(omittersThroughFinder),
+};

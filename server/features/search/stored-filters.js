@@ -14,38 +14,74 @@ import { bits, numbering } from './codes.js';
  * @property {Record<string, (filters: object) => unknown>} criteria One for each parameter. When a
  *   search leaves the filter out, they give values that every listing passes.
  * @property {(row: Sql, wanted: Record<string, Sql>) => Sql} passes
+ * @property {(row: Sql) => Sql} [isUnstated]
  */
 
 // Unlike a mask of today's choices, it also passes those that are added after a search is saved.
 const EVERY_BIT = -1;
 
-/** An unstated number is held as the lowest that its column can hold, which no bound reaches. */
-function storedNumber(fact) {
-  const [column, highest] =
-    fact.kind === 'count' ? [smallint, 2 ** 15 - 1] : [integer, 2 ** 31 - 1];
-  const unstated = -highest;
+const METRES_IN_KM = 1000;
+
+/** An unstated number is held at the end of its column's range, which no bound reaches. */
+function storedNumber(fact, end) {
+  const [column, highest] = ['count', 'number'].includes(fact.kind)
+    ? [smallint, 2 ** 15 - 1]
+    : [integer, 2 ** 31 - 1];
+  const unstated = end === 'low' ? -highest : highest;
   return {
     highest,
     unstated,
     rowColumn: column,
     rowValue: (stated) => (isAlwaysStated(fact) ? stated : sql`coalesce(${stated}, ${unstated})`),
     criterionColumn: column,
+    isUnstated: (row) => sql`${row} = ${sql.raw(String(unstated))}`,
+  };
+}
+
+/** @param {(filters: object) => number | undefined} limitOf */
+function atMost(fact, limitOf) {
+  const max = `${fact.name}Max`;
+  const { highest, unstated, ...storage } = storedNumber(fact, 'high');
+  const limit = (most) => (Number.isInteger(most) ? Math.min(most, highest - 1) : unstated);
+  return {
+    ...storage,
+    criteria: { [max]: (filters) => limit(limitOf(filters)) },
+    passes: (row, wanted) => sql`${row} <= ${wanted[max]}`,
+  };
+}
+
+const isZero = (row) => sql`${row} = 0`;
+
+function oneAmong({ param, choices, ceiling, suitsAll }) {
+  const mask = bits(choices);
+  const chosen = (keys) => mask.of(suitsAll ? [...keys, suitsAll] : keys);
+  return {
+    rowColumn: smallint,
+    rowValue: (stated) =>
+      numbering(choices).sql(ceiling ? sql`least(coalesce(${stated}, 0), ${ceiling})` : stated),
+    criterionColumn: integer,
+    criteria: { [param]: (filters) => (filters[param] ? chosen(filters[param]) : EVERY_BIT) },
+    passes: (row, wanted) => sql`(1 << ${row}) & ${wanted[param]} <> 0`,
+    isUnstated: isZero,
+  };
+}
+
+function someAmong({ param, choices }) {
+  const mask = bits(choices);
+  return {
+    rowColumn: smallint,
+    rowValue: mask.sql,
+    criterionColumn: integer,
+    criteria: { [param]: (filters) => (filters[param] ? mask.of(filters[param]) : EVERY_BIT) },
+    // No choice has the lowest bit, so with it an empty list passes where every bit is wanted.
+    passes: (row, wanted) => sql`(${row} | 1)::int & ${wanted[param]} <> 0`,
+    isUnstated: isZero,
   };
 }
 
 /** @type {Record<string, (filter: import('#domain/search/fact-filters.js').FactFilter) => StoredFilter>} */
 const TESTS = {
-  anyOf({ param, choices, ceiling }) {
-    const mask = bits(choices);
-    return {
-      rowColumn: smallint,
-      rowValue: (stated) =>
-        numbering(choices).sql(ceiling ? sql`least(coalesce(${stated}, 0), ${ceiling})` : stated),
-      criterionColumn: integer,
-      criteria: { [param]: (filters) => (filters[param] ? mask.of(filters[param]) : EVERY_BIT) },
-      passes: (row, wanted) => sql`(1 << ${row}) & ${wanted[param]} <> 0`,
-    };
-  },
+  anyOf: (filter) => (filter.fact.isList ? someAmong : oneAmong)(filter),
 
   allOf({ param, choices }) {
     const mask = bits(choices);
@@ -59,7 +95,7 @@ const TESTS = {
   },
 
   between({ names: [min, max], fact }) {
-    const { highest, unstated, ...storage } = storedNumber(fact);
+    const { highest, unstated, ...storage } = storedNumber(fact, 'low');
     const lowestPassed = (filters) => (Number.isInteger(filters[max]) ? unstated + 1 : unstated);
     return {
       ...storage,
@@ -72,13 +108,18 @@ const TESTS = {
   },
 
   atLeast({ names: [min], fact }) {
-    const { highest, unstated, ...storage } = storedNumber(fact);
+    const { highest, unstated, ...storage } = storedNumber(fact, 'low');
     return {
       ...storage,
       criteria: { [min]: (filters) => Math.min(filters[min] ?? unstated, highest) },
       passes: (row, wanted) => sql`${row} >= ${wanted[min]}`,
     };
   },
+
+  atMost: ({ fact, names: [max] }) => atMost(fact, (filters) => filters[max]),
+
+  within: ({ fact, names: [km] }) =>
+    atMost(fact, (filters) => filters[km] && Math.round(filters[km] * METRES_IN_KM)),
 
   onOrBefore: ({ param }) => ({
     rowColumn: date,

@@ -22,6 +22,7 @@ const columns = () => ({
   lng: doublePrecision().notNull(),
   family: bigint({ mode: 'number' }).notNull(),
   locality: bigint({ mode: 'number' }).notNull(),
+  society: bigint({ mode: 'number' }).notNull(),
   market: smallint().notNull(),
   ...byFilteredFact(({ rowColumn }) => rowColumn().notNull()),
   // Each of these leads one index and is in no other, so a query picks its index by naming one.
@@ -51,17 +52,21 @@ const INDEXES = {
   kind: ['byKind', 'price', ...COMMON],
 };
 
+// A society has few listings, so its index holds no filters and its searches read the table.
+const bySociety = ({ society, market }) => index('live_listings_by_society').on(society, market);
+
 /**
  * What search reads. Only a trigger on `listings` adds rows, in the transaction of the change.
  * Any index can filter and sort by itself, so the table is visited just for pages changed of late.
  */
-export const liveListings = pgTable('live_listings', columns(), (table) =>
-  Object.entries(INDEXES).map(([name, opening]) =>
+export const liveListings = pgTable('live_listings', columns(), (table) => [
+  ...Object.entries(INDEXES).map(([name, opening]) =>
     index(`live_listings_by_${name}`).on(
       ...[...new Set([...opening, ...ENDING])].map((column) => table[column]),
     ),
   ),
-);
+  bySociety(table),
+]);
 
 const cardColumns = () => ({ id: uuid().notNull(), card: text().notNull() });
 

@@ -23,7 +23,7 @@ BEGIN
   IF TG_OP <> 'INSERT' THEN
     -- With ANY, a hash index would check each row that it finds against all the ids again.
     DELETE FROM live_cards USING unnest(ids) changed_id WHERE id = changed_id;
-    -- A row that would come back the same stays, which spares its eight indexes.
+    -- A row that would come back the same stays, which spares its indexes.
     DELETE FROM live_listings held WHERE id = ANY (ids) AND (
       SELECT (${columnsOf(ROWS, 'wanted.')})
         = (${columnsOf(ROWS, 'held.')})

@@ -3,7 +3,11 @@ import { signedIn } from '../../support/permission-rows.js';
 const IN_PUNE = 'cityId=pune&purpose=rent';
 
 export default [
-  { route: 'GET /listings', expect: signedIn(), prepare: () => ({ path: `/listings?${IN_PUNE}` }) },
+  ...['/listings', '/listings/count', '/listings/prices'].map((path) => ({
+    route: `GET ${path}`,
+    expect: signedIn(),
+    prepare: () => ({ path: `${path}?${IN_PUNE}` }),
+  })),
   {
     route: 'GET /listings/pins',
     expect: signedIn(),

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { CITY_NAMES } from '#domain/basics/cities.js';
-import { nearbyBox, readSearch } from '#domain/search/changes.js';
+import { nearbyBox, searchFromLink } from '#domain/search/changes.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
 import { useHighlightsQuery } from '../../redux/api/searchApi';
@@ -22,7 +22,7 @@ function useNearbyBox() {
 
 function Highlight({ title, ...filters }) {
   const navigation = useNavigation();
-  const search = readSearch(filters, useUser().cityId);
+  const search = searchFromLink(filters, useUser().cityId);
   const query = useHighlightsQuery(search);
   useRefreshOnReturn(query);
   const seeAll = (

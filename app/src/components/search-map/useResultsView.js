@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { cityById } from '#domain/basics/cities.js';
 import { distanceKm } from '#domain/basics/geo.js';
 import { findLocality } from '#domain/localities.js';
+import { valuesOf } from '#domain/search/comma-lists.js';
 import { ZOOM, boxHolding, isSameView, viewShowing } from '../common/map/viewport/views';
 import { searchedBox } from './searchedBox';
 
@@ -28,7 +29,7 @@ function withoutOutskirts(pins) {
 
 function openingView(filters, size) {
   if (filters.bbox) return viewFitting(searchedBox(filters), size);
-  const listed = findLocality(filters.cityId, filters.locality ?? '');
+  const listed = findLocality(filters.cityId, valuesOf(filters.locality)[0] ?? '');
   const { lat, lng } = listed ?? cityById(filters.cityId);
   return { lat, lng, zoom: listed ? ZOOM.locality : ZOOM.city };
 }

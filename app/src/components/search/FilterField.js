@@ -45,5 +45,5 @@ const CONTROLS = {
 /** @param {{ filter: import('#domain/search/fact-filters.js').FactFilter }} props */
 export function FilterField(props) {
   const Control = CONTROLS[props.filter.test];
-  return <Control {...props} />;
+  return Control ? <Control {...props} /> : null;
 }

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { withoutFilters } from '#domain/search/changes.js';
-import { SORTS } from '#domain/search/filters.js';
+import { sortsFor } from '#domain/search/filters.js';
 import { totalText } from '#domain/search/wording.js';
 import { compactViewChosen, selectIsCompact } from '../../redux/slices/browsingSlice';
 import { CompactCard, CompactCardsSkeleton } from '../common/listings/CompactCard';
@@ -51,7 +51,7 @@ function Summary({ search, query, onChange }) {
           <Chips
             scrolls
             label="Sort by"
-            options={SORTS}
+            options={sortsFor(search)}
             value={search.sort ?? 'newest'}
             onChange={(sort) => onChange({ ...search, sort })}
           />

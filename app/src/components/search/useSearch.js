@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { readSearch } from '#domain/search/changes.js';
+import { ANYWHERE, searchFromLink } from '#domain/search/changes.js';
 import { queryOf } from '#domain/search/filters.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
@@ -12,7 +12,7 @@ export function useSearch({ params }, navigation) {
   const dispatch = useDispatch();
   const { cityId } = useUser();
   const asked = useSelector((state) => params ?? selectLastSearch(state, cityId));
-  const search = useMemo(() => readSearch(asked, cityId), [asked, cityId]);
+  const search = useMemo(() => searchFromLink(asked, cityId), [asked, cityId]);
   const query = useResults(search);
   // The list would see to this, but the map may be standing in for it.
   useRefreshOnReturn(query);
@@ -29,8 +29,7 @@ export function useSearch({ params }, navigation) {
   useEffect(() => {
     if (followedCity.current === cityId) return;
     followedCity.current = cityId;
-    if (params)
-      navigation.replaceParams(queryOf({ ...params, cityId, locality: null, bbox: null }));
+    if (params) navigation.replaceParams(queryOf({ ...params, ...ANYWHERE, cityId }));
   }, [cityId, navigation, params]);
 
   return { search, query, onChange: (next) => navigation.replaceParams(queryOf(next)) };

@@ -17,6 +17,8 @@ export const searchApi = addEndpoints([], (build) => ({
     providesTags,
     extraOptions: { keepOffline: 3 },
   }),
+  count: build.query({ query: (params) => ({ url: '/listings/count', params }), providesTags }),
+  prices: build.query({ query: (params) => ({ url: '/listings/prices', params }), providesTags }),
   pins: build.query({
     query: (params) => ({ url: '/listings/pins', params }),
     providesTags,
@@ -35,9 +37,11 @@ export const searchApi = addEndpoints([], (build) => ({
 
 export const {
   useCardPhotosQuery,
+  useCountQuery,
   useHighlightsQuery,
   useNearbyQuery,
   usePinsQuery,
+  usePricesQuery,
   useRoomTypesQuery,
   useSearchInfiniteQuery,
   useSimilarQuery,

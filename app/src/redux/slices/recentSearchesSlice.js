@@ -1,11 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import { queryOf, queryString } from '#domain/search/filters.js';
 
 export const MAX_RECENT_SEARCHES = 6;
 
+const inAnyOrder = (search) => queryString(queryOf({ ...search, sort: null }));
+
 /** Whether two searches find the same listings, in whatever order. */
-export const isSameSearch = (one, other) =>
-  shallowEqual({ ...one, sort: '' }, { ...other, sort: '' });
+export const isSameSearch = (one, other) => inAnyOrder(one) === inAnyOrder(other);
 
 /**
  * The latest searches that found something, newest first, each as the strings of its query. `last`

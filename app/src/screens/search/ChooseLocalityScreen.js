@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { canonicalLocality, suggestLocalities } from '#domain/localities.js';
-import { readSearch } from '#domain/search/changes.js';
+import { searchFromLink } from '#domain/search/changes.js';
 import { queryOf } from '#domain/search/filters.js';
 import { Avatar, BackButton, Body, Row, Screen, Text, TopBar } from '../../components/kit';
 import { LocalityBox } from '../../components/search/LocalityBox';
@@ -58,7 +58,10 @@ const Choices = memo(function Choices({ cityId, typed, onChoose }) {
 /** Takes a search as its params, and opens it in the place that is chosen. */
 export function ChooseLocalityScreen({ route, navigation }) {
   const user = useUser();
-  const search = useMemo(() => readSearch(route.params, user.cityId), [route.params, user.cityId]);
+  const search = useMemo(
+    () => searchFromLink(route.params, user.cityId),
+    [route.params, user.cityId],
+  );
   const { cityId } = search;
   const [settled, setSettled] = useState(search.locality ?? '');
 

@@ -28,6 +28,7 @@ const withoutWorkings = allBut(
   'localityKey',
   'localityFamilyKey',
   'societyKey',
+  'stationMetres',
   'vouched',
 );
 
