@@ -36,3 +36,18 @@ export function priceDropOf({ price, priceHistory }) {
   const drop = priceHistory[0].price - price;
   return drop > 0 ? drop : undefined;
 }
+
+const withMaintenance = ({ price, maintenance }) => price + (maintenance ?? 0);
+
+/**
+ * The lowest price that a listing had, if an approval has just taken it lower. So a rise and a fall
+ * back is no news, and nor is rent that has only moved into the maintenance.
+ * @param {object} before The stored listing as it waited for that approval.
+ */
+export function lowBeatenBy(listing, before) {
+  const earlier = listing.priceHistory?.slice(0, -1).map(({ price }) => price) ?? [];
+  if (earlier.length === 0 || listing.price >= before.vouched.price) return undefined;
+  const low = Math.min(...earlier);
+  const isCheaper = withMaintenance(listing) < withMaintenance({ ...before.vouched, price: low });
+  return listing.price < low && isCheaper ? low : undefined;
+}

@@ -1,6 +1,6 @@
 import { areaText, kindText, placeText, priceText } from '../listings/wording.js';
 import { noticeKinds, pageOf } from './entries.js';
-import { COUNT, DATE, LISTING, LOCALITY, kindOf } from './values.js';
+import { COUNT, DATE, LISTING, LOCALITY, RUPEES, kindOf } from './values.js';
 
 export const ownListingsIn = (status) => () => ['MyListings', { status }];
 
@@ -84,6 +84,12 @@ export const LISTING_NOTICES = noticeKinds(
         price: { say: priceText, store: ({ purpose, price }) => ({ purpose, price }) },
         area: { say: areaText, store: ({ areaSqft }) => ({ areaSqft }) },
       },
+    },
+    price_drop: {
+      values: { was: RUPEES, price: RUPEES },
+      title: 'Price drop on your shortlist',
+      body: '{listing} is down from {was} to {price}.',
+      variants: { rent: { body: '{listing} is down from {was} to {price} a month.' } },
     },
   },
 );

@@ -16,7 +16,7 @@ const EVENTS = {
 
   listingSubmitted: ['listing'],
   /** `isFirst` is true once after it is posted, and once after each relisting. */
-  listingApproved: ['listing', 'isFirst'],
+  listingApproved: ['listing', 'before', 'isFirst'],
   listingEdited: ['listing', 'before'],
   listingsClosed: ['listings'],
   listingReopened: ['listing'],

@@ -167,6 +167,7 @@ const LEFT_OUT = {
   listings_to_alert: 'A queue of work',
   low_prices: 'Worked out from listings',
   photo_uses: 'Worked out from listings',
+  price_drops_to_tell: 'A queue of work',
   shown_photos: 'Worked out from listings',
 };
 

@@ -10,6 +10,7 @@ const entryShape = z.object({
   listingId: z.string(),
   available: z.boolean(),
   absence: z.enum(Object.keys(ABSENCES)).nullable(),
+  priceDrop: z.int().nullable().describe('How far an available listing is below its first price'),
   createdAt: z.date(),
   /** A card, with what Compare needs besides. */
   listing: cardShape.extend(approvedFields(PARTICULARS)),

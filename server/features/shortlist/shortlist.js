@@ -1,4 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { priceDropOf } from '#domain/listings/price-history.js';
 import { MAX_SHORTLISTED, absenceOf } from '#domain/shortlist/rules.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { conflict, notFound } from '../../plumbing/errors.js';
@@ -8,21 +9,27 @@ import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
 import { shortlist } from './tables.js';
 
-const { status, verifiedAt, deletedAt } = listings;
+const { status, verifiedAt, deletedAt, priceHistory } = listings;
 
 const ownedBy = (user) => eq(shortlist.userId, user.id);
 const entryOf = (user, listingId) => and(ownedBy(user), eq(shortlist.listingId, listingId));
 
 const selectEntries = ({ db }) =>
   db
-    .select({ listingId: shortlist.listingId, createdAt: shortlist.createdAt, ...LISTING_COLUMNS })
+    .select({
+      listingId: shortlist.listingId,
+      createdAt: shortlist.createdAt,
+      priceHistory,
+      ...LISTING_COLUMNS,
+    })
     .from(shortlist)
     .innerJoin(listings, eq(listings.id, shortlist.listingId));
 
 function asEntry({ listingId, createdAt, ...row }) {
   const listing = summaryOf(row);
   const absence = absenceOf(listing);
-  return { listingId, createdAt, available: !absence, absence, listing };
+  const priceDrop = (!absence && priceDropOf(listing)) || null;
+  return { listingId, createdAt, available: !absence, absence, priceDrop, listing };
 }
 
 export async function shortlistOf(services, user, query) {

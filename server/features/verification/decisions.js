@@ -56,7 +56,11 @@ export const approveListing = (services, staff, id, { version }) =>
       askedAt: null,
     });
     await tellOwner(services, listing, 'listing_approved');
-    await announce(services, 'listingApproved', { listing, isFirst: before.listedAt === null });
+    await announce(services, 'listingApproved', {
+      listing,
+      before,
+      isFirst: before.listedAt === null,
+    });
     return listing;
   });
 

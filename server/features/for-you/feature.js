@@ -1,0 +1,3 @@
+import { forYouRoutes } from './routes.js';
+
+export default { routes: [forYouRoutes] };

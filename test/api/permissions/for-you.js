@@ -1,0 +1,3 @@
+import { signedIn } from '../../support/permission-rows.js';
+
+export default [{ route: 'GET /for-you', expect: signedIn() }];
