@@ -13,6 +13,14 @@ const isSameOffer = (vouched, listing) =>
   !FACTS.areaSqft.reverify(vouched.areaSqft, listing.areaSqft) &&
   isSameBuilding(vouched, listing);
 
+/** The oldest change gives way, but never the first price or the lowest, by which drops are judged. */
+function withinLimit(history) {
+  if (history.length <= MOST_KEPT) return history;
+  const lowest = Math.min(...history.map(({ price }) => price));
+  const surplus = history[1].price === lowest ? 2 : 1;
+  return history.filter((entry, index) => index !== surplus);
+}
+
 /**
  * The history of a stored listing once the edit that it holds is approved. There is none until the
  * price first changes, and a relisting starts afresh.
@@ -24,10 +32,8 @@ export function priceHistoryOnApproval(listing, now) {
   const latest = { price, since: now.toISOString() };
   if (!isSameOffer(vouched, listing)) return [latest];
   if (price === vouched.price) return priceHistory;
-  const [first, ...later] = priceHistory ?? [
-    { price: vouched.price, since: listedAt.toISOString() },
-  ];
-  return [first, ...[...later, latest].slice(1 - MOST_KEPT)];
+  const earlier = priceHistory ?? [{ price: vouched.price, since: listedAt.toISOString() }];
+  return withinLimit([...earlier, latest]);
 }
 
 /** How far below its first price a listing is, or nothing. An owner's waiting edit has no drop yet. */

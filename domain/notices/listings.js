@@ -86,7 +86,7 @@ export const LISTING_NOTICES = noticeKinds(
       },
     },
     price_drop: {
-      values: { was: RUPEES, price: RUPEES },
+      values: { listing: LISTING, was: RUPEES, price: RUPEES },
       title: 'Price drop on your shortlist',
       body: '{listing} is down from {was} to {price}.',
       variants: { rent: { body: '{listing} is down from {was} to {price} a month.' } },

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { formatDay } from '#domain/basics/time.js';
 import { TYPES } from '#domain/listings/kinds.js';
+import { priceDropOf } from '#domain/listings/price-history.js';
 import { placeText } from '#domain/listings/wording.js';
 import { absenceOf } from '#domain/shortlist/rules.js';
+import { DropPill } from '../common/listings/DropPill';
 import { Freshness } from '../common/listings/Freshness';
 import { Icon, Pill, Text } from '../kit';
-import { PriceDropPill } from './PriceDrop';
 
 export function Headline({ listing }) {
   const { title, type, purpose, verifiedAt, confirmedAt, status } = listing;
@@ -18,7 +19,7 @@ export function Headline({ listing }) {
         {isVerified && (
           <Pill tone="good" icon="check-decagram" label={`Verified ${formatDay(verifiedAt)}`} />
         )}
-        <PriceDropPill listing={listing} />
+        <DropPill drop={priceDropOf(listing)} />
         {isVerified && status !== 'closed' && <Freshness confirmedAt={confirmedAt} />}
       </View>
       <Text variant="title" role="heading" aria-level={1} selectable>

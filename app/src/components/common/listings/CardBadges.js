@@ -1,14 +1,15 @@
 import { View } from 'react-native';
 import { Pill } from '../../kit';
+import { DropPill } from './DropPill';
 import { Heart } from './Heart';
 import { VERIFIED, useMark } from './marks';
 
 /**
- * What lies over a card's photo: its badge, its mark and its heart.
- * @param {{ listingId: string, badge?: object }} props `badge` is a Pill's props, to show in place
+ * What lies over a card's photo: its badge, any drop in price, its mark and its heart.
+ * @param {{ listingId: string, badge?: object, drop?: number }} props `badge` is a Pill's props, to show in place
  *   of "Verified".
  */
-export function CardBadges({ listingId, badge }) {
+export function CardBadges({ listingId, badge, drop }) {
   const mark = useMark(listingId);
   return (
     <>
@@ -17,6 +18,7 @@ export function CardBadges({ listingId, badge }) {
         style={{ pointerEvents: 'none' }}
       >
         <Pill tone="onPhoto" {...(badge ?? VERIFIED)} />
+        <DropPill drop={drop} />
         {mark && <Pill {...mark} />}
       </View>
       <View className="absolute right-2.5 top-2.5">

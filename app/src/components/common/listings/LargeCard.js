@@ -24,10 +24,10 @@ const IconFact = ({ icon, text }) => (
 
 /**
  * A listing at the width of a list, with its own side padding.
- * @param {{ listing: object, badge?: object }} props `badge` is a Pill's props, for a listing that is
+ * @param {{ listing: object, badge?: object, drop?: number }} props `badge` is a Pill's props, for a listing that is
  *   off the market.
  */
-export const LargeCard = memo(function LargeCard({ listing, badge }) {
+export const LargeCard = memo(function LargeCard({ listing, badge, drop }) {
   const openListing = useOpenListing();
   const open = () => openListing(listing);
   const costs = dotted(...cardCosts(listing));
@@ -41,7 +41,7 @@ export const LargeCard = memo(function LargeCard({ listing, badge }) {
         className={`w-full ${PHOTO}`}
         onPress={open}
       />
-      <CardBadges listingId={listing.id} badge={badge} />
+      <CardBadges listingId={listing.id} badge={badge} drop={drop} />
       <Touchable className="gap-0.5 px-1 pt-3" onPress={open}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Price listing={listing} variant="section" />

@@ -9,7 +9,7 @@ import { useOpenListing } from './useOpenListing';
 
 const SIZE = { className: 'w-60', photoClassName: 'h-44' };
 
-const SmallCard = memo(function SmallCard({ listing }) {
+const SmallCard = memo(function SmallCard({ listing, Note }) {
   const open = useOpenListing();
   return (
     <View className={SIZE.className}>
@@ -23,12 +23,33 @@ const SmallCard = memo(function SmallCard({ listing }) {
           <Text color="muted" numberOfLines={1}>
             {areaText(listing)} · {listing.locality}
           </Text>
+          {Note && <Note listing={listing} />}
         </View>
       </Touchable>
       <CardBadges listingId={listing.id} />
     </View>
   );
 });
+
+/**
+ * Cards that scroll sideways, out to the screen's edges from inside a page's gutter.
+ * @param {{ cards: object[], Note?: import('react').ComponentType<{ listing: object }> }} props
+ *   `Note` ends each card.
+ */
+export function CardRow({ cards, Note }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4"
+      contentContainerClassName="gap-3.5 px-4"
+    >
+      {cards.map((listing) => (
+        <SmallCard key={listing.id} listing={listing} Note={Note} />
+      ))}
+    </ScrollView>
+  );
+}
 
 const BONES = (
   <View className="flex-row gap-3.5">
@@ -37,8 +58,7 @@ const BONES = (
 );
 
 /**
- * A titled, sideways row of cards, or nothing when there are none. It belongs inside a page's
- * gutter, and scrolls out to the screen's edges.
+ * A titled, sideways row of cards, or nothing when there are none.
  * @param {{ title: string, query: object, action?: import('react').ReactNode }} props `query` is the
  *   result of a query hook whose data is `{ items }`.
  */
@@ -48,20 +68,7 @@ export function ListingStrip({ title, query, action }) {
   if (query.isUninitialized || cards?.length === 0) return null;
   return (
     <Section title={title} action={action}>
-      {cards ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          className="-mx-4"
-          contentContainerClassName="gap-3.5 px-4"
-        >
-          {cards.map((listing) => (
-            <SmallCard key={listing.id} listing={listing} />
-          ))}
-        </ScrollView>
-      ) : (
-        <PendingPart name="These" query={query} bones={BONES} />
-      )}
+      {cards ? <CardRow cards={cards} /> : <PendingPart name="These" query={query} bones={BONES} />}
     </Section>
   );
 }
