@@ -31,6 +31,8 @@ export const LEGAL_PAGES = {
         'We never store a card number, expiry or CVV, only the card’s network and last four digits. Of a bank account we keep the name, IFSC and last four digits, and a code by which we can recognise it but not read it. We keep each UPI ID that you add, whole, until you delete your account.',
       'Location and photos':
         'Your location is used only if you allow it, to find homes near you or to place a pin. We strip location and camera tags from every photo.',
+      'Places that you search near':
+        'A search near your office, a saved address, a pin or where you are sends us that place, to about 100 metres and without your name for it. We keep it only if you save the search, until you remove that search or delete your account. Owners never see it. Your phone keeps it with your recent searches, and forgets it when you sign out.',
       'Changing your number, payout account or UPI ID':
         'While a change waits, we keep the new number, account or UPI ID, and our staff see only how it ends. We keep that ending and the outcome for 90 days. For as long, we can recognise a number that your account has left, so that staff can undo a move that was not yours. Your tenants are told when your payout account or UPI ID changes.',
       'If your number changes hands':

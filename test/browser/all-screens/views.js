@@ -44,6 +44,7 @@ export const VIEWS = [
     { route: 'Home', filled: /sq ft · /, empty: 'Post Property', needsOwnPage: true },
     { route: 'Search', filled: /for rent$/, empty: /^No properties match/ },
     { route: 'ChooseLocality', filled: 'Well-known localities', needsNoServer: true },
+    { route: 'ChoosePlaces', filled: 'Drop a pin', needsNoServer: true },
     { route: 'ListingDetail', of: 'listing', filled: 'The whole cost' },
     { route: 'Compare', filled: 'Deposit', empty: 'Nothing to compare yet', needsOwnPage: true },
     { route: 'Enquiries', filled: 'Sample Owner', empty: 'No enquiries sent' },

@@ -23,6 +23,8 @@ export async function moveMap({ lat, lng }) {
 
 export const Marker = (props) => <View accessible testID="marker" {...props} />;
 
+export const Circle = (props) => <View testID="circle" {...props} />;
+
 /** Like a real map, it settles after every move, its first layout too, and never quite exactly. */
 export default function MapView({
   ref,

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { capitalise } from '#domain/basics/words.js';
+import { distanceText, distancesFrom } from '#domain/search/distances.js';
+import { useLastPlaces } from '../../hooks/usePlaces';
 import { useNearbyQuery } from '../../redux/api/searchApi';
 import { showDirections } from '../../services/otherApps';
 import { ListingRow } from '../common/listings/ListingRow';
@@ -8,16 +11,29 @@ import { Button, Fact, Section, Text } from '../kit';
 
 const SHOWN = { localities: 4, listings: 3 };
 
-/** Pins are rounded, so nothing finer than 100 metres is claimed. */
-function distanceText(distanceKm) {
-  const tenths = Math.round(distanceKm * 10);
-  if (tenths === 0) return 'Under 100 m';
-  return tenths < 10 ? `${tenths * 100} m` : `${tenths / 10} km`;
-}
+// A page has room for a station that is an auto ride away.
+const STATION_KM = 5;
 
 const Subheading = (props) => (
   <Text variant="heading" role="heading" aria-level={3} className="mt-2" {...props} />
 );
+
+function GettingAround({ listing }) {
+  const { places, station } = distancesFrom(listing, useLastPlaces(), STATION_KM);
+  const destinations = station ? [...places, station] : places;
+  if (destinations.length === 0) return null;
+  return (
+    <>
+      <Subheading>Getting around</Subheading>
+      {destinations.map(({ name, distanceKm }, index) => (
+        <Fact key={index} label={capitalise(name)} value={distanceText(distanceKm)} />
+      ))}
+      <Text variant="caption" color="muted">
+        Distances are straight lines. The road will be longer.
+      </Text>
+    </>
+  );
+}
 
 function Nearby({ listing }) {
   const navigation = useNavigation();
@@ -73,6 +89,7 @@ export function Location({ listing, isOwn }) {
         )
       )}
       <PinMap lat={lat} lng={lng} cityId={cityId} />
+      <GettingAround listing={listing} />
       {verifiedAt && <Nearby listing={listing} />}
     </Section>
   );

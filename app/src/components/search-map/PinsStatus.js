@@ -1,12 +1,16 @@
 import { ActivityIndicator, View } from 'react-native';
+import { valuesOf } from '#domain/search/comma-lists.js';
 import { colors, shadows } from '../../constants/theme';
 import { RetryButton, Text } from '../kit';
 
 function describe({ error, currentData, data }, { isEmpty, isClosest, filters }) {
-  const { locality, bbox } = filters;
+  const { locality, society, near, bbox } = filters;
+  const named = [society, ...valuesOf(locality)].filter(Boolean);
   if (error) return error.code === 'offline' ? 'The map needs a connection' : 'Pins did not load';
   if (!currentData) return 'Searching this area';
-  if (isEmpty && locality) return `Nothing here. The search is limited to ${locality}.`;
+  if (isEmpty && near) return 'Nothing here. The search keeps near your places.';
+  if (isEmpty && named.length > 0)
+    return `Nothing here. The search is limited to ${named.join(', ')}.`;
   if (isEmpty && bbox) return 'Nothing here. The search is limited to one area.';
   if (isEmpty) return 'Nothing here. Move or zoom out.';
   if (!data.isPartial) return null;

@@ -2,8 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatRupeesShort } from '#domain/basics/rupees.js';
 import { countOf } from '#domain/basics/words.js';
+import { reachOf } from '#domain/search/near.js';
+import { usePlaces } from '../../hooks/usePlaces';
 import { usePinsQuery } from '../../redux/api/searchApi';
 import { MapCanvas } from '../common/map/MapCanvas';
+import { placeMarker } from '../common/map/placeMarkers';
+import { circlesAround } from '../common/map/viewport/circles';
 import { useSize } from '../common/map/viewport/useSize';
 import { ZOOM } from '../common/map/viewport/views';
 import { ZoomButtons } from '../common/map/ZoomButtons';
@@ -15,11 +19,15 @@ import { searchedBox } from './searchedBox';
 import { SpotPreview } from './SpotPreview';
 import { usePinGroups } from './usePinGroups';
 import { useResultsView } from './useResultsView';
+import { useStationMarkers } from './useStationMarkers';
 
 function PinnedResults({ filters, onPickLocality }) {
   const [size, onLayout] = useSize();
   const whole = usePinsQuery({ ...filters, bbox: searchedBox(filters).join() });
-  const [view, setView] = useResultsView(whole, filters, size);
+  const places = usePlaces(filters);
+  const circles = circlesAround(places, reachOf(filters));
+  const [view, setView] = useResultsView(whole, filters, circles, size);
+  const stations = useStationMarkers(filters.cityId, places, view, size);
   const [spot, setSpot] = useState(null);
   const [position, setPosition] = useState(null);
   const { query, index, groups } = usePinGroups(whole, filters, view, size);
@@ -58,6 +66,7 @@ function PinnedResults({ filters, onPickLocality }) {
       isBeneath: true,
     });
   }
+  markers.unshift(...stations, ...places.map(placeMarker));
 
   return (
     <View className="flex-1 overflow-hidden" onLayout={onLayout}>
@@ -65,7 +74,7 @@ function PinnedResults({ filters, onPickLocality }) {
         mode="page"
         label="Map of results"
         cityId={filters.cityId}
-        {...{ view, markers }}
+        {...{ view, markers, circles }}
         onSettle={setView}
         onPress={() => setSpot(null)}
       />
@@ -90,6 +99,7 @@ function PinnedResults({ filters, onPickLocality }) {
  * @param {{ filters: Record<string, string>, onPickLocality: () => void }} props
  */
 export function ResultsMap(props) {
-  const { cityId, locality, bbox } = props.filters;
-  return <PinnedResults key={`${cityId} ${locality} ${bbox}`} {...props} />;
+  const { cityId, locality, society, bbox, near, withinKm } = props.filters;
+  const where = JSON.stringify([cityId, locality, society, bbox, near, withinKm]);
+  return <PinnedResults key={where} {...props} />;
 }

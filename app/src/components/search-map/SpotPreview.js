@@ -5,6 +5,7 @@ import { areaText, kindText } from '#domain/listings/wording.js';
 import { itemsOf } from '../../redux/api/api';
 import { useSpotListingsInfiniteQuery } from '../../redux/api/mapApi';
 import { noteCard } from '../../services/seenCards';
+import { Distances, StraightLines } from '../common/listings/Distances';
 import { Heart } from '../common/listings/Heart';
 import { ListingRow } from '../common/listings/ListingRow';
 import { boxHolding } from '../common/map/viewport/views';
@@ -34,6 +35,15 @@ function NoRows({ query }) {
   );
 }
 
+const Particulars = ({ listing }) => (
+  <>
+    <Text variant="caption" color="muted">
+      {`${kindText(listing)} · ${areaText(listing)}`}
+    </Text>
+    <Distances listing={listing} numberOfLines={1} />
+  </>
+);
+
 /** The listing under a pin, or all of those on one spot, fetched as one search. */
 export function SpotPreview({ filters, pins, onClose }) {
   const navigation = useNavigation();
@@ -54,13 +64,13 @@ export function SpotPreview({ filters, pins, onClose }) {
             <ListingRow
               key={listing.id}
               listing={listing}
-              detail={`${kindText(listing)} · ${areaText(listing)}`}
+              detail={<Particulars listing={listing} />}
               trailing={<Heart listingId={listing.id} />}
               onPress={() => open(listing)}
             />
           ))}
         </View>
-        {listings.length === 0 && <NoRows query={query} />}
+        {listings.length === 0 ? <NoRows query={query} /> : <StraightLines className="px-4 pb-1" />}
         {query.hasNextPage && (
           <Button
             kind="quiet"

@@ -3,6 +3,7 @@ import { cityById } from '#domain/basics/cities.js';
 import { distanceKm } from '#domain/basics/geo.js';
 import { findLocality } from '#domain/localities.js';
 import { valuesOf } from '#domain/search/comma-lists.js';
+import { boxHoldingCircles } from '../common/map/viewport/circles';
 import { ZOOM, boxHolding, isSameView, viewShowing } from '../common/map/viewport/views';
 import { searchedBox } from './searchedBox';
 
@@ -27,24 +28,37 @@ function withoutOutskirts(pins) {
     .slice(0, Math.ceil(pins.length * CENTRAL_SHARE));
 }
 
-function openingView(filters, size) {
+const listedLocalities = ({ cityId, locality }) =>
+  valuesOf(locality).flatMap((name) => findLocality(cityId, name) ?? []);
+
+function openingView(filters, circles, size) {
+  if (circles.length > 0) return viewFitting(boxHoldingCircles(circles), size);
   if (filters.bbox) return viewFitting(searchedBox(filters), size);
-  const listed = findLocality(filters.cityId, valuesOf(filters.locality)[0] ?? '');
-  const { lat, lng } = listed ?? cityById(filters.cityId);
-  return { lat, lng, zoom: listed ? ZOOM.locality : ZOOM.city };
+  const listed = listedLocalities(filters);
+  if (listed.length > 1) return viewFitting(boxHolding(listed), size);
+  const { lat, lng } = listed[0] ?? cityById(filters.cityId);
+  return { lat, lng, zoom: listed[0] ? ZOOM.locality : ZOOM.city };
+}
+
+/** The circles, or else the pins and, of several localities, also any that has none. */
+function boxToShow({ items, isPartial }, filters, circles) {
+  if (circles.length > 0) return boxHoldingCircles(circles);
+  const listed = listedLocalities(filters);
+  const points = [...(isPartial ? withoutOutskirts(items) : items), ...(listed[1] ? listed : [])];
+  return points.length > 0 ? boxHolding(points) : undefined;
 }
 
 /** The map's view and its setter. It fits itself to each search's results until the user moves it. */
-export function useResultsView({ currentData }, filters, size) {
-  const [view, setView] = useState(() => openingView(filters, size));
+export function useResultsView({ currentData }, filters, circles, size) {
+  const [view, setView] = useState(() => openingView(filters, circles, size));
   const [fitted, setFitted] = useState({ view });
   const occasion = JSON.stringify([filters, size.width, size.height]);
   // A screen beneath another has no size in a browser.
   const hasRoom = size.width > MARGINS.width && size.height > MARGINS.height;
   const isToFit = hasRoom && fitted.occasion !== occasion && isSameView(view, fitted.view);
   if (isToFit && currentData) {
-    const pins = currentData.isPartial ? withoutOutskirts(currentData.items) : currentData.items;
-    const fitting = pins.length > 0 ? viewFitting(boxHolding(pins), size) : view;
+    const box = boxToShow(currentData, filters, circles);
+    const fitting = box ? viewFitting(box, size) : view;
     setFitted({ occasion, view: fitting });
     setView(fitting);
   }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { useLastPlaces } from '../../hooks/usePlaces';
 import { Body, Photo, Row, StepCircle, Text, Touchable, useIsTextLarge } from '../kit';
 import { comparisonRows } from './comparisonRows';
 
@@ -76,7 +77,7 @@ const NumberedLines = ({ cells }) =>
 
 /** Listings in columns, under photos that stay in view. Large text gets numbered lines instead. */
 export function ComparisonTable({ listings }) {
-  const rows = comparisonRows(listings, useNow());
+  const rows = comparisonRows(listings, useNow(), useLastPlaces());
   const isTextLarge = useIsTextLarge();
   const Values = isTextLarge ? NumberedLines : Columns;
   return (
@@ -94,7 +95,7 @@ export function ComparisonTable({ listings }) {
             </View>
           ))}
           <Text variant="caption" color="muted">
-            Green marks the lowest costs and the largest area.
+            Green marks the lowest costs, the largest area and the shortest way to your places.
           </Text>
         </View>
       </Body>

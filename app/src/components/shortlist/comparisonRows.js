@@ -10,6 +10,7 @@ import {
   suitedValue,
 } from '#domain/listings/facts.js';
 import { isLetPerPerson } from '#domain/listings/kinds.js';
+import { distanceText, distancesFrom } from '#domain/search/distances.js';
 import { statedText, totalText } from '../common/listings/wording';
 
 const isRental = ({ purpose }) => purpose === 'rent';
@@ -40,7 +41,7 @@ const eachChoiceOf = (fact) =>
   }));
 
 /** `text` gives nothing where an aspect does not apply. The lowest `rank` is the best. */
-const ASPECTS = [
+const COSTS_AND_SIZE = [
   {
     ...aspectOf(FACTS.price),
     text: (listing) =>
@@ -67,10 +68,31 @@ const ASPECTS = [
     text: (listing) => !isLetPerPerson(listing) && formatRupees(pricePerSqft(listing)),
     rank: (listing) => (isLetPerPerson(listing) ? NaN : pricePerSqft(listing)),
   },
+];
+
+const PARTICULARS = [
   aspectOf(FACTS.type),
   ...KEY_FACTS.filter((fact) => fact !== FACTS.areaSqft).map((fact) => aspectOf(fact)),
   ...factsIn('features').flatMap(eachChoiceOf),
 ];
+
+function distanceFrom(place) {
+  const kmOf = (listing) => distancesFrom(listing, [place]).places[0]?.distanceKm;
+  return {
+    label: `Straight line to ${place.name}`,
+    text: (listing) => kmOf(listing) >= 0 && distanceText(kmOf(listing)),
+    // Two that read the same are a tie.
+    rank: (listing) => Math.round(kmOf(listing) * 10),
+  };
+}
+
+const NEAREST_STATION = {
+  label: 'Straight line to a station',
+  text(listing) {
+    const { station } = distancesFrom(listing, []);
+    return station && `${distanceText(station.distanceKm)} from ${station.name}`;
+  },
+};
 
 /** Nothing is best when all tie, when a figure is unknown, or between a rent and a sale. */
 function bestAmong(listings, rank) {
@@ -80,13 +102,16 @@ function bestAmong(listings, rank) {
 }
 
 /** @returns {{ label: string, cells: { text?: string, isBest?: boolean }[] }[]} */
-export function comparisonRows(listings, now) {
-  return ASPECTS.map(({ label, text, rank }) => {
-    const best = bestAmong(listings, rank);
-    const cells = listings.map((listing, column) => ({
-      text: text(listing, now),
-      isBest: best[column],
-    }));
-    return { label, cells };
-  }).filter(({ cells }) => cells.some(({ text }) => text));
+export function comparisonRows(listings, now, places) {
+  const aspects = [...COSTS_AND_SIZE, ...places.map(distanceFrom), NEAREST_STATION, ...PARTICULARS];
+  return aspects
+    .map(({ label, text, rank }) => {
+      const best = bestAmong(listings, rank);
+      const cells = listings.map((listing, column) => ({
+        text: text(listing, now),
+        isBest: best[column],
+      }));
+      return { label, cells };
+    })
+    .filter(({ cells }) => cells.some(({ text }) => text));
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DistancesFor } from '../../components/common/listings/Distances';
 import { Screen } from '../../components/kit';
 import { ResultsList } from '../../components/search/ResultsList';
 import { SearchHeader } from '../../components/search/SearchHeader';
@@ -21,11 +22,13 @@ export function SearchScreen({ route, navigation }) {
   );
   return (
     <Screen header={header}>
-      {isMap ? (
-        <ResultsMap filters={search} onPickLocality={onPickLocality} />
-      ) : (
-        <ResultsList {...{ search, query, onChange }} />
-      )}
+      <DistancesFor search={search}>
+        {isMap ? (
+          <ResultsMap filters={search} onPickLocality={onPickLocality} />
+        ) : (
+          <ResultsList {...{ search, query, onChange }} />
+        )}
+      </DistancesFor>
       <FiltersSheet
         search={search}
         isOpen={isFiltering}

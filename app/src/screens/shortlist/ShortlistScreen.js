@@ -1,7 +1,10 @@
+import { View } from 'react-native';
 import { countOf } from '#domain/basics/words.js';
 import { ABSENCES } from '#domain/shortlist/rules.js';
+import { DistancesFor, StraightLines } from '../../components/common/listings/Distances';
 import { LargeCard, LargeCardsSkeleton } from '../../components/common/listings/LargeCard';
 import { HeaderButton, PagedList, Screen, Text } from '../../components/kit';
+import { useLastSearch } from '../../hooks/usePlaces';
 import { itemsOf } from '../../redux/api/api';
 import { useShortlistInfiniteQuery, useShortlistedIdsQuery } from '../../redux/api/shortlistApi';
 
@@ -13,6 +16,7 @@ const renderEntry = ({ item }) => (
 
 export function ShortlistScreen({ navigation }) {
   const query = useShortlistInfiniteQuery();
+  const lastSearch = useLastSearch();
   const count = useShortlistedIdsQuery().data?.length;
   const canCompare = itemsOf(query.currentData).filter(({ available }) => available).length > 1;
 
@@ -27,25 +31,28 @@ export function ShortlistScreen({ navigation }) {
   );
   return (
     <Screen title="Shortlist" isRoot actions={canCompare && compare}>
-      <PagedList
-        query={query}
-        keyExtractor={idOf}
-        renderItem={renderEntry}
-        skeleton={<LargeCardsSkeleton />}
-        header={
-          count > 0 ? (
-            <Text color="muted" className="px-4 pb-1">
-              {countOf(count, 'saved listing')}
-            </Text>
-          ) : null
-        }
-        empty={{
-          icon: 'heart',
-          title: 'Nothing shortlisted yet',
-          message: 'Tap the heart on a listing to keep it here.',
-          action: { title: 'Search', onPress: () => navigation.navigate('Search') },
-        }}
-      />
+      <DistancesFor search={lastSearch}>
+        <PagedList
+          query={query}
+          keyExtractor={idOf}
+          renderItem={renderEntry}
+          skeleton={<LargeCardsSkeleton />}
+          header={
+            count > 0 ? (
+              <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 pb-1">
+                <Text color="muted">{countOf(count, 'saved listing')}</Text>
+                <StraightLines />
+              </View>
+            ) : null
+          }
+          empty={{
+            icon: 'heart',
+            title: 'Nothing shortlisted yet',
+            message: 'Tap the heart on a listing to keep it here.',
+            action: { title: 'Search', onPress: () => navigation.navigate('Search') },
+          }}
+        />
+      </DistancesFor>
     </Screen>
   );
 }

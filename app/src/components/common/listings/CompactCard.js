@@ -1,7 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { cardCosts, cardFacts, dotted, kindAndSize } from '#domain/listings/card-wording.js';
+import { distanceText } from '#domain/search/distances.js';
+import { landmarkIcon } from '../../../utils/landmarkIcon';
 import { Bone, Icon, Photo, Skeleton, Text, Touchable, useIsTextLarge } from '../../kit';
+import { DistanceLine, useDistances } from './Distances';
 import { Heart } from './Heart';
 import { VERIFIED, useMark } from './marks';
 import { Price } from './Price';
@@ -9,8 +12,11 @@ import { useOpenListing } from './useOpenListing';
 
 const PHOTO = 'h-24 w-24 rounded-[20px]';
 
-const Mark = ({ icon, label, tone }) => (
-  <View className="flex-row items-center gap-1">
+const Mark = ({ icon, label, spoken, tone }) => (
+  <View
+    {...(spoken && { role: 'img', 'aria-label': spoken })}
+    className="flex-row items-center gap-1"
+  >
     <Icon name={icon} size={13} color={tone} />
     <Text variant="caption" weight="semibold" color={tone}>
       {label}
@@ -22,6 +28,7 @@ const Mark = ({ icon, label, tone }) => (
 export const CompactCard = memo(function CompactCard({ listing }) {
   const open = useOpenListing();
   const mark = useMark(listing.id);
+  const { places, station } = useDistances(listing);
   const isTextLarge = useIsTextLarge();
   const { gender, sharing, floor, possession } = cardFacts(listing);
   const terms = dotted(sharing, ...cardCosts(listing, { isBrief: true }), possession);
@@ -48,9 +55,20 @@ export const CompactCard = memo(function CompactCard({ listing }) {
               {terms}
             </Text>
           )}
+          {places.map((place, index) => (
+            <DistanceLine key={index} to={place} {...line} />
+          ))}
           <View className="flex-row flex-wrap gap-x-3">
             <Mark {...VERIFIED} tone="good" />
             {mark && <Mark {...mark} />}
+            {station && (
+              <Mark
+                icon={landmarkIcon(station)}
+                label={distanceText(station.distanceKm)}
+                spoken={`${distanceText(station.distanceKm)} from ${station.name}`}
+                tone="neutral"
+              />
+            )}
           </View>
         </View>
       </Touchable>

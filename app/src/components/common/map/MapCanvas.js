@@ -16,7 +16,7 @@ function regionOf({ lat, lng, zoom }, width) {
   return { latitude: lat, longitude: lng, longitudeDelta, latitudeDelta: longitudeDelta / 10 };
 }
 
-function SteeredMap({ view, mode, label, markers = [], onSettle, onPress }) {
+function SteeredMap({ view, mode, label, markers = [], circles, onSettle, onPress }) {
   const { lat, lng, zoom } = view;
   const { width } = useWindowDimensions();
   const map = useRef(null);
@@ -56,7 +56,7 @@ function SteeredMap({ view, mode, label, markers = [], onSettle, onPress }) {
       onRegionChangeComplete={settle}
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress?.()}
     >
-      {isReady && <Markers markers={markers} />}
+      {isReady && <Markers {...{ markers, circles }} />}
     </NativeMap>
   );
 }
@@ -74,7 +74,9 @@ function MapWhileInSight(props) {
  * @param {(view: import('./viewport/views').MapView) => void} [props.onSettle] After every move, ours too.
  * @param {'still' | 'field' | 'page'} props.mode A picture, a form's control, or a screen of its own.
  * @param {{ key: string, lat: number, lng: number, label: string, face: import('react').ReactNode,
- *   onPress: () => void, isBeneath?: boolean }[]} [props.markers] A new face needs a new key.
+ *   onPress?: () => void, isBeneath?: boolean }[]} [props.markers] A new face needs a new key. One
+ *   with no `onPress` is only a picture.
+ * @param {import('./viewport/circles').MapCircle[]} [props.circles]
  * @param {string} props.cityId Whose localities are sketched where there are no streets.
  */
 export function MapCanvas(props) {

@@ -1,7 +1,8 @@
 import { Fragment, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Marker } from 'react-native-maps';
+import { Circle, Marker } from 'react-native-maps';
 import { shallowEqual } from 'react-redux';
+import { CIRCLE_LOOK, keyOfCircle } from './viewport/circles';
 
 const MIDDLE = { x: 0.5, y: 0.5 };
 const PAINT_MS = 500;
@@ -15,7 +16,7 @@ function FaceMarker({ marker: { lat, lng, label, face, onPress, isBeneath } }) {
   }, []);
   return (
     <Marker
-      accessibilityRole="button"
+      accessibilityRole={onPress ? 'button' : 'image'}
       accessibilityLabel={label}
       coordinate={{ latitude: lat, longitude: lng }}
       anchor={MIDDLE}
@@ -30,6 +31,16 @@ function FaceMarker({ marker: { lat, lng, label, face, onPress, isBeneath } }) {
   );
 }
 
+const Ring = ({ circle: { lat, lng, km } }) => (
+  <Circle
+    center={{ latitude: lat, longitude: lng }}
+    radius={km * 1000}
+    fillColor={CIRCLE_LOOK.fill}
+    strokeColor={CIRCLE_LOOK.stroke}
+    strokeWidth={CIRCLE_LOOK.strokeWidth}
+  />
+);
+
 function useArrivalOrder(markers) {
   const [earlier, setEarlier] = useState([]);
   const byKey = new Map(markers.map((marker) => [marker.key, marker]));
@@ -39,14 +50,17 @@ function useArrivalOrder(markers) {
 }
 
 /**
- * A native map's markers. On Android one that is inserted before another overwrites it in the map's
- * list, and that other can then never be removed. So new markers only ever join at the end.
+ * A native map's markers and circles. On Android one that is inserted before another overwrites it in
+ * the map's list, and that other can then never be removed. So new markers only ever join at the end.
  */
-export function Markers({ markers }) {
-  // React Native puts a lower zIndex first, so all start afresh when one arrives beneath.
+export function Markers({ markers, circles = [] }) {
+  // React Native puts a lower zIndex first, so all start afresh when anything arrives beneath.
   const beneath = markers.filter(({ isBeneath }) => isBeneath).map(({ key }) => key);
   return (
-    <Fragment key={beneath.join()}>
+    <Fragment key={[...circles.map(keyOfCircle), ...beneath].join()}>
+      {circles.map((circle) => (
+        <Ring key={keyOfCircle(circle)} circle={circle} />
+      ))}
       {useArrivalOrder(markers).map((marker) => (
         <FaceMarker key={marker.key} marker={marker} />
       ))}

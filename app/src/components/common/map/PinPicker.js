@@ -11,7 +11,7 @@ import { ZoomButtons } from './ZoomButtons';
  * A map that is dragged beneath a fixed pin. Until there is a `pin`, it shows the place that the pin
  * will be `around`, or else the whole city.
  */
-export function PinPicker({ cityId, pin, around, onChange }) {
+export function PinPicker({ cityId, pin, around, icon, onChange }) {
   const closeZoom = useHasStreets() ? ZOOM.street : ZOOM.locality;
   const [chosenZoom, setChosenZoom] = useState(null);
   const spot = pin ?? around;
@@ -28,7 +28,7 @@ export function PinPicker({ cityId, pin, around, onChange }) {
   return (
     <View className="h-60 overflow-hidden rounded-[25px] bg-fill">
       <MapCanvas mode="field" label="Map beneath the pin" {...{ cityId, view }} onSettle={follow} />
-      <CentrePin isPlaced={Boolean(pin)} />
+      <CentrePin isPlaced={Boolean(pin)} icon={icon} />
       <ZoomButtons zoom={view.zoom} onChange={setChosenZoom} />
     </View>
   );

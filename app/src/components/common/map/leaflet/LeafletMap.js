@@ -4,8 +4,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../../../constants/theme';
 import { Text } from '../../../kit';
+import { keyOfCircle } from '../viewport/circles';
 import { ZOOM, isSameView } from '../viewport/views';
-import { FaceMarker, SketchLayer, TileLayer, viewOf } from './layers';
+import { CircleLayer, FaceMarker, SketchLayer, TileLayer, viewOf } from './layers';
 import { useTiles } from './useTiles';
 
 // The z-index keeps Leaflet's own layers beneath whatever floats over the map.
@@ -29,7 +30,16 @@ const OPTIONS = {
 };
 
 /** MapCanvas in a browser. */
-export default function LeafletMap({ view, mode, cityId, label, markers = [], onSettle, onPress }) {
+export default function LeafletMap({
+  view,
+  mode,
+  cityId,
+  label,
+  markers = [],
+  circles = [],
+  onSettle,
+  onPress,
+}) {
   const { lat, lng, zoom } = view;
   const element = useRef(null);
   const [map, setMap] = useState(null);
@@ -73,6 +83,9 @@ export default function LeafletMap({ view, mode, cityId, label, markers = [], on
           ) : (
             <SketchLayer map={map} cityId={cityId} />
           )}
+          {circles.map((circle) => (
+            <CircleLayer key={keyOfCircle(circle)} map={map} {...circle} />
+          ))}
           {markers.map(({ key, ...marker }) => (
             <FaceMarker key={key} map={map} {...marker} />
           ))}

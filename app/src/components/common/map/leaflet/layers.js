@@ -2,6 +2,7 @@ import L from 'leaflet';
 import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Sketch } from '../sketch/Sketch';
+import { CIRCLE_LOOK } from '../viewport/circles';
 import { boxOf } from '../viewport/views';
 
 // The sketch reaches beyond the map's edges, so that a drag uncovers no blank ground.
@@ -43,24 +44,43 @@ export function SketchLayer({ map, cityId }) {
   return createPortal(<Sketch cityId={cityId} {...frame} />, element);
 }
 
+const CIRCLE = {
+  color: CIRCLE_LOOK.stroke,
+  weight: CIRCLE_LOOK.strokeWidth,
+  fillColor: CIRCLE_LOOK.fill,
+  fillOpacity: 1,
+  interactive: false,
+};
+
+export function CircleLayer({ map, lat, lng, km }) {
+  useEffect(
+    () => show(L.circle([lat, lng], { ...CIRCLE, radius: km * 1000 }), map),
+    [map, lat, lng, km],
+  );
+  return null;
+}
+
 const CENTRED = { position: 'absolute', width: 'max-content', translate: '-50% -50%' };
 
 export function FaceMarker({ map, lat, lng, label, face, onPress, isBeneath }) {
   const [element] = useState(() => document.createElement('div'));
-  const press = useEffectEvent(onPress);
+  const press = useEffectEvent(() => onPress?.());
+  const interactive = Boolean(onPress);
 
   useEffect(() => {
     const icon = L.divIcon({ html: element, className: '', iconSize: [0, 0] });
     const zIndexOffset = isBeneath ? -1000 : 0;
-    const marker = L.marker([lat, lng], { icon, zIndexOffset, keyboard: false, riseOnHover: true });
+    const options = { icon, zIndexOffset, interactive, keyboard: false, riseOnHover: true };
+    const marker = L.marker([lat, lng], options);
     marker.on('click', () => press());
     return show(marker, map);
-  }, [map, element, lat, lng, isBeneath]);
+  }, [map, element, lat, lng, isBeneath, interactive]);
 
+  const [Tag, kind] = interactive ? ['button', { type: 'button' }] : ['div', { role: 'img' }];
   return createPortal(
-    <button type="button" aria-label={label} style={CENTRED}>
+    <Tag {...kind} aria-label={label} style={CENTRED}>
       {face}
-    </button>,
+    </Tag>,
     element,
   );
 }

@@ -3,6 +3,7 @@
 export const ZOOM = { widest: 9, city: 11, locality: 13, street: 16, closest: 18 };
 
 const WORLD_POINTS = 256;
+const EQUATOR_KM = 40_075;
 // Maps round their centre to whole pixels, and their zoom to what fits.
 const SAME_CENTRE_POINTS = 3;
 const SAME_ZOOM = 0.2;
@@ -54,6 +55,10 @@ export function viewShowing([west, south, east, north], { width, height }) {
   const zoom = Math.floor(-Math.log2(share));
   return { lat, lng, zoom: Math.max(ZOOM.widest, Math.min(ZOOM.closest, zoom)) };
 }
+
+/** The map's scale at a place. */
+export const pointsPerKm = ({ lat }, zoom) =>
+  worldSize(zoom) / (EQUATOR_KM * Math.cos((lat * Math.PI) / 180));
 
 export const degreesAcross = (width, zoom) => (360 * width) / worldSize(zoom);
 
