@@ -7,6 +7,7 @@ import { Icon, Skeleton, Text, Touchable } from '../../kit';
 import { CardBadges } from './CardBadges';
 import { CardBones } from './CardBones';
 import { CardPhotos } from './CardPhotos';
+import { Distances } from './Distances';
 import { Freshness } from './Freshness';
 import { Price } from './Price';
 import { useOpenListing } from './useOpenListing';
@@ -57,6 +58,7 @@ export const LargeCard = memo(function LargeCard({ listing, badge, drop }) {
             <IconFact key={name} icon={FACTS[name].icon} text={text} />
           ))}
         </View>
+        <Distances listing={listing} variant="body" className="pt-1.5" />
       </Touchable>
     </View>
   );
