@@ -29,17 +29,21 @@ function positionsIn(terms) {
   return positionsByTerms.get(terms);
 }
 
-function matchAt(terms, start, steps) {
+/**
+ * Whether terms follow a pattern from one position, as `find` describes.
+ * @returns {{ end: number, value: unknown } | undefined} `end` is the position after the match.
+ */
+export function matchAt(terms, start, pattern) {
   let position = start;
   let value;
-  for (const { senses, isWanted, isBarred, isOptional } of steps) {
+  for (const { senses, isWanted, isBarred, isOptional } of stepsOf(pattern)) {
     const is = terms[position]?.is;
     const sense = is && senses.find((name) => is[name] !== undefined);
     if (isBarred ? sense : !sense && !isOptional) return undefined;
     if (isWanted) value = is.unsure ? null : is[sense];
     if (sense) position += 1;
   }
-  return value;
+  return { end: position, value };
 }
 
 /**
@@ -51,9 +55,10 @@ function matchAt(terms, start, steps) {
  */
 export function find(terms, ...patterns) {
   const values = [];
-  for (const steps of patterns.map(stepsOf)) {
-    for (const start of steps[0].senses.flatMap((sense) => positionsIn(terms)[sense] ?? [])) {
-      const value = matchAt(terms, start, steps);
+  for (const pattern of patterns) {
+    const [first] = stepsOf(pattern);
+    for (const start of first.senses.flatMap((sense) => positionsIn(terms)[sense] ?? [])) {
+      const value = matchAt(terms, start, pattern)?.value;
       if (value !== undefined) values.push(value);
     }
   }

@@ -10,7 +10,9 @@ const NO_TERM = { written: '', is: {} };
 const MOST_WORDS_IN_A_UNIT = 2;
 const LARGEST_IN_A_LIST = 12;
 const MOST_MONTHS = 120;
-const SMALLEST_RENT = 3000;
+const COUNTS_BEDROOMS = ['bhk', 'rk'];
+
+export const SMALLEST_RENT = 3000;
 
 /** Whether two figures could be the ends of a range. */
 export const isRange = (low, high) => low < high && high <= 4 * low;
@@ -43,13 +45,15 @@ function rate(term) {
   return unit && [{ perSqft: unit.factor }, 1 + unit.size];
 }
 
-/** "Sector 37C", "Phase - 2", but not "U block 13500". */
+/** "Sector 37C", "Phase - 2", but neither "U block 13500" nor "5th block 2 bhk". */
 function partOfName(term) {
   const step = term(1).is.colon ? 2 : 1;
   const isNamed =
     term(0).is.numbered &&
     /^\d/.test(term(step).written) &&
-    !(term(step).is.number >= SMALLEST_RENT);
+    !(term(step).is.number >= SMALLEST_RENT) &&
+    !COUNTS_BEDROOMS.includes(term(step + 1).is.counted) &&
+    !(term(step + 1).isJoined && hasMultiplier(term, step));
   const hasLetter = term(step + 1).isJoined && /^[a-d]$/i.test(term(step + 1).written);
   return isNamed && [{ unknown: true, part: true }, step + (hasLetter ? 2 : 1)];
 }
@@ -121,7 +125,12 @@ function withCompoundNumbers(terms) {
     const last = joined.at(-1);
     if (last && isSpelt(last) && isSpelt(term) && last.is.number >= 20 && term.is.number < 10) {
       const number = last.is.number + term.is.number;
-      joined[joined.length - 1] = { ...last, written: String(number), is: { number } };
+      joined[joined.length - 1] = {
+        ...last,
+        written: String(number),
+        is: { number },
+        end: term.end,
+      };
     } else joined.push(term);
   }
   return joined;
@@ -144,7 +153,8 @@ export function withQuantities(words) {
         .map((part) => (part.isJoined ? '' : ' ') + part.written);
       const unsure =
         is.unsure || (!is.unknown && isOneOfSeveral(joined, is, term(0).is.number)) || undefined;
-      joined.push({ ...term(0), written: written.join('').trim(), is: { ...is, unsure } });
+      const { end } = term(size - 1);
+      joined.push({ ...term(0), written: written.join('').trim(), is: { ...is, unsure }, end });
     } else joined.push(term(0));
     start += size;
   }

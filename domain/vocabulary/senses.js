@@ -5,6 +5,7 @@ import { GRAMMAR } from './words/grammar.js';
 import { MONEY } from './words/money.js';
 import { PLACES } from './words/places.js';
 import { PROPERTY } from './words/property.js';
+import { SEEKING } from './words/seeking.js';
 
 /**
  * Each sense has a list of spellings, divided by commas, or a list for each of its values. Capitals,
@@ -49,27 +50,41 @@ function gather(words) {
 
 const openingsOf = (key) => Array.from(key, (_, length) => key.slice(0, length));
 
-let index;
+/**
+ * @typedef {object} Vocabulary
+ * @property {(key: string) => Senses | undefined} sensesOf
+ * @property {(key: string) => boolean} opensPhrase Whether a longer spelling starts with this key.
+ */
 
-/** Built on first use, since most visits read no ad. */
-function vocabulary() {
-  if (!index) {
-    const byKey = gather({ ...GRAMMAR, ...MONEY, ...PLACES, ...PROPERTY });
-    const unspaced = [...byKey.keys()].map((key) => key.replace(/ /g, ''));
-    index = { byKey, openings: new Set(unspaced.flatMap(openingsOf)) };
+/**
+ * The shared words, and any of a reader's own. A spelling among those has only the senses that they
+ * give it. It is built on first use, since most visits read no text.
+ * @param {Words} ownWords
+ * @returns {Vocabulary}
+ */
+function vocabularyWith(ownWords) {
+  let index;
+  function indexed() {
+    if (!index) {
+      const shared = gather({ ...GRAMMAR, ...MONEY, ...PLACES, ...PROPERTY });
+      const byKey = new Map([...shared, ...gather(ownWords)]);
+      const unspaced = [...byKey.keys()].map((key) => key.replace(/ /g, ''));
+      index = { byKey, openings: new Set(unspaced.flatMap(openingsOf)) };
+    }
+    return index;
   }
-  return index;
+  return {
+    opensPhrase: (key) => indexed().openings.has(key.replace(/ /g, '')),
+    sensesOf(key) {
+      const { byKey } = indexed();
+      const mayBePlural = key.length >= SHORTEST_PLURAL && key.endsWith('s');
+      return byKey.get(key) ?? (mayBePlural ? byKey.get(key.slice(0, -1)) : undefined);
+    },
+  };
 }
 
-/** Whether a longer spelling starts with this key. */
-export const opensPhrase = (key) => vocabulary().openings.has(key.replace(/ /g, ''));
-
-/** @returns {Senses | undefined} */
-export function sensesOf(key) {
-  const { byKey } = vocabulary();
-  const mayBePlural = key.length >= SHORTEST_PLURAL && key.endsWith('s');
-  return byKey.get(key) ?? (mayBePlural ? byKey.get(key.slice(0, -1)) : undefined);
-}
+export const OF_ADS = vocabularyWith({});
+export const OF_SEARCHES = vocabularyWith(SEEKING);
 
 // Unread, one of these would let a deposit pass for the rent. No other word is one slip from them.
 const OFTEN_MISTYPED = [
@@ -82,7 +97,7 @@ const OFTEN_MISTYPED = [
 ];
 
 /** The word that was meant by one with a slip in it, such as "secuirty", or else the word itself. */
-export function respelt(written) {
+export function respelt(written, { sensesOf }) {
   const typed = written.toLowerCase();
   const isMeant = (word) =>
     word[0] === typed[0] &&

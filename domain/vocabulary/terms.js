@@ -1,7 +1,7 @@
 import { withCrossesInWords } from '../input/crosses.js';
 import { plainDigits, splitQuantity } from '../input/typed-numbers.js';
 import { withQuantities } from './quantities.js';
-import { keyOf, opensPhrase, respelt, sensesOf } from './senses.js';
+import { OF_ADS, keyOf, respelt } from './senses.js';
 
 /**
  * A word, a phrase of the vocabulary, a quantity or a mark.
@@ -9,6 +9,8 @@ import { keyOf, opensPhrase, respelt, sensesOf } from './senses.js';
  * @property {string} written
  * @property {import('./senses.js').Senses} is A word that the vocabulary lacks is `unknown`.
  * @property {boolean} isJoined No space parts it from the term before.
+ * @property {number} start Where it stands in the `tidied` text.
+ * @property {number} end
  */
 
 const NUMBER = String.raw`(?:\d{1,3}(?:,\d{2,3}){0,3},\d{3}(?!\d)|\d+)(?:\.\d+)?`;
@@ -23,8 +25,8 @@ const INITIAL = /^[a-z]$/i;
 const SIDE_OF_TOWN = /\((e|w|east|west)\)/gi;
 const WHOLE_WORD = /^\p{L}[\p{L}\p{M}]/u;
 
-// Emoji and bullets head the lines of an ad, even when it comes as one line.
-const tidied = (text) =>
+/** A text as it is read. Emoji and bullets head the lines of an ad, even when it comes as one line. */
+export const tidied = (text) =>
   text
     .replace(/.+/g, withCrossesInWords)
     .replace(PICTURE, '\n')
@@ -36,7 +38,7 @@ const tidied = (text) =>
     .replace(SIDE_OF_TOWN, ' $1 ')
     .replace(HYPHEN_IN_WORD, ' ');
 
-function piecesOf(text) {
+function piecesOf(text, vocabulary) {
   const pieces = [];
   let end = -1;
   for (const { 0: written, index } of text.matchAll(PIECE)) {
@@ -44,11 +46,19 @@ function piecesOf(text) {
     const isShortened =
       written === '.' &&
       index === end &&
-      (sensesOf(last.key)?.abbreviation || (INITIAL.test(last.key) && !last.followsFigure));
+      (vocabulary.sensesOf(last.key)?.abbreviation ||
+        (INITIAL.test(last.key) && !last.followsFigure));
     const followsFigure = /^\d/.test(last?.key ?? '');
     if (!isShortened) {
-      const word = respelt(written);
-      pieces.push({ written: word, key: keyOf(word), isJoined: index === end, followsFigure });
+      const word = respelt(written, vocabulary);
+      pieces.push({
+        written: word,
+        key: keyOf(word),
+        isJoined: index === end,
+        followsFigure,
+        start: index,
+        end: index + written.length,
+      });
     }
     end = isShortened ? -1 : index + written.length;
   }
@@ -62,7 +72,7 @@ function sensesOfUnlisted(written) {
 }
 
 /** The longest phrase of the vocabulary that starts at a piece, or else that piece alone. */
-function termAt(pieces, start) {
+function termAt(pieces, start, { sensesOf, opensPhrase }) {
   const { written, key, isJoined } = pieces[start];
   let longest = { size: 1, written, is: sensesOf(key) ?? sensesOfUnlisted(written) };
   let [phrase, phraseKey] = [written, key];
@@ -74,19 +84,22 @@ function termAt(pieces, start) {
     const is = !denies && sensesOf(phraseKey);
     if (is) longest = { size: next + 1 - start, written: phrase, is };
   }
-  return { size: longest.size, term: { written: longest.written, is: longest.is, isJoined } };
+  const { size, ...term } = longest;
+  const { end } = pieces[start + size - 1];
+  return { size, term: { ...term, isJoined, start: pieces[start].start, end } };
 }
 
 /**
  * Splits a text into terms, in time that follows its length.
  * @param {string} text
+ * @param {import('./senses.js').Vocabulary} [vocabulary]
  * @returns {Term[]}
  */
-export function termsOf(text) {
-  const pieces = piecesOf(tidied(text));
+export function termsOf(text, vocabulary = OF_ADS) {
+  const pieces = piecesOf(tidied(text), vocabulary);
   const terms = [];
   for (let start = 0; start < pieces.length;) {
-    const { size, term } = termAt(pieces, start);
+    const { size, term } = termAt(pieces, start, vocabulary);
     terms.push(term);
     start += size;
   }

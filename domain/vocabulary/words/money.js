@@ -47,6 +47,10 @@ export const MONEY = {
   including: 'including, incl, inc, inclusive, inclusive of, excluding, excl, exclusive of, with',
   included: `included, inclusive, excluded, extra, separate, separately, additional, negotiable,
     as per, alag, alag se, sahit, अलग, सहित`,
+  maintenanceIs: {
+    inside: 'including, incl, inc, inclusive, inclusive of, with, included, sahit, सहित',
+    apart: 'excluding, excl, exclusive of, without, excluded, extra, separate, alag, alag se, अलग',
+  },
   shortestStay:
     'lock in, lock in period, minimum stay, min stay, minimum, min, kam se kam, कम से कम',
 };
