@@ -12,6 +12,34 @@ export default {
       'Manyata Embassy Business Park',
       'Embassy Manyata',
     ],
+    [
+      'International Tech Park',
+      12.9857,
+      77.7365,
+      'ITPL',
+      'ITPB',
+      'International Tech Park Bangalore',
+    ],
+    ['Embassy TechVillage', 12.932, 77.6925, 'Tech Village', 'ETV', 'Vrindavan Tech Village'],
+    ['RMZ Ecospace', 12.9262, 77.6808, 'Ecospace'],
+    ['RMZ Ecoworld', 12.9212, 77.6852, 'Ecoworld'], // unchecked
+    ['Bagmane Tech Park', 12.98, 77.66, 'Bagmane'],
+    ['Bagmane Constellation Business Park', 12.982, 77.6962, 'Bagmane Constellation'], // unchecked
+    ['Embassy GolfLinks', 12.9512, 77.645, 'EGL', 'Embassy Golf Links Business Park'], // unchecked
+    ['Prestige Tech Park', 12.9422, 77.696], // unchecked
+    ['Cessna Business Park', 12.9352, 77.695, 'Cessna'], // unchecked
+    ['Infosys Electronic City', 12.85, 77.665, 'Infosys', 'Infosys Campus'],
+    ['Wipro Sarjapur Road', 12.9112, 77.6865, 'Wipro Corporate Office'],
+    ['Global Village Tech Park', 12.919, 77.501, 'Global Village', 'Sattva Global City'], // unchecked
+    ['Kirloskar Business Park', 13.051, 77.594, 'Kirloskar Tech Park'],
+    ['Karle Town Centre', 13.0425, 77.6145, 'Karle'], // unchecked
+    ['World Trade Center', 13.0122, 77.556, 'WTC', 'World Trade Centre', 'Brigade Gateway'], // unchecked
+    ['UB City', 12.9716, 77.596], // unchecked
+    ['Prestige Shantiniketan', 12.99, 77.729, 'Shantiniketan'],
+    ['RMZ Infinity', 12.9938, 77.661], // unchecked
+    ['IBC Knowledge Park', 12.9325, 77.602], // unchecked
+    ['Brigade Tech Gardens', 12.9712, 77.7105], // unchecked
+    ['Bhartiya City', 13.0835, 77.643, 'Bhartiya Centre of Information Technology', 'BCIT'], // unchecked
   ],
   metro: [
     ['MG Road', 12.9756, 77.6063, 'Mahatma Gandhi Road'],
@@ -73,7 +101,7 @@ export default {
     ['Electronic City', 12.8565, 77.6635, 'Electronics City', 'E City'],
     ['Mahalakshmi', 13.0081, 77.5488, 'Mahalakshmi Layout'],
     ['Chickpete', 12.9669, 77.5746, 'Chickpet'],
-    ['Yeshwantpur', 13.0234, 77.5498, 'Yesvantpur'],
+    ['Yeshwantpur', 13.0234, 77.5498],
     ['IIMB', 12.8957, 77.5996, 'IIM Bangalore'],
     ['Hoodi', 12.9891, 77.7118, 'Hoodi Junction'],
     ['Attiguppe', 12.9619, 77.5336],
@@ -152,11 +180,11 @@ export default {
       'Bangalore Cantt',
     ],
     ['Bengaluru East', 13.0011, 77.6183, 'Bangalore East'],
-    ['Malleswaram', 13.0006, 77.5635, 'Malleshwaram'],
+    ['Malleswaram', 13.0006, 77.5635],
     ['Krishnadevaraya', 12.9582, 77.5395],
     ['Banaswadi', 13.0058, 77.6281],
     ['Baiyappanahalli', 12.9912, 77.6517],
-    ['Yeshwantpur', 13.0238, 77.5508, 'Yesvantpur'],
+    ['Yeshwantpur', 13.0238, 77.5508],
     ['Hebbal', 13.0425, 77.5862],
     ['Nayandahalli', 12.9413, 77.5212],
     ['Jnanabharathi', 12.9357, 77.5116],
@@ -173,5 +201,41 @@ export default {
     ['Devangonthi', 12.9851, 77.8313],
     ['Bidadi', 12.8006, 77.3902],
     ['Anekal Road', 12.7236, 77.7105],
+  ],
+  college: [
+    ['IISc', 13.019, 77.567, 'Indian Institute of Science', 'IISc Bangalore', 'Tata Institute'],
+    ['IIM Bangalore', 12.895, 77.601, 'IIM', 'IIMB', 'Indian Institute of Management'],
+    ['Christ University', 12.9345, 77.606, 'Christ College'], // unchecked
+    ['RV College of Engineering', 12.9237, 77.4987, 'RVCE', 'RV College'],
+    ['PES University', 12.935, 77.536, 'PESIT', 'PES College'],
+    ['BMS College of Engineering', 12.941, 77.5655, 'BMSCE', 'BMS College'], // unchecked
+    [
+      'Ramaiah Institute of Technology',
+      13.0305,
+      77.565,
+      'MSRIT',
+      'MS Ramaiah College',
+      'Ramaiah College',
+    ],
+    ['Bangalore University', 12.946, 77.506], // unchecked
+    ['IIIT Bangalore', 12.8448, 77.6632, 'IIIT', 'IIITB'], // unchecked
+    ['Mount Carmel College', 12.9895, 77.5865],
+    ["St Joseph's University", 12.9625, 77.5965, "St Joseph's College"], // unchecked
+    ['Dayananda Sagar College', 12.9085, 77.5665, 'DSCE', 'Dayananda Sagar College of Engineering'],
+    ['REVA University', 13.1155, 77.635, 'REVA'],
+    ['National Law School', 12.9548, 77.5165, 'NLSIU', 'NLS'],
+  ],
+  hospital: [
+    ['NIMHANS', 12.941, 77.596],
+    ['Manipal Hospital Old Airport Road', 12.9585, 77.649],
+    ["St John's Hospital", 12.9295, 77.6195, "St John's", "St John's Medical College"],
+    ['Narayana Health City', 12.8085, 77.695, 'Narayana Hrudayalaya'],
+    ['Victoria Hospital', 12.9635, 77.5738], // unchecked
+    ['Jayadeva Hospital', 12.918, 77.599, 'Jayadeva'],
+    ['Apollo Hospital Bannerghatta Road', 12.8963, 77.5985],
+    ['Sakra World Hospital', 12.9323, 77.6852, 'Sakra'], // unchecked
+    ['Aster CMI Hospital', 13.0545, 77.5915, 'Aster CMI'], // unchecked
+    ['Bangalore Baptist Hospital', 13.0355, 77.5897, 'Baptist Hospital'], // unchecked
+    ['Vydehi Hospital', 12.9757, 77.7292, 'Vydehi'],
   ],
 };

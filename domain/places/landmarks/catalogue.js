@@ -1,3 +1,4 @@
+import { neighboursOf } from '../../basics/cities.js';
 import bangalore from './bangalore.js';
 import chennai from './chennai.js';
 import delhi from './delhi.js';
@@ -50,9 +51,6 @@ const ownList = once((cityId) =>
     })),
   ),
 );
-
-const SIX = ['delhi', 'gurgaon', 'noida', 'greater_noida', 'faridabad', 'ghaziabad'];
-const neighboursOf = (cityId) => (SIX.includes(cityId) ? SIX.filter((id) => id !== cityId) : []);
 
 const landmarksIn = (list) => list.map(({ landmark }) => landmark);
 

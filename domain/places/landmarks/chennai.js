@@ -3,6 +3,28 @@
  * @type {import('./catalogue.js').CityLandmarks}
  */
 export default {
+  office: [
+    ['TIDEL Park', 12.9896, 80.2486, 'TIDEL'],
+    [
+      'DLF Cybercity',
+      13.0235,
+      80.176,
+      'DLF IT Park',
+      'DLF Porur',
+      'DLF Ramapuram',
+      'DLF Manapakkam',
+    ],
+    ['Ramanujan IT City', 12.988, 80.2455, 'Ramanujan IT Park', 'Ramanujan Intellion Park'], // unchecked
+    ['SIPCOT IT Park', 12.83, 80.22, 'SIPCOT', 'Siruseri IT Park', 'SIPCOT Siruseri'],
+    ['ELCOT SEZ', 12.905, 80.219, 'ELCOT', 'ELCOT Sholinganallur'], // unchecked
+    ['Olympia Tech Park', 13.014, 80.2035, 'Olympia'], // unchecked
+    ['International Tech Park', 12.9858, 80.246, 'Ascendas', 'ITPC'],
+    ['RMZ Millenia', 12.97, 80.2455, 'Millenia Business Park'],
+    ['World Trade Center', 12.9625, 80.2462, 'WTC', 'World Trade Centre'], // unchecked
+    ['MEPZ', 12.94, 80.123, 'Madras Export Processing Zone'], // unchecked
+    ['Mahindra World City', 12.735, 80.005, 'Mahindra City'], // unchecked
+    ['Ambit IT Park', 13.09, 80.162, 'Ambit'], // unchecked
+  ],
   metro: [
     [
       'Chennai Central',
@@ -20,9 +42,10 @@ export default {
     ['Tiruvottiyur', 13.1718, 80.3053, 'Thiruvottriyur'],
     ['Tiruvottiyur Theradi', 13.1602, 80.3024],
     ['Nanganallur Road', 12.9999, 80.194, 'OTA Nanganallur Road', 'Nanganallur'],
-    ['Sir Theagaraya College', 13.1158, 80.2847, 'Theagaraya College'],
+    ['Sir Theagaraya College', 13.1158, 80.2847, 'Theagaraya College', 'Thiyagaraya College'],
     ['Kilpauk', 13.0777, 80.2426, 'Kilpauk Medical College'],
     ['Porur Junction', 13.0359, 80.1568, 'Porur'],
+    ["Pachaiyappa's College", 13.0756, 80.2329, 'Pachaiyappa'],
     ['Poonamallee Bus Stand', 13.0509, 80.0949, 'Poonamallee'],
     ['Anna Nagar East', 13.0846, 80.2204],
     ['Anna Nagar Tower', 13.085, 80.2089],
@@ -46,7 +69,6 @@ export default {
     ['Nandanam', 13.0317, 80.2412],
     ['Nehru Park', 13.0788, 80.2505],
     ['New Washermanpet', 13.1345, 80.293],
-    ["Pachaiyappa's College", 13.0756, 80.2329],
     ['Poonamallee Bypass', 13.048, 80.0818],
     ['Poonamallee Government Hospital', 13.0497, 80.102],
     ['Porur Bypass', 13.0362, 80.15],
@@ -70,7 +92,7 @@ export default {
     ['Chennai Fort', 13.0832, 80.2826, 'Fort'],
     ['Chennai Park', 13.0808, 80.2731, 'Park'],
     ['Park Town', 13.0796, 80.2763, 'Chennai Park Town'],
-    ['Chetpet', 13.0743, 80.2424],
+    ['Chetpet', 13.0743, 80.2424, 'Chetpat'],
     ['Nungambakkam', 13.0658, 80.2328],
     ['Kodambakkam', 13.0517, 80.2307],
     ['Mambalam', 13.0381, 80.2278, 'T Nagar'],
@@ -132,7 +154,7 @@ export default {
     ['Sevvapet Road', 13.1253, 79.9661],
     ['Putlur', 13.123, 79.9372],
     ['Tiruvallur', 13.1162, 79.9122],
-    ['Egattur', 13.1066, 79.8845],
+    ['Egattur Halt', 13.1066, 79.8845],
     ['Kadambattur', 13.0999, 79.8631],
     ['Royapuram', 13.1039, 80.2936],
     ['Washermanpet', 13.1087, 80.2825],
@@ -151,5 +173,51 @@ export default {
     ['Ponneri', 13.3323, 80.1989],
     ['Kavaraipettai', 13.3632, 80.1476],
     ['Gummidipoondi', 13.4098, 80.1237],
+  ],
+  college: [
+    [
+      'IIT Madras',
+      12.9915,
+      80.2337,
+      'IIT',
+      'IITM',
+      'IIT Chennai',
+      'Indian Institute of Technology Madras',
+    ], // unchecked
+    ['Anna University', 13.011, 80.2355, 'College of Engineering Guindy', 'CEG'],
+    ['Loyola College', 13.062, 80.234, 'Loyola'],
+    ['Madras Christian College', 12.921, 80.122, 'MCC'], // unchecked
+    ['University of Madras', 13.066, 80.283, 'Madras University'],
+    ['SRM University', 12.823, 80.044, 'SRM', 'SRM Kattankulathur', 'SRMIST'],
+    ['VIT Chennai', 12.8406, 80.1534, 'VIT'],
+    ['Sathyabama University', 12.873, 80.221, 'Sathyabama'],
+    ['Stella Maris College', 13.047, 80.2535, 'Stella Maris'],
+    ['Madras Institute of Technology', 12.9485, 80.14, 'MIT'],
+    ['SSN College', 12.7515, 80.197, 'SSN', 'SSN College of Engineering'],
+  ],
+  hospital: [
+    ['Apollo Hospital Greams Road', 13.063, 80.2515], // unchecked
+    [
+      'Rajiv Gandhi Government General Hospital',
+      13.0808,
+      80.2772,
+      'Rajiv Gandhi Hospital',
+      'Madras Medical College',
+      'RGGGH',
+    ],
+    ['Stanley Hospital', 13.106, 80.286, 'Stanley Medical College'],
+    [
+      'Sri Ramachandra Hospital',
+      13.039,
+      80.143,
+      'Ramachandra Hospital',
+      'SRMC',
+      'Sri Ramachandra Medical College',
+    ],
+    ['MIOT Hospital', 13.0213, 80.1858, 'MIOT', 'MIOT International'],
+    ['Kilpauk Medical College', 13.0785, 80.2435, 'KMC'],
+    ['Adyar Cancer Institute', 13.005, 80.24, 'Cancer Institute'], // unchecked
+    ['Gleneagles Hospital', 12.898, 80.206, 'Global Hospital'],
+    ['Sankara Nethralaya', 13.0665, 80.251],
   ],
 };

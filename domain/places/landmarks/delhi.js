@@ -3,6 +3,16 @@
  * @type {import('./catalogue.js').CityLandmarks}
  */
 export default {
+  office: [
+    ['Worldmark Aerocity', 28.5515, 77.1225, 'Worldmark'], // unchecked
+    ['Nehru Place', 28.549, 77.252],
+    ['Netaji Subhash Place', 28.693, 77.152, 'NSP'],
+    ['Bhikaji Cama Place', 28.568, 77.188],
+    ['Jasola District Centre', 28.5395, 77.287], // unchecked
+    ['Saket District Centre', 28.5285, 77.219],
+    ['CGO Complex', 28.5875, 77.237],
+    ['Mohan Cooperative Industrial Estate', 28.515, 77.297, 'Mohan Cooperative'],
+  ],
   metro: [
     ['Rajiv Chowk', 28.6328, 77.2197, 'Connaught Place', 'CP'],
     ['Kashmere Gate', 28.6674, 77.2283, 'Kashmiri Gate'],
@@ -40,7 +50,7 @@ export default {
     ['Madhuban Chowk', 28.7033, 77.1322, 'Pitampura'],
     ['West Vinod Nagar', 28.625, 77.3045, 'Mandawali', 'Mandawali West Vinod Nagar'],
     ['Maujpur-Babarpur', 28.6921, 77.2797, 'Maujpur', 'Babarpur'],
-    ['Mayur Vihar Phase 1', 28.6041, 77.2896, 'Mayur Vihar'],
+    ['Mayur Vihar Phase 1', 28.6041, 77.2896, 'Mayur Vihar', 'Mayur Vihar 1'],
     ['Mundka Industrial Area', 28.6834, 77.0171, 'MIA'],
     ['Nangloi Railway Station', 28.6822, 77.0563],
     ['Netaji Subhash Place', 28.696, 77.1525, 'NSP'],
@@ -73,8 +83,8 @@ export default {
     ['Dwarka Sector 25', 28.5508, 77.0453, 'Yashobhoomi', 'Yashobhoomi Dwarka Sector 25'],
     ['Sonia Vihar', 28.7087, 77.2425, 'Nanaksar', 'Nanaksar Sonia Vihar'],
     ['Barakhamba Road', 28.6298, 77.225, 'Barakhamba'],
-    ['Brigadier Hoshiar Singh', 28.6975, 76.9192, 'City Park'],
-    ['Tughlakabad', 28.5024, 77.2992, 'Tughlaqabad'],
+    ['Brigadier Hoshiar Singh', 28.6975, 76.9192, 'City Park', 'Brigadier Hoshiyar Singh'],
+    ['Tughlakabad', 28.5024, 77.2992, 'Tughlaqabad', 'Tughlakabad Station'],
     ['Karkarduma', 28.6484, 77.3055],
     ['Adarsh Nagar', 28.7166, 77.1704],
     ['Akshardham', 28.6179, 77.2796],
@@ -253,5 +263,54 @@ export default {
     ['Sarai Kale Khan', 28.5892, 77.2581],
     ['New Ashok Nagar', 28.5913, 77.3024],
     ['Anand Vihar', 28.6475, 77.3167],
+  ],
+  college: [
+    ['IIT Delhi', 28.545, 77.1926, 'IIT', 'IITD', 'Indian Institute of Technology Delhi'],
+    [
+      'Delhi University North Campus',
+      28.688,
+      77.21,
+      'North Campus',
+      'Delhi University',
+      'DU',
+      'DU North Campus',
+      'University of Delhi',
+    ],
+    ['Delhi University South Campus', 28.5835, 77.164, 'South Campus', 'DU South Campus'],
+    ['JNU', 28.54, 77.1665, 'Jawaharlal Nehru University'],
+    ['Jamia Millia Islamia', 28.5615, 77.282, 'Jamia', 'JMI', 'Jamia University'],
+    ['Delhi Technological University', 28.75, 77.1175, 'DTU', 'Delhi College of Engineering'],
+    ['NSUT', 28.61, 77.038, 'NSIT', 'Netaji Subhas University of Technology'],
+    ['IIIT Delhi', 28.546, 77.273, 'IIIT', 'IIITD'], // unchecked
+    ['IP University', 28.595, 77.019, 'GGSIPU', 'Guru Gobind Singh Indraprastha University'],
+    ['Lady Shri Ram College', 28.5595, 77.24, 'LSR'],
+    ['Jamia Hamdard', 28.5145, 77.251],
+    ['NIFT Delhi', 28.5525, 77.2095, 'NIFT'], // unchecked
+  ],
+  hospital: [
+    ['AIIMS', 28.5672, 77.21, 'AIIMS Delhi', 'All India Institute of Medical Sciences'],
+    ['Safdarjung Hospital', 28.568, 77.2055],
+    ['Sir Ganga Ram Hospital', 28.6385, 77.1895, 'Ganga Ram Hospital'],
+    [
+      'Indraprastha Apollo Hospital',
+      28.541,
+      77.283,
+      'Apollo Hospital Sarita Vihar',
+      'Indraprastha Apollo',
+    ],
+    ['Max Hospital Saket', 28.5277, 77.2118, 'Max Saket'],
+    ['Ram Manohar Lohia Hospital', 28.626, 77.2005, 'RML Hospital', 'RML'],
+    [
+      'Lok Nayak Hospital',
+      28.6385,
+      77.2385,
+      'LNJP',
+      'LNJP Hospital',
+      'Maulana Azad Medical College',
+    ],
+    ['GTB Hospital', 28.684, 77.3095, 'Guru Teg Bahadur Hospital'],
+    ['BLK Hospital', 28.6435, 77.1797, 'BLK Max Hospital'],
+    ['Fortis Escorts Heart Institute', 28.5605, 77.274, 'Escorts Heart Institute'],
+    ['Deen Dayal Upadhyay Hospital', 28.628, 77.112, 'DDU Hospital'],
   ],
 };

@@ -21,4 +21,14 @@ export default {
     ['Faridabad New Town', 28.3774, 77.3095],
     ['Ballabgarh', 28.3403, 77.3122],
   ],
+  college: [
+    ['JC Bose University', 28.3675, 77.316, 'YMCA University', 'YMCA'], // unchecked
+    ['Manav Rachna University', 28.45, 77.284, 'Manav Rachna'], // unchecked
+  ],
+  hospital: [
+    ['Amrita Hospital', 28.405, 77.36], // unchecked
+    ['Asian Hospital', 28.426, 77.3, 'Asian Institute of Medical Sciences'], // unchecked
+    ['Sarvodaya Hospital', 28.365, 77.336], // unchecked
+    ['ESIC Medical College', 28.3925, 77.291, 'ESIC Hospital'], // unchecked
+  ],
 };

@@ -32,4 +32,15 @@ export default {
     ['Modinagar South', 28.8177, 77.5567],
     ['Modinagar North', 28.8435, 77.5832],
   ],
+  college: [
+    ['IMT Ghaziabad', 28.684, 77.454, 'IMT', 'Institute of Management Technology'], // unchecked
+    ['ABES Engineering College', 28.634, 77.447, 'ABES'], // unchecked
+    ['Ajay Kumar Garg Engineering College', 28.6755, 77.5025, 'AKGEC', 'AKG College'], // unchecked
+    ['KIET', 28.753, 77.4975], // unchecked
+  ],
+  hospital: [
+    ['Max Hospital Vaishali', 28.6345, 77.333, 'Max Vaishali'], // unchecked
+    ['Yashoda Hospital Kaushambi', 28.6425, 77.328], // unchecked
+    ['Yashoda Hospital Nehru Nagar', 28.6635, 77.4385], // unchecked
+  ],
 };

@@ -3,8 +3,21 @@
  * @type {import('./catalogue.js').CityLandmarks}
  */
 export default {
+  office: [
+    ['Mindspace', 17.441, 78.381, 'Raheja Mindspace', 'Mindspace Madhapur'],
+    ['Cyber Towers', 17.4504, 78.381],
+    ['DLF Cyber City', 17.4475, 78.356, 'DLF Gachibowli', 'DLF'],
+    ['Sattva Knowledge City', 17.4345, 78.381, 'Knowledge City', 'Salarpuria Knowledge City'], // unchecked
+    ['WaveRock', 17.418, 78.3465, 'Wave Rock SEZ'],
+    ['Amazon Campus', 17.4197, 78.3455, 'Amazon'], // unchecked
+    ['Microsoft Campus', 17.4305, 78.3415, 'Microsoft'], // unchecked
+    ['Infosys Gachibowli', 17.436, 78.345],
+    ['Wipro Circle', 17.426, 78.341, 'Wipro Gachibowli'],
+    ['TCS Adibatla', 17.226, 78.55], // unchecked
+    ['International Tech Park', 17.437, 78.3855, 'The V', 'Ascendas', 'ITPH'], // unchecked
+  ],
   metro: [
-    ['HITEC City', 17.449, 78.3831, 'Hitech City'],
+    ['HITEC City', 17.449, 78.3831],
     ['Balanagar', 17.4768, 78.4221, 'Dr BR Ambedkar Balanagar'],
     ['Irrum Manzil', 17.4202, 78.4564, 'Errum Manzil', 'Erramanzil'],
     ['JBS Parade Ground', 17.4488, 78.4965, 'JBS', 'Jubilee Bus Station'],
@@ -18,7 +31,7 @@ export default {
     ['SR Nagar', 17.4417, 78.4416, 'Sanjeeva Reddy Nagar'],
     ['Road No 5 Jubilee Hills', 17.4301, 78.4232, 'Jubilee Hills Road No 5'],
     ['Yousufguda', 17.4351, 78.4273, 'Yusufguda'],
-    ['Musarambagh', 17.3711, 78.512, 'Moosarambagh'],
+    ['Musarambagh', 17.3711, 78.512],
     ['LB Nagar', 17.3498, 78.5479, 'Lal Bahadur Nagar'],
     ['Peddamma Gudi', 17.4306, 78.4084, 'Peddamma Temple'],
     ['ESI Hospital', 17.447, 78.4386, 'ESI'],
@@ -66,7 +79,7 @@ export default {
     ['Secunderabad', 17.4332, 78.5029],
     ['Nampally', 17.3933, 78.4673, 'Hyderabad Deccan', 'Hyderabad'],
     ['Kacheguda', 17.3902, 78.5005, 'Kachiguda'],
-    ['HITEC City', 17.4697, 78.3852, 'Hitech City'],
+    ['HITEC City', 17.4697, 78.3852],
     ['Bharat Nagar', 17.4621, 78.4287],
     ['Lakdi Ka Pul', 17.4048, 78.4627],
     ['Lingampally', 17.4828, 78.3166],
@@ -115,5 +128,35 @@ export default {
     ['Telapur', 17.4749, 78.2849],
     ['Vidyanagar', 17.402, 78.5111],
     ['Yakutpura', 17.3598, 78.4919],
+  ],
+  college: [
+    [
+      'University of Hyderabad',
+      17.457,
+      78.327,
+      'HCU',
+      'Hyderabad Central University',
+      'Hyderabad University',
+    ], // unchecked
+    ['Osmania University', 17.4135, 78.5285, 'OU'],
+    ['IIIT Hyderabad', 17.4455, 78.349, 'IIIT', 'IIITH'],
+    ['ISB', 17.4355, 78.3405, 'Indian School of Business'], // unchecked
+    ['JNTU Hyderabad', 17.4935, 78.3915, 'JNTU', 'JNTUH'],
+    ['IIT Hyderabad', 17.5935, 78.123, 'IIT', 'IITH'], // unchecked
+    ['BITS Hyderabad', 17.545, 78.572, 'BITS', 'BITS Pilani'],
+    ['CBIT', 17.392, 78.3195],
+    ['Nizam College', 17.399, 78.475],
+    ['NIFT Hyderabad', 17.4535, 78.3815, 'NIFT'], // unchecked
+  ],
+  hospital: [
+    ['NIMS', 17.422, 78.452, "Nizam's Institute of Medical Sciences"],
+    ['Apollo Hospital Jubilee Hills', 17.4155, 78.4125],
+    ['AIG Hospital', 17.4432, 78.3662, 'AIG'], // unchecked
+    ['Gandhi Hospital', 17.424, 78.504],
+    ['Osmania General Hospital', 17.372, 78.474, 'Osmania Hospital'], // unchecked
+    ['KIMS Hospital Secunderabad', 17.437, 78.484], // unchecked
+    ['Yashoda Hospital Somajiguda', 17.4235, 78.4595],
+    ['Continental Hospital', 17.4175, 78.3395], // unchecked
+    ['LV Prasad Eye Institute', 17.4245, 78.4275, 'LVPEI', 'LV Prasad Eye Hospital'],
   ],
 };

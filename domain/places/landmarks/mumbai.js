@@ -3,6 +3,25 @@
  * @type {import('./catalogue.js').CityLandmarks}
  */
 export default {
+  office: [
+    ['Bandra Kurla Complex', 19.0665, 72.8655, 'BKC'],
+    ['Nesco IT Park', 19.15, 72.854, 'Nesco'], // unchecked
+    ['Nirlon Knowledge Park', 19.155, 72.8555, 'Nirlon'], // unchecked
+    ['Mindspace Malad', 19.178, 72.833], // unchecked
+    ['Mindspace Airoli', 19.161, 73.002], // unchecked
+    ['SEEPZ', 19.1275, 72.8755],
+    ['Hiranandani Business Park', 19.115, 72.911], // unchecked
+    ['Reliance Corporate Park', 19.127, 73.01, 'RCP'], // unchecked
+    ['Millennium Business Park', 19.109, 73.02, 'MBP', 'Mahape MBP'],
+    ['Infinity IT Park', 19.177, 72.883], // unchecked
+    ['One World Center', 19.0065, 72.8335, 'One Indiabulls Centre'], // unchecked
+    ['Peninsula Business Park', 18.999, 72.828, 'Peninsula Corporate Park'], // unchecked
+    ['Godrej One', 19.0935, 72.923],
+    ['Equinox Business Park', 19.07, 72.876, 'Equinox'], // unchecked
+    ['World Trade Centre', 18.9145, 72.818, 'WTC', 'World Trade Center'],
+    ['Dhirubhai Ambani Knowledge City', 19.106, 73.014, 'DAKC'],
+    ['TCS Olympus', 19.259, 72.984], // unchecked
+  ],
   metro: [
     ['Versova', 19.1303, 72.8214],
     ['DN Nagar', 19.1282, 72.8308],
@@ -94,7 +113,7 @@ export default {
     ['Pendhar', 19.0722, 73.0979],
   ],
   rail: [
-    ['Andheri', 19.1242, 72.8392],
+    ['Andheri', 19.1197, 72.8464],
     ['Dadar', 19.019, 72.8428],
     ['Santacruz', 19.0816, 72.8417],
     [
@@ -116,7 +135,7 @@ export default {
     ['Neral', 19.0273, 73.3186],
     ['Kalwa', 19.1953, 72.9968],
     ['Khar Road', 19.0691, 72.8399, 'Khar'],
-    ['Wadala Road', 19.016, 72.859, 'Wadala', 'Vadala'],
+    ['Wadala Road', 19.016, 72.859, 'Wadala'],
     ['Vasai Road', 19.3827, 72.8319, 'Vasai'],
     ['GTB Nagar', 19.0381, 72.8643, 'Guru Tegh Bahadur Nagar'],
     ['Kanjurmarg', 19.1286, 72.9282],
@@ -140,6 +159,10 @@ export default {
     ['Palghar', 19.6977, 72.7721],
     ['Umroli', 19.7545, 72.7604],
     ['Boisar', 19.7982, 72.7616],
+    ['Vangaon', 19.883, 72.7632],
+    ['Targhar', 18.9899, 73.0343],
+    ['Gavhan', 18.9355, 73.0221, 'Gavan'],
+    ['Navade Road', 19.0538, 73.103],
     ['Nilje', 19.1544, 73.0804],
     ['Taloja Panchanand', 19.0791, 73.0879, 'Taloja'],
     ['Kalamboli', 19.0345, 73.115],
@@ -250,5 +273,53 @@ export default {
     ['Naigaon', 19.0095, 72.8479],
     ['Wadala Bridge', 19.0175, 72.8593],
     ['Wadala Depot', 19.0389, 72.874],
+  ],
+  college: [
+    [
+      'IIT Bombay',
+      19.132,
+      72.915,
+      'IIT',
+      'IIT Powai',
+      'IITB',
+      'IIT Mumbai',
+      'Indian Institute of Technology Bombay',
+    ],
+    [
+      'Mumbai University Kalina',
+      19.073,
+      72.859,
+      'Mumbai University',
+      'University of Mumbai',
+      'Kalina University',
+      'Kalina Campus',
+    ], // unchecked
+    ['NMIMS', 19.1035, 72.837, 'Narsee Monjee'], // unchecked
+    ["St Xavier's College", 18.9432, 72.8315, "Xavier's College"], // unchecked
+    ['VJTI', 19.0222, 72.8561],
+    ['TISS', 19.0445, 72.9125, 'Tata Institute of Social Sciences'], // unchecked
+    ['Somaiya Vidyavihar', 19.073, 72.8995, 'Somaiya College', 'KJ Somaiya College', 'Somaiya'],
+    ['SP Jain Institute', 19.1235, 72.836, 'SPJIMR', 'SP Jain'], // unchecked
+    ['IIM Mumbai', 19.137, 72.902, 'IIM', 'NITIE'],
+    ['Institute of Chemical Technology', 19.024, 72.858, 'ICT', 'UDCT'], // unchecked
+    ['DY Patil University', 19.042, 73.025, 'DY Patil Nerul'],
+    ['Jai Hind College', 18.9345, 72.8252], // unchecked
+  ],
+  hospital: [
+    ['KEM Hospital', 19.002, 72.842, 'KEM', 'King Edward Memorial Hospital'],
+    ['Tata Memorial Hospital', 19.0048, 72.8432, 'Tata Memorial', 'Tata Hospital'],
+    ['Lilavati Hospital', 19.051, 72.829, 'Lilavati'],
+    ['Kokilaben Hospital', 19.1312, 72.825, 'Kokilaben', 'Kokilaben Dhirubhai Ambani Hospital'], // unchecked
+    ['Hinduja Hospital', 19.0335, 72.8383],
+    ['Nanavati Hospital', 19.096, 72.84, 'Nanavati'],
+    ['JJ Hospital', 18.963, 72.8335, 'Sir JJ Hospital'],
+    ['Sion Hospital', 19.036, 72.86, 'Lokmanya Tilak Hospital'],
+    ['Breach Candy Hospital', 18.9725, 72.8045],
+    ['Jaslok Hospital', 18.9717, 72.8098, 'Jaslok'],
+    ['Bombay Hospital', 18.941, 72.8275], // unchecked
+    ['Hiranandani Hospital', 19.1205, 72.917], // unchecked
+    ['Fortis Hospital Mulund', 19.162, 72.942],
+    ['Jupiter Hospital', 19.2095, 72.9725],
+    ['Nair Hospital', 18.9735, 72.8225],
   ],
 };

@@ -1,14 +1,20 @@
 // Reads landmarks' names by the rules for localities' names, over an index of their spellings.
+import { distanceKm } from '../../basics/geo.js';
 import { buildIndex, cityIndex, keyOf } from '../../localities/city-index.js';
+import { parseName } from '../../localities/parse.js';
 import { readName } from '../../localities/read-name.js';
+import { INDIAN_LETTER } from '../../localities/romanise.js';
 import { rankEntries } from '../../localities/suggest.js';
 import { tidy } from '../../localities/tidy.js';
+import { wordsOf } from '../../localities/words.js';
 import { findLocality } from '../../localities.js';
 import { listedFor } from './catalogue.js';
 import { isStation, splitKind } from './kinds.js';
 import { once } from './once.js';
 
+const SAME_AREA_KM = 5;
 const SIDE_OF_TRACKS = / (?:east|west|e|w)$/;
+const INITIALS = /^[A-Z]{3,}\b/;
 
 /** Each spelling is a row of its own, since a metro and a railway station often share only one. */
 const namesOf = once((cityId) => {
@@ -24,14 +30,26 @@ const namesOf = once((cityId) => {
   index.entries.forEach((entry, row) => {
     const key = keyOf(entry.stemKey, entry.parts);
     byEntry.set(entry, spelt[row].listed.landmark);
-    byKey.set(key, [...(byKey.get(key) ?? []), spelt[row].listed]);
+    byKey.set(key, [...(byKey.get(key) ?? []), spelt[row]]);
   });
   return { index, byEntry, byKey };
 });
 
+/** A doubled letter is mere spelling in a word, but it is all that tells IIT from IIIT. */
+function keepsInitials(name, spelling) {
+  const [initials = ''] = spelling.match(INITIALS) ?? [];
+  return INDIAN_LETTER.test(name) || wordsOf(name).join('').startsWith(initials.toLowerCase());
+}
+
+/** Gurgaon's Sector 15 has no station, and does not mean the one in Noida's. */
+const isOwnNumberedPlace = (cityId, name) => !parseName(name).stem && findLocality(cityId, name);
+
 function listedAs(cityId, name) {
   const { index, byKey } = namesOf(cityId);
-  return byKey.get(readName(index, name).key) ?? [];
+  return (byKey.get(readName(index, name).key) ?? [])
+    .filter(({ spelling }) => keepsInitials(name, spelling))
+    .map(({ listed }) => listed)
+    .filter((listed) => listed.cityId === cityId || !isOwnNumberedPlace(cityId, name));
 }
 
 function ofKind(cityId, { name, kinds }) {
@@ -54,20 +72,27 @@ function exactly(cityId, text) {
   return qualified.find(Boolean) ?? bare(cityId, text);
 }
 
+/** "Infosys, Whitefield" is not the Infosys that is listed, which lies across the city. */
+function atStartOfAddress(cityId, text) {
+  const [name, ...rest] = text.split(',');
+  const landmark = rest.length > 0 ? exactly(cityId, name) : undefined;
+  const locality = landmark && findLocality(cityId, rest.join(','));
+  return locality && distanceKm(landmark, locality) > SAME_AREA_KM ? undefined : landmark;
+}
+
 /**
  * @param {string} cityId
  * @param {string | null | undefined} typed
  * @returns {import('../landmarks.js').Landmark | undefined}
  */
 export function landmarkNamed(cityId, typed) {
-  const { addressEndings } = cityIndex(cityId);
+  const text = tidy(typed, []);
   // The city comes off only after a try with it, since it is part of "IIT Bombay".
-  const whole = tidy(typed, []);
-  for (const text of new Set([whole, tidy(whole, addressEndings), whole.split(',')[0]])) {
-    const landmark = exactly(cityId, text);
-    if (landmark) return landmark;
-  }
-  return undefined;
+  return (
+    exactly(cityId, text) ??
+    atStartOfAddress(cityId, text) ??
+    exactly(cityId, tidy(text, cityIndex(cityId).addressEndings))
+  );
 }
 
 /**

@@ -3,6 +3,15 @@
  * @type {import('./catalogue.js').CityLandmarks}
  */
 export default {
+  office: [
+    ['Advant Navis Business Park', 28.5005, 77.4105, 'Advant', 'Advant Navis'], // unchecked
+    ['Candor TechSpace Sector 135', 28.498, 77.402, 'Candor Sector 135'], // unchecked
+    ['Candor TechSpace Sector 62', 28.621, 77.356, 'Candor Sector 62'], // unchecked
+    ['Noida Special Economic Zone', 28.538, 77.398, 'NSEZ', 'Noida SEZ'],
+    ['Logix Cyber Park', 28.613, 77.367], // unchecked
+    ['Stellar IT Park', 28.612, 77.361], // unchecked
+    ['Oxygen Business Park', 28.493, 77.434, 'Embassy Oxygen'], // unchecked
+  ],
   metro: [
     ['Botanical Garden', 28.5639, 77.3344],
     [
@@ -40,5 +49,15 @@ export default {
     ['Noida Sector 76', 28.5653, 77.3797, 'Sector 76'],
     ['Noida Sector 81', 28.5493, 77.3899, 'Sector 81'],
     ['Noida Sector 83', 28.5223, 77.3965, 'Sector 83'],
+  ],
+  college: [
+    ['Amity University Noida', 28.544, 77.333, 'Amity University', 'Amity', 'Amity Noida'], // unchecked
+    ['Jaypee Institute of Information Technology', 28.63, 77.372, 'JIIT', 'Jaypee Institute'], // unchecked
+    ['JSS Academy', 28.614, 77.359, 'JSS College', 'JSS Academy of Technical Education'], // unchecked
+  ],
+  hospital: [
+    ['Fortis Hospital Noida', 28.6187, 77.3725, 'Fortis Noida'], // unchecked
+    ['Jaypee Hospital', 28.5145, 77.3712, 'Max Hospital Sector 128'], // unchecked
+    ['Kailash Hospital Sector 27', 28.578, 77.332, 'Kailash Hospital Noida'], // unchecked
   ],
 };

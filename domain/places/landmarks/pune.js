@@ -3,6 +3,21 @@
  * @type {import('./catalogue.js').CityLandmarks}
  */
 export default {
+  office: [
+    ['Rajiv Gandhi Infotech Park', 18.588, 73.736, 'Hinjewadi IT Park', 'Hinjewadi Infotech Park'], // unchecked
+    ['EON IT Park', 18.5515, 73.951, 'EON', 'EON Free Zone', 'EON Kharadi'],
+    ['Magarpatta Cybercity', 18.515, 73.927, 'Cybercity', 'Magarpatta IT Park'],
+    ['World Trade Center', 18.553, 73.948, 'WTC', 'World Trade Centre'],
+    ['Commerzone Yerwada', 18.5605, 73.883, 'Commerzone'], // unchecked
+    ['SP Infocity', 18.4905, 73.953], // unchecked
+    ['Embassy TechZone', 18.6, 73.714], // unchecked
+    ['Infosys Hinjewadi Phase 2', 18.596, 73.706, 'Infosys Phase 2'],
+    ['TCS Sahyadri Park', 18.581, 73.687, 'Sahyadri Park'],
+    ['Panchshil Business Bay', 18.552, 73.892, 'Business Bay'], // unchecked
+    ['ICC Tech Park', 18.5355, 73.83, 'ICC Trade Tower', 'ICC Towers'], // unchecked
+    ['Talawade IT Park', 18.708, 73.787], // unchecked
+    ['Weikfield IT Park', 18.562, 73.92, 'Weikfield', 'Weikfield IT Citi Infopark'], // unchecked
+  ],
   metro: [
     ['District Court', 18.5267, 73.8577, 'Civil Court'],
     ['Shivajinagar', 18.5322, 73.8496],
@@ -67,5 +82,50 @@ export default {
     ['Manjari Budruk', 18.5122, 73.9719, 'Manjari'],
     ['Loni', 18.4908, 74.0208, 'Loni Kalbhor'],
     ['Uruli', 18.4937, 74.137, 'Uruli Kanchan'],
+  ],
+  college: [
+    [
+      'Pune University',
+      18.5525,
+      73.825,
+      'Savitribai Phule Pune University',
+      'SPPU',
+      'University of Pune',
+    ], // unchecked
+    ['COEP', 18.5293, 73.8566, 'College of Engineering Pune', 'COEP Technological University'],
+    ['Fergusson College', 18.5228, 73.839, 'FC College', 'Fergusson'],
+    ['MIT World Peace University', 18.518, 73.815, 'MIT WPU', 'MIT Kothrud', 'MIT College'], // unchecked
+    ['Symbiosis Viman Nagar', 18.573, 73.9085],
+    ['Symbiosis Lavale', 18.537, 73.732], // unchecked
+    ['Bharati Vidyapeeth', 18.4575, 73.853],
+    ['IISER Pune', 18.5475, 73.8065, 'IISER'], // unchecked
+    ['PICT', 18.4575, 73.8508, 'Pune Institute of Computer Technology'], // unchecked
+    ['VIT Pune', 18.4637, 73.8682, 'VIT', 'Vishwakarma Institute of Technology'], // unchecked
+    ['Sinhgad College', 18.466, 73.836, 'Sinhgad Institute'],
+    ['DY Patil College Akurdi', 18.6455, 73.759],
+    ['Armed Forces Medical College', 18.503, 73.89, 'AFMC'], // unchecked
+  ],
+  hospital: [
+    ['Ruby Hall Clinic', 18.5335, 73.8772, 'Ruby Hall'],
+    [
+      'Deenanath Mangeshkar Hospital',
+      18.5022,
+      73.8322,
+      'Deenanath Hospital',
+      'Deenanath Mangeshkar',
+    ], // unchecked
+    [
+      'Sassoon Hospital',
+      18.526,
+      73.8715,
+      'Sassoon',
+      'Sassoon General Hospital',
+      'BJ Medical College',
+    ],
+    ['Jehangir Hospital', 18.5303, 73.8765],
+    ['KEM Hospital', 18.52, 73.867, 'KEM'],
+    ['Aditya Birla Hospital', 18.6255, 73.7748, 'Aditya Birla Memorial Hospital'],
+    ['Noble Hospital', 18.505, 73.9272], // unchecked
+    ['DY Patil Hospital Pimpri', 18.6235, 73.8215],
   ],
 };

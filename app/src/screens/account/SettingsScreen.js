@@ -1,7 +1,7 @@
 import { DownloadDataRow } from '../../components/account/DownloadDataRow';
 import { MenuGroup, MenuLink } from '../../components/account/ProfileMenu';
 import { SmsAlerts } from '../../components/account/SmsAlerts';
-import { Body, Screen } from '../../components/kit';
+import { Body, Screen, Text } from '../../components/kit';
 
 export function SettingsScreen() {
   return (
@@ -22,6 +22,9 @@ export function SettingsScreen() {
         <MenuGroup title="Account">
           <MenuLink icon="trash-2" title="Delete account" color="bad" to="DeleteAccount" />
         </MenuGroup>
+        <Text variant="caption" color="muted" className="text-center">
+          Station positions © OpenStreetMap contributors
+        </Text>
       </Body>
     </Screen>
   );
