@@ -33,9 +33,7 @@ export async function readyCall(server, row) {
 /** A server that holds `copies` times what one call of every writing route leaves behind. */
 export async function startSite({ copies, ...options }) {
   const started = await startServer({ ...options, durable: true, settings: { LOG_LEVEL: 'warn' } });
-  const { app, db } = started;
-  // A sweep in the background would add to the time and the queries of whatever is being measured.
-  await app.sweeps.stop();
+  const { db } = started;
   const server = { ...started, regular: await started.signIn() };
   await server.addListings(IN_PUNE);
   for (const row of rows) if (!isRead(row)) await (await readyCall(server, row))();

@@ -17,7 +17,6 @@ const COUNT = CLEARED_AT_ONCE + 1;
 const server = await startServer();
 const { db, services } = server;
 const staff = await server.staff();
-await server.app.sweeps.stop();
 
 async function largeAccount() {
   const [owner, seeker] = [await server.signIn(), await server.signIn()];

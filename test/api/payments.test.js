@@ -29,7 +29,9 @@ async function ledgerOf(client) {
   return [balance, ...items.map(({ kind, points }) => `${kind} ${points}`).reverse()];
 }
 
-test('acceptance 7: a rent of 20,000 settles with fee 300 and cashback 100', async () => {
+test('acceptance 7: a rent of 20,000 settles with fee 300 and cashback 100', async (t) => {
+  server.app.sweeps.start();
+  t.after(() => server.app.sweeps.stop());
   const payer = await server.signIn();
   const started = await pay(payer, { amount: 'Rs. 20,000/-' });
   assert.equal(started.status, 'authorized');

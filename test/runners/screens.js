@@ -6,7 +6,7 @@ import { APP_FOLDER } from '../../scripts/expo/run.js';
 import { startServer } from '../support/server.js';
 
 const stops = [];
-const start = () => startServer({ defer: (stop) => stops.push(stop) });
+const start = () => startServer({ timers: true, defer: (stop) => stops.push(stop) });
 const server = await start();
 // Where cards are typed is a setting of a whole server, so card-page.test.js has one to itself.
 const cardPageServer = await start();

@@ -34,7 +34,6 @@ const { server, routes } = await startServerWithRoutes({
 }).finally(() => after(postgres.remove));
 
 // One request at a time and no timed work, so that each write has one possible cause.
-await server.app.sweeps.stop();
 const newWrites = await watchWrites(server.services);
 const rows = await loadPermissionRows();
 const { clock } = server.services;

@@ -80,7 +80,10 @@ function personUsing(page, url, line) {
 export async function startBrowser(serverOptions) {
   const launching = launchChromium();
   after(async () => (await launching).close());
-  const [server, browser] = await Promise.all([startServer(serverOptions), launching]);
+  const [server, browser] = await Promise.all([
+    startServer({ timers: true, ...serverOptions }),
+    launching,
+  ]);
   const newLine = switchboardOf(server.app.server);
   const faults = [];
 

@@ -27,10 +27,12 @@ async function openBriefly(config) {
 /**
  * Starts the real server on an empty database, until the end of the file or test that asks.
  * @param {{ settings?: Record<string, string>, standIns?: object, embedded?: boolean,
- *   durable?: boolean, defer?: (cleanUp: () => Promise<void>) => void }} [options] `durable` opens
- *   the database as production does, and `defer` is for use outside a test.
+ *   durable?: boolean, timers?: boolean, defer?: (cleanUp: () => Promise<void>) => void }} [options]
+ *   `durable` opens the database as production does, and `defer` is for use outside a test. Without
+ *   `timers`, timed work runs only when a test moves the clock, so that none can race the test.
  */
-export async function startServer({ settings, standIns, embedded, durable, defer = after } = {}) {
+export async function startServer(options = {}) {
+  const { settings, standIns, embedded, durable, timers, defer = after } = options;
   const storage = await createStorage({ embedded });
   const logLines = [];
   const config = {
@@ -46,6 +48,7 @@ export async function startServer({ settings, standIns, embedded, durable, defer
     if (!(error instanceof ApiError) && !error.statusCode) console.error(error);
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  if (!timers) await app.sweeps.stop();
   async function close() {
     const closing = app.close();
     app.server.closeAllConnections();
