@@ -10,6 +10,7 @@ import { TYPES } from '#domain/listings/kinds.js';
 import { findLocality } from '#domain/localities.js';
 import { checkComplete, editedColumns } from '../../server/features/listings/own-columns.js';
 import { listingBody } from '../../server/features/listings/shapes.js';
+import { stationColumn } from '../../server/features/listings/station-column.js';
 import { listings } from '../../server/features/listings/tables.js';
 import { startAlerts } from '../../server/features/saved-searches/alerts.js';
 import { inBatches } from '../../server/plumbing/db/batches.js';
@@ -78,6 +79,7 @@ function asLive(row, ownerId, now) {
   const times = ['createdAt', 'submittedAt', 'listedAt', 'verifiedAt', 'confirmedAt', 'updatedAt'];
   return {
     ...row,
+    ...stationColumn(row),
     ...Object.fromEntries(times.map((name) => [name, at])),
     ownerId,
     status: 'live',
