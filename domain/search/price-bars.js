@@ -24,3 +24,11 @@ export const barsOf = (purpose, prices) =>
     const isHeld = (price) => price > from && price <= (to ?? Infinity);
     return { from, to, count: prices.filter(isHeld).length };
   });
+
+/** A histogram shows what any budget would find. */
+export const withoutBudget = (search) => ({
+  ...search,
+  priceMin: null,
+  priceMax: null,
+  totalMax: null,
+});

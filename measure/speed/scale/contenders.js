@@ -1,23 +1,12 @@
-import { searchSchema } from '#domain/search/filters.js';
-import { createRandom } from '../../../dev/tools/random.js';
 import { pageQuery } from '../../../server/plumbing/http/shapes.js';
-import { randomSearch } from '../../support/listings.js';
 import { connectTo } from './load.js';
-import { meilisearchQuery, meilisearchRequest, readMeilisearchAnswer } from './rival-filters.js';
+import {
+  meilisearchQuery,
+  meilisearchRequest,
+  readMeilisearchAnswer,
+} from './meilisearch-queries.js';
 
-const VISITS = 20_000;
-const PAGES_READ = [1, 1, 1, 1, 1, 1, 1, 2, 2, 5];
 const { limit } = pageQuery.parse({});
-
-/** The workload: seeded searches, each with the number of pages that its seeker reads. */
-export function createVisits(seed) {
-  const random = createRandom(`visits ${seed}`);
-  return Array.from({ length: VISITS }, (_, number) => {
-    const search = randomSearch(random);
-    const filters = searchSchema.parse(Object.fromEntries(search));
-    return { number, query: String(search), filters, pages: random.pick(PAGES_READ) };
-  });
-}
 
 /**
  * @typedef {object} Contender
@@ -36,10 +25,10 @@ export function searchRoute({ url, path = '/listings', signIns, processes }) {
   const callers = [...signIns.values()].map((authorization) => ({ authorization }));
   return {
     processes,
-    ask: ({ number, query }, page) =>
+    ask: ({ number, route, query }, page) =>
       send({
         method: 'GET',
-        path: `${path}?${query}${page ? `&page=${page}` : ''}`,
+        path: `${path}${route}?${query}${page ? `&page=${page}` : ''}`,
         headers: callers[number % callers.length],
       }),
     pageAfter: (answer) => /"nextPage":"([^"]+)"/.exec(endOf(answer))?.[1] ?? null,
@@ -50,12 +39,12 @@ export function searchRoute({ url, path = '/listings', signIns, processes }) {
 /** @returns {Contender} */
 export function meilisearchDirectly({ url, visits, processes }) {
   const send = connectTo(url);
-  const queries = visits.map(({ filters }) => meilisearchQuery(filters));
+  const queries = visits.map(({ filters, route }) => meilisearchQuery(filters, route));
   return {
     processes,
     ask: ({ number }, offset = 0) => send(meilisearchRequest(queries[number], { offset, limit })),
     pageAfter(answer, offset = 0) {
-      const total = Number(/"estimatedTotalHits":(\d+)/.exec(endOf(answer))[1]);
+      const total = Number(/"estimatedTotalHits":(\d+)/.exec(endOf(answer))?.[1]);
       return offset + limit < total ? offset + limit : null;
     },
     read: readMeilisearchAnswer,

@@ -1,8 +1,9 @@
 import { Pool } from 'undici';
+import { summarise } from './report.js';
 import { cpuMsOf } from './usage.js';
 
 export const CALLERS = 32;
-export const WARM_UP = { requests: 3000, ms: 5000 };
+const WARM_UP_SECONDS = 20;
 
 /** Gives a way to send a request and get its body's bytes. Anything but a 200 throws. */
 export function connectTo(url) {
@@ -51,9 +52,9 @@ export function createLoad(contender, visits) {
   }
 
   return {
-    warmUp() {
-      const until = performance.now() + WARM_UP.ms;
-      return run((times) => times.length < WARM_UP.requests || performance.now() < until);
+    warmUp(seconds = WARM_UP_SECONDS) {
+      const until = performance.now() + seconds * 1000;
+      return run(() => performance.now() < until);
     },
 
     /** @returns {Promise<import('./report.js').Turn>} */
@@ -65,4 +66,27 @@ export function createLoad(contender, visits) {
       return { times, elapsedMs, cpuMs: cpuNow().map((ms, index) => ms - cpuBefore[index]) };
     },
   };
+}
+
+const TURN_SECONDS = 2;
+
+/**
+ * Gives the contenders turns in rotation, until each has had `seconds`.
+ * @param {Record<string, import('./contenders.js').Contender>} contenders
+ * @returns {Promise<Record<string, ReturnType<typeof summarise>>>}
+ */
+export async function race(contenders, visits, { seconds, warmUpSeconds }) {
+  const runs = Object.entries(contenders).map(([name, contender]) => ({
+    name,
+    load: createLoad(contender, visits),
+    turns: [],
+  }));
+  // The slowest goes first, so that no other cools down while it warms up.
+  for (const { load } of runs.toReversed()) await load.warmUp(warmUpSeconds);
+  for (let spent = 0; spent < seconds; spent += TURN_SECONDS) {
+    for (const { load, turns } of runs) turns.push(await load.turn(TURN_SECONDS));
+  }
+  return Object.fromEntries(
+    runs.map(({ name, turns }) => [name, summarise(contenders[name], turns)]),
+  );
 }

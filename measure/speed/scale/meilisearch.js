@@ -8,7 +8,7 @@ import { createClient } from '../../../dev/drivers/client.js';
 import { SetupError } from '../../../server/plumbing/errors.js';
 import { buildOnce } from './kept-postgres.js';
 import { startProgram } from './programs.js';
-import { FACT_FIELDS } from './rival-filters.js';
+import { FACT_FIELDS, PRICE_BAR } from './rival-filters.js';
 import { CARD_COLUMNS, slicesOf } from './source-rows.js';
 
 // No search has words in it, so it indexes next to none and ranks only by the sort.
@@ -16,10 +16,11 @@ const INDEX_SETTINGS = {
   displayedAttributes: CARD_FIELDS,
   searchableAttributes: ['purpose'],
   filterableAttributes: [
-    ...['cityId', 'purpose', 'familyKey', 'localityKey', 'lat', 'lng'],
+    ...['cityId', 'purpose', 'familyKey', 'localityKey', 'societyKey'],
+    ...['lat', 'lng', '_geo', 'priceBar'],
     ...FACT_FIELDS.map(({ field }) => field),
   ],
-  sortableAttributes: ['listedAt', 'price', 'areaSqft'],
+  sortableAttributes: ['listedAt', 'price', 'areaSqft', '_geo'],
   rankingRules: ['sort'],
   pagination: { maxTotalHits: MAX_EXACT_TOTAL + 1 },
 };
@@ -32,6 +33,8 @@ const FACTS_BEYOND_CARD = FACT_FIELDS.filter(({ field }) => !CARD_FIELDS.include
 
 const DOCUMENT = sql.raw(`${CARD_COLUMNS}, ${FACTS_BEYOND_CARD},
   locality_family_key as "familyKey", locality_key as "localityKey",
+  society_key as "societyKey", ${PRICE_BAR} as "priceBar",
+  json_build_object('lat', lat, 'lng', lng) as _geo,
   extract(epoch from listed_at)::float8 as "listedAt"`);
 
 /** @throws {SetupError} When it is not installed. */

@@ -1,6 +1,6 @@
 import { FACT_FILTERS } from '#domain/search/fact-filters.js';
 import { MAX_EXACT_TOTAL } from '#domain/search/filters.js';
-import { PRICES_SAMPLED, barsOf } from '#domain/search/price-bars.js';
+import { PRICES_SAMPLED, barsOf, withoutBudget } from '#domain/search/price-bars.js';
 import { fromStart } from './results.js';
 import { runSearch } from './run.js';
 
@@ -26,9 +26,8 @@ export async function countsOf(services, filters) {
   return { total, unstated };
 }
 
-/** The histogram of what a search would find with any budget. */
 export async function priceBars(services, search) {
-  const filters = { ...search, priceMin: null, priceMax: null, totalMax: null };
+  const filters = withoutBudget(search);
   const newest = { ...fromStart('newest', filters), limit: PRICES_SAMPLED };
   const [{ prices }] = await runSearch(services, 'prices', filters, newest);
   return { bars: barsOf(filters.purpose, prices) };
