@@ -4,7 +4,7 @@ import { addMonths } from '../basics/months.js';
 import { formatRupees } from '../basics/rupees.js';
 import { addDays, formatDate, formatMonth } from '../basics/time.js';
 import { MAX_DEPOSIT } from '../input/deposits.js';
-import { NO_NOTICE, isCalledOff, lastDaysByAgreement } from './ending.js';
+import { NO_NOTICE, isCalledOff, lastDayProblem, lastDaysByAgreement } from './ending.js';
 import {
   NO_END,
   dayOfMonth,
@@ -138,11 +138,8 @@ export const CHANGE_KINDS = {
   last_day: {
     label: 'Agree a last day',
     subject: 'ending',
-    problems(tenancy, { lastDay }, today) {
-      const { min, max } = lastDaysByAgreement(tenancy, today);
-      const isOutside = lastDay < min || lastDay > max;
-      return isOutside && { lastDay: `Choose a day from ${formatDate(min)} to ${formatDate(max)}` };
-    },
+    problems: (tenancy, { lastDay }, today) =>
+      lastDayProblem(lastDay, lastDaysByAgreement(tenancy, today)),
     before: lastDayOf,
     apply: (tenancy, { lastDay }, today) => endingOn(lastDay, today),
   },

@@ -1,6 +1,6 @@
 import { canMove } from '../basics/lifecycle.js';
 import { addMonths, lastDayOfTerm } from '../basics/months.js';
-import { addDays } from '../basics/time.js';
+import { addDays, formatDate } from '../basics/time.js';
 import { otherRole } from './parties.js';
 import { NO_END, earliestOf, latestOf, plannedEndOf, termEndOf } from './schedule.js';
 
@@ -69,3 +69,9 @@ export const lastDaysByAgreement = (tenancy, today) => ({
   min: tenancy.startDate,
   max: addMonths(latestOf(termEndOf(tenancy), today), 12),
 });
+
+/** The problem by its field, if a last day is outside those that may be chosen. */
+export const lastDayProblem = (lastDay, { min, max }) =>
+  (lastDay < min || lastDay > max) && {
+    lastDay: `Choose a day from ${formatDate(min)} to ${formatDate(max)}`,
+  };

@@ -1,5 +1,9 @@
-import { formatDate } from '#domain/basics/time.js';
-import { canGiveNotice, lastDaysByNotice, withoutNotice } from '#domain/tenancies/ending.js';
+import {
+  canGiveNotice,
+  lastDayProblem,
+  lastDaysByNotice,
+  withoutNotice,
+} from '#domain/tenancies/ending.js';
 import { NO_END } from '#domain/tenancies/schedule.js';
 import { invalid, notAllowed } from '../../plumbing/errors.js';
 import { reviseTerms } from './proposals.js';
@@ -16,11 +20,10 @@ export const giveNotice = (services, user, { id, lastDay }) =>
     const noticeOn = today(services);
     if (!canGiveNotice(tenancy, noticeOn)) requireMove(tenancy, 'giveNotice');
     await refuseIfRenewed(services, user, tenancy, 'Decline the renewal, or give notice on it');
-    const { min, max } = lastDaysByNotice(tenancy, noticeOn);
-    const endDate = lastDay ?? min;
-    if (endDate < min || endDate > max) {
-      throw invalid({ lastDay: `Choose a day from ${formatDate(min)} to ${formatDate(max)}` });
-    }
+    const allowed = lastDaysByNotice(tenancy, noticeOn);
+    const endDate = lastDay ?? allowed.min;
+    const problem = lastDayProblem(endDate, allowed);
+    if (problem) throw invalid(problem);
     await reviseTerms(services, tenancy, 'ending', {
       noticeBy: tenancy.role,
       noticeOn,
