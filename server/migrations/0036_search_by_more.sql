@@ -1,5 +1,8 @@
 TRUNCATE live_listings;
 --> statement-breakpoint
+-- Rows are wider, and a page still holds as many of them.
+ALTER TABLE live_listings SET (fillfactor = 75);
+--> statement-breakpoint
 DROP VIEW "public"."live_listing_rows";--> statement-breakpoint
 DROP INDEX "saved_searches_to_match";--> statement-breakpoint
 DROP INDEX "live_listings_by_newest";--> statement-breakpoint
