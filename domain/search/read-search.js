@@ -13,6 +13,7 @@ import { textWithout } from './plain-words/removal.js';
 import { RULES, datedRules } from './plain-words/rules.js';
 import { withSpans } from './plain-words/spans.js';
 import { typedTerms } from './plain-words/typed-terms.js';
+import { withUnlistedNames } from './plain-words/unlisted-names.js';
 import { settleWishes } from './settle-wishes.js';
 
 /**
@@ -49,10 +50,13 @@ const EITHER_PLACE = {
   message: 'A search is near all of its places, so search for each of these by itself',
 };
 
+const isTooLong = (text) => text.length > MAX_SEARCH_LENGTH;
+
 function read(text, cityId, { societies = [], now = Date.now() } = {}) {
   const today = istDate(now);
   const passes = [
     (terms) => withNames(terms, cityId, societies),
+    (terms) => withUnlistedNames(terms, cityId),
     withFacingsAndDates,
     withSpans,
     withKindsSettled,
@@ -61,7 +65,8 @@ function read(text, cityId, { societies = [], now = Date.now() } = {}) {
     (terms) => withWishes(terms, [...RULES, ...datedRules(today)]),
     withDenials,
   ];
-  const terms = passes.reduce((earlier, pass) => pass(earlier), typedTerms(text));
+  const words = isTooLong(text) ? [] : typedTerms(text);
+  const terms = passes.reduce((earlier, pass) => pass(earlier), words);
   return { terms, societies, ...settleWishes(terms, { cityId, today }) };
 }
 
@@ -88,14 +93,6 @@ function problemOf({ is: { alternative, elsewhere, city } }, typed) {
  *   what the words state or imply, and no more.
  */
 export function readSearch(text, cityId, options) {
-  if (text.length > MAX_SEARCH_LENGTH)
-    return {
-      filters: {},
-      unused: [],
-      stretches: [],
-      offers: [],
-      problems: [{ ...TOO_LONG, typed: text }],
-    };
   const { terms, societies, filters, granted, refused } = read(text, cityId, options);
   const wordsOf = (first, last = first) => text.slice(first.start, last.end);
   const leftovers = leftoversOf(terms, (term) => granted.has(term));
@@ -103,6 +100,7 @@ export function readSearch(text, cityId, options) {
     const problem = refused.get(term) ?? problemOf(term, wordsOf(term));
     return problem ? { ...problem, typed: wordsOf(term) } : [];
   });
+  if (isTooLong(text)) problems.push({ ...TOO_LONG, typed: text });
   return {
     filters,
     unused: leftovers.map((run) => wordsOf(run[0], run.at(-1))),

@@ -259,6 +259,8 @@ readsEach('does not credit a home with what it lacks, or what is only nearby', [
   ['2bhk, no lift or parking, gym', { amenities: ['gym'] }],
   ['2bhk, no car parking', { amenities: EMPTY }],
   ['2bhk, parking, lift not available', { amenities: ['parking'] }],
+  ['2bhk with lift. Gym, pool not available', { amenities: ['lift'] }],
+  ['5th block 2 bhk', { rooms: 2 }],
   ['2bhk parking available lift not available', { amenities: ['parking'] }],
   ['2bhk no brokerage lift available', { amenities: ['lift'] }],
   ['2bhk non AC, no pets allowed', { amenities: EMPTY }],

@@ -56,7 +56,16 @@ function nearbyAround(terms, at) {
   return after.length > 0 ? after : before;
 }
 
-/** "No lift or parking", "bachelors not allowed", "Lift: no". */
+/** The amenities that a sentence opens with, if nothing else comes before a position. */
+function openingList(terms, end) {
+  const list = stretch(terms, end - 1, -1, LONGEST_ASIDE, (term) =>
+    has(term, ['amenity', 'comma', 'and']),
+  );
+  const before = terms[end - list.length - 1];
+  return !before || before.is.stop ? list : [];
+}
+
+/** "No lift or parking", "Gym, pool not available", "bachelors not allowed", "Lift: no". */
 function deniedAround(terms, at) {
   const { is } = terms[at];
   if (!is.no && !is.absent) return [];
@@ -69,7 +78,8 @@ function deniedAround(terms, at) {
     terms[at - 1]?.is.colon && (!next || !has(next, DENIABLE) || terms[at + 2]?.is.colon);
   if (is.absent || isAnswer || isLabelled) {
     const denies = (term, position) => has(term, DENIABLE) || joinsList(term, position);
-    return stretch(terms, at - 1, -1, LONGEST_NAME, denies);
+    const listed = is.absent ? openingList(terms, at) : [];
+    return [...stretch(terms, at - 1, -1, LONGEST_NAME, denies), ...listed];
   }
   // "No car parking" denies the parking, but "no brokerage lift available" spares the lift.
   const denies = (term, position) =>

@@ -1,12 +1,11 @@
 // What someone does not want. It becomes the opposite filter where there is one, and else stays unread.
-import { LINKS, has, isGlue, past, withPhrases } from './phrases.js';
+import { LINKS, has, isGlue, kindOf, past, withPhrases } from './phrases.js';
 
 const EXCLUDABLE = ['type', 'rooms', 'furnishing', 'facing', 'possession'];
 // "Near a gym" and "girls' college ke paas" ask for no gym and no gender.
 const SIGHTS = ['amenities', 'type', 'gender', 'meals'];
 const SOUGHT_ONLY = ['amenities', 'meals'];
 
-const nameOf = (term) => Object.keys(term?.is.wish ?? {})[0];
 const isPassedOver = (term) => isGlue(term) && !has(term, LINKS);
 
 function oppositeOf(wish) {
@@ -24,8 +23,11 @@ function listFrom(terms, start, step) {
     positions.push(at);
     const link = terms[at + step];
     const next = past(terms, at + 2 * step, step, isPassedOver);
-    const isAlike = nameOf(terms[next]) === nameOf(terms[at]);
-    if (!(link?.is.or || (isAlike && has(link, LINKS)))) break;
+    const isAlike = kindOf(terms[next]) === kindOf(terms[at]);
+    // A comma is too unsure to turn a wish into its opposite: "no pg, flat".
+    const isListed =
+      link?.is.comma && next === at + 2 * step && !oppositeOf(terms[at].is.wish ?? {});
+    if (!link?.is.or && !(isAlike && (link?.is.and || isListed))) break;
     at = next;
   }
   return positions;
@@ -39,8 +41,11 @@ function reachOf(terms, at) {
   if (is.no || is.needless) {
     // "No open parking" denies the parking, but "no smoking girls pg" spares the girls.
     const isDescribed =
-      has(terms[after], ['unknown', 'praise']) && SOUGHT_ONLY.includes(nameOf(terms[after + 1]));
-    const isAnswer = terms[at - 1]?.is.colon && !terms[after]?.is.wish;
+      has(terms[after], ['unknown', 'praise']) && SOUGHT_ONLY.includes(kindOf(terms[after + 1]));
+    // "Lift: no". A last word may be the start of more, but nobody asks for "ground floor no".
+    const isAnswer = terms[at + 1]
+      ? has(terms[at + 1], ['comma', 'stop']) || (terms[at - 1]?.is.colon && !terms[after]?.is.wish)
+      : terms[at - 1]?.is.colon || terms[before]?.is.wish?.floorMax === 0;
     const positions = isAnswer
       ? listFrom(terms, before, -1)
       : listFrom(terms, after + (isDescribed ? 1 : 0), 1);
@@ -48,9 +53,9 @@ function reachOf(terms, at) {
   }
   if (is.absent || is.needlessAfter)
     return { positions: listFrom(terms, before, -1), isOpposed: is.absent };
-  const looksBack = is.nearAfter || is.facing || terms[at].written.toLowerCase() === 'view';
+  const looksBack = is.nearAfter || is.facing || is.view;
   const sights = [is.near && past(terms, at + 1, 1, (term) => term.is.filler), looksBack && at - 1];
-  return { positions: sights.filter((sight) => SIGHTS.includes(nameOf(terms[sight]))) };
+  return { positions: sights.filter((sight) => SIGHTS.includes(kindOf(terms[sight]))) };
 }
 
 /** @param {import('./phrases.js').Term[]} terms With their wishes. */

@@ -9,15 +9,14 @@ import { matchAt } from '../../vocabulary/patterns.js';
  * @property {number} end The position after its last term.
  */
 
+export const sensesIn = (list) => list.split(/\s+/);
+
 export const has = (term, senses) => senses.some((sense) => term?.is[sense] !== undefined);
 
 export const LINKS = ['and', 'or', 'comma'];
 
-const GLUE = [
-  ...['filler', 'in', 'inAfter', 'with', 'of', 'from', 'to', 'colon', 'plus', 'only', 'then'],
-  ...['wants', 'wanted', 'speaker', 'allowed', 'including', 'included', 'currency'],
-  ...['near', 'nearAfter', 'between', 'betweenAfter', 'workplace'],
-];
+const GLUE = sensesIn(`filler in inAfter with of from to colon plus only then wants wanted speaker
+  allowed including included currency near nearAfter between betweenAfter workplace`);
 
 /** Whether a term only ties others together. */
 export const isGlue = (term) => has(term, GLUE);
@@ -28,6 +27,9 @@ export function past(terms, start, step, isPassed) {
   while (terms[at] && isPassed(terms[at])) at += step;
   return at;
 }
+
+/** The first parameter that a term asks for, which tells what kind of wish it is. */
+export const kindOf = (term) => Object.keys(term?.is.wish ?? {})[0];
 
 export const wordingOf = (terms) => terms.map(({ written }) => written).join(' ');
 

@@ -1,8 +1,7 @@
-import { LINKS, has, isGlue, past } from './phrases.js';
+import { LINKS, has, isGlue, kindOf, past } from './phrases.js';
 
 const CLOSERS = ['inAfter', 'nearAfter', 'betweenAfter', 'allowed', 'included'];
 
-const nameOf = (term) => Object.keys(term?.is.wish ?? {})[0];
 const isLink = (term) => has(term, LINKS);
 
 /**
@@ -20,7 +19,7 @@ export function textWithout(text, terms, cut) {
     if (!cut.has(term)) return;
     const next = past(terms, at + 1, 1, isLink);
     const before = past(terms, at - 1, -1, (other) => gone.has(other) || isLink(other));
-    const isAlike = (position) => nameOf(terms[position]) === nameOf(term);
+    const isAlike = (position) => kindOf(terms[position]) === kindOf(term);
     let [from, to] = [
       past(terms, at - 1, -1, isOpener) + 1,
       past(terms, at + 1, 1, (other) => has(other, CLOSERS)),

@@ -10,7 +10,7 @@ const ROUGHLY = 0.1;
 function countsIn({ min = 1, max = Infinity, values }, most) {
   const counted = (count) => Math.min(Math.floor(count), most);
   const all = Array.from({ length: most }, (_, below) => below + 1);
-  const [low, high] = [counted(min), counted(max)].sort((one, other) => one - other);
+  const [low, high] = [counted(min), counted(max)];
   return values?.map(counted) ?? all.filter((count) => count >= low && count <= high);
 }
 
@@ -23,8 +23,12 @@ function areaWish(span) {
 }
 
 const station = (span) => ({ stationKm: endsOf(span).max });
-const rooms = (span) => ({ rooms: countsIn(span, MOST_ROOMS) });
-const sharing = (span) => ({ sharing: countsIn(span, MOST_SHARING) });
+const counting = (name, most) => (span) => {
+  const counts = countsIn(span, most);
+  return counts.length > 0 && !counts.includes(0) && { [name]: counts };
+};
+const rooms = counting('rooms', MOST_ROOMS);
+const sharing = counting('sharing', MOST_SHARING);
 
 /** @type {import('./phrases.js').Rule[]} */
 export const RULES = [
@@ -75,10 +79,13 @@ function comingDay(today, month, day) {
  */
 export function datedRules(today) {
   const [year, month] = today.split('-').map(Number);
+  const noOlderThan = (years) => years > 0 && { builtYearMin: year - Math.ceil(years) };
   return [
     ['today', () => ({ availableFrom: today })],
     ['nextMonth', () => ({ availableFrom: comingDay(today, (month % 12) + 1) })],
     ['[date]', (date) => ({ availableFrom: comingDay(today, date.month, date.day) })],
-    ['[years]', (span) => endsOf(span).max && { builtYearMin: year - Math.ceil(endsOf(span).max) }],
+    ['[age]', (span) => noOlderThan(endsOf(span).max)],
+    // "For 2 years" is a stay.
+    ['[years]', ({ max }) => noOlderThan(max)],
   ];
 }

@@ -1,6 +1,6 @@
 // Joins figures with the words that bound or list them: "under 45k", "2-3 bhk", "3rd floor and above".
-import { CRORE, LAKH, THOUSAND } from '../../basics/rupees.js';
 import { SMALLEST_RENT } from '../../vocabulary/quantities.js';
+import { figureAt, figuresFrom, scaledLike } from './figures.js';
 import { has, past, withPhrases } from './phrases.js';
 
 /**
@@ -12,94 +12,11 @@ import { has, past, withPhrases } from './phrases.js';
  * @property {boolean} [isRough]
  */
 
-const UNITS = {
-  rupees: 'rupees',
-  sqft: 'sqft',
-  bhk: 'bedrooms',
-  rk: 'bedrooms',
-  bedrooms: 'bedrooms',
-  beds: 'bedrooms',
-  rooms: 'rooms',
-  bathrooms: 'bathrooms',
-  sharing: 'sharing',
-  seats: 'seats',
-  floorNumber: 'storey',
-  km: 'km',
-  yearsOld: 'years',
-  years: 'years',
-  months: 'months',
-};
 // "Above the 3rd floor" leaves the 3rd out, but nobody who says "under 30k" turns down 30,000.
 const COUNTED_UNITS = ['bedrooms', 'rooms', 'bathrooms', 'sharing', 'storey'];
-const MULTIPLIERS = [1, THOUSAND, LAKH, CRORE];
 const YEARS = { min: 1950, max: 2099 };
 const SMALLEST_AMOUNT = 1000;
 const WALK_KM = 1;
-const METRES_PER_KM = 1000;
-
-/** One figure, with its unit if it has one. */
-function figureAt(terms, start) {
-  const at = past(terms, start, 1, ({ is }) => is.currency);
-  const [is = {}, next = {}, afterNext = {}] = terms.slice(at, at + 3).map((term) => term.is);
-  const figure = (unit, value, size = 1) => ({ unit, value, end: at + size });
-  const count = is.number ?? is.ordinal;
-  const sense = Object.keys(UNITS).find((name) => is[name] !== undefined);
-
-  if (sense) return figure(UNITS[sense], is[sense]);
-  if (is.metres) return figure('km', is.metres / METRES_PER_KM);
-  if (is.floor && next.number !== undefined) return figure('storey', next.number, 2);
-  if (count === undefined) return undefined;
-  if (next.floor) return figure('storey', count, 2);
-  if (
-    next.times &&
-    (afterNext.number ?? afterNext.feet) &&
-    Math.min(count, afterNext.number ?? afterNext.feet) > 7
-  )
-    return figure('sqft', count * (afterNext.number ?? afterNext.feet), 3);
-  if (next.plus && (afterNext.floor || afterNext.counted in UNITS))
-    return { ...figure(UNITS[afterNext.counted] ?? 'storey', count, 3), bound: 'atLeast' };
-  if (at > start || next.currency) return figure('rupees', count);
-  return figure(undefined, count);
-}
-
-/** The 20 of "20 to 30k" is 20,000, and the 80 of "80 to 1.2 cr" is 80 lakh. */
-function scaledLike(number, rupees) {
-  const gap = (multiplier) => Math.abs(Math.log((number * multiplier) / rupees));
-  return Math.round(
-    number * MULTIPLIERS.reduce((best, each) => (gap(each) < gap(best) ? each : best)),
-  );
-}
-
-/** Whether a figure goes on a list. In "25k and 1 lakh deposit" it does not. */
-function continues(last, link, figure, isBetween) {
-  const unit = figure.unit ?? last.unit;
-  if (last.unit && last.unit !== unit) return false;
-  // The 3 of "20k to 3" is still being typed, and that of "2 bhk, 3" is no count of bedrooms.
-  if (!figure.unit && last.unit)
-    return (
-      unit === 'rupees' &&
-      (link.to || isBetween) &&
-      scaledLike(figure.value, last.value) > last.value
-    );
-  if (link.to || link.or) return true;
-  if (unit === 'rupees') return link.and && isBetween;
-  return link.and || !last.unit || ['bedrooms', 'sharing'].includes(unit);
-}
-
-function figuresFrom(terms, start, isBetween) {
-  const figures = [];
-  let isRange = isBetween;
-  for (let figure = figureAt(terms, start); figure;) {
-    figures.push(figure);
-    const link = has(terms[figure.end], ['to', 'or', 'and', 'comma']) && terms[figure.end].is;
-    const next = figureAt(terms, figure.end + (link ? 1 : 0));
-    const isNextInLine = next?.unit === 'bedrooms' && next.value === figure.value + 1;
-    const goesOn = next && (link || isNextInLine) && continues(figure, link || {}, next, isBetween);
-    isRange ||= Boolean(goesOn && link.to);
-    figure = goesOn ? next : undefined;
-  }
-  return { figures, isRange: isRange && figures.length > 1 };
-}
 
 /** What plain numbers must be. A PIN code is not round enough for a rent. */
 function unitOfBare(values, isBounded) {
@@ -121,9 +38,8 @@ function boundAfter(terms, at) {
       next && !has(next, ['comma', 'stop']) && (!term.isJoined || next.isJoined || next.is.charge);
     return addsSomething ? undefined : 'atLeast';
   }
-  return term?.is.bound && figureAt(terms, at + 1)?.unit !== 'bedrooms' && figureAt(terms, at + 1)
-    ? undefined
-    : term?.is.boundAfter;
+  const following = term?.is.bound && figureAt(terms, at + 1);
+  return following && following.unit !== 'bedrooms' ? undefined : term?.is.boundAfter;
 }
 
 function spanOf(values, { unit, bound, isRange }) {
@@ -140,13 +56,16 @@ function spanOf(values, { unit, bound, isRange }) {
 }
 
 function spanAt(terms, start) {
-  if (terms[start].is.walk) return { is: { km: { max: WALK_KM }, isWalk: true }, end: start + 1 };
+  if (terms[start].is.walk) return { is: { km: { max: WALK_KM } }, end: start + 1 };
   // The "three" of "sadhe teen lakh" is not the whole figure.
   if (terms[start - 1]?.is.inexact) return undefined;
   const opens = (term) => has(term, ['bound', 'between']);
-  const first = opens(terms[start])
-    ? past(terms, start, 1, (term) => opens(term) || has(term, ['filler', 'colon', 'of']))
-    : start;
+  // "High floor, above 10th".
+  const isOfFloors = has(terms[start], ['floor', 'someFloor']) && opens(terms[start + 1]);
+  const first =
+    opens(terms[start]) || isOfFloors
+      ? past(terms, start + 1, 1, (term) => opens(term) || has(term, ['filler', 'colon', 'of']))
+      : start;
   const lead = terms.slice(start, first);
   const { figures, isRange } = figuresFrom(
     terms,
@@ -160,8 +79,8 @@ function spanAt(terms, start) {
   const bound = lead.find(({ is }) => is.bound)?.is.bound ?? figures[0].bound ?? after;
   const numbers = figures.map(({ value }) => value);
   const named = figures.find((figure) => figure.unit);
-  const unit = named?.unit ?? unitOfBare(numbers, Boolean(bound));
-  if (!unit) return undefined;
+  const unit = named?.unit ?? unitOfBare(numbers, Boolean(bound)) ?? (isOfFloors && 'storey');
+  if (!unit || (isOfFloors && unit !== 'storey')) return undefined;
 
   const scale = named?.value ?? Math.max(...numbers);
   const values = figures.map((figure) =>

@@ -9,7 +9,8 @@ export const SEEKING = {
   // These come before a figure.
   bound: {
     atMost: `upto, up to, till, until, within, within a, max, maximum, at most, not more than,
-      no more than, not above, not over, not exceeding, not higher than, not beyond, can stretch to,
+      no more than, not above, not over, not exceeding, not higher than, not beyond, not older than, newer than,
+      can stretch to,
       अधिकतम,
       zyada se zyada, jyada se jyada, ज़्यादा से ज़्यादा`,
     below: 'under, undr, below, less than, lower than, cheaper than, before, अंडर',
@@ -71,7 +72,7 @@ export const SEEKING = {
   bedrooms: { 1: 'single bedroom, single bhk', 2: 'double bedroom', 3: 'triple bedroom' },
   sharing: { 1: 'no sharing, without sharing, non sharing' },
   furnishing: {
-    unfurnished: 'no furniture, without furniture, no furnishing, bina furniture',
+    unfurnished: 'no furniture, without furniture, no furnishing, bina furniture, बिना फर्नीचर',
     semi: 'semi, सेमी',
     full: 'with furniture, fully furn, फुली फर्निश्ड',
   },
@@ -89,6 +90,8 @@ export const SEEKING = {
     under_construction: 'new launch',
   },
   floorNumber: { 0: 'ground, grnd floor, g floor, ग्राउंड' },
+  someFloor: 'top floor, high floor, higher floor, middle floor, low floor, lower floor',
+  view: 'view',
   upperFloor: 'upper floor',
   builtIn: 'built, constructed',
   today: 'immediate, immediately, asap, available now, right away, turant, तुरंत',
@@ -109,8 +112,10 @@ export const SEEKING = {
   },
 
   no: `dont want, don t want, do not want, dont, don t, do not, avoid, avoiding, other than, never,
-    nor, neither, anything but, anywhere but, far from, away from, बगैर`,
-  absent: `nahi chahiye, nahi chaiye, nhi chahiye, nahi hona chahiye, na ho, mat, chhod ke,
+    nor, neither, anything but, anywhere but, far from, away from, exclude, skip, hate, w/o,
+    not interested, shouldnt, shouldn t, cant, can t, cannot, बगैर`,
+  absent: `nahi chahiye, nahi chaiye, nhi chahiye, nahi hona chahiye, na ho, mat, not ok, not okay,
+    not wanted, not acceptable, nako, beda, vendam, vaddu, नको, chhod ke,
     chhodkar, chod ke, chod kar, ke alawa, ke bina, se door, se dur, नहीं चाहिए, न हो, छोड़कर,
     के अलावा, के बिना, से दूर`,
   // What follows one of `needless`, or comes before one of `needlessAfter`, is neither wanted nor not.
@@ -121,10 +126,9 @@ export const SEEKING = {
     is fine, bhi chalega, zaroori nahi, jaruri nahi, ki zarurat nahi, भी चलेगा, ज़रूरी नहीं`,
 
   // Each holds a word from elsewhere that means something else here.
-  misleading: `near me, view, top floor, high floor, higher floor, low floor, lower floor, bus station,
-    police station, work from home, food court`,
+  misleading: 'near me, bus station, police station, work from home, food court, metro water',
   // Every listing is the owner's own, so "no brokerage" asks for nothing.
-  filler: `home, ghar, घर, property, properties, place, accommodation, stay, space, option, something,
+  filler: `home, ghar, घर, property, properties, place, accommodation, stay, live, space, option, something,
     any, anywhere, either, both, each, but, please, pls, plz, show, show me, find, find me, search, looking,
     preferably, preferred, prefer, ideally, should, should be, must, must be, have, there, which,
     if possible, friendly, facility, move in, moving, shifting, located, side, away, radius, distance,
