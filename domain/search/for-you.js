@@ -1,5 +1,6 @@
 // "For you" shows what was listed after a search was saved, or after a recent one was last run.
 import { DAY } from '../basics/time.js';
+import { searchSchema } from './filters.js';
 
 export const MAX_RECENT_SEARCHES = 6;
 
@@ -12,6 +13,12 @@ export const FOR_YOU = {
   sent: 30,
   shown: 10,
 };
+
+// Dropping a filter that is no longer known would find listings that the user did not ask for.
+const wholeSearch = searchSchema.strict();
+
+/** The filters of a stored query, or nothing if any part of it is no longer valid. */
+export const readWholeSearch = (query) => wholeSearch.safeParse(query).data;
 
 /** The first of each list, then the second of each and so on, with each `id` once. */
 export function inTurns(lists) {

@@ -28,8 +28,8 @@ export function findSaved(savedSearches, search) {
 }
 
 /** "Baner, Pune", "Near Baner, Pune". It stays true after the user has moved or changed city. */
-export function savedPlaceText(search) {
-  const where = whereText(search);
+export function savedPlaceText(search, placeNames) {
+  const where = whereText(search, placeNames);
   const hasPlace = Object.keys(ANYWHERE).some((name) => search[name]);
   return hasPlace ? placeText({ cityId: search.cityId, locality: where }) : where;
 }

@@ -1,19 +1,16 @@
 import { and, gt, inArray, ne } from 'drizzle-orm';
 import { later } from '#domain/basics/time.js';
-import { queryOf, searchSchema } from '#domain/search/filters.js';
-import { FOR_YOU, inTurns } from '#domain/search/for-you.js';
+import { queryOf } from '#domain/search/filters.js';
+import { FOR_YOU, inTurns, readWholeSearch } from '#domain/search/for-you.js';
 import { findSaved } from '#domain/search/saved.js';
 import { listings } from '../listings/tables.js';
 import { listSavedSearches } from '../saved-searches/searches.js';
 import { resultsJson } from '../search/results.js';
 
-// Dropping a filter that is no longer known would find listings that the user did not ask for.
-const wholeSearch = searchSchema.strict();
-
 /** As a list of one, or of none if its filters are no longer a search. */
 function readable(filters, since, isSaved) {
-  const { data } = wholeSearch.safeParse(filters);
-  return data ? [{ parsed: data, filters: queryOf(data), since: new Date(since), isSaved }] : [];
+  const parsed = readWholeSearch(filters);
+  return parsed ? [{ parsed, filters: queryOf(parsed), since: new Date(since), isSaved }] : [];
 }
 
 async function searchesOf(services, user, recent) {

@@ -1,41 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { briefLines } from '#domain/search/brief.js';
 import { activeFilters, whatText, whereText } from '#domain/search/wording.js';
+import { usePlaces } from '../../hooks/usePlaces';
 import {
   recentSearchesCleared,
+  searchRan,
   searched,
-  selectRecentSearches,
+  selectRecentRuns,
 } from '../../redux/slices/recentSearchesSlice';
 import { showUndo } from '../../services/toasts';
 import { Button, Section, Sideways, Touchable } from '../kit';
 import { SearchLines } from '../search/SearchLines';
 
-function RecentSearch({ search }) {
+function RecentSearch({ search, others }) {
   const navigation = useNavigation();
-  const where = whereText(search);
-  const what = [whatText(search), ...activeFilters(search).map(({ text }) => text)].join(' · ');
+  const placeNames = usePlaces(search).map(({ name }) => name);
+  const { where, what } = briefLines(search, placeNames, others);
+  const filters = [whatText(search), ...activeFilters(search).map(({ text }) => text)].join(' · ');
   return (
     <Touchable
-      label={`Search again: ${where}, ${what}`}
+      label={`Search again: ${whereText(search, placeNames)}, ${filters}`}
       onPress={() => navigation.navigate('Search', search)}
-      className="max-w-64 flex-row items-center gap-3 rounded-2xl bg-fill py-2.5 pl-3.5 pr-4"
+      className="max-w-72 flex-row items-center gap-3 rounded-2xl bg-fill py-2.5 pl-3.5 pr-4"
     >
-      <SearchLines icon="clock" title={where} detail={what} detailLines={2} />
+      <SearchLines icon="clock" title={where} detail={what} lines={3} />
     </Touchable>
   );
 }
 
 export function RecentSearches() {
   const dispatch = useDispatch();
-  const searches = useSelector(selectRecentSearches);
-  if (searches.length === 0) return null;
+  const runs = useSelector(selectRecentRuns);
+  if (runs.length === 0) return null;
+  const searches = runs.map(({ filters }) => filters);
+
+  function restore() {
+    for (const run of [...runs].reverse()) {
+      dispatch(searched(run.filters));
+      dispatch(searchRan(run));
+    }
+  }
 
   function clearAll() {
     dispatch(recentSearchesCleared());
-    showUndo('Recent searches cleared', () =>
-      [...searches].reverse().forEach((search) => dispatch(searched(search))),
-    );
+    showUndo('Recent searches cleared', restore);
   }
 
   const clear = (
@@ -53,7 +63,11 @@ export function RecentSearches() {
       <View className="-mx-4">
         <Sideways>
           {searches.map((search) => (
-            <RecentSearch key={JSON.stringify(search)} search={search} />
+            <RecentSearch
+              key={JSON.stringify(search)}
+              search={search}
+              others={searches.filter((other) => other !== search)}
+            />
           ))}
         </Sideways>
       </View>

@@ -1,13 +1,15 @@
 import { View } from 'react-native';
 import { savedPlaceText } from '#domain/search/saved.js';
 import { activeFilters, whatText } from '#domain/search/wording.js';
+import { usePlaces } from '../../hooks/usePlaces';
 import { Avatar, IconButton, Row } from '../kit';
 import { useRemoveSearch } from './useRemoveSearch';
 
 export function SavedSearchRow({ saved, onOpen }) {
   const { filters } = saved;
   const [remove, isRemoving] = useRemoveSearch();
-  const place = savedPlaceText(filters);
+  const placeNames = usePlaces(filters).map(({ name }) => name);
+  const place = savedPlaceText(filters, placeNames);
   const narrowing = activeFilters(filters).map(({ text }) => text);
   const lines = [whatText(filters), narrowing.join(' · ')].filter(Boolean);
 

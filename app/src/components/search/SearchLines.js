@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 import { Icon, Text } from '../kit';
 
-/** A search in brief, for a row: an icon, then where it looks above what it looks for. */
-export function SearchLines({ icon, title, detail, detailLines = 1 }) {
+/** A search in brief: an icon, then where it looks above what it looks for, each in `lines` or fewer. */
+export function SearchLines({ icon, title, detail, lines = 1 }) {
   return (
     <>
       <Icon name={icon} color="forest" />
       <View className="shrink">
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={lines}>
           {title}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={detailLines}>
+        <Text variant="caption" color="muted" numberOfLines={lines}>
           {detail}
         </Text>
       </View>

@@ -4,7 +4,13 @@ import { ANYWHERE, searchFromLink } from '#domain/search/changes.js';
 import { queryOf } from '#domain/search/filters.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
-import { searchShown, searched, selectLastSearch } from '../../redux/slices/recentSearchesSlice';
+import {
+  searchRan,
+  searchShown,
+  searched,
+  selectLastSearch,
+} from '../../redux/slices/recentSearchesSlice';
+import { onServerClock } from '../../services/serverClock';
 import { useResults } from './useResults';
 
 /** The search that a route's params hold, or else the last one, with its results and a way to replace it. */
@@ -24,6 +30,13 @@ export function useSearch({ params }, navigation) {
     dispatch(searchShown({ search, cityId }));
     if (hasResults) dispatch(searched(search));
   }, [cityId, dispatch, hasResults, isWorthKeeping, search]);
+
+  // A copy has no such time, and results that load behind another screen have not been seen.
+  const loadedAt = query.isSuccess && !query.isFetching && query.fulfilledTimeStamp;
+  useEffect(() => {
+    if (!loadedAt || !navigation.isFocused()) return;
+    dispatch(searchRan({ filters: search, since: onServerClock(loadedAt).toISOString() }));
+  }, [dispatch, loadedAt, navigation, search]);
 
   const followedCity = useRef(cityId);
   useEffect(() => {

@@ -14,6 +14,7 @@ const NEWS_IN = {
   enquiries: ofThread,
   search: ofResult,
   highlights: ofResult,
+  forYou: ofResult,
   shortlist: ({ listingId, absence }) => ({ id: listingId, absence }),
 };
 

@@ -5,6 +5,7 @@ import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ComingVisits } from '../../components/enquiries/ComingVisits';
 import { ContinuePosting } from '../../components/home/ContinuePosting';
+import { ForYou } from '../../components/home/ForYou';
 import { Highlights } from '../../components/home/Highlights';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { RecentSearches } from '../../components/home/RecentSearches';
@@ -45,6 +46,7 @@ export function HomeScreen() {
             <ServiceTiles />
           </View>
           <RecentSearches />
+          <ForYou scrollY={scrollY} />
           <Highlights />
         </View>
       </Animated.ScrollView>

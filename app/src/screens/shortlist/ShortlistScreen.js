@@ -11,7 +11,7 @@ import { useShortlistInfiniteQuery, useShortlistedIdsQuery } from '../../redux/a
 const idOf = (entry) => entry.listingId;
 
 const renderEntry = ({ item }) => (
-  <LargeCard listing={item.listing} badge={ABSENCES[item.absence]} />
+  <LargeCard listing={item.listing} badge={ABSENCES[item.absence]} drop={item.priceDrop} />
 );
 
 export function ShortlistScreen({ navigation }) {
