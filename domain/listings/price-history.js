@@ -13,10 +13,10 @@ const isSameOffer = (vouched, listing) =>
   !FACTS.areaSqft.reverify(vouched.areaSqft, listing.areaSqft) &&
   isSameBuilding(vouched, listing);
 
-/** The oldest change gives way, but never the first price or the lowest, by which drops are judged. */
+/** The oldest change gives way, but never the first price, or the low that the latest is judged by. */
 function withinLimit(history) {
   if (history.length <= MOST_KEPT) return history;
-  const lowest = Math.min(...history.map(({ price }) => price));
+  const lowest = Math.min(...history.slice(0, -1).map(({ price }) => price));
   const surplus = history[1].price === lowest ? 2 : 1;
   return history.filter((entry, index) => index !== surplus);
 }
