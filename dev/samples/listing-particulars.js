@@ -75,7 +75,7 @@ const OF_TYPE = {
 function welcomesOf(random, type) {
   if (!RESIDENTIAL_TYPES.includes(type)) return [];
   return ['apartment', 'house'].includes(type)
-    ? random.pick([['families'], ['families', 'couples'], EVERY_HOUSEHOLD])
+    ? random.pick([['families'], ['families', 'couples'], EVERY_HOUSEHOLD, []])
     : random.pick([['bachelors'], ['bachelors', 'students']]);
 }
 

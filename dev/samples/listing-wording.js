@@ -33,21 +33,21 @@ const phrasesFor = ({ type, possession }) =>
 /** Its `number` and `building`, and any facts that those give away. */
 function premises(random, type) {
   const building = (suffixes) => `${random.pick(BUILDING_NAMES)} ${random.pick(suffixes)}`;
-  function upstairs(noun, suffixes) {
-    const floor = random.int(1, TOP_FLOOR);
-    const number = `${noun} ${floor * 100 + random.int(1, 4)}`;
+  function inBlock(noun, suffixes) {
+    const floor = random.int(0, TOP_FLOOR);
+    const number = `${noun} ${floor || 'G'}0${random.int(1, 4)}`;
     return { number, building: building(suffixes), floor };
   }
   switch (type) {
     case 'apartment':
     case 'shared_flat': {
-      const flat = upstairs('Flat', SOCIETY_SUFFIXES);
+      const flat = inBlock('Flat', SOCIETY_SUFFIXES);
       // Flats of one society agree on its height.
       const totalFloors = TOP_FLOOR + (flat.building.length % 8);
       return { ...flat, totalFloors, society: flat.building };
     }
     case 'office':
-      return upstairs('Unit', COMMERCIAL_SUFFIXES);
+      return inBlock('Unit', COMMERCIAL_SUFFIXES);
     case 'shop':
       return { number: `Shop ${random.int(1, 30)}`, building: building(COMMERCIAL_SUFFIXES) };
     case 'plot':

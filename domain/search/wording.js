@@ -1,6 +1,6 @@
 // How a search reads. Each function takes the strings of its query.
 import { CITY_NAMES, neighboursOf } from '../basics/cities.js';
-import { capitalise, countOf, groupDigits } from '../basics/words.js';
+import { capitalise, groupDigits } from '../basics/words.js';
 import { nearestLocalities } from '../localities.js';
 import { landmarkAt } from '../places/landmarks.js';
 import { CATEGORIES } from './changes.js';
@@ -57,15 +57,22 @@ export function whereText(search, placeNames) {
   return bbox ? `Near ${localityAt(cityId, centreOf(bbox))}` : `All of ${CITY_NAMES[cityId]}`;
 }
 
+/** "14", "1,000+". */
+export const countText = (total) =>
+  total > MAX_EXACT_TOTAL ? `${groupDigits(MAX_EXACT_TOTAL)}+` : groupDigits(total);
+
+/** "1 plot", "1,000+ homes". */
+export const foundText = (search, total) =>
+  `${countText(total)} ${nounsOf(search)[total === 1 ? 0 : 1]}`;
+
 /** "1 plot for sale", "1,000+ homes for rent". */
-export function totalText(search, total) {
-  const [one, many] = nounsOf(search);
-  const count =
-    total > MAX_EXACT_TOTAL
-      ? `${groupDigits(MAX_EXACT_TOTAL)}+ ${many}`
-      : countOf(total, one, many);
-  return `${count} for ${search.purpose}`;
-}
+export const totalText = (search, total) => `${foundText(search, total)} for ${search.purpose}`;
+
+/** Of the listings that would match, but say nothing of a fact that is filtered. */
+export const unstatedText = (count) =>
+  count === 1
+    ? '1 listing is left out for not stating what you filtered by.'
+    : `${countText(count)} listings are left out for not stating what you filtered by.`;
 
 /** "₹8,000 – ₹15,000", "Up to ₹50 L". */
 export const budgetText = filterOn('price').text;

@@ -18,7 +18,7 @@ async function saveSearch(tenant) {
   await tenant.press('Filters');
   await tenant.fill('Maximum budget', '35k');
   await tenant.press('Apply');
-  await tenant.seesNo('Apply');
+  await tenant.seesNo(/^Apply/);
   await tenant.sees('Happy to wait?');
   await tenant.look('deal-search-empty');
   await tenant.press('Save search');

@@ -51,7 +51,7 @@ test('acceptance 4: shared flats in Pune from 8,000 to 15,000 are only the match
   await person.look('search-filters');
   await person.press('Apply');
   await person.sees('2 properties for rent');
-  await person.seesNo('Apply');
+  await person.seesNo(/^Apply/);
   await person.sees('At the minimum');
   await person.sees('At the maximum');
   assert.equal(await cards(person).count(), 2);

@@ -13,6 +13,11 @@ export default [
     expect: signedIn(),
     prepare: () => ({ path: `/listings/pins?${IN_PUNE}&bbox=73.7,18.4,74,18.7` }),
   },
+  ...['ways-out', 'next-door'].map((offers) => ({
+    route: `GET /listings/${offers}`,
+    expect: signedIn(),
+    prepare: () => ({ path: `/listings/${offers}?${IN_PUNE}` }),
+  })),
   ...['similar', 'nearby', 'photos', 'room-types'].map((part) => ({
     route: `GET /listings/:id/${part}`,
     expect: signedIn(),

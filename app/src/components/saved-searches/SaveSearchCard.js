@@ -5,7 +5,7 @@ import { SaveSearchButton } from './SaveSearchButton';
 /** For a search that finds nothing yet. */
 export function SaveSearchCard({ search }) {
   return (
-    <Card isOutlined className="-mt-8 mx-4">
+    <Card isOutlined>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="label">Happy to wait?</Text>
         <SaveSearchButton search={search} />

@@ -10,6 +10,9 @@ import { LargeCard, LargeCardsSkeleton } from '../common/listings/LargeCard';
 import { Chips, IconButton, Notice, PagedList, Text } from '../kit';
 import { SaveSearchButton } from '../saved-searches/SaveSearchButton';
 import { SaveSearchCard } from '../saved-searches/SaveSearchCard';
+import { LeftOut } from './LeftOut';
+import { NextDoor } from './NextDoor';
+import { WaysOut } from './WaysOut';
 
 const LARGE = {
   renderItem: ({ item }) => <LargeCard listing={item} />,
@@ -58,6 +61,8 @@ function Summary({ search, query, onChange }) {
         </View>
         <ViewSwitch />
       </View>
+      <LeftOut search={search} className="px-4" />
+      {total > 0 && <NextDoor {...{ search, total, onChange }} className="px-4 py-1" />}
       {query.isInEarlierOrder && (
         <View className="px-4 py-1">
           <Notice>This order has not loaded yet, so the results are as they were.</Notice>
@@ -66,6 +71,16 @@ function Summary({ search, query, onChange }) {
     </View>
   );
 }
+
+/** Beneath the empty message, and drawn up into its padding. */
+const WhatNext = ({ search, onChange }) => (
+  <View className="-mt-12 gap-4 px-4">
+    <LeftOut search={search} className="text-center" />
+    <NextDoor search={search} total={0} onChange={onChange} />
+    <WaysOut search={search} onChange={onChange} />
+    <SaveSearchCard search={search} />
+  </View>
+);
 
 export function ResultsList({ search, query, onChange }) {
   const list = useRef(null);
@@ -85,7 +100,7 @@ export function ResultsList({ search, query, onChange }) {
         title: 'No properties match; widen budget or area',
         action: { title: 'Reset filters', onPress: () => onChange(withoutFilters(search)) },
       }}
-      {...(totalOf(query) === 0 && { ListFooterComponent: <SaveSearchCard search={search} /> })}
+      {...(totalOf(query) === 0 && { ListFooterComponent: <WhatNext {...{ search, onChange }} /> })}
     />
   );
 }

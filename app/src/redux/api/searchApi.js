@@ -19,6 +19,14 @@ export const searchApi = addEndpoints([], (build) => ({
   }),
   count: build.query({ query: (params) => ({ url: '/listings/count', params }), providesTags }),
   prices: build.query({ query: (params) => ({ url: '/listings/prices', params }), providesTags }),
+  waysOut: build.query({
+    query: (params) => ({ url: '/listings/ways-out', params }),
+    providesTags,
+  }),
+  nextDoor: build.query({
+    query: (params) => ({ url: '/listings/next-door', params }),
+    providesTags,
+  }),
   pins: build.query({
     query: (params) => ({ url: '/listings/pins', params }),
     providesTags,
@@ -40,9 +48,11 @@ export const {
   useCountQuery,
   useHighlightsQuery,
   useNearbyQuery,
+  useNextDoorQuery,
   usePinsQuery,
   usePricesQuery,
   useRoomTypesQuery,
   useSearchInfiniteQuery,
   useSimilarQuery,
+  useWaysOutQuery,
 } = searchApi;
