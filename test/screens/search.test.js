@@ -23,11 +23,11 @@ test('a seeker goes from Home to a locality, filters it, and finds the search ag
   await press('Shared flat');
   await fill('Minimum budget', '20k');
   await fill('Maximum budget', '15,000');
-  await press('Apply');
+  await press(/^Apply/);
   await sees('Budget minimum must be at most budget maximum');
   await fill('Minimum budget', '8000');
   await pickDate('Available from', '2090-02-01');
-  await press('Apply');
+  await press(/^Apply/);
   await sees('1 property for rent');
   await sees('Free now');
 

@@ -17,14 +17,7 @@ const Actions = memo(function Actions({ found, leftOut, onReset, onApply }) {
       )}
       <View className="flex-row gap-2">
         <Button kind="quiet" title="Reset" onPress={onReset} />
-        <Button
-          title={found ? `Apply · ${found}` : 'Apply'}
-          // Its name holds still while the count comes and goes.
-          label="Apply"
-          accessibilityHint={found}
-          className="flex-1"
-          onPress={onApply}
-        />
+        <Button title={found ? `Apply · ${found}` : 'Apply'} className="flex-1" onPress={onApply} />
       </View>
     </>
   );

@@ -6,6 +6,7 @@ import { sortsFor } from '#domain/search/filters.js';
 import { totalText } from '#domain/search/wording.js';
 import { compactViewChosen, selectIsCompact } from '../../redux/slices/browsingSlice';
 import { CompactCard, CompactCardsSkeleton } from '../common/listings/CompactCard';
+import { StraightLines } from '../common/listings/Distances';
 import { LargeCard, LargeCardsSkeleton } from '../common/listings/LargeCard';
 import { Chips, IconButton, Notice, PagedList, Text } from '../kit';
 import { SaveSearchButton } from '../saved-searches/SaveSearchButton';
@@ -44,9 +45,12 @@ function Summary({ search, query, onChange }) {
   return (
     <View className="gap-1 pb-1 pt-4">
       <View className="flex-row items-center gap-3 px-4">
-        <Text variant="heading" role="heading" aria-level={1} aria-live="polite" className="flex-1">
-          {total ? totalText(search, total) : 'Searching…'}
-        </Text>
+        <View className="flex-1">
+          <Text variant="heading" role="heading" aria-level={1} aria-live="polite">
+            {total ? totalText(search, total) : 'Searching…'}
+          </Text>
+          <StraightLines />
+        </View>
         <SaveSearchButton search={search} />
       </View>
       <View className="flex-row items-center gap-1 pr-4">
