@@ -5,7 +5,7 @@ import { identify } from './localities/identify.js';
 import { familiesWithin } from './localities/scope.js';
 import { suggest } from './localities/suggest.js';
 import { tidy } from './localities/tidy.js';
-import { wordsOf } from './localities/words.js';
+import { plainPhrase } from './localities/words.js';
 
 /** @typedef {{ name: string, lat: number, lng: number }} Locality Its centre is approximate. */
 
@@ -80,7 +80,7 @@ export function localityFamilyKey(cityId, typed) {
  */
 export function isWholeCity(cityId, typed) {
   const { names, addressEndings } = CITIES.get(cityId);
-  return names.includes(wordsOf(tidy(typed, addressEndings)).join(' '));
+  return names.includes(plainPhrase(tidy(typed, addressEndings)));
 }
 
 /**

@@ -2,11 +2,14 @@ import { distanceKm } from '../basics/geo.js';
 import { CITIES } from './cities.js';
 import { isListed, readName } from './read-name.js';
 import { tidy } from './tidy.js';
+import { NEAR_AFTER } from './translations.js';
+import { plainPhrase } from './words.js';
 
 const NEAR = 'near(?: to| by)?|nearby|nr|opp(?:osite)?(?: to)?|behind|beside|(?:next|close) to';
 // A dash before something shorter belongs to the name, as in "Phase - III".
-const BREAK = String.raw`[,;|]| [-–/] (?=\p{L}{4})|\b(?:in|at|on|off)\b`;
+const BREAK = String.raw`[,;|]| [-–/] (?=\p{L}{4})|\b(?:in|at|on|off)\b| (?:में|मध्ये|येथे)(?= |$)`;
 const DIVIDER = new RegExp(String.raw`${BREAK}|\b(${NEAR})\b`, 'iu');
+const LANDMARK_THEN_NEAR = new RegExp(`(?<=^|,)([^,]+?) ?(?:${NEAR_AFTER})(?=[ ,]|$)`, 'g');
 
 const BUILDING_OR_COLONY =
   /\b(?:towers?|apartments?|apts?|residency|heights|society|chs|enclave|colony|layout|nagar|village) /i;
@@ -20,7 +23,7 @@ const CITY_NAMES = new Set([...CITIES.values()].flatMap(({ names }) => names));
 /** @returns {{ text: string, isLandmark: boolean }[]} */
 function piecesOf(address, endings) {
   // The divider's group puts the word for "near", or nothing, before each later piece.
-  const split = address.split(DIVIDER);
+  const split = address.replace(LANDMARK_THEN_NEAR, ' near $1,').split(DIVIDER);
   return split
     .flatMap((text, at) =>
       at % 2 ? [] : { text: tidy(text, endings), isLandmark: Boolean(split[at - 1]) },
@@ -75,7 +78,7 @@ const vaguenessOf = ({ centre }, { isLandmark }) =>
 export function placeInAddress(index, address) {
   const pieces = piecesOf(address, index.unlistedEndings);
   // "Sector 1, Greater Noida" is not Noida's Sector 1.
-  const ending = pieces.findLast(({ isLandmark }) => !isLandmark)?.text.toLowerCase();
+  const ending = plainPhrase(pieces.findLast(({ isLandmark }) => !isLandmark)?.text ?? '');
   if (CITY_NAMES.has(ending) && !index.addressEndings.includes(ending)) return undefined;
 
   const byVagueness = [];

@@ -18,7 +18,7 @@ export default [
   ['Banashankari', 12.925, 77.555, 'BSK'],
   ['Bannerghatta Road', 12.885, 77.597, 'Bannerghatta Main Road'],
   ['Yelahanka', 13.1, 77.595],
-  ['Malleshwaram', 13.004, 77.569],
+  ['Malleshwaram', 13.004, 77.569, 'Malleshwara'],
   ['Rajajinagar', 12.99, 77.553],
   ['Basavanagudi', 12.942, 77.574],
   ['Rajarajeshwari Nagar', 12.922, 77.519, 'RR Nagar'],

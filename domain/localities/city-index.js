@@ -50,11 +50,30 @@ function bareNumberKeys(entries) {
   return [...claims].filter(([, entry]) => entry);
 }
 
+const SWAPPED_KINDS = { phase: 'stage', stage: 'phase' };
+
+/** Kannada has one word for both, and JP Nagar's phases are often called stages in English too. */
+function phaseOrStageKeys(entries) {
+  return entries
+    .filter(({ parts }) => parts.length === 1 && parts[0].kind in SWAPPED_KINDS)
+    .map((entry) => {
+      const [{ kind, label }] = entry.parts;
+      return [keyOf(entry.stemKey, [{ kind: SWAPPED_KINDS[kind], label }]), entry];
+    });
+}
+
+/** A place known only by its number often follows its city's name: "Noida Sector 62". */
+function afterCityKeys(entries, cityStemKeys) {
+  return entries
+    .filter(({ stemKey }) => !stemKey)
+    .flatMap((entry) => cityStemKeys.map((city) => [keyOf(city, entry.parts), entry]));
+}
+
 /**
- * @param {{ rows: import('./cities.js').LocalityRow[], addressEndings: string[] }} city
+ * @param {{ rows: import('./cities.js').LocalityRow[], names?: string[], addressEndings: string[] }} city
  * @returns {CityIndex}
  */
-export function buildIndex({ rows, addressEndings }) {
+export function buildIndex({ rows, names: cityNames = [], addressEndings }) {
   const names = rows.map(([name]) => parseName(name));
   const stemKeyOf = stemKeyRule(names.map(({ stem }) => stem));
   const entries = rows.map(([name, lat, lng, ...aliases], row) => ({
@@ -67,8 +86,15 @@ export function buildIndex({ rows, addressEndings }) {
     entry.aliases.map(parseName).map(({ stem, parts }) => [keyOf(stemKeyOf(stem), parts), entry]),
   );
   const nameKeys = entries.map((entry) => [keyOf(entry.stemKey, entry.parts), entry]);
+  const cityStemKeys = cityNames.map((name) => stemKeyOf(parseName(name).stem));
   // Later keys win, so nothing can take over a listed name.
-  const byKey = new Map([...bareNumberKeys(entries), ...aliasKeys, ...nameKeys]);
+  const byKey = new Map([
+    ...bareNumberKeys(entries),
+    ...phaseOrStageKeys(entries),
+    ...afterCityKeys(entries, cityStemKeys),
+    ...aliasKeys,
+    ...nameKeys,
+  ]);
   const unlistedEndings = addressEndings.filter(
     (ending) => !byKey.has(stemKeyOf(parseName(ending).stem)),
   );

@@ -1,8 +1,10 @@
+import { LETTERS, ORDINAL_ENDINGS } from './translations.js';
 import { spelledOut, wordsOf } from './words.js';
 
 /**
  * @typedef {{ kind: string, label: string }} Part Such as phase 7. A bare number has the kind "".
- * @typedef {{ stem: string, parts: Part[] }} ParsedName The stem is the other words, unspaced.
+ * @typedef {{ name: string, stem: string, parts: Part[] }} ParsedName `name` is the other words, and
+ *   `stem` the same without spaces.
  */
 
 const KINDS_LARGEST_FIRST = ['sector', 'phase', 'stage', 'part', 'block', 'pocket'];
@@ -19,7 +21,10 @@ const PART_FORMS = [
   String.raw`\d+${LETTER_SUFFIX}(?=$| (?:[a-z] |\d+th )?${KIND}\b)`, // Alpha 1
 ];
 const PART = new RegExp(String.raw`\b(?:${PART_FORMS.join('|')})(?= |$)`, 'g');
-const ORDINAL_ENDING = new RegExp(String.raw`(\d) (?:st|nd|rd|th)(?: |$|(?=${KIND}))`, 'g');
+const ORDINAL_ENDING = new RegExp(
+  String.raw`(\d) (?:st|nd|rd|th|${ORDINAL_ENDINGS})(?: |$|(?=${KIND}))`,
+  'g',
+);
 
 const isKind = (word) => KINDS_LARGEST_FIRST.includes(word);
 
@@ -33,6 +38,13 @@ function asDigits(word, position, words) {
   const isLast = position > 0 && position === words.length - 1;
   const isNumeral = !isBlockLetter && (isLast || neighbours.some(isKind));
   return isNumeral ? String(ROMAN.indexOf(word) + 1) : word;
+}
+
+/** The ए of सेक्टर 10ए and the सी of सी ब्लॉक. */
+function asLetter(word, position, words) {
+  const [before = '', after] = [words[position - 1], words[position + 1]];
+  const isLabel = [before, after].some(isKind) || /^\d+$/.test(before);
+  return (isLabel && LETTERS.get(word)) || word;
 }
 
 function toPart(phrase) {
@@ -58,15 +70,15 @@ export function parseName(name) {
     .split(' ')
     .map(spelledOut)
     .map(asDigits)
+    .map(asLetter)
     .join(' ');
   const parts = (text.match(PART) ?? []).map(toPart).sort((a, b) => rankOf(a) - rankOf(b));
-  const stem = text
+  const rest = text
     .replace(PART, '')
     .trim()
-    .replace(/ e$/, 'east')
+    .replace(/ (?:e|पू)$/, ' east')
     // Only at the end, since it also starts the name of Paschim Vihar.
-    .replace(/ (?:w|पश्चिम)$/, 'west')
-    .replace(/(\d) +(?=\d)/g, '$1-')
-    .replace(/ /g, '');
-  return { stem, parts };
+    .replace(/ (?:w|प|पश्चिम)$/, ' west')
+    .replace(/(\d) +(?=\d)/g, '$1-');
+  return { name: rest, stem: rest.replace(/ /g, ''), parts };
 }

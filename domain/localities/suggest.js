@@ -1,6 +1,8 @@
 import { cityIndex } from './city-index.js';
 import { slipsFromPrefix } from './edit-distance.js';
 import { identify } from './identify.js';
+import { INDIAN_LETTER } from './romanise.js';
+import { entriesSoundingLike } from './suggest-by-sound.js';
 import { tidy } from './tidy.js';
 import { foldTransliteration } from './transliteration.js';
 import { spelledOut, wordsOf } from './words.js';
@@ -67,7 +69,13 @@ function matchTiers(query, meant) {
 export function rankEntries(index, typed, limit, meant) {
   // Prepared while a field is still empty, so that its first keystroke does not pay for it.
   const candidates = candidatesOf(index);
-  const query = searchable(tidy(typed, index.addressEndings));
+  const text = tidy(typed, index.addressEndings);
+  if (INDIAN_LETTER.test(text)) {
+    const first = index.entries.filter(({ locality }) => locality === meant);
+    return [...new Set([...first, ...entriesSoundingLike(index, text)])].slice(0, limit);
+  }
+
+  const query = searchable(text);
   if (!query.unspaced) return index.entries.slice(0, limit);
 
   const found = new Set();

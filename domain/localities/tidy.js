@@ -1,4 +1,4 @@
-import { WORD } from './words.js';
+import { plainPhrase, WORD } from './words.js';
 
 const PIN_CODE = /^[1-9]\d\d ?\d{3}$/;
 const LONGEST_ENDING_IN_WORDS = 3;
@@ -9,7 +9,7 @@ const ZONE_OF_CITY = new RegExp(`, ?${ZONE} ([a-z]+)`, 'gi');
 // After these the city is part of the name: "Old Faridabad", "Chirag Delhi", "South Mumbai".
 const NEEDS_CITY = new RegExp(`(?:^${ZONE}|(?:^| )(?:old|new|navi|greater|chirag))$`);
 
-const phraseOf = (words) => words.map(([word]) => word.toLowerCase()).join(' ');
+const phraseOf = (words) => plainPhrase(words.map(([word]) => word).join(' '));
 
 function isPinCode(phrase) {
   // "560 087" is a PIN code, but "Sector 143 144" ends in two numbers.

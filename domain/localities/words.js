@@ -1,6 +1,8 @@
+import { TRANSLATIONS } from './translations.js';
+
 export const WORD = /[\p{L}\p{M}]+|\p{N}+/gu;
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
-const INVISIBLE_JOINERS = /\u200c|\u200d/g;
+const INVISIBLE_JOINERS = /[\u200b-\u200d\u2060]/g;
 const INDIAN_DIGIT = /(?=\p{Nd})[\u0900-\u0d7f]/gu;
 
 const ABBREVIATIONS = new Map([
@@ -18,23 +20,6 @@ const ABBREVIATIONS = new Map([
   ['encl', 'enclave'],
   ['bk', 'budruk'],
 ]);
-
-/** The words of a name that are translated, or that must be known to find its numbered parts. */
-const TRANSLATIONS = new Map(
-  Object.entries({
-    east: 'पूर्व पूर्वी ईस्ट ಪೂರ್ವ கிழக்கு తూర్పు ఈస్ట్',
-    west: 'पश्चिमी वेस्ट ಪಶ್ಚಿಮ மேற்கு పశ్చిమ వెస్ట్',
-    road: 'रस्ता ರಸ್ತೆ சாலை ரோடு రోడ్డు',
-    sector: 'सेक्टर सैक्टर ಸೆಕ್ಟರ್ செக்டர் సెక్టార్',
-    phase: 'फेज फ़ेज़ फेज़ फेस ಫೇಸ್ ఫేజ్',
-    stage: 'स्टेज ಹಂತ ಸ್ಟೇಜ್',
-    block: 'ब्लॉक ब्लाक ಬ್ಲಾಕ್ பிளாக் బ్లాక్',
-    pocket: 'पॉकेट',
-    part: 'पार्ट भाग',
-  }).flatMap(([english, words]) =>
-    words.split(' ').map((word) => [word.normalize('NFKD'), english]),
-  ),
-);
 
 // Unicode puts the zero of every Indian script at a code ending in 6.
 const toLatinDigit = (digit) => String((digit.charCodeAt(0) % 16) - 6);
@@ -56,3 +41,9 @@ export function wordsOf(text) {
 
 /** @param {string} word */
 export const spelledOut = (word) => ABBREVIATIONS.get(word) ?? TRANSLATIONS.get(word) ?? word;
+
+/**
+ * A text's words as they would be written out in English, as far as those are known.
+ * @param {string} text
+ */
+export const plainPhrase = (text) => wordsOf(text).map(spelledOut).join(' ');

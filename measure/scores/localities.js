@@ -10,12 +10,14 @@ const USAGE = `Usage: node measure/scores/localities.js <file.csv>...
 Each file has one of these sets of columns:
   city,locality[,lat,lng]   listings, with their pins where known
   city,typed,meant          spellings and the place meant
+  city,typed,meant,language the same in Indian scripts, scored for each language
   city,a,b                  look-alike names of different places
 
 Exits with 1 when a target is missed.`;
 
 const LEAST_RECOGNISED_PERCENT = 70;
 const LEAST_SPELLINGS_FOUND_PERCENT = 90;
+const LEAST_FOUND_IN_A_LANGUAGE_PERCENT = 85;
 const MEDIAN_KM_LIMIT = 2;
 
 /** @typedef {{ summary: string, met: boolean, details: string[] }} Score */
@@ -63,21 +65,39 @@ function scoreListings(rows) {
   return [coverage, accuracy];
 }
 
+function isFound({ city, typed, meant }) {
+  const place = findLocality(city, typed);
+  return place !== undefined && place.name === findLocality(city, meant)?.name;
+}
+
+function describeMiss({ city, typed, meant }) {
+  const other = findLocality(city, typed);
+  return `${city}: "${typed}" misses ${meant}${other ? ` and finds ${other.name}` : ''}`;
+}
+
 /** @returns {Score[]} */
-function scoreSpellings(rows) {
-  const isFound = ({ city, typed, meant }) => {
-    const place = findLocality(city, typed);
-    return place !== undefined && place.name === findLocality(city, meant)?.name;
-  };
+function scoreSpellings(rows, title = 'Spellings', leastPercent = LEAST_SPELLINGS_FOUND_PERCENT) {
   const found = rows.filter(isFound);
   const missed = rows.filter((row) => !isFound(row));
+  const wrong = missed.filter(({ city, typed }) => findLocality(city, typed));
   return [
     {
-      summary: `Spellings that find the place meant: ${share(found, rows)}`,
-      met: percent(found, rows) >= LEAST_SPELLINGS_FOUND_PERCENT,
-      details: missed.map(({ city, typed, meant }) => `${city}: "${typed}" misses ${meant}`),
+      summary: `${title} that find the place meant: ${share(found, rows)}, another: ${wrong.length}`,
+      met: percent(found, rows) >= leastPercent,
+      details: missed.map(describeMiss),
     },
   ];
+}
+
+/** @returns {Score[]} */
+function scoreLanguages(rows) {
+  return [...new Set(rows.map(({ language }) => language))].sort().flatMap((language) =>
+    scoreSpellings(
+      rows.filter((row) => row.language === language),
+      `${language} spellings`,
+      LEAST_FOUND_IN_A_LANGUAGE_PERCENT,
+    ),
+  );
 }
 
 /** @returns {Score[]} */
@@ -96,6 +116,7 @@ function scoreDistinctPairs(rows) {
 
 const SCORERS = [
   { columns: ['city', 'locality'], score: scoreListings },
+  { columns: ['city', 'typed', 'meant', 'language'], score: scoreLanguages },
   { columns: ['city', 'typed', 'meant'], score: scoreSpellings },
   { columns: ['city', 'a', 'b'], score: scoreDistinctPairs },
 ];

@@ -128,3 +128,23 @@ test('an edit made during a run keeps its own place', async () => {
     [{ locality: 'Juhu', key: 'juhu' }],
   );
 });
+
+test('a flat in इंदिरापुरम is in Indirapuram, whether posted now or stored as unlisted', async () => {
+  const [inHindi, inLatin] = ['इंदिरापुरम', 'Indirapuram'];
+  const totals = () =>
+    Promise.all([inHindi, inLatin].map((name) => totalIn('ghaziabad', encodeURIComponent(name))));
+  const [owner, staff] = [await server.signIn(), await server.staff()];
+  for (const locality of [inHindi, inLatin]) {
+    const home = { cityId: 'ghaziabad', locality, lat: 28.64, lng: 77.37 };
+    await approve(staff, (await postListing(await server.signIn(), home)).id);
+  }
+  assert.deepEqual(await totals(), [2, 2]);
+
+  const id = await server.addListing(owner, { cityId: 'ghaziabad', locality: inLatin });
+  const unlisted = { locality: inHindi, localityKey: inHindi, localityFamilyKey: inHindi };
+  await db.update(listings).set(unlisted).where(eq(listings.id, id));
+  assert.deepEqual(await totals(), [2, 2]);
+  await changeRules();
+  await start();
+  assert.deepEqual(await totals(), [3, 3]);
+});
