@@ -111,8 +111,8 @@ const SPELT_AS = {
   T: { t: 0, d: 0 },
 };
 
-const VOWEL = /[aeiouAEIO]/;
-const isVowel = (sound = '') => VOWEL.test(sound);
+const VOWELS = new Set('aeiouAEIO');
+const isVowel = (sound) => VOWELS.has(sound);
 
 /** How unusual it is for a sound to go unspelt. */
 function unspeltCost(heard, at) {
@@ -144,6 +144,13 @@ function unsaidCost(said, at) {
   return letter === 'a' || letter === 'e' ? 1 : Infinity;
 }
 
+const speltCost = (sound, letter) =>
+  sound === letter ? 0 : (SPELT_AS[sound]?.[letter] ?? Infinity);
+
+/** Rules most names out before the full table, which is slow on a phone's interpreter. */
+const opensAlike = (heard, said) =>
+  speltCost(heard[0], said[0]) < Infinity || (isVowel(heard[0]) && isVowel(said[0]));
+
 /**
  * How unusual it would be to spell the sounds heard as each beginning of a name: none of it, its
  * first sound, and so on to all of it. 0 is letter for letter.
@@ -153,15 +160,15 @@ function unsaidCost(said, at) {
  * @returns {number[]}
  */
 export function spellingCosts(heard, said, most) {
+  if (!opensAlike(heard, said)) return [];
   const unsaid = [...said].map((_, at) => unsaidCost(said, at));
   let row = [0];
   unsaid.forEach((cost, at) => row.push(row[at] + cost));
   for (let i = 0; i < heard.length; i++) {
     const unspelt = unspeltCost(heard, i);
-    const speltAs = SPELT_AS[heard[i]] ?? {};
     const next = [row[0] + unspelt];
     for (let j = 0; j < said.length; j++) {
-      const spelt = heard[i] === said[j] ? 0 : (speltAs[said[j]] ?? Infinity);
+      const spelt = speltCost(heard[i], said[j]);
       next.push(Math.min(row[j] + spelt, row[j + 1] + unspelt, next[j] + unsaid[j]));
     }
     if (Math.min(...next) > most) return [];
