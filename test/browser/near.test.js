@@ -59,7 +59,10 @@ test('two workplaces give the homes between them, with distances on card, page a
 
   await person.press('Show map');
   for (const name of [MANYATA.name, 'Studio']) await onMap(person, name).waitFor();
-  assert.equal(await person.page.locator('.leaflet-overlay-pane > svg > g > path').count(), 2);
+  const overlays = person.page.getByLabel('Map of results').locator('.leaflet-overlay-pane');
+  await overlays.locator('path').nth(1).waitFor();
+  assert.equal(await overlays.locator('polygon').count(), 0, 'The sketch would cover the circles');
+  await person.look('near-map-two-places');
   assert.doesNotMatch(server.logLines.join(''), /12\.971|77\.641/);
 });
 
@@ -71,7 +74,9 @@ test('a dropped pin is a place, and the map shows the stations around it', async
   await person.control('Drop a pin in Indiranagar').waitFor();
   await person.look('near-typed');
   await person.press('Drop a pin in Indiranagar');
+  await person.sees('The pin is near Indiranagar.');
   await person.field('Map beneath the pin').press('ArrowUp');
+  await person.seesNo('The pin is near Indiranagar.');
   await person.look('near-pin');
   await person.press('Use this spot');
   await person.choose('Distance', '2 km');

@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Circle } from 'react-native-svg';
+import { distanceKm } from '#domain/basics/geo.js';
 import { findLandmark } from '#domain/places/landmarks.js';
+import { SketchMap } from '../../app/src/components/common/map/sketch/SketchMap.js';
 import { setMapKey } from './support/maps.js';
 import { fill, launch, press, sees, server } from './support/phone.js';
 
@@ -38,4 +42,16 @@ test('the phone’s map circles a place, which signing out takes off the phone',
   await press('Yes, sign out');
   await sees('Send code');
   await waitFor(async () => expect(await stored()).not.toContain(place));
+});
+
+test('on the sketch, a circle reaches exactly as far as its distance', () => {
+  const other = findLandmark('bangalore', 'Halasuru metro');
+  const km = distanceKm(STATION, other);
+  const circles = [STATION, other].map(({ lat, lng }) => ({ lat, lng, km }));
+  const view = { lat: STATION.lat, lng: STATION.lng, zoom: 14 };
+  render(<SketchMap cityId="bangalore" {...{ view, circles }} />, {
+    wrapper: GestureHandlerRootView,
+  });
+  const [one, two] = screen.UNSAFE_getAllByType(Circle).map(({ props }) => props);
+  expect(Math.hypot(one.cx - two.cx, one.cy - two.cy)).toBeCloseTo(one.r, 0);
 });

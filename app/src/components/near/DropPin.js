@@ -9,7 +9,7 @@ import { Body, Button, Field } from '../kit';
 export function DropPin({ cityId, around, onChoose, onCancel }) {
   const [pin, setPin] = useState(around);
   const problem = pinProblem(cityId, pin);
-  const [locality] = nearestLocalities(cityId, pin, 1);
+  const [locality] = nearestLocalities(cityId, roughly(pin), 1);
   const footer = (
     <>
       <Button

@@ -38,7 +38,9 @@ export function SketchLayer({ map, cityId }) {
 
   useLayoutEffect(() => {
     const [west, south, east, north] = boxOf(frame, frame);
-    return show(L.svgOverlay(element, L.latLngBounds([south, west], [north, east])), map);
+    const bounds = L.latLngBounds([south, west], [north, east]);
+    // Where tiles would be, and so beneath the circles.
+    return show(L.svgOverlay(element, bounds, { pane: 'tilePane' }), map);
   }, [map, element, frame]);
 
   return createPortal(<Sketch cityId={cityId} {...frame} />, element);
