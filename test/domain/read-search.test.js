@@ -48,6 +48,8 @@ test('a place is one to live in, or one to be near', () =>
     pune | baner ke paas | near=Baner
     pune | near baner or aundh | locality=Baner/Aundh
     pune | wakad, pune | locality=Wakad
+    pune | पुणे में घर | none
+    pune | 2 bhk near office | rooms=2 | near office
     pune | within 3 km | none | within 3 km
     mumbai | kharghar navi mumbai | locality=Kharghar
     chennai | beach house | type=house | beach
@@ -157,6 +159,7 @@ test('words that break a rule are left out with the cause, and the rest still co
     ['bangalore', 'within 80 km of manyata', 'distanceOutOfRange', 'within 80 km', ['near']],
     ['pune', '30 to 20k', 'reversedRange', '30 to 20k', ['purpose']],
     ['pune', 'whitefield', 'otherCity', 'whitefield', []],
+    ['delhi', 'in ghaziabad', 'otherCity', 'ghaziabad', []],
     ['gurgaon', 'sector 62 noida', 'otherCity', 'sector 62', []],
   ]) {
     const { filters, problems } = read(`2 bhk ${words}`, cityId);

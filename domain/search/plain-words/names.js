@@ -34,15 +34,17 @@ function endsAddress({ locality }, earlier, cityId) {
 
 function sensesOfRun(run, after, earlier, { cityId, societyByKey }) {
   const [name, before] = [wordingOf(run), earlier.at(-1)];
+  const { city } = run.length === 1 ? run[0].is : {};
   // The city's own name narrows nothing, and no filter stands for "South Delhi".
-  if (run.length === 1 && run[0].is.city === cityId)
-    return before?.is.direction ? { unread: true } : { filler: true };
+  if (city) return city === cityId && (before?.is.direction ? { unread: true } : { filler: true });
   const place = placeNamed(cityId, name);
-  if (place && (!place.isBareStation || has(before, POINTS_AHEAD) || has(after, POINTS_BACK)))
-    return endsAddress(place, earlier, cityId) ? { filler: true } : { place };
   const mayBeSociety = societyByKey.size > 0 && run.some(({ is }) => is.unknown || is.builder);
   const society = mayBeSociety && societyByKey.get(societyKey(name));
-  return society && { society };
+  // A township may be a society and an office park too.
+  if (society && !place?.locality && !(place && before?.is.near)) return { society };
+  if (!place || (place.isBareStation && !has(before, POINTS_AHEAD) && !has(after, POINTS_BACK)))
+    return undefined;
+  return endsAddress(place, earlier, cityId) ? { filler: true } : { place };
 }
 
 function nameAt(terms, at, earlier, known) {

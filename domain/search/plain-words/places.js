@@ -1,5 +1,5 @@
 // Decides whether each place is one to live in, or one to be near.
-import { LINKS, has, past } from './phrases.js';
+import { LINKS, has, isGlue, past } from './phrases.js';
 import { endsOf } from './spans.js';
 
 const isFiller = (term) => has(term, ['filler']);
@@ -82,5 +82,10 @@ export function withPlaceWishes(terms) {
     for (const at of nearness.distances)
       senses.set(at, { wish: { withinKm: endsOf(terms[at].is.km).max } });
   }
+  terms.forEach(({ is }, at) => {
+    // "Near my office" does not say where.
+    if (is.workplace && !terms[past(terms, at, 1, isGlue)]?.is.place)
+      senses.set(at, { unread: true });
+  });
   return terms.map((term, at) => (senses.has(at) ? { ...term, is: senses.get(at) } : term));
 }

@@ -1,9 +1,28 @@
 // The words around a place's name. The names themselves are in domain/localities.
 import { CITIES } from '../../localities/cities.js';
 
+const CITIES_IN_HINDI = {
+  bangalore: 'बैंगलोर, बेंगलुरु, बंगलौर',
+  mumbai: 'मुंबई, मुम्बई',
+  delhi: 'दिल्ली, नई दिल्ली',
+  chennai: 'चेन्नई',
+  hyderabad: 'हैदराबाद',
+  pune: 'पुणे',
+  gurgaon: 'गुड़गाँव, गुरुग्राम',
+  noida: 'नोएडा',
+  greater_noida: 'ग्रेटर नोएडा',
+  faridabad: 'फरीदाबाद',
+  ghaziabad: 'गाज़ियाबाद',
+};
+
 /** @type {import('../senses.js').Words} */
 export const PLACES = {
-  city: Object.fromEntries([...CITIES].map(([cityId, { names }]) => [cityId, names.join(',')])),
+  city: Object.fromEntries(
+    [...CITIES].map(([cityId, { names }]) => [
+      cityId,
+      [...names, CITIES_IN_HINDI[cityId]].join(','),
+    ]),
+  ),
   in: 'in, at, @, location, locality, address, loc, in the heart of, पता',
   // Hindi puts these after the place.
   inAfter: 'me, mein, mai, main, में, मे',

@@ -2,7 +2,7 @@
 
 const KM = 'km, kms, kilometer, kilometre, किमी, कि मी, किलोमीटर';
 const WORKPLACE = `my office, our office, office is, workplace, work, working in, working at, job in,
-  job at, commute to, studying at, studying in`;
+  job at, commute to, studying at, studying in, mine in, mine is in, wife s in, husband s in`;
 
 /** @type {import('../senses.js').Words} */
 export const SEEKING = {
@@ -129,7 +129,7 @@ export const SEEKING = {
   misleading: 'near me, bus station, police station, work from home, food court, metro water',
   // Every listing is the owner's own, so "no brokerage" asks for nothing.
   filler: `home, ghar, घर, property, properties, place, accommodation, stay, live, space, option, something,
-    any, anywhere, either, both, each, but, please, pls, plz, show, show me, find, find me, search, looking,
+    any, anywhere, yes, either, both, each, but, please, pls, plz, show, show me, find, find me, search, looking,
     preferably, preferred, prefer, ideally, should, should be, must, must be, have, there, which,
     if possible, friendly, facility, move in, moving, shifting, located, side, away, radius, distance,
     suitable for, wife, husband, partner, mine, his, her, s, mujhe, hume, humein, koi, wala, wali, wale,
