@@ -12,7 +12,7 @@ const WORK = pointText(findLandmark('bangalore', 'Manyata Tech Park'));
 const WISHES = [
   { purpose: 'sale', locality: 'HSR Layout', type: 'apartment', rooms: '3' },
   { purpose: 'rent', locality: 'Whitefield', type: 'apartment', rooms: '2', priceMax: '23000' },
-  { purpose: 'rent', near: WORK, withinKm: '3', type: 'apartment', rooms: '2', totalMax: '35000' },
+  { purpose: 'rent', near: WORK, withinKm: '4', type: 'apartment', rooms: '2', totalMax: '36000' },
 ];
 
 /** These come before the listings, a few of which then reach the seeker's inbox. */

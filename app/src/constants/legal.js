@@ -20,7 +20,7 @@ export const LEGAL_PAGES = {
     title: 'Privacy notice',
     parts: {
       'What we keep':
-        'Your number, name, city and any email, and what you create here: listings, messages, searches, addresses, requests, tenancies and payment records. Your phone keeps copies for use offline until you sign out.',
+        'Your number, name, city and any email, and what you create here: listings, messages, searches, addresses, requests, tenancies and payment records. Your phone keeps copies for use offline until you sign out. It also sends us your recent searches to find their new matches for Home, and we do not keep them.',
       'Devices and safety':
         'We keep when your account was last used, and the name, sign-in and last use of each signed-in device. After you sign out, the device and we keep a random code by which we know it for a year. So that nothing is done twice, we keep our answer to each change for an hour, a code for each thing that you create for 30 days, and a random code for each payment attempt that came to nothing.',
       'Who sees it':

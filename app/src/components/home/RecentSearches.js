@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { briefLines } from '#domain/search/brief.js';
-import { activeFilters, whatText, whereText } from '#domain/search/wording.js';
 import { usePlaces } from '../../hooks/usePlaces';
 import {
   recentSearchesCleared,
@@ -18,10 +17,9 @@ function RecentSearch({ search, others }) {
   const navigation = useNavigation();
   const placeNames = usePlaces(search).map(({ name }) => name);
   const { where, what } = briefLines(search, placeNames, others);
-  const filters = [whatText(search), ...activeFilters(search).map(({ text }) => text)].join(' · ');
   return (
     <Touchable
-      label={`Search again: ${whereText(search, placeNames)}, ${filters}`}
+      label={`Search again: ${where}, ${what}`}
       onPress={() => navigation.navigate('Search', search)}
       className="max-w-72 flex-row items-center gap-3 rounded-2xl bg-fill py-2.5 pl-3.5 pr-4"
     >

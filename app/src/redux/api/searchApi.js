@@ -1,4 +1,4 @@
-import { MAX_RECENT_SEARCHES } from '../slices/recentSearchesSlice';
+import { MAX_RECENT_SEARCHES } from '#domain/search/for-you.js';
 import { addEndpoints, pagedList } from './api';
 
 const STRIP_LENGTH = 10;

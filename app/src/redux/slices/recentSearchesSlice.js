@@ -2,8 +2,6 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { queryOf, queryString } from '#domain/search/filters.js';
 import { MAX_RECENT_SEARCHES, readWholeSearch } from '#domain/search/for-you.js';
 
-export { MAX_RECENT_SEARCHES };
-
 const inAnyOrder = (search) => queryString(queryOf({ ...search, sort: null }));
 
 /** Whether two searches find the same listings, in whatever order. */
