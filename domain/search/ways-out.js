@@ -17,7 +17,7 @@ import { activeFilters, countText, whatText } from './wording.js';
 
 /**
  * @typedef {object} WayOut
- * @property {string} kind What it changes. No two of a kind are offered together.
+ * @property {string} kind What it changes. Different kinds are offered before a second of one.
  * @property {string} text
  * @property {Record<string, string>} search
  * @property {number} cost How much the seeker gives up, from 1 for next to nothing.
@@ -38,6 +38,9 @@ const NEARBY = { considered: 20, proposed: 6, km: 6 };
 const ENOUGH_TO_CHOOSE_FROM = 10;
 
 const oneFigure = (number) => Number(number.toPrecision(1));
+
+const firstOfEach = (items, keyOf) =>
+  items.filter((item, at) => items.findIndex((other) => keyOf(other) === keyOf(item)) === at);
 
 function moreBudget(search) {
   const limits = ['priceMax', 'totalMax'].filter((name) => search[name]);
@@ -65,10 +68,10 @@ function localitiesAround(cityId, typed) {
 function anotherLocality({ cityId, locality }) {
   const chosen = valuesOf(locality);
   if (chosen.length >= MAX_LOCALITIES) return [];
-  return chosen
+  const around = chosen
     .flatMap((typed) => localitiesAround(cityId, typed))
-    .sort((one, other) => one.distanceKm - other.distanceKm)
-    .filter(({ name }, at, all) => all.findIndex((other) => other.name === name) === at)
+    .sort((one, other) => one.distanceKm - other.distanceKm);
+  return firstOfEach(around, ({ name }) => name)
     .filter(({ name }) => !chosen.some((typed) => localityCovers(cityId, typed, name)))
     .slice(0, NEARBY.proposed)
     .map(({ name, distanceKm }) => ({
@@ -185,11 +188,12 @@ export const singleChanges = (search) =>
  */
 export function bestWaysOut(counted) {
   const worth = ({ total, cost }) => Math.log2(1 + Math.min(total, ENOUGH_TO_CHOOSE_FROM)) / cost;
-  return counted
+  const ranked = counted
     .filter(({ total }) => total > 0)
-    .sort((one, other) => worth(other) - worth(one))
-    .filter(({ kind }, at, all) => all.findIndex((other) => other.kind === kind) === at)
-    .slice(0, MAX_WAYS_OUT);
+    .sort((one, other) => worth(other) - worth(one));
+  const varied = firstOfEach(ranked, ({ kind }) => kind);
+  const others = firstOfEach(ranked, ({ kind, total }) => `${kind} ${total}`);
+  return [...new Set([...varied, ...others])].slice(0, MAX_WAYS_OUT);
 }
 
 /** Every kind of property in the city, for rent and for sale, the search's own kind first. */

@@ -134,6 +134,11 @@ test('the best ways out give up little, find something, and differ in kind', () 
     (way) => ({ ...way, total: totals[way.text] ?? 0 }),
   );
   assert.deepEqual(textsOf(bestWaysOut(counted)), ['₹3,000 more', 'Add Balewadi', 'Add 3 BHK']);
+  assert.deepEqual(textsOf(bestWaysOut(counted.filter(({ kind }) => kind === 'budget'))), [
+    '₹3,000 more',
+    '₹8,000 more',
+    'Remove “Up to ₹30,000”',
+  ]);
 });
 
 test('neighbours are counted only for what can lie across the border', () => {

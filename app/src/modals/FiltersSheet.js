@@ -1,5 +1,5 @@
 import { useFormState, useWatch } from 'react-hook-form';
-import { factLabel } from '#domain/listings/facts.js';
+import { factPrompt } from '#domain/listings/facts.js';
 import { TYPES, isOfferedFor } from '#domain/listings/kinds.js';
 import { typesOfferedFor } from '#domain/search/changes.js';
 import {
@@ -27,7 +27,7 @@ function MoreFilters({ filters, ...props }) {
   return (
     <Fold
       title="More filters"
-      detail={filters.map(({ fact }) => factLabel(fact, kind)).join(' · ')}
+      detail={filters.map(({ fact }) => factPrompt(fact, { purpose: kind.purpose })).join(' · ')}
       isNeeded={names.some((name) => search[name])}
       isHeldOpen={names.some((name) => errors[name])}
     >

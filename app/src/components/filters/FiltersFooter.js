@@ -11,7 +11,13 @@ const Actions = memo(function Actions({ found, leftOut, onReset, onApply }) {
   return (
     <>
       {leftOut && (
-        <Text variant="caption" color="muted" aria-live="polite">
+        // While a new count is awaited the last keeps its room, or the fields would move under a finger.
+        <Text
+          variant="caption"
+          color="muted"
+          aria-hidden={!found}
+          className={found ? '' : 'opacity-0'}
+        >
           {leftOut}
         </Text>
       )}
@@ -27,12 +33,12 @@ const Actions = memo(function Actions({ found, leftOut, onReset, onApply }) {
 export function FiltersFooter({ control, ...handlers }) {
   const { settled, isCurrent } = useSettledValues(control);
   const search = useMemo(() => filterFormSchema.safeParse(settled).data, [settled]);
-  const { currentData, isFetching, isError } = useCountQuery(search ?? skipToken);
+  const { data, currentData, isFetching, isError } = useCountQuery(search ?? skipToken);
   const counts = search && isCurrent && !isFetching && !isError ? currentData : undefined;
   return (
     <Actions
       found={counts && foundText(search, counts.total)}
-      leftOut={counts?.unstated > 0 && unstatedText(counts.unstated)}
+      leftOut={data?.unstated > 0 && unstatedText(data.unstated)}
       {...handlers}
     />
   );

@@ -6,26 +6,19 @@ import { readAmount } from '#domain/input/amounts.js';
 import { filterFormSchema } from '#domain/search/filter-form.js';
 import { BAR_STARTS } from '#domain/search/price-bars.js';
 import { usePricesQuery } from '../../redux/api/searchApi';
-import { Text } from '../kit';
+import { Text, useIsTextLarge } from '../kit';
 import { useSettledValues } from './useSettledValues';
 
 const HEIGHT = { empty: 2, least: 5, most: 40 };
 const NO_BUDGET = { priceMin: '', priceMax: '', totalMax: '' };
 
-/** The scale names the price at each quarter of its width. */
-const MARKS = [1 / 4, 2 / 4, 3 / 4];
-
+/** The price at each quarter of the width or, in large text, only at the middle. */
 function Scale({ starts }) {
+  const marks = useIsTextLarge() ? [1 / 2] : [1 / 4, 1 / 2, 3 / 4];
   return (
     <View className="flex-row px-[12.5%]">
-      {MARKS.map((share) => (
-        <Text
-          key={share}
-          variant="caption"
-          color="muted"
-          numberOfLines={1}
-          className="flex-1 text-center"
-        >
+      {marks.map((share) => (
+        <Text key={share} variant="caption" color="muted" className="flex-1 text-center">
           {formatRupeesShort(starts[Math.round(share * starts.length)])}
         </Text>
       ))}
@@ -39,13 +32,14 @@ const Chart = memo(function Chart({ values }) {
     () => filterFormSchema.safeParse({ ...values, ...NO_BUDGET }).data,
     [values],
   );
-  const bars = usePricesQuery(search ?? skipToken).currentData?.bars ?? [];
+  const { data, isError } = usePricesQuery(search ?? skipToken);
+  const bars = data && !isError ? data.bars : [];
   const starts = BAR_STARTS[values.purpose];
   const tallest = Math.max(...bars.map(({ count }) => count));
   const min = readAmount(values.priceMin).value ?? 0;
   const max = readAmount(values.priceMax).value ?? Infinity;
   return (
-    <View aria-hidden testID="price-histogram" className="gap-0.5">
+    <View aria-hidden className="gap-0.5">
       <View className="flex-row items-end gap-0.5" style={{ height: HEIGHT.most }}>
         {starts.map((from, at) => {
           const { count, to } = bars[at] ?? {};
@@ -68,4 +62,8 @@ const Chart = memo(function Chart({ values }) {
 });
 
 /** What the sheet's other filters find at each price, green within the budget. */
-export const PriceHistogram = ({ control }) => <Chart values={useSettledValues(control).settled} />;
+export function PriceHistogram({ control }) {
+  const { settled } = useSettledValues(control);
+  // The last bars stay until the next arrive, but never over the other purpose's scale.
+  return <Chart key={settled.purpose} values={settled} />;
+}
