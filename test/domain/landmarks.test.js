@@ -118,6 +118,8 @@ describe('findLandmark', () => {
       ['bangalore', 'ಜಯನಗರ ಮೆಟ್ರೋ ನಿಲ್ದಾಣ', 'Jayanagar Metro'],
       ['bangalore', 'ಮಾನ್ಯತಾ ಟೆಕ್ ಪಾರ್ಕ್', 'Manyata Tech Park'],
       ['chennai', 'வேளச்சேரி ரயில் நிலையம்', 'Velachery Station'],
+      ['chennai', 'ஆலந்தூர் மெட்ரோ ரயில் நிலையம்', 'Alandur Metro'],
+      ['mumbai', 'लीलावती रुग्णालय', 'Lilavati Hospital'],
       ['hyderabad', 'మియాపూర్ మెట్రో', 'Miyapur Metro'],
     ]);
   });

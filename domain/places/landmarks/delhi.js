@@ -20,7 +20,7 @@ export default {
     ['New Delhi', 28.6435, 77.2227],
     ['Central Secretariat', 28.6159, 77.2124],
     ['Saket', 28.5209, 77.2019],
-    ['AIIMS', 28.5669, 77.2078],
+    ['AIIMS', 28.5669, 77.2078, 'Aims'],
     ['Anand Vihar', 28.6469, 77.3161, 'Anand Vihar ISBT'],
     ['Badarpur Border', 28.4932, 77.303, 'Badarpur'],
     ['Chawri Bazar', 28.6492, 77.2265],
@@ -288,7 +288,7 @@ export default {
     ['NIFT Delhi', 28.5525, 77.2095, 'NIFT'], // unchecked
   ],
   hospital: [
-    ['AIIMS', 28.5672, 77.21, 'AIIMS Delhi', 'All India Institute of Medical Sciences'],
+    ['AIIMS', 28.5672, 77.21, 'Aims', 'AIIMS Delhi', 'All India Institute of Medical Sciences'],
     ['Safdarjung Hospital', 28.568, 77.2055],
     ['Sir Ganga Ram Hospital', 28.6385, 77.1895, 'Ganga Ram Hospital'],
     [

@@ -1,4 +1,4 @@
-import { wordsOf } from '../../localities/words.js';
+import { plainPhrase } from '../../localities/words.js';
 
 /** What follows a station's own name when it is shown. A plain "station" prefers the earlier kind. */
 const STATION_ENDINGS = { rail: 'Station', metro: 'Metro', rrts: 'RRTS', monorail: 'Monorail' };
@@ -15,23 +15,22 @@ export const isStation = ({ kind }) => kind in STATION_ENDINGS;
 export const shownName = (name, kind) =>
   isStation({ kind }) ? `${name} ${STATION_ENDINGS[kind]}` : name;
 
-const phrases = (list) => list.split(/,\s+/).map((phrase) => wordsOf(phrase).join(' '));
+const phrases = (list) => list.split(/,\s+/).map(plainPhrase);
 
-const STATION = phrases(`station, stn, staion, sation, स्टेशन, स्थानक, ನಿಲ್ದಾಣ, ಸ್ಟೇಷನ್, நிலையம்,
-  ரயில் நிலையம், ஸ்டேஷன், స్టేషన్`);
+const STATION = phrases('station, stn, staion, sation');
 
 const withStation = (list) =>
   phrases(list).flatMap((line) => [line, ...STATION.map((station) => `${line} ${station}`)]);
 
 /** The words that people put after a name to say what it is, and the kinds that each can mean. */
 const KIND_WORDS = [
-  [['metro'], withStation('metro, metro rail, rapid metro, मेट्रो, ಮೆಟ್ರೋ, மெட்ரோ, మెట్రో')],
+  [['metro'], withStation('metro, metro rail, metro railway, rapid metro')],
   [['monorail'], withStation('monorail, mono rail, mono, मोनोरेल')],
   [['rrts'], withStation('rrts, namo bharat, rapidx, rapid rail, नमो भारत')],
   [
     ['rail'],
     withStation(`railway, railways, rly, rail, train, local, local train, suburban, mmts, mrts,
-      junction, jn, junction railway, रेलवे, रेल्वे, जंक्शन, ರೈಲು, ರೈಲ್ವೆ, ரயில், ரயில்வே, రైల్వే`),
+      junction, jn, junction railway, जंक्शन`),
   ],
   [STATION_KINDS, STATION],
   [
@@ -39,8 +38,8 @@ const KIND_WORDS = [
     phrases(`tech park, techpark, technology park, it park, business park, office park, sez, office,
       campus, टेक पार्क, आईटी पार्क, ಟೆಕ್ ಪಾರ್ಕ್, டெக் பார்க், టెక్ పార్క్`),
   ],
-  [['college'], phrases('college, university, campus, कॉलेज, ಕಾಲೇಜು, கல்லூரி, కళాశాల')],
-  [['hospital'], phrases('hospital, hospitals, अस्पताल, रुग्णालय, ಆಸ್ಪತ್ರೆ, மருத்துவமனை, ఆసుపత్రి')],
+  [['college'], phrases('college, university, campus')],
+  [['hospital'], phrases('hospital, hospitals')],
 ].flatMap(([kinds, endings]) => endings.map((ending) => ({ ending: ` ${ending}`, kinds })));
 
 /**
@@ -50,7 +49,7 @@ const KIND_WORDS = [
  * @returns {{ name: string, kinds: import('../landmarks.js').LandmarkKind[] }[]}
  */
 export function splitKind(text) {
-  const plain = wordsOf(text).join(' ');
+  const plain = plainPhrase(text);
   return KIND_WORDS.filter(({ ending }) => plain.endsWith(ending))
     .sort((a, b) => b.ending.length - a.ending.length)
     .map(({ ending, kinds }) => ({ name: plain.slice(0, -ending.length), kinds }));
