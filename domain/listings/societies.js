@@ -57,6 +57,24 @@ export function societyKey(name) {
   return evened(spelt.join('')).replace(LAST_VOWEL, '') || null;
 }
 
+const HALF_TYPED_FILLERS = ['apartments', 'appartments', 'society', 'housing', 'cooperative'];
+const SHORTEST_START = 3;
+
+/**
+ * How the key of a half-typed name is sure to begin, or null while too little is typed. The last
+ * letter is left off, since the next can change it: "Palac" has a k's sound, and "Palace" an s's.
+ */
+export function societyKeyStart(typed) {
+  // A last "e" may be half of an "ee", which is an i.
+  const words = wordsOf(typed.replace(UNSPOKEN, '').replace(/(?<!e)e$/i, ''));
+  const mayBeFiller =
+    words.length > 1 && HALF_TYPED_FILLERS.some((filler) => filler.startsWith(words.at(-1)));
+  const key = societyKey((mayBeFiller ? words.slice(0, -1) : words).join(' ')) ?? '';
+  return key.length < SHORTEST_START
+    ? null
+    : key.slice(0, Math.max(SHORTEST_START, key.length - 1));
+}
+
 const MOST_SUGGESTIONS = 8;
 
 /** Those of `names` that hold what has been typed so far, however it is spelt, in their order. */

@@ -124,6 +124,32 @@ test('societies are suggested from live listings nearby, in their commonest spel
   }
 });
 
+test('societies are suggested by a half-typed name, in the city and then its neighbours', async () => {
+  const of = (cityId, society) => ({ cityId, locality: 'Sector 1', society });
+  await server.addListings([
+    of('noida', 'Model Court'),
+    of('noida', 'Model Palace'),
+    of('noida', 'Model Palace'),
+    of('noida', 'The Model Palace CHS'),
+    of('noida', 'Modern Heights'),
+    of('greater_noida', 'Model Arcade'),
+    of('mumbai', 'Model Bay'),
+  ]);
+  const closed = await server.addListing(owner, of('noida', 'Model Let'));
+  await owner.post(`/listings/${closed}/close`);
+  const suggested = async (name) => {
+    const query = new URLSearchParams({ cityId: 'noida', name });
+    return (await seeker.get(`/societies/suggestions?${query}`)).items.map(Object.values);
+  };
+  assert.deepEqual(await suggested('MODEL p'), [
+    ['Model Palace', 'noida'],
+    ['Model Court', 'noida'],
+    ['Model Arcade', 'greater_noida'],
+  ]);
+  assert.deepEqual(await suggested('the model palac'), [['Model Palace', 'noida']]);
+  for (const name of ['mo', '%_%']) assert.deepEqual(await suggested(name), []);
+});
+
 test('a similar listing shares its photos unflagged, and outlives its original', async () => {
   const author = await server.signIn();
   const { id } = await approve(staff, (await postListing(author, KINDS[1])).id);

@@ -6,6 +6,11 @@ const KEYSTROKE_MS = 110;
 /** Each form's address, what is pressed to reach it, and what is typed under each label. */
 export const MEMBER_FORMS = {
   'locality search': ['locality', [], { Locality: 'koramangla' }],
+  'a search in plain words': [
+    'locality',
+    [],
+    { Locality: '2 bhk near manyata under 45k no ground floor' },
+  ],
   filters: ['search', ['Filters'], { 'Minimum budget': '8000', 'Maximum budget': '25000' }],
   "a listing's place": [
     'post',

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import * as field from '#domain/input/fields.js';
+import { FACTS } from '#domain/listings/facts.js';
 import { idParams } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
 import { closeListing, deleteListing } from './closing.js';
 import { changeListing, createListing, replaceDraft, submitListing } from './posting.js';
 import { listingBody, listingShape, presentListing } from './shapes.js';
-import { listSocietiesNear } from './societies.js';
+import { listSocietiesNamed, listSocietiesNear } from './societies.js';
 import { listings } from './tables.js';
 
 export function listingRoutes(app, services) {
@@ -51,5 +52,20 @@ export function listingRoutes(app, services) {
       },
     },
     async ({ query }) => ({ items: await listSocietiesNear(services, query) }),
+  );
+
+  app.get(
+    '/societies/suggestions',
+    {
+      schema: {
+        summary:
+          'The societies of live listings in a city and its neighbours, by a half-typed name',
+        querystring: z.strictObject({ cityId: field.cityId, name: FACTS.society.schema }),
+        response: {
+          200: z.object({ items: z.array(z.object({ name: z.string(), cityId: z.string() })) }),
+        },
+      },
+    },
+    async ({ query }) => ({ items: await listSocietiesNamed(services, query) }),
   );
 }

@@ -1,6 +1,7 @@
-import { and, between, eq, getTableName, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, getTableName, isNotNull, isNull, sql } from 'drizzle-orm';
+import { neighboursOf } from '#domain/basics/cities.js';
 import { publicDegrees } from '#domain/listings/sight.js';
-import { societyKey } from '#domain/listings/societies.js';
+import { societyKey, societyKeyStart } from '#domain/listings/societies.js';
 import { reworkSweep } from '../../plumbing/db/rework.js';
 import { listings } from './tables.js';
 
@@ -8,6 +9,9 @@ import { listings } from './tables.js';
 // the place about tells nothing of an exact one.
 const REACH_DEGREES = 0.0205;
 const MOST_SOCIETIES = 200;
+const MOST_BY_NAME = 20;
+// A builder's name begins thousands of listings, and each word typed must cost the same.
+const MOST_READ = 1000;
 
 export const societyColumns = ({ society }) => ({ societyKey: societyKey(society) });
 
@@ -46,4 +50,43 @@ export function listSocietiesNear({ db }, { cityId, ...place }) {
       listings.societyKey,
     )
     .limit(MOST_SOCIETIES);
+}
+
+function societiesStarting({ db }, cityId, start) {
+  const read = db
+    .select({ key: listings.societyKey, name: listings.society })
+    .from(listings)
+    .where(
+      and(
+        sql`${listings.status} = 'live'`,
+        eq(listings.cityId, cityId),
+        isNull(listings.deletedAt),
+        // No key holds a z, in any collation the last Latin letter.
+        between(listings.societyKey, start, `${start}z`),
+      ),
+    )
+    .orderBy(listings.societyKey)
+    .limit(MOST_READ)
+    .as('read');
+  return db
+    .select({ name: sql`mode() within group (order by ${read.name})` })
+    .from(read)
+    .groupBy(read.key)
+    .orderBy(desc(count()), read.key)
+    .limit(MOST_BY_NAME);
+}
+
+/**
+ * The societies of live listings whose names may begin with what was typed: the city's own, those
+ * with most listings first, and then its neighbours'.
+ */
+export async function listSocietiesNamed(services, { cityId, name }) {
+  const start = societyKeyStart(name);
+  if (!start) return [];
+  const found = [];
+  for (const city of [cityId, ...neighboursOf(cityId)]) {
+    const societies = await societiesStarting(services, city, start);
+    found.push(...societies.map((society) => ({ ...society, cityId: city })));
+  }
+  return found;
 }

@@ -57,6 +57,11 @@ export default [
     expect: signedIn(),
     prepare: () => ({ path: '/societies?cityId=pune&lat=18.56&lng=73.78' }),
   },
+  {
+    route: 'GET /societies/suggestions',
+    expect: signedIn(),
+    prepare: () => ({ path: '/societies/suggestions?cityId=noida&name=gaur' }),
+  },
   { route: 'GET /me/listings', expect: signedIn() },
   { route: 'GET /me/listings/counts', expect: signedIn() },
   { route: 'GET /staff/listings', expect: staffOnly() },

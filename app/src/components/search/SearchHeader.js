@@ -1,18 +1,27 @@
 import { View } from 'react-native';
 import { withPurpose } from '#domain/search/changes.js';
-import { activeFilters, whatText, whereText } from '#domain/search/wording.js';
-import { Chip, IconButton, Sideways, TopBar } from '../kit';
+import { activeFilters, whatText } from '#domain/search/wording.js';
+import { useWhereText } from '../../hooks/usePlaces';
+import { IconButton, Sideways, TopBar } from '../kit';
 import { PurposeSwitch } from './PurposeSwitch';
+import { SearchChips } from './SearchChips';
 import { SearchPill } from './SearchPill';
 
-export function SearchHeader({ search, onChange, isMap, onToggleMap, onPickLocality, onFilter }) {
+export function SearchHeader({
+  search,
+  onChange,
+  isMap,
+  onToggleMap,
+  onPickLocality,
+  onEditPlaces,
+  onFilter,
+}) {
   const filters = activeFilters(search);
-  const remove = (names) =>
-    onChange({ ...search, ...Object.fromEntries(names.map((name) => [name, null])) });
+  const where = useWhereText(search);
   return (
     <TopBar className="border-b border-line">
       <View className="flex-row items-center gap-2 px-4 pb-2 pt-3">
-        <SearchPill title={whereText(search)} detail={whatText(search)} onPress={onPickLocality} />
+        <SearchPill title={where} detail={whatText(search)} onPress={onPickLocality} />
         <IconButton
           isRaised
           icon="sliders"
@@ -33,15 +42,11 @@ export function SearchHeader({ search, onChange, isMap, onToggleMap, onPickLocal
             value={search.purpose}
             onChange={(purpose) => onChange(withPurpose(search, purpose))}
           />
-          {filters.map(({ text, names }) => (
-            <Chip
-              key={names[0]}
-              icon="x"
-              title={text}
-              label={`Remove filter: ${text}`}
-              onPress={() => remove(names)}
-            />
-          ))}
+          <SearchChips
+            search={search}
+            onRemove={({ removed }) => onChange(removed)}
+            onEditPlaces={onEditPlaces}
+          />
         </Sideways>
       </View>
     </TopBar>

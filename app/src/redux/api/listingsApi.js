@@ -30,6 +30,7 @@ const listingsApi = addEndpoints([], (build) => {
       extraOptions: { keepOffline: 1 },
     }),
     nearbySocieties: build.query({ query: (params) => ({ url: '/societies', params }) }),
+    namedSocieties: build.query({ query: (params) => ({ url: '/societies/suggestions', params }) }),
     createListing: write((data) => keyedPost('/listings', data)),
     changeListing: write(({ id, ...data }) => ({ method: 'PATCH', url: `/listings/${id}`, data })),
     submitListing: write(({ id, ...data }) => ({
@@ -52,6 +53,7 @@ export const {
   useListingQuery,
   useMyListingCountsQuery,
   useMyListingsInfiniteQuery,
+  useNamedSocietiesQuery,
   useNearbySocietiesQuery,
   useSubmitListingMutation,
 } = listingsApi;

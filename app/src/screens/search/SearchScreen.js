@@ -17,6 +17,7 @@ export function SearchScreen({ route, navigation }) {
     <SearchHeader
       {...{ search, onChange, isMap, onPickLocality }}
       onToggleMap={() => setIsMap(!isMap)}
+      onEditPlaces={() => navigation.navigate('ChoosePlaces', search)}
       onFilter={() => setIsFiltering(true)}
     />
   );

@@ -1,0 +1,37 @@
+import { startTransition, useImperativeHandle, useState } from 'react';
+import { CITY_NAMES } from '#domain/basics/cities.js';
+import { MAX_SEARCH_LENGTH } from '#domain/search/read-search.js';
+import { IconButton, Input } from '../kit';
+
+/**
+ * Keeps its own text, so that a letter shows before the page that follows `onType` is redrawn.
+ * `ref.current.show(text)` replaces that text.
+ */
+export function SearchInput({ ref, cityId, onType, onSubmit }) {
+  const [typed, setTyped] = useState('');
+  useImperativeHandle(ref, () => ({ show: setTyped }), []);
+
+  function type(text) {
+    setTyped(text);
+    startTransition(() => onType(text));
+  }
+
+  const clear = <IconButton icon="x" label="Clear" className="-mr-3" onPress={() => type('')} />;
+  return (
+    <Input
+      autoFocus
+      label="Locality"
+      accessibilityHint="Or a landmark, a society, or what you need in plain words"
+      placeholder={`Search ${CITY_NAMES[cityId]}`}
+      value={typed}
+      maxLength={MAX_SEARCH_LENGTH}
+      suffix={typed ? clear : null}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      onChangeText={type}
+      onSubmitEditing={() => onSubmit(typed)}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { searchFromLink } from '#domain/search/changes.js';
+import { suggestAtRest } from '#domain/search/place-suggestions.js';
+import { anywhereIn, readBox, withSuggestion } from '#domain/search/search-box.js';
+import { activeFilters } from '#domain/search/wording.js';
+import { BackButton, Body, FieldError, Screen, Text, TopBar } from '../../components/kit';
+import { SearchInput } from '../../components/search-box/SearchInput';
+import { Shortcuts } from '../../components/search-box/Shortcuts';
+import { ShowResults } from '../../components/search-box/ShowResults';
+import { Suggestions } from '../../components/search-box/Suggestions';
+import { Understood } from '../../components/search-box/Understood';
+import { useSearchBox } from '../../components/search-box/useSearchBox';
+import { useUser } from '../../hooks/useUser';
+
+function Example({ search }) {
+  const [{ name }] = suggestAtRest({ cityId: search.cityId }).suggestions;
+  return (
+    <Text color="muted" className="py-1.5">
+      {`Type a locality, landmark or society, or just say it: “2 BHK in ${name} under 30k”.`}
+    </Text>
+  );
+}
+
+/** Takes a search as its params, and opens it as the words and taps here change it. */
+export function SearchBoxScreen({ route, navigation }) {
+  const user = useUser();
+  const opened = useMemo(
+    () => searchFromLink(route.params, user.cityId),
+    [route.params, user.cityId],
+  );
+  const { input, box, reading, suggestions, refusal, type, change, refuse } = useSearchBox(opened);
+  const { search } = reading;
+  const atRest = box.text.trim() ? undefined : suggestAtRest(search);
+  const isUntouched = atRest && box.base === opened;
+
+  const open = useLatestCallback((params) => {
+    // A position can arrive after the user has given up on it and left.
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Search', params });
+  });
+  const editPlaces = () => navigation.navigate('ChoosePlaces', search);
+
+  function submit(text) {
+    const { search: asked, filters, unused, problems } = readBox({ ...box, text });
+    // With nothing understood, the results would look like an answer to these words.
+    const isLost = Object.keys(filters).length === 0 && unused.length > 0;
+    if (!isLost && problems.length === 0) open(asked);
+  }
+
+  function take(suggestion, options, onTaken) {
+    const taken = withSuggestion(box, suggestion, options);
+    if (taken.refusal) refuse(taken.refusal);
+    else onTaken(taken.box);
+  }
+
+  const header = (
+    <TopBar>
+      <View className="flex-row items-center gap-1 py-3 pl-1 pr-4">
+        <BackButton />
+        <View className="flex-1">
+          <SearchInput ref={input} cityId={search.cityId} onType={type} onSubmit={submit} />
+        </View>
+      </View>
+    </TopBar>
+  );
+  const footer = (!isUntouched || refusal) && (
+    <>
+      <FieldError message={refusal} />
+      <ShowResults search={search} onPress={() => open(search)} />
+    </>
+  );
+  return (
+    <Screen header={header}>
+      <Body footer={footer}>
+        <View className="-mt-3">
+          <Understood {...{ box, reading }} onChange={change} onEditPlaces={editPlaces} />
+          {isUntouched && activeFilters(search).length === 0 && <Example search={search} />}
+          {atRest && (
+            <>
+              <Shortcuts
+                cityId={search.cityId}
+                onArea={(bbox) => open(anywhereIn(search, bbox))}
+                onEditPlaces={editPlaces}
+              />
+              <Text
+                variant="label"
+                color="muted"
+                role="heading"
+                aria-level={2}
+                className="pb-1 pt-4"
+              >
+                {atRest.around ? `Around ${atRest.around}` : 'Well-known localities'}
+              </Text>
+            </>
+          )}
+          <Suggestions
+            suggestions={atRest?.suggestions ?? suggestions}
+            chosen={box.base}
+            onChoose={(suggestion) => take(suggestion, {}, ({ base }) => open(base))}
+            onAdd={(suggestion) => take(suggestion, { keepsOthers: true }, change)}
+            onRemove={({ removed }) => change({ ...box, base: removed, text: '' })}
+          />
+        </View>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+// A search as chips, each of which can be removed alone.
+import { withLocalities, withPlaces, without } from './changes.js';
+import { valuesOf } from './comma-lists.js';
+import { placesOf, pointText } from './near.js';
+import { activeFilters, whereText } from './wording.js';
+
+/**
+ * @typedef {object} SearchChip
+ * @property {string} text
+ * @property {string[]} names The parameters that hold it.
+ * @property {string} [value] Which of a repeated parameter's values it is.
+ * @property {object} removed The search once it is removed.
+ */
+
+const allBut = (index, items) => items.filter((_, other) => other !== index);
+
+const chipOf = (search) => (filter) => ({ ...filter, removed: without(search, filter.names) });
+
+/**
+ * @param {{ lat: number, lng: number, name: string }[]} places The search's places, named.
+ * @returns {SearchChip[]}
+ */
+export function placeChips(search, places) {
+  const { cityId, society, bbox } = search;
+  const localities = valuesOf(search.locality);
+  const wholes = [
+    society && { text: society, names: ['society'] },
+    bbox && { text: whereText({ cityId, bbox }), names: ['bbox'] },
+  ];
+  return [
+    ...localities.map((name, index) => ({
+      text: name,
+      names: ['locality'],
+      value: name,
+      removed: withLocalities(search, allBut(index, localities)),
+    })),
+    ...wholes.filter(Boolean).map(chipOf(search)),
+    ...places.map((place, index) => ({
+      text: `Near ${place.name}`,
+      names: ['near'],
+      value: pointText(place),
+      removed: withPlaces(search, allBut(index, placesOf(search)), search.withinKm),
+    })),
+  ];
+}
+
+/** @returns {SearchChip[]} */
+export const filterChips = (search) => activeFilters(search).map(chipOf(search));
