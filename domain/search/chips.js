@@ -1,6 +1,7 @@
 // A search as chips, each of which can be removed alone.
-import { withLocalities, withPlaces, without } from './changes.js';
+import { withLocalities, withPlaces, without, withoutFilters } from './changes.js';
 import { valuesOf } from './comma-lists.js';
+import { queryOf } from './filters.js';
 import { placesOf, pointText } from './near.js';
 import { activeFilters, whereText } from './wording.js';
 
@@ -14,7 +15,11 @@ import { activeFilters, whereText } from './wording.js';
 
 const allBut = (index, items) => items.filter((_, other) => other !== index);
 
-const chipOf = (search) => (filter) => ({ ...filter, removed: without(search, filter.names) });
+const chipOf = (search) => (filter) => {
+  // Without "Shop" it is still a search of shops and offices.
+  const type = filter.names.includes('type') ? withoutFilters(search).type : search.type;
+  return { ...filter, removed: queryOf({ ...without(search, filter.names), type }) };
+};
 
 /**
  * @param {{ lat: number, lng: number, name: string }[]} places The search's places, named.
