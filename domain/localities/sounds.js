@@ -52,7 +52,8 @@ const EITHER_SCRIPT = [
   [/(?<=[aA])vu/g, 'u'],
   [/ /g, ''],
   [/ph/g, 'f'],
-  [/(?<=[bcdgjkstR])h+/g, ''],
+  // An opening breath is kept, since spellings agree on it: कार is not Khar.
+  [/(?<=[bcdgjkstR])(?<!^[bgjk])h+/g, ''],
   [/y/g, 'i'],
   [/(\D)\1+/g, '$1'],
 ];
@@ -138,6 +139,9 @@ function unsaidCost(said, at) {
   const [before, letter, after] = [said[at - 1], said[at], said[at + 1]];
   if (at === 0) return isVowel(letter) && isVowel(after) ? 2 : Infinity;
   if (letter === 'e' && !after) return 0.25;
+  if (letter === 'h' && at === 1) return 3;
+  // The y of Shyam is always said.
+  if (letter === 'i' && !isVowel(before) && after === 'a') return Infinity;
   // A d slips in between n and r: Kundrathur.
   if (letter === 'h' || said.startsWith('ndr', at - 1)) return 1;
   if (isVowel(letter) && (isVowel(before) || isVowel(after))) return 2.5;

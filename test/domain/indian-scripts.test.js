@@ -95,6 +95,8 @@ describe('a place in an Indian script', () => {
       ['bangalore', 'ಎನ್‌ಜಿ ರಸ್ತೆ'], // Not MG Road.
       ['chennai', 'கே. நகர்'], // Not KK Nagar.
       ['mumbai', 'नायगाव पश्चिम'], // Not Naigaon East.
+      ['mumbai', 'कार'], // A car, not Khar.
+      ['ghaziabad', 'संपर्क'], // Contact, not Shyam Park.
       ['noida', 'सेक्टर 1, ग्रेटर नोएडा'],
     ]) {
       assert.equal(findLocality(city, typed), undefined, typed);

@@ -89,6 +89,8 @@ describe('spellings of a listed place', () => {
     ['hyderabad', 'Kukatpalli', 'Kukatpally'],
     ['mumbai', 'Malad (W)', 'Malad West'],
     ['mumbai', 'Nerul, Navi Mumbai', 'Nerul'],
+    ['bangalore', 'JP Nagar 7th Stage', 'JP Nagar Phase 7'],
+    ['noida', 'Noida Sector 62', 'Sector 62'],
     ['noida', 'सेक्टर ६२', 'Sector 62'],
     ['pune', 'Bibvevadi', 'Bibwewadi'],
     ['ghaziabad', 'इंदिरापुरम', 'Indirapuram'],
