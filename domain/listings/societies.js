@@ -1,4 +1,4 @@
-import { INDIAN_LETTER, romanise } from '../localities/romanise.js';
+import { usualSpelling } from '../localities/romanise.js';
 import { spelledOut, wordsOf } from '../localities/words.js';
 
 // Words that one owner adds to a name and the next leaves out. "Towers" and "Residency" are not
@@ -25,12 +25,11 @@ const PLURAL = /(?<=.{3})[sz]$/;
 // Ashirwad is also Ashirwada, and Town is Towne.
 const LAST_VOWEL = /(?<=\D{4})[ae]$/;
 
-const inLatin = (word) =>
-  INDIAN_LETTER.test(word) ? romanise(word).replace(/M/g, 'n').toLowerCase() : word;
-
 /** Evens out what spellings of one sound differ in, so that Shree, Shri and Sri meet. */
 const evened = (letters) =>
   letters
+    // Sanskrit's ri is ru in the west and south: Kripa and Krupa, Amrit and Amrut, Rishi and Rushi.
+    .replace(/(?<=[bdghkmpstvw]r)u|(?<=^r)u(?=sh|t)/g, 'i')
     .replace(/ee|y/g, 'i')
     .replace(/oo/g, 'u')
     .replace(/w/g, 'v')
@@ -52,7 +51,7 @@ export function societyKey(name) {
   if (NO_NAME.test(words.join(''))) return null;
   const telling = words.filter((word) => !FILLER.test(word));
   const spelt = (telling.length > 0 ? telling : words).map(
-    (word) => NUMERALS.get(word) ?? inLatin(word).replace(PLURAL, ''),
+    (word) => NUMERALS.get(word) ?? usualSpelling(word).replace(PLURAL, ''),
   );
   return evened(spelt.join('')).replace(LAST_VOWEL, '') || null;
 }

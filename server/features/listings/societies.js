@@ -19,7 +19,12 @@ export const societyColumns = ({ society }) => ({ societyKey: societyKey(society
 export const societyKeysSweepOf = (table) =>
   reworkSweep({
     name: `renew society keys of ${getTableName(table)}`,
-    rules: ['listings/societies.js', 'localities/words.js', 'localities/romanise.js'],
+    rules: [
+      'listings/societies.js',
+      'localities/words.js',
+      'localities/romanise.js',
+      'localities/translations.js',
+    ],
     table,
     reads: ['society', 'societyKey'],
     columnsOf: societyColumns,
