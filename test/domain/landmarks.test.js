@@ -114,6 +114,7 @@ describe('findLandmark', () => {
   it('reads Indian scripts', () => {
     finds([
       ['delhi', 'राजीव चौक मेट्रो स्टेशन', 'Rajiv Chowk Metro'],
+      ['delhi', 'एम्स मेट्रो', 'AIIMS Metro'],
       ['mumbai', 'दादर रेल्वे स्थानक', 'Dadar Station'],
       ['bangalore', 'ಜಯನಗರ ಮೆಟ್ರೋ ನಿಲ್ದಾಣ', 'Jayanagar Metro'],
       ['bangalore', 'ಮಾನ್ಯತಾ ಟೆಕ್ ಪಾರ್ಕ್', 'Manyata Tech Park'],
