@@ -75,7 +75,13 @@ test('a dropped pin is a place, and the map shows the stations around it', async
   await person.look('near-typed');
   await person.press('Drop a pin in Indiranagar');
   await person.sees('The pin is near Indiranagar.');
-  await person.field('Map beneath the pin').press('ArrowUp');
+  const map = person.field('Map beneath the pin');
+  await map.locator('polygon').first().waitFor({ state: 'attached' });
+  await map.dragTo(map, {
+    sourcePosition: { x: 100, y: 50 },
+    targetPosition: { x: 100, y: 170 },
+    steps: 5,
+  });
   await person.seesNo('The pin is near Indiranagar.');
   await person.look('near-pin');
   await person.press('Use this spot');

@@ -11,6 +11,8 @@ const HEIGHT = 240;
 export function ReachMap({ cityId, places, km }) {
   const [{ width }, onLayout] = useSize();
   const circles = circlesAround(places, km);
+  // Names would hide the ground that the circles share.
+  const markers = places.map((place) => placeMarker(place, false));
   // A screen beneath another has no size in a browser.
   const view = viewShowing(boxHoldingCircles(circles), { width: width || HEIGHT, height: HEIGHT });
   return (
@@ -22,7 +24,7 @@ export function ReachMap({ cityId, places, km }) {
       style={{ height: HEIGHT, pointerEvents: 'none' }}
       onLayout={onLayout}
     >
-      <MapCanvas mode="still" markers={places.map(placeMarker)} {...{ cityId, view, circles }} />
+      <MapCanvas mode="still" {...{ cityId, view, markers, circles }} />
     </View>
   );
 }

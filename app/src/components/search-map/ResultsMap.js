@@ -66,7 +66,7 @@ function PinnedResults({ filters, onPickLocality }) {
       isBeneath: true,
     });
   }
-  markers.unshift(...stations, ...places.map(placeMarker));
+  markers.unshift(...stations, ...places.map((place) => placeMarker(place, true)));
 
   return (
     <View className="flex-1 overflow-hidden" onLayout={onLayout}>

@@ -13,10 +13,14 @@ const MARGINS = { width: 80, height: 160 };
 const CLOSEST_FIT = ZOOM.locality + 1;
 const CENTRAL_SHARE = 0.8;
 
-function viewFitting(box, { width, height }) {
-  const view = viewShowing(box, { width: width - MARGINS.width, height: height - MARGINS.height });
+function viewFitting(box, { width, height }, margins = MARGINS) {
+  const view = viewShowing(box, { width: width - margins.width, height: height - margins.height });
   return { ...view, zoom: Math.min(view.zoom, CLOSEST_FIT) };
 }
+
+// A circle's rim may touch the map's edge, or pass beneath a button.
+const viewOfCircles = (circles, size) =>
+  viewFitting(boxHoldingCircles(circles), size, { width: 0, height: 0 });
 
 /** Of more results than a map can show, a few far-flung ones would shrink the rest to one marker. */
 function withoutOutskirts(pins) {
@@ -32,7 +36,7 @@ const listedLocalities = ({ cityId, locality }) =>
   valuesOf(locality).flatMap((name) => findLocality(cityId, name) ?? []);
 
 function openingView(filters, circles, size) {
-  if (circles.length > 0) return viewFitting(boxHoldingCircles(circles), size);
+  if (circles.length > 0) return viewOfCircles(circles, size);
   if (filters.bbox) return viewFitting(searchedBox(filters), size);
   const listed = listedLocalities(filters);
   if (listed.length > 1) return viewFitting(boxHolding(listed), size);
@@ -41,11 +45,11 @@ function openingView(filters, circles, size) {
 }
 
 /** The circles, or else the pins and, of several localities, also any that has none. */
-function boxToShow({ items, isPartial }, filters, circles) {
-  if (circles.length > 0) return boxHoldingCircles(circles);
+function viewOfResults({ items, isPartial }, filters, circles, size) {
+  if (circles.length > 0) return viewOfCircles(circles, size);
   const listed = listedLocalities(filters);
   const points = [...(isPartial ? withoutOutskirts(items) : items), ...(listed[1] ? listed : [])];
-  return points.length > 0 ? boxHolding(points) : undefined;
+  return points.length > 0 ? viewFitting(boxHolding(points), size) : undefined;
 }
 
 /** The map's view and its setter. It fits itself to each search's results until the user moves it. */
@@ -57,8 +61,7 @@ export function useResultsView({ currentData }, filters, circles, size) {
   const hasRoom = size.width > MARGINS.width && size.height > MARGINS.height;
   const isToFit = hasRoom && fitted.occasion !== occasion && isSameView(view, fitted.view);
   if (isToFit && currentData) {
-    const box = boxToShow(currentData, filters, circles);
-    const fitting = box ? viewFitting(box, size) : view;
+    const fitting = viewOfResults(currentData, filters, circles, size) ?? view;
     setFitted({ occasion, view: fitting });
     setView(fitting);
   }

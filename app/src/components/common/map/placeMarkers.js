@@ -53,11 +53,11 @@ const StationFace = memo(function StationFace({ name, icon }) {
 });
 
 /** One of `usePlaces`' places, as a MapCanvas marker. */
-export const placeMarker = ({ lat, lng, name, icon }) => ({
+export const placeMarker = ({ lat, lng, name, icon }, isNamed) => ({
   ...{ lat, lng },
   key: ['place', lat, lng, name].join(),
   label: capitalise(name),
-  face: <PlaceFace name={capitalise(name)} icon={icon} />,
+  face: <PlaceFace name={isNamed && capitalise(name)} icon={icon} />,
   isBeneath: true,
 });
 
