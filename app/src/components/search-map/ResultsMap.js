@@ -25,7 +25,7 @@ function PinnedResults({ filters, onPickLocality }) {
   const [size, onLayout] = useSize();
   const whole = usePinsQuery({ ...filters, bbox: searchedBox(filters).join() });
   const places = usePlaces(filters);
-  const circles = circlesAround(places, reachOf(filters));
+  const circles = filters.near ? circlesAround(places, reachOf(filters)) : [];
   const [view, setView] = useResultsView(whole, filters, circles, size);
   const stations = useStationMarkers(filters.cityId, places, view, size);
   const [spot, setSpot] = useState(null);
