@@ -26,7 +26,7 @@ test('the phone’s map circles a place, which signing out takes off the phone',
   await fill('Place', 'indiranagar metro');
   await press(STATION.name);
   await press('2 km');
-  await press('Show results');
+  await press(/^(Show .* for rent|No matches)/);
   await press('Show map');
 
   const { center, radius } = (await screen.findByTestId('circle')).props;

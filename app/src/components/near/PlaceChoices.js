@@ -11,13 +11,10 @@ import { colors } from '../../constants/theme';
 import { useAddressesQuery } from '../../redux/api/addressesApi';
 import { landmarkIcon } from '../../utils/landmarkIcon';
 import { useOwnPosition } from '../common/place/useOwnPosition';
-import { Avatar, FieldError, RetryButton, Row, Text } from '../kit';
+import { FieldError, RetryButton, Text } from '../kit';
+import { PlaceRow } from '../search-box/SuggestionRow';
 
 const SHOWN = { landmarks: 8, localities: 3 };
-
-const Choice = ({ icon, ...row }) => (
-  <Row leading={<Avatar icon={icon} size={40} />} trailing={null} {...row} />
-);
 
 function WhereIAm({ cityId, onChoose }) {
   const { locate, isLocating, problem } = useOwnPosition(cityId, (position) =>
@@ -25,7 +22,7 @@ function WhereIAm({ cityId, onChoose }) {
   );
   return (
     <>
-      <Choice
+      <PlaceRow
         icon="navigation"
         title="Where I am now"
         trailing={isLocating && <ActivityIndicator aria-label="Locating" color={colors.brand} />}
@@ -53,7 +50,7 @@ function SavedAddresses({ cityId, typed, isFree, onChoose }) {
     .filter((address) => isFree(roughly(address)) && !pinProblem(cityId, address))
     .filter((address) => addressTitle(address).toLowerCase().includes(typed.toLowerCase()))
     .map((address) => (
-      <Choice
+      <PlaceRow
         key={address.id}
         icon="bookmark"
         title={addressTitle(address)}
@@ -71,7 +68,7 @@ export const PlaceChoices = memo(function PlaceChoices({ cityId, typed, chosen, 
   const isFree = (point) => !chosen.map(pointText).includes(pointText(point));
   const landmarks = suggestLandmarks(cityId, typed, SHOWN.landmarks).filter(isFree);
   const localities = typed ? suggestLocalities(cityId, typed, SHOWN.localities) : [];
-  const dropPin = <Choice icon="map-pin" title="Drop a pin" onPress={() => onPin()} />;
+  const dropPin = <PlaceRow icon="map-pin" title="Drop a pin" onPress={() => onPin()} />;
   return (
     <View>
       <SavedAddresses {...{ cityId, typed, isFree, onChoose }} />
@@ -87,7 +84,7 @@ export const PlaceChoices = memo(function PlaceChoices({ cityId, typed, chosen, 
         </>
       )}
       {landmarks.map((landmark) => (
-        <Choice
+        <PlaceRow
           key={`${landmark.name} ${pointText(landmark)}`}
           icon={landmarkIcon(landmark)}
           title={landmark.name}
@@ -95,7 +92,7 @@ export const PlaceChoices = memo(function PlaceChoices({ cityId, typed, chosen, 
         />
       ))}
       {localities.map((locality) => (
-        <Choice
+        <PlaceRow
           key={locality.name}
           icon="map-pin"
           title={`Drop a pin in ${locality.name}`}

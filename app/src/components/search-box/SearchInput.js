@@ -5,9 +5,9 @@ import { IconButton, Input } from '../kit';
 
 /**
  * Keeps its own text, so that a letter shows before the page that follows `onType` is redrawn.
- * `ref.current.show(text)` replaces that text.
+ * `ref.current.show(text)` replaces that text. Any other props go to the Input.
  */
-export function SearchInput({ ref, cityId, onType, onSubmit }) {
+export function SearchInput({ ref, cityId, onType, onSubmit, ...inputProps }) {
   const [typed, setTyped] = useState('');
   useImperativeHandle(ref, () => ({ show: setTyped }), []);
 
@@ -31,7 +31,8 @@ export function SearchInput({ ref, cityId, onType, onSubmit }) {
       autoCorrect={false}
       enterKeyHint="search"
       onChangeText={type}
-      onSubmitEditing={() => onSubmit(typed)}
+      onSubmitEditing={() => onSubmit?.(typed)}
+      {...inputProps}
     />
   );
 }

@@ -7,14 +7,14 @@ import { ANYWHERE, searchFromLink, withPlaces } from '#domain/search/changes.js'
 import { valuesOf } from '#domain/search/comma-lists.js';
 import { circlesMeet } from '#domain/search/distances.js';
 import { MAX_PLACES, placesOf, pointText, reachOf, usualReachKm } from '#domain/search/near.js';
-import { Body, Screen, Text } from '../../components/kit';
+import { Body, Button, Screen, Text } from '../../components/kit';
 import { ChosenPlaces } from '../../components/near/ChosenPlaces';
 import { DropPin } from '../../components/near/DropPin';
-import { PlaceBox } from '../../components/near/PlaceBox';
 import { PlaceChoices } from '../../components/near/PlaceChoices';
 import { ReachField } from '../../components/near/ReachField';
 import { ReachMap } from '../../components/near/ReachMap';
-import { ShowResults } from '../../components/near/ShowResults';
+import { SearchInput } from '../../components/search-box/SearchInput';
+import { ShowResults } from '../../components/search-box/ShowResults';
 import { usePlaces } from '../../hooks/usePlaces';
 import { useUser } from '../../hooks/useUser';
 
@@ -45,7 +45,7 @@ function PlacesForm({ search, onDone }) {
   const othersThan = (place) => points.filter((point) => pointText(point) !== pointText(place));
 
   function stopChoosing() {
-    box.current?.clear();
+    box.current?.show('');
     setTyped('');
     setPinAround(null);
   }
@@ -62,21 +62,28 @@ function PlacesForm({ search, onDone }) {
   }
 
   const hasAnswer = places.length > 0 || Boolean(search.near);
-  const footer = hasAnswer && !typed && (
-    <ShowResults
-      search={draft}
-      isPossible={circlesMeet(places, km)}
-      onPress={() => onDone(draft)}
-    />
+  const finish = circlesMeet(places, km) ? (
+    <ShowResults search={draft} onPress={() => onDone(draft)} />
+  ) : (
+    <Button disabled title="The circles do not meet" />
   );
   return (
     <>
       {!isFull && (
         <View className="px-4 pb-1 pt-2">
-          <PlaceBox ref={box} isSecond={places.length > 0} onSettle={setTyped} />
+          <SearchInput
+            ref={box}
+            autoFocus={false}
+            label="Place"
+            accessibilityHint={undefined}
+            placeholder={
+              places.length > 0 ? 'Add a second place' : 'Office park, college or station'
+            }
+            onType={(text) => setTyped(text.trim())}
+          />
         </View>
       )}
-      <Body footer={footer}>
+      <Body footer={hasAnswer && !typed && finish}>
         {!typed && places.length === 0 && (
           <Text color="muted" className="-mb-4">
             Choose one place or two, such as your office and your partner’s. The nearest come first.
