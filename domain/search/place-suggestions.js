@@ -106,12 +106,17 @@ function societiesFor(societies, text) {
 
 /** Unread words as a locality that the list lacks. They narrow a search only if this is chosen. */
 function asTyped(cityId, text, reading) {
-  // The rest of "Colony 2500" or "Tulsi Garden" may have been read as a filter.
-  const isUnread = !reading.filters.locality && reading.unused.length > 0;
-  const whole = isUnread && text.trim().startsWith(reading.unused[0]) && { typed: text, rest: '' };
-  const { typed = '', rest } = unreadEnding(text, reading) || whole || {};
-  const name = field.locality.safeParse(typed).success && canonicalLocality(cityId, typed);
-  return name ? [{ kind: 'unlisted', name, cityId, rest, place: { locality: name } }] : [];
+  const unread = unreadName(reading);
+  const at = text.lastIndexOf(unread);
+  if (!unread || at < 0) return [];
+  const [before, after] = [text.slice(0, at), text.slice(at + unread.length)];
+  // The last word of "Colony 2500" or "Tulsi Garden" may have been read as a filter.
+  const mayGoOn = /^ +(\d+|[a-z]+) *$/i.test(after) && !reading.filters.locality;
+  const readings = [[unread, before + after], ...(mayGoOn ? [[unread + after, before]] : [])];
+  return readings.flatMap(([typed, rest]) => {
+    const name = field.locality.safeParse(typed).success && canonicalLocality(cityId, typed);
+    return name ? { kind: 'unlisted', name, cityId, rest, place: { locality: name } } : [];
+  });
 }
 
 /**
@@ -121,13 +126,15 @@ function asTyped(cityId, text, reading) {
  */
 export function suggestPlaces(cityId, text, reading, societies) {
   const words = lastName(cityId, text, reading);
+  // The box offers that city by itself.
+  const isElsewhere = reading.problems.some(({ code }) => code === 'otherCity');
   const listed = words
     ? [
         ...suggestLocalities(cityId, words.typed, MOST.localities).map(
           asLocality(cityId, words.rest),
         ),
         ...landmarksFor(cityId, words),
-        ...localitiesElsewhere(cityId, words),
+        ...(isElsewhere ? [] : localitiesElsewhere(cityId, words)),
       ]
     : [];
   const found = [...listed, ...societiesFor(societies, text)];

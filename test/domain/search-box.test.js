@@ -94,6 +94,11 @@ test('suggestions are for the name being typed, and keep the words before it', (
   assert.deepEqual(first('baner, aundh').locality, ['Baner', 'Aundh']);
   assert.equal(first('2bhk viman na').locality, 'Viman Nagar');
   assert.equal(first('2bhk in tulsi baug').locality, 'Tulsi Baug');
+  assert.deepEqual(
+    first('tulsi baug under 30k'),
+    searchOf({ locality: 'Tulsi Baug', priceMax: 30_000 }),
+  );
+  assert.equal(suggestionsIn(boxOf('Colony 25000')).at(-1).name, 'Colony 25000');
   const near = first('within 2 km of manyata te', 'bangalore');
   const manyata = findLandmark('bangalore', 'Manyata Tech Park');
   assert.deepEqual([near.near, near.withinKm], [pointText(manyata), '2']);

@@ -15,7 +15,7 @@ export function Suggestions({ suggestions, chosen, onChoose, onAdd, onRemove }) 
   const choose = useLatestCallback((id) => onChoose(withId(id)));
   const toggle = useLatestCallback((id) => {
     const chip = chipOf(withId(id));
-    if (chip) onRemove(chip);
+    if (chip) onRemove(chip, withId(id));
     else onAdd(withId(id));
   });
 

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { searchFromLink } from '#domain/search/changes.js';
@@ -23,17 +22,11 @@ function Example({ search }) {
   );
 }
 
-/** Takes a search as its params, and opens it as the words and taps here change it. */
-export function SearchBoxScreen({ route, navigation }) {
-  const user = useUser();
-  const opened = useMemo(
-    () => searchFromLink(route.params, user.cityId),
-    [route.params, user.cityId],
-  );
+function SearchBox({ opened, navigation }) {
   const { input, box, reading, suggestions, refusal, type, change, refuse } = useSearchBox(opened);
   const { search } = reading;
   const atRest = box.text.trim() ? undefined : suggestAtRest(search);
-  const isUntouched = atRest && box.base === opened;
+  const isUntouched = atRest && JSON.stringify(box.base) === JSON.stringify(opened);
 
   const open = useLatestCallback((params) => {
     // A position can arrive after the user has given up on it and left.
@@ -42,10 +35,10 @@ export function SearchBoxScreen({ route, navigation }) {
   const editPlaces = () => navigation.navigate('ChoosePlaces', search);
 
   function submit(text) {
-    const { search: asked, filters, unused, problems } = readBox({ ...box, text });
+    const read = readBox({ ...box, text });
     // With nothing understood, the results would look like an answer to these words.
-    const isLost = Object.keys(filters).length === 0 && unused.length > 0;
-    if (!isLost && problems.length === 0) open(asked);
+    const isLost = Object.keys(read.filters).length === 0 && read.unused.length > 0;
+    if (!isLost && !read.refusal && read.problems.length === 0) open(read.search);
   }
 
   function take(suggestion, options, onTaken) {
@@ -99,10 +92,17 @@ export function SearchBoxScreen({ route, navigation }) {
             chosen={box.base}
             onChoose={(suggestion) => take(suggestion, {}, ({ base }) => open(base))}
             onAdd={(suggestion) => take(suggestion, { keepsOthers: true }, change)}
-            onRemove={({ removed }) => change({ ...box, base: removed, text: '' })}
+            onRemove={({ removed }, { rest }) => change({ ...box, base: removed, text: rest })}
           />
         </View>
       </Body>
     </Screen>
   );
+}
+
+/** Takes a search as its params, and opens it as the words and taps here change it. */
+export function SearchBoxScreen({ route, navigation }) {
+  const { cityId } = useUser();
+  const opened = searchFromLink(route.params, cityId);
+  return <SearchBox key={JSON.stringify(opened)} {...{ opened, navigation }} />;
 }
