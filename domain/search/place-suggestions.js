@@ -144,7 +144,7 @@ export function suggestPlaces(cityId, text, reading, societies) {
   return [
     ...found.filter(isSure),
     ...found.filter((one) => !isSure(one)),
-    ...asTyped(cityId, text, reading).filter(isNew),
+    ...(isElsewhere ? [] : asTyped(cityId, text, reading).filter(isNew)),
   ];
 }
 

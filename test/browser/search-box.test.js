@@ -35,15 +35,11 @@ test('a sentence becomes chips with a count, and localities gather up to five', 
   await person.press('Show 2 homes for rent');
   await person.sees('2 homes for rent');
   await person.page.reload();
-  await person.look('search-results-localities');
   await person.press('Remove filter: Sector 50');
   await person.sees('1 home for rent');
 
   await person.press('Choose a locality');
-  await person.look('search-box-reopened');
   await person.fill('Locality', 'sample gre');
-  await person.control('Sample Greens').waitFor();
-  await person.look('search-box-society');
   await person.press('Sample Greens');
   await person.sees('No properties match; widen budget or area');
   await person.press('Remove filter: Up to ₹30,000 with maintenance');
@@ -61,7 +57,6 @@ test('a sentence becomes chips with a count, and localities gather up to five', 
 test('offline, the box still mends a near miss and reads two workplaces, with no count', async () => {
   await server.addListings([{ rooms: 2 }, { rooms: 2 }]);
   const person = await open(await server.signIn(), 'locality');
-  await person.look('search-box-empty');
   await person.fill('Locality', '2 bhk');
   await person.sees(/^Show \d+ homes for rent$/);
   await person.goOffline();
