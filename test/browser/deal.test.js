@@ -14,7 +14,7 @@ async function saveSearch(tenant) {
   await tenant.press('Rent');
   await tenant.press('Choose a locality');
   await tenant.fill('Locality', 'whitefeild');
-  await tenant.press('Whitefield');
+  await tenant.press(/^Whitefield$/);
   await tenant.press('Filters');
   await tenant.fill('Maximum budget', '35k');
   await tenant.press('Apply');

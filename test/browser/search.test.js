@@ -105,7 +105,7 @@ test('a locality is suggested, and its search reopens offline after a restart', 
   await person.press('Choose a locality');
   await person.look('search-locality');
   await person.fill('Locality', 'whitef');
-  await person.press('Whitefield');
+  await person.press(/^Whitefield$/);
   const total = await person.text(/^\d+ homes? for rent$/).textContent();
   await person.look('search-results');
   await person.press('Show map');

@@ -17,7 +17,7 @@ function Example({ search }) {
   const [{ name }] = suggestAtRest({ cityId: search.cityId }).suggestions;
   return (
     <Text color="muted" className="py-1.5">
-      {`Type a locality, landmark or society, or just say it: “2 BHK in ${name} under 30k”.`}
+      {`Type a locality, landmark or society, or what you need: “2\u00A0BHK in ${name} under 30k”.`}
     </Text>
   );
 }
