@@ -45,6 +45,7 @@ test('a place is one to live in, or one to be near', () =>
     bangalore | walking distance from manyata | near=Manyata; withinKm=1
     bangalore | in hebbal near manyata | locality=Hebbal; near=Manyata
     pune | between baner and kharadi | near=Baner/Kharadi
+    pune | बाणेर जवळ | near=Baner
     pune | baner ke paas | near=Baner
     pune | near baner or aundh | locality=Baner/Aundh
     pune | wakad, pune | locality=Wakad

@@ -1,27 +1,20 @@
 // The words around a place's name. The names themselves are in domain/localities.
 import { CITIES } from '../../localities/cities.js';
+import { NEAR_AFTER, TRANSLATIONS } from '../../localities/translations.js';
 
-const CITIES_IN_HINDI = {
-  bangalore: 'बैंगलोर, बेंगलुरु, बंगलौर',
-  mumbai: 'मुंबई, मुम्बई',
-  delhi: 'दिल्ली, नई दिल्ली',
-  chennai: 'चेन्नई',
-  hyderabad: 'हैदराबाद',
-  pune: 'पुणे',
-  gurgaon: 'गुड़गाँव, गुरुग्राम',
-  noida: 'नोएडा',
-  greater_noida: 'ग्रेटर नोएडा',
-  faridabad: 'फरीदाबाद',
-  ghaziabad: 'गाज़ियाबाद',
-};
+const inIndianScripts = (english) =>
+  [...TRANSLATIONS.keys()].filter((word) => TRANSLATIONS.get(word) === english);
+
+/** "greater noida", "ग्रेटर नोएडा" and the rest. */
+function spellingsOf(name) {
+  const [first, second = ['']] = name.split(' ').map(inIndianScripts);
+  return [name, ...first.flatMap((start) => second.map((end) => `${start} ${end}`))];
+}
 
 /** @type {import('../senses.js').Words} */
 export const PLACES = {
   city: Object.fromEntries(
-    [...CITIES].map(([cityId, { names }]) => [
-      cityId,
-      [...names, CITIES_IN_HINDI[cityId]].join(','),
-    ]),
+    [...CITIES].map(([cityId, { names }]) => [cityId, names.flatMap(spellingsOf).join(',')]),
   ),
   in: 'in, at, @, location, locality, address, loc, in the heart of, पता',
   // Hindi puts these after the place.
@@ -30,8 +23,8 @@ export const PLACES = {
     adjoining, walking distance, walkable, away from, distance from, drive from, km from, kms from,
     minutes from, mins from, min from, km to, minutes to, mins to, connected to, connectivity,
     access to, proximity, overlooks, overlooking, landmark, suitable for`,
-  nearAfter: `nearby, view, ke paas, ke pass, ke samne, ke peeche, के पास, के सामने, के पीछे,
-    के नज़दीक, के निकट`,
+  nearAfter: `nearby, view, ke paas, ke pass, ke samne, ke peeche, के नज़दीक,
+    ${NEAR_AFTER.replaceAll('.', ' ').replaceAll('|', ',')}`,
   // The number after one of these is part of a name.
   numbered: `sector, sec, sect, phase, ph, stage, block, pocket, tower, wing, gali, lane, nh, flat no,
     house no, plot no, shop no, gate no, road no, room no, सेक्टर, सैक्टर, फेज़, ब्लॉक`,
