@@ -1,4 +1,4 @@
-import { and, not, or, sql } from 'drizzle-orm';
+import { and, or, sql } from 'drizzle-orm';
 import { filterOn } from '#domain/search/fact-filters.js';
 import { NO_FILTERS } from './criteria.js';
 import { kmToFirst, kmToSecond } from './distances.js';
@@ -72,14 +72,18 @@ export function meets(wanted, alreadyMet = []) {
 /** The conditions that test the facts which an owner may leave out. */
 export const ON_OPTIONAL_FACTS = ['details', 'otherFacts'];
 
-/** Whether a row fails those conditions, and only by facts that its listing does not state. */
-export function failsOnlyByOmission(wanted) {
-  const couldPass = [...DETAILS, ...OTHER_FACTS].map((name) => {
+const OPTIONAL = [...DETAILS, ...OTHER_FACTS];
+
+/**
+ * Whether a row would meet those conditions but for facts that it does not state, of which this is
+ * the first. Asking about one fact at a time lets an index skip the rows that state it.
+ */
+export function omitsFirst(omitted, wanted) {
+  const tests = OPTIONAL.map((name, place) => {
     const { passes, isUnstated } = STORED_FILTERS[name];
-    return filterOn(name).leavesOutUnstated
-      ? or(passes(live[name], wanted), isUnstated(live[name]))
-      : passes(live[name], wanted);
+    if (name === omitted) return isUnstated(live[name]);
+    const mayBeOmitted = place > OPTIONAL.indexOf(omitted) && filterOn(name).leavesOutUnstated;
+    return or(passes(live[name], wanted), mayBeOmitted ? isUnstated(live[name]) : undefined);
   });
-  const passesAll = and(...ON_OPTIONAL_FACTS.map((name) => CONDITIONS[name].sql(wanted)));
-  return and(...couldPass, not(passesAll));
+  return and(...tests);
 }

@@ -4,24 +4,30 @@ import { PRICES_SAMPLED, barsOf, withoutBudget } from '#domain/search/price-bars
 import { fromStart } from './results.js';
 import { runSearch } from './run.js';
 
-const LEAVING_OUT = FACT_FILTERS.filter(({ leavesOutUnstated }) => leavesOutUnstated).flatMap(
-  ({ names }) => names,
-);
+const ENOUGH = MAX_EXACT_TOTAL + 1;
 
-async function count(services, question, filters) {
-  const [{ total }] = await runSearch(services, question, filters, { enough: MAX_EXACT_TOTAL + 1 });
+/** Exact up to `MAX_EXACT_TOTAL`. */
+export async function countMatches(services, filters) {
+  const [{ total }] = await runSearch(services, 'count', filters, { enough: ENOUGH });
   return total;
 }
 
-/** Exact up to `MAX_EXACT_TOTAL`. */
-export const countMatches = (services, filters) => count(services, 'count', filters);
+async function countUnstated(services, filters) {
+  const isUsed = ({ names }) => names.some((name) => (filters[name] ?? null) !== null);
+  let count = 0;
+  for (const { fact } of FACT_FILTERS.filter((one) => one.leavesOutUnstated && isUsed(one))) {
+    const values = { omitted: fact.name, enough: ENOUGH - count };
+    const [{ total }] = await runSearch(services, 'omitters', filters, values);
+    count += total;
+  }
+  return count;
+}
 
 /** How many match, and how many more would but for not stating a fact that is filtered. */
 export async function countsOf(services, filters) {
-  const leavesOut = LEAVING_OUT.some((name) => (filters[name] ?? null) !== null);
   const [total, unstated] = await Promise.all([
     countMatches(services, filters),
-    leavesOut ? count(services, 'omitters', filters) : 0,
+    countUnstated(services, filters),
   ]);
   return { total, unstated };
 }

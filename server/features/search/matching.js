@@ -1,6 +1,6 @@
 // The `where` clauses that pick a search's matches out of `live_listings`.
 import { and, sql } from 'drizzle-orm';
-import { ON_OPTIONAL_FACTS, failsOnlyByOmission, meets } from './conditions.js';
+import { ON_OPTIONAL_FACTS, meets, omitsFirst } from './conditions.js';
 import { NO_FILTERS } from './criteria.js';
 import { liveListings as live } from './tables.js';
 
@@ -9,6 +9,7 @@ import { liveListings as live } from './tables.js';
  * @typedef {object} Shape
  * @property {import('./finders.js').Finder} finder
  * @property {keyof import('./orders.js').ORDERS} [sort]
+ * @property {string} [omitted] A fact, for counting the listings that do not state it.
  * @property {string[]} unused The conditions that the search does not need.
  */
 
@@ -42,7 +43,7 @@ export function matchesThroughFinder(shape) {
  */
 export function omittersThroughFinder(shape) {
   const unused = [...shape.unused, ...ON_OPTIONAL_FACTS];
-  return and(matchesThroughFinder({ ...shape, unused }), failsOnlyByOmission(wanted));
+  return and(matchesThroughFinder({ ...shape, unused }), omitsFirst(shape.omitted, wanted));
 }
 
 /**

@@ -11,7 +11,7 @@ const preparedByDatabase = new WeakMap();
 function prepared(db, question, shape) {
   if (!preparedByDatabase.has(db)) preparedByDatabase.set(db, new Map());
   const known = preparedByDatabase.get(db);
-  const identity = `${question} ${shape.finder.column} ${shape.sort} ${shape.unused}`;
+  const identity = `${question} ${shape.finder.column} ${shape.sort} ${shape.omitted} ${shape.unused}`;
   if (!known.has(identity)) {
     const { fields, query } = STATEMENTS[question](shape);
     const statement = db.select(fields).from(sql`(${query}) answer`);
@@ -25,7 +25,7 @@ function prepared(db, question, shape) {
  * Runs one of the statements for a search. It must not be called inside a transaction.
  * @param {keyof STATEMENTS} question
  * @param {import('#domain/search/filters.js').Filters} filters
- * @param {object} values Those of the statement's own placeholders, and its `sort` if it has one.
+ * @param {object} values Those of the statement's own placeholders, and any `sort` or `omitted`.
  */
 export function runSearch({ database }, question, filters, values) {
   const criteria = criteriaOf(filters);
@@ -34,7 +34,8 @@ export function runSearch({ database }, question, filters, values) {
   const unused = unusedConditions(criteria);
   if (kindRanges.isExact) unused.push('kind');
 
-  const statement = prepared(database.searchDb, question, { finder, sort: values.sort, unused });
+  const { sort, omitted } = values;
+  const statement = prepared(database.searchDb, question, { finder, sort, omitted, unused });
   const keys = finder.keysFor(filters, criteria);
   return statement.execute(Object.assign(criteria, kindRanges.bounds, values, { keys }));
 }
