@@ -6,9 +6,9 @@ import { AMBIGUOUS_POINT, factorOf, plainDigits, splitQuantity } from './typed-n
 const MULTIPLIERS = [
   [/^$/, 1],
   [/^(hundreds?|sau|सौ)$/, 100],
-  [/^(k|thousands?|ha[zj]aa?r|हज\u093c?ार)$/, THOUSAND],
-  [/^(l|laa?(c|ck|k|kh)s?|लाख)$/, LAKH],
-  [/^(crs?|crores?|karo[dr]e?|करोड\u093c?)$/, CRORE],
+  [/^(k|thousands?|ha[zj]aa?r|हज\u093c?ार|ಸಾವಿರ|ஆயிரம்|వేలు?)$/, THOUSAND],
+  [/^(l|laa?(c|ck|k|kh)s?|लाख|ಲಕ್ಷ|லட்சம்|లక్ష(లు?)?)$/, LAKH],
+  [/^(crs?|crores?|karo[dr]e?|करोड\u093c?|कोटी|ಕೋಟಿ|கோடி|కోటి|కోట్లు)$/, CRORE],
 ];
 
 /** 1,00,000 for "lakh". Nothing for a word that is no unit. */

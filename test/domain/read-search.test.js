@@ -98,6 +98,8 @@ test('an amount is what its label says, or else the most to pay', () =>
 test('each fact has its words', () =>
   assertReads(`
     pune | 3+ bhk 2 baths 1200 sqft | rooms=3,4,5; bathroomsMin=2; areaMin=1200
+    mumbai | 500 carpet | areaMin=500
+    mumbai | 45000 carpet 600 sqft | purpose=rent; priceMax=45000; areaMin=600
     pune | around 1000 sqft | areaMin=900; areaMax=1100
     pune | 2nd to 5th floor | floorMin=2; floorMax=5
     pune | higher floor above 10th | floorMin=11
@@ -125,6 +127,32 @@ test('what is not wanted becomes its opposite or nothing, and is never asked for
     pune | no bachelors | none | no bachelors
     pune | near a gym, pool view | none | near a gym | pool view
     pune | no brokerage furnished | furnishing=full`));
+
+test('what is said in passing is not asked for', () =>
+  assertReads(`
+    pune | my salary is 1 lakh, 2 bhk under 30k | purpose=rent; rooms=2; priceMax=30000 | salary is 1 lakh
+    pune | currently paying 20k, want 2 bhk | rooms=2 | currently paying 20k
+    pune | 30k with maintenance under 3000 | purpose=rent; priceMax=30000 | maintenance under 3000
+    pune | with maintenance under 30k | purpose=rent; totalMax=30000
+    pune | moving from baner to wakad | locality=Wakad | moving from baner
+    pune | moving from 1st feb | availableFrom=2027-02-01
+    pune | shifting from chennai to wakad | locality=Wakad | shifting from chennai
+    gurgaon | 2 bhk in sector 56, office in noida | rooms=2; locality=Sector 56 | office in noida
+    ghaziabad | indirapuram noida | locality=Indirapuram | noida
+    pune | 2 bhk near grocery shops | rooms=2 | near grocery shops
+    pune | near a good gym | none | near a good gym
+    pune | near sample college girls pg | purpose=rent; type=pg; gender=women | near sample college
+    pune | pg nearby metro | purpose=rent; type=pg; stationKm=1
+    pune | near cricket ground, charging station | none | near cricket ground | charging station
+    pune | friendly land lord | none | land lord`));
+
+test('rent, amounts and denials are read in the southern scripts too', () =>
+  assertReads(`
+    bangalore | ಜಯನಗರದಲ್ಲಿ ಬಾಡಿಗೆ ಮನೆ 20 ಸಾವಿರ ಒಳಗೆ | purpose=rent; locality=Jayanagar; priceMax=20000
+    bangalore | ಕೋರಮಂಗಲ ಬೇಡ | none | ಕೋರಮಂಗಲ ಬೇಡ
+    bangalore | 1 ಕೋಟಿ ಮೇಲೆ | purpose=sale; priceMin=10000000
+    chennai | 80 லட்சம் வரை, ground floor வேண்டாம் | purpose=sale; priceMax=8000000; floorMin=1
+    hyderabad | కొండాపూర్ లో అద్దెకు 30 వేల లోపు | purpose=rent; locality=Kondapur; priceMax=30000`));
 
 test('a search that is still being typed keeps what it has', () => {
   for (const ending of [

@@ -1,4 +1,5 @@
 // What someone does not want. It becomes the opposite filter where there is one, and else stays unread.
+import { isCommercial } from '../../listings/kinds.js';
 import { LINKS, has, isGlue, kindOf, past, withPhrases } from './phrases.js';
 
 const EXCLUDABLE = ['type', 'rooms', 'furnishing', 'facing', 'possession'];
@@ -33,6 +34,16 @@ function listFrom(terms, start, step) {
   return positions;
 }
 
+/** The gym of "near a good gym". A home's type is no sight there: "near Sample College girls PG". */
+function sightAfter(terms, near) {
+  const first = past(terms, near + 1, 1, (term) => term.is.filler);
+  const named = past(terms, first, 1, (term) => has(term, ['unknown', 'praise', 'direction']));
+  const isSight =
+    SOUGHT_ONLY.includes(kindOf(terms[named])) ||
+    (terms[named]?.is.wish?.type?.every(isCommercial) && terms.some(({ is }) => is.wish?.rooms));
+  return isSight ? named : first;
+}
+
 /** The positions that a term turns away, and whether it means their opposite. */
 function reachOf(terms, at) {
   const { is } = terms[at];
@@ -51,10 +62,14 @@ function reachOf(terms, at) {
       : listFrom(terms, after + (isDescribed ? 1 : 0), 1);
     return { positions, isOpposed: is.no };
   }
+  if (is.leaving)
+    return { positions: kindOf(terms[after]) === 'locality' ? listFrom(terms, after, 1) : [] };
   if (is.absent || is.needlessAfter)
     return { positions: listFrom(terms, before, -1), isOpposed: is.absent };
-  const looksBack = is.nearAfter || is.facing || is.view;
-  const sights = [is.near && past(terms, at + 1, 1, (term) => term.is.filler), looksBack && at - 1];
+  // The "nearby" of "PG nearby Manyata" belongs to the place.
+  const leadsOn = is.near && ['near', 'stationKm'].includes(kindOf(terms[after]));
+  const looksBack = (is.nearAfter && !leadsOn) || is.facing || is.view;
+  const sights = [is.near && sightAfter(terms, at), looksBack && at - 1];
   return { positions: sights.filter((sight) => SIGHTS.includes(kindOf(terms[sight]))) };
 }
 

@@ -31,6 +31,8 @@ const UNIT_SENSES = Object.keys(UNITS);
 const MULTIPLIERS = [1, THOUSAND, LAKH, CRORE];
 const METRES_PER_KM = 1000;
 const HIGHEST_FLOOR = 200;
+// The 2 of "2 carpet" is no area.
+const SMALLEST_AREA = 100;
 // "24x7" is no plot.
 const SHORTEST_SIDE = 8;
 
@@ -48,6 +50,9 @@ export function figureAt(terms, start) {
   if (is.floor && next.number <= HIGHEST_FLOOR) return figure('storey', next.number, 2);
   if (count === undefined) return undefined;
   if (next.floor) return figure('storey', count, 2);
+  // In "45000 carpet 600" the area follows its label.
+  const labelsNext = afterNext.sqft || afterNext.number >= SMALLEST_AREA || afterNext.colon;
+  if (next.areaKind && count >= SMALLEST_AREA && !labelsNext) return figure('sqft', count, 2);
   if (Math.min(count, side) >= SHORTEST_SIDE) return figure('sqft', count * side, 3);
   if (next.plus && (afterNext.floor || afterNext.counted in UNITS))
     return { ...figure(UNITS[afterNext.counted] ?? 'storey', count, 3), bound: 'atLeast' };

@@ -1,6 +1,6 @@
 import { LINKS, has, isGlue } from './phrases.js';
 
-const MODIFIERS = ['no', 'needless', 'near', 'bound', 'between'];
+const MODIFIERS = ['no', 'needless', 'leaving', 'near', 'bound', 'between'];
 
 /** Whether it means nothing by itself, as the "under" of a search that is still being typed. */
 const isSlight = (term) =>

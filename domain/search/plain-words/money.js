@@ -2,6 +2,8 @@
 import { has, past, withPhrases } from './phrases.js';
 import { endsOf } from './spans.js';
 
+const HIGHEST_MAINTENANCE = 10_000;
+
 const isAmount = (term) => has(term, ['rupees', 'months']);
 const isBetween = (term) => has(term, ['filler', 'colon', 'of', 'from', 'in', 'bound']);
 
@@ -42,6 +44,9 @@ function maintenanceAt(terms, at) {
   const says =
     remark && (remark.is.maintenanceIs ?? (remark === term && remark.is.plus && 'apart'));
   if (!says || (remark === next && terms[at + 2]?.is.amenity)) return undefined;
+  // "With maintenance under 3000" limits the maintenance, and "under 30k" the whole.
+  const amount = remark === term && terms[past(terms, at + 2, 1, isBetween)]?.is.rupees;
+  if (amount && endsOf(amount).max < HIGHEST_MAINTENANCE) return undefined;
   return { is: says === 'inside' ? { inTotal: true } : { filler: true }, end: at + 2 };
 }
 

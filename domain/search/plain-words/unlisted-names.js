@@ -43,6 +43,15 @@ function otherCityListing(name, cityId) {
   );
 }
 
+/** "Moving from Pune" and "office in Noida" do not say where to live. */
+function isAside(terms, at) {
+  const lead = terms[past(terms, at - 1, -1, (term) => has(term, ['filler', 'in']))];
+  const isForHome = terms.some((term) => has(term, ['bhk', 'rk', 'bedrooms']));
+  const isLed =
+    has(lead, ['leaving', 'workplace', 'no']) || (lead?.is.type === 'office' && isForHome);
+  return isLed && !terms[at + 1]?.is.place;
+}
+
 function unlistedAt(terms, at, cityId) {
   for (const run of runsFrom(terms, at)) {
     if (run.some(({ is }) => is.place || is.society)) continue;
@@ -55,8 +64,13 @@ function unlistedAt(terms, at, cityId) {
   const { city } = terms[at].is;
   // "Delhi Public School" names no city.
   const standsAlone = city && !has(terms[at + 1], ['unknown', 'city', 'streetEnding']);
-  return standsAlone ? { is: { elsewhere: city, city }, end: at + 1 } : undefined;
+  if (!standsAlone) return undefined;
+  return { is: isAside(terms, at) ? { unread: true } : { elsewhere: city, city }, end: at + 1 };
 }
+
+/** People say "Indirapuram, Noida", though only Ghaziabad has one. Numbered names recur unlisted. */
+const mayLieIn = (other, name, cityId) =>
+  !neighboursOf(cityId).includes(other) || /\d/.test(name) || citiesListing(name).includes(other);
 
 /**
  * Gives such names the sense `society`, or `elsewhere` with the city that has them.
@@ -67,6 +81,7 @@ export function withUnlistedNames(listed, cityId) {
   const terms = withPhrases(listed, (at) => unlistedAt(listed, at, cityId));
   // "Sector 62 Noida" is not Gurgaon's Sector 62. Landmarks are shared across borders.
   const elsewhere = terms.find(({ is }) => is.city && is.elsewhere)?.is.elsewhere;
-  const isMisplaced = ({ is }) => elsewhere && is.place && !is.place.landmark;
+  const isMisplaced = ({ is: { place } }) =>
+    elsewhere && place && !place.landmark && mayLieIn(elsewhere, place.locality.name, cityId);
   return terms.map((term) => (isMisplaced(term) ? { ...term, is: { elsewhere } } : term));
 }

@@ -1,6 +1,7 @@
 // What people say in a search and not in an ad. A spelling here loses any sense from the other lists.
 
 const KM = 'km, kms, kilometer, kilometre, किमी, कि मी, किलोमीटर';
+const MOVING_FROM = 'moving from, shifting from, relocating from';
 const WORKPLACE = `my office, our office, office is, workplace, work, working in, working at, job in,
   job at, commute to, studying at, studying in, mine in, mine is in, wife s in, husband s in`;
 
@@ -24,11 +25,12 @@ export const SEEKING = {
   boundAfter: {
     atMost: `tak, तक, max, maximum, or less, or below, and below, or under, or lower, ke andar,
       k andar, ke under, andar, के अंदर, अंदर, se zyada nahi, se jyada nahi, se upar nahi,
-      से ज़्यादा नहीं, से ऊपर नहीं`,
+      से ज़्यादा नहीं, से ऊपर नहीं, पर्यंत, ಒಳಗೆ, வரை, లోపు`,
     below: 'se kam, se niche, se neeche, ke niche, ke neeche, से कम, से नीचे',
     atLeast: `min, minimum, onwards, or more, or above, and above, & above, and up, or higher,
       or bigger, or later, or newer, or after`,
-    above: 'se upar, se uper, se zyada, se jyada, se bada, ke upar, ke baad, से ऊपर, से ज़्यादा, के बाद',
+    above: `se upar, se uper, se zyada, se jyada, se bada, ke upar, ke baad, से ऊपर, से ज़्यादा, के बाद,
+      ಮೇಲೆ, மேல், పైన`,
   },
   between: 'between, btw, btwn, b/w, midway between, halfway between',
   betweenAfter: 'ke beech, ke bich, के बीच',
@@ -41,11 +43,18 @@ export const SEEKING = {
   abbreviation: 'approx, appx, max, min',
 
   purpose: {
-    rent: 'to rent, renting, kiraye, kiraye ka, kiraye ki, किराये, किराए, किराये का, किराए का',
+    rent: `to rent, renting, kiraye, kiraye ka, kiraye ki, किराये, किराए, किराये का, किराए का,
+      भाड्याने, ಬಾಡಿಗೆ, ಬಾಡಿಗೆಗೆ, வாடகை, வாடகைக்கு, అద్దె, అద్దెకు`,
     sale: `buy, to buy, buying, purchase, want to buy, looking to buy, investment, kharidna,
-      kharidna hai, khareedna, kharidne, kharidni, खरीदना, खरीदना है, खरीदने, खरीदनी`,
+      kharidna hai, khareedna, kharidne, kharidni, खरीदना, खरीदना है, खरीदने, खरीदनी, विकत,
+      ಮಾರಾಟಕ್ಕೆ, ಖರೀದಿ, விற்பனைக்கு, అమ్మకానికి`,
   },
-  charge: { price: 'budget, bugdet, budjet, बजट, price range, range', deposit: 'security' },
+  charge: {
+    price: 'budget, bugdet, budjet, बजट, price range, range',
+    deposit: 'security',
+    other: `salary, earn, earning, ctc, take home, in hand, kamai, tankha, सैलरी, तनख्वाह, कमाई,
+      currently paying, presently paying, now paying, paying now, already paying`,
+  },
   inTotal: `total, in total, all in, all inclusive, all included, including everything, overall,
     everything included, sab milake, sab mila ke, sab milakar, कुल, सब मिलाकर`,
 
@@ -55,6 +64,10 @@ export const SEEKING = {
     ke nazdik, ke kareeb, ke karib, ke near, पास, के आसपास, के करीब, nearby`,
   walk: 'walking distance, walkable distance, walkable, walk to, paidal, पैदल',
   workplace: WORKPLACE,
+  // A place after one of these is being left.
+  leaving: `${MOVING_FROM}, moving out of, currently in, currently at, presently in,
+    currently living in, currently staying in, currently staying at`,
+  from: MOVING_FROM,
   station: `metro, metro station, metro stn, station, stn, railway station, train station,
     local station, local train, मेट्रो, मेट्रो स्टेशन, स्टेशन, रेलवे स्टेशन`,
   // With one of these at either end, some unknown words are a society's name.
@@ -117,7 +130,8 @@ export const SEEKING = {
   absent: `nahi chahiye, nahi chaiye, nhi chahiye, nahi hona chahiye, na ho, mat, not ok, not okay,
     not wanted, not acceptable, nako, beda, vendam, vaddu, नको, chhod ke,
     chhodkar, chod ke, chod kar, ke alawa, ke bina, se door, se dur, नहीं चाहिए, न हो, छोड़कर,
-    के अलावा, के बिना, से दूर`,
+    के अलावा, के बिना, से दूर, सोडून, ಬೇಡ, ಬಿಟ್ಟು, ಹೊರತುಪಡಿಸಿ, வேண்டாம், வேணாம், தவிர, వద్దు, కాకుండా,
+    తప్ప`,
   // What follows one of `needless`, or comes before one of `needlessAfter`, is neither wanted nor not.
   needless: `dont need, don t need, do not need, no need, no need of, no need for, dont mind,
     don t mind, with or without, ok with, okay with, even`,
@@ -126,7 +140,9 @@ export const SEEKING = {
     is fine, bhi chalega, zaroori nahi, jaruri nahi, ki zarurat nahi, भी चलेगा, ज़रूरी नहीं`,
 
   // Each holds a word from elsewhere that means something else here.
-  misleading: 'near me, bus station, police station, work from home, food court, metro water',
+  misleading: `near me, bus station, police station, fire station, charging station, petrol station,
+    gas station, work from home, office room, food court, metro water, landlord, landlady, cricket ground,
+    football ground, sports ground, open ground`,
   // Every listing is the owner's own, so "no brokerage" asks for nothing.
   filler: `home, ghar, घर, property, properties, place, accommodation, stay, live, space, option, something,
     any, anywhere, yes, either, both, each, but, please, pls, plz, show, show me, find, find me, search, looking,
@@ -135,5 +151,5 @@ export const SEEKING = {
     suitable for, wife, husband, partner, mine, his, her, s, mujhe, hume, humein, koi, wala, wali, wale,
     pe, par, liye, k liye, ke saath, ke sath, hona, ho, मुझे, हमें, कोई, वाला, वाली, वाले, पर, के साथ,
     no broker, no brokerage, without broker, without brokerage, zero brokerage, brokerage free,
-    bina broker, owner, direct owner, बिना ब्रोकर`,
+    bina broker, owner, direct owner, बिना ब्रोकर, पाहिजे, ಮನೆ, ಬೇಕು, வீடு, வேண்டும், ఇల్లు, కావాలి`,
 };
