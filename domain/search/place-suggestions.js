@@ -85,6 +85,15 @@ function localitiesElsewhere(cityId, { typed, rest }) {
     .slice(0, MOST.elsewhere);
 }
 
+/** A neighbour's locality that the words name in another spelling or script. */
+function namedElsewhere(cityId, { typed, rest }) {
+  if (typed.length < LETTERS_FOR_ELSEWHERE || findLocality(cityId, typed)) return [];
+  return neighboursOf(cityId)
+    .flatMap((other) => [findLocality(other, typed)].filter(Boolean).map(asLocality(other, rest)))
+    .filter((locality) => !begins(typed)(locality))
+    .slice(0, MOST.elsewhere);
+}
+
 function societiesFor(societies, text) {
   const names = societies.map(({ name }) => name);
   for (const { typed, rest } of endingsOf(text)) {
@@ -130,6 +139,7 @@ export function suggestPlaces(cityId, text, reading, societies) {
   const isElsewhere = reading.problems.some(({ code }) => code === 'otherCity');
   const listed = words
     ? [
+        ...(isElsewhere ? [] : namedElsewhere(cityId, words)),
         ...suggestLocalities(cityId, words.typed, MOST.localities).map(
           asLocality(cityId, words.rest),
         ),

@@ -22,6 +22,7 @@ const PIECE = new RegExp(`${NUMBER}|${WORD}|${MARK}`, 'gu');
 const PICTURE = /[\u2022\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]/g;
 const HYPHEN_IN_WORD = /(?<=[\p{L}\p{M}])[-_](?=\p{L})|(?<=\d)-(?=\p{L}{2})/gu;
 const INITIAL = /^[a-z]$/i;
+const SHORT_INDIAN_WORD = /^[\u0900-\u0d7f]{1,3}$/;
 const SIDE_OF_TOWN = /\((e|w|east|west)\)/gi;
 const WHOLE_WORD = /^\p{L}[\p{L}\p{M}]/u;
 
@@ -38,6 +39,10 @@ export const tidied = (text) =>
     .replace(SIDE_OF_TOWN, ' $1 ')
     .replace(HYPHEN_IN_WORD, ' ');
 
+/** The एच of "एच.एस.आर." and the கே of "கே.கே. நகர்". के is a word too, but ends no sentence. */
+const isSpeltInitial = (key, { sensesOf }) =>
+  SHORT_INDIAN_WORD.test(key) && (key === 'के' || !sensesOf(key));
+
 function piecesOf(text, vocabulary) {
   const pieces = [];
   let end = -1;
@@ -47,7 +52,8 @@ function piecesOf(text, vocabulary) {
       written === '.' &&
       index === end &&
       (vocabulary.sensesOf(last.key)?.abbreviation ||
-        (INITIAL.test(last.key) && !last.followsFigure));
+        (INITIAL.test(last.key) && !last.followsFigure) ||
+        isSpeltInitial(last.key, vocabulary));
     const followsFigure = /^\d/.test(last?.key ?? '');
     if (!isShortened) {
       const word = respelt(written, vocabulary);

@@ -62,6 +62,10 @@ test('the words and numbers of a name ask for nothing else', () =>
     gurgaon | sec 45 or 46 2 or 3 bhk | locality=Sector 45/Sector 46; rooms=2,3
     bangalore | koramangala 5th block 2 bhk | locality=Koramangala 5th Block; rooms=2
     pune | hinjewadi 1 or 2 bhk | locality=Hinjewadi; rooms=1,2
+    bangalore | एच.एस.आर. लेआउट 2 bhk | locality=HSR Layout; rooms=2
+    bangalore | ಜೆ.ಪಿ. ನಗರ | locality=JP Nagar
+    chennai | கே.கே. நகர் | locality=KK Nagar
+    delhi | आर.के. पुरम में | locality=RK Puram
     mumbai | four bungalows | locality=Four Bungalows
     mumbai | malad east facing | locality=Malad; facing=east
     mumbai | borivali east or west | locality=Borivali East/Borivali West
@@ -144,6 +148,7 @@ test('what is said in passing is not asked for', () =>
     pune | near sample college girls pg | purpose=rent; type=pg; gender=women | near sample college
     pune | pg nearby metro | purpose=rent; type=pg; stationKm=1
     pune | near cricket ground, charging station | none | near cricket ground | charging station
+    bangalore | इसके पास स्कूल | none | इसके पास स्कूल
     pune | friendly land lord | none | land lord`));
 
 test('rent, amounts and denials are read in the southern scripts too', () =>

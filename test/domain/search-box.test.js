@@ -120,6 +120,8 @@ test('a society replaces the localities, and a neighbour’s place moves the sea
   const there = searchOf({ cityId: 'ghaziabad', locality: 'Indirapuram', rooms: '2' });
   assert.deepEqual(withSuggestion(inNoida, elsewhere).box.base, there);
   assert.deepEqual(meaning(inCity({ ...inNoida, text: '2 bhk indirapuram' }, 'ghaziabad')), there);
+  const inHindi = { ...inNoida, text: '2 bhk इंदिरापुरम' };
+  assert.deepEqual(withSuggestion(inHindi, suggestionsIn(inHindi)[0]).box.base, there);
 });
 
 test('only a rental’s budget can count maintenance in', () => {

@@ -143,6 +143,8 @@ export const SEEKING = {
   misleading: `near me, bus station, police station, fire station, charging station, petrol station,
     gas station, work from home, office room, food court, metro water, landlord, landlady, cricket ground,
     football ground, sports ground, open ground`,
+  // Each sounds like a listed place: इसके like IISc, and பாதை like Padi.
+  everyday: 'इसके, गाड़ी, दवाई, இடம், பாதை',
   // Every listing is the owner's own, so "no brokerage" asks for nothing.
   filler: `home, ghar, घर, property, properties, place, accommodation, stay, live, space, option, something,
     any, anywhere, yes, either, both, each, but, please, pls, plz, show, show me, find, find me, search, looking,
