@@ -16,19 +16,20 @@ export function repeated(item, { most, missing, tooMany }) {
   const itemOrBlank = optional(item);
   return z.union([z.string(), z.array(z.string())], missing).transform((given, context) => {
     const refuse = (message) => context.addIssue(message) ?? z.NEVER;
-    const texts = valuesOf(given);
-    if (texts.length > most) return refuse(tooMany);
-    const results = texts.map((text) => itemOrBlank.safeParse(text));
+    const results = valuesOf(given).map((text) => itemOrBlank.safeParse(text));
     const failed = results.find(({ error }) => error);
     if (failed) return refuse(failed.error.issues[0].message);
     const values = results.flatMap(({ data }) => data ?? []);
+    if (values.length > most) return refuse(tooMany);
     return values.length > 0 ? values : null;
   });
 }
 
-/** A parameter that is one comma list, or is given several times. */
+const listItem = z.union([z.string(), z.number()]);
+
+/** A parameter that is one comma list, or is given several times. In JSON it may hold numbers. */
 export const commaList = (problem) =>
-  z.union([z.string(), z.array(z.string())], problem).transform((list) =>
+  z.union([listItem, z.array(listItem)], problem).transform((list) =>
     choicesIn(String(list))
       .map((item) => item.trim())
       .filter(Boolean),

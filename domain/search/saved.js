@@ -14,7 +14,8 @@ function identityOf(search) {
   const keys = valuesOf(search.locality).map((typed) => localityKey(search.cityId, typed));
   const place = {
     locality: [...new Set(keys)].sort(),
-    society: societyKey(search.society),
+    // A name without a key, such as "N/A", finds nothing, which is not what leaving it out finds.
+    society: societyKey(search.society) ?? search.society,
     near: valuesOf(search.near).sort(),
     withinKm: search.near && reachOf(search),
   };

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { distanceKm } from '#domain/basics/geo.js';
 import { addDays, istDate } from '#domain/basics/time.js';
 import { CARD_FIELDS, OPTIONAL_CARD_FACTS, cardShape } from '#domain/listings/cards.js';
+import { publicPin } from '#domain/listings/sight.js';
+import { findLandmark, nearestStation } from '#domain/places/landmarks.js';
 import {
   MAX_EXACT_TOTAL,
   MAX_PINS,
@@ -14,10 +16,13 @@ import {
 import { PRICES_SAMPLED, barsOf } from '#domain/search/price-bars.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { createRandom } from '../../dev/tools/random.js';
+import { stationsSweep } from '../../server/features/listings/station-column.js';
+import { listings } from '../../server/features/listings/tables.js';
 import { meets } from '../../server/features/search/conditions.js';
 import { criteriaOf } from '../../server/features/search/criteria.js';
 import { liveCards, liveListings } from '../../server/features/search/tables.js';
 import { inBatches } from '../../server/plumbing/db/batches.js';
+import { removeMarksStarting } from '../../server/plumbing/db/marks.js';
 import { approve } from '../support/listings.js';
 import { assertSameResults, loadedListings, plainFilter } from '../support/plain-search.js';
 import { mixedSearchLike } from '../support/random-search.js';
@@ -110,6 +115,26 @@ test('a budget with maintenance, a society and a gender mean what seekers expect
   assert.deepEqual(new Set(await found(forWomen)), new Set([women, anyone]));
   const counts = await seeker.get(pathOf(forWomen, '/listings/count'));
   assert.deepEqual(counts, { total: 2, unstated: 1 });
+});
+
+test('a station is as near as the public pin, also for a listing stored before stations', async () => {
+  const station = findLandmark('faridabad', 'Bata Chowk Metro');
+  const place = { cityId: 'faridabad', locality: 'Sector 12' };
+  const pin = publicPin({ lat: station.lat + 0.006, lng: station.lng });
+  const ids = await server.addListings(
+    [-0.0004, 0.0004].map((shift) => ({ ...place, ...pin, lat: pin.lat + shift })),
+  );
+  const metres = Math.ceil(nearestStation('faridabad', pin).distanceKm * 1000);
+  const within = (reach) => found({ cityId: 'faridabad', stationKm: reach / 1000 });
+  const assertBothAtOnce = async () =>
+    assert.deepEqual([await within(metres - 1), (await within(metres)).sort()], [[], ids.sort()]);
+  await assertBothAtOnce();
+
+  await server.db.update(listings).set({ stationMetres: null }).where(inArray(listings.id, ids));
+  assert.deepEqual(await within(metres), []);
+  await removeMarksStarting(server.db, stationsSweep.name);
+  await stationsSweep.run(server.services);
+  await assertBothAtOnce();
 });
 
 test('the same filter finds the stored searches that one listing meets', async () => {

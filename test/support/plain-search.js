@@ -123,14 +123,25 @@ function assertInOrder(cards, search, problem) {
 
 const capped = (count) => Math.min(count, MAX_EXACT_TOTAL + 1);
 
+async function pagesOf(client, path) {
+  const pages = [await client.get(path)];
+  while (pages.at(-1).nextPage)
+    pages.push(await client.get(`${path}&page=${pages.at(-1).nextPage}`));
+  return pages;
+}
+
+/** The ids of the listings that someone's saved searches have told them of. */
+export const alertsTo = async (client) =>
+  (await pagesOf(client, '/notifications?limit=100'))
+    .flatMap(({ items }) => items)
+    .filter(({ kind }) => kind === 'saved_search_match')
+    .map(({ listingId }) => listingId);
+
 /** Throws unless all pages and counts of a search are the plain filter's. Gives its total. */
 export async function assertSameResults(client, listings, search) {
   const query = queryString(search);
   const path = `/listings?${query}`;
-  const pages = [await client.get(path)];
-  while (pages.at(-1).nextPage)
-    pages.push(await client.get(`${path}&page=${pages.at(-1).nextPage}`));
-
+  const pages = await pagesOf(client, path);
   const cards = pages.flatMap(({ items }) => items);
   const expected = plainFilter(listings, search);
   assert.deepEqual(idsOf(cards).sort(), idsOf(expected).sort(), `${path} has other results`);
