@@ -117,7 +117,8 @@ function societiesFor(societies, text) {
 function asTyped(cityId, text, reading) {
   const unread = unreadName(reading);
   const at = text.lastIndexOf(unread);
-  if (!unread || at < 0) return [];
+  const isRefused = reading.problems.some(({ typed }) => typed === unread);
+  if (!unread || at < 0 || isRefused) return [];
   const [before, after] = [text.slice(0, at), text.slice(at + unread.length)];
   // The last word of "Colony 2500" or "Tulsi Garden" may have been read as a filter.
   const mayGoOn = /^ +(\d+|[a-z]+) *$/i.test(after) && !reading.filters.locality;

@@ -66,6 +66,17 @@ test('removing a chip removes that alone, and keeps the sentence where it can', 
   assert.equal(withoutChip(box, chipsOf(meaning(box))[0]).text.trim(), '2 bhk furnished');
 });
 
+test('the distance that joined two places goes with either, and a typed one stays', () => {
+  for (const [text, left, withinKm] of [
+    ['near manyata and itpl', 'near itpl', '3'],
+    ['within 12 km of manyata and itpl', 'within 12 km of itpl', '12'],
+  ]) {
+    const box = boxOf(text, { cityId: 'bangalore' });
+    const edited = withoutChip(box, chipsOf(meaning(box))[0]);
+    assert.deepEqual([edited.text, meaning(edited).withinKm], [left, withinKm]);
+  }
+});
+
 test('a chosen place replaces the open one, and added places gather up to five', () => {
   const typed = boxOf('3 bhk in wak', OPEN);
   const chosen = withSuggestion(typed, suggestionsIn(typed)[0]).box;
@@ -103,6 +114,7 @@ test('suggestions are for the name being typed, and keep the words before it', (
   const manyata = findLandmark('bangalore', 'Manyata Tech Park');
   assert.deepEqual([near.near, near.withinKm], [pointText(manyata), '2']);
   assert.deepEqual(suggestionsIn(boxOf('2 bhk under 30k')), []);
+  assert.deepEqual(suggestionsIn(boxOf('baner aundh wakad kothrud kharadi hadapsar 2bhk')), []);
   assert.equal(suggestAtRest(searchOf(OPEN)).around, 'Baner');
 });
 

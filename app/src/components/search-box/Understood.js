@@ -39,7 +39,9 @@ function Problem({ message, cityId, onGo }) {
 /** What the box makes of its words: chips, what it left out and why, and what it offers instead. */
 export function Understood({ box, reading, onChange, onEditPlaces }) {
   const { search, offers, problems } = reading;
-  const unused = reading.unused.filter((words) => !problems.some(({ typed }) => typed === words));
+  // The notice of another city names its words itself.
+  const isElsewhere = (words) => problems.some(({ typed, cityId }) => cityId && typed === words);
+  const unused = reading.unused.filter((words) => !isElsewhere(words));
   const withMaintenance = withMaintenanceCounted(search);
   return (
     <View>

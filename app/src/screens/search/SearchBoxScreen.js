@@ -26,7 +26,11 @@ function SearchBox({ opened, navigation }) {
   const { input, box, reading, suggestions, refusal, type, change, refuse } = useSearchBox(opened);
   const { search } = reading;
   const atRest = box.text.trim() ? undefined : suggestAtRest(search);
-  const isUntouched = atRest && JSON.stringify(box.base) === JSON.stringify(opened);
+  const isAsOpened = JSON.stringify(box.base) === JSON.stringify(opened);
+  const isUntouched = atRest && isAsOpened;
+  // With nothing understood, the count and the results would look like an answer to the words.
+  const isLost = ({ filters, unused }) =>
+    isAsOpened && Object.keys(filters).length === 0 && unused.length > 0;
 
   const open = useLatestCallback((params) => {
     // A position can arrive after the user has given up on it and left.
@@ -36,9 +40,7 @@ function SearchBox({ opened, navigation }) {
 
   function submit(text) {
     const read = readBox({ ...box, text });
-    // With nothing understood, the results would look like an answer to these words.
-    const isLost = Object.keys(read.filters).length === 0 && read.unused.length > 0;
-    if (!isLost && !read.refusal && read.problems.length === 0) open(read.search);
+    if (!isLost(read) && !read.refusal && read.problems.length === 0) open(read.search);
   }
 
   function take(suggestion, options, onTaken) {
@@ -57,7 +59,7 @@ function SearchBox({ opened, navigation }) {
       </View>
     </TopBar>
   );
-  const footer = (!isUntouched || refusal) && (
+  const footer = (!(isUntouched || isLost(reading)) || refusal) && (
     <>
       <FieldError message={refusal} />
       <ShowResults search={search} onPress={() => open(search)} />
