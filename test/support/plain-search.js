@@ -55,6 +55,9 @@ const passesOptionalFacts = (listing, search, unstatedPasses) =>
     return valuesOf(listing[name]).length > 0 ? passes(listing[name], ...asked) : unstatedPasses;
   });
 
+// "Not applicable" has no key, and is no society's name.
+const isSameSociety = (one, other) => societyKey(one) && societyKey(one) === societyKey(other);
+
 function isInPlace(listing, search) {
   const [west, south, east, north] = search.bbox?.split(',') ?? [];
   const isNear = (km) => (point) => distanceKm(listing, point) <= km;
@@ -62,7 +65,7 @@ function isInPlace(listing, search) {
     isWithin(listing.lat, south, north) &&
     isWithin(listing.lng, west, east) &&
     (!search.near || placesOf(search).every(isNear(reachOf(search)))) &&
-    (!search.society || societyKey(listing.society) === societyKey(search.society)) &&
+    (!search.society || isSameSociety(listing.society, search.society)) &&
     (!search.stationKm || STATIONS.some(isNear(Number(search.stationKm))))
   );
 }
