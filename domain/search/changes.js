@@ -35,12 +35,18 @@ const paramsThatNeedOtherThan = (purpose) =>
 export const without = (search, names) =>
   queryOf({ ...search, ...Object.fromEntries(names.map((name) => [name, null])) });
 
-/** A monthly budget means nothing for a sale, nor a price for a rental. */
+/**
+ * A monthly budget means nothing for a sale, nor a price for a rental. All homes stay all homes, so
+ * that PGs are there again on the way back.
+ */
 export const withPurpose = (search, purpose) =>
   queryOf({
     ...without(search, ['priceMin', 'priceMax', ...paramsThatNeedOtherThan(purpose)]),
     purpose,
-    type: typesOfferedFor(choicesIn(search.type), purpose),
+    type:
+      search.type === CATEGORIES.homes
+        ? search.type
+        : typesOfferedFor(choicesIn(search.type), purpose),
   });
 
 /** Spread over a search, it makes that one of the whole city. */

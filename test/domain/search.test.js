@@ -61,6 +61,12 @@ test('turning to sales drops the budget and the types that are only let', () => 
   });
 });
 
+test('all homes stay all homes, for sale and back', () => {
+  const forSale = withPurpose(HOMES, 'sale');
+  assert.deepEqual(activeFilters(forSale), []);
+  assert.deepEqual(withPurpose(forSale, 'rent'), HOMES);
+});
+
 test('a reset stays within the category', () => {
   assert.deepEqual(withoutFilters({ ...HOMES, type: 'pg', locality: 'Baner', rooms: '1' }), HOMES);
   assert.equal(withoutFilters({ ...HOMES, type: 'shop' }).type, CATEGORIES.commercial);

@@ -5,6 +5,7 @@ import { Circle } from 'react-native-svg';
 import { distanceKm } from '#domain/basics/geo.js';
 import { findLandmark } from '#domain/places/landmarks.js';
 import { SketchMap } from '../../app/src/components/common/map/sketch/SketchMap.js';
+import { withRoomForNames } from '../../app/src/components/common/map/viewport/names.js';
 import { setMapKey } from './support/maps.js';
 import { fill, launch, press, sees, server } from './support/phone.js';
 
@@ -54,4 +55,13 @@ test('on the sketch, a circle reaches exactly as far as its distance', () => {
   });
   const [one, two] = screen.UNSAFE_getAllByType(Circle).map(({ props }) => props);
   expect(Math.hypot(one.cx - two.cx, one.cy - two.cy)).toBeCloseTo(one.r, 0);
+});
+
+test('of stations whose names would collide, one is named until the map is closer', () => {
+  const beside = { name: 'The next stop', lat: STATION.lat, lng: STATION.lng + 0.006 };
+  const both = [STATION, beside];
+  expect(withRoomForNames(both, [], 14)).toEqual([STATION]);
+  expect(withRoomForNames([beside, STATION], [], 14)).toEqual([STATION]);
+  expect(withRoomForNames(both, [], 15)).toEqual(both);
+  expect(withRoomForNames([STATION], [beside], 14)).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { readListingForm } from '#domain/listings/form.js';
+import { useStepBack } from '../../hooks/useStepBack';
 import { NEW_LISTING, workForgotten, workSaved } from '../../redux/slices/postingSlice';
 import { Body, StepContent, Steps } from '../kit';
 import { AdBox } from './ad/AdBox';
@@ -8,12 +9,12 @@ import { WorkId } from './ad/FromAd';
 import { DetailsStep } from './DetailsStep';
 import { FormActions } from './FormActions';
 import { ResumedNotice, StatusNotice, TypedNumbersNotice } from './FormNotices';
-import { useKeptOnLeaving, useStepBack } from './goingBack';
 import { LocationStep } from './LocationStep';
 import { PhotosStep } from './photos/PhotosStep';
 import { usePhotos } from './photos/usePhotos';
 import { STEPS } from './steps';
 import { TypeStep } from './TypeStep';
+import { useKeptOnLeaving } from './useKeptOnLeaving';
 import { useListingForm } from './useListingForm';
 import { useSaveListing } from './useSaveListing';
 

@@ -1,15 +1,17 @@
-import { startTransition, useImperativeHandle, useState } from 'react';
+import { startTransition, useImperativeHandle, useRef, useState } from 'react';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { MAX_SEARCH_LENGTH } from '#domain/search/read-search.js';
 import { IconButton, Input } from '../kit';
 
 /**
  * Keeps its own text, so that a letter shows before the page that follows `onType` is redrawn.
- * `ref.current.show(text)` replaces that text. Any other props go to the Input.
+ * `ref.current.show(text)` replaces that text, and `focus()` puts the caret there. Any other props go
+ * to the Input.
  */
 export function SearchInput({ ref, cityId, onType, onSubmit, ...inputProps }) {
   const [typed, setTyped] = useState('');
-  useImperativeHandle(ref, () => ({ show: setTyped }), []);
+  const box = useRef(null);
+  useImperativeHandle(ref, () => ({ show: setTyped, focus: () => box.current.focus() }), []);
 
   function type(text) {
     setTyped(text);
@@ -19,6 +21,7 @@ export function SearchInput({ ref, cityId, onType, onSubmit, ...inputProps }) {
   const clear = <IconButton icon="x" label="Clear" className="-mr-3" onPress={() => type('')} />;
   return (
     <Input
+      ref={box}
       autoFocus
       label="Locality"
       accessibilityHint="Or a landmark, a society, or what you need in plain words"

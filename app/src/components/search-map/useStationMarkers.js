@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { distanceKm } from '#domain/basics/geo.js';
 import { stationsOf } from '#domain/places/landmarks.js';
 import { stationMarker } from '../common/map/placeMarkers';
+import { withRoomForNames } from '../common/map/viewport/names';
 import { ZOOM, boxOf } from '../common/map/viewport/views';
 
 const MAX_STATIONS = 60;
@@ -31,7 +32,7 @@ export function useStationMarkers(cityId, places, view, size) {
       .map(({ station }) => station);
     setDrawn([...new Set([...inView, ...closestFirst])].slice(0, MAX_STATIONS));
   }
-  return drawn
-    .filter((station) => !places.some((place) => distanceKm(place, station) === 0))
-    .map((station) => stationMarker(station, zoom >= NAMED_FROM));
+  const stations = drawn.filter((one) => !places.some((place) => distanceKm(place, one) === 0));
+  const named = zoom >= NAMED_FROM ? withRoomForNames(stations, places, zoom) : [];
+  return stations.map((station) => stationMarker(station, named.includes(station)));
 }

@@ -77,7 +77,8 @@ const NumberedLines = ({ cells }) =>
 
 /** Listings in columns, under photos that stay in view. Large text gets numbered lines instead. */
 export function ComparisonTable({ listings }) {
-  const rows = comparisonRows(listings, useNow(), useLastPlaces());
+  const places = useLastPlaces();
+  const rows = comparisonRows(listings, useNow(), places);
   const isTextLarge = useIsTextLarge();
   const Values = isTextLarge ? NumberedLines : Columns;
   return (
@@ -95,7 +96,9 @@ export function ComparisonTable({ listings }) {
             </View>
           ))}
           <Text variant="caption" color="muted">
-            Green marks the lowest costs, the largest area and the shortest way to your places.
+            {places.length > 0
+              ? 'Green marks the lowest costs, the largest area and the nearest to each place.'
+              : 'Green marks the lowest costs and the largest area.'}
           </Text>
         </View>
       </Body>

@@ -16,6 +16,7 @@ import { ReachMap } from '../../components/near/ReachMap';
 import { SearchInput } from '../../components/search-box/SearchInput';
 import { ShowResults } from '../../components/search-box/ShowResults';
 import { usePlaces } from '../../hooks/usePlaces';
+import { useStepBack } from '../../hooks/useStepBack';
 import { useUser } from '../../hooks/useUser';
 
 /** The usual distance follows the places as they change. Only one that the user chose is kept. */
@@ -53,9 +54,12 @@ function PlacesForm({ search, onDone }) {
     // A position can arrive after the last place has been chosen some other way.
     if (isFull) return;
     setPoints([...othersThan({ lat, lng }), { lat, lng }]);
+    // Someone who typed the first place can type the second with no tap between.
+    if (typed) box.current?.focus();
     stopChoosing();
   });
   const pin = useLatestCallback((around) => setPinAround(around ?? startingSpotOf(search)));
+  useStepBack(pinAround ? 1 : 0, stopChoosing);
 
   if (pinAround) {
     return <DropPin cityId={cityId} around={pinAround} onChoose={add} onCancel={stopChoosing} />;
@@ -73,7 +77,7 @@ function PlacesForm({ search, onDone }) {
         <View className="px-4 pb-1 pt-2">
           <SearchInput
             ref={box}
-            autoFocus={false}
+            autoFocus={places.length === 0}
             label="Place"
             accessibilityHint={undefined}
             placeholder={
