@@ -6,6 +6,9 @@ import { nearestStation } from '../places/landmarks.js';
 /** A card keeps quiet about a station that is further off, unless the search asked that far. */
 export const NEARBY_STATION_KM = 2;
 
+/** A listing's page and Compare have room for one that is an auto ride away. */
+export const FURTHEST_STATION_KM = 5;
+
 // An office in Pune says nothing of a shortlisted flat in Mumbai.
 const ANOTHER_CITY_KM = 80;
 

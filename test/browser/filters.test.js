@@ -66,6 +66,9 @@ test('folded filters open when one is set or wrong', async () => {
 
 test('an empty search leads on: by a small change, to a neighbour, or to the first post', async () => {
   const person = await searching('cityId=pune&locality=Baner&priceMax=24000');
+  await person.press('Show map');
+  await person.sees('No matches');
+  await person.press('Widen search');
   await person.sees('No properties match; widen budget or area');
   await person.sees('₹1,000 more: 2');
   await person.look('search-ways-out');

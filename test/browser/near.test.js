@@ -9,7 +9,7 @@ const { server, open } = await startBrowser();
 const MANYATA = findLandmark('bangalore', 'Manyata Tech Park');
 const STATION = findLandmark('bangalore', 'Indiranagar metro');
 const OFFICE = { lat: 12.971234, lng: 77.641234 };
-const BETWEEN = { locality: 'Kammanahalli', lat: 13.009, lng: 77.631, price: 30_000, floor: 2 };
+const BETWEEN = { locality: 'Kalyan Nagar', lat: 13.02, lng: 77.645, price: 30_000, floor: 2 };
 const BY_METRO = { locality: 'Indiranagar', lat: STATION.lat + 0.003, lng: STATION.lng };
 const [betweenId, byMetroId] = await server.addListings([
   { ...BETWEEN, title: 'Between the two', maintenance: 2000 },
@@ -53,14 +53,14 @@ test('two workplaces, a total budget and "not ground floor" take ten taps from H
 
   await person.sees('1 home for rent');
   await person.seesNo(/^Apply/);
-  await person.sees('4.4 km from Studio');
+  await person.sees('5.5 km from Studio');
   await person.sees('Distances are straight lines');
   assert.deepEqual(placesIn(person), [pointText(MANYATA), '12.971,77.641']);
   await person.look('near-cards');
 
-  await person.press(/4\.4 km from Studio/);
+  await person.press(/5\.5 km from Studio/);
   await person.sees('Getting around');
-  await person.sees('4.4 km');
+  await person.sees('5.5 km');
   await person.press('Back');
 
   await person.press('Show map');
@@ -70,10 +70,12 @@ test('two workplaces, a total budget and "not ground floor" take ten taps from H
   assert.equal(await overlays.locator('polygon').count(), 0, 'The sketch would cover the circles');
 
   await person.press('Shortlist');
-  await person.sees('4.4 km from Studio');
+  await person.sees('5.5 km from Studio');
   await person.press('Compare');
   await person.sees('Straight line to Studio');
   await person.sees(new RegExp(`m from ${STATION.name}`));
+  // Too far off for a card to mention.
+  await person.sees('2.4 km from Banaswadi Station');
   assert.doesNotMatch(server.logLines.join(''), /12\.971|77\.641/);
 });
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { capitalise } from '#domain/basics/words.js';
-import { distanceText, distancesFrom } from '#domain/search/distances.js';
+import { FURTHEST_STATION_KM, distanceText, distancesFrom } from '#domain/search/distances.js';
 import { useLastPlaces } from '../../hooks/usePlaces';
 import { useNearbyQuery } from '../../redux/api/searchApi';
 import { showDirections } from '../../services/otherApps';
@@ -11,15 +11,12 @@ import { Button, Fact, Section, Text } from '../kit';
 
 const SHOWN = { localities: 4, listings: 3 };
 
-// A page has room for a station that is an auto ride away.
-const STATION_KM = 5;
-
 const Subheading = (props) => (
   <Text variant="heading" role="heading" aria-level={3} className="mt-2" {...props} />
 );
 
 function GettingAround({ listing }) {
-  const { places, station } = distancesFrom(listing, useLastPlaces(), STATION_KM);
+  const { places, station } = distancesFrom(listing, useLastPlaces(), FURTHEST_STATION_KM);
   const destinations = station ? [...places, station] : places;
   if (destinations.length === 0) return null;
   return (

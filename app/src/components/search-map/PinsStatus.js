@@ -1,13 +1,14 @@
 import { ActivityIndicator, View } from 'react-native';
 import { valuesOf } from '#domain/search/comma-lists.js';
 import { colors, shadows } from '../../constants/theme';
-import { RetryButton, Text } from '../kit';
+import { Button, RetryButton, Text } from '../kit';
 
-function describe({ error, currentData, data }, { isEmpty, isClosest, filters }) {
+function describe({ error, currentData, data }, { findsNothing, isEmpty, isClosest, filters }) {
   const { locality, society, near, bbox } = filters;
   const named = [society, ...valuesOf(locality)].filter(Boolean);
   if (error) return error.code === 'offline' ? 'The map needs a connection' : 'Pins did not load';
   if (!currentData) return 'Searching this area';
+  if (findsNothing) return 'No matches';
   if (isEmpty && near) return 'Nothing here. The search keeps near your places.';
   if (isEmpty && named.length > 0)
     return `Nothing here. The search is limited to ${named.join(', ')}.`;
@@ -20,7 +21,7 @@ function describe({ error, currentData, data }, { isEmpty, isClosest, filters })
 }
 
 /** Floats over the map while its pins are not the whole story. */
-export function PinsStatus({ query, ...map }) {
+export function PinsStatus({ query, onWiden, ...map }) {
   const message = describe(query, map);
   if (!message) return null;
   const canRetry = query.isError && query.error.code !== 'offline';
@@ -35,6 +36,9 @@ export function PinsStatus({ query, ...map }) {
         {message}
       </Text>
       {canRetry && <RetryButton query={query} className="-mr-4" />}
+      {map.findsNothing && !query.isError && (
+        <Button kind="quiet" isSmall title="Widen search" className="-mr-4" onPress={onWiden} />
+      )}
     </View>
   );
 }

@@ -21,7 +21,7 @@ import { usePinGroups } from './usePinGroups';
 import { useResultsView } from './useResultsView';
 import { useStationMarkers } from './useStationMarkers';
 
-function PinnedResults({ filters, onPickLocality }) {
+function PinnedResults({ filters, onPickLocality, onShowList }) {
   const [size, onLayout] = useSize();
   const whole = usePinsQuery({ ...filters, bbox: searchedBox(filters).join() });
   const places = usePlaces(filters);
@@ -80,9 +80,11 @@ function PinnedResults({ filters, onPickLocality }) {
       />
       <PinsStatus
         query={query}
+        findsNothing={whole.currentData?.items.length === 0}
         isEmpty={groups.length === 0}
         isClosest={Math.round(view.zoom) >= ZOOM.closest}
         filters={filters}
+        onWiden={onShowList}
       />
       <ZoomButtons zoom={view.zoom} onChange={(zoom) => setView({ ...view, zoom })} />
       {spot ? (
@@ -96,7 +98,7 @@ function PinnedResults({ filters, onPickLocality }) {
 
 /**
  * A search's results as price pins, refreshed as the map moves.
- * @param {{ filters: Record<string, string>, onPickLocality: () => void }} props
+ * @param {{ filters: Record<string, string>, onPickLocality: () => void, onShowList: () => void }} props
  */
 export function ResultsMap(props) {
   const { cityId, locality, society, bbox, near, withinKm } = props.filters;

@@ -47,7 +47,7 @@ function Value({ text, isBest }) {
 const Columns = ({ cells }) => (
   <View className="flex-row gap-2">
     {cells.map((cell, index) => (
-      <View key={index} className="flex-1 items-start">
+      <View key={index} className="flex-1 items-start pr-1">
         <Value {...cell} />
       </View>
     ))}

@@ -10,7 +10,7 @@ import {
   suitedValue,
 } from '#domain/listings/facts.js';
 import { isLetPerPerson } from '#domain/listings/kinds.js';
-import { distanceText, distancesFrom } from '#domain/search/distances.js';
+import { FURTHEST_STATION_KM, distanceText, distancesFrom } from '#domain/search/distances.js';
 import { statedText, totalText } from '../common/listings/wording';
 
 const isRental = ({ purpose }) => purpose === 'rent';
@@ -89,7 +89,7 @@ function distanceFrom(place) {
 const NEAREST_STATION = {
   label: 'Straight line to a station',
   text(listing) {
-    const { station } = distancesFrom(listing, []);
+    const { station } = distancesFrom(listing, [], FURTHEST_STATION_KM);
     return station && `${distanceText(station.distanceKm)} from ${station.name}`;
   },
 };

@@ -25,7 +25,11 @@ export function SearchScreen({ route, navigation }) {
     <Screen header={header}>
       <DistancesFor search={search}>
         {isMap ? (
-          <ResultsMap filters={search} onPickLocality={onPickLocality} />
+          <ResultsMap
+            filters={search}
+            onPickLocality={onPickLocality}
+            onShowList={() => setIsMap(false)}
+          />
         ) : (
           <ResultsList {...{ search, query, onChange }} />
         )}
