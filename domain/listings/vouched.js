@@ -13,7 +13,7 @@ export function fieldsToReverify(listing, changes) {
   // A phone's offline copy may be older than this field.
   const vouched = listing.vouched ?? listing;
   const edited = withChanges(listing, changes);
-  return VOUCHED_FACTS.map(({ name }) => name).filter((name) =>
-    needsReverification(vouched, { [name]: edited[name] }),
-  );
+  return VOUCHED_FACTS.map(({ name }) => name)
+    .filter((name) => edited[name] !== vouched[name])
+    .filter((name) => needsReverification(vouched, { [name]: edited[name] }));
 }
