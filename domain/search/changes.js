@@ -52,6 +52,8 @@ export const withPurpose = (search, purpose) =>
 /** Spread over a search, it makes that one of the whole city. */
 export const ANYWHERE = { locality: null, society: null, near: null, bbox: null };
 
+export const hasPlace = (search) => Object.keys(ANYWHERE).some((name) => search[name]);
+
 export const withLocalities = (search, locality) => queryOf({ ...search, bbox: null, locality });
 
 /**

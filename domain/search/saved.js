@@ -2,7 +2,7 @@
 import { societyKey } from '../listings/societies.js';
 import { placeText } from '../listings/wording.js';
 import { localityKey } from '../localities.js';
-import { ANYWHERE } from './changes.js';
+import { hasPlace } from './changes.js';
 import { valuesOf } from './comma-lists.js';
 import { queryOf } from './filters.js';
 import { reachOf } from './near.js';
@@ -31,6 +31,5 @@ export function findSaved(savedSearches, search) {
 /** "Baner, Pune", "Near Baner, Pune". It stays true after the user has moved or changed city. */
 export function savedPlaceText(search, placeNames) {
   const where = whereText(search, placeNames);
-  const hasPlace = Object.keys(ANYWHERE).some((name) => search[name]);
-  return hasPlace ? placeText({ cityId: search.cityId, locality: where }) : where;
+  return hasPlace(search) ? placeText({ cityId: search.cityId, locality: where }) : where;
 }

@@ -8,7 +8,7 @@ import {
   nearestLocalities,
   suggestLocalities,
 } from '../localities.js';
-import { ANYWHERE, CATEGORIES, withoutFilters } from './changes.js';
+import { ANYWHERE, CATEGORIES, hasPlace, withoutFilters } from './changes.js';
 import { choicesIn, valuesOf } from './comma-lists.js';
 import { filterOn } from './fact-filters.js';
 import { MAX_LOCALITIES, queryOf, searchSchema } from './filters.js';
@@ -220,10 +220,9 @@ export function lastResorts(search) {
   const extras = filters.filter(({ names }) => !(names[0] in ESSENTIALS));
   const fewerFilters = { text: 'Only type, rooms and budget', change: clearing(search, extras) };
   const noFilters = { text: 'The same place, with no filters', change: clearing(search, filters) };
-  const hasPlace = Object.keys(ANYWHERE).some((name) => search[name]);
   return applied(search, [
     ...(extras.length < filters.length ? [fewerFilters] : []),
-    ...(hasPlace ? [noFilters] : []),
+    ...(hasPlace(search) ? [noFilters] : []),
     ...markets(search),
   ]);
 }

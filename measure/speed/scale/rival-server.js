@@ -3,12 +3,12 @@
 import { listen } from '../../../server/commands/listen.js';
 import { resultsQuery } from '../../../server/features/search/routes.js';
 import { connectTo } from './load.js';
-import { PLAIN_ANSWERS } from './plain-sql.js';
 import {
   meilisearchQuery,
   meilisearchRequest,
   readMeilisearchAnswer,
 } from './meilisearch-queries.js';
+import { PLAIN_ANSWERS } from './plain-sql.js';
 import { assembleServer } from './servers.js';
 
 const app = await assembleServer(process.env);
