@@ -33,7 +33,7 @@ const { server, routes } = await startServerWithRoutes({
   settings: { LOG_LEVEL: 'error' },
 }).finally(() => after(postgres.remove));
 
-// One request at a time and no timed work, so that each write has one possible cause.
+// Requests go one at a time and no timers run, so that each write has one possible cause.
 const newWrites = await watchWrites(server.services);
 const rows = await loadPermissionRows();
 const { clock } = server.services;
@@ -44,9 +44,11 @@ const tally = { sent: 0, refused: 0 };
 const allowedRole = ({ expect }) =>
   ['owner', 'staff', 'stranger'].find((role) => expect[role] < 400) ?? 'owner';
 
+/** Or the rate limits would keep valid calls from their routes. */
+const startNewMinute = () => clock.moveTo(later(clock.now(), MINUTE));
+
 async function validCall(row) {
-  // Each starts in a new minute, or the rate limits would keep calls from their routes.
-  clock.moveTo(later(clock.now(), MINUTE));
+  startNewMinute();
   const owner = await server.signIn();
   const callers = { owner: () => owner, staff: () => staff, stranger: server.signIn };
   const caller = await callers[allowedRole(row)]();
@@ -114,6 +116,7 @@ for (const { row, mutations } of targets) {
       }
     }
     assert.ok(faults.size === 0, [...faults.values()].join('\n'));
+    startNewMinute();
     const { status, text } = await send(server.url, valid);
     assert.equal(status, row.expect[allowedRole(row)], text);
   });
