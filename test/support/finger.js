@@ -13,7 +13,9 @@ export function newFinger() {
         Math.max(SECOND_TAP.timeToNotice, lastTap.at + SECOND_TAP.within - Date.now()),
       );
     }
+    // The app remembers only taps on its controls, so one in a text field hides no earlier tap.
+    const isField = await locator.evaluate((element) => element.matches('input, textarea'));
     await locator.click();
-    lastTap = { ...spot, at: Date.now() };
+    if (!isField) lastTap = { ...spot, at: Date.now() };
   };
 }
