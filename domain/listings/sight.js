@@ -7,6 +7,7 @@ import { isHiddenByStaff } from './lifecycle.js';
  * How someone stands to a listing.
  * @typedef {object} Viewer
  * @property {string} [id]
+ * @property {boolean} [isGuest] They have not signed in.
  * @property {boolean} [isStaff]
  * @property {boolean} [isFollowing] They have shortlisted it or asked about it.
  * @property {boolean} [knowsOwner] They have been given its owner's number.
@@ -14,6 +15,9 @@ import { isHiddenByStaff } from './lifecycle.js';
 
 /** @type {Viewer} */
 export const ANYONE = {};
+
+/** @type {Viewer} */
+export const GUEST = { isGuest: true };
 
 export const isUnderReview = ({ status }) => ['pending_verification', 'rejected'].includes(status);
 
@@ -40,6 +44,16 @@ function publicStateOf({ status, closedReason, withheldAs }) {
     : { status, closedReason };
 }
 
+/** A society and a floor together all but name the door. */
+const forOpenWeb = (seen) => ({
+  ...seen,
+  ownerId: null,
+  ownerName: null,
+  lat: null,
+  lng: null,
+  floor: seen.society ? null : seen.floor,
+});
+
 /**
  * The listing as it stands, for its owner and for staff who review it. Everyone else gets only what
  * was approved, and nothing if it never was.
@@ -49,7 +63,7 @@ export function listingSeenBy(viewer, listing) {
   if (viewer.id && seesEdits(viewer, listing)) return listing;
   const { approved, status, typedText } = listing;
   if (!approved) return undefined;
-  return {
+  const seen = {
     ...listing,
     ...ownFieldsOf(approved),
     ...placeSeenBy(viewer, approved),
@@ -59,6 +73,7 @@ export function listingSeenBy(viewer, listing) {
     rejectReason: null,
     askedAt: null,
   };
+  return viewer.isGuest ? forOpenWeb(seen) : seen;
 }
 
 /**
@@ -66,6 +81,7 @@ export function listingSeenBy(viewer, listing) {
  * @param {Viewer} viewer
  */
 export function mayOpenPage(viewer, listing) {
+  if (viewer.isGuest && !listing.isPublic) return false;
   if (seesEdits(viewer, listing)) return true;
   if (!listing.approved || (isHiddenByStaff(listing) && !viewer.isStaff)) return false;
   return !isUnderReview(listing) || Boolean(viewer.isFollowing);

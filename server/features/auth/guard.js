@@ -28,8 +28,9 @@ export function claimsOf(app, token) {
 }
 
 /**
- * Closes every route whose `config.access` is not `public`, and keeps /staff/ for staff. The role
- * is read from the database, not the token, so that a change acts at once.
+ * Closes every route unless its `config.access` says otherwise. A `public` route never asks who calls.
+ * One for `guests` takes a caller without a token, who has no `request.user`. /staff/ is for staff,
+ * and the role is read from the database, not the token, so that a change acts at once.
  */
 export async function requireSignIn(app, services) {
   await app.register(jwt, {
@@ -53,6 +54,7 @@ export async function requireSignIn(app, services) {
   app.addHook('onRequest', async (request) => {
     const { url, config } = request.routeOptions;
     if (request.is404 || config.access === 'public') return;
+    if (config.access === 'guests' && !request.headers.authorization) return;
     request.user = await app.userOfToken(tokenOf(request));
     if (url.startsWith('/staff/') && !request.user.isStaff) throw notAllowed();
   });

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { isUnderReview, listingSeenBy, mayOpenPage } from '#domain/listings/sight.js';
+import { GUEST, isUnderReview, listingSeenBy, mayOpenPage } from '#domain/listings/sight.js';
 import { notFound } from '../../plumbing/errors.js';
 import { hasRevealed } from '../enquiries/reveals.js';
 import { enquiries } from '../enquiries/tables.js';
@@ -14,13 +14,16 @@ async function isFollowing({ db }, viewer, { id }) {
   );
 }
 
+const asViewer = async (services, user, listing) => ({
+  ...user,
+  isFollowing: isUnderReview(listing) && (await isFollowing(services, user, listing)),
+  knowsOwner: await hasRevealed(services, { seekerId: user.id, ownerId: listing.ownerId }),
+});
+
+/** @param {object} [user] None for a guest. */
 export async function viewListing(services, user, id) {
   const listing = await findNamedListing(services, id);
-  const viewer = {
-    ...user,
-    isFollowing: isUnderReview(listing) && (await isFollowing(services, user, listing)),
-    knowsOwner: await hasRevealed(services, { seekerId: user.id, ownerId: listing.ownerId }),
-  };
+  const viewer = user ? await asViewer(services, user, listing) : GUEST;
   if (!mayOpenPage(viewer, listing)) throw notFound('listing');
   return listingSeenBy(viewer, listing);
 }

@@ -50,6 +50,8 @@ export const listings = pgTable(
     localityFamilyKey: text(),
     societyKey: text(),
     stationMetres: integer(),
+    /** Its owner lets guests and search engines see it. It acts at once, so no copy holds it. */
+    isPublic: boolean().notNull().default(false),
     rejectReason: text(),
     closedReason: text(),
     /** One of `WITHHOLDINGS`, until staff approve it again. */

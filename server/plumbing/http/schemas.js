@@ -6,6 +6,9 @@ import { problemsByField } from '#domain/input/fields.js';
 import { invalid, notFound } from '../errors.js';
 import { errorShape } from './shapes.js';
 
+const WITH_TOKEN = { token: [] };
+const SECURITY_OF_ACCESS = { public: [], guests: [{}, WITH_TOKEN], members: [WITH_TOKEN] };
+
 const { version } = createRequire(import.meta.url)('../../../package.json');
 
 const noFields = z.strictObject({});
@@ -67,7 +70,7 @@ export async function enforceSchemas(app) {
           ...document.schema,
           // An upload is streamed, so its route has no body schema for the description to show.
           ...(document.schema?.consumes && { body: z.object({ file: z.file() }) }),
-          security: document.route.config?.access === 'public' ? [] : [{ token: [] }],
+          security: SECURITY_OF_ACCESS[document.route.config?.access ?? 'members'],
           response: { ...document.schema?.response, default: errorShape },
         },
       }),

@@ -60,3 +60,4 @@ export { Touchable } from './Touchable';
 export { useIsTextLarge } from './useIsTextLarge';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useSheetForm } from './useSheetForm';
+export { useWidthClass } from './useWidthClass';
