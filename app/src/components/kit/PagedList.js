@@ -11,6 +11,7 @@ import { EmptyState } from './EmptyState';
 import { ListCell } from './ListCell';
 import { Pending, shownData } from './QueryView';
 import { StaleNote } from './StaleNote';
+import { useKeptPlace } from './useKeptPlace';
 
 const idOf = (item) => item.id;
 
@@ -30,13 +31,15 @@ const More = ({ query }) => (
  * `skeleton` bring their own side padding.
  * @param {object} props Also takes FlashList's.
  * @param {object} props.empty An EmptyState's props.
+ * @param {number} [props.columns] Makes it a grid, which keeps its place when this changes.
  */
-export function PagedList({ query, empty, skeleton, header, ...listProps }) {
+export function PagedList({ ref, query, empty, skeleton, header, columns = 1, ...listProps }) {
   const { bottom } = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const data = shownData(query);
   const items = useMemo(() => itemsOf(data), [data]);
   const retry = useRetry(query);
+  const keptPlace = useKeptPlace(columns, ref);
   useRefreshOnReturn(query);
 
   async function refresh() {
@@ -49,6 +52,8 @@ export function PagedList({ query, empty, skeleton, header, ...listProps }) {
     <View className="flex-1">
       {data && <StaleNote query={query} />}
       <FlashList
+        key={columns}
+        {...keptPlace}
         data={items}
         keyExtractor={idOf}
         CellRendererComponent={ListCell}

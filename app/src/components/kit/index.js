@@ -57,6 +57,7 @@ export { Tiles } from './Tiles';
 export { Timeline } from './Timeline';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { useCardColumns } from './useCardColumns';
 export { useIsTextLarge } from './useIsTextLarge';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useSheetForm } from './useSheetForm';

@@ -64,10 +64,16 @@ export const LargeCard = memo(function LargeCard({ listing, badge, drop }) {
   );
 });
 
-export function LargeCardsSkeleton() {
+export function LargeCardsSkeleton({ columns = 1 }) {
   return (
     <Skeleton>
-      <CardBones photoClassName={PHOTO} />
+      <View className="flex-row gap-8">
+        {Array.from({ length: columns }, (_, column) => (
+          <View key={column} className="flex-1 gap-5">
+            <CardBones photoClassName={PHOTO} />
+          </View>
+        ))}
+      </View>
     </Skeleton>
   );
 }
