@@ -1,19 +1,19 @@
-import { CityPickerScreen } from '../../screens/account/CityPickerScreen';
-import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen';
-import { DevicesScreen } from '../../screens/account/DevicesScreen';
-import { LegalScreen } from '../../screens/account/LegalScreen';
-import { ProfileScreen } from '../../screens/account/ProfileScreen';
-import { SettingsScreen } from '../../screens/account/SettingsScreen';
 import { SignInScreen } from '../../screens/account/SignInScreen';
+import { deferred } from '../deferred';
 
 export const accountRoutes = [
   { name: 'SignIn', component: SignInScreen, path: 'sign-in', audience: 'visitor' },
-  { name: 'Welcome', component: CityPickerScreen, path: 'welcome', audience: 'newcomer' },
-  { name: 'Profile', component: ProfileScreen, path: 'profile', tab: { icon: 'user' } },
-  { name: 'CityPicker', component: CityPickerScreen, path: 'city' },
-  { name: 'Settings', component: SettingsScreen, path: 'settings' },
-  { name: 'Devices', component: DevicesScreen, path: 'devices' },
-  { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'delete-account' },
-  { name: 'Terms', component: LegalScreen, path: 'terms', audience: 'anyone' },
-  { name: 'Privacy', component: LegalScreen, path: 'privacy', audience: 'anyone' },
+  {
+    name: 'Welcome',
+    component: deferred('CityPickerScreen'),
+    path: 'welcome',
+    audience: 'newcomer',
+  },
+  { name: 'Profile', component: deferred('ProfileScreen'), path: 'profile', tab: { icon: 'user' } },
+  { name: 'CityPicker', component: deferred('CityPickerScreen'), path: 'city' },
+  { name: 'Settings', component: deferred('SettingsScreen'), path: 'settings' },
+  { name: 'Devices', component: deferred('DevicesScreen'), path: 'devices' },
+  { name: 'DeleteAccount', component: deferred('DeleteAccountScreen'), path: 'delete-account' },
+  { name: 'Terms', component: deferred('LegalScreen'), path: 'terms', audience: 'anyone' },
+  { name: 'Privacy', component: deferred('LegalScreen'), path: 'privacy', audience: 'anyone' },
 ];

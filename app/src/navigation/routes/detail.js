@@ -1,5 +1,5 @@
-import { ListingDetailScreen } from '../../screens/detail/ListingDetailScreen';
+import { deferred } from '../deferred';
 
 export const detailRoutes = [
-  { name: 'ListingDetail', component: ListingDetailScreen, path: 'listings/:id' },
+  { name: 'ListingDetail', component: deferred('ListingDetailScreen'), path: 'listings/:id' },
 ];

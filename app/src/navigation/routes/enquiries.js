@@ -1,13 +1,11 @@
-import { EnquiriesBadge } from '../../components/enquiries/EnquiriesBadge';
-import { EnquiriesScreen } from '../../screens/enquiries/EnquiriesScreen';
-import { ThreadScreen } from '../../screens/enquiries/ThreadScreen';
+import { deferred } from '../deferred';
 
 export const enquiriesRoutes = [
   {
     name: 'Enquiries',
-    component: EnquiriesScreen,
+    component: deferred('EnquiriesScreen'),
     path: 'enquiries',
-    tab: { icon: 'message-circle', Badge: EnquiriesBadge },
+    tab: { icon: 'message-circle', Badge: deferred('EnquiriesBadge') },
   },
-  { name: 'Thread', component: ThreadScreen, path: 'enquiries/:id' },
+  { name: 'Thread', component: deferred('ThreadScreen'), path: 'enquiries/:id' },
 ];

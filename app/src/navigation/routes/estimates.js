@@ -1,5 +1,5 @@
-import { CalculatorScreen } from '../../screens/estimates/CalculatorScreen';
+import { deferred } from '../deferred';
 
 export const estimatesRoutes = [
-  { name: 'Calculator', component: CalculatorScreen, path: 'calculator' },
+  { name: 'Calculator', component: deferred('CalculatorScreen'), path: 'calculator' },
 ];

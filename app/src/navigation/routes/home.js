@@ -1,5 +1,5 @@
-import { HomeScreen } from '../../screens/home/HomeScreen';
+import { deferred } from '../deferred';
 
 export const homeRoutes = [
-  { name: 'Home', component: HomeScreen, path: '', tab: { icon: 'home' } },
+  { name: 'Home', component: deferred('HomeScreen'), path: '', tab: { icon: 'home' } },
 ];

@@ -1,9 +1,7 @@
-import { InboxScreen } from '../../screens/inbox/InboxScreen';
-import { LinkedNoticeScreen } from '../../screens/inbox/LinkedNoticeScreen';
-import { NoticeScreen } from '../../screens/inbox/NoticeScreen';
+import { deferred } from '../deferred';
 
 export const inboxRoutes = [
-  { name: 'Inbox', component: InboxScreen, path: 'inbox' },
-  { name: 'Notice', component: NoticeScreen, path: 'inbox/:id' },
-  { name: 'LinkedNotice', component: LinkedNoticeScreen, path: 'n' },
+  { name: 'Inbox', component: deferred('InboxScreen'), path: 'inbox' },
+  { name: 'Notice', component: deferred('NoticeScreen'), path: 'inbox/:id' },
+  { name: 'LinkedNotice', component: deferred('LinkedNoticeScreen'), path: 'n' },
 ];

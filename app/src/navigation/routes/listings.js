@@ -1,11 +1,10 @@
-import { MyListingsScreen } from '../../screens/listings/MyListingsScreen';
-import { ReviewListingScreen } from '../../screens/listings/ReviewListingScreen';
+import { deferred } from '../deferred';
 
 export const listingsRoutes = [
-  { name: 'MyListings', component: MyListingsScreen, path: 'my-listings' },
+  { name: 'MyListings', component: deferred('MyListingsScreen'), path: 'my-listings' },
   {
     name: 'ReviewListing',
-    component: ReviewListingScreen,
+    component: deferred('ReviewListingScreen'),
     path: 'staff/listings/:id',
     audience: 'staff',
   },

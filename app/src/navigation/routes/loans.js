@@ -1,3 +1,3 @@
-import { LoansScreen } from '../../screens/loans/LoansScreen';
+import { deferred } from '../deferred';
 
-export const loansRoutes = [{ name: 'Loans', component: LoansScreen, path: 'loans' }];
+export const loansRoutes = [{ name: 'Loans', component: deferred('LoansScreen'), path: 'loans' }];

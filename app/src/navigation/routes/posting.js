@@ -1,3 +1,5 @@
-import { PostListingScreen } from '../../screens/posting/PostListingScreen';
+import { deferred } from '../deferred';
 
-export const postingRoutes = [{ name: 'PostListing', component: PostListingScreen, path: 'post' }];
+export const postingRoutes = [
+  { name: 'PostListing', component: deferred('PostListingScreen'), path: 'post' },
+];

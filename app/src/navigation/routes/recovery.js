@@ -1,7 +1,16 @@
-import { NumberScreen } from '../../screens/recovery/NumberScreen';
-import { RecoveryScreen } from '../../screens/recovery/RecoveryScreen';
+import { deferred } from '../deferred';
 
 export const recoveryRoutes = [
-  { name: 'Recovery', component: RecoveryScreen, path: 'staff/recoveries/:id', audience: 'staff' },
-  { name: 'StaffNumber', component: NumberScreen, path: 'staff/numbers', audience: 'staff' },
+  {
+    name: 'Recovery',
+    component: deferred('RecoveryScreen'),
+    path: 'staff/recoveries/:id',
+    audience: 'staff',
+  },
+  {
+    name: 'StaffNumber',
+    component: deferred('NumberScreen'),
+    path: 'staff/numbers',
+    audience: 'staff',
+  },
 ];

@@ -1,5 +1,5 @@
-import { SavedSearchesScreen } from '../../screens/saved-searches/SavedSearchesScreen';
+import { deferred } from '../deferred';
 
 export const savedSearchesRoutes = [
-  { name: 'SavedSearches', component: SavedSearchesScreen, path: 'saved-searches' },
+  { name: 'SavedSearches', component: deferred('SavedSearchesScreen'), path: 'saved-searches' },
 ];

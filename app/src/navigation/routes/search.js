@@ -1,9 +1,7 @@
-import { ChoosePlacesScreen } from '../../screens/search/ChoosePlacesScreen';
-import { SearchBoxScreen } from '../../screens/search/SearchBoxScreen';
-import { SearchScreen } from '../../screens/search/SearchScreen';
+import { deferred } from '../deferred';
 
 export const searchRoutes = [
-  { name: 'Search', component: SearchScreen, path: 'search', tab: { icon: 'search' } },
-  { name: 'ChooseLocality', component: SearchBoxScreen, path: 'locality' },
-  { name: 'ChoosePlaces', component: ChoosePlacesScreen, path: 'near' },
+  { name: 'Search', component: deferred('SearchScreen'), path: 'search', tab: { icon: 'search' } },
+  { name: 'ChooseLocality', component: deferred('SearchBoxScreen'), path: 'locality' },
+  { name: 'ChoosePlaces', component: deferred('ChoosePlacesScreen'), path: 'near' },
 ];

@@ -1,7 +1,11 @@
-import { CompareScreen } from '../../screens/shortlist/CompareScreen';
-import { ShortlistScreen } from '../../screens/shortlist/ShortlistScreen';
+import { deferred } from '../deferred';
 
 export const shortlistRoutes = [
-  { name: 'Shortlist', component: ShortlistScreen, path: 'shortlist', tab: { icon: 'heart' } },
-  { name: 'Compare', component: CompareScreen, path: 'compare' },
+  {
+    name: 'Shortlist',
+    component: deferred('ShortlistScreen'),
+    path: 'shortlist',
+    tab: { icon: 'heart' },
+  },
+  { name: 'Compare', component: deferred('CompareScreen'), path: 'compare' },
 ];

@@ -1,7 +1,6 @@
-import { ChangeNumberScreen } from '../../screens/account/ChangeNumberScreen';
-import { StopChangeScreen } from '../../screens/account/StopChangeScreen';
+import { deferred } from '../deferred';
 
 export const waitingChangesRoutes = [
-  { name: 'ChangeNumber', component: ChangeNumberScreen, path: 'change-number' },
-  { name: 'StopChange', component: StopChangeScreen, path: 'stop', audience: 'anyone' },
+  { name: 'ChangeNumber', component: deferred('ChangeNumberScreen'), path: 'change-number' },
+  { name: 'StopChange', component: deferred('StopChangeScreen'), path: 'stop', audience: 'anyone' },
 ];
