@@ -1,19 +1,17 @@
 // Runs the test files in the given folders. With --postgres, they run on a PostgreSQL started here.
 // Node's runner is given file names, since its versions read folders and globs differently.
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
-import { availableParallelism, tmpdir } from 'node:os';
+import { readFileSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { startPostgres } from '../../dev/drivers/postgres.js';
-
-const MOST_SECOND_TRIES = 2;
+import { runWithSecondTry } from './second-try.js';
 
 const { values: flags, positionals: targets } = parseArgs({
   allowPositionals: true,
   options: {
     postgres: { type: 'boolean' },
-    'second-try': { type: 'boolean' },
     screenshots: { type: 'string', default: '' },
     concurrency: { type: 'string', default: String(availableParallelism()) },
   },
@@ -28,17 +26,17 @@ const files = targets.flatMap((target) => (target.endsWith('.js') ? target : tes
 const postgres = flags.postgres
   ? await startPostgres({ max_connections: 300, fsync: 'off' })
   : undefined;
-const scratch = mkdtempSync(path.join(tmpdir(), 'chaabi-runner-'));
-const failures = path.join(scratch, 'failures');
 
-const REPORTERS = [
-  ['spec', 'stdout'],
-  [new URL('failed-files.js', import.meta.url), failures],
-].flatMap(([name, to]) => [`--test-reporter=${name}`, `--test-reporter-destination=${to}`]);
+const reportingTo = (report) =>
+  [
+    ['spec', 'stdout'],
+    [new URL('failed-files.js', import.meta.url), report],
+  ].flatMap(([name, to]) => [`--test-reporter=${name}`, `--test-reporter-destination=${to}`]);
 
-function run(testFiles, concurrency) {
-  const options = ['--test', ...REPORTERS, `--test-concurrency=${concurrency}`];
-  const { status } = spawnSync(process.execPath, [...options, ...testFiles], {
+async function run(report, failed) {
+  const concurrency = failed ? 1 : flags.concurrency;
+  const options = ['--test', ...reportingTo(report), `--test-concurrency=${concurrency}`];
+  const { status } = spawnSync(process.execPath, [...options, ...(failed ?? files)], {
     stdio: 'inherit',
     env: {
       ...process.env,
@@ -51,17 +49,10 @@ function run(testFiles, concurrency) {
   return status ?? 1;
 }
 
-/** On a crowded machine a browser can miss a test's deadline. More than a few failures are not that. */
-function tryFailuresAlone() {
-  const failed = [...new Set(readFileSync(failures, 'utf8').split('\n').filter(Boolean))];
-  const areKnown = failed.every((file) => files.some((one) => path.resolve(one) === file));
-  if (!areKnown || failed.length === 0 || failed.length > MOST_SECOND_TRIES) return 1;
-  const status = run(failed, 1);
-  if (status === 0) console.warn(`\nThese passed only at a second try:\n${failed.join('\n')}`);
-  return status;
+/** None if a failure is in a shared file, which does not tell which test file ran it. */
+function failedIn(report) {
+  const failed = [...new Set(readFileSync(report, 'utf8').split('\n').filter(Boolean))];
+  return failed.every((file) => files.some((one) => path.resolve(one) === file)) ? failed : [];
 }
 
-const status = run(files, flags.concurrency);
-process.exitCode = status !== 0 && flags['second-try'] ? tryFailuresAlone() : status;
-postgres?.remove();
-rmSync(scratch, { recursive: true });
+process.exitCode = await runWithSecondTry(run, failedIn).finally(() => postgres?.remove());

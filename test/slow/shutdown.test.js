@@ -73,13 +73,14 @@ describe('SIGTERM ends the server', { concurrency: true, timeout: 2 * MINUTE }, 
     const server = await serve();
     const blocker = new pg.Client(settings.DATABASE_URL);
     await blocker.connect();
-    await blocker.query('begin; lock table payments');
+    // A sweep reads this table every second. Without a gateway, most read theirs only at the start.
+    await blocker.query('begin; lock table notifications');
     await waitUntil(
       'a sweep waits',
       async () =>
         (
           await blocker.query(
-            `select from pg_locks where not granted and relation = 'payments'::regclass`,
+            `select from pg_locks where not granted and relation = 'notifications'::regclass`,
           )
         ).rowCount,
     );
