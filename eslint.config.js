@@ -24,7 +24,7 @@ const LAYERS = [
   importsOnly('.', 'domain', 'node_modules'),
   importsOnly('.', 'app', 'domain', 'node_modules'),
   importsOnly('.', 'server', 'domain', 'node_modules'),
-  importsOnly('.', 'scripts', 'app', 'server', 'node_modules'),
+  importsOnly('.', 'scripts', 'app', 'server', 'domain', 'node_modules'),
   importsOnly('.', 'dev', 'scripts', 'server', 'domain', 'node_modules'),
   importsOnly('server', 'plumbing'),
   importsOnly('app/src/components', 'kit'),

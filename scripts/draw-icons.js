@@ -1,7 +1,7 @@
 // Renders the app's icons from the key mark, so that they never drift from the logo on screen.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { KEY_MARK_PATH } from '../app/src/constants/keyMark.js';
+import { KEY_MARK_PATH } from '#domain/basics/key-mark.js';
 
 const BRAND_GRADIENT = `<linearGradient id="brand" x2="1" y2="1">
   <stop stop-color="#0A8763"/><stop offset="1" stop-color="#20604C"/>

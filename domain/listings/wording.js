@@ -21,6 +21,12 @@ export function periodText(listing) {
 export const priceText = (listing) =>
   listing.price ? formatRupeesShort(listing.price) + periodText(listing) : undefined;
 
+/** What stands beneath a price's bare figure. */
+export function priceCaption(listing) {
+  if (listing.purpose !== 'rent') return 'asking price';
+  return isLetPerPerson(listing) ? 'per person a month' : 'per month';
+}
+
 /** "1,200 sq ft". */
 export const areaText = (listing) => factText(FACTS.areaSqft, listing);
 

@@ -8,6 +8,14 @@ export const ABSENCES = {
   gone: { label: 'No longer available', tone: 'neutral', icon: 'slash' },
 };
 
+/** What such a listing's page says of it. */
+export const ABSENCE_NOTES = {
+  reverifying:
+    'The owner has made a change that we are checking. This is the last verified version.',
+  paused: 'It may return if its owner updates it. This is the last verified version.',
+  gone: 'This listing has been closed.',
+};
+
 /** @returns {keyof ABSENCES | null} */
 export function absenceOf({ status, closedReason }) {
   if (status === 'live') return null;

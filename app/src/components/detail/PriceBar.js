@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatRupeesShort } from '#domain/basics/rupees.js';
-import { isLetPerPerson } from '#domain/listings/kinds.js';
+import { priceCaption } from '#domain/listings/wording.js';
 import { selectEnquiryId } from '../../redux/api/enquiriesApi';
 import { ContactOwnerButton } from '../enquiries/ContactOwnerButton';
 import { BottomBar, Button, Text } from '../kit';
@@ -29,11 +29,6 @@ function MainAction({ listing, isOwn }) {
   );
 }
 
-function captionOf(listing) {
-  if (listing.purpose !== 'rent') return 'asking price';
-  return isLetPerPerson(listing) ? 'per person a month' : 'per month';
-}
-
 /** The price and the page's main action, pinned to its foot. A card, having no status, has to wait. */
 export function PriceBar({ listing, isOwn }) {
   return (
@@ -45,7 +40,7 @@ export function PriceBar({ listing, isOwn }) {
               {formatRupeesShort(listing.price)}
             </Text>
             <Text variant="caption" color="muted">
-              {captionOf(listing)}
+              {priceCaption(listing)}
             </Text>
           </View>
         )}

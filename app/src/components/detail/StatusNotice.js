@@ -1,6 +1,6 @@
 import { awaitsAnswer } from '#domain/listings/freshness.js';
 import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
-import { ABSENCES, absenceOf } from '#domain/shortlist/rules.js';
+import { ABSENCES, ABSENCE_NOTES, absenceOf } from '#domain/shortlist/rules.js';
 import { AvailabilityPrompt } from '../freshness/AvailabilityPrompt';
 import { Notice } from '../kit';
 
@@ -9,13 +9,6 @@ const FOR_OWNER = {
   pending_verification: 'It appears in search once our team has verified it.',
   live: 'Seekers can find it in search and contact you.',
   closed: 'It is out of search. You can relist it from My listings.',
-};
-
-const FOR_SEEKER = {
-  reverifying:
-    'The owner has made a change that we are checking. This is the last verified version.',
-  paused: 'It may return if its owner updates it. This is the last verified version.',
-  gone: 'This listing has been closed.',
 };
 
 export function StatusNotice({ listing, isOwn }) {
@@ -34,7 +27,7 @@ export function StatusNotice({ listing, isOwn }) {
   if (!absence) return null;
   return (
     <Notice tone={ABSENCES[absence].tone} title={ABSENCES[absence].label}>
-      {FOR_SEEKER[absence]}
+      {ABSENCE_NOTES[absence]}
     </Notice>
   );
 }

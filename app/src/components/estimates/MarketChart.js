@@ -1,23 +1,12 @@
 import { View } from 'react-native';
 import { formatRupeesShort } from '#domain/basics/rupees.js';
+import { BAND, BAND_FIGURES, positionOnBand } from '#domain/estimates/band.js';
 import { shadows } from '../../constants/theme';
 import { Text } from '../kit';
 
-const FIGURES = { low: 'Low', mid: 'Typical', high: 'High' };
-
-// The band's ends stand over the middles of the outer two of three equal columns.
-const BAND = { start: 100 / 6, width: 200 / 3 };
-const EDGE = 3;
-
-/** How far along the chart a price lies, in percent. The scale is logarithmic, as the band is. */
-function positionOf(price, { low, high }) {
-  const position = BAND.start + (BAND.width * Math.log(price / low)) / Math.log(high / low);
-  return Math.min(100 - EDGE, Math.max(EDGE, position));
-}
-
 /** The band that holds eight in ten asking prices, with a dot at `price` if there is one. */
 export function MarketChart({ market, price }) {
-  const position = price && positionOf(price, market);
+  const position = price && positionOnBand(price, market);
   return (
     <View className="gap-1.5">
       {Boolean(price) && (
@@ -47,7 +36,7 @@ export function MarketChart({ market, price }) {
         )}
       </View>
       <View className="flex-row">
-        {Object.entries(FIGURES).map(([key, title]) => (
+        {Object.entries(BAND_FIGURES).map(([key, title]) => (
           <View key={key} accessible className="flex-1 items-center">
             <Text variant="label" color={key === 'mid' ? 'forest' : 'label'}>
               {formatRupeesShort(market[key])}

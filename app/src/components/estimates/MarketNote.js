@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { comparisonText, similarOnes, standingOf } from '#domain/estimates/market.js';
+import { BAND_CAPTION, bandTitle } from '#domain/estimates/band.js';
+import { comparisonText } from '#domain/estimates/market.js';
 import { listingDraftSchema } from '#domain/listings/input.js';
 import { Card, Text } from '../kit';
 import { MarketChart } from './MarketChart';
@@ -11,12 +12,10 @@ export function MarketSummary({ view: { market, comparedBy = [] }, property, pri
     <View className="gap-3">
       <View className="gap-0.5">
         <Text variant="row" weight="semibold">
-          {price
-            ? `${standingOf(price, market)} ${similarOnes(type)}`
-            : `What ${similarOnes(type)} ask`}
+          {bandTitle({ type, price }, market)}
         </Text>
         <Text variant="caption" color="muted">
-          About 8 in 10 asking prices fall in the green band
+          {BAND_CAPTION}
         </Text>
       </View>
       <MarketChart market={market} price={price} />

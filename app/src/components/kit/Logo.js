@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { KEY_MARK_PATH } from '../../constants/keyMark';
+import { KEY_MARK_PATH } from '#domain/basics/key-mark.js';
 import { colors } from '../../constants/theme';
 import { Text } from './Text';
 

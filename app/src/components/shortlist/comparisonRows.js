@@ -1,4 +1,5 @@
 import { formatRupees, formatRupeesShort } from '#domain/basics/rupees.js';
+import { totalText } from '#domain/listings/cost-wording.js';
 import { pricePerSqft, rentingCosts } from '#domain/listings/costs.js';
 import {
   FACTS,
@@ -11,7 +12,7 @@ import {
 } from '#domain/listings/facts.js';
 import { isLetPerPerson } from '#domain/listings/kinds.js';
 import { FURTHEST_STATION_KM, distanceText, distancesFrom } from '#domain/search/distances.js';
-import { statedText, totalText } from '../common/listings/wording';
+import { statedText } from '../common/listings/wording';
 
 const isRental = ({ purpose }) => purpose === 'rent';
 

@@ -1,4 +1,3 @@
-import { formatRupees } from '#domain/basics/rupees.js';
 import { factLabel, factText } from '#domain/listings/facts.js';
 
 /** One of a listing's facts, as a Fact's props. */
@@ -9,7 +8,3 @@ export const factProps = (fact, listing) => ({
 
 /** For a fact whose absence is worth saying. */
 export const statedText = (fact, listing) => factText(fact, listing) ?? 'Not stated';
-
-/** One of `rentingCosts`' totals. */
-export const totalText = ({ amount, isExact }) =>
-  `${isExact ? '' : 'From '}${formatRupees(amount)}`;
