@@ -16,18 +16,16 @@ export default function App() {
   return (
     <Provider store={store}>
       <PersistGate persistor={persistor}>
-        <View className="flex-1 items-center bg-fill">
-          <View className="w-full max-w-[640px] flex-1 overflow-hidden bg-white">
-            <GestureHandlerRootView>
-              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <KeyboardProvider>
-                  <Navigation />
-                  <ToastHost />
-                  <StatusBar style="dark" />
-                </KeyboardProvider>
-              </SafeAreaProvider>
-            </GestureHandlerRootView>
-          </View>
+        <View className="flex-1 overflow-hidden bg-white">
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider>
+                <Navigation />
+                <ToastHost />
+                <StatusBar style="dark" />
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
         </View>
       </PersistGate>
     </Provider>

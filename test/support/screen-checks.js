@@ -4,7 +4,8 @@ import axe from 'axe-core';
 export const WINDOWS = {
   320: { width: 320, height: 640 },
   390: { width: 390, height: 844 },
-  desktop: { width: 1280, height: 800 },
+  820: { width: 820, height: 1180 },
+  1440: { width: 1440, height: 900 },
 };
 
 // Long enough for photos to fade in and lists to lay themselves out.
@@ -31,7 +32,7 @@ async function photograph(page, name, sizes) {
   await page.waitForTimeout(SETTLE_MS);
 }
 
-/** SCREENSHOTS lists the sizes to photograph, as in `320,390,desktop`. */
+/** SCREENSHOTS lists the sizes to photograph, as in `390,820,1440`. */
 export async function checkScreen(page, name) {
   if (process.env.SCREENSHOTS) await photograph(page, name, process.env.SCREENSHOTS.split(','));
   assert.deepEqual(await seriousAccessibilityFaults(page), []);

@@ -62,5 +62,8 @@ export const shadows = { card: shadow(0.08), floating: shadow(0.125), photo: sha
 
 export const GUTTER = 16;
 
+/** The most that content grows to: a short form or a sheet, reading, a grid of cards, and a map. */
+export const WIDTHS = { narrow: 520, column: 720, wide: 1200, full: Infinity };
+
 /** Text in a fixed bar grows only this far, as in the platforms' own bars. Content has no limit. */
 export const BAR_TEXT_SCALE = 1.3;

@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { isOnboarded, isStaff } from '#domain/accounts/accounts.js';
+import { framePages } from './Frame';
 import { guardScreen } from './guardScreen';
 import { MainTabs } from './MainTabs';
 import { PAGES } from './routes';
@@ -24,6 +25,7 @@ export function AccountStack({ user }) {
     );
   return (
     <Stack.Navigator
+      layout={framePages}
       screenLayout={guardScreen}
       screenOptions={{
         headerShown: false,

@@ -18,7 +18,8 @@ import { useLinks } from './useLinks';
 SplashScreen.preventAutoHideAsync();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
-const DOCUMENT_TITLE = { formatter: () => 'Chaabi' };
+// Each Screen names its own page.
+const DOCUMENT_TITLE = { enabled: false };
 
 export function Navigation() {
   const dispatch = useDispatch();

@@ -1,8 +1,11 @@
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../components/kit';
+import { Icon, Text, Touchable, useWidthClass } from '../components/kit';
 import { TABS } from './routes';
 
+/** A phone's tabs. A wider screen has the SideBar in their place. */
 export function TabBar({ state, navigation, insets }) {
+  if (useWidthClass() !== 'phone') return null;
+
   function open(route) {
     const press = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!press.defaultPrevented) navigation.navigate(route.name, route.params);

@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Frosted } from './Frosted';
+import { useBleed } from './room';
 
 // Room beneath the focused field for its error.
 const ERROR_ROOM = 56;
@@ -26,11 +27,12 @@ export function BottomBar({ children, onLayout }) {
 export function Body({ footer, children, ...scrollProps }) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const bleed = useBleed();
   return (
     <>
       <KeyboardAwareScrollView
-        style={{ flex: 1 }}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottom }}
+        style={{ flex: 1, ...bleed.outer }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottom, ...bleed.inner }}
         bottomOffset={footerHeight + ERROR_ROOM}
         keyboardShouldPersistTaps="handled"
         // A page with no controls must still scroll from a keyboard.

@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ListCell } from './ListCell';
 import { Pending, shownData } from './QueryView';
+import { useBleed } from './room';
 import { StaleNote } from './StaleNote';
 import { useKeptPlace } from './useKeptPlace';
 
@@ -40,6 +41,7 @@ export function PagedList({ ref, query, empty, skeleton, header, columns = 1, ..
   const items = useMemo(() => itemsOf(data), [data]);
   const retry = useRetry(query);
   const keptPlace = useKeptPlace(columns, ref);
+  const bleed = useBleed();
   useRefreshOnReturn(query);
 
   async function refresh() {
@@ -62,7 +64,8 @@ export function PagedList({ ref, query, empty, skeleton, header, columns = 1, ..
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         // Otherwise an item that arrives at the top lands out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: bottom + GUTTER }}
+        style={bleed.outer}
+        contentContainerStyle={{ paddingBottom: bottom + GUTTER, ...bleed.inner }}
         refreshing={isRefreshing}
         onRefresh={refresh}
         onEndReachedThreshold={1.5}

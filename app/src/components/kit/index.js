@@ -39,6 +39,7 @@ export { QrCode } from './QrCode';
 export { QueryView } from './QueryView';
 export { ReasonSheet } from './ReasonSheet';
 export { RetryButton } from './RetryButton';
+export { Room, useBleed, usePageMargin, useRoom } from './room';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { Section } from './Section';
