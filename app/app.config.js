@@ -7,6 +7,7 @@ const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
 // Phones verify links only over https. The server's side is server/plumbing/http/app-links.js.
 const publicUrl = process.env.PUBLIC_URL || process.env.EXPO_PUBLIC_API_URL;
 const linkHost = publicUrl?.startsWith('https://') ? new URL(publicUrl).hostname : undefined;
+const LINKED_PATHS = ['/app/', '/p/'];
 
 module.exports = {
   name: 'Chaabi',
@@ -28,7 +29,7 @@ module.exports = {
         action: 'VIEW',
         autoVerify: true,
         category: ['BROWSABLE', 'DEFAULT'],
-        data: [{ scheme: 'https', host: linkHost, pathPrefix: '/app/' }],
+        data: LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
       },
     ],
     blockedPermissions: [

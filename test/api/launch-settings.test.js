@@ -35,10 +35,12 @@ test('anyone can read who runs the service and hears complaints', async () => {
   });
 });
 
-test('iOS is told to open only the app’s own screens in the app', async () => {
+test('iOS is told to open only the app’s own screens and listings in the app', async () => {
   assert.deepEqual(await wellKnown('apple-app-site-association'), {
     applinks: {
-      details: [{ appIDs: ['ABCDE12345.com.chaabi.app'], components: [{ '/': '/app/*' }] }],
+      details: [
+        { appIDs: ['ABCDE12345.com.chaabi.app'], components: [{ '/': '/app/*' }, { '/': '/p/*' }] },
+      ],
     },
   });
 });

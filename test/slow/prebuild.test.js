@@ -59,12 +59,13 @@ test('both apps have the id that the server vouches for, and the app’s own sch
   assert.match(manifest, /<data android:scheme="chaabi"/);
 });
 
-test('links under PUBLIC_URL open the app, and on Android only those to its screens', () => {
+test('links under PUBLIC_URL open the app, and on Android only those to its screens and to listings', () => {
   const entitlements = written('ios/Chaabi/Chaabi.entitlements');
   assert.deepEqual(allIn(entitlements, /<string>(applinks:.+?)</g), ['applinks:chaabi.example']);
   const verified = allIn(manifest, /android:autoVerify="true"(.+?)<\/intent-filter>/g).join();
   assert.deepEqual(allIn(verified, /<data (.+?)\/>/g), [
     'android:scheme="https" android:host="chaabi.example" android:pathPrefix="/app/"',
+    'android:scheme="https" android:host="chaabi.example" android:pathPrefix="/p/"',
   ]);
   assert.match(verified, /category\.BROWSABLE/);
 });

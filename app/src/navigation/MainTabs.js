@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { OutboxSender } from '../components/enquiries/OutboxSender';
 import { ShortlistKeeper } from '../components/shortlist/ShortlistKeeper';
 import { useLiveEvents } from '../hooks/useLiveEvents';
+import { useSettingsQuery } from '../redux/api/accountApi';
 import { useContactedQuery } from '../redux/api/enquiriesApi';
 import { useSavedSearchesQuery } from '../redux/api/savedSearchesApi';
 import { guardScreen } from './guardScreen';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
   useLiveEvents();
+  useSettingsQuery(undefined, WITHOUT_REDRAWING);
   useSavedSearchesQuery(undefined, WITHOUT_REDRAWING);
   useContactedQuery(undefined, WITHOUT_REDRAWING);
   return (

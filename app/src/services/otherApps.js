@@ -14,9 +14,14 @@ const open = (url, failure) => Linking.openURL(url).catch(() => showNews(failure
 export const showDirections = ({ lat, lng }) =>
   open(DIRECTIONS_TO(`${lat},${lng}`), 'This device has no map app. Use the address instead.');
 
-/** Opens a chat with `text` typed, for the user to change or send. */
-export const chatOnWhatsApp = (phoneE164, text) =>
+const openWhatsApp = (digits, text) =>
   open(
-    `https://wa.me/${phoneE164.slice(1)}?text=${encodeURIComponent(text)}`,
+    `https://wa.me/${digits}?text=${encodeURIComponent(text)}`,
     'This device cannot open WhatsApp.',
   );
+
+/** Opens a chat with `text` typed, for the user to change or send. */
+export const chatOnWhatsApp = (phoneE164, text) => openWhatsApp(phoneE164.slice(1), text);
+
+/** The same, in whichever chats and groups the user then picks. */
+export const sendOnWhatsApp = (text) => openWhatsApp('', text);

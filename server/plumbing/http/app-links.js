@@ -1,8 +1,10 @@
 // A phone opens a link in the app only if the link's host vouches for that app in these files.
 import * as z from 'zod';
+import { listingPath } from '#domain/open-web/paths.js';
 
-// Only the app's own screens. A bank's page and the gateway's return address must stay in the browser.
-const SCREENS = '/app/*';
+// The app's own screens, and shared listings. A bank's page and the gateway's return address must
+// stay in the browser.
+const OPENED_IN_APP = ['/app/*', listingPath('*')].map((path) => ({ '/': path }));
 
 const texts = z.array(z.string());
 
@@ -38,7 +40,7 @@ export function appLinkRoutes(app, { config }) {
     openFile('The iOS app that may open our links', appleFile),
     (request, reply) => {
       if (!appleTeamId) return reply.callNotFound();
-      const detail = { appIDs: [`${appleTeamId}.${appId}`], components: [{ '/': SCREENS }] };
+      const detail = { appIDs: [`${appleTeamId}.${appId}`], components: OPENED_IN_APP };
       return { applinks: { details: [detail] } };
     },
   );

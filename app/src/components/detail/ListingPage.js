@@ -14,6 +14,7 @@ import { ReportListingRow } from '../common/reporting/ReportListingRow';
 import { MarketNote } from '../estimates/MarketNote';
 import { Avatar, Row, Screen, StaleNote } from '../kit';
 import { Pending } from '../kit/QueryView';
+import { ShareListingButton } from '../sharing/ShareListingButton';
 import { Costs } from './Costs';
 import { Description } from './Description';
 import { Features } from './Features';
@@ -85,10 +86,16 @@ export function ListingPage({ listing, query }) {
   const heart = (!isOwn || listing.status === 'live') && (
     <Heart listingId={listing.id} isAvailable={!isWhole || listing.status === 'live'} />
   );
+  const actions = (
+    <>
+      <ShareListingButton listing={listing} isOwn={isOwn} />
+      {heart}
+    </>
+  );
 
   return (
     <Screen
-      header={<FloatingHeader title={listing.title} isOverPhotos={isOverPhotos} action={heart} />}
+      header={<FloatingHeader title={listing.title} isOverPhotos={isOverPhotos} action={actions} />}
     >
       <ScrollView
         contentContainerClassName="pb-6"

@@ -4,6 +4,7 @@ import { canMove } from '#domain/basics/lifecycle.js';
 import { listingProblems } from '#domain/listings/input.js';
 import { LISTING_LIFECYCLE, closingMoveOf } from '#domain/listings/lifecycle.js';
 import { similarTo } from '#domain/listings/similar.js';
+import { isShareable } from '#domain/sharing/messages.js';
 import { useDeleteListingMutation, useSubmitListingMutation } from '../../redux/api/listingsApi';
 import { workForgotten } from '../../redux/slices/postingSlice';
 import { withToast } from '../../services/toasts';
@@ -21,7 +22,7 @@ const GIVING_UP_REOPENING = {
 };
 
 /** What an owner can do with a listing in its present status. Also takes Sheet's props. */
-export function OwnListingActions({ listing, ...sheetProps }) {
+export function OwnListingActions({ listing, onShare, ...sheetProps }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
@@ -56,6 +57,7 @@ export function OwnListingActions({ listing, ...sheetProps }) {
 
   const actions = [
     { icon: 'edit-2', title: 'Edit', onPress: openForm },
+    isShareable(listing) && { icon: 'share-2', title: 'Share or print a poster', onPress: onShare },
     can('submit') &&
       (isComplete || unsavedNote) && {
         icon: 'send',

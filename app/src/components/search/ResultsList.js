@@ -11,6 +11,7 @@ import { LargeCard, LargeCardsSkeleton } from '../common/listings/LargeCard';
 import { Chips, IconButton, Notice, PagedList, Text } from '../kit';
 import { SaveSearchButton } from '../saved-searches/SaveSearchButton';
 import { SaveSearchCard } from '../saved-searches/SaveSearchCard';
+import { ShareSearchButton } from '../sharing/ShareSearchButton';
 import { LeftOut } from './LeftOut';
 import { NextDoor } from './NextDoor';
 import { WaysOut } from './WaysOut';
@@ -53,7 +54,7 @@ function Summary({ search, query, onChange }) {
         </View>
         <SaveSearchButton search={search} />
       </View>
-      <View className="flex-row items-center gap-1 pr-4">
+      <View className="flex-row items-center gap-2 pr-4">
         <View className="flex-1">
           <Chips
             scrolls
@@ -63,6 +64,7 @@ function Summary({ search, query, onChange }) {
             onChange={(sort) => onChange({ ...search, sort })}
           />
         </View>
+        <ShareSearchButton search={search} />
         <ViewSwitch />
       </View>
       <LeftOut search={search} className="px-4" />

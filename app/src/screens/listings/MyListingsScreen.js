@@ -5,6 +5,8 @@ import { IconButton, PagedList, Screen, StatusTabs } from '../../components/kit'
 import { EMPTY_TABS } from '../../components/my-listings/emptyTabs';
 import { OwnListingActions } from '../../components/my-listings/OwnListingActions';
 import { OwnListingRow } from '../../components/my-listings/OwnListingRow';
+import { OwnerShareSheet } from '../../components/sharing/OwnerShareSheet';
+import { itemsOf } from '../../redux/api/api';
 import { useMyListingCountsQuery, useMyListingsInfiniteQuery } from '../../redux/api/listingsApi';
 
 const TABS = stateLabels(LISTING_LIFECYCLE);
@@ -15,6 +17,9 @@ export function MyListingsScreen({ navigation, route }) {
   const { data: counts, isLoading: isCounting } = useMyListingCountsQuery();
   const query = useMyListingsInfiniteQuery(status, { skip: !status });
   const [menu, setMenu] = useState(null);
+  const [sharing, setSharing] = useState(null);
+  // Not a copy, since the sheet can change the listing.
+  const shared = sharing && itemsOf(query.currentData).find(({ id }) => id === sharing.id);
   const post = () => navigation.navigate('PostListing');
 
   // With no tab asked for, open the first that has something in it.
@@ -46,7 +51,20 @@ export function MyListingsScreen({ navigation, route }) {
           <OwnListingRow listing={listing} onMenu={() => setMenu({ listing, isOpen: true })} />
         )}
       />
-      {menu && <OwnListingActions {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />}
+      {menu && (
+        <OwnListingActions
+          {...menu}
+          onShare={() => setSharing({ id: menu.listing.id, isOpen: true })}
+          onClose={() => setMenu({ ...menu, isOpen: false })}
+        />
+      )}
+      {shared && (
+        <OwnerShareSheet
+          listing={shared}
+          isOpen={sharing.isOpen}
+          onClose={() => setSharing({ ...sharing, isOpen: false })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,21 @@
+import { setStringAsync } from 'expo-clipboard';
+import { showSuccess } from './toasts';
+
+// The user closed the sheet, or it is still open from an earlier tap.
+const NO_FAILURE = ['AbortError', 'InvalidStateError'];
+
+/** expo-clipboard also copies over plain http, where a page has no `navigator.clipboard`. */
+async function copyLink(url) {
+  if (!(await setStringAsync(url))) throw new Error('The browser refused to copy');
+  showSuccess('Link copied');
+}
+
+/** Many desktop browsers have no share sheet, and none has one over plain http. */
+export async function shareLink({ title, text, url }) {
+  if (!navigator.share) return copyLink(url);
+  try {
+    await navigator.share({ title, text, url });
+  } catch (error) {
+    if (!NO_FAILURE.includes(error.name)) await copyLink(url);
+  }
+}
