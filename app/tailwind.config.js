@@ -4,5 +4,7 @@ module.exports = {
   content: ['./App.js', './src/**/*.js'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // A finger would leave whatever it last touched looking hovered.
+  future: { hoverOnlyWhenSupported: true },
   theme: { colors },
 };

@@ -27,6 +27,8 @@ export const SIDE_OF_BOX = { received: 'owner', sent: 'seeker' };
 
 export const sideOf = (enquiry, userId) => (enquiry.ownerId === userId ? 'owner' : 'seeker');
 
+export const boxOf = (enquiry, userId) => (enquiry.ownerId === userId ? 'received' : 'sent');
+
 export const otherPartyId = (enquiry, userId) =>
   enquiry.ownerId === userId ? enquiry.seekerId : enquiry.ownerId;
 

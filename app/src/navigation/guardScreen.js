@@ -12,7 +12,7 @@ class CrashGuard extends Component {
     const { navigation, children } = this.props;
     if (!this.state.hasCrashed) return children;
     return (
-      <Screen title="Chaabi" isRoot={!navigation.canGoBack()}>
+      <Screen title="Chaabi" pageTitle="Something went wrong" isRoot={!navigation.canGoBack()}>
         <EmptyState
           icon="alert-circle"
           title="This screen could not be shown"

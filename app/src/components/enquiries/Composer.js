@@ -2,8 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { messageSchema } from '#domain/enquiries/messages.js';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { draftChanged, messageQueued, selectDraft } from '../../redux/slices/outboxSlice';
 import { FieldError, Icon, Input, Touchable } from '../kit';
+import { onEnter } from './onEnter';
 
 // Phones grow a text box with its content by themselves; `fieldSizing` asks a browser to.
 const GROWING = { minHeight: 44, maxHeight: 132, fieldSizing: 'content' };
@@ -13,6 +15,7 @@ export function Composer({ enquiryId, onSent }) {
   const dispatch = useDispatch();
   const draft = useSelector((state) => selectDraft(state, enquiryId));
   const { data, error } = messageSchema.safeParse({ text: draft });
+  const canSend = useIsOnline() && Boolean(data);
   const setDraft = (text) => dispatch(draftChanged({ enquiryId, text }));
 
   function sendDraft() {
@@ -32,13 +35,13 @@ export function Composer({ enquiryId, onSent }) {
             multiline
             value={draft}
             onChangeText={setDraft}
+            onKeyPress={onEnter(() => canSend && sendDraft())}
             style={GROWING}
           />
         </View>
         <Touchable
           label="Send message"
-          writes
-          disabled={!data}
+          disabled={!canSend}
           onPress={sendDraft}
           className="h-[46px] w-[46px] items-center justify-center rounded-full bg-brand"
         >

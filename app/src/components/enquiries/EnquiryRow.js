@@ -20,12 +20,16 @@ function usePreview({ id, lastMessage, otherParty, ownerId, unreadCount }) {
   return { text: lastMessage.fromId === otherParty.id ? text : `You: ${text}`, color };
 }
 
-export function EnquiryRow({ enquiry, now, onPress }) {
+export function EnquiryRow({ enquiry, now, isOpen, onPress }) {
   const { otherParty, listing, activeAt, unreadCount } = enquiry;
   const preview = usePreview(enquiry);
   const isTextLarge = useIsTextLarge();
   return (
-    <Touchable onPress={onPress} className="flex-row items-center gap-3 px-4 py-3">
+    <Touchable
+      onPress={onPress}
+      aria-current={isOpen ? 'page' : undefined}
+      className={`flex-row items-center gap-3 px-4 py-3 ${isOpen ? 'bg-fill' : 'web:hover:bg-white'}`}
+    >
       <Avatar name={otherParty.name} size={55} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">

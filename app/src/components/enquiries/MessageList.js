@@ -1,9 +1,9 @@
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { istDate } from '#domain/basics/time.js';
-import { colors } from '../../constants/theme';
+import { GUTTER, colors } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { useLoadEarlierMessagesMutation } from '../../redux/api/enquiriesApi';
-import { Button, Notice, Pill } from '../kit';
+import { Button, Notice, Pill, usePageMargin } from '../kit';
 import { MessageItem } from './MessageItem';
 import { SafetyLine } from './SafetyLine';
 import { dayLabel, partyName } from './threadText';
@@ -23,6 +23,7 @@ function Beginning({ enquiry: { otherParty, ownerId } }) {
 export function MessageList({ ref, enquiry, onRevise }) {
   const { id, messages, status } = enquiry;
   const now = useNow();
+  const margin = usePageMargin();
   const unsent = useUnsentMessages(enquiry);
   const [loadEarlierMessages, earlier] = useLoadEarlierMessagesMutation();
   const newestFirst = [...messages].reverse();
@@ -56,7 +57,8 @@ export function MessageList({ ref, enquiry, onRevise }) {
       inverted
       tabIndex={0}
       className="flex-1 bg-wash"
-      contentContainerClassName="p-4"
+      style={{ marginHorizontal: -margin }}
+      contentContainerStyle={{ paddingVertical: GUTTER, paddingHorizontal: GUTTER + margin }}
       keyboardShouldPersistTaps="handled"
       data={newestFirst}
       renderItem={renderRow}

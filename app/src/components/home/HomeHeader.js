@@ -5,10 +5,20 @@ import { CITY_NAMES } from '#domain/basics/cities.js';
 import { BAR_TEXT_SCALE } from '../../constants/theme';
 import { useUser } from '../../hooks/useUser';
 import { InboxButton } from '../inbox/InboxButton';
-import { Icon, Logo, Text, TopBar, Touchable } from '../kit';
+import { Icon, Logo, Text, TopBar, Touchable, usePageMargin, useWidthClass } from '../kit';
 import { SearchPill } from '../search/SearchPill';
 
 const TITLE_HEIGHT = 52;
+
+/** A wide screen already has the logo at its side. */
+function Title() {
+  if (useWidthClass() === 'phone') return <Logo size={32} />;
+  return (
+    <Text role="heading" aria-level={1} variant="title" className="pl-1">
+      Find your place
+    </Text>
+  );
+}
 
 function CitySwitch({ city, onPress }) {
   return (
@@ -38,19 +48,21 @@ function CitySwitch({ city, onPress }) {
 export function HomeHeader({ scrollY, onFullHeight }) {
   const navigation = useNavigation();
   const city = CITY_NAMES[useUser().cityId];
+  const margin = usePageMargin();
   const folding = useAnimatedStyle(() => ({
     height: interpolate(scrollY.get(), [0, TITLE_HEIGHT], [TITLE_HEIGHT, 0], 'clamp'),
     opacity: interpolate(scrollY.get(), [0, TITLE_HEIGHT / 1.5], [1, 0], 'clamp'),
   }));
   return (
     <View
-      className="absolute inset-x-0 top-0 z-10"
+      className="absolute top-0 z-10"
+      style={{ left: margin, right: margin }}
       onLayout={({ nativeEvent }) => scrollY.get() <= 0 && onFullHeight(nativeEvent.layout.height)}
     >
       <TopBar>
         <Animated.View style={[{ overflow: 'hidden', justifyContent: 'flex-end' }, folding]}>
           <View className="flex-row items-center gap-0.5 pl-3 pr-2">
-            <Logo size={32} />
+            <Title />
             <View className="grow" />
             <CitySwitch city={city} onPress={() => navigation.navigate('CityPicker')} />
             <InboxButton />

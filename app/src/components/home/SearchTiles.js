@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { CATEGORIES } from '#domain/search/changes.js';
-import { Text, Touchable } from '../kit';
+import { Text, Touchable, useWidthClass } from '../kit';
 import { TileArt } from './TileArt';
 
 const TILES = [
@@ -35,12 +35,16 @@ const TILES = [
   },
 ];
 
+const ART_SCALES = { phone: 1, tablet: 1.25, laptop: 1.75 };
+
 export function SearchTiles() {
+  const widthClass = useWidthClass();
+  const width = widthClass === 'phone' ? 'min-w-[50%]' : 'min-w-[25%]';
   const navigation = useNavigation();
   return (
     <View role="group" aria-label="Find a property" className="-m-1.5 flex-row flex-wrap">
       {TILES.map(({ title, detail, scene, tint, search }) => (
-        <View key={title} className="min-w-[50%] grow p-1.5">
+        <View key={title} className={`${width} grow p-1.5`}>
           <Touchable
             onPress={() => navigation.navigate('Search', search)}
             className={`grow justify-between overflow-hidden rounded-[21px] ${tint}`}
@@ -52,7 +56,7 @@ export function SearchTiles() {
               </Text>
             </View>
             <View aria-hidden className="self-end">
-              <TileArt scene={scene} />
+              <TileArt scene={scene} scale={ART_SCALES[widthClass]} />
             </View>
           </Touchable>
         </View>

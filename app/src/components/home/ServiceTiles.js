@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../kit';
+import { Icon, Text, Touchable, useWidthClass } from '../kit';
 
 const TILES = [
   { title: 'Post Property', icon: 'home-plus-outline', screen: 'PostListing' },
@@ -18,6 +18,7 @@ const TILES = [
 
 export function ServiceTiles() {
   const navigation = useNavigation();
+  const width = useWidthClass() === 'phone' ? 'min-w-[33%]' : 'min-w-[16%]';
   return (
     <View
       role="group"
@@ -29,7 +30,7 @@ export function ServiceTiles() {
           key={title}
           label={title}
           onPress={() => navigation.navigate(screen, params)}
-          className="min-w-[33%] grow items-center gap-1 px-1 py-2.5"
+          className={`${width} grow items-center gap-1 rounded-2xl px-1 py-2.5 web:hover:bg-white`}
         >
           <Icon name={icon} size={26} color="forest" />
           <Text variant="caption" weight="semibold" color="label" className="text-center">

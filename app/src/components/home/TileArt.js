@@ -90,9 +90,9 @@ const SCENES = {
   ),
 };
 
-/** @param {{ scene: keyof SCENES }} props */
-export const TileArt = ({ scene }) => (
-  <Svg width={88} height={64} viewBox="0 0 88 64">
+/** @param {{ scene: keyof SCENES, scale?: number }} props */
+export const TileArt = ({ scene, scale = 1 }) => (
+  <Svg width={88 * scale} height={64 * scale} viewBox="0 0 88 64">
     {SCENES[scene]}
   </Svg>
 );

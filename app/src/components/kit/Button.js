@@ -7,10 +7,10 @@ import { Touchable } from './Touchable';
 
 const KINDS = {
   primary: { shape: 'rounded-xl bg-forest', color: 'white' },
-  secondary: { shape: 'rounded-full border border-forest', color: 'forest' },
+  secondary: { shape: 'rounded-full border border-forest web:hover:bg-mint', color: 'forest' },
   danger: { shape: 'rounded-xl bg-bad', color: 'white' },
-  quiet: { shape: '', color: 'forest' },
-  quietDanger: { shape: '', color: 'bad' },
+  quiet: { shape: 'rounded-xl web:hover:bg-ink/5', color: 'forest' },
+  quietDanger: { shape: 'rounded-xl web:hover:bg-ink/5', color: 'bad' },
 };
 
 /**

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 export function IconButton({ icon, color = 'ink', isRaised, count, className = '', ...props }) {
   return (
     <Touchable
-      className={`h-11 w-11 items-center justify-center rounded-full ${isRaised ? 'bg-white' : ''} ${className}`}
+      className={`h-11 w-11 items-center justify-center rounded-full ${isRaised ? 'bg-white' : 'web:hover:bg-ink/5'} ${className}`}
       style={isRaised ? shadows.floating : undefined}
       {...props}
     >

@@ -1,7 +1,8 @@
 // On a phone `aria-modal` does nothing, so whatever lies beneath a sheet must hide itself from
 // VoiceOver and TalkBack. A browser ignores these props, and goes by `aria-modal`.
-import { createContext, use, useEffect, useId, useState } from 'react';
+import { createContext, use, useEffect, useId, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useSheetKeys } from './useSheetKeys';
 
 const OpenSheets = createContext([]);
 const SetOpenSheets = createContext(null);
@@ -35,14 +36,25 @@ export function PageLayer({ children }) {
 }
 
 /** A sheet's content, which only a later sheet covers. Takes View's props. */
-export function SheetLayer({ isOpen, ...props }) {
+export function SheetLayer({ isOpen, onEscape, ...props }) {
   const id = useId();
   const setOpenSheets = use(SetOpenSheets);
   const isCovered = use(OpenSheets).slice(0, -1).includes(id);
+  const dialog = useRef(null);
+  useSheetKeys(dialog, isOpen && !isCovered, onEscape);
   useEffect(() => {
     if (!isOpen) return undefined;
     setOpenSheets((sheets) => [...sheets, id]);
     return () => setOpenSheets((sheets) => sheets.filter((other) => other !== id));
   }, [id, isOpen, setOpenSheets]);
-  return <View role="dialog" aria-modal {...outOfReach(isCovered)} {...props} />;
+  return (
+    <View
+      ref={dialog}
+      role="dialog"
+      aria-modal
+      onAccessibilityEscape={onEscape}
+      {...outOfReach(isCovered)}
+      {...props}
+    />
+  );
 }

@@ -5,11 +5,13 @@ import {
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WIDTHS } from '../../constants/theme';
 import { DISCARD_QUESTION, useConfirm } from './confirm';
 import { IconButton } from './IconButton';
 import { SheetLayer, outOfReach } from './Layers';
+import { marginAround } from './room';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -114,6 +116,7 @@ export function SheetBody({ footer, children }) {
  */
 export function Sheet({ isOpen, onClose, title, isTall, children }) {
   const { top, bottom } = useSafeAreaInsets();
+  const margin = marginAround(WIDTHS.narrow, useWindowDimensions().width);
   const confirm = useConfirm();
   const [hasTyping, setHasTyping] = useState(false);
   async function askToClose() {
@@ -125,7 +128,7 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
       isOpen={isOpen}
       aria-label={title}
       className={isTall ? 'flex-1' : ''}
-      onAccessibilityEscape={askToClose}
+      onEscape={askToClose}
     >
       <View className="flex-row items-center gap-2 pl-4 pr-2">
         <Text variant="section" role="heading" aria-level={2} className="flex-1">
@@ -154,6 +157,7 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      style={{ marginHorizontal: margin }}
       topInset={top}
       snapPoints={isTall ? TALL : undefined}
       enableDynamicSizing={!isTall}

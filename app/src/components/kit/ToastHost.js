@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { shadows } from '../../constants/theme';
+import { WIDTHS, shadows } from '../../constants/theme';
 import { Button } from './Button';
 import { Frosted } from './Frosted';
 import { Icon } from './Icon';
@@ -16,27 +16,29 @@ const hidingFirst = (action) => () => {
 function Capsule({ icon, color, text1, isVisible, props: { onPress, onUndo, footnote } }) {
   if (!isVisible) return null;
   return (
-    <View className="mx-2 self-stretch rounded-[32px] bg-white/80" style={shadows.photo}>
-      <Frosted role="status" className="flex-row items-center overflow-hidden rounded-[32px]">
-        <Touchable
-          label={footnote ? `${text1} ${footnote}` : text1}
-          className="min-h-16 flex-1 flex-row items-center gap-3 px-5 py-3"
-          onPress={hidingFirst(onPress)}
-        >
-          <Icon name={icon} size={22} color={color} />
-          <View className="flex-1">
-            <Text variant="label">{text1}</Text>
-            {footnote && (
-              <Text variant="caption" color="muted">
-                {footnote}
-              </Text>
-            )}
-          </View>
-        </Touchable>
-        {onUndo && (
-          <Button kind="quiet" title="Undo" className="-ml-5" onPress={hidingFirst(onUndo)} />
-        )}
-      </Frosted>
+    <View className="w-full px-2" style={{ maxWidth: WIDTHS.narrow }}>
+      <View className="rounded-[32px] bg-white/80" style={shadows.photo}>
+        <Frosted role="status" className="flex-row items-center overflow-hidden rounded-[32px]">
+          <Touchable
+            label={footnote ? `${text1} ${footnote}` : text1}
+            className="min-h-16 flex-1 flex-row items-center gap-3 px-5 py-3"
+            onPress={hidingFirst(onPress)}
+          >
+            <Icon name={icon} size={22} color={color} />
+            <View className="flex-1">
+              <Text variant="label">{text1}</Text>
+              {footnote && (
+                <Text variant="caption" color="muted">
+                  {footnote}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+          {onUndo && (
+            <Button kind="quiet" title="Undo" className="-ml-5" onPress={hidingFirst(onUndo)} />
+          )}
+        </Frosted>
+      </View>
     </View>
   );
 }

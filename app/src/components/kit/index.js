@@ -31,6 +31,7 @@ export { Notice } from './Notice';
 export { OfflineBanner } from './OfflineBanner';
 export { PagedList } from './PagedList';
 export { PagedSection } from './PagedSection';
+export { Panes } from './Panes';
 export { PendingPart } from './PendingPart';
 export { Photo } from './Photo';
 export { Pill } from './Pill';

@@ -10,6 +10,9 @@ export function useRoom() {
   return use(Room) ?? width;
 }
 
+/** True beside a main pane, which then names the page and says when it is offline. */
+export const InSidePane = createContext(false);
+
 /** The points on each side of something centred in `room`, and at most `most` wide. */
 export const marginAround = (most, room) => Math.max(0, Math.floor((room - most) / 2));
 

@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import { CodeStep } from '../../components/account/CodeStep';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { PhoneForm } from '../../components/account/PhoneForm';
-import { Body, Button, Logo, Screen, StepContent, Text, TopBar } from '../../components/kit';
+import { SignInFrame } from '../../components/account/SignInFrame';
+import { Body, Button, Logo, StepContent, Text, TopBar } from '../../components/kit';
 
 export function SignInScreen() {
   const [{ typed, sentTo }, setNumber] = useState({ typed: '' });
 
   return (
-    <Screen header={<TopBar />}>
-      <Body>
+    <SignInFrame header={<TopBar />}>
+      <Body isCentred>
         <View className="items-center gap-3 pb-4 pt-14">
           <Logo size={72} />
           <Text variant="input" color="muted" className="text-center">
@@ -33,6 +34,6 @@ export function SignInScreen() {
         )}
         <LegalLinks />
       </Body>
-    </Screen>
+    </SignInFrame>
   );
 }

@@ -63,7 +63,7 @@ export function StopChangeScreen({ navigation, route }) {
     );
 
   return (
-    <Screen title="Chaabi" isRoot={!navigation.canGoBack()}>
+    <Screen title="Chaabi" pageTitle="Stop a change" isRoot={!navigation.canGoBack()}>
       <QueryView query={query}>
         {(change) => (
           <Body footer={buttonFor(change)}>

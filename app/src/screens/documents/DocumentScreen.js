@@ -7,7 +7,7 @@ export function DocumentScreen({ route }) {
   const { url = '', title = 'Document', name = `${title}.pdf` } = route.params ?? {};
   const { bottom } = useSafeAreaInsets();
   return (
-    <Screen title={title} actions={<SharePdfButton url={url} name={name} />}>
+    <Screen title={title} pageTitle="Document" actions={<SharePdfButton url={url} name={name} />}>
       <PdfViewer key={url} url={url} title={title} bottomInset={bottom} />
     </Screen>
   );

@@ -3,12 +3,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { canMove } from '#domain/basics/lifecycle.js';
-import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
+import { ENQUIRY_LIFECYCLE, boxOf, sideOf } from '#domain/enquiries/lifecycle.js';
 import { CallButton } from '../../components/enquiries/CallButton';
 import { Conversation } from '../../components/enquiries/Conversation';
+import { EnquiryList } from '../../components/enquiries/EnquiryList';
 import { ThreadMenu } from '../../components/enquiries/ThreadMenu';
 import { partyName } from '../../components/enquiries/threadText';
-import { Bone, QueryView, Screen, Skeleton } from '../../components/kit';
+import { Bone, Panes, QueryView, Screen, Skeleton } from '../../components/kit';
 import { useUser } from '../../hooks/useUser';
 import { useEnquiryQuery } from '../../redux/api/enquiriesApi';
 import { draftSuggested } from '../../redux/slices/outboxSlice';
@@ -42,6 +43,7 @@ export function ThreadScreen({ navigation, route }) {
   const { bottom } = useSafeAreaInsets();
   const query = useEnquiryQuery(id);
   const enquiry = query.currentData;
+  const userId = useUser().id;
 
   useEffect(() => {
     if (!draft) return;
@@ -50,15 +52,20 @@ export function ThreadScreen({ navigation, route }) {
   }, [dispatch, draft, id, navigation]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
-      <Screen
-        title={enquiry ? partyName(enquiry.otherParty) : 'Enquiry'}
-        actions={enquiry && <HeaderActions enquiry={enquiry} />}
-      >
-        <QueryView query={query} skeleton={SKELETON}>
-          {() => <Conversation key={id} enquiry={enquiry} />}
-        </QueryView>
-      </Screen>
-    </KeyboardAvoidingView>
+    <Panes side={<EnquiryList openId={id} openBox={enquiry && boxOf(enquiry, userId)} />}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+        <Screen
+          key={id}
+          width="wide"
+          pageTitle="Conversation"
+          title={enquiry ? partyName(enquiry.otherParty) : 'Enquiry'}
+          actions={enquiry && <HeaderActions enquiry={enquiry} />}
+        >
+          <QueryView query={query} skeleton={SKELETON}>
+            {() => <Conversation enquiry={enquiry} />}
+          </QueryView>
+        </Screen>
+      </KeyboardAvoidingView>
+    </Panes>
   );
 }

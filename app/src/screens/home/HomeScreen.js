@@ -11,13 +11,24 @@ import { HomeHeader } from '../../components/home/HomeHeader';
 import { RecentSearches } from '../../components/home/RecentSearches';
 import { SearchTiles } from '../../components/home/SearchTiles';
 import { ServiceTiles } from '../../components/home/ServiceTiles';
-import { Screen } from '../../components/kit';
+import { Screen, useBleed } from '../../components/kit';
 import { UnfinishedPayment } from '../../components/payments/UnfinishedPayment';
 import { RentAgenda } from '../../components/tenancies/RentAgenda';
 import { WaitingChanges } from '../../components/waiting-changes/WaitingChange';
 
 // Until it is measured: large text and the offline banner make it taller.
 const USUAL_HEADER_HEIGHT = 126;
+
+function Scroller({ paddingTop, ...props }) {
+  const { outer, inner } = useBleed();
+  return (
+    <Animated.ScrollView
+      style={outer}
+      contentContainerStyle={{ paddingTop, ...inner }}
+      {...props}
+    />
+  );
+}
 
 export function HomeScreen() {
   const page = useRef(null);
@@ -29,12 +40,12 @@ export function HomeScreen() {
   useScrollToTop(page);
 
   return (
-    <Screen header={<HomeHeader scrollY={scrollY} onFullHeight={setHeaderHeight} />}>
-      <Animated.ScrollView
-        ref={page}
-        onScroll={followScroll}
-        contentContainerStyle={{ paddingTop: headerHeight }}
-      >
+    <Screen
+      width="wide"
+      pageTitle="Home"
+      header={<HomeHeader scrollY={scrollY} onFullHeight={setHeaderHeight} />}
+    >
+      <Scroller ref={page} onScroll={followScroll} paddingTop={headerHeight}>
         <View className="gap-7 px-4 pb-8 pt-1.5">
           <View className="gap-3">
             <WaitingChanges />
@@ -49,7 +60,7 @@ export function HomeScreen() {
           <ForYou scrollY={scrollY} />
           <Highlights />
         </View>
-      </Animated.ScrollView>
+      </Scroller>
     </Screen>
   );
 }

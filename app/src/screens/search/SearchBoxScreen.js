@@ -66,7 +66,7 @@ function SearchBox({ opened, navigation }) {
     </>
   );
   return (
-    <Screen header={header}>
+    <Screen header={header} pageTitle="Choose a locality">
       <Body footer={footer}>
         <View className="-mt-3">
           <Understood {...{ box, reading }} onChange={change} onEditPlaces={editPlaces} />

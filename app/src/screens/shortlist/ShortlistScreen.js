@@ -3,7 +3,7 @@ import { countOf } from '#domain/basics/words.js';
 import { ABSENCES } from '#domain/shortlist/rules.js';
 import { DistancesFor, StraightLines } from '../../components/common/listings/Distances';
 import { LargeCard, LargeCardsSkeleton } from '../../components/common/listings/LargeCard';
-import { HeaderButton, PagedList, Screen, Text } from '../../components/kit';
+import { HeaderButton, PagedList, Screen, Text, useCardColumns } from '../../components/kit';
 import { useLastSearch } from '../../hooks/usePlaces';
 import { itemsOf } from '../../redux/api/api';
 import { useShortlistInfiniteQuery, useShortlistedIdsQuery } from '../../redux/api/shortlistApi';
@@ -16,6 +16,7 @@ const renderEntry = ({ item }) => (
 
 export function ShortlistScreen({ navigation }) {
   const query = useShortlistInfiniteQuery();
+  const columns = useCardColumns();
   const lastSearch = useLastSearch();
   const count = useShortlistedIdsQuery().data?.length;
   const canCompare = itemsOf(query.currentData).filter(({ available }) => available).length > 1;
@@ -30,13 +31,14 @@ export function ShortlistScreen({ navigation }) {
     />
   );
   return (
-    <Screen title="Shortlist" isRoot actions={canCompare && compare}>
+    <Screen title="Shortlist" width="full" isRoot actions={canCompare && compare}>
       <DistancesFor search={lastSearch}>
         <PagedList
           query={query}
+          columns={columns}
           keyExtractor={idOf}
           renderItem={renderEntry}
-          skeleton={<LargeCardsSkeleton />}
+          skeleton={<LargeCardsSkeleton columns={columns} />}
           header={
             count > 0 ? (
               <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 pb-1">
