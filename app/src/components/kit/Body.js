@@ -4,7 +4,6 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Frosted } from './Frosted';
 import { useBleed } from './room';
-import { useWidthClass } from './useWidthClass';
 
 // Room beneath the focused field for its error.
 const ERROR_ROOM = 56;
@@ -24,15 +23,11 @@ export function BottomBar({ children, onLayout }) {
   );
 }
 
-/**
- * A screen's scrolling content, evenly spaced, which keeps the focused field above the keyboard.
- * @param {{ isCentred?: boolean }} props Sets short content halfway down a tablet or laptop.
- */
-export function Body({ footer, isCentred, children, ...scrollProps }) {
+/** A screen's scrolling content, evenly spaced, which keeps the focused field above the keyboard. */
+export function Body({ footer, children, ...scrollProps }) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bleed = useBleed();
-  const placing = useWidthClass() !== 'phone' && isCentred ? 'justify-center' : '';
   return (
     <>
       <KeyboardAwareScrollView
@@ -44,7 +39,7 @@ export function Body({ footer, isCentred, children, ...scrollProps }) {
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         {...scrollProps}
       >
-        <View className={`grow gap-6 p-4 pb-8 ${placing}`}>{children}</View>
+        <View className="grow gap-6 p-4 pb-8">{children}</View>
       </KeyboardAwareScrollView>
       {footer && (
         <BottomBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>

@@ -4,15 +4,16 @@ import { CodeStep } from '../../components/account/CodeStep';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { PhoneForm } from '../../components/account/PhoneForm';
 import { SignInFrame } from '../../components/account/SignInFrame';
-import { Body, Button, Logo, StepContent, Text, TopBar } from '../../components/kit';
+import { Body, Button, Logo, StepContent, Text, TopBar, useWidthClass } from '../../components/kit';
 
 export function SignInScreen() {
   const [{ typed, sentTo }, setNumber] = useState({ typed: '' });
+  const placing = useWidthClass() === 'phone' ? '' : 'mt-auto';
 
   return (
     <SignInFrame header={<TopBar />}>
-      <Body isCentred>
-        <View className="items-center gap-3 pb-4 pt-14">
+      <Body>
+        <View className={`items-center gap-3 pb-4 pt-14 ${placing}`}>
           <Logo size={72} />
           <Text variant="input" color="muted" className="text-center">
             Verified homes, direct from owners.{'\n'}No brokerage, ever.
