@@ -1,11 +1,12 @@
 import { useWindowDimensions } from 'react-native';
+import { WIDTHS } from '../../constants/theme';
+import { useRoom } from './room';
 import { useWidthClass } from './useWidthClass';
 
-const USUAL_COLUMNS = { phone: 1, tablet: 2, laptop: 3 };
-const MONITOR_WIDTH = 1800;
+const ROOM_FOR_A_CARD = 320;
 
-/** How many large cards fit side by side on a page that has the full width. */
-export function useCardColumns() {
-  const { width, fontScale } = useWindowDimensions();
-  return USUAL_COLUMNS[useWidthClass()] + (width / fontScale >= MONITOR_WIDTH ? 1 : 0);
+/** How many cards stand side by side in a page or a pane that is at most this wide. */
+export function useCardColumns(most = WIDTHS.wide) {
+  const width = Math.min(useRoom(), most) / useWindowDimensions().fontScale;
+  return useWidthClass() === 'phone' ? 1 : Math.max(2, Math.floor(width / ROOM_FOR_A_CARD));
 }

@@ -6,7 +6,7 @@ import { IconButton, Text } from '../kit';
 export function MapCard({ title, onClose, children }) {
   return (
     <View
-      className="absolute inset-x-3 bottom-3 max-h-[45%] rounded-3xl bg-white pb-2"
+      className="absolute inset-x-3 bottom-3 max-h-[45%] max-w-[696px] rounded-3xl bg-white pb-2"
       style={shadows.photo}
     >
       <View className="flex-row items-center pl-4 pr-1 pt-1">

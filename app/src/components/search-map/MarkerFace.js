@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { formatRupeesShort } from '#domain/basics/rupees.js';
 import { groupDigits } from '#domain/basics/words.js';
 import { shadows } from '../../constants/theme';
-import { Text } from '../kit';
+import { Icon, Text } from '../kit';
 
 function lookOf(count, isChosen) {
   if (count)
@@ -11,13 +11,14 @@ function lookOf(count, isChosen) {
 }
 
 /** A price tag, or a cluster's count. The padding holds its shadow and widens its target. */
-export function MarkerFace({ group: { price, count }, isChosen, isPartial }) {
+export function MarkerFace({ group: { price, count }, icon, isChosen, isPartial }) {
   return (
     <View className="p-2">
       <View
-        className={`items-center justify-center rounded-full ${lookOf(count, isChosen)}`}
+        className={`flex-row items-center justify-center gap-1 rounded-full ${lookOf(count, isChosen)}`}
         style={shadows.floating}
       >
+        {icon && <Icon name={icon} size={14} color="white" />}
         <Text
           variant={count ? 'label' : 'caption'}
           weight="bold"

@@ -36,7 +36,7 @@ export function PinsStatus({ query, onWiden, ...map }) {
         {message}
       </Text>
       {canRetry && <RetryButton query={query} className="-mr-4" />}
-      {map.findsNothing && !query.isError && (
+      {map.findsNothing && onWiden && !query.isError && (
         <Button kind="quiet" isSmall title="Widen search" className="-mr-4" onPress={onWiden} />
       )}
     </View>

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { formatRupeesShort } from '#domain/basics/rupees.js';
 import { countOf } from '#domain/basics/words.js';
+import { queryOf } from '#domain/search/filters.js';
 import { reachOf } from '#domain/search/near.js';
 import { usePlaces } from '../../hooks/usePlaces';
 import { usePinsQuery } from '../../redux/api/searchApi';
@@ -9,29 +10,48 @@ import { MapCanvas } from '../common/map/MapCanvas';
 import { placeMarker } from '../common/map/placeMarkers';
 import { circlesAround } from '../common/map/viewport/circles';
 import { useSize } from '../common/map/viewport/useSize';
-import { ZOOM } from '../common/map/viewport/views';
+import { ZOOM, boxOf, isSameView } from '../common/map/viewport/views';
 import { ZoomButtons } from '../common/map/ZoomButtons';
 import { partingZoom, pinsOf } from './clusters';
 import { MarkerFace, PositionFace } from './MarkerFace';
 import { NearMe } from './NearMe';
+import { useChooseIds, usePointedCard } from './Pairing';
 import { PinsStatus } from './PinsStatus';
-import { searchedBox } from './searchedBox';
+import { pointedMarker } from './pointedMarker';
+import { movedTo, searchedBox } from './searchedBox';
+import { SearchHere } from './SearchHere';
 import { SpotPreview } from './SpotPreview';
 import { usePinGroups } from './usePinGroups';
 import { useResultsView } from './useResultsView';
 import { useStationMarkers } from './useStationMarkers';
 
-function PinnedResults({ filters, onPickLocality, onShowList }) {
+function PinnedResults({ filters, onPickLocality, onShowList, onSearchHere }) {
   const [size, onLayout] = useSize();
   const whole = usePinsQuery({ ...filters, bbox: searchedBox(filters).join() });
   const places = usePlaces(filters);
   const circles = filters.near ? circlesAround(places, reachOf(filters)) : [];
-  const [view, setView] = useResultsView(whole, filters, circles, size);
+  const [view, setView, isMoved] = useResultsView(whole, filters, circles, size);
   const stations = useStationMarkers(filters.cityId, places, view, size);
   const [spot, setSpot] = useState(null);
   const [position, setPosition] = useState(null);
   const { query, index, groups } = usePinGroups(whole, filters, view, size);
   const isPartial = query.data?.isPartial;
+  const pointed = usePointedCard();
+  const choose = useChooseIds();
+  useEffect(() => {
+    choose(spot?.pins.map(({ id }) => id));
+    return () => choose(null);
+  }, [choose, spot]);
+
+  const [searchedView, setSearchedView] = useState(null);
+  const isElsewhere = searchedView ? !isSameView(view, searchedView) : isMoved;
+  // A search near places would lose them, and its distances and order with them.
+  const canSearchHere = onSearchHere && isElsewhere && !filters.near;
+
+  function searchHere() {
+    setSearchedView(view);
+    onSearchHere(movedTo(boxOf(view, size), filters));
+  }
 
   function showPosition(found) {
     setPosition(found);
@@ -67,6 +87,7 @@ function PinnedResults({ filters, onPickLocality, onShowList }) {
     });
   }
   markers.unshift(...stations, ...places.map((place) => placeMarker(place, true)));
+  if (pointed) markers.push(pointedMarker(pointed, view, size));
 
   return (
     <View className="flex-1 overflow-hidden" onLayout={onLayout}>
@@ -87,6 +108,7 @@ function PinnedResults({ filters, onPickLocality, onShowList }) {
         onWiden={onShowList}
       />
       <ZoomButtons zoom={view.zoom} onChange={(zoom) => setView({ ...view, zoom })} />
+      {canSearchHere && !spot && <SearchHere onPress={searchHere} />}
       {spot ? (
         <SpotPreview filters={filters} pins={spot.pins} onClose={() => setSpot(null)} />
       ) : (
@@ -96,12 +118,27 @@ function PinnedResults({ filters, onPickLocality, onShowList }) {
   );
 }
 
+const whereOf = ({ cityId, locality, society, bbox, near, withinKm }) =>
+  JSON.stringify([cityId, locality, society, bbox, near, withinKm]);
+
 /**
  * A search's results as price pins, refreshed as the map moves.
- * @param {{ filters: Record<string, string>, onPickLocality: () => void, onShowList: () => void }} props
+ * @param {object} props
+ * @param {Record<string, string>} props.filters
+ * @param {() => void} props.onPickLocality
+ * @param {() => void} [props.onShowList] Where the list is out of sight.
+ * @param {(search: object) => void} [props.onChange] Where the list is beside it, to follow a move.
  */
-export function ResultsMap(props) {
-  const { cityId, locality, society, bbox, near, withinKm } = props.filters;
-  const where = JSON.stringify([cityId, locality, society, bbox, near, withinKm]);
-  return <PinnedResults key={where} {...props} />;
+export function ResultsMap({ onChange, ...props }) {
+  const where = whereOf(props.filters);
+  // Another place gets a fresh map, unless this map chose it.
+  const [map, setMap] = useState({ where, key: 0 });
+  if (where !== map.where) setMap({ where, key: where === map.chosen ? map.key : map.key + 1 });
+
+  function searchHere(search) {
+    setMap({ ...map, chosen: whereOf(queryOf(search)) });
+    onChange(search);
+  }
+
+  return <PinnedResults key={map.key} {...props} onSearchHere={onChange && searchHere} />;
 }

@@ -1,3 +1,5 @@
+import { ANYWHERE } from '#domain/search/changes.js';
+
 const WORLD = [-180, -90, 180, 90];
 
 /** The area that a search is limited to, as `[west, south, east, north]`. */
@@ -12,3 +14,10 @@ export function narrowedTo(box, filters) {
   });
   return { ...filters, bbox: edges.join() };
 }
+
+/** The same search, of a part of the map in place of wherever it looked. */
+export const movedTo = (box, filters) => ({
+  ...filters,
+  ...ANYWHERE,
+  bbox: box.map((degrees) => Number(degrees.toFixed(4))).join(),
+});

@@ -52,18 +52,22 @@ function viewOfResults({ items, isPartial }, filters, circles, size) {
   return points.length > 0 ? viewFitting(boxHolding(points), size) : undefined;
 }
 
-/** The map's view and its setter. It fits itself to each search's results until the user moves it. */
+/**
+ * The map's view, its setter, and whether the user has moved it. Until then it fits itself to each
+ * search's results.
+ */
 export function useResultsView({ currentData }, filters, circles, size) {
   const [view, setView] = useState(() => openingView(filters, circles, size));
   const [fitted, setFitted] = useState({ view });
   const occasion = JSON.stringify([filters, size.width, size.height]);
   // A screen beneath another has no size in a browser.
   const hasRoom = size.width > MARGINS.width && size.height > MARGINS.height;
-  const isToFit = hasRoom && fitted.occasion !== occasion && isSameView(view, fitted.view);
+  const isMoved = !isSameView(view, fitted.view);
+  const isToFit = hasRoom && fitted.occasion !== occasion && !isMoved;
   if (isToFit && currentData) {
     const fitting = viewOfResults(currentData, filters, circles, size) ?? view;
     setFitted({ occasion, view: fitting });
     setView(fitting);
   }
-  return [view, setView];
+  return [view, setView, isMoved];
 }

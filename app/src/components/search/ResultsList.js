@@ -1,29 +1,36 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { withoutFilters } from '#domain/search/changes.js';
 import { sortsFor } from '#domain/search/filters.js';
 import { totalText } from '#domain/search/wording.js';
+import { itemsOf } from '../../redux/api/api';
 import { compactViewChosen, selectIsCompact } from '../../redux/slices/browsingSlice';
 import { CompactCard, CompactCardsSkeleton } from '../common/listings/CompactCard';
 import { StraightLines } from '../common/listings/Distances';
 import { LargeCard, LargeCardsSkeleton } from '../common/listings/LargeCard';
-import { Chips, IconButton, Notice, PagedList, Text } from '../kit';
+import { Chips, IconButton, Notice, PagedList, Text, useCardColumns } from '../kit';
 import { SaveSearchButton } from '../saved-searches/SaveSearchButton';
 import { SaveSearchCard } from '../saved-searches/SaveSearchCard';
+import { useChosenIds } from '../search-map/Pairing';
 import { ShareSearchButton } from '../sharing/ShareSearchButton';
 import { LeftOut } from './LeftOut';
 import { NextDoor } from './NextDoor';
+import { PairedCard } from './PairedCard';
 import { WaysOut } from './WaysOut';
 
-const LARGE = {
-  renderItem: ({ item }) => <LargeCard listing={item} />,
-  skeleton: <LargeCardsSkeleton />,
-};
-const COMPACT = {
-  renderItem: ({ item }) => <CompactCard listing={item} />,
-  skeleton: <CompactCardsSkeleton />,
-};
+const cardsOf = (Card, Skeleton) => ({
+  Skeleton,
+  alone: ({ item }) => <Card listing={item} />,
+  paired: ({ item }) => (
+    <PairedCard listing={item}>
+      <Card listing={item} />
+    </PairedCard>
+  ),
+});
+
+const LARGE = cardsOf(LargeCard, LargeCardsSkeleton);
+const COMPACT = cardsOf(CompactCard, CompactCardsSkeleton);
 
 function ViewSwitch() {
   const dispatch = useDispatch();
@@ -80,7 +87,7 @@ function Summary({ search, query, onChange }) {
 
 /** Beneath the empty message, and drawn up into its padding. */
 const WhatNext = ({ search, onChange }) => (
-  <View className="-mt-12 gap-4 px-4">
+  <View className="-mt-12 w-full max-w-[720px] gap-4 self-center px-4">
     <LeftOut search={search} className="text-center" />
     <NextDoor search={search} total={0} onChange={onChange} />
     <WaysOut search={search} onChange={onChange} />
@@ -88,9 +95,24 @@ const WhatNext = ({ search, onChange }) => (
   </View>
 );
 
-export function ResultsList({ search, query, onChange }) {
+/** Brings the card of the pin that is opened into view, if the list has come to it. */
+function useChosenInView(list, query) {
+  const ids = useChosenIds();
+  const show = useEffectEvent(() => {
+    const index = itemsOf(query.currentData).findIndex(({ id }) => ids.includes(id));
+    if (index >= 0) list.current.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+  useEffect(() => {
+    if (ids.length > 0) show();
+  }, [ids]);
+}
+
+/** @param {{ width: number, isPaired: boolean }} props Its pane's width, and whether the map is beside it. */
+export function ResultsList({ search, query, onChange, width, isPaired }) {
   const list = useRef(null);
   const cards = useSelector(selectIsCompact) ? COMPACT : LARGE;
+  const columns = useCardColumns(width);
+  useChosenInView(list, query);
   // A search that is opened again, as from Saved searches, has its new matches at the top.
   useEffect(() => void list.current?.scrollToTop(), [search]);
   return (
@@ -99,7 +121,9 @@ export function ResultsList({ search, query, onChange }) {
       // Other filters start from the top. Another order is chosen there, and keeps its chip in view.
       key={JSON.stringify({ ...search, sort: undefined })}
       query={query}
-      {...cards}
+      columns={columns}
+      renderItem={isPaired ? cards.paired : cards.alone}
+      skeleton={<cards.Skeleton columns={columns} />}
       header={<Summary {...{ search, query, onChange }} />}
       empty={{
         icon: 'home-search-outline',

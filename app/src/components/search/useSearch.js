@@ -1,29 +1,24 @@
-import { useEffect, useMemo, useRef } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { ANYWHERE, searchFromLink } from '#domain/search/changes.js';
+import { useEffect, useRef } from 'react';
+import { useDispatch } from 'react-redux';
+import { ANYWHERE } from '#domain/search/changes.js';
 import { queryOf } from '#domain/search/filters.js';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
-import {
-  searchRan,
-  searchShown,
-  searched,
-  selectLastSearch,
-} from '../../redux/slices/recentSearchesSlice';
+import { searchRan, searchShown, searched } from '../../redux/slices/recentSearchesSlice';
 import { onServerClock } from '../../services/serverClock';
 import { useResults } from './useResults';
+import { useSearchAddress } from './useSearchAddress';
 
-/** The search that a route's params hold, or else the last one, with its results and a way to replace it. */
-export function useSearch({ params }, navigation) {
+/** A route's search and view, with its results and ways to replace each. */
+export function useSearch(route, navigation) {
   const dispatch = useDispatch();
   const { cityId } = useUser();
-  const asked = useSelector((state) => params ?? selectLastSearch(state, cityId));
-  const search = useMemo(() => searchFromLink(asked, cityId), [asked, cityId]);
+  const { asked, search, view, onView } = useSearchAddress(route, navigation, cityId);
   const query = useResults(search);
   // The list would see to this, but the map may be standing in for it.
   useRefreshOnReturn(query);
 
-  const isWorthKeeping = Boolean(params && query.currentData && !query.isInEarlierOrder);
+  const isWorthKeeping = Boolean(asked && query.currentData && !query.isInEarlierOrder);
   const hasResults = query.currentData?.pages[0].total > 0;
   useEffect(() => {
     if (!isWorthKeeping) return;
@@ -42,8 +37,9 @@ export function useSearch({ params }, navigation) {
   useEffect(() => {
     if (followedCity.current === cityId) return;
     followedCity.current = cityId;
-    if (params) navigation.replaceParams(queryOf({ ...params, ...ANYWHERE, cityId }));
-  }, [cityId, navigation, params]);
+    if (asked) navigation.replaceParams(queryOf({ ...asked, ...ANYWHERE, cityId }));
+  }, [asked, cityId, navigation]);
 
-  return { search, query, onChange: (next) => navigation.replaceParams(queryOf(next)) };
+  const onChange = (next) => navigation.replaceParams(queryOf(next));
+  return { search, query, view, onChange, onView };
 }

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import NativeMap from 'react-native-maps';
 import { useIsForeground } from '../../../hooks/useIsForeground';
+import { useRoom } from '../../kit';
 import { hasNativeMap } from './mapSupport';
 import { Markers } from './Markers';
 import { SketchMap } from './sketch/SketchMap';
@@ -18,7 +19,7 @@ function regionOf({ lat, lng, zoom }, width) {
 
 function SteeredMap({ view, mode, label, markers = [], circles, onSettle, onPress }) {
   const { lat, lng, zoom } = view;
-  const { width } = useWindowDimensions();
+  const width = useRoom();
   const map = useRef(null);
   const shown = useRef(view);
   const [initialRegion] = useState(() => regionOf(view, width));
@@ -74,8 +75,8 @@ function MapWhileInSight(props) {
  * @param {(view: import('./viewport/views').MapView) => void} [props.onSettle] After every move, ours too.
  * @param {'still' | 'field' | 'page'} props.mode A picture, a form's control, or a screen of its own.
  * @param {{ key: string, lat: number, lng: number, label: string, face: import('react').ReactNode,
- *   onPress?: () => void, isBeneath?: boolean }[]} [props.markers] A new face needs a new key. One
- *   with no `onPress` is only a picture.
+ *   onPress?: () => void, isBeneath?: boolean, isAbove?: boolean }[]} [props.markers] A new face
+ *   needs a new key. One with no `onPress` is only a picture.
  * @param {import('./viewport/circles').MapCircle[]} [props.circles]
  * @param {string} props.cityId Whose localities are sketched where there are no streets.
  */

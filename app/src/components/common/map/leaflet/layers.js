@@ -64,19 +64,19 @@ export function CircleLayer({ map, lat, lng, km }) {
 
 const CENTRED = { position: 'absolute', width: 'max-content', translate: '-50% -50%' };
 
-export function FaceMarker({ map, lat, lng, label, face, onPress, isBeneath }) {
+export function FaceMarker({ map, lat, lng, label, face, onPress, isBeneath, isAbove }) {
   const [element] = useState(() => document.createElement('div'));
   const press = useEffectEvent(() => onPress?.());
   const interactive = Boolean(onPress);
+  const zIndexOffset = isBeneath ? -1000 : isAbove ? 1000 : 0;
 
   useEffect(() => {
     const icon = L.divIcon({ html: element, className: '', iconSize: [0, 0] });
-    const zIndexOffset = isBeneath ? -1000 : 0;
     const options = { icon, zIndexOffset, interactive, keyboard: false, riseOnHover: true };
     const marker = L.marker([lat, lng], options);
     marker.on('click', () => press());
     return show(marker, map);
-  }, [map, element, lat, lng, isBeneath, interactive]);
+  }, [map, element, lat, lng, zIndexOffset, interactive]);
 
   const [Tag, kind] = interactive ? ['button', { type: 'button' }] : ['div', { role: 'img' }];
   return createPortal(
