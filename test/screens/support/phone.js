@@ -4,9 +4,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import App from '../../../app/App.js';
+import { DEFERRED_PARTS } from '../../../app/src/navigation/deferred/parts.js';
 import { createClient, driveLocalServer } from '../../../dev/drivers/client.js';
 import { CountingCommits, findTopmost } from './finding.js';
 import { untilQuiet } from './quiet.cjs';
+
+// Otherwise Babel would compile a screen while a test's clock runs, waiting for it.
+for (const evaluate of Object.values(DEFERRED_PARTS)) evaluate();
 
 const TOKEN_KEY = 'chaabi.token';
 

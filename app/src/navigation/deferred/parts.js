@@ -1,5 +1,4 @@
-// Everything that the first screen can do without. Each part is evaluated when it is first drawn,
-// and in a browser all of them come as a second script: see index.web.js.
+// What the routes draw. Each part's code is evaluated when it is first drawn, not at launch.
 export const DEFERRED_PARTS = {
   ActivityScreen: () => require('../../screens/staff/ActivityScreen'),
   AddressScreen: () => require('../../screens/addresses/AddressScreen'),
