@@ -73,12 +73,11 @@ export function ownersShare(listing) {
 }
 
 /**
- * A search, less the sender's own places.
- * @param {Record<string, string | string[]>} ownSearch The strings of its query.
+ * A search, less the sender's own places. It takes what `shareableSearch` does.
  * @returns {Share & { where: string, isCutDown: boolean }} `where` is where the link searches.
  */
-export function searchShare(ownSearch) {
-  const { search, isCutDown } = shareableSearch(ownSearch);
+export function searchShare(ownSearch, saved) {
+  const { search, isCutDown } = shareableSearch(ownSearch, saved);
   const [title, where] = [whatText(search), savedPlaceText(search)];
   const filters = dotted(...activeFilters(search).map(({ text }) => text));
   return {

@@ -34,3 +34,11 @@ export async function drawnCharacters(bytes) {
     .flatMap(([glyphs]) => glyphs.map(({ unicode }) => unicode))
     .join('');
 }
+
+/** The addresses that the first page links to. */
+export async function linksInPdf(bytes) {
+  const pdf = await open(bytes);
+  const annotations = await (await pdf.getPage(1)).getAnnotations();
+  await pdf.destroy();
+  return annotations.map(({ url }) => url);
+}

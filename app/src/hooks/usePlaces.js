@@ -14,7 +14,7 @@ function named(cityId, point, addresses = []) {
   const landmark = landmarkAt(point);
   const address =
     !landmark && addresses.find((saved) => pointText(roughly(saved)) === pointText(point));
-  if (address) return { ...point, name: addressTitle(address), icon: 'bookmark' };
+  if (address) return { ...point, name: addressTitle(address), icon: 'bookmark', isSaved: true };
   const icon = landmark ? landmarkIcon(landmark) : 'map-pin';
   return { ...point, name: placeName(cityId, point), icon };
 }
@@ -22,7 +22,7 @@ function named(cityId, point, addresses = []) {
 /**
  * A search's places with their names, which for a saved address is its own label. The array stays
  * the same for as long as they do.
- * @returns {{ lat: number, lng: number, name: string, icon: string }[]}
+ * @returns {{ lat: number, lng: number, name: string, icon: string, isSaved?: true }[]}
  */
 export function usePlaces({ cityId, near }) {
   const asked = JSON.stringify(placesOf({ near }));

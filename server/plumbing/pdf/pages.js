@@ -1,7 +1,6 @@
-import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
 import { layOutBlock } from './blocks.js';
 import { setText } from './lines.js';
+import { addPage, bytesOf, startPdf } from './paper.js';
 import { drawDown, gap, heightOf, rule, sideBySide } from './strips.js';
 import { COLORS, COLUMN, PAGE, STYLES } from './theme.js';
 
@@ -49,22 +48,15 @@ function paginate(strips, room) {
 
 /** @param {import('./render.js').PdfDocument} document */
 export function drawDocument({ title, footer = '', hasLetterhead = true, blocks }) {
-  const pdf = new PDFDocument({
-    autoFirstPage: false,
-    font: null,
-    lang: 'en-IN',
-    displayTitle: true,
-    info: { Title: title, Creator: 'Chaabi' },
-  });
+  const pdf = startPdf(title);
   const head = hasLetterhead ? letterhead(pdf, title) : [];
   const strips = blocks.filter(Boolean).flatMap((block) => layOutBlock(pdf, block));
   const pages = paginate(strips, LOWEST_LINE - PAGE.margin - heightOf(head));
 
   for (const [index, page] of pages.entries()) {
-    pdf.addPage({ size: [PAGE.width, PAGE.height], margin: 0 });
+    addPage(pdf);
     drawDown([...head, ...page], PAGE.margin);
     pageFooter(pdf, footer, index + 1, pages.length).draw(FOOTER_TOP);
   }
-  pdf.end();
-  return buffer(pdf);
+  return bytesOf(pdf);
 }

@@ -31,3 +31,28 @@ import { inPdfThread } from './thread.js';
  * renderPdf({ title: 'Receipt', blocks: [{ type: 'rows', rows: [['Paid', [{ bold: '₹500' }]]] }] })
  */
 export const renderPdf = async (document) => Buffer.from(await inPdfThread('draw', document));
+
+/**
+ * A page to be read from across a street. Its texts are in any script, and are never markup.
+ *
+ * @typedef {object} Sign
+ * @property {string} title Shown by PDF readers.
+ * @property {string} headline
+ * @property {string} subject
+ * @property {string} price
+ * @property {string} [costs]
+ * @property {string} place
+ * @property {string} [facts]
+ * @property {string} [remark]
+ * @property {string} [phone]
+ * @property {string} url What its QR code holds.
+ * @property {string} invitation Beside the code.
+ * @property {string} promise Beneath that.
+ */
+
+/**
+ * Draws a sign on one sheet of A4, however long its texts. Call it outside a transaction.
+ * @param {Sign} sign
+ * @returns {Promise<Buffer>}
+ */
+export const renderSign = async (sign) => Buffer.from(await inPdfThread('drawSign', sign));

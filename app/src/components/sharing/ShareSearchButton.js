@@ -1,4 +1,5 @@
 import { searchShare } from '#domain/sharing/messages.js';
+import { usePlaces } from '../../hooks/usePlaces';
 import { IconButton, useConfirm } from '../kit';
 import { useSharing } from './useSharing';
 
@@ -11,10 +12,11 @@ const withoutOwnPlaces = (where) => ({
 export function ShareSearchButton({ search }) {
   const { toAnyApp } = useSharing();
   const confirm = useConfirm();
+  const saved = usePlaces(search).filter(({ isSaved }) => isSaved);
 
   // Asked first, since the share sheet would cover anything said along with it.
   async function share() {
-    const shared = searchShare(search);
+    const shared = searchShare(search, saved);
     if (shared.isCutDown && !(await confirm(withoutOwnPlaces(shared.where)))) return;
     await toAnyApp(shared);
   }

@@ -9,13 +9,13 @@ function Heads({ listings }) {
   const navigation = useNavigation();
   return (
     <View className="flex-row gap-2 border-b border-line px-4 pb-3 pt-1">
-      {listings.map(({ id, title, photo, locality }) => (
+      {listings.map(({ id, title, photo, photos, locality }) => (
         <Touchable
           key={id}
           className="flex-1 gap-1.5"
           onPress={() => navigation.navigate('ListingDetail', { id })}
         >
-          <Photo url={photo} className="h-20 rounded-2xl" />
+          <Photo url={photo ?? photos?.[0]} className="h-20 rounded-2xl" />
           <View>
             <Text variant="label" numberOfLines={1}>
               {locality}
@@ -75,8 +75,11 @@ const NumberedLines = ({ cells }) =>
     </View>
   ));
 
-/** Listings in columns, under photos that stay in view. Large text gets numbered lines instead. */
-export function ComparisonTable({ listings }) {
+/**
+ * Listings in columns, under photos that stay in view. Large text gets numbered lines instead. Any
+ * `children` come before the first row.
+ */
+export function ComparisonTable({ listings, children }) {
   const places = useLastPlaces();
   const rows = comparisonRows(listings, useNow(), places);
   const isTextLarge = useIsTextLarge();
@@ -85,6 +88,7 @@ export function ComparisonTable({ listings }) {
     <>
       {!isTextLarge && <Heads listings={listings} />}
       <Body>
+        {children}
         <View className="gap-3">
           {isTextLarge && <NumberedHeads listings={listings} />}
           {rows.map(({ label, cells }) => (

@@ -1,7 +1,7 @@
 import { currentToken } from '../../services/token';
 import { copyOutdated } from '../slices/offlineCopiesSlice';
 import { addEndpoints, api, pagedList } from './api';
-import { abandoned } from './request';
+import { abandoned, isWithdrawn } from './request';
 
 // Changes leave one at a time, or a quick second press could overtake the first.
 let latestChange = Promise.resolve();
@@ -34,6 +34,15 @@ export const shortlistApi = addEndpoints([], (build) => ({
     providesTags: ['Shortlist'],
     extraOptions: { keepOffline: 1 },
   }),
+  /** Each of the listings, or null for one whose page does not open to this reader. */
+  comparedListings: build.query({
+    async queryFn(ids, context, options, send) {
+      const answers = await Promise.all(ids.map((id) => send(`/listings/${id}`)));
+      const failed = answers.find(({ error }) => error && !isWithdrawn(error));
+      return failed ?? { data: answers.map(({ data }) => data ?? null) };
+    },
+    providesTags: ['Listing'],
+  }),
   setShortlisted: build.mutation({
     queryFn({ listingId, isShortlisted }, context, options, send) {
       const change = { method: isShortlisted ? 'PUT' : 'DELETE', url: `/shortlist/${listingId}` };
@@ -51,5 +60,9 @@ export const shortlistApi = addEndpoints([], (build) => ({
   }),
 }));
 
-export const { useSetShortlistedMutation, useShortlistInfiniteQuery, useShortlistedIdsQuery } =
-  shortlistApi;
+export const {
+  useComparedListingsQuery,
+  useSetShortlistedMutation,
+  useShortlistInfiniteQuery,
+  useShortlistedIdsQuery,
+} = shortlistApi;

@@ -1,0 +1,3 @@
+import { posterRoutes } from './routes.js';
+
+export default { routes: [posterRoutes] };
