@@ -28,6 +28,7 @@ const ROWS_PER_COVER = 1000;
 const ALERTS_WITH_LOAD = 500;
 
 const rowSchema = listingBody.extend({
+  isPublic: listingBody.shape.isPublic.default(true),
   ownerId: field.optional(field.id.toLowerCase()),
   ownerPhone: field.optional(phoneField),
   status: z.literal('live', 'Only live listings can be loaded').optional(),
@@ -102,7 +103,7 @@ async function storeAsLive(services, rows) {
 /**
  * Stores the items that pass the product's own rules as live listings, filling in what they lack.
  * @param {object[]} items A listing's own fields, and optionally `ownerId` or `ownerPhone`. Each is
- *   verified now, unless it has a `verifiedAt`.
+ *   verified now, unless it has a `verifiedAt`, and is public unless it says otherwise.
  * @param {Parameters<typeof openPhotoPool>[1]} [poolSize]
  */
 export async function loadListings(

@@ -9,6 +9,7 @@ import { playOwnersStories, playQueueStories } from './listing-stories.js';
 
 const COUNT = 3000;
 const OLDEST = 20 * DAY;
+const MEMBERS_ONLY_EVERY = 10;
 const OWNERS_IN_CAST = 12;
 
 // What the sample owner has in Bangalore: the first four stay live, and the stories take the rest.
@@ -27,6 +28,7 @@ function datedRows(now) {
     sampleListingRows({ seed: 'chaabi', count: COUNT }),
     ({ availableInDays, ...row }, index) => ({
       ...row,
+      isPublic: (index + 1) % MEMBERS_ONLY_EVERY !== 0,
       availableFrom: availableInDays ? addDays(istDate(now), availableInDays) : null,
       verifiedAt: later(now, (-OLDEST * (index + 1)) / COUNT).toISOString(),
     }),

@@ -12,7 +12,7 @@ const INVITATION =
 const CONTEXT_LENGTH = 48;
 
 // No longer than any number, so that hiding one never takes a text over its limit.
-const HIDDEN = '[hidden]';
+export const HIDDEN = '[hidden]';
 
 const wordsBefore = (text, start) => text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
 

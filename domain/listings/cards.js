@@ -22,4 +22,17 @@ export const cardShape = z.object({
   confirmedAt: z.coerce.date().nullable(),
 });
 
+/** A guest is given no pin, and the centre of the locality in its stead. */
+export const PLACE_AS_SEEN = {
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  centre: z
+    .object({ lat: z.number(), lng: z.number() })
+    .nullish()
+    .describe('For a guest, who gets no pin: the centre of the locality, if that is known'),
+};
+
+/** A card in a list that guests may read too. */
+export const seenCardShape = cardShape.extend(PLACE_AS_SEEN);
+
 export const CARD_FIELDS = Object.keys(cardShape.shape);

@@ -1,6 +1,7 @@
 // What each person may see of a stored listing. Its columns may hold an edit that staff have not
 // seen, so nothing reaches anyone but its owner except through here.
 import { ownFieldsOf } from './changes.js';
+import { hiddenFromGuests } from './guest-view.js';
 import { isHiddenByStaff } from './lifecycle.js';
 
 /**
@@ -44,16 +45,6 @@ function publicStateOf({ status, closedReason, withheldAs }) {
     : { status, closedReason };
 }
 
-/** A society and a floor together all but name the door. */
-const forOpenWeb = (seen) => ({
-  ...seen,
-  ownerId: null,
-  ownerName: null,
-  lat: null,
-  lng: null,
-  floor: seen.society ? null : seen.floor,
-});
-
 /**
  * The listing as it stands, for its owner and for staff who review it. Everyone else gets only what
  * was approved, and nothing if it never was.
@@ -73,7 +64,7 @@ export function listingSeenBy(viewer, listing) {
     rejectReason: null,
     askedAt: null,
   };
-  return viewer.isGuest ? forOpenWeb(seen) : seen;
+  return viewer.isGuest ? { ...seen, ...hiddenFromGuests(listing) } : seen;
 }
 
 /**

@@ -23,7 +23,9 @@ export class FolderInUse extends SetupError {}
 export const invalid = (fields) =>
   new ApiError(400, 'invalid_input', Object.values(fields)[0], { fields });
 
-export const notSignedIn = () => new ApiError(401, 'not_signed_in', 'Sign in to continue');
+export const signInFor = (code, message) => new ApiError(401, code, message);
+
+export const notSignedIn = () => signInFor('not_signed_in', 'Sign in to continue');
 
 export const notAllowed = (message = 'Not allowed', code = 'not_allowed') =>
   new ApiError(403, code, message);

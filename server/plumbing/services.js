@@ -11,6 +11,7 @@
  * @property {ReturnType<import('./config.js').readConfig>} config
  * @property {import('fastify').FastifyBaseLogger} log
  * @property {import('../assembly/features.js').Feature[]} features
+ * @property {boolean} [isForGuest] Confines search and estimates to what a guest may see.
  * @property {AbortSignal} [stopping] In a sweep, says that the server is stopping.
  */
 

@@ -9,6 +9,8 @@ import {
   liveCards,
   liveListingRows,
   liveListings,
+  openListingRows,
+  openListings,
 } from '../../server/features/search/tables.js';
 import { TRIGGER_BODY } from '../../server/features/search/upkeep.js';
 import { REASON } from '../support/bookings.js';
@@ -22,6 +24,7 @@ async function checkedCards(ids) {
   const rowsOf = (source) => server.db.select().from(source).orderBy(source.id);
   assert.deepEqual(await rowsOf(liveListings), await rowsOf(liveListingRows));
   assert.deepEqual(await rowsOf(liveCards), await rowsOf(liveCardRows));
+  assert.deepEqual(await rowsOf(openListings), await rowsOf(openListingRows));
   const cards = await allPages(await server.signIn(), '/listings?cityId=bangalore&purpose=rent');
   return cards.filter(({ id }) => ids.includes(id));
 }

@@ -3,7 +3,8 @@ import { readdirSync } from 'node:fs';
 /**
  * @typedef {object} PermissionRow
  * @property {string} route As registered, such as `PATCH /listings/:id`.
- * @property {{ nobody: number, stranger: number, owner: number, staff: number }} expect Statuses.
+ * @property {Record<'guest' | 'nobody' | 'stranger' | 'owner' | 'staff', number>} expect Statuses.
+ *   A guest sends no token, and `nobody` one that is no good.
  * @property {(cast: { server: object, owner: object, staff: object }) =>
  *   Promise<{ path?: string, body?: unknown, headers?: object }>} [prepare] Makes a fresh thing
  *   that belongs to `owner`, and gives a valid request for it.
@@ -11,12 +12,14 @@ import { readdirSync } from 'node:fs';
  */
 
 export const everyone = (status = 200) => ({
+  guest: status,
   nobody: status,
   stranger: status,
   owner: status,
   staff: status,
 });
-export const signedIn = (status = 200) => ({ ...everyone(status), nobody: 401 });
+export const guestsToo = (status = 200) => ({ ...everyone(status), nobody: 401 });
+export const signedIn = (status = 200) => ({ ...guestsToo(status), guest: 401 });
 export const ownerOnly = (status = 200) => ({ ...signedIn(404), owner: status });
 /** For changing a thing that anyone may see. */
 export const publicButOwned = (status = 200) => ({ ...signedIn(403), owner: status });

@@ -135,7 +135,7 @@ const sharedAlike = candidatesInLocality(
   NEAREST.sharedAlike,
 );
 
-const USUAL_LOOKUPS = [nearestToPin, nearestInCity, nearestInSociety];
+const LOOKUPS_BY_NAME = [nearestInCity, nearestInSociety];
 
 const candidatesAmong = (lookups) => sql`(
   with in_locality as (${nearestInArea(candidatesInLocality, inMarket, NEAREST.inLocality)})
@@ -145,6 +145,11 @@ const candidatesAmong = (lookups) => sql`(
     select distinct on (listing_id) *
     from (table in_locality union all ${sql.join(lookups, sql` union all `)}) repeated
   ) found)`;
+
+// This name hides the table's, and the planner folds it into each lookup, for the public indexes.
+const amongPublic = (query) => sql`(with comparables as not materialized
+  (select * from ${comparables} where is_public) select ${query})`;
+const amongAll = (query) => query;
 
 const readRate = ([count, medianRate, isLocal]) => ({ comparables: count, medianRate, isLocal });
 
@@ -191,22 +196,31 @@ const areasWithinReach = ({ type, sharing, areaSqft }) =>
 /** The caller's transaction if there is one, and otherwise the connections that plan only once. */
 const readerOf = ({ db, database }) => (db === database.db ? database.searchDb : db);
 
-function finder(name, fields, purposes) {
-  const statementWith = (suffix, lookups) =>
+function finder(name, fieldsAmong, purposes) {
+  const statementWith = (suffix, among, lookups) =>
     preparedOnce(name + suffix, (db) =>
       db
         .select({
           purpose: sql`asked.purpose`,
-          ...fields,
-          candidates: candidatesAmong(lookups).mapWith(readCandidates),
+          ...fieldsAmong(among),
+          candidates: among(candidatesAmong(lookups)).mapWith(readCandidates),
         })
         .from(sql`(values ${purposes}) asked (purpose), ${givenRow}`),
     );
   // A lookup costs time to set up even when it finds nothing, and few properties are shared.
-  const usual = statementWith('', USUAL_LOOKUPS);
-  const ofShared = statementWith('_shared', [...USUAL_LOOKUPS, sharedAlike]);
+  const statementsWith = (suffix, among, lookups) => ({
+    usual: statementWith(suffix, among, lookups),
+    shared: statementWith(`${suffix}_shared`, among, [...lookups, sharedAlike]),
+  });
+  const ofMembers = statementsWith('', amongAll, [nearestToPin, ...LOOKUPS_BY_NAME]);
+  const ofGuests = statementsWith('_public', amongPublic, LOOKUPS_BY_NAME);
+  const statementFor = ({ isForGuest }, { sharing }) =>
+    (isForGuest ? ofGuests : ofMembers)[sharing ? 'shared' : 'usual'];
   return (services, property) =>
-    (property.sharing ? ofShared : usual)(readerOf(services)).execute({
+    statementFor(
+      services,
+      property,
+    )(readerOf(services)).execute({
       ...property,
       ...comparableAreas(property.areaSqft),
       familyKeys: property.scope.familyKeys,
@@ -223,13 +237,13 @@ function finder(name, fields, purposes) {
 /** For a property that `asCompared` has read: one row of `{ candidates }` for its market view. */
 export const findCandidates = finder(
   'market_candidates',
-  {},
+  () => ({}),
   sql`(${sql.placeholder('purpose')}::text)`,
 );
 
 /** The same for rent and for sale in one trip, each row with its `purpose` and median `rate`. */
 export const findComparables = finder(
   'estimate_comparables',
-  { rate: rate.mapWith(readRate) },
+  (among) => ({ rate: among(rate).mapWith(readRate) }),
   sql`('rent'), ('sale')`,
 );

@@ -10,17 +10,22 @@ import { societyKey } from '#domain/listings/societies.js';
 import { preparedOnce } from '../../plumbing/db/prepared.js';
 import { purgeRows } from '../../plumbing/db/purge.js';
 import { users } from '../accounts/tables.js';
+import { forCaller } from '../listings/guests.js';
 import { findCandidates, findComparables } from './comparables.js';
 import { comparables, estimates } from './tables.js';
 
+// With these, a view would move with the comparables' own, which a guest could then work out.
+const NO_PIN_OR_FLOOR = { pin: undefined, isPinExact: false, floor: null };
+
 /** A listing or a form's fields, with all that a comparison works out from them. */
-function asCompared({ clock }, listing) {
+function asCompared({ clock, isForGuest }, listing) {
   return {
     ...listing,
     ...placeOf(listing),
     ...derivedTraits(listing),
     thisYear: Number(istDate(clock.now()).slice(0, 4)),
     societyKey: societyKey(listing.society),
+    ...(isForGuest && NO_PIN_OR_FLOOR),
   };
 }
 
@@ -74,11 +79,12 @@ const insertEstimate = preparedOnce('insert_estimate', (db) => {
   );
 });
 
+/** @param {object} [user] None for a guest, whose estimate is not kept. */
 export async function createEstimate(services, user, input) {
-  const { rent, sale } = await appraise(services, input);
+  const { rent, sale } = await appraise(forCaller(services, user), input);
   const estimate = {
     id: randomUUID(),
-    userId: user.id,
+    userId: user?.id ?? null,
     input,
     rentLow: rent.low,
     rentHigh: rent.high,
@@ -87,7 +93,7 @@ export async function createEstimate(services, user, input) {
     comparables: rent.comparables + sale.comparables,
     createdAt: services.clock.now(),
   };
-  await insertEstimate(services.db).execute(estimate);
+  if (user) await insertEstimate(services.db).execute(estimate);
   return { ...estimate, rent, value: sale };
 }
 

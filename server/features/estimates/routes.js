@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { FINER_FACTS, estimateSchema, marketQuerySchema } from '#domain/estimates/input.js';
 import { byFact } from '#domain/listings/facts.js';
+import { OPEN_TO_GUESTS, forCaller } from '../listings/guests.js';
 import { createEstimate, marketViewOf } from './estimates.js';
 
 const viewShape = z.object({
@@ -15,7 +16,7 @@ const basisShape = viewShape.extend({
 
 const estimateShape = z.object({
   id: z.string(),
-  userId: z.string(),
+  userId: z.string().nullable().describe('Null for a guest'),
   input: z.object({
     cityId: z.string(),
     locality: z.string(),
@@ -41,7 +42,8 @@ export function estimateRoutes(app, services) {
   app.post(
     '/estimates',
     {
-      config: { isCountedInBatches: true },
+      ...OPEN_TO_GUESTS,
+      config: { ...OPEN_TO_GUESTS.config, isCountedInBatches: true },
       schema: {
         summary: "Estimate a property's rent and value",
         body: estimateSchema,
@@ -57,12 +59,13 @@ export function estimateRoutes(app, services) {
   app.get(
     '/market-view',
     {
+      ...OPEN_TO_GUESTS,
       schema: {
         summary: 'What properties like this one ask',
         querystring: marketQuerySchema,
         response: { 200: viewShape },
       },
     },
-    ({ query }) => marketViewOf(services, { ...query, id: query.listingId }),
+    ({ user, query }) => marketViewOf(forCaller(services, user), { ...query, id: query.listingId }),
   );
 }

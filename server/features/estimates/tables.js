@@ -49,6 +49,7 @@ export const comparables = pgTable(
     rooms: integer(),
     /** Whether the listing is live or closed now. */
     isCounted: boolean().notNull(),
+    isPublic: boolean().notNull().default(false),
     cityId: text().notNull(),
     type: text().notNull(),
     purpose: text().notNull(),
@@ -71,6 +72,7 @@ export const comparables = pgTable(
     const market = [table.cityId, table.type, table.purpose];
     const byArea = [...market, table.areaSqft, table.verifiedAt, table.price];
     const counted = sql`${table.isCounted}`;
+    const countedForGuests = sql`${counted} and ${table.isPublic}`;
     return [
       index('comparables_in_locality')
         .on(table.localityFamilyKey, ...byArea, table.localityKey)
@@ -78,6 +80,12 @@ export const comparables = pgTable(
       index('comparables_in_city')
         .on(...byArea)
         .where(counted),
+      index('public_comparables_in_locality')
+        .on(table.localityFamilyKey, ...byArea, table.localityKey)
+        .where(countedForGuests),
+      index('public_comparables_in_city')
+        .on(...byArea)
+        .where(countedForGuests),
       index('comparables_in_society')
         .on(table.societyKey, ...byArea)
         .where(sql`${counted} and ${table.societyKey} is not null`),

@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { approvedFields, cardShape } from '#domain/listings/cards.js';
+import { PLACE_AS_SEEN, approvedFields, seenCardShape } from '#domain/listings/cards.js';
 import { FACTS } from '#domain/listings/facts.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
+import { OPEN_TO_GUESTS, forCaller } from '../listings/guests.js';
 import {
   listingShape,
   listingStatus,
@@ -13,24 +14,30 @@ import { otherRoomTypes } from './room-types.js';
 import { viewListing } from './viewing.js';
 
 const pageShape = namedListingShape.extend({
+  ownerId: z.string().nullable().describe('Null for a guest'),
+  centre: PLACE_AS_SEEN.centre,
   priceHistory: z
     .array(z.object({ price: z.int(), since: z.coerce.date() }))
     .nullable()
     .describe('Its approved prices since it was listed, oldest first. Null until one changes.'),
 });
 
-const roomTypeShape = cardShape.extend(approvedFields([FACTS.bedsFree, FACTS.hasOwnBathroom]));
+const roomTypeShape = seenCardShape.extend(approvedFields([FACTS.bedsFree, FACTS.hasOwnBathroom]));
 
 export function listingPageRoutes(app, services) {
   app.get(
     '/listings/:id',
-    { schema: { summary: 'One listing', params: idParams, response: { 200: pageShape } } },
+    {
+      ...OPEN_TO_GUESTS,
+      schema: { summary: 'One listing', params: idParams, response: { 200: pageShape } },
+    },
     async ({ user, params }) => presentListing(await viewListing(services, user, params.id)),
   );
 
   app.get(
     '/listings/:id/photos',
     {
+      ...OPEN_TO_GUESTS,
       schema: {
         summary: 'All the photos of a listing, whose card carries only the first',
         params: idParams,
@@ -43,6 +50,7 @@ export function listingPageRoutes(app, services) {
   app.get(
     '/listings/:id/room-types',
     {
+      ...OPEN_TO_GUESTS,
       schema: {
         summary: "A PG's other live listings, cheapest first",
         params: idParams,
@@ -50,7 +58,10 @@ export function listingPageRoutes(app, services) {
       },
     },
     async ({ user, params }) => ({
-      items: await otherRoomTypes(services, await viewListing(services, user, params.id)),
+      items: await otherRoomTypes(
+        forCaller(services, user),
+        await viewListing(services, user, params.id),
+      ),
       nextPage: null,
     }),
   );

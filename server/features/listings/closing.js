@@ -66,6 +66,7 @@ function remainsOf({ approved, closedReason }) {
     ...ownColumns(kept ?? {}),
     approved: kept,
     vouched: null,
+    isPublic: false,
     status: 'closed',
     closedReason: closedReason ?? 'withdrawn',
     rejectReason: null,

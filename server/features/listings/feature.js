@@ -1,4 +1,5 @@
 import { HOUR } from '#domain/basics/time.js';
+import { centresSweep } from './centre-columns.js';
 import { ownListings } from './closing.js';
 import { listingRoutes } from './routes.js';
 import { societyKeysSweepOf } from './societies.js';
@@ -14,6 +15,7 @@ export default {
     storedTextSweep,
     societyKeysSweepOf(listings),
     stationsSweep,
+    centresSweep,
   ],
   on: { photoRoomNeeded: sweepReleasedUploads },
   belongings: [ownListings, ownUploads],

@@ -7,6 +7,7 @@ import {
 } from '#domain/listings/input.js';
 import { isCommercial } from '#domain/listings/kinds.js';
 import { invalid } from '../../plumbing/errors.js';
+import { centreColumns } from './centre-columns.js';
 import { localityColumns } from './locality-columns.js';
 import { societyColumns } from './societies.js';
 import { stationColumn } from './station-column.js';
@@ -25,6 +26,7 @@ export function ownColumns(listing) {
     ...localityColumns(fields),
     ...societyColumns(fields),
     ...stationColumn(fields),
+    ...centreColumns(fields),
   };
 }
 

@@ -29,7 +29,7 @@ export const withOwnListing = (services, owner, id, work) =>
     return work(services, listing);
   });
 
-export const createListing = (services, owner, fields) =>
+export const createListing = (services, owner, { isPublic = false, ...fields }) =>
   withAccountHeld(services, owner, async (services) => {
     const columns = editedColumns({}, fields);
     await spendDailyAllowance(services, owner, DAILY_LIMIT);
@@ -37,7 +37,14 @@ export const createListing = (services, owner, fields) =>
     const now = services.clock.now();
     const [listing] = await services.db
       .insert(listings)
-      .values({ ...columns, ownerId: owner.id, status: 'draft', createdAt: now, updatedAt: now })
+      .values({
+        ...columns,
+        isPublic,
+        ownerId: owner.id,
+        status: 'draft',
+        createdAt: now,
+        updatedAt: now,
+      })
       .returning();
     return listing;
   });
@@ -55,27 +62,42 @@ function effectOfEdit(services, before, columns) {
     : { approved: ownFieldsOf(columns) };
 }
 
-export const changeListing = (services, owner, id, changes) =>
+async function saveEdit(services, before, columns) {
+  if (before.status !== 'draft') checkComplete(columns);
+  const listing = await saveListing(services, before, {
+    ...columns,
+    ...effectOfEdit(services, before, columns),
+  });
+  await announce(services, 'listingEdited', { listing, before });
+  if (listing.status !== before.status) await announce(services, 'listingSubmitted', { listing });
+  return listing;
+}
+
+const ownWordsOf = (listing) => ownFieldsOf(inOwnersWords(listing));
+
+export const changeListing = (services, owner, id, { isPublic, ...changes }) =>
   withOwnListing(services, owner, id, async (services, before) => {
-    const columns = editedColumns(before, changes);
-    const [was, is] = [before, columns].map(inOwnersWords).map(ownFieldsOf);
+    const audience = { isPublic: isPublic ?? before.isPublic };
+    // Leaving the open web must work even for a listing that today's rules would refuse.
+    const hasChanges = Object.values(changes).some((value) => value !== undefined);
+    const columns = hasChanges ? editedColumns(before, changes) : before;
+    if (!isDeepStrictEqual(ownWordsOf(before), ownWordsOf(columns))) {
+      return saveEdit(services, before, { ...columns, ...audience });
+    }
     // Any save keeps a draft that is about to go.
-    if (isDeepStrictEqual(was, is) && !before.discardAt) return before;
-    if (before.status !== 'draft') checkComplete(columns);
-    const listing = await saveListing(services, before, {
-      ...columns,
-      ...effectOfEdit(services, before, columns),
-    });
-    await announce(services, 'listingEdited', { listing, before });
-    if (listing.status !== before.status) await announce(services, 'listingSubmitted', { listing });
-    return listing;
+    const isAsStored = audience.isPublic === before.isPublic && !before.discardAt;
+    return isAsStored ? before : saveListing(services, before, audience);
   });
 
 /** For a repeated create. It must not undo what the owner has done to the draft by other ways. */
 export const replaceDraft = (services, owner, { id, version }, fields) =>
   withOwnListing(services, owner, id, (services, draft) => {
     if (draft.version !== version) throw keyReused();
-    return changeListing(services, owner, id, { ...fields, ...ownFieldsOf(fields) });
+    return changeListing(services, owner, id, {
+      isPublic: false,
+      ...fields,
+      ...ownFieldsOf(fields),
+    });
   });
 
 /** Sends a draft, a rejected listing or a closed one to staff. */

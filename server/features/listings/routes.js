@@ -4,6 +4,7 @@ import { FACTS } from '#domain/listings/facts.js';
 import { idParams } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
 import { closeListing, deleteListing } from './closing.js';
+import { OPEN_TO_GUESTS, forCaller } from './guests.js';
 import { changeListing, createListing, replaceDraft, submitListing } from './posting.js';
 import { listingBody, listingShape, presentListing } from './shapes.js';
 import { listSocietiesNamed, listSocietiesNear } from './societies.js';
@@ -57,6 +58,7 @@ export function listingRoutes(app, services) {
   app.get(
     '/societies/suggestions',
     {
+      ...OPEN_TO_GUESTS,
       schema: {
         summary:
           'The societies of live listings in a city and its neighbours, by a half-typed name',
@@ -66,6 +68,8 @@ export function listingRoutes(app, services) {
         },
       },
     },
-    async ({ query }) => ({ items: await listSocietiesNamed(services, query) }),
+    async ({ user, query }) => ({
+      items: await listSocietiesNamed(forCaller(services, user), query),
+    }),
   );
 }

@@ -17,6 +17,10 @@ export const listingStatus = field.choice(
 
 export const listingBody = listingDraftSchema.extend({
   commercial: z.boolean('Send true or false').optional(),
+  isPublic: z
+    .boolean('Send true or false')
+    .optional()
+    .describe('Shows it to guests and search engines. It acts at once, in any status.'),
 });
 
 const text = z.string().nullable();
@@ -34,6 +38,7 @@ export const listingShape = z.object({
   version: z.int(),
   ...ownFieldsShape.shape,
   commercial: z.boolean(),
+  isPublic: z.boolean(),
   vouched: ownFieldsShape
     .pick(byFact(() => true, VOUCHED_FACTS))
     .nullable()

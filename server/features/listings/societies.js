@@ -2,6 +2,7 @@ import { and, between, count, desc, eq, getTableName, isNotNull, isNull, sql } f
 import { neighboursOf } from '#domain/basics/cities.js';
 import { publicDegrees } from '#domain/listings/sight.js';
 import { societyKey, societyKeyStart } from '#domain/listings/societies.js';
+import { withoutDoors } from '#domain/listings/telling-words.js';
 import { reworkSweep } from '../../plumbing/db/rework.js';
 import { listings } from './tables.js';
 
@@ -57,7 +58,7 @@ export function listSocietiesNear({ db }, { cityId, ...place }) {
     .limit(MOST_SOCIETIES);
 }
 
-function societiesStarting({ db }, cityId, start) {
+function societiesStarting({ db, isForGuest }, cityId, start) {
   const read = db
     .select({ key: listings.societyKey, name: listings.society })
     .from(listings)
@@ -66,6 +67,7 @@ function societiesStarting({ db }, cityId, start) {
         sql`${listings.status} = 'live'`,
         eq(listings.cityId, cityId),
         isNull(listings.deletedAt),
+        isForGuest ? sql`${listings.isPublic}` : undefined,
         // No key holds a z, in any collation the last Latin letter.
         between(listings.societyKey, start, `${start}z`),
       ),
@@ -88,10 +90,11 @@ function societiesStarting({ db }, cityId, start) {
 export async function listSocietiesNamed(services, { cityId, name }) {
   const start = societyKeyStart(name);
   if (!start) return [];
+  const shown = (society) => (services.isForGuest ? withoutDoors(society) : society);
   const found = [];
   for (const city of [cityId, ...neighboursOf(cityId)]) {
     const societies = await societiesStarting(services, city, start);
-    found.push(...societies.map((society) => ({ ...society, cityId: city })));
+    found.push(...societies.map(({ name }) => ({ name: shown(name), cityId: city })));
   }
   return found;
 }

@@ -17,10 +17,16 @@ export const LISTING_COLUMNS = {
   deletedAt: listings.deletedAt,
 };
 
+export const asSummary = (seen) => ({
+  ...seen,
+  photo: seen.photos[0],
+  photoCount: seen.photos.length,
+});
+
 /** A listing as threads, shortlists and payments name it, or nothing if it was never approved. */
 export function summaryOf(listing) {
   const seen = listing && listingSeenBy(ANYONE, listing);
-  return seen && { ...seen, photo: seen.photos[0], photoCount: seen.photos.length };
+  return seen && asSummary(seen);
 }
 
 export const selectListing = ({ db }, listingId) =>

@@ -50,6 +50,10 @@ export const listings = pgTable(
     localityFamilyKey: text(),
     societyKey: text(),
     stationMetres: integer(),
+    /** The centre of its locality, if that is known, and how far that is from a station. */
+    centreLat: doublePrecision(),
+    centreLng: doublePrecision(),
+    centreStationMetres: integer(),
     /** Its owner lets guests and search engines see it. It acts at once, so no copy holds it. */
     isPublic: boolean().notNull().default(false),
     rejectReason: text(),
@@ -91,6 +95,11 @@ export const listings = pgTable(
     index('live_societies_by_name')
       .on(table.cityId, table.societyKey)
       .where(sql`${table.status} = 'live' and ${table.societyKey} is not null`),
+    index('public_societies_by_name')
+      .on(table.cityId, table.societyKey)
+      .where(
+        sql`${table.status} = 'live' and ${table.societyKey} is not null and ${table.isPublic}`,
+      ),
     index('drafts_to_warn_about')
       .on(table.updatedAt)
       .where(sql`${table.status} = 'draft' and ${table.discardAt} is null`),

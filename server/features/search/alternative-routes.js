@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { MAX_EXACT_TOTAL, searchSchema } from '#domain/search/filters.js';
 import { listOf } from '../../plumbing/http/shapes.js';
+import { OPEN_TO_GUESTS, forCaller } from '../listings/guests.js';
 import { matchesNextDoor, waysOut } from './alternatives.js';
 
 const offersShape = listOf(
@@ -17,8 +18,14 @@ export function alternativeRoutes(app, services) {
   const offer = (path, summary, offersFor) =>
     app.get(
       path,
-      { schema: { summary, querystring: searchSchema, response: { 200: offersShape } } },
-      async ({ query }) => ({ items: await offersFor(services, query), nextPage: null }),
+      {
+        ...OPEN_TO_GUESTS,
+        schema: { summary, querystring: searchSchema, response: { 200: offersShape } },
+      },
+      async ({ user, query }) => ({
+        items: await offersFor(forCaller(services, user), query),
+        nextPage: null,
+      }),
     );
 
   offer(

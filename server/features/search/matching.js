@@ -7,6 +7,7 @@ import { liveListings as live } from './tables.js';
 /**
  * All that a statement's text depends on. A search's values arrive later, through placeholders.
  * @typedef {object} Shape
+ * @property {import('./sources.js').Source} source
  * @property {import('./finders.js').Finder} finder
  * @property {keyof import('./orders.js').ORDERS} [sort]
  * @property {string} [omitted] A fact, for counting the listings that do not state it.

@@ -4,7 +4,6 @@
 import { sql } from 'drizzle-orm';
 import { given, matchesAlongOrder, matchesThroughFinder } from './matching.js';
 import { ORDERS } from './orders.js';
-import { liveListings as live } from './tables.js';
 
 /** Collecting stops at this many matches, which then count as common. */
 const ENOUGH = given('enough');
@@ -19,13 +18,13 @@ export const orderBy = ({ direction }) => sql`order by key ${direction}, id ${di
 const onEach = (sqlFunction, columns) =>
   sql.raw(['key', ...columns].map((name) => `${sqlFunction}(${name}) as ${name}`).join());
 
-const selectLive = (order, columns) =>
-  sql`select ${order.key} as key, ${sql.raw(columns.join())} from ${live}`;
+const selectLive = ({ source }, order, columns) =>
+  sql`select ${order.key} as key, ${sql.raw(columns.join())} from ${source.rows}`;
 
 /** One row: the number of matches collected, and each of their columns as an array. */
 const collectMatches = (shape, order, columns) => sql`
   select count(*)::int as total, ${onEach('array_agg', columns)}
-  from (${selectLive(order, columns)} where ${matchesThroughFinder(shape)} limit ${ENOUGH}) match`;
+  from (${selectLive(shape, order, columns)} where ${matchesThroughFinder(shape)} limit ${ENOUGH}) match`;
 
 /** The page, if every match was collected. Otherwise no rows. */
 const sortCollected = (order, columns) => sql`
@@ -35,7 +34,7 @@ const sortCollected = (order, columns) => sql`
 
 /** The page, if matches are common. Otherwise no rows, and the index is never opened. */
 const walkInOrder = (shape, order, columns) => sql`
-  ${selectLive(order, columns)}
+  ${selectLive(shape, order, columns)}
   where (select total = ${ENOUGH} from collected)
     and (${order.key}, id) ${order.comesAfter} ${CURSOR}
     and ${matchesAlongOrder(shape, order)}

@@ -1,16 +1,18 @@
 import * as z from 'zod';
-import { cardShape } from '#domain/listings/cards.js';
+import { cardShape, seenCardShape } from '#domain/listings/cards.js';
 import { MAX_EXACT_TOTAL, MAX_PINS, boxField, searchSchema } from '#domain/search/filters.js';
 import { PRICES_SAMPLED } from '#domain/search/price-bars.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { viewListing } from '../listing-pages/viewing.js';
+import { OPEN_TO_GUESTS, forCaller } from '../listings/guests.js';
 import { countsOf, priceBars } from './counts.js';
+import { guestResults } from './guest-results.js';
 import { nearbyPlaces, similarListings } from './neighbours.js';
 import { pinsJson, resultsJson } from './results.js';
 
 export const resultsQuery = z.compile(searchSchema.safeExtend(pageQuery.shape));
 
-const resultsShape = listOf(cardShape).extend({
+const resultsShape = listOf(seenCardShape).extend({
   total: z
     .int()
     .optional()
@@ -38,7 +40,11 @@ const barsShape = z.object({
 });
 
 const distanceKm = z.number();
-const nearCardShape = cardShape.extend({ distanceKm });
+const nearCardShape = seenCardShape.extend({
+  distanceKm: distanceKm
+    .nullable()
+    .describe('For a guest it is between localities, and null within one'),
+});
 
 const nearbyShape = z.object({
   localities: z.array(z.object({ name: z.string(), lat: z.number(), lng: z.number(), distanceKm })),
@@ -46,46 +52,50 @@ const nearbyShape = z.object({
 });
 
 export function searchRoutes(app, services) {
-  // Text of this type goes out as it is, so these routes' response schemas only document it.
-  const sendJsonOf =
-    (answer) =>
-    async ({ query }, reply) =>
-      reply.type('application/json').send(await answer(services, query));
+  // Text of this type goes out as it is, so its route's response schema only documents it.
+  const sendJson = async (reply, text) => reply.type('application/json').send(await text);
+
+  const aroundListing = async (find, { user, params }) =>
+    find(forCaller(services, user), await viewListing(services, user, params.id));
 
   app.get(
     '/listings',
     {
+      ...OPEN_TO_GUESTS,
       schema: {
         summary: 'Search live listings',
         querystring: resultsQuery,
         response: { 200: resultsShape },
       },
     },
-    sendJsonOf(resultsJson),
+    ({ user, query }, reply) =>
+      user ? sendJson(reply, resultsJson(services, query)) : guestResults(services, query),
   );
 
   app.get(
     '/listings/count',
     {
+      ...OPEN_TO_GUESTS,
       schema: {
         summary: 'How many listings a search finds',
         querystring: searchQuery,
         response: { 200: countsShape },
       },
     },
-    ({ query }) => countsOf(services, query),
+    ({ user, query }) => countsOf(forCaller(services, user), query),
   );
 
   app.get(
     '/listings/prices',
     {
+      ...OPEN_TO_GUESTS,
       schema: {
         summary: 'A histogram of the prices that a search finds, without its budget',
         querystring: searchQuery,
         response: { 200: barsShape },
       },
     },
-    ({ query }) => priceBars(services, query),
+    ({ user, query }) => priceBars(forCaller(services, user), query),
   );
 
   app.get(
@@ -97,34 +107,32 @@ export function searchRoutes(app, services) {
         response: { 200: pinsShape },
       },
     },
-    sendJsonOf(pinsJson),
+    ({ query }, reply) => sendJson(reply, pinsJson(services, query)),
   );
 
   app.get(
     '/listings/:id/similar',
     {
+      ...OPEN_TO_GUESTS,
       schema: {
         summary: 'Live listings like this one, nearest first',
         params: idParams,
         response: { 200: listOf(nearCardShape) },
       },
     },
-    async ({ user, params }) => ({
-      items: await similarListings(services, await viewListing(services, user, params.id)),
-      nextPage: null,
-    }),
+    async (request) => ({ items: await aroundListing(similarListings, request), nextPage: null }),
   );
 
   app.get(
     '/listings/:id/nearby',
     {
+      ...OPEN_TO_GUESTS,
       schema: {
         summary: 'The localities and live listings nearest to this one',
         params: idParams,
         response: { 200: nearbyShape },
       },
     },
-    async ({ user, params }) =>
-      nearbyPlaces(services, await viewListing(services, user, params.id)),
+    (request) => aroundListing(nearbyPlaces, request),
   );
 }

@@ -3,6 +3,7 @@ import { unusedConditions } from './conditions.js';
 import { criteriaOf } from './criteria.js';
 import { finderFor } from './finders.js';
 import { kindRangesOf } from './kinds.js';
+import { sourceFor } from './sources.js';
 import { STATEMENTS } from './statements.js';
 
 const preparedByDatabase = new WeakMap();
@@ -11,7 +12,7 @@ const preparedByDatabase = new WeakMap();
 function prepared(db, question, shape) {
   if (!preparedByDatabase.has(db)) preparedByDatabase.set(db, new Map());
   const known = preparedByDatabase.get(db);
-  const identity = `${question} ${shape.finder.column} ${shape.sort} ${shape.omitted} ${shape.unused}`;
+  const identity = `${question} ${shape.source.name} ${shape.finder.column} ${shape.sort} ${shape.omitted} ${shape.unused}`;
   if (!known.has(identity)) {
     const { fields, query } = STATEMENTS[question](shape);
     const statement = db.select(fields).from(sql`(${query}) answer`);
@@ -27,7 +28,7 @@ function prepared(db, question, shape) {
  * @param {import('#domain/search/filters.js').Filters} filters
  * @param {object} values Those of the statement's own placeholders, and any `sort` or `omitted`.
  */
-export function runSearch({ database }, question, filters, values) {
+export function runSearch(services, question, filters, values) {
   const criteria = criteriaOf(filters);
   const finder = finderFor(filters, criteria);
   const kindRanges = kindRangesOf(filters);
@@ -35,7 +36,8 @@ export function runSearch({ database }, question, filters, values) {
   if (kindRanges.isExact) unused.push('kind');
 
   const { sort, omitted } = values;
-  const statement = prepared(database.searchDb, question, { finder, sort, omitted, unused });
+  const shape = { source: sourceFor(services), finder, sort, omitted, unused };
+  const statement = prepared(services.database.searchDb, question, shape);
   const keys = finder.keysFor(filters, criteria);
   return statement.execute(Object.assign(criteria, kindRanges.bounds, values, { keys }));
 }

@@ -5,10 +5,6 @@ import { kmTo } from './distances.js';
 import { given, matchesThroughFinder, omittersThroughFinder } from './matching.js';
 import { ORDERS } from './orders.js';
 import { orderBy, withPage } from './page.js';
-import { liveCards, liveListings as live } from './tables.js';
-
-const cardOf = (id) =>
-  sql`(select ${liveCards.card} from ${liveCards} where ${liveCards.id} = ${id})`;
 
 /**
  * One row: the total, the cards of a page joined by commas, and where the next page starts. The
@@ -17,7 +13,7 @@ const cardOf = (id) =>
 function cards(shape) {
   const inOrder = orderBy(ORDERS[shape.sort]);
   const shown = given('shown');
-  const shownCards = sql`array(select ${cardOf(sql`shown_id`)} from unnest(ids[:${shown}]) shown_id)`;
+  const shownCards = sql`array(select ${shape.source.cardOf(sql`shown_id`)} from unnest(ids[:${shown}]) shown_id)`;
   return {
     query: sql`${withPage(shape, ['id'])}
       select
@@ -47,10 +43,10 @@ const pins = (shape) => ({
 function nearest(shape) {
   const nearestIds = sql`
     select id, ${kmTo(given('lat'), given('lng'))} as km
-    from ${live} where ${matchesThroughFinder(shape)} and id <> ${given('exceptId')}
+    from ${shape.source.rows} where ${matchesThroughFinder(shape)} and id <> ${given('exceptId')}
     order by km, id limit ${given('limit')}`;
   return {
-    query: sql`select ${cardOf(sql`near.id`)} from (${nearestIds}) near order by km, id`,
+    query: sql`select ${shape.source.cardOf(sql`near.id`)} as card from (${nearestIds}) near order by km, id`,
     fields: { card: sql`card`.mapWith(JSON.parse) },
   };
 }
@@ -58,7 +54,7 @@ function nearest(shape) {
 /** One row: how many listings a `where` clause picks, up to `enough`. */
 const counting = (whereOf) => (shape) => ({
   query: sql`select count(*)::int as total
-    from (select from ${live} where ${whereOf(shape)} limit ${given('enough')}) match`,
+    from (select from ${shape.source.rows} where ${whereOf(shape)} limit ${given('enough')}) match`,
   fields: { total: sql`total` },
 });
 

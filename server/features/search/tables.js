@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { listings } from '../listings/tables.js';
-import { LIVE_ROW } from './row.js';
+import { LIVE_ROW, OPEN_ROW } from './row.js';
 import { FILTERED_FACTS, byFilteredFact } from './stored-filters.js';
 
 const columns = () => ({
@@ -52,21 +52,25 @@ const INDEXES = {
   kind: ['byKind', 'price', ...COMMON],
 };
 
-// A society has few listings, so its index holds no filters and its searches read the table.
-const bySociety = ({ society, market }) => index('live_listings_by_society').on(society, market);
+const searchTable = (tableName) =>
+  pgTable(tableName, columns(), (table) => [
+    ...Object.entries(INDEXES).map(([name, opening]) =>
+      index(`${tableName}_by_${name}`).on(
+        ...[...new Set([...opening, ...ENDING])].map((column) => table[column]),
+      ),
+    ),
+    // A society has few listings, so its index holds no filters and its searches read the table.
+    index(`${tableName}_by_society`).on(table.society, table.market),
+  ]);
 
 /**
  * What search reads. Only a trigger on `listings` adds rows, in the transaction of the change.
  * Any index can filter and sort by itself, so the table is visited just for pages changed of late.
  */
-export const liveListings = pgTable('live_listings', columns(), (table) => [
-  ...Object.entries(INDEXES).map(([name, opening]) =>
-    index(`live_listings_by_${name}`).on(
-      ...[...new Set([...opening, ...ENDING])].map((column) => table[column]),
-    ),
-  ),
-  bySociety(table),
-]);
+export const liveListings = searchTable('live_listings');
+
+/** What it reads for guests: the public ones alone, each at the centre of its locality. */
+export const openListings = searchTable('open_listings');
 
 const cardColumns = () => ({ id: uuid().notNull(), card: text().notNull() });
 
@@ -78,16 +82,24 @@ export const liveCards = pgTable('live_cards', cardColumns(), (table) => [
 // The planner cannot see into coalesce. On a new table, it would read an index of all live listings.
 const isInSearch = sql`coalesce(${listings.status} = 'live' and ${listings.deletedAt} is null)`;
 
-function viewOfLiveListings(viewName, fields) {
+const isInOpenSearch = sql`coalesce(${listings.isPublic} and ${isInSearch})`;
+
+function viewOfListings(viewName, fields, row, isIncluded) {
   const values = Object.keys(fields).map(
-    (name) => sql`${LIVE_ROW[name]} as ${sql.identifier(toSnakeCase(name))}`,
+    (name) => sql`${row[name]} as ${sql.identifier(toSnakeCase(name))}`,
   );
   return pgView(viewName, fields).as(
     sql`select ${sql.join(values, sql`,\n`)}
-from ${listings} where ${isInSearch}`,
+from ${listings} where ${isIncluded}`,
   );
 }
 
-// The rows that the two tables should hold. The trigger copies from here.
-export const liveListingRows = viewOfLiveListings('live_listing_rows', columns());
-export const liveCardRows = viewOfLiveListings('live_card_rows', cardColumns());
+// The rows that these tables should hold. The trigger copies from here.
+export const liveListingRows = viewOfListings('live_listing_rows', columns(), LIVE_ROW, isInSearch);
+export const liveCardRows = viewOfListings('live_card_rows', cardColumns(), LIVE_ROW, isInSearch);
+export const openListingRows = viewOfListings(
+  'open_listing_rows',
+  columns(),
+  OPEN_ROW,
+  isInOpenSearch,
+);

@@ -2,9 +2,17 @@
 // data, so `npm run db:generate` adds this to each migration that changes one of those views.
 import { getTableColumns, getTableName, getViewName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { liveCardRows, liveCards, liveListingRows, liveListings } from './tables.js';
+import {
+  liveCardRows,
+  liveCards,
+  liveListingRows,
+  liveListings,
+  openListingRows,
+  openListings,
+} from './tables.js';
 
 const ROWS = { table: liveListings, view: liveListingRows };
+const OPEN_ROWS = { table: openListings, view: openListingRows };
 const CARDS = { table: liveCards, view: liveCardRows };
 
 // A column that a migration adds comes last in its table, wherever it stands in the view.
@@ -16,6 +24,18 @@ const columnsOf = ({ table }, prefix = '') =>
 const fill = (copy) => `INSERT INTO ${getTableName(copy.table)} (${columnsOf(copy)})
   SELECT ${columnsOf(copy)} FROM ${getViewName(copy.view)}`;
 
+/** A row that would come back the same stays, which spares its indexes. */
+const dropOutdated = (
+  copy,
+) => `DELETE FROM ${getTableName(copy.table)} held WHERE id = ANY (ids) AND (
+      SELECT (${columnsOf(copy, 'wanted.')})
+        = (${columnsOf(copy, 'held.')})
+      FROM ${getViewName(copy.view)} wanted WHERE wanted.id = held.id
+    ) IS NOT TRUE`;
+
+const addMissing = (copy) => `${fill(copy)} WHERE id = ANY (ids)
+  ON CONFLICT DO NOTHING`;
+
 export const TRIGGER_BODY = `
 DECLARE
   ids uuid[] := ARRAY(SELECT id FROM changed);
@@ -23,16 +43,12 @@ BEGIN
   IF TG_OP <> 'INSERT' THEN
     -- With ANY, a hash index would check each row that it finds against all the ids again.
     DELETE FROM live_cards USING unnest(ids) changed_id WHERE id = changed_id;
-    -- A row that would come back the same stays, which spares its indexes.
-    DELETE FROM live_listings held WHERE id = ANY (ids) AND (
-      SELECT (${columnsOf(ROWS, 'wanted.')})
-        = (${columnsOf(ROWS, 'held.')})
-      FROM live_listing_rows wanted WHERE wanted.id = held.id
-    ) IS NOT TRUE;
+    ${dropOutdated(ROWS)};
+    ${dropOutdated(OPEN_ROWS)};
   END IF;
   ${fill(CARDS)} WHERE id = ANY (ids);
-  ${fill(ROWS)} WHERE id = ANY (ids)
-  ON CONFLICT DO NOTHING;
+  ${addMissing(ROWS)};
+  ${addMissing(OPEN_ROWS)};
   RETURN NULL;
 END
 `;
@@ -48,9 +64,15 @@ AS $$${TRIGGER_BODY}$$`;
  * @param {string} migration
  */
 export function upkeepAround(migration) {
-  const changed = [ROWS, CARDS].filter(({ view }) => migration.includes(`"${getViewName(view)}"`));
+  const changed = [ROWS, OPEN_ROWS, CARDS].filter(({ view }) =>
+    migration.includes(`"${getViewName(view)}"`),
+  );
+  const isNew = ({ table }) => migration.includes(`CREATE TABLE "${getTableName(table)}"`);
+  const changesRows = changed.some((copy) => copy !== CARDS);
   return {
-    before: changed.map(({ table }) => `TRUNCATE ${getTableName(table)}`),
-    after: [...(changed.includes(ROWS) ? [TRIGGER_FUNCTION] : []), ...changed.map(fill)],
+    before: changed
+      .filter((copy) => !isNew(copy))
+      .map(({ table }) => `TRUNCATE ${getTableName(table)}`),
+    after: [...(changesRows ? [TRIGGER_FUNCTION] : []), ...changed.map(fill)],
   };
 }

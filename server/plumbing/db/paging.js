@@ -14,12 +14,14 @@ const CURSOR_PARTS = {
 
 export const writeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
 
+export const badCursor = () => invalid({ page: 'Pass the nextPage of the page before' });
+
 /** The values in a `page` parameter, checked against a tuple schema. */
 export function readCursor(page, schema) {
   try {
     return schema.parse(JSON.parse(Buffer.from(page, 'base64url')));
   } catch {
-    throw invalid({ page: 'Pass the nextPage of the page before' });
+    throw badCursor();
   }
 }
 

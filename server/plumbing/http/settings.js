@@ -4,6 +4,7 @@ export function settingsRoutes(app, { config, gateway }) {
   app.get(
     '/settings',
     {
+      config: { access: 'guests' },
       schema: {
         summary: 'What the operator has set up',
         response: {
@@ -11,6 +12,7 @@ export function settingsRoutes(app, { config, gateway }) {
             paymentsAvailable: z.boolean(),
             collectsCard: z.boolean(),
             payeeNeeds: z.array(z.string()),
+            publicUrl: z.string().nullable().describe('What a shared link starts with'),
             lenderName: z.string().nullable(),
             mapTileUrl: z.string().nullable(),
             mapTileCredit: z.string().nullable(),
@@ -22,6 +24,7 @@ export function settingsRoutes(app, { config, gateway }) {
       paymentsAvailable: Boolean(gateway),
       collectsCard: Boolean(gateway?.collectsCard),
       payeeNeeds: gateway?.payeeNeeds ?? [],
+      publicUrl: config.publicUrl ?? null,
       lenderName: config.lenderName ?? null,
       mapTileUrl: config.mapTileUrl ?? null,
       mapTileCredit: config.mapTileCredit ?? null,

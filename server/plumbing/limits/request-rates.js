@@ -3,9 +3,9 @@ import { tryLater } from '../errors.js';
 import { addressKey } from './addresses.js';
 import { addToCount } from './counters.js';
 
-// Requests a minute on each route, unless its `config.perMinute` says otherwise. Open routes count
-// by network address, which a mobile carrier shares among many phones.
-const USUAL_RATES = { read: 1200, write: 240, open: 12_000 };
+// Requests a minute on each route, unless its `config.perMinute` says otherwise. Open routes and guests
+// count by network address, which a mobile carrier shares among many phones.
+const USUAL_RATES = { read: 1200, write: 240, guest: 6000, open: 12_000 };
 
 // A server draws reads from the shared count a twenty-fourth of the limit at a time, so that most
 // of them cost no write. A POST that only asks a question says `config.isCountedInBatches`.
@@ -13,10 +13,15 @@ const READ_BATCHES = 24;
 
 const isRead = (method) => method === 'GET' || method === 'HEAD';
 
-/** How many requests a minute a route allows each caller. */
-export const rateOf = ({ method, config }) =>
-  config.perMinute ??
-  USUAL_RATES[config.access === 'public' ? 'open' : isRead(method) ? 'read' : 'write'];
+function kindOfCall({ method, config }, user) {
+  if (config.access === 'public') return 'open';
+  if (config.access === 'guests' && !user) return 'guest';
+  return isRead(method) ? 'read' : 'write';
+}
+
+/** How many requests a minute a route allows a user, or an address that has none. */
+export const rateOf = (route, user) =>
+  route.config.perMinute ?? USUAL_RATES[kindOfCall(route, user)];
 
 /** Limits every route, per user when signed in and per network address otherwise. */
 export function limitRequestRates(app, services) {
@@ -47,7 +52,7 @@ export function limitRequestRates(app, services) {
     if (request.is404 || (!request.user && config.isUnlimitedAddress?.(request))) return;
     const route = request.routeOptions;
     const key = `rate:${request.method} ${route.url}:${request.user?.id ?? addressKey(config, request)}`;
-    const rate = rateOf(route);
+    const rate = rateOf(route, request.user);
     const isBatched = isRead(request.method) || route.config.isCountedInBatches;
     for (;;) {
       const now = clock.now();

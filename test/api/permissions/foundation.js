@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { unusedPhone } from '../../../dev/drivers/client.js';
-import { everyone, ownerOnly, signedIn, staffOnly } from '../../support/permission-rows.js';
+import {
+  everyone,
+  guestsToo,
+  ownerOnly,
+  signedIn,
+  staffOnly,
+} from '../../support/permission-rows.js';
 
 export default [
   { route: 'GET /', expect: everyone(302) },
@@ -13,7 +19,7 @@ export default [
   // No store app is set up here, so these rows too show only that no sign-in is asked for.
   { route: 'GET /.well-known/apple-app-site-association', expect: everyone(404) },
   { route: 'GET /.well-known/assetlinks.json', expect: everyone(404) },
-  { route: 'GET /settings', expect: signedIn() },
+  { route: 'GET /settings', expect: guestsToo() },
   {
     route: 'POST /auth/otp',
     expect: everyone(),

@@ -2,6 +2,7 @@ import { fileForm } from '../../../dev/drivers/client.js';
 import { draftListing, postListing, uniquePhoto, uploadPhotos } from '../../support/listings.js';
 import {
   everyone,
+  guestsToo,
   ownerAndStaff,
   ownerOnly,
   publicButOwned,
@@ -39,7 +40,11 @@ export default [
     prepare: async ({ owner }) => ({ path: (await uploadPhotos(owner, 1))[0] }),
   },
   { route: 'POST /listings', expect: signedIn(201), prepare: () => ({ body: { type: 'plot' } }) },
-  { route: 'GET /listings/:id', expect: ownerAndStaff(), prepare: onPendingListing('/listings') },
+  {
+    route: 'GET /listings/:id',
+    expect: { ...ownerAndStaff(), guest: 404 },
+    prepare: onPendingListing('/listings'),
+  },
   {
     route: 'PATCH /listings/:id',
     expect: publicButOwned(),
@@ -59,7 +64,7 @@ export default [
   },
   {
     route: 'GET /societies/suggestions',
-    expect: signedIn(),
+    expect: guestsToo(),
     prepare: () => ({ path: '/societies/suggestions?cityId=noida&name=gaur' }),
   },
   { route: 'GET /me/listings', expect: signedIn() },

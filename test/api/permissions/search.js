@@ -1,11 +1,11 @@
-import { signedIn } from '../../support/permission-rows.js';
+import { guestsToo, signedIn } from '../../support/permission-rows.js';
 
 const IN_PUNE = 'cityId=pune&purpose=rent';
 
 export default [
   ...['/listings', '/listings/count', '/listings/prices'].map((path) => ({
     route: `GET ${path}`,
-    expect: signedIn(),
+    expect: guestsToo(),
     prepare: () => ({ path: `${path}?${IN_PUNE}` }),
   })),
   {
@@ -15,12 +15,12 @@ export default [
   },
   ...['ways-out', 'next-door'].map((offers) => ({
     route: `GET /listings/${offers}`,
-    expect: signedIn(),
+    expect: guestsToo(),
     prepare: () => ({ path: `/listings/${offers}?${IN_PUNE}` }),
   })),
   ...['similar', 'nearby', 'photos', 'room-types'].map((part) => ({
     route: `GET /listings/:id/${part}`,
-    expect: signedIn(),
+    expect: guestsToo(),
     prepare: async ({ server, owner }) => ({
       path: `/listings/${await server.addListing(owner)}/${part}`,
     }),

@@ -29,6 +29,9 @@ const withoutWorkings = allBut(
   'localityFamilyKey',
   'societyKey',
   'stationMetres',
+  'centreLat',
+  'centreLng',
+  'centreStationMetres',
   'vouched',
 );
 
