@@ -8,6 +8,7 @@ import { placeName, whereText } from '#domain/search/wording.js';
 import { useAddressesQuery } from '../redux/api/addressesApi';
 import { selectLastSearch } from '../redux/slices/recentSearchesSlice';
 import { landmarkIcon } from '../utils/landmarkIcon';
+import { useCityId } from './useCityId';
 import { useUser } from './useUser';
 
 function named(cityId, point, addresses = []) {
@@ -28,7 +29,7 @@ export function usePlaces({ cityId, near }) {
   const asked = JSON.stringify(placesOf({ near }));
   const points = useMemo(() => JSON.parse(asked), [asked]);
   const { addresses } = useAddressesQuery(undefined, {
-    skip: points.every(landmarkAt),
+    skip: !useUser() || points.every(landmarkAt),
     refetchOnMountOrArgChange: false,
     selectFromResult: ({ data }) => ({ addresses: data?.items }),
   });
@@ -46,7 +47,7 @@ export function useWhereText(search) {
 
 /** The search that the Search tab showed last, or else one of the user's whole city. */
 export function useLastSearch() {
-  const { cityId } = useUser();
+  const cityId = useCityId();
   return useSelector((state) => selectLastSearch(state, cityId)) ?? { cityId };
 }
 

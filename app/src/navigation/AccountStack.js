@@ -1,7 +1,9 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { isOnboarded, isStaff } from '#domain/accounts/accounts.js';
+import { useSelector } from 'react-redux';
+import { selectGuestCityId } from '../redux/slices/guestSlice';
+import { screenFor, standingOf } from './audiences';
 import { framePages } from './Frame';
 import { guardScreen } from './guardScreen';
 import { MainTabs } from './MainTabs';
@@ -9,22 +11,15 @@ import { PAGES } from './routes';
 
 const Stack = createStackNavigator();
 
-function audiencesOf(user) {
-  if (!user) return ['visitor'];
-  if (!isOnboarded(user)) return ['newcomer'];
-  return isStaff(user) ? ['member', 'staff'] : ['member'];
-}
-
-/** The screens that the account's state allows. The first one listed opens. */
+/** The screens that the account's state allows. */
 export function AccountStack({ user }) {
-  const audiences = audiencesOf(user);
+  const standing = standingOf(user);
+  const hasCity = Boolean(useSelector(selectGuestCityId));
+  const first = { guest: hasCity ? 'Tabs' : 'SignIn', newcomer: 'Welcome', member: 'Tabs' };
   const isStill = useReducedMotion() || Platform.OS === 'web';
-  const screensFor = (...wanted) =>
-    PAGES.filter(({ audience = 'member' }) => wanted.includes(audience)).map(
-      ({ name, component }) => <Stack.Screen key={name} name={name} component={component} />,
-    );
   return (
     <Stack.Navigator
+      initialRouteName={first[standing]}
       layout={framePages}
       screenLayout={guardScreen}
       screenOptions={{
@@ -36,9 +31,11 @@ export function AccountStack({ user }) {
         detachPreviousScreen: Platform.OS !== 'web',
       }}
     >
-      {audiences.includes('member') && <Stack.Screen name="Tabs" component={MainTabs} />}
-      {screensFor(...audiences)}
-      <Stack.Group navigationKey={audiences[0]}>{screensFor('anyone')}</Stack.Group>
+      {standing !== 'newcomer' && <Stack.Screen name="Tabs" component={MainTabs} />}
+      {PAGES.map((route) => {
+        const screen = screenFor(user, route);
+        return screen && <Stack.Screen key={route.name} name={route.name} component={screen} />;
+      })}
     </Stack.Navigator>
   );
 }

@@ -5,7 +5,7 @@ import { SideBar } from './SideBar';
 const SIDE_BAR_WIDTHS = { phone: 0, tablet: 88, laptop: 232 };
 
 // Nothing should lead away from the way in.
-const WITHOUT_SIDE_BAR = ['SignIn', 'Welcome'];
+const WITHOUT_SIDE_BAR = ['SignIn', 'LookAround', 'Welcome'];
 
 function Frame({ state: { routes }, children }) {
   const room = useRoom();

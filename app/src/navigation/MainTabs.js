@@ -1,11 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { OutboxSender } from '../components/enquiries/OutboxSender';
-import { ShortlistKeeper } from '../components/shortlist/ShortlistKeeper';
-import { useLiveEvents } from '../hooks/useLiveEvents';
+import { useUser } from '../hooks/useUser';
 import { useSettingsQuery } from '../redux/api/accountApi';
-import { useContactedQuery } from '../redux/api/enquiriesApi';
-import { useSavedSearchesQuery } from '../redux/api/savedSearchesApi';
+import { screenFor } from './audiences';
 import { guardScreen } from './guardScreen';
+import { MemberServices } from './MemberServices';
 import { TABS } from './routes';
 import { TabBar } from './TabBar';
 
@@ -14,21 +12,18 @@ const WITHOUT_REDRAWING = { selectFromResult: () => ({}) };
 const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
-  useLiveEvents();
+  const user = useUser();
   useSettingsQuery(undefined, WITHOUT_REDRAWING);
-  useSavedSearchesQuery(undefined, WITHOUT_REDRAWING);
-  useContactedQuery(undefined, WITHOUT_REDRAWING);
   return (
     <>
-      <ShortlistKeeper />
-      <OutboxSender />
+      {user && <MemberServices />}
       <Tabs.Navigator
         screenLayout={guardScreen}
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}
       >
-        {TABS.map(({ name, component }) => (
-          <Tabs.Screen key={name} name={name} component={component} />
+        {TABS.map((route) => (
+          <Tabs.Screen key={route.name} name={route.name} component={screenFor(user, route)} />
         ))}
       </Tabs.Navigator>
     </>

@@ -12,6 +12,7 @@ import { useProfileQuery } from '../redux/api/accountApi';
 import { restoreSession } from '../redux/session';
 import { selectIsSignedIn, selectUser } from '../redux/slices/sessionSlice';
 import { AccountStack } from './AccountStack';
+import { standingOf } from './audiences';
 import { useAppFonts } from './useAppFonts';
 import { useLinks } from './useLinks';
 
@@ -28,7 +29,8 @@ export function Navigation() {
   const user = useSelector(selectUser);
   const profile = useProfileQuery(undefined, { skip: !isRestored || !isSignedIn });
   const isReady = useAppFonts() && isRestored;
-  const links = useLinks(user);
+  const standing = standingOf(user);
+  const links = useLinks(standing);
   useConnectionWatch();
   useSignOutDelivery({ skip: !isRestored });
 
@@ -48,7 +50,7 @@ export function Navigation() {
     );
   }
   return (
-    <UserContext key={user?.id} value={user}>
+    <UserContext key={`${standing} ${user?.id}`} value={user}>
       <NavigationContainer {...links} theme={THEME} documentTitle={DOCUMENT_TITLE}>
         <SheetProvider>
           <FreshCodeProvider>

@@ -1,37 +1,58 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
-import { useMemo, useRef } from 'react';
-import { isOnboarded } from '#domain/accounts/accounts.js';
+import { createURL } from 'expo-linking';
+import { useMemo, useRef, useState } from 'react';
+import { Linking } from 'react-native';
+import { useStore } from 'react-redux';
+import { leftOff, selectErrand, takeErrand } from '../redux/slices/guestSlice';
+import { isWorthKeeping, routesAfterChange, routesForGuest } from './arrivals';
 import { linking } from './linking';
 
-// Only what texts link to: the page on which one person signed out is not for the next to land on.
-const KEPT_THROUGH_SIGN_IN = ['LinkedNotice', 'Inbox', 'Tenancies'];
-
-/** The navigation container's props for links. A text's link waits while its reader signs in. */
-export function useLinks(user) {
+/**
+ * The navigation container's props, for a container that is made anew whenever `standing` changes.
+ * @param {import('./audiences').Standing} standing
+ */
+export function useLinks(standing) {
   const ref = useNavigationContainerRef();
-  const waiting = useRef(null);
-  const isMember = Boolean(user) && isOnboarded(user);
+  const store = useStore();
+  const [hasOpened, setHasOpened] = useState(false);
+  const arrivedAt = useRef(null);
 
   return useMemo(() => {
     function readLink(path, config) {
       const state = linking.getStateFromPath(path, config);
-      const route = state?.routes.at(-1);
-      if (!isMember && KEPT_THROUGH_SIGN_IN.includes(route?.name)) waiting.current = route;
+      if (!state || standing === 'member') return state;
+      if (standing === 'guest') return { routes: routesForGuest(state.routes, store.getState()) };
+      if (isWorthKeeping(state.routes)) store.dispatch(leftOff({ routes: state.routes }));
       return state;
     }
 
-    function followWaitingLink() {
-      if (!isMember || !waiting.current) return;
-      const { name, params } = waiting.current;
-      waiting.current = null;
-      ref.resetRoot({ routes: [{ name: 'Tabs' }, { name, params }] });
+    /** A phone may close the app while its user is away reading the code. */
+    async function launchLink() {
+      const errand = standing === 'guest' && selectErrand(store.getState());
+      return (
+        (await Linking.getInitialURL()) ?? (errand ? createURL(`sign-in?to=${errand.kind}`) : null)
+      );
     }
 
+    const topKey = () => ref.getRootState()?.routes.at(-1).key;
+
+    function onReady() {
+      setHasOpened(true);
+      arrivedAt.current = topKey();
+    }
+
+    /** An errand that its screen could not finish must not be set off by a later visit. */
+    function onStateChange() {
+      if (standing === 'member' && topKey() !== arrivedAt.current) store.dispatch(takeErrand());
+    }
+
+    const routes = hasOpened && routesAfterChange(standing, store.getState());
     return {
       ref,
-      linking: { ...linking, getStateFromPath: readLink },
-      onReady: followWaitingLink,
-      onStateChange: followWaitingLink,
+      linking: { ...linking, getStateFromPath: readLink, getInitialURL: launchLink },
+      initialState: routes ? { routes } : undefined,
+      onReady,
+      onStateChange,
     };
-  }, [isMember, ref]);
+  }, [hasOpened, ref, standing, store]);
 }

@@ -18,6 +18,8 @@ export const restoreSession = () => async (dispatch, getState) => {
   const token = await loadToken();
   const userId = userIdIn(token);
   const storedUserId = getState().session.userId;
+  const isGuest = !token && !storedUserId;
+  if (isGuest) return;
   if (!userId || (storedUserId && storedUserId !== userId)) dispatch(signedOut());
   else if (!storedUserId) dispatch(signedIn({ userId }));
 };

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { forgetPhotos } from '../services/photoCache';
+import { forgetCard } from '../services/seenCards';
 import { forgetSharedFiles } from '../services/sharing';
 import { forgetToken } from '../services/token';
 import { forgetWrites } from '../services/writeIds';
@@ -10,16 +11,18 @@ import { keepOfflineCopies } from './offlineCopies';
 import { absentListingsSlice } from './slices/absentListingsSlice';
 import { browsingSlice } from './slices/browsingSlice';
 import { connectionChanged, connectionSlice } from './slices/connectionSlice';
+import { guestSlice } from './slices/guestSlice';
 import { offlineCopiesSlice } from './slices/offlineCopiesSlice';
 import { outboxSlice } from './slices/outboxSlice';
 import { paymentAttemptSlice } from './slices/paymentAttemptSlice';
 import { postingSlice } from './slices/postingSlice';
 import { recentSearchesSlice } from './slices/recentSearchesSlice';
-import { sessionSlice, signedOut } from './slices/sessionSlice';
+import { sessionSlice, signedIn, signedOut } from './slices/sessionSlice';
 import { upiPaymentSlice } from './slices/upiPaymentSlice';
 
 const PERSISTED_SLICES = [
   sessionSlice,
+  guestSlice,
   offlineCopiesSlice,
   absentListingsSlice,
   recentSearchesSlice,
@@ -32,9 +35,13 @@ const PERSISTED_SLICES = [
 
 const slices = combineSlices(api, connectionSlice, ...PERSISTED_SLICES);
 
-/** Sign-out forgets everything here, so a slice added later cannot be missed. */
-const forgetOnSignOut = (state, action) =>
-  slices(signedOut.match(action) ? { connection: state.connection } : state, action);
+/** Signing in or out forgets everything not named here, so a slice added later cannot be missed. */
+function forgetOnNewPerson(state, action) {
+  if (signedOut.match(action)) return slices({ connection: state.connection }, action);
+  if (signedIn.match(action))
+    return slices({ connection: state.connection, guest: state.guest }, action);
+  return slices(state, action);
+}
 
 export function createAppStore() {
   const listeners = createListenerMiddleware();
@@ -43,7 +50,7 @@ export function createAppStore() {
   const store = configureStore({
     reducer: persistReducer(
       { key: 'chaabi', version: 1, storage: AsyncStorage, whitelist },
-      forgetOnSignOut,
+      forgetOnNewPerson,
     ),
     middleware: (defaults) =>
       defaults({
@@ -58,10 +65,16 @@ export function createAppStore() {
     actionCreator: signedOut,
     async effect() {
       const forgetting = Promise.allSettled([forgetToken(), forgetPhotos()]);
-      store.dispatch(api.util.resetApiState());
       forgetSharedFiles();
       forgetWrites();
       await forgetting;
+    },
+  });
+  listeners.startListening({
+    matcher: isAnyOf(signedIn, signedOut),
+    effect() {
+      store.dispatch(api.util.resetApiState());
+      forgetCard();
     },
   });
   listeners.startListening({

@@ -5,5 +5,7 @@ export function noteCard(card) {
   latest = card;
 }
 
+export const forgetCard = () => noteCard(undefined);
+
 /** The card that opened this listing, to draw while the rest of it loads. */
 export const seenCard = (id) => (latest?.id === id ? latest : undefined);

@@ -1,23 +1,20 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { useVerifyCodeMutation } from '../../redux/api/accountApi';
-import { beginSession } from '../../redux/session';
 import { showNews } from '../../services/toasts';
 import { CodeForm } from '../common/codes/CodeForm';
 import { useAskForCode } from '../common/codes/useAskForCode';
 import { Notice } from '../kit';
 import { DormantAccount, isAboutDormancy } from './DormantAccount';
 
-/** Signs in with the code just sent, asking whose the account is if it has lain unused. */
-export function CodeStep({ phone }) {
-  const dispatch = useDispatch();
+/** Gets a session for the code just sent, asking whose the account is if it has lain unused. */
+export function CodeStep({ phone, onVerified }) {
   const askForCode = useAskForCode();
   const [verifyCode] = useVerifyCodeMutation();
   const [last, setLast] = useState({});
 
   async function signIn(code, answer) {
     const { data, error } = await verifyCode({ phone, code, ...answer });
-    if (data) return dispatch(beginSession(data));
+    if (data) return onVerified(data);
     if (!isAboutDormancy(error)) throw error;
     if (error.message === last.refusal?.message) showNews('Nothing has changed yet');
     return setLast({ code, answer, refusal: error });

@@ -72,7 +72,8 @@ const Particulars = memo(function Particulars({ listing, isOwn }) {
 
 /** Until `query` answers, `listing` is only a card, which is enough for the top of the page. */
 export function ListingPage({ listing, query }) {
-  const isOwn = useUser().id === listing.ownerId;
+  const user = useUser();
+  const isOwn = Boolean(user) && user.id === listing.ownerId;
   const isWhole = listing === query.currentData;
   // The first frame holds only what is in view.
   const beneath = useDeferredValue(query.currentData, null);

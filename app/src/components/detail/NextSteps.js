@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { OFFER, takesToken } from '#domain/enquiries/offers.js';
 import { isCommercial } from '#domain/listings/kinds.js';
+import { useUser } from '../../hooks/useUser';
 import { useAcceptedOffersQuery } from '../../redux/api/enquiriesApi';
 import { toPayToken, toRequestAgreement } from '../enquiries/stepsAfterOffer';
 import { partyName } from '../enquiries/threadText';
@@ -63,7 +64,7 @@ function stepsFor(listing, isOwn, offers) {
 
 export function NextSteps({ listing, isOwn }) {
   const navigation = useNavigation();
-  const { currentData: accepted } = useAcceptedOffersQuery(listing.id);
+  const { currentData: accepted } = useAcceptedOffersQuery(listing.id, { skip: !useUser() });
   const steps = stepsFor(listing, isOwn, accepted?.items ?? []);
   if (steps.length === 0) return null;
   return (

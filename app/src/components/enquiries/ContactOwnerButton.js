@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useMembersOnly } from '../../hooks/useErrand';
 import {
   selectEnquiryId,
   useOpenEnquiryMutation,
@@ -9,6 +10,7 @@ import {
 import { withToast } from '../../services/toasts';
 import { Button } from '../kit';
 import { ContactSheet } from './ContactSheet';
+import { useContactFromPage } from './useContactFromPage';
 
 /** Opens the enquiry, reveals the owner's number and offers to call. After that it leads to the thread. */
 export function ContactOwnerButton({ listing }) {
@@ -32,13 +34,16 @@ export function ContactOwnerButton({ listing }) {
     else setContact({ isOpen: true, enquiry, reveal: await revealPhone(listing.id) });
   }
 
+  const askOwner = useMembersOnly('contact', contactOwner, listing.id);
+  useContactFromPage(listing.id, askOwner);
+
   const isBusy = opening.isLoading || revealing.isLoading;
   return (
     <>
       {enquiryId && !isBusy ? (
         <Button title="Open conversation" onPress={() => showThread({ id: enquiryId })} />
       ) : (
-        <Button title="Contact owner" writes isBusy={isBusy} onPress={contactOwner} />
+        <Button title="Contact owner" writes isBusy={isBusy} onPress={askOwner} />
       )}
       <ContactSheet {...contact} onClose={close} onMessage={() => showThread(contact.enquiry)} />
     </>

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { nearbyBox, searchFromLink } from '#domain/search/changes.js';
+import { useCityId } from '../../hooks/useCityId';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
 import { useHighlightsQuery } from '../../redux/api/searchApi';
@@ -22,7 +23,7 @@ function useNearbyBox() {
 
 function Highlight({ title, ...filters }) {
   const navigation = useNavigation();
-  const search = searchFromLink(filters, useUser().cityId);
+  const search = searchFromLink(filters, useCityId());
   const query = useHighlightsQuery(search);
   useRefreshOnReturn(query);
   const seeAll = (
@@ -40,11 +41,12 @@ function Highlight({ title, ...filters }) {
 }
 
 export function Highlights() {
-  const city = CITY_NAMES[useUser().cityId];
+  const city = CITY_NAMES[useCityId()];
   const bbox = useNearbyBox();
+  const isMember = Boolean(useUser());
   return (
     <>
-      {bbox && <Highlight title="Near you" bbox={bbox} />}
+      {bbox && isMember && <Highlight title="Near you" bbox={bbox} />}
       <Highlight title={`New in ${city}`} purpose="rent" />
       <Highlight title="Homes to buy" purpose="sale" />
     </>

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { BAR_TEXT_SCALE } from '../../constants/theme';
+import { useCityId } from '../../hooks/useCityId';
 import { useUser } from '../../hooks/useUser';
 import { InboxButton } from '../inbox/InboxButton';
-import { Icon, Logo, Text, TopBar, Touchable, usePageMargin, useWidthClass } from '../kit';
+import { Button, Icon, Logo, Text, TopBar, Touchable, usePageMargin, useWidthClass } from '../kit';
 import { SearchPill } from '../search/SearchPill';
 
 const TITLE_HEIGHT = 52;
@@ -47,7 +48,8 @@ function CitySwitch({ city, onPress }) {
 /** Lies over the page. Its title row folds away as `scrollY` grows, leaving the search pill. */
 export function HomeHeader({ scrollY, onFullHeight }) {
   const navigation = useNavigation();
-  const city = CITY_NAMES[useUser().cityId];
+  const isMember = Boolean(useUser());
+  const city = CITY_NAMES[useCityId()];
   const margin = usePageMargin();
   const folding = useAnimatedStyle(() => ({
     height: interpolate(scrollY.get(), [0, TITLE_HEIGHT], [TITLE_HEIGHT, 0], 'clamp'),
@@ -65,7 +67,16 @@ export function HomeHeader({ scrollY, onFullHeight }) {
             <Title />
             <View className="grow" />
             <CitySwitch city={city} onPress={() => navigation.navigate('CityPicker')} />
-            <InboxButton />
+            {isMember ? (
+              <InboxButton />
+            ) : (
+              <Button
+                kind="quiet"
+                isSmall
+                title="Sign in"
+                onPress={() => navigation.navigate('SignIn')}
+              />
+            )}
           </View>
         </Animated.View>
         <View className="flex-row px-4 pb-3 pt-2.5">

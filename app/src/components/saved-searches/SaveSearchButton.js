@@ -1,22 +1,26 @@
 import { useMemo } from 'react';
 import { findSaved } from '#domain/search/saved.js';
-import { useSaveSearchMutation, useSavedSearchesQuery } from '../../redux/api/savedSearchesApi';
-import { withToast } from '../../services/toasts';
+import { useAskToSignIn } from '../../hooks/useErrand';
+import { useUser } from '../../hooks/useUser';
+import { useSavedSearchesQuery } from '../../redux/api/savedSearchesApi';
 import { SideChip } from '../kit';
 import { useRemoveSearch } from './useRemoveSearch';
+import { useSaveSearch } from './useSaveSearch';
 
 /** Saves a search, or removes it if it is saved. */
 export function SaveSearchButton({ search }) {
-  // MainTabs has asked for these, so that a results page makes no call but its own.
-  const { data } = useSavedSearchesQuery(undefined, { refetchOnMountOrArgChange: false });
-  const [save, saving] = useSaveSearchMutation();
+  const isGuest = !useUser();
+  const askToSignIn = useAskToSignIn('saveSearch', search);
+  // MemberServices has asked for these, so that a results page makes no call but its own.
+  const { data } = useSavedSearchesQuery(undefined, {
+    skip: isGuest,
+    refetchOnMountOrArgChange: false,
+  });
+  const [save, isSaving] = useSaveSearch();
   const [remove, isRemoving] = useRemoveSearch();
   const saved = useMemo(() => data && findSaved(data.items, search), [data, search]);
 
-  const toggle = () =>
-    saved
-      ? remove(saved)
-      : withToast(save({ filters: search }), 'Saved. New matches will reach your inbox.');
+  const toggle = () => (saved ? remove(saved) : save(search));
 
   return (
     <SideChip
@@ -25,8 +29,8 @@ export function SaveSearchButton({ search }) {
       title={saved ? 'Saved' : 'Save search'}
       label={saved ? 'Saved. Remove this search' : 'Save search'}
       isSelected={Boolean(saved)}
-      disabled={saving.isLoading || isRemoving}
-      onPress={toggle}
+      disabled={isSaving || isRemoving}
+      onPress={isGuest ? askToSignIn : toggle}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { nearbyBox } from '#domain/search/changes.js';
 import { colors } from '../../constants/theme';
+import { useMembersOnly } from '../../hooks/useErrand';
 import { useOwnPosition } from '../common/place/useOwnPosition';
 import { Avatar, FieldError, Row } from '../kit';
 
@@ -8,6 +9,7 @@ export function NearMeRow({ cityId, onFound }) {
   const { locate, isLocating, problem } = useOwnPosition(cityId, (position) =>
     onFound(nearbyBox(position)),
   );
+  const searchNearby = useMembersOnly('nearMe', locate);
   return (
     <>
       <Row
@@ -15,7 +17,7 @@ export function NearMeRow({ cityId, onFound }) {
         title="Near me"
         trailing={isLocating && <ActivityIndicator aria-label="Locating" color={colors.brand} />}
         disabled={isLocating}
-        onPress={locate}
+        onPress={searchNearby}
       />
       <FieldError message={problem && `${problem} Choose a locality instead.`} />
     </>

@@ -2,8 +2,8 @@ import { useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { ANYWHERE } from '#domain/search/changes.js';
 import { queryOf } from '#domain/search/filters.js';
+import { useCityId, useCityOfLink } from '../../hooks/useCityId';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
-import { useUser } from '../../hooks/useUser';
 import { searchRan, searchShown, searched } from '../../redux/slices/recentSearchesSlice';
 import { onServerClock } from '../../services/serverClock';
 import { useResults } from './useResults';
@@ -12,8 +12,9 @@ import { useSearchAddress } from './useSearchAddress';
 /** A route's search and view, with its results and ways to replace each. */
 export function useSearch(route, navigation) {
   const dispatch = useDispatch();
-  const { cityId } = useUser();
+  const cityId = useCityId();
   const { asked, search, view, onView } = useSearchAddress(route, navigation, cityId);
+  useCityOfLink(search.cityId);
   const query = useResults(search);
   // The list would see to this, but the map may be standing in for it.
   useRefreshOnReturn(query);
@@ -37,7 +38,8 @@ export function useSearch(route, navigation) {
   useEffect(() => {
     if (followedCity.current === cityId) return;
     followedCity.current = cityId;
-    if (asked) navigation.replaceParams(queryOf({ ...asked, ...ANYWHERE, cityId }));
+    if (asked && asked.cityId !== cityId)
+      navigation.replaceParams(queryOf({ ...asked, ...ANYWHERE, cityId }));
   }, [asked, cityId, navigation]);
 
   const onChange = (next) => navigation.replaceParams(queryOf(next));

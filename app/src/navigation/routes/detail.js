@@ -1,5 +1,10 @@
 import { deferred } from '../deferred';
 
 export const detailRoutes = [
-  { name: 'ListingDetail', component: deferred('ListingDetailScreen'), path: 'listings/:id' },
+  {
+    name: 'ListingDetail',
+    component: deferred('ListingDetailScreen'),
+    path: 'listings/:id',
+    audience: 'guest',
+  },
 ];

@@ -1,5 +1,10 @@
 import { deferred } from '../deferred';
 
 export const estimatesRoutes = [
-  { name: 'Calculator', component: deferred('CalculatorScreen'), path: 'calculator' },
+  {
+    name: 'Calculator',
+    component: deferred('CalculatorScreen'),
+    path: 'calculator',
+    audience: 'guest',
+  },
 ];

@@ -1,5 +1,11 @@
 import { deferred } from '../deferred';
 
 export const homeRoutes = [
-  { name: 'Home', component: deferred('HomeScreen'), path: '', tab: { icon: 'home' } },
+  {
+    name: 'Home',
+    component: deferred('HomeScreen'),
+    path: '',
+    audience: 'guest',
+    tab: { icon: 'home' },
+  },
 ];

@@ -24,7 +24,8 @@ import { waitingChangesRoutes } from './waitingChanges';
  * @property {string} name
  * @property {import('react').ComponentType} component
  * @property {string} path Its link and web address. Params must be flat strings to survive a reload.
- * @property {'visitor' | 'newcomer' | 'member' | 'staff' | 'anyone'} [audience] Members, unless said.
+ * @property {'visitor' | 'guest' | 'newcomer' | 'member' | 'staff' | 'anyone'} [audience] Members,
+ *   unless said. `guest` opens it to guests as well, and `visitor` to them alone.
  * @property {{ icon: string, Badge?: import('react').ComponentType }} [tab] Makes it one of the tabs.
  */
 

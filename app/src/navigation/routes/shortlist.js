@@ -7,5 +7,5 @@ export const shortlistRoutes = [
     path: 'shortlist',
     tab: { icon: 'heart' },
   },
-  { name: 'Compare', component: deferred('CompareScreen'), path: 'compare' },
+  { name: 'Compare', component: deferred('CompareScreen'), path: 'compare', audience: 'guest' },
 ];

@@ -21,6 +21,8 @@ const MESSAGES = {
   server_error: 'Something went wrong on our side. Try again.',
 };
 
+let acceptedToken;
+
 const failure = (code, details) => ({
   error: { status: null, code, message: MESSAGES[code], fields: {}, ...details },
 });
@@ -79,8 +81,11 @@ export async function request(args, { dispatch, signal }, extraOptions) {
   if (token !== currentToken()) return abandoned();
   dispatch(noteConnection(true));
   if (serverTime) noteServerTime(serverTime);
-  if (status < 400) return { data: response.data, meta: extraOptions };
-  if (status === 401) dispatch(signedOut());
+  if (status < 400) {
+    acceptedToken = token;
+    return { data: response.data, meta: extraOptions };
+  }
+  if (status === 401 && token) dispatch(signedOut({ hadLapsed: token !== acceptedToken }));
   const reference = status >= 500 && requestId ? `Reference: ${requestId}` : undefined;
   return failure('server_error', { status, reference, ...response.data?.error });
 }

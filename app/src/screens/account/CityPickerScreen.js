@@ -1,38 +1,14 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { formatPhone, isOnboarded, onboardingSchema } from '#domain/accounts/accounts.js';
-import { CITIES } from '#domain/basics/cities.js';
-import {
-  Body,
-  Button,
-  FieldError,
-  Screen,
-  Section,
-  Text,
-  TextField,
-  Tiles,
-} from '../../components/kit';
+import { CityTiles } from '../../components/account/CityTiles';
+import { Body, Button, FieldError, Screen, Text, TextField } from '../../components/kit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUser } from '../../hooks/useUser';
 import { useChangeProfileMutation } from '../../redux/api/accountApi';
 import { endSession } from '../../redux/session';
-
-const CITY_ICONS = {
-  bangalore: 'tree-outline',
-  mumbai: 'bridge',
-  delhi: 'bank-outline',
-  chennai: 'lighthouse',
-  hyderabad: 'diamond-stone',
-  pune: 'castle',
-  gurgaon: 'city-variant-outline',
-  noida: 'office-building-outline',
-  greater_noida: 'flag-checkered',
-  faridabad: 'factory',
-  ghaziabad: 'train',
-};
-
-const TILES = CITIES.map(({ id, name }) => ({ key: id, title: name, icon: CITY_ICONS[id] }));
+import { guestCityChosen, selectGuestCityId } from '../../redux/slices/guestSlice';
 
 const citySchema = onboardingSchema.pick({ cityId: true });
 
@@ -46,12 +22,12 @@ function SignedInAs({ user }) {
   );
 }
 
-export function CityPickerScreen({ navigation }) {
-  const user = useUser();
+function ProfileCity({ user, navigation }) {
+  const guestCityId = useSelector(selectGuestCityId);
   const isFirstUse = !isOnboarded(user);
   const [changeProfile] = useChangeProfileMutation();
   const form = useSchemaForm(isFirstUse ? onboardingSchema : citySchema, {
-    cityId: user.cityId,
+    cityId: user.cityId ?? guestCityId,
     ...(isFirstUse && { name: user.name ?? '' }),
   });
   const { field: city, fieldState } = useController({ control: form.control, name: 'cityId' });
@@ -83,10 +59,37 @@ export function CityPickerScreen({ navigation }) {
             autoCapitalize="words"
           />
         )}
-        <Section title="Which city?">
-          <Tiles label="City" tiles={TILES} value={city.value} onPress={city.onChange} />
-        </Section>
+        <CityTiles value={city.value} onPress={city.onChange} />
       </Body>
     </Screen>
+  );
+}
+
+/** A guest's city is only kept on the device, so one tap settles it. */
+function GuestCity({ title, onChosen }) {
+  const dispatch = useDispatch();
+  function choose(cityId) {
+    dispatch(guestCityChosen(cityId));
+    onChosen();
+  }
+  return (
+    <Screen title={title}>
+      <Body>
+        <CityTiles value={useSelector(selectGuestCityId)} onPress={choose} />
+      </Body>
+    </Screen>
+  );
+}
+
+export function CityPickerScreen({ navigation, route }) {
+  const user = useUser();
+  if (user) return <ProfileCity {...{ user, navigation }} />;
+  return route.name === 'LookAround' ? (
+    <GuestCity
+      title="Look around"
+      onChosen={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
+    />
+  ) : (
+    <GuestCity title="Change city" onChosen={() => navigation.goBack()} />
   );
 }

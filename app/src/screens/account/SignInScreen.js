@@ -1,40 +1,22 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { CodeStep } from '../../components/account/CodeStep';
-import { LegalLinks } from '../../components/account/LegalLinks';
-import { PhoneForm } from '../../components/account/PhoneForm';
-import { SignInFrame } from '../../components/account/SignInFrame';
-import { Body, Button, Logo, StepContent, Text, TopBar, useWidthClass } from '../../components/kit';
+import { useEffect, useState } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+import { SignInPage } from '../../components/account/SignInPage';
+import { errandEnded, selectErrand } from '../../redux/slices/guestSlice';
 
-export function SignInScreen() {
-  const [{ typed, sentTo }, setNumber] = useState({ typed: '' });
-  const placing = useWidthClass() === 'phone' ? '' : 'mt-auto';
-
-  return (
-    <SignInFrame header={<TopBar />}>
-      <Body>
-        <View className={`items-center gap-3 pb-4 pt-14 ${placing}`}>
-          <Logo size={72} />
-          <Text variant="input" color="muted" className="text-center">
-            Verified homes, direct from owners.{'\n'}No brokerage, ever.
-          </Text>
-        </View>
-        {sentTo ? (
-          <StepContent>
-            <CodeStep phone={sentTo} />
-            <Button
-              kind="quiet"
-              isSmall
-              title="Change number"
-              className="-mt-5"
-              onPress={() => setNumber({ typed })}
-            />
-          </StepContent>
-        ) : (
-          <PhoneForm typed={typed} onSent={setNumber} />
-        )}
-        <LegalLinks />
-      </Body>
-    </SignInFrame>
+/** The first screen, and where an errand leads. `to` names its kind, but cannot begin one. */
+export function SignInScreen({ navigation, route }) {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const [errand] = useState(() => {
+    const begun = selectErrand(store.getState());
+    return begun && begun.kind === route.params?.to ? begun : undefined;
+  });
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dispatch(errandEnded())),
+    [dispatch, navigation],
   );
+  return <SignInPage purpose={errand?.kind} errand={errand} />;
 }
+
+/** What a guest gets in place of a screen for members, at that screen's own address. */
+export const SignInFirstScreen = ({ route }) => <SignInPage purpose={route.name} />;

@@ -1,5 +1,6 @@
 import { formatInstant } from '#domain/basics/time.js';
 import { Body, Button, EmptyState, QueryView, Screen } from '../../components/kit';
+import { useUser } from '../../hooks/useUser';
 import {
   useLinkedChangeQuery,
   useStopLinkedChangeMutation,
@@ -43,11 +44,12 @@ const describe = ({ kind, status, dueAt }) =>
 
 /** Where the link in a security text leads. It needs no sign-in. */
 export function StopChangeScreen({ navigation, route }) {
+  const user = useUser();
   const linkKey = route.params?.k;
   const query = useLinkedChangeQuery(linkKey);
   const [stop, { isLoading }] = useStopLinkedChangeMutation();
   const openApp = () =>
-    navigation.reset({ routes: [{ name: navigation.getState().routeNames[0] }] });
+    navigation.reset({ routes: [{ name: user ? navigation.getState().routeNames[0] : 'SignIn' }] });
 
   const buttonFor = ({ status }) =>
     status === 'waiting' ? (

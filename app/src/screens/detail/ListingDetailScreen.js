@@ -1,8 +1,11 @@
 import { useSelector } from 'react-redux';
 import { ABSENCES, absenceOf } from '#domain/shortlist/rules.js';
+import { SignInPage } from '../../components/account/SignInPage';
 import { ListingPage } from '../../components/detail/ListingPage';
 import { Bone, EmptyState, Screen, Skeleton } from '../../components/kit';
 import { Pending } from '../../components/kit/QueryView';
+import { useCityOfLink } from '../../hooks/useCityId';
+import { useUser } from '../../hooks/useUser';
 import { useListingQuery } from '../../redux/api/listingsApi';
 import { selectAbsence } from '../../redux/slices/absentListingsSlice';
 import { seenCard } from '../../services/seenCards';
@@ -30,6 +33,10 @@ export function ListingDetailScreen({ navigation, route }) {
   const isGone = query.error?.status === 404;
   const absence = useSelector((state) => selectAbsence(state, id));
   const listing = withAbsence(query.currentData ?? seenCard(id), absence);
+  const isGuest = !useUser();
+  useCityOfLink(listing?.cityId);
+  // A guest is not told whether it is gone or only for members.
+  if (isGone && isGuest) return <SignInPage purpose={route.name} />;
   if (listing && !isGone) return <ListingPage key={id} listing={listing} query={query} />;
 
   return (

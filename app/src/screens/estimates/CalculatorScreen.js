@@ -22,8 +22,8 @@ import {
 import { AreaField } from '../../components/posting/AreaField';
 import { FactField } from '../../components/posting/FactField';
 import { FoldedFacts } from '../../components/posting/FoldedFacts';
+import { useCityId } from '../../hooks/useCityId';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useUser } from '../../hooks/useUser';
 import { useCreateEstimateMutation } from '../../redux/api/estimatesApi';
 
 const CHOICES = ['rooms', 'furnishing'].map(filterOn);
@@ -80,7 +80,7 @@ function CurrentResult({ control, estimate, asked, onArrive }) {
 export function CalculatorScreen() {
   const page = useRef(null);
   const [createEstimate, { data: estimate, originalArgs: asked }] = useCreateEstimateMutation();
-  const form = useSchemaForm(formSchema, { ...BLANK, cityId: useUser().cityId });
+  const form = useSchemaForm(formSchema, { ...BLANK, cityId: useCityId() });
   const { control } = form;
   const cityId = useFormCity(form);
   const type = useWatch({ control, name: 'type' });

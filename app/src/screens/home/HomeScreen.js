@@ -15,6 +15,7 @@ import { Screen, useBleed } from '../../components/kit';
 import { UnfinishedPayment } from '../../components/payments/UnfinishedPayment';
 import { RentAgenda } from '../../components/tenancies/RentAgenda';
 import { WaitingChanges } from '../../components/waiting-changes/WaitingChange';
+import { useUser } from '../../hooks/useUser';
 
 // Until it is measured: large text and the offline banner make it taller.
 const USUAL_HEADER_HEIGHT = 126;
@@ -30,7 +31,18 @@ function Scroller({ paddingTop, ...props }) {
   );
 }
 
+const Agenda = () => (
+  <>
+    <WaitingChanges />
+    <UnfinishedPayment />
+    <ComingVisits />
+    <RentAgenda />
+    <ContinuePosting />
+  </>
+);
+
 export function HomeScreen() {
+  const isMember = Boolean(useUser());
   const page = useRef(null);
   const [headerHeight, setHeaderHeight] = useState(useSafeAreaInsets().top + USUAL_HEADER_HEIGHT);
   const scrollY = useSharedValue(0);
@@ -48,16 +60,12 @@ export function HomeScreen() {
       <Scroller ref={page} onScroll={followScroll} paddingTop={headerHeight}>
         <View className="gap-7 px-4 pb-8 pt-1.5">
           <View className="gap-3">
-            <WaitingChanges />
-            <UnfinishedPayment />
-            <ComingVisits />
-            <RentAgenda />
-            <ContinuePosting />
+            {isMember && <Agenda />}
             <SearchTiles />
             <ServiceTiles />
           </View>
           <RecentSearches />
-          <ForYou scrollY={scrollY} />
+          {isMember && <ForYou scrollY={scrollY} />}
           <Highlights />
         </View>
       </Scroller>

@@ -11,7 +11,7 @@ import { ShowResults } from '../../components/search-box/ShowResults';
 import { Suggestions } from '../../components/search-box/Suggestions';
 import { Understood } from '../../components/search-box/Understood';
 import { useSearchBox } from '../../components/search-box/useSearchBox';
-import { useUser } from '../../hooks/useUser';
+import { useCityId } from '../../hooks/useCityId';
 
 function Example({ search }) {
   const [{ name }] = suggestAtRest({ cityId: search.cityId }).suggestions;
@@ -104,7 +104,7 @@ function SearchBox({ opened, navigation }) {
 
 /** Takes a search as its params, and opens it as the words and taps here change it. */
 export function SearchBoxScreen({ route, navigation }) {
-  const { cityId } = useUser();
+  const cityId = useCityId();
   const opened = searchFromLink(route.params, cityId);
   return <SearchBox key={JSON.stringify(opened)} {...{ opened, navigation }} />;
 }

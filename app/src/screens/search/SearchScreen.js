@@ -10,6 +10,7 @@ import { usePanes } from '../../components/search/usePanes';
 import { useSearch } from '../../components/search/useSearch';
 import { Pairing } from '../../components/search-map/Pairing';
 import { ResultsMap } from '../../components/search-map/ResultsMap';
+import { useMembersOnly } from '../../hooks/useErrand';
 import { FiltersSheet } from '../../modals/FiltersSheet';
 
 /** It goes into the browser's history, so a saved address does not get its own label. */
@@ -23,7 +24,8 @@ export function SearchScreen({ route, navigation }) {
   const [isFiltering, setIsFiltering] = useState(false);
   const isPaired = hasList && hasMap;
   const onPickLocality = () => navigation.navigate('ChooseLocality', search);
-  const onToggleMap = () => onView(otherView);
+  const showMap = useMembersOnly('map', () => onView(hasMap ? view : otherView));
+  const onToggleMap = hasMap ? () => onView(otherView) : showMap;
 
   const header = (
     <SearchHeader

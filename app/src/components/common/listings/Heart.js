@@ -1,3 +1,5 @@
+import { useAskToSignIn } from '../../../hooks/useErrand';
+import { useUser } from '../../../hooks/useUser';
 import { useSetShortlistedMutation, useShortlistedIdsQuery } from '../../../redux/api/shortlistApi';
 import { haptics } from '../../../services/haptics';
 import { showUndo, withToast } from '../../../services/toasts';
@@ -16,7 +18,10 @@ const REMOVE_FOR_GOOD = {
 /** Shows a press at once, and falls back to what the server holds if the change fails. */
 export function Heart({ listingId, isAvailable = true, isRaised = true }) {
   const confirm = useConfirm();
+  const isGuest = !useUser();
+  const askToSignIn = useAskToSignIn('shortlist', listingId);
   const { isSaved } = useShortlistedIdsQuery(undefined, {
+    skip: isGuest,
     refetchOnMountOrArgChange: REFRESH_AFTER_SECONDS,
     selectFromResult: ({ data }) => ({ isSaved: Boolean(data?.includes(listingId)) }),
   });
@@ -41,7 +46,7 @@ export function Heart({ listingId, isAvailable = true, isRaised = true }) {
       icon={isOn ? 'cards-heart' : 'heart'}
       color={isOn ? 'bad' : 'ink'}
       label={isOn ? 'Remove from shortlist' : 'Add to shortlist'}
-      onPress={toggle}
+      onPress={isGuest ? askToSignIn : toggle}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { isStaff } from '#domain/accounts/accounts.js';
+import { useMembersOnly } from '../../../hooks/useErrand';
 import { useUser } from '../../../hooks/useUser';
 import { Row } from '../../kit';
 import { ReportSheet } from './ReportSheet';
@@ -10,6 +11,8 @@ const TITLE = 'Report this listing';
 
 export function ReportListingRow({ listing }) {
   const [isOpen, setIsOpen] = useState(false);
+  const user = useUser();
+  const report = useMembersOnly('report', () => setIsOpen(true), listing.id);
   return (
     <View className="border-y border-line">
       <Row
@@ -17,9 +20,9 @@ export function ReportListingRow({ listing }) {
         title={TITLE}
         detail="Already taken, a broker or a scam? Tell us."
         writes
-        onPress={() => setIsOpen(true)}
+        onPress={report}
       />
-      {isStaff(useUser()) && <StandingRow listingId={listing.id} />}
+      {user && isStaff(user) && <StandingRow listingId={listing.id} />}
       <ReportSheet
         title={TITLE}
         listing={listing}

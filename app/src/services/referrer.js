@@ -1,0 +1,2 @@
+/** A phone does not say which page a link was on. */
+export const cameFrom = () => false;
