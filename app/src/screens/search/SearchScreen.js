@@ -24,7 +24,7 @@ export function SearchScreen({ route, navigation }) {
   const [isFiltering, setIsFiltering] = useState(false);
   const isPaired = hasList && hasMap;
   const onPickLocality = () => navigation.navigate('ChooseLocality', search);
-  const showMap = useMembersOnly('map', () => onView(hasMap ? view : otherView));
+  const showMap = useMembersOnly('map', () => onView(hasMap ? view : otherView), 'results');
   const onToggleMap = hasMap ? () => onView(otherView) : showMap;
 
   const header = (
