@@ -42,14 +42,22 @@ async function showsWholeWords(person, view, state) {
   assert.deepEqual(await spoiltWords(person.page), []);
 }
 
+async function hasTitleThatNamesNobody({ page }) {
+  await page.waitForFunction(() => document.title.endsWith(' · Chaabi'));
+  assert.doesNotMatch(await page.title(), /Sample|Staff (One|Two)|@|\d{5}|undefined/);
+}
+
 test('every route has a view', () => {
   assert.deepEqual(new Set(VIEWS.map(({ route }) => route)), new Set(Object.keys(PATHS)));
 });
 
-test('filled, every screen fits a small phone', () =>
+test('filled, every screen fits a small phone and has a title', () =>
   walk(VIEWS, {
     prepare: (page) => page.setViewportSize(WINDOWS[320]),
-    check: (person, view) => showsWholeWords(person, view, 'filled'),
+    async check(person, view) {
+      await showsWholeWords(person, view, 'filled');
+      await hasTitleThatNamesNobody(person);
+    },
   }));
 
 test('with text at 200%, every screen still fits a small phone', () =>

@@ -1,13 +1,22 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+// A new page can come into view before the last has heard that it is covered.
+let pageInView = null;
+
+function show(page) {
+  pageInView = page;
+  // The navigator has yet to add the new page to the history, and the last would get its name.
+  setTimeout(() => (document.title = pageInView ? `${pageInView.title} · Chaabi` : 'Chaabi'));
+}
+
 /** Names the browser's tab while its screen is in view. */
 export function PageTitle({ title }) {
   useFocusEffect(
     useCallback(() => {
-      // The navigator has yet to add this page to the history, and the last page would get its name.
-      const naming = setTimeout(() => (document.title = `${title} · Chaabi`));
-      return () => clearTimeout(naming);
+      const page = { title };
+      show(page);
+      return () => pageInView === page && show(null);
     }, [title]),
   );
   return null;
