@@ -9,8 +9,8 @@ const KINDS = {
   primary: { shape: 'rounded-xl bg-forest', color: 'white' },
   secondary: { shape: 'rounded-full border border-forest web:hover:bg-mint', color: 'forest' },
   danger: { shape: 'rounded-xl bg-bad', color: 'white' },
-  quiet: { shape: 'rounded-xl web:hover:bg-ink/5', color: 'forest' },
-  quietDanger: { shape: 'rounded-xl web:hover:bg-ink/5', color: 'bad' },
+  quiet: { shape: 'rounded-xl web:hover:bg-white', color: 'forest' },
+  quietDanger: { shape: 'rounded-xl web:hover:bg-white', color: 'bad' },
 };
 
 /**
