@@ -8,7 +8,7 @@ import { findLocality, isWholeCity, localityText } from '../localities.js';
 
 const pattern = (source) => new RegExp(source, 'giu');
 
-const DOOR = String.raw`(?:[a-z]{1,2}[ -]?)?\d{1,5}[a-z]?(?:[/-]\d{1,5}[a-z]?){0,4}\b`;
+const DOOR = String.raw`(?:[a-z]{1,2}[ -]?)?\d{1,5}[a-z]?(?:[/-](?:\d{1,5}[a-z]?|[a-z])){0,4}\b`;
 const PREMISES = String.raw`flat|house|door|plot|site|shop|office|unit|villa|apartment|apt|room|survey|[hd]`;
 const NOT_A_DOOR = String.raw`(?![,.]?\d|\s?(?:sq|sft|bhk|rk|ft|feet|gaj|y(?:ar)?d|per\b|/-|rs\b|m\b|met))`;
 
@@ -39,10 +39,12 @@ const COMMON = new Set(
 );
 
 const SHORTEST_NAME = 3;
-const LIKE_A_DOOR = /^(?:\d{3,4}|[a-z]{1,2}\d{1,4}|\d{2,4}[a-z])$/;
+const LIKE_A_DOOR = /^\d{3,4}$/;
+// Letters and figures stand apart, so that "B402" is also "B-402".
+const WORD = /\d+(?:st|nd|rd|th)\b|\p{N}+|[\p{L}\p{M}]+/giu;
 
 const wordsIn = (text) =>
-  Array.from((text ?? '').matchAll(/[\p{L}\p{M}\p{N}]+/gu), ({ 0: word, index }) => ({
+  Array.from((text ?? '').matchAll(WORD), ({ 0: word, index }) => ({
     word: word.toLowerCase(),
     start: index,
     end: index + word.length,
@@ -116,7 +118,7 @@ function hiding(text, stretches) {
   let [shown, from] = ['', 0];
   for (const { start, end } of [...stretches].sort((one, other) => one.start - other.start)) {
     const between = text.slice(from, Math.max(from, start));
-    if (!shown || !/^[ ,/-]*$/.test(between)) shown += between + HIDDEN;
+    if (!shown || !/^[ .,/-]*$/.test(between)) shown += between + HIDDEN;
     from = Math.max(from, end);
   }
   return shown + text.slice(from);

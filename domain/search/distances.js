@@ -28,15 +28,15 @@ export function distanceText(km) {
 /**
  * A listing's distance from each of the places, and from its nearest station if that is within
  * `stationKm` and not one of them. It goes by the public pin, as search does, even for someone who
- * may see the exact one.
+ * may see the exact one. A guest's listing has no pin, and goes by the `centre` of its locality.
  * @template {{ lat: number, lng: number }} Place
- * @param {{ cityId: string, lat?: number, lng?: number }} listing
+ * @param {{ cityId: string, lat?: number, lng?: number, centre?: object | null }} listing
  * @param {Place[]} places
- * @returns {{ places: (Place & { distanceKm: number })[], station?: object }}
+ * @returns {{ places: (Place & { distanceKm: number })[], station?: object, isFromCentre?: true }}
  */
 export function distancesFrom(listing, places, stationKm = NEARBY_STATION_KM) {
-  if (!listing.lat || !listing.lng) return { places: [] };
-  const pin = publicPin(listing);
+  const pin = listing.lat && listing.lng ? publicPin(listing) : listing.centre;
+  if (!pin) return { places: [] };
   const station = nearestStation(listing.cityId, pin);
   const isWorthNaming =
     station?.distanceKm <= stationKm && !places.some((place) => distanceKm(place, station) === 0);
@@ -45,6 +45,7 @@ export function distancesFrom(listing, places, stationKm = NEARBY_STATION_KM) {
       .map((place) => ({ ...place, distanceKm: distanceKm(pin, place) }))
       .filter((place) => place.distanceKm <= ANOTHER_CITY_KM),
     station: isWorthNaming ? station : undefined,
+    ...(pin === listing.centre && { isFromCentre: true }),
   };
 }
 

@@ -13,10 +13,13 @@ import { stationColumn } from '../../server/features/listings/station-column.js'
 import { listings } from '../../server/features/listings/tables.js';
 import { GUEST_DEPTH } from '../../server/features/search/guest-results.js';
 import { removeMarksStarting } from '../../server/plumbing/db/marks.js';
+import { addressKey } from '../../server/plumbing/limits/addresses.js';
+import { addToCount } from '../../server/plumbing/limits/counters.js';
+import { rateOf } from '../../server/plumbing/limits/request-rates.js';
 import { approve, draftListing, postListing, reject } from '../support/listings.js';
 import { allPages, assertRefused, startServer } from '../support/server.js';
 
-const server = await startServer();
+const server = await startServer({ settings: { TRUST_PROXY: '127.0.0.1' } });
 const guest = server.nobody;
 const [owner, member, staff] = [
   await server.signIn({ name: 'Meenakshi Raghavan' }),
@@ -74,6 +77,24 @@ describe('showing a listing on the open web', () => {
       const changed = await owner.patch(`/listings/${id}`, { isPublic: false });
       assert.deepEqual([changed.status, changed.isPublic], [status, false]);
     }
+  });
+
+  test('is asked once about earlier listings, and a yes leaves out those already refused', async () => {
+    const [agreeing, declining] = [await server.signIn(), await server.signIn()];
+    const earlier = { cityId: 'greater_noida', locality: 'Alpha 1', isPublic: false };
+    const [unasked, refused] = await load({ ...earlier, ownerId: agreeing.user.id }, [{}, {}]);
+    await server.addListing(declining, earlier);
+    await agreeing.patch(`/listings/${refused}`, { isPublic: false });
+    const path = '/me/listings/open-web';
+    for (const [client, isPublic] of [
+      [agreeing, true],
+      [declining, false],
+    ]) {
+      assert.deepEqual(await client.get(path), { unasked: 1 });
+      assert.deepEqual(await client.post(path, { isPublic }), { changed: 1 });
+      assert.deepEqual(await client.get(path), { unasked: 0 });
+    }
+    assert.deepEqual(await found(guest, searchIn(earlier.cityId)), [unasked]);
   });
 
   test('is in the data download, and ends with the account', async () => {
@@ -329,6 +350,19 @@ test('a guest pages only so deep, and no other cursor goes further', async () =>
       fields: { page: 'Pass the nextPage of the page before' },
     });
   }
+});
+
+test('guests are limited by address, more loosely than one member, who is counted apart', async () => {
+  const route = { method: 'GET', config: { access: 'guests' } };
+  const rate = rateOf(route);
+  assert.ok(rate >= 5 * rateOf(route, member.user));
+  const key = `rate:GET /settings:${addressKey(server.services.config, { ip: '127.0.0.8' })}`;
+  await addToCount(server.services, key, { until: later(await server.now(), DAY), amount: rate });
+  const from = (address, client = guest) =>
+    client.request('GET', '/settings', undefined, { 'x-forwarded-for': address });
+  await assertRefused(from('127.0.0.8'), 429, { code: 'too_many_requests' });
+  assert.equal((await from('127.0.0.9')).status, 200);
+  assert.equal((await from('127.0.0.8', member)).status, 200);
 });
 
 test('a guest reads the settings, with the address that links start with', async () => {

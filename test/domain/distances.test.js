@@ -48,6 +48,13 @@ test('a place in another city, or a listing with no pin, gives no distance', () 
   assert.deepEqual(distancesFrom({ cityId: 'bangalore' }, [MANYATA]), { places: [] });
 });
 
+test('a guest’s listing is measured from the centre of its locality, if that is known', () => {
+  const pinless = { cityId: 'bangalore', lat: null, lng: null };
+  const { places, isFromCentre } = distancesFrom({ ...pinless, centre: STATION }, [MANYATA]);
+  assert.deepEqual([places[0].distanceKm, isFromCentre], [distanceKm(STATION, MANYATA), true]);
+  assert.deepEqual(distancesFrom({ ...pinless, centre: null }, [MANYATA]), { places: [] });
+});
+
 test('the distance that is offered for two places always lets their circles meet', () => {
   const random = createRandom('circles');
   const anywhere = () => ({ lat: 12.7 + random.next() * 0.6, lng: 77.3 + random.next() * 0.6 });

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { ownFieldsOf } from '#domain/listings/changes.js';
 import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
 import { fieldsToReverify } from '#domain/listings/vouched.js';
+import { differsFrom } from '../../plumbing/db/rework.js';
 import { notAllowed } from '../../plumbing/errors.js';
 import { announce } from '../../plumbing/events.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
@@ -10,6 +11,7 @@ import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { withAccountHeld } from '../accounts/hold.js';
 import { keyReused } from '../idempotency/keys.js';
 import { claimPhotos } from '../uploads/uploads.js';
+import { choiceColumns } from './open-web-choice.js';
 import { checkComplete, editedColumns } from './own-columns.js';
 import { lockListingInSight, saveListing } from './store.js';
 import { listings } from './tables.js';
@@ -29,7 +31,7 @@ export const withOwnListing = (services, owner, id, work) =>
     return work(services, listing);
   });
 
-export const createListing = (services, owner, { isPublic = false, ...fields }) =>
+export const createListing = (services, owner, { isPublic, ...fields }) =>
   withAccountHeld(services, owner, async (services) => {
     const columns = editedColumns({}, fields);
     await spendDailyAllowance(services, owner, DAILY_LIMIT);
@@ -39,7 +41,7 @@ export const createListing = (services, owner, { isPublic = false, ...fields }) 
       .insert(listings)
       .values({
         ...columns,
-        isPublic,
+        ...choiceColumns(isPublic),
         ownerId: owner.id,
         status: 'draft',
         createdAt: now,
@@ -77,7 +79,7 @@ const ownWordsOf = (listing) => ownFieldsOf(inOwnersWords(listing));
 
 export const changeListing = (services, owner, id, { isPublic, ...changes }) =>
   withOwnListing(services, owner, id, async (services, before) => {
-    const audience = { isPublic: isPublic ?? before.isPublic };
+    const audience = choiceColumns(isPublic);
     // Leaving the open web must work even for a listing that today's rules would refuse.
     const hasChanges = Object.values(changes).some((value) => value !== undefined);
     const columns = hasChanges ? editedColumns(before, changes) : before;
@@ -85,19 +87,16 @@ export const changeListing = (services, owner, id, { isPublic, ...changes }) =>
       return saveEdit(services, before, { ...columns, ...audience });
     }
     // Any save keeps a draft that is about to go.
-    const isAsStored = audience.isPublic === before.isPublic && !before.discardAt;
-    return isAsStored ? before : saveListing(services, before, audience);
+    const isSaved = differsFrom(before, audience) || before.discardAt;
+    return isSaved ? saveListing(services, before, audience) : before;
   });
 
 /** For a repeated create. It must not undo what the owner has done to the draft by other ways. */
 export const replaceDraft = (services, owner, { id, version }, fields) =>
   withOwnListing(services, owner, id, (services, draft) => {
     if (draft.version !== version) throw keyReused();
-    return changeListing(services, owner, id, {
-      isPublic: false,
-      ...fields,
-      ...ownFieldsOf(fields),
-    });
+    const isPublic = fields.isPublic ?? (draft.isPublic ? false : undefined);
+    return changeListing(services, owner, id, { ...fields, ...ownFieldsOf(fields), isPublic });
   });
 
 /** Sends a draft, a rejected listing or a closed one to staff. */

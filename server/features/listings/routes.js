@@ -5,6 +5,7 @@ import { idParams } from '../../plumbing/http/shapes.js';
 import { creating } from '../idempotency/creating.js';
 import { closeListing, deleteListing } from './closing.js';
 import { OPEN_TO_GUESTS, forCaller } from './guests.js';
+import { answerForUnasked, countUnasked } from './open-web-choice.js';
 import { changeListing, createListing, replaceDraft, submitListing } from './posting.js';
 import { listingBody, listingShape, presentListing } from './shapes.js';
 import { listSocietiesNamed, listSocietiesNear } from './societies.js';
@@ -38,6 +39,29 @@ export function listingRoutes(app, services) {
     }),
   );
   app.post('/listings/:id/close', onListing(closeListing, 'Mark a listing rented or sold'));
+
+  app.get(
+    '/me/listings/open-web',
+    {
+      schema: {
+        summary: "How many of the user's live or pending listings were never given an `isPublic`",
+        response: { 200: z.object({ unasked: z.int() }) },
+      },
+    },
+    async ({ user }) => ({ unasked: await countUnasked(services, user) }),
+  );
+
+  app.post(
+    '/me/listings/open-web',
+    {
+      schema: {
+        summary: 'Say whether all of those go on the open web',
+        body: z.strictObject({ isPublic: listingBody.shape.isPublic.unwrap() }),
+        response: { 200: z.object({ changed: z.int() }) },
+      },
+    },
+    async ({ user, body }) => ({ changed: await answerForUnasked(services, user, body.isPublic) }),
+  );
 
   app.get(
     '/societies',

@@ -56,6 +56,8 @@ export const listings = pgTable(
     centreStationMetres: integer(),
     /** Its owner lets guests and search engines see it. It acts at once, so no copy holds it. */
     isPublic: boolean().notNull().default(false),
+    /** Its owner has said yes or no to that. */
+    isAudienceChosen: boolean().notNull().default(false),
     rejectReason: text(),
     closedReason: text(),
     /** One of `WITHHOLDINGS`, until staff approve it again. */

@@ -69,6 +69,15 @@ export default [
   },
   { route: 'GET /me/listings', expect: signedIn() },
   { route: 'GET /me/listings/counts', expect: signedIn() },
+  { route: 'GET /me/listings/open-web', expect: signedIn() },
+  {
+    route: 'POST /me/listings/open-web',
+    expect: signedIn(),
+    async prepare({ server, owner }) {
+      await server.addListing(owner, { isPublic: false });
+      return { body: { isPublic: true } };
+    },
+  },
   { route: 'GET /staff/listings', expect: staffOnly() },
   {
     route: 'GET /staff/listings/:id',

@@ -32,6 +32,7 @@ const withoutWorkings = allBut(
   'centreLat',
   'centreLng',
   'centreStationMetres',
+  'isAudienceChosen',
   'vouched',
 );
 

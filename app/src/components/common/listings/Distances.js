@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { stationsOf } from '#domain/places/landmarks.js';
 import { NEARBY_STATION_KM, distanceText, distancesFrom } from '#domain/search/distances.js';
 import { usePlaces } from '../../../hooks/usePlaces';
+import { useUser } from '../../../hooks/useUser';
 import { landmarkIcon } from '../../../utils/landmarkIcon';
 import { Icon, Text } from '../../kit';
 
@@ -25,10 +26,13 @@ export function useDistances(listing) {
 /** Goes once above cards that may give distances, so that no card has to say it. */
 export function StraightLines(textProps) {
   const { cityId, places } = use(Measuring);
+  const user = useUser();
   if (places.length === 0 && stationsOf(cityId).length === 0) return null;
   return (
     <Text variant="caption" color="muted" {...textProps}>
-      Distances are straight lines
+      {user
+        ? 'Distances are straight lines'
+        : 'Distances are straight lines from each locality’s centre'}
     </Text>
   );
 }
