@@ -1,0 +1,1 @@
+ALTER TABLE "listings" ADD COLUMN "is_audience_chosen" boolean DEFAULT false NOT NULL;
