@@ -12,6 +12,7 @@ const REASONS = new Map(
     nearMe: 'Sign in to search near you',
     report: 'Sign in to report this listing',
     more: 'Sign in to see more results',
+    comparison: 'Sign in to see the whole comparison',
     // By screen.
     ListingDetail: 'Sign in to see this listing',
     ChoosePlaces: 'Sign in to search near work or college',

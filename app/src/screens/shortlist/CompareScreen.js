@@ -1,91 +1,12 @@
-import { useState } from 'react';
-import { MAX_COMPARED } from '#domain/shortlist/rules.js';
-import {
-  BottomBar,
-  Button,
-  HeaderButton,
-  PagedList,
-  Screen,
-  StaleNote,
-  Text,
-} from '../../components/kit';
-import { CompareChoice } from '../../components/shortlist/CompareChoice';
-import { ComparisonTable } from '../../components/shortlist/ComparisonTable';
-import { itemsOf } from '../../redux/api/api';
-import { useShortlistInfiniteQuery } from '../../redux/api/shortlistApi';
-import { showNews } from '../../services/toasts';
+import { comparedIds } from '#domain/sharing/comparison.js';
+import { SignInPage } from '../../components/account/SignInPage';
+import { OwnComparison } from '../../components/shortlist/OwnComparison';
+import { SharedComparison } from '../../components/shortlist/SharedComparison';
+import { useUser } from '../../hooks/useUser';
 
-const NOTHING_TO_COMPARE = {
-  icon: 'columns',
-  title: 'Nothing to compare yet',
-  message: 'Shortlist two or more listings to see them side by side.',
-};
-
-function Chooser({ query, listings, chosenIds, onChange, onDone }) {
-  function toggle(id) {
-    if (chosenIds.includes(id)) onChange(chosenIds.filter((other) => other !== id));
-    else if (chosenIds.length < MAX_COMPARED) onChange([...chosenIds, id]);
-    else showNews(`You can compare up to ${MAX_COMPARED}. Untick one first.`);
-  }
-  const canCompare = listings.length > 1;
-  return (
-    <>
-      <PagedList
-        query={query}
-        data={canCompare ? listings : []}
-        empty={NOTHING_TO_COMPARE}
-        renderItem={({ item }) => (
-          <CompareChoice
-            listing={item}
-            isChosen={chosenIds.includes(item.id)}
-            onToggle={() => toggle(item.id)}
-          />
-        )}
-      />
-      {canCompare && (
-        <BottomBar>
-          <Text
-            color="muted"
-            className="text-center"
-          >{`${chosenIds.length} of ${MAX_COMPARED} chosen`}</Text>
-          <Button title="See side by side" disabled={chosenIds.length < 2} onPress={onDone} />
-        </BottomBar>
-      )}
-    </>
-  );
-}
-
-/** A shortlist that fits is compared at once. From a longer one, the user first chooses. */
-export function CompareScreen() {
-  const query = useShortlistInfiniteQuery();
-  const [tickedIds, setTickedIds] = useState([]);
-  const [hasChosen, setHasChosen] = useState(false);
-  const listings = itemsOf(query.currentData)
-    .filter(({ available }) => available)
-    .map(({ listing }) => listing);
-  const allFit = listings.length <= MAX_COMPARED && !query.hasNextPage;
-  const chosen = listings.filter(({ id }) => allFit || tickedIds.includes(id));
-
-  if ((allFit || hasChosen) && chosen.length > 1) {
-    const change = (
-      <HeaderButton icon="repeat" title="Change" onPress={() => setHasChosen(false)} />
-    );
-    return (
-      <Screen title="Compare" actions={!allFit && change}>
-        <StaleNote query={query} />
-        <ComparisonTable listings={chosen} />
-      </Screen>
-    );
-  }
-  return (
-    <Screen title="Compare">
-      <Chooser
-        query={query}
-        listings={listings}
-        chosenIds={chosen.map(({ id }) => id)}
-        onChange={setTickedIds}
-        onDone={() => setHasChosen(true)}
-      />
-    </Screen>
-  );
+export function CompareScreen({ route }) {
+  const user = useUser();
+  const ids = route.params?.ids;
+  if (ids) return <SharedComparison ids={comparedIds(ids)} />;
+  return user ? <OwnComparison /> : <SignInPage purpose="Compare" />;
 }
