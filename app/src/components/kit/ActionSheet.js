@@ -15,7 +15,7 @@ export function ActionSheet({ actions, children, ...sheetProps }) {
           <Row
             key={row.title}
             {...row}
-            label={row.title}
+            label={row.detail ? undefined : row.title}
             trailing={null}
             onPress={() => {
               sheetProps.onClose();

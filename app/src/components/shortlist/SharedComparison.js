@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { offMarketText, sortOutCompared, unseenByGuestText } from '#domain/sharing/comparison.js';
+import { useCityOfLink } from '../../hooks/useCityId';
 import { useAskToSignIn } from '../../hooks/useErrand';
 import { useUser } from '../../hooks/useUser';
 import { useComparedListingsQuery } from '../../redux/api/shortlistApi';
@@ -55,6 +56,7 @@ function Comparison({ listings, offMarket, unseen, signIn }) {
 export function SharedComparison({ ids }) {
   const query = useComparedListingsQuery(ids);
   const sorted = sortOutCompared(query.currentData ?? []);
+  useCityOfLink(sorted.listings[0]?.cityId);
   const signIn = { title: 'Sign in', onPress: useAskToSignIn('comparison') };
   const share = sorted.listings.length > 1 && <ShareComparisonButton listings={sorted.listings} />;
   return (
