@@ -7,6 +7,8 @@ import { placesField, pointText, reachField } from './near.js';
 
 /** A larger total only means "more than this". */
 export const MAX_EXACT_TOTAL = 1000;
+/** How far into one search a guest may page. */
+export const GUEST_DEPTH = 200;
 export const MAX_PINS = 300;
 export const MAX_LOCALITIES = 5;
 

@@ -39,8 +39,9 @@ const Reason = ({ purpose }) => (
  * @param {object} props
  * @param {string} [props.purpose] Picks the sentence that says why, from signInReasons.js.
  * @param {import('../../redux/slices/guestSlice').Errand} [props.errand] To finish afterwards.
+ * @param {{ title: string, onPress: Function }} [props.otherWay] Something to do without an account.
  */
-export function SignInPage({ purpose, errand }) {
+export function SignInPage({ purpose, errand, otherWay }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const leaveOff = useLeaveOff();
@@ -50,6 +51,11 @@ export function SignInPage({ purpose, errand }) {
   const { type, routes } = navigation.getState();
   const hasWayBack = type === 'stack' && routes[0].key !== key;
   const isLookingAround = hasCity && (hasWayBack || type === 'tab');
+  const lookAround = {
+    title: 'Look around first',
+    onPress: () => navigation.navigate('LookAround'),
+  };
+  const wayOut = otherWay ?? (!errand && !isLookingAround && lookAround);
   const placing = useWidthClass() === 'phone' ? '' : 'mt-auto';
 
   function enter(session) {
@@ -86,14 +92,7 @@ export function SignInPage({ purpose, errand }) {
         ) : (
           <>
             <PhoneForm typed={typed} onSent={setNumber} />
-            {!errand && !isLookingAround && (
-              <Button
-                kind="quiet"
-                title="Look around first"
-                className="-mt-3"
-                onPress={() => navigation.navigate('LookAround')}
-              />
-            )}
+            {wayOut && <Button kind="quiet" className="-mt-3" {...wayOut} />}
           </>
         )}
         <LegalLinks />

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { capitalise } from '#domain/basics/words.js';
 import { FURTHEST_STATION_KM, distanceText, distancesFrom } from '#domain/search/distances.js';
+import { useMembersOnly } from '../../hooks/useErrand';
 import { useLastPlaces } from '../../hooks/usePlaces';
+import { useUser } from '../../hooks/useUser';
 import { useNearbyQuery } from '../../redux/api/searchApi';
 import { showDirections } from '../../services/otherApps';
 import { ListingRow } from '../common/listings/ListingRow';
 import { PinMap } from '../common/map/PinMap';
-import { Button, Fact, Section, Text } from '../kit';
+import { Button, Fact, Section, Sheet, Text } from '../kit';
 
 const SHOWN = { localities: 4, listings: 3 };
 
@@ -16,7 +19,11 @@ const Subheading = (props) => (
 );
 
 function GettingAround({ listing }) {
-  const { places, station } = distancesFrom(listing, useLastPlaces(), FURTHEST_STATION_KM);
+  const { places, station, isFromCentre } = distancesFrom(
+    listing,
+    useLastPlaces(),
+    FURTHEST_STATION_KM,
+  );
   const destinations = station ? [...places, station] : places;
   if (destinations.length === 0) return null;
   return (
@@ -26,7 +33,9 @@ function GettingAround({ listing }) {
         <Fact key={index} label={capitalise(name)} value={distanceText(distanceKm)} />
       ))}
       <Text variant="caption" color="muted">
-        Distances are straight lines. The road will be longer.
+        {isFromCentre
+          ? 'Distances are straight lines from the centre of the locality.'
+          : 'Distances are straight lines. The road will be longer.'}
       </Text>
     </>
   );
@@ -34,6 +43,7 @@ function GettingAround({ listing }) {
 
 function Nearby({ listing }) {
   const navigation = useNavigation();
+  const user = useUser();
   const { currentData: nearby } = useNearbyQuery(listing.id);
   if (!nearby) return null;
   const localities = nearby.localities.filter(({ name }) => name !== listing.locality);
@@ -49,7 +59,7 @@ function Nearby({ listing }) {
           <ListingRow
             key={neighbour.id}
             listing={neighbour}
-            detail={`${distanceText(neighbour.distanceKm)} away`}
+            detail={user ? `${distanceText(neighbour.distanceKm)} away` : neighbour.locality}
             onPress={() => navigation.push('ListingDetail', { id: neighbour.id })}
           />
         ))}
@@ -58,9 +68,28 @@ function Nearby({ listing }) {
   );
 }
 
+/** A guest has no pin. Having signed in for it, they get it at once, since the page starts afresh. */
+function ListingMap({ listing: { id, lat, lng, cityId } }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const showMap = useMembersOnly('map', () => setIsOpen(true), id);
+  if (!useUser()) {
+    return <Button kind="secondary" icon="map" title="See it on the map" onPress={showMap} />;
+  }
+  return (
+    <>
+      <PinMap lat={lat} lng={lng} cityId={cityId} />
+      <Sheet title="Location" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <PinMap lat={lat} lng={lng} cityId={cityId} />
+        <Text color="muted">The pin is approximate until you have the owner’s number.</Text>
+      </Sheet>
+    </>
+  );
+}
+
 export function Location({ listing, isOwn }) {
+  const isGuest = !useUser();
   const { lat, lng, cityId, address, status, verifiedAt } = listing;
-  if (!lat || !lng || !cityId) return null;
+  if (!cityId || !(isGuest || (lat && lng))) return null;
   const directions = address && !isOwn && (
     <Button
       kind="secondary"
@@ -77,7 +106,8 @@ export function Location({ listing, isOwn }) {
           {address}
         </Text>
       ) : (
-        status !== 'draft' && (
+        status !== 'draft' &&
+        !isGuest && (
           <Text color="muted">
             {status === 'live'
               ? 'The pin is approximate. You see the exact spot and the street address once you have the owner’s number.'
@@ -85,7 +115,7 @@ export function Location({ listing, isOwn }) {
           </Text>
         )
       )}
-      <PinMap lat={lat} lng={lng} cityId={cityId} />
+      <ListingMap listing={listing} />
       <GettingAround listing={listing} />
       {verifiedAt && <Nearby listing={listing} />}
     </Section>

@@ -5,7 +5,12 @@ import { listingProblems } from '#domain/listings/input.js';
 import { LISTING_LIFECYCLE, closingMoveOf } from '#domain/listings/lifecycle.js';
 import { similarTo } from '#domain/listings/similar.js';
 import { isShareable } from '#domain/sharing/messages.js';
-import { useDeleteListingMutation, useSubmitListingMutation } from '../../redux/api/listingsApi';
+import { OPEN_WEB } from '../../constants/openWeb';
+import {
+  useChangeListingMutation,
+  useDeleteListingMutation,
+  useSubmitListingMutation,
+} from '../../redux/api/listingsApi';
 import { workForgotten } from '../../redux/slices/postingSlice';
 import { withToast } from '../../services/toasts';
 import { useAvailability } from '../freshness/useAvailability';
@@ -26,9 +31,10 @@ export function OwnListingActions({ listing, onShare, ...sheetProps }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
+  const [changeListing] = useChangeListingMutation();
   const [submitListing] = useSubmitListingMutation();
   const [deleteListing] = useDeleteListingMutation();
-  const { id, version, status, title, enquiryCount, canReopen } = listing;
+  const { id, version, status, title, enquiryCount, canReopen, isPublic } = listing;
   const { unsavedNote, openForm, unlessUnsaved } = useUnsavedWork(id);
   const startListing = useStartListing();
   const { closingWords, keep, close } = useAvailability(listing);
@@ -42,7 +48,7 @@ export function OwnListingActions({ listing, onShare, ...sheetProps }) {
 
   function postSimilar() {
     const { fields, firstAsked } = similarTo(listing);
-    return startListing(fields, firstAsked);
+    return startListing({ ...fields, isPublic }, firstAsked);
   }
 
   async function remove() {
@@ -54,6 +60,19 @@ export function OwnListingActions({ listing, onShare, ...sheetProps }) {
     });
     if (isSure && (await withToast(deleteListing(id), 'Deleted'))) dispatch(workForgotten(id));
   }
+
+  const openWebAction = isPublic
+    ? {
+        icon: 'eye-off',
+        title: 'Take off the open web',
+        onPress: () => withToast(changeListing({ id, isPublic: false }), 'Now for members only'),
+      }
+    : {
+        icon: 'globe',
+        title: OPEN_WEB.show,
+        detail: OPEN_WEB.meaning,
+        onPress: () => withToast(changeListing({ id, isPublic: true }), OPEN_WEB.shown),
+      };
 
   const actions = [
     { icon: 'edit-2', title: 'Edit', onPress: openForm },
@@ -70,6 +89,7 @@ export function OwnListingActions({ listing, onShare, ...sheetProps }) {
       title: closingWords.action,
       onPress: close,
     },
+    status !== 'draft' && openWebAction,
     status !== 'draft' && { icon: 'copy', title: 'Post a similar one', onPress: postSimilar },
     status !== 'draft' && {
       icon: 'briefcase',

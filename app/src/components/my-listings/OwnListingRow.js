@@ -31,6 +31,11 @@ function Progress({ listing }) {
           </Text>
         </View>
       )}
+      {status === 'live' && listing.isPublic === false && (
+        <Text variant="caption" color="muted">
+          Members only
+        </Text>
+      )}
       <Text variant="caption" color="muted">
         {LATEST_EVENT[status](listing, useNow())}
       </Text>

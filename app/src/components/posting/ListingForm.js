@@ -10,6 +10,7 @@ import { DetailsStep } from './DetailsStep';
 import { FormActions } from './FormActions';
 import { ResumedNotice, StatusNotice, TypedNumbersNotice } from './FormNotices';
 import { LocationStep } from './LocationStep';
+import { OpenWebField } from './OpenWebField';
 import { PhotosStep } from './photos/PhotosStep';
 import { usePhotos } from './photos/usePhotos';
 import { STEPS } from './steps';
@@ -58,7 +59,7 @@ function SteppedForm({ id, listing, onSaved, onDiscard }) {
     const faults = isPartial
       ? unreadable
       : { ...problems, photos: photos.holdUp ?? problems.photos };
-    if (!showProblems(faults)) send(action, fields);
+    if (!showProblems(faults)) send(action, { ...fields, isPublic: form.getValues('isPublic') });
   }
 
   return (
@@ -85,6 +86,7 @@ function SteppedForm({ id, listing, onSaved, onDiscard }) {
           {step === 1 && <LocationStep form={form} />}
           {step === 2 && <DetailsStep form={form} listingId={listing.id} />}
           {step === 2 && <TypedNumbersNotice control={form.control} />}
+          {step === 3 && <OpenWebField control={form.control} />}
           {step === 3 && <PhotosStep form={form} photos={photos} />}
         </StepContent>
       </Body>

@@ -14,7 +14,7 @@ export function useListingForm(id, listing) {
   const [work] = useState(() => selectWork(store.getState(), id));
   const resumedStep = holdsChanges(work) ? work.step : null;
   const [step, setStep] = useState(resumedStep ?? 0);
-  const saved = formValuesOf(listing);
+  const saved = { ...formValuesOf(listing), isPublic: Boolean(listing.isPublic) };
   const form = useForm({ defaultValues: { ...saved, ...work.edits } });
   const suggestedTitle = useRef(suggestTitle(form.getValues()));
   const [faulty, setFaulty] = useState(null);

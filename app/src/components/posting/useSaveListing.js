@@ -50,7 +50,8 @@ export function useSaveListing(listing, { onSaved, onRefused }) {
   /** Sends only what the owner changed. Gives nothing if they decide against it. */
   async function save(action, fields) {
     if (!listing.id) return create({ ...fields, key: dispatch(newListingKey()) }).unwrap();
-    const changes = differences(readListingForm(formValuesOf(listing)).listing, fields);
+    const { listing: facts } = readListingForm(formValuesOf(listing));
+    const changes = differences({ ...facts, isPublic: Boolean(listing.isPublic) }, fields);
     // A save with no changes is still sent, to learn the status that the listing has by now.
     if (action === 'submit' && Object.keys(changes).length === 0) return listing;
     const names = fieldsToReverify(listing, changes);

@@ -29,11 +29,13 @@ export function useStartListing() {
   const store = useStore();
   const confirm = useConfirm();
 
-  return async function startListing({ photos, ...fields }, firstAsked = 'type') {
+  return async function startListing({ photos, isPublic, ...fields }, firstAsked = 'type') {
     const isBusy = holdsChanges(selectWork(store.getState(), NEW_LISTING));
     if (isBusy && !(await confirm(REPLACING_WORK))) return;
     const step = STEPS.findIndex((each) => each.fields.includes(firstAsked));
-    dispatch(newListingStarted({ step, edits: startingValuesOf(fields), photos }));
+    // The copy of a listing for members only starts as one too.
+    const edits = { ...startingValuesOf(fields), ...(isPublic === false && { isPublic }) };
+    dispatch(newListingStarted({ step, edits, photos }));
     navigation.navigate('PostListing');
   };
 }

@@ -15,6 +15,7 @@ import { SaveSearchCard } from '../saved-searches/SaveSearchCard';
 import { useChosenIds } from '../search-map/Pairing';
 import { ShareSearchButton } from '../sharing/ShareSearchButton';
 import { LeftOut } from './LeftOut';
+import { MoreForMembers } from './MoreForMembers';
 import { NextDoor } from './NextDoor';
 import { PairedCard } from './PairedCard';
 import { WaysOut } from './WaysOut';
@@ -130,6 +131,7 @@ export function ResultsList({ search, query, onChange, width, isPaired }) {
         title: 'No properties match; widen budget or area',
         action: { title: 'Reset filters', onPress: () => onChange(withoutFilters(search)) },
       }}
+      {...(query.isCutShort && { ListFooterComponent: <MoreForMembers /> })}
       {...(totalOf(query) === 0 && { ListFooterComponent: <WhatNext {...{ search, onChange }} /> })}
     />
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ownersShare } from '#domain/sharing/messages.js';
 import { POSTER_NAMES, posterPath } from '#domain/sharing/poster.js';
+import { OPEN_WEB } from '../../constants/openWeb';
 import { useChangeListingMutation } from '../../redux/api/listingsApi';
 import { withToast } from '../../services/toasts';
 import { ActionSheet, Button, Prompt } from '../kit';
@@ -9,16 +10,13 @@ import { useSharing } from './useSharing';
 function OpenWebOffer({ id }) {
   const [change, { isLoading }] = useChangeListingMutation();
   return (
-    <Prompt
-      title="Only members can open this link"
-      message="On the open web, anyone can see the listing without signing in, and search engines can find it. Your name, number, address and pin stay hidden."
-    >
+    <Prompt title="Only members can open this link" message={OPEN_WEB.meaning}>
       <Button
         kind="secondary"
-        title="Show on the open web"
+        title={OPEN_WEB.show}
         writes
         isBusy={isLoading}
-        onPress={() => withToast(change({ id, isPublic: true }), 'Now on the open web')}
+        onPress={() => withToast(change({ id, isPublic: true }), OPEN_WEB.shown)}
       />
     </Prompt>
   );

@@ -29,6 +29,15 @@ const listingsApi = addEndpoints([], (build) => {
       providesTags: ['MyListings'],
       extraOptions: { keepOffline: 1 },
     }),
+    openWebQuestion: build.query({
+      query: () => '/me/listings/open-web',
+      providesTags: ['MyListings'],
+    }),
+    answerOpenWeb: write((isPublic) => ({
+      method: 'POST',
+      url: '/me/listings/open-web',
+      data: { isPublic },
+    })),
     nearbySocieties: build.query({ query: (params) => ({ url: '/societies', params }) }),
     namedSocieties: build.query({ query: (params) => ({ url: '/societies/suggestions', params }) }),
     createListing: write((data) => keyedPost('/listings', data)),
@@ -45,6 +54,7 @@ const listingsApi = addEndpoints([], (build) => {
 });
 
 export const {
+  useAnswerOpenWebMutation,
   useChangeListingMutation,
   useCloseListingMutation,
   useConfirmListingMutation,
@@ -55,5 +65,6 @@ export const {
   useMyListingsInfiniteQuery,
   useNamedSocietiesQuery,
   useNearbySocietiesQuery,
+  useOpenWebQuestionQuery,
   useSubmitListingMutation,
 } = listingsApi;

@@ -3,6 +3,7 @@ import { stateLabels } from '#domain/basics/lifecycle.js';
 import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
 import { IconButton, PagedList, Screen, StatusTabs } from '../../components/kit';
 import { EMPTY_TABS } from '../../components/my-listings/emptyTabs';
+import { OpenWebQuestion } from '../../components/my-listings/OpenWebQuestion';
 import { OwnListingActions } from '../../components/my-listings/OwnListingActions';
 import { OwnListingRow } from '../../components/my-listings/OwnListingRow';
 import { OwnerShareSheet } from '../../components/sharing/OwnerShareSheet';
@@ -43,6 +44,7 @@ export function MyListingsScreen({ navigation, route }) {
       <PagedList
         key={status}
         query={query}
+        header={<OpenWebQuestion />}
         empty={{
           ...empty,
           action: invitesPosting && { title: 'Post property', writes: true, onPress: post },

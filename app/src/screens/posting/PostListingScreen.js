@@ -30,7 +30,7 @@ export function PostListingScreen({ route }) {
       {id ? (
         <SavedListingForm id={id} />
       ) : (
-        <ListingForm listing={{ status: 'draft', purpose: 'rent', cityId }} />
+        <ListingForm listing={{ status: 'draft', purpose: 'rent', cityId, isPublic: true }} />
       )}
     </Screen>
   );

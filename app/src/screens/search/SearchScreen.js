@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { dotted } from '#domain/listings/card-wording.js';
 import { activeFilters, whatText, whereText } from '#domain/search/wording.js';
+import { SignInPage } from '../../components/account/SignInPage';
 import { DistancesFor } from '../../components/common/listings/Distances';
 import { Room, Screen, useRoom } from '../../components/kit';
 import { ResultsList } from '../../components/search/ResultsList';
@@ -11,13 +12,14 @@ import { useSearch } from '../../components/search/useSearch';
 import { Pairing } from '../../components/search-map/Pairing';
 import { ResultsMap } from '../../components/search-map/ResultsMap';
 import { useMembersOnly } from '../../hooks/useErrand';
+import { useUser } from '../../hooks/useUser';
 import { FiltersSheet } from '../../modals/FiltersSheet';
 
 /** It goes into the browser's history, so a saved address does not get its own label. */
 const titleOf = (search) =>
   dotted(whatText(search), whereText(search), ...activeFilters(search).map(({ text }) => text));
 
-export function SearchScreen({ route, navigation }) {
+function Results({ route, navigation }) {
   const { search, query, view, onChange, onView } = useSearch(route, navigation);
   const { hasList, hasMap, listWidth, otherView } = usePanes(view);
   const room = useRoom();
@@ -64,4 +66,15 @@ export function SearchScreen({ route, navigation }) {
       />
     </Screen>
   );
+}
+
+/** An area of the map could narrow a pin down, so a guest's link to one waits for sign-in. */
+export function SearchScreen({ route, navigation }) {
+  const { bbox, ...wholeCity } = route.params ?? {};
+  if (useUser() || !bbox) return <Results {...{ route, navigation }} />;
+  const otherWay = {
+    title: 'Search the whole city instead',
+    onPress: () => navigation.replaceParams(wholeCity),
+  };
+  return <SignInPage purpose="map" otherWay={otherWay} />;
 }
