@@ -30,7 +30,7 @@ export function useLinks(standing) {
     async function launchLink() {
       const errand = standing === 'guest' && selectErrand(store.getState());
       return (
-        (await Linking.getInitialURL()) ?? (errand ? createURL(`sign-in?to=${errand.kind}`) : null)
+        (await Linking.getInitialURL()) ?? (errand ? createURL(`/sign-in?to=${errand.kind}`) : null)
       );
     }
 

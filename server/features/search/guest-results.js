@@ -1,13 +1,10 @@
 import { seenCardShape } from '#domain/listings/cards.js';
-import { queryOf, queryString } from '#domain/search/filters.js';
+import { GUEST_DEPTH, queryOf, queryString } from '#domain/search/filters.js';
 import { badCursor } from '../../plumbing/db/paging.js';
 import { signInFor } from '../../plumbing/errors.js';
 import { isSameSecret, keyedHash } from '../../plumbing/secret.js';
 import { forGuest, guestSummaries } from '../listings/guests.js';
 import { resultsJson } from './results.js';
-
-/** How far into one search a guest may page. */
-export const GUEST_DEPTH = 200;
 
 /** A guest's cursor also counts what they have been shown, and is signed for the one search. */
 function sealed({ config }, filters, { cursor, passed }) {

@@ -27,7 +27,7 @@ export async function addSamples(server) {
   const [{ linkKey }] = await server.db.select().from(waitingChanges);
   const idOf = async (...search) => ({ id: (await firstOf(...search)).id });
   return {
-    people: { visitor: server.nobody, newcomer, seeker, owner, staff },
+    people: { visitor: server.nobody, guest: server.nobody, newcomer, seeker, owner, staff },
     samples: {
       agreement: { id: agreement.id },
       document: { url: agreement.pdfUrl, title: 'Rental agreement' },
@@ -37,6 +37,7 @@ export async function addSamples(server) {
       stopLink: { k: linkKey },
       payee: { payeeId: (await firstOf(seeker, '/payees', opensAtCard)).id },
       listing: await idOf(owner, '/me/listings?status=live', ({ type }) => type === 'house'),
+      publicListing: await idOf(server.nobody, '/listings?cityId=bangalore&purpose=rent'),
       enquiry: await idOf(
         seeker,
         '/enquiries?box=sent',

@@ -2,7 +2,7 @@
  * @typedef {object} View A screen, or one tab of a screen.
  * @property {string} route
  * @property {string} [tab] Tells apart the views of one route.
- * @property {'visitor' | 'newcomer' | 'seeker' | 'owner' | 'staff'} who
+ * @property {'visitor' | 'guest' | 'newcomer' | 'seeker' | 'owner' | 'staff'} who
  * @property {object} [params]
  * @property {string} [of] The sample that it is about, which gives it further params.
  * @property {string | RegExp} filled Words that it shows on the sample content.
@@ -30,6 +30,18 @@ const queue = (name, filled, empty) => ({
 export const VIEWS = [
   { who: 'visitor', route: 'SignIn', filled: 'Send code', needsNoServer: true },
   { who: 'visitor', route: 'StopChange', of: 'stopLink', filled: 'Stop this change' },
+  { who: 'visitor', route: 'LookAround', filled: 'Which city?', needsNoServer: true },
+  ...seenBy(
+    'guest',
+    [
+      // Its link gives the guest a city, without which Home's would open sign-in.
+      { route: 'Search', params: { cityId: 'bangalore' }, filled: /for rent$/ },
+      { route: 'Home', filled: /sq ft · / },
+      { route: 'ListingDetail', of: 'publicListing', filled: 'See it on the map' },
+      { route: 'Shortlist', filled: 'Sign in to keep a shortlist', needsNoServer: true },
+      { route: 'PostListing', filled: 'Sign in to post your property', needsNoServer: true },
+    ].map((view) => ({ ...view, tab: 'guest' })),
+  ),
   {
     who: 'newcomer',
     route: 'Welcome',

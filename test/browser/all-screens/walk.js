@@ -27,7 +27,7 @@ export function walkerOf(open, { people, samples = {} }) {
         const look = (state) => person.look(`${state}/${nameOf(view)}`);
         const link = linkTo(view.route, { ...view.params, ...samples[view.of] });
         const arriveAfresh = () => person.visit(link);
-        // A running page follows links by way of the tabs, which a visitor lacks.
+        // A visitor's screens are the ones that the app opens on.
         const arrive = view.who === 'visitor' ? arriveAfresh : () => person.follow(link);
         await check({ ...person, arrive, arriveAfresh, look }, view).catch(({ message }) =>
           faults.push(`${nameOf(view)}: ${message}`),

@@ -19,9 +19,10 @@ export const server = driveLocalServer(process.env.EXPO_PUBLIC_API_URL);
 
 export const staff = createClient(server.url, process.env.STAFF_TOKEN);
 
-/** Starts the app with whatever the phone has stored, at a screen's path or a web link. */
+/** Starts the app with whatever the phone has stored, at a screen's path, a web link or, given null, no link. */
 export function relaunch(screenPath = '') {
-  const link = screenPath.startsWith('https:') ? screenPath : `chaabi://${screenPath}`;
+  const isWhole = screenPath === null || screenPath.startsWith('https:');
+  const link = isWhole ? screenPath : `chaabi://${screenPath}`;
   Linking.getInitialURL.mockResolvedValue(link);
   return render(<App />, { wrapper: CountingCommits });
 }
