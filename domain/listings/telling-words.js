@@ -52,18 +52,26 @@ const wordsIn = (text) =>
 
 const spelt = (text) => wordsIn(text).map(({ word }) => word);
 
-/** The words of each place where a phrase stands. */
-const occurrencesOf = (phrase, words) =>
-  words.flatMap((_, at) =>
-    phrase.every((word, step) => words[at + step]?.word === word)
-      ? words.slice(at, at + phrase.length)
-      : [],
-  );
+/** For each of the phrases that the text holds, its words in all the places where it stands. */
+function occurrencesOf(phrases, words) {
+  const placesOf = new Map(words.map(({ word }) => [word, []]));
+  words.forEach(({ word }, at) => placesOf.get(word).push(at));
+  const distinct = new Map(phrases.map((phrase) => [phrase.join(' '), phrase]));
+  return [...distinct.values()]
+    .map((phrase) =>
+      (placesOf.get(phrase[0]) ?? [])
+        .filter((at) => phrase.every((word, step) => words[at + step]?.word === word))
+        .flatMap((at) => words.slice(at, at + phrase.length)),
+    )
+    .filter((found) => found.length > 0);
+}
+
+const partsOf = (address) => [...new Set((address ?? '').split(/ *[,;\n] */))].filter(Boolean);
 
 /** Each word of the name, and each pair of words in the address, since an ad seldom repeats it whole. */
 function tellingPhrases({ ownerName, address }) {
   const inAddress = spelt(address);
-  const wholeParts = (address ?? '').split(/[,;\n]/).map(spelt);
+  const wholeParts = partsOf(address).map(spelt);
   return [
     spelt(ownerName),
     ...spelt(ownerName).flatMap((word) => (word.length >= SHORTEST_NAME ? [[word]] : [])),
@@ -77,27 +85,21 @@ function tellingPhrases({ ownerName, address }) {
 function harmlessPhrases({ cityId, locality, society, address }) {
   const isPlace = (part) =>
     isWholeCity(cityId, part) || findLocality(cityId, part)?.name === localityText(cityId, part);
-  const places = (address ?? '').split(/[,;\n]/).filter((part) => part.trim() && isPlace(part));
+  const places = partsOf(address).filter(isPlace);
   return [
     cityById(cityId).name,
     findLocality(cityId, locality)?.name ?? locality,
     society,
     ...places,
-  ]
-    .map(spelt)
-    .filter((phrase) => phrase.length > 0);
+  ].map(spelt);
 }
 
 /** @returns {Stretch[]} */
 function repeatsIn(text, listing) {
   const words = wordsIn(text);
-  const found = tellingPhrases(listing)
-    .map((phrase) => occurrencesOf(phrase, words))
-    .filter((stretches) => stretches.length > 0);
+  const found = occurrencesOf(tellingPhrases(listing), words);
   if (found.length === 0) return [];
-  const harmless = new Set(
-    harmlessPhrases(listing).flatMap((phrase) => occurrencesOf(phrase, words)),
-  );
+  const harmless = new Set(occurrencesOf(harmlessPhrases(listing), words).flat());
   // "Sample Greens near" is in the address too, and is only the society and a common word.
   return found.flatMap((stretches) => {
     const left = stretches.filter((stretch) => !harmless.has(stretch));

@@ -1,9 +1,9 @@
-import { and, inArray } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import { GUEST, listingSeenBy, mayOpenPage } from '#domain/listings/sight.js';
 import { signInFor } from '../../plumbing/errors.js';
 import { selectNamedListings } from './named.js';
 import { isUndeleted } from './store.js';
-import { asSummary } from './summary.js';
+import { LISTING_COLUMNS, asSummary } from './summary.js';
 import { listings } from './tables.js';
 
 /** Services with which search and estimates know only public listings, and none of their pins. */
@@ -23,10 +23,17 @@ async function keepGuestsOffTheMap({ user, query, body }) {
 /** The options of a route that guests may read too. Its handler passes on `forCaller`'s services. */
 export const OPEN_TO_GUESTS = { config: { access: 'guests' }, preValidation: keepGuestsOffTheMap };
 
+const SUMMARY_COLUMNS = {
+  ...LISTING_COLUMNS,
+  isPublic: listings.isPublic,
+  // No list shows the description, which is the dearest part to make fit for a guest.
+  approved: sql`${listings.approved} - 'description'`.mapWith(listings.approved),
+};
+
 /** These listings as a guest's lists show them, in this order, less any that has just left their sight. */
 export async function guestSummaries(services, ids) {
   if (ids.length === 0) return [];
-  const rows = await selectNamedListings(services).where(
+  const rows = await selectNamedListings(services, SUMMARY_COLUMNS).where(
     and(inArray(listings.id, ids), isUndeleted),
   );
   return ids

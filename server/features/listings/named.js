@@ -5,9 +5,9 @@ import { users } from '../accounts/tables.js';
 import { isUndeleted } from './store.js';
 import { listings } from './tables.js';
 
-export const selectNamedListings = (services) =>
+export const selectNamedListings = (services, columns = getTableColumns(listings)) =>
   services.db
-    .select({ ...getTableColumns(listings), ownerName: users.name })
+    .select({ ...columns, ownerName: users.name })
     .from(listings)
     .innerJoin(users, and(eq(users.id, listings.ownerId), not(isBeingCleared(services, users.id))));
 
