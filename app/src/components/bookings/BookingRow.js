@@ -8,7 +8,10 @@ import { Avatar, Pill, Text, Touchable } from '../kit';
 export function BookingRow({ booking: { category, slotStart, status, quote }, onPress }) {
   const { name, icon } = CATEGORIES[category];
   return (
-    <Touchable onPress={onPress} className="flex-row items-center gap-4 px-4 py-3">
+    <Touchable
+      onPress={onPress}
+      className="flex-row items-center gap-4 px-4 py-3 web:hover:bg-white"
+    >
       <Avatar icon={icon} />
       <View className="flex-1 gap-0.5">
         <Text variant="row">{name}</Text>

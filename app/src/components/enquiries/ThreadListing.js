@@ -14,7 +14,7 @@ export function ThreadListing({ enquiry: { listing, status } }) {
   return (
     <Touchable
       onPress={() => navigation.navigate('ListingDetail', { id: listing.id })}
-      className="flex-row items-center gap-3 border-b border-line px-4 pb-2.5 pt-1"
+      className="flex-row items-center gap-3 border-b border-line px-4 pb-2.5 pt-1 web:hover:bg-white"
     >
       {!isTextLarge && <Photo url={listing.photo} className="h-11 w-11 rounded-xl" />}
       <View className="flex-1">

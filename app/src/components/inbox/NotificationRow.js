@@ -6,7 +6,7 @@ import { Avatar, Text, Touchable } from '../kit';
 export function NotificationRow({ notification, now, onPress }) {
   const { title, body, createdAt, readAt } = notification;
   return (
-    <Touchable onPress={onPress} className="flex-row gap-3 px-4 py-3">
+    <Touchable onPress={onPress} className="flex-row gap-3 px-4 py-3 web:hover:bg-white">
       <Avatar icon={iconOfNotice(notification)} size={44} />
       <View className="flex-1 gap-0.5">
         <Text variant="row" weight={readAt ? 'medium' : 'bold'}>
