@@ -34,6 +34,12 @@ export const namesOf = (listing) => NAMES.map(({ name }) => listing[name]).filte
 export const appliesTo = ({ types, purposes }, { type, purpose }) =>
   (!types || types.includes(type)) && (!purposes || purposes.includes(purpose));
 
+/** Whether it applies to one of these types, or to any type when none is named. */
+export const appliesToAny = (fact, types, purpose) =>
+  types.length > 0
+    ? types.some((type) => appliesTo(fact, { type, purpose }))
+    : appliesTo({ purposes: fact.purposes }, { purpose });
+
 /** Whether a type or purpose excludes it. One that a draft has yet to choose excludes nothing. */
 export const isRuledOut = ({ types, purposes }, { type, purpose }) =>
   !appliesTo({ types: type && types, purposes: purpose && purposes }, { type, purpose });

@@ -49,6 +49,8 @@ export const withPurpose = (search, purpose) =>
         : typesOfferedFor(choicesIn(search.type), purpose),
   });
 
+export const BUDGET = ['priceMin', 'priceMax', 'totalMax'];
+
 /** Spread over a search, it makes that one of the whole city. */
 export const ANYWHERE = { locality: null, society: null, near: null, bbox: null };
 

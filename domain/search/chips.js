@@ -2,7 +2,7 @@
 import { withLocalities, withPlaces, without, withoutFilters } from './changes.js';
 import { valuesOf } from './comma-lists.js';
 import { queryOf } from './filters.js';
-import { placesOf, pointText, reachOf, usualReachKm } from './near.js';
+import { chosenReachOf, placesOf, pointText } from './near.js';
 import { activeFilters, whereText } from './wording.js';
 
 /**
@@ -16,11 +16,8 @@ import { activeFilters, whereText } from './wording.js';
 const allBut = (index, items) => items.filter((_, other) => other !== index);
 
 /** A distance that was only wide enough to join two places goes with either. */
-function withoutPlaceAt(index, search) {
-  const places = placesOf(search);
-  const isChosen = reachOf(search) !== usualReachKm(places);
-  return withPlaces(search, allBut(index, places), isChosen ? search.withinKm : undefined);
-}
+const withoutPlaceAt = (index, search) =>
+  withPlaces(search, allBut(index, placesOf(search)), chosenReachOf(search));
 
 const chipOf = (search) => (filter) => {
   // Without "Shop" it is still a search of shops and offices.

@@ -1,7 +1,7 @@
 // A search as the filter sheet holds it, and which filters the sheet offers.
 import * as z from 'zod';
 import { groupDigits } from '../basics/words.js';
-import { FACTS, appliesTo } from '../listings/facts.js';
+import { FACTS, appliesToAny } from '../listings/facts.js';
 import { optionsFor } from '../listings/form.js';
 import { RESIDENTIAL_TYPES } from '../listings/kinds.js';
 import {
@@ -36,8 +36,7 @@ const OTHERS = FACT_FILTERS.filter(
 const typesMeant = ({ type, purpose }) =>
   type.length > 0 ? type : typesOfferedFor(RESIDENTIAL_TYPES, purpose);
 
-const suits = (fact, values) =>
-  typesMeant(values).some((type) => appliesTo(fact, { type, purpose: values.purpose }));
+const suits = (fact, values) => appliesToAny(fact, typesMeant(values), values.purpose);
 
 /** With only the choices that suit the types: a plot has no lift. */
 const suited = (filters, values) =>

@@ -63,5 +63,12 @@ export function usualReachKm(places) {
 /** How many kilometres from each of its places a search looks. It must have some. */
 export const reachOf = (search) => Number(search.withinKm ?? usualReachKm(placesOf(search)));
 
+/** The distance that someone chose, if it is not the usual one, which follows the places as they change. */
+export function chosenReachOf(search) {
+  const places = placesOf(search);
+  const isChosen = places.length > 0 && reachOf(search) !== usualReachKm(places);
+  return isChosen ? reachOf(search) : undefined;
+}
+
 /** "500 m", "2.5 km". */
 export const reachText = (km) => (km < 1 ? `${Math.round(km * 1000)} m` : `${km} km`);

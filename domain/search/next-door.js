@@ -3,6 +3,7 @@
 import { CITY_NAMES, cityById, neighboursOf } from '../basics/cities.js';
 import { distanceKm } from '../basics/geo.js';
 import { findLocality, isWholeCity, localitiesOf } from '../localities.js';
+import { edgesOf } from './boxes.js';
 import { withLocalities } from './changes.js';
 import { valuesOf } from './comma-lists.js';
 import { queryOf } from './filters.js';
@@ -41,7 +42,7 @@ function namedThere(search, otherId, total) {
 }
 
 function isNearBox(bbox, point) {
-  const [west, south, east, north] = bbox.split(',').map(Number);
+  const [west, south, east, north] = edgesOf(bbox);
   const between = (low, degrees, high) => Math.min(Math.max(degrees, low), high);
   const closest = { lat: between(south, point.lat, north), lng: between(west, point.lng, east) };
   return distanceKm(point, closest) <= LOCALITY_KM;

@@ -1,4 +1,5 @@
 import { CRORE, LAKH } from '../basics/rupees.js';
+import { BUDGET } from './changes.js';
 
 /** A histogram is of a search's newest matches, and of no more than this many. */
 export const PRICES_SAMPLED = 300;
@@ -28,7 +29,5 @@ export const barsOf = (purpose, prices) =>
 /** A histogram shows what any budget would find. */
 export const withoutBudget = (search) => ({
   ...search,
-  priceMin: null,
-  priceMax: null,
-  totalMax: null,
+  ...Object.fromEntries(BUDGET.map((name) => [name, null])),
 });

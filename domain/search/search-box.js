@@ -1,8 +1,9 @@
 // What the search box holds, and what each tap there does to it.
-import { appliesTo } from '../listings/facts.js';
+import { appliesToAny } from '../listings/facts.js';
 import { localityKey } from '../localities.js';
 import {
   ANYWHERE,
+  BUDGET,
   CATEGORIES,
   withLocalities,
   withPlaces,
@@ -24,7 +25,6 @@ import { readSearch, withoutWordsFor } from './read-search.js';
  * @property {boolean} [isGathering] Places have been added, so a typed one joins them.
  */
 
-const BUDGET = ['priceMin', 'priceMax', 'totalMax'];
 const PLACES = ['locality', 'society', 'near'];
 
 const TOO_MANY_LOCALITIES = `A search takes up to ${MAX_LOCALITIES} localities. Remove one to add another.`;
@@ -33,8 +33,7 @@ const TOO_MANY_PLACES = `A search can be near up to ${MAX_PLACES} places. Remove
 const statesAny = (filters, names) => names.some((name) => filters[name]);
 const uniqueBy = (keyOf, items) => [...new Map(items.map((item) => [keyOf(item), item])).values()];
 
-const suits = ({ fact }, { type, purpose }) =>
-  !type || choicesIn(type).some((one) => appliesTo(fact, { type: one, purpose }));
+const suits = ({ fact }, { type, purpose }) => appliesToAny(fact, choicesIn(type), purpose);
 
 const withoutPlace = (search) => queryOf({ ...search, ...ANYWHERE });
 

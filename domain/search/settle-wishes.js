@@ -1,5 +1,6 @@
 // Puts a search's wishes together. One that the search's own rules refuse is left out, with the cause.
 import { LAKH } from '../basics/rupees.js';
+import { appliesToAny } from '../listings/facts.js';
 import {
   RESIDENTIAL_TYPES,
   WHOLE_HOME_TYPES,
@@ -61,11 +62,9 @@ function inParameters(
 
 /** A filter on a fact that such listings never state would find nothing: "2 bhk for girls". */
 function suits(name, { purpose, wishes }) {
-  const { types, purposes } = filterWith(name)?.fact ?? {};
   const named = wishes.flatMap(({ type }) => type ?? []);
   const asked = named.length === 0 && wishes.some(({ rooms }) => rooms) ? WHOLE_HOME_TYPES : named;
-  const suitsType = !types || asked.length === 0 || asked.some((type) => types.includes(type));
-  return suitsType && (!purposes || purposes.includes(purpose));
+  return appliesToAny(filterWith(name)?.fact ?? {}, asked, purpose);
 }
 
 /** Lists grow, and any other parameter keeps its first value. */

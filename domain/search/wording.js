@@ -3,6 +3,7 @@ import { CITY_NAMES, neighboursOf } from '../basics/cities.js';
 import { capitalise, groupDigits } from '../basics/words.js';
 import { nearestLocalities } from '../localities.js';
 import { landmarkAt } from '../places/landmarks.js';
+import { edgesOf } from './boxes.js';
 import { CATEGORIES } from './changes.js';
 import { valuesOf } from './comma-lists.js';
 import { FACT_FILTERS, filterOn } from './fact-filters.js';
@@ -23,7 +24,7 @@ export const whatText = (search) => `${capitalise(nounsOf(search)[1])} for ${sea
 const localityAt = (cityId, point) => nearestLocalities(cityId, point, 1)[0].name;
 
 function centreOf(bbox) {
-  const [west, south, east, north] = bbox.split(',').map(Number);
+  const [west, south, east, north] = edgesOf(bbox);
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 

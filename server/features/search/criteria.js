@@ -1,10 +1,10 @@
 import { societyKey } from '#domain/listings/societies.js';
 import { isWholeCity, localityScope } from '#domain/localities.js';
+import { overlapOf } from '#domain/search/boxes.js';
 import { valuesOf } from '#domain/search/comma-lists.js';
 import { boxAround } from '#domain/search/filters.js';
 import { reachOf } from '#domain/search/near.js';
 import { remembering } from '../../plumbing/remember.js';
-import { overlapOf } from './boxes.js';
 import * as code from './codes.js';
 import { FACT_CRITERIA } from './stored-filters.js';
 

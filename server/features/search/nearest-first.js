@@ -1,9 +1,9 @@
 // No index holds listings by their distance from a seeker's places. When there are too many matches
 // to sort, a page is looked for on a small patch of ground, which grows until it holds the page.
 import { distanceKm } from '#domain/basics/geo.js';
+import { overlapOf } from '#domain/search/boxes.js';
 import { boxAround } from '#domain/search/filters.js';
 import { reachOf } from '#domain/search/near.js';
-import { overlapOf } from './boxes.js';
 import { KEYS_PER_KM } from './orders.js';
 import { runSearch } from './run.js';
 

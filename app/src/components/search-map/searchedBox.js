@@ -1,9 +1,8 @@
+import { edgesOf } from '#domain/search/boxes.js';
 import { ANYWHERE } from '#domain/search/changes.js';
 
-const WORLD = [-180, -90, 180, 90];
-
 /** The area that a search is limited to, as `[west, south, east, north]`. */
-export const searchedBox = ({ bbox }) => bbox?.split(',').map(Number) ?? WORLD;
+export const searchedBox = ({ bbox }) => edgesOf(bbox);
 
 /** A search narrowed to a part of the map. It never reaches beyond the search's own area. */
 export function narrowedTo(box, filters) {

@@ -6,7 +6,7 @@ import { findLocality } from '#domain/localities.js';
 import { ANYWHERE, searchFromLink, withPlaces } from '#domain/search/changes.js';
 import { valuesOf } from '#domain/search/comma-lists.js';
 import { circlesMeet } from '#domain/search/distances.js';
-import { MAX_PLACES, placesOf, pointText, reachOf, usualReachKm } from '#domain/search/near.js';
+import { MAX_PLACES, chosenReachOf, placesOf, pointText } from '#domain/search/near.js';
 import { Body, Button, Screen, Text } from '../../components/kit';
 import { ChosenPlaces } from '../../components/near/ChosenPlaces';
 import { DropPin } from '../../components/near/DropPin';
@@ -18,14 +18,6 @@ import { ShowResults } from '../../components/search-box/ShowResults';
 import { usePlaces } from '../../hooks/usePlaces';
 import { useStepBack } from '../../hooks/useStepBack';
 import { useUser } from '../../hooks/useUser';
-
-/** The usual distance follows the places as they change. Only one that the user chose is kept. */
-function chosenReachOf(search) {
-  const points = placesOf(search);
-  return points.length > 0 && reachOf(search) !== usualReachKm(points)
-    ? reachOf(search)
-    : undefined;
-}
 
 const startingSpotOf = ({ cityId, locality }) =>
   findLocality(cityId, valuesOf(locality)[0] ?? '') ?? cityById(cityId);

@@ -3,6 +3,12 @@
 const WORLD = [-180, -90, 180, 90];
 
 /**
+ * @param {string} [bbox] As a query holds it. Without one, a search covers the world.
+ * @returns {Box}
+ */
+export const edgesOf = (bbox) => bbox?.split(',').map(Number) ?? WORLD;
+
+/**
  * The ground that all of these boxes share. If there is none, its edges have crossed.
  * @param {(Box | null | undefined)[]} boxes
  * @returns {Box}
