@@ -5,14 +5,17 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsTextLarge } from './useIsTextLarge';
+import { useWidthClass } from './useWidthClass';
 
 /**
- * Shadowed tiles in two columns, or one in large text. With a `value` (even null) they are a choice.
+ * Shadowed tiles in two columns: one in large text, and three for many on a wide screen.
+ * With a `value` (even null) they are a choice.
  * @param {{ tiles: { key: string, title: string, icon: string, detail?: string }[], onPress: (key: string) => void }} props
  */
 export function Tiles({ tiles, value, onPress, label, writes }) {
   const isChoice = value !== undefined;
-  const width = useIsTextLarge() ? 'w-full' : 'w-1/2';
+  const usualWidth = useWidthClass() !== 'phone' && tiles.length > 4 ? 'w-1/3' : 'w-1/2';
+  const width = useIsTextLarge() ? 'w-full' : usualWidth;
   return (
     <View
       role={isChoice ? 'radiogroup' : 'group'}

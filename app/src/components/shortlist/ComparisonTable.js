@@ -2,11 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useLastPlaces } from '../../hooks/usePlaces';
-import { Body, Photo, Row, StepCircle, Text, Touchable, useIsTextLarge } from '../kit';
+import {
+  Body,
+  Photo,
+  Row,
+  StepCircle,
+  Text,
+  Touchable,
+  useIsTextLarge,
+  useWidthClass,
+} from '../kit';
 import { comparisonRows } from './comparisonRows';
 
 function Heads({ listings }) {
   const navigation = useNavigation();
+  const photoHeight = useWidthClass() === 'phone' ? 'h-20' : 'h-36';
   return (
     <View className="flex-row gap-2 border-b border-line px-4 pb-3 pt-1">
       {listings.map(({ id, title, photo, photos, locality }) => (
@@ -15,7 +25,7 @@ function Heads({ listings }) {
           className="flex-1 gap-1.5"
           onPress={() => navigation.navigate('ListingDetail', { id })}
         >
-          <Photo url={photo ?? photos?.[0]} className="h-20 rounded-2xl" />
+          <Photo url={photo ?? photos?.[0]} className={`${photoHeight} rounded-2xl`} />
           <View>
             <Text variant="label" numberOfLines={1}>
               {locality}

@@ -11,6 +11,7 @@ import { HomeHeader } from '../../components/home/HomeHeader';
 import { RecentSearches } from '../../components/home/RecentSearches';
 import { SearchTiles } from '../../components/home/SearchTiles';
 import { ServiceTiles } from '../../components/home/ServiceTiles';
+import { SideBySide } from '../../components/home/SideBySide';
 import { Screen, useBleed } from '../../components/kit';
 import { UnfinishedPayment } from '../../components/payments/UnfinishedPayment';
 import { RentAgenda } from '../../components/tenancies/RentAgenda';
@@ -32,13 +33,13 @@ function Scroller({ paddingTop, ...props }) {
 }
 
 const Agenda = () => (
-  <>
+  <SideBySide>
     <WaitingChanges />
     <UnfinishedPayment />
     <ComingVisits />
     <RentAgenda />
     <ContinuePosting />
-  </>
+  </SideBySide>
 );
 
 export function HomeScreen() {
