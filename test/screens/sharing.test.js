@@ -3,6 +3,8 @@ import { launch, press, sees, server } from './support/phone.js';
 
 const shareSheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 
+Linking.openURL.mockResolvedValue(true);
+
 const lastMessage = () => shareSheet.mock.lastCall[0].message;
 
 test('a listing’s link opens the app, from where it is shared on with the link in the message', async () => {
@@ -23,7 +25,7 @@ test('an owner opens a members’ listing to the web, and sends it on WhatsApp',
   await sees('Now on the open web');
   expect(await server.nobody.get(`/listings/${id}`)).toMatchObject({ status: 'live' });
 
-  await press('Send on WhatsApp');
+  await press(/^Send on WhatsApp/);
   const [address, text] = Linking.openURL.mock.lastCall[0].split('?text=');
   expect(address).toBe('https://wa.me/');
   expect(decodeURIComponent(text)).toMatch(new RegExp(`I am the owner.*See the.*/p/${id}$`, 's'));
