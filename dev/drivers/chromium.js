@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { SetupError } from '../../server/plumbing/errors.js';
 
-function findChromium() {
+export function findChromium() {
   const candidates = process.env.PATH.split(path.delimiter).flatMap((folder) =>
     ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
   );

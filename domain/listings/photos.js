@@ -8,5 +8,8 @@ export const PHOTO_LIMITS = {
   unusedDays: 7,
 };
 
+/** Of the picture that chat apps show beside a link. */
+export const PREVIEW_SIZE = { width: 1200, height: 630 };
+
 /** The address of a stored photo's card-sized copy. */
 export const cardPhotoUrl = (photoUrl) => photoUrl.replace(/\.jpg$/, '-card.webp');

@@ -3,3 +3,8 @@
 export const listingPath = (id) => `/p/${id}`;
 
 export const cityPath = (cityId) => `/in/${cityId}`;
+
+export const photosPath = (id) => `${listingPath(id)}/photos`;
+
+/** The picture that chat apps show beside a listing's link. */
+export const previewPath = (id) => `${listingPath(id)}/preview.jpg`;

@@ -1,4 +1,5 @@
 import Fastify from 'fastify';
+import { mendAddress } from '#domain/open-web/mending.js';
 import { requireSignIn } from '../features/auth/guard.js';
 import { acceptWriteIds } from '../features/idempotency/write-id-hooks.js';
 import { watchAdapter } from '../plumbing/adapter-calls.js';
@@ -47,6 +48,7 @@ export async function buildServer(parts) {
     trustProxy: config.trustProxy ?? false,
     // A request that arrives during shutdown is served. Fastify's own refusal is not in our shape.
     return503OnClosing: false,
+    rewriteUrl: ({ url }) => mendAddress(url),
     frameworkErrors: replyWithError,
     clientErrorHandler: replyToBrokenHttp,
   });

@@ -32,9 +32,13 @@ export async function countsOf(services, filters) {
   return { total, unstated };
 }
 
-export async function priceBars(services, search) {
-  const filters = withoutBudget(search);
+/** The prices of a search's newest matches, at most `PRICES_SAMPLED`. */
+export async function newestPrices(services, filters) {
   const newest = { ...fromStart('newest', filters), limit: PRICES_SAMPLED };
   const [{ prices }] = await runSearch(services, 'prices', filters, newest);
-  return { bars: barsOf(filters.purpose, prices) };
+  return prices;
 }
+
+export const priceBars = async (services, search) => ({
+  bars: barsOf(search.purpose, await newestPrices(services, withoutBudget(search))),
+});

@@ -30,13 +30,23 @@ function asApiError(error) {
   return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
 }
 
-export function replyWithError(error, request, reply) {
-  const { status, code, message, fields, retryAfterMs } = asApiError(error);
+/**
+ * Logs a failure that is ours, and sets the reply's status and headers.
+ * @returns {ApiError} What the caller may be told.
+ */
+export function beginErrorReply(error, request, reply) {
+  const told = asApiError(error);
+  const { status, retryAfterMs } = told;
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
   // An address that cannot be decoded is refused before any hook has run.
-  reply.header('x-request-id', request.id);
-  reply.code(status).type('application/json').send({ error: { code, message, fields } });
+  reply.code(status).header('x-request-id', request.id);
+  return told;
+}
+
+export function replyWithError(error, request, reply) {
+  const { code, message, fields } = beginErrorReply(error, request, reply);
+  reply.type('application/json').send({ error: { code, message, fields } });
 }
 
 /**

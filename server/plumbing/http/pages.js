@@ -1,20 +1,33 @@
-// The few small pages that the server draws itself.
+// HTML that the server writes itself, and the few small pages of a payment.
 import { createHash } from 'node:crypto';
 import escapeHtml from 'escape-html';
 
 class Markup extends String {}
 
 const markupOf = (value) =>
-  [value ?? []]
+  [value]
     .flat()
+    .filter((part) => (part ?? false) !== false)
     .map((part) => (part instanceof Markup ? part : escapeHtml(part)))
     .join('');
 
-/** A template whose values stay text, unless they are themselves made by `html`. */
+/**
+ * A template whose values stay text, unless they are themselves made by `html`. A value that is
+ * missing or false leaves nothing.
+ */
 export const html = (strings, ...values) =>
   new Markup(String.raw({ raw: strings }, ...values.map(markupOf)));
 
-const STYLE = new Markup(`<style>
+/** Markup of our own, such as a style sheet. It must hold no value from outside. */
+export const ownMarkup = (text) => new Markup(text);
+
+/** Data for programs to read. No text within it can end its element. */
+export function linkedData(data) {
+  const json = JSON.stringify(data).replaceAll('<', '\\u003c').replaceAll('>', '\\u003e');
+  return new Markup(`<script type="application/ld+json">${json}</script>`);
+}
+
+const STYLE = ownMarkup(`<style>
 body { margin: 0; color: #111827; font: 16px/1.5 Inter, system-ui, sans-serif; }
 main { max-width: 26rem; margin: auto; padding: 48px 16px; }
 h1 { font-size: 25px; line-height: 1.25; }
@@ -29,7 +42,8 @@ button, .button { margin: 12px 0; padding: 13px; border: 0; border-radius: 12px;
 
 const hashOf = (script) => `'sha256-${createHash('sha256').update(script).digest('base64')}'`;
 
-const sendHtml = (reply, policy, text) =>
+/** @param {string[]} policy The directives of its content security policy. */
+export const sendHtml = (reply, policy, text) =>
   reply
     .header('content-security-policy', [...policy, "frame-ancestors 'none'"].join('; '))
     .type('text/html; charset=utf-8')

@@ -1,0 +1,3 @@
+import { openWebRoutes } from './routes.js';
+
+export default { routes: [openWebRoutes] };
