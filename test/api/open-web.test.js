@@ -230,7 +230,7 @@ test('a locality’s page has its public homes, and prices for each size that ha
   assertHas(page.source, ...ids, 'href="/in/pune/kalyani-nagar"');
   assertLacks(page.source, hidden, '/in/pune/kharadi');
   assertHas(page.words, '9 homes for rent');
-  assert.match(page.words, /Half ask 2 BHK ₹24,000 ₹22,000 – ₹30,000 From what/);
+  assert.match(page.words, /Usual range 2 BHK ₹24,000 ₹22,000 – ₹30,000 From what/);
   assert.notEqual(tagOf(page, 'robots'), 'noindex');
   assertHas((await visit('/in/pune')).source, 'href="/in/pune/viman-nagar"', ids[0]);
 
@@ -247,7 +247,7 @@ test('a place has one address, and made-up places have none', async () => {
     assert.deepEqual([status, headers.get('location')], [301, '/in/pune/viman-nagar'], path);
   }
   assert.equal((await visit('/in/pune/viman-nagar?utm_source=chat')).status, 200);
-  assertHas((await visit('/in/greater_noida')).words, 'Nothing on the open web here yet');
+  assertHas((await visit('/in/greater_noida')).words, 'No public listings here yet');
   for (const path of ['/in', '/in/paris', '/in/pune/call-us-now', `/in/pune/${'x'.repeat(500)}`]) {
     const { status, words } = await visit(path);
     assert.equal(status, 404, path);

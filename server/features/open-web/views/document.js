@@ -14,6 +14,7 @@ import { ICON_ADDRESS, KEY_MARK, styleSheet } from './assets.js';
  * @property {unknown} content Made by `html`.
  * @property {unknown} style From `styleOf`.
  * @property {string} [path] Its one true address.
+ * @property {string} [inApp] Where the app shows the same thing.
  * @property {boolean} [isIndexed] Search engines may list it.
  * @property {{ path: string, alt: string }} [preview]
  * @property {(origin: string) => object} [data] Its JSON-LD.
@@ -29,13 +30,14 @@ const POLICY = [
 export const styleOf = (...names) =>
   ownMarkup(`<style>${['frame', ...names].map(styleSheet).join('')}</style>`);
 
-const HEADER = html`<header class="top">
-  <div class="page">
-    <a class="logo" href="${APP.home}">${ownMarkup(KEY_MARK)}Chaabi</a>
-    <a class="plain" href="${APP.post}">Post property</a>
-    <a class="button small secondary" href="${APP.home}">Open app</a>
-  </div>
-</header>`;
+const header = (inApp = APP.home) =>
+  html`<header class="top">
+    <div class="page">
+      <a class="logo" href="${APP.home}">${ownMarkup(KEY_MARK)}Chaabi</a>
+      <a class="plain" href="${APP.post}">Post property</a>
+      <a class="button small secondary" href="${inApp}" rel="nofollow">Open in app</a>
+    </div>
+  </header>`;
 
 const FOOTER = html`<footer class="foot">
   <div class="page">
@@ -94,7 +96,7 @@ export function sendDocument(reply, page, origin) {
         ${style} ${data && linkedData(data(origin))}
       </head>
       <body>
-        ${HEADER}
+        ${header(page.inApp)}
         <main class="page">${content}</main>
         ${FOOTER}
       </body>

@@ -23,7 +23,7 @@ const pageSaying = ({ title, ...rest }) => ({
 export const missingListingPage = (id) =>
   pageSaying({
     icon: id ? 'lock' : 'search',
-    title: id ? 'This listing is not on the open web' : 'This link is not complete',
+    title: id ? 'This listing is not public' : 'This link is not complete',
     text: id
       ? 'Its owner may show it to members only, and signing in is free. Otherwise it is being checked, or has been removed.'
       : 'Part of it may have been cut off. Ask for it to be sent again.',

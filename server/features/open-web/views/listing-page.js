@@ -128,6 +128,7 @@ export function listingPage(listing, marketView, now) {
     title: listingHeadline(listing),
     description: listingSummary(listing),
     path: listingPath(id),
+    inApp: APP.listing(id),
     isIndexed: true,
     preview: previewOf(listing, photos[0]),
     data: (origin) => listingData(listing, trail, origin),

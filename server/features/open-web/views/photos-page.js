@@ -1,6 +1,7 @@
 import { listingPath } from '#domain/open-web/paths.js';
 import { listingHeadline, listingSummary } from '#domain/open-web/wording.js';
 import { html } from '../../../plumbing/http/pages.js';
+import { APP } from './app-addresses.js';
 import { styleOf } from './document.js';
 import { button, icon, previewOf } from './parts.js';
 
@@ -20,6 +21,7 @@ export function photosPage(listing) {
     title: listingHeadline(listing),
     description: listingSummary(listing),
     preview: previewOf(listing, photos[0]),
+    inApp: APP.listing(id),
     style: STYLE,
     content: html`<div class="back">
         <a class="disc" href="${listingPath(id)}" aria-label="Back to the listing"

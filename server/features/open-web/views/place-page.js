@@ -35,7 +35,7 @@ const priceTable = ({ purpose, rows }) =>
         <tr>
           <th scope="col">Size</th>
           <th scope="col">Typical</th>
-          <th scope="col">Half ask</th>
+          <th scope="col">Usual range</th>
         </tr>
       </thead>
       <tbody>
@@ -49,8 +49,8 @@ const typicalPrices = (prices) =>
     'Typical prices',
     html`<div class="prices">${prices.map(priceTable)}</div>
       <p class="caption">
-        From what owners are asking now for flats and houses. A size with too few to tell is left
-        out.
+        From what owners are asking now for flats and houses. Half of them ask within the usual
+        range.
       </p>`,
   );
 
@@ -64,7 +64,7 @@ const shelf = ({ search, items, total }, isInView) =>
 const nothingYet = (place) =>
   part.message({
     icon: 'search',
-    heading: html`<h2>Nothing on the open web here yet</h2>`,
+    heading: html`<h2>No public listings here yet</h2>`,
     text: 'Members may see more. Have a place to let or sell? Post it, with no brokerage.',
     actions: [
       part.button('Search in the app', APP.search(place)),
@@ -99,6 +99,7 @@ export function placePage({ isListed, ...place }, { shelves, prices, localities 
     isIndexed: isListed && listings.length >= ENOUGH_TO_INDEX,
     preview: pictured && part.previewOf(pictured, pictured.photo),
     data: (origin) => placeData(place, trail, listings, origin),
+    inApp: APP.search(place),
     style: STYLE,
     content: html`<div class="intro">
         ${trail.length > 1 && part.breadcrumbs(trail)}

@@ -226,6 +226,7 @@ section {
   display: grid;
   justify-items: center;
   gap: 12px;
+  text-wrap: balance;
   max-width: 34rem;
   margin: 48px auto 40px;
   text-align: center;

@@ -25,6 +25,9 @@
   align-items: start;
   gap: 16px;
 }
+.prices .box {
+  padding-bottom: 8px;
+}
 table {
   width: 100%;
   border-collapse: collapse;
@@ -76,6 +79,10 @@ tbody a {
   }
 }
 @media (min-width: 1024px) {
+  .intro {
+    padding-right: 240px;
+    background: var(--mint) url(/site/icon.svg) right 56px center / 140px no-repeat;
+  }
   .prices {
     grid-template-columns: 1fr 1fr;
     gap: 24px;
