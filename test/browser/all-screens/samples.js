@@ -25,6 +25,7 @@ export async function addSamples(server) {
   const agreement = await firstOf(seeker, '/agreements');
   const tenancy = await firstOf(seeker, '/tenancies?role=tenant');
   const [{ linkKey }] = await server.db.select().from(waitingChanges);
+  const rentals = await seeker.get('/listings?cityId=bangalore&purpose=rent&limit=3');
   const idOf = async (...search) => ({ id: (await firstOf(...search)).id });
   return {
     people: { visitor: server.nobody, guest: server.nobody, newcomer, seeker, owner, staff },
@@ -38,6 +39,7 @@ export async function addSamples(server) {
       payee: { payeeId: (await firstOf(seeker, '/payees', opensAtCard)).id },
       listing: await idOf(owner, '/me/listings?status=live', ({ type }) => type === 'house'),
       publicListing: await idOf(server.nobody, '/listings?cityId=bangalore&purpose=rent'),
+      comparison: { ids: rentals.items.map(({ id }) => id).join() },
       enquiry: await idOf(
         seeker,
         '/enquiries?box=sent',

@@ -52,13 +52,14 @@ export const VIEWS = [
 
   ...seenBy('seeker', [
     { route: 'SavedSearches', filled: /HSR Layout/, empty: 'No saved searches' },
-    { route: 'Loans', filled: 'Your requests', empty: 'Ask about a loan' },
+    { route: 'Loans', filled: 'Your requests', empty: 'Ask about a loan', needsOwnPage: true },
     { route: 'Home', filled: /sq ft · /, empty: 'Post Property', needsOwnPage: true },
     { route: 'Search', filled: /for rent$/, empty: /^No properties match/ },
     { route: 'ChooseLocality', filled: 'Well-known localities', needsNoServer: true },
     { route: 'ChoosePlaces', filled: 'Drop a pin', needsNoServer: true },
     { route: 'ListingDetail', of: 'listing', filled: 'The whole cost' },
     { route: 'Compare', filled: 'Deposit', empty: 'Nothing to compare yet', needsOwnPage: true },
+    { route: 'Compare', tab: 'shared', of: 'comparison', filled: 'Deposit' },
     { route: 'Enquiries', filled: 'Sample Owner', empty: 'No enquiries sent' },
     { route: 'Thread', of: 'enquiry', filled: 'It is. Who would be staying?' },
     { route: 'Inbox', filled: /quote/i, empty: 'Nothing new' },
