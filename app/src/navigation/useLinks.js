@@ -14,13 +14,17 @@ import { linking } from './linking';
 export function useLinks(standing) {
   const ref = useNavigationContainerRef();
   const store = useStore();
-  const [hasOpened, setHasOpened] = useState(false);
+  const [openedAs, setOpenedAs] = useState(null);
   const arrivedAt = useRef(null);
 
   return useMemo(() => {
+    // A new container reads the link that opened the app again, even when given its routes.
+    const isReopening = openedAs !== null && openedAs !== standing;
+    const routes = isReopening && routesAfterChange(standing, store.getState());
+
     function readLink(path, config) {
       const state = linking.getStateFromPath(path, config);
-      if (!state || standing === 'member') return state;
+      if (!state || routes || standing === 'member') return state;
       if (standing === 'guest') return { routes: routesForGuest(state.routes, store.getState()) };
       if (isWorthKeeping(state.routes)) store.dispatch(leftOff({ routes: state.routes }));
       return state;
@@ -28,6 +32,7 @@ export function useLinks(standing) {
 
     /** A phone may close the app while its user is away reading the code. */
     async function launchLink() {
+      if (routes) return null;
       const errand = standing === 'guest' && selectErrand(store.getState());
       return (
         (await Linking.getInitialURL()) ?? (errand ? createURL(`/sign-in?to=${errand.kind}`) : null)
@@ -37,7 +42,7 @@ export function useLinks(standing) {
     const topKey = () => ref.getRootState()?.routes.at(-1).key;
 
     function onReady() {
-      setHasOpened(true);
+      setOpenedAs(standing);
       arrivedAt.current = topKey();
     }
 
@@ -46,7 +51,6 @@ export function useLinks(standing) {
       if (standing === 'member' && topKey() !== arrivedAt.current) store.dispatch(takeErrand());
     }
 
-    const routes = hasOpened && routesAfterChange(standing, store.getState());
     return {
       ref,
       linking: { ...linking, getStateFromPath: readLink, getInitialURL: launchLink },
@@ -54,5 +58,5 @@ export function useLinks(standing) {
       onReady,
       onStateChange,
     };
-  }, [hasOpened, ref, standing, store]);
+  }, [openedAs, ref, standing, store]);
 }

@@ -5,11 +5,20 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from './secureStorage';
 const KEY = 'chaabi.token';
 
 let token = null;
+let isAccepted = false;
 
 export const currentToken = () => token;
 
+/** Whether the server has answered to it since the app was opened. */
+export const wasTokenAccepted = () => isAccepted;
+
+export function noteTokenAccepted() {
+  isAccepted = true;
+}
+
 /** Null when secure storage cannot be read, as after a backup is restored to another phone. */
 export async function loadToken() {
+  isAccepted = false;
   token = await getItemAsync(KEY).catch(() => null);
   return token;
 }

@@ -2,7 +2,7 @@ import { SECOND } from '#domain/basics/time.js';
 import { takesWriteId } from '#domain/basics/writes.js';
 import { http } from '../../services/http';
 import { noteServerTime } from '../../services/serverClock';
-import { currentToken } from '../../services/token';
+import { currentToken, noteTokenAccepted, wasTokenAccepted } from '../../services/token';
 import { confirmWrite, writeIdOf } from '../../services/writeIds';
 import { checkConnection, noteConnection } from '../slices/connectionSlice';
 import { signedOut } from '../slices/sessionSlice';
@@ -20,8 +20,6 @@ const MESSAGES = {
   abandoned: 'This request was stopped',
   server_error: 'Something went wrong on our side. Try again.',
 };
-
-let acceptedToken;
 
 const failure = (code, details) => ({
   error: { status: null, code, message: MESSAGES[code], fields: {}, ...details },
@@ -82,10 +80,10 @@ export async function request(args, { dispatch, signal }, extraOptions) {
   dispatch(noteConnection(true));
   if (serverTime) noteServerTime(serverTime);
   if (status < 400) {
-    acceptedToken = token;
+    noteTokenAccepted();
     return { data: response.data, meta: extraOptions };
   }
-  if (status === 401 && token) dispatch(signedOut({ hadLapsed: token !== acceptedToken }));
+  if (status === 401 && token) dispatch(signedOut({ hadLapsed: !wasTokenAccepted() }));
   const reference = status >= 500 && requestId ? `Reference: ${requestId}` : undefined;
   return failure('server_error', { status, reference, ...response.data?.error });
 }
