@@ -18,13 +18,14 @@ export function useLinks(standing) {
   const arrivedAt = useRef(null);
 
   return useMemo(() => {
-    // A new container reads the link that opened the app again, even when given its routes.
-    const isReopening = openedAs !== null && openedAs !== standing;
-    const routes = isReopening && routesAfterChange(standing, store.getState());
+    // Only a new container uses these, but one that loses them starts again.
+    const routes = openedAs && routesAfterChange(standing, store.getState());
+    // It also reads the link that opened the app once more, even when given its routes.
+    const isLinkSpent = Boolean(routes) && openedAs !== standing;
 
     function readLink(path, config) {
       const state = linking.getStateFromPath(path, config);
-      if (!state || routes || standing === 'member') return state;
+      if (!state || isLinkSpent || standing === 'member') return state;
       if (standing === 'guest') return { routes: routesForGuest(state.routes, store.getState()) };
       if (isWorthKeeping(state.routes)) store.dispatch(leftOff({ routes: state.routes }));
       return state;
@@ -32,7 +33,7 @@ export function useLinks(standing) {
 
     /** A phone may close the app while its user is away reading the code. */
     async function launchLink() {
-      if (routes) return null;
+      if (isLinkSpent) return null;
       const errand = standing === 'guest' && selectErrand(store.getState());
       return (
         (await Linking.getInitialURL()) ?? (errand ? createURL(`/sign-in?to=${errand.kind}`) : null)
