@@ -54,7 +54,7 @@ const RUN_IN_A_BROWSER = [
   'app/src/components/common/map/leaflet/**',
   'app/src/components/common/documents/viewerPage.js',
   'dev/drivers/chromium.js',
-  'measure/speed/{app*,app/**}',
+  'measure/speed/{app*,app/**,first-visit*}',
   'test/{browser,releases}/**',
   'test/support/{browser,large-text,probes,screen-checks}.js',
 ];
@@ -96,7 +96,7 @@ export default [
   { ignores: ['app/src/**', 'domain/**'], languageOptions: { globals: globals.node } },
   { files: ['app/src/**', 'domain/**'], languageOptions: { globals: ON_A_PHONE } },
   {
-    files: ['app/{App,index}.js', 'app/src/**', 'domain/**'],
+    files: ['app/{App,Root,index}.js', 'app/src/**', 'domain/**'],
     rules: { 'chaabi/runs-on-hermes': 'error' },
   },
   { files: RUN_IN_A_BROWSER, languageOptions: { globals: globals.browser } },

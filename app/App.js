@@ -1,13 +1,11 @@
-import './global.css';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
-import { ToastHost } from './src/components/kit';
+import { KeyboardProvider, ToastHost } from './src/components/kit';
 import { Navigation } from './src/navigation/Navigation';
 import { createAppStore } from './src/redux/store';
 
@@ -16,7 +14,7 @@ export default function App() {
   return (
     <Provider store={store}>
       <PersistGate persistor={persistor}>
-        <View className="flex-1 overflow-hidden bg-white">
+        <View className="flex-1 overflow-hidden">
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <KeyboardProvider>

@@ -1,4 +1,5 @@
+import './global.css';
 import { registerRootComponent } from 'expo';
-import App from './App';
+import { Root } from './Root';
 
-registerRootComponent(App);
+registerRootComponent(Root);

@@ -11,6 +11,8 @@ const WHITE = '#FFFFFF';
 
 // Android launchers may mask everything outside a central circle 66/108 of the icon across.
 const ANDROID_SAFE_SCALE = 0.52;
+// For a web app that circle is 80% across.
+const WEB_SAFE_SCALE = 0.66;
 
 const tile = (radius) => `<rect width="100" height="100" rx="${radius}" fill="${GREEN}"/>`;
 
@@ -20,10 +22,19 @@ const mark = (fill, scale) =>
 
 const ICONS = [
   // The App Store refuses an icon that has an alpha channel.
-  { name: 'icon', size: 1024, shapes: tile(0) + mark(WHITE, 0.74), opaque: true },
-  { name: 'adaptive-icon', size: 1024, shapes: mark(WHITE, ANDROID_SAFE_SCALE) },
-  { name: 'splash', size: 1024, shapes: mark(GREEN, 0.66) },
-  { name: 'favicon', size: 96, shapes: tile(22) + mark(WHITE, 0.84) },
+  { name: 'assets/icon', size: 1024, shapes: tile(0) + mark(WHITE, 0.74), opaque: true },
+  { name: 'assets/adaptive-icon', size: 1024, shapes: mark(WHITE, ANDROID_SAFE_SCALE) },
+  { name: 'assets/splash', size: 1024, shapes: mark(GREEN, 0.66) },
+  { name: 'assets/favicon', size: 96, shapes: tile(22) + mark(WHITE, 0.84) },
+  { name: 'public/icons/192', size: 192, shapes: tile(22) + mark(WHITE, 0.74) },
+  { name: 'public/icons/512', size: 512, shapes: tile(22) + mark(WHITE, 0.74) },
+  { name: 'public/icons/maskable', size: 512, shapes: tile(0) + mark(WHITE, WEB_SAFE_SCALE) },
+  {
+    name: 'public/icons/apple-touch',
+    size: 180,
+    shapes: tile(0) + mark(WHITE, 0.74),
+    opaque: true,
+  },
 ];
 
 for (const { name, size, shapes, opaque } of ICONS) {
@@ -33,5 +44,5 @@ for (const { name, size, shapes, opaque } of ICONS) {
   if (opaque) image.removeAlpha();
   await image
     .png({ compressionLevel: 9 })
-    .toFile(fileURLToPath(new URL(`../app/assets/${name}.png`, import.meta.url)));
+    .toFile(fileURLToPath(new URL(`../app/${name}.png`, import.meta.url)));
 }

@@ -22,6 +22,8 @@ export function phoneOf({ token }, origin) {
   const localStorage = token ? [{ name: 'chaabi.token', value: token }] : [];
   return {
     viewport: { width: 390, height: 844 },
+    // It would answer for the app's files, out of sight of routes and counts of traffic.
+    serviceWorkers: 'block',
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
   };
 }

@@ -1,6 +1,4 @@
-import * as z from 'zod';
 import { DAY } from '../basics/time.js';
-import * as field from '../input/fields.js';
 
 export const DEVICES = {
   knownFor: 365 * DAY,
@@ -10,13 +8,3 @@ export const DEVICES = {
 };
 
 export const UNNAMED_DEVICE = 'Unnamed device';
-
-export const deviceTokensField = z
-  .array(z.string().max(200))
-  .max(DEVICES.tokensKept)
-  .optional()
-  .describe('The deviceToken of each earlier sign-in on this device');
-
-export const deviceNameField = field.optional(
-  field.text({ missing: 'Name the device', max: DEVICES.longestName }),
-);

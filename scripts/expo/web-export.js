@@ -1,8 +1,11 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzipSync } from 'node:zlib';
 import { APP_FOLDER, runExpo } from './run.js';
+import { writeServiceWorker } from './service-worker.js';
+import { finishPages } from './web-pages.js';
 
 const inApp = (name) => path.join(APP_FOLDER, name);
 const STAMP = inApp('dist/sources.sha256');
@@ -16,7 +19,7 @@ const filesIn = (folder, recursive = true) =>
 function hashOfSources() {
   const sources = [
     filesIn('.', false),
-    ...['src', 'assets', '../domain'].map((name) => filesIn(name)),
+    ...['src', 'assets', 'public', '../domain', '../scripts/expo'].map((name) => filesIn(name)),
   ];
   const hash = createHash('sha256');
   for (const file of sources.flat()) hash.update(readFileSync(file));
@@ -24,13 +27,11 @@ function hashOfSources() {
 }
 
 /** The server sends these copies to browsers that accept them. */
-function compressExport() {
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-  for (const file of filesIn('dist').filter((name) => /\.(js|css|html|ttf)$/.test(name))) {
-    const bytes = readFileSync(file);
-    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
-    writeFileSync(`${file}.gz`, gzipSync(bytes));
-  }
+async function compress(file) {
+  const bytes = readFileSync(file);
+  const packing = promisify(brotliCompress)(bytes);
+  writeFileSync(`${file}.gz`, gzipSync(bytes));
+  writeFileSync(`${file}.br`, await packing);
 }
 
 /** Builds app/dist unless it is up to date. An installed package has it ready, and no sources. */
@@ -43,6 +44,12 @@ export async function refreshWebExport() {
     EXPO_OFFLINE: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
   });
-  compressExport();
+  finishPages(inApp('dist'));
+  await writeServiceWorker(inApp('dist'));
+  await Promise.all(
+    filesIn('dist')
+      .filter((name) => /\.(js|css|html|ttf)$/.test(name))
+      .map(compress),
+  );
   writeFileSync(STAMP, sources);
 }

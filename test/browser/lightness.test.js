@@ -46,7 +46,7 @@ test('the app arrives compressed, without its map or PDF viewer, and only once',
     kilobytes(files) > 0 && kilobytes(files) < FIRST_VISIT_KILOBYTES,
     `${kilobytes(files)}`,
   );
-  assert.doesNotMatch(paths(files).join(), /LeafletMap|pdf-viewer/);
+  assert.doesNotMatch(paths(files).join(), /leaflet-src|pdf-viewer/);
 
   const trafficOf = await watchTraffic(page);
   const later = await trafficOf(() => visit('').then(() => sees('Verified')));

@@ -10,6 +10,7 @@ const PATIENCE_MS = 20_000;
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'link', 'switch'];
 // It reports each refused or dropped request, and each call that a scripted tap starts.
 const FROM_CHROMIUM = /^(Failed to load resource|WebSocket connection|Not allowed to launch 'tel:)/;
+const FROM_PLAYWRIGHT = /^Service Worker registration blocked by Playwright/;
 
 /** A control is named by its whole label, or by the words that its label starts with. */
 const startingWith = (name) =>
@@ -36,7 +37,7 @@ function personUsing(page, url, line) {
     field,
     control,
     skeleton: visible(page.getByRole('progressbar', { name: 'Loading' })).first(),
-    visit: (screenPath) => page.goto(`${url}/app/${screenPath}`),
+    visit: (screenPath, options) => page.goto(`${url}/app/${screenPath}`, options),
     /** Opens a link in the running app, which is far quicker than a `visit`. */
     async follow(screenPath) {
       await page.evaluate((address) => {
@@ -69,6 +70,8 @@ function personUsing(page, url, line) {
       line.cut();
       await announceNetworkChange();
     },
+    /** Cuts the app's own files off too. */
+    loseServer: () => line.cut({ sparesApp: false }),
     async goOnline() {
       line.restore();
       await announceNetworkChange();
@@ -95,9 +98,10 @@ export async function startBrowser(serverOptions) {
   /**
    * Opens the app on a phone of its own, far from India's time zone.
    * @param {{ token?: string }} client Who is signed in: `server.nobody`, or from `server.signIn()`.
-   * @param {object} [options] A browser context's, and `prepare(page)` to run before the app loads.
+   * @param {object} [options] A browser context's, `goto`'s `waitUntil`, and `prepare(page)` to run
+   *   before the app loads.
    */
-  async function open(client, screenPath = '', { prepare, ...contextOptions } = {}) {
+  async function open(client, screenPath = '', { prepare, waitUntil, ...contextOptions } = {}) {
     const context = await browser.newContext({
       ...phoneOf(client, server.url),
       timezoneId: 'America/Toronto',
@@ -111,8 +115,8 @@ export async function startBrowser(serverOptions) {
     const page = await context.newPage();
     page.on('pageerror', (error) => faults.push(error.stack));
     page.on('console', (message) => {
-      if (['error', 'warning'].includes(message.type()) && !FROM_CHROMIUM.test(message.text()))
-        faults.push(message.text());
+      const isOurs = ![FROM_CHROMIUM, FROM_PLAYWRIGHT].some((from) => from.test(message.text()));
+      if (isOurs && ['error', 'warning'].includes(message.type())) faults.push(message.text());
     });
     page.on('request', (request) => {
       const address = request.url();
@@ -121,7 +125,7 @@ export async function startBrowser(serverOptions) {
     });
     const person = personUsing(page, server.url, line);
     await prepare?.(page);
-    await person.visit(screenPath);
+    await person.visit(screenPath, { waitUntil });
     return person;
   }
 

@@ -12,7 +12,8 @@ export function switchboardOf(httpServer) {
     const listeners = httpServer.listeners(event);
     httpServer.removeAllListeners(event).on(event, (request, ...rest) => {
       const line = lines.get(request.headers.cookie);
-      if (line?.isCut && !request.url.startsWith('/app')) return void request.socket.destroy();
+      const isSpared = line?.sparesApp && request.url.startsWith('/app');
+      if (line?.isCut && !isSpared) return void request.socket.destroy();
       if (event === 'upgrade') line?.webSockets.push(request.socket);
       for (const listener of listeners) listener.call(httpServer, request, ...rest);
     });
@@ -24,8 +25,8 @@ export function switchboardOf(httpServer) {
     lines.set(`${cookie.name}=${cookie.value}`, line);
     return {
       cookie,
-      cut() {
-        line.isCut = true;
+      cut({ sparesApp = true } = {}) {
+        Object.assign(line, { isCut: true, sparesApp });
         for (const socket of line.webSockets.splice(0)) socket.destroy();
       },
       restore() {

@@ -13,6 +13,7 @@ import { restoreSession } from '../redux/session';
 import { selectIsSignedIn, selectUser } from '../redux/slices/sessionSlice';
 import { AccountStack } from './AccountStack';
 import { standingOf } from './audiences';
+import { TakeOver } from './TakeOver';
 import { useAppFonts } from './useAppFonts';
 import { useLinks } from './useLinks';
 
@@ -55,6 +56,7 @@ export function Navigation() {
         <SheetProvider>
           <FreshCodeProvider>
             <AccountStack user={user} />
+            <TakeOver />
           </FreshCodeProvider>
         </SheetProvider>
       </NavigationContainer>

@@ -1,7 +1,8 @@
 // OWASP's device cookies: https://owasp.org/www-community/Slow_Down_Online_Guessing_Attacks_with_Device_Cookies
 import Bowser from 'bowser';
 import { and, eq, gt, inArray, lte } from 'drizzle-orm';
-import { DEVICES, deviceNameField } from '#domain/accounts/devices.js';
+import { deviceNameField } from '#domain/accounts/device-fields.js';
+import { DEVICES } from '#domain/accounts/devices.js';
 import { later } from '#domain/basics/time.js';
 import { purgeRows } from '../../plumbing/db/purge.js';
 import { isSameSecret, keyedHash } from '../../plumbing/secret.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { SIGN_IN, codeField, codeSchema } from '#domain/accounts/accounts.js';
-import { deviceNameField, deviceTokensField } from '#domain/accounts/devices.js';
+import { deviceNameField, deviceTokensField } from '#domain/accounts/device-fields.js';
 import { proofSchema } from '#domain/accounts/dormancy.js';
 import { countryOfPhone, phoneField } from '#domain/input/phone.js';
 import { invalid } from '../../plumbing/errors.js';

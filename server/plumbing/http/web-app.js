@@ -1,11 +1,18 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { opensOnSignIn } from '#domain/open-web/first-visit.js';
 
 const WEB_EXPORT = path.join(import.meta.dirname, '../../../app/dist');
 
 // Files in these folders carry a hash of their content in their names.
 const HASHED_FILE = /^(assets|_expo)\//;
+
+// These keep their names from one release to the next.
+const NAMED_FILE = /^(favicon\.ico|manifest\.json|service-worker\.js|icons\/[\w-]+\.png)$/;
+
+// A file's tag is made of its size and date, and a packed release can repeat both.
+const ALWAYS_WHOLE = { etag: false, lastModified: false };
 
 // The PDF viewer's page carries its own policy, which allows its inlined scripts and no network.
 const PDF_VIEWER = /^assets\/.*\/pdf-viewer\.\w+\.html$/;
@@ -30,6 +37,8 @@ export async function serveWebApp(app) {
       return reply.sendFile(file, WEB_EXPORT, { maxAge: '1y', immutable: true });
     }
     if (!existsSync(WEB_EXPORT)) return reply.callNotFound();
-    return reply.sendFile(file === 'favicon.ico' ? file : 'index.html', WEB_EXPORT);
+    if (NAMED_FILE.test(file)) return reply.sendFile(file, WEB_EXPORT, ALWAYS_WHOLE);
+    const html = opensOnSignIn(`/app/${file}`) ? 'sign-in.html' : 'index.html';
+    return reply.sendFile(html, WEB_EXPORT, ALWAYS_WHOLE);
   });
 }

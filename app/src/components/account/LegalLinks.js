@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { LEGAL_PAGES } from '../../constants/legal';
-import { Button, Text } from '../kit';
+import { Button } from '../kit/Button';
+import { Text } from '../kit/Text';
 
-export function LegalLinks() {
-  const navigation = useNavigation();
+export function LegalLinks({ onOpen }) {
   return (
     <View className="mt-auto items-center">
       <Text variant="caption" color="muted">
@@ -18,7 +17,7 @@ export function LegalLinks() {
             role="link"
             isSmall
             title={title}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => onOpen(name)}
           />
         ))}
       </View>

@@ -1,16 +1,20 @@
-import { typedPhoneSchema } from '#domain/accounts/accounts.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEffect } from 'react';
+import { useSubmittedForm } from '../../hooks/useSubmittedForm';
 import { useAskForCode } from '../common/codes/useAskForCode';
-import { Button, TextField } from '../kit';
+import { Button } from '../kit/Button';
+import { TextField } from '../kit/TextField';
 
-export function PhoneForm({ typed, label = 'Mobile number', onSent }) {
+/** Only the server reads the number, which keeps zod and every country's rules out of the first screen. */
+export function PhoneForm({ typed, label = 'Mobile number', onType, onSent }) {
   const askForCode = useAskForCode();
-  const form = useSchemaForm(typedPhoneSchema, { phone: typed });
-  const hasOwnCountryCode = form.watch('phone').trim().startsWith('+');
+  const form = useSubmittedForm({ defaultValues: { phone: typed } });
+  const text = form.watch('phone');
+  useEffect(() => void onType?.(text), [onType, text]);
+  const hasOwnCountryCode = text.trim().startsWith('+');
   const send = form.submit(async ({ phone }) => {
-    const { sentTo, error } = await askForCode(phone);
+    const { error, ...sent } = await askForCode(phone);
     if (error) throw error;
-    onSent({ typed: phone, sentTo });
+    onSent({ typed: phone, ...sent });
   });
   return (
     <>

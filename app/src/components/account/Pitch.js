@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { TileArt } from '../home/TileArt';
-import { Icon, Text } from '../kit';
+import { Icon } from '../kit/Icon';
+import { Text } from '../kit/Text';
 
 const PROMISES = [
   'Our staff check every listing before it goes live.',

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Frosted } from './Frosted';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { useBleed } from './room';
 
 // Room beneath the focused field for its error.

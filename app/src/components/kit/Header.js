@@ -1,25 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { use } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT_SCALE } from '../../constants/theme';
-import { Frosted } from './Frosted';
 import { IconButton } from './IconButton';
-import { OfflineBanner } from './OfflineBanner';
-import { InSidePane, useBleed } from './room';
 import { Text } from './Text';
-
-/** The frosted top of a screen: clear of the status bar, with the offline banner beneath. */
-export function TopBar({ children, className = '' }) {
-  const { top } = useSafeAreaInsets();
-  const bleed = useBleed();
-  return (
-    <Frosted className={`z-10 ${className}`} style={{ paddingTop: top, ...bleed.outer }}>
-      <View style={bleed.inner}>{children}</View>
-      {!use(InSidePane) && <OfflineBanner />}
-    </Frosted>
-  );
-}
+import { TopBar } from './TopBar';
 
 export function BackButton(props) {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { use, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, fonts, typography } from '../../constants/theme';
-import { InSheet } from './Sheet';
+import { InSheet } from './inSheet';
 import { SheetInput } from './SheetInput';
 import { Text } from './Text';
 

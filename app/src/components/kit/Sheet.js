@@ -10,12 +10,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDTHS } from '../../constants/theme';
 import { DISCARD_QUESTION, useConfirm } from './confirm';
 import { IconButton } from './IconButton';
+import { InSheet } from './inSheet';
 import { SheetLayer, outOfReach } from './Layers';
 import { marginAround } from './room';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-export const InSheet = createContext(false);
 
 const ReportTyping = createContext(null);
 

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { canMove } from '#domain/basics/lifecycle.js';
@@ -9,7 +8,14 @@ import { Conversation } from '../../components/enquiries/Conversation';
 import { EnquiryList } from '../../components/enquiries/EnquiryList';
 import { ThreadMenu } from '../../components/enquiries/ThreadMenu';
 import { partyName } from '../../components/enquiries/threadText';
-import { Bone, Panes, QueryView, Screen, Skeleton } from '../../components/kit';
+import {
+  Bone,
+  KeyboardAvoidingView,
+  Panes,
+  QueryView,
+  Screen,
+  Skeleton,
+} from '../../components/kit';
 import { useUser } from '../../hooks/useUser';
 import { useEnquiryQuery } from '../../redux/api/enquiriesApi';
 import { draftSuggested } from '../../redux/slices/outboxSlice';

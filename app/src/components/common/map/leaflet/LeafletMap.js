@@ -1,5 +1,3 @@
-import 'leaflet/dist/leaflet.css';
-import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../../../constants/theme';
@@ -7,6 +5,7 @@ import { Text } from '../../../kit';
 import { keyOfCircle } from '../viewport/circles';
 import { ZOOM, isSameView } from '../viewport/views';
 import { CircleLayer, FaceMarker, SketchLayer, TileLayer, viewOf } from './layers';
+import { L } from './library';
 import { useTiles } from './useTiles';
 
 // The z-index keeps Leaflet's own layers beneath whatever floats over the map.
@@ -30,7 +29,7 @@ const OPTIONS = {
 };
 
 /** MapCanvas in a browser. */
-export default function LeafletMap({
+export function LeafletMap({
   view,
   mode,
   cityId,

@@ -1,9 +1,9 @@
-import L from 'leaflet';
 import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Sketch } from '../sketch/Sketch';
 import { CIRCLE_LOOK } from '../viewport/circles';
 import { boxOf } from '../viewport/views';
+import { L } from './library';
 
 // The sketch reaches beyond the map's edges, so that a drag uncovers no blank ground.
 const SKETCH_SPREAD = 3;

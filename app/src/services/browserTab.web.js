@@ -1,0 +1,3 @@
+export function nameTab(title) {
+  document.title = title ? `${title} · Chaabi` : 'Chaabi';
+}
