@@ -244,8 +244,10 @@ test('moving pins within their localities changes no answer to a guest', async (
     ...(random.chance(0.5) && { society: random.pick(['Sample Greens', 'Sample Oaks']) }),
   });
   const now = await server.now();
-  const rows = Array.from({ length: 60 }, home).map((row) => ({
+  const rows = Array.from({ length: 60 }, home).map((row, at) => ({
     ...row,
+    // Between comparables of one area, the database may pick either.
+    areaSqft: 800 + 7 * at,
     ...somewhereIn(row.locality),
     price: random.int(20_000, 35_000),
     verifiedAt: later(now, -random.int(0, 5 * DAY)).toISOString(),

@@ -72,26 +72,23 @@ export const comparables = pgTable(
     const market = [table.cityId, table.type, table.purpose];
     const byArea = [...market, table.areaSqft, table.verifiedAt, table.price];
     const counted = sql`${table.isCounted}`;
-    const countedForGuests = sql`${counted} and ${table.isPublic}`;
-    return [
-      index('comparables_in_locality')
+    const lookUpsAmong = (name, isIncluded) => [
+      index(`${name}_in_locality`)
         .on(table.localityFamilyKey, ...byArea, table.localityKey)
-        .where(counted),
-      index('comparables_in_city')
+        .where(isIncluded),
+      index(`${name}_in_city`)
         .on(...byArea)
-        .where(counted),
-      index('public_comparables_in_locality')
-        .on(table.localityFamilyKey, ...byArea, table.localityKey)
-        .where(countedForGuests),
-      index('public_comparables_in_city')
-        .on(...byArea)
-        .where(countedForGuests),
-      index('comparables_in_society')
+        .where(isIncluded),
+      index(`${name}_in_society`)
         .on(table.societyKey, ...byArea)
-        .where(sql`${counted} and ${table.societyKey} is not null`),
-      index('comparables_by_sharing')
+        .where(sql`${isIncluded} and ${table.societyKey} is not null`),
+      index(`${name}_by_sharing`)
         .on(table.localityFamilyKey, ...market, table.sharing, table.verifiedAt)
-        .where(sql`${counted} and ${table.sharing} is not null`),
+        .where(sql`${isIncluded} and ${table.sharing} is not null`),
+    ];
+    return [
+      ...lookUpsAmong('comparables', counted),
+      ...lookUpsAmong('public_comparables', sql`${counted} and ${table.isPublic}`),
       index('comparables_near').using('gist', spotOf(table)).where(counted),
       index('comparables_by_age').on(table.verifiedAt),
     ];
