@@ -1,0 +1,2 @@
+CREATE INDEX "public_comparables_in_society" ON "comparables" USING btree ("society_key","city_id","type","purpose","area_sqft","verified_at","price") WHERE "comparables"."is_counted" and "comparables"."is_public" and "comparables"."society_key" is not null;--> statement-breakpoint
+CREATE INDEX "public_comparables_by_sharing" ON "comparables" USING btree ("locality_family_key","city_id","type","purpose","sharing","verified_at") WHERE "comparables"."is_counted" and "comparables"."is_public" and "comparables"."sharing" is not null;
