@@ -84,12 +84,13 @@ test('the list keeps its place when a thread opens beside it', async () => {
   const viewport = { ...WINDOWS[1440], height: 600 };
   const { page, sees, field } = await open(seeker, 'enquiries', { viewport });
   await sees('Test Owner');
-  await page.mouse.move(400, 400);
-  await page.mouse.wheel(0, 300);
-  await page.waitForFunction(
-    () =>
-      document.elementFromPoint(400, 400).closest('[tabindex="0"]:not(button)').scrollTop === 300,
-  );
+  // True a frame after it has scrolled, when the list has heard of it.
+  await page.waitForFunction(() => {
+    const list = document.elementFromPoint(400, 400).closest('div[tabindex="0"]');
+    const hasScrolled = list?.scrollTop === 300;
+    if (list) list.scrollTop = 300;
+    return hasScrolled;
+  });
   await page.mouse.click(400, 400);
   await field('Message').waitFor();
   await page.waitForFunction(() => document.elementFromPoint(400, 400).closest('[aria-current]'));
@@ -98,10 +99,10 @@ test('the list keeps its place when a thread opens beside it', async () => {
 test('a sheet is narrow, keeps its typing through a resize, and answers Escape and Tab', async () => {
   const { seeker, id } = await startThread(server);
   const person = await onLaptop(seeker, `enquiries/${id}`);
-  const { page, sees, seesNo, press, field } = person;
+  const { page, control, seesNo, press, field } = person;
   const sheet = page.getByRole('dialog').first();
   await press('Make an offer');
-  await field('Monthly rent').waitFor();
+  await field('Monthly rent').hover();
   assert.ok((await sheet.boundingBox()).width <= 520);
   await page.keyboard.press('Tab');
   assert.ok(await sheet.evaluate((dialog) => dialog.contains(document.activeElement)));
@@ -118,7 +119,7 @@ test('a sheet is narrow, keeps its typing through a resize, and answers Escape a
   }
 
   await page.keyboard.press('Escape');
-  await sees('Keep editing');
+  await control('Keep editing').hover();
   await page.keyboard.press('Escape');
   await seesNo('Keep editing');
   assert.equal(await field('Monthly rent').inputValue(), '123');
