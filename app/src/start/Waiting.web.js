@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { EmptyState } from '../components/kit/EmptyState';
 import { colors } from '../constants/theme';
+import { useAppFonts } from '../navigation/useAppFonts';
 import { checkConnection } from '../redux/slices/connectionSlice';
 
 /**
@@ -12,6 +13,8 @@ import { checkConnection } from '../redux/slices/connectionSlice';
 export function Waiting({ load, isOverPage }) {
   const dispatch = useDispatch();
   const [hasFailed, setHasFailed] = useState(false);
+  // Asked for now, the icons arrive beside the app instead of a round trip after it.
+  useAppFonts();
 
   const begin = useEffectEvent(() => load().catch(() => setHasFailed(true)));
   useEffect(() => void begin(), []);

@@ -8,10 +8,10 @@ const WEB_EXPORT = path.join(import.meta.dirname, '../../../app/dist');
 // Files in these folders carry a hash of their content in their names.
 const HASHED_FILE = /^(assets|_expo)\//;
 
-// These keep their names from one release to the next.
-const NAMED_FILE = /^(favicon\.ico|manifest\.json|service-worker\.js|icons\/[\w-]+\.png)$/;
+const ICON = /^(favicon\.ico|icons\/[\w-]+\.png)$/;
+const INSTALLING_FILES = ['manifest.json', 'service-worker.js'];
 
-// A file's tag is made of its size and date, and a packed release can repeat both.
+// A file's tag is made of its size and date, and the next release's file can have the same.
 const ALWAYS_WHOLE = { etag: false, lastModified: false };
 
 // The PDF viewer's page carries its own policy, which allows its inlined scripts and no network.
@@ -37,7 +37,8 @@ export async function serveWebApp(app) {
       return reply.sendFile(file, WEB_EXPORT, { maxAge: '1y', immutable: true });
     }
     if (!existsSync(WEB_EXPORT)) return reply.callNotFound();
-    if (NAMED_FILE.test(file)) return reply.sendFile(file, WEB_EXPORT, ALWAYS_WHOLE);
+    if (ICON.test(file)) return reply.sendFile(file, WEB_EXPORT);
+    if (INSTALLING_FILES.includes(file)) return reply.sendFile(file, WEB_EXPORT, ALWAYS_WHOLE);
     const html = opensOnSignIn(`/app/${file}`) ? 'sign-in.html' : 'index.html';
     return reply.sendFile(html, WEB_EXPORT, ALWAYS_WHOLE);
   });
