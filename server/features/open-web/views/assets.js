@@ -23,6 +23,7 @@ function addressOf(name) {
 }
 
 export const ICON_ADDRESS = addressOf('icon.svg');
+export const FONT_ADDRESSES = ['inter-400.woff2', 'inter-600.woff2'].map(addressOf);
 
 /** A style sheet, to be written into its page: on a slow line a second request costs half a second. */
 export const styleSheet = (name) =>

@@ -5,7 +5,7 @@ import { cityPath } from '#domain/open-web/paths.js';
 import { PROMISE } from '#domain/open-web/wording.js';
 import { html, linkedData, ownMarkup, sendHtml } from '../../../plumbing/http/pages.js';
 import { APP } from './app-addresses.js';
-import { ICON_ADDRESS, KEY_MARK, styleSheet } from './assets.js';
+import { FONT_ADDRESSES, ICON_ADDRESS, KEY_MARK, styleSheet } from './assets.js';
 
 /**
  * @typedef {object} Page
@@ -29,6 +29,10 @@ const POLICY = [
 /** The frame's style sheet, with those named. */
 export const styleOf = (...names) =>
   ownMarkup(`<style>${['frame', ...names].map(styleSheet).join('')}</style>`);
+
+const FONT_LINKS = FONT_ADDRESSES.map(
+  (address) => html`<link rel="preload" href="${address}" as="font" crossorigin />`,
+);
 
 const header = (inApp = APP.home) =>
   html`<header class="top">
@@ -93,7 +97,7 @@ export function sendDocument(reply, page, origin) {
         ${path && html`<link rel="canonical" href="${origin + path}" />`} ${openGraph(page, origin)}
         <meta name="twitter:card" content="${preview ? 'summary_large_image' : 'summary'}" />
         <link rel="icon" href="${ICON_ADDRESS}" />
-        ${style} ${data && linkedData(data(origin))}
+        ${FONT_LINKS} ${style} ${data && linkedData(data(origin))}
       </head>
       <body>
         ${header(page.inApp)}

@@ -19,16 +19,17 @@
   --neutral: #4b5563;
   --gutter: 16px;
 }
+/* A face that comes late waits for the next page, since swapping it in would move the words. */
 @font-face {
   font-family: Inter;
   font-weight: 400;
-  font-display: swap;
+  font-display: optional;
   src: url(/site/inter-400.woff2);
 }
 @font-face {
   font-family: Inter;
   font-weight: 600;
-  font-display: swap;
+  font-display: optional;
   src: url(/site/inter-600.woff2);
 }
 * {
