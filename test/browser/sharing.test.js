@@ -65,6 +65,7 @@ test('a comparison opens for a guest, less what has closed or is for members', a
   await guest.sees('Open to all');
   await guest.sees('One of the listings in this comparison is no longer available.');
   await guest.sees(/is for members only/);
+  await guest.sees(/distances are from each locality’s centre/);
   await guest.seesNo('For members');
   await guest.look('shared-comparison');
 

@@ -114,6 +114,11 @@ export function ComparisonTable({ listings, children }) {
               ? 'Green marks the lowest costs, the largest area and the nearest to each place.'
               : 'Green marks the lowest costs and the largest area.'}
           </Text>
+          {listings.some(({ centre }) => centre) && (
+            <Text variant="caption" color="muted">
+              Until you sign in, distances are from each locality’s centre.
+            </Text>
+          )}
         </View>
       </Body>
     </>
