@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, useEffect, useState } from 'react';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { capitalise } from '#domain/basics/words.js';
 import { similarOnes } from '#domain/estimates/market.js';
@@ -11,26 +11,29 @@ import { Heart } from '../common/listings/Heart';
 import { HiddenNumbersNotice } from '../common/listings/HiddenNumbersNotice';
 import { ListingStrip } from '../common/listings/ListingStrip';
 import { ReportListingRow } from '../common/reporting/ReportListingRow';
+import { ContactSheet } from '../enquiries/ContactSheet';
+import { useContactSheet } from '../enquiries/useContactSheet';
 import { MarketNote } from '../estimates/MarketNote';
 import { Avatar, Row, Screen, StaleNote } from '../kit';
 import { Pending } from '../kit/QueryView';
 import { ShareListingButton } from '../sharing/ShareListingButton';
+import { ContactCard } from './ContactCard';
 import { Costs } from './Costs';
 import { Description } from './Description';
 import { Features } from './Features';
 import { FloatingHeader } from './FloatingHeader';
 import { Headline } from './Headline';
 import { KeyFacts } from './KeyFacts';
+import { ListingLayout } from './ListingLayout';
 import { ListingPhotos } from './ListingPhotos';
 import { Location } from './Location';
+import { MainAction } from './MainAction';
 import { NextSteps } from './NextSteps';
 import { OtherFacts } from './OtherFacts';
 import { PriceBar } from './PriceBar';
 import { RoomTypes } from './RoomTypes';
 import { StatusNotice } from './StatusNotice';
-
-const PHOTOS_SHARE_OF_SCREEN = 0.44;
-const HEADER_ROOM = 130;
+import { usePhotosHeight } from './usePhotosHeight';
 
 function Similar({ listing }) {
   return (
@@ -77,7 +80,7 @@ export function ListingPage({ listing, query }) {
   const isWhole = listing === query.currentData;
   // The first frame holds only what is in view.
   const beneath = useDeferredValue(query.currentData, null);
-  const photosHeight = Math.round(useWindowDimensions().height * PHOTOS_SHARE_OF_SCREEN);
+  const { photosHeight, titleFrom } = usePhotosHeight();
   const [isOverPhotos, setIsOverPhotos] = useState(true);
   const dispatch = useDispatch();
   const isSeen = Boolean(beneath) && !isOwn;
@@ -94,18 +97,21 @@ export function ListingPage({ listing, query }) {
     </>
   );
 
+  const [contactSheet, onContacted] = useContactSheet();
+  const action = <MainAction {...{ listing, isOwn, onContacted }} />;
+
   return (
     <Screen
+      width="wide"
+      pageTitle={listing.title ?? 'Untitled draft'}
       header={<FloatingHeader title={listing.title} isOverPhotos={isOverPhotos} action={actions} />}
     >
-      <ScrollView
-        contentContainerClassName="pb-6"
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setIsOverPhotos(nativeEvent.contentOffset.y < photosHeight - HEADER_ROOM)
-        }
+      <ListingLayout
+        photos={<ListingPhotos listing={listing} height={photosHeight} />}
+        card={<ContactCard {...{ listing, isOwn, action }} />}
+        bar={<PriceBar {...{ listing, action }} />}
+        onScroll={({ nativeEvent }) => setIsOverPhotos(nativeEvent.contentOffset.y < titleFrom)}
       >
-        <ListingPhotos photos={listing.photos ?? [listing.photo]} height={photosHeight} />
         <View className="gap-5 p-4 pb-6">
           <StaleNote query={query} />
           {listing.status && <StatusNotice listing={listing} isOwn={isOwn} />}
@@ -114,8 +120,8 @@ export function ListingPage({ listing, query }) {
         </View>
         {beneath === undefined && <Pending query={query} />}
         {beneath && <Particulars listing={beneath} isOwn={isOwn} />}
-      </ScrollView>
-      <PriceBar listing={listing} isOwn={isOwn} />
+      </ListingLayout>
+      <ContactSheet {...contactSheet} />
     </Screen>
   );
 }

@@ -1,18 +1,22 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { colors } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
 import { Gallery } from '../common/gallery/Gallery';
 import { PhotoPager, SWIPE_START } from '../common/gallery/PhotoPager';
 import { Thumbnails } from '../common/gallery/Thumbnails';
-import { Photo, Pill, Touchable } from '../kit';
+import { Photo, Pill, Touchable, useWidthClass } from '../kit';
+import { NoPhotos, PhotoMosaic } from './PhotoMosaic';
+import { SharpPhoto } from './SharpPhoto';
 
-/** The carousel, its thumbnails and the gallery, all on the same photo. */
-export function ListingPhotos({ photos, height }) {
+/** A phone's carousel and thumbnails, or a wide screen's mosaic, and the gallery that they open. */
+export function ListingPhotos({ listing, height }) {
+  const photos = listing.photos ?? [listing.photo].filter(Boolean);
+  const count = listing.photos?.length ?? listing.photoCount ?? 1;
+  const isPhone = useWidthClass() === 'phone';
   const [chosen, setChosen] = useState(0);
   const [isGalleryOpen, setIsGalleryOpen] = useState(false);
   const pressedAtX = useRef(null);
-  if (photos.length === 0) return <Photo style={{ height }} />;
+  if (photos.length === 0) return isPhone ? <Photo style={{ height }} /> : <NoPhotos />;
   const index = Math.min(chosen, photos.length - 1);
   const paging = { photos, index, onIndexChange: setChosen };
 
@@ -33,20 +37,12 @@ export function ListingPhotos({ photos, height }) {
       onPointerDown={({ pageX }) => (pressedAtX.current = pageX)}
       onPress={(event) => openGallery(event?.pageX)}
     >
-      {/* The small copy is cached from the card, and stands in while the full one loads. */}
-      <Photo url={url} className="flex-1" style={{ pointerEvents: 'none' }}>
-        <Photo
-          url={url}
-          isFull
-          className="flex-1"
-          style={{ backgroundColor: colors.transparent }}
-        />
-      </Photo>
+      <SharpPhoto url={url} className="flex-1" />
     </Touchable>
   );
 
-  return (
-    <View>
+  const pager = (
+    <>
       <View style={{ height }}>
         <PhotoPager {...paging} renderPhoto={renderPhoto} />
         {photos.length > 1 && (
@@ -58,6 +54,17 @@ export function ListingPhotos({ photos, height }) {
       <View className="-mt-7 rounded-t-[28px] bg-white pt-3.5">
         <Thumbnails photos={photos} index={index} onChoose={setChosen} />
       </View>
+    </>
+  );
+
+  function openAt(position) {
+    setChosen(position);
+    setIsGalleryOpen(true);
+  }
+
+  return (
+    <View>
+      {isPhone ? pager : <PhotoMosaic {...{ photos, count, height }} onOpen={openAt} />}
       {isGalleryOpen && <Gallery {...paging} onClose={() => setIsGalleryOpen(false)} />}
     </View>
   );

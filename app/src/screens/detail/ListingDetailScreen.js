@@ -40,7 +40,7 @@ export function ListingDetailScreen({ navigation, route }) {
   if (listing && !isGone) return <ListingPage key={id} listing={listing} query={query} />;
 
   return (
-    <Screen title="Listing">
+    <Screen title="Listing" width="wide">
       {isGone ? (
         <EmptyState
           icon="home"

@@ -6,6 +6,7 @@ import { IconButton, Photo, Text } from '../../kit';
 import { PhotoPager } from './PhotoPager';
 import { Pinchable } from './Pinchable';
 import { Thumbnails } from './Thumbnails';
+import { useArrowKeys } from './useArrowKeys';
 
 const renderPhoto = (url, position) => (
   <Pinchable>
@@ -17,6 +18,7 @@ const renderPhoto = (url, position) => (
 export function Gallery({ photos, index, onIndexChange, onClose }) {
   const { top, bottom } = useSafeAreaInsets();
   const step = (by) => onIndexChange((index + by + photos.length) % photos.length);
+  useArrowKeys(step);
   return (
     <Modal
       aria-label="Photos"

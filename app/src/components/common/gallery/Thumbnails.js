@@ -1,13 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { haptics } from '../../../services/haptics';
-import { Photo, Touchable } from '../../kit';
+import { Photo, Touchable, useWidthClass } from '../../kit';
 
 const SIZE = { width: 78, height: 63 };
 
 export function Thumbnails({ photos, index, onChoose, isOnBlack }) {
   const strip = useRef(null);
   const ring = isOnBlack ? 'border-white' : 'border-ink';
+  const isCentred = useWidthClass() !== 'phone';
 
   useEffect(() => {
     strip.current.scrollTo({ x: Math.max(0, index - 1.5) * SIZE.width });
@@ -19,7 +20,7 @@ export function Thumbnails({ photos, index, onChoose, isOnBlack }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       className="shrink-0 grow-0"
-      contentContainerClassName="px-3"
+      contentContainerClassName={`px-3 ${isCentred ? 'grow justify-center' : ''}`}
     >
       {photos.map((url, position) => (
         <Touchable

@@ -1,7 +1,8 @@
 import { memo, useDeferredValue } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { areaText, kindText } from '#domain/listings/wording.js';
 import { PendingPart, Photo, Section, Text, Touchable } from '../../kit';
+import { ArrowedRow } from './ArrowedRow';
 import { CardBadges } from './CardBadges';
 import { CardBones } from './CardBones';
 import { Price } from './Price';
@@ -38,16 +39,11 @@ const SmallCard = memo(function SmallCard({ listing, Note }) {
  */
 export function CardRow({ cards, Note }) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4"
-      contentContainerClassName="gap-3.5 px-4"
-    >
+    <ArrowedRow className="-mx-4" contentContainerClassName="gap-3.5 px-4">
       {cards.map((listing) => (
         <SmallCard key={listing.id} listing={listing} Note={Note} />
       ))}
-    </ScrollView>
+    </ArrowedRow>
   );
 }
 
