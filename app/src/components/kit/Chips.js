@@ -3,6 +3,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsTextLarge } from './useIsTextLarge';
+import { useWidthClass } from './useWidthClass';
 
 /** `isMuted` marks a choice that is not on offer but explains itself when pressed. */
 export function Chip({ title, icon, isSelected, isMuted, ...props }) {
@@ -29,8 +30,12 @@ export function SideChip({ title, ...props }) {
   return <Chip title={useIsTextLarge() ? null : title} {...props} />;
 }
 
-/** A row that scrolls sideways, with the page's gutter at both ends. */
-export function Sideways({ ref, children, ...rowProps }) {
+/**
+ * A row that scrolls sideways, with the page's gutter at both ends. One that `mayWrap` takes more
+ * lines instead on a wide screen, where there may be only a mouse.
+ */
+export function Sideways({ ref, mayWrap, children, ...rowProps }) {
+  const wraps = useWidthClass() !== 'phone' && mayWrap;
   return (
     <View>
       <ScrollView
@@ -39,9 +44,12 @@ export function Sideways({ ref, children, ...rowProps }) {
         // A mouse cannot swipe.
         showsHorizontalScrollIndicator={Platform.OS === 'web'}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow"
+        contentContainerClassName={wraps ? 'w-full' : 'grow'}
       >
-        <View className="grow flex-row gap-2 px-4" {...rowProps}>
+        <View
+          className={`flex-row gap-x-2 px-4 ${wraps ? 'flex-1 flex-wrap' : 'grow'}`}
+          {...rowProps}
+        >
           {children}
         </View>
       </ScrollView>
@@ -62,7 +70,11 @@ export function Chips({ options, value, onChange, label, scrolls }) {
     chosen.includes(key) ? chosen.filter((other) => other !== key) : [...chosen, key];
   const Group = scrolls ? Sideways : Wrapping;
   return (
-    <Group role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
+    <Group
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      {...(scrolls && { mayWrap: true })}
+    >
       {Object.entries(options).map(([key, title]) => (
         <Chip
           key={key}

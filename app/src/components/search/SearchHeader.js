@@ -37,13 +37,6 @@ export function SearchHeader({
       onChange={(next) => onChange(withPurpose(search, next))}
     />
   );
-  const chips = (
-    <SearchChips
-      search={search}
-      onRemove={({ removed }) => onChange(removed)}
-      onEditPlaces={onEditPlaces}
-    />
-  );
   return (
     <TopBar className="border-b border-line">
       <View className="flex-row items-center gap-2 px-4 pb-2 pt-3">
@@ -62,16 +55,16 @@ export function SearchHeader({
           <Control {...mapControl(hasList, hasMap)} onPress={onToggleMap} />
         </View>
       </View>
-      {isLaptop ? (
-        <View className="flex-row flex-wrap gap-x-2 px-4 pb-1">{chips}</View>
-      ) : (
-        <View className="pb-1.5">
-          <Sideways>
-            {purpose}
-            {chips}
-          </Sideways>
-        </View>
-      )}
+      <View className="pb-1.5">
+        <Sideways mayWrap={isLaptop}>
+          {!isLaptop && purpose}
+          <SearchChips
+            search={search}
+            onRemove={({ removed }) => onChange(removed)}
+            onEditPlaces={onEditPlaces}
+          />
+        </Sideways>
+      </View>
     </TopBar>
   );
 }
