@@ -167,3 +167,17 @@ test('a mosaic is filled by however few photos there are', async () => {
     if (process.env.SCREENSHOTS) await person.look(`panes-mosaic-${count}`);
   }
 });
+
+test('a guest on a laptop has the grid alone, and is asked to sign in for the map', async () => {
+  const asked = [];
+  const prepare = (page) => page.on('request', (request) => asked.push(request.url()));
+  const guest = await open(server.nobody, `${BY_PRICE}&view=map`, { ...LAPTOP, prepare });
+  await guest.sees('Flat 3');
+  assert.equal((await boxOf(guest, 'Flat 1')).y, (await boxOf(guest, 'Flat 3')).y);
+  await guest.press('Show map');
+  await guest.control('Send code').waitFor();
+  assert.deepEqual(
+    asked.filter((url) => url.includes('/pins')),
+    [],
+  );
+});

@@ -121,7 +121,7 @@ export function ListingPage({ listing, query }) {
         {beneath === undefined && <Pending query={query} />}
         {beneath && <Particulars listing={beneath} isOwn={isOwn} />}
       </ListingLayout>
-      <ContactSheet {...contactSheet} />
+      {listing.status && <ContactSheet {...contactSheet} />}
     </Screen>
   );
 }

@@ -10,10 +10,20 @@ export function useKeptPlace(columns, ref) {
   const topIndex = useRef(0);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- each number of columns has its own list
   useImperativeHandle(ref, () => list.current, [columns]);
+
+  // The top row counts until half of it has gone.
+  function noteTop({ nativeEvent: { contentOffset } }) {
+    const index = list.current?.getFirstVisibleIndex();
+    const row = index >= 0 && list.current.getLayout(index);
+    if (!row) return;
+    const gone = contentOffset.y - list.current.getFirstItemOffset() - row.y;
+    topIndex.current = gone > row.height / 2 ? index + columns : index;
+  }
+
   return {
     ref: list,
     numColumns: columns,
-    onScroll: () => void (topIndex.current = list.current?.getFirstVisibleIndex()),
+    onScroll: noteTop,
     onLoad: () => topIndex.current > 0 && list.current?.scrollToIndex({ index: topIndex.current }),
   };
 }
