@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 import { statedFacts } from '#domain/listings/leading-facts.js';
 import { useNow } from '../../hooks/useNow';
-import { Avatar, Text, useIsTextLarge } from '../kit';
+import { Avatar, Text, useIsTextLarge, useWidthClass } from '../kit';
 
 export function KeyFacts({ listing }) {
-  const width = useIsTextLarge() ? 'w-full' : 'w-1/2';
+  const shared = useWidthClass() === 'laptop' ? 'w-1/3' : 'w-1/2';
+  const width = useIsTextLarge() ? 'w-full' : shared;
   const facts = statedFacts(listing, useNow()).leading;
   if (facts.length === 0) return null;
   return (

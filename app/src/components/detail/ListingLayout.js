@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useBleed, useWidthClass } from '../kit';
 
-const CARD_WIDTHS = { phone: 0, tablet: 288, laptop: 392 };
+const CARD_WIDTHS = { phone: 0, tablet: 312, laptop: 392 };
 const STANDING = { phone: [], tablet: [1], laptop: [1] };
 
 /**
