@@ -38,7 +38,8 @@ function checkTemplates({ templates }) {
 }
 
 function checkLinks({ publicUrl }) {
-  if (!publicUrl) return note('Set PUBLIC_URL, or texts will have no links.');
+  if (!publicUrl)
+    return note('Set PUBLIC_URL, or texts will have no links and the site no sitemap.');
   return isIP(new URL(publicUrl).hostname.replace(/[[\]]/g, ''))
     ? note('Carriers drop a text that links to an IP address; give PUBLIC_URL a domain name.')
     : fine(`Texts link to ${publicUrl}, which your carrier must have whitelisted.`);

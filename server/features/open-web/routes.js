@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import * as z from 'zod';
 import { cardPhotoUrl } from '#domain/listings/photos.js';
@@ -22,11 +23,18 @@ import { photosPage } from './views/photos-page.js';
 import { placePage } from './views/place-page.js';
 
 // A minute's requests from one network address, which a mobile carrier shares among many phones.
-const RATES = { listing: 6000, place: 1200, sitemap: 120 };
+const RATES = { listing: 6000, locality: 600, city: 240, sitemap: 120 };
 
 // A cache must ask again each time, so that a take-down acts at once. With `no-store`, Back would
 // have to load the page anew.
 const ASK_AGAIN = 'no-cache';
+
+const COMPRESSION = {
+  encodings: ['br', 'gzip'],
+  globalDecompression: false,
+  // Half the usual level's work, for 7% more bytes.
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+};
 
 const open = (perMinute, params) => ({
   config: { access: 'public', isForBrowsers: true, perMinute },
@@ -86,8 +94,8 @@ function placeRoutes(app, services, send) {
     return send(reply, placePage(place, survey));
   }
 
-  app.get('/in/:cityId', open(RATES.place), showPlace);
-  app.get('/in/:cityId/:locality', open(RATES.place), showPlace);
+  app.get('/in/:cityId', open(RATES.city), showPlace);
+  app.get('/in/:cityId/:locality', open(RATES.locality), showPlace);
 }
 
 function crawlerRoutes(app, services) {
@@ -120,7 +128,7 @@ function siteFileRoutes(app) {
 }
 
 export async function openWebRoutes(app, services) {
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, COMPRESSION);
 
   function send(reply, page) {
     reply.header('cache-control', reply.statusCode === 200 ? ASK_AGAIN : 'no-store');

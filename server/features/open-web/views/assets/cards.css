@@ -8,6 +8,8 @@
   display: flex;
   gap: 12px;
   min-width: 0;
+  content-visibility: auto;
+  contain-intrinsic-height: auto 112px;
 }
 .card .photo {
   display: grid;
@@ -88,6 +90,7 @@
   }
   .card {
     flex-direction: column;
+    contain-intrinsic-height: auto 390px;
   }
   .card .photo {
     width: 100%;
