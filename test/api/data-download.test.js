@@ -162,6 +162,7 @@ const LEFT_OUT = {
   'reveals.owner_id': 'The seeker’s own doing',
   'set_aside_accounts.user_id': 'An account that is set aside cannot sign in',
   'sms_digests.user_id': 'A queue of work',
+  'staff_claims.staff_id': 'Which item is open at the desk, for minutes',
   'suspended_accounts.user_id': 'A suspended account cannot sign in',
   fingerprints: 'Worked out from photos',
   listings_to_alert: 'A queue of work',

@@ -84,9 +84,9 @@ test('on every route, 401 and 403 come before a bad body or a missing item', asy
 });
 
 test('no staff route acts on the staff member’s own item', async () => {
-  // Providers belong to nobody, and a suspended person cannot sign in.
+  // Providers belong to nobody, a claim decides nothing, and a suspended person cannot sign in.
   const decisions = rows.filter(({ route }) =>
-    /^(?!GET)\w+ \/staff\/(?!providers|suspensions)/.test(route),
+    /^(?!GET)\w+ \/staff\/(?!providers|claims|suspensions)/.test(route),
   );
   assert.ok(decisions.length > 10);
   for (const row of decisions) {

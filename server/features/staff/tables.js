@@ -21,3 +21,14 @@ export const staffActions = pgTable(
     index('staff_actions_by_owner').on(table.ownerId),
   ],
 );
+
+/** Who is working on an item of any queue. A row past `expiresAt` means nothing. */
+export const staffClaims = pgTable(
+  'staff_claims',
+  {
+    itemId: uuid().primaryKey(),
+    staffId: userRef().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('staff_claims_by_staff').on(table.staffId)],
+);

@@ -30,6 +30,7 @@ function QueuedAgreement({ agreement }) {
   const { id, status, pdfUrl } = agreement;
   return (
     <QueueCard
+      id={id}
       title={`${agreement.landlordName} and ${agreement.tenantName}`}
       detail={[CITY_NAMES[agreement.cityId], rentAndTerm(agreement)].filter(Boolean).join('\n')}
       since={agreement.deliveredAt ?? agreement.createdAt}

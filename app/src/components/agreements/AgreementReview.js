@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { DELETED_ACCOUNT } from '#domain/accounts/accounts.js';
 import { canBeDrafted } from '#domain/agreements/rules.js';
 import { PdfViewer } from '../common/documents/PdfViewer';
+import { ClaimGate } from '../common/staff/Claimed';
+import { useClaim } from '../common/staff/useClaim';
 import { Body, BottomBar, Button, EmptyState, Notice, StatusTabs } from '../kit';
 import { ReviewDetails } from './ReviewDetails';
 import { useFulfilment } from './useFulfilment';
@@ -15,6 +17,7 @@ export function AgreementReview({ agreement }) {
   const [tab, setTab] = useState('request');
   const [readVersion, setReadVersion] = useState();
   const canSend = can('deliver') || can('replace');
+  const claim = useClaim(agreement.id, canSend && !agreement.isErased);
   const hasDraft = canSend && canBeDrafted(agreement);
 
   function showTab(name, { version } = agreement) {
@@ -47,7 +50,11 @@ export function AgreementReview({ agreement }) {
       />
     );
   }
-  const button = canSend && <Button {...nextStep()} writes isBusy={isBusy} />;
+  const button = canSend && (
+    <ClaimGate claim={claim}>
+      <Button {...nextStep()} writes isBusy={isBusy} />
+    </ClaimGate>
+  );
   return (
     <>
       {hasDraft && <StatusTabs tabs={TABS} value={tab} onChange={(name) => showTab(name)} />}

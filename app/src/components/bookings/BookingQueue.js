@@ -14,6 +14,7 @@ function QueuedBooking({ booking }) {
   const { name, icon } = CATEGORIES[booking.category];
   return (
     <QueueCard
+      id={booking.id}
       icon={icon}
       title={name}
       detail={`${formatInstant(booking.slotStart)}\n${placeText(booking)}`}

@@ -32,6 +32,7 @@ function QueuedLoan({ loan }) {
   const user = useUser();
   return (
     <QueueCard
+      id={loan.id}
       icon="bank-outline"
       title={formatRupees(loan.amount)}
       detail={[loan.customerName, CITY_NAMES[loan.cityId]].filter(Boolean).join(', ')}

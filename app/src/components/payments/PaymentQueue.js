@@ -23,6 +23,7 @@ function QueuedPayment({ payment }) {
   const navigation = useNavigation();
   return (
     <QueueCard
+      id={payment.id}
       icon="credit-card"
       title={formatRupees(payment.amount)}
       detail={`${nameOrDeleted(payment.payerName)} to ${nameOrDeleted(payment.payee?.name)}`}

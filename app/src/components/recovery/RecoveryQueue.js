@@ -30,6 +30,7 @@ export function RecoveryQueue({ cityId }) {
       }
       renderItem={({ item: recovery }) => (
         <QueueCard
+          id={recovery.id}
           icon="key"
           title={accountTitle(recovery.account)}
           detail={claimOf(recovery)}

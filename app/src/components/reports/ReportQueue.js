@@ -47,6 +47,7 @@ export function ReportQueue({ cityId }) {
       }
       renderItem={({ item: report }) => (
         <QueueCard
+          id={report.id}
           {...faceOf(report)}
           since={report.createdAt}
           isOverdue={report.overdue}

@@ -23,6 +23,7 @@ export function ListingQueue({ cityId }) {
       empty={EMPTY}
       renderItem={({ item: listing }) => (
         <QueueCard
+          id={listing.id}
           photo={listing.photos[0]}
           title={listing.title}
           detail={`${priceText(listing)}\n${placeText(listing)}`}

@@ -3,6 +3,7 @@ import { formatPhone } from '#domain/accounts/accounts.js';
 import { canMove } from '#domain/basics/lifecycle.js';
 import { formatRupees } from '#domain/basics/rupees.js';
 import { PAYMENT_LIFECYCLE } from '#domain/payments/lifecycle.js';
+import { Claimed } from '../../components/common/staff/Claimed';
 import { StaffHistory } from '../../components/common/staff/StaffHistory';
 import { Body, Button, Fact, Notice, QueryView, Screen, ReasonSheet } from '../../components/kit';
 import { PaymentDetails } from '../../components/payments/PaymentDetails';
@@ -19,6 +20,7 @@ function PaymentForStaff({ payment }) {
     canMove(PAYMENT_LIFECYCLE, payment.status, 'refund', 'staff') &&
     !payment.isRefunding &&
     !payment.isOwn;
+  const isInHand = canRefund || (Boolean(payment.waitingSince) && !payment.isOwn);
 
   async function refund({ reason }) {
     const { isRefunding } = await refundPayment({ id: payment.id, reason }).unwrap();
@@ -30,8 +32,14 @@ function PaymentForStaff({ payment }) {
     <>
       <Body
         footer={
-          canRefund && (
-            <Button kind="danger" title="Refund" writes onPress={() => setIsAsking(true)} />
+          isInHand && (
+            <Claimed itemId={payment.id}>
+              {canRefund ? (
+                <Button kind="danger" title="Refund" writes onPress={() => setIsAsking(true)} />
+              ) : (
+                <Notice icon="user">You are looking into this payment.</Notice>
+              )}
+            </Claimed>
           )
         }
       >

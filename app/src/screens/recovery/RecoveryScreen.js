@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { formatInstant } from '#domain/basics/time.js';
 import { RECOVERY_LIFECYCLE } from '#domain/recovery/rules.js';
+import { Claimed } from '../../components/common/staff/Claimed';
 import { StaffHistory } from '../../components/common/staff/StaffHistory';
 import {
   Body,
@@ -16,6 +17,7 @@ import {
 import { AccountCard } from '../../components/recovery/AccountCard';
 import { RecoveryDecisions } from '../../components/recovery/RecoveryDecisions';
 import { claimOf } from '../../components/recovery/wording';
+import { useUser } from '../../hooks/useUser';
 import { useRecoveryQuery } from '../../redux/api/recoveryApi';
 
 const MEANINGS = {
@@ -58,10 +60,19 @@ function Checks({ account, checks: { email, payoutName, payoutBank, referees } }
 }
 
 function RecoveryPage({ recovery }) {
+  const user = useUser();
   const { id, status, account, checks } = recovery;
   const { label, tone } = RECOVERY_LIFECYCLE.states[status];
   return (
-    <Body footer={checks && <RecoveryDecisions recovery={recovery} />}>
+    <Body
+      footer={
+        checks && (
+          <Claimed itemId={id} isOpen={recovery.agreedBy !== user.id}>
+            <RecoveryDecisions recovery={recovery} />
+          </Claimed>
+        )
+      }
+    >
       <View className="gap-3">
         <Notice tone={tone} title={label}>
           {MEANINGS[status]}

@@ -7,6 +7,7 @@ import { BookingDetails, BookingHeading } from '../../components/bookings/Bookin
 import { BookingTimeline } from '../../components/bookings/BookingTimeline';
 import { QuoteCard } from '../../components/bookings/QuoteCard';
 import { StaffBookingActions } from '../../components/bookings/StaffBookingActions';
+import { Claimed } from '../../components/common/staff/Claimed';
 import { CustomerCard } from '../../components/common/staff/CustomerCard';
 import { StaffHistory } from '../../components/common/staff/StaffHistory';
 import { useNextInQueue } from '../../components/common/staff/useNextInQueue';
@@ -20,7 +21,15 @@ function HandledBooking({ booking }) {
   const openNext = useNextInQueue(CATEGORIES[booking.category].queue, needsStaff);
   const canAct = booking.dueAt !== null && booking.userId !== user.id;
   return (
-    <Body footer={canAct && <StaffBookingActions booking={booking} onDecided={openNext} />}>
+    <Body
+      footer={
+        canAct && (
+          <Claimed itemId={booking.id}>
+            <StaffBookingActions booking={booking} onDecided={openNext} />
+          </Claimed>
+        )
+      }
+    >
       <BookingHeading booking={booking} />
       <BookingNotices booking={booking} />
       <View className="gap-3">

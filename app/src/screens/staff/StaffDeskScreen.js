@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import { cityById } from '#domain/basics/cities.js';
 import { formatQueueCount } from '#domain/staff/desk.js';
-import { IconButton, Screen, Text } from '../../components/kit';
+import { Screen, Text } from '../../components/kit';
 import { CityFilter } from '../../components/staff/CityFilter';
+import { DeskTools } from '../../components/staff/DeskTools';
 import { QUEUES } from '../../components/staff/queues';
 import { QueueTabs } from '../../components/staff/QueueTabs';
 import { useQueueCounts } from '../../components/staff/useQueueCounts';
@@ -12,18 +13,8 @@ export function StaffDeskScreen({ navigation, route }) {
   const cityId = cityById(route.params?.cityId)?.id;
   const counts = useQueueCounts(cityId);
   const count = counts[name];
-  const actions = (
-    <>
-      <IconButton icon="users" label="Providers" onPress={() => navigation.navigate('Providers')} />
-      <IconButton
-        icon="history"
-        label="Who did what"
-        onPress={() => navigation.navigate('StaffActivity')}
-      />
-    </>
-  );
   return (
-    <Screen title="Staff desk" actions={actions}>
+    <Screen title="Staff desk" actions={<DeskTools />}>
       <QueueTabs
         counts={counts}
         value={name}

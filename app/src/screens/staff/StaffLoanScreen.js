@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { canMove } from '#domain/basics/lifecycle.js';
 import { lenderResponseSchema } from '#domain/loans/input.js';
 import { LOAN_LIFECYCLE } from '#domain/loans/lifecycle.js';
+import { Claimed } from '../../components/common/staff/Claimed';
 import { CustomerCard } from '../../components/common/staff/CustomerCard';
 import { StaffHistory } from '../../components/common/staff/StaffHistory';
 import { useNextInQueue } from '../../components/common/staff/useNextInQueue';
@@ -58,18 +59,20 @@ function HandledLoan({ loan }) {
     });
 
   const footer = canRespond && (
-    <ButtonRow>
-      {responses.map(({ move, ...look }) => (
-        <Button
-          key={move}
-          {...look}
-          className="grow"
-          writes
-          disabled={form.isSubmitting}
-          onPress={record(move)}
-        />
-      ))}
-    </ButtonRow>
+    <Claimed itemId={loan.id}>
+      <ButtonRow>
+        {responses.map(({ move, ...look }) => (
+          <Button
+            key={move}
+            {...look}
+            className="grow"
+            writes
+            disabled={form.isSubmitting}
+            onPress={record(move)}
+          />
+        ))}
+      </ButtonRow>
+    </Claimed>
   );
   return (
     <Body footer={footer}>

@@ -2,15 +2,18 @@ import { View } from 'react-native';
 import { formatAge } from '#domain/basics/time.js';
 import { useNow } from '../../../hooks/useNow';
 import { Avatar, Card, Icon, Photo, Pill, Text, useIsTextLarge } from '../../kit';
+import { ClaimPill } from './ClaimPill';
 
 /**
  * One item of a staff queue, with the list's side padding.
  * @param {object} props
+ * @param {string} props.id The item's, to show who is working on it.
  * @param {string} props.since When it joined the queue.
  * @param {string} [props.photo] A stored photo's path, to lead with. Or give an `icon`.
  * @param {import('react').ReactNode} [props.children] More Pills.
  */
 export function QueueCard({
+  id,
   title,
   detail,
   since,
@@ -42,6 +45,7 @@ export function QueueCard({
         <View className="flex-row flex-wrap gap-2">
           <Pill icon="clock" label={age} />
           {isOverdue && <Pill tone="bad" label="Overdue" />}
+          <ClaimPill itemId={id} />
           {children}
         </View>
         {isOwn && (
