@@ -67,8 +67,8 @@ test('acceptance 4: shared flats in Pune from 8,000 to 15,000 are only the match
 test('every tile on Home opens its screen', async () => {
   const person = await open(await inPune());
   for (const [tile, address] of Object.entries({
-    Buy: /search\?purpose=sale&type=apartment/,
-    Plots: /search\?purpose=sale&type=plot/,
+    Buy: /search\?cityId=pune&purpose=sale&type=apartment/,
+    Plots: /search\?cityId=pune&purpose=sale&type=plot/,
     'Post Property': /post/,
     Pay: /pay/,
     Services: /services/,
