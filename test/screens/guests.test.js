@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { HOUR } from '#domain/basics/time.js';
+import { GUEST_DEPTH } from '#domain/search/filters.js';
 import { http } from '../../app/src/services/http.js';
 import { unusedPhone } from '../../dev/drivers/client.js';
 import { control, fill, launch, press, relaunch, sees, server } from './support/phone.js';
@@ -16,15 +17,21 @@ beforeEach(() => void answers.splice(0));
 
 const refusals = () => answers.filter(({ status }) => status >= 400);
 
+const KONDAPUR = { cityId: 'hyderabad', locality: 'Kondapur', lat: 17.46, lng: 78.36 };
+
 let societies = 0;
 
 /** A listing, with the link of a search that finds only it. */
 async function someHome(fields) {
   const owner = await server.signIn();
   const society = `Guest Court ${(societies += 1)} ${owner.user.phoneE164.slice(-4)}`;
-  const place = { cityId: 'chennai', locality: 'Adyar', lat: 13.006, lng: 80.257 };
-  const id = await server.addListing(owner, { ...place, society, title: 'Airy flat', ...fields });
-  return { owner, id, search: `search?${new URLSearchParams({ cityId: 'chennai', society })}` };
+  const id = await server.addListing(owner, {
+    ...KONDAPUR,
+    society,
+    title: 'Airy flat',
+    ...fields,
+  });
+  return { owner, id, search: `search?${new URLSearchParams({ cityId: 'hyderabad', society })}` };
 }
 
 async function signIn() {
@@ -52,8 +59,8 @@ test('a guest looks around in two taps, is refused nothing, and is remembered', 
   const { id } = await someHome();
   await launch(server.nobody);
   await press('Look around first');
-  await press('Chennai');
-  await sees('New in Chennai');
+  await press('Hyderabad');
+  await sees('New in Hyderabad');
   await press('Search');
   await sees(/for rent$/);
   await press('Shortlist');
@@ -63,10 +70,10 @@ test('a guest looks around in two taps, is refused nothing, and is remembered', 
   await relaunch(`listings/${id}`);
   await sees('See it on the map');
   await press('Back');
-  await sees('Where in Chennai?');
+  await sees('Where in Hyderabad?');
   await press('Post Property');
   await signIn();
-  await control('Chennai', { checked: true });
+  await control('Hyderabad', { checked: true });
   await fill('Your name', 'Test Owner');
   await press('Continue');
   await sees('Post property');
@@ -178,11 +185,24 @@ test('a link waits for a newcomer, and for someone whose session had ended', asy
 });
 
 test('a link to an area of the map asks for sign-in, and the server for nothing', async () => {
-  await launch(server.nobody, 'search?cityId=chennai&bbox=80.2,13,80.3,13.1');
+  await launch(server.nobody, 'search?cityId=hyderabad&bbox=78.3,17.4,78.4,17.5');
   await sees('Sign in to see the map');
   await press('Search the whole city instead');
-  await sees('All of Chennai');
+  await sees('All of Hyderabad');
   await untilQuiet();
+  expect(refusals()).toEqual([]);
+});
+
+test("a guest's results end where the server's would, with a way on", async () => {
+  const society = 'Guest Long Row';
+  await server.addListings(Array(GUEST_DEPTH + 1).fill({ ...KONDAPUR, society }));
+  await launch(server.nobody, `search?${new URLSearchParams({ cityId: 'hyderabad', society })}`);
+  await sees(/^201 /);
+  const next = /^(Load more|Sign in)$/;
+  while ((await control(next)) && screen.queryByText('Load more')) await press(next);
+  await sees('Those are the first 200');
+  await press('Sign in');
+  await sees('Sign in to see more results');
   expect(refusals()).toEqual([]);
 });
 

@@ -75,6 +75,7 @@ test('with no permission, twenty very large photos are resized one at a time, an
 
   const listing = await onlyListingOf(owner, 'pending_verification');
   expect(listing).toMatchObject({ title: 'Shop in Whitefield', price: 25_000, lng: 77.745 });
+  expect(listing.isPublic).toBe(true);
   expect(listing.photos).toHaveLength(19);
   expect(record).toMatchObject({ mostOpen: 1, open: 0 });
   expect(record.saves.at(-1)).toMatchObject({ width: 1200, height: 1600, format: 'jpeg' });
