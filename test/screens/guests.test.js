@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { HOUR } from '#domain/basics/time.js';
 import { GUEST_DEPTH } from '#domain/search/filters.js';
 import { http } from '../../app/src/services/http.js';
@@ -198,8 +198,15 @@ test("a guest's results end where the server's would, with a way on", async () =
   await server.addListings(Array(GUEST_DEPTH + 1).fill({ ...KONDAPUR, society }));
   await launch(server.nobody, `search?${new URLSearchParams({ cityId: 'hyderabad', society })}`);
   await sees(/^201 /);
-  const next = /^(Load more|Sign in)$/;
-  while ((await control(next)) && screen.queryByText('Load more')) await press(next);
+  const footer = () => control(/^(Load more|Sign in)$/);
+  for (
+    let button = await footer();
+    within(button).queryByText('Load more');
+    button = await footer()
+  ) {
+    fireEvent.press(button);
+    await untilQuiet();
+  }
   await sees('Those are the first 200');
   await press('Sign in');
   await sees('Sign in to see more results');
