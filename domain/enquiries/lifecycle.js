@@ -19,7 +19,7 @@ export const ENQUIRY_LIFECYCLE = {
   },
 };
 
-export const DAILY_LIMITS = { enquiries: 40, reveals: 20 };
+export const DAILY_LIMITS = { enquiries: 40, reveals: 20, replies: 300 };
 
 export const ENQUIRY_BOXES = { received: 'Received', sent: 'Sent' };
 

@@ -22,6 +22,10 @@ export const ENQUIRY_NOTICES = noticeKinds(
       title: 'Enquiry closed',
       body: '{listing}',
       variants: {
+        declined: {
+          title: 'An answer to your enquiry',
+          body: '{listing}: the owner cannot go ahead this time, and has left you a note. We hope that the next one works out.',
+        },
         listing_deleted: { body: '{listing}, which you asked about, was removed by its owner.' },
         account_deleted: { body: 'The other person has deleted their account.' },
         account_set_aside: {

@@ -1,6 +1,7 @@
 import { and, eq, exists, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import { users } from '../accounts/tables.js';
 import { canGoOn, closeEnquiriesFor } from './causes.js';
+import { forgetSavedIntroduction, withdrawIntroductions } from './introductions.js';
 import { involves } from './parties.js';
 import { tellOtherParties } from './reactions.js';
 import { enquiries, messages, proposals, reveals } from './tables.js';
@@ -14,6 +15,11 @@ async function leaveThreads(services, { ids, userId }) {
     .where(areThese)
     .orderBy(enquiries.id)
     .for('no key update');
+  await withdrawIntroductions(services, areThese);
+  await services.db
+    .update(enquiries)
+    .set({ mark: null })
+    .where(and(areThese, eq(enquiries.ownerId, userId), isNotNull(enquiries.mark)));
   const closed = await closeEnquiriesFor(services, and(areThese, canGoOn), 'account_deleted');
   await tellOtherParties(services, closed, userId, 'account_deleted');
 }
@@ -41,5 +47,9 @@ export const belongings = [
   })),
 ];
 
-export const forgetReveals = ({ db }, { user }) =>
-  db.delete(reveals).where(or(eq(reveals.seekerId, user.id), eq(reveals.ownerId, user.id)));
+export async function forgetAccount(services, { user }) {
+  await services.db
+    .delete(reveals)
+    .where(or(eq(reveals.seekerId, user.id), eq(reveals.ownerId, user.id)));
+  await forgetSavedIntroduction(services, user);
+}

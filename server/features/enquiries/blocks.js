@@ -3,6 +3,7 @@ import { otherPartyId } from '#domain/enquiries/lifecycle.js';
 import { conflict } from '../../plumbing/errors.js';
 import { addBlock, removeBlock, selectBlocksBetween } from '../blocks/blocks.js';
 import { closeEnquiries } from './closing.js';
+import { withdrawIntroductions } from './introductions.js';
 import { withEnquiry } from './parties.js';
 import { enquiries, reveals } from './tables.js';
 
@@ -32,6 +33,7 @@ export const blockOtherParty = (services, user, enquiryId) =>
     await addBlock(services, user.id, blockedId);
     await closeEnquiries(services, sentBy(user.id, blockedId), 'seeker');
     await closeEnquiries(services, sentBy(blockedId, user.id), null);
+    await withdrawIntroductions(services, sentBy(user.id, blockedId));
     // A reveal also shows the street address of each of the owner's listings.
     await services.db
       .delete(reveals)

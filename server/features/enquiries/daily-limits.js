@@ -12,3 +12,4 @@ function limitOn(name, code, things) {
 
 export const DAILY_ENQUIRIES = limitOn('enquiries', 'enquiry_limit', 'new enquiries');
 export const DAILY_REVEALS = limitOn('reveals', 'reveal_limit', 'phone numbers');
+export const DAILY_REPLIES = limitOn('replies', 'reply_limit', 'replies sent together');

@@ -38,31 +38,38 @@ export async function appendMessage(services, enquiry, user, content) {
   return message;
 }
 
+/** Adds typed words to a locked thread, and tells a seeker of the owner's first. */
+export async function say(services, enquiry, user, { text, clientId }) {
+  const message = await appendMessage(services, enquiry, user, { text, clientId });
+  if (enquiry.status === 'open' && user.id === enquiry.ownerId) {
+    await notifyOtherParty(services, enquiry, user, {
+      kind: 'enquiry_responded',
+      values: { listing: await listingOf(services, enquiry) },
+    });
+  }
+  return message;
+}
+
+export async function findSentMessage({ db }, enquiryId, user, clientId) {
+  const [stored] = await db
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.clientId, clientId),
+        eq(messages.enquiryId, enquiryId),
+        eq(messages.fromId, user.id),
+      ),
+    );
+  return stored;
+}
+
 /** @returns {Promise<{ message: object, isNew: boolean }>} A repeated `clientId` gives the stored one. */
 export const sendMessage = (services, user, enquiryId, { text, clientId }) =>
   withEnquiry(services, user, enquiryId, async (services, enquiry) => {
-    const [stored] = clientId
-      ? await services.db
-          .select()
-          .from(messages)
-          .where(
-            and(
-              eq(messages.clientId, clientId),
-              eq(messages.enquiryId, enquiryId),
-              eq(messages.fromId, user.id),
-            ),
-          )
-      : [];
+    const stored = clientId && (await findSentMessage(services, enquiryId, user, clientId));
     if (stored) return { message: stored, isNew: false };
-
-    const message = await appendMessage(services, enquiry, user, { text, clientId });
-    if (enquiry.status === 'open' && user.id === enquiry.ownerId) {
-      await notifyOtherParty(services, enquiry, user, {
-        kind: 'enquiry_responded',
-        values: { listing: await listingOf(services, enquiry) },
-      });
-    }
-    return { message, isNew: true };
+    return { message: await say(services, enquiry, user, { text, clientId }), isNew: true };
   });
 
 /** Newest first. */

@@ -7,6 +7,7 @@ import { spendDailyAllowance } from '../accounts/daily-allowance.js';
 import { listingUnavailable, selectListing, summaryOf } from '../listings/summary.js';
 import { refuseIfBlocked } from './blocks.js';
 import { DAILY_ENQUIRIES } from './daily-limits.js';
+import { attachIntroduction, checkMoveIn, savedIntroductionOf } from './introductions.js';
 import { appendMessage, pageOfMessages } from './messages.js';
 import { changeEnquiry, lockParties, notifyOtherParty, publishChange } from './parties.js';
 import { enquiries } from './tables.js';
@@ -61,9 +62,18 @@ async function addOpeningWords(services, enquiry, seeker, text) {
   await appendMessage(services, enquiry, seeker, { text });
 }
 
-async function openAfresh(services, seeker, { listing, closed, text }) {
+/** A reopened enquiry keeps what it has, since the seeker may have withdrawn theirs from this owner. */
+async function introductionFor(services, seeker, { closed, introduction }) {
+  if (closed || introduction !== undefined) return introduction;
+  const saved = await savedIntroductionOf(services, seeker);
+  return saved?.isAutomatic ? saved : null;
+}
+
+async function openAfresh(services, seeker, { listing, closed, text, introduction }) {
   const enquiry = await (closed ? reopen(services, closed) : begin(services, seeker, listing));
   await spendDailyAllowance(services, seeker, DAILY_ENQUIRIES);
+  const toSend = await introductionFor(services, seeker, { closed, introduction });
+  if (toSend) await attachIntroduction(services, enquiry, toSend);
   await addOpeningWords(services, enquiry, seeker, text);
   await publishChange(services, enquiry);
   await notifyOtherParty(services, enquiry, seeker, {
@@ -78,13 +88,20 @@ async function openAfresh(services, seeker, { listing, closed, text }) {
  * Opens, reopens or finds the seeker's one enquiry about a listing. It is safe to repeat.
  * @returns {Promise<{ id: string, isNew: boolean }>}
  */
-export const openEnquiry = (services, seeker, listingId, { text }) =>
+export const openEnquiry = (services, seeker, listingId, { text, introduction }) =>
   transaction(services, async (services) => {
+    if (introduction) checkMoveIn(services, introduction, 'introduction.');
     const { listing, enquiry: earlier } = await lockContact(services, seeker, listingId);
     if (earlier && !isReopenable(earlier, listing)) {
+      if (introduction) await attachIntroduction(services, earlier, introduction);
       await addOpeningWords(services, earlier, seeker, text);
       return { id: earlier.id, isNew: false };
     }
-    const { id } = await openAfresh(services, seeker, { listing, closed: earlier, text });
+    const { id } = await openAfresh(services, seeker, {
+      listing,
+      closed: earlier,
+      text,
+      introduction,
+    });
     return { id, isNew: !earlier };
   });

@@ -1,5 +1,8 @@
 import * as z from 'zod';
 import { CLOSING_CAUSES } from '#domain/enquiries/causes.js';
+import { MARKS } from '#domain/enquiries/choosing.js';
+import { VERDICTS } from '#domain/enquiries/fit.js';
+import { HOUSEHOLDS } from '#domain/enquiries/introductions.js';
 import { ENQUIRY_BOXES, ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
 import { PROPOSAL_KINDS } from '#domain/enquiries/proposals.js';
 
@@ -34,7 +37,23 @@ export const PROPOSAL_SHAPES = {
   }),
 };
 
-const listingShape = z.object({
+export const introductionShape = z.object({
+  household: z.enum(Object.keys(HOUSEHOLDS)).nullable(),
+  work: z.string().nullable(),
+  hasPets: z.boolean().nullable(),
+  moveIn: z.string().nullable(),
+});
+
+const verdict = z.enum(Object.keys(VERDICTS));
+
+export const fitShape = z.object({
+  verdict,
+  household: verdict,
+  hasPets: verdict,
+  moveIn: verdict,
+});
+
+export const listingShape = z.object({
   id: z.string(),
   status: z.string(),
   closedReason: z.string().nullish(),
@@ -62,6 +81,9 @@ const commonShape = z.object({
   closedFor: z.enum(Object.keys(CLOSING_CAUSES)).nullable(),
   listing: listingShape,
   otherParty: z.object({ id: z.string(), name: z.string().nullable(), isDeleted: z.boolean() }),
+  introduction: introductionShape.nullable(),
+  sharesPhone: z.boolean(),
+  mark: z.enum(Object.keys(MARKS)).nullable().describe('Always null for the seeker'),
   messageCount: z.int(),
   unreadCount: z.int(),
   seekerReadUpTo: z.int(),
@@ -75,6 +97,8 @@ export const enquiryRowShape = commonShape.extend({ lastMessage: messageShape.nu
 export const enquiryShape = commonShape.extend({
   messages: z.array(messageShape).describe('The latest messages, oldest first'),
   ownerPhoneE164: z.string().nullable(),
+  seekerPhoneE164: z.string().nullable().describe('For the owner, while the seeker shares it'),
+  fit: fitShape.nullable().describe('For the owner'),
   hasBlocked: z.boolean(),
   visit: PROPOSAL_SHAPES.visit.nullable(),
   offer: PROPOSAL_SHAPES.offer.nullable(),

@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -35,17 +37,38 @@ export const enquiries = pgTable(
     messageCount: integer().notNull().default(0),
     seekerReadUpTo: integer().notNull().default(0),
     ownerReadUpTo: integer(),
+    /** What the seeker has said of themselves to this owner. */
+    introduction: jsonb(),
+    sharesPhone: boolean().notNull().default(false),
+    /** One of `MARKS`, which the seeker must never see. */
+    mark: text(),
     createdAt: instant().notNull(),
     activeAt: instant().notNull(),
   },
   (table) => [
     uniqueIndex('enquiries_by_listing').on(table.listingId, table.seekerId),
+    index('enquiries_in_order').on(table.listingId, table.createdAt, table.id),
+    index('enquiries_by_status').on(table.listingId, table.status),
+    index('enquiries_marked')
+      .on(table.listingId, table.mark)
+      .where(sql`${table.mark} is not null`),
     ...['seeker', 'owner'].flatMap((side) => [
       index(`enquiries_by_${side}`).on(table[`${side}Id`], table.activeAt, table.id),
       index(`enquiries_unread_by_${side}`).on(table[`${side}Id`]).where(hasUnread(table, side)),
     ]),
   ],
 );
+
+export const introductions = pgTable('introductions', {
+  userId: userRef().primaryKey(),
+  household: text(),
+  work: text(),
+  hasPets: boolean(),
+  moveIn: date(),
+  sharesPhone: boolean().notNull(),
+  /** It goes with each new enquiry. */
+  isAutomatic: boolean().notNull(),
+});
 
 const enquiryRef = () =>
   uuid()

@@ -1,4 +1,6 @@
 import { and, desc, eq, max, sql } from 'drizzle-orm';
+import { istDate } from '#domain/basics/time.js';
+import { fitOf } from '#domain/enquiries/fit.js';
 import { SIDE_OF_BOX, sideOf } from '#domain/enquiries/lifecycle.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
@@ -34,9 +36,13 @@ export function selectAs({ db }, user, columns) {
 }
 
 export function seenBy(user, { enquiry, listing, other, ...extras }) {
-  const readUpTo = enquiry[`${sideOf(enquiry, user.id)}ReadUpTo`];
+  const side = sideOf(enquiry, user.id);
+  const readUpTo = enquiry[`${side}ReadUpTo`];
   return {
     ...enquiry,
+    mark: side === 'owner' ? enquiry.mark : null,
+    // A large account's threads are cleared a while after its deletion.
+    ...(other.deletedAt && { introduction: null, sharesPhone: false }),
     ...extras,
     listing: summaryOf(listing),
     otherParty: { id: other.id, name: other.name, isDeleted: other.deletedAt !== null },
@@ -45,15 +51,17 @@ export function seenBy(user, { enquiry, listing, other, ...extras }) {
   };
 }
 
+export const isLastMessage = and(
+  eq(messages.enquiryId, enquiries.id),
+  eq(messages.number, enquiries.messageCount),
+);
+
 const inBox = (box, user) => eq(enquiries[`${SIDE_OF_BOX[box]}Id`], user.id);
 
 /** A user's enquiries in one box or both, the most recently active first. */
 export async function listEnquiries(services, user, { box, ...query }) {
   const { items, nextPage } = await pageOf(
-    selectAs(services, user, { lastMessage: messages }).leftJoin(
-      messages,
-      and(eq(messages.enquiryId, enquiries.id), eq(messages.number, enquiries.messageCount)),
-    ),
+    selectAs(services, user, { lastMessage: messages }).leftJoin(messages, isLastMessage),
     {
       where: box ? inBox(box, user) : involves(user.id),
       by: { activeAt: enquiries.activeAt, id: enquiries.id },
@@ -101,14 +109,17 @@ export async function viewEnquiry(services, user, enquiryId) {
   // In this order, a proposal that can be accepted is never newer than the message that shows it.
   const standing = await standingIn(services, enquiryId);
   const latest = await pageOfMessages(services, enquiryId, { limit: MESSAGES_CARRIED });
+  const seen = seenBy(user, row);
+  const isOwner = user.id === enquiry.ownerId;
   const showsPhone =
-    user.id === enquiry.seekerId &&
     enquiry.status !== 'closed' &&
-    (await hasRevealed(services, enquiry));
+    (isOwner ? seen.sharesPhone : await hasRevealed(services, enquiry));
   return {
-    ...seenBy(user, row),
+    ...seen,
     messages: latest.items.toReversed(),
-    ownerPhoneE164: showsPhone ? other.phoneE164 : null,
+    ownerPhoneE164: showsPhone && !isOwner ? other.phoneE164 : null,
+    seekerPhoneE164: showsPhone && isOwner ? other.phoneE164 : null,
+    fit: isOwner ? fitOf(seen.introduction, seen.listing, istDate(services.clock.now())) : null,
     ...standing,
   };
 }

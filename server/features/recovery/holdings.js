@@ -3,13 +3,14 @@ import { users } from '../accounts/tables.js';
 import { addresses } from '../addresses/tables.js';
 import { agreements } from '../agreements/tables.js';
 import { bookings } from '../bookings/tables.js';
-import { enquiries } from '../enquiries/tables.js';
+import { enquiries, introductions } from '../enquiries/tables.js';
 import { estimates } from '../estimates/tables.js';
 import { listings } from '../listings/tables.js';
 import { loans } from '../loans/tables.js';
 import { notifications } from '../notifications/tables.js';
 import { payees, upiIds } from '../payees/tables.js';
 import { payments } from '../payments/tables.js';
+import { quickReplies } from '../quick-replies/tables.js';
 import { reports } from '../reports/tables.js';
 import { savedSearches } from '../saved-searches/tables.js';
 import { shortlist } from '../shortlist/tables.js';
@@ -23,11 +24,13 @@ const HOLDINGS = [
   [enquiries.ownerId],
   [enquiries.seekerId],
   [estimates.userId],
+  [introductions.userId],
   [listings.ownerId],
   [loans.userId],
   [notifications.userId, sql`${notifications.about} <> '{}'`],
   [payees.userId],
   [payments.userId],
+  [quickReplies.userId],
   [reports.reporterId],
   [savedSearches.userId],
   [shortlist.userId],

@@ -2,11 +2,12 @@ import { and, eq, exists, inArray } from 'drizzle-orm';
 import { users } from '../../accounts/tables.js';
 import { blocks } from '../../blocks/tables.js';
 import { involves } from '../../enquiries/parties.js';
-import { enquiries, messages, proposals, reveals } from '../../enquiries/tables.js';
-import { selectAs } from '../../enquiries/views.js';
+import { enquiries, introductions, messages, proposals, reveals } from '../../enquiries/tables.js';
+import { seenBy, selectAs } from '../../enquiries/views.js';
+import { quickReplies } from '../../quick-replies/tables.js';
 import { reports } from '../../reports/tables.js';
 import { nameOf, titleOf } from './naming.js';
-import { byAge, eachPageOf, only, ownRows } from './reading.js';
+import { allBut, byAge, eachPageOf, only, ownRows } from './reading.js';
 
 const readEnquiries = (services, user) =>
   eachPageOf(
@@ -16,6 +17,7 @@ const readEnquiries = (services, user) =>
       with: nameOf(other),
       listing: titleOf(listing),
       ...only('id', 'listingId', 'status', 'createdAt', 'activeAt')(enquiry),
+      ...only('introduction', 'sharesPhone', 'mark')(seenBy(user, { enquiry, listing, other })),
     }),
   );
 
@@ -63,6 +65,10 @@ const peopleIn = (owner, otherId) => ({
 
 export const CONVERSATION_PARTS = {
   enquiries: { follows: [enquiries.seekerId, enquiries.ownerId], read: readEnquiries },
+  yourIntroduction: ownRows(introductions.userId, allBut('userId'), {
+    by: { userId: introductions.userId },
+  }),
+  quickReplies: ownRows(quickReplies.userId, only('text', 'createdAt')),
   messages: saidIn(messages, { number: messages.number }, only('text', 'at')),
   visitsAndOffers: saidIn(
     proposals,

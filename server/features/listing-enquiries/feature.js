@@ -1,0 +1,3 @@
+import { listingEnquiryRoutes } from './routes.js';
+
+export default { routes: [listingEnquiryRoutes] };
