@@ -63,11 +63,3 @@ export function introductionFrom({ household, work, hasPets, moveIn }, today) {
   };
   return Object.values(parts).some((part) => part !== null) ? parts : null;
 }
-
-/** Whether an enquiry already carries just what would be sent today. */
-export function isSentAsSaved(enquiry, saved, today) {
-  const [sent, unsent] = [enquiry.introduction ?? {}, saved].map((parts) =>
-    JSON.stringify(introductionFrom(parts, today)),
-  );
-  return sent === unsent && enquiry.sharesPhone === saved.sharesPhone;
-}

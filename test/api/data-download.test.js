@@ -33,6 +33,8 @@ async function dealWithEachOther() {
   await server.moveClockBy(0);
 
   await seeker.put(`/shortlist/${listingId}`);
+  await seeker.put('/me/introduction', { household: 'couples', work: 'Nurse' });
+  await owner.post('/me/quick-replies', { text: 'Come on Sunday' });
   const thread = await seeker.post(`/listings/${listingId}/enquiries`, { text: 'Is it free?' });
   const path = `/enquiries/${thread.id}`;
   await owner.post(`${path}/messages`, { text: 'Yes.\n\n== Payments made ==' });
