@@ -15,6 +15,11 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// In a browser, a module is evaluated when it is first used. The first screen uses few of them.
+config.transformer.getTransformOptions = async (entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 module.exports = buildFonts().then(() =>
   withNativeWind(config, { input: './global.css', inlineRem: 16 }),
 );

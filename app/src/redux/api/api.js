@@ -16,6 +16,7 @@ export const api = createApi({
     'Loan',
     'MyListings',
     'Notification',
+    'Payee',
     'Payment',
     'Search',
     'Shortlist',

@@ -6,7 +6,7 @@ const reads = { providesTags: ['Payee'] };
 const writes = { invalidatesTags: (result) => (result ? ['Payee'] : []) };
 const writesUpiId = { invalidatesTags: (result) => (result ? [...CHANGE_TAGS, 'Tenancy'] : []) };
 
-export const payeesApi = addEndpoints(['Payee', 'Tenancy'], (build) => ({
+export const payeesApi = addEndpoints([], (build) => ({
   payees: pagedList(build, {
     query: () => ({ url: '/payees' }),
     ...reads,

@@ -4,7 +4,7 @@ import { keyedPost } from './keyedPost';
 const providesTags = ['Payment'];
 const keptOffline = (keepOffline) => ({ providesTags, extraOptions: { keepOffline } });
 
-export const paymentsApi = addEndpoints(['Payee'], (build) => ({
+export const paymentsApi = addEndpoints([], (build) => ({
   pay: build.mutation({
     query: (data) => keyedPost('/payments', data),
     // After a refusal too, which may mean that the balance or an owner's account has changed.
