@@ -30,14 +30,19 @@ export const missingListingPage = (id) =>
     actions: [id && button('Sign in to open it', APP.listing(id)), SEARCH],
   });
 
+/** The localities that it may mean, or else the city's best known. */
+function linksInstead({ cityId, locality }) {
+  const alike = suggestLocalities(cityId, locality);
+  return [
+    ...localityLinks(cityId, alike.length > 0 ? alike : suggestLocalities(cityId, '')),
+    { name: `All of ${CITY_NAMES[cityId]}`, path: cityPath(cityId) },
+  ];
+}
+
 /** @param {{ cityId: string, locality: string }} [place] None if the city too is unknown. */
 export function missingPlacePage(place) {
-  const { cityId, locality } = place ?? {};
   const links = place
-    ? [
-        ...localityLinks(cityId, suggestLocalities(cityId, locality)),
-        { name: `All of ${CITY_NAMES[cityId]}`, path: cityPath(cityId) },
-      ]
+    ? linksInstead(place)
     : CITIES.map(({ id, name }) => ({ name, path: cityPath(id) }));
   return pageSaying({
     icon: 'map-pin',
