@@ -24,7 +24,11 @@ export const TOPICS = {
     name: 'Tenancies',
     detail: 'Invitations, and notice given or withdrawn',
   },
-  services: { allowance: 'ordinary', name: 'Services', detail: 'Quotes and finished agreements' },
+  services: {
+    allowance: 'ordinary',
+    name: 'Services',
+    detail: 'Quotes, finished agreements and answers from Help',
+  },
   reminders: {
     allowance: 'reminder',
     name: 'Reminders',

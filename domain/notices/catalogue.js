@@ -3,6 +3,7 @@ import { AGREEMENT_NOTICES } from './agreements.js';
 import { BOOKING_NOTICES } from './bookings.js';
 import { DEVICE_NOTICES } from './devices.js';
 import { ENQUIRY_NOTICES } from './enquiries.js';
+import { HELP_NOTICES } from './help.js';
 import { LISTING_NOTICES } from './listings.js';
 import { LOAN_NOTICES } from './loans.js';
 import { OPERATING_NOTICES } from './operating.js';
@@ -27,6 +28,7 @@ export const NOTICES = {
   ...BOOKING_NOTICES,
   ...DEVICE_NOTICES,
   ...ENQUIRY_NOTICES,
+  ...HELP_NOTICES,
   ...LISTING_NOTICES,
   ...LOAN_NOTICES,
   ...OPERATING_NOTICES,

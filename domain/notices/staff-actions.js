@@ -48,6 +48,12 @@ const WORDING = {
     'marked contacted': ['Marked contacted by {staff}'],
     'marked declined': ['Marked declined by {staff}'],
   },
+  'help request': {
+    answered: ['Answered by {staff}'],
+    'answered and closed': ['Answered and closed by {staff}'],
+    closed: ['Closed by {staff}'],
+    reopened: ['Reopened by {staff}'],
+  },
   payment: {
     'refund started': ['Refund started by {staff}'],
     refunded: ['Refunded by {staff}'],

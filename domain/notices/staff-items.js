@@ -10,6 +10,7 @@ const VALUES = {
   category: { say: (category) => CATEGORY_NAMES[category] },
   amount: RUPEES,
   name: TEXT,
+  opening: TEXT,
 };
 
 /** What staff act on: how the log names it, what it says once that is `gone`, and its screen. */
@@ -41,6 +42,11 @@ export const STAFF_ITEMS = {
     name: 'A loan of {amount}, for {owner}',
     gone: 'A deleted account’s loan request',
     screen: 'StaffLoan',
+  },
+  'help request': {
+    name: 'A request for help: {opening}',
+    gone: 'A request for help that is no longer kept',
+    screen: 'StaffHelp',
   },
   payment: {
     name: 'A payment of {amount} by {owner}',

@@ -6,6 +6,7 @@ export const NOTICE_TARGET_IDS = [
   'agreementId',
   'bookingId',
   'loanId',
+  'helpId',
   'listingId',
   'payeeId',
 ];

@@ -13,6 +13,8 @@ const NETWORKS = [
 
 const withChecksum = z.creditCard();
 
+export const hasChecksum = (number) => withChecksum.safeParse(number).success;
+
 /** A long number without the spaces and hyphens that people group it with. */
 export const ungrouped = (typed) => plainDigits(typed).replace(/[ \-‐-–]/g, '');
 
@@ -21,9 +23,7 @@ export const networkOf = (number) => NETWORKS.find(([, prefix]) => prefix.test(n
 function readCardNumber(typed) {
   const value = ungrouped(typed);
   if (!/^[1-9]\d{12,18}$/.test(value)) return { problem: 'Enter all the digits on the card' };
-  return withChecksum.safeParse(value).success
-    ? { value }
-    : { problem: 'Check the card number: a digit is wrong' };
+  return hasChecksum(value) ? { value } : { problem: 'Check the card number: a digit is wrong' };
 }
 
 function readExpiry(typed) {

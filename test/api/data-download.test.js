@@ -60,6 +60,7 @@ async function dealWithEachOther() {
   await requestAgreement(seeker);
   await bookingIn('quoted', { customer: seeker, staff });
   await seeker.post('/loans', LOAN);
+  await seeker.post('/help', { text: 'Where is my receipt?' });
   await seeker.post(`/listings/${listingId}/reports`, { reason: 'broker', note: SEEKER.note });
   await seeker.post(`${path}/block`);
   seeker.user = (await seeker.post('/me/number', await newNumber(server))).user;

@@ -106,6 +106,7 @@ function destinationOf({ kind, ...about }) {
     paymentId: 'payments',
     agreementId: 'agreements',
     bookingId: 'bookings',
+    helpId: 'help',
     listingId: 'listings',
   };
   const name = Object.keys(folders).find((id) => about[id]);

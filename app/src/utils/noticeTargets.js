@@ -9,6 +9,7 @@ const TARGETS = {
   agreementId: { icon: 'file-text', tags: ['Agreement'] },
   bookingId: { icon: 'tool', tags: ['Booking'] },
   loanId: { icon: 'percent', tags: ['Loan'] },
+  helpId: { icon: 'life-buoy', tags: ['Help'] },
   listingId: { icon: 'home', tags: ['Listing', 'MyListings', 'Shortlist'] },
   payeeId: { icon: 'credit-card', tags: ['Payee'] },
 };

@@ -1,5 +1,6 @@
 import { ACCOUNT_PARTS, profileOf } from './parts/account.js';
 import { CONVERSATION_PARTS } from './parts/conversations.js';
+import { HELP_PARTS } from './parts/help.js';
 import { MONEY_PARTS } from './parts/money.js';
 import { PROPERTY_PARTS } from './parts/property.js';
 import { REQUEST_PARTS } from './parts/requests.js';
@@ -13,6 +14,7 @@ export const PARTS = {
   ...MONEY_PARTS,
   ...TENANCY_PARTS,
   ...REQUEST_PARTS,
+  ...HELP_PARTS,
 };
 
 /** A user's data. Each list is read only as it is written out, a page at a time. */

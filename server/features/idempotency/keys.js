@@ -53,7 +53,8 @@ function noteKey({ db, clock }, item, use) {
 export async function createOnce(services, request, { table, create, amend }) {
   const { user, params, body, headers, routeOptions } = request;
   const key = headers['idempotency-key'];
-  if (!key) return { item: await create(services, request), isNew: true };
+  // A key is its sender's own, and nothing tells one guest from another. They have `Write-Id`.
+  if (!key || !user) return { item: await create(services, request), isNew: true };
 
   const [keyHash, bodyHash] = [[user.id, routeOptions.url, params, key], body].map((value) =>
     keyedHash(services.config, 'request', JSON.stringify(value)),

@@ -5,6 +5,7 @@ import { agreements } from '../agreements/tables.js';
 import { bookings } from '../bookings/tables.js';
 import { enquiries, introductions } from '../enquiries/tables.js';
 import { estimates } from '../estimates/tables.js';
+import { helpRequests } from '../help/tables.js';
 import { listings } from '../listings/tables.js';
 import { loans } from '../loans/tables.js';
 import { notifications } from '../notifications/tables.js';
@@ -25,6 +26,7 @@ const HOLDINGS = [
   [enquiries.seekerId],
   [estimates.userId],
   [introductions.userId],
+  [helpRequests.userId],
   [listings.ownerId],
   [loans.userId],
   [notifications.userId, sql`${notifications.about} <> '{}'`],

@@ -6,6 +6,7 @@ import { pageOf } from '../../plumbing/db/paging.js';
 import { users } from '../accounts/tables.js';
 import { agreements } from '../agreements/tables.js';
 import { bookings } from '../bookings/tables.js';
+import { helpRequests } from '../help/tables.js';
 import { listings } from '../listings/tables.js';
 import { loans } from '../loans/tables.js';
 import { payments } from '../payments/tables.js';
@@ -18,6 +19,7 @@ const ITEM_TABLES = {
   account: users,
   agreement: agreements,
   booking: bookings,
+  'help request': helpRequests,
   listing: listings,
   'loan request': loans,
   payment: payments,

@@ -12,6 +12,7 @@ export const api = createApi({
     'Booking',
     'Enquiry',
     'Failed',
+    'Help',
     'Listing',
     'Loan',
     'MyListings',
