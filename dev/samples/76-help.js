@@ -20,7 +20,7 @@ async function add(services, { seeker, owner, staff }) {
   });
   await askAsGuest(services, 'sample', {
     text: 'My phone was stolen and the number is gone. How do I get back to my rent book?',
-    phone: '+919000000099',
+    phone: '+919000000076',
   });
 }
 

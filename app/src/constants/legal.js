@@ -28,7 +28,7 @@ export const LEGAL_PAGES = {
       'The open web':
         'A listing with “Show on the open web” ticked can be seen by anyone, with no account, and by search engines. They see the approved photos, facts, price and description, with the locality and either the society or the floor. They never see your name, number, address or pin, and their distances are measured from the centre of the locality. Listings posted before this choice existed stay with members unless you agree. You can take a listing off the open web at any time, in My listings. Its page stops at once, but a search engine or a chat may keep a copy that we cannot remove.',
       'Looking around without an account':
-        'We keep no record of who you are. We count requests from your network address for a short while, to limit them. Your device keeps your city, recent searches and copies of what you have looked at, and what you were about to do when we asked you to sign in. It forgets the searches and copies when you sign in.',
+        'We keep no record of who you are, unless you tell us in Help. We count requests from your network address for a short while, to limit them. Your device keeps your city, recent searches and copies of what you have looked at, and what you were about to do when we asked you to sign in. It forgets the searches and copies when you sign in.',
       'Who else gets it':
         'Our SMS provider gets your number and the texts we send. The payment gateway gets card and bank details, and the payer’s name, number, any email, network address and kind of device. Where it must check a payee, it also gets their mobile number and PAN, which we pass on and do not keep. A service provider gets the details of your booking. The lender gets your loan request, and only with your consent. The map provider sees which area you look at. There are no adverts or trackers.',
       'Cards and bank accounts':
@@ -41,6 +41,8 @@ export const LEGAL_PAGES = {
         'While a change waits, we keep the new number, account or UPI ID, and our staff see only how it ends. We keep that ending and the outcome for 90 days. For as long, we can recognise a number that your account has left, so that staff can undo a move that was not yours. Your tenants are told when your payout account or UPI ID changes.',
       'If your number changes hands':
         'After 90 days without use, signing in also needs your name and your payout account’s last four digits. If that fails, our staff see your email, your payout account’s bank and holder, and who shares a rent book with you, and may ring them. If the number’s new holder starts afresh, we tell the people you dealt with, keep your account for a year in case you ask for it, and then delete it.',
+      'Writing to us':
+        'Our staff read what you write in Help, with your name, your number and the thing that you ask about. We remove the card numbers and one-time codes that we can recognise. We keep a conversation for a year after it closes, or until you delete your account. If you write without signing in, we keep it and any number that you give for 30 days after it closes, and your device keeps the key to it until you remove it.',
       'Getting a copy':
         'Download my data, in Settings, gives you a file of what we keep about you. It leaves out what is private to other people, such as who has reported or blocked you, and our staff’s notes to each other.',
       'Deleting your account':

@@ -57,6 +57,7 @@ export async function addSamples(server) {
       report: await idOf(staff, '/staff/reports'),
       recovery: await idOf(staff, '/staff/recoveries'),
       loan: await idOf(staff, '/staff/loans'),
+      help: await idOf(seeker, '/help'),
       provider: await idOf(staff, '/staff/providers'),
     },
   };

@@ -5,6 +5,7 @@ import { CodeForm } from '../common/codes/CodeForm';
 import { useAskForCode } from '../common/codes/useAskForCode';
 import { Notice } from '../kit';
 import { DormantAccount, isAboutDormancy } from './DormantAccount';
+import { Suspended } from './Suspended';
 
 /** Gets a session for the code just sent, asking whose the account is if it has lain unused. */
 export function CodeStep({ phone, onVerified }) {
@@ -15,6 +16,7 @@ export function CodeStep({ phone, onVerified }) {
   async function signIn(code, answer) {
     const { data, error } = await verifyCode({ phone, code, ...answer });
     if (data) return onVerified(data);
+    if (error.code === 'suspended') return setLast({ suspension: error });
     if (!isAboutDormancy(error)) throw error;
     if (error.message === last.refusal?.message) showNews('Nothing has changed yet');
     return setLast({ code, answer, refusal: error });
@@ -29,6 +31,7 @@ export function CodeStep({ phone, onVerified }) {
       setLast({ answer });
     });
 
+  if (last.suspension) return <Suspended refusal={last.suspension} />;
   if (last.refusal) return <DormantAccount {...last} onAnswer={answerWithLastCode} />;
   return (
     <>

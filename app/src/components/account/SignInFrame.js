@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Body } from '../kit/Body';
+import { Button } from '../kit/Button';
 import { Logo } from '../kit/Logo';
 import { Page } from '../kit/Page';
 import { Panes } from '../kit/Panes';
@@ -56,6 +57,14 @@ export function SignInFrame({ purpose, wayBack, onOpen, children }) {
             {purpose ? <Reason purpose={purpose} /> : <Greeting />}
           </View>
           {children}
+          <Button
+            kind="quiet"
+            role="link"
+            isSmall
+            title="Trouble signing in?"
+            className="-mt-5"
+            onPress={() => onOpen('Help')}
+          />
           <LegalLinks onOpen={onOpen} />
         </Body>
       </Page>

@@ -4,6 +4,7 @@ import { canMove } from '#domain/basics/lifecycle.js';
 import { useCancelAgreementMutation } from '../../redux/api/agreementsApi';
 import { withToast } from '../../services/toasts';
 import { SharePdfButton } from '../common/documents/SharePdfButton';
+import { GetHelp } from '../common/GetHelp';
 import { Body, Button, Notice, useConfirm } from '../kit';
 import { AgreementProgress } from './AgreementProgress';
 import { AgreementDetails, AgreementHeading } from './AgreementSummary';
@@ -18,6 +19,8 @@ const CANCEL_QUESTION = {
   cancelTitle: 'Keep request',
   isDestructive: true,
 };
+
+const CORRECTION = { title: 'Ask for a correction', detail: 'Or for any other help with it' };
 
 function CancelButton({ agreement: { id, version } }) {
   const confirm = useConfirm();
@@ -41,6 +44,7 @@ function CancelButton({ agreement: { id, version } }) {
 export function OwnAgreement({ agreement }) {
   const navigation = useNavigation();
   const { status, pdfUrl, isPdfOutdated } = agreement;
+  const canBeCorrected = canMove(AGREEMENT_LIFECYCLE, status, 'correct', 'staff');
   const view = () => navigation.navigate('Document', deliveredPdf(agreement));
   return (
     <Body footer={pdfUrl && <Button title="View agreement" icon="file-text" onPress={view} />}>
@@ -54,6 +58,7 @@ export function OwnAgreement({ agreement }) {
       {pdfUrl && <SharePdfButton {...deliveredPdf(agreement)} hasTitle />}
       {pdfUrl && <StartTenancy agreement={agreement} />}
       <AgreementDetails agreement={agreement} />
+      <GetHelp about="agreement" id={agreement.id} {...(canBeCorrected && CORRECTION)} />
       {canMove(AGREEMENT_LIFECYCLE, status, 'cancel', 'requester') && (
         <CancelButton agreement={agreement} />
       )}

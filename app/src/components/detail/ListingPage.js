@@ -7,6 +7,7 @@ import { freeTextsOf } from '#domain/listings/facts.js';
 import { useUser } from '../../hooks/useUser';
 import { useSimilarQuery } from '../../redux/api/searchApi';
 import { listingSeen } from '../../redux/slices/browsingSlice';
+import { GetHelp } from '../common/GetHelp';
 import { Heart } from '../common/listings/Heart';
 import { HiddenNumbersNotice } from '../common/listings/HiddenNumbersNotice';
 import { ListingStrip } from '../common/listings/ListingStrip';
@@ -68,6 +69,9 @@ const Particulars = memo(function Particulars({ listing, isOwn }) {
       <Location listing={listing} isOwn={isOwn} />
       <NextSteps listing={listing} isOwn={isOwn} />
       {listing.verifiedAt && !isOwn && <ReportListingRow listing={listing} />}
+      <View className="-my-4">
+        <GetHelp about="listing" id={listing.id} />
+      </View>
       {listing.verifiedAt && !isOwn && <Similar listing={listing} />}
     </View>
   );

@@ -1,5 +1,6 @@
 import { AgreementQueue } from '../agreements/AgreementQueue';
 import { BookingQueue, ManagementQueue } from '../bookings/BookingQueue';
+import { HelpQueue } from '../help/HelpQueue';
 import { LoanQueue } from '../loans/LoanQueue';
 import { PaymentQueue } from '../payments/PaymentQueue';
 import { RecoveryQueue } from '../recovery/RecoveryQueue';
@@ -11,6 +12,7 @@ import { ChangeQueue } from '../waiting-changes/ChangeQueue';
 export const QUEUES = [
   { name: 'listings', title: 'Listings', Queue: ListingQueue },
   { name: 'reports', title: 'Reports', Queue: ReportQueue },
+  { name: 'help', title: 'Help', Queue: HelpQueue },
   { name: 'agreements', title: 'Agreements', Queue: AgreementQueue },
   { name: 'bookings', title: 'Bookings', Queue: BookingQueue },
   { name: 'management', title: 'Management', Queue: ManagementQueue },

@@ -4,6 +4,7 @@ import { bookingsRoutes } from './bookings';
 import { detailRoutes } from './detail';
 import { enquiriesRoutes } from './enquiries';
 import { estimatesRoutes } from './estimates';
+import { helpRoutes } from './help';
 import { homeRoutes } from './home';
 import { inboxRoutes } from './inbox';
 import { listingsRoutes } from './listings';
@@ -48,6 +49,7 @@ const ROUTES = [
   ...tenanciesRoutes,
   ...bookingsRoutes,
   ...loansRoutes,
+  ...helpRoutes,
   ...staffRoutes,
   ...reportsRoutes,
   ...recoveryRoutes,

@@ -60,6 +60,14 @@ function ProfileCity({ user, navigation }) {
           />
         )}
         <CityTiles value={city.value} onPress={city.onChange} />
+        {isFirstUse && (
+          <Button
+            kind="quiet"
+            isSmall
+            title="Expected your old account?"
+            onPress={() => navigation.navigate('Help')}
+          />
+        )}
       </Body>
     </Screen>
   );

@@ -21,6 +21,7 @@ const WHAT_GOES = [
   'Drafts, shortlist, saved searches, estimates and your inbox',
   'Saved payees, your payout account, your UPI ID and any cashback that you have not spent',
   'Your agreements with their PDFs, and loan requests',
+  'Your conversations with our team in Help',
   'Your listings and enquiries close, and open bookings are cancelled',
 ];
 

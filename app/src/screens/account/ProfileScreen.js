@@ -10,6 +10,7 @@ import { shadows } from '../../constants/theme';
 import { useUser } from '../../hooks/useUser';
 import { ProfileDetailsSheet } from '../../modals/ProfileDetailsSheet';
 import { endSession } from '../../redux/session';
+import { forgetHelpKeys } from '../../services/helpKeys';
 
 function NameNotice({ name }) {
   const shown = allowedPartOf(name);
@@ -35,7 +36,9 @@ export function ProfileScreen() {
       confirmTitle: 'Yes, sign out',
       isDestructive: true,
     });
-    if (isSure) dispatch(endSession());
+    if (!isSure) return;
+    await forgetHelpKeys();
+    dispatch(endSession());
   }
 
   return (
@@ -94,6 +97,7 @@ export function ProfileScreen() {
             detail="Alerts, security and privacy"
             to="Settings"
           />
+          <MenuLink icon="life-buoy" title="Help" detail="Answers, or write to us" to="Help" />
         </MenuGroup>
         <View className="-mt-3 border-t border-line pt-3">
           <Row icon="log-out" title="Sign out" color="bad" trailing={null} onPress={signOut} />

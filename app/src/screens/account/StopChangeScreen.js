@@ -61,7 +61,14 @@ export function StopChangeScreen({ navigation, route }) {
         onPress={() => withToast(stop(linkKey))}
       />
     ) : (
-      <Button title="Open Chaabi" onPress={openApp} />
+      <>
+        <Button title="Open Chaabi" onPress={openApp} />
+        <Button
+          kind="quiet"
+          title="Write to us"
+          onPress={() => navigation.navigate('AskForHelp')}
+        />
+      </>
     );
 
   return (

@@ -8,6 +8,7 @@ import { CancelBooking } from '../../components/bookings/CancelBooking';
 import { QuoteCard } from '../../components/bookings/QuoteCard';
 import { QuoteChange } from '../../components/bookings/QuoteChange';
 import { QuoteDecision } from '../../components/bookings/QuoteDecision';
+import { GetHelp } from '../../components/common/GetHelp';
 import { Body, QueryView, Screen } from '../../components/kit';
 import { useNow } from '../../hooks/useNow';
 import { useBookingQuery } from '../../redux/api/bookingsApi';
@@ -25,6 +26,7 @@ function OwnBooking({ booking }) {
       <QuoteCard booking={booking} />
       <BookingTimeline booking={booking} />
       <BookingDetails booking={booking} />
+      <GetHelp about="booking" id={booking.id} />
       <CancelBooking booking={booking} />
     </Body>
   );

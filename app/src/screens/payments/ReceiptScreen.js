@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
+import { GetHelp } from '../../components/common/GetHelp';
 import { Body, QueryView, Screen } from '../../components/kit';
 import { PaymentDetails } from '../../components/payments/PaymentDetails';
 import { ReceiptActions } from '../../components/payments/ReceiptActions';
@@ -21,6 +22,7 @@ export function ReceiptScreen({ route }) {
         {(payment) => (
           <Body footer={<ReceiptActions payment={payment} />}>
             <PaymentDetails payment={payment} />
+            <GetHelp about="payment" id={payment.id} />
           </Body>
         )}
       </QueryView>
