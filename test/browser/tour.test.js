@@ -67,6 +67,7 @@ test('every Profile row opens its screen', async () => {
     City: 'city',
     'Saved addresses': 'addresses',
     Settings: 'settings',
+    Help: 'help',
   });
   await followEach(await open(seeker, 'settings'), {
     'Terms of use': 'terms',
