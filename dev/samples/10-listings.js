@@ -44,6 +44,8 @@ function giveToOwner(rows, owner) {
         index > from && cityId === 'bangalore' && `${type} ${purpose}` === kind,
     );
     rows[from].ownerId = owner.id;
+    // Its many enquiries need terms to be compared with.
+    if (kind === 'house rent') rows[from].welcomes = ['families', 'couples'];
   }
 }
 

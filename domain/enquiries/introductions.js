@@ -63,3 +63,9 @@ export function introductionFrom({ household, work, hasPets, moveIn }, today) {
   };
   return Object.values(parts).some((part) => part !== null) ? parts : null;
 }
+
+export const isIntroduced = (enquiry) => Boolean(enquiry.introduction || enquiry.sharesPhone);
+
+/** "Family · Nurse", or nothing. */
+export const introductionLine = (introduction) =>
+  [HOUSEHOLDS[introduction?.household], introduction?.work].filter(Boolean).join(' · ');

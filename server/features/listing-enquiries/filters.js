@@ -1,13 +1,16 @@
-import { and, eq, exists, inArray, sql } from 'drizzle-orm';
+import { and, eq, exists, inArray, or, sql } from 'drizzle-orm';
 import { termsOf } from '#domain/enquiries/fit.js';
 import { isUnderWay } from '../enquiries/closing.js';
 import { enquiries, proposals } from '../enquiries/tables.js';
 
 const said = (part) => sql`(${enquiries.introduction} ->> ${sql.raw(`'${part}'`)})`;
 
-/** A part that was left out gives null, which is neither met nor missed. */
+/**
+ * A part that was left out gives null, which is neither met nor missed. With `is true` in place of
+ * `coalesce` the planner expects almost no rows, and sorts them all instead of reading the newest.
+ */
 const anyOf = (conditions) =>
-  sql`(${sql.join([sql`false`, ...conditions.filter(Boolean)], sql` or `)}) is true`;
+  sql`coalesce(${or(sql`false`, ...conditions.filter(Boolean))}, false)`;
 
 /** The verdicts of `fitOf`, for the database. A test holds the two together. */
 function verdictsFor(listing, today) {

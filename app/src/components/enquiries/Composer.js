@@ -3,15 +3,21 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { messageSchema } from '#domain/enquiries/messages.js';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { draftChanged, messageQueued, selectDraft } from '../../redux/slices/outboxSlice';
+import {
+  draftChanged,
+  draftSuggested,
+  messageQueued,
+  selectDraft,
+} from '../../redux/slices/outboxSlice';
 import { FieldError, Icon, Input, Touchable } from '../kit';
+import { QuickRepliesButton } from '../quick-replies/QuickRepliesButton';
 import { onEnter } from './onEnter';
 
 // Phones grow a text box with its content by themselves; `fieldSizing` asks a browser to.
 const GROWING = { minHeight: 44, maxHeight: 132, fieldSizing: 'content' };
 
 /** The message box. Its draft is kept on the phone, so leaving or a restart loses nothing. */
-export function Composer({ enquiryId, onSent }) {
+export function Composer({ enquiryId, hasQuickReplies, onSent }) {
   const dispatch = useDispatch();
   const draft = useSelector((state) => selectDraft(state, enquiryId));
   const { data, error } = messageSchema.safeParse({ text: draft });
@@ -28,6 +34,12 @@ export function Composer({ enquiryId, onSent }) {
     <>
       <FieldError message={draft.trim() && error?.issues[0].message} />
       <View className="flex-row items-end gap-2">
+        {hasQuickReplies && (
+          <QuickRepliesButton
+            typed={draft}
+            onPick={(text) => dispatch(draftSuggested({ enquiryId, text }))}
+          />
+        )}
         <View className="flex-1">
           <Input
             label="Message"

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { formatPhone } from '#domain/accounts/accounts.js';
 import { DAILY_LIMITS } from '#domain/enquiries/lifecycle.js';
+import { OwnIntroductionRow } from '../introductions/OwnIntroduction';
 import { Avatar, Button, Notice, Sheet, Text } from '../kit';
 import { ReachButtons } from './ReachButtons';
 import { SafetyLine } from './SafetyLine';
@@ -21,6 +23,11 @@ function OwnerNumber({ owner, phoneE164, remainingToday }) {
       </View>
     </View>
   );
+}
+
+function Introducing({ opened }) {
+  const [enquiry, setEnquiry] = useState(opened);
+  return <OwnIntroductionRow enquiry={enquiry} onSent={setEnquiry} />;
 }
 
 /** @param {{ reveal?: { data?: object, error?: object } }} props The outcome of asking for the number. */
@@ -47,6 +54,7 @@ export function ContactSheet({
         title="Send a message"
         onPress={onMessage}
       />
+      <Introducing opened={enquiry} />
     </Sheet>
   );
 }

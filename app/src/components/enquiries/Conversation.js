@@ -31,6 +31,7 @@ export function Conversation({ enquiry }) {
             <ProposalShortcuts enquiry={enquiry} onOpen={open} />
             <Composer
               enquiryId={enquiry.id}
+              hasQuickReplies={enquiry.otherParty.id === enquiry.seekerId}
               onSent={() => list.current.scrollToOffset({ offset: 0 })}
             />
           </>

@@ -1,28 +1,12 @@
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { istDate, istTime } from '#domain/basics/time.js';
 import { ENQUIRY_LIFECYCLE } from '#domain/enquiries/lifecycle.js';
-import { selectDraft, selectUnsent } from '../../redux/slices/outboxSlice';
-import { Avatar, CountBadge, Pill, Text, Touchable, useIsTextLarge } from '../kit';
+import { Avatar, Pill, Text, Touchable, useIsTextLarge } from '../kit';
+import { EnquiryPreview } from './EnquiryPreview';
 import { dayLabel, partyName } from './threadText';
-
-function usePreview({ id, lastMessage, otherParty, ownerId, unreadCount }) {
-  const draft = useSelector((state) => selectDraft(state, id));
-  const unsent = useSelector((state) => selectUnsent(state, id));
-  const color = unreadCount ? 'ink' : 'muted';
-  if (unsent.some(({ refusal }) => refusal))
-    return { text: 'A message was not sent', color: 'bad' };
-  if (unsent.length > 0) return { text: `Sending: ${unsent.at(-1).text}`, color };
-  if (draft && !unreadCount) return { text: `Draft: ${draft}`, color: 'forest' };
-  if (!lastMessage)
-    return { text: otherParty.id === ownerId ? 'Enquiry sent' : 'Is interested', color };
-  const text = lastMessage.text.replace('\n', lastMessage.kind === 'text' ? ' ' : ' · ');
-  return { text: lastMessage.fromId === otherParty.id ? text : `You: ${text}`, color };
-}
 
 export function EnquiryRow({ enquiry, now, isOpen, onPress }) {
   const { otherParty, listing, activeAt, unreadCount } = enquiry;
-  const preview = usePreview(enquiry);
   const isTextLarge = useIsTextLarge();
   return (
     <Touchable
@@ -51,21 +35,7 @@ export function EnquiryRow({ enquiry, now, isOpen, onPress }) {
           </Text>
           <Pill {...ENQUIRY_LIFECYCLE.states[enquiry.status]} />
         </View>
-        <View className="flex-row items-center gap-2 pt-0.5">
-          <Text
-            color={preview.color}
-            weight={unreadCount ? 'semibold' : 'regular'}
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {preview.text}
-          </Text>
-          {unreadCount > 0 && (
-            <View role="img" aria-label={`${unreadCount} unread`}>
-              <CountBadge count={unreadCount} />
-            </View>
-          )}
-        </View>
+        <EnquiryPreview enquiry={enquiry} />
       </View>
     </Touchable>
   );

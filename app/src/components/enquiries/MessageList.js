@@ -1,17 +1,36 @@
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { istDate } from '#domain/basics/time.js';
+import { isIntroduced } from '#domain/enquiries/introductions.js';
 import { GUTTER, colors } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { useLoadEarlierMessagesMutation } from '../../redux/api/enquiriesApi';
-import { Button, Notice, Pill, usePageMargin } from '../kit';
+import { OwnIntroduction } from '../introductions/OwnIntroduction';
+import { SeekerIntroduction } from '../introductions/SeekerIntroduction';
+import { Button, Card, Notice, Pill, Text, usePageMargin } from '../kit';
 import { MessageItem } from './MessageItem';
 import { SafetyLine } from './SafetyLine';
 import { dayLabel, partyName } from './threadText';
 import { UnsentMessage } from './UnsentMessage';
 import { useUnsentMessages } from './useUnsentMessages';
 
-function Beginning({ enquiry: { otherParty, ownerId } }) {
-  if (otherParty.id === ownerId) return <SafetyLine />;
+function Beginning({ enquiry }) {
+  const { otherParty, ownerId } = enquiry;
+  if (otherParty.id === ownerId) {
+    return (
+      <View className="gap-2">
+        <SafetyLine />
+        <OwnIntroduction enquiry={enquiry} />
+      </View>
+    );
+  }
+  if (isIntroduced(enquiry)) {
+    return (
+      <Card isOutlined>
+        <Text variant="label">{`About ${partyName(otherParty)}`}</Text>
+        <SeekerIntroduction enquiry={enquiry} />
+      </Card>
+    );
+  }
   return (
     <Notice icon="message-circle">
       {`${partyName(otherParty)} asked about your property. Their number stays private unless they send it.`}

@@ -5,6 +5,7 @@ import { useUser } from '../../hooks/useUser';
 import { useActOnEnquiryMutation } from '../../redux/api/enquiriesApi';
 import { withToast } from '../../services/toasts';
 import { ReportSheet } from '../common/reporting/ReportSheet';
+import { useIntroductionActions } from '../introductions/useIntroductionActions';
 import { ActionSheet, IconButton, useConfirm } from '../kit';
 import { partyName } from './threadText';
 
@@ -19,6 +20,7 @@ export function ThreadMenu({ enquiry }) {
   const name = partyName(otherParty);
   const confirm = useConfirm();
   const [actOnEnquiry] = useActOnEnquiryMutation();
+  const [introductionActions, introductionSheet] = useIntroductionActions(enquiry, side, name);
   const [isOpen, setIsOpen] = useState(false);
   const [isReporting, setIsReporting] = useState(false);
 
@@ -58,6 +60,7 @@ export function ThreadMenu({ enquiry }) {
     onPress: () => withToast(actOnEnquiry({ id, action: 'unblock' }), `${name} is unblocked`),
   };
   const actions = [
+    ...introductionActions,
     canMove(ENQUIRY_LIFECYCLE, status, 'close', side) && close,
     !otherParty.isDeleted && {
       icon: 'flag',
@@ -78,6 +81,7 @@ export function ThreadMenu({ enquiry }) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       />
+      {introductionSheet}
       <ReportSheet
         title={`Report ${name}`}
         enquiryId={id}

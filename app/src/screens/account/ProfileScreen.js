@@ -5,6 +5,7 @@ import { formatPhone, isStaff } from '#domain/accounts/accounts.js';
 import { allowedPartOf } from '#domain/accounts/names.js';
 import { CITY_NAMES } from '#domain/basics/cities.js';
 import { MenuGroup, MenuLink } from '../../components/account/ProfileMenu';
+import { IntroductionRow } from '../../components/introductions/IntroductionRow';
 import { Avatar, Body, Notice, Row, Screen, Text, useConfirm } from '../../components/kit';
 import { shadows } from '../../constants/theme';
 import { useUser } from '../../hooks/useUser';
@@ -89,6 +90,7 @@ export function ProfileScreen() {
             detail={user.email}
             onPress={() => setIsEditing(true)}
           />
+          <IntroductionRow title="Your introduction" detail="What owners read when you enquire" />
           <MenuLink icon="map" title="City" detail={CITY_NAMES[user.cityId]} to="CityPicker" />
           <MenuLink icon="map-pin" title="Saved addresses" to="Addresses" />
           <MenuLink
