@@ -24,6 +24,12 @@ const VISIT_NOTICES = noticeKinds(
     visit_confirmed: {
       title: 'Visit confirmed',
       variants: {
+        booked: { title: 'Visit booked' },
+        // Nobody was asked, so the other side might otherwise wait in at the old time.
+        moved: {
+          title: 'Visit moved',
+          sms: 'Your visit with {person} has moved to {startsAt}. It is at the {listing}.',
+        },
         short_notice: {
           sms: 'Your visit with {person} on {startsAt} is confirmed. It is at the {listing}.',
         },
@@ -82,4 +88,15 @@ const OFFER_NOTICES = noticeKinds(
   },
 );
 
-export const PROPOSAL_NOTICES = { ...VISIT_NOTICES, ...OFFER_NOTICES };
+const DEAL_NOTICES = noticeKinds(
+  { topic: 'enquiries', opens: pageOf('Deal', 'listingId'), values: { listing: LISTING } },
+  {
+    deal_made: {
+      title: 'The owner has chosen you',
+      body: '{listing} is marked as rented to you. The agreement and the rent book come next.',
+      variants: { sold: { body: '{listing} is marked as sold to you.' } },
+    },
+  },
+);
+
+export const PROPOSAL_NOTICES = { ...VISIT_NOTICES, ...OFFER_NOTICES, ...DEAL_NOTICES };

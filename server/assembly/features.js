@@ -13,6 +13,8 @@ import { checkReactions } from '../plumbing/events.js';
  *   account may have too many of to clear on `accountDeleted`.
  * @property {Record<string, (services: Services, filter: { cityId?: string }) =>
  *   Promise<{ waiting: number, overdue: number }>>} [queues] Counts for the staff desk.
+ * @property {Record<string, import('../features/waiting/routes.js').WaitingKind>} [waiting] What it
+ *   puts on a user's Home.
  * @property {Record<string, (services: Services, change: object, account: object) =>
  *   Promise<unknown>>} [afterWait] By kind, makes a waiting change that has fallen due. One that
  *   refuses with an `ApiError`, before it has written anything, calls the change off.

@@ -18,6 +18,7 @@ const EVENTS = {
   /** `isFirst` is true once after it is posted, and once after each relisting. */
   listingApproved: ['listing', 'before', 'isFirst'],
   listingEdited: ['listing', 'before'],
+  /** `toEnquiryId` comes too when one has gone to the seeker of that enquiry. */
   listingsClosed: ['listings'],
   listingReopened: ['listing'],
   listingDeleted: ['listing'],

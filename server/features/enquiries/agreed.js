@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { agreedStatusOf } from '#domain/enquiries/proposals.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { isUnderWay } from './closing.js';
-import { involves } from './parties.js';
+import { isPutToOrBy } from './standing.js';
 import { enquiries, proposals } from './tables.js';
 import { seenBy, selectAs } from './views.js';
 
@@ -17,7 +17,7 @@ export async function listAgreed(services, user, kind, { listingId, ...query }) 
       and(eq(proposals.enquiryId, enquiries.id), eq(proposals.status, agreedStatusOf(kind))),
     ),
     {
-      where: and(involves(user.id), isUnderWay, listingId && eq(enquiries.listingId, listingId)),
+      where: and(isPutToOrBy(user.id), isUnderWay, listingId && eq(enquiries.listingId, listingId)),
       by: { start, id: enquiries.id },
       order: 'asc',
     },

@@ -6,7 +6,7 @@ import { workThrough } from '../../plumbing/db/batches.js';
 import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
 import { notify } from '../notifications/notify.js';
-import { noticeAbout, publishChange } from './parties.js';
+import { changeEnquiry, noticeAbout, publishChange } from './parties.js';
 import { storeProposal } from './standing.js';
 import { enquiries, proposals } from './tables.js';
 
@@ -37,6 +37,9 @@ async function attendTo(services, row) {
   const now = services.clock.now();
   if (hasLapsed(visit, now)) {
     await storeProposal(services, { ...visit, status: 'lapsed' });
+    if (visit.status === 'confirmed') {
+      await changeEnquiry(services, enquiry, { visitedAt: visit.startsAt });
+    }
     await publishChange(services, enquiry);
     return;
   }
@@ -58,19 +61,22 @@ export const remindAndLapseVisits = (services) =>
     return due.length;
   });
 
-/** For threads that have just closed. Whoever still expects a confirmed visit is told not to go. */
-export async function cancelComingVisits(services, closed) {
+/**
+ * Whoever still expects a confirmed visit in these threads is told not to go.
+ * @param {'seeker' | 'owner'} [by] The side whose doing it is, if not the one that closed the thread.
+ */
+export async function cancelComingVisits(services, threads, by) {
   const coming = await selectVisits(
     services,
     and(
-      sql`${proposals.enquiryId} = any(${sql.param(closed.map(({ id }) => id))})`,
+      sql`${proposals.enquiryId} = any(${sql.param(threads.map(({ id }) => id))})`,
       gt(proposals.startsAt, services.clock.now()),
     ),
   );
   for (const row of coming) {
     await storeProposal(services, { ...row.visit, status: 'cancelled' });
     if (row.visit.status !== 'confirmed') continue;
-    const unaware = SIDES.filter((side) => side !== row.enquiry.closedBy);
+    const unaware = SIDES.filter((side) => side !== (by ?? row.enquiry.closedBy));
     await tell(services, unaware, row, { kind: 'visit_cancelled', variant: 'was_agreed' });
   }
 }

@@ -7,10 +7,12 @@ import { messageRoutes } from './message-routes.js';
 import { proposalRoutes } from './proposal-routes.js';
 import { listingApproved, listingsClosed, listingDeleted } from './reactions.js';
 import { enquiryRoutes } from './routes.js';
+import { waiting } from './waiting.js';
 
 export default {
   routes: [contactRoutes, enquiryRoutes, introductionRoutes, messageRoutes, proposalRoutes],
   sweeps: [{ name: 'remind of and lapse visits', everyMs: MINUTE, run: remindAndLapseVisits }],
+  waiting,
   belongings,
   on: { accountDeleted: forgetAccount, listingApproved, listingsClosed, listingDeleted },
 };

@@ -18,7 +18,7 @@ import { standingIn, storeProposal } from './standing.js';
 import { proposals } from './tables.js';
 
 /** Every step is a line in the thread, and a notice to the other side. */
-async function record(services, { enquiry, listing, user }, proposal, variant) {
+export async function recordStep(services, { enquiry, listing, user }, proposal, variant) {
   const { kind, status, startsAt } = proposal;
   const terms = { ...proposal, purpose: listing.purpose };
   const notice = { kind: `${kind}_${status}`, variant, values: { listing, startsAt, terms } };
@@ -50,7 +50,7 @@ export const propose = (services, user, enquiryId, kind, terms) =>
       status: 'proposed',
     });
     const variant = isInPlay(earlier) ? 'replacing' : undefined;
-    await record(services, { enquiry, listing, user }, proposal, variant);
+    await recordStep(services, { enquiry, listing, user }, proposal, variant);
     return proposal;
   });
 
@@ -96,7 +96,7 @@ export async function answerProposal(services, user, { kind, id }, move) {
     const agreedBefore = agreedIn(await standingIn(services, enquiry.id), kind);
     const proposal = await storeProposal(services, { ...current, status });
     const variant = variantOfAnswer(proposal, agreedBefore, services.clock.now());
-    await record(services, { enquiry, listing, user }, proposal, variant);
+    await recordStep(services, { enquiry, listing, user }, proposal, variant);
     return proposal;
   });
 }

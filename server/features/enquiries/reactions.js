@@ -20,13 +20,14 @@ const tellSeekers = (services, threads, noticeFor) =>
   );
 
 /** The threads stay open, since one of these seekers may be the new tenant. */
-export async function listingsClosed(services, { listings }) {
+export async function listingsClosed(services, { listings, toEnquiryId }) {
   const byId = new Map(listings.map((listing) => [listing.id, summaryOf(listing)]));
   const threads = await services.db
     .select()
     .from(enquiries)
     .where(and(sql`${enquiries.listingId} = any(${sql.param([...byId.keys()])})`, isUnderWay));
-  await tellSeekers(services, threads, ({ listingId }) => ({
+  const others = threads.filter(({ id }) => id !== toEnquiryId);
+  await tellSeekers(services, others, ({ listingId }) => ({
     kind: 'listing_unavailable',
     values: { listing: byId.get(listingId) },
   }));

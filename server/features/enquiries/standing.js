@@ -1,7 +1,15 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { endingsOf, isAgreed, isInPlay } from '#domain/enquiries/proposals.js';
 import { nextDueAt } from '#domain/enquiries/visit-timetable.js';
-import { proposals } from './tables.js';
+import { enquiries, proposals } from './tables.js';
+
+export const isPutToOrBy = (userId) => or(eq(proposals.toId, userId), eq(proposals.fromId, userId));
+
+const recipientOf = ({ enquiryId, fromId }) => {
+  const { id, ownerId, seekerId } = enquiries;
+  return sql`(select case when ${eq(ownerId, fromId)} then ${seekerId} else ${ownerId} end
+    from ${enquiries} where ${eq(id, enquiryId)})`;
+};
 
 /**
  * A thread's `visit` and `offer`: the one that awaits an answer, or else the one agreed, or else the
@@ -45,7 +53,7 @@ export async function storeProposal({ db, clock }, proposal) {
   const dueAt = kind === 'visit' && isInPlay(proposal) ? nextDueAt(proposal, clock.now()) : null;
   const [stored] = await db
     .insert(proposals)
-    .values({ ...proposal, dueAt })
+    .values({ ...proposal, dueAt, toId: recipientOf(proposal) })
     .onConflictDoUpdate({ target: proposals.id, set: { status, dueAt } })
     .returning();
   return stored;

@@ -44,6 +44,8 @@ export const enquiries = pgTable(
     mark: text(),
     createdAt: instant().notNull(),
     activeAt: instant().notNull(),
+    /** The start of the latest confirmed visit that was not cancelled before its end. */
+    visitedAt: instant(),
   },
   (table) => [
     uniqueIndex('enquiries_by_listing').on(table.listingId, table.seekerId),
@@ -52,6 +54,9 @@ export const enquiries = pgTable(
     index('enquiries_marked')
       .on(table.listingId, table.mark)
       .where(sql`${table.mark} is not null`),
+    index('enquiries_visited')
+      .on(table.listingId, table.activeAt)
+      .where(sql`${table.visitedAt} is not null`),
     ...['seeker', 'owner'].flatMap((side) => [
       index(`enquiries_by_${side}`).on(table[`${side}Id`], table.activeAt, table.id),
       index(`enquiries_unread_by_${side}`).on(table[`${side}Id`]).where(hasUnread(table, side)),
@@ -83,6 +88,8 @@ export const proposals = pgTable(
     enquiryId: enquiryRef(),
     kind: text().notNull(),
     fromId: userRef().notNull(),
+    /** The thread's other party, so that a person's proposals are found without their threads. */
+    toId: userRef(),
     status: text().notNull(),
     startsAt: instant(),
     price: integer(),
@@ -96,6 +103,11 @@ export const proposals = pgTable(
     uniqueIndex('proposals_standing')
       .on(table.enquiryId, table.kind, table.status)
       .where(sql`${table.status} <> 'superseded'`),
+    ...['from', 'to'].map((end) =>
+      index(`proposals_in_play_${end}`)
+        .on(table[`${end}Id`], table.status)
+        .where(sql`${table.status} in ('proposed', 'confirmed', 'accepted')`),
+    ),
     index('proposals_due')
       .on(table.dueAt)
       .where(sql`${table.dueAt} is not null`),

@@ -7,15 +7,15 @@ import { withOwnListing } from './posting.js';
 import { isUndeleted, nextVersion, rewriteListings, saveListing } from './store.js';
 import { listings } from './tables.js';
 
-/** Marks a listing rented or sold. */
-export const closeListing = (services, owner, id) =>
+/** Marks a listing rented or sold, to the seeker of `toEnquiryId` if that is known. */
+export const closeListing = (services, owner, id, { toEnquiryId } = {}) =>
   withOwnListing(services, owner, id, async (services, before) => {
     const listing = await saveListing(services, before, {
       status: statusAfter(LISTING_LIFECYCLE, before.status, closingMoveOf(before), 'owner'),
       closedReason: dealFor((before.approved ?? before).purpose),
       rejectReason: null,
     });
-    await announce(services, 'listingsClosed', { listings: [listing] });
+    await announce(services, 'listingsClosed', { listings: [listing], toEnquiryId });
     return listing;
   });
 

@@ -7,6 +7,7 @@ import { stationsSweep } from './station-column.js';
 import { storedTextSweep } from './stored-text.js';
 import { listings } from './tables.js';
 import { ownUploads, sweepReleasedUploads, sweepUnusedUploads } from './unused-photos.js';
+import { waiting } from './waiting.js';
 
 export default {
   routes: [listingRoutes],
@@ -18,5 +19,6 @@ export default {
     centresSweep,
   ],
   on: { photoRoomNeeded: sweepReleasedUploads },
+  waiting,
   belongings: [ownListings, ownUploads],
 };

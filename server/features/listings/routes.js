@@ -38,7 +38,13 @@ export function listingRoutes(app, services) {
       body: z.strictObject({ version: field.version.optional() }),
     }),
   );
-  app.post('/listings/:id/close', onListing(closeListing, 'Mark a listing rented or sold'));
+  app.post(
+    '/listings/:id/close',
+    onListing(
+      (services, owner, id) => closeListing(services, owner, id),
+      'Mark a listing rented or sold, without saying to whom',
+    ),
+  );
 
   app.get(
     '/me/listings/open-web',

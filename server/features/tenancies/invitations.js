@@ -84,14 +84,30 @@ export function textIfNewcomer(services, user, phone) {
     .catch((err) => services.log.warn({ err }, 'invitation was not texted'));
 }
 
+function refuseUnlessShareable(tenancy) {
+  if (tenancy.isShared) throw conflict('wrong_state', 'This tenancy is already shared');
+  refuseIfOffer(tenancy);
+}
+
 export async function invite(services, user, { id, otherPhone }) {
   await withTenancy(services, user, id, (services, tenancy) => {
-    if (tenancy.isShared) throw conflict('wrong_state', 'This tenancy is already shared');
-    refuseIfOffer(tenancy);
+    refuseUnlessShareable(tenancy);
     return openInvitation(services, user, tenancy, otherPhone);
   });
   textIfNewcomer(services, user, otherPhone);
 }
+
+/** Invites a member whose number the user was never given, and is shown no digit of. */
+export const inviteUnseen = (services, user, id, { phoneE164 }) =>
+  withTenancy(services, user, id, async (services, tenancy) => {
+    refuseUnlessShareable(tenancy);
+    const isWaiting =
+      tenancy.inviteeKey === phoneKey(services.config, phoneE164) &&
+      tenancy.invitationExpiresAt > services.clock.now();
+    if (isWaiting) return;
+    await openInvitation(services, user, tenancy, phoneE164);
+    await changeTenancy(services, tenancy, { inviteeLast4: null });
+  });
 
 /** A renewal goes with its invitation, which leaves the term that it would have renewed. */
 export const withdrawInvitation = (services, user, { id }) =>

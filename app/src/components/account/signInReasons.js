@@ -6,6 +6,7 @@ const REASONS = new Map(
   Object.entries({
     // By errand.
     contact: 'Sign in to contact the owner',
+    visit: 'Sign in to book a visit',
     shortlist: 'Sign in to add this to your shortlist',
     saveSearch: 'Sign in to save this search',
     map: 'Sign in to see the map',

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { OFFER, takesToken } from '#domain/enquiries/offers.js';
 import { isCommercial } from '#domain/listings/kinds.js';
 import { useUser } from '../../hooks/useUser';
+import { useDealQuery } from '../../redux/api/dealsApi';
 import { useAcceptedOffersQuery } from '../../redux/api/enquiriesApi';
+import { headlineOf } from '../deals/dealSteps';
 import { toPayToken, toRequestAgreement } from '../enquiries/stepsAfterOffer';
 import { partyName } from '../enquiries/threadText';
 import { Avatar, Row, Section } from '../kit';
@@ -36,12 +38,20 @@ const tokenStep = (listingId, offer) =>
         to: ['Pay', { category: 'token_deposit', listingId }],
       };
 
-function stepsFor(listing, isOwn, offers) {
+const dealStep = (deal) => ({
+  icon: 'key',
+  title: headlineOf(deal),
+  detail: 'See what comes next',
+  to: ['Deal', { id: deal.listingId }],
+});
+
+function stepsFor(listing, isOwn, offers, deal) {
   const { id: listingId, status, purpose, type, price } = listing;
   const isLive = status === 'live';
   const isRental = purpose === 'rent';
   return [
-    ...(isRental && status !== 'draft' ? agreementSteps(listing, offers) : []),
+    deal && dealStep(deal),
+    ...(isRental && status !== 'draft' && !deal ? agreementSteps(listing, offers) : []),
     !isOwn && takesToken(listing, offers.length > 0) && tokenStep(listingId, offers[0]),
     !isOwn &&
       isRental &&
@@ -64,8 +74,12 @@ function stepsFor(listing, isOwn, offers) {
 
 export function NextSteps({ listing, isOwn }) {
   const navigation = useNavigation();
-  const { currentData: accepted } = useAcceptedOffersQuery(listing.id, { skip: !useUser() });
-  const steps = stepsFor(listing, isOwn, accepted?.items ?? []);
+  const user = useUser();
+  const { currentData: accepted } = useAcceptedOffersQuery(listing.id, { skip: !user });
+  const { currentData: deal } = useDealQuery(listing.id, {
+    skip: !user || listing.status !== 'closed',
+  });
+  const steps = stepsFor(listing, isOwn, accepted?.items ?? [], deal);
   if (steps.length === 0) return null;
   return (
     <Section title="Next steps">

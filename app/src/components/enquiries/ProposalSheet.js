@@ -3,16 +3,15 @@ import { useKeyed } from '../../hooks/useKeyed';
 import { useProposeMutation } from '../../redux/api/enquiriesApi';
 import { haptics } from '../../services/haptics';
 import { Pill, Sheet, Text } from '../kit';
+import { SlotPicker } from '../visits/SlotPicker';
+import { VisitForm } from '../visits/VisitForm';
 import { OfferForm } from './OfferForm';
 import { PROPOSAL_WORDING } from './proposalWording';
 import { Standing } from './Standing';
-import { VisitForm } from './VisitForm';
+import { useTakesBookings } from './useTakesBookings';
 
-const FORMS = { visit: VisitForm, offer: OfferForm };
-
-function NewProposal({ enquiry, kind, onSent }) {
+function NewProposal({ enquiry, kind, offersSlots, onSent }) {
   const propose = useKeyed(useProposeMutation());
-  const Form = FORMS[kind];
 
   async function submit(terms) {
     await propose({ enquiryId: enquiry.id, kind, terms }).unwrap();
@@ -20,7 +19,10 @@ function NewProposal({ enquiry, kind, onSent }) {
     onSent();
   }
 
-  return <Form enquiry={enquiry} onSubmit={submit} />;
+  const { listingId, visit } = enquiry;
+  if (kind === 'offer') return <OfferForm enquiry={enquiry} onSubmit={submit} />;
+  if (!offersSlots) return <VisitForm visit={visit} onSubmit={submit} />;
+  return <SlotPicker {...{ listingId, visit }} onBooked={onSent} onPropose={submit} />;
 }
 
 function Summary({ enquiry, kind, ...handlers }) {
@@ -38,11 +40,13 @@ function Summary({ enquiry, kind, ...handlers }) {
 
 /** A thread's visit or offer with its actions or, when `isEditing`, the form for a new one. */
 export function ProposalSheet({ enquiry, kind, isEditing, isOpen, onEdit, onClose }) {
-  const { start, title } = PROPOSAL_WORDING[kind];
+  const { start, book, title } = PROPOSAL_WORDING[kind];
+  const offersSlots = useTakesBookings(enquiry) && kind === 'visit';
+  const formTitle = offersSlots ? book : start;
   return (
-    <Sheet title={isEditing ? start : title} isOpen={isOpen} onClose={onClose}>
+    <Sheet title={isEditing ? formTitle : title} isOpen={isOpen} onClose={onClose}>
       {isEditing ? (
-        <NewProposal enquiry={enquiry} kind={kind} onSent={onClose} />
+        <NewProposal {...{ enquiry, kind, offersSlots }} onSent={onClose} />
       ) : (
         <Summary enquiry={enquiry} kind={kind} onRevise={onEdit} onLeave={onClose} />
       )}

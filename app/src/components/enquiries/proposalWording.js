@@ -6,6 +6,7 @@ export const PROPOSAL_WORDING = {
     icon: 'calendar',
     title: 'Visit',
     start: 'Propose a visit',
+    book: 'Book a visit',
     counter: 'Another time',
     change: 'Move visit',
     agreed: 'Visit confirmed',

@@ -1,11 +1,15 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { awaitsAnswer } from '#domain/listings/freshness.js';
+import { DealSheet } from '../deals/DealSheet';
+import { dealWordsFor } from '../deals/dealWording';
 import { Button } from '../kit';
 import { useAvailability } from './useAvailability';
 
 /** Answers "Still available?" or reopens, beneath `children`. With neither to do, it draws nothing. */
 export function AvailabilityAnswers({ listing, className = '', children }) {
-  const { closingWords, keep, isKeeping, close } = useAvailability(listing);
+  const { keep, isKeeping } = useAvailability(listing);
+  const [isClosing, setIsClosing] = useState(false);
   const isAsked = awaitsAnswer(listing);
   if (!isAsked && !listing.canReopen) return null;
   return (
@@ -22,9 +26,16 @@ export function AvailabilityAnswers({ listing, className = '', children }) {
           onPress={keep}
         />
         {isAsked && (
-          <Button kind="quiet" isSmall title={closingWords.answer} writes onPress={close} />
+          <Button
+            kind="quiet"
+            isSmall
+            title={dealWordsFor(listing).answer}
+            writes
+            onPress={() => setIsClosing(true)}
+          />
         )}
       </View>
+      <DealSheet listing={listing} isOpen={isClosing} onClose={() => setIsClosing(false)} />
     </View>
   );
 }

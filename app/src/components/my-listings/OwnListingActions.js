@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { canMove } from '#domain/basics/lifecycle.js';
 import { listingProblems } from '#domain/listings/input.js';
@@ -13,11 +14,14 @@ import {
 } from '../../redux/api/listingsApi';
 import { workForgotten } from '../../redux/slices/postingSlice';
 import { withToast } from '../../services/toasts';
+import { DealSheet } from '../deals/DealSheet';
+import { dealWordsFor } from '../deals/dealWording';
 import { useAvailability } from '../freshness/useAvailability';
 import { ActionSheet, useConfirm } from '../kit';
 import { SUBMIT_TITLES } from '../posting/submitTitles';
 import { useStartListing } from '../posting/useStartListing';
 import { useUnsavedWork } from '../posting/useUnsavedWork';
+import { VisitHoursSheet } from '../visits/VisitHoursSheet';
 
 const GIVING_UP_REOPENING = {
   title: 'Relist it as new?',
@@ -37,7 +41,13 @@ export function OwnListingActions({ listing, onShare, ...sheetProps }) {
   const { id, version, status, title, enquiryCount, canReopen, isPublic } = listing;
   const { unsavedNote, openForm, unlessUnsaved } = useUnsavedWork(id);
   const startListing = useStartListing();
-  const { closingWords, keep, close } = useAvailability(listing);
+  const { keep } = useAvailability(listing);
+  const [openSheet, setOpenSheet] = useState(null);
+  const sheet = (name) => ({
+    listing,
+    isOpen: openSheet === name,
+    onClose: () => setOpenSheet(null),
+  });
   const can = (move) => canMove(LISTING_LIFECYCLE, status, move, 'owner');
   const isComplete = Object.keys(listingProblems(listing)).length === 0;
 
@@ -83,11 +93,16 @@ export function OwnListingActions({ listing, onShare, ...sheetProps }) {
         title: SUBMIT_TITLES[status],
         onPress: unlessUnsaved(submit),
       },
+    status === 'live' && {
+      icon: 'calendar',
+      title: 'Visit hours',
+      onPress: () => setOpenSheet('hours'),
+    },
     status === 'live' && { icon: 'refresh-cw', title: 'Confirm it is available', onPress: keep },
     can(closingMoveOf(listing)) && {
       icon: 'check-circle',
-      title: closingWords.action,
-      onPress: close,
+      title: dealWordsFor(listing).action,
+      onPress: () => setOpenSheet('deal'),
     },
     status !== 'draft' && openWebAction,
     status !== 'draft' && { icon: 'copy', title: 'Post a similar one', onPress: postSimilar },
@@ -100,10 +115,14 @@ export function OwnListingActions({ listing, onShare, ...sheetProps }) {
     { icon: 'trash-2', title: 'Delete', color: 'bad', onPress: remove },
   ];
   return (
-    <ActionSheet
-      {...sheetProps}
-      title={title ?? 'Draft'}
-      actions={actions.map((action) => action && { ...action, writes: true })}
-    />
+    <>
+      <ActionSheet
+        {...sheetProps}
+        title={title ?? 'Draft'}
+        actions={actions.map((action) => action && { ...action, writes: true })}
+      />
+      <VisitHoursSheet {...sheet('hours')} />
+      <DealSheet {...sheet('deal')} />
+    </>
   );
 }

@@ -5,10 +5,18 @@ import { CHANGE_KINDS, CHANGE_LIFECYCLE, sideOf } from '#domain/tenancies/change
 import { ButtonRow, Pill, Prompt, Section, Text } from '../kit';
 import { ActionButton } from './ActionButtons';
 
-export const PROPOSED_BY = {
+const PROPOSED_BY = {
   landlord: 'Your landlord proposes a change',
   tenant: 'Your tenant proposes a change',
 };
+
+/** LinkCard's props for a change that waits for the user's answer. */
+export const linkToProposal = ({ tenancyId, kind, proposedBy, address }) => ({
+  icon: 'edit-3',
+  title: PROPOSED_BY[proposedBy],
+  detail: `${CHANGE_KINDS[kind].label} · ${address}`,
+  opens: ['Tenancy', { id: tenancyId }],
+});
 
 const wordsOf = (change) => describeChange(change).join(' ');
 

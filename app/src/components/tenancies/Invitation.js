@@ -4,7 +4,6 @@ import { formatDay } from '#domain/basics/time.js';
 import { otherRole } from '#domain/tenancies/parties.js';
 import { Avatar, Body, ButtonRow, Card, Fact, Notice, Text } from '../kit';
 import { ActionButton } from './ActionButtons';
-import { LinkCard } from './LinkCard';
 import { MoneyTerms } from './MoneyTerms';
 
 const DECLINE_QUESTION = {
@@ -16,14 +15,13 @@ const DECLINE_QUESTION = {
 const headlineOf = ({ inviterName, role, renewsId }) =>
   `${inviterName ?? 'Someone'} invites you ${renewsId ? 'to renew' : `as their ${role}`}`;
 
-export const InvitationLink = ({ invitation }) => (
-  <LinkCard
-    icon="mail"
-    title={headlineOf(invitation)}
-    detail={`Answer by ${formatDay(invitation.expiresAt)}`}
-    opens={['Tenancy', { id: invitation.id }]}
-  />
-);
+/** LinkCard's props for an invitation. */
+export const linkToInvitation = (invitation) => ({
+  icon: 'mail',
+  title: headlineOf(invitation),
+  detail: `Answer by ${formatDay(invitation.expiresAt)}`,
+  opens: ['Tenancy', { id: invitation.id }],
+});
 
 export function Invitation({ invitation }) {
   const navigation = useNavigation();

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { UNNAMED } from '#domain/accounts/names.js';
 import { formatDay } from '#domain/basics/time.js';
 import { invitationFormSchema } from '#domain/tenancies/input.js';
 import { INVITATION_DAYS, otherRole } from '#domain/tenancies/parties.js';
-import { TextField, Prompt } from '../kit';
+import { useDealQuery, useInviteToDealsBookMutation } from '../../redux/api/dealsApi';
+import { withToast } from '../../services/toasts';
+import { Button, TextField, Prompt } from '../kit';
 import { ActionButton, FormButton } from './ActionButtons';
 
 const SETBACKS = {
@@ -59,6 +62,29 @@ function OtherParty({ tenancy: { id, role, isCreator, otherParty } }) {
   );
 }
 
+/** A landlord may never have been given the number of the tenant whom they chose here. */
+function InviteChosen({ tenancy: { id, ownListingId } }) {
+  const { currentData: deal } = useDealQuery(ownListingId, { skip: !ownListingId });
+  const [invite, { isLoading }] = useInviteToDealsBookMutation();
+  if (deal?.tenancyId !== id || !deal.otherParty) return null;
+  return (
+    <Button
+      isSmall
+      title={`Invite ${deal.otherParty.name ?? UNNAMED}`}
+      writes
+      isBusy={isLoading}
+      onPress={() => withToast(invite(ownListingId), 'Invitation sent')}
+    />
+  );
+}
+
+function waitingWordsOf({ phoneLast4, expiresAt }) {
+  const day = formatDay(expiresAt);
+  return phoneLast4
+    ? `The number ending in ${phoneLast4} can accept until ${day}.`
+    : `They can accept until ${day}.`;
+}
+
 /** Who else has this book, or the way to invite them. */
 export function Sharing({ tenancy }) {
   const navigation = useNavigation();
@@ -66,10 +92,7 @@ export function Sharing({ tenancy }) {
   if (isShared) return <OtherParty tenancy={tenancy} />;
   if (invitation?.status === 'pending') {
     return (
-      <Prompt
-        title={`Waiting for your ${otherRole(role)}`}
-        message={`The number ending in ${invitation.phoneLast4} can accept until ${formatDay(invitation.expiresAt)}.`}
-      >
+      <Prompt title={`Waiting for your ${otherRole(role)}`} message={waitingWordsOf(invitation)}>
         <ActionButton
           kind="secondary"
           isSmall
@@ -86,6 +109,7 @@ export function Sharing({ tenancy }) {
       title={SETBACKS[invitation?.status] ?? 'Share this rent book'}
       message="You would both see the same payments. Sharing is optional."
     >
+      <InviteChosen tenancy={tenancy} />
       <FormButton
         isSmall
         title={`Invite your ${otherRole(role)}`}

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { CHANGE_KINDS } from '#domain/accounts/waiting-changes.js';
 import { noticeText } from '#domain/notices/catalogue.js';
-import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
-import { useStopChangeMutation, useWaitingChangesQuery } from '../../redux/api/waitingChangesApi';
+import { useStopChangeMutation } from '../../redux/api/waitingChangesApi';
 import { withToast } from '../../services/toasts';
 import { Button, Card, Pill, Text, useConfirm } from '../kit';
 
@@ -14,12 +13,28 @@ const QUESTION = {
   isDestructive: true,
 };
 
-/** One of the user's waiting changes, with any `children` above the button that stops it. */
-export function WaitingChange({ change, children }) {
+export const warningOf = (change) =>
+  noticeText({ kind: `${change.kind}_waiting`, values: change }, 'body');
+
+export function StopChangeButton({ change }) {
   const confirm = useConfirm();
   const [stop, { isLoading }] = useStopChangeMutation();
   const askAndStop = async () =>
     (await confirm(QUESTION)) && withToast(stop(change.id), 'The change is stopped');
+  return (
+    <Button
+      kind="danger"
+      isSmall
+      title="Stop this change"
+      writes
+      isBusy={isLoading}
+      onPress={askAndStop}
+    />
+  );
+}
+
+/** One of the user's waiting changes, with any `children` above the button that stops it. */
+export function WaitingChange({ change, children }) {
   return (
     <Card isOutlined>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -28,28 +43,9 @@ export function WaitingChange({ change, children }) {
         </Text>
         <Pill tone="waiting" icon="clock" label="Waiting" />
       </View>
-      <Text color="label">
-        {noticeText({ kind: `${change.kind}_waiting`, values: change }, 'body')}
-      </Text>
+      <Text color="label">{warningOf(change)}</Text>
       {children}
-      <Button
-        kind="danger"
-        isSmall
-        title="Stop this change"
-        writes
-        isBusy={isLoading}
-        onPress={askAndStop}
-      />
+      <StopChangeButton change={change} />
     </Card>
   );
-}
-
-/** For Home, so that every signed-in device shows what is about to change. */
-export function WaitingChanges() {
-  const query = useWaitingChangesQuery();
-  useRefreshOnReturn(query);
-  // A newer server may have kinds that this app lacks. Its inbox still tells of those.
-  return query.data?.changes
-    .filter(({ kind }) => kind in CHANGE_KINDS)
-    .map((change) => <WaitingChange key={change.id} change={change} />);
 }

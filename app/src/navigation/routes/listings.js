@@ -2,6 +2,7 @@ import { deferred } from '../deferred';
 
 export const listingsRoutes = [
   { name: 'MyListings', component: deferred('MyListingsScreen'), path: 'my-listings' },
+  { name: 'Deal', component: deferred('DealScreen'), path: 'deals/:id' },
   {
     name: 'ReviewListing',
     component: deferred('ReviewListingScreen'),

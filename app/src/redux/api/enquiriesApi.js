@@ -4,7 +4,6 @@ import { addEndpoints, pagedList } from './api';
 import { keyedPost } from './keyedPost';
 
 const EARLIER_PAGE_SIZE = 50;
-const VISITS_ON_HOME = 3;
 
 const post = (url, data) => ({ method: 'POST', url, data });
 
@@ -42,11 +41,6 @@ export const enquiriesApi = addEndpoints(['EnquiryList', 'Contacted'], (build) =
     merge: mergeThread,
     providesTags: ['Enquiry'],
     extraOptions: { keepOffline: 20 },
-  }),
-  comingVisits: build.query({
-    query: () => ({ url: '/visits', params: { limit: VISITS_ON_HOME } }),
-    providesTags: ['Enquiry'],
-    extraOptions: { keepOffline: 1 },
   }),
   acceptedOffers: build.query({
     query: (listingId) => ({ url: '/offers', params: { listingId } }),
@@ -123,7 +117,6 @@ export const {
   useAcceptedOffersQuery,
   useActOnEnquiryMutation,
   useAnswerProposalMutation,
-  useComingVisitsQuery,
   useContactedQuery,
   useEnquiriesInfiniteQuery,
   useEnquiryQuery,

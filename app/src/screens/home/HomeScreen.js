@@ -3,19 +3,14 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ComingVisits } from '../../components/enquiries/ComingVisits';
-import { ContinuePosting } from '../../components/home/ContinuePosting';
 import { ForYou } from '../../components/home/ForYou';
 import { Highlights } from '../../components/home/Highlights';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { RecentSearches } from '../../components/home/RecentSearches';
 import { SearchTiles } from '../../components/home/SearchTiles';
 import { ServiceTiles } from '../../components/home/ServiceTiles';
-import { SideBySide } from '../../components/home/SideBySide';
 import { Screen, useBleed } from '../../components/kit';
-import { UnfinishedPayment } from '../../components/payments/UnfinishedPayment';
-import { RentAgenda } from '../../components/tenancies/RentAgenda';
-import { WaitingChanges } from '../../components/waiting-changes/WaitingChange';
+import { Waiting } from '../../components/waiting/Waiting';
 import { useUser } from '../../hooks/useUser';
 
 // Until it is measured: large text and the offline banner make it taller.
@@ -31,16 +26,6 @@ function Scroller({ paddingTop, ...props }) {
     />
   );
 }
-
-const Agenda = () => (
-  <SideBySide>
-    <WaitingChanges />
-    <UnfinishedPayment />
-    <ComingVisits />
-    <RentAgenda />
-    <ContinuePosting />
-  </SideBySide>
-);
 
 export function HomeScreen() {
   const isMember = Boolean(useUser());
@@ -61,7 +46,7 @@ export function HomeScreen() {
       <Scroller ref={page} onScroll={followScroll} paddingTop={headerHeight}>
         <View className="gap-7 px-4 pb-8 pt-1.5">
           <View className="gap-3">
-            {isMember && <Agenda />}
+            {isMember && <Waiting />}
             <SearchTiles />
             <ServiceTiles />
           </View>

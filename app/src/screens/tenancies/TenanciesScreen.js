@@ -7,8 +7,9 @@ import {
   Screen,
   StatusTabs,
 } from '../../components/kit';
-import { InvitationLink } from '../../components/tenancies/Invitation';
-import { ProposalLink } from '../../components/tenancies/RentAgenda';
+import { linkToProposal } from '../../components/tenancies/Changes';
+import { linkToInvitation } from '../../components/tenancies/Invitation';
+import { LinkCard } from '../../components/tenancies/LinkCard';
 import { RentRoll } from '../../components/tenancies/RentRoll';
 import { TenancyCard } from '../../components/tenancies/TenancyCard';
 import { useRentAgendaQuery, useTenanciesInfiniteQuery } from '../../redux/api/tenanciesApi';
@@ -35,10 +36,10 @@ export function TenanciesScreen({ navigation, route }) {
         header={
           <View className="gap-4 px-4 pt-2">
             {invitations.map((invitation) => (
-              <InvitationLink key={invitation.id} invitation={invitation} />
+              <LinkCard key={invitation.id} {...linkToInvitation(invitation)} />
             ))}
             {proposals.map((proposal) => (
-              <ProposalLink key={proposal.id} proposal={proposal} />
+              <LinkCard key={proposal.id} {...linkToProposal(proposal)} />
             ))}
             {role === 'landlord' && counts.landlord > 0 && <RentRoll />}
           </View>

@@ -70,11 +70,14 @@ export const CONVERSATION_PARTS = {
   }),
   quickReplies: ownRows(quickReplies.userId, only('text', 'createdAt')),
   messages: saidIn(messages, { number: messages.number }, only('text', 'at')),
-  visitsAndOffers: saidIn(
-    proposals,
-    { id: proposals.id },
-    only('kind', 'status', 'startsAt', 'price', 'deposit', 'startDate'),
-  ),
+  visitsAndOffers: {
+    ...saidIn(
+      proposals,
+      { id: proposals.id },
+      only('kind', 'status', 'startsAt', 'price', 'deposit', 'startDate'),
+    ),
+    follows: [proposals.fromId, proposals.toId],
+  },
   ownersWhoseNumberYouSaw: peopleIn(reveals.seekerId, reveals.ownerId),
   peopleYouBlocked: peopleIn(blocks.blockerId, blocks.blockedId),
   reportsYouMade: ownRows(

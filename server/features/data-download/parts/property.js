@@ -1,11 +1,14 @@
 import { eq, getTableColumns } from 'drizzle-orm';
+import { users } from '../../accounts/tables.js';
+import { deals } from '../../deals/tables.js';
 import { estimates } from '../../estimates/tables.js';
 import { LISTING_COLUMNS } from '../../listings/summary.js';
 import { listings } from '../../listings/tables.js';
 import { savedSearches, sentAlerts } from '../../saved-searches/tables.js';
 import { shortlist } from '../../shortlist/tables.js';
 import { uploads } from '../../uploads/tables.js';
-import { titleOf } from './naming.js';
+import { visitHours } from '../../visit-hours/tables.js';
+import { nameOf, titleOf } from './naming.js';
 import { allBut, eachPageOf, only, ownRows } from './reading.js';
 
 const othersListingsIn = (table) => ({
@@ -19,6 +22,25 @@ const othersListingsIn = (table) => ({
           .innerJoin(listings, eq(listings.id, table.listingId)),
       { where: eq(table.userId, user.id), by: { listingId: table.listingId } },
       ({ listing, listingId, createdAt }) => ({ listing: titleOf(listing), listingId, createdAt }),
+    ),
+});
+
+const dealsOf = (own, other) => ({
+  follows: [own],
+  read: ({ db }, user) =>
+    eachPageOf(
+      () =>
+        db
+          .select({ ...getTableColumns(deals), listing: LISTING_COLUMNS, other: users })
+          .from(deals)
+          .innerJoin(listings, eq(listings.id, deals.listingId))
+          .leftJoin(users, eq(users.id, other)),
+      { where: eq(own, user.id), by: { listingId: deals.listingId } },
+      (row) => ({
+        listing: titleOf(row.listing),
+        with: row.other && nameOf(row.other),
+        ...only('listingId', 'createdAt')(row),
+      }),
     ),
 });
 
@@ -46,6 +68,11 @@ export const PROPERTY_PARTS = {
   // Only the primary key can page through a very large owner's listings without sorting them all.
   listings: ownRows(listings.ownerId, ownListing, { by: { id: listings.id } }),
   photos: ownRows(uploads.ownerId, only('url'), { by: { url: uploads.url } }),
+  visitHours: ownRows(visitHours.ownerId, allBut('ownerId'), {
+    by: { listingId: visitHours.listingId },
+  }),
+  whatYouLetOrSold: dealsOf(deals.ownerId, deals.seekerId),
+  whatYouWereChosenFor: dealsOf(deals.seekerId, deals.ownerId),
   shortlist: othersListingsIn(shortlist),
   savedSearches: ownRows(savedSearches.userId, only('id', 'filters', 'createdAt')),
   searchAlerts: othersListingsIn(sentAlerts),

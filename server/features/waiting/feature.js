@@ -1,0 +1,3 @@
+import { waitingRoutes } from './routes.js';
+
+export default { routes: [waitingRoutes] };
