@@ -53,10 +53,10 @@ export async function listCandidates(services, owner, listingId, query) {
   const likeliest = await frontRunners(services, owner, areTheirs);
   const listed = likeliest.map(({ id }) => id);
   const { items, nextPage } = await pageOf(
-    selectSeekers(services),
+    selectSeekers(services, { createdAt: enquiries.createdAt }),
     {
       where: and(areTheirs, notInArray(enquiries.id, listed)),
-      by: { activeAt: enquiries.activeAt, id: enquiries.id },
+      by: { createdAt: enquiries.createdAt, id: enquiries.id },
     },
     query,
   );

@@ -1,5 +1,5 @@
 // What a person's threads put on their Home.
-import { and, count, desc, eq, inArray, isNull, max, or, gt } from 'drizzle-orm';
+import { and, count, desc, eq, exists, gt, inArray, isNull, max, not, or } from 'drizzle-orm';
 import * as z from 'zod';
 import { MOST_COUNTED, MOST_OF_A_KIND } from '#domain/home/waiting.js';
 import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
@@ -7,7 +7,7 @@ import { listings } from '../listings/tables.js';
 import { listAgreed } from './agreed.js';
 import { isUnderWay } from './closing.js';
 import { PROPOSAL_SHAPES, agreedShape, enquiryShape } from './shapes.js';
-import { enquiries, hasUnread, proposals } from './tables.js';
+import { enquiries, hasUnread, messages, proposals } from './tables.js';
 import { seenBy, selectAs } from './views.js';
 
 const isOnMarket = inArray(listings.status, ['live', 'pending_verification']);
@@ -34,23 +34,36 @@ async function findProposals(services, user) {
   return rows.map((row) => seenBy(user, row));
 }
 
-/** A thread whose proposal awaits an answer has a line of its own. */
-const isUnreadBy = ({ db }, side, user) =>
+/** A thread has a line already if its proposal awaits an answer, or its latest news is its visit. */
+function hasOwnLine({ db }, user) {
+  const endsWithVisit = exists(
+    db
+      .select({ id: messages.id })
+      .from(messages)
+      .where(
+        and(
+          eq(messages.enquiryId, enquiries.id),
+          eq(messages.number, enquiries.messageCount),
+          eq(messages.kind, 'visit'),
+        ),
+      ),
+  );
+  const isAsked = and(eq(proposals.status, 'proposed'), eq(proposals.toId, user.id));
+  const isComing = and(eq(proposals.status, 'confirmed'), endsWithVisit);
+  return exists(
+    db
+      .select({ id: proposals.id })
+      .from(proposals)
+      .where(and(eq(proposals.enquiryId, enquiries.id), or(isAsked, isComing))),
+  );
+}
+
+const isUnreadBy = (services, side, user) =>
   and(
     eq(enquiries[`${side}Id`], user.id),
     hasUnread(enquiries, side),
     isUnderWay,
-    eq(
-      db.$count(
-        proposals,
-        and(
-          eq(proposals.enquiryId, enquiries.id),
-          eq(proposals.toId, user.id),
-          eq(proposals.status, 'proposed'),
-        ),
-      ),
-      0,
-    ),
+    not(hasOwnLine(services, user)),
   );
 
 /** An owner's unread threads, by listing. */
