@@ -266,6 +266,7 @@ test('what waits is each side’s own, in order, and goes once it is dealt with'
   await server.moveClockBy(2 * DAY);
   assert.deepEqual(await waitingKinds(owner), ['visit', 'still_available']);
   await owner.post(`/listings/${listingId}/confirm`);
+  await seeker.post(`${path}/read`);
   await server.moveClockBy(2 * DAY);
   assert.deepEqual([await waitingFor(owner), await waitingFor(seeker)], [[], []]);
 });

@@ -1,7 +1,8 @@
 // What a person's threads put on their Home.
 import { and, count, desc, eq, exists, gt, inArray, isNull, max, not, or } from 'drizzle-orm';
 import * as z from 'zod';
-import { MOST_COUNTED, MOST_OF_A_KIND } from '#domain/home/waiting.js';
+import { DAY, later } from '#domain/basics/time.js';
+import { MOST_COUNTED, MOST_OF_A_KIND, REMINDER_DAYS } from '#domain/home/waiting.js';
 import { LISTING_COLUMNS, summaryOf } from '../listings/summary.js';
 import { listings } from '../listings/tables.js';
 import { listAgreed } from './agreed.js';
@@ -87,8 +88,9 @@ async function findEnquiries(services, user) {
 }
 
 async function findReplies(services, user) {
+  const isRecent = gt(enquiries.activeAt, later(services.clock.now(), -REMINDER_DAYS * DAY));
   const rows = await selectAs(services, user)
-    .where(isUnreadBy(services, 'seeker', user))
+    .where(and(isUnreadBy(services, 'seeker', user), isRecent))
     .orderBy(desc(enquiries.activeAt))
     .limit(MOST_OF_A_KIND);
   return rows.map((row) => seenBy(user, row));
