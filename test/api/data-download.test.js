@@ -14,6 +14,7 @@ import { approve, postListing } from '../support/listings.js';
 import { addPayee, addPayoutAccount, addUpiId, payAndSettle } from '../support/payments.js';
 import { assertRefused, startServer } from '../support/server.js';
 import { payRent, shareTenancy } from '../support/tenancies.js';
+import { openForVisits } from '../support/visit-hours.js';
 import { newNumber } from '../support/waiting-changes.js';
 
 const server = await startServer();
@@ -62,6 +63,9 @@ async function dealWithEachOther() {
   await seeker.post('/loans', LOAN);
   await seeker.post('/help', { text: 'Where is my receipt?' });
   await seeker.post(`/listings/${listingId}/reports`, { reason: 'broker', note: SEEKER.note });
+  const other = await openForVisits(server, owner);
+  const { enquiryId } = await seeker.post(`${other.path}/visits`, { startsAt: other.slots[0] });
+  await owner.post(`${other.path}/deal`, { enquiryId });
   await seeker.post(`${path}/block`);
   seeker.user = (await seeker.post('/me/number', await newNumber(server))).user;
   await server.db.insert(recoveries).values({

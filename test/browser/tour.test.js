@@ -100,6 +100,7 @@ function destinationOf({ kind, ...about }) {
   if (kind === 'draft_expiring') return 'my-listings.*draft';
   if (kind === 'listing_expired') return 'my-listings.*closed';
   if (kind === 'customer_decided') return `staff/bookings/${about.bookingId}`;
+  if (kind === 'deal_made') return `deals/${about.listingId}`;
   if (about.loanId) return 'loans';
   const folders = {
     enquiryId: 'enquiries',

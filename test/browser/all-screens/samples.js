@@ -45,6 +45,7 @@ export async function addSamples(server) {
         '/enquiries?box=sent',
         ({ ownerId }) => ownerId === owner.user.id,
       ),
+      deal: { id: (await firstOf(seeker, '/deals')).listingId },
       notice: await idOf(
         seeker,
         '/notifications?limit=100',

@@ -35,6 +35,7 @@ import { PriceBar } from './PriceBar';
 import { RoomTypes } from './RoomTypes';
 import { StatusNotice } from './StatusNotice';
 import { usePhotosHeight } from './usePhotosHeight';
+import { VisitHours } from './VisitHours';
 
 function Similar({ listing }) {
   return (
@@ -65,6 +66,7 @@ const Particulars = memo(function Particulars({ listing, isOwn }) {
           />
         </View>
       )}
+      {listing.status === 'live' && <VisitHours listing={listing} isOwn={isOwn} />}
       <Features listing={listing} />
       <Location listing={listing} isOwn={isOwn} />
       <NextSteps listing={listing} isOwn={isOwn} />
