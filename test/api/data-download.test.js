@@ -64,7 +64,7 @@ async function dealWithEachOther() {
   await seeker.post('/help', { text: 'Where is my receipt?' });
   await seeker.post(`/listings/${listingId}/reports`, { reason: 'broker', note: SEEKER.note });
   const other = await openForVisits(server, owner);
-  const { enquiryId } = await seeker.post(`${other.path}/visits`, { startsAt: other.slots[0] });
+  const { id: enquiryId } = await seeker.post(`${other.path}/enquiries`);
   await owner.post(`${other.path}/deal`, { enquiryId });
   await seeker.post(`${path}/block`);
   seeker.user = (await seeker.post('/me/number', await newNumber(server))).user;
