@@ -22,7 +22,7 @@ test('a confirmed visit is on Home, goes into the calendar, and is cancelled onl
   assert.match(file, /^SUMMARY:Visit with Test Owner: Bright flat\\; lift\\, park$/m);
   assert.match(file, /^DTSTART:\d{8}T120000Z$/m);
 
-  await person.press(/^Tomorrow, 17:30/);
+  await person.press(/^Visit with Test Owner/);
   await person.press('Visit confirmed');
   const cancel = person.page.getByRole('dialog').getByRole('button', { name: 'Cancel visit' });
   await person.tap(cancel);
@@ -35,7 +35,8 @@ test('a confirmed visit is on Home, goes into the calendar, and is cancelled onl
   await person.press('Yes, cancel it');
   await person.sees('Visit cancelled');
   await person.visit('');
-  await person.seesNo('Your next visit');
+  await person.sees('Post Property');
+  await person.seesNo('Visit with Test Owner');
 });
 
 test('another time starts from the visit’s own, which stands when the change is withdrawn', async () => {

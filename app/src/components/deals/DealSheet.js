@@ -20,7 +20,8 @@ function Question({ listing, enquiry, onClosed }) {
   const [makeDeal, making] = useMakeDealMutation();
   const [closeListing, closing] = useCloseListingMutation();
   const [picked, setPicked] = useState(enquiry?.id);
-  const hasNobody = query.currentData && itemsOf(query.currentData).length === 0;
+  const count = query.currentData ? itemsOf(query.currentData).length : listing.enquiryCount;
+  const hasNobody = count === 0;
   const answer = picked ?? (hasNobody ? UNSAID : undefined);
   const { consent, done } = dealWordsFor(listing);
 
