@@ -170,7 +170,8 @@ function storeVisits() {
     );
   visitIn('open', {}, { status: 'confirmed', due_at: new Date(day(19, '18:00')) });
   visitIn('open', { status: 'proposed' }, { due_at: new Date(day(20)) });
-  visitIn('open', { status: 'declined' }, { due_at: null });
+  visitIn('open', { status: 'declined' }, { due_at: null, to_id: owner });
+  visitIn('open', { from_id: owner }, { to_id: seeker });
   visitIn('closed', {}, { status: 'cancelled', due_at: null });
   visitIn('closed', { starts_at: day(12) }, { status: 'confirmed' });
 }

@@ -15,6 +15,7 @@ export const DEFERRED_PARTS = {
   CityPickerScreen: () => require('../../screens/account/CityPickerScreen'),
   CompareScreen: () => require('../../screens/shortlist/CompareScreen'),
   CorrectAgreementScreen: () => require('../../screens/agreements/CorrectAgreementScreen'),
+  DealScreen: () => require('../../screens/deals/DealScreen'),
   DeleteAccountScreen: () => require('../../screens/account/DeleteAccountScreen'),
   DevicesScreen: () => require('../../screens/account/DevicesScreen'),
   DocumentScreen: () => require('../../screens/documents/DocumentScreen'),
