@@ -27,6 +27,7 @@ export function useLiveEvents() {
   function toast(words, [screen, params], onOpen) {
     const showing = navigation.getState().routes.at(-1);
     if (showing.name === screen && showing.params?.id === params?.id) return;
+    if (screen === 'Thread' && showing.params?.thread === params.id) return;
     showNews(words, () => {
       navigation.navigate(screen, params);
       onOpen?.();

@@ -110,6 +110,7 @@ export const VIEWS = [
   ...seenBy('owner', [
     { route: 'Shortlist', filled: /sq ft/, empty: 'Nothing shortlisted yet' },
     { route: 'MyListings', filled: /^₹/, empty: /^No live listings/ },
+    { route: 'ListingEnquiries', of: 'listing', filled: 'Seeker 1' },
     { route: 'PostListing', filled: 'Next', needsNoServer: true },
     { route: 'PostListing', tab: 'edit', of: 'listing', filled: 'This listing is live' },
     { route: 'Payouts', filled: 'Sample Seeker', empty: 'Nothing received yet' },

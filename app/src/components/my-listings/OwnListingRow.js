@@ -7,7 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { ListingRow } from '../common/listings/ListingRow';
 import { AvailabilityPrompt } from '../freshness/AvailabilityPrompt';
 import { KeepDraft } from '../freshness/KeepDraft';
-import { Button, Icon, IconButton, Notice, Text } from '../kit';
+import { Button, Icon, IconButton, Notice, Text, Touchable } from '../kit';
 import { useUnsavedWork } from '../posting/useUnsavedWork';
 
 const LATEST_EVENT = {
@@ -19,17 +19,22 @@ const LATEST_EVENT = {
 };
 
 function Progress({ listing }) {
-  const { status, enquiryCount } = listing;
+  const navigation = useNavigation();
+  const { id, status, enquiryCount } = listing;
   const color = enquiryCount > 0 ? 'forest' : 'muted';
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       {status !== 'draft' && (
-        <View className="flex-row items-center gap-1.5">
+        <Touchable
+          onPress={() => navigation.navigate('ListingEnquiries', { id })}
+          className="flex-row items-center gap-1.5 web:hover:bg-white"
+        >
           <Icon name="message-circle" size={15} color={color} />
           <Text variant="caption" weight="semibold" color={color}>
             {countOf(enquiryCount, 'enquiry', 'enquiries')}
           </Text>
-        </View>
+          <Icon name="chevron-right" size={15} color={color} />
+        </Touchable>
       )}
       {status === 'live' && listing.isPublic === false && (
         <Text variant="caption" color="muted">

@@ -29,6 +29,7 @@ export const DEFERRED_PARTS = {
   LettingsScreen: () => require('../../screens/tenancies/LettingsScreen'),
   LinkedNoticeScreen: () => require('../../screens/inbox/LinkedNoticeScreen'),
   ListingDetailScreen: () => require('../../screens/detail/ListingDetailScreen'),
+  ListingEnquiriesScreen: () => require('../../screens/enquiries/ListingEnquiriesScreen'),
   ListingStandingScreen: () => require('../../screens/reports/ListingStandingScreen'),
   LoansScreen: () => require('../../screens/loans/LoansScreen'),
   MyListingsScreen: () => require('../../screens/listings/MyListingsScreen'),

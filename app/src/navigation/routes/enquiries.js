@@ -8,4 +8,9 @@ export const enquiriesRoutes = [
     tab: { icon: 'message-circle', Badge: deferred('EnquiriesBadge') },
   },
   { name: 'Thread', component: deferred('ThreadScreen'), path: 'enquiries/:id' },
+  {
+    name: 'ListingEnquiries',
+    component: deferred('ListingEnquiriesScreen'),
+    path: 'listings/:id/enquiries',
+  },
 ];
