@@ -49,6 +49,10 @@ export const nextIstMidnight = (instant) => later(fromIst(istDate(instant)), DAY
 export const formatMonth = (month) =>
   `${MONTHS[Number(month.slice(5, 7)) - 1]} ${month.slice(0, 4)}`;
 
+/** `2027-02-01` as "1 Feb". */
+export const formatDayAndMonth = (date) =>
+  `${Number(date.slice(8, 10))} ${MONTHS[Number(date.slice(5, 7)) - 1]}`;
+
 /** `2027-02-01` as "1 Feb 2027". */
 export const formatDate = (date) => `${Number(date.slice(8, 10))} ${formatMonth(date)}`;
 

@@ -74,7 +74,7 @@ export async function buildServer(parts) {
   app.decorate('metrics', metrics);
   app.addHook('onListen', async () => sweeps.start());
   app.addHook('onClose', async () => {
-    await sweeps.stop();
+    await sweeps.close();
     await database.close();
   });
 

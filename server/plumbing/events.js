@@ -25,6 +25,15 @@ const EVENTS = {
   /** Their owner's account has gone, and with it whatever would amount to an address. */
   listingsCleared: ['ids'],
 
+  /** Announced outside any transaction, and search waits: a reaction may make no query. */
+  searchFoundNothing: ['filters'],
+  /** Announced outside any transaction, once they have gone: a reaction may not fail. */
+  textsSent: ['count'],
+
+  enquiryOpened: ['enquiry'],
+  /** Its owner has written for the first time since it was opened or reopened. */
+  enquiryAnswered: ['enquiry'],
+
   agreementCorrected: ['agreement', 'before'],
 
   providerEdited: ['provider'],

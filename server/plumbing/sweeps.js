@@ -11,6 +11,7 @@ import { inBackground } from './services.js';
  * @property {number} everyMs
  * @property {(services: import('./services.js').Services) => Promise<unknown>} run
  * @property {boolean} [last] Carries out what other sweeps queue, so `runAll` leaves it to the end.
+ * @property {Sweep['run']} [atClose] Stores what only this server's memory holds, as it closes.
  */
 
 const STOPPING = new Error('The server is stopping');
@@ -53,6 +54,15 @@ export function scheduleSweeps(services, sweeps, upkeep) {
       timers.forEach(clearInterval);
       await Promise.all(lanes.map(({ inTurn }) => inTurn(() => {})));
       stopper = new AbortController();
+    },
+    /** Stops for good. Call it once no more requests can come. */
+    async close() {
+      await this.stop();
+      for (const { name, atClose } of sweeps) {
+        await atClose?.(services).catch((err) =>
+          services.log.error({ err, sweep: name }, 'sweep failed'),
+        );
+      }
     },
   };
 }

@@ -3,13 +3,17 @@ import { sql } from 'drizzle-orm';
 
 const rowsOf = async (db, query) => (await db.execute(query)).rows;
 
-/** Each table's name, and the columns that hold stored values. */
+/**
+ * Each table's name, and the columns that hold stored values. The two that tell who has viewed a
+ * listing today are left out, since a backup would outlast the day.
+ */
 export const tablesIn = (db) =>
   rowsOf(
     db,
     sql`select relname::text as name, json_agg(attname order by attnum) as columns
         from pg_class join pg_attribute on attrelid = pg_class.oid
         where relnamespace = 'public'::regnamespace and relkind = 'r'
+          and relname not in ('view_keys', 'view_marks')
           and attnum > 0 and not attisdropped and attgenerated = ''
         group by relname order by relname`,
   );

@@ -3,6 +3,7 @@ import { isWarned } from '#domain/enquiries/causes.js';
 import { ENQUIRY_LIFECYCLE, sideOf } from '#domain/enquiries/lifecycle.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
+import { announce } from '../../plumbing/events.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { listingOf } from '../listings/summary.js';
 import { markReadAbout } from '../notifications/inbox.js';
@@ -34,6 +35,7 @@ export async function appendMessage(services, enquiry, user, content) {
     [`${side}ReadUpTo`]: number,
     activeAt: at,
   });
+  if (status !== enquiry.status) await announce(services, 'enquiryAnswered', { enquiry });
   await publishChange(services, enquiry, { type: 'message', message: messageShape.parse(message) });
   return message;
 }

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { ENQUIRY_LIFECYCLE, isReopenable } from '#domain/enquiries/lifecycle.js';
 import { notAllowed, notFound } from '../../plumbing/errors.js';
+import { announce } from '../../plumbing/events.js';
 import { statusAfter } from '../../plumbing/lifecycle.js';
 import { transaction } from '../../plumbing/services.js';
 import { spendDailyAllowance } from '../accounts/daily-allowance.js';
@@ -43,6 +44,7 @@ async function begin(services, seeker, listing) {
       activeAt: now,
     })
     .returning();
+  await announce(services, 'enquiryOpened', { enquiry });
   return enquiry;
 }
 

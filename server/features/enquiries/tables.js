@@ -57,6 +57,7 @@ export const enquiries = pgTable(
     index('enquiries_visited')
       .on(table.listingId, table.activeAt)
       .where(sql`${table.visitedAt} is not null`),
+    index('enquiries_received').on(table.ownerId, table.createdAt),
     ...['seeker', 'owner'].flatMap((side) => [
       index(`enquiries_by_${side}`).on(table[`${side}Id`], table.activeAt, table.id),
       index(`enquiries_unread_by_${side}`).on(table[`${side}Id`]).where(hasUnread(table, side)),

@@ -9,6 +9,7 @@ import {
   namedListingShape,
   presentListing,
 } from '../listings/shapes.js';
+import { noteAppView } from '../views/noting.js';
 import { countOwnListings, listOwnListings } from './my-listings.js';
 import { otherRoomTypes } from './room-types.js';
 import { viewListing } from './viewing.js';
@@ -31,7 +32,11 @@ export function listingPageRoutes(app, services) {
       ...OPEN_TO_GUESTS,
       schema: { summary: 'One listing', params: idParams, response: { 200: pageShape } },
     },
-    async ({ user, params }) => presentListing(await viewListing(services, user, params.id)),
+    async (request) => {
+      const listing = await viewListing(services, request.user, request.params.id);
+      noteAppView(services, request, listing);
+      return presentListing(listing);
+    },
   );
 
   app.get(

@@ -11,6 +11,7 @@ import { idParams } from '../../plumbing/http/shapes.js';
 import { marketViewOf } from '../estimates/estimates.js';
 import { viewListing } from '../listing-pages/viewing.js';
 import { forGuest } from '../listings/guests.js';
+import { notePageView } from '../views/noting.js';
 import { alternativesTo, surveyPlace } from './offers.js';
 import { createPreviews } from './previews.js';
 import { robotsText, sitemapFile, sitemapIndex } from './sitemap.js';
@@ -57,6 +58,7 @@ function listingRoutes(app, services, send) {
     if (listing.status !== 'live') {
       return send(reply, closedPage(listing, await alternativesTo(services, listing)));
     }
+    notePageView(services, request, listing);
     const marketView = await marketViewOf(forGuest(services), listing);
     return send(reply, listingPage(listing, marketView, services.clock.now()));
   });

@@ -45,6 +45,9 @@ export async function resultsJson(services, { page, limit, ...filters }) {
   return `{"items":[${cards}],"nextPage":${JSON.stringify(nextPage)}${counted}}`;
 }
 
+/** Whether such a page is empty. A page with a card is longer, and need not be read. */
+export const holdsNothing = (json) => json.length < 100 && JSON.parse(json).items.length === 0;
+
 /** A map area's pins, as JSON text. Of too many it keeps the newest, which lie all over the area. */
 export async function pinsJson(services, filters) {
   const newest = { ...fromStart('newest', filters), limit: MAX_PINS };

@@ -2,13 +2,15 @@ import * as z from 'zod';
 import { cardShape, seenCardShape } from '#domain/listings/cards.js';
 import { MAX_EXACT_TOTAL, MAX_PINS, boxField, searchSchema } from '#domain/search/filters.js';
 import { PRICES_SAMPLED } from '#domain/search/price-bars.js';
+import { announce } from '../../plumbing/events.js';
+import { isUnattended } from '../../plumbing/http/callers.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
 import { viewListing } from '../listing-pages/viewing.js';
 import { OPEN_TO_GUESTS, forCaller } from '../listings/guests.js';
 import { countsOf, priceBars } from './counts.js';
 import { guestResults } from './guest-results.js';
 import { nearbyPlaces, similarListings } from './neighbours.js';
-import { pinsJson, resultsJson } from './results.js';
+import { holdsNothing, pinsJson, resultsJson } from './results.js';
 
 export const resultsQuery = z.compile(searchSchema.safeExtend(pageQuery.shape));
 
@@ -68,8 +70,15 @@ export function searchRoutes(app, services) {
         response: { 200: resultsShape },
       },
     },
-    ({ user, query }, reply) =>
-      user ? sendJson(reply, resultsJson(services, query)) : guestResults(services, query),
+    async (request, reply) => {
+      const { user, query } = request;
+      const found = await (user ? resultsJson : guestResults)(services, query);
+      const isEmpty = user ? holdsNothing(found) : found.total === 0;
+      if (isEmpty && !query.page && !isUnattended(request)) {
+        await announce(services, 'searchFoundNothing', { filters: query });
+      }
+      return user ? sendJson(reply, found) : found;
+    },
   );
 
   app.get(

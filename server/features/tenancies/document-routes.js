@@ -3,6 +3,7 @@ import * as field from '#domain/input/fields.js';
 import { financialYearOf } from '#domain/tenancies/schedule.js';
 import { MAX_SHARERS } from '#domain/tenancies/shares.js';
 import { inBatches } from '../../plumbing/db/batches.js';
+import { csvResponse, sendCsv, spreadsheetOf } from '../../plumbing/http/csv.js';
 import { idParams } from '../../plumbing/http/shapes.js';
 import { renderPdf } from '../../plumbing/pdf/render.js';
 import { pdfResponse, sendPdf } from '../../plumbing/pdf/send.js';
@@ -11,7 +12,6 @@ import { LEDGER_COLUMNS, ledgerLinesOf } from './ledger.js';
 import { withChanges } from './proposals.js';
 import { receiptYearsOf, receiptsOf } from './receipts.js';
 import { termsAround } from './renewals.js';
-import { spreadsheetOf } from './spreadsheets.js';
 import { statementCsv, statementDocument, statementLinesOf } from './statements.js';
 import { findTenancy, today } from './store.js';
 import { tenanciesAs } from './views.js';
@@ -28,16 +28,7 @@ const yearQuery = z.object({
     .optional(),
 });
 
-const csvSchema = {
-  querystring: yearQuery,
-  response: { 200: { description: 'A CSV file', content: { 'text/csv': { schema: z.string() } } } },
-};
-
-const sendCsv = (reply, csv, name) =>
-  reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="${name}"`)
-    .send(Buffer.from(csv));
+const csvSchema = { querystring: yearQuery, response: csvResponse };
 
 /** Opens a few books at a time, so that other requests get their turn. An offer has no lines. */
 async function linesOfBooks(services, rows, linesOf) {

@@ -1,5 +1,3 @@
-import { stringify } from 'csv-stringify/sync';
-
 const WORDS_IN_VALUES = /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|[ap]m|rs|inr/gi;
 const VALUE = /^(?=.*\d)[\d\s.,:/()%₹$et+-]+$|^(true|false)$/i;
 
@@ -12,7 +10,3 @@ export const partiesOf = ({ tenantName, landlordName, address }) => ({
   landlord: asText(landlordName),
   property: asText(address),
 });
-
-/** @param {Record<string, string>} columns Headings, by the name of each line's value. */
-export const spreadsheetOf = (lines, columns) =>
-  stringify(lines, { columns, header: true, bom: true, escape_formulas: true, quoted_match: ';' });

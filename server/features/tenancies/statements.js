@@ -3,7 +3,8 @@ import { formatDate } from '#domain/basics/time.js';
 import { sumOf } from '#domain/tenancies/entries.js';
 import { formatFinancialYear } from '#domain/tenancies/schedule.js';
 import { DEPOSIT_FIGURES, YEAR_FIGURES, yearFiguresOf } from '#domain/tenancies/statement.js';
-import { partiesOf, spreadsheetOf } from './spreadsheets.js';
+import { spreadsheetOf } from '../../plumbing/http/csv.js';
+import { partiesOf } from './spreadsheets.js';
 
 const FIGURES = { ...YEAR_FIGURES, ...DEPOSIT_FIGURES };
 const ALWAYS_SHOWN = ['rent', 'rentReceived', 'heldAtEnd'];

@@ -1,6 +1,7 @@
 import { SECOND, nextIstMidnight } from '#domain/basics/time.js';
 import { TEXT_ALLOWANCES } from '#domain/notices/allowances.js';
 import { NoAnswerError, withDeadline } from '../deadline.js';
+import { announce } from '../events.js';
 import { keyedHash } from '../secret.js';
 import { currentCount } from './counters.js';
 import { giveBack, spend } from './spending.js';
@@ -69,7 +70,12 @@ export async function sendTexts(services, texts) {
     services,
     texts.map((text) => limitsOn(services, text)),
   );
-  return Promise.all(texts.map((text, index) => handOver(services, text, counted[index])));
+  const outcomes = await Promise.all(
+    texts.map((text, index) => handOver(services, text, counted[index])),
+  );
+  const count = outcomes.filter(({ status }) => status === 'sent').length;
+  if (count > 0) await announce(services, 'textsSent', { count });
+  return outcomes;
 }
 
 /** @param {Text} text */

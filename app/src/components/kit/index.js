@@ -1,6 +1,7 @@
 export { ActionSheet } from './ActionSheet';
 export { AmountField } from './AmountField';
 export { Avatar } from './Avatar';
+export { BarChart } from './BarChart';
 export { Body, BottomBar } from './Body';
 export { Button, ButtonRow } from './Button';
 export { Card } from './Card';

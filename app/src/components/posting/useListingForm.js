@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useStore } from 'react-redux';
@@ -7,13 +8,18 @@ import { holdsChanges, selectWork, workChanged } from '../../redux/slices/postin
 import { haptics } from '../../services/haptics';
 import { STEPS } from './steps';
 
-/** The listing's fields and current step, with every change kept on the phone as it is made. */
+/**
+ * The listing's fields and current step, with every change kept on the phone as it is made. A route
+ * that names a `field` opens at its step.
+ */
 export function useListingForm(id, listing) {
   const dispatch = useDispatch();
   const store = useStore();
   const [work] = useState(() => selectWork(store.getState(), id));
   const resumedStep = holdsChanges(work) ? work.step : null;
-  const [step, setStep] = useState(resumedStep ?? 0);
+  const { field } = useRoute().params ?? {};
+  const askedStep = STEPS.findIndex(({ fields }) => fields.includes(field));
+  const [step, setStep] = useState(askedStep < 0 ? (resumedStep ?? 0) : askedStep);
   const saved = { ...formValuesOf(listing), isPublic: Boolean(listing.isPublic) };
   const form = useForm({ defaultValues: { ...saved, ...work.edits } });
   const suggestedTitle = useRef(suggestTitle(form.getValues()));

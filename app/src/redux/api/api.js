@@ -27,6 +27,9 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/** Marks a read that nobody asked for, which counts neither as a view nor as a search. */
+export const UNATTENDED = { headers: { Purpose: 'prefetch' } };
+
 /** Repeats each failed read that something still shows. */
 export const retryFailedReads = () => api.util.invalidateTags(['Failed']);
 

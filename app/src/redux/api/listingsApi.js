@@ -1,4 +1,5 @@
-import { addEndpoints, pagedList } from './api';
+import { isBeingViewed } from '../../services/viewing';
+import { UNATTENDED, addEndpoints, pagedList } from './api';
 import { keyedPost } from './keyedPost';
 
 /** Everything that can show a listing. */
@@ -15,7 +16,7 @@ const listingsApi = addEndpoints([], (build) => {
   const write = (query) => build.mutation({ query, invalidatesTags: LISTING_VIEWS });
   return {
     listing: build.query({
-      query: (id) => `/listings/${id}`,
+      query: (id) => ({ url: `/listings/${id}`, ...(!isBeingViewed(id) && UNATTENDED) }),
       providesTags: ['Listing'],
       extraOptions: { keepOffline: 30 },
     }),

@@ -1,5 +1,5 @@
 import { MAX_RECENT_SEARCHES } from '#domain/search/for-you.js';
-import { addEndpoints, pagedList } from './api';
+import { UNATTENDED, addEndpoints, pagedList } from './api';
 
 const STRIP_LENGTH = 10;
 const providesTags = ['Search'];
@@ -13,7 +13,11 @@ export const searchApi = addEndpoints([], (build) => ({
   }),
   /** The first few results, for a sideways row. */
   highlights: build.query({
-    query: (params) => ({ url: '/listings', params: { ...params, limit: STRIP_LENGTH } }),
+    query: (params) => ({
+      url: '/listings',
+      params: { ...params, limit: STRIP_LENGTH },
+      ...UNATTENDED,
+    }),
     providesTags,
     extraOptions: { keepOffline: 3 },
   }),

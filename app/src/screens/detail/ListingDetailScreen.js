@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { ABSENCES, absenceOf } from '#domain/shortlist/rules.js';
 import { SignInPage } from '../../components/account/SignInPage';
@@ -9,6 +10,7 @@ import { useUser } from '../../hooks/useUser';
 import { useListingQuery } from '../../redux/api/listingsApi';
 import { selectAbsence } from '../../redux/slices/absentListingsSlice';
 import { seenCard } from '../../services/seenCards';
+import { startViewing } from '../../services/viewing';
 
 const SKELETON = (
   <Skeleton>
@@ -29,6 +31,8 @@ function withAbsence(listing, absence) {
 
 export function ListingDetailScreen({ navigation, route }) {
   const { id } = route.params;
+  // A layout effect comes before the query's request.
+  useLayoutEffect(() => startViewing(id), [id]);
   const query = useListingQuery(id);
   const isGone = query.error?.status === 404;
   const absence = useSelector((state) => selectAbsence(state, id));

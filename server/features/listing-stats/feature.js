@@ -1,0 +1,3 @@
+import { statsRoutes } from './routes.js';
+
+export default { routes: [statsRoutes] };

@@ -1,0 +1,3 @@
+import { ownerCardRoutes } from './routes.js';
+
+export default { routes: [ownerCardRoutes] };

@@ -1,0 +1,3 @@
+/** Whether a browser or the app says that nobody has asked to see this. */
+export const isUnattended = ({ method, headers }) =>
+  method === 'HEAD' || /prefetch/.test(headers['sec-purpose'] ?? headers.purpose ?? '');
