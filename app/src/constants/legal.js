@@ -33,6 +33,8 @@ export const LEGAL_PAGES = {
         'A listing with “Show on the open web” ticked can be seen by anyone, with no account, and by search engines. They see the approved photos, facts, price and description, with the locality and either the society or the floor. They never see your name, number, address or pin, and their distances are measured from the centre of the locality. Listings posted before this choice existed stay with members unless you agree. You can take a listing off the open web at any time, in My listings. Its page stops at once, but a search engine or a chat may keep a copy that we cannot remove.',
       'Looking around without an account':
         'We keep no record of who you are, unless you tell us in Help. We count requests from your network address for a short while, to limit them. Your device keeps your city, recent searches and copies of what you have looked at, and what you were about to do when we asked you to sign in. It forgets the searches and copies when you sign in.',
+      'Views and figures':
+        'An owner sees how many people opened or saved their listing each day, and never who. To count you once, we keep until midnight a code made from your account, or from your network address and browser. Owners may be told how many saved searches a lower price would meet, if they belong to five people or more. Members see the month in which an owner joined and how soon they usually reply. Our staff see weekly totals, and the locality, kind of home and rounded budget of searches that found nothing, with nothing that says who searched.',
       'Who else gets it':
         'Our SMS provider gets your number and the texts we send. The payment gateway gets card and bank details, and the payer’s name, number, any email, network address and kind of device. Where it must check a payee, it also gets their mobile number and PAN, which we pass on and do not keep. A service provider gets the details of your booking. The lender gets your loan request, and only with your consent. The map provider sees which area you look at. There are no adverts or trackers.',
       'Cards and bank accounts':
@@ -40,7 +42,7 @@ export const LEGAL_PAGES = {
       'Location and photos':
         'Your location is used only if you allow it, to find homes near you or to place a pin. We strip location and camera tags from every photo.',
       'Places that you search near':
-        'A search near your office, a saved address, a pin or where you are sends us that place, to about 100 metres and without your name for it. We keep it only if you save the search, until you remove that search or delete your account. Owners never see it. Your phone keeps it with your recent searches, and forgets it when you sign out.',
+        'A search near your office, a saved address, a pin or where you are sends us that place, to about 100 metres and without your name for it. We keep that place only if you save the search, until you remove that search or delete your account. Owners never see it. Your phone keeps it with your recent searches, and forgets it when you sign out.',
       'Changing your number, payout account or UPI ID':
         'While a change waits, we keep the new number, account or UPI ID, and our staff see only how it ends. We keep that ending and the outcome for 90 days. For as long, we can recognise a number that your account has left, so that staff can undo a move that was not yours. Your tenants are told when your payout account or UPI ID changes.',
       'If your number changes hands':

@@ -15,7 +15,7 @@ import { ReportListingRow } from '../common/reporting/ReportListingRow';
 import { ContactSheet } from '../enquiries/ContactSheet';
 import { useContactSheet } from '../enquiries/useContactSheet';
 import { MarketNote } from '../estimates/MarketNote';
-import { Avatar, Row, Screen, StaleNote } from '../kit';
+import { Screen, StaleNote } from '../kit';
 import { Pending } from '../kit/QueryView';
 import { ShareListingButton } from '../sharing/ShareListingButton';
 import { ContactCard } from './ContactCard';
@@ -31,6 +31,7 @@ import { Location } from './Location';
 import { MainAction } from './MainAction';
 import { NextSteps } from './NextSteps';
 import { OtherFacts } from './OtherFacts';
+import { OwnerCard } from './OwnerCard';
 import { PriceBar } from './PriceBar';
 import { RoomTypes } from './RoomTypes';
 import { StatusNotice } from './StatusNotice';
@@ -47,7 +48,6 @@ function Similar({ listing }) {
 }
 
 const Particulars = memo(function Particulars({ listing, isOwn }) {
-  const { ownerName } = listing;
   return (
     <View className="gap-7 px-4 pb-5">
       <Costs listing={listing}>
@@ -57,15 +57,7 @@ const Particulars = memo(function Particulars({ listing, isOwn }) {
       <OtherFacts listing={listing} />
       <Description text={listing.description} />
       {isOwn && <HiddenNumbersNotice texts={freeTextsOf(listing)} />}
-      {ownerName && !isOwn && (
-        <View className="rounded-[20px] bg-wash px-4">
-          <Row
-            leading={<Avatar name={ownerName} />}
-            title={ownerName}
-            detail="Owner. You deal with them directly."
-          />
-        </View>
-      )}
+      {listing.ownerName && !isOwn && <OwnerCard listing={listing} />}
       {listing.status === 'live' && <VisitHours listing={listing} isOwn={isOwn} />}
       <Features listing={listing} />
       <Location listing={listing} isOwn={isOwn} />
