@@ -9,6 +9,7 @@ import { AvailabilityPrompt } from '../freshness/AvailabilityPrompt';
 import { KeepDraft } from '../freshness/KeepDraft';
 import { Button, Icon, IconButton, Notice, Text, Touchable } from '../kit';
 import { useUnsavedWork } from '../posting/useUnsavedWork';
+import { StatsLink } from '../stats/StatsLink';
 
 const LATEST_EVENT = {
   draft: ({ updatedAt }, now) => `Saved ${formatAge(updatedAt, now)}`,
@@ -36,6 +37,7 @@ function Progress({ listing }) {
           <Icon name="chevron-right" size={15} color={color} />
         </Touchable>
       )}
+      <StatsLink listing={listing} />
       {status === 'live' && listing.isPublic === false && (
         <Text variant="caption" color="muted">
           Members only

@@ -8,7 +8,7 @@ export function StatsLink({ listing: { id, title, verifiedAt } }) {
   return (
     <Touchable
       label={`How it is doing: ${title}`}
-      className="flex-row items-center gap-1.5 self-start"
+      className="flex-row items-center gap-1.5 web:hover:bg-white"
       onPress={() => navigation.navigate('ListingStats', { id })}
     >
       <Icon name="bar-chart-2" size={15} color="forest" />

@@ -2,6 +2,11 @@ import { deferred } from '../deferred';
 
 export const listingsRoutes = [
   { name: 'MyListings', component: deferred('MyListingsScreen'), path: 'my-listings' },
+  {
+    name: 'ListingStats',
+    component: deferred('ListingStatsScreen'),
+    path: 'my-listings/:id/stats',
+  },
   { name: 'Deal', component: deferred('DealScreen'), path: 'deals/:id' },
   {
     name: 'ReviewListing',
