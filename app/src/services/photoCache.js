@@ -11,6 +11,10 @@ export async function keepCardPhoto(url) {
   if (!(await Image.prefetch(API_URL + cardPhotoUrl(url), 'disk'))) kept.delete(url);
 }
 
+/** Fetches card-sized copies ahead of showing them. It ends when each has come or failed. */
+export const loadCardPhotos = (urls) =>
+  Promise.all(urls.map((url) => Image.prefetch(API_URL + cardPhotoUrl(url))));
+
 export async function forgetPhotos() {
   kept.clear();
   await Image.clearDiskCache();

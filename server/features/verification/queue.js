@@ -11,7 +11,7 @@ import { queueDeadlines } from '../staff/deadlines.js';
 /** A draft is private, from staff too. */
 export const wasSubmitted = ne(listings.status, 'draft');
 
-const isWaitingIn = (cityId) =>
+export const isWaitingIn = (cityId) =>
   and(eq(listings.status, 'pending_verification'), cityId && eq(listings.cityId, cityId));
 
 const deadlines = queueDeadlines(listings, {

@@ -12,6 +12,7 @@ import {
 } from '../listings/shapes.js';
 import { queueQuery } from '../staff/queues.js';
 import { approveListing, rejectListing } from './decisions.js';
+import { findNeighbours } from './neighbours.js';
 import { findReview, listQueue } from './queue.js';
 
 const queueItemShape = namedListingShape.extend({
@@ -42,6 +43,19 @@ export function verificationRoutes(app, services) {
       },
     },
     ({ query }) => listQueue(services, query),
+  );
+
+  app.get(
+    '/staff/listings/neighbours',
+    {
+      schema: {
+        summary:
+          'The listings before and after one, or at the queue’s head, that are free to claim',
+        querystring: z.object({ cityId: field.cityId.optional(), from: field.id.optional() }),
+        response: { 200: z.object({ previous: z.array(z.uuid()), next: z.array(z.uuid()) }) },
+      },
+    },
+    ({ user, query }) => findNeighbours(services, user, query),
   );
 
   app.get(

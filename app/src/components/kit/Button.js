@@ -21,6 +21,7 @@ export function Button({
   title,
   kind = 'primary',
   icon,
+  suffix,
   isBusy,
   isSmall,
   disabled,
@@ -56,6 +57,7 @@ export function Button({
         >
           {title}
         </Text>
+        {suffix}
       </View>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { useIsTextLarge } from './useIsTextLarge';
 import { useWidthClass } from './useWidthClass';
 
 /** `isMuted` marks a choice that is not on offer but explains itself when pressed. */
-export function Chip({ title, icon, isSelected, isMuted, ...props }) {
+export function Chip({ title, icon, prefix, isSelected, isMuted, ...props }) {
   const restingLook = isMuted ? 'border-fill bg-fill' : 'border-disabled bg-white';
   const color = isSelected ? 'white' : isMuted ? 'muted' : 'label';
   return (
@@ -14,6 +14,7 @@ export function Chip({ title, icon, isSelected, isMuted, ...props }) {
       <View
         className={`flex-row items-center justify-center gap-1.5 rounded-[28px] border px-3.5 py-[7px] ${isSelected ? 'border-pine bg-pine' : restingLook}`}
       >
+        {prefix}
         {icon && <Icon name={icon} size={15} color={color} />}
         {title !== null && (
           <Text weight="medium" color={color} className="shrink">

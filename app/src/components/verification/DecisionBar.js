@@ -1,87 +1,101 @@
 import { useState } from 'react';
 import { canMove } from '#domain/basics/lifecycle.js';
 import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { useUser } from '../../hooks/useUser';
 import { useDecideOnListingMutation } from '../../redux/api/verificationApi';
 import { showSuccess, withToast } from '../../services/toasts';
-import { useNextInQueue } from '../common/staff/useNextInQueue';
-import { ReasonSheet, Button, ButtonRow, Notice } from '../kit';
+import { ClaimGate } from '../common/staff/Claimed';
+import { useClaim } from '../common/staff/useClaim';
+import { useDecisionSheets } from '../common/useDecisionSheets';
+import { ButtonRow, KeyButton, Notice } from '../kit';
+import { ApproveAnywaySheet, LateChanges } from './ApproveAnywaySheet';
 import { changesBetween } from './changesBetween';
+import { RejectSheet } from './RejectSheet';
+import { useHasBeenSeen } from './useHasBeenSeen';
 
-const USUAL_REASONS = [
-  'The photos are unclear',
-  'The photos show another property',
-  'The pin does not match the address',
-  'The price looks mistyped',
-];
+const CHANGED_QUESTION = {
+  title: 'This listing has changed since you began',
+  message: 'The owner has edited it, and may have mended it.',
+};
 
-/** Says so when a listing changes under a reviewer's eyes, since a decision covers what is shown. */
-function LateChanges({ listing }) {
-  const [firstSeen] = useState(listing);
-  const labels = changesBetween(firstSeen, listing).map(({ label }) => label.toLowerCase());
-  if (labels.length === 0) return null;
-  return (
-    <Notice tone="waiting" title="Changed since you opened it">
-      {`Check again: ${labels.join(', ')}`}
-    </Notice>
-  );
-}
-
-/** Approve and Reject, or why this staff member can do neither. */
-export function DecisionBar({ listing }) {
-  const { id, version, status, ownerId } = listing;
-  const user = useUser();
-  const openNext = useNextInQueue('listings');
+/**
+ * Approve and Reject, or why this staff member can do neither. Mount one for each listing.
+ * @param {{ isFresh: boolean, onDecided: () => Promise<void> }} props `isFresh`: no newer copy of the
+ *   listing is on its way.
+ */
+export function DecisionBar({ listing, isFresh, onDecided }) {
+  const { id, version, status, flags } = listing;
+  const isOwn = listing.ownerId === useUser().id;
+  const isWaiting = canMove(LISTING_LIFECYCLE, status, 'approve', 'staff');
+  const claim = useClaim(id, isWaiting && !isOwn);
+  const { isSeen, ifSeen } = useHasBeenSeen(listing, isFresh && claim.state === 'mine');
   const [decide, { isLoading, isSuccess }] = useDecideOnListingMutation();
-  const [isRejecting, setIsRejecting] = useState(false);
+  const oneAtATime = useOneAtATime();
+  const [firstSeen] = useState(listing);
+  const [askedVersion, setAskedVersion] = useState();
+  const lateChanges = changesBetween(firstSeen, listing);
   const isBusy = isLoading || isSuccess;
+  const isHeldUp = ['theirs', 'lapsed'].includes(claim.state);
 
-  async function approve() {
-    if (await withToast(decide({ id, move: 'approve', version }), 'Approved')) await openNext();
-  }
+  const approve = (version) =>
+    oneAtATime(async () => {
+      setAskedVersion();
+      if (await withToast(decide({ id, move: 'approve', version }), 'Approved')) await onDecided();
+    });
 
-  async function reject({ reason }) {
-    await decide({ id, move: 'reject', version, reason }).unwrap();
-    setIsRejecting(false);
-    showSuccess('Rejected, and the owner is told');
-    await openNext();
-  }
+  const approveOrAsk = () =>
+    flags.length + lateChanges.length > 0 ? setAskedVersion(version) : approve(version);
 
-  if (!isSuccess && !canMove(LISTING_LIFECYCLE, status, 'approve', 'staff')) {
+  const rejection = useDecisionSheets({
+    version,
+    ifChanged: CHANGED_QUESTION,
+    async decide(move, values) {
+      await decide({ id, move, ...values }).unwrap();
+      showSuccess('Rejected, and the owner is told');
+      onDecided();
+    },
+  });
+
+  if (!isBusy && !isWaiting) {
     return <Notice>This listing is no longer waiting for a decision.</Notice>;
   }
-  if (ownerId === user.id) {
+  if (isOwn) {
     return <Notice tone="info">This listing is yours, so a colleague must handle it.</Notice>;
   }
   return (
-    <>
-      <LateChanges listing={listing} />
+    <ClaimGate claim={claim}>
+      <LateChanges changes={lateChanges} />
       <ButtonRow>
-        <Button
+        <KeyButton
           kind="quietDanger"
           title="Reject"
+          shortcut="R"
           writes
-          disabled={isBusy}
-          onPress={() => setIsRejecting(true)}
+          disabled={isBusy || isHeldUp}
+          onPress={rejection.opens('reject')}
         />
-        <Button
+        <KeyButton
           title="Approve"
           icon="check"
+          shortcut="A"
           className="grow"
           writes
+          disabled={isHeldUp}
           isBusy={isBusy}
-          onPress={approve}
+          isKeyReady={isSeen}
+          onKey={ifSeen(approveOrAsk)}
+          onPress={approveOrAsk}
         />
       </ButtonRow>
-      <ReasonSheet
-        isOpen={isRejecting}
-        onClose={() => setIsRejecting(false)}
-        title="Reject this listing"
-        message="The owner sees your reason, and can mend the listing and send it again."
-        suggestions={USUAL_REASONS}
-        confirmTitle="Reject listing"
-        onSubmit={reject}
+      <ApproveAnywaySheet
+        flags={flags}
+        lateChanges={lateChanges}
+        isOpen={askedVersion !== undefined}
+        onClose={() => setAskedVersion()}
+        onApprove={() => approve(askedVersion)}
       />
-    </>
+      <RejectSheet {...rejection.sheetProps('reject')} />
+    </ClaimGate>
   );
 }

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { PARTICULARS, factsIn } from '#domain/listings/facts.js';
 import { factProps } from '../common/listings/wording';
 import { PinMap } from '../common/map/PinMap';
@@ -9,17 +10,47 @@ const PLACE = factsIn('place')
   .filter(({ text }) => text)
   .reverse();
 
+const statedOf = (listing, facts) =>
+  facts.map((fact) => factProps(fact, listing)).filter(({ value }) => value);
+
 const Facts = ({ listing, facts }) => (
   <Card isOutlined>
-    {facts.map((fact) => (
-      <Fact key={fact.name} {...factProps(fact, listing)} />
+    {statedOf(listing, facts).map((fact) => (
+      <Fact key={fact.label} {...fact} />
     ))}
   </Card>
 );
 
+/** Two to a line, unless one needs the whole of it. */
+const PairedFacts = ({ listing, facts }) => (
+  <View className="-mx-2 flex-row flex-wrap gap-y-1">
+    {statedOf(listing, facts).map((fact) => (
+      <View key={fact.label} className="min-w-[50%] max-w-full px-2">
+        <Fact {...fact} />
+      </View>
+    ))}
+  </View>
+);
+
+const MapOf = ({ listing: { lat, lng, cityId }, className }) => (
+  <PinMap key={[lat, lng].join()} {...{ lat, lng, cityId, className }} />
+);
+
 /** Everything that the owner wrote, with nothing folded away. */
-export function ReviewFacts({ listing }) {
-  const { description, lat, lng, cityId } = listing;
+export function ReviewFacts({ listing, isDense }) {
+  const { description } = listing;
+  if (isDense) {
+    return (
+      <>
+        <PairedFacts listing={listing} facts={DETAILS} />
+        {description && (
+          <Text selectable color="label" className="border-t border-line pt-3">
+            {description}
+          </Text>
+        )}
+      </>
+    );
+  }
   return (
     <>
       <Section title="Details">
@@ -32,10 +63,28 @@ export function ReviewFacts({ listing }) {
           </Text>
         </Section>
       )}
-      <Section title="Location">
-        <Facts listing={listing} facts={PLACE} />
-        <PinMap key={[lat, lng].join()} {...{ lat, lng, cityId }} />
-      </Section>
     </>
+  );
+}
+
+/** The address, and the pin that should match it. */
+export function ReviewPlace({ listing, isDense }) {
+  if (isDense) {
+    return (
+      <>
+        <MapOf listing={listing} className="h-[30%]" />
+        <Text selectable weight="medium">
+          {statedOf(listing, PLACE)
+            .map(({ value }) => value)
+            .join(', ')}
+        </Text>
+      </>
+    );
+  }
+  return (
+    <Section title="Location">
+      <Facts listing={listing} facts={PLACE} />
+      <MapOf listing={listing} />
+    </Section>
   );
 }

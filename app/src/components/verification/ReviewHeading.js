@@ -18,28 +18,38 @@ function Deadline({ timeLeft }) {
   );
 }
 
-export function ReviewHeading({ listing }) {
-  const { title, status, submission, submittedAt, dueAt, ownerName } = listing;
+function Standing({ listing: { status, submission, dueAt }, now }) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {dueAt ? (
+        <>
+          <Pill tone="info" label={SUBMISSIONS[submission]} />
+          <Deadline timeLeft={new Date(dueAt) - now} />
+        </>
+      ) : (
+        <Pill {...LISTING_LIFECYCLE.states[status]} />
+      )}
+    </View>
+  );
+}
+
+export function ReviewHeading({ listing, isDense }) {
+  const { title, submittedAt, ownerName } = listing;
   const now = useNow();
   return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap gap-2 pb-2">
-        {dueAt ? (
-          <>
-            <Pill tone="info" label={SUBMISSIONS[submission]} />
-            <Deadline timeLeft={new Date(dueAt) - now} />
-          </>
-        ) : (
-          <Pill {...LISTING_LIFECYCLE.states[status]} />
-        )}
+    <View className={`gap-3 ${isDense ? 'flex-row-reverse items-start' : ''}`}>
+      <Standing listing={listing} now={now} />
+      <View className={`gap-1 ${isDense ? 'flex-1' : ''}`}>
+        <Text selectable variant="section">
+          {title}
+        </Text>
+        <View className={isDense ? 'flex-row flex-wrap gap-x-3' : 'gap-1'}>
+          <Text weight="medium">{`${priceText(listing)} · ${placeText(listing)}`}</Text>
+          <Text color="muted">
+            {`Sent ${formatAge(submittedAt, now)}${ownerName ? ` by ${ownerName}` : ''}`}
+          </Text>
+        </View>
       </View>
-      <Text selectable variant="section">
-        {title}
-      </Text>
-      <Text weight="medium">{`${priceText(listing)} · ${placeText(listing)}`}</Text>
-      <Text color="muted">
-        {`Sent ${formatAge(submittedAt, now)}${ownerName ? ` by ${ownerName}` : ''}`}
-      </Text>
     </View>
   );
 }

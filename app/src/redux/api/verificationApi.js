@@ -10,6 +10,10 @@ const verificationApi = addEndpoints([], (build) => ({
     query: (id) => `/staff/listings/${id}`,
     providesTags: ['StaffQueue'],
   }),
+  listingNeighbours: build.query({
+    query: (params) => ({ url: '/staff/listings/neighbours', params }),
+    keepUnusedDataFor: 0,
+  }),
   // A refusal invalidates too, which is what brings up the new version after a stale decision.
   decideOnListing: build.mutation({
     query: ({ id, move, ...data }) => ({
@@ -21,5 +25,10 @@ const verificationApi = addEndpoints([], (build) => ({
   }),
 }));
 
-export const { useDecideOnListingMutation, useListingQueueInfiniteQuery, useListingReviewQuery } =
-  verificationApi;
+export const {
+  useDecideOnListingMutation,
+  useLazyListingNeighboursQuery,
+  useListingNeighboursQuery,
+  useListingQueueInfiniteQuery,
+  useListingReviewQuery,
+} = verificationApi;

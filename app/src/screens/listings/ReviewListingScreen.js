@@ -1,38 +1,52 @@
-import { StandingRow } from '../../components/common/reporting/StandingRow';
-import { StaffHistory } from '../../components/common/staff/StaffHistory';
-import { Body, Bone, QueryView, Screen, Skeleton } from '../../components/kit';
-import { Changes } from '../../components/verification/Changes';
+import { useDeskRefresh } from '../../components/common/staff/useDeskRefresh';
+import { useDeskCity } from '../../components/common/staff/useNextInQueue';
+import {
+  Bone,
+  BottomBar,
+  Panes,
+  QueryView,
+  Screen,
+  Skeleton,
+  useWidthClass,
+} from '../../components/kit';
 import { DecisionBar } from '../../components/verification/DecisionBar';
-import { ReviewFacts } from '../../components/verification/ReviewFacts';
-import { ReviewFlags } from '../../components/verification/ReviewFlags';
-import { ReviewHeading } from '../../components/verification/ReviewHeading';
-import { ReviewPhotos } from '../../components/verification/ReviewPhotos';
+import { QueuePane } from '../../components/verification/QueuePane';
+import { Review } from '../../components/verification/Review';
+import { StepButtons } from '../../components/verification/StepButtons';
+import { useNeighbours } from '../../components/verification/useNeighbours';
 import { useListingReviewQuery } from '../../redux/api/verificationApi';
+
+const QUEUE_WIDTH = 250;
 
 const skeleton = (
   <Skeleton>
     <Bone className="h-6 w-1/2 rounded-full" />
     <Bone className="h-14 rounded-lg" />
-    <Bone className="aspect-[4/3] rounded-[20px]" />
+    <Bone className="h-64 rounded-[20px]" />
   </Skeleton>
 );
 
 export function ReviewListingScreen({ route }) {
+  const { id } = route.params;
+  const query = useListingReviewQuery(id);
+  const { open, step, moveOn } = useNeighbours(id);
+  const cityId = useDeskCity();
+  const width = useWidthClass() === 'laptop' ? 'full' : 'column';
+  useDeskRefresh();
   return (
-    <Screen title="Verify listing">
-      <QueryView query={useListingReviewQuery(route.params.id)} skeleton={skeleton}>
-        {(listing) => (
-          <Body footer={<DecisionBar listing={listing} />}>
-            <ReviewHeading listing={listing} />
-            {listing.dueAt && <ReviewFlags listing={listing} />}
-            {listing.approved && listing.dueAt && <Changes listing={listing} />}
-            <ReviewPhotos listing={listing} />
-            <ReviewFacts listing={listing} />
-            {listing.approved && <StandingRow listingId={listing.id} />}
-            <StaffHistory itemId={listing.id} />
-          </Body>
-        )}
-      </QueryView>
-    </Screen>
+    <Panes sideWidth={QUEUE_WIDTH} side={<QueuePane cityId={cityId} openId={id} onOpen={open} />}>
+      <Screen title="Verify listing" width={width} actions={<StepButtons onStep={step} />}>
+        <QueryView key={id} query={query} skeleton={skeleton}>
+          {(listing) => (
+            <>
+              <Review listing={listing} />
+              <BottomBar>
+                <DecisionBar listing={listing} isFresh={!query.isFetching} onDecided={moveOn} />
+              </BottomBar>
+            </>
+          )}
+        </QueryView>
+      </Screen>
+    </Panes>
   );
 }

@@ -1,18 +1,20 @@
 import { View } from 'react-native';
 import { cityById } from '#domain/basics/cities.js';
 import { formatQueueCount } from '#domain/staff/desk.js';
+import { useDeskRefresh } from '../../components/common/staff/useDeskRefresh';
 import { Screen, Text } from '../../components/kit';
 import { CityFilter } from '../../components/staff/CityFilter';
 import { DeskTools } from '../../components/staff/DeskTools';
 import { QUEUES } from '../../components/staff/queues';
 import { QueueTabs } from '../../components/staff/QueueTabs';
-import { useQueueCounts } from '../../components/staff/useQueueCounts';
+import { useQueueCountsQuery } from '../../redux/api/staffApi';
 
 export function StaffDeskScreen({ navigation, route }) {
   const { name, Queue } = QUEUES.find((queue) => queue.name === route.params?.queue) ?? QUEUES[0];
   const cityId = cityById(route.params?.cityId)?.id;
-  const counts = useQueueCounts(cityId);
+  const counts = useQueueCountsQuery({ cityId }).currentData ?? {};
   const count = counts[name];
+  useDeskRefresh();
   return (
     <Screen title="Staff desk" actions={<DeskTools />}>
       <QueueTabs

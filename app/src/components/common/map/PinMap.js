@@ -6,14 +6,14 @@ import { StillSketch } from './sketch/StillSketch';
 import { ZOOM } from './viewport/views';
 
 /** A still picture of where something is. */
-export function PinMap({ lat, lng, cityId }) {
+export function PinMap({ lat, lng, cityId, className = 'h-[200px]' }) {
   const hasStreets = useHasStreets();
   return (
     <View
       accessible
       role="img"
       aria-label="Map of the location"
-      className="h-[200px] overflow-hidden rounded-[25px] bg-fill"
+      className={`overflow-hidden rounded-[25px] bg-fill ${className}`}
       style={{ pointerEvents: 'none' }}
     >
       {hasStreets ? (

@@ -1,8 +1,11 @@
 import { View } from 'react-native';
 import { formatAge } from '#domain/basics/time.js';
+import { colors } from '../../../constants/theme';
 import { useNow } from '../../../hooks/useNow';
 import { Avatar, Card, Icon, Photo, Pill, Text, useIsTextLarge } from '../../kit';
 import { ClaimPill } from './ClaimPill';
+
+const CURRENT = { borderColor: colors.forest, backgroundColor: colors.mint };
 
 /**
  * One item of a staff queue, with the list's side padding.
@@ -10,6 +13,7 @@ import { ClaimPill } from './ClaimPill';
  * @param {string} props.id The item's, to show who is working on it.
  * @param {string} props.since When it joined the queue.
  * @param {string} [props.photo] A stored photo's path, to lead with. Or give an `icon`.
+ * @param {boolean} [props.isNarrow] For a side pane, where the one that is open `isCurrent`.
  * @param {import('react').ReactNode} [props.children] More Pills.
  */
 export function QueueCard({
@@ -19,28 +23,30 @@ export function QueueCard({
   since,
   isOverdue,
   isOwn,
+  isNarrow,
+  isCurrent,
   photo,
   icon,
   onPress,
   children,
 }) {
   const age = formatAge(since, useNow());
-  const showsPhoto = !useIsTextLarge() && Boolean(photo);
+  const showsPhoto = !useIsTextLarge() && !isNarrow && Boolean(photo);
   return (
-    <View className="px-4 py-1.5">
-      <Card isOutlined onPress={onPress}>
+    <View className={isNarrow ? 'px-2 py-1' : 'px-4 py-1.5'}>
+      <Card isOutlined aria-current={isCurrent} style={isCurrent && CURRENT} onPress={onPress}>
         <View className="flex-row items-center gap-3">
           {showsPhoto && <Photo url={photo} className="h-14 w-14 rounded-2xl" />}
           {Boolean(icon) && <Avatar icon={icon} />}
           <View className="flex-1">
-            <Text variant="row" weight="semibold" numberOfLines={2}>
+            <Text variant={isNarrow ? 'label' : 'row'} weight="semibold" numberOfLines={2}>
               {title}
             </Text>
             <Text color="muted" numberOfLines={3}>
               {detail}
             </Text>
           </View>
-          {onPress && <Icon name="chevron-right" color="outline" />}
+          {onPress && !isNarrow && <Icon name="chevron-right" color="outline" />}
         </View>
         <View className="flex-row flex-wrap gap-2">
           <Pill icon="clock" label={age} />
