@@ -30,11 +30,14 @@ export function KeyButton({ shortcut, onKey, isKeyReady = true, ...props }) {
   const { disabled, isBusy, writes, onPress } = props;
   const isOnline = useIsOnline();
   const isOn = !disabled && !isBusy && (isOnline || !writes);
-  const works = useHasKeys() && isOn && isKeyReady;
+  const hasKeys = useHasKeys();
+  const works = hasKeys && isOn && isKeyReady;
   useKey(shortcut, onKey ?? (() => onPress()), { isOn });
   return (
     <Button
       {...props}
+      // Its words name it, since a label would have to repeat the key's picture.
+      label={hasKeys ? undefined : props.title}
       aria-keyshortcuts={works ? shortcut : undefined}
       suffix={<KeyCap name={shortcut} isDimmed={!works} />}
     />

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent } from 'react';
+import { use, useEffectEvent, useLayoutEffect } from 'react';
 import { keyOf } from '#domain/input/keys.js';
 import { InSheet } from './inSheet';
 import { useWidthClass } from './useWidthClass';
@@ -33,7 +33,8 @@ export function useKey(name, onPress, { isOn = true, inDialog = false } = {}) {
     onPress(event);
   });
 
-  useEffect(() => {
+  // From the very frame that shows the key.
+  useLayoutEffect(() => {
     if (!isListening) return undefined;
     const listener = (event) => hear(event);
     document.addEventListener('keydown', listener, true);

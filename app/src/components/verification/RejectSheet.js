@@ -26,6 +26,7 @@ function ReadyReason({ reason: { title, words }, shortcut, form }) {
       role="checkbox"
       aria-checked={isChosen}
       title={title}
+      label={undefined}
       prefix={<KeyCap name={shortcut} />}
       isSelected={isChosen}
       onPress={toggle}

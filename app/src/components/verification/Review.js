@@ -40,7 +40,7 @@ const InOneColumn = ({ listing }) => (
 
 /** The photos and the map fit the window. Only the words scroll, and only when there are many. */
 const SideBySide = ({ listing }) => (
-  <View className="flex-1 gap-3 px-4 pt-3">
+  <View className="flex-1 gap-3 px-4 pt-5">
     <ReviewHeading listing={listing} isDense />
     <View className="flex-1 flex-row gap-5">
       <View className="w-[45%] gap-2 pb-3">

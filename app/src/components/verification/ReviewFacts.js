@@ -23,10 +23,13 @@ const Facts = ({ listing, facts }) => (
 
 /** Two to a line, unless one needs the whole of it. */
 const PairedFacts = ({ listing, facts }) => (
-  <View className="-mx-2 flex-row flex-wrap gap-y-1">
-    {statedOf(listing, facts).map((fact) => (
-      <View key={fact.label} className="min-w-[50%] max-w-full px-2">
-        <Fact {...fact} />
+  <View className="flex-row flex-wrap gap-y-1">
+    {statedOf(listing, facts).map(({ label, value }) => (
+      <View key={label} className="min-w-[50%] max-w-full flex-row gap-2 pr-2">
+        <Text color="muted">{label}</Text>
+        <Text selectable variant="label" className="shrink">
+          {value}
+        </Text>
       </View>
     ))}
   </View>
@@ -72,7 +75,7 @@ export function ReviewPlace({ listing, isDense }) {
   if (isDense) {
     return (
       <>
-        <MapOf listing={listing} className="h-[30%]" />
+        <MapOf listing={listing} className="h-1/4" />
         <Text selectable weight="medium">
           {statedOf(listing, PLACE)
             .map(({ value }) => value)

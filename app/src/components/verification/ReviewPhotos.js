@@ -12,7 +12,7 @@ const columnTile = (position) => ({
 
 /** An equal share of a fixed space. The photo is whole, since a phone number hides at its edge. */
 function fittedTile(count) {
-  const columns = Math.ceil(Math.sqrt(count));
+  const columns = Math.round(Math.sqrt(count));
   return {
     style: { width: `${100 / columns}%`, height: `${100 / Math.ceil(count / columns)}%` },
     photo: { className: 'flex-1 rounded-xl bg-fill p-1.5', fit: 'contain' },
@@ -34,7 +34,7 @@ export function ReviewPhotos({ listing: { photos, approved }, isDense }) {
           <Touchable key={url} className="p-1" style={style} onPress={() => setOpenUrl(url)}>
             <Photo url={url} label={`Photo ${position + 1}`} {...photo}>
               <View className="flex-row flex-wrap gap-1.5">
-                {position === 0 && <Pill tone="onPhoto" label="Cover" />}
+                {position === 0 && !isDense && <Pill tone="onPhoto" label="Cover" />}
                 {isNew && <Pill tone="waiting" label="New" />}
               </View>
             </Photo>
