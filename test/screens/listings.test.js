@@ -35,3 +35,22 @@ test('staff see what changed in a listing, and reject it with a reason', async (
   await sees('Rejected, and the owner is told');
   expect((await owner.get(`/listings/${id}`)).rejectReason).toBe('A zero is missing from the rent');
 });
+
+test('a listing that a colleague has open is decided only after taking it over', async () => {
+  const owner = await server.signIn();
+  const id = await server.addListing(owner);
+  await owner.patch(`/listings/${id}`, { price: 33_000 });
+  await (await server.staff(1)).put(`/staff/claims/${id}`, {});
+  await launch(staff, 'staff');
+  await press(/With Staff Two/);
+  await sees('Staff Two is working on this.');
+  await press('Take over');
+  await press('Yes, take it over');
+  await press('Reject');
+  await press('Mistyped price');
+  await press('Reject listing');
+  await sees('Rejected, and the owner is told');
+  expect((await owner.get(`/listings/${id}`)).rejectReason).toBe(
+    'The price looks mistyped. Please check it.',
+  );
+});
