@@ -1,5 +1,6 @@
 // What each person may see of a stored listing. Its columns may hold an edit that staff have not
 // seen, so nothing reaches anyone but its owner except through here.
+import { hasOtherAddress } from './addresses.js';
 import { ownFieldsOf } from './changes.js';
 import { hiddenFromGuests } from './guest-view.js';
 import { isHiddenByStaff } from './lifecycle.js';
@@ -52,7 +53,7 @@ function publicStateOf({ status, closedReason, withheldAs }) {
  */
 export function listingSeenBy(viewer, listing) {
   if (viewer.id && seesEdits(viewer, listing)) return listing;
-  const { approved, status, typedText } = listing;
+  const { approved, status, typedText, papersSeenAt } = listing;
   if (!approved) return undefined;
   const seen = {
     ...listing,
@@ -60,6 +61,8 @@ export function listingSeenBy(viewer, listing) {
     ...placeSeenBy(viewer, approved),
     typedText: viewer.isStaff && status === 'live' ? typedText : null,
     ...publicStateOf(listing),
+    // Papers may have been accepted for a new address, which is not yet the one shown.
+    papersSeenAt: papersSeenAt && !hasOtherAddress(approved, listing) ? papersSeenAt : null,
     vouched: null,
     rejectReason: null,
     askedAt: null,

@@ -14,6 +14,7 @@ import { RECOVERY_NOTICES } from './recovery.js';
 import { REPORT_NOTICES } from './reports.js';
 import { fillSentence, placeholdersIn, storedValues } from './sentences.js';
 import { TENANCY_NOTICES } from './tenancies.js';
+import { TRUST_NOTICES } from './trust.js';
 import { UPI_NOTICES } from './upi.js';
 import { PERSON, TEXT } from './values.js';
 
@@ -30,6 +31,7 @@ export const NOTICES = {
   ...ENQUIRY_NOTICES,
   ...HELP_NOTICES,
   ...LISTING_NOTICES,
+  ...TRUST_NOTICES,
   ...LOAN_NOTICES,
   ...OPERATING_NOTICES,
   ...PAYEE_NOTICES,

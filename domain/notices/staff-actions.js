@@ -1,7 +1,7 @@
 import { fillSentence, placeholdersIn, storedValues } from './sentences.js';
 import { RUPEES, TEXT } from './values.js';
 
-const VALUES = { quote: RUPEES, provider: TEXT, note: TEXT, staff: TEXT };
+const VALUES = { quote: RUPEES, provider: TEXT, note: TEXT, last4: TEXT, staff: TEXT };
 
 /** By the thing acted on, then by the action: its title, and its note if that is not one typed. */
 const WORDING = {
@@ -9,6 +9,10 @@ const WORDING = {
     approved: ['Approved by {staff}'],
     rejected: ['Rejected by {staff}'],
     'taken down': ['Taken down by {staff}'],
+    'paper opened': ['Owner’s paper opened by {staff}'],
+    'paper accepted': ['Owner’s paper accepted by {staff}'],
+    'paper refused': ['Owner’s paper refused by {staff}'],
+    'place suggested': ['Locality or pin suggested by {staff}'],
   },
   report: {
     dismissed: ['Dismissed by {staff}'],
@@ -17,8 +21,12 @@ const WORDING = {
   account: {
     suspended: ['Suspended by {staff}'],
     restored: ['Restored by {staff}'],
+    'looked up': ['Looked up by {staff}'],
     'change stopped': ['Change stopped by {staff}'],
     'number cleared': ['Number cleared for a new holder by {staff}'],
+  },
+  number: {
+    'looked up': ['Looked up by {staff}', 'It ends in {last4}'],
   },
   recovery: {
     agreed: ['Agreed to by {staff}'],

@@ -26,6 +26,7 @@ export const STAFF_ITEMS = {
     screen: 'Report',
   },
   account: { name: 'The account of {owner}', gone: 'A deleted account' },
+  number: { gone: 'A number with no account' },
   recovery: {
     name: 'A request for the account of {owner}',
     gone: 'A request for an account that has been deleted',

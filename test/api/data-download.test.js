@@ -14,6 +14,7 @@ import { approve, postListing } from '../support/listings.js';
 import { addPayee, addPayoutAccount, addUpiId, payAndSettle } from '../support/payments.js';
 import { assertRefused, startServer } from '../support/server.js';
 import { payRent, shareTenancy } from '../support/tenancies.js';
+import { addPaper, suggestPlace } from '../support/trust.js';
 import { openForVisits } from '../support/visit-hours.js';
 import { newNumber } from '../support/waiting-changes.js';
 
@@ -34,6 +35,8 @@ async function dealWithEachOther() {
   await server.moveClockBy(0);
 
   await seeker.put(`/shortlist/${listingId}`);
+  await addPaper(owner, listingId);
+  await suggestPlace(await server.staff(), listingId);
   await seeker.put('/me/introduction', { household: 'couples', work: 'Nurse' });
   await owner.post('/me/quick-replies', { text: 'Come on Sunday' });
   const thread = await seeker.post(`/listings/${listingId}/enquiries`, { text: 'Is it free?' });

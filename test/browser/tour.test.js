@@ -97,6 +97,7 @@ test('a listing leads to its owner, an agreement, payments, loans and its own fo
 function destinationOf({ kind, ...about }) {
   if (['payout_account_set', 'upi_id_set'].includes(kind)) return 'payouts';
   if (kind === 'listing_rejected') return 'my-listings.*rejected';
+  if (kind.startsWith('paper_')) return `my-listings/${about.listingId}/papers`;
   if (kind === 'draft_expiring') return 'my-listings.*draft';
   if (kind === 'listing_expired') return 'my-listings.*closed';
   if (kind === 'customer_decided') return `staff/bookings/${about.bookingId}`;

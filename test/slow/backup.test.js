@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { createClient } from '../../dev/drivers/client.js';
@@ -32,7 +32,18 @@ const { roles } = await seeker.get('/me');
 await original.stop();
 await chaabi(['backup', inRoot('backup')], embedded);
 const { rows, files } = await contentsOf(embedded);
-const contents = { files, rows: { ...rows, sessions: [], codes: [], waiting_changes: [] } };
+const isTransient = ([key]) => key.startsWith('transient');
+const contents = {
+  files: Object.fromEntries(Object.entries(files).filter((file) => !isTransient(file))),
+  rows: {
+    ...rows,
+    sessions: [],
+    codes: [],
+    waiting_changes: [],
+    private_files: rows.private_files.filter((row) => !JSON.parse(row).is_transient),
+    papers: rows.papers.map((row) => row.replace(/"file_id":"[^"]+"/, '"file_id":null')),
+  },
+};
 
 async function emptyPostgres(name) {
   const { url } = await createScratchDatabase(postgres.url);
@@ -46,6 +57,11 @@ async function emptyPostgres(name) {
 test('backup and staff work beside the local server', () => {
   assert.match(whileRunning.output, /^Backed up [^\n]+$/);
   assert.deepEqual([granted.exitCode, roles], [0, ['user', 'staff']]);
+});
+
+test('a backup holds no owner’s paper', () => {
+  assert.ok(Object.entries(files).some(isTransient));
+  assert.ok(!existsSync(inRoot('backup/files/transient')));
 });
 
 test('a backup needs a new folder', async () => {

@@ -41,6 +41,10 @@ export const LEGAL_PAGES = {
         'We never store a card number, expiry or CVV, only the card’s network and last four digits. Of a bank account we keep the name, IFSC and last four digits, and a code by which we can recognise it but not read it. We keep each UPI ID that you add, whole, until you delete your account.',
       'Location and photos':
         'Your location is used only if you allow it, to find homes near you or to place a pin. We strip location and camera tags from every photo.',
+      'Owner’s papers':
+        'If you add a tax receipt or power bill, only our staff see it, and each opening is recorded. We erase it when they decide, when you withdraw it or close or delete the listing or your account, and after 14 days at most. It is in no backup. We keep only its kind, dates and outcome, and a listing shows the day on which one was accepted. We never ask for Aadhaar.',
+      'When staff look you up':
+        'To help you or to look into a report, our staff can find your account by its number, and see your listings, requests, payments and reports. We record who looked and when. Of a number with no account, we record only the last four digits.',
       'Places that you search near':
         'A search near your office, a saved address, a pin or where you are sends us that place, to about 100 metres and without your name for it. We keep that place only if you save the search, until you remove that search or delete your account. Owners never see it. Your phone keeps it with your recent searches, and forgets it when you sign out.',
       'Changing your number, payout account or UPI ID':

@@ -10,14 +10,14 @@ function fitted({ width, height }, longestEdge) {
   return { width: scaled(width), height: scaled(height) };
 }
 
-/** The uri of a JPEG copy within the photo limits. Rejects if the file is not a picture. */
-export async function shrinkPhoto(uri) {
+/** The uri of a JPEG copy within `limits`. Rejects if the file is not a picture. */
+export async function shrinkPhoto(uri, limits = PHOTO_LIMITS) {
   const image = await openImage(uri);
   try {
-    for (let edge = PHOTO_LIMITS.longestEdge; ; edge *= SIZE_STEP) {
+    for (let edge = limits.longestEdge; ; edge *= SIZE_STEP) {
       for (const quality of QUALITIES) {
         const copy = await image.saveJpeg(fitted(image, edge), quality);
-        if (copy.bytes <= PHOTO_LIMITS.bytes) return copy.uri;
+        if (copy.bytes <= limits.bytes) return copy.uri;
       }
     }
   } finally {

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
+import { TRANSIENT_FOLDER } from '../../features/private-files/keys.js';
 
 const AT_ONCE = 16;
 
@@ -25,10 +26,10 @@ export async function bytesIn(files) {
 export const copyFiles = (from, to) =>
   mapKeys(from, async (key) => to.write(key, await from.read(key)));
 
-/** Copies what `to` lacks, passing over any file that a running server removes meanwhile. */
+/** Copies what `to` lacks, passing over transient files and any that a running server removes meanwhile. */
 export const copyNewFiles = (from, to) =>
   mapKeys(from, async (key) => {
-    if (has(to, key)) return;
+    if (has(to, key) || path.dirname(key) === TRANSIENT_FOLDER) return;
     const bytes = await from.read(key).catch((error) => {
       if (error.code !== 'ENOENT') throw error;
     });

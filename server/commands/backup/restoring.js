@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { sql } from 'drizzle-orm';
+import { eq, getTableName, sql } from 'drizzle-orm';
+import { privateFiles } from '../../features/private-files/tables.js';
 import { migrationCount, rebuildSchemaAt } from '../../plumbing/db/migrate.js';
 import { SetupError } from '../../plumbing/errors.js';
 import { filesIn } from '../../plumbing/files.js';
@@ -42,12 +43,14 @@ export async function openBackup(config, folder) {
  * @param {Awaited<ReturnType<typeof openBackup>>} backup
  */
 export async function restoreBackup({ db, files, config }, backup, { removeOtherFiles }) {
+  const keepsPrivateFiles = getTableName(privateFiles) in backup.rowCounts;
   await db.transaction(async (tx) => {
     await rebuildSchemaAt(tx, backup.migrations);
     await loadRows(tx, backup.rowsFolder, backup.rowCounts);
     for (const table of NEVER_REVIVED.filter((name) => name in backup.rowCounts)) {
       await tx.execute(sql`delete from ${sql.identifier(table)}`);
     }
+    if (keepsPrivateFiles) await tx.delete(privateFiles).where(eq(privateFiles.isTransient, true));
     await copyFiles(backup.copies, files);
   });
   if (!config.secret) await keepSecret(config.dataDir, backup.generatedSecret);

@@ -41,9 +41,6 @@ export const deliverDraft = async (services, staff, id, { version }) =>
 
 export async function deliverUpload(services, staff, id, { bytes, version }) {
   if (bytes.toString('latin1', 0, 5) !== '%PDF-') throw invalid({ file: 'Choose a PDF file' });
-  if (!bytes.includes('%%EOF')) {
-    throw invalid({ file: 'This PDF is incomplete. Save it again, then upload it.' });
-  }
   await refuseUnreadablePdf(bytes);
   return deliver(services, staff, id, { bytes, version });
 }

@@ -66,6 +66,7 @@ function remainsOf({ approved, closedReason }) {
     ...ownColumns(kept ?? {}),
     approved: kept,
     vouched: null,
+    papersSeenAt: null,
     isPublic: false,
     status: 'closed',
     closedReason: closedReason ?? 'withdrawn',

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { hasOtherAddress } from '#domain/listings/addresses.js';
 import { ownFieldsOf } from '#domain/listings/changes.js';
 import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
 import { fieldsToReverify } from '#domain/listings/vouched.js';
@@ -69,6 +70,7 @@ async function saveEdit(services, before, columns) {
   const listing = await saveListing(services, before, {
     ...columns,
     ...effectOfEdit(services, before, columns),
+    papersSeenAt: hasOtherAddress(before, columns) ? null : before.papersSeenAt,
   });
   await announce(services, 'listingEdited', { listing, before });
   if (listing.status !== before.status) await announce(services, 'listingSubmitted', { listing });

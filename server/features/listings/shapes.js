@@ -47,6 +47,7 @@ export const listingShape = z.object({
   closedReason: text,
   submittedAt: instant,
   verifiedAt: instant,
+  papersSeenAt: instant.describe('When staff saw a tax receipt or power bill for this address'),
   confirmedAt: instant,
   askedAt: instant,
   discardAt: instant.describe(

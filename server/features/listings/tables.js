@@ -72,6 +72,8 @@ export const listings = pgTable(
     /** The first approval since it was posted or relisted. "Newest" sorts by this. */
     listedAt: instant(),
     verifiedAt: instant(),
+    /** When staff accepted a paper for its present address. */
+    papersSeenAt: instant(),
     /** The last approval, or the owner's last word that it is still available. */
     confirmedAt: instant(),
     /** When the owner was asked "Still available?", until the next approval or confirmation. */

@@ -33,8 +33,8 @@ export const reports = pgTable(
       index('reports_to_handle_by_city').on(table.cityId, table.dueAt, table.id).where(isOpen),
       index('reports_in_order').on(table.createdAt, table.id),
       index('reports_by_listing').on(table.listingId, table.createdAt, table.id),
-      index('reports_by_user').on(table.userId),
-      index('reports_by_reporter').on(table.reporterId),
+      index('reports_by_user').on(table.userId, table.createdAt, table.id),
+      index('reports_by_reporter').on(table.reporterId, table.createdAt, table.id),
       uniqueIndex('reports_made_once')
         .on(table.reporterId, sql`coalesce(${table.enquiryId}, ${table.listingId})`)
         .where(isOpen),

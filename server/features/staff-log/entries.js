@@ -35,7 +35,9 @@ async function itemsOf({ db }, entries) {
   const ids = entries.map(({ itemId }) => itemId);
   const tables = new Set(entries.map(({ itemKind }) => ITEM_TABLES[itemKind]));
   const found = await Promise.all(
-    [...tables].map((table) => db.select().from(table).where(inArray(table.id, ids))),
+    [...tables]
+      .filter(Boolean)
+      .map((table) => db.select().from(table).where(inArray(table.id, ids))),
   );
   return new Map(found.flat().flatMap((item) => (item.deletedAt ? [] : [[item.id, item]])));
 }

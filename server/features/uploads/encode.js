@@ -30,6 +30,8 @@ const CARD_COPY = {
   ],
 };
 
+const RGB_BYTES = 3;
+
 // Many phones write JPEGs that raise harmless warnings. The limits on size are our own.
 const READING = { autoOrient: true, failOn: 'error', limitInputPixels: false };
 
@@ -45,9 +47,9 @@ async function headerOf(sharp, source) {
 const within = (edge) => ({ width: edge, height: edge, fit: 'inside', withoutEnlargement: true });
 
 /** The photo as bare, upright pixels, which carry none of its metadata. */
-async function pixelsOf(sharp, source) {
+async function pixelsOf(sharp, source, edge = longestEdge) {
   const { data, info } = await sharp(source, READING)
-    .resize(within(longestEdge))
+    .resize(within(edge))
     .flatten({ background: 'white' })
     .raw()
     .toBuffer({ resolveWithObject: true })
@@ -75,4 +77,13 @@ export async function encodePhoto(source) {
     const pixels = await pixelsOf(sharp, source);
     return { full: await encodeCopy(pixels, FULL_COPY), card: await encodeCopy(pixels, CARD_COPY) };
   }, decodingBytes(header));
+}
+
+/** One JPEG of a photographed document, large enough that its small print can be read. */
+export async function encodeScan(bytes, edge) {
+  const header = await withDecoder((sharp) => headerOf(sharp, bytes));
+  return withDecoder(
+    async (sharp) => (await pixelsOf(sharp, bytes, edge)).jpeg().toBuffer(),
+    decodingBytes(header) + edge * edge * RGB_BYTES,
+  );
 }

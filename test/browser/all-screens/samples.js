@@ -57,6 +57,7 @@ export async function addSamples(server) {
       queuedAgreement: await idOf(staff, '/staff/agreements'),
       report: await idOf(staff, '/staff/reports'),
       recovery: await idOf(staff, '/staff/recoveries'),
+      paper: await idOf(staff, '/staff/papers'),
       loan: await idOf(staff, '/staff/loans'),
       help: await idOf(seeker, '/help'),
       provider: await idOf(staff, '/staff/providers'),

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { formatDay } from '#domain/basics/time.js';
 import { TYPES } from '#domain/listings/kinds.js';
 import { priceDropOf } from '#domain/listings/price-history.js';
 import { placeText } from '#domain/listings/wording.js';
@@ -7,6 +6,7 @@ import { absenceOf } from '#domain/shortlist/rules.js';
 import { DropPill } from '../common/listings/DropPill';
 import { Freshness } from '../common/listings/Freshness';
 import { Icon, Pill, Text } from '../kit';
+import { Verified } from './Verified';
 
 export function Headline({ listing }) {
   const { title, type, purpose, verifiedAt, confirmedAt, status } = listing;
@@ -16,9 +16,7 @@ export function Headline({ listing }) {
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center gap-2">
         {type && purpose && <Pill label={`${TYPES[type]} for ${purpose}`} />}
-        {isVerified && (
-          <Pill tone="good" icon="check-decagram" label={`Verified ${formatDay(verifiedAt)}`} />
-        )}
+        {isVerified && <Verified listing={listing} />}
         <DropPill drop={priceDropOf(listing)} />
         {isVerified && status !== 'closed' && <Freshness confirmedAt={confirmedAt} />}
       </View>

@@ -17,6 +17,8 @@ import { useContactSheet } from '../enquiries/useContactSheet';
 import { MarketNote } from '../estimates/MarketNote';
 import { Screen, StaleNote } from '../kit';
 import { Pending } from '../kit/QueryView';
+import { OwnPapersRow } from '../papers/OwnPapersRow';
+import { SuggestedPlace } from '../place-suggestions/SuggestedPlace';
 import { ShareListingButton } from '../sharing/ShareListingButton';
 import { ContactCard } from './ContactCard';
 import { Costs } from './Costs';
@@ -59,6 +61,7 @@ const Particulars = memo(function Particulars({ listing, isOwn }) {
       {isOwn && <HiddenNumbersNotice texts={freeTextsOf(listing)} />}
       {listing.ownerName && !isOwn && <OwnerCard listing={listing} />}
       {listing.status === 'live' && <VisitHours listing={listing} isOwn={isOwn} />}
+      {isOwn && <OwnPapersRow listing={listing} />}
       <Features listing={listing} />
       <Location listing={listing} isOwn={isOwn} />
       <NextSteps listing={listing} isOwn={isOwn} />
@@ -113,6 +116,7 @@ export function ListingPage({ listing, query }) {
         <View className="gap-5 p-4 pb-6">
           <StaleNote query={query} />
           {listing.status && <StatusNotice listing={listing} isOwn={isOwn} />}
+          {isOwn && listing.status && <SuggestedPlace listing={listing} />}
           <Headline listing={listing} />
           <KeyFacts listing={listing} />
         </View>

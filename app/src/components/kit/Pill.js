@@ -5,9 +5,9 @@ import { Text } from './Text';
 
 /**
  * A short status. A lifecycle's state fits as it is: `<Pill {...LIFECYCLE.states[status]} />`.
- * @param {{ label: string, icon?: string, tone?: 'neutral' | 'good' | 'waiting' | 'bad' | 'info' | 'onPhoto' }} props
+ * @param {{ label: string, icon?: string, endIcon?: string, tone?: 'neutral' | 'good' | 'waiting' | 'bad' | 'info' | 'onPhoto' }} props
  */
-export function Pill({ label, tone = 'neutral', icon }) {
+export function Pill({ label, tone = 'neutral', icon, endIcon }) {
   const [color, fill] = tone === 'onPhoto' ? ['white', 'scrim'] : [tone, `${tone}Tint`];
   return (
     <View
@@ -18,6 +18,7 @@ export function Pill({ label, tone = 'neutral', icon }) {
       <Text variant="caption" weight="semibold" color={color} className="shrink">
         {label}
       </Text>
+      {endIcon && <Icon name={endIcon} size={14} color={color} />}
     </View>
   );
 }

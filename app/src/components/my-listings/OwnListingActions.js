@@ -6,6 +6,7 @@ import { listingProblems } from '#domain/listings/input.js';
 import { LISTING_LIFECYCLE, closingMoveOf } from '#domain/listings/lifecycle.js';
 import { similarTo } from '#domain/listings/similar.js';
 import { isShareable } from '#domain/sharing/messages.js';
+import { takesPapers } from '#domain/trust/papers.js';
 import { OPEN_WEB } from '../../constants/openWeb';
 import {
   useChangeListingMutation,
@@ -103,6 +104,11 @@ export function OwnListingActions({ listing, onShare, ...sheetProps }) {
       icon: 'check-circle',
       title: dealWordsFor(listing).action,
       onPress: () => setOpenSheet('deal'),
+    },
+    takesPapers(listing) && {
+      icon: 'shield',
+      title: 'Owner’s papers',
+      onPress: () => navigation.navigate('ListingPapers', { id }),
     },
     status !== 'draft' && openWebAction,
     status !== 'draft' && { icon: 'copy', title: 'Post a similar one', onPress: postSimilar },

@@ -2,6 +2,7 @@ import { AgreementQueue } from '../agreements/AgreementQueue';
 import { BookingQueue, ManagementQueue } from '../bookings/BookingQueue';
 import { HelpQueue } from '../help/HelpQueue';
 import { LoanQueue } from '../loans/LoanQueue';
+import { PaperQueue } from '../papers/PaperQueue';
 import { PaymentQueue } from '../payments/PaymentQueue';
 import { RecoveryQueue } from '../recovery/RecoveryQueue';
 import { ReportQueue } from '../reports/ReportQueue';
@@ -13,6 +14,7 @@ export const QUEUES = [
   { name: 'listings', title: 'Listings', Queue: ListingQueue },
   { name: 'reports', title: 'Reports', Queue: ReportQueue },
   { name: 'help', title: 'Help', Queue: HelpQueue },
+  { name: 'papers', title: 'Papers', Queue: PaperQueue },
   { name: 'agreements', title: 'Agreements', Queue: AgreementQueue },
   { name: 'bookings', title: 'Bookings', Queue: BookingQueue },
   { name: 'management', title: 'Management', Queue: ManagementQueue },

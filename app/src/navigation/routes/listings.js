@@ -9,6 +9,11 @@ export const listingsRoutes = [
   },
   { name: 'Deal', component: deferred('DealScreen'), path: 'deals/:id' },
   {
+    name: 'ListingPapers',
+    component: deferred('ListingPapersScreen'),
+    path: 'my-listings/:id/papers',
+  },
+  {
     name: 'ReviewListing',
     component: deferred('ReviewListingScreen'),
     path: 'staff/listings/:id',

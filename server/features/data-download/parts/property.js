@@ -4,6 +4,9 @@ import { deals } from '../../deals/tables.js';
 import { estimates } from '../../estimates/tables.js';
 import { LISTING_COLUMNS } from '../../listings/summary.js';
 import { listings } from '../../listings/tables.js';
+import { papers } from '../../papers/tables.js';
+import { placeSuggestions } from '../../place-suggestions/tables.js';
+import { privateFiles } from '../../private-files/tables.js';
 import { savedSearches, sentAlerts } from '../../saved-searches/tables.js';
 import { shortlist } from '../../shortlist/tables.js';
 import { uploads } from '../../uploads/tables.js';
@@ -73,6 +76,9 @@ export const PROPERTY_PARTS = {
   }),
   whatYouLetOrSold: dealsOf(deals.ownerId, deals.seekerId),
   whatYouWereChosenFor: dealsOf(deals.seekerId, deals.ownerId),
+  papers: ownRows(papers.ownerId, allBut('ownerId', 'cityId', 'fileId')),
+  privateFiles: ownRows(privateFiles.ownerId, only('contentType', 'createdAt')),
+  placeSuggestions: ownRows(placeSuggestions.ownerId, allBut('ownerId')),
   shortlist: othersListingsIn(shortlist),
   savedSearches: ownRows(savedSearches.userId, only('id', 'filters', 'createdAt')),
   searchAlerts: othersListingsIn(sentAlerts),

@@ -11,6 +11,8 @@ import { priceDropOf } from '#domain/listings/price-history.js';
 import { placeText, priceCaption } from '#domain/listings/wording.js';
 import { listingPath, photosPath } from '#domain/open-web/paths.js';
 import { listingHeadline, listingSummary } from '#domain/open-web/wording.js';
+import { BEFORE_PAYING, checksOf } from '#domain/trust/checks.js';
+import { PAPERS_SEEN } from '#domain/trust/papers.js';
 import { html } from '../../../plumbing/http/pages.js';
 import { APP } from './app-addresses.js';
 import { costs, rows } from './costs.js';
@@ -54,12 +56,15 @@ function photoTiles({ id, title, photos }) {
 }
 
 function headline(listing, now) {
-  const { type, purpose, verifiedAt, title, society } = listing;
+  const { type, purpose, verifiedAt, papersSeenAt, title, society } = listing;
   const drop = priceDropOf(listing);
   return html`<div class="headline">
     <div class="pills">
       ${pill(`${TYPES[type]} for ${purpose}`)}
-      ${pill(`Verified ${formatDay(verifiedAt)}`, { tone: 'good', icon: 'check-decagram' })}
+      <a href="#checks"
+        >${pill(`Verified ${formatDay(verifiedAt)}`, { tone: 'good', icon: 'check-decagram' })}</a
+      >
+      ${papersSeenAt && pill(PAPERS_SEEN, { tone: 'good', icon: 'shield' })}
       ${drop && pill(`Down ${formatRupeesShort(drop)}`, { tone: 'info', icon: 'trending-down' })}
       ${freshness(listing, now)}
     </div>
@@ -92,6 +97,18 @@ function features(listing) {
     .filter((fact) => suitedValue(fact, listing).length > 0)
     .map((fact) => section(factLabel(fact, listing), listOf(fact)));
 }
+
+const checks = (listing) =>
+  html`<div id="checks" class="checks">
+    ${checksOf(listing).map(
+      ({ title, isChecked, lines }) =>
+        html`<h3>${title}</h3>
+          <ul class="assurances">
+            ${lines.map((line) => html`<li>${icon(isChecked ? 'check' : 'slash')}${line}</li>`)}
+          </ul>`,
+    )}
+    <p>${BEFORE_PAYING}</p>
+  </div>`;
 
 const whereabouts = (trail) =>
   html`<p class="aside">
@@ -142,6 +159,7 @@ export function listingPage(listing, marketView, now) {
           ${others.length > 0 && section('Details', rows(others, 'ruled'))}
           ${description && section('About', html`<p class="about" dir="auto">${description}</p>`)}
           ${features(listing)} ${section('Location', whereabouts(trail))}
+          ${section('What Verified means', checks(listing))}
           <a class="button secondary" href="${APP.listing(id)}" rel="nofollow"
             >Shortlist, share or report it in the app</a
           >

@@ -13,7 +13,7 @@ export const PageSkeleton = () => (
   </Skeleton>
 );
 
-const ZoomControl = ({ zoom, onChange, bottom }) => (
+export const ZoomControl = ({ zoom, onChange, bottom }) => (
   <View
     className="absolute flex-row items-center self-center rounded-full bg-white px-1"
     style={[shadows.floating, { bottom }]}

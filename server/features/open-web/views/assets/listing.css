@@ -134,6 +134,23 @@
 .assurances {
   color: var(--label);
 }
+.checks,
+.checks ul {
+  display: grid;
+  gap: 10px;
+  scroll-margin-top: 120px;
+}
+.checks h3 {
+  font-size: 1rem;
+  font-weight: 600;
+}
+.checks li {
+  align-items: start;
+  margin: 0;
+}
+.pills a {
+  display: flex;
+}
 .features .icon {
   font-size: 1.1rem;
 }

@@ -1,0 +1,1 @@
+export const eraseLocalCopy = (uri) => URL.revokeObjectURL(uri);

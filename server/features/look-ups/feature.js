@@ -1,0 +1,3 @@
+import { lookUpRoutes } from './routes.js';
+
+export default { routes: [lookUpRoutes] };
