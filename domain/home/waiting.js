@@ -19,6 +19,7 @@ export const WAITING_ORDER = [
   'replies',
   'still_available',
   'rejected_listing',
+  'place_suggestion',
   'deal',
   'visit',
   'rent_due',

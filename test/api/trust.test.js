@@ -168,6 +168,7 @@ test('a pending listing that takes a suggestion keeps its turn, and stays unpubl
   const owner = await server.signIn();
   const { id, submittedAt } = await postListing(owner);
   const suggestionId = (await suggestPlace(staff, id)).id;
+  assert.equal((await owner.get('/me/waiting')).items[0].kind, 'place_suggestion');
   const listing = await owner.post(`/listings/${id}/suggestion/accept`, { suggestionId });
   assert.deepEqual(
     [listing.status, listing.submittedAt, listing.locality],

@@ -1,4 +1,9 @@
 import { suggestionRoutes } from './routes.js';
 import { suggestionReactions } from './suggestions.js';
+import { waitingSuggestions } from './waiting.js';
 
-export default { routes: [suggestionRoutes], on: suggestionReactions };
+export default {
+  routes: [suggestionRoutes],
+  on: suggestionReactions,
+  waiting: { place_suggestion: waitingSuggestions },
+};

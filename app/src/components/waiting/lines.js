@@ -109,6 +109,12 @@ export const LINES = {
     note: title,
     opens: ['PostListing', { id }],
   }),
+  place_suggestion: ({ id, title }) => ({
+    icon: 'map-pin',
+    title: 'We suggest a better locality or pin',
+    note: title,
+    opens: ['ListingDetail', { id }],
+  }),
   deal: (deal) => ({
     icon: 'file-text',
     title: headlineOf(deal),
