@@ -1,7 +1,8 @@
+import { withoutDoors } from '../localities/doors.js';
 import { canonicalLocality, findLocality } from '../localities.js';
 import { ownFieldsOf } from './changes.js';
 import { FREE_TEXTS, byFact } from './facts.js';
-import { withoutDoors, withoutTellingWords } from './telling-words.js';
+import { withoutTellingWords } from './telling-words.js';
 
 /** A building and a floor together all but name the door. The RERA register names a number's building. */
 export const NAMING_THE_BUILDING = ['society', 'reraId'];
@@ -15,18 +16,25 @@ export function centreOf({ cityId, locality }) {
   return place ? { lat: place.lat, lng: place.lng } : null;
 }
 
+/** Where the world is told that a listing is. Some owners type a whole address as either name. */
+export const publicNamesOf = ({ cityId, locality, society }) => ({
+  locality: canonicalLocality(cityId, locality),
+  society: withoutDoors(society ?? '') || null,
+});
+
 /**
  * What a guest is shown in place of a member's view.
  * @param {object} listing A stored one that has been approved, with its `ownerName`.
  */
 export function hiddenFromGuests({ approved, ownerName }) {
-  const fields = { ...ownFieldsOf(approved), ownerName };
+  const fields = ownFieldsOf(approved);
+  const names = publicNamesOf(fields);
+  const address = [fields.society, fields.address, fields.locality].filter(Boolean).join(', ');
+  const known = { ...names, cityId: fields.cityId, address, ownerName };
   const hidesFloor = NAMING_THE_BUILDING.some((name) => fields[name] !== null);
   return {
-    ...byFact(({ name }) => withoutTellingWords(fields[name], fields, { hidesFloor }), FREE_TEXTS),
-    // Some owners type a whole address as the locality.
-    locality: withoutDoors(canonicalLocality(fields.cityId, fields.locality)),
-    society: withoutDoors(fields.society),
+    ...byFact(({ name }) => withoutTellingWords(fields[name], known, { hidesFloor }), FREE_TEXTS),
+    ...names,
     floor: hidesFloor ? null : fields.floor,
     centre: centreOf(fields),
     ownerId: null,

@@ -70,12 +70,16 @@ export function listingSeenBy(viewer, listing) {
   return viewer.isGuest ? { ...seen, ...hiddenFromGuests(listing) } : seen;
 }
 
+/** Whether the world may learn what has become of it, which a link on a poster calls for. */
+export const isKnownToGuests = (listing) =>
+  Boolean(listing.isPublic && listing.approved) && !isHiddenByStaff(listing);
+
 /**
  * Whether its own page opens. A thread, a shortlist or a receipt may still name one that does not.
  * @param {Viewer} viewer
  */
 export function mayOpenPage(viewer, listing) {
-  if (viewer.isGuest && !listing.isPublic) return false;
+  if (viewer.isGuest) return isKnownToGuests(listing) && !isUnderReview(listing);
   if (seesEdits(viewer, listing)) return true;
   if (!listing.approved || (isHiddenByStaff(listing) && !viewer.isStaff)) return false;
   return !isUnderReview(listing) || Boolean(viewer.isFollowing);

@@ -1,3 +1,4 @@
+import { withoutDoors } from '../localities/doors.js';
 import { usualSpelling } from '../localities/romanise.js';
 import { spelledOut, wordsOf } from '../localities/words.js';
 
@@ -41,13 +42,13 @@ const evened = (letters) =>
 
 /**
  * What every spelling of a society's name has in common: "The Sri Sai Apts." and "Shree Sai
- * Apartment" share a key. Phases keep their numbers. It tells nothing apart across a city, so
+ * Apartment" share a key. Phases keep their numbers, and doors do not. It tells nothing apart across a city, so
  * compare it among neighbours.
  * @param {string | null} [name]
  * @returns {string | null} Null for no name.
  */
 export function societyKey(name) {
-  const words = wordsOf((name ?? '').replace(UNSPOKEN, '')).map(spelledOut);
+  const words = wordsOf(withoutDoors(name ?? '').replace(UNSPOKEN, '')).map(spelledOut);
   if (NO_NAME.test(words.join(''))) return null;
   const telling = words.filter((word) => !FILLER.test(word));
   const spelt = (telling.length > 0 ? telling : words).map(

@@ -2,34 +2,10 @@
 // These rules find the usual ways of writing them. A description in riddles would get past.
 import { cityById } from '../basics/cities.js';
 import { HIDDEN } from '../input/phones-in-text.js';
+import { FLOORS, WHEREABOUTS } from '../localities/doors.js';
 import { findLocality, isWholeCity, localityText } from '../localities.js';
 
 /** @typedef {{ start: number, end: number }} Stretch */
-
-const pattern = (source) => new RegExp(source, 'giu');
-
-const DOOR = String.raw`(?:[a-z]{1,2}[ -]?)?\d{1,5}[a-z]?(?:[/-](?:\d{1,5}[a-z]?|[a-z])){0,4}\b`;
-const PREMISES = String.raw`flat|house|door|plot|site|shop|office|unit|villa|apartment|apt|room|survey|[hd]`;
-const NOT_A_DOOR = String.raw`(?![,.]?\d|\s?(?:sq|sft|bhk|rk|ft|feet|gaj|y(?:ar)?d|per\b|/-|rs\b|m\b|met))`;
-
-const WHEREABOUTS = [
-  String.raw`\b(?:${PREMISES})\.? ?(?:no\b\.?|number|#)[ :-]{0,3}${DOOR}`,
-  String.raw`\bflat (?:[a-z]{1,2}[ -]?)?\d{3,4}\b${NOT_A_DOOR}`,
-  String.raw`(?<![&\w])# ?${DOOR}`,
-  String.raw`(?:फ्लैट|फ्लॅट|मकान|प्लॉट) (?:नंबर|नं\.?) ?\p{N}{1,5}`,
-  // Any link may be to a map or to a page of the owner's, and an email address often holds a name.
-  String.raw`(?:https?://|\bwww\.|\bmaps\.(?:app|google)\.|\bgoo\.gl/)\S*[^\s.,)]`,
-  String.raw`(?<![\w.+-])[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+`,
-  String.raw`\b\d{1,2}\.\d{3,}[°N, ]{1,5}\d{2}\.\d{3,}`,
-].map(pattern);
-
-const ORDINAL = String.raw`\d{1,3} ?(?:st|nd|rd|th)|ground|gr|top|first|second|third|f(?:our|if)th|sixth|seventh|eighth|ninth|tenth|eleventh|twelfth|twentieth|[a-z]{3,5}teenth`;
-const FLOORS = [
-  String.raw`\b(?:${ORDINAL}|\d{1,3})(?=[ .-]{0,2}(?:floor|flr|fl|manzil)\b)`,
-  String.raw`(?<=\bfloor(?: no\.?| number)?[ :-]{1,3})(?:${ORDINAL}|\d{1,2})\b${NOT_A_DOOR}`,
-  String.raw`\b\d{1,3}(?:st|nd|rd|th)?(?= ?(?:/|(?:out )?of) ?\d{1,3} floors\b)`,
-  String.raw`(?<!\S)\S{1,12}(?= (?:मंजिल|मंज़िल|मजला|मजल्यावर|फ्लोर)(?![\p{L}\p{M}]))`,
-].map(pattern);
 
 // Words that many an address and many an ad have in common, and which tell nothing by themselves.
 const COMMON = new Set(
@@ -69,16 +45,20 @@ function occurrencesOf(phrases, words) {
 const partsOf = (address) => [...new Set((address ?? '').split(/ *[,;\n] */))].filter(Boolean);
 
 /** Each word of the name, and each pair of words in the address, since an ad seldom repeats it whole. */
-function tellingPhrases({ ownerName, address }) {
+function tellingPhrases({ ownerName, address, locality, society }) {
   const inAddress = spelt(address);
   const wholeParts = partsOf(address).map(spelt);
-  return [
-    spelt(ownerName),
-    ...spelt(ownerName).flatMap((word) => (word.length >= SHORTEST_NAME ? [[word]] : [])),
+  const told = new Set([locality, society].flatMap(spelt));
+  const ofAddress = [
     ...inAddress.slice(1).map((word, at) => [inAddress[at], word]),
     ...inAddress.flatMap((word) => (LIKE_A_DOOR.test(word) ? [[word]] : [])),
     ...wholeParts.filter((part) => part.join('').length > SHORTEST_NAME),
+  ].filter((phrase) => phrase.some((word) => !told.has(word) && !COMMON.has(word)));
+  const ofName = [
+    spelt(ownerName),
+    ...spelt(ownerName).flatMap((word) => (word.length >= SHORTEST_NAME ? [[word]] : [])),
   ].filter((phrase) => phrase.some((word) => !COMMON.has(word)));
+  return [...ofName, ...ofAddress];
 }
 
 /** What a guest is told anyway, and the parts of the address that are only the names of places. */
@@ -86,12 +66,7 @@ function harmlessPhrases({ cityId, locality, society, address }) {
   const isPlace = (part) =>
     isWholeCity(cityId, part) || findLocality(cityId, part)?.name === localityText(cityId, part);
   const places = partsOf(address).filter(isPlace);
-  return [
-    cityById(cityId).name,
-    findLocality(cityId, locality)?.name ?? locality,
-    society,
-    ...places,
-  ].map(spelt);
+  return [cityById(cityId).name, locality, society, ...places].map(spelt);
 }
 
 /** @returns {Stretch[]} */
@@ -126,13 +101,11 @@ function hiding(text, stretches) {
   return shown + text.slice(from);
 }
 
-/** The name of a society or a locality, less any door's number that was typed into it. */
-export const withoutDoors = (name) => name && hiding(name, matchesIn(name, WHEREABOUTS));
-
 /**
  * A title or a description, as a guest may read it.
  * @param {string | null} text
- * @param {object} listing Its approved fields, the address among them, and its `ownerName`.
+ * @param {object} listing Its `cityId`, the `locality` and `society` that a guest is told, and the
+ *   `address` and `ownerName` that they are not.
  * @param {{ hidesFloor: boolean }} sight
  */
 export function withoutTellingWords(text, listing, { hidesFloor }) {

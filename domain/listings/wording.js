@@ -11,6 +11,9 @@ export const kindText = ({ type, rooms, isStudio }) =>
     ? `${factText(FACTS.rooms, { type, rooms, isStudio })} ${TYPES[type].toLowerCase()}`
     : TYPES[type];
 
+/** "2 BHK apartment for rent". */
+export const offerText = (listing) => `${kindText(listing)} for ${listing.purpose}`;
+
 /** What follows the figure of a price: " / month", " / month per person", or nothing for a sale. */
 export function periodText(listing) {
   if (listing.purpose !== 'rent') return '';

@@ -1,5 +1,7 @@
+import { CITY_NAMES } from '../basics/cities.js';
 import { placeInAddress } from './address.js';
 import { cityIndex } from './city-index.js';
+import { withoutDoors } from './doors.js';
 import { isListed, readName } from './read-name.js';
 import { tidy } from './tidy.js';
 
@@ -10,13 +12,7 @@ function read(index, tidied) {
   return { ...(held && held.key !== whole.familyKey ? held : whole), whole };
 }
 
-/**
- * Works out which place a text means. `whole` is all of the text, read as one name.
- * @param {string} cityId
- * @param {string} typed
- * @returns {import('./read-name.js').Reading & { whole: import('./read-name.js').Reading }}
- */
-export function identify(cityId, typed) {
+function readTyped(cityId, typed) {
   const index = cityIndex(cityId);
   const tidied = tidy(typed, index.addressEndings);
   const place = read(index, tidied);
@@ -26,4 +22,18 @@ export function identify(cityId, typed) {
   const withTown = tidy(typed, index.unlistedEndings);
   const town = withTown === tidied ? place : read(index, withTown);
   return town.centre ? town : place;
+}
+
+/**
+ * Works out which place a text means. `whole` is all of the text, read as one name. A door's number
+ * is no part of a place, so no search can be used to guess one.
+ * @param {string} cityId
+ * @param {string} typed
+ * @returns {import('./read-name.js').Reading & { whole: import('./read-name.js').Reading }}
+ */
+export function identify(cityId, typed) {
+  const place = readTyped(cityId, typed);
+  const doorless = withoutDoors(place.whole.name);
+  if (doorless === place.whole.name) return place;
+  return { ...readTyped(cityId, doorless || CITY_NAMES[cityId]), whole: place.whole };
 }

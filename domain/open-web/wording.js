@@ -1,7 +1,9 @@
 // What a search result or a chat's preview says of a public page.
 import { cardCosts, cardFacts, dotted } from '../listings/card-wording.js';
-import { kindText, placeText, priceText } from '../listings/wording.js';
+import { VERIFICATION_TARGET_HOURS } from '../listings/lifecycle.js';
+import { offerText, placeText, priceText } from '../listings/wording.js';
 import { totalText } from '../search/wording.js';
+import { ABSENCE_NOTES } from '../shortlist/rules.js';
 
 export const PROMISE = 'Verified homes, direct from owners. No brokerage, ever.';
 
@@ -9,14 +11,24 @@ export const PROMISE = 'Verified homes, direct from owners. No brokerage, ever.'
 export const listingHeadline = (listing) => dotted(priceText(listing), listing.title);
 
 /** "2 BHK apartment for rent in Baner, Pune". */
-export const offerText = (listing) =>
-  `${kindText(listing)} for ${listing.purpose} in ${placeText(listing)}`;
+export const placedOfferText = (listing) => `${offerText(listing)} in ${placeText(listing)}`;
 
 export function listingSummary(listing) {
   const { rooms, ...facts } = cardFacts(listing);
-  const particulars = dotted(offerText(listing), ...Object.values(facts), ...cardCosts(listing));
+  const particulars = dotted(
+    placedOfferText(listing),
+    ...Object.values(facts),
+    ...cardCosts(listing),
+  );
   return `${particulars}. Direct from the owner, with no brokerage.`;
 }
+
+/** A public page shows no last version of a listing that is not live. */
+export const PUBLIC_ABSENCE_NOTES = {
+  reverifying: `The owner has made a change, which we aim to check within ${VERIFICATION_TARGET_HOURS} hours. Try this same link again then.`,
+  paused: 'It may return at this same link if its owner updates it.',
+  gone: ABSENCE_NOTES.gone,
+};
 
 export const placeHeadline = (place) => `Homes for rent and sale in ${placeText(place)}`;
 

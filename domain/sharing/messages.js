@@ -1,10 +1,9 @@
 // What goes into the phone's share sheet. A message is forwarded far beyond whoever it was sent to,
 // so each is written for the whole world to read.
 import { CITY_NAMES } from '../basics/cities.js';
-import { HIDDEN } from '../input/phones-in-text.js';
 import { cardCosts, cardFacts, dotted } from '../listings/card-wording.js';
-import { withoutDoors } from '../listings/telling-words.js';
-import { kindText, priceText } from '../listings/wording.js';
+import { publicNamesOf } from '../listings/guest-view.js';
+import { offerText, priceText } from '../listings/wording.js';
 import { listingPath } from '../open-web/paths.js';
 import { queryString } from '../search/filters.js';
 import { savedPlaceText } from '../search/saved.js';
@@ -26,13 +25,11 @@ const MEMBERS_ONLY = {
 
 const lines = (...texts) => texts.filter(Boolean).join('\n');
 
-const offerText = (listing) => `${kindText(listing)} for ${listing.purpose}`;
-
-const namesNoDoor = (name) => name && !withoutDoors(name).includes(HIDDEN);
-
-/** "Sample Greens, Wakad, Pune", less any name into which a door's number was typed. */
-export const neighbourhoodText = ({ society, locality, cityId }) =>
-  [...new Set([society, locality, CITY_NAMES[cityId]].filter(namesNoDoor))].join(', ');
+/** "Sample Greens, Wakad, Pune". */
+export function neighbourhoodText(listing) {
+  const { society, locality } = publicNamesOf(listing);
+  return [...new Set([society, locality, CITY_NAMES[listing.cityId]].filter(Boolean))].join(', ');
+}
 
 /** Never the floor, which with a society all but names the door. */
 export function featuresText(listing) {

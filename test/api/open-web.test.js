@@ -8,7 +8,14 @@ import { fileForm } from '../../dev/drivers/client.js';
 import { RATION, createPreviews } from '../../server/features/open-web/previews.js';
 import { ICON_OUTLINES, styleSheet } from '../../server/features/open-web/views/assets.js';
 import { ICON_NAMES } from '../../server/features/open-web/views/icon-names.js';
-import { approve, noise, postListing, uniquePhoto, uploadPhotos } from '../support/listings.js';
+import {
+  approve,
+  noise,
+  postListing,
+  reject,
+  uniquePhoto,
+  uploadPhotos,
+} from '../support/listings.js';
 import { addOpenRows } from '../support/open-listings.js';
 import { startServer } from '../support/server.js';
 
@@ -33,10 +40,7 @@ const locationsIn = async (path) =>
     url.replace(ORIGIN, ''),
   );
 
-async function sitemapPaths() {
-  const files = await locationsIn('/sitemap.xml');
-  return (await Promise.all(files.map(locationsIn))).flat();
-}
+const sitemapPaths = () => locationsIn('/sitemap.xml');
 
 async function publish(fields) {
   const { id } = await postListing(owner, { isPublic: true, ...fields });
@@ -158,6 +162,27 @@ test('a closed listing says so, offers similar ones, and leaves search engines',
   assertLacks(page.source, 'Contact owner', 'og:image');
   assert.deepEqual([page.status, tagOf(page, 'robots')], [200, 'noindex']);
   assert.ok(!(await sitemapPaths()).includes(`/p/${id}`));
+});
+
+test('a shared link says that an edit is being checked, without a word of it', async () => {
+  const { id } = await postListing(owner, { isPublic: true });
+  const path = `/p/${id}`;
+  assert.equal((await visit(path)).status, 404);
+  await approve(staff, id);
+  await owner.patch(`/listings/${id}`, { title: 'Unseen', locality: 'Hebbal', price: 91_234 });
+
+  async function assertSays(label) {
+    const page = await visit(path);
+    assertHas(page.words, label, '2 BHK apartment for rent in Whitefield');
+    assertLacks(page.source, 'Unseen', 'Hebbal', '91,234', 'Contact owner', 'og:image');
+    assert.deepEqual([page.status, tagOf(page, 'robots')], [200, 'noindex']);
+    assert.equal((await visit(`${path}/preview.jpg`)).status, 404);
+  }
+  await assertSays('Being re-verified');
+  await reject(staff, id);
+  await assertSays('Off the market for now');
+  await staff.post(`/staff/listings/${id}/take-down`, { reason: 'Not a real home' });
+  assert.equal((await visit(path)).status, 404);
 });
 
 const WAYS_OUT = {
@@ -300,12 +325,13 @@ test('the sitemap splits many listings between files, with each in exactly one',
   const before = (await sitemapPaths()).filter(isListing).length;
   await addOpenRows(server.db, 13_000);
 
-  assert.deepEqual(await locationsIn('/sitemap.xml'), [
+  const files = await sitemapPaths();
+  assert.deepEqual(files, [
     '/sitemap-places.xml',
     '/sitemap-listings-1-of-2.xml',
     '/sitemap-listings-2-of-2.xml',
   ]);
-  const paths = (await sitemapPaths()).filter(isListing);
+  const paths = (await Promise.all(files.map(locationsIn))).flat().filter(isListing);
   assert.deepEqual([paths.length, new Set(paths).size], [before + 13_000, before + 13_000]);
   assert.equal((await visit('/sitemap-listings-3-of-2.xml')).status, 404);
 });

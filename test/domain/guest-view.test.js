@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { hiddenFromGuests } from '#domain/listings/guest-view.js';
+import { societyKey } from '#domain/listings/societies.js';
+import { localityKey } from '#domain/localities.js';
 import { sampleListingRows } from '../../dev/samples/listing-rows.js';
 import { createRandom } from '../../dev/tools/random.js';
 
@@ -33,6 +35,8 @@ const HIDDEN_AS = {
   'Fourth Floor, 4th flr, floor: 4.': '[hidden] Floor, [hidden] flr, floor: [hidden].',
   '4th of 12 floors': '[hidden] of 12 floors',
   'Floor 4 out of 12': 'Floor [hidden] out of 12',
+  'Come to C-1204 or A/703': 'Come to [hidden] or [hidden]',
+  'Fourth storey, level 4 or chauthi manzil': '[hidden] storey, level [hidden] or [hidden] manzil',
   'चौथी मंजिल पर': '[hidden] मंजिल पर',
 };
 
@@ -47,6 +51,11 @@ test('words that tell nothing are left as they are', () => {
     'Spacious flat 1200 sq ft, in a building of 12 floors',
     'A flat 2500 per month for upkeep',
     'Wooden floor, 3 balconies. Floor area 900 sq ft.',
+    'Flat 1200 carpet area. We bought the flat in 2020, and the flat is 1200 in all.',
+    'Wooden floor top quality, marble floor 2 bathrooms',
+    'A 3 floor building beside a G+4 floor one',
+    'It is on NH-544. A 1200 sq ft house no 4 wheeler parking',
+    'Everyone likes the Greens',
     'Rameshwaram Cafe is next door',
     'No brokers. House no longer has a well.',
   ]) {
@@ -75,7 +84,42 @@ test('an address typed as the locality or the society loses its door', () => {
     locality: 'Flat no 9, Sample Towers, Hoodi',
     society: 'Flat 402 Sample Greens',
   });
-  assert.deepEqual([view.locality, view.society], ['Hoodi', '[hidden] Sample Greens']);
+  assert.deepEqual([view.locality, view.society], ['Hoodi', 'Sample Greens']);
+});
+
+test('a door or a floor in a name is neither shown nor told apart by any search', () => {
+  const doors = ['Flat no. 12, ', 'B-402 ', 'A/402 ', '402 ', '12, ', '#7, ', '4th floor, '];
+  const endings = [' B-402', ' (B-402)', ', 4th Floor', ' flat 12'];
+  const name = 'Qwerty Greens';
+  for (const typed of [...doors.map((door) => door + name), ...endings.map((end) => name + end)]) {
+    const view = viewOf({
+      society: typed,
+      locality: typed,
+      title: typed,
+      address: 'Near the lake',
+    });
+    assert.deepEqual([view.society, view.locality], [name, name], typed);
+    assert.doesNotMatch(view.title, /\d/);
+    assert.equal(societyKey(typed), societyKey(name));
+    assert.equal(localityKey('pune', typed), localityKey('pune', name));
+  }
+  const doorAlone = viewOf({ society: 'B-402', locality: 'Flat no 9' });
+  assert.deepEqual([doorAlone.society, doorAlone.locality], [null, 'Bangalore']);
+});
+
+test('a name keeps its own numbers, and may be shortened in a description', () => {
+  for (const society of ['Godrej 101', 'M3M Sierra 68', '1000 Trees', 'DLF Floors, Phase 2']) {
+    assert.equal(viewOf({ society }).society, society);
+  }
+  const society = 'Qwerty Lakeside Habitat';
+  const text = 'The best tower of Qwerty Lakeside';
+  assert.equal(shown(text, { society, address: `B-402, ${society}` }), text);
+});
+
+test('a building that was typed as the locality is hidden in the title too', () => {
+  const locality = 'Qwerty Towers, Hoodi';
+  const view = viewOf({ society: null, locality, title: `2 BHK in ${locality}` });
+  assert.equal(view.title, '2 BHK in [hidden], Hoodi');
 });
 
 test('a pasted address and name never show, and the samples’ own titles are untouched', () => {

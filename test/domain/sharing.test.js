@@ -59,8 +59,9 @@ test('a listing is told by its facts, without its title, address, owner or floor
 
 test('a door’s number that was typed into a society or a locality stays out of the message', () => {
   const placeOf = (typed) => listingShare({ ...FLAT, ...typed }).text.split('\n')[1];
-  assert.equal(placeOf({ society: 'Flat no. 702, Sample Greens' }), 'Wakad, Pune');
-  assert.equal(placeOf({ society: null, locality: '#14 Palm Grove' }), 'Pune');
+  assert.equal(placeOf({ society: 'Flat no. 702, Sample Greens' }), 'Sample Greens, Wakad, Pune');
+  assert.equal(placeOf({ society: null, locality: '14 Palm Grove, Wakad' }), 'Wakad, Pune');
+  assert.equal(placeOf({ society: null, locality: 'H.No 14 Palm Grove' }), 'Palm Grove, Pune');
 });
 
 test('only its owner describes a listing that is for members, and both say to sign in', () => {

@@ -1,7 +1,7 @@
 import { and, inArray, sql } from 'drizzle-orm';
-import { GUEST, listingSeenBy, mayOpenPage } from '#domain/listings/sight.js';
-import { signInFor } from '../../plumbing/errors.js';
-import { selectNamedListings } from './named.js';
+import { GUEST, isKnownToGuests, listingSeenBy, mayOpenPage } from '#domain/listings/sight.js';
+import { notFound, signInFor } from '../../plumbing/errors.js';
+import { findNamedListing, selectNamedListings } from './named.js';
 import { isUndeleted } from './store.js';
 import { LISTING_COLUMNS, asSummary } from './summary.js';
 import { listings } from './tables.js';
@@ -22,6 +22,13 @@ async function keepGuestsOffTheMap({ user, query, body }) {
 
 /** The options of a route that guests may read too. Its handler passes on `forCaller`'s services. */
 export const OPEN_TO_GUESTS = { config: { access: 'guests' }, preValidation: keepGuestsOffTheMap };
+
+/** A public listing's approved copy, even while an edit of it is with staff. */
+export async function lastPublicCopy(services, id) {
+  const listing = await findNamedListing(services, id);
+  if (!isKnownToGuests(listing)) throw notFound('listing');
+  return listingSeenBy(GUEST, listing);
+}
 
 const SUMMARY_COLUMNS = {
   ...LISTING_COLUMNS,

@@ -2,7 +2,7 @@ import { and, between, count, desc, eq, getTableName, isNotNull, isNull, sql } f
 import { neighboursOf } from '#domain/basics/cities.js';
 import { publicDegrees } from '#domain/listings/sight.js';
 import { societyKey, societyKeyStart } from '#domain/listings/societies.js';
-import { withoutDoors } from '#domain/listings/telling-words.js';
+import { withoutDoors } from '#domain/localities/doors.js';
 import { reworkSweep } from '../../plumbing/db/rework.js';
 import { listings } from './tables.js';
 
@@ -22,6 +22,7 @@ export const societyKeysSweepOf = (table) =>
     name: `renew society keys of ${getTableName(table)}`,
     rules: [
       'listings/societies.js',
+      'localities/doors.js',
       'localities/words.js',
       'localities/romanise.js',
       'localities/translations.js',
@@ -31,6 +32,9 @@ export const societyKeysSweepOf = (table) =>
     columnsOf: societyColumns,
   });
 
+const commonestSpelling = (column) =>
+  sql`mode() within group (order by ${column})`.mapWith(withoutDoors);
+
 /** The societies of live listings around a place, nearest first, each in its commonest spelling. */
 export function listSocietiesNear({ db }, { cityId, ...place }) {
   const [lat, lng] = [place.lat, place.lng].map(publicDegrees);
@@ -38,7 +42,7 @@ export function listSocietiesNear({ db }, { cityId, ...place }) {
     between(column, centre - REACH_DEGREES, centre + REACH_DEGREES);
   const offset = (column, centre) => sql`(public_degrees(${column}) - ${centre}) ^ 2`;
   return db
-    .select({ name: sql`mode() within group (order by ${listings.society})` })
+    .select({ name: commonestSpelling(listings.society) })
     .from(listings)
     .where(
       and(
@@ -76,7 +80,7 @@ function societiesStarting({ db, isForGuest }, cityId, start) {
     .limit(MOST_READ)
     .as('read');
   return db
-    .select({ name: sql`mode() within group (order by ${read.name})` })
+    .select({ name: commonestSpelling(read.name) })
     .from(read)
     .groupBy(read.key)
     .orderBy(desc(count()), read.key)
@@ -90,11 +94,10 @@ function societiesStarting({ db, isForGuest }, cityId, start) {
 export async function listSocietiesNamed(services, { cityId, name }) {
   const start = societyKeyStart(name);
   if (!start) return [];
-  const shown = (society) => (services.isForGuest ? withoutDoors(society) : society);
   const found = [];
   for (const city of [cityId, ...neighboursOf(cityId)]) {
     const societies = await societiesStarting(services, city, start);
-    found.push(...societies.map(({ name }) => ({ name: shown(name), cityId: city })));
+    found.push(...societies.map(({ name }) => ({ name, cityId: city })));
   }
   return found;
 }

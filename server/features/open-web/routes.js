@@ -9,14 +9,13 @@ import { notFound } from '../../plumbing/errors.js';
 import { beginErrorReply } from '../../plumbing/http/error-replies.js';
 import { idParams } from '../../plumbing/http/shapes.js';
 import { marketViewOf } from '../estimates/estimates.js';
-import { viewListing } from '../listing-pages/viewing.js';
-import { forGuest } from '../listings/guests.js';
+import { forGuest, lastPublicCopy } from '../listings/guests.js';
 import { notePageView } from '../views/noting.js';
 import { alternativesTo, surveyPlace } from './offers.js';
 import { createPreviews } from './previews.js';
-import { robotsText, sitemapFile, sitemapIndex } from './sitemap.js';
+import { robotsText, sitemapFile, sitemapRoot } from './sitemap.js';
+import { absencePage } from './views/absence-page.js';
 import { SITE_FILES } from './views/assets.js';
-import { closedPage } from './views/closed-page.js';
 import { sendDocument } from './views/document.js';
 import { failurePage, missingListingPage, missingPlacePage } from './views/failure-pages.js';
 import { listingPage } from './views/listing-page.js';
@@ -50,13 +49,13 @@ function listingRoutes(app, services, send) {
       return send(reply.code(404), missingListingPage(idParams.safeParse(request.params).data?.id));
     },
   });
-  const view = ({ params }) => viewListing(services, undefined, params.id);
+  const view = ({ params }) => lastPublicCopy(services, params.id);
   const previewOf = createPreviews(services);
 
   app.get('/p/:id', ofListing(), async (request, reply) => {
     const listing = await view(request);
     if (listing.status !== 'live') {
-      return send(reply, closedPage(listing, await alternativesTo(services, listing)));
+      return send(reply, absencePage(listing, await alternativesTo(services, listing)));
     }
     notePageView(services, request, listing);
     const marketView = await marketViewOf(forGuest(services), listing);
@@ -101,20 +100,23 @@ function placeRoutes(app, services, send) {
 }
 
 function crawlerRoutes(app, services) {
-  const sendXml = (reply, xml) =>
-    reply.header('cache-control', ASK_AGAIN).type('application/xml; charset=utf-8').send(xml);
+  const sendXml = (reply, pieces) =>
+    reply
+      .header('cache-control', ASK_AGAIN)
+      .type('application/xml; charset=utf-8')
+      .send(Readable.from(pieces, { objectMode: false }));
 
   app.get('/robots.txt', open(), (request, reply) =>
     reply.header('cache-control', 'public, max-age=3600').send(robotsText(services.config)),
   );
 
   app.get('/sitemap.xml', open(RATES.sitemap), async (request, reply) =>
-    sendXml(reply, await sitemapIndex(services)),
+    sendXml(reply, await sitemapRoot(services)),
   );
 
   // The protocol lets a sitemap list only what lies in or beneath its own folder.
   app.get('/sitemap-:name', open(RATES.sitemap), ({ params }, reply) =>
-    sendXml(reply, Readable.from(sitemapFile(services, params.name), { objectMode: false })),
+    sendXml(reply, sitemapFile(services, params.name)),
   );
 }
 

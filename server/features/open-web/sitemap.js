@@ -51,15 +51,13 @@ const listingsWhere = ({ db }, where) =>
 /** How far the first batch reaches tells the total. A power of two keeps the names steady. */
 async function countOfFiles(services) {
   const first = await listingsWhere(services);
-  if (first.length < BATCH) return Math.min(first.length, 1);
+  if (first.length < BATCH) return 1;
   const share = (Number.parseInt(first.at(-1).id.slice(0, 8), 16) + 1) / PREFIXES;
   const files = 2 ** Math.ceil(Math.log2(BATCH / share / URLS_A_FILE.meant));
   return Math.min(Math.max(files, 1), URLS_A_FILE.most);
 }
 
-export async function sitemapIndex(services) {
-  const locate = locatorOf(services);
-  const length = await countOfFiles(services);
+function indexOf(length, locate) {
   const names = Array.from({ length }, (_, before) => `listings-${before + 1}-of-${length}`);
   const entries = ['places', ...names].map(
     (name) => `<sitemap>${locate(`/sitemap-${name}.xml`)}</sitemap>\n`,
@@ -106,6 +104,21 @@ async function* urlSet(batches, locate) {
   yield `${PROLOGUE}<urlset xmlns="${NAMESPACE}">\n`;
   for await (const entries of batches) yield entries.map(urlOf).join('');
   yield '</urlset>\n';
+}
+
+async function* allEntries(services) {
+  yield* placeEntries(services);
+  yield* listingEntries(services, 1, 1);
+}
+
+/**
+ * Every address, while they fit in one file, and after that an index of files.
+ * @returns {Promise<string | AsyncIterable<string>>}
+ */
+export async function sitemapRoot(services) {
+  const locate = locatorOf(services);
+  const files = await countOfFiles(services);
+  return files === 1 ? urlSet(allEntries(services), locate) : indexOf(files, locate);
 }
 
 /**

@@ -25,7 +25,7 @@ export const missingListingPage = (id) =>
     icon: id ? 'lock' : 'search',
     title: id ? 'This listing is not public' : 'This link is not complete',
     text: id
-      ? 'Its owner may show it to members only, and signing in is free. Otherwise it is being checked, or has been removed.'
+      ? 'Its owner may show it to members only, and signing in is free. Otherwise it has been removed, or is yet to be checked.'
       : 'Part of it may have been cut off. Ask for it to be sent again.',
     actions: [id && button('Sign in to open it', APP.listing(id)), SEARCH],
   });
