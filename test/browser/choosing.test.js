@@ -15,8 +15,9 @@ function tapCounter() {
   const counter = { taps: 0 };
   async function prepare(page) {
     await page.exposeFunction('countTap', () => void (counter.taps += 1));
+    // Playwright's trial of a tap gets as far as the window, and no further.
     await page.addInitScript(() =>
-      addEventListener('pointerdown', () => globalThis.countTap(), true),
+      document.addEventListener('pointerdown', () => globalThis.countTap(), true),
     );
   }
   return { counter, prepare };

@@ -1,13 +1,6 @@
 import { ThreadPage } from '../../components/enquiries/ThreadPage';
-import {
-  EmptyState,
-  Panes,
-  QueryView,
-  Screen,
-  Skeleton,
-  TopBar,
-  useWidthClass,
-} from '../../components/kit';
+import { EmptyState, Panes, Screen, TopBar, useWidthClass } from '../../components/kit';
+import { Pending, shownData } from '../../components/kit/QueryView';
 import { SeekerList } from '../../components/listing-enquiries/SeekerList';
 import { useEnquiryQuery } from '../../redux/api/enquiriesApi';
 import { useListingEnquirySummaryQuery } from '../../redux/api/listingEnquiriesApi';
@@ -21,6 +14,7 @@ const OpenThread = ({ id, onBack }) => (
 /** Params: the listing's `id`, and the `thread` that a laptop shows beside its enquiries. */
 export function ListingEnquiriesScreen({ navigation, route }) {
   const summary = useListingEnquirySummaryQuery(route.params.id);
+  const found = shownData(summary);
   const hasBothPanes = useWidthClass() === 'laptop';
   const openId = route.params.thread;
   const setOpenId = (thread) => navigation.setParams({ thread });
@@ -28,9 +22,11 @@ export function ListingEnquiriesScreen({ navigation, route }) {
 
   const list = (
     <Screen title={TITLE}>
-      <QueryView query={summary} skeleton={<Skeleton />}>
-        {(found) => <SeekerList {...found} openId={hasBothPanes && openId} onOpen={open} />}
-      </QueryView>
+      {found ? (
+        <SeekerList {...found} openId={hasBothPanes && openId} onOpen={open} />
+      ) : (
+        <Pending query={summary} />
+      )}
     </Screen>
   );
   return (
