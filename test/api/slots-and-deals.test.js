@@ -5,6 +5,7 @@ import { DAY, HOUR, MINUTE, fromIst, later } from '#domain/basics/time.js';
 import { BOOKING_LIMITS } from '#domain/enquiries/visit-hours.js';
 import { deals } from '../../server/features/deals/tables.js';
 import { askOwners } from '../../server/features/freshness/question.js';
+import { listings } from '../../server/features/listings/tables.js';
 import { visitHours } from '../../server/features/visit-hours/tables.js';
 import { agree, dayAfter, startThread, usualTerms } from '../support/enquiries.js';
 import { assertRefused, startServer } from '../support/server.js';
@@ -230,6 +231,15 @@ describe('marking a listing rented', () => {
       assert.deepEqual(await waitingKinds(person), []);
     }
     assert.equal((await seeker.post(`/tenancies/${book.id}/accept`)).isShared, true);
+  });
+
+  test('a listing that staff hold back can be closed, but leads nobody on', async () => {
+    const { owner, seeker, id, listingId } = await startThread(server);
+    const withheld = { status: 'pending_verification', withheldAs: 'reported' };
+    await server.db.update(listings).set(withheld).where(eq(listings.id, listingId));
+    const deal = await owner.post(`/listings/${listingId}/deal`, { enquiryId: id });
+    assert.equal(deal.otherParty, null);
+    assert.deepEqual([await kindsOf(seeker), (await seeker.get('/deals')).items], [[], []]);
   });
 
   test('a block ends the way to each other, and a deletion takes the deal and the hours', async () => {

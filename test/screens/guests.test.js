@@ -237,3 +237,17 @@ test('an owner is asked once about earlier listings, and can take one off again'
   await sees('Changes saved');
   expect(await statusForGuest()).toBe(200);
 });
+
+test('Book a visit asks a guest to sign in, and then shows the free times', async () => {
+  const { owner, id } = await someHome();
+  const periods = [{ days: ['sat', 'sun'], from: '17:00', to: '17:30' }];
+  await owner.put(`/listings/${id}/visit-hours`, { periods });
+  await launch(server.nobody, `listings/${id}`);
+  await press(/^Book a visit/);
+  await sees('Sign in to book a visit');
+  await join();
+  await press('17:00');
+  await press(/^Book S/);
+  await sees('Visit confirmed');
+  expect((await owner.get('/visits')).items).toHaveLength(1);
+});

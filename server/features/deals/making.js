@@ -89,7 +89,8 @@ export const makeDeal = (services, owner, listingId, { enquiryId }) =>
         createdAt: services.clock.now(),
       });
       await letOthersGo(services, listingId, chosen);
-      if (!chosen) return;
+      // We do not urge anyone on towards a listing that may be a scam.
+      if (!chosen || listing.withheldAs) return;
       await publishChange(services, chosen);
       await notifyOtherParty(services, chosen, owner, {
         kind: 'deal_made',

@@ -49,8 +49,8 @@ async function seenBy(services, user, row) {
 }
 
 /**
- * A user's deals, the latest first. Once a thread has closed, by a block or over a scam for
- * instance, its two people are no longer led towards each other.
+ * A user's deals, the latest first. Once a thread has closed, by a block for instance, or while
+ * staff hold the listing back, its two people are not led towards each other.
  */
 export async function listDeals(services, user, { listingId, since, ...query }) {
   const { items, nextPage } = await pageOf(
@@ -64,11 +64,13 @@ export async function listDeals(services, user, { listingId, since, ...query }) 
       })
       .from(deals)
       .innerJoin(listings, eq(listings.id, deals.listingId))
-      .leftJoin(enquiries, and(eq(enquiries.id, deals.enquiryId), isUnderWay)),
+      .leftJoin(
+        enquiries,
+        and(eq(enquiries.id, deals.enquiryId), isUnderWay, isNull(listings.withheldAs)),
+      ),
     {
       where: and(
         or(eq(deals.ownerId, user.id), and(eq(deals.seekerId, user.id), isUnderWay)),
-        isNull(listings.withheldAs),
         listingId && eq(deals.listingId, listingId),
         since && gte(deals.createdAt, since),
       ),
