@@ -76,10 +76,10 @@ export function NextSteps({ listing, isOwn }) {
   const navigation = useNavigation();
   const user = useUser();
   const { currentData: accepted } = useAcceptedOffersQuery(listing.id, { skip: !user });
-  const { currentData: deal } = useDealQuery(listing.id, {
+  const { currentData: made } = useDealQuery(listing.id, {
     skip: !user || listing.status !== 'closed',
   });
-  const steps = stepsFor(listing, isOwn, accepted?.items ?? [], deal);
+  const steps = stepsFor(listing, isOwn, accepted?.items ?? [], made?.deal);
   if (steps.length === 0) return null;
   return (
     <Section title="Next steps">

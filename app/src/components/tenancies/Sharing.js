@@ -64,7 +64,7 @@ function OtherParty({ tenancy: { id, role, isCreator, otherParty } }) {
 
 /** A landlord may never have been given the number of the tenant whom they chose here. */
 function InviteChosen({ tenancy: { id, ownListingId } }) {
-  const { currentData: deal } = useDealQuery(ownListingId, { skip: !ownListingId });
+  const deal = useDealQuery(ownListingId, { skip: !ownListingId }).currentData?.deal;
   const [invite, { isLoading }] = useInviteToDealsBookMutation();
   if (deal?.tenancyId !== id || !deal.otherParty) return null;
   return (

@@ -7,10 +7,10 @@ const dealsApi = addEndpoints([], (build) => ({
     query: (listingId) => ({ url: `/listings/${listingId}/candidates` }),
     providesTags: ['Enquiry'],
   }),
-  /** Null where the user has none for that listing. */
+  /** Gives `{ deal }`, which is empty where the user has none for that listing. */
   deal: build.query({
     query: (listingId) => ({ url: '/deals', params: { listingId } }),
-    transformResponse: ({ items }) => items[0] ?? null,
+    transformResponse: ({ items }) => ({ deal: items[0] }),
     providesTags: ['Enquiry', 'Agreement', 'Tenancy'],
     extraOptions: { keepOffline: 3 },
   }),

@@ -55,7 +55,7 @@ export function DealScreen({ navigation, route }) {
   return (
     <Screen title="What comes next">
       <QueryView query={query}>
-        {(deal) =>
+        {({ deal }) =>
           deal ? (
             <Deal deal={deal} />
           ) : (
