@@ -7,6 +7,7 @@ import { unusedPhone } from '../../dev/drivers/client.js';
 import { helpMessages, helpRequests } from '../../server/features/help/tables.js';
 import { recentWrites } from '../../server/features/idempotency/tables.js';
 import { notifications } from '../../server/features/notifications/tables.js';
+import { suspendedAccounts } from '../../server/features/reports/tables.js';
 import { requestAgreement } from '../support/agreements.js';
 import { bookingIn } from '../support/bookings.js';
 import { approve, postListing } from '../support/listings.js';
@@ -158,6 +159,16 @@ test('one address starts few conversations a day, and nobody writes on without e
   assert.deepEqual(sortedStatuses(writes).slice(-2), [200, 409]);
   await decide(asked, 'answer', { text: 'We have them all' });
   assert.equal((await write()).status, 200);
+});
+
+test('staff are told when a writer can no longer sign in to read their answer', async () => {
+  const { user, post } = await server.signIn();
+  const path = `/staff/help/${(await post('/help', { text })).id}`;
+  assert.equal((await staff.get(path)).isSuspended, false);
+  await server.db
+    .insert(suspendedAccounts)
+    .values({ userId: user.id, phoneKey: 'key', reason: 'Broker', createdAt: await server.now() });
+  assert.equal((await staff.get(path)).isSuspended, true);
 });
 
 test('a pasted card or code is kept nowhere', async () => {

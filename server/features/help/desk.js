@@ -4,6 +4,7 @@ import { notFound } from '../../plumbing/errors.js';
 import { refuseIfStale } from '../../plumbing/versions.js';
 import { users } from '../accounts/tables.js';
 import { notify } from '../notifications/notify.js';
+import { isSuspended } from '../reports/suspensions.js';
 import { actAsStaff } from '../staff/actions.js';
 import {
   addMessage,
@@ -46,7 +47,10 @@ export async function listShelf(services, { shelf, ...paging }) {
 export async function findForStaff(services, id) {
   const [request] = await selectWithWriter(services).where(eq(helpRequests.id, id));
   if (!request) throw notFound(noun);
-  return withMessages(services, withProof(request));
+  return {
+    ...(await withMessages(services, withProof(request))),
+    isSuspended: Boolean(request.userId) && (await isSuspended(services, request.userId)),
+  };
 }
 
 const decide = (services, staff, { id, version, kind }, work) =>

@@ -27,4 +27,7 @@ export const queuedShape = summaryShape.extend({
   givenPhone: z.string().nullable().describe('The number that such a writer says is theirs'),
 });
 
-export const staffConversationShape = queuedShape.extend({ messages });
+export const staffConversationShape = queuedShape.extend({
+  messages,
+  isSuspended: z.boolean().describe('Its writer can no longer sign in to read it'),
+});

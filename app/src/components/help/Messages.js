@@ -10,7 +10,7 @@ const SHOWN_AT_FIRST = 4;
 /** @param {{ messages: object[], isForStaff?: boolean }} props */
 export function Messages({ messages, isForStaff = false }) {
   const [hidden, setHidden] = useState(Math.max(0, messages.length - SHOWN_AT_FIRST));
-  const writer = isForStaff ? 'Customer' : 'You';
+  const writer = isForStaff ? 'Writer' : 'You';
   return (
     <View className="gap-3">
       {hidden > 0 && (

@@ -1,28 +1,41 @@
-import { View } from 'react-native';
-import { formatInstant } from '#domain/basics/time.js';
-import { CustomerCard } from '../common/staff/CustomerCard';
-import { Card, ContactRow, Fact, Notice } from '../kit';
+import { useNavigation } from '@react-navigation/native';
+import { formatPhone } from '#domain/accounts/accounts.js';
+import { CustomerCard, NextStepBy } from '../common/staff/CustomerCard';
+import { Button, Card, Fact, Notice } from '../kit';
 
-/** Tells staff who wrote, and how far to believe it. */
-export function Writer({ request }) {
-  const { isUnproven, givenPhone, dueAt, overdue } = request;
-  if (!isUnproven) return <CustomerCard request={request} />;
+const Member = ({ request }) => (
+  <>
+    <CustomerCard request={request} />
+    {request.isSuspended && (
+      <Notice tone="waiting" title="Their account is suspended">
+        They cannot sign in to read your answer, so ring them too.
+      </Notice>
+    )}
+  </>
+);
+
+function Guest({ request }) {
+  const navigation = useNavigation();
+  const { givenPhone } = request;
   return (
     <Card isOutlined>
       <Notice tone="waiting" title="Unproven: this could be anybody">
         They were not signed in. Tell them nothing about any account, not even that there is one,
         and change nothing on their word alone.
       </Notice>
-      {givenPhone && (
-        <View className="-my-3">
-          <ContactRow name="Number that they typed" part="Writer" phone={givenPhone} />
-        </View>
-      )}
-      <Fact
-        label="Next step by"
-        value={dueAt && formatInstant(dueAt)}
-        color={overdue ? 'bad' : 'ink'}
+      <Fact label="Number that they typed" value={givenPhone && formatPhone(givenPhone)} />
+      <NextStepBy request={request} />
+      <Button
+        kind="secondary"
+        isSmall
+        icon="search"
+        title="Look up a number"
+        onPress={() => navigation.navigate('StaffNumber')}
       />
     </Card>
   );
 }
+
+/** Tells staff who wrote, and how far to believe it. */
+export const Writer = ({ request }) =>
+  request.isUnproven ? <Guest request={request} /> : <Member request={request} />;
