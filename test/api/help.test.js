@@ -7,7 +7,6 @@ import { unusedPhone } from '../../dev/drivers/client.js';
 import { helpMessages, helpRequests } from '../../server/features/help/tables.js';
 import { recentWrites } from '../../server/features/idempotency/tables.js';
 import { notifications } from '../../server/features/notifications/tables.js';
-import { suspendedAccounts } from '../../server/features/reports/tables.js';
 import { requestAgreement } from '../support/agreements.js';
 import { bookingIn } from '../support/bookings.js';
 import { approve, postListing } from '../support/listings.js';
@@ -162,12 +161,14 @@ test('one address starts few conversations a day, and nobody writes on without e
 });
 
 test('staff are told when a writer can no longer sign in to read their answer', async () => {
-  const { user, post } = await server.signIn();
-  const path = `/staff/help/${(await post('/help', { text })).id}`;
+  const member = await server.signIn();
+  const path = `/staff/help/${(await member.post('/help', { text })).id}`;
   assert.equal((await staff.get(path)).isSuspended, false);
-  await server.db
-    .insert(suspendedAccounts)
-    .values({ userId: user.id, phoneKey: 'key', reason: 'Broker', createdAt: await server.now() });
+  const listing = await approve(staff, (await postListing(member)).id);
+  const report = await (
+    await server.signIn()
+  ).post(`/listings/${listing.id}/reports`, { reason: 'broker' });
+  await staff.post(`/staff/reports/${report.id}/suspend`, { reason: 'Acts as a broker' });
   assert.equal((await staff.get(path)).isSuspended, true);
 });
 
