@@ -1,13 +1,15 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { CITY_IDS } from '#domain/basics/cities.js';
 import { DAY, HOUR, SECOND, addDays, fromIst, istDate, later } from '#domain/basics/time.js';
 import { WEEKS_SHOWN, latestWeeks } from '#domain/figures/weeks.js';
 import { CHARTED_DAYS } from '#domain/listing-stats/advice.js';
 import { searchSchema } from '#domain/search/filters.js';
 import { users } from '../../server/features/accounts/tables.js';
+import { enquiries } from '../../server/features/enquiries/tables.js';
 import { searchFoundNothing, storeNotes } from '../../server/features/figures/noted.js';
 import { addToFigures, addUp, countLiveListings } from '../../server/features/figures/sums.js';
 import { listings } from '../../server/features/listings/tables.js';
+import { shortlist } from '../../server/features/shortlist/tables.js';
 import { dailyViews } from '../../server/features/views/tables.js';
 import { createRandom } from '../tools/random.js';
 
@@ -33,17 +35,28 @@ async function addViews({ db, clock }, owner, random) {
   await db.insert(dailyViews).values(rows);
 }
 
-/** A past week of a city, from a fraction of the listings that it has now. */
+/** Most of those who asked had saved it too. The seeker's own shortlist is another sample. */
+async function addSaves({ db }, { owner, seeker }, random) {
+  const { seekerId: userId, listingId, createdAt } = enquiries;
+  const asked = await db
+    .select({ userId, listingId, createdAt })
+    .from(enquiries)
+    .where(and(eq(enquiries.ownerId, owner.id), ne(userId, seeker.id)));
+  const saves = asked.filter((_, index) => index === 0 || random.int(1, 3) > 1);
+  await db.insert(shortlist).values(saves).onConflictDoNothing();
+}
+
+/** A week of a city, from a fraction of the listings that it has now. */
 function amountsOf(liveListings, random) {
   const some = (least, most) => Math.round((liveListings * random.int(least, most)) / 100);
-  const [verified, enquiries, payments] = [some(8, 20), some(30, 60), some(5, 12)];
+  const [verified, asked, payments] = [some(8, 20), some(30, 60), some(5, 12)];
   const paid = payments * random.int(18, 30) * 1000;
   return {
     liveListings,
     verified,
     verifySeconds: (verified * random.int(2, 9) * HOUR) / SECOND,
-    enquiries,
-    answered: Math.round((enquiries * random.int(65, 95)) / 100),
+    enquiries: asked,
+    answered: Math.round((asked * random.int(65, 95)) / 100),
     lettings: some(2, 7),
     payments,
     paid,
@@ -56,7 +69,7 @@ async function addWeeks(services, random) {
   for (const cityId of CITY_IDS) {
     const isLive = and(eq(listings.cityId, cityId), eq(listings.status, 'live'));
     const live = await services.db.$count(listings, isLive);
-    const entries = weeks.slice(0, -1).map((week, index) => ({
+    const entries = weeks.map((week, index) => ({
       cityId,
       at: fromIst(week),
       amounts: amountsOf(Math.round((live * (index + 6)) / (weeks.length + 5)), random),
@@ -76,11 +89,12 @@ async function addWeeks(services, random) {
   }
 }
 
-async function add(services, { owner }) {
+async function add(services, { owner, seeker }) {
   const random = createRandom('figures');
   const createdAt = later(services.clock.now(), -400 * DAY);
   await services.db.update(users).set({ createdAt }).where(eq(users.id, owner.id));
   await addViews(services, owner, random);
+  await addSaves(services, { owner, seeker }, random);
   await addWeeks(services, random);
   await storeNotes(services);
   await addUp(services);

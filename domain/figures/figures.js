@@ -1,5 +1,4 @@
 import { formatRupeesShort } from '../basics/rupees.js';
-import { HOUR, MINUTE, formatDuration } from '../basics/time.js';
 import { groupDigits } from '../basics/words.js';
 
 /**
@@ -44,9 +43,7 @@ export const FIGURE_HEADINGS = {
 };
 
 function waitText(minutes) {
-  if (minutes === 0) return 'Under a minute';
-  const wait = minutes * MINUTE;
-  return wait < HOUR ? formatDuration(wait) : `${Number((wait / HOUR).toFixed(1))} h`;
+  return minutes < 60 ? `${minutes} min` : `${Number((minutes / 60).toFixed(1))} h`;
 }
 
 const counted = (name, detail) => ({

@@ -46,12 +46,16 @@ function isUnstated(fact, listing) {
   return fact.isList ? value.length === 0 : value === null;
 }
 
+const isWholeBuilding = ({ type }) => type === 'house';
+
 /** The facts without which a filter leaves this listing out. */
 const unstatedFacts = (listing) =>
   FACT_FILTERS.filter(({ leavesOutUnstated }) => leavesOutUnstated)
     .map(({ fact }) => fact)
     .filter((fact) => appliesTo(fact, listing) && fact.suiting?.(listing.type).length !== 0)
-    .filter((fact) => isUnstated(fact, listing))
+    .filter(
+      (fact) => isUnstated(fact, listing) && !(fact === FACTS.floor && isWholeBuilding(listing)),
+    )
     .map(({ name }) => name);
 
 /**

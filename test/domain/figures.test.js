@@ -48,6 +48,7 @@ test('the smallest worthwhile cut is advised, and none for under five people', (
 
 test('only facts that suit the listing are asked for', () => {
   assert.ok(fixOf('unstated_facts').facts.includes('bathrooms'));
+  assert.ok(!fixOf('unstated_facts', {}, { ...FLAT, type: 'house' }).facts.includes('floor'));
   const plot = fixOf('unstated_facts', {}, { ...FLAT, type: 'plot', purpose: 'sale' });
   assert.ok(!plot.facts.includes('bathrooms') && !plot.facts.includes('furnishing'));
 });
