@@ -175,6 +175,7 @@ const LEFT_OUT = {
   'sms_digests.user_id': 'A queue of work',
   'staff_claims.staff_id': 'Which item is open at the desk, for minutes',
   'suspended_accounts.user_id': 'A suspended account cannot sign in',
+  daily_views: 'Counts of other people’s visits',
   fingerprints: 'Worked out from photos',
   listings_to_alert: 'A queue of work',
   low_prices: 'Worked out from listings',
