@@ -32,6 +32,7 @@ test('whatever staff can do is logged with a name for its item', async () => {
     const cast = { server, staff, owner: await server.signIn(), stranger: await server.signIn() };
     await staff.request(...(await prepareCall(row, cast)));
   }
+  await staff.post('/staff/look-ups', { phone: '70000 12345' });
   const log = await allPages(staff, '/staff/activity?limit=100');
   assert.deepEqual(new Set(log.map(({ itemKind }) => itemKind)), new Set(Object.keys(STAFF_ITEMS)));
   for (const { itemName } of log) assert.doesNotMatch(itemName, /undefined|null|NaN|[{}]/);

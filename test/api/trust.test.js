@@ -8,6 +8,7 @@ import { LOOK_UP_LIMITS, PERSON_LISTS } from '#domain/trust/look-ups.js';
 import { PAPER_LIMITS } from '#domain/trust/papers.js';
 import { fileForm } from '../../dev/drivers/client.js';
 import { storePrivateFile } from '../../server/features/private-files/store.js';
+import { privateFiles } from '../../server/features/private-files/tables.js';
 import { pdfSaying, requestAgreement } from '../support/agreements.js';
 import { approve, draftListing, noise, postListing } from '../support/listings.js';
 import { noticesOf, reportAsStranger } from '../support/reports.js';
@@ -162,6 +163,15 @@ test('a suggestion is accepted without a new review, unless the place has change
   const outdated = await suggestPlace(staff, id, { ...BETTER_PLACE, lat: 13 });
   await owner.patch(page, { address: '9 Lake Road' });
   await assertRefused(answer('accept', outdated), 409, { code: 'suggestion_ended' });
+});
+
+test('a waiting paper whose file a restore left out lapses, and its owner is asked again', async () => {
+  const { owner, id, page } = await liveListing();
+  await addPaper(owner, id);
+  await server.db.delete(privateFiles);
+  await server.moveClockBy(HOUR);
+  assert.deepEqual(filesOnDisk(), []);
+  assert.equal((await owner.get(`${page}/paper`)).paper.status, 'lapsed');
 });
 
 test('a pending listing that takes a suggestion keeps its turn, and stays unpublished', async () => {

@@ -21,7 +21,7 @@ const LEAST_SHARE_REFUSED = 0.8;
 const REFUSALS = [400, 401, 403, 404, 409, 413, 429];
 
 // These limits count tries, whatever comes of them.
-const COUNTS_OF_TRIES = ['rate count', 'wrong count', 'upload count'];
+const COUNTS_OF_TRIES = ['rate count', 'wrong count', 'upload count', 'paper count'];
 
 const BRIEFLY = { maxStringLength: 200, maxArrayLength: 5, breakLength: Infinity, compact: true };
 

@@ -23,10 +23,9 @@ export function SuggestedPlace({ listing }) {
   const give = (move, outcome) => () =>
     withToast(answer({ id: listing.id, move, suggestionId }), outcome);
   return (
-    <Prompt title="Our staff suggest a better place" message={EFFECTS[listing.status]}>
+    <Prompt title="We suggest a better locality or pin" message={EFFECTS[listing.status]}>
       <Fact label="Locality" value={isRenamed && `${locality}, in place of ${listing.locality}`} />
       <Fact label="Pin" value={metres > 0 && `${groupDigits(metres)} m from yours`} />
-      <PinMap key={suggestionId} {...{ lat, lng }} cityId={listing.cityId} />
       <ButtonRow>
         <Button
           kind="quiet"
@@ -43,6 +42,7 @@ export function SuggestedPlace({ listing }) {
           onPress={give('accept', 'Place updated')}
         />
       </ButtonRow>
+      {metres > 0 && <PinMap key={suggestionId} {...{ lat, lng }} cityId={listing.cityId} />}
     </Prompt>
   );
 }
