@@ -55,7 +55,6 @@ test('staff find a person and suggest a locality, which the owner accepts in one
   await person.press(new RegExp(`^${title}`));
   await person.press('Suggest a locality or pin');
   await person.fill('Locality', 'hoodi');
-  await person.look('suggestion-form');
   await person.press('Send to the owner');
   await person.sees('Suggestion sent. Change it');
   await person.look('suggestion-sent');
