@@ -1,12 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
+import { copyText } from './clipboard';
 import { showSuccess } from './toasts';
 
 // The user closed the sheet, or it is still open from an earlier tap.
 const NO_FAILURE = ['AbortError', 'InvalidStateError'];
 
-/** expo-clipboard also copies over plain http, where a page has no `navigator.clipboard`. */
 async function copyLink(url) {
-  if (!(await setStringAsync(url))) throw new Error('The browser refused to copy');
+  if (!(await copyText(url))) throw new Error('The browser refused to copy');
   showSuccess('Link copied');
 }
 

@@ -1,5 +1,4 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
@@ -11,13 +10,14 @@ import {
   selectUpiPayment,
   upiPaymentBegun,
 } from '../../../redux/slices/upiPaymentSlice';
+import { copyText } from '../../../services/clipboard';
 import { serverNow } from '../../../services/serverClock';
 import { showFailure, showSuccess } from '../../../services/toasts';
 import { useSheetForm, AmountField, Button, Notice, Sheet, Text, TextField } from '../../kit';
 import { useRecordUpi } from './useRecordUpi';
 
 async function copy(text, done) {
-  if (await setStringAsync(text)) showSuccess(done);
+  if (await copyText(text)) showSuccess(done);
   else showFailure({ message: 'We could not copy it. Select the text and copy it yourself.' });
 }
 
