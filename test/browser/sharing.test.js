@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { findLandmark } from '#domain/places/landmarks.js';
 import { pointText } from '#domain/search/near.js';
 import { startBrowser } from '../support/browser.js';
+import { draftListing } from '../support/listings.js';
 
 const { server, open } = await startBrowser();
 const owner = await server.signIn();
@@ -17,7 +18,7 @@ const asOverPlainHttp = (page) =>
   page.addInitScript(() => {
     delete Navigator.prototype.share;
     delete Navigator.prototype.clipboard;
-    document.addEventListener('copy', ({ target }) => (window.passedOn = target.value));
+    document.addEventListener('copy', () => (window.passedOn = String(getSelection())));
   });
 
 async function screenPassedOnBy({ page }) {
@@ -40,6 +41,11 @@ test('a search is copied without its pin, and opens in its own city for the rece
   await sender.sees('Link copied');
   const link = await screenPassedOnBy(sender);
   assert.doesNotMatch(link, /13\.021|77\.611/);
+
+  await sender.page.evaluate(() => void (document.execCommand = () => false));
+  await sender.press('Share this search');
+  await sender.press('Share without them');
+  await sender.sees('This link could not be shared. Try again.');
 
   const receiver = await open(await server.signIn({ cityId: 'mumbai' }), link);
   await receiver.sees('Within 8 km of Manyata Tech Park');
@@ -92,4 +98,20 @@ test('an owner is offered the open web, and gets a poster', async () => {
   await person.press('To Let poster');
   await person.sees('100%');
   await person.look('poster');
+});
+
+test("a draft's menu shows the choice of the open web beside Submit", async () => {
+  const poster = await server.signIn();
+  const { id } = await draftListing(poster, { isPublic: true });
+  const person = await open(poster, 'my-listings');
+  const choice = (checked) =>
+    person.page.getByRole('switch', { name: 'Show on the open web', checked });
+  await person.press(/^Actions for/);
+  await choice(true).waitFor();
+  await person.look('draft-menu');
+  await person.tap(choice(true));
+  await choice(false).waitFor();
+  await person.press('Submit');
+  await person.sees('Sent for verification');
+  assert.equal((await poster.get(`/listings/${id}`)).isPublic, false);
 });

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { stateLabels } from '#domain/basics/lifecycle.js';
 import { LISTING_LIFECYCLE } from '#domain/listings/lifecycle.js';
 import { IconButton, PagedList, Screen, StatusTabs } from '../../components/kit';
+import { DraftAudience } from '../../components/my-listings/DraftAudience';
 import { EMPTY_TABS } from '../../components/my-listings/emptyTabs';
 import { OpenWebQuestion } from '../../components/my-listings/OpenWebQuestion';
 import { OwnListingActions } from '../../components/my-listings/OwnListingActions';
@@ -21,6 +22,8 @@ export function MyListingsScreen({ navigation, route }) {
   const [sharing, setSharing] = useState(null);
   // Not a copy, since the sheet can change the listing.
   const shared = sharing && itemsOf(query.currentData).find(({ id }) => id === sharing.id);
+  const renewMenu = (listing) =>
+    setMenu((latest) => (latest.listing.id === listing.id ? { ...latest, listing } : latest));
   const post = () => navigation.navigate('PostListing');
 
   // With no tab asked for, open the first that has something in it.
@@ -58,7 +61,11 @@ export function MyListingsScreen({ navigation, route }) {
           {...menu}
           onShare={() => setSharing({ id: menu.listing.id, isOpen: true })}
           onClose={() => setMenu({ ...menu, isOpen: false })}
-        />
+        >
+          {menu.listing.status === 'draft' && (
+            <DraftAudience listing={menu.listing} onChanged={renewMenu} />
+          )}
+        </OwnListingActions>
       )}
       {shared && (
         <OwnerShareSheet
