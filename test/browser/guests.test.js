@@ -5,6 +5,7 @@ import { listingPath } from '#domain/open-web/paths.js';
 import { unusedPhone } from '../../dev/drivers/client.js';
 import { startBrowser } from '../support/browser.js';
 import { dormantMember } from '../support/dormancy.js';
+import { WINDOWS } from '../support/screen-checks.js';
 
 const { server, open } = await startBrowser();
 
@@ -55,6 +56,35 @@ test("a shared link leads someone with no account to the owner's number", async 
   await person.page.reload();
   await person.control('Open conversation').waitFor();
   assert.equal(await person.text(number).count(), 0);
+});
+
+async function signInAsMember(person) {
+  const { phoneE164 } = (await server.signIn()).user;
+  await askForCode(person, phoneE164);
+  await person.fill('Code', await server.codeSentTo(phoneE164));
+}
+
+test('Report opens after sign-in, on a page that the side bar does not take for Home', async () => {
+  const { id } = await someHome();
+  const person = await open(server.nobody, `listings/${id}`, { viewport: WINDOWS[1440] });
+  await person.press('Report this listing');
+  await signInAsMember(person);
+  await person.control('Send report').waitFor();
+  const tabs = person.page.locator('[aria-label="Main"] a');
+  assert.deepEqual(
+    await tabs.evaluateAll((links) => links.map((link) => link.ariaCurrent)),
+    Array(5).fill(null),
+  );
+});
+
+test('Near me searches after sign-in', async () => {
+  const person = await open(server.nobody, 'locality?cityId=bangalore', {
+    permissions: ['geolocation'],
+    geolocation: { latitude: 12.97, longitude: 77.74 },
+  });
+  await person.press('Near me');
+  await signInAsMember(person);
+  await person.page.waitForURL(/\/app\/search\?.*bbox=77\.7/);
 });
 
 test('a link from anywhere else only shows the listing', async () => {

@@ -5,11 +5,15 @@ import { Icon, Logo, Text, Touchable } from '../components/kit';
 import { BAR_TEXT_SCALE } from '../constants/theme';
 import { PAGES, TABS } from './routes';
 
-/** The tab under whose address the top page lies, or else the one that it was opened from. */
+/**
+ * The tab under whose address the top page lies, or else the one that it was opened from. Home lies
+ * beneath any page that a link opened, so it is current only while it shows.
+ */
 function currentTabOf(routes) {
   const page = PAGES.find(({ name }) => name === routes.at(-1).name);
   const parent = TABS.find(({ path }) => page?.path.startsWith(`${path}/`));
-  return parent?.name ?? getFocusedRouteNameFromRoute(routes[0]) ?? TABS[0].name;
+  const tab = parent?.name ?? getFocusedRouteNameFromRoute(routes[0]) ?? 'Home';
+  return page && tab === 'Home' ? undefined : tab;
 }
 
 function TabLink({ name, tab: { icon, Badge }, isCurrent, isRail }) {
