@@ -6,14 +6,27 @@ import { BAR_TEXT_SCALE } from '../../constants/theme';
 import { useCityId } from '../../hooks/useCityId';
 import { useUser } from '../../hooks/useUser';
 import { InboxButton } from '../inbox/InboxButton';
-import { Button, Icon, Logo, Text, TopBar, Touchable, usePageMargin, useWidthClass } from '../kit';
+import {
+  Button,
+  Icon,
+  Logo,
+  Text,
+  TopBar,
+  Touchable,
+  usePageMargin,
+  useRoom,
+  useWidthClass,
+} from '../kit';
 import { SearchPill } from '../search/SearchPill';
 
 const TITLE_HEIGHT = 52;
+// With less, a guest's Sign in and the whole logo would cut the city's name short.
+const ROOM_FOR_GUESTS_LOGO = 360;
 
 /** A wide screen already has the logo at its side. */
-function Title() {
-  if (useWidthClass() === 'phone') return <Logo size={32} />;
+function Title({ isMember }) {
+  const isCramped = useRoom() < ROOM_FOR_GUESTS_LOGO && !isMember;
+  if (useWidthClass() === 'phone') return <Logo size={32} isMarkOnly={isCramped} />;
   return (
     <Text role="heading" aria-level={1} variant="title" className="pl-1">
       Find your place
@@ -64,7 +77,7 @@ export function HomeHeader({ scrollY, onFullHeight }) {
       <TopBar>
         <Animated.View style={[{ overflow: 'hidden', justifyContent: 'flex-end' }, folding]}>
           <View className="flex-row items-center gap-0.5 pl-3 pr-2">
-            <Title />
+            <Title isMember={isMember} />
             <View className="grow" />
             <CitySwitch city={city} onPress={() => navigation.navigate('CityPicker')} />
             {isMember ? (
