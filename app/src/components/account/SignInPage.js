@@ -5,7 +5,8 @@ import { useHandover } from '../../hooks/useHandover';
 import { useLeaveOff } from '../../hooks/useLeaveOff';
 import { beginSession } from '../../redux/session';
 import { selectGuestCityId } from '../../redux/slices/guestSlice';
-import { BackButton, Button, PageTitle, StepContent } from '../kit';
+import { BackButton, PageTitle } from '../kit';
+import { AfterNumber } from './AfterNumber';
 import { CodeStep } from './CodeStep';
 import { LOOK_AROUND, PhoneStep } from './PhoneStep';
 import { SIGN_IN_TITLE, SignInFrame } from './SignInFrame';
@@ -41,16 +42,9 @@ export function SignInPage({ purpose, errand, otherWay }) {
     <SignInFrame purpose={purpose} wayBack={hasWayBack && <BackButton />} onOpen={open}>
       <PageTitle title={SIGN_IN_TITLE} />
       {sentTo ? (
-        <StepContent>
+        <AfterNumber backTitle="Change number" onBack={() => setNumber({ typed })}>
           <CodeStep phone={sentTo} onVerified={enter} />
-          <Button
-            kind="quiet"
-            isSmall
-            title="Change number"
-            className="-mt-5"
-            onPress={() => setNumber({ typed })}
-          />
-        </StepContent>
+        </AfterNumber>
       ) : (
         <PhoneStep typed={typed} onSent={setNumber} wayOut={wayOut} />
       )}

@@ -6,10 +6,11 @@ import { SAME_NUMBER, WAIT_HOURS } from '#domain/accounts/waiting-changes.js';
 import { useUser } from '../../hooks/useUser';
 import { useChangeNumberMutation } from '../../redux/api/waitingChangesApi';
 import { showSuccess } from '../../services/toasts';
+import { AfterNumber } from '../account/AfterNumber';
 import { PhoneForm } from '../account/PhoneForm';
 import { CodeForm } from '../common/codes/CodeForm';
 import { useWithFreshCode } from '../common/codes/FreshCode';
-import { Button, Notice, StepContent, SwitchRow } from '../kit';
+import { Notice, SwitchRow } from '../kit';
 
 const AT_ONCE =
   'We text a code to each number, and your account moves at once. Your listings, conversations and rent books come with it.';
@@ -58,16 +59,9 @@ export function NewNumber() {
         </Notice>
       )}
       {sentTo ? (
-        <StepContent>
+        <AfterNumber backTitle="Use another number" onBack={() => setNumber({ typed })}>
           <CodeForm phoneE164={sentTo} submitTitle="Change number" onCode={move} />
-          <Button
-            kind="quiet"
-            isSmall
-            title="Use another number"
-            className="-mt-5"
-            onPress={() => setNumber({ typed })}
-          />
-        </StepContent>
+        </AfterNumber>
       ) : (
         <PhoneForm label="New mobile number" typed={typed} onSent={askForCode} />
       )}
