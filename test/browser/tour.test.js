@@ -102,6 +102,7 @@ function destinationOf({ kind, ...about }) {
   if (kind === 'listing_expired') return 'my-listings.*closed';
   if (kind === 'customer_decided') return `staff/bookings/${about.bookingId}`;
   if (kind === 'deal_made') return `deals/${about.listingId}`;
+  if (kind === 'new_device') return 'devices';
   if (about.loanId) return 'loans';
   const folders = {
     enquiryId: 'enquiries',
