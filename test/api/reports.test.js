@@ -125,6 +125,17 @@ test('staff read a reported thread only up to the report, and only until they de
   await assertRefused(decide(made, 'dismiss'), 409, { code: 'wrong_state' });
 });
 
+test('staff read the work in an introduction only while its writer stands reported', async () => {
+  const { owner, seeker, path } = await startThread(server);
+  await seeker.put(`${path}/introduction`, { work: 'Rude words' });
+  const workIn = async ({ id }) => (await staff.get(`/staff/reports/${id}`)).work;
+  const ofSeeker = await owner.post(`${path}/reports`, { reason: 'abuse' });
+  const ofOwner = await seeker.post(`${path}/reports`, { reason: 'abuse' });
+  assert.deepEqual([await workIn(ofSeeker), await workIn(ofOwner)], ['Rude words', null]);
+  await decide(ofSeeker, 'dismiss');
+  assert.equal(await workIn(ofSeeker), null);
+});
+
 test('a suspension acts at once, and after a lift only unreported listings reopen', async () => {
   const { owner, seeker, listingId, path } = await startThread(server);
   const { id: userId, phoneE164: phone } = owner.user;

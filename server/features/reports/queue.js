@@ -1,8 +1,9 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { REPORTED_MESSAGES } from '#domain/reports/rules.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { users } from '../accounts/tables.js';
 import { pageOfMessages } from '../enquiries/messages.js';
+import { enquiries } from '../enquiries/tables.js';
 import { requestQueue } from '../staff/request-queue.js';
 import { reportedListings, standingOf } from './standing.js';
 import { reports } from './tables.js';
@@ -42,10 +43,15 @@ export const listAllReports = ({ db }, { listingId, ...paging }) =>
   );
 
 /** A thread is private again once its report is decided. */
-async function reportedMessages(services, { status, enquiryId, messageCount }) {
-  if (!enquiryId || status !== 'open') return [];
+async function reportedThread(services, { status, enquiryId, messageCount, userId }) {
+  if (!enquiryId || status !== 'open') return { messages: [], work: null };
   const latest = { before: messageCount + 1, limit: REPORTED_MESSAGES };
-  return (await pageOfMessages(services, enquiryId, latest)).items.reverse();
+  const { items } = await pageOfMessages(services, enquiryId, latest);
+  const [theirs] = await services.db
+    .select({ introduction: enquiries.introduction })
+    .from(enquiries)
+    .where(and(eq(enquiries.id, enquiryId), eq(enquiries.seekerId, userId)));
+  return { messages: items.reverse(), work: theirs?.introduction?.work ?? null };
 }
 
 export async function findReport(services, id) {
@@ -54,7 +60,7 @@ export async function findReport(services, id) {
   return {
     ...report,
     reporterName: reporter?.name ?? null,
-    messages: await reportedMessages(services, report),
+    ...(await reportedThread(services, report)),
     ...(await standingOf(services, report)),
   };
 }

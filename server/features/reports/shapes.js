@@ -47,6 +47,7 @@ export const queuedReportShape = reportShape.extend({
 export const reportDetailShape = queuedReportShape.extend({
   reporterName: text,
   messages: z.array(messageShape).describe('Oldest first, and only while the report is open'),
+  work: text.describe("What a reported seeker's introduction now says, while the report is open"),
   ...STANDING_FIELDS,
 });
 

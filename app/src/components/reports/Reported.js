@@ -49,9 +49,20 @@ export function ReportedListing({ listing }) {
   );
 }
 
-export function ReportedThread({ report: { messages, userId, userName } }) {
+export function ReportedThread({ report: { messages, work, userId, userName } }) {
+  if (messages.length === 0 && !work) return null;
   return (
     <Section title="The thread">
+      {work && (
+        <View className="mr-8 gap-0.5 rounded-2xl bg-fill p-3">
+          <Text variant="caption" color="label">
+            Work, in their introduction
+          </Text>
+          <Text selectable variant="input">
+            {work}
+          </Text>
+        </View>
+      )}
       {messages.map(({ id, fromId, text, at }) => {
         const isTheirs = fromId === userId;
         return (

@@ -13,7 +13,7 @@ export function ReportScreen({ route }) {
           <Body footer={<ReportDecisions report={report} />}>
             <ReportHeading report={report} />
             <ReportedPerson standing={report} />
-            {report.messages.length > 0 && <ReportedThread report={report} />}
+            <ReportedThread report={report} />
             {report.listing && <ReportedListing listing={report.listing} />}
             <StaffHistory itemId={report.id} />
           </Body>
