@@ -18,7 +18,8 @@ async function add(services, { seeker, owner, staff }) {
   await askAsMember(services, owner, {
     text: 'My bank is merging and my IFSC changes next month. Do I need to add my account again?',
   });
-  await askAsGuest(services, 'sample', {
+  const origin = { address: 'sample address', block: 'sample block' };
+  await askAsGuest(services, origin, {
     text: 'My phone was stolen and the number is gone. How do I get back to my rent book?',
     phone: '+919000000076',
   });

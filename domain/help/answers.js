@@ -46,13 +46,13 @@ const OTHER_TOPICS = [
     title: 'Letting or selling',
     answers: {
       'When will my listing go live?': `We aim to review it within ${VERIFICATION_TARGET_HOURS} hours. If we send it back, My listings says what to change.`,
-      'Why has my listing closed?': `We ask whether it is still available after ${FRESHNESS.askAfterDays} days, and close it after ${FRESHNESS.closeAfterDays} days with no answer. You can bring it back from My listings, which also gives any other reason.`,
+      'Why has my listing closed?': `A listing closes ${FRESHNESS.closeAfterDays} days after it was last approved or confirmed. We first ask whether it is still available, on day ${FRESHNESS.askAfterDays}. You can bring it back from My listings, which also gives any other reason.`,
     },
   },
   {
     title: 'Agreements and services',
     answers: {
-      'When will my agreement be ready?': `Within ${TIME_TO_DELIVER / HOUR} hours, and it is free. You then stamp, sign and register it yourself.`,
+      'When will my agreement be ready?': `We aim to send it within ${TIME_TO_DELIVER / HOUR} hours, and it is free. You then stamp, sign and register it yourself.`,
       'My agreement has a mistake':
         'Do not sign it. Open it under Agreements and choose Ask for a correction. We correct the details and send you a new PDF.',
       'How do I cancel a booking?': `Open it under Service bookings. Until you accept a quote, which lasts ${QUOTE_HOURS} hours, you can cancel at once for free. After that, ask to cancel and our team will answer.`,

@@ -9,7 +9,8 @@ export const DAYS_KEPT = { member: 365, guest: 30 };
 export const HELP_LIMITS = {
   membersADay: 20,
   guestsADayFromOneAddress: 5,
-  guestsADay: 1000,
+  guestsADayFromOneBlock: 25,
+  guestsInAFlood: 1000,
   messageLength: 2000,
   messagesInARow: 10,
   messages: 100,
@@ -46,6 +47,14 @@ export const dueAfter = (status, { dueAt }, now) =>
   status === 'waiting' ? (dueAt ?? later(now, HOURS_TO_ANSWER * HOUR)) : null;
 
 export const daysBefore = (now, days) => later(now, -days * DAY);
+
+/**
+ * Takes today's counts of guests' requests, this one included. Even in a flood each block of addresses
+ * has its first, or whoever took an account could keep its owner from telling us.
+ */
+export const mayGuestAsk = ({ fromAddress, fromBlock, inAll }) =>
+  fromAddress <= HELP_LIMITS.guestsADayFromOneAddress &&
+  fromBlock <= (inAll > HELP_LIMITS.guestsInAFlood ? 1 : HELP_LIMITS.guestsADayFromOneBlock);
 
 /** Why its writer cannot add to these messages for now, if they cannot. */
 export function whyCannotWrite({ status, messages }) {

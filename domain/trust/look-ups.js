@@ -4,6 +4,7 @@ import { agreementReference } from '../agreements/rules.js';
 import { formatRupees } from '../basics/rupees.js';
 import { CATEGORY_NAMES } from '../bookings/categories.js';
 import { BOOKING_LIFECYCLE } from '../bookings/lifecycle.js';
+import { HELP_LIFECYCLE } from '../help/rules.js';
 import { phoneField } from '../input/phone.js';
 import { LISTING_LIFECYCLE } from '../listings/lifecycle.js';
 import { LOAN_LIFECYCLE } from '../loans/lifecycle.js';
@@ -56,6 +57,13 @@ export const PERSON_LISTS = {
     itemKind: 'payment',
     states: PAYMENT_LIFECYCLE.states,
     nameOf: ({ amount }) => `A payment of ${formatRupees(amount)}`,
+  },
+  help: {
+    title: 'Requests for help',
+    none: 'No requests for help',
+    itemKind: 'help request',
+    states: HELP_LIFECYCLE.states,
+    nameOf: ({ opening }) => opening,
   },
   'reports-about': { title: 'Reports about them', none: 'No reports about them', ...REPORTS },
   'reports-by': { title: 'Reports by them', none: 'No reports by them', ...REPORTS },

@@ -7,6 +7,7 @@ import { unusedPhone } from '../../dev/drivers/client.js';
 import { helpMessages, helpRequests } from '../../server/features/help/tables.js';
 import { recentWrites } from '../../server/features/idempotency/tables.js';
 import { notifications } from '../../server/features/notifications/tables.js';
+import { addToCount } from '../../server/plumbing/limits/counters.js';
 import { requestAgreement } from '../support/agreements.js';
 import { bookingIn } from '../support/bookings.js';
 import { approve, postListing } from '../support/listings.js';
@@ -19,7 +20,8 @@ const guest = server.nobody;
 const text = 'Something went wrong';
 
 let addresses = 1;
-const fromNewAddress = () => ({ 'x-forwarded-for': `127.0.1.${(addresses += 1)}` });
+const from = (address) => ({ 'x-forwarded-for': address });
+const fromNewAddress = () => from(`127.1.${(addresses += 1)}.1`);
 const askAsGuest = (body) => guest.post('/help', { text, ...body }, fromNewAddress());
 const withKey = ({ key }) => ({ 'help-key': key });
 const decide = ({ id }, move, body = {}) => staff.post(`/staff/help/${id}/${move}`, body);
@@ -42,6 +44,13 @@ test('a request is promised a time, which writing again does not put off', async
     [asked.dueAt, true, false, member.user.phoneE164],
   );
   assert.deepEqual((await staff.get('/staff/queues?cityId=pune')).help, { waiting: 1, overdue: 1 });
+});
+
+test('the queue gives the whole of what was asked', async () => {
+  const long = 'The receipt will not open. '.repeat(20).trim();
+  const asked = await askAsGuest({ text: long });
+  await guest.post(`/help/${asked.id}/messages`, { text }, withKey(asked));
+  assert.equal((await queued(asked)).text, long);
 });
 
 test('staff answer unnamed, close and reopen, and the log says who did', async () => {
@@ -158,6 +167,34 @@ test('one address starts few conversations a day, and nobody writes on without e
   assert.deepEqual(sortedStatuses(writes).slice(-2), [200, 409]);
   await decide(asked, 'answer', { text: 'We have them all' });
   assert.equal((await write()).status, 200);
+});
+
+const statusFrom = async (address) =>
+  (await guest.request('POST', '/help', { text }, from(address))).status;
+
+test('a block of addresses has one allowance, and a flood shuts no other block out', async () => {
+  for (let subnet = 1; subnet <= HELP_LIMITS.guestsADayFromOneBlock; subnet += 1) {
+    assert.equal(await statusFrom(`2001:db8:1:${subnet}::1`), 201);
+  }
+  assert.equal(await statusFrom('2001:db8:1:ffff::1'), 429);
+
+  const flood = { amount: HELP_LIMITS.guestsInAFlood, until: await server.now() };
+  await addToCount(server.services, 'help:guests', flood);
+  assert.deepEqual([await statusFrom('127.2.0.1'), await statusFrom('127.2.0.2')], [201, 429]);
+  assert.equal(await statusFrom('2001:db8:2::1'), 201);
+});
+
+test('two staff who answer at once send one answer, and the other is asked to read it', async () => {
+  const [member, colleague] = [await server.signIn(), await server.newStaff()];
+  const { id, version } = await member.post('/help', { text });
+  const tries = await Promise.all(
+    [staff, colleague].map((each) =>
+      each.request('POST', `/staff/help/${id}/answer`, { text, version }),
+    ),
+  );
+  assert.deepEqual(sortedStatuses(tries), [200, 409]);
+  assert.equal((await member.get(`/help/${id}`)).messages.length, 2);
+  assert.equal((await member.get('/notifications')).items.length, 1);
 });
 
 test('staff are told when a writer can no longer sign in to read their answer', async () => {

@@ -2,13 +2,17 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { DAY, HOUR, MINUTE } from '#domain/basics/time.js';
 import { LOOK_UP_LIMITS, PERSON_LISTS } from '#domain/trust/look-ups.js';
 import { PAPER_LIMITS } from '#domain/trust/papers.js';
-import { fileForm } from '../../dev/drivers/client.js';
+import { fileForm, unusedPhone } from '../../dev/drivers/client.js';
+import { users } from '../../server/features/accounts/tables.js';
+import { phoneKey } from '../../server/features/accounts/users.js';
 import { storePrivateFile } from '../../server/features/private-files/store.js';
 import { privateFiles } from '../../server/features/private-files/tables.js';
+import { formerNumbers } from '../../server/features/recovery/tables.js';
 import { pdfSaying, requestAgreement } from '../support/agreements.js';
 import { approve, draftListing, noise, postListing } from '../support/listings.js';
 import { noticesOf, reportAsStranger } from '../support/reports.js';
@@ -81,6 +85,13 @@ test('only another address loses the mark, and a decision covers the address tha
   assert.equal((await seeker.get(page)).papersSeenAt, null, 'the old address is still shown');
   await approve(staff, id);
   assert.ok((await seeker.get(page)).papersSeenAt);
+});
+
+test('the same flat number in another society loses the mark', async () => {
+  const { owner, id, page } = await liveListing({ address: 'Flat 302', society: 'Palm Court' });
+  await acceptPaper(staff, await addPaper(owner, id));
+  assert.ok((await owner.patch(page, { society: 'palm court' })).papersSeenAt);
+  assert.equal((await owner.patch(page, { society: 'Lake View' })).papersSeenAt, null);
 });
 
 const ENDINGS = {
@@ -192,6 +203,7 @@ test('a look-up takes a number as typed, is logged either way, and opens only fo
   await draftListing(owner);
   await requestAgreement(owner);
   await reportAsStranger(server, id);
+  await owner.post('/help', { text: 'Who reported me?' });
   const digits = owner.user.phoneE164.slice(3);
   const phone = ` 0${digits.slice(0, 5)}-${digits.slice(5)} `;
   const found = `/staff/look-ups/${(await staff.post('/staff/look-ups', { phone })).lookUpId}`;
@@ -200,7 +212,7 @@ test('a look-up takes a number as typed, is logged either way, and opens only fo
   for (const list of Object.keys(PERSON_LISTS)) {
     sizes.push((await allPages(staff, `${found}/items?list=${list}`)).length);
   }
-  assert.deepEqual(sizes, [1, 1, 0, 0, 0, 1, 0]);
+  assert.deepEqual(sizes, [1, 1, 0, 0, 0, 1, 1, 0]);
   assert.deepEqual(await loggedFor(owner.user.id), ['account_looked_up']);
 
   assert.deepEqual(await staff.post('/staff/look-ups', { phone: '70000 12345' }), {
@@ -215,11 +227,26 @@ test('a look-up takes a number as typed, is logged either way, and opens only fo
   await assertRefused(staff.request('GET', found), 404);
 });
 
+test('the recovery desk’s look-up is logged too, also for an account that has left the number', async () => {
+  const { user } = await server.signIn();
+  const ask = () => staff.get(`/staff/numbers?phone=${user.phoneE164.slice(3)}`);
+  await ask();
+  await server.db.update(users).set({ phoneE164: unusedPhone() }).where(eq(users.id, user.id));
+  await server.db.insert(formerNumbers).values({
+    userId: user.id,
+    phoneKey: phoneKey(server.services.config, user.phoneE164),
+    createdAt: await server.now(),
+  });
+  assert.equal((await ask()).accounts[0].id, user.id);
+  assert.deepEqual(await loggedFor(user.id), ['account_looked_up', 'account_looked_up']);
+});
+
 test('look-ups are limited for the day', async () => {
   const curious = await server.newStaff();
   const ask = () => curious.request('POST', '/staff/look-ups', { phone: '7000012345' });
   for (let made = 0; made < LOOK_UP_LIMITS.perDay; made += 1) await ask();
   await assertRefused(ask(), 429, { code: 'look_up_limit' });
+  await assertRefused(curious.request('GET', '/staff/numbers?phone=7000012345'), 429);
 });
 
 test('what a crash leaves behind is erased, and so is a paper that nobody decides', async () => {

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, isNotNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { notFound } from '../../plumbing/errors.js';
 import { refuseIfStale } from '../../plumbing/versions.js';
@@ -16,18 +16,25 @@ import {
   withMessages,
   withRequest,
 } from './store.js';
-import { helpRequests } from './tables.js';
+import { helpMessages, helpRequests } from './tables.js';
 
 const isWaiting = isNotNull(helpRequests.dueAt);
+
+const isFirstMessage = and(
+  eq(helpMessages.requestId, helpRequests.id),
+  eq(helpMessages.position, 1),
+);
 
 const selectWithWriter = ({ db }) =>
   db
     .select({
       ...getTableColumns(helpRequests),
+      text: helpMessages.text,
       customerName: users.name,
       customerPhone: users.phoneE164,
     })
     .from(helpRequests)
+    .leftJoin(helpMessages, isFirstMessage)
     .leftJoin(users, eq(users.id, helpRequests.userId));
 
 const withProof = (request) => ({ ...request, isUnproven: !request.userId });

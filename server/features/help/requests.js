@@ -76,11 +76,11 @@ export const askAsMember = (services, user, { text, about }) =>
     return startRequest(services, { userId: user.id }, { text, about });
   });
 
-/** @param {string} address An `addressKey`. */
-export const askAsGuest = (services, address, { text, about, phone }) =>
+/** @param {import('./guests.js').Origin} origin */
+export const askAsGuest = (services, origin, { text, about, phone }) =>
   transaction(services, async (services) => {
     if (about) await requireSubject(services, undefined, about);
-    await spendGuestAllowance(services, address);
+    await spendGuestAllowance(services, origin);
     return startRequest(services, { givenPhone: phone }, { text, about });
   });
 

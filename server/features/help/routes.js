@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { helpMessageSchema, helpRequestSchema } from '#domain/help/input.js';
 import { notFound } from '../../plumbing/errors.js';
 import { idParams, listOf, pageQuery } from '../../plumbing/http/shapes.js';
-import { addressKey } from '../../plumbing/limits/addresses.js';
+import { addressKey, blockKey } from '../../plumbing/limits/addresses.js';
 import { creating } from '../idempotency/creating.js';
 import { isKeyOf, keyOf } from './guests.js';
 import {
@@ -34,6 +34,11 @@ export function helpRoutes(app, services) {
   const withKey = (conversation, { user }) =>
     user ? conversation : { ...conversation, key: keyOf(services, conversation.id) };
 
+  const originOf = (request) => ({
+    address: addressKey(services.config, request),
+    block: blockKey(services.config, request),
+  });
+
   function targetOf({ user, params: { id }, headers }) {
     if (isKeyOf(services, id, headers['help-key'] ?? '')) return { id };
     if (!user) throw notFound(noun);
@@ -53,7 +58,7 @@ export function helpRoutes(app, services) {
       create: (services, request) =>
         request.user
           ? askAsMember(services, request.user, request.body)
-          : askAsGuest(services, addressKey(services.config, request), request.body),
+          : askAsGuest(services, originOf(request), request.body),
       present: async (row, request) => withKey(await withMessages(services, row), request),
     }),
     config: {

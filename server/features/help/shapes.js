@@ -22,6 +22,7 @@ export const conversationShape = summaryShape.extend({ messages });
 
 export const queuedShape = summaryShape.extend({
   ...STAFF_VIEW_FIELDS,
+  text: z.string().nullable().describe('Its first message, whole'),
   userId: z.string().nullable(),
   isUnproven: z.boolean().describe('Its writer was not signed in, and could be anybody'),
   givenPhone: z.string().nullable().describe('The number that such a writer says is theirs'),

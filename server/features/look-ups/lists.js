@@ -3,6 +3,7 @@ import { PERSON_LISTS } from '#domain/trust/look-ups.js';
 import { pageOf } from '../../plumbing/db/paging.js';
 import { agreements } from '../agreements/tables.js';
 import { bookings } from '../bookings/tables.js';
+import { helpRequests } from '../help/tables.js';
 import { isUndeleted } from '../listings/store.js';
 import { listings } from '../listings/tables.js';
 import { loans } from '../loans/tables.js';
@@ -21,6 +22,7 @@ const SOURCES = {
   bookings: { person: bookings.userId },
   loans: { person: loans.userId },
   payments: { person: payments.userId },
+  help: { person: helpRequests.userId },
   'reports-about': { person: reports.userId },
   // Nobody learns who reported them, staff included.
   'reports-by': { person: reports.reporterId, isShownTo: (staff) => ne(reports.userId, staff.id) },

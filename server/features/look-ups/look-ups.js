@@ -15,22 +15,31 @@ const DAILY_LIMIT = {
   cause: 'You have looked up too many numbers today',
 };
 
-/** A look-up is its entry in the staff log, so that nothing can be read without one. */
-export const lookUp = (services, staff, { phone }) =>
+/**
+ * Counts and logs a search by number. Call it before showing anything of the accounts that it finds.
+ * @param {import('drizzle-orm').SQL} isFound A condition on `users`.
+ * @returns {Promise<string[]>} The id of a log entry for each of those accounts.
+ */
+export const logLookUp = (services, staff, phone, isFound) =>
   transaction(services, async (services) => {
-    const [person] = await services.db
-      .select()
-      .from(users)
-      .where(eq(users.phoneE164, phone))
-      .for('key share');
+    const people = await services.db.select().from(users).where(isFound).for('key share');
     await spendDailyAllowance(services, staff, DAILY_LIMIT);
-    const id = randomUUID();
-    const entry = person
-      ? { kind: 'account_looked_up', itemId: person.id, ownerId: person.id }
-      : { kind: 'number_looked_up', itemId: id, ownerId: null, values: { last4: phone.slice(-4) } };
-    await actAsStaff(services, staff, { id, ...entry });
-    return { lookUpId: person ? id : null };
+    const entries = people.map(({ id }) => ({ id: randomUUID(), itemId: id, ownerId: id }));
+    for (const entry of entries) {
+      await actAsStaff(services, staff, { kind: 'account_looked_up', ...entry });
+    }
+    if (people.length === 0) {
+      const entry = { itemId: randomUUID(), ownerId: null, values: { last4: phone.slice(-4) } };
+      await actAsStaff(services, staff, { kind: 'number_looked_up', ...entry });
+    }
+    return entries.map(({ id }) => id);
   });
+
+/** A look-up is its entry in the staff log, so that nothing can be read without one. */
+export async function lookUp(services, staff, { phone }) {
+  const [lookUpId = null] = await logLookUp(services, staff, phone, eq(users.phoneE164, phone));
+  return { lookUpId };
+}
 
 /** The person whom this staff member's own recent look-up found. */
 export async function personFoundBy({ db, clock }, staff, id) {

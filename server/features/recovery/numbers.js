@@ -7,6 +7,7 @@ import { transaction } from '../../plumbing/services.js';
 import { users } from '../accounts/tables.js';
 import { isNumberSuspended, phoneKey } from '../accounts/users.js';
 import { countBlockersOfNumber, liftBlocksOfNumber } from '../blocks/numbers.js';
+import { logLookUp } from '../look-ups/look-ups.js';
 import { liftSuspensionOfNumber } from '../reports/suspensions.js';
 import { actAsStaff } from '../staff/actions.js';
 import { setAside } from './setting-aside.js';
@@ -14,22 +15,30 @@ import { lockAccountWhere } from './store.js';
 import { formerNumbers, setAsideAccounts } from './tables.js';
 import { withStanding } from './views.js';
 
-export async function lookUpNumber(services, phoneE164) {
-  const { db, config } = services;
+/** A condition on `users`: they have this number, or had it before. */
+function hasHeld({ db, config }, phoneE164) {
+  const holder = db.select({ id: users.id }).from(users).where(eq(users.phoneE164, phoneE164));
   const idsIn = (table) =>
     db
       .select({ id: table.userId })
       .from(table)
       .where(eq(table.phoneKey, phoneKey(config, phoneE164)));
-  const accountsWhere = (where) =>
-    db.select().from(users).where(where).orderBy(desc(users.createdAt));
-  const former = await accountsWhere(
-    inArray(users.id, idsIn(setAsideAccounts).union(idsIn(formerNumbers))),
-  );
-  const accounts = [
-    ...(await accountsWhere(eq(users.phoneE164, phoneE164))),
-    ...former.filter((account) => account.phoneE164 !== phoneE164),
-  ];
+  return inArray(users.id, holder.union(idsIn(setAsideAccounts)).union(idsIn(formerNumbers)));
+}
+
+export async function lookUpNumber(services, staff, { phone }) {
+  await logLookUp(services, staff, phone, hasHeld(services, phone));
+  return describeNumber(services, phone);
+}
+
+export async function describeNumber(services, phoneE164) {
+  const all = await services.db
+    .select()
+    .from(users)
+    .where(hasHeld(services, phoneE164))
+    .orderBy(desc(users.createdAt));
+  const holdsIt = (account) => account.phoneE164 === phoneE164;
+  const accounts = [...all.filter(holdsIt), ...all.filter((account) => !holdsIt(account))];
   return {
     phoneE164,
     accounts: await Promise.all(accounts.map((account) => withStanding(services, account))),
@@ -42,7 +51,7 @@ export async function lookUpNumber(services, phoneE164) {
 export const clearNumber = (services, staff, { phone, reason }) =>
   transaction(services, async (services) => {
     const current = await lockAccountWhere(services, eq(users.phoneE164, phone));
-    const { isSuspended, blockedBy } = await lookUpNumber(services, phone);
+    const { isSuspended, blockedBy } = await describeNumber(services, phone);
     if (!isSuspended && blockedBy === 0) {
       throw conflict('wrong_state', 'Nothing is held against this number');
     }

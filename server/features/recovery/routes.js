@@ -6,7 +6,7 @@ import { reasonSchema } from '#domain/staff/desk.js';
 import { idParams, listOf } from '../../plumbing/http/shapes.js';
 import { queueQuery } from '../staff/queues.js';
 import { agreeToRecovery, proposeRecovery, refuseRecovery } from './decisions.js';
-import { clearNumber, lookUpNumber } from './numbers.js';
+import { clearNumber, describeNumber, lookUpNumber } from './numbers.js';
 import { numberShape, recoveryDetailShape, recoveryShape } from './shapes.js';
 import { findRecovery, listRecoveries } from './views.js';
 
@@ -74,12 +74,12 @@ export function numberRoutes(app, services) {
     '/staff/numbers',
     {
       schema: {
-        summary: 'The accounts that a number has had, and what is held against it',
+        summary: 'The accounts that a number has had, and what is held against it. It is logged.',
         querystring: z.object({ phone: phoneField }),
         response,
       },
     },
-    ({ query }) => lookUpNumber(services, query.phone),
+    ({ user, query }) => lookUpNumber(services, user, query),
   );
 
   app.post(
@@ -93,7 +93,7 @@ export function numberRoutes(app, services) {
     },
     async ({ user, body }) => {
       await clearNumber(services, user, body);
-      return lookUpNumber(services, body.phone);
+      return describeNumber(services, body.phone);
     },
   );
 }

@@ -12,4 +12,12 @@ export function networkOf(ip) {
   return (address.range() === 'rfc6052' ? bytes.slice(-4) : bytes.slice(0, 8)).join('.');
 }
 
+/** An IPv4 /24 or an IPv6 /48, all of which one person can easily come by. */
+function blockOf(ip) {
+  const bytes = networkOf(ip).split('.');
+  return bytes.slice(0, bytes.length === 4 ? 3 : 6).join('.');
+}
+
+export const blockKey = (config, request) => keyedHash(config, 'block', blockOf(request.ip));
+
 export const addressKey = (config, request) => keyedHash(config, 'address', networkOf(request.ip));
