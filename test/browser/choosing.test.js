@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatPhone } from '#domain/accounts/accounts.js';
+import { formatInstant } from '#domain/basics/time.js';
 import { KIND_REFUSAL, VISIT_INVITATION } from '#domain/enquiries/choosing.js';
 import { startBrowser } from '../support/browser.js';
 import { dayAfter } from '../support/enquiries.js';
@@ -66,6 +67,8 @@ test(`an owner takes 30 enquiries to three visits and one tenant in ${MOST_TAPS}
     await seeker.post(`/listings/${listingId}/visits`, { startsAt: slots[turn] });
   }
   await person.press('Visits (3)');
+  await person.sees(`Visit on ${formatInstant(slots[1])}`);
+  await person.sees('Visit booked');
   const tenant = families[1];
   await person.press(`Select ${tenant.seeker.user.name}`);
   await person.look('choosing-visits');

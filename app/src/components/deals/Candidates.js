@@ -80,18 +80,18 @@ export function Candidates({ listing, query, known, value, onChange }) {
             {...choice(candidate.enquiryId)}
           />
         ))}
+        {(shown.length < all.length || query.hasNextPage) && (
+          <Button
+            kind="quiet"
+            isSmall
+            title="Show more who enquired"
+            isBusy={query.isFetchingNextPage}
+            onPress={() => (isUnfolded ? query.fetchNextPage() : setIsUnfolded(true))}
+          />
+        )}
         <Choice icon="user-plus" title="Someone else" {...choice(SOMEONE_ELSE)} />
         <Choice icon="eye-off" title="I would rather not say" {...choice(UNSAID)} />
       </View>
-      {(shown.length < all.length || query.hasNextPage) && (
-        <Button
-          kind="quiet"
-          isSmall
-          title="Show more who enquired"
-          isBusy={query.isFetchingNextPage}
-          onPress={() => (isUnfolded ? query.fetchNextPage() : setIsUnfolded(true))}
-        />
-      )}
     </View>
   );
 }

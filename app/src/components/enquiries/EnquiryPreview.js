@@ -4,7 +4,14 @@ import { introductionLine } from '#domain/enquiries/introductions.js';
 import { selectDraft, selectUnsent } from '../../redux/slices/outboxSlice';
 import { CountBadge, Text } from '../kit';
 
-function usePreview({ id, introduction, lastMessage, otherParty, ownerId, unreadCount }) {
+/** A row that has `visitAt` shows that time already, so a visit's step gives only its title. */
+function lineOf({ lastMessage: { kind, text }, visitAt }) {
+  if (kind === 'visit' && visitAt) return text.split('\n')[0];
+  return text.replace('\n', kind === 'text' ? ' ' : ' · ');
+}
+
+function usePreview(enquiry) {
+  const { id, introduction, lastMessage, otherParty, ownerId, unreadCount } = enquiry;
   const draft = useSelector((state) => selectDraft(state, id));
   const unsent = useSelector((state) => selectUnsent(state, id));
   const color = unreadCount ? 'ink' : 'muted';
@@ -14,7 +21,7 @@ function usePreview({ id, introduction, lastMessage, otherParty, ownerId, unread
   if (draft && !unreadCount) return { text: `Draft: ${draft}`, color: 'forest' };
   if (!lastMessage && otherParty.id === ownerId) return { text: 'Enquiry sent', color };
   if (!lastMessage) return { text: introductionLine(introduction) || 'Is interested', color };
-  const text = lastMessage.text.replace('\n', lastMessage.kind === 'text' ? ' ' : ' · ');
+  const text = lineOf(enquiry);
   return { text: lastMessage.fromId === otherParty.id ? text : `You: ${text}`, color };
 }
 

@@ -19,33 +19,38 @@ const LATEST_EVENT = {
   closed: ({ closedReason }) => CLOSED_REASONS[closedReason],
 };
 
-function Progress({ listing }) {
-  const navigation = useNavigation();
-  const { id, status, enquiryCount } = listing;
-  const color = enquiryCount > 0 ? 'forest' : 'muted';
+function Standing({ listing }) {
+  const { status, isPublic } = listing;
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-      {status !== 'draft' && (
-        <Touchable
-          onPress={() => navigation.navigate('ListingEnquiries', { id })}
-          className="flex-row items-center gap-1.5 web:hover:bg-white"
-        >
-          <Icon name="message-circle" size={15} color={color} />
-          <Text variant="caption" weight="semibold" color={color}>
-            {countOf(enquiryCount, 'enquiry', 'enquiries')}
-          </Text>
-          <Icon name="chevron-right" size={15} color={color} />
-        </Touchable>
-      )}
-      <StatsLink listing={listing} />
-      {status === 'live' && listing.isPublic === false && (
+    <View className="flex-row flex-wrap gap-x-3">
+      <Text variant="caption" color="muted">
+        {LATEST_EVENT[status](listing, useNow())}
+      </Text>
+      {status === 'live' && isPublic === false && (
         <Text variant="caption" color="muted">
           Members only
         </Text>
       )}
-      <Text variant="caption" color="muted">
-        {LATEST_EVENT[status](listing, useNow())}
-      </Text>
+    </View>
+  );
+}
+
+function Progress({ listing }) {
+  const navigation = useNavigation();
+  const { id, enquiryCount } = listing;
+  const color = enquiryCount > 0 ? 'forest' : 'muted';
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-6">
+      <Touchable
+        onPress={() => navigation.navigate('ListingEnquiries', { id })}
+        className="flex-row items-center gap-1.5 web:hover:bg-white"
+      >
+        <Icon name="message-circle" size={15} color={color} />
+        <Text variant="caption" weight="semibold" color={color}>
+          {countOf(enquiryCount, 'enquiry', 'enquiries')}
+        </Text>
+      </Touchable>
+      <StatsLink listing={listing} />
     </View>
   );
 }
@@ -82,6 +87,7 @@ export function OwnListingRow({ listing, onMenu }) {
     <View className="mx-4 gap-1.5 border-b border-line pb-3.5 pt-2">
       <ListingRow
         listing={listing}
+        detail={<Standing listing={listing} />}
         onPress={() => navigation.navigate(needsWork ? 'PostListing' : 'ListingDetail', { id })}
         trailing={
           <IconButton
@@ -92,7 +98,7 @@ export function OwnListingRow({ listing, onMenu }) {
           />
         }
       />
-      <Progress listing={listing} />
+      {status !== 'draft' && <Progress listing={listing} />}
       <UnsavedWork id={id} />
       <DraftWarning listing={listing} />
       <AvailabilityPrompt listing={listing} />
