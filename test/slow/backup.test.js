@@ -40,7 +40,7 @@ const contents = {
     sessions: [],
     codes: [],
     waiting_changes: [],
-    private_files: rows.private_files.filter((row) => !JSON.parse(row).is_transient),
+    private_files: [],
     papers: rows.papers.map((row) => row.replace(/"file_id":"[^"]+"/, '"file_id":null')),
   },
 };

@@ -1,11 +1,9 @@
 import { existsSync } from 'node:fs';
-import { and, eq, getTableName, isNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { pdfKey } from '../../features/agreements/records.js';
 import { hasPdf } from '../../features/agreements/shape.js';
 import { agreements } from '../../features/agreements/tables.js';
 import { listings } from '../../features/listings/tables.js';
-import { privateKeyOf } from '../../features/private-files/keys.js';
-import { privateFiles } from '../../features/private-files/tables.js';
 import { fileKeysOf } from '../../features/uploads/photo-files.js';
 
 /** An upload that no listing shows is left out, since its row is written before its files are. */
@@ -23,22 +21,9 @@ async function pdfKeys(db) {
   return all.filter(hasPdf).map(pdfKey);
 }
 
-async function privateKeys(db) {
-  const { rows } = await db.execute(
-    sql`select to_regclass(${getTableName(privateFiles)}) as found`,
-  );
-  if (!rows[0].found) return [];
-  const { id, isTransient, unclaimedUntil } = privateFiles;
-  const kept = await db
-    .select({ id })
-    .from(privateFiles)
-    .where(and(eq(isTransient, false), isNull(unclaimedUntil)));
-  return kept.map(privateKeyOf);
-}
-
 /** The keys that rows name and `files` lacks. It works on the database of every release. */
 export const missingFiles = async (db, files) =>
-  [...(await photoKeys(db)), ...(await pdfKeys(db)), ...(await privateKeys(db))].filter(
+  [...(await photoKeys(db)), ...(await pdfKeys(db))].filter(
     (key) => !existsSync(files.pathOf(key)),
   );
 

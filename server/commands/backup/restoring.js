@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { eq, getTableName, sql } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { privateFiles } from '../../features/private-files/tables.js';
 import { migrationCount, rebuildSchemaAt } from '../../plumbing/db/migrate.js';
 import { SetupError } from '../../plumbing/errors.js';
@@ -50,7 +50,7 @@ export async function restoreBackup({ db, files, config }, backup, { removeOther
     for (const table of NEVER_REVIVED.filter((name) => name in backup.rowCounts)) {
       await tx.execute(sql`delete from ${sql.identifier(table)}`);
     }
-    if (keepsPrivateFiles) await tx.delete(privateFiles).where(eq(privateFiles.isTransient, true));
+    if (keepsPrivateFiles) await tx.delete(privateFiles);
     await copyFiles(backup.copies, files);
   });
   if (!config.secret) await keepSecret(config.dataDir, backup.generatedSecret);

@@ -24,7 +24,7 @@ function refuseUnlessWanted(services, listing) {
 export async function addPaper(services, owner, listingId, { kind, bytes }) {
   await withOwnListing(services, owner, listingId, refuseUnlessWanted);
   await spendDailyAllowance(services, owner, DAILY_LIMIT);
-  const file = { ...(await readScan(owner, bytes, PAPER_LIMITS)), isTransient: true };
+  const file = await readScan(owner, bytes, PAPER_LIMITS);
   return storePrivateFile(services, owner, file, (services, fileId) =>
     withOwnListing(services, owner, listingId, async (services, listing) => {
       refuseUnlessWanted(services, listing);

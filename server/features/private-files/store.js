@@ -25,19 +25,18 @@ export async function discardPrivateFiles(services, ids) {
 /**
  * Stores a file, which stays only if `keep` commits. Call it outside a transaction.
  * @template Result
- * @param {{ bytes: Buffer, contentType: string, isTransient?: boolean }} file
+ * @param {{ bytes: Buffer, contentType: string }} file
  * @param {(services: import('../../plumbing/services.js').Services, fileId: string) => Promise<Result>} keep
  *   Saves whatever points at the file, in a transaction that holds the owner's account.
  */
-export async function storePrivateFile(services, owner, file, keep) {
-  const { bytes, contentType, isTransient = false } = file;
+export async function storePrivateFile(services, owner, { bytes, contentType }, keep) {
   const createdAt = services.clock.now();
   const unclaimedUntil = later(createdAt, TIME_TO_CLAIM);
   // The row comes first, so that the sweep finds whatever a crash leaves behind.
   const [stored] = await withAccountHeld(services, owner, ({ db }) =>
     db
       .insert(privateFiles)
-      .values({ ownerId: owner.id, contentType, isTransient, unclaimedUntil, createdAt })
+      .values({ ownerId: owner.id, contentType, isTransient: true, unclaimedUntil, createdAt })
       .returning(),
   );
   const key = privateKeyOf(stored);

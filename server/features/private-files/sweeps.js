@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
-import { eq, lte } from 'drizzle-orm';
+import { lte } from 'drizzle-orm';
 import { workThrough } from '../../plumbing/db/batches.js';
 import { eraseNotedFiles } from '../accounts/noted-files.js';
 import { TRANSIENT_FOLDER } from './keys.js';
@@ -24,16 +24,13 @@ export async function eraseUnwantedFiles(services) {
   await eraseNotedFiles(services);
 }
 
-/** Erases transient files that no row names: half-written ones, `<id>.<suffix>`, and those from before a restore. */
+/** Erases files that no row names: half-written ones, `<id>.<suffix>`, and those from before a restore. */
 export async function eraseStrayFiles({ db, files }) {
   const folder = files.pathOf(TRANSIENT_FOLDER);
   if (!existsSync(folder)) return;
   // In this order, since a row is written before its file.
   const names = await readdir(folder);
-  const rows = await db
-    .select({ id: privateFiles.id })
-    .from(privateFiles)
-    .where(eq(privateFiles.isTransient, true));
+  const rows = await db.select({ id: privateFiles.id }).from(privateFiles);
   const known = new Set(rows.map(({ id }) => id));
   for (const name of names.filter((name) => !known.has(name.split('.')[0]))) {
     await files.remove(`${TRANSIENT_FOLDER}/${name}`);
