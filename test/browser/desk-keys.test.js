@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { REJECT_REASONS } from '#domain/listings/reject-reasons.js';
+import { CLAIM } from '#domain/staff/desk.js';
+import { requestAgreement } from '../support/agreements.js';
 import { startBrowser } from '../support/browser.js';
 import { approve, postListing, uploadPhotos } from '../support/listings.js';
 
@@ -30,6 +32,8 @@ const EVERY_FACT = {
     'A quiet corner flat with morning sun in both bedrooms, newly painted, with wardrobes and a ' +
     'fitted kitchen. The metro, two schools and the weekly market are all within a ten-minute walk.',
 };
+
+const LONG_DESCRIPTION = `${'The rooms are bright and airy.\n'.repeat(30)}Here it ends.`;
 
 /** In the queue's order. Each owner has few enough that none is flagged for having many. */
 async function queueUp(count, fieldsOf = () => ({})) {
@@ -65,6 +69,10 @@ function keyboardOf({ page }) {
   };
 }
 
+/** By the page's own timers, which keep their order on a busy machine. */
+const outwaitGlance = ({ page }) =>
+  page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+
 async function assertFitsWindow({ page, field }) {
   const hidden = await field('Flags and facts').evaluate(
     (box) => box.scrollHeight - box.clientHeight,
@@ -86,6 +94,7 @@ async function assertFitsWindow({ page, field }) {
 test('staff clear 20 listings by keyboard alone', async () => {
   const queued = await queueUp(20, async (number, owner) => ({
     ...(number === 1 && { ...EVERY_FACT, photos: await uploadPhotos(owner, 8) }),
+    ...(number === 2 && { description: LONG_DESCRIPTION }),
     ...(number === 3 && { description: 'Brokerage of one month applies' }),
   }));
   const desk = await open(staff, 'staff', laptop(1280, 720));
@@ -100,7 +109,14 @@ test('staff clear 20 listings by keyboard alone', async () => {
       await assertFitsWindow(desk);
       await desk.look('desk-review');
     }
-    if (position === 2) {
+    if (position === 1) {
+      await ready('D');
+      await desk.look('desk-long');
+      await outwaitGlance(desk);
+      assert.equal(await desk.control('Approve').getAttribute('aria-keyshortcuts'), null);
+      await hit('D');
+      await hit('A');
+    } else if (position === 2) {
       await hit('A');
       await desk.sees('Approve it anyway?');
       await keyboard.press('a');
@@ -111,6 +127,7 @@ test('staff clear 20 listings by keyboard alone', async () => {
       await hit('R');
       await ready('Enter');
       for (const key of ['1', '3', 'e']) await keyboard.press(key);
+      await desk.field('Reason').and(desk.page.locator(':focus')).waitFor();
       await keyboard.press('Control+End');
       await keyboard.type(' A jar 2 km away.');
       await desk.look('desk-reasons');
@@ -215,4 +232,36 @@ test('no key approves a listing that is unseen, changed, decided or with a colle
   await desk.press('Back');
   await releasing;
   assert.equal((await colleague.put(`/staff/claims/${claimed.id}`, {})).staffId, colleague.user.id);
+});
+
+test('a claim holds up every action, and one left open waits for Carry on', async () => {
+  const { id } = await requestAgreement(await server.signIn());
+  const holder = async () =>
+    (await staff.get('/staff/claims')).items.find(({ itemId }) => itemId === id)?.staffId;
+  await colleague.put(`/staff/claims/${id}`, {});
+  const { page, control, press, sees, look } = await open(staff, `staff/agreements/${id}`, {
+    prepare: (page) => page.clock.install(),
+  });
+  const areDisabled = () =>
+    Promise.all(
+      ['Correct', 'Upload PDF', 'Cancel request'].map((name) => control(name).isDisabled()),
+    );
+  await sees('Staff Two is working on this.');
+  assert.deepEqual(await areDisabled(), [true, true, true]);
+  await look('agreement-claimed');
+  await press('Take over');
+  await press('Yes, take it over');
+  await control('Take up and read draft').waitFor();
+  assert.deepEqual(await areDisabled(), [false, false, false]);
+
+  const releasing = page.waitForResponse((response) => response.request().method() === 'DELETE');
+  await page.clock.fastForward(CLAIM.renewal.forAtMost);
+  await releasing;
+  await sees('This has been open a long time, so it went back to the queue.');
+  assert.equal(await holder(), undefined);
+  assert.deepEqual(await areDisabled(), [true, true, true]);
+  await look('agreement-lapsed');
+  await press('Carry on');
+  await control('Take up and read draft').waitFor();
+  assert.equal(await holder(), staff.user.id);
 });

@@ -76,7 +76,7 @@ export function AgreementReview({ agreement }) {
         </>
       ) : (
         <Body footer={button}>
-          <ReviewDetails agreement={agreement} fulfilment={fulfilment} />
+          <ReviewDetails agreement={agreement} fulfilment={fulfilment} isHeldUp={claim.isHeldUp} />
         </Body>
       )}
     </>

@@ -19,7 +19,7 @@ const CHANGED_QUESTION = {
   message: 'A colleague has taken it up or corrected it.',
 };
 
-function CancelRow({ version, onSubmit }) {
+function CancelRow({ version, disabled, onSubmit }) {
   const { opens, sheetProps } = useDecisionSheets({
     version,
     ifChanged: CHANGED_QUESTION,
@@ -27,7 +27,14 @@ function CancelRow({ version, onSubmit }) {
   });
   return (
     <>
-      <Row icon="x-circle" color="bad" title="Cancel request" writes onPress={opens('cancel')} />
+      <Row
+        icon="x-circle"
+        color="bad"
+        title="Cancel request"
+        writes
+        disabled={disabled}
+        onPress={opens('cancel')}
+      />
       <ReasonSheet
         title="Cancel this request?"
         message="The requester sees your reason."
@@ -39,7 +46,8 @@ function CancelRow({ version, onSubmit }) {
   );
 }
 
-export function ReviewDetails({ agreement, fulfilment }) {
+/** @param {{ isHeldUp: boolean }} props As `useClaim` gives it. */
+export function ReviewDetails({ agreement, fulfilment, isHeldUp }) {
   const navigation = useNavigation();
   const { can, isBusy } = fulfilment;
   return (
@@ -63,6 +71,7 @@ export function ReviewDetails({ agreement, fulfilment }) {
               icon="edit-2"
               title="Correct"
               writes
+              disabled={isHeldUp}
               onPress={fulfilment.correct}
             />
           )
@@ -82,11 +91,17 @@ export function ReviewDetails({ agreement, fulfilment }) {
             title="Upload PDF"
             detail={`Your own document, up to ${MAX_PDF_MEGABYTES}\u00A0MB`}
             writes
-            disabled={isBusy}
+            disabled={isBusy || isHeldUp}
             onPress={fulfilment.upload}
           />
         )}
-        {can('cancel') && <CancelRow version={agreement.version} onSubmit={fulfilment.turnDown} />}
+        {can('cancel') && (
+          <CancelRow
+            version={agreement.version}
+            disabled={isHeldUp}
+            onSubmit={fulfilment.turnDown}
+          />
+        )}
       </View>
       <StaffHistory itemId={agreement.id} />
     </>

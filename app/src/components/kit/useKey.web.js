@@ -15,11 +15,11 @@ export const useHasKeys = () => useWidthClass() === 'laptop';
  * component lies beneath another page or a dialog.
  * @param {string} name A capital letter, a digit, or a name such as `Enter`.
  * @param {(event: KeyboardEvent) => void} onPress
- * @param {{ isOn?: boolean, inDialog?: boolean }} [options] A Sheet's content need not say `inDialog`.
+ * @param {{ isOn?: boolean }} [options]
  */
-export function useKey(name, onPress, { isOn = true, inDialog = false } = {}) {
+export function useKey(name, onPress, { isOn = true } = {}) {
   const screen = use(NavigationContext);
-  const dialogsAround = use(InSheet) || inDialog ? 1 : 0;
+  const dialogsAround = use(InSheet) ? 1 : 0;
   const isListening = useHasKeys() && isOn;
 
   const hear = useEffectEvent((event) => {

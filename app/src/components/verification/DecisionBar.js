@@ -8,7 +8,7 @@ import { showSuccess, withToast } from '../../services/toasts';
 import { ClaimGate } from '../common/staff/Claimed';
 import { useClaim } from '../common/staff/useClaim';
 import { useDecisionSheets } from '../common/useDecisionSheets';
-import { ButtonRow, KeyButton, Notice } from '../kit';
+import { ButtonRow, KeyButton, Notice, useHasKeys } from '../kit';
 import { ApproveAnywaySheet, LateChanges } from './ApproveAnywaySheet';
 import { changesBetween } from './changesBetween';
 import { RejectSheet } from './RejectSheet';
@@ -22,21 +22,23 @@ const CHANGED_QUESTION = {
 /**
  * Approve and Reject, or why this staff member can do neither. Mount one for each listing.
  * @param {{ isFresh: boolean, onDecided: () => Promise<void> }} props `isFresh`: no newer copy of the
- *   listing is on its way.
+ *   listing is on its way. `reading` is the Review's.
  */
-export function DecisionBar({ listing, isFresh, onDecided }) {
+export function DecisionBar({ listing, reading, isFresh, onDecided }) {
   const { id, version, status, flags } = listing;
   const isOwn = listing.ownerId === useUser().id;
   const isWaiting = canMove(LISTING_LIFECYCLE, status, 'approve', 'staff');
   const claim = useClaim(id, isWaiting && !isOwn);
-  const { isSeen, ifSeen } = useHasBeenSeen(listing, isFresh && claim.state === 'mine');
+  const { isHeldUp } = claim;
+  const hasKeys = useHasKeys();
+  const isSettled = isFresh && claim.state === 'mine' && reading.isRead;
+  const { isSeen, ifSeen } = useHasBeenSeen(listing, isSettled);
   const [decide, { isLoading, isSuccess }] = useDecideOnListingMutation();
   const oneAtATime = useOneAtATime();
   const [firstSeen] = useState(listing);
   const [askedVersion, setAskedVersion] = useState();
   const lateChanges = changesBetween(firstSeen, listing);
   const isBusy = isLoading || isSuccess;
-  const isHeldUp = ['theirs', 'lapsed'].includes(claim.state);
 
   const approve = (version) =>
     oneAtATime(async () => {
@@ -75,6 +77,16 @@ export function DecisionBar({ listing, isFresh, onDecided }) {
           disabled={isBusy || isHeldUp}
           onPress={rejection.opens('reject')}
         />
+        {hasKeys && reading.hasMore && (
+          <KeyButton
+            kind="secondary"
+            title="Read the rest"
+            icon="arrow-down"
+            shortcut="D"
+            disabled={isHeldUp}
+            onPress={reading.readOn}
+          />
+        )}
         <KeyButton
           title="Approve"
           icon="check"

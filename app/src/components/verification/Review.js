@@ -39,7 +39,7 @@ const InOneColumn = ({ listing }) => (
 );
 
 /** The photos and the map fit the window. Only the words scroll, and only when there are many. */
-const SideBySide = ({ listing }) => (
+const SideBySide = ({ listing, reading }) => (
   <View className="flex-1 gap-3 px-4 pt-5">
     <ReviewHeading listing={listing} isDense />
     <View className="flex-1 flex-row gap-5">
@@ -53,17 +53,20 @@ const SideBySide = ({ listing }) => (
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         className="flex-1"
         contentContainerClassName="gap-3 px-2 pb-3"
+        {...reading.scrollProps}
       >
-        <Concerns listing={listing} />
-        <ReviewFacts listing={listing} isDense />
+        <View className="gap-3" {...reading.wordsProps}>
+          <Concerns listing={listing} />
+          <ReviewFacts listing={listing} isDense />
+        </View>
         <Extras listing={listing} />
       </ScrollView>
     </View>
   </View>
 );
 
-/** All that staff judge a listing by. */
-export function Review({ listing }) {
+/** All that staff judge a listing by. `reading` is from `useReading`. */
+export function Review({ listing, reading }) {
   const Layout = useWidthClass() === 'laptop' ? SideBySide : InOneColumn;
-  return <Layout listing={listing} />;
+  return <Layout listing={listing} reading={reading} />;
 }

@@ -16,7 +16,7 @@ function useHasPhotos(photos) {
 
 /**
  * Whether a listing, with its photos and present flags, has been in view for a moment.
- * @param {boolean} isSettled It is fresh from the server, and nothing stands in its way.
+ * @param {boolean} isSettled It is fresh from the server, read to its end, and free to decide.
  * @returns {{ isSeen: boolean, ifSeen: (action: () => void) => (event: KeyboardEvent) => void }}
  *   A key that comes too early starts the moment again, so drumming on it gets nowhere.
  */

@@ -14,6 +14,7 @@ import { QueuePane } from '../../components/verification/QueuePane';
 import { Review } from '../../components/verification/Review';
 import { StepButtons } from '../../components/verification/StepButtons';
 import { useNeighbours } from '../../components/verification/useNeighbours';
+import { useReading } from '../../components/verification/useReading';
 import { useListingReviewQuery } from '../../redux/api/verificationApi';
 
 const QUEUE_WIDTH = 250;
@@ -25,6 +26,18 @@ const skeleton = (
     <Bone className="h-64 rounded-[20px]" />
   </Skeleton>
 );
+
+function ListingUnderReview({ listing, isFresh, onDecided }) {
+  const reading = useReading();
+  return (
+    <>
+      <Review listing={listing} reading={reading} />
+      <BottomBar>
+        <DecisionBar {...{ listing, reading, isFresh, onDecided }} />
+      </BottomBar>
+    </>
+  );
+}
 
 export function ReviewListingScreen({ route }) {
   const { id } = route.params;
@@ -38,12 +51,7 @@ export function ReviewListingScreen({ route }) {
       <Screen title="Verify listing" width={width} actions={<StepButtons onStep={step} />}>
         <QueryView key={id} query={query} skeleton={skeleton}>
           {(listing) => (
-            <>
-              <Review listing={listing} />
-              <BottomBar>
-                <DecisionBar listing={listing} isFresh={!query.isFetching} onDecided={moveOn} />
-              </BottomBar>
-            </>
+            <ListingUnderReview listing={listing} isFresh={!query.isFetching} onDecided={moveOn} />
           )}
         </QueryView>
       </Screen>

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Photo, Text, useKey } from '../../kit';
+import { IconButton, Photo, Text } from '../../kit';
 import { PhotoPager } from './PhotoPager';
 import { Pinchable } from './Pinchable';
 import { Thumbnails } from './Thumbnails';
@@ -18,8 +18,6 @@ const renderPhoto = (url, position) => (
 export function Gallery({ photos, index, onIndexChange, onClose }) {
   const { top, bottom } = useSafeAreaInsets();
   const step = (by) => onIndexChange((index + by + photos.length) % photos.length);
-  useKey('ArrowLeft', () => step(-1), { inDialog: true });
-  useKey('ArrowRight', () => step(1), { inDialog: true });
   useArrowKeys(step);
   return (
     <Modal
