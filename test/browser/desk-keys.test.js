@@ -56,6 +56,12 @@ function keyboardOf({ page }) {
   const noDialog = () => page.locator('[aria-modal="true"]').waitFor({ state: 'detached' });
   return {
     noDialog,
+    /** A sheet is in the page for a few frames before it has risen into view. */
+    sheetIsUp: () =>
+      page.waitForFunction(
+        () =>
+          document.querySelector('[aria-modal]')?.getBoundingClientRect().top < innerHeight - 150,
+      ),
     ready: (key) => shown(key).waitFor(),
     /** Presses a key once the screen shows that it works. */
     async hit(key) {
@@ -99,7 +105,7 @@ test('staff clear 20 listings by keyboard alone', async () => {
   }));
   const desk = await open(staff, 'staff', laptop(1280, 720));
   const { keyboard } = desk.page;
-  const { hit, ready, reaches } = keyboardOf(desk);
+  const { hit, ready, reaches, sheetIsUp } = keyboardOf(desk);
   await hit('J');
 
   for (const [position, listing] of queued.entries()) {
@@ -119,13 +125,14 @@ test('staff clear 20 listings by keyboard alone', async () => {
     } else if (position === 2) {
       await hit('A');
       await desk.sees('Approve it anyway?');
+      await sheetIsUp();
       await keyboard.press('a');
       await desk.look('desk-flagged');
       assert.equal((await stored(listing)).status, 'pending_verification');
       await hit('Enter');
     } else if (position === 3) {
       await hit('R');
-      await ready('Enter');
+      await sheetIsUp();
       for (const key of ['1', '3', 'e']) await keyboard.press(key);
       await desk.field('Reason').and(desk.page.locator(':focus')).waitFor();
       await keyboard.press('Control+End');
@@ -135,7 +142,7 @@ test('staff clear 20 listings by keyboard alone', async () => {
       await keyboard.press('Enter');
     } else if (position === 4) {
       await hit('R');
-      await ready('Enter');
+      await sheetIsUp();
       await keyboard.press('4');
       await hit('Enter');
     } else {
@@ -157,7 +164,7 @@ test('no key approves a listing that is unseen, changed, decided or with a colle
   await colleague.put(`/staff/claims/${claimed.id}`, {});
   const desk = await open(staff, `staff/listings/${first.id}`, laptop(1440, 900));
   const { page } = desk;
-  const { hit, ready, reaches, noDialog } = keyboardOf(desk);
+  const { hit, ready, reaches, noDialog, sheetIsUp } = keyboardOf(desk);
   const approvals = [];
   page.on('request', (request) => request.url().endsWith('/approve') && approvals.push(request));
 
@@ -198,7 +205,7 @@ test('no key approves a listing that is unseen, changed, decided or with a colle
   await desk.sees('Check again: rent');
   await hit('A');
   await desk.sees('Approve it anyway?');
-  await ready('Enter');
+  await sheetIsUp();
   await page.keyboard.press('Escape');
   await noDialog();
 
@@ -239,7 +246,7 @@ test('a claim holds up every action, and one left open waits for Carry on', asyn
   const holder = async () =>
     (await staff.get('/staff/claims')).items.find(({ itemId }) => itemId === id)?.staffId;
   await colleague.put(`/staff/claims/${id}`, {});
-  const { page, control, press, sees, look } = await open(staff, `staff/agreements/${id}`, {
+  const { page, control, press, sees, look } = await open(staff, `agreements/${id}`, {
     prepare: (page) => page.clock.install(),
   });
   const areDisabled = () =>

@@ -35,8 +35,14 @@ test('a first visit gets its code before the whole app has come, within the budg
   assert.ok(size > 100 && size < FIRST_SCREEN_KILOBYTES, `${size} KB`);
   assert.equal(await person.page.title(), 'Sign in · Chaabi');
 
+  // Another browser stands ready, since it must ask before a second code is allowed.
+  const second = await open(server.nobody);
+  await second.fill('Mobile number', '91234 50001');
   await person.press('Send code');
   await person.field('Opening Chaabi').waitFor();
+  await second.press('Send code');
+  await second.sees(/^Sent to/);
+  await second.page.getByRole('status').waitFor();
   await person.look('start-waiting');
   const code = await server.codeSentTo('+919123450001');
   arrive();
@@ -44,12 +50,7 @@ test('a first visit gets its code before the whole app has come, within the budg
   await person.press('Change number');
   assert.equal(await person.page.getByLabel('Mobile number').inputValue(), '91234 50001');
 
-  // The same number from another browser, whose code is still good.
-  const second = await open(server.nobody);
-  await second.fill('Mobile number', '91234 50001');
-  await second.press('Send code');
-  await second.sees(/^Sent to/);
-  await second.page.getByRole('status').waitFor();
+  // The first browser's code is still good in the second.
   await second.fill('Code', code);
   await second.field('Your name').waitFor();
 });

@@ -92,7 +92,12 @@ function useModal(isOpen, onClose, onBack) {
     onClose();
   }
 
-  return [modal, onDismiss];
+  // The library drops a dismissal that comes before it has measured the sheet, and opens it anyway.
+  function onChange(index) {
+    if (index >= 0 && !isPresented.current) modal.current?.dismiss();
+  }
+
+  return { ref: modal, onDismiss, onChange };
 }
 
 /** A sheet's content over pinned actions. Use it as the child of a tall Sheet. */
@@ -121,7 +126,7 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
   async function askToClose() {
     if (!hasTyping || (await confirm(DISCARD_QUESTION))) onClose();
   }
-  const [modal, onDismiss] = useModal(isOpen, onClose, askToClose);
+  const modalProps = useModal(isOpen, onClose, askToClose);
   const dialog = (
     <SheetLayer
       isOpen={isOpen}
@@ -150,8 +155,7 @@ export function Sheet({ isOpen, onClose, title, isTall, children }) {
   );
   return (
     <BottomSheetModal
-      ref={modal}
-      onDismiss={onDismiss}
+      {...modalProps}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

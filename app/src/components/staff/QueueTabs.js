@@ -1,9 +1,12 @@
 import { View } from 'react-native';
 import { formatQueueCount } from '#domain/staff/desk.js';
-import { Icon, Sideways, Text, Touchable, useIsTextLarge } from '../kit';
+import { Icon, Sideways, Text, Touchable, useIsTextLarge, useWidthClass } from '../kit';
 import { QUEUES } from './queues';
 
-function QueueTab({ title, count, isSelected, onPress }) {
+// Four to a row, or six, so that the last row is never left with one.
+const LEAST_WIDTHS = { phone: '22%', tablet: '15%', laptop: '15%' };
+
+function QueueTab({ title, count, isSelected, style, onPress }) {
   const isBehind = count?.overdue > 0;
   const waiting = count ? formatQueueCount(count.waiting) : '–';
   const [restingFill, restingColor] = isBehind ? ['bg-badTint', 'bad'] : ['bg-fill', 'label'];
@@ -14,6 +17,7 @@ function QueueTab({ title, count, isSelected, onPress }) {
       label={count ? `${title}, ${waiting} waiting${isBehind ? ', some overdue' : ''}` : title}
       aria-selected={isSelected}
       onPress={onPress}
+      style={style}
       className={`grow items-center justify-center rounded-xl px-1.5 py-1 ${isSelected ? 'bg-ink' : restingFill}`}
     >
       <Text variant="caption" weight="medium" color={color}>
@@ -33,7 +37,8 @@ const Wrapping = (props) => <View className="flex-row flex-wrap gap-1.5 px-4 pt-
 
 /** The tabs wrap, so that no overdue queue is out of sight, unless they would fill the screen. */
 export function QueueTabs({ counts, value, onChange }) {
-  const Tabs = useIsTextLarge() ? Sideways : Wrapping;
+  const minWidth = LEAST_WIDTHS[useWidthClass()];
+  const [Tabs, style] = useIsTextLarge() ? [Sideways] : [Wrapping, { minWidth }];
   return (
     <Tabs role="tablist">
       {QUEUES.map(({ name, title }) => (
@@ -42,6 +47,7 @@ export function QueueTabs({ counts, value, onChange }) {
           title={title}
           count={counts[name]}
           isSelected={name === value}
+          style={style}
           onPress={() => onChange(name)}
         />
       ))}
