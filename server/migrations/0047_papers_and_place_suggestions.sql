@@ -27,7 +27,6 @@ CREATE TABLE "private_files" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"content_type" text NOT NULL,
-	"is_transient" boolean NOT NULL,
 	"unclaimed_until" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );

@@ -36,7 +36,7 @@ export async function storePrivateFile(services, owner, { bytes, contentType }, 
   const [stored] = await withAccountHeld(services, owner, ({ db }) =>
     db
       .insert(privateFiles)
-      .values({ ownerId: owner.id, contentType, isTransient: true, unclaimedUntil, createdAt })
+      .values({ ownerId: owner.id, contentType, unclaimedUntil, createdAt })
       .returning(),
   );
   const key = privateKeyOf(stored);

@@ -10,8 +10,6 @@ export const privateFiles = pgTable(
     id: primaryId(),
     ownerId: userRef().notNull(),
     contentType: text().notNull(),
-    /** It stays out of backups, so that erasing it leaves no copy. */
-    isTransient: boolean().notNull(),
     /** When it goes, unless a feature has kept it by then. */
     unclaimedUntil: instant(),
     createdAt: instant().notNull(),
