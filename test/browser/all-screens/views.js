@@ -159,7 +159,8 @@ export const VIEWS = [
     { route: 'StaffLoan', of: 'loan', filled: 'Sample Owner' },
     { route: 'StaffHelp', of: 'help', filled: 'Open the agreement' },
     { route: 'StaffPayment', of: 'payment', filled: 'Refund' },
-    { route: 'Figures', filled: 'Time to verify', empty: 'No search came up empty that week.' },
+    // The walk's own empty searches fill it, so figures.test.js has its empty state.
+    { route: 'Figures', filled: 'Time to verify' },
     { route: 'StaffPaper', of: 'paper', filled: 'Accept' },
     { route: 'LookUp', filled: 'Mobile number', needsNoServer: true },
     { route: 'StaffActivity', filled: /Staff Two/, empty: 'Nothing yet' },
