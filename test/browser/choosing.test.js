@@ -120,6 +120,8 @@ test('an introduction written after contact reaches the owner, who answers besid
   await landlord.look('choosing-beside-thread');
 
   await landlord.press('Reply');
+  // Until the sheet is there, the only message box is the thread's.
+  await landlord.control('Send to 2 people').waitFor();
   await landlord.fill('Message', 'The lift is new.');
   await landlord.press('Keep my words as a quick reply');
   await landlord.control('Remove: The lift is new.').waitFor();

@@ -50,6 +50,7 @@ test('every kind of notice opens something, also once what it was about has gone
     paymentId: (await payAndSettle(server, member, { listingId })).id,
     agreementId: (await requestAgreement(member)).id,
     bookingId: (await book(member)).id,
+    helpId: (await member.post('/help', { text: 'Where is my receipt?' })).id,
   };
   await opensEveryKind(member, about);
 

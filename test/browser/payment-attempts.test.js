@@ -221,6 +221,7 @@ test('an attempt stored by version 0.1 is shown, whether or not it was sent', as
   for (const [key, words] of Object.entries(outcomes)) {
     const attempt = { key, terms: JSON.stringify([{ payeeId }, 4000]), openedAt: Date.now() };
     const stored = JSON.stringify({
+      session: JSON.stringify({ userId: payer.user.id, user: payer.user }),
       paymentAttempt: JSON.stringify(attempt),
       _persist: JSON.stringify({ version: 1, rehydrated: true }),
     });

@@ -64,7 +64,7 @@ export const VIEWS = [
     { route: 'Enquiries', filled: 'Sample Owner', empty: 'No enquiries sent' },
     { route: 'Thread', of: 'enquiry', filled: 'It is. Who would be staying?' },
     { route: 'Deal', of: 'deal', filled: 'Rented to you' },
-    { route: 'Inbox', filled: /quote/i, empty: 'Nothing new' },
+    { route: 'Inbox', filled: /^(just now|.+ ago)$/, empty: 'Nothing new' },
     { route: 'Notice', of: 'notice', filled: 'Loan request sent' },
     {
       route: 'LinkedNotice',

@@ -9,6 +9,7 @@ export function CsvButton({ name, params, title }) {
     <Button
       kind="secondary"
       isSmall
+      className="max-w-full"
       icon="download"
       title={title}
       writes
