@@ -91,8 +91,10 @@ async function addWeeks(services, random) {
 
 async function add(services, { owner, seeker }) {
   const random = createRandom('figures');
-  const createdAt = later(services.clock.now(), -400 * DAY);
-  await services.db.update(users).set({ createdAt }).where(eq(users.id, owner.id));
+  // An old account that has never been used would be dormant.
+  const lastUsedAt = services.clock.now();
+  const createdAt = later(lastUsedAt, -400 * DAY);
+  await services.db.update(users).set({ createdAt, lastUsedAt }).where(eq(users.id, owner.id));
   await addViews(services, owner, random);
   await addSaves(services, { owner, seeker }, random);
   await addWeeks(services, random);

@@ -41,8 +41,9 @@ const staff = await server.staff();
 
 const tally = { sent: 0, refused: 0 };
 
+/** Staff come last: every call shares that one account, and what it gathers can refuse the next. */
 const allowedRole = ({ expect }) =>
-  ['owner', 'staff', 'stranger'].find((role) => expect[role] < 400) ?? 'owner';
+  ['owner', 'stranger', 'staff'].find((role) => expect[role] < 400) ?? 'owner';
 
 /** Or the rate limits would keep valid calls from their routes. */
 const startNewMinute = () => clock.moveTo(later(clock.now(), MINUTE));
