@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { PAPER_LIMITS, takesPapers } from '#domain/trust/papers.js';
-import { Body, Notice, QueryView, Row, Screen, Text } from '../../components/kit';
+import { Body, EmptyState, Notice, QueryView, Row, Screen, Text } from '../../components/kit';
 import { AddPaper } from '../../components/papers/AddPaper';
 import { PaperStanding } from '../../components/papers/PaperStanding';
 import { useListingQuery } from '../../redux/api/listingsApi';
@@ -47,17 +47,27 @@ function Papers({ listing, paper }) {
   );
 }
 
-export function ListingPapersScreen({ route }) {
+export function ListingPapersScreen({ navigation, route }) {
   const listingQuery = useListingQuery(route.params.id);
+  const paperQuery = useListingPaperQuery(route.params.id);
   return (
     <Screen title="Owner’s papers">
-      <QueryView query={useListingPaperQuery(route.params.id)}>
-        {({ paper }) => (
-          <QueryView query={listingQuery}>
-            {(listing) => <Papers listing={listing} paper={paper} />}
-          </QueryView>
-        )}
-      </QueryView>
+      {paperQuery.error?.status === 404 ? (
+        <EmptyState
+          icon="home"
+          title="This listing is gone"
+          message="We keep no paper for it."
+          action={{ title: 'My listings', onPress: () => navigation.replace('MyListings') }}
+        />
+      ) : (
+        <QueryView query={paperQuery}>
+          {({ paper }) => (
+            <QueryView query={listingQuery}>
+              {(listing) => <Papers listing={listing} paper={paper} />}
+            </QueryView>
+          )}
+        </QueryView>
+      )}
     </Screen>
   );
 }
